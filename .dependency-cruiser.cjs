@@ -1,0 +1,51 @@
+const TESTS = String.raw`\.test\.tsx?$|(^|/)test/`;
+
+/** What each workspace may import from the rest of the repository. */
+const MAY_IMPORT = {
+  'packages/domain': [],
+  'packages/protocol': ['domain'],
+  'packages/files': ['domain'],
+  'packages/browser-map': ['domain'],
+  'packages/device': ['domain', 'protocol'],
+  'apps/phone': ['domain', 'protocol', 'device', 'files', 'browser-map'],
+  'apps/web': ['domain', 'protocol', 'browser-map'],
+  'apps/server': ['domain', 'protocol', 'files'],
+};
+
+module.exports = {
+  forbidden: [
+    ...Object.entries(MAY_IMPORT).map(([workspace, packages]) => ({
+      name: `boundary-of-${workspace.split('/')[1]}`,
+      severity: 'error',
+      from: { path: `^${workspace}/`, pathNot: TESTS },
+      to: {
+        path: '^(apps|packages|dev|test|bench)/',
+        pathNot: [workspace, ...packages.map((name) => `packages/${name}`)].map(
+          (dir) => `^${dir}/`,
+        ),
+      },
+    })),
+    {
+      name: 'packages-run-anywhere',
+      comment: 'Packages run on phones, in browsers and on the server, without Node or React.',
+      severity: 'error',
+      from: { path: '^packages/', pathNot: TESTS },
+      to: { dependencyTypes: ['core'] },
+    },
+    {
+      name: 'no-cycles',
+      severity: 'error',
+      from: {},
+      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: String.raw`^(apps|packages)/[^/]+/(dist|\.expo)/` },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+    },
+  },
+};
