@@ -1,0 +1,38 @@
+import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
+import type { Entry } from './entry';
+import type { Holding } from './holding';
+import { Ledger } from './ledger';
+
+/** A farm's stored entries and checkpoints: SQLite on a device, PostgreSQL on the server. */
+export interface LedgerSource {
+  /** The dates of the first and last entries. Undefined when there are none. */
+  span(): Promise<DayRange | undefined>;
+  /** The latest checkpoint on or before `day`: the holdings as its own day began. */
+  checkpoint(day: Day): Promise<{ day: Day; holdings: Holding[] }>;
+  /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
+  entries(range: DayRange): Promise<Entry[]>;
+}
+
+/** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */
+export async function forEachEntry(
+  source: LedgerSource,
+  range: DayRange,
+  visit: (entry: Entry) => void,
+): Promise<void> {
+  const span = await source.span();
+  if (!span) return;
+  const within = { from: laterDay(range.from, span.from), to: earlierDay(range.to, span.to) };
+  for (const month of monthsOf(within)) {
+    for (const entry of await source.entries(month)) visit(entry);
+  }
+}
+
+/** The ledger as `day` ends. */
+export async function ledgerAsAt(source: LedgerSource, day: Day): Promise<Ledger> {
+  const checkpoint = await source.checkpoint(addDays(day, 1));
+  const ledger = new Ledger(checkpoint.holdings);
+  await forEachEntry(source, { from: checkpoint.day, to: day }, (entry) => {
+    ledger.apply(entry);
+  });
+  return ledger;
+}

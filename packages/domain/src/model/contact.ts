@@ -1,0 +1,14 @@
+import { type } from 'arktype';
+import { NOTE_LENGTH, requiredText, text } from './fields';
+import { rowSchema } from './row';
+
+export const CONTACT_ROLES = ['buyer', 'seller', 'agent', 'vet', 'other'] as const;
+
+export const contactSchema = rowSchema.merge({
+  name: requiredText(120),
+  role: type.enumerated(...CONTACT_ROLES),
+  'phone?': text(40),
+  'notes?': text(NOTE_LENGTH),
+});
+
+export type Contact = typeof contactSchema.infer;

@@ -1,0 +1,15 @@
+import { type } from 'arktype';
+import { requiredText, wholeNumber } from './fields';
+import { rowSchema } from './row';
+
+export const farmSchema = rowSchema.merge({
+  name: requiredText(80),
+  currency: type(/^[A-Z]{3}$/).configure({ message: 'Choose a currency.' }),
+  weightUnit: "'kg' | 'lb'",
+  'areaUnit?': "'ha' | 'acres'",
+  /** The month that the financial year starts in, from 1 to 12. */
+  'yearStartMonth?': wholeNumber(1, 12, 'Choose a month.'),
+});
+
+export type Farm = typeof farmSchema.infer;
+export type WeightUnit = Farm['weightUnit'];

@@ -1,0 +1,37 @@
+import { type } from 'arktype';
+import { id, moment } from './fields';
+
+const MOST_WRITERS = 200;
+
+const writerId = type(/^[0-9a-z]{1,16}$/);
+
+/** What every backed-up row carries. A field with no value is absent, never null. */
+export const rowSchema = type({
+  id,
+  /** With `updatedBy`, this names the version. It is always later than the version it changed. */
+  updatedAt: moment,
+  updatedBy: writerId,
+  /** For each writer, the `updatedAt` of its latest version that this one was made from. */
+  'seen?': type({ '[string]': moment }).narrow((seen) => {
+    const writers = Object.keys(seen);
+    return writers.length <= MOST_WRITERS && writers.every((writer) => writerId.allows(writer));
+  }),
+  'deletedAt?': moment,
+});
+
+export type Row = typeof rowSchema.infer;
+
+/** The part of a row that the user decides. */
+export type Fields<Stored extends Row> = Omit<Stored, keyof Row>;
+
+export type Stamp = Pick<Row, 'updatedAt' | 'updatedBy' | 'seen'>;
+
+/** Stamps a version later than the one it changes, so that a wrong clock cannot bury it. */
+export function nextStamp(previous: Stamp | undefined, writer: string, nowMs: number): Stamp {
+  if (!previous) return { updatedAt: nowMs, updatedBy: writer };
+  return {
+    updatedAt: Math.max(nowMs, previous.updatedAt + 1),
+    updatedBy: writer,
+    seen: { ...previous.seen, [previous.updatedBy]: previous.updatedAt },
+  };
+}

@@ -1,0 +1,35 @@
+import { type } from 'arktype';
+import { id, requiredText, text } from './fields';
+import { rowSchema } from './row';
+
+export const MOST_CUSTOM_FIELDS = 50;
+
+const customFieldSchema = type({
+  /** Values are stored by key, so a field can be renamed or archived without losing them. */
+  key: id,
+  label: requiredText(60),
+  type: "'text' | 'number' | 'date'",
+  'archived?': 'boolean',
+});
+
+export const stockTypeSchema = rowSchema.merge({
+  name: requiredText(60),
+  category: "'livestock' | 'other'",
+  /** What stock of category `other` is measured in: bales, L, t. */
+  'unit?': requiredText(20, 'Enter a unit, such as bales or L.'),
+  'archived?': 'boolean',
+  'customFields?': customFieldSchema.array().atMostLength(MOST_CUSTOM_FIELDS),
+  'xeroSalesAccount?': text(10),
+  'xeroPurchasesAccount?': text(10),
+});
+
+export type StockType = typeof stockTypeSchema.infer;
+export type CustomField = typeof customFieldSchema.infer;
+
+export function isLivestock(stockType: Pick<StockType, 'category'> | undefined): boolean {
+  return stockType?.category === 'livestock';
+}
+
+export function unitOf(stockType: Pick<StockType, 'category' | 'unit'> | undefined): string {
+  return stockType?.category === 'other' ? (stockType.unit ?? 'units') : 'head';
+}

@@ -1,0 +1,28 @@
+import { alarmSchema } from './alarm';
+import { attachmentSchema } from './attachment';
+import { contactSchema } from './contact';
+import { farmSchema } from './farm';
+import { locationSchema } from './location';
+import { farmImageSchema, mapPinSchema } from './map';
+import { recordSchema } from './record';
+import { revisionSchema } from './revision';
+import { stockTypeSchema } from './stock-type';
+
+/** Everything that is stored and backed up for a farm. Parents come before their children. */
+export const TABLES = {
+  farms: farmSchema,
+  stockTypes: stockTypeSchema,
+  locations: locationSchema,
+  contacts: contactSchema,
+  transactions: recordSchema,
+  attachments: attachmentSchema,
+  mapPins: mapPinSchema,
+  farmImages: farmImageSchema,
+  alarms: alarmSchema,
+  revisions: revisionSchema,
+} as const;
+
+export type TableName = keyof typeof TABLES;
+export type RowOf<Table extends TableName> = (typeof TABLES)[Table]['infer'];
+
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];

@@ -1,0 +1,128 @@
+import { MOST_CENTS, type RecordInput } from '../model/record';
+import type { Setup } from '../model/setup';
+import { isLivestock, type StockType, unitOf } from '../model/stock-type';
+import { tradeAmounts } from '../pricing/price';
+import type { Day } from '../values/day';
+import { ONE_MILLI } from '../values/decimal';
+import type { Problem } from '../values/refusal';
+import { isTrade, KINDS } from './kinds';
+
+const MOST_HEAD = 100_000;
+const MOST_WEIGHT_MICRO = 1e14;
+const WHOLE_PERCENT_E4 = 1_000_000;
+
+type Report = (field: string, message: string) => void;
+
+function collect(check: (report: Report) => void): Problem[] {
+  const problems: Problem[] = [];
+  check((field, message) => problems.push({ field, message }));
+  return problems;
+}
+
+/** The rules that need only the record. The server holds every backed-up record to them too. */
+export function shapeProblems(record: RecordInput): Problem[] {
+  return collect((report) => {
+    if (record.quantityMilli === 0 && record.kind !== 'count') {
+      report('quantityMilli', 'Enter a number above zero.');
+    }
+    checkDestination(record, report);
+    checkWeight(record, report);
+    if (isTrade(record.kind)) checkPrice(record, report);
+    else if (record.priceMode ?? record.fees ?? record.reconciledAt) {
+      report('priceMode', 'Only a purchase or a sale has a price.');
+    }
+  });
+}
+
+/** The rules that need the farm's setup and the user's own today, so only a device applies them. */
+export function entryProblems(record: RecordInput, setup: Setup, today: Day): Problem[] {
+  return collect((report) => {
+    if (record.date > today) report('date', 'The date cannot be later than today.');
+    for (const field of ['locationId', 'toLocationId'] as const) {
+      if (record[field] && !setup.location(record[field])) report(field, 'Choose a location.');
+    }
+    if (record.contactId && !setup.contact(record.contactId)) {
+      report('contactId', 'Choose a contact.');
+    }
+    const stockType = setup.stockType(record.stockTypeId);
+    if (stockType) checkStockType(record, stockType, setup, report);
+    else report('stockTypeId', 'Choose a stock type.');
+  });
+}
+
+function checkStockType(record: RecordInput, type: StockType, setup: Setup, report: Report): void {
+  const { label, onlyFor = type.category } = KINDS[record.kind];
+  if (onlyFor !== type.category) {
+    const suits = onlyFor === 'livestock' ? 'livestock' : 'feed, fuel, wool and the like';
+    report('stockTypeId', `“${label}” is for ${suits}, not ${type.name}.`);
+  }
+  const head = record.quantityMilli / ONE_MILLI;
+  if (isLivestock(type) && (!Number.isInteger(head) || head > MOST_HEAD)) {
+    report('quantityMilli', 'Enter a whole number of head, from 1 to 100,000.');
+  }
+  if (!isLivestock(type) && record.ageMonths !== undefined) {
+    report('ageMonths', 'Only livestock has an age.');
+  }
+  if (!record.toStockTypeId) return;
+  const becomes = setup.stockType(record.toStockTypeId);
+  if (!becomes) report('toStockTypeId', 'Choose what they become.');
+  else if (unitOf(becomes) !== unitOf(type)) {
+    report('toStockTypeId', `${becomes.name} is not counted in ${unitOf(type)}.`);
+  }
+}
+
+function checkDestination(record: RecordInput, report: Report): void {
+  const { kind, toLocationId, toStockTypeId } = record;
+  if (kind === 'transfer' && toLocationId === record.locationId) {
+    report('toLocationId', 'A transfer needs two different locations.');
+  }
+  if (toLocationId && KINDS[kind].effect !== 'move') {
+    report('toLocationId', 'Only a transfer or a reclass goes to another location.');
+  }
+  if (kind !== 'reclass') {
+    if (toStockTypeId) report('toStockTypeId', 'Only a reclass changes the stock type.');
+  } else if (!toStockTypeId || toStockTypeId === record.stockTypeId) {
+    report('toStockTypeId', 'Choose a different stock type for them to become.');
+  }
+}
+
+function checkWeight(record: RecordInput, report: Report): void {
+  const { kind, totalWeightMilli, averageWeightMilli } = record;
+  const weighed = (totalWeightMilli ?? averageWeightMilli) !== undefined;
+  if (totalWeightMilli && averageWeightMilli) {
+    report('totalWeightMilli', 'Give a total or an average weight, not both.');
+  } else if ((averageWeightMilli ?? 0) * record.quantityMilli > MOST_WEIGHT_MICRO) {
+    report('averageWeightMilli', 'That comes to more than 100,000,000 in all.');
+  } else if (kind === 'count' && weighed) {
+    report('totalWeightMilli', 'A count has no weight. Record a weighing as well.');
+  } else if (!weighed && (kind === 'weighing' || record.pricePerWeightE4 !== undefined)) {
+    report('totalWeightMilli', 'Enter the weight.');
+  }
+}
+
+const PRICE_FIELDS = {
+  total: 'totalCents',
+  perHead: 'pricePerHeadE4',
+  perKg: 'pricePerWeightE4',
+  weightPerKg: 'pricePerWeightE4',
+} as const;
+
+/** A trade may wait for its price, since the docket often comes later, but not past Reconcile. */
+function checkPrice(record: RecordInput, report: Report): void {
+  const typedField = record.priceMode && PRICE_FIELDS[record.priceMode];
+  for (const field of ['totalCents', 'pricePerHeadE4', 'pricePerWeightE4'] as const) {
+    const given = record[field] !== undefined;
+    if (field === typedField && !given) report(field, 'Enter the price.');
+    if (field !== typedField && given) report(field, 'Give the price in one way only.');
+  }
+  if (!typedField && record.reconciledAt) report('totalCents', 'Enter the price to reconcile.');
+  record.fees?.forEach((fee, index) => {
+    if (fee.basis === 'percent' && fee.valueE4 > WHOLE_PERCENT_E4) {
+      report(`fees.${index}.valueE4`, 'Enter a percentage up to 100.');
+    }
+  });
+  const { grossCents, feesCents } = tradeAmounts(record);
+  if (grossCents + feesCents > MOST_CENTS) {
+    report(typedField ?? 'fees', 'That comes to more than 9,999,999,999.99.');
+  }
+}

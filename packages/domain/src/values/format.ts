@@ -1,0 +1,71 @@
+import { type Day, daysBetween } from './day';
+import { CENTS, E4, MILLI, toNumber } from './decimal';
+
+/** Figures and dates as people read them. Every screen, page and PDF goes through this. */
+export interface Format {
+  locale: string;
+  count(value: number): string;
+  quantity(quantityMilli: number): string;
+  money(cents: number, currency: string): string;
+  /** A typed price, with as many of its 4 decimals as it uses. */
+  rate(rateE4: number, currency: string): string;
+  weight(weight: number, unit: string): string;
+  gain(perDay: number, unit: string): string;
+  day(day: Day): string;
+  month(day: Day): string;
+  moment(timeMs: number): string;
+}
+
+export function createFormat(locale: string): Format {
+  // Making an Intl formatter costs far more than using one.
+  const numberFormats = new Map<string, Intl.NumberFormat>();
+  const number = (value: number, fewest: number, most: number, currency?: string): string => {
+    const key = `${fewest} ${most} ${currency ?? ''}`;
+    let format = numberFormats.get(key);
+    if (!format) {
+      format = new Intl.NumberFormat(locale, {
+        minimumFractionDigits: fewest,
+        maximumFractionDigits: most,
+        ...(currency && { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }),
+      });
+      numberFormats.set(key, format);
+    }
+    return format.format(value);
+  };
+  const monthParts = { month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
+  const months = new Intl.DateTimeFormat(locale, monthParts);
+  const days = new Intl.DateTimeFormat(locale, { ...monthParts, day: 'numeric' });
+  const moments = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+  return {
+    locale,
+    count: (value) => number(value, 0, 0),
+    quantity: (quantityMilli) => number(toNumber(quantityMilli, MILLI), 0, MILLI),
+    money: (cents, currency) => number(toNumber(cents, CENTS), CENTS, CENTS, currency),
+    rate: (rateE4, currency) => number(toNumber(rateE4, E4), CENTS, E4, currency),
+    weight: (weight, unit) => `${number(weight, 1, 1)} ${unit}`,
+    gain: (perDay, unit) => `${number(perDay, 1, 3)} ${unit}/day`,
+    day: (day) => days.format(Date.parse(day)),
+    month: (day) => months.format(Date.parse(day)),
+    moment: (timeMs) => moments.format(timeMs),
+  };
+}
+
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return count === 1 ? one : many;
+}
+
+export function describeAgo(day: Day, viewedOn: Day): string {
+  const days = daysBetween(day, viewedOn);
+  if (days <= 0) return 'today';
+  if (days === 1) return 'yesterday';
+  if (days < 61) return `${days} days ago`;
+  if (days < 731) return `${Math.floor(days / 30.44)} months ago`;
+  return `${Math.floor(days / 365.25)} years ago`;
+}
