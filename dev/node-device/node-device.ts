@@ -1,0 +1,9 @@
+import { randomBytes } from 'node:crypto';
+import { type Device, type DeviceParts, openDevice } from '@stockbook/device/device';
+import { openNodeSqlite } from './node-sqlite';
+
+/** The phone's own code on an in-memory database, unless other parts are given. */
+export function openNodeDevice(parts: Partial<DeviceParts> = {}): Promise<Device> {
+  const { sqlite = openNodeSqlite() } = parts;
+  return openDevice({ now: Date.now, randomBytes, locale: 'en-NZ', ...parts, sqlite });
+}

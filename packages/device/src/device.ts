@@ -1,0 +1,91 @@
+import type { Setup } from '@stockbook/domain/model/setup';
+import { type Day, localDay } from '@stockbook/domain/values/day';
+import { createFormat, type Format } from '@stockbook/domain/values/format';
+import { v7 as uuidV7 } from 'uuid';
+import { readBalances } from './ledger/holdings';
+import { rebuildOutdatedLedgers } from './ledger/rebuild';
+import { type FarmCopy, liveCopies, liveCopy } from './store/farm-copy';
+import { readFarmSummary } from './store/farm-summary';
+import { readSetup, readTable } from './store/rows';
+import { setting } from './store/settings';
+import type { Sqlite } from './store/sqlite';
+import { Store } from './store/store';
+import { type FarmUpdate, HELD_TABLES, type HeldList, WorkingSet } from './store/working-set';
+
+export interface DeviceParts {
+  /** One account's database. Each account has its own, so none can reach another's farms. */
+  sqlite: Sqlite;
+  now: () => number;
+  randomBytes: (count: number) => Uint8Array;
+  locale: string;
+}
+
+/** One account's data on one phone. Commands and queries are functions that take this. */
+export interface Device {
+  store: Store;
+  workingSet: WorkingSet;
+  /** Names this device in the stamps of the rows that it writes. */
+  writerId: string;
+  format: Format;
+  now: () => number;
+  today: () => Day;
+  newId: () => string;
+}
+
+const storedWriterId = setting<string>('writerId');
+
+export async function openDevice({
+  sqlite,
+  now,
+  randomBytes,
+  locale,
+}: DeviceParts): Promise<Device> {
+  const store = await Store.open(sqlite);
+  // Ids that rise with time keep index writes together, here and on the server.
+  const newId = (): string => uuidV7({ msecs: now(), random: randomBytes(16) });
+
+  let writerId = await store.read((sql) => storedWriterId.read(sql));
+  if (!writerId) {
+    writerId = newId().slice(-12);
+    await store.write((sql) => storedWriterId.write(sql, writerId));
+  }
+  await rebuildOutdatedLedgers(store);
+
+  const workingSet = new WorkingSet();
+  await store.read(async (sql) => {
+    for (const farm of await liveCopies(sql)) workingSet.show(await readFarmUpdate(farm, []));
+  });
+  const format = createFormat(locale);
+  return { store, workingSet, writerId, format, now, today: () => localDay(now()), newId };
+}
+
+export async function readFarmUpdate(
+  farm: FarmCopy,
+  changed: Iterable<HeldList> = [...HELD_TABLES, 'balances'],
+): Promise<FarmUpdate> {
+  const lists: [HeldList, unknown][] = [];
+  for (const list of changed) {
+    lists.push([list, await (list === 'balances' ? readBalances(farm) : readTable(farm, list))]);
+  }
+  return { summary: await readFarmSummary(farm), lists: Object.fromEntries(lists) };
+}
+
+/** Runs a query of one farm in its own turn of the store. */
+export function readFarm<Result>(
+  device: Device,
+  farmId: string,
+  query: (farm: FarmCopy) => Promise<Result>,
+): Promise<Result> {
+  return device.store.read(async (sql) => query(await liveCopy(sql, farmId)));
+}
+
+/** Brings a farm's small tables and current balances into the working set. */
+export function openFarm(device: Device, farmId: string): Promise<void> {
+  return readFarm(device, farmId, async (farm) => {
+    device.workingSet.show(await readFarmUpdate(farm));
+  });
+}
+
+export async function farmSetup(device: Device, farmId: string): Promise<Setup> {
+  return device.workingSet.setup(farmId) ?? readFarm(device, farmId, readSetup);
+}

@@ -1,0 +1,155 @@
+import { type Fields, nextStamp, type Row } from '@stockbook/domain/model/row';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
+import { type Device, readFarmUpdate } from './device';
+import { LedgerUpkeep, type RowChange } from './ledger/upkeep';
+import { addCopy, type FarmCopy, liveCopy } from './store/farm-copy';
+import { putRows, queueForBackup, readSetup, requireRow } from './store/rows';
+import type { Sqlite } from './store/sqlite';
+import { type FarmUpdate, HELD_TABLES, type HeldList } from './store/working-set';
+
+/** Fields to set. An undefined one is cleared, and one that is left out is kept. */
+export type Patch<Table extends TableName> = Partial<Fields<RowOf<Table>> & Pick<Row, 'deletedAt'>>;
+
+function withoutUndefined<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}
+
+/**
+ * One transaction on one farm. Whatever is written through it commits together with its outbox
+ * entry, its history and the derived stock.
+ */
+export class FarmChange implements FarmCopy {
+  readonly sql: Sqlite;
+  readonly farmId: string;
+  readonly copy: number;
+  private readonly ledger = new LedgerUpkeep(this);
+  private readonly written = new Set<TableName>();
+
+  constructor(
+    readonly device: Device,
+    farm: FarmCopy,
+  ) {
+    this.sql = farm.sql;
+    this.farmId = farm.farmId;
+    this.copy = farm.copy;
+  }
+
+  /** The setup with this change's own writes in it. */
+  async setup(): Promise<Setup> {
+    const stale = HELD_TABLES.some((table) => this.written.has(table));
+    return (stale ? undefined : this.device.workingSet.setup(this.farmId)) ?? readSetup(this);
+  }
+
+  /** A stamped, checked version of a row, not yet written. Fields this app does not know are kept. */
+  version<Table extends TableName>(
+    table: Table,
+    before: RowOf<Table> | undefined,
+    patch: Patch<Table>,
+    id: string = before?.id ?? this.device.newId(),
+  ): RowOf<Table> {
+    const stamp = nextStamp(before, this.device.writerId, this.device.now());
+    const row = withoutUndefined({ ...before, ...patch, id, ...stamp });
+    refuseAny(schemaProblems(TABLES[table], row));
+    return row as RowOf<Table>;
+  }
+
+  async add<Table extends TableName>(
+    table: Table,
+    fields: Fields<RowOf<Table>>,
+    id?: string,
+  ): Promise<RowOf<Table>> {
+    const after = this.version(table, undefined, fields as Patch<Table>, id);
+    await this.write(table, [{ after }]);
+    return after;
+  }
+
+  async edit<Table extends TableName>(
+    table: Table,
+    id: string,
+    patch: Patch<Table>,
+  ): Promise<RowOf<Table>> {
+    const before = await requireRow(this, table, id);
+    const after = this.version(table, before, patch);
+    await this.write(table, [{ before, after }]);
+    return after;
+  }
+
+  async remove(table: TableName, id: string): Promise<void> {
+    await this.edit(table, id, { deletedAt: this.device.now() });
+  }
+
+  /** Writes versions made here, and keeps each one that they replace in the row's history. */
+  async write<Table extends TableName>(
+    table: Table,
+    changes: readonly RowChange<RowOf<Table>>[],
+  ): Promise<void> {
+    if (changes.length === 0) return;
+    await this.accept(table, changes);
+    await queueForBackup(
+      this,
+      table,
+      changes.map(({ after }) => after.id),
+    );
+    const revisions = changes.flatMap(({ before }) => {
+      if (!before || table === 'revisions') return [];
+      const fields = { rowTable: table, rowId: before.id, version: before } as const;
+      return { after: this.version('revisions', undefined, { ...fields, outcome: 'replaced' }) };
+    });
+    await this.write('revisions', revisions);
+  }
+
+  /** Stores versions as they are, with no outbox entry: for those that the server already has. */
+  async accept<Table extends TableName>(
+    table: Table,
+    changes: readonly RowChange<RowOf<Table>>[],
+  ): Promise<void> {
+    await putRows(this, table, JSON.stringify(changes.map(({ after }) => after)));
+    this.written.add(table);
+    this.ledger.note(table, changes);
+  }
+
+  /** Brings the derived stock up to date, and reads what screens are to be shown. */
+  async finish(): Promise<FarmUpdate> {
+    const balances = await this.ledger.settle();
+    if (!this.device.workingSet.isOpen(this.farmId)) return readFarmUpdate(this, []);
+    const lists: HeldList[] = HELD_TABLES.filter((table) => this.written.has(table));
+    if (balances === 'all') return readFarmUpdate(this, [...lists, 'balances']);
+    return { ...(await readFarmUpdate(this, lists)), balances };
+  }
+}
+
+async function commit<Result>(
+  device: Device,
+  findCopy: (sql: Sqlite) => Promise<FarmCopy>,
+  work: (change: FarmChange) => Promise<Result>,
+): Promise<Result> {
+  const { result } = await device.store.write(
+    async (sql) => {
+      const change = new FarmChange(device, await findCopy(sql));
+      return { result: await work(change), update: await change.finish() };
+    },
+    ({ update }) => {
+      device.workingSet.show(update);
+    },
+  );
+  return result;
+}
+
+/** Resolves once the change is on disk. It rejects with a Refusal or a StorageError. */
+export function changeFarm<Result>(
+  device: Device,
+  farmId: string,
+  work: (change: FarmChange) => Promise<Result>,
+): Promise<Result> {
+  return commit(device, (sql) => liveCopy(sql, farmId), work);
+}
+
+/** The first change of a new farm, which must add its `farms` row under `change.farmId`. */
+export function startFarm<Result>(
+  device: Device,
+  work: (change: FarmChange) => Promise<Result>,
+): Promise<Result> {
+  return commit(device, (sql) => addCopy(sql, device.newId(), true), work);
+}

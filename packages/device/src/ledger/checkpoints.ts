@@ -1,0 +1,50 @@
+import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/checkpoint';
+import type { Holding } from '@stockbook/domain/ledger/holding';
+import { type Day, earlierDay, FIRST_DAY, startOfMonth } from '@stockbook/domain/values/day';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import type { FarmCopy } from '../store/farm-copy';
+import { selectValue, type SqlValue } from '../store/sqlite';
+
+/*
+ * Every month up to the copy's `ledger_month` has a checkpoint: one row for each stock type that
+ * had stock as the month began.
+ */
+
+/** A condition on `stock_type_id`, for the value that `stockTypeFilter` gives as `?2`. */
+export const OF_STOCK_TYPES = '(?2 IS NULL OR stock_type_id IN (SELECT value FROM json_each(?2)))';
+
+export function stockTypeFilter(stockTypeIds: readonly string[] | undefined): SqlValue {
+  return stockTypeIds ? JSON.stringify(stockTypeIds) : null;
+}
+
+export async function readLedgerMonth({ sql, copy }: FarmCopy): Promise<Day> {
+  const query = 'SELECT ledger_month AS value FROM farm_copies WHERE copy = ?';
+  return (await selectValue<Day>(sql, query, [copy])) ?? FIRST_DAY;
+}
+
+/** The latest checkpoint on or before `day`. */
+export async function readCheckpoint(
+  farm: FarmCopy,
+  day: Day,
+  stockTypeIds?: readonly string[],
+): Promise<{ day: Day; holdings: Holding[] }> {
+  const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
+  const rows = await farm.sql.all<{ state: string }>(
+    `SELECT state FROM checkpoints WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month = ?3`,
+    [farm.copy, stockTypeFilter(stockTypeIds), month],
+  );
+  return { day: month, holdings: rows.flatMap(({ state }) => decodeHoldings(state)) };
+}
+
+export async function writeCheckpoint(
+  { sql, copy }: FarmCopy,
+  month: Day,
+  holdings: readonly Holding[],
+): Promise<void> {
+  const byStockType = [...groupBy(holdings, (holding) => holding.stockTypeId)];
+  if (byStockType.length === 0) return;
+  await sql.run(
+    `REPLACE INTO checkpoints VALUES ${byStockType.map(() => '(?, ?, ?, ?)').join()}`,
+    byStockType.flatMap(([stockTypeId, held]) => [copy, month, stockTypeId, encodeHoldings(held)]),
+  );
+}

@@ -1,0 +1,83 @@
+import { LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import { Ledger } from '@stockbook/domain/ledger/ledger';
+import {
+  type Day,
+  endOfMonth,
+  FIRST_DAY,
+  laterDay,
+  monthsOf,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
+import { type FarmCopy, liveCopies } from '../store/farm-copy';
+import { setting } from '../store/settings';
+import type { Store } from '../store/store';
+import {
+  OF_STOCK_TYPES,
+  readCheckpoint,
+  readLedgerMonth,
+  stockTypeFilter,
+  writeCheckpoint,
+} from './checkpoints';
+import { readEntries, readReclassPairs, readSpan } from './entries';
+import { writeHolding } from './holdings';
+
+/** Cohorts cross between stock types only by reclass, so no other type can be affected. */
+async function withRelatedTypes(
+  farm: FarmCopy,
+  from: Day,
+  ids: Iterable<string>,
+): Promise<string[]> {
+  const pairs = await readReclassPairs(farm, startOfMonth(from));
+  const related = new Set(ids);
+  for (const id of related) {
+    for (const pair of pairs) if (pair.includes(id)) related.add(pair[0]).add(pair[1]);
+  }
+  return [...related];
+}
+
+/** Derives the checkpoints and current holdings again, from the month of `from` on. */
+export async function rebuildLedger(
+  farm: FarmCopy,
+  from: Day = FIRST_DAY,
+  changedTypeIds?: Iterable<string>,
+): Promise<void> {
+  const { sql, copy } = farm;
+  const ledgerMonth = await readLedgerMonth(farm);
+  const span = (await readSpan(farm)) ?? { from: ledgerMonth, to: ledgerMonth };
+  const lastMonth = laterDay(ledgerMonth, startOfMonth(span.to));
+  // A new month needs a checkpoint for every stock type.
+  const typeIds =
+    changedTypeIds && lastMonth === ledgerMonth
+      ? await withRelatedTypes(farm, from, changedTypeIds)
+      : undefined;
+
+  const start = await readCheckpoint(farm, from, typeIds);
+  const ofTypes = [copy, stockTypeFilter(typeIds)];
+  await sql.run(`DELETE FROM holdings WHERE copy = ?1 AND ${OF_STOCK_TYPES}`, ofTypes);
+  await sql.run(`DELETE FROM checkpoints WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month > ?3`, [
+    ...ofTypes,
+    start.day,
+  ]);
+
+  const ledger = new Ledger(start.holdings);
+  const replayed = {
+    from: laterDay(start.day, startOfMonth(span.from)),
+    to: endOfMonth(lastMonth),
+  };
+  for (const month of monthsOf(replayed)) {
+    if (month.from > start.day) await writeCheckpoint(farm, month.from, ledger.holdings());
+    for (const entry of await readEntries(farm, month, typeIds)) ledger.apply(entry);
+  }
+  for (const holding of ledger.holdings()) await writeHolding(farm, holding);
+  await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
+}
+
+const storedLedgerVersion = setting<number>('ledgerVersion');
+
+export async function rebuildOutdatedLedgers(store: Store): Promise<void> {
+  if ((await store.read((sql) => storedLedgerVersion.read(sql))) === LEDGER_VERSION) return;
+  await store.write(async (sql) => {
+    for (const farm of await liveCopies(sql)) await rebuildLedger(farm);
+    await storedLedgerVersion.write(sql, LEDGER_VERSION);
+  });
+}

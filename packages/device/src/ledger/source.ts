@@ -1,0 +1,20 @@
+import { ledgerAsAt, type LedgerSource } from '@stockbook/domain/ledger/source';
+import { type StockOnHand, stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { Day } from '@stockbook/domain/values/day';
+import { type Device, farmSetup, readFarm } from '../device';
+import { readCheckpoint } from './checkpoints';
+import { readEntries, readSpan } from './entries';
+
+/** Each read takes its own turn, so that a save never waits for a long report. */
+export function ledgerSource(device: Device, farmId: string): LedgerSource {
+  return {
+    span: () => readFarm(device, farmId, readSpan),
+    checkpoint: (day) => readFarm(device, farmId, (farm) => readCheckpoint(farm, day)),
+    entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
+  };
+}
+
+export async function stockAsAt(device: Device, farmId: string, day: Day): Promise<StockOnHand> {
+  const ledger = await ledgerAsAt(ledgerSource(device, farmId), day);
+  return stockOnHand(ledger.holdings(), day, await farmSetup(device, farmId));
+}

@@ -1,0 +1,115 @@
+import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
+import { shortageProblem } from '@stockbook/domain/ledger/shortage-message';
+import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
+import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
+import type { Device } from '../device';
+import { changeFarm, type FarmChange, type Patch } from '../farm-change';
+import { readRow, requireRow } from '../store/rows';
+import { shortagesAfter } from './check-stock';
+import { type CountOrder, dayOrderFor } from './day-order';
+
+export interface SaveOptions {
+  /** The user's answer, when the same stock was counted on the same day. */
+  countOrder?: CountOrder;
+}
+
+async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
+  const shortages = await shortagesAfter(change, [edit]);
+  if (shortages.length === 0) return;
+  const setup = await change.setup();
+  refuseAny(shortages.map((each) => shortageProblem(each, edit, setup, change.device.format)));
+}
+
+/** Writes a new record or a new version of one, within a larger change, after every check. */
+export async function writeRecord(
+  change: FarmChange,
+  before: StockRecord | undefined,
+  input: RecordInput,
+  { id, countOrder }: SaveOptions & { id?: string } = {},
+): Promise<StockRecord> {
+  const dayOrder = await dayOrderFor(change, input, before, countOrder);
+  const after = change.version('transactions', before, { ...input, dayOrder }, id);
+  // Another device's clock may be ahead of this one's, and its records can still be corrected.
+  const latestDay = after.date === before?.date ? after.date : change.device.today();
+  refuseAny([...entryProblems(after, await change.setup(), latestDay), ...shapeProblems(after)]);
+  await checkStock(change, { before, after });
+  await change.write('transactions', [{ before, after }]);
+  return after;
+}
+
+/** A form passes the same `id` each time it tries, so that a double tap saves once. */
+export function addRecord(
+  device: Device,
+  farmId: string,
+  input: RecordInput,
+  options: SaveOptions & { id?: string } = {},
+): Promise<StockRecord> {
+  return changeFarm(device, farmId, async (change) => {
+    const saved = options.id ? await readRow(change, 'transactions', options.id) : undefined;
+    return saved ?? writeRecord(change, undefined, input, options);
+  });
+}
+
+async function requireUnlocked(change: FarmChange, id: string): Promise<StockRecord> {
+  const record = await requireRow(change, 'transactions', id);
+  if (record.reconciledAt) refuse('', 'This record is reconciled. Unreconcile it to change it.');
+  return record;
+}
+
+/** A field given as undefined is cleared, and one that is left out is kept. */
+export function editRecord(
+  device: Device,
+  farmId: string,
+  id: string,
+  patch: Partial<RecordInput>,
+  options?: SaveOptions,
+): Promise<StockRecord> {
+  return changeFarm(device, farmId, async (change) => {
+    const before = await requireUnlocked(change, id);
+    if (before.deletedAt) refuse('', 'This record has been deleted.');
+    return writeRecord(change, before, { ...before, ...patch }, options);
+  });
+}
+
+/** Takes the final figures from the docket, and locks the record. */
+export function reconcileRecord(
+  device: Device,
+  farmId: string,
+  id: string,
+  finalFigures: Partial<RecordInput> = {},
+): Promise<StockRecord> {
+  return editRecord(device, farmId, id, { ...finalFigures, reconciledAt: device.now() });
+}
+
+export function unreconcileRecord(
+  device: Device,
+  farmId: string,
+  id: string,
+): Promise<StockRecord> {
+  return changeFarm(device, farmId, (change) =>
+    change.edit('transactions', id, { reconciledAt: undefined }),
+  );
+}
+
+function setDeleted(
+  device: Device,
+  farmId: string,
+  id: string,
+  patch: Patch<'transactions'>,
+): Promise<void> {
+  return changeFarm(device, farmId, async (change) => {
+    const before = await requireUnlocked(change, id);
+    const edit = { before, after: change.version('transactions', before, patch) };
+    await checkStock(change, edit);
+    await change.write('transactions', [edit]);
+  });
+}
+
+export function deleteRecord(device: Device, farmId: string, id: string): Promise<void> {
+  return setDeleted(device, farmId, id, { deletedAt: device.now() });
+}
+
+export function undoDeleteRecord(device: Device, farmId: string, id: string): Promise<void> {
+  return setDeleted(device, farmId, id, { deletedAt: undefined });
+}

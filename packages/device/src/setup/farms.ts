@@ -1,0 +1,65 @@
+import type { Farm } from '@stockbook/domain/model/farm';
+import type { Fields } from '@stockbook/domain/model/row';
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { Device } from '../device';
+import { changeFarm, startFarm } from '../farm-change';
+import { findLiveCopy, removeCopy } from '../store/farm-copy';
+import { requireRow } from '../store/rows';
+import { removeFarmSettings } from '../store/settings';
+import { hasRecordWith } from './usage';
+
+export function createFarm(
+  device: Device,
+  fields: Fields<Farm>,
+  livestockNames: readonly string[] = [],
+): Promise<Farm> {
+  return startFarm(device, async (change) => {
+    const farm = await change.add('farms', { ...fields, name: fields.name.trim() }, change.farmId);
+    for (const name of new Set(livestockNames)) {
+      await change.add('stockTypes', { name, category: 'livestock' });
+    }
+    return farm;
+  });
+}
+
+const FIXED_ONCE_USED = [
+  ['currency', ['priceMode', 'fees'], 'The currency is fixed, since records have prices in it.'],
+  [
+    'weightUnit',
+    ['totalWeightMilli', 'averageWeightMilli'],
+    'The weight unit is fixed, since records have weights in it.',
+  ],
+] as const;
+
+export function editFarm(
+  device: Device,
+  farmId: string,
+  patch: Partial<Fields<Farm>>,
+): Promise<Farm> {
+  return changeFarm(device, farmId, async (change) => {
+    const before = await requireRow(change, 'farms', farmId);
+    const after = await change.edit('farms', farmId, {
+      ...patch,
+      name: (patch.name ?? before.name).trim(),
+    });
+    for (const [field, usedBy, message] of FIXED_ONCE_USED) {
+      const changed = after[field] !== before[field];
+      if (changed && (await hasRecordWith(change, usedBy))) refuse(field, message);
+    }
+    return after;
+  });
+}
+
+/** Takes the farm off this device alone, with whatever has not been backed up. */
+export function removeFarm(device: Device, farmId: string): Promise<void> {
+  return device.store.write(
+    async (sql) => {
+      const farm = await findLiveCopy(sql, farmId);
+      if (farm) await removeCopy(farm);
+      await removeFarmSettings(sql, farmId);
+    },
+    () => {
+      device.workingSet.forget(farmId);
+    },
+  );
+}

@@ -1,0 +1,34 @@
+import type { Farm } from '@stockbook/domain/model/farm';
+import type { FarmCopy } from './farm-copy';
+import { requireRow } from './rows';
+
+/** Counting stops here, so that a save is no slower with years unsent. Screens show "999+". */
+export const COUNT_CAP = 1000;
+
+export const UNRECONCILED = `kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL`;
+
+/** What the farm list shows. It is kept for every farm, open or not. */
+export interface FarmSummary {
+  farm: Farm;
+  head: number;
+  unreconciled: number;
+  /** Changes that are saved on this phone and not yet backed up. */
+  unsent: number;
+}
+
+const capped = (rows: string): string =>
+  `(SELECT count(*) FROM (SELECT 1 FROM ${rows} LIMIT ${COUNT_CAP}))`;
+
+const COUNTS = `SELECT
+  (SELECT total(quantity_milli) / 1000 FROM holdings WHERE copy = ?1 AND stock_type_id IN (
+    SELECT id FROM farm_rows
+    WHERE copy = ?1 AND table_name = 'stockTypes' AND body ->> '$.category' = 'livestock'
+  )) AS head,
+  ${capped(`records INDEXED BY unreconciled WHERE copy = ?1 AND ${UNRECONCILED}`)} AS unreconciled,
+  ${capped(`outbox WHERE copy = ?1 AND table_name <> 'revisions'`)} AS unsent`;
+
+export async function readFarmSummary(farm: FarmCopy): Promise<FarmSummary> {
+  const [counts] = await farm.sql.all<Omit<FarmSummary, 'farm'>>(COUNTS, [farm.copy]);
+  const none = { head: 0, unreconciled: 0, unsent: 0 };
+  return { farm: await requireRow(farm, 'farms', farm.farmId), ...(counts ?? none) };
+}

@@ -1,0 +1,96 @@
+/**
+ * Each script takes the database one version on. A released script is never edited.
+ *
+ * A row is kept as its JSON, so fields that only a newer app knows survive, and backup sends it
+ * without parsing it. Generated columns lift out what queries need.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE settings (key TEXT PRIMARY KEY, body TEXT NOT NULL) WITHOUT ROWID;
+
+  -- Rows belong to a copy of a farm. A restore fills a second copy, then makes it the live one.
+  CREATE TABLE farm_copies (
+    copy INTEGER PRIMARY KEY AUTOINCREMENT,
+    farm_id TEXT NOT NULL,
+    live INTEGER NOT NULL,
+    -- The first day of the latest month that has a checkpoint.
+    ledger_month TEXT
+  );
+  CREATE UNIQUE INDEX live_farms ON farm_copies (farm_id) WHERE live;
+
+  CREATE TABLE records (
+    copy INTEGER NOT NULL,
+    body TEXT NOT NULL,
+    id TEXT NOT NULL AS (body ->> '$.id') STORED,
+    date TEXT AS (body ->> '$.date') STORED,
+    day_order INTEGER AS (body ->> '$.dayOrder') STORED,
+    kind TEXT AS (body ->> '$.kind') STORED,
+    stock_type_id TEXT AS (body ->> '$.stockTypeId') STORED,
+    to_stock_type_id TEXT AS (body ->> '$.toStockTypeId') STORED,
+    reconciled_at INTEGER AS (body ->> '$.reconciledAt') STORED,
+    deleted_at INTEGER AS (body ->> '$.deletedAt') STORED
+  );
+  CREATE UNIQUE INDEX records_by_id ON records (copy, id);
+  CREATE INDEX records_by_date ON records (copy, date, day_order) WHERE deleted_at IS NULL;
+  CREATE INDEX records_by_stock_type ON records (copy, stock_type_id, date, day_order)
+    WHERE deleted_at IS NULL;
+  CREATE INDEX reclasses ON records (copy, date, stock_type_id, to_stock_type_id)
+    WHERE to_stock_type_id IS NOT NULL AND deleted_at IS NULL;
+  CREATE INDEX unreconciled ON records (copy, date, day_order)
+    WHERE kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL;
+
+  -- Every backed-up table but the records.
+  CREATE TABLE farm_rows (
+    copy INTEGER NOT NULL,
+    table_name TEXT NOT NULL,
+    body TEXT NOT NULL,
+    id TEXT NOT NULL AS (body ->> '$.id') STORED,
+    parent_id TEXT AS (coalesce(body ->> '$.parentId', body ->> '$.rowId')) STORED,
+    treated_on TEXT AS (body ->> '$.health.date') STORED,
+    day_order INTEGER AS (body ->> '$.health.dayOrder') STORED,
+    deleted_at INTEGER AS (body ->> '$.deletedAt') STORED
+  );
+  CREATE UNIQUE INDEX rows_by_id ON farm_rows (copy, table_name, id);
+  CREATE INDEX rows_by_parent ON farm_rows (copy, parent_id) WHERE parent_id IS NOT NULL;
+  CREATE INDEX treatments ON farm_rows (copy, treated_on, day_order)
+    WHERE treated_on IS NOT NULL AND deleted_at IS NULL;
+
+  -- Writing a row again gives its entry a new number, so a late acknowledgement cannot clear it.
+  CREATE TABLE outbox (
+    entry INTEGER PRIMARY KEY AUTOINCREMENT,
+    copy INTEGER NOT NULL,
+    table_name TEXT NOT NULL,
+    row_id TEXT NOT NULL,
+    refusal TEXT,
+    UNIQUE (copy, table_name, row_id)
+  );
+
+  -- Derived from the records, and never backed up.
+  CREATE TABLE holdings (
+    copy INTEGER NOT NULL,
+    stock_type_id TEXT NOT NULL,
+    location_id TEXT NOT NULL,
+    quantity_milli INTEGER NOT NULL,
+    balance TEXT NOT NULL,
+    state TEXT NOT NULL,
+    UNIQUE (copy, stock_type_id, location_id)
+  );
+  CREATE TABLE checkpoints (
+    copy INTEGER NOT NULL,
+    month TEXT NOT NULL,
+    stock_type_id TEXT NOT NULL,
+    state TEXT NOT NULL,
+    UNIQUE (copy, month, stock_type_id)
+  );
+  `,
+];
+
+/** Every table whose rows belong to a copy of a farm. */
+export const COPY_TABLES = [
+  'records',
+  'farm_rows',
+  'outbox',
+  'holdings',
+  'checkpoints',
+  'farm_copies',
+] as const;

@@ -1,0 +1,74 @@
+import { createSetup, type Setup } from '@stockbook/domain/model/setup';
+import type { RowOf, TableName } from '@stockbook/domain/model/tables';
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { FarmCopy } from './farm-copy';
+import { selectBodies } from './sqlite';
+
+/** The start of a query for a table's rows in the copy `?1`, deleted ones included. */
+function fromTable(table: TableName): string {
+  return table === 'transactions'
+    ? 'SELECT body FROM records WHERE copy = ?1'
+    : `SELECT body FROM farm_rows WHERE copy = ?1 AND table_name = '${table}'`;
+}
+
+export function readRows<Table extends TableName>(
+  { sql, copy }: FarmCopy,
+  table: Table,
+  ids: readonly string[],
+): Promise<RowOf<Table>[]> {
+  const query = `${fromTable(table)} AND id IN (SELECT value FROM json_each(?2))`;
+  return selectBodies(sql, query, [copy, JSON.stringify(ids)]);
+}
+
+export async function readRow<Table extends TableName>(
+  farm: FarmCopy,
+  table: Table,
+  id: string,
+): Promise<RowOf<Table> | undefined> {
+  return (await readRows(farm, table, [id]))[0];
+}
+
+export async function requireRow<Table extends TableName>(
+  farm: FarmCopy,
+  table: Table,
+  id: string,
+): Promise<RowOf<Table>> {
+  return (await readRow(farm, table, id)) ?? refuse('', 'That is no longer on this phone.');
+}
+
+/** Deleted rows too. Not for a screen's path with a table that grows with the records. */
+export function readTable<Table extends TableName>(
+  { sql, copy }: FarmCopy,
+  table: Table,
+): Promise<RowOf<Table>[]> {
+  return selectBodies(sql, fromTable(table), [copy]);
+}
+
+export async function readSetup(farm: FarmCopy): Promise<Setup> {
+  return createSetup({
+    farm: await requireRow(farm, 'farms', farm.farmId),
+    stockTypes: await readTable(farm, 'stockTypes'),
+    locations: await readTable(farm, 'locations'),
+    contacts: await readTable(farm, 'contacts'),
+  });
+}
+
+/** Stores a JSON array of rows as they are, over any with the same ids. */
+export function putRows({ sql, copy }: FarmCopy, table: TableName, json: string): Promise<void> {
+  const statement =
+    table === 'transactions'
+      ? 'REPLACE INTO records (copy, body) SELECT ?, value'
+      : `REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, '${table}', value`;
+  return sql.run(`${statement} FROM json_each(?)`, [copy, json]);
+}
+
+export function queueForBackup(
+  { sql, copy }: FarmCopy,
+  table: TableName,
+  ids: readonly string[],
+): Promise<void> {
+  return sql.run(
+    'REPLACE INTO outbox (copy, table_name, row_id) SELECT ?, ?, value FROM json_each(?)',
+    [copy, table, JSON.stringify(ids)],
+  );
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '@stockbook/domain/values/refusal';
+import { MIGRATIONS } from './migrations';
+import type { Sqlite } from './sqlite';
+
+/** A write that did not happen. Its message is for the user. */
+export class StorageError extends Error {
+  constructor(cause: unknown) {
+    super(
+      /full|quota/i.test(String(cause))
+        ? 'Not saved: this phone’s storage is full. Free some space, then try again.'
+        : 'Not saved: this phone could not write to its storage. Try again.',
+      { cause },
+    );
+    this.name = 'StorageError';
+  }
+}
+
+/**
+ * The one way in to SQLite. Work takes turns, since there is one connection: a read let in
+ * during a transaction would see rows that may yet be rolled back. So work must not wait on
+ * the network, or on other work of the store.
+ */
+export class Store {
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  private constructor(private readonly sql: Sqlite) {}
+
+  static async open(sql: Sqlite): Promise<Store> {
+    // FULL, since a commit must outlast a flat battery before the app says "Saved".
+    await sql.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    const store = new Store(sql);
+    const [stored] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+    const version = stored?.user_version ?? 0;
+    if (version > MIGRATIONS.length) {
+      throw new Error('These records were saved by a newer version. Update the app to open them.');
+    }
+    for (const [index, script] of MIGRATIONS.entries()) {
+      if (index < version) continue;
+      await store.write(() => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
+    }
+    return store;
+  }
+
+  read<Result>(work: (sql: Sqlite) => Promise<Result>): Promise<Result> {
+    const turn = this.lastTurn.then(() => work(this.sql));
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  /**
+   * One transaction. It rejects with a Refusal or a StorageError, and then nothing was written.
+   * `committed` runs before any other work gets its turn.
+   */
+  write<Result>(
+    work: (sql: Sqlite) => Promise<Result>,
+    committed?: (result: Result) => void,
+  ): Promise<Result> {
+    return this.read(async (sql) => {
+      let result: Result;
+      try {
+        await sql.exec('BEGIN IMMEDIATE');
+        result = await work(sql);
+        await sql.exec('COMMIT');
+      } catch (error) {
+        // After some failures SQLite has rolled back by itself, and objects to being asked.
+        await sql.exec('ROLLBACK').catch(() => undefined);
+        throw error instanceof Refusal ? error : new StorageError(error);
+      }
+      committed?.(result);
+      return result;
+    });
+  }
+
+  close(): Promise<void> {
+    return this.read((sql) => sql.close());
+  }
+}
