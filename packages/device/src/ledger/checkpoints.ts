@@ -7,7 +7,7 @@ import { selectValue, type SqlValue } from '../store/sqlite';
 
 /*
  * Every month up to the copy's `ledger_month` has a checkpoint: one row for each stock type that
- * had stock as the month began.
+ * had ever had stock as the month began.
  */
 
 /** A condition on `stock_type_id`, for the value that `stockTypeFilter` gives as `?2`. */

@@ -130,11 +130,11 @@ test('checkpoints and current holdings equal a plain replay after any mix of cha
       const day = addDays(START, days);
       const fast = await ledgerAsAt(ledgerSource(device, farmId), day);
       const plain = Ledger.replay(entries.filter(({ date }) => date <= day));
-      expect(byPlace(fast.holdings())).toEqual(byPlace(plain.holdings()));
+      expect(byPlace(fast.everHeld())).toEqual(byPlace(plain.everHeld()));
     }
 
     const holdings = Ledger.replay(entries).holdings();
-    for (const holding of holdings) {
+    for (const holding of Ledger.replay(entries).everHeld()) {
       expect(await readFarm(device, farmId, (copy) => readHolding(copy, holding))).toEqual([
         holding,
       ]);

@@ -1,23 +1,23 @@
+import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/checkpoint';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { type WithheldPart, withheldParts } from '@stockbook/domain/ledger/withheld-stock';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, selectValue } from '../store/sqlite';
 
-/** A holding after every entry, without its cohorts: all that Home, pickers and the map need. */
-export interface Balance extends Place {
-  /** Its `placeKey`. */
-  id: string;
-  quantityMilli: number;
-  /** For `withheldOn`. */
-  withheldParts: WithheldPart[];
-}
+export type { Balance };
 
+const BALANCES = 'SELECT balance AS body FROM holdings WHERE copy = ?';
+const HOLDINGS_PER_STATEMENT = 100;
 const AT_PLACE = 'copy = ? AND stock_type_id = ? AND location_id = ?';
 
 export function readBalances({ sql, copy }: FarmCopy): Promise<Balance[]> {
-  return selectBodies(sql, 'SELECT balance AS body FROM holdings WHERE copy = ?', [copy]);
+  return selectBodies(sql, `${BALANCES} AND quantity_milli != 0`, [copy]);
+}
+
+/** With the places that stock has left. */
+export function readBalancesEverHeld({ sql, copy }: FarmCopy): Promise<Balance[]> {
+  return selectBodies(sql, BALANCES, [copy]);
 }
 
 export function readQuantities(
@@ -41,21 +41,22 @@ export async function readHolding({ sql, copy }: FarmCopy, place: Place): Promis
   return state ? decodeHoldings(state) : [];
 }
 
-export async function writeHolding({ sql, copy }: FarmCopy, holding: Holding): Promise<Balance> {
-  const { stockTypeId, locationId, quantityMilli } = holding;
-  const place = [copy, stockTypeId, locationId ?? ''];
-  const balance = {
-    id: placeKey(holding),
-    stockTypeId,
-    locationId,
-    quantityMilli,
-    withheldParts: withheldParts(holding),
-  };
-  if (quantityMilli === 0) {
-    await sql.run(`DELETE FROM holdings WHERE ${AT_PLACE}`, place);
-  } else {
-    const figures = [quantityMilli, JSON.stringify(balance), encodeHoldings([holding])];
-    await sql.run('REPLACE INTO holdings VALUES (?, ?, ?, ?, ?, ?)', [...place, ...figures]);
+export async function writeHoldings(
+  { sql, copy }: FarmCopy,
+  holdings: readonly Holding[],
+): Promise<void> {
+  for (let start = 0; start < holdings.length; start += HOLDINGS_PER_STATEMENT) {
+    const some = holdings.slice(start, start + HOLDINGS_PER_STATEMENT);
+    await sql.run(
+      `REPLACE INTO holdings VALUES ${some.map(() => '(?, ?, ?, ?, ?, ?)').join()}`,
+      some.flatMap((holding) => [
+        copy,
+        holding.stockTypeId,
+        holding.locationId ?? '',
+        holding.quantityMilli,
+        JSON.stringify(balanceOf(holding)),
+        encodeHoldings([holding]),
+      ]),
+    );
   }
-  return balance;
 }

@@ -19,7 +19,7 @@ import {
   writeCheckpoint,
 } from './checkpoints';
 import { readEntries, readReclassPairs, readSpan } from './entries';
-import { writeHolding } from './holdings';
+import { writeHoldings } from './holdings';
 
 /** Cohorts cross between stock types only by reclass, so no other type can be affected. */
 async function withRelatedTypes(
@@ -65,10 +65,10 @@ export async function rebuildLedger(
     to: endOfMonth(lastMonth),
   };
   for (const month of monthsOf(replayed)) {
-    if (month.from > start.day) await writeCheckpoint(farm, month.from, ledger.holdings());
+    if (month.from > start.day) await writeCheckpoint(farm, month.from, ledger.everHeld());
     for (const entry of await readEntries(farm, month, typeIds)) ledger.apply(entry);
   }
-  for (const holding of ledger.holdings()) await writeHolding(farm, holding);
+  await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
 }
 

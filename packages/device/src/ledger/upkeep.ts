@@ -1,3 +1,4 @@
+import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { changesLedger, destinationOf } from '@stockbook/domain/ledger/entry';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
@@ -10,7 +11,7 @@ import { type Day, earlierDay, startOfMonth } from '@stockbook/domain/values/day
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
 import { countEntriesFrom, readFirstTreatmentOf } from './entries';
-import { type Balance, readHolding, writeHolding } from './holdings';
+import { readHolding, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
 
 export interface RowChange<Changed extends Row> {
@@ -91,8 +92,8 @@ export class LedgerUpkeep {
     for (const place of places) held.push(...(await readHolding(this.farm, place)));
     const ledger = new Ledger(held);
     ledger.apply(record);
-    const balances: Balance[] = [];
-    for (const place of places) balances.push(await writeHolding(this.farm, ledger.holding(place)));
-    return balances;
+    const changed = places.map((place) => ledger.holding(place));
+    await writeHoldings(this.farm, changed);
+    return changed.map(balanceOf);
   }
 }

@@ -1,5 +1,6 @@
 import type { Cohort } from './cohort';
 import type { Holding } from './holding';
+import type { Stays } from './stays';
 import type { Weight } from './weight';
 import type { Withholding } from './withholding';
 
@@ -15,6 +16,7 @@ type EncodedHolding = [
   weights: Weight[],
   withholdings: (readonly Withholding[])[],
   cohorts: number[],
+  stays: Stays,
 ];
 
 const NONE = -1;
@@ -39,14 +41,31 @@ function encode(holding: Holding): EncodedHolding {
       indexIn(withholdings, cohort.withheld),
     );
   }
-  const { stockTypeId, locationId = '', quantityMilli } = holding;
+  const { stockTypeId, locationId = '', quantityMilli, stays } = holding;
   const openWeighing = indexIn(weights, holding.openWeighing);
-  return [stockTypeId, locationId, quantityMilli, openWeighing, weights, withholdings, cohorts];
+  return [
+    stockTypeId,
+    locationId,
+    quantityMilli,
+    openWeighing,
+    weights,
+    withholdings,
+    cohorts,
+    stays,
+  ];
 }
 
 function decode(encoded: EncodedHolding): Holding {
-  const [stockTypeId, locationId, quantityMilli, openWeighing, weights, withholdings, numbers] =
-    encoded;
+  const [
+    stockTypeId,
+    locationId,
+    quantityMilli,
+    openWeighing,
+    weights,
+    withholdings,
+    numbers,
+    stays,
+  ] = encoded;
   const cohorts: Cohort[] = [];
   let at = 0;
   const next = (): number => numbers[at++] ?? NONE;
@@ -69,6 +88,7 @@ function decode(encoded: EncodedHolding): Holding {
     quantityMilli,
     cohorts,
     openWeighing: itemAt(weights, openWeighing),
+    stays,
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Day } from '../values/day';
 import { type Cohort, compareDrawOrder, isSamePart } from './cohort';
 import type { Place } from './entry';
+import type { Stays } from './stays';
 import type { Weight } from './weight';
 import { combineWithholdings, type Withholdings } from './withholding';
 
@@ -12,10 +13,18 @@ export interface Holding extends Place {
   cohorts: Cohort[];
   /** The latest weighing, until stock comes or goes. Another on the same day joins it. */
   openWeighing: Weight | undefined;
+  stays: Stays;
 }
 
 export function emptyHolding(stockTypeId: string, locationId: string | undefined): Holding {
-  return { stockTypeId, locationId, quantityMilli: 0, cohorts: [], openWeighing: undefined };
+  return {
+    stockTypeId,
+    locationId,
+    quantityMilli: 0,
+    cohorts: [],
+    openWeighing: undefined,
+    stays: [],
+  };
 }
 
 /** Takes from the front of the list, splitting the last cohort that it reaches. */

@@ -12,6 +12,7 @@ import {
   weigh,
   withhold,
 } from './holding';
+import { noteStay } from './stays';
 import { combineWeights, liveWeightOf, type Weight } from './weight';
 
 /** Lets a report see what each record does. Cohorts are shown with their previous weights. */
@@ -50,10 +51,15 @@ export class Ledger {
 
   /** Every holding whose balance is not zero. */
   holdings(): Holding[] {
+    return this.everHeld().filter((holding) => holding.quantityMilli !== 0);
+  }
+
+  /** What a checkpoint keeps: emptied holdings too, since they know when their stock left. */
+  everHeld(): Holding[] {
     const holdings: Holding[] = [];
     this.byStockType.forEach((locations) => {
       locations.forEach((holding) => {
-        if (holding.quantityMilli !== 0) holdings.push(holding);
+        if (holding.quantityMilli !== 0 || holding.stays.length > 0) holdings.push(holding);
       });
     });
     return holdings;
@@ -86,6 +92,7 @@ export class Ledger {
       case 'none':
         if (weight) applyWeighing(entry, holding, weight, observer);
     }
+    noteStay(holding.stays, holding.quantityMilli > 0, entry.date);
   }
 
   private move(
@@ -102,7 +109,9 @@ export class Ledger {
       moved.push(newCohort(record, quantityMilli - sumOf(moved, (part) => part.quantityMilli)));
     }
     if (weight) for (const part of moved) part.weight = weight;
-    receive(this.holding(destinationOf(record)), moved, quantityMilli);
+    const to = this.holding(destinationOf(record));
+    receive(to, moved, quantityMilli);
+    noteStay(to.stays, to.quantityMilli > 0, record.date);
   }
 
   private treat({ covers, stockTypeId, locationId, product, clearOn, date }: Treatment): void {

@@ -14,6 +14,10 @@ export interface Format {
   day(day: Day): string;
   month(day: Day): string;
   moment(timeMs: number): string;
+  /** The time of day alone. */
+  time(timeMs: number): string;
+  /** An area or a stocking rate, to about three figures: 0.25, 12.4, 1,240. */
+  measure(value: number): string;
 }
 
 export function createFormat(locale: string): Format {
@@ -42,6 +46,7 @@ export function createFormat(locale: string): Format {
     hour: 'numeric',
     minute: '2-digit',
   });
+  const times = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
 
   return {
     locale,
@@ -54,6 +59,8 @@ export function createFormat(locale: string): Format {
     day: (day) => days.format(Date.parse(day)),
     month: (day) => months.format(Date.parse(day)),
     moment: (timeMs) => moments.format(timeMs),
+    time: (timeMs) => times.format(timeMs),
+    measure: (value) => number(value, 0, [0.1, 1, 100].filter((step) => value < step).length),
   };
 }
 
