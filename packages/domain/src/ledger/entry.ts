@@ -1,4 +1,4 @@
-import type { Attachment } from '../model/attachment';
+import type { Attachment, Health } from '../model/attachment';
 import type { StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
 import { addDays, type Day } from '../values/day';
@@ -24,6 +24,9 @@ export interface Treatment extends Position {
   locationId?: string;
   product: string;
   clearOn: Day;
+  health: Health;
+  /** The record that it is attached to, if it is. */
+  recordId?: string;
 }
 
 export type Entry = StockRecord | Treatment;
@@ -63,10 +66,10 @@ export function treatmentOf(attachment: Attachment, parent?: Movement): Treatmen
   if (!health || attachment.deletedAt) return undefined;
   const { date, dayOrder, product } = health;
   const clearOn = clearDay(date, health.withholdDays);
-  const entry = { kind: 'treatment', id, date, dayOrder, product, clearOn } as const;
+  const entry = { kind: 'treatment', id, date, dayOrder, product, clearOn, health } as const;
   if (parentType === 'stockType') return { ...entry, covers: 'stockType', stockTypeId: parentId };
   if (parentType === 'location') return { ...entry, covers: 'location', locationId: parentId };
-  return parent && { ...entry, covers: 'place', ...destinationOf(parent) };
+  return parent && { ...entry, covers: 'place', recordId: parentId, ...destinationOf(parent) };
 }
 
 const LEDGER_FIELDS = [

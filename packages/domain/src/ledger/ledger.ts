@@ -23,6 +23,8 @@ export interface LedgerObserver {
   drawn?(record: StockRecord, holding: Holding, drawn: readonly Cohort[], weight?: Weight): void;
   /** Above zero is found, and below is missing. */
   counted?(record: StockRecord, differenceMilli: number): void;
+  /** Once for each holding that the treatment covers. */
+  treated?(treatment: Treatment, holding: Holding): void;
 }
 
 /** What is where, how old and how heavy, after the entries applied so far. */
@@ -68,7 +70,7 @@ export class Ledger {
   /** Entries must come in order. It never refuses one: a shortfall is a fact to be shown. */
   apply(entry: Entry, observer?: LedgerObserver): void {
     if (entry.kind === 'treatment') {
-      this.treat(entry);
+      this.treat(entry, observer);
       return;
     }
     const holding = this.holding(entry);
@@ -114,12 +116,17 @@ export class Ledger {
     noteStay(to.stays, to.quantityMilli > 0, record.date);
   }
 
-  private treat({ covers, stockTypeId, locationId, product, clearOn, date }: Treatment): void {
+  private treat(treatment: Treatment, observer?: LedgerObserver): void {
+    const { covers, stockTypeId, locationId, product, clearOn, date } = treatment;
     const added = [{ product, clearOn }];
     this.byStockType.forEach((locations, heldTypeId) => {
       if (covers !== 'location' && heldTypeId !== stockTypeId) return;
       const covered = covers === 'stockType' ? locations.values() : [locations.get(locationId)];
-      for (const holding of covered) if (holding) withhold(holding, added, date);
+      for (const holding of covered) {
+        if (!holding) continue;
+        withhold(holding, added, date);
+        observer?.treated?.(treatment, holding);
+      }
     });
   }
 

@@ -1,0 +1,40 @@
+import type { Entry } from '../ledger/entry';
+import type { Ledger, LedgerObserver } from '../ledger/ledger';
+import { forEachEntry, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import { compareNames, type Setup } from '../model/setup';
+import { isLivestock } from '../model/stock-type';
+import { addDays, type DayRange } from '../values/day';
+
+export interface RangeObserver extends LedgerObserver {
+  /** The ledger as the range begins. */
+  opened?(ledger: Ledger): void;
+  applied?(entry: Entry): void;
+}
+
+/** Shows the observer everything that happens in the range, and gives the ledger as it ends. */
+export async function replayRange(
+  source: LedgerSource,
+  range: DayRange,
+  observer: RangeObserver,
+): Promise<Ledger> {
+  const ledger = await ledgerAsAt(source, addDays(range.from, -1));
+  observer.opened?.(ledger);
+  await forEachEntry(source, range, (entry) => {
+    ledger.apply(entry, observer);
+    observer.applied?.(entry);
+  });
+  return ledger;
+}
+
+/** Livestock first, then other stock, each in name order. */
+export function inStockOrder<Row extends { stockTypeId: string }>(
+  rows: Iterable<Row>,
+  setup: Setup,
+): Row[] {
+  const rank = (row: Row): number => Number(!isLivestock(setup.stockType(row.stockTypeId)));
+  return [...rows].sort(
+    (a, b) =>
+      rank(a) - rank(b) ||
+      compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)),
+  );
+}
