@@ -4,6 +4,7 @@ import { createFormat, type Format } from '@stockbook/domain/values/format';
 import { v7 as uuidV7 } from 'uuid';
 import { readBalances } from './ledger/holdings';
 import { rebuildOutdatedLedgers } from './ledger/rebuild';
+import type { MediaFiles } from './media/media-files';
 import { type FarmCopy, liveCopies, liveCopy } from './store/farm-copy';
 import { readFarmSummary } from './store/farm-summary';
 import { readSetup, readTable } from './store/rows';
@@ -15,6 +16,7 @@ import { type FarmUpdate, HELD_TABLES, type HeldList, WorkingSet } from './store
 export interface DeviceParts {
   /** One account's database. Each account has its own, so none can reach another's farms. */
   sqlite: Sqlite;
+  mediaFiles: MediaFiles;
   now: () => number;
   randomBytes: (count: number) => Uint8Array;
   locale: string;
@@ -24,6 +26,7 @@ export interface DeviceParts {
 export interface Device {
   store: Store;
   workingSet: WorkingSet;
+  mediaFiles: MediaFiles;
   /** Names this device in the stamps of the rows that it writes. */
   writerId: string;
   format: Format;
@@ -36,6 +39,7 @@ const storedWriterId = setting<string>('writerId');
 
 export async function openDevice({
   sqlite,
+  mediaFiles,
   now,
   randomBytes,
   locale,
@@ -56,7 +60,8 @@ export async function openDevice({
     for (const farm of await liveCopies(sql)) workingSet.show(await readFarmUpdate(farm, []));
   });
   const format = createFormat(locale);
-  return { store, workingSet, writerId, format, now, today: () => localDay(now()), newId };
+  const today = (): Day => localDay(now());
+  return { store, workingSet, mediaFiles, writerId, format, now, today, newId };
 }
 
 export async function readFarmUpdate(

@@ -51,15 +51,17 @@ export function editFarm(
 }
 
 /** Takes the farm off this device alone, with whatever has not been backed up. */
-export function removeFarm(device: Device, farmId: string): Promise<void> {
-  return device.store.write(
+export async function removeFarm(device: Device, farmId: string): Promise<void> {
+  await device.store.write(
     async (sql) => {
       const farm = await findLiveCopy(sql, farmId);
       if (farm) await removeCopy(farm);
       await removeFarmSettings(sql, farmId);
+      await sql.run('DELETE FROM media WHERE farm_id = ?', [farmId]);
     },
     () => {
       device.workingSet.forget(farmId);
     },
   );
+  await device.mediaFiles.removeFarm(farmId);
 }

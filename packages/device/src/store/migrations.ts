@@ -46,12 +46,15 @@ export const MIGRATIONS: readonly string[] = [
     body TEXT NOT NULL,
     id TEXT NOT NULL AS (body ->> '$.id') STORED,
     parent_id TEXT AS (coalesce(body ->> '$.parentId', body ->> '$.rowId')) STORED,
+    media_id TEXT AS (body ->> '$.mediaId') STORED,
     treated_on TEXT AS (body ->> '$.health.date') STORED,
     day_order INTEGER AS (body ->> '$.health.dayOrder') STORED,
     deleted_at INTEGER AS (body ->> '$.deletedAt') STORED
   );
   CREATE UNIQUE INDEX rows_by_id ON farm_rows (copy, table_name, id);
   CREATE INDEX rows_by_parent ON farm_rows (copy, parent_id) WHERE parent_id IS NOT NULL;
+  CREATE INDEX rows_by_media ON farm_rows (copy, media_id)
+    WHERE media_id IS NOT NULL AND deleted_at IS NULL;
   CREATE INDEX treatments ON farm_rows (copy, treated_on, day_order)
     WHERE treated_on IS NOT NULL AND deleted_at IS NULL;
 
@@ -64,6 +67,18 @@ export const MIGRATIONS: readonly string[] = [
     refusal TEXT,
     UNIQUE (copy, table_name, row_id)
   );
+
+  -- Where the bytes of each photo or file are. It belongs to no copy, so it survives a restore.
+  CREATE TABLE media (
+    farm_id TEXT NOT NULL,
+    media_id TEXT NOT NULL,
+    -- local or failed: only here. remote: only on the server. done: both.
+    state TEXT NOT NULL,
+    tries INTEGER NOT NULL DEFAULT 0,
+    problem TEXT,
+    PRIMARY KEY (farm_id, media_id)
+  ) WITHOUT ROWID;
+  CREATE INDEX media_by_state ON media (farm_id, state);
 
   -- Derived from the records, and never backed up.
   CREATE TABLE holdings (

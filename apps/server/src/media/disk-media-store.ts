@@ -1,0 +1,111 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { id } from '@stockbook/domain/model/fields';
+import { type MediaKey, PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
+import { fileTypeFromFile } from 'file-type';
+import sharp from 'sharp';
+import type { IncomingMedia, MediaStore, StoredMedia } from './media-store';
+
+const THUMBNAIL_PIXELS = 400;
+
+function ifMissing(error: unknown): undefined {
+  if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+}
+
+async function describe(path: string): Promise<StoredMedia> {
+  const [{ size }, found] = await Promise.all([stat(path), fileTypeFromFile(path)]);
+  return {
+    type: found?.mime ?? UNKNOWN_TYPE,
+    extension: found?.ext ?? 'bin',
+    byteCount: size,
+    stream: () => createReadStream(path),
+  };
+}
+
+async function moveInto(from: string, to: string): Promise<void> {
+  await mkdir(dirname(to), { recursive: true });
+  await rename(from, to);
+}
+
+/** Undefined for a picture that is damaged, or has more pixels than sharp will decode. */
+function shrink(path: string): Promise<Buffer | undefined> {
+  return sharp(path, { autoOrient: true, failOn: 'error' })
+    .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(() => undefined);
+}
+
+/**
+ * A folder per farm under `root`. A file is written aside and then renamed, so that no reader,
+ * in this process or another, ever sees half of one.
+ */
+export function diskMediaStore(root: string): MediaStore {
+  const folderOf = (farmId: string): string => join(root, id.assert(farmId));
+  const pathOf = (key: MediaKey): string => join(folderOf(key.farmId), id.assert(key.mediaId));
+  const thumbnailOf = (key: MediaKey): string => `${pathOf(key)}.thumbnail`;
+
+  async function writeAside(
+    body: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+  ): Promise<string> {
+    const path = join(root, 'incoming', randomUUID());
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await pipeline(body, createWriteStream(path, { flush: true, mode: 0o600 }));
+      return path;
+    } catch (error) {
+      await rm(path, { force: true });
+      throw error;
+    }
+  }
+
+  async function receive(body: AsyncIterable<Uint8Array>): Promise<IncomingMedia> {
+    const hash = createHash('sha256');
+    async function* hashed(): AsyncIterable<Uint8Array> {
+      for await (const chunk of body) {
+        hash.update(chunk);
+        yield chunk;
+      }
+    }
+    const path = await writeAside(hashed());
+    const { type, byteCount } = await describe(path);
+    return {
+      type,
+      byteCount,
+      sha256: hash.digest('hex'),
+      keep: (key) => moveInto(path, pathOf(key)),
+      discard: () => rm(path, { force: true }),
+    };
+  }
+
+  const open = (key: MediaKey): Promise<StoredMedia | undefined> =>
+    describe(pathOf(key)).catch(ifMissing);
+
+  async function thumbnail(key: MediaKey): Promise<StoredMedia | undefined> {
+    const made = await describe(thumbnailOf(key)).catch(ifMissing);
+    if (made) return made;
+    // The check keeps SVG, which sharp would draw, away from its parser.
+    const isPhoto = PHOTO_TYPES.includes((await open(key))?.type ?? UNKNOWN_TYPE);
+    const small = isPhoto ? await shrink(pathOf(key)) : undefined;
+    if (!small) return undefined;
+    await rename(await writeAside([small]), thumbnailOf(key));
+    return describe(thumbnailOf(key));
+  }
+
+  return {
+    receive,
+    open,
+    thumbnail,
+    mediaIds: async (farmId) =>
+      ((await readdir(folderOf(farmId)).catch(ifMissing)) ?? []).filter((name) => id.allows(name)),
+    async remove(key) {
+      await rm(thumbnailOf(key), { force: true });
+      await rm(pathOf(key), { force: true });
+    },
+    removeFarm: (farmId) => rm(folderOf(farmId), { recursive: true, force: true }),
+  };
+}

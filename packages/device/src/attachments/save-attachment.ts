@@ -1,0 +1,110 @@
+import type { Attachment } from '@stockbook/domain/model/attachment';
+import type { Fields } from '@stockbook/domain/model/row';
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { Device } from '../device';
+import { changeFarm, type FarmChange } from '../farm-change';
+import { keepMedia, type NewMedia } from '../media/keep-media';
+import { readRow, requireRow } from '../store/rows';
+import { readAttachments } from './read-attachments';
+
+/** The record, stock type or location that an attachment is on. */
+export type Parent = Pick<Attachment, 'parentType' | 'parentId'>;
+
+const PARENT_TABLES = {
+  transaction: 'transactions',
+  stockType: 'stockTypes',
+  location: 'locations',
+} as const;
+
+/** A reconciled record still takes attachments: the lock is on its figures. */
+export async function attach(
+  change: FarmChange,
+  { parentType, parentId }: Parent,
+  fields: Omit<Fields<Attachment>, keyof Parent | 'createdAt'>,
+  id?: string,
+): Promise<Attachment> {
+  const saved = id ? await readRow(change, 'attachments', id) : undefined;
+  if (saved) return saved;
+  const parent = await requireRow(change, PARENT_TABLES[parentType], parentId);
+  if (parent.deletedAt) refuse('', 'That has been deleted, so nothing can be attached to it.');
+  const createdAt = change.device.now();
+  return change.add('attachments', { ...fields, parentType, parentId, createdAt }, id);
+}
+
+export interface PickedMedia extends NewMedia {
+  mediaType?: string;
+  /** A file's name, or a photo's caption. */
+  text?: string;
+}
+
+export function attachMedia(
+  device: Device,
+  farmId: string,
+  parent: Parent,
+  { kind, bytes, mediaType, text }: PickedMedia,
+): Promise<Attachment> {
+  return keepMedia(device, farmId, { kind, bytes }, (change, mediaId) =>
+    attach(change, parent, { kind, text, mediaId, mediaType, mediaBytes: bytes.length }),
+  );
+}
+
+function wordsOf(kind: Attachment['kind'], typed: string): string | undefined {
+  const text = typed.trim();
+  if (text || kind === 'photo') return text || undefined;
+  return refuse('text', kind === 'file' ? 'Enter a name.' : 'Write the note.');
+}
+
+/** A form passes the same `id` each time it tries, so that a double tap saves once. */
+export function attachNote(
+  device: Device,
+  farmId: string,
+  parent: Parent,
+  text: string,
+  id?: string,
+): Promise<Attachment> {
+  return changeFarm(device, farmId, (change) =>
+    attach(change, parent, { kind: 'note', text: wordsOf('note', text) }, id),
+  );
+}
+
+export function attachContact(
+  device: Device,
+  farmId: string,
+  parent: Parent,
+  contactId: string,
+): Promise<Attachment> {
+  return changeFarm(device, farmId, async (change) => {
+    await requireRow(change, 'contacts', contactId);
+    const attached = await readAttachments(change, parent.parentId);
+    const same = attached.find((attachment) => attachment.contactId === contactId);
+    return same ?? attach(change, parent, { kind: 'contact', contactId });
+  });
+}
+
+/** Changes a note's words, a file's name or a photo's caption. */
+export function editAttachmentText(
+  device: Device,
+  farmId: string,
+  id: string,
+  text: string,
+): Promise<Attachment> {
+  return changeFarm(device, farmId, async (change) => {
+    const { kind } = await requireRow(change, 'attachments', id);
+    return change.edit('attachments', id, { text: wordsOf(kind, text) });
+  });
+}
+
+/** The bytes stay, so that it can be undone. */
+export function deleteAttachment(device: Device, farmId: string, id: string): Promise<void> {
+  return changeFarm(device, farmId, (change) => change.remove('attachments', id));
+}
+
+export function undoDeleteAttachment(
+  device: Device,
+  farmId: string,
+  id: string,
+): Promise<Attachment> {
+  return changeFarm(device, farmId, (change) =>
+    change.edit('attachments', id, { deletedAt: undefined }),
+  );
+}
