@@ -1,4 +1,4 @@
-import type { StockRecord } from '../model/record';
+import type { RecordInput, StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
 import { compareEntries, destinationOf, type Place, placeKey } from './entry';
 
@@ -18,7 +18,7 @@ export interface Shortage {
 }
 
 /** Each balance that a record changes, by `placeKey`, with how. A count's is to set it. */
-export function balanceEffects(record: StockRecord): [place: string, changeMilli: number][] {
+export function balanceEffects(record: RecordInput): [place: string, changeMilli: number][] {
   const { quantityMilli } = record;
   switch (KINDS[record.kind].effect) {
     case 'in':
@@ -49,7 +49,7 @@ export class Balances {
   }
 
   /** Gives the places that it touched. */
-  apply(record: StockRecord): string[] {
+  apply(record: RecordInput): string[] {
     return balanceEffects(record).map(([place, changeMilli]) => {
       this.byPlace.set(place, (record.kind === 'count' ? 0 : this.at(place)) + changeMilli);
       return place;
