@@ -1,10 +1,13 @@
 import { orderAfter } from '@stockbook/domain/ledger/day-order';
+import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Attachment, Health } from '@stockbook/domain/model/attachment';
+import type { Day } from '@stockbook/domain/values/day';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
 import { requireRow } from '../store/rows';
+import { readLatestArrival } from './latest-arrival';
 import { attach, type Parent } from './save-attachment';
 
 export type HealthInput = Omit<Health, 'dayOrder'>;
@@ -35,17 +38,27 @@ async function healthFrom(
   };
 }
 
+/** One mob's treatment goes on the record that brought it to where it is. */
+async function parentOf(change: FarmChange, treated: Parent | Place, day: Day): Promise<Parent> {
+  if ('parentId' in treated) return treated;
+  const arrival = await readLatestArrival(change, treated, day);
+  if (!arrival) refuse('treated', 'None of that stock was there on that date.');
+  return { parentType: 'transaction', parentId: arrival.id };
+}
+
 /** A form passes the same `id` each time it tries, so that a double tap saves once. */
 export function addTreatment(
   device: Device,
   farmId: string,
-  parent: Parent,
+  treated: Parent | Place,
   input: HealthInput,
   id?: string,
 ): Promise<Attachment> {
-  return changeFarm(device, farmId, async (change) =>
-    attach(change, parent, { kind: 'health', health: await healthFrom(change, input) }, id),
-  );
+  return changeFarm(device, farmId, async (change) => {
+    const health = await healthFrom(change, input);
+    const parent = await parentOf(change, treated, health.date);
+    return attach(change, parent, { kind: 'health', health }, id);
+  });
 }
 
 export function editTreatment(

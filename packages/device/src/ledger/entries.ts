@@ -11,7 +11,7 @@ import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, selectValue } from '../store/sqlite';
 
 const RECORDS = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
-const TREATMENTS = `farm_rows INDEXED BY treatments
+export const TREATMENTS = `farm_rows INDEXED BY treatments
   WHERE copy = ?1 AND treated_on IS NOT NULL AND deleted_at IS NULL`;
 const RECLASSES = `records INDEXED BY reclasses
   WHERE copy = ?1 AND to_stock_type_id IS NOT NULL AND deleted_at IS NULL`;

@@ -1,0 +1,51 @@
+import type { PickedMedia } from '@stockbook/device/attachments/save-attachment';
+import { MOST_MEDIA_BYTES, tooLargeMessage } from '@stockbook/domain/model/media';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { type Photo, preparePhoto } from './prepare-photo';
+import { readPicked } from './read-picked';
+
+/** Read one at a time, so that twenty photos are never in memory together. */
+export interface Picked<Media extends PickedMedia = PickedMedia> {
+  load(): Promise<Media>;
+}
+
+function photosOf({ assets }: ImagePickerResult): Picked<Photo>[] {
+  return (assets ?? []).map((asset) => ({ load: () => preparePhoto(asset) }));
+}
+
+/** Each picker gives an empty list when the user backs out. */
+export async function takePhoto(): Promise<Picked<Photo>[]> {
+  if (!(await requestCameraPermissionsAsync()).granted) {
+    refuse('', 'Stock Book may not use the camera. Allow it in the phone’s Settings.');
+  }
+  return photosOf(await launchCameraAsync({ mediaTypes: 'images', quality: 0.8 }));
+}
+
+export async function choosePhotos(most = 1): Promise<Picked<Photo>[]> {
+  return photosOf(
+    await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: most > 1,
+      selectionLimit: most,
+    }),
+  );
+}
+
+export async function chooseFiles(): Promise<Picked[]> {
+  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+  return (assets ?? []).map(({ uri, name, mimeType, size = 0 }) => ({
+    async load() {
+      if (size > MOST_MEDIA_BYTES.file)
+        refuse('', `${name} is too big. ${tooLargeMessage('file')}`);
+      const bytes = await readPicked(uri);
+      return { kind: 'file', bytes, text: name, mediaType: mimeType || undefined };
+    },
+  }));
+}
