@@ -1,0 +1,24 @@
+import type { Route } from '@stockbook/protocol/route';
+import type { FastifyInstance } from 'fastify';
+import type { FeatureParts } from './feature';
+import { serveHealth } from './health/routes';
+import { createApp } from './http/create-app';
+import { routeServer } from './http/serve';
+import type { ServerParts } from './parts';
+
+export interface Server {
+  app: FastifyInstance;
+  /** Every route of the API. */
+  routes: readonly Route[];
+}
+
+export async function createServer(parts: ServerParts): Promise<Server> {
+  const app = await createApp(parts);
+  const routes: Route[] = [];
+  const serve = routeServer(app, parts, routes);
+  const feature: FeatureParts = { ...parts, app, serve, cleanUps: { farm: [], account: [] } };
+
+  serveHealth(feature);
+
+  return { app, routes };
+}

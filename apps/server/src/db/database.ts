@@ -1,0 +1,37 @@
+import { userInfo } from 'node:os';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Tables } from './tables';
+
+/** A connection pool, or a transaction on one. */
+export type Database = Kysely<Tables>;
+
+const types = new pg.TypeOverrides();
+// By default a DATE becomes local midnight, which shifts the day.
+types.setTypeParser(pg.types.builtins.DATE, String);
+// Every stored figure is a safe integer.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Names the system user as psql would. By itself pg reads only USER, which may be unset. */
+export function withDefaultUser(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  }
+  return url.href;
+}
+
+export function openDatabase(databaseUrl: string, mostConnections = 10): Database {
+  const pool = new pg.Pool({
+    connectionString: withDefaultUser(databaseUrl),
+    max: mostConnections,
+    connectionTimeoutMillis: 20_000,
+    keepAlive: true,
+    types,
+  });
+  // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
+  const carryOn = (): void => undefined;
+  pool.on('error', carryOn);
+  pool.on('connect', (client) => client.on('error', carryOn));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,17 @@
+import { type Migration, Migrator } from 'kysely';
+import { authMigration } from '../auth/tables';
+import { billingMigration } from '../billing/tables';
+import type { Database } from './database';
+
+/** Applied in the order of their names. */
+const MIGRATIONS: Record<string, Migration> = {
+  '010-auth': authMigration,
+  '020-billing': billingMigration,
+};
+
+/** Safe to run from several processes at once: the migrator takes a lock. */
+export async function migrate(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
+}

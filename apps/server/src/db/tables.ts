@@ -1,0 +1,5 @@
+import type { AuthTables } from '../auth/tables';
+import type { BillingTables } from '../billing/tables';
+
+/** Each feature declares its own tables, beside its migration. */
+export type Tables = AuthTables & BillingTables;

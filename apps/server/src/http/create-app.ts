@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { ApiError } from '@stockbook/protocol/api-error';
+import fastify, { type FastifyInstance } from 'fastify';
+import { RequestLog } from '../log/request-log';
+import type { ServerParts } from '../parts';
+import { sendError } from './errors';
+
+/** Fastify with what every request shares, and no routes yet. */
+export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: parts.log,
+    logController: new RequestLog(),
+    genReqId: () => randomUUID(),
+    trustProxy: (_address, hop) => hop < (parts.trustedProxies ?? 0),
+    requestTimeout: 10 * 60_000,
+    frameworkErrors: sendError,
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'There is nothing at this address.');
+  });
+  await app.register(helmet, {
+    // This directive would break a server that is reached over plain HTTP, on a laptop.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await app.register(cors, {
+    origin: parts.appOrigins,
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['content-disposition', 'x-request-id'],
+    maxAge: 7200,
+  });
+  await app.register(cookie);
+  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  return app;
+}

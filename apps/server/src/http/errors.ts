@@ -1,0 +1,35 @@
+import { Refusal } from '@stockbook/domain/values/refusal';
+import { ApiError } from '@stockbook/protocol/api-error';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** Gives every failure the one shape, and keeps a fault's details for the log alone. */
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, problems, retryAfterSeconds } = asApiError(error, request);
+  if (code === 'serverFault' || code === 'unavailable') {
+    request.log.error({ error }, 'Request failed');
+  }
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  void reply
+    .code(status)
+    .removeHeader('content-disposition')
+    .header('cache-control', 'no-store')
+    .type('application/json; charset=utf-8')
+    .send({ code, message, ...(problems.length > 0 && { problems }), retryAfterSeconds });
+}
+
+function asApiError(error: Error, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof Refusal) return new ApiError('invalid', error.message, error);
+
+  const { statusCode = 500, code } = error as Partial<FastifyError>;
+  if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024);
+    const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${Math.floor(kilobytes / 1024)} MB`;
+    return new ApiError('tooLarge', `This is larger than the limit of ${limit}.`);
+  }
+  if (statusCode === 415) {
+    return new ApiError('unsupportedType', 'The server does not take this type of content.');
+  }
+  if (statusCode < 500) return new ApiError('invalid', 'The request could not be read.');
+  return new ApiError('serverFault', 'Something went wrong on the server. Try again soon.');
+}

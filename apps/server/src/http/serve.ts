@@ -1,0 +1,88 @@
+import type { Readable } from 'node:stream';
+import { LIMITS } from '@stockbook/protocol/limits';
+import type { Checked, Route } from '@stockbook/protocol/route';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Caller } from '../auth/sessions';
+import type { ServerParts } from '../parts';
+import { admit, type Admitted } from './admit';
+import { checkInput } from './check-input';
+
+interface Who {
+  public: unknown;
+  user: Caller;
+  farm: Caller & { farmId: string };
+}
+
+/** A request that has been admitted and checked. */
+export type Call<Of extends Route> = Who[Of['access']] & {
+  params: Checked<Of, 'params'>;
+  query: Checked<Of, 'query'>;
+  body: Of['body'] extends 'bytes' ? Buffer : Checked<Of, 'body'>;
+  request: FastifyRequest;
+  /** For headers and redirects. The handler returns the body. */
+  reply: FastifyReply;
+};
+
+/** Text, bytes and streams go out as they are: as JSON, unless the handler set another type. */
+type Answer<Of extends Route> = Of['reply'] extends object | 'bytes'
+  ? Checked<Of, 'reply'> | string | Uint8Array | Readable
+  : unknown;
+
+export type Serve = <Of extends Route>(
+  route: Of,
+  handle: (call: Call<Of>) => Answer<Of> | Promise<Answer<Of>>,
+) => void;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    admitted: Admitted | null;
+  }
+}
+
+/** Makes the function through which every route is served, and which lists each in `routes`. */
+export function routeServer(app: FastifyInstance, parts: ServerParts, routes: Route[]): Serve {
+  app.decorateRequest('admitted', null);
+  return (route, handle) => {
+    if (route.path.includes(':farmId') && route.access !== 'farm') {
+      throw new Error(`${route.path} names a farm, so its access must be 'farm'.`);
+    }
+    routes.push(route);
+    void app.register((scope, _options, done) => {
+      if (route.body === 'bytes') takeBodiesAsBytes(scope);
+      scope.route({
+        method: route.method,
+        url: route.path,
+        bodyLimit: route.bodyLimitBytes ?? LIMITS.bodyBytes,
+        // This runs before the body is read, so a stranger cannot make the server hold one.
+        async onRequest(request, reply) {
+          reply.header('cache-control', 'no-store');
+          request.admitted = await admit(parts, route, request);
+        },
+        async handler(request, reply) {
+          const call = { ...request.admitted, ...checkedParts(route, request), request, reply };
+          const answer = await handle(call as Call<typeof route>);
+          if (reply.sent) return reply;
+          if (!route.reply) return reply.code(204).send();
+          if (!reply.hasHeader('content-type')) reply.type('application/json; charset=utf-8');
+          return answer;
+        },
+      });
+      done();
+    });
+  };
+}
+
+function checkedParts(route: Route, { params, query, body }: FastifyRequest): object {
+  return {
+    params: checkInput(route.params, params),
+    query: checkInput(route.query, query),
+    body: route.body === 'bytes' ? (body ?? Buffer.alloc(0)) : checkInput(route.body, body),
+  };
+}
+
+function takeBodiesAsBytes(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => {
+    done(null, body);
+  });
+}
