@@ -1,6 +1,7 @@
 import {
   compareEntries,
   type Entry,
+  type Position,
   type Treatment,
   treatmentOf,
 } from '@stockbook/domain/ledger/entry';
@@ -103,7 +104,7 @@ export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[s
 /** How many stored entries stand at or after a record's place in the order. It stops at 2. */
 export async function countEntriesFrom(
   { sql, copy }: FarmCopy,
-  record: StockRecord,
+  record: Position,
 ): Promise<number> {
   const fromThereOn = await sql.all(
     `SELECT 1 FROM ${RECORDS} AND (date, day_order) >= (?2, ?3)

@@ -1,17 +1,24 @@
 import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
+import { placeKey } from '@stockbook/domain/ledger/entry';
 import { shortageProblem } from '@stockbook/domain/ledger/shortage-message';
+import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
+import { needsWithholdingCheck, WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import { readRow, requireRow } from '../store/rows';
+import { readBalancesBefore } from './balances-before';
 import { shortagesAfter } from './check-stock';
 import { type CountOrder, dayOrderFor } from './day-order';
+import { lastEnteredId } from './recent-records';
 
 export interface SaveOptions {
   /** The user's answer, when the same stock was counted on the same day. */
   countOrder?: CountOrder;
+  /** The user has read the `WithholdingStop` and confirmed that the record stands. */
+  withholdingConfirmed?: boolean;
 }
 
 async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
@@ -21,12 +28,24 @@ async function checkStock(change: FarmChange, edit: RecordChange): Promise<void>
   refuseAny(shortages.map((each) => shortageProblem(each, edit, setup, change.device.format)));
 }
 
+async function checkWithholding(
+  change: FarmChange,
+  { before, after }: RecordChange,
+): Promise<void> {
+  const setup = await change.setup();
+  if (!needsWithholdingCheck(before, after, setup)) return;
+  const balances = await readBalancesBefore(change, after, before);
+  const held = balances.find(({ id }) => id === placeKey(after));
+  const withheld = held && withheldOn(held.withheldParts, after.date);
+  if (withheld) throw new WithholdingStop(after, withheld, setup, change.device.format);
+}
+
 /** Writes a new record or a new version of one, within a larger change, after every check. */
 export async function writeRecord(
   change: FarmChange,
   before: StockRecord | undefined,
   input: RecordInput,
-  { id, countOrder }: SaveOptions & { id?: string } = {},
+  { id, countOrder, withholdingConfirmed }: SaveOptions & { id?: string } = {},
 ): Promise<StockRecord> {
   const dayOrder = await dayOrderFor(change, input, before, countOrder);
   const after = change.version('transactions', before, { ...input, dayOrder }, id);
@@ -34,6 +53,7 @@ export async function writeRecord(
   const latestDay = after.date === before?.date ? after.date : change.device.today();
   refuseAny([...entryProblems(after, await change.setup(), latestDay), ...shapeProblems(after)]);
   await checkStock(change, { before, after });
+  if (!withholdingConfirmed) await checkWithholding(change, { before, after });
   await change.write('transactions', [{ before, after }]);
   return after;
 }
@@ -47,7 +67,10 @@ export function addRecord(
 ): Promise<StockRecord> {
   return changeFarm(device, farmId, async (change) => {
     const saved = options.id ? await readRow(change, 'transactions', options.id) : undefined;
-    return saved ?? writeRecord(change, undefined, input, options);
+    if (saved) return saved;
+    const record = await writeRecord(change, undefined, input, options);
+    await lastEnteredId(farmId).write(change.sql, record.id);
+    return record;
   });
 }
 

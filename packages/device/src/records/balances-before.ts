@@ -1,0 +1,42 @@
+import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
+import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
+import { Ledger } from '@stockbook/domain/ledger/ledger';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { type Day, earlierDay } from '@stockbook/domain/values/day';
+import { type Device, readFarm } from '../device';
+import { readCheckpoint } from '../ledger/checkpoints';
+import { countEntriesFrom, readEntries } from '../ledger/entries';
+import { readBalances } from '../ledger/holdings';
+import type { FarmCopy } from '../store/farm-copy';
+
+/** The point after every entry of a day. */
+export function endOfDay(date: Day): Position {
+  return { date, dayOrder: Number.MAX_SAFE_INTEGER, id: '' };
+}
+
+/** Every balance just before a point in the order, as if `edited` had never been recorded. */
+export async function readBalancesBefore(
+  farm: FarmCopy,
+  point: Position,
+  edited?: StockRecord,
+): Promise<Balance[]> {
+  if (!edited && (await countEntriesFrom(farm, point)) === 0) return readBalances(farm);
+
+  const start = await readCheckpoint(farm, earlierDay(point.date, edited?.date ?? point.date));
+  const ledger = new Ledger(start.holdings);
+  for (const entry of await readEntries(farm, { from: start.day, to: point.date })) {
+    if (entry.id !== edited?.id && compareEntries(entry, point) < 0) ledger.apply(entry);
+  }
+  return ledger.holdings().map(balanceOf);
+}
+
+/** What a form has to work with: the end of its day, or its own place there if it is an edit. */
+export function balancesForForm(
+  device: Device,
+  farmId: string,
+  date: Day,
+  edited?: StockRecord,
+): Promise<Balance[]> {
+  const point = edited?.date === date ? edited : endOfDay(date);
+  return readFarm(device, farmId, (farm) => readBalancesBefore(farm, point, edited));
+}

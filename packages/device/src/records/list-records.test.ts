@@ -1,0 +1,159 @@
+import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { recordMatcher } from '@stockbook/domain/records/filter';
+import { addDays } from '@stockbook/domain/values/day';
+import { describe, expect, test } from 'vitest';
+import { seededRandom } from '../../../../dev/seeded-random';
+import { testFarm } from '../../../../test/support/test-farm';
+import { farmSetup } from '../device';
+import { changeFarm } from '../farm-change';
+import { addNamed, editNamed } from '../setup/named-rows';
+import { listRecords } from './list-records';
+import { deleteRecord, reconcileRecord } from './save-record';
+import { listUnreconciled } from './unreconciled';
+
+async function everyPage({ device, farmId }, filter, size = 50) {
+  const found = [];
+  let after;
+  do {
+    const page = await listRecords(device, farmId, filter, { after, size });
+    found.push(...page.records);
+    after = page.next;
+  } while (after);
+  return found;
+}
+
+describe('a small farm', async () => {
+  const farm = await testFarm();
+  const { device, farmId, record } = farm;
+  const flat = await addNamed(device, farmId, 'locations', { name: 'Kōwhai Flat' });
+  const agent = await addNamed(device, farmId, 'contacts', { name: 'Hill Stock', role: 'agent' });
+  const tag = device.newId();
+  const price = { priceMode: 'total', totalCents: 100 };
+  const records = {
+    bought: await record('2025-03-01', 'purchase', 100, {
+      ...price,
+      contactId: agent.id,
+      reference: 'WB-1042',
+    }),
+    moved: await record('2025-03-02', 'transfer', 10, {
+      toLocationId: flat.id,
+      notes: 'By the TŌTARA',
+    }),
+    died: await record('2025-03-02', 'death', 1, {
+      cause: 'Bloat',
+      notes: `50% "sure" a_b\\c' OR 1=1 --`,
+    }),
+    reclassed: await record('2025-04-01', 'reclass', 5, {
+      toStockTypeId: farm.lambs,
+      customValues: { [tag]: 'Purple' },
+    }),
+    sold: await record('2025-05-01', 'sale', 5, { notes: 'Neighbour’s truck' }),
+  };
+  await reconcileRecord(device, farmId, records.bought.id);
+  await deleteRecord(
+    device,
+    farmId,
+    (await record('2025-05-02', 'death', 1, { cause: 'Bloat' })).id,
+  );
+  const namesOf = async (filter) =>
+    (await everyPage(farm, filter, 2))
+      .map(({ id }) => Object.keys(records).find((name) => records[name].id === id))
+      .join(' ');
+
+  test.each([
+    [{}, 'sold reclassed died moved bought'],
+    [{ kind: 'death' }, 'died'],
+    [{ stockTypeId: farm.lambs }, 'reclassed'],
+    [{ locationId: flat.id }, 'moved'],
+    [{ contactId: agent.id }, 'bought'],
+    [{ from: '2025-03-02', to: '2025-04-01' }, 'reclassed died moved'],
+    [{ reconciled: true }, 'bought'],
+    [{ reconciled: false }, 'sold'],
+    [{ search: 'wb-10' }, 'bought'],
+    [{ search: 'kowhai' }, 'moved'],
+    [{ search: 'totara' }, 'moved'],
+    [{ search: 'BLÖAT' }, 'died'],
+    [{ search: 'purple' }, 'reclassed'],
+    [{ search: ' ewes  hill ' }, 'bought'],
+    [{ search: 'sale' }, 'sold'],
+    [{ search: "neighbour's" }, 'sold'],
+    [{ search: '%' }, 'died'],
+    [{ search: '"sure" _b\\c' }, 'died'],
+    [{ search: "' OR 1=1 --" }, 'died'],
+    [{ search: 'quantityMilli' }, ''],
+    [{ search: 'bloat', kind: 'sale' }, ''],
+  ])('%j finds "%s"', async (filter, expected) => {
+    expect(await namesOf(filter)).toBe(expected);
+  });
+
+  test('a search follows a rename', async () => {
+    await editNamed(device, farmId, 'contacts', agent.id, { name: 'Coast Livestock' });
+    expect(await namesOf({ search: 'coast' })).toBe('bought');
+  });
+
+  test('an overlong search is refused', async () => {
+    await expect(namesOf({ search: 'a '.repeat(60) })).rejects.toThrow('100 characters');
+  });
+});
+
+test('pages of a long history hold each match once, in order, even where places in the day tie', async () => {
+  const farm = await testFarm();
+  const random = seededRandom(7);
+  const all = await changeFarm(farm.device, farm.farmId, async (change) => {
+    const rows = Array.from({ length: 9000 }, () =>
+      change.version('transactions', undefined, {
+        kind: random.chance(0.001) ? 'opening' : 'count',
+        date: addDays('2024-01-01', random.between(0, 60)),
+        dayOrder: random.between(0, 20),
+        stockTypeId: random.pick([farm.ewes, farm.lambs]),
+        quantityMilli: 1000,
+        notes: random.chance(0.002) ? 'needle' : 'hay',
+      }),
+    );
+    await change.accept(
+      'transactions',
+      rows.map((after) => ({ after })),
+    );
+    return rows.sort((a, b) => compareEntries(b, a));
+  });
+  const setup = await farmSetup(farm.device, farm.farmId);
+  const ids = (records) => records.map(({ id }) => id);
+  for (const filter of [
+    {},
+    { kind: 'opening' },
+    { search: 'needle' },
+    { stockTypeId: farm.lambs, from: '2024-01-05' },
+  ]) {
+    const expected = all.filter(recordMatcher(filter, setup));
+    expect(expected).not.toHaveLength(0);
+    expect(ids(await everyPage(farm, filter, 333))).toEqual(ids(expected));
+  }
+});
+
+test('one Reconcile list spans thirty farms, newest first', async () => {
+  const farms = [await testFarm()];
+  const { device } = farms[0];
+  while (farms.length < 30) farms.push(await testFarm(device));
+  const bought = [];
+  for (let day = 0; day < 120; day += 1) {
+    const farm = farms[day % 30];
+    bought.unshift([
+      farm.farmId,
+      (await farm.record(addDays('2025-01-01', day), 'purchase', 1)).id,
+    ]);
+  }
+
+  const found = [];
+  let after;
+  do {
+    const page = await listUnreconciled(
+      device,
+      farms.map(({ farmId }) => farmId),
+      after,
+    );
+    found.push(...page.trades.map(({ setup, record }) => [setup.farm.id, record.id]));
+    after = page.next;
+  } while (after);
+  expect(found).toEqual(bought);
+  expect((await listUnreconciled(device, [farms[3].farmId])).trades).toHaveLength(4);
+});

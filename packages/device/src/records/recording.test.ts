@@ -1,0 +1,145 @@
+import { defaultPlace } from '@stockbook/domain/records/defaults';
+import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
+import { describe, expect, test } from 'vitest';
+import { testFarm } from '../../../../test/support/test-farm';
+import { addTreatment } from '../attachments/save-treatment';
+import { balancesForForm } from './balances-before';
+import { keepDraft, readDraft } from './draft';
+import { moveWholePaddock } from './move-all';
+import { recentRecords } from './recent-records';
+import { editRecord, reconcileRecord } from './save-record';
+
+async function heldOn({ device, farmId }, date, edited?) {
+  const setup = device.workingSet.setup(farmId);
+  return (await balancesForForm(device, farmId, date, edited))
+    .map(
+      (held) =>
+        `${held.quantityMilli / 1000} ${setup.stockTypeName(held.stockTypeId)} ${setup.locationName(held.locationId)}`,
+    )
+    .sort();
+}
+
+describe('the withholding stop', () => {
+  async function treatedFarm() {
+    const farm = await testFarm();
+    await farm.record('2025-02-01', 'purchase', 21);
+    const soldFirst = await farm.record('2025-03-01', 'sale', 1);
+    const mob = { stockTypeId: farm.ewes, locationId: farm.north };
+    await addTreatment(farm.device, farm.farmId, mob, {
+      date: '2025-03-01',
+      product: 'Triple drench',
+      withholdDays: 14,
+    });
+    await farm.record('2025-03-01', 'transfer', 5, { toLocationId: farm.south });
+    return { ...farm, soldFirst };
+  }
+
+  test('follows moved animals on the day of the treatment, and names the product and clear date', async () => {
+    const farm = await treatedFarm();
+    const sell = (options) =>
+      farm.record('2025-03-01', 'sale', 5, { locationId: farm.south }, options);
+    await expect(sell({})).rejects.toThrow(
+      'Ewes at South are under withholding. Triple drench: clear on 16 Mar 2025.',
+    );
+    expect(await heldOn(farm, '2025-03-01')).toEqual(['15 Ewes North', '5 Ewes South']);
+    await sell({ withholdingConfirmed: true });
+    expect(await heldOn(farm, '2025-03-01')).toEqual(['15 Ewes North']);
+  });
+
+  test('stops a home kill until the clear date, back-dated or not, and never a death', async () => {
+    const { record } = await treatedFarm();
+    await record('2025-03-16', 'used', 1);
+    await record('2025-06-01', 'sale', 1);
+    await record('2025-03-15', 'death', 1);
+    await expect(record('2025-03-15', 'used', 1)).rejects.toThrow(WithholdingStop);
+  });
+
+  test('asks again only when an edit sends other animals, or more', async () => {
+    const { device, farmId, record, soldFirst } = await treatedFarm();
+    await editRecord(device, farmId, soldFirst.id, { quantityMilli: 2000 });
+    await expect(editRecord(device, farmId, soldFirst.id, { date: '2025-03-02' })).rejects.toThrow(
+      WithholdingStop,
+    );
+    const sale = await record('2025-03-05', 'sale', 2, {}, { withholdingConfirmed: true });
+    await expect(editRecord(device, farmId, sale.id, { quantityMilli: 3000 })).rejects.toThrow(
+      WithholdingStop,
+    );
+    await reconcileRecord(device, farmId, sale.id, { priceMode: 'total', totalCents: 30_000 });
+  });
+});
+
+test('a form sees the stock as at its date, without the record that it edits', async () => {
+  const farm = await testFarm();
+  await farm.record('2025-03-01', 'purchase', 20);
+  const move = await farm.record('2025-05-01', 'transfer', 20, { toLocationId: farm.south });
+  expect(await heldOn(farm, '2025-04-15')).toEqual(['20 Ewes North']);
+  expect(await heldOn(farm, '2025-05-01')).toEqual(['20 Ewes South']);
+  expect(await heldOn(farm, '2025-05-01', move)).toEqual(['20 Ewes North']);
+  expect(await heldOn(farm, '2025-08-01', move)).toEqual(['20 Ewes North']);
+});
+
+test('a whole paddock moves together or not at all, and leaves the diesel', async () => {
+  const farm = await testFarm();
+  await farm.record('2025-03-01', 'opening', 20);
+  await farm.record('2025-03-01', 'birth', 30, { stockTypeId: farm.lambs });
+  await farm.record('2025-03-01', 'opening', 9.5, { stockTypeId: farm.diesel });
+  await farm.record('2025-04-01', 'death', 1, { stockTypeId: farm.lambs });
+  const move = (date, more = {}) =>
+    moveWholePaddock(farm.device, farm.farmId, {
+      date,
+      locationId: farm.north,
+      toLocationId: farm.south,
+      ...more,
+    });
+
+  await expect(move('2025-03-15')).rejects.toThrow('Lambs cannot all move. Only 29 on hand');
+  await expect(move('2025-04-02', { toLocationId: farm.north })).rejects.toThrow('two different');
+  expect(await heldOn(farm, '2025-04-02')).toEqual([
+    '20 Ewes North',
+    '29 Lambs North',
+    '9.5 Diesel North',
+  ]);
+  await move('2025-04-02');
+  expect(await heldOn(farm, '2025-04-02')).toEqual([
+    '20 Ewes South',
+    '29 Lambs South',
+    '9.5 Diesel North',
+  ]);
+  await expect(move('2025-04-02')).rejects.toThrow('no livestock to move');
+});
+
+test('a new record starts where the last one entered left its stock, if that suits its kind', async () => {
+  const { device, farmId, record, ...ids } = await testFarm();
+  const placeFor = async (kind, given = {}) =>
+    defaultPlace(kind, given, {
+      setup: device.workingSet.setup(farmId),
+      recent: await recentRecords(device, farmId),
+      balances: device.workingSet.list(farmId, 'balances'),
+    });
+  const at = (stockType, location) => ({ stockTypeId: ids[stockType], locationId: ids[location] });
+
+  expect(await placeFor('sale')).toEqual({});
+  await record('2025-03-01', 'opening', 20);
+  await record('2025-06-01', 'opening', 50, { stockTypeId: ids.steers });
+  await record('2025-04-01', 'transfer', 5, { toLocationId: ids.south });
+  expect(await placeFor('death')).toEqual(at('ewes', 'south'));
+  expect(await placeFor('sale', { stockTypeId: ids.steers })).toEqual(at('steers', 'north'));
+  expect(await placeFor('produced')).toEqual(at('diesel', 'nowhere'));
+  await record('2025-07-01', 'sale', 50, { stockTypeId: ids.steers });
+  expect(await placeFor('sale')).toEqual(at('ewes', 'south'));
+  expect(await placeFor('purchase')).toEqual(at('steers', 'north'));
+});
+
+test('a draft lasts until its record is saved, and saving it twice makes one record', async () => {
+  const farm = await testFarm();
+  const { device, farmId } = farm;
+  const draft = { recordId: device.newId(), values: { quantity: '12' } };
+  await keepDraft(device, farmId, 'birth', draft);
+  expect(await readDraft(device, farmId, 'birth')).toEqual(draft);
+  expect(await readDraft(device, farmId, 'sale')).toBeUndefined();
+
+  const save = () => farm.record('2025-03-01', 'birth', 12, {}, { id: draft.recordId });
+  await Promise.all([save(), save()]);
+  expect(await readDraft(device, farmId, 'birth')).toBeUndefined();
+  expect(await heldOn(farm, '2025-03-01')).toEqual(['12 Ewes North']);
+});

@@ -1,0 +1,50 @@
+import { destinationOf, type Place, placeKey } from '../ledger/entry';
+import type { RecordKind, StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import type { StockType } from '../model/stock-type';
+import { KINDS } from './kinds';
+
+export function suitsKind(stockType: StockType, kind: RecordKind): boolean {
+  return (KINDS[kind].onlyFor ?? stockType.category) === stockType.category;
+}
+
+export interface DefaultSources {
+  setup: Setup;
+  /** The last one entered comes first. */
+  recent: readonly StockRecord[];
+  balances: readonly (Place & { quantityMilli: number })[];
+}
+
+/**
+ * Where a new record most likely happens: where the last one left its stock, or else where most
+ * is held. Whatever `given` names is kept, and only an arrival is pointed at an empty place.
+ */
+export function defaultPlace(
+  kind: RecordKind,
+  given: Partial<Place>,
+  { setup, recent, balances }: DefaultSources,
+): Partial<Place> {
+  const stockTypes = setup.stockTypes.filter((each) => !each.archived && suitsKind(each, kind));
+  const locations = setup.locations.filter((each) => !each.archived);
+  const held = balances
+    .filter(({ quantityMilli }) => quantityMilli > 0)
+    .sort((a, b) => b.quantityMilli - a.quantityMilli);
+  const heldKeys = new Set(held.map(placeKey));
+  const fits = (place: Place): boolean =>
+    stockTypes.some(({ id }) => id === place.stockTypeId) &&
+    (given.stockTypeId ?? place.stockTypeId) === place.stockTypeId &&
+    (given.locationId ?? place.locationId) === place.locationId &&
+    (heldKeys.has(placeKey(place)) ||
+      (KINDS[kind].effect === 'in' && locations.some(({ id }) => id === place.locationId)));
+
+  // "Used" after a day's sheep work is far more often hay or diesel than a home kill.
+  const likely = kind === 'used' ? recent.filter((record) => record.kind === kind) : [];
+  const best = [...[...likely, ...recent].map(destinationOf), ...held].find(fits);
+  if (best) return { stockTypeId: best.stockTypeId, locationId: best.locationId };
+  const onlyOne = (rows: { id: string }[]): string | undefined =>
+    rows.length === 1 ? rows[0]?.id : undefined;
+  return {
+    stockTypeId: given.stockTypeId ?? onlyOne(stockTypes),
+    locationId: given.locationId ?? onlyOne(locations),
+  };
+}

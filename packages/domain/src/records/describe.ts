@@ -1,0 +1,99 @@
+import type { RecordInput, RecordKind } from '../model/record';
+import type { Setup } from '../model/setup';
+import { isLivestock, type StockType, unitOf } from '../model/stock-type';
+import { priceFigures, tradeAmounts } from '../pricing/price';
+import type { Format } from '../values/format';
+import { KINDS } from './kinds';
+
+/** A record as one row of a list. */
+export interface RecordWords {
+  /** "Sold 200 Lambs", "Used 180 bales of Hay" */
+  title: string;
+  /** "South · Hill Stock Sales · WB-1311". It can be empty. */
+  detail: string;
+  /** A priced trade's net amount. */
+  amount?: string;
+}
+
+const TITLES: Record<RecordKind, (stock: string) => string> = {
+  purchase: (stock) => `Bought ${stock}`,
+  sale: (stock) => `Sold ${stock}`,
+  birth: (stock) => `${stock} born`,
+  death: (stock) => `${stock} died`,
+  transfer: (stock) => `Moved ${stock}`,
+  weighing: (stock) => `Weighed ${stock}`,
+  opening: (stock) => `Started with ${stock}`,
+  reclass: (stock) => `Reclassed ${stock}`,
+  count: (stock) => `Counted ${stock}`,
+  produced: (stock) => `Produced ${stock}`,
+  used: (stock) => `Used ${stock}`,
+};
+
+/** Livestock that is "used" has been killed for the house or the dogs. */
+export function isHomeKill(kind: RecordKind, stockType: StockType | undefined): boolean {
+  return kind === 'used' && isLivestock(stockType);
+}
+
+export function kindLabel(kind: RecordKind, stockType: StockType | undefined): string {
+  return isHomeKill(kind, stockType) ? 'Home kill' : KINDS[kind].label;
+}
+
+/** "20 head", "962.5 L" */
+export function describeQuantity(
+  quantityMilli: number,
+  stockType: StockType | undefined,
+  format: Format,
+): string {
+  return `${format.quantity(quantityMilli)} ${unitOf(stockType)}`;
+}
+
+/** What a count finds, against the balance just before it: "7 missing", "37.5 L found". */
+export function describeCountDifference(
+  differenceMilli: number,
+  stockType: StockType | undefined,
+  format: Format,
+): string {
+  if (differenceMilli === 0) return 'Matches the book';
+  const size = Math.abs(differenceMilli);
+  const amount = isLivestock(stockType)
+    ? format.quantity(size)
+    : describeQuantity(size, stockType, format);
+  return `${amount} ${differenceMilli < 0 ? 'missing' : 'found'}`;
+}
+
+export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
+  const stockType = setup.stockType(record.stockTypeId);
+  const name = setup.stockTypeName(record.stockTypeId);
+  // "Hay bales" counted in bales needs no "bales of".
+  const namesUnit = name.toLowerCase().split(' ').includes(unitOf(stockType).toLowerCase());
+  const stock =
+    stockType?.category === 'other' && !namesUnit
+      ? `${describeQuantity(record.quantityMilli, stockType, format)} of ${name}`
+      : `${format.quantity(record.quantityMilli)} ${name}`;
+  return isHomeKill(record.kind, stockType) ? `Home kill of ${stock}` : TITLES[record.kind](stock);
+}
+
+function describePlaces({ kind, locationId, toLocationId }: RecordInput, setup: Setup): string {
+  if (KINDS[kind].effect === 'move' && toLocationId !== locationId) {
+    return `${setup.locationName(locationId)} to ${setup.locationName(toLocationId)}`;
+  }
+  return locationId ? setup.locationName(locationId) : '';
+}
+
+export function describeRecord(record: RecordInput, setup: Setup, format: Format): RecordWords {
+  const { currency, weightUnit } = setup.farm;
+  const averageWeight = record.kind === 'weighing' && priceFigures(record).averageWeight;
+  const parts = [
+    record.toStockTypeId && `Now ${setup.stockTypeName(record.toStockTypeId)}`,
+    averageWeight && `${format.weight(averageWeight, weightUnit)} average`,
+    describePlaces(record, setup),
+    record.cause,
+    setup.contact(record.contactId)?.name,
+    record.reference,
+  ];
+  return {
+    title: recordTitle(record, setup, format),
+    detail: parts.filter(Boolean).join(' · '),
+    amount: record.priceMode && format.money(tradeAmounts(record).netCents, currency),
+  };
+}

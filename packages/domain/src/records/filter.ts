@@ -1,0 +1,81 @@
+import { type } from 'arktype';
+import { day, id, text } from '../model/fields';
+import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import { searchKey, searchWords } from '../values/search';
+import { isTrade, KINDS } from './kinds';
+
+export const SEARCH_LENGTH = 100;
+
+/** Every part that is given must hold. A type or location matches at either end of a move. */
+export const recordFilterSchema = type({
+  'kind?': type.enumerated(...RECORD_KINDS),
+  'stockTypeId?': id,
+  'locationId?': id,
+  'contactId?': id,
+  'from?': day,
+  'to?': day,
+  /** Only purchases and sales are one or the other. */
+  'reconciled?': 'boolean',
+  'search?': text(SEARCH_LENGTH),
+});
+
+export type RecordFilter = typeof recordFilterSchema.infer;
+
+/** One word of a search, with everything whose name has it. */
+export interface SearchTerm {
+  word: string;
+  kinds: RecordKind[];
+  stockTypeIds: string[];
+  locationIds: string[];
+  contactIds: string[];
+}
+
+export function searchTerms(search: string | undefined, setup: Setup): SearchTerm[] {
+  return searchWords(search ?? '').map((word) => {
+    const named = (rows: readonly { id: string; name: string }[]): string[] =>
+      rows.filter(({ name }) => searchKey(name).includes(word)).map((row) => row.id);
+    return {
+      word,
+      kinds: RECORD_KINDS.filter((kind) => searchKey(KINDS[kind].label).startsWith(word)),
+      stockTypeIds: named(setup.stockTypes),
+      locationIds: named(setup.locations),
+      contactIds: named(setup.contacts),
+    };
+  });
+}
+
+function hasTerm(record: StockRecord, term: SearchTerm): boolean {
+  const { reference, notes, cause, customValues = {} } = record;
+  const among = (ids: string[], ...own: (string | undefined)[]): boolean =>
+    ids.some((each) => own.includes(each));
+  return (
+    term.kinds.includes(record.kind) ||
+    among(term.stockTypeIds, record.stockTypeId, record.toStockTypeId) ||
+    among(term.locationIds, record.locationId, record.toLocationId) ||
+    among(term.contactIds, record.contactId) ||
+    searchKey([reference, notes, cause, ...Object.values(customValues)].join(' ')).includes(
+      term.word,
+    )
+  );
+}
+
+/** The definition of a filter. A query may narrow the candidates first, but this has the last word. */
+export function recordMatcher(
+  filter: RecordFilter,
+  setup: Setup,
+): (record: StockRecord) => boolean {
+  const { kind, stockTypeId, locationId, contactId, from, to, reconciled } = filter;
+  const terms = searchTerms(filter.search, setup);
+  return (record) =>
+    !record.deletedAt &&
+    (!kind || record.kind === kind) &&
+    (!stockTypeId || record.stockTypeId === stockTypeId || record.toStockTypeId === stockTypeId) &&
+    (!locationId || record.locationId === locationId || record.toLocationId === locationId) &&
+    (!contactId || record.contactId === contactId) &&
+    (!from || record.date >= from) &&
+    (!to || record.date <= to) &&
+    (reconciled === undefined ||
+      (isTrade(record.kind) && Boolean(record.reconciledAt) === reconciled)) &&
+    terms.every((term) => hasTerm(record, term));
+}
