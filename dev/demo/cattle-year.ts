@@ -1,0 +1,108 @@
+import { addDays } from '@stockbook/domain/values/day';
+import { eachMonth } from './calendar';
+import { averaging, type Diary, type Job } from './diary';
+import { SALEYARDS, sellAtYards, sellToWorks } from './dockets';
+
+const REPLACEMENTS = 24;
+const STEER = { carcassKg: 292, perKg: 6.1, levy: 5.2 };
+
+function calve(diary: Diary, share: number): Promise<void> {
+  const calves = diary.roughly(diary.total('Cows') * share, 0.05);
+  return diary.record('birth', calves, 'Calves', { at: diary.mobs('Cows')[0]?.at });
+}
+
+async function shiftHerd(diary: Diary): Promise<void> {
+  await diary.rotate('Cows', ['Back Block', 'Top Hill', 'Long Gully']);
+  await diary.muster('Calves', diary.mobs('Cows')[0]?.at ?? 'Back Block');
+}
+
+async function wean(diary: Diary): Promise<void> {
+  await diary.weigh('Calves', 228, { notes: 'Weaning' });
+  await diary.reclass(
+    diary.total('Heifers'),
+    'Heifers',
+    'Cows',
+    diary.mobs('Cows')[0]?.at ?? 'Back Block',
+  );
+  await diary.reclass(REPLACEMENTS, 'Calves', 'Heifers', 'Cabbage Tree');
+}
+
+function buySteers(diary: Diary): Promise<void> {
+  const { Breed, 'TB test': tbTest } = diary.farm.customFields;
+  return diary.trade('purchase', diary.roughly(84), 'Steers', {
+    ...SALEYARDS,
+    at: 'River Terrace',
+    ageMonths: 11,
+    priceMode: 'perKg',
+    pricePerWeightE4: diary.priceE4(3.45, 0.01),
+    ...averaging(diary.about(305, 0.015)),
+    fees: [{ label: 'Freight', basis: 'amount', valueE4: diary.priceE4(850, 10) }],
+    customValues: { [Breed]: 'Angus × Hereford', [tbTest]: addDays(diary.date, -19) },
+  });
+}
+
+async function replaceBull(diary: Diary): Promise<void> {
+  await sellToWorks(diary, 1, 'Bulls', { ...STEER, carcassKg: 480, perKg: 5.6 });
+  await diary.trade('purchase', 1, 'Bulls', {
+    contact: 'Black Creek Angus',
+    series: 'LOT',
+    ageMonths: 21,
+    priceMode: 'total',
+    totalCents: diary.priceE4(8500, 250) / 100,
+  });
+}
+
+const STEER_WEIGHTS = {
+  '09-18': 334,
+  '10-23': 378,
+  '11-27': 423,
+  '12-30': 458,
+  '02-09': 492,
+  '03-24': 528,
+};
+
+export const CATTLE_YEAR: Job[] = [
+  [eachMonth([17], [1, 2, 3, 5, 6, 7, 8, 11, 12]), shiftHerd],
+  [
+    eachMonth([5, 19]),
+    (diary) => diary.rotate('Steers', ['River Terrace', 'Cabbage Tree', 'Airstrip']),
+  ],
+  ['08-14', buySteers],
+  ...Object.entries(STEER_WEIGHTS).map(([day, kg]): Job => [
+    day,
+    (diary) => diary.weigh('Steers', kg),
+  ]),
+  ['09-14 10-20', (diary) => calve(diary, 0.16)],
+  ['09-26 10-07', (diary) => calve(diary, 0.3)],
+  ['09-29', (diary) => diary.lose(1, 'Cows', 'Grass staggers')],
+  ['10-11', (diary) => diary.lose(2, 'Calves', 'Scours')],
+  ['10-29', (diary) => diary.lose(1, 'Steers', 'Bloat')],
+  ['12-02', (diary) => diary.weigh('Calves', 104, { notes: 'Calf marking' })],
+  [
+    '12-03 12-17 01-17',
+    (diary) => diary.muster('Bulls', diary.mobs('Cows')[0]?.at ?? 'Back Block'),
+  ],
+  ['02-05', (diary) => diary.muster('Bulls', 'House Paddock')],
+  ['11-12', (diary) => diary.weigh('Heifers', 335)],
+  ['04-07', wean],
+  [
+    '04-16',
+    (diary) =>
+      sellAtYards(diary, diary.total('Calves'), 'Calves', {
+        ...diary.perHead(790, 5),
+        notes: 'Weaner fair',
+      }),
+  ],
+  ['04-22', (diary) => sellToWorks(diary, diary.roughly(42), 'Steers', STEER)],
+  ['05-27', (diary) => sellToWorks(diary, diary.total('Steers'), 'Steers', STEER)],
+  [
+    '05-08',
+    (diary) =>
+      sellToWorks(diary, diary.roughly(20), 'Cows', { ...STEER, carcassKg: 255, perKg: 4.3 }),
+  ],
+  ['06-09', replaceBull],
+  [
+    '06-30',
+    (diary) => diary.record('count', diary.total('Cows'), 'Cows', { notes: 'Balance date muster' }),
+  ],
+];

@@ -1,0 +1,148 @@
+import type { Device } from '@stockbook/device/device';
+import { addRecord } from '@stockbook/device/records/save-record';
+import type { RecordInput, RecordKind } from '@stockbook/domain/model/record';
+import { addDays, type Day, daysBetween } from '@stockbook/domain/values/day';
+import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
+import { seededRandom } from '../seeded-random';
+import type { ContactName, DemoFarm, LocationName, StockName } from './demo-setup';
+
+/** Trades newer than this still wait for their dockets. */
+const DOCKET_DAYS = 40;
+
+export type Extras = Partial<RecordInput>;
+
+/** What is done each year on each of these days, given as MM-DD with spaces between. */
+export type Job = [days: string, work: (diary: Diary) => Promise<void>];
+
+export function averaging(kg: number): Extras {
+  return { averageWeightMilli: Math.round(kg * 10) * 100 };
+}
+
+/** Writes the demo farm's records in a farmer's terms, one day after another. */
+export class Diary {
+  /** Years since the first, by which prices drift upward. */
+  season = 0;
+  private readonly random = seededRandom(1);
+  private docket = 1040;
+
+  constructor(
+    private readonly device: Device,
+    readonly farm: DemoFarm,
+    public date: Day,
+  ) {}
+
+  /** The figure, give or take a share of it. The same on every run. */
+  about(figure: number, share = 0.04): number {
+    return figure * (1 + (share * this.random.between(-1000, 1000)) / 1000);
+  }
+
+  roughly(count: number, share = 0.1): number {
+    return Math.max(1, Math.round(this.about(count, share)));
+  }
+
+  /** Where a stock type is now, the largest mob first. */
+  mobs(stock: StockName): { at: LocationName; quantity: number }[] {
+    const balances = this.device.workingSet.list(this.farm.farmId, 'balances');
+    const held = balances.filter(({ stockTypeId }) => stockTypeId === this.farm.stockTypes[stock]);
+    return Object.entries(this.farm.locations)
+      .flatMap(([at, id]) => {
+        const here = held.find(({ locationId }) => locationId === id);
+        return here ? { at: at as LocationName, quantity: here.quantityMilli / ONE_MILLI } : [];
+      })
+      .sort((a, b) => b.quantity - a.quantity);
+  }
+
+  total(stock: StockName): number {
+    return sumOf(this.mobs(stock), (mob) => mob.quantity);
+  }
+
+  /** It happens where the largest mob is, unless `at` says otherwise. */
+  async record(
+    kind: RecordKind,
+    quantity: number,
+    stock: StockName,
+    { at = this.mobs(stock)[0]?.at, ...extras }: Extras & { at?: LocationName } = {},
+  ): Promise<void> {
+    await addRecord(this.device, this.farm.farmId, {
+      kind,
+      date: this.date,
+      stockTypeId: this.farm.stockTypes[stock],
+      locationId: at && this.farm.locations[at],
+      quantityMilli: Math.round(quantity * ONE_MILLI),
+      ...extras,
+    });
+  }
+
+  trade(
+    kind: 'purchase' | 'sale',
+    quantity: number,
+    stock: StockName,
+    {
+      contact,
+      series,
+      ...extras
+    }: Extras & { contact: ContactName; series: string; at?: LocationName },
+  ): Promise<void> {
+    this.docket += this.roughly(23, 0.8);
+    const settled = daysBetween(this.date, this.device.today()) > DOCKET_DAYS;
+    return this.record(kind, quantity, stock, {
+      contactId: this.farm.contacts[contact],
+      reference: `${series}-${this.docket}`,
+      reconciledAt: settled ? Date.parse(addDays(this.date, 9)) : undefined,
+      ...extras,
+    });
+  }
+
+  move(head: number, stock: StockName, at: LocationName, to: LocationName): Promise<void> {
+    return this.record('transfer', head, stock, { at, toLocationId: this.farm.locations[to] });
+  }
+
+  /** Brings every mob of a stock type together. */
+  async muster(stock: StockName, to: LocationName): Promise<void> {
+    for (const { at, quantity } of this.mobs(stock)) {
+      if (at !== to) await this.move(quantity, stock, at, to);
+    }
+  }
+
+  /** Shifts a mob to the next paddock of its round. */
+  rotate(stock: StockName, round: [LocationName, ...LocationName[]]): Promise<void> {
+    const now = round.findIndex((paddock) => paddock === this.mobs(stock)[0]?.at);
+    return this.muster(stock, round[now + 1] ?? round[0]);
+  }
+
+  reclass(
+    head: number,
+    stock: StockName,
+    as: StockName,
+    to: LocationName,
+    extras?: Extras,
+  ): Promise<void> {
+    return this.record('reclass', head, stock, {
+      toStockTypeId: this.farm.stockTypes[as],
+      toLocationId: this.farm.locations[to],
+      ...extras,
+    });
+  }
+
+  /** Runs a sample of each mob over the scales. */
+  async weigh(stock: StockName, kg: number, extras?: Extras): Promise<void> {
+    for (const { at, quantity } of this.mobs(stock)) {
+      const weight = averaging(this.about(kg, 0.015));
+      await this.record('weighing', Math.min(quantity, 120), stock, { at, ...weight, ...extras });
+    }
+  }
+
+  lose(head: number, stock: StockName, cause: string): Promise<void> {
+    return this.record('death', this.roughly(head, 0.4), stock, { cause });
+  }
+
+  /** This season's price for something that cost `dollars` in the first, to the nearest `step`. */
+  priceE4(dollars: number, step: number): number {
+    const price = this.about(dollars * (1 + 0.07 * this.season));
+    return Math.round(price / step) * Math.round(step * 10_000);
+  }
+
+  perHead(dollars: number, step = 0.5): Extras {
+    return { priceMode: 'perHead', pricePerHeadE4: this.priceE4(dollars, step) };
+  }
+}
