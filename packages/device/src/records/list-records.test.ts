@@ -67,6 +67,8 @@ describe('a small farm', async () => {
     [{ locationId: flat.id }, 'moved'],
     [{ contactId: agent.id }, 'bought'],
     [{ from: '2025-03-02', to: '2025-04-01' }, 'reclassed died moved'],
+    [{ contactId: 'none' }, 'sold reclassed died moved'],
+    [{ locationId: 'none' }, ''],
     [{ reconciled: true }, 'bought'],
     [{ reconciled: false }, 'sold'],
     [{ search: 'wb-10' }, 'bought'],

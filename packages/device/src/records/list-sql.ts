@@ -1,6 +1,11 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { type RecordFilter, type SearchTerm, searchTerms } from '@stockbook/domain/records/filter';
+import {
+  NONE,
+  type RecordFilter,
+  type SearchTerm,
+  searchTerms,
+} from '@stockbook/domain/records/filter';
 import { UNRECONCILED } from '../store/farm-summary';
 import type { SqlValue } from '../store/sqlite';
 
@@ -61,7 +66,7 @@ export function narrowing(filter: RecordFilter, setup: Setup): Clause {
     kind && clause('kind = ?', kind),
     stockTypeId && clause('? IN (stock_type_id, to_stock_type_id)', stockTypeId),
     reconciled && clause('reconciled_at IS NOT NULL'),
-    ...[locationId, contactId].map((id) => id && clause('body GLOB ?', `*${id}*`)),
+    ...[locationId, contactId].map((id) => id && id !== NONE && clause('body GLOB ?', `*${id}*`)),
     ...searchTerms(search, setup).map(mayHave),
   ]);
 }

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { destinationOf } from '../ledger/entry';
 import { day, id, text } from '../model/fields';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
@@ -7,12 +8,15 @@ import { isTrade, KINDS } from './kinds';
 
 export const SEARCH_LENGTH = 100;
 
+/** In place of an id: records at the implicit place, or with no contact. */
+export const NONE = 'none';
+
 /** Every part that is given must hold. A type or location matches at either end of a move. */
 export const recordFilterSchema = type({
   'kind?': type.enumerated(...RECORD_KINDS),
   'stockTypeId?': id,
-  'locationId?': id,
-  'contactId?': id,
+  'locationId?': id.or(type.unit(NONE)),
+  'contactId?': id.or(type.unit(NONE)),
   'from?': day,
   'to?': day,
   /** Only purchases and sales are one or the other. */
@@ -71,8 +75,9 @@ export function recordMatcher(
     !record.deletedAt &&
     (!kind || record.kind === kind) &&
     (!stockTypeId || record.stockTypeId === stockTypeId || record.toStockTypeId === stockTypeId) &&
-    (!locationId || record.locationId === locationId || record.toLocationId === locationId) &&
-    (!contactId || record.contactId === contactId) &&
+    (!locationId ||
+      [record, destinationOf(record)].some((end) => (end.locationId ?? NONE) === locationId)) &&
+    (!contactId || (record.contactId ?? NONE) === contactId) &&
     (!from || record.date >= from) &&
     (!to || record.date <= to) &&
     (reconciled === undefined ||
