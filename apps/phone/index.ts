@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { platformServices } from '@/services/platform-services';
+import { start } from '@/start';
+
+start(platformServices());

@@ -1,0 +1,18 @@
+import { Toaster } from 'burnt/web';
+import type { ReactElement } from 'react';
+import { FONTS, RADIUS, useColours } from '@/ui/theme';
+
+export function ToastHost(): ReactElement {
+  const colours = useColours();
+  const style = {
+    background: colours.ink,
+    color: colours.ground,
+    border: 'none',
+    borderRadius: RADIUS,
+    fontFamily: FONTS.semibold,
+    fontSize: 17,
+    // It lies over the top of the screen, whose buttons must still take a tap.
+    pointerEvents: 'none',
+  } as const;
+  return <Toaster position="top-center" visibleToasts={1} toastOptions={{ style }} />;
+}

@@ -1,0 +1,30 @@
+import type { HeldList, HeldRows } from '@stockbook/device/store/working-set';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { createContext } from 'react';
+import { useWorkingSet } from './device';
+import { useProvided } from './provided';
+
+export interface OpenFarm {
+  farmId: string;
+  setup: Setup;
+}
+
+type SwitchFarm = (farmId: string) => Promise<void>;
+
+export const FarmContext = createContext<OpenFarm | undefined>(undefined);
+export const SwitchFarmContext = createContext<SwitchFarm | undefined>(undefined);
+
+export function useFarm(): OpenFarm {
+  return useProvided(FarmContext, 'an open farm');
+}
+
+/** Makes another farm the open one, now and at the next start. It does not navigate. */
+export function useSwitchFarm(): SwitchFarm {
+  return useProvided(SwitchFarmContext, 'a signed-in account');
+}
+
+/** One of the open farm's small tables, deleted rows included, or its current balances. */
+export function useHeld<List extends HeldList>(list: List): readonly HeldRows[List][] {
+  const { farmId } = useFarm();
+  return useWorkingSet((workingSet) => workingSet.list(farmId, list));
+}

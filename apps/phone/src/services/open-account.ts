@@ -1,0 +1,40 @@
+import { type Device, openDevice, openFarm } from '@stockbook/device/device';
+import { setting } from '@stockbook/device/store/settings';
+import type { Services } from './services';
+import { createSignal, type Watched } from './signal';
+
+export interface OpenAccount {
+  device: Device;
+  farmId: Watched<string | undefined>;
+  switchFarm: (farmId: string) => Promise<void>;
+}
+
+const lastFarmId = setting<string>('lastFarmId');
+
+/** Opens the account's own database, and the farm that it last had open. */
+export async function openAccount(services: Services, accountId: string): Promise<OpenAccount> {
+  const sqlite = await services.openSqlite(accountId);
+  try {
+    const mediaFiles = services.openMediaFiles(accountId);
+    return await withLastFarm(await openDevice({ ...services, sqlite, mediaFiles }));
+  } catch (error) {
+    await sqlite.close();
+    throw error;
+  }
+}
+
+async function withLastFarm(device: Device): Promise<OpenAccount> {
+  const held = device.workingSet.farms().map(({ farm }) => farm.id);
+  const last = await device.store.read((sql) => lastFarmId.read(sql));
+  const first = held.length === 1 ? held[0] : held.find((id) => id === last);
+  if (first) await openFarm(device, first);
+
+  const farmId = createSignal(first);
+  const switchFarm = async (id: string): Promise<void> => {
+    await openFarm(device, id);
+    // A full disk must not stop anyone from looking at a farm.
+    await device.store.write((sql) => lastFarmId.write(sql, id)).catch(() => undefined);
+    farmId.set(id);
+  };
+  return { device, farmId, switchFarm };
+}

@@ -1,0 +1,22 @@
+import type { DeviceParts } from '@stockbook/device/device';
+import type { Sqlite } from '@stockbook/device/store/sqlite';
+import { createContext } from 'react';
+import { useProvided } from './provided';
+import type { Watched } from './signal';
+
+/** `wifi` is any connection but mobile data. */
+export type Connection = 'offline' | 'cellular' | 'wifi';
+
+/** What the app needs from the world outside it. An entry point hands these to `start`. */
+export interface Services extends Omit<DeviceParts, 'sqlite' | 'mediaFiles'> {
+  serverUrl: string;
+  openSqlite: (accountId: string) => Promise<Sqlite>;
+  openMediaFiles: (accountId: string) => DeviceParts['mediaFiles'];
+  network: Watched<Connection>;
+}
+
+export const ServicesContext = createContext<Services | undefined>(undefined);
+
+export function useServices(): Services {
+  return useProvided(ServicesContext, 'the app’s services');
+}

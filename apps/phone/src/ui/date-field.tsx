@@ -1,0 +1,49 @@
+import { type Day, FIRST_DAY, isDay, LAST_DAY } from '@stockbook/domain/values/day';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WhenInput } from '@/platform/when-input';
+import { useFormat } from '@/services/device';
+import { Field, type FieldProps } from './field';
+import { IconButton } from './icon-button';
+
+export interface DateFieldProps extends FieldProps<Day> {
+  /** These limit the calendar. In a browser a date beyond them can still be typed. */
+  min?: Day;
+  max?: Day;
+  /** Adds a button that sets the value to ''. */
+  clearable?: boolean;
+}
+
+export function DateField({
+  value = '',
+  onChange,
+  min = FIRST_DAY,
+  max = LAST_DAY,
+  clearable,
+  ...words
+}: DateFieldProps): ReactElement {
+  const format = useFormat();
+  const { label, error } = words;
+  const shown = isDay(value) ? format.day(value) : 'Choose a date';
+  return (
+    <Field {...words}>
+      <View style={styles.line}>
+        <View style={styles.input}>
+          <WhenInput
+            mode="date"
+            invalid={Boolean(error)}
+            {...{ label, value, shown, onChange, min, max }}
+          />
+        </View>
+        {clearable && value ? (
+          <IconButton label={`Clear ${label}`} icon="close" onPress={() => onChange('')} />
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1 },
+});

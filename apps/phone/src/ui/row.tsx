@@ -1,0 +1,145 @@
+import type { ColourName } from '@stockbook/domain/look/colours';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { EDGE, MAIN_TARGET, themedStyles, useColours } from './theme';
+import { type PressHandler, usePress } from './use-press';
+
+/** Children go under the title and the figure, across the row: badges, a bar. */
+export interface RowProps extends PropsWithChildren {
+  title: string;
+  detail?: string;
+  figure?: string;
+  /** Follows the figure in smaller type: "bales". */
+  unit?: string;
+  figureDetail?: string;
+  /** Plain words at the right, where a figure would be too loud. */
+  value?: string;
+  icon?: IconName;
+  /** Of the icon, the title and the figure. */
+  colour?: ColourName;
+  leading?: ReactNode;
+  /** A badge or a control of its own, in place of the chevron. */
+  trailing?: ReactNode;
+  /** Makes the row one of several to choose from, with a tick in place of the chevron. */
+  selected?: boolean;
+  onPress?: PressHandler;
+}
+
+function Words({
+  title,
+  detail,
+  figure,
+  unit,
+  figureDetail,
+  value,
+  colour,
+  children,
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.words}>
+      <View style={styles.line}>
+        <View style={styles.names}>
+          <Text variant="label" colour={colour}>
+            {title}
+          </Text>
+          {detail ? <Text variant="detail">{detail}</Text> : null}
+        </View>
+        {(figure ?? value ?? figureDetail) !== undefined && (
+          <View style={styles.figures}>
+            {figure ? (
+              <Text variant="figure" colour={colour}>
+                {figure}
+                {unit ? <Text variant="detail"> {unit}</Text> : null}
+              </Text>
+            ) : null}
+            {value ? <Text align="right">{value}</Text> : null}
+            {figureDetail ? (
+              <Text variant="detail" align="right">
+                {figureDetail}
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** One ruled line of the book: the name on the left and the figure on the right. */
+export function Row(props: RowProps): ReactElement {
+  const { icon, colour, leading, trailing, selected, onPress } = props;
+  const styles = useStyles();
+  const colours = useColours();
+  const { press, busy } = usePress(onPress);
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} colour={colour} />)}
+      <Words {...props} />
+    </>
+  );
+  const mark =
+    selected === undefined ? (
+      !trailing && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" colour="outline" />
+        </View>
+      )
+    ) : (
+      <Icon
+        name={selected ? 'check-circle' : 'circle-outline'}
+        colour={selected ? 'green' : 'outline'}
+      />
+    );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role={selected === undefined ? 'button' : 'radio'}
+          aria-checked={selected}
+          onPress={press}
+          style={({ pressed }) => [
+            styles.body,
+            selected && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
+          {content}
+          {busy ? <ActivityIndicator aria-hidden color={colours.green} /> : mark}
+        </Pressable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: {
+    flexDirection: 'row',
+    borderBottomWidth: 1,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  body: {
+    flex: 1,
+    minHeight: MAIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: EDGE,
+    paddingVertical: 12,
+  },
+  selected: { backgroundColor: colours.greenSoft },
+  pressed: { backgroundColor: colours.sunken },
+  words: { flex: 1, gap: 8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  figures: { maxWidth: '100%', marginLeft: 'auto' },
+  chevron: { marginHorizontal: -8 },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+}));

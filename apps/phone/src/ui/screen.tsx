@@ -1,0 +1,114 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard, FormScroll } from '@/platform/keyboard';
+import { goBack } from '@/services/navigation';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { EDGE, themedStyles } from './theme';
+import { UndoBar } from './undo-bar';
+
+/** A tab's screen has no back button, and the tab bar keeps it clear of the home bar. */
+export const InTabContext = createContext(false);
+
+export interface ScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** False hides the back button, and a function takes the place of going back. */
+  back?: boolean | (() => void);
+  /** Icon buttons or a quiet button, at the right of the title. */
+  actions?: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that fills the screen and scrolls itself, such as a list or a map. */
+  scroll?: boolean;
+  /** Sets the whole body in from the edges, as a form is. */
+  padded?: boolean;
+}
+
+function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const icon = process.env.EXPO_OS === 'ios' ? 'chevron-left' : 'arrow-left';
+  return (
+    <View style={[styles.header, !back && styles.headerWithoutBack]}>
+      {back && <IconButton label="Back" icon={icon} onPress={back === true ? goBack : back} />}
+      <View style={styles.fill}>
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const { footer, scroll = true, padded = false, children } = props;
+  const styles = useStyles();
+  const inTab = use(InTabContext);
+  const insets = useSafeAreaInsets();
+  const bottom = inTab ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Header {...props} back={props.back ?? !inTab} />
+      {scroll ? (
+        <FormScroll
+          bottomOffset={footerHeight + 40}
+          style={styles.fill}
+          contentContainerStyle={[styles.content, padded && styles.padded]}
+        >
+          {children}
+        </FormScroll>
+      ) : (
+        <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+      )}
+      <AboveKeyboard inset={bottom}>
+        <UndoBar />
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
+          style={footer ? [styles.footer, { paddingBottom: bottom + 12 }] : { height: bottom }}
+        >
+          {footer}
+        </View>
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.ground },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: 4,
+    paddingRight: 8,
+    paddingVertical: 8,
+  },
+  headerWithoutBack: { paddingLeft: EDGE },
+  content: { flexGrow: 1, gap: 16, paddingTop: 4, paddingBottom: 24 },
+  padded: { paddingHorizontal: EDGE },
+  footer: {
+    gap: 8,
+    paddingHorizontal: EDGE,
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+}));

@@ -1,0 +1,100 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Field, type FieldProps, useFieldStyles } from './field';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { FONTS, TARGET, useColours } from './theme';
+
+export interface TextFieldProps
+  extends
+    FieldProps<string>,
+    Omit<TextInputProps, 'value' | 'onChange' | 'onChangeText' | 'style'> {
+  icon?: IconName;
+  /** Before and after the value, inside the box: "$", "kg". */
+  prefix?: string;
+  unit?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const {
+    label,
+    hideLabel,
+    hint,
+    error,
+    value = '',
+    onChange,
+    icon,
+    prefix,
+    unit,
+    ...input
+  } = props;
+  const box = useFieldStyles();
+  const colours = useColours();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field {...{ label, hideLabel, hint, error }}>
+      <View
+        style={[
+          box.box,
+          focused && box.focused,
+          Boolean(error) && box.invalid,
+          input.readOnly && box.sunken,
+        ]}
+      >
+        {icon && <Icon name={icon} colour="muted" />}
+        {prefix ? <Text colour="muted">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colours.outline}
+          cursorColor={colours.green}
+          autoComplete="off"
+          {...input}
+          value={value}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.lines, { color: colours.ink }]}
+        />
+        {unit ? <Text colour="muted">{unit}</Text> : null}
+      </View>
+    </Field>
+  );
+}
+
+export function SearchField(props: TextFieldProps): ReactElement {
+  return (
+    <TextField
+      hideLabel
+      icon="magnify"
+      placeholder={props.label}
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box around the input shows the focus, in place of a browser's own outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    padding: 0,
+    fontFamily: FONTS.regular,
+    fontSize: 18,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lines: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+});

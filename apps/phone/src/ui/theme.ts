@@ -1,0 +1,48 @@
+import { type ColourName, type Colours, DARK, LIGHT } from '@stockbook/domain/look/colours';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+export const EDGE = 16;
+export const RADIUS = 8;
+export const TARGET = 48;
+export const FIELD_HEIGHT = 52;
+export const MAIN_TARGET = 56;
+export const SCRIM = 'rgba(8, 12, 8, 0.6)';
+
+/** Keeps lines readable on a tablet or in a desktop browser. */
+export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+
+export const FONTS = {
+  slab: 'Bitter_700Bold',
+  regular: 'SourceSans3_400Regular',
+  semibold: 'SourceSans3_600SemiBold',
+} as const;
+
+export const STATUS_COLOURS = {
+  neutral: { text: 'muted', ground: 'sunken' },
+  good: { text: 'green', ground: 'greenSoft' },
+  attention: { text: 'amber', ground: 'amberSoft' },
+  error: { text: 'red', ground: 'redSoft' },
+} as const satisfies Record<string, { text: ColourName; ground: ColourName }>;
+
+export type Status = keyof typeof STATUS_COLOURS;
+
+export function useScheme(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColours(): Colours {
+  return useScheme() === 'dark' ? DARK : LIGHT;
+}
+
+/** Makes a hook that gives the light or the dark version of a style sheet. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (colours: Colours) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(describe(LIGHT)),
+    dark: StyleSheet.create(describe(DARK)),
+  };
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
