@@ -1,0 +1,87 @@
+import { doneDay } from '@stockbook/domain/alarms/occurrences';
+import type { FarmAlarms } from '@stockbook/domain/alarms/rings';
+import type { Alarm } from '@stockbook/domain/model/alarm';
+import type { Device } from '../device';
+import { changeFarm, type Patch } from '../farm-change';
+import { liveCopies } from '../store/farm-copy';
+import { readRow, readTable, requireRow } from '../store/rows';
+
+export type AlarmInput = Pick<Alarm, 'title' | 'dueOn' | 'dueTime' | 'repeat' | 'linkedId'>;
+
+/** Adds the alarm, or edits it if `id` is already saved, so that a double tap saves once. */
+export function saveAlarm(
+  device: Device,
+  farmId: string,
+  input: AlarmInput,
+  id: string = device.newId(),
+): Promise<Alarm> {
+  const fields = { ...input, title: input.title.trim() };
+  return changeFarm(device, farmId, async (change) => {
+    const before = await readRow(change, 'alarms', id);
+    if (!before) return change.add('alarms', fields, id);
+    return change.edit('alarms', id, { ...fields, ...progressAfterEdit(before, input) });
+  });
+}
+
+/** A new date starts afresh. A new time of day does not undo a repeating alarm's past. */
+function progressAfterEdit(before: Alarm, after: AlarmInput): Patch<'alarms'> {
+  const moved = (['dueOn', 'dueTime', 'repeat'] as const).some(
+    (field) => before[field] !== after[field],
+  );
+  if (!moved) return {};
+  const carriesOn = after.repeat !== 'none' && after.dueOn === before.dueOn;
+  return { snoozedUntil: undefined, doneOn: carriesOn ? before.doneOn : undefined };
+}
+
+function editAlarm(
+  device: Device,
+  farmId: string,
+  id: string,
+  patchOf: (alarm: Alarm) => Patch<'alarms'>,
+): Promise<Alarm> {
+  return changeFarm(device, farmId, async (change) =>
+    change.edit('alarms', id, patchOf(await requireRow(change, 'alarms', id))),
+  );
+}
+
+export function markAlarmDone(device: Device, farmId: string, id: string): Promise<Alarm> {
+  return editAlarm(device, farmId, id, (alarm) => ({
+    doneOn: doneDay(alarm, device.now()),
+    snoozedUntil: undefined,
+  }));
+}
+
+export function snoozeAlarm(
+  device: Device,
+  farmId: string,
+  id: string,
+  minutes: number,
+): Promise<Alarm> {
+  return editAlarm(device, farmId, id, () => ({ snoozedUntil: device.now() + minutes * 60_000 }));
+}
+
+export function deleteAlarm(device: Device, farmId: string, id: string): Promise<void> {
+  return changeFarm(device, farmId, (change) => change.remove('alarms', id));
+}
+
+/** Takes back a Done or a Delete, given the alarm as it was. */
+export function undoAlarmChange(device: Device, farmId: string, before: Alarm): Promise<Alarm> {
+  const { id, doneOn, snoozedUntil, deletedAt } = before;
+  return editAlarm(device, farmId, id, () => ({ doneOn, snoozedUntil, deletedAt }));
+}
+
+/** The alarms of every farm on the device, open or not. */
+export function readAllAlarms(device: Device): Promise<FarmAlarms[]> {
+  return device.store.read(async (sql) => {
+    const farms: FarmAlarms[] = [];
+    for (const farm of await liveCopies(sql)) {
+      const {
+        id: farmId,
+        name: farmName,
+        deletedAt,
+      } = await requireRow(farm, 'farms', farm.farmId);
+      if (!deletedAt) farms.push({ farmId, farmName, alarms: await readTable(farm, 'alarms') });
+    }
+    return farms;
+  });
+}

@@ -1,0 +1,64 @@
+/** The colours of the map itself, which the phone and the website share. */
+export interface MapPalette {
+  ground: string;
+  grid: string;
+  fence: string;
+  /** A soft band around the whole farm. */
+  verge: string;
+  chosen: string;
+  ink: string;
+  halo: string;
+  tags: Record<'location' | 'stockType' | 'withheld', { fill: string; ink: string }>;
+  fills: {
+    unknown: string;
+    empty: string;
+    grazing: string;
+    /** Lightly to heavily stocked. */
+    stocking: readonly string[];
+    /** Bare soil to long grass. */
+    rest: readonly string[];
+  };
+}
+
+const TAGS: MapPalette['tags'] = {
+  location: { fill: '#FFFDF7', ink: '#14472F' },
+  stockType: { fill: '#14472F', ink: '#FFFDF7' },
+  withheld: { fill: '#F6CB72', ink: '#3D2700' },
+};
+
+export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
+  light: {
+    ground: '#F1ECDD',
+    grid: '#E0D9C4',
+    fence: '#33452F',
+    verge: '#CFD3B4',
+    chosen: '#1B1F1A',
+    ink: '#1B1F1A',
+    halo: '#FFFDF7',
+    tags: TAGS,
+    fills: {
+      unknown: '#D8D5CA',
+      empty: '#FAF6E4',
+      grazing: '#9CC3D5',
+      stocking: ['#D5E7B0', '#A5CF8A', '#68AC6C', '#2F7F52'],
+      rest: ['#D2AE7E', '#E6DC9F', '#B3D48D', '#5FA567'],
+    },
+  },
+  dark: {
+    ground: '#111511',
+    grid: '#1F261E',
+    fence: '#B4C2A8',
+    verge: '#27321F',
+    chosen: '#FFFDF7',
+    ink: '#F1EEE3',
+    halo: '#111511',
+    tags: TAGS,
+    fills: {
+      unknown: '#41443E',
+      empty: '#20271D',
+      grazing: '#2F5F78',
+      stocking: ['#2D4429', '#386538', '#468B4E', '#69B872'],
+      rest: ['#66492A', '#66642F', '#467038', '#4E9E5A'],
+    },
+  },
+};

@@ -1,0 +1,131 @@
+import type { Boundary } from '../model/location';
+import type { MapPin } from '../model/map';
+import { ONE_MILLI } from '../values/decimal';
+import { type Box, boxOf, centreOf, labelPoint, type Point } from './geometry';
+import type { MapPalette } from './palette';
+import { type Layer, pinPoint } from './pins';
+import { describeAmount, describeDays, mainAmount } from './place-words';
+import type { MapPlace } from './places';
+import { type Shade, shading, type ShadingOptions } from './shading';
+
+export interface Paddock {
+  placeId: string;
+  boundary: Boundary;
+  fill: string;
+}
+
+/** A pin, or the label of a paddock that has no pin. */
+export interface Marker {
+  id: string;
+  placeId: string;
+  pinId?: string;
+  at: Point;
+  /** The ear tag with its count. An empty paddock has none. */
+  tag?: { figure: string; fill: string; ink: string };
+  name: string;
+  note: string;
+  /** For screen readers: "North, 20 head". */
+  spoken: string;
+}
+
+/** All that is drawn over the base. Leaflet, the phone's map and the plan each draw this. */
+export interface MapScene {
+  palette: MapPalette;
+  paddocks: Paddock[];
+  /** Those that matter most come first, and keep their labels when there is no room for all. */
+  markers: Marker[];
+  legend: { title: string; shades: Shade[] };
+  /** What "the whole farm" shows. Undefined when there is nothing on the map. */
+  bounds?: Box;
+}
+
+/** A pin further than this from the paddocks would shrink the farm to a speck. */
+const NEARBY_DEGREES = 0.25;
+
+export function mapScene(
+  places: ReadonlyMap<string, MapPlace>,
+  pins: readonly MapPin[],
+  options: ShadingOptions & { layer: Layer },
+): MapScene {
+  const fenced = options.layer === 'image' ? [] : [...places.values()].filter(isFenced);
+  const shades = shading(fenced, options);
+  const pinned = pins.flatMap((pin) => {
+    const place = places.get(pin.linkId);
+    const at = pinPoint(pin);
+    const shown = place && at && !pin.deletedAt && pin.baseLayer === options.layer;
+    return shown ? markerOf(place, at, options, pin.id) : [];
+  });
+  const labels = fenced.flatMap((place) => {
+    const at = labelPoint(place.boundary);
+    return at && !pinned.some((pin) => pin.placeId === place.id)
+      ? markerOf(place, at, options)
+      : [];
+  });
+  const importance = ({ placeId }: Marker): number => {
+    const place = places.get(placeId);
+    return place?.withheld ? Number.MAX_VALUE : (place?.head ?? 0);
+  };
+  return {
+    palette: options.palette,
+    // Largest first, so that yards inside a paddock are drawn over it and can be tapped.
+    paddocks: fenced
+      .sort((a, b) => (b.areaSquareMetres ?? 0) - (a.areaSquareMetres ?? 0))
+      .map((place) => ({
+        placeId: place.id,
+        boundary: place.boundary,
+        fill: shades.shadeOf(place).fill,
+      })),
+    markers: [...pinned, ...labels].sort((a, b) => importance(b) - importance(a)),
+    legend: { title: shades.title, shades: shades.legend },
+    bounds: boundsOf(fenced, pinned),
+  };
+}
+
+function isFenced(place: MapPlace): place is MapPlace & { boundary: Boundary } {
+  return place.boundary !== undefined;
+}
+
+function boundsOf(
+  fenced: readonly { boundary: Boundary }[],
+  pins: readonly Marker[],
+): Box | undefined {
+  const points = pins.map((pin) => pin.at);
+  const land = boxOf(fenced.flatMap(({ boundary }) => boundary.flat(2)));
+  if (!land) return boxOf(points);
+  const [x, y] = centreOf(land);
+  const nearby = points.filter((at) => Math.hypot(at[0] - x, at[1] - y) < NEARBY_DEGREES);
+  return boxOf([land.min, land.max, ...nearby]);
+}
+
+function markerOf(place: MapPlace, at: Point, options: ShadingOptions, pinId?: string): Marker {
+  const { format, palette } = options;
+  const { id, name, withheld, stock } = place;
+  const amount = mainAmount(place);
+  const figure = format.measure(amount.quantityMilli / ONE_MILLI);
+  return {
+    id: pinId ?? id,
+    placeId: id,
+    pinId,
+    at,
+    tag:
+      pinId || stock.length > 0
+        ? { figure, ...palette.tags[withheld ? 'withheld' : place.type] }
+        : undefined,
+    name,
+    note: noteOf(place, options),
+    spoken: `${name}, ${describeAmount(amount, format)}${withheld ? ', withheld' : ''}`,
+  };
+}
+
+function noteOf(
+  { type, stock, withheld, grazing }: MapPlace,
+  { shadeBy, format }: ShadingOptions,
+): string {
+  const [first, ...others] = stock;
+  if (withheld) return 'Withheld';
+  if (shadeBy === 'rest' && grazing?.state === 'rested') return describeDays(grazing, format);
+  if (!first) return '';
+  if (type === 'stockType') return first.livestock ? 'Whole farm' : first.unit;
+  const what = first.livestock ? first.name : first.unit;
+  return others.length > 0 ? `${what} +${others.length}` : what;
+}
