@@ -5,6 +5,7 @@ import type { RowOf } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
+import type { FarmCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { hasAttachments, hasRecordWith } from './usage';
 
@@ -76,6 +77,16 @@ export function editNamed<Table extends NamedTable>(
   );
 }
 
+/** Why the row cannot be deleted, if it cannot. */
+export async function reasonToKeep(
+  farm: FarmCopy,
+  table: NamedTable,
+  id: string,
+): Promise<string | undefined> {
+  if (await hasRecordWith(farm, REFERRED_TO_BY[table], id)) return 'is used in records';
+  return (await hasAttachments(farm, id)) ? 'has attachments' : undefined;
+}
+
 export function deleteNamed(
   device: Device,
   farmId: string,
@@ -84,13 +95,9 @@ export function deleteNamed(
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const { name } = await requireRow(change, table, id);
-    const keep = (reason: string): never =>
-      refuse(
-        '',
-        `${name} ${reason}, so it ${table === 'contacts' ? 'stays' : 'can only be archived'}.`,
-      );
-    if (await hasRecordWith(change, REFERRED_TO_BY[table], id)) keep('is used in records');
-    if (await hasAttachments(change, id)) keep('has attachments');
+    const reason = await reasonToKeep(change, table, id);
+    const instead = table === 'contacts' ? 'stays' : 'can only be archived';
+    if (reason) refuse('', `${name} ${reason}, so it ${instead}.`);
     await change.remove(table, id);
   });
 }

@@ -1,5 +1,6 @@
 import type { RecordInput, StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
+import { sumOf } from '../values/decimal';
 import { compareEntries, destinationOf, type Place, placeKey } from './entry';
 
 /** A new record has no `before`. A deleted one has an `after` with `deletedAt`. */
@@ -46,6 +47,12 @@ export class Balances {
 
   at(place: string): number {
     return this.byPlace.get(place) ?? 0;
+  }
+
+  /** Over all its locations. */
+  ofStockType(stockTypeId: string): number {
+    const prefix = placeKey({ stockTypeId });
+    return sumOf(this.byPlace, ([place, milli]) => (place.startsWith(prefix) ? milli : 0));
   }
 
   /** Gives the places that it touched. */

@@ -6,7 +6,8 @@ import type { Problem } from '../values/refusal';
 import { balanceEffects, type RecordChange, type Shortage } from './balance-check';
 import { compareEntries } from './entry';
 
-function nameRecord(record: StockRecord, setup: Setup, format: Format): string {
+/** As in "sale of 8 Ewes on 5 Mar 2026". */
+export function nameRecord(record: StockRecord, setup: Setup, format: Format): string {
   const noun = record.kind === 'used' ? 'use' : KINDS[record.kind].label.toLowerCase();
   const stock = `${format.quantity(record.quantityMilli)} ${setup.stockTypeName(record.stockTypeId)}`;
   return `${noun} of ${stock} on ${format.day(record.date)}`;
