@@ -16,7 +16,13 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   const app = await createApp(parts);
   const routes: Route[] = [];
   const serve = routeServer(app, parts, routes);
-  const feature: FeatureParts = { ...parts, app, serve, cleanUps: { farm: [], account: [] } };
+  const feature: FeatureParts = {
+    ...parts,
+    app,
+    serve,
+    cleanUps: { farm: [], account: [] },
+    farmHooks: { ledgerChanged: [], backupFinished: [] },
+  };
 
   serveHealth(feature);
 

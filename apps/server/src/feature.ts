@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { FarmHooks } from './farms/hooks';
 import type { Serve } from './http/serve';
 import type { ServerParts } from './parts';
 
@@ -15,6 +16,7 @@ export interface CleanUps {
 export interface FeatureParts extends ServerParts {
   serve: Serve;
   cleanUps: CleanUps;
+  farmHooks: FarmHooks;
   /** For start-up and shutdown hooks. API routes go through `serve`. */
   app: FastifyInstance;
 }

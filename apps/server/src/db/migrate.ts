@@ -1,12 +1,14 @@
 import { type Migration, Migrator } from 'kysely';
 import { authMigration } from '../auth/tables';
 import { billingMigration } from '../billing/tables';
+import { farmsMigration } from '../farms/migration';
 import type { Database } from './database';
 
 /** Applied in the order of their names. */
 const MIGRATIONS: Record<string, Migration> = {
   '010-auth': authMigration,
   '020-billing': billingMigration,
+  '030-farms': farmsMigration,
 };
 
 /** Safe to run from several processes at once: the migrator takes a lock. */

@@ -1,5 +1,6 @@
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
+import type { FarmTables } from '../farms/tables';
 
 /** Each feature declares its own tables, beside its migration. */
-export type Tables = AuthTables & BillingTables;
+export type Tables = AuthTables & BillingTables & FarmTables;

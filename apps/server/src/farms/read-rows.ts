@@ -1,0 +1,74 @@
+import { createSetup, type Setup } from '@stockbook/domain/model/setup';
+import type { RowOf, TableName } from '@stockbook/domain/model/tables';
+import { ApiError } from '@stockbook/protocol/api-error';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../db/database';
+import { type Column, LAYOUTS, perTable } from './columns';
+
+/** NULL when the column is, which `concat_ws` then leaves out. */
+function memberSql({ field, name, type }: Column, table: string): string {
+  const column = `${table}."${name}"`;
+  if (type === 'uuid') return `'"${field}":"' || ${column} || '"'`;
+  return `'"${field}":' || ${type === 'bigint' ? column : `to_json(${column})::text`}`;
+}
+
+const ROW_JSON = perTable((table) => {
+  const { name, columns } = LAYOUTS[table];
+  const members = columns.map((column) => memberSql(column, name));
+  const unknownMembers = `left(right(${name}.extra::text, -1), -1)`;
+  return sql.raw<string>(`('{' || concat_ws(',', ${members.join()}, ${unknownMembers}) || '}')`);
+});
+
+/** A row as the JSON text that a device holds. The query must not give the table an alias. */
+export function rowJson(table: TableName): RawBuilder<string> {
+  return ROW_JSON[table];
+}
+
+/**
+ * A farm's rows, deleted ones included. `rest` follows the condition on the farm:
+ * sql`AND date >= ${from} ORDER BY date LIMIT 50`.
+ */
+export async function readRows<Table extends TableName>(
+  db: Database,
+  farmId: string,
+  table: Table,
+  rest: RawBuilder<unknown> = sql``,
+): Promise<RowOf<Table>[]> {
+  const { rows } = await sql<{ body: string }>`
+    SELECT ${rowJson(table)} AS body FROM ${sql.table(LAYOUTS[table].name)}
+    WHERE farm_id = ${farmId} ${rest}
+  `.execute(db);
+  return rows.map(({ body }) => JSON.parse(body) as RowOf<Table>);
+}
+
+export async function readRowsById<Table extends TableName>(
+  db: Database,
+  farmId: string,
+  table: Table,
+  ids: readonly string[],
+): Promise<RowOf<Table>[]> {
+  // The LIMIT holds the planner to one look-up an id. With no statistics on a new farm yet, it
+  // would rather scan the whole farm for every batch.
+  const { rows } = await sql<{ body: string }>`
+    SELECT body FROM unnest(${ids}::uuid[]) AS wanted (id), LATERAL (
+      SELECT ${rowJson(table)} AS body FROM ${sql.table(LAYOUTS[table].name)}
+      WHERE farm_id = ${farmId} AND id = wanted.id LIMIT 1
+    ) AS found
+  `.execute(db);
+  return rows.map(({ body }) => JSON.parse(body) as RowOf<Table>);
+}
+
+export function farmNotFound(): ApiError {
+  return new ApiError('notFound', 'This farm is not on the server.');
+}
+
+export async function readSetup(db: Database, farmId: string): Promise<Setup> {
+  const [farm] = await readRows(db, farmId, 'farms');
+  if (!farm) throw farmNotFound();
+  return createSetup({
+    farm,
+    stockTypes: await readRows(db, farmId, 'stockTypes'),
+    locations: await readRows(db, farmId, 'locations'),
+    contacts: await readRows(db, farmId, 'contacts'),
+  });
+}

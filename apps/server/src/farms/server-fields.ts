@@ -1,0 +1,26 @@
+import { SERVER_OWNED_FIELDS, type StockRecord } from '@stockbook/domain/model/record';
+import type { Database } from '../db/database';
+import { writeFarm } from './farm-write';
+import { readRowsById } from './read-rows';
+
+export type ServerFields = Pick<StockRecord, 'id' | (typeof SERVER_OWNED_FIELDS)[number]>;
+
+/**
+ * Sets server-owned fields, which devices get by their ordinary fetch. An undefined field is
+ * cleared, and one that is left out is kept. It makes no new version, so it conflicts with no edit.
+ */
+export function writeServerFields(
+  db: Database,
+  farmId: string,
+  patches: readonly ServerFields[],
+): Promise<void> {
+  return writeFarm(db, farmId, async (write) => {
+    const byId = new Map(patches.map((patch) => [patch.id, patch]));
+    const stored = await readRowsById(write.db, farmId, 'transactions', [...byId.keys()]);
+    const changed = stored.flatMap((before) => {
+      const after = { ...before, ...byId.get(before.id) };
+      return SERVER_OWNED_FIELDS.some((field) => after[field] !== before[field]) ? after : [];
+    });
+    await write.put('transactions', changed);
+  });
+}

@@ -1,0 +1,25 @@
+import type { RowOf, TableName } from '@stockbook/domain/model/tables';
+import type { Generated } from 'kysely';
+
+type SnakeCase<Name> = Name extends `${infer First}${infer Rest}`
+  ? `${First extends Lowercase<First> ? First : `_${Lowercase<First>}`}${SnakeCase<Rest>}`
+  : '';
+
+type ColumnsOf<Row> = {
+  [Field in keyof Row as SnakeCase<Field>]-?: undefined extends Row[Field]
+    ? Exclude<Row[Field], undefined> | null
+    : Row[Field];
+} & { farm_id: Generated<string>; change_number: number; extra: object | null };
+
+/** The data model, in snake case. Write it only through `writeFarm`, or no device will hear. */
+export type FarmTables = { [Table in TableName as SnakeCase<Table>]: ColumnsOf<RowOf<Table>> } & {
+  farms: { owner_id: string; last_change: Generated<number> };
+  farm_changes: {
+    farm_id: string;
+    change_number: number;
+    token: Generated<string>;
+    size: number;
+    made_at: Generated<Date>;
+  };
+  farm_devices: { farm_id: string; device_id: string };
+};
