@@ -12,7 +12,7 @@ import { type FarmUpdate, HELD_TABLES, type HeldList } from './store/working-set
 /** Fields to set. An undefined one is cleared, and one that is left out is kept. */
 export type Patch<Table extends TableName> = Partial<Fields<RowOf<Table>> & Pick<Row, 'deletedAt'>>;
 
-function withoutUndefined<Value>(value: Value): Value {
+export function withoutUndefined<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value)) as Value;
 }
 

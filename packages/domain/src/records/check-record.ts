@@ -11,6 +11,8 @@ const MOST_HEAD = 100_000;
 const MOST_WEIGHT_MICRO = 1e14;
 const WHOLE_PERCENT_E4 = 1_000_000;
 
+export type LookUps = Pick<Setup, 'stockType' | 'location' | 'contact'>;
+
 type Report = (field: string, message: string) => void;
 
 function collect(check: (report: Report) => void): Problem[] {
@@ -35,7 +37,7 @@ export function shapeProblems(record: RecordInput): Problem[] {
 }
 
 /** The rules that need the farm's setup and the user's own today, so only a device applies them. */
-export function entryProblems(record: RecordInput, setup: Setup, today: Day): Problem[] {
+export function entryProblems(record: RecordInput, setup: LookUps, today: Day): Problem[] {
   return collect((report) => {
     if (record.date > today) report('date', 'The date cannot be later than today.');
     for (const field of ['locationId', 'toLocationId'] as const) {
@@ -50,7 +52,12 @@ export function entryProblems(record: RecordInput, setup: Setup, today: Day): Pr
   });
 }
 
-function checkStockType(record: RecordInput, type: StockType, setup: Setup, report: Report): void {
+function checkStockType(
+  record: RecordInput,
+  type: StockType,
+  setup: LookUps,
+  report: Report,
+): void {
   const { label, onlyFor = type.category } = KINDS[record.kind];
   if (onlyFor !== type.category) {
     const suits = onlyFor === 'livestock' ? 'livestock' : 'feed, fuel, wool and the like';
