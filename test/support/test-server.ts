@@ -7,6 +7,7 @@ import { createServer } from '@stockbook/server/create-server';
 import type { ServerParts } from '@stockbook/server/parts';
 import { createDevLogger } from '../../dev/logger';
 import { StandInBilling } from '../../dev/stand-ins/billing';
+import { serveBillingPages } from '../../dev/stand-ins/billing-pages';
 import { StandInMailer } from '../../dev/stand-ins/mailer';
 import { freePort } from './free-port';
 import { createScratchDatabase } from './scratch-database';
@@ -38,6 +39,7 @@ export async function startTestServer(
     ...(typeof overrides === 'function' ? await overrides({ url, databaseUrl }) : overrides),
   };
   const { app, routes } = await createServer(parts);
+  serveBillingPages(app, billing);
   await app.listen({ host: '127.0.0.1', port });
 
   async function close() {

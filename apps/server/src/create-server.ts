@@ -1,5 +1,7 @@
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyInstance } from 'fastify';
+import { serveAuth } from './auth/routes';
+import { serveBilling } from './billing/routes';
 import type { FeatureParts } from './feature';
 import { serveHealth } from './health/routes';
 import { createApp } from './http/create-app';
@@ -25,6 +27,8 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   };
 
   serveHealth(feature);
+  serveAuth(feature);
+  serveBilling(feature);
 
   return { app, routes };
 }

@@ -1,3 +1,4 @@
+import type { Rates } from '@stockbook/protocol/limits';
 import type { FastifyBaseLogger } from 'fastify';
 import type { BillingProvider } from './billing/provider';
 import type { Database } from './db/database';
@@ -20,4 +21,6 @@ export interface ServerParts {
   appOrigins: (string | RegExp)[];
   /** How many proxies stand in front, so that rate limits see the caller's own address. */
   trustedProxies?: number;
+  /** In place of the stated rates. */
+  rates?: Partial<Rates>;
 }

@@ -29,14 +29,6 @@ const planSchema = type({
 
 export type Plan = typeof planSchema.infer;
 
-export const getSubscription = route({
-  method: 'GET',
-  path: '/subscription',
-  summary: "The account's subscription",
-  access: 'user',
-  reply: subscriptionSchema,
-});
-
 export const refreshSubscription = route({
   method: 'POST',
   path: '/subscription/refresh',

@@ -6,7 +6,7 @@ const DEFAULT_TIMEOUT_MS = 30_000;
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
 export interface TokenSource {
-  token(): Promise<string>;
+  token(): string | Promise<string>;
   /** Called once when the server refuses a token. Gives another, or throws. */
   renew?(refused: string): Promise<string>;
 }

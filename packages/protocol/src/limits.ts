@@ -16,3 +16,17 @@ export const LIMITS = {
   idlePhoneDays: 365,
   websiteSessionDays: 30,
 } as const;
+
+/** How often each thing may be done, counted across all server processes. */
+export const RATES = {
+  codesPerEmail: { most: 6, minutes: 15 },
+  /** A saleyard's Wi-Fi or a mobile carrier puts many people behind one address. */
+  codesPerAddress: { most: 100, minutes: 15 },
+  signInsPerAddress: { most: 300, minutes: 15 },
+  /** Without this, asking for new codes would give thousands of guesses a day. */
+  wrongCodesPerEmail: { most: 20, minutes: 12 * 60 },
+  wrongPasswordsPerEmail: { most: 10, minutes: 15 },
+  billingCallsPerUser: { most: 60, minutes: 5 },
+};
+
+export type Rates = typeof RATES;

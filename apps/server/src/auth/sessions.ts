@@ -1,4 +1,5 @@
 import { ApiError } from '@stockbook/protocol/api-error';
+import type { Tokens } from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { ServerParts } from '../parts';
 import { readToken, signToken } from './tokens';
@@ -10,11 +11,6 @@ type SessionParts = Pick<ServerParts, 'db' | 'secret' | 'clock'>;
 export interface Caller {
   userId: string;
   sessionId: string;
-}
-
-interface Tokens {
-  accessToken: string;
-  refreshToken: string;
 }
 
 export function notSignedIn(): ApiError {

@@ -1,0 +1,84 @@
+import { refuse } from '@stockbook/domain/values/refusal';
+import * as auth from '@stockbook/protocol/auth';
+import type { FastifyRequest } from 'fastify';
+import type { FeatureParts } from '../feature';
+import { emailCode, redeemCode } from './codes';
+import { clearSessionCookie, requireSameOrigin, setSessionCookie } from './cookie';
+import { eraseAccount } from './delete-account';
+import { checkPassword, storePassword } from './passwords';
+import { addressOf, spend } from './rate-limit';
+import { rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
+import { keepSweeping } from './sweep';
+import { findOrCreateUser, readProfile } from './users';
+
+export function serveAuth(parts: FeatureParts): void {
+  serveSigningIn(parts);
+  serveAccount(parts);
+  keepSweeping(parts);
+}
+
+function serveSigningIn(parts: FeatureParts): void {
+  const { serve, publicUrl } = parts;
+
+  serve(auth.sendCode, async ({ body, request }) => {
+    await spend(parts, 'codesPerAddress', addressOf(request));
+    await emailCode(parts, body.email, 'signIn');
+  });
+
+  serve(auth.signIn, async ({ body, request }) => {
+    const userId = await provenUser(parts, request, body);
+    const tokens = await startPhoneSession(parts, userId);
+    return { profile: await readProfile(parts, userId), tokens };
+  });
+
+  serve(auth.signInToWebsite, async ({ body, request, reply }) => {
+    requireSameOrigin(request, publicUrl);
+    const userId = await provenUser(parts, request, body);
+    setSessionCookie(reply, publicUrl, await startWebsiteSession(parts, userId));
+    return readProfile(parts, userId);
+  });
+
+  serve(auth.refreshTokens, ({ body }) => rotateTokens(parts, body.refreshToken));
+}
+
+function serveAccount(parts: FeatureParts): void {
+  const { serve, db, publicUrl } = parts;
+  const emailOf = async (userId: string): Promise<string> =>
+    (await readProfile(parts, userId)).email;
+
+  serve(auth.getProfile, ({ userId }) => readProfile(parts, userId));
+
+  serve(auth.signOut, async ({ userId, sessionId, body, reply }) => {
+    const sessions = db.deleteFrom('sessions').where('user_id', '=', userId);
+    await (body.everywhere ? sessions : sessions.where('id', '=', sessionId)).execute();
+    clearSessionCookie(reply, publicUrl);
+  });
+
+  serve(auth.sendConfirmationCode, async ({ userId, body }) =>
+    emailCode(parts, await emailOf(userId), body.purpose),
+  );
+
+  serve(auth.setPassword, async ({ userId, sessionId, body }) => {
+    await redeemCode(parts, await emailOf(userId), 'password', body.code);
+    await storePassword(parts, { userId, sessionId }, body.password);
+    return readProfile(parts, userId);
+  });
+
+  serve(auth.deleteAccount, async ({ userId, body, reply }) => {
+    await redeemCode(parts, await emailOf(userId), 'deletion', body.code);
+    await eraseAccount(parts, userId);
+    clearSessionCookie(reply, publicUrl);
+  });
+}
+
+async function provenUser(
+  parts: FeatureParts,
+  request: FastifyRequest,
+  { email, code, password }: auth.Credentials,
+): Promise<string> {
+  await spend(parts, 'signInsPerAddress', addressOf(request));
+  if (code) await redeemCode(parts, email, 'signIn', code);
+  else if (password) await checkPassword(parts, email, password);
+  else refuse('code', 'Enter the emailed code or your password.');
+  return (await findOrCreateUser(parts, email)).id;
+}
