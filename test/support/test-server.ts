@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Subscription } from '@stockbook/protocol/billing';
 import { createClient, type Fetch } from '@stockbook/protocol/client';
 import { rotateTokens, startPhoneSession } from '@stockbook/server/auth/sessions';
 import { findOrCreateUser } from '@stockbook/server/auth/users';
 import { createServer } from '@stockbook/server/create-server';
+import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
 import type { ServerParts } from '@stockbook/server/parts';
 import { createDevLogger } from '../../dev/logger';
 import { StandInBilling } from '../../dev/stand-ins/billing';
@@ -27,10 +31,12 @@ export async function startTestServer(
   const url = `http://127.0.0.1:${port}`;
   const mailer = new StandInMailer();
   const billing = new StandInBilling(url);
+  const mediaFolder = await mkdtemp(join(tmpdir(), 'stockbook-media-'));
   const parts: ServerParts = {
     db,
     mailer,
     billing,
+    media: diskMediaStore(mediaFolder),
     clock: Date.now,
     log: createDevLogger(),
     secret: randomUUID(),
@@ -46,9 +52,22 @@ export async function startTestServer(
     app.server.closeAllConnections();
     await app.close();
     await drop();
+    await rm(mediaFolder, { recursive: true, force: true });
   }
   const anonymous = createClient({ serverUrl: url, fetch });
-  return { url, databaseUrl, db, app, routes, parts, mailer, billing, anonymous, close };
+  return {
+    url,
+    databaseUrl,
+    mediaFolder,
+    db,
+    app,
+    routes,
+    parts,
+    mailer,
+    billing,
+    anonymous,
+    close,
+  };
 }
 
 /** A signed-in account, made without the emailed code. `clientWith` takes a faulty network. */

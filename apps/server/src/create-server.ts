@@ -6,6 +6,7 @@ import type { FeatureParts } from './feature';
 import { serveHealth } from './health/routes';
 import { createApp } from './http/create-app';
 import { routeServer } from './http/serve';
+import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
 
 export interface Server {
@@ -27,6 +28,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   };
 
   serveHealth(feature);
+  serveMedia(feature);
   serveAuth(feature);
   serveBilling(feature);
 

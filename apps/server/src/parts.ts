@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { BillingProvider } from './billing/provider';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/media-store';
 
 /** What a server is made from. It keeps no state of its own. */
 export interface ServerParts {
@@ -10,6 +11,9 @@ export interface ServerParts {
   mailer: Mailer;
   /** With 'none', nothing is gated. */
   billing: BillingProvider | 'none';
+  media: MediaStore;
+  /** For each account's photos and files. The default is `MEDIA_QUOTA_BYTES`. */
+  mediaQuotaBytes?: number;
   /** Milliseconds since 1970. */
   clock: () => number;
   log: FastifyBaseLogger;

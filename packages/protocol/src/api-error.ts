@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   conflict: 409,
   farmDeleted: 410,
   tooLarge: 413,
+  quotaFull: 413,
   unsupportedType: 415,
   rateLimited: 429,
   serverFault: 500,

@@ -14,6 +14,8 @@ export interface Route {
   /** Values arrive as text, so a number needs a parsing schema. */
   query?: Schema;
   body?: Schema | 'bytes';
+  /** The handler reads the bytes as they arrive, and holds them to the limit itself. */
+  streamsBody?: boolean;
   /** Counted after decompression. The default is `LIMITS.bodyBytes`. */
   bodyLimitBytes?: number;
   /** Without one, the reply is empty. */

@@ -2,6 +2,7 @@ import { type Migration, Migrator } from 'kysely';
 import { authMigration } from '../auth/tables';
 import { billingMigration } from '../billing/tables';
 import { farmsMigration } from '../farms/migration';
+import { mediaMigration } from '../media/tables';
 import type { Database } from './database';
 
 /** Applied in the order of their names. */
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-auth': authMigration,
   '020-billing': billingMigration,
   '030-farms': farmsMigration,
+  '040-media': mediaMigration,
 };
 
 /** Safe to run from several processes at once: the migrator takes a lock. */

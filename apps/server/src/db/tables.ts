@@ -1,6 +1,7 @@
 import type { AuthTables } from '../auth/tables';
 import type { BillingTables } from '../billing/tables';
 import type { FarmTables } from '../farms/tables';
+import type { MediaTables } from '../media/tables';
 
 /** Each feature declares its own tables, beside its migration. */
-export type Tables = AuthTables & BillingTables & FarmTables;
+export type Tables = AuthTables & BillingTables & FarmTables & MediaTables;

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Checked, Route } from '@stockbook/protocol/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -17,7 +17,11 @@ interface Who {
 export type Call<Of extends Route> = Who[Of['access']] & {
   params: Checked<Of, 'params'>;
   query: Checked<Of, 'query'>;
-  body: Of['body'] extends 'bytes' ? Buffer : Checked<Of, 'body'>;
+  body: Of['body'] extends 'bytes'
+    ? Of['streamsBody'] extends true
+      ? Readable
+      : Buffer
+    : Checked<Of, 'body'>;
   request: FastifyRequest;
   /** For headers and redirects. The handler returns the body. */
   reply: FastifyReply;
@@ -48,7 +52,8 @@ export function routeServer(app: FastifyInstance, parts: ServerParts, routes: Ro
     }
     routes.push(route);
     void app.register((scope, _options, done) => {
-      if (route.body === 'bytes') takeBodiesAsBytes(scope);
+      if (route.streamsBody) takeBodiesAsStreams(scope);
+      else if (route.body === 'bytes') takeBodiesAsBytes(scope);
       scope.route({
         method: route.method,
         url: route.path,
@@ -73,16 +78,24 @@ export function routeServer(app: FastifyInstance, parts: ServerParts, routes: Ro
 }
 
 function checkedParts(route: Route, { params, query, body }: FastifyRequest): object {
+  const noBytes = (): unknown => (route.streamsBody ? Readable.from([]) : Buffer.alloc(0));
   return {
     params: checkInput(route.params, params),
     query: checkInput(route.query, query),
-    body: route.body === 'bytes' ? (body ?? Buffer.alloc(0)) : checkInput(route.body, body),
+    body: route.body === 'bytes' ? (body ?? noBytes()) : checkInput(route.body, body),
   };
 }
 
 function takeBodiesAsBytes(scope: FastifyInstance): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => {
+    done(null, body);
+  });
+}
+
+function takeBodiesAsStreams(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, body, done) => {
     done(null, body);
   });
 }

@@ -10,6 +10,7 @@ import sharp from 'sharp';
 import type { IncomingMedia, MediaStore, StoredMedia } from './media-store';
 
 const THUMBNAIL_PIXELS = 400;
+const ABANDONED_AFTER_MS = 24 * 3_600_000;
 
 function ifMissing(error: unknown): undefined {
   if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
@@ -45,6 +46,7 @@ function shrink(path: string): Promise<Buffer | undefined> {
  * in this process or another, ever sees half of one.
  */
 export function diskMediaStore(root: string): MediaStore {
+  const aside = join(root, 'incoming');
   const folderOf = (farmId: string): string => join(root, id.assert(farmId));
   const pathOf = (key: MediaKey): string => join(folderOf(key.farmId), id.assert(key.mediaId));
   const thumbnailOf = (key: MediaKey): string => `${pathOf(key)}.thumbnail`;
@@ -52,8 +54,8 @@ export function diskMediaStore(root: string): MediaStore {
   async function writeAside(
     body: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
   ): Promise<string> {
-    const path = join(root, 'incoming', randomUUID());
-    await mkdir(dirname(path), { recursive: true });
+    const path = join(aside, randomUUID());
+    await mkdir(aside, { recursive: true });
     try {
       await pipeline(body, createWriteStream(path, { flush: true, mode: 0o600 }));
       return path;
@@ -96,7 +98,16 @@ export function diskMediaStore(root: string): MediaStore {
     return describe(thumbnailOf(key));
   }
 
+  async function removeAbandoned(): Promise<void> {
+    for (const name of (await readdir(aside).catch(ifMissing)) ?? []) {
+      const path = join(aside, name);
+      const { mtimeMs = Infinity } = (await stat(path).catch(ifMissing)) ?? {};
+      if (Date.now() - mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
+    }
+  }
+
   return {
+    removeAbandoned,
     receive,
     open,
     thumbnail,

@@ -30,4 +30,6 @@ export interface MediaStore {
   mediaIds(farmId: string): Promise<string[]>;
   remove(key: MediaKey): Promise<void>;
   removeFarm(farmId: string): Promise<void>;
+  /** Clears uploads that a killed process left half written. */
+  removeAbandoned(): Promise<void>;
 }

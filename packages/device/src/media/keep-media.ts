@@ -4,6 +4,7 @@ import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { StorageError } from '../store/store';
 import type { Bytes } from './media-files';
+import { writeMediaState } from './media-state';
 
 export interface NewMedia {
   kind: MediaKind;
@@ -29,10 +30,7 @@ export async function keepMedia<Result>(
   });
   try {
     return await changeFarm(device, farmId, async (change) => {
-      await change.sql.run(`INSERT INTO media (farm_id, media_id, state) VALUES (?, ?, 'local')`, [
-        farmId,
-        key.mediaId,
-      ]);
+      await writeMediaState(change.sql, key, 'local');
       return writeRow(change, key.mediaId);
     });
   } catch (error) {

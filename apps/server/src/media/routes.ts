@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
+import { ApiError } from '@stockbook/protocol/api-error';
+import {
+  getMedia,
+  getMediaUsage,
+  getThumbnail,
+  listMedia,
+  MEDIA_QUOTA_BYTES,
+  upload,
+} from '@stockbook/protocol/media';
+import type { FastifyReply } from 'fastify';
+import type { FeatureParts } from '../feature';
+import type { StoredMedia } from './media-store';
+import { usedBytes } from './quota';
+import { receiveUpload } from './upload';
+
+/** Only a real photo is shown in place. Anything else is a download that no browser will run. */
+function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {
+  if (!stored) throw new ApiError('notFound', 'This has not been backed up yet.');
+  const isPhoto = PHOTO_TYPES.includes(stored.type);
+  reply.headers({
+    'content-type': isPhoto ? stored.type : UNKNOWN_TYPE,
+    'content-length': stored.byteCount,
+    'content-disposition': isPhoto ? 'inline' : 'attachment',
+    'content-security-policy': "default-src 'none'; sandbox",
+    'x-content-type-options': 'nosniff',
+    // The bytes never change, but the next person to sign in on a browser must not be given them.
+    'cache-control': 'private, max-age=86400, immutable',
+    vary: 'origin, cookie, authorization',
+  });
+  return stored.stream();
+}
+
+export function serveMedia(parts: FeatureParts): void {
+  const { serve, app, cleanUps, db, media, mediaQuotaBytes = MEDIA_QUOTA_BYTES } = parts;
+
+  serve(upload, async (call) => {
+    await receiveUpload(parts, call);
+    return { url: `${parts.publicUrl}/farms/${call.farmId}/media/${call.query.mediaId}` };
+  });
+
+  serve(getMedia, async ({ params, reply }) => send(reply, await media.open(params)));
+
+  serve(getThumbnail, async ({ params, reply }) => send(reply, await media.thumbnail(params)));
+
+  // The database and the disk can each be put back without the other, so a file must be in both.
+  serve(listMedia, async ({ farmId, query }) => {
+    const rows = await db
+      .selectFrom('media')
+      .select('id')
+      .where('farm_id', '=', farmId)
+      .orderBy('id')
+      .execute();
+    const onDisk = new Set(await media.mediaIds(farmId));
+    const mediaIds = rows.map(({ id }) => id).filter((id) => onDisk.has(id));
+    const digest = createHash('sha256').update(mediaIds.join()).digest('base64url');
+    return digest === query.known ? { digest } : { digest, mediaIds };
+  });
+
+  serve(getMediaUsage, async ({ userId }) => ({
+    usedBytes: await usedBytes(db, userId),
+    quotaBytes: mediaQuotaBytes,
+  }));
+
+  cleanUps.farm.push((farmId) => media.removeFarm(farmId));
+  app.addHook('onReady', () => media.removeAbandoned());
+}

@@ -1,0 +1,95 @@
+import type { Readable } from 'node:stream';
+import {
+  type MediaKey,
+  type MediaKind,
+  MOST_MEDIA_BYTES,
+  PHOTO_TYPES,
+  tooLargeMessage,
+} from '@stockbook/domain/model/media';
+import { ApiError } from '@stockbook/protocol/api-error';
+import { MEDIA_QUOTA_BYTES, type upload } from '@stockbook/protocol/media';
+import { sql } from 'kysely';
+import { farmNotFound } from '../farms/read-rows';
+import type { Call } from '../http/serve';
+import type { ServerParts } from '../parts';
+import type { IncomingMedia } from './media-store';
+import { holdToQuota } from './quota';
+
+const tooLarge = (kind: MediaKind): ApiError => new ApiError('tooLarge', tooLargeMessage(kind));
+
+/** Counts what really arrives, since a body may be compressed or give no length. */
+async function* withinLimit(body: Readable, kind: MediaKind): AsyncIterable<Uint8Array> {
+  let byteCount = 0;
+  try {
+    // Destroying the request would cut the connection before the refusal is sent.
+    for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      byteCount += chunk.length;
+      if (byteCount > MOST_MEDIA_BYTES[kind]) break;
+      yield chunk;
+    }
+  } catch (cause) {
+    throw new ApiError('invalid', `The ${kind} did not arrive whole.`, { cause });
+  }
+  if (byteCount > MOST_MEDIA_BYTES[kind]) throw tooLarge(kind);
+  if (byteCount === 0) throw new ApiError('invalid', `The ${kind} is empty.`);
+}
+
+function keep(
+  { db, media, mediaQuotaBytes = MEDIA_QUOTA_BYTES }: ServerParts,
+  userId: string,
+  key: MediaKey,
+  incoming: IncomingMedia,
+): Promise<void> {
+  const { byteCount, sha256 } = incoming;
+  return db.transaction().execute(async (transaction) => {
+    // One account's uploads take turns from here, whichever process received them.
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`media/${userId}`}, 0))`.execute(
+      transaction,
+    );
+    // The farm may have been deleted while the bytes were arriving.
+    await transaction
+      .selectFrom('farms')
+      .select('id')
+      .where('id', '=', key.farmId)
+      .where('deleted_at', 'is', null)
+      .forShare()
+      .executeTakeFirstOrThrow(farmNotFound);
+    const stored = await transaction
+      .insertInto('media')
+      .values({ farm_id: key.farmId, id: key.mediaId, byte_count: byteCount, sha256 })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['farm_id', 'id'])
+          .doUpdateSet({ sha256 })
+          .where('media.sha256', '=', sha256),
+      )
+      .returning('id')
+      .executeTakeFirst();
+    if (!stored)
+      throw new ApiError('conflict', 'A different file is already stored under that id.');
+
+    const forgotten = await holdToQuota(transaction, userId, mediaQuotaBytes);
+    await incoming.keep(key);
+    for (const each of forgotten) await media.remove(each);
+  });
+}
+
+export async function receiveUpload(
+  parts: ServerParts,
+  { userId, query: { kind, ...key }, body, request, reply }: Call<typeof upload>,
+): Promise<void> {
+  if (Number(request.headers['content-length']) > MOST_MEDIA_BYTES[kind]) throw tooLarge(kind);
+  const incoming = await parts.media.receive(withinLimit(body, kind)).catch((error: unknown) => {
+    // The rest of the body is unread, so the connection is of no more use.
+    reply.header('connection', 'close');
+    throw error;
+  });
+  try {
+    if (kind === 'photo' && !PHOTO_TYPES.includes(incoming.type)) {
+      throw new ApiError('unsupportedType', 'A photo must be a JPEG, PNG, WebP or GIF.');
+    }
+    await keep(parts, userId, key, incoming);
+  } finally {
+    await incoming.discard();
+  }
+}
