@@ -26,6 +26,8 @@ export type ReconciliationLine = (typeof RECONCILIATION_LINES)[number];
 export interface ReconciliationOfType {
   stockTypeId: string;
   milli: Record<ReconciliationLine, number>;
+  /** The part of the opening figure that comes from before the range. */
+  broughtForwardMilli: number;
 }
 
 const LINE_OF_KIND: Partial<Record<RecordKind, ReconciliationLine>> = {
@@ -39,9 +41,9 @@ const LINE_OF_KIND: Partial<Record<RecordKind, ReconciliationLine>> = {
   reclass: 'reclassedOut',
 };
 
-function noLines(): ReconciliationOfType['milli'] {
-  const zeros = RECONCILIATION_LINES.map((line) => [line, 0]);
-  return Object.fromEntries(zeros) as ReconciliationOfType['milli'];
+function nothingOf(stockTypeId: string): ReconciliationOfType {
+  const zeros = Object.fromEntries(RECONCILIATION_LINES.map((line) => [line, 0]));
+  return { stockTypeId, milli: zeros as ReconciliationOfType['milli'], broughtForwardMilli: 0 };
 }
 
 /** Closing is read from the ledger, not added up, so that a page that balances proves something. */
@@ -50,24 +52,29 @@ export async function reconciliationReport(
   range: DayRange,
   setup: Setup,
 ): Promise<ReconciliationOfType[]> {
-  const lines = new MapOf<string, ReconciliationOfType['milli']>(noLines);
+  const types = new MapOf(nothingOf);
+  const add = (stockTypeId: string, line: ReconciliationLine, quantityMilli: number): void => {
+    types.at(stockTypeId).milli[line] += quantityMilli;
+  };
   const closing = await replayRange(source, range, {
     opened(ledger) {
-      for (const held of ledger.holdings())
-        lines.at(held.stockTypeId).opening += held.quantityMilli;
+      for (const { stockTypeId, quantityMilli } of ledger.holdings()) {
+        add(stockTypeId, 'opening', quantityMilli);
+        types.at(stockTypeId).broughtForwardMilli += quantityMilli;
+      }
     },
     counted({ stockTypeId }, differenceMilli) {
-      lines.at(stockTypeId)[differenceMilli > 0 ? 'found' : 'missing'] += Math.abs(differenceMilli);
+      add(stockTypeId, differenceMilli > 0 ? 'found' : 'missing', Math.abs(differenceMilli));
     },
     applied(entry) {
       if (entry.kind === 'treatment') return;
       const line = LINE_OF_KIND[entry.kind];
-      if (line) lines.at(entry.stockTypeId)[line] += entry.quantityMilli;
-      if (entry.toStockTypeId) lines.at(entry.toStockTypeId).reclassedIn += entry.quantityMilli;
+      if (line) add(entry.stockTypeId, line, entry.quantityMilli);
+      if (entry.toStockTypeId) add(entry.toStockTypeId, 'reclassedIn', entry.quantityMilli);
     },
   });
-  for (const held of closing.holdings()) lines.at(held.stockTypeId).closing += held.quantityMilli;
+  for (const held of closing.holdings()) add(held.stockTypeId, 'closing', held.quantityMilli);
 
-  const rows = [...lines.made].map(([stockTypeId, milli]) => ({ stockTypeId, milli }));
-  return inStockOrder(rows, setup).filter(({ milli }) => Object.values(milli).some(Boolean));
+  const rows = inStockOrder(types.made.values(), setup);
+  return rows.filter(({ milli }) => Object.values(milli).some(Boolean));
 }

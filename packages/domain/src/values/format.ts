@@ -12,6 +12,8 @@ export interface Format {
   weight(weight: number, unit: string): string;
   gain(perDay: number, unit: string): string;
   day(day: Day): string;
+  /** Without the year, for a chart's axis. */
+  dayOfYear(day: Day): string;
   month(day: Day): string;
   moment(timeMs: number): string;
   /** The time of day alone. */
@@ -39,6 +41,11 @@ export function createFormat(locale: string): Format {
   const monthParts = { month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
   const months = new Intl.DateTimeFormat(locale, monthParts);
   const days = new Intl.DateTimeFormat(locale, { ...monthParts, day: 'numeric' });
+  const daysOfYear = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
   const moments = new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',
@@ -57,6 +64,7 @@ export function createFormat(locale: string): Format {
     weight: (weight, unit) => `${number(weight, 1, 1)} ${unit}`,
     gain: (perDay, unit) => `${number(perDay, 1, 3)} ${unit}/day`,
     day: (day) => days.format(Date.parse(day)),
+    dayOfYear: (day) => daysOfYear.format(Date.parse(day)),
     month: (day) => months.format(Date.parse(day)),
     moment: (timeMs) => moments.format(timeMs),
     time: (timeMs) => times.format(timeMs),

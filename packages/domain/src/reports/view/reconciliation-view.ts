@@ -1,0 +1,111 @@
+import type { RecordKind } from '../../model/record';
+import type { Setup } from '../../model/setup';
+import { isLivestock, unitOf } from '../../model/stock-type';
+import type { RecordFilter } from '../../records/filter';
+import { addDays, type DayRange } from '../../values/day';
+import { sumOf } from '../../values/decimal';
+import {
+  RECONCILIATION_LINES,
+  type ReconciliationLine,
+  type ReconciliationOfType,
+} from '../reconciliation';
+import {
+  cell,
+  type Column,
+  type Headline,
+  NOTHING,
+  type ReportBody,
+  type Row,
+  type Table,
+} from './report-view';
+
+const LINES: Record<ReconciliationLine, Pick<Column, 'label' | 'sign'> & { kind?: RecordKind }> = {
+  opening: { label: 'Opening' },
+  born: { label: 'Born', sign: '+', kind: 'birth' },
+  purchased: { label: 'Purchased', sign: '+', kind: 'purchase' },
+  produced: { label: 'Produced', sign: '+', kind: 'produced' },
+  reclassedIn: { label: 'Reclassed in', sign: '+', kind: 'reclass' },
+  found: { label: 'Found', sign: '+', kind: 'count' },
+  sold: { label: 'Sold', sign: '−', kind: 'sale' },
+  died: { label: 'Died', sign: '−', kind: 'death' },
+  used: { label: 'Used', sign: '−', kind: 'used' },
+  reclassedOut: { label: 'Reclassed out', sign: '−', kind: 'reclass' },
+  missing: { label: 'Missing', sign: '−', kind: 'count' },
+  closing: { label: 'Closing' },
+};
+
+const NAME: Column = { key: 'name', label: 'Stock type', type: 'text' };
+const UNIT: Column = { key: 'unit', label: 'Unit', type: 'text' };
+const FIGURES = RECONCILIATION_LINES.map((key): Column => ({
+  key,
+  label: LINES[key].label,
+  sign: LINES[key].sign,
+  type: 'quantity',
+}));
+
+function recordsBehind(
+  line: ReconciliationLine,
+  types: readonly ReconciliationOfType[],
+  range: DayRange,
+): RecordFilter {
+  if (line === 'closing') return { to: range.to };
+  if (line !== 'opening') return { ...range, kind: LINES[line].kind };
+  const broughtForward = types.some((type) => type.broughtForwardMilli !== 0);
+  return broughtForward ? { to: addDays(range.from, -1) } : { ...range, kind: 'opening' };
+}
+
+/** A movement of nothing is left blank, but a balance of nothing is said. */
+function lineCells(
+  types: readonly ReconciliationOfType[],
+  range: DayRange,
+  stockTypeId?: string,
+): Row {
+  const row: Row = {};
+  for (const line of RECONCILIATION_LINES) {
+    const milli = sumOf(types, (type) => type.milli[line]);
+    if (milli) row[line] = cell(milli, { ...recordsBehind(line, types, range), stockTypeId });
+    else if (!LINES[line].sign) row[line] = cell(0);
+  }
+  return row;
+}
+
+export function reconciliationView(
+  report: ReconciliationOfType[],
+  setup: Setup,
+  range: DayRange,
+): ReportBody {
+  if (report.length === 0) return NOTHING;
+  const alive = (type: ReconciliationOfType): boolean =>
+    isLivestock(setup.stockType(type.stockTypeId));
+  const rowOf = (type: ReconciliationOfType): Row => ({
+    name: cell(setup.stockTypeName(type.stockTypeId)),
+    unit: cell(unitOf(setup.stockType(type.stockTypeId))),
+    ...lineCells([type], range, type.stockTypeId),
+  });
+
+  const livestock = report.filter(alive);
+  const total: Row = { name: cell('All livestock'), ...lineCells(livestock, range) };
+  const columns = [NAME, UNIT, ...FIGURES];
+  const others = report.filter((type) => !alive(type));
+  const tables: Table[] = [
+    { key: 'livestock', title: 'Livestock', columns, rows: livestock.map(rowOf), total },
+    { key: 'other', title: 'Other stock', columns, rows: others.map(rowOf) },
+  ];
+  const headline = (line: 'opening' | 'closing'): Headline => ({
+    label: `${LINES[line].label} head`,
+    type: 'quantity',
+    value: 0,
+    ...total[line],
+  });
+
+  return {
+    ...NOTHING,
+    headlines: livestock.length > 0 ? [headline('opening'), headline('closing')] : [],
+    sections: [
+      { key: 'type', label: 'By type', tables: tables.filter(({ rows }) => rows.length > 0) },
+    ],
+    notes: [
+      'Opening is the stock as the first day began, with any opening stock recorded inside the range. Found and missing are what counts showed against the book.',
+    ],
+  };
+}

@@ -1,0 +1,96 @@
+import type { Farm } from '../../model/farm';
+import type { RecordFilter } from '../../records/filter';
+import type { Day, DayRange } from '../../values/day';
+
+/**
+ * What a value is. `day` and `month` are a Day, `quantity` is in thousandths and `money` in cents;
+ * `weight` and `gain` are in the farm's unit, already rounded.
+ */
+export type ValueType =
+  'text' | 'day' | 'month' | 'count' | 'quantity' | 'money' | 'weight' | 'gain';
+
+export interface Column {
+  key: string;
+  label: string;
+  type: ValueType;
+  /** In a statement, whether the figure adds to the balance or comes off it. */
+  sign?: '+' | '−';
+}
+
+export interface Cell {
+  value: string | number;
+  /** The records behind the figure. */
+  records?: RecordFilter;
+}
+
+/** By column key. A cell with nothing to say is absent. */
+export type Row = Partial<Record<string, Cell>>;
+
+export interface Table {
+  key: string;
+  title: string;
+  columns: Column[];
+  rows: Row[];
+  total?: Row;
+}
+
+/** One way to cut the report. A screen shows one at a time, and a file holds them all. */
+export interface Section {
+  key: string;
+  label: string;
+  tables: Table[];
+}
+
+export interface Headline extends Cell {
+  label: string;
+  type: ValueType;
+}
+
+export interface Chart {
+  key: string;
+  title: string;
+  /** Bars stand side by side, one group to a day. A line's points are placed by their dates. */
+  kind: 'bars' | 'line' | 'steps';
+  type: 'count' | 'money' | 'weight';
+  days: Day[];
+  /** Each has a value for every day. */
+  series: { label: string; tone: 'green' | 'soil'; values: number[] }[];
+}
+
+export interface ReportBody {
+  headlines: Headline[];
+  charts: Chart[];
+  /** None when the range holds nothing to report. */
+  sections: Section[];
+  /** What makes the figures incomplete, for the reader's attention. */
+  warnings: string[];
+  /** How the figures are worked out. */
+  notes: string[];
+}
+
+/** A report as the phone, the website, the PDF and the CSV all draw it. It is plain JSON. */
+export interface ReportView extends ReportBody {
+  title: string;
+  farm: Pick<Farm, 'name' | 'currency' | 'weightUnit'>;
+  range: DayRange;
+  /** What to say in place of the sections when there are none. */
+  whenEmpty: string;
+}
+
+export const NOTHING: ReportBody = {
+  headlines: [],
+  charts: [],
+  sections: [],
+  warnings: [],
+  notes: [],
+};
+
+export function cell(value: Cell['value'] | undefined, records?: RecordFilter): Cell | undefined {
+  return value === undefined ? undefined : { value, records };
+}
+
+/** Leaves out each column that no row has a value for, such as carcass weights on a store farm. */
+export function withoutBlankColumns(table: Table): Table {
+  const used = ({ key }: Column): boolean => table.rows.some((row) => row[key]);
+  return { ...table, columns: table.columns.filter(used) };
+}

@@ -1,0 +1,99 @@
+import { AGE_BANDS } from '../../ledger/age';
+import type { StockFigures } from '../../ledger/stock-on-hand';
+import type { Setup } from '../../model/setup';
+import { unitOf } from '../../model/stock-type';
+import type { RecordFilter } from '../../records/filter';
+import { ONE_MILLI, sumOf } from '../../values/decimal';
+import type { StockReport } from '../stock';
+import {
+  cell,
+  type Chart,
+  type Column,
+  NOTHING,
+  type ReportBody,
+  type Row,
+  type Section,
+  withoutBlankColumns,
+} from './report-view';
+
+export const AGE_BAND_KEYS = AGE_BANDS.map((_, band) => `band${band}`);
+
+const COLUMNS: Column[] = [
+  { key: 'name', label: 'Stock type', type: 'text' },
+  { key: 'location', label: 'Location', type: 'text' },
+  { key: 'quantity', label: 'On hand', type: 'quantity' },
+  { key: 'unit', label: 'Unit', type: 'text' },
+  { key: 'weight', label: 'Average weight', type: 'weight' },
+  { key: 'weighedOn', label: 'Last weighed', type: 'day' },
+  ...AGE_BANDS.map((label, band): Column => ({ key: `band${band}`, label, type: 'count' })),
+  { key: 'withheld', label: 'Head withheld', type: 'count' },
+  { key: 'clearOn', label: 'Clear on', type: 'day' },
+];
+
+function ageCells(headIn: (band: number) => number | undefined): Row {
+  return Object.fromEntries(
+    AGE_BAND_KEYS.map((key, band) => [key, cell(headIn(band) || undefined)]),
+  );
+}
+
+function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): Row {
+  return {
+    name: cell(setup.stockTypeName(records.stockTypeId)),
+    quantity: cell(stock.quantityMilli, records),
+    unit: cell(unitOf(setup.stockType(records.stockTypeId))),
+    weight: cell(stock.averageWeight?.weight),
+    weighedOn: cell(stock.averageWeight?.latestOn),
+    ...ageCells((band) => stock.ageBands?.[band]),
+    withheld: cell(stock.withheld?.head),
+    clearOn: cell(stock.withheld?.products[0].clearOn),
+  };
+}
+
+function headChart({ headOverTime }: StockReport): Chart[] {
+  const values = headOverTime.map(({ head }) => head);
+  if (values.length < 2 || !values.some(Boolean)) return [];
+  const days = headOverTime.map(({ day }) => day);
+  const series = [{ label: 'Head', tone: 'green' as const, values }];
+  return [{ key: 'head', title: 'Head over time', kind: 'steps', type: 'count', days, series }];
+}
+
+export function stockView(report: StockReport, setup: Setup): ReportBody {
+  const { day: to, head, stockTypes } = report.onHand;
+  const charts = headChart(report);
+  if (stockTypes.length === 0) return { ...NOTHING, charts };
+
+  const total: Row = {
+    name: cell('All livestock'),
+    quantity: cell(head * ONE_MILLI, { to }),
+    unit: cell('head'),
+    ...ageCells((band) => sumOf(stockTypes, (stock) => stock.ageBands?.[band] ?? 0)),
+    withheld: cell(sumOf(stockTypes, (stock) => stock.withheld?.head ?? 0) || undefined),
+  };
+  const section = (key: string, label: string, rows: Row[]): Section => ({
+    key,
+    label,
+    tables: [withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total })],
+  });
+  const byType = stockTypes.map((stock) =>
+    stockRow(stock, { stockTypeId: stock.stockTypeId, to }, setup),
+  );
+  const byLocation = stockTypes.flatMap(({ stockTypeId, locations }) =>
+    locations.map((stock) => ({
+      ...stockRow(stock, { stockTypeId, locationId: stock.locationId, to }, setup),
+      location: cell(setup.locationName(stock.locationId)),
+    })),
+  );
+  const short = stockTypes.some(({ locations }) => locations.some((at) => at.quantityMilli < 0));
+
+  return {
+    headlines: [{ label: 'Head on hand', type: 'count', value: head, records: { to } }],
+    charts,
+    sections: [section('type', 'By type', byType), section('location', 'By location', byLocation)],
+    warnings: short
+      ? ['A balance is below zero: more stock was recorded going out than there was.']
+      : [],
+    notes: [
+      'Stock, ages and withholding are as at the end of the last day. Average weight is over the head that have been weighed, at their latest weight.',
+    ],
+  };
+}

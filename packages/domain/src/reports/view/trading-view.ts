@@ -1,0 +1,166 @@
+import type { Setup } from '../../model/setup';
+import { unitOf } from '../../model/stock-type';
+import type { RecordFilter } from '../../records/filter';
+import { type DayRange, startOfMonth } from '../../values/day';
+import { plural } from '../../values/format';
+import { QUOTED_WEIGHT, type TradeFigures } from '../trade-tally';
+import type { TradeKind, TradingMonth, TradingReport } from '../trading';
+import {
+  cell,
+  type Chart,
+  type Column,
+  type Headline,
+  NOTHING,
+  type ReportBody,
+  type Row,
+  type Table,
+  withoutBlankColumns,
+} from './report-view';
+
+const TRADE_KINDS: TradeKind[] = ['sale', 'purchase'];
+const TITLES = { sale: 'Sales', purchase: 'Purchases' };
+const DIFFERENCE = 'Sales less purchases';
+
+const NOTES = [
+  'Fees come off a sale and go on a purchase. Averages are of the gross price, and an average by weight uses only the records that have that weight.',
+  'For a contact and in a total, head, weights and averages are of livestock alone. The money includes all stock.',
+];
+
+function tradeColumns(by: 'type' | 'contact', setup: Setup): Column[] {
+  const quoted = QUOTED_WEIGHT[setup.farm.weightUnit].label;
+  return [
+    { key: 'name', label: by === 'type' ? 'Stock type' : 'Contact', type: 'text' },
+    { key: 'quantity', label: by === 'type' ? 'Quantity' : 'Head', type: 'quantity' },
+    { key: 'unit', label: 'Unit', type: 'text' },
+    { key: 'live', label: 'Live weight', type: 'weight' },
+    { key: 'carcass', label: 'Carcass weight', type: 'weight' },
+    { key: 'gross', label: 'Gross', type: 'money' },
+    { key: 'fees', label: 'Fees', type: 'money' },
+    { key: 'net', label: 'Net', type: 'money' },
+    { key: 'perHead', label: by === 'type' ? 'Per head or unit' : 'Per head', type: 'money' },
+    { key: 'perLive', label: `Per ${quoted} live`, type: 'money' },
+    { key: 'perCarcass', label: `Per ${quoted} carcass`, type: 'money' },
+    { key: 'unpriced', label: 'Records with no price', type: 'count' },
+  ];
+}
+
+function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): Row {
+  return {
+    name: cell(name),
+    quantity: cell(figures.quantityMilli || undefined, records),
+    live: cell(figures.live?.weight),
+    carcass: cell(figures.carcass?.weight),
+    gross: cell(figures.grossCents, records),
+    fees: cell(figures.feesCents, records),
+    net: cell(figures.netCents, records),
+    perHead: cell(figures.perHeadCents),
+    perLive: cell(figures.live?.perWeightCents),
+    perCarcass: cell(figures.carcass?.perWeightCents),
+    unpriced: cell(figures.unpriced || undefined, { ...records, reconciled: false }),
+  };
+}
+
+function tradeTables(
+  by: 'type' | 'contact',
+  report: TradingReport,
+  setup: Setup,
+  range: DayRange,
+): Table[] {
+  return TRADE_KINDS.filter((kind) => report[kind].total.records > 0).map((kind) => {
+    const { byStockType, byContact, total } = report[kind];
+    const records = { ...range, kind };
+    const rows =
+      by === 'type'
+        ? byStockType.map(({ stockTypeId, ...figures }) => ({
+            ...tradeRow(setup.stockTypeName(stockTypeId), figures, { ...records, stockTypeId }),
+            unit: cell(unitOf(setup.stockType(stockTypeId))),
+          }))
+        : byContact.map(({ contactId, ...figures }) => {
+            const name = setup.contact(contactId)?.name ?? 'No contact';
+            return tradeRow(name, figures, { ...records, contactId });
+          });
+    return withoutBlankColumns({
+      key: `${kind}-${by}`,
+      title: `${TITLES[kind]} by ${by}`,
+      columns: tradeColumns(by, setup),
+      rows,
+      total: tradeRow('Total', total, records),
+    });
+  });
+}
+
+function monthRow(name: string, { range, netCents }: TradingMonth): Row {
+  const traded = (kind: TradeKind): RecordFilter | undefined =>
+    netCents[kind] ? { ...range, kind } : undefined;
+  return {
+    name: cell(name),
+    sale: cell(netCents.sale, traded('sale')),
+    purchase: cell(netCents.purchase, traded('purchase')),
+    net: cell(netCents.sale - netCents.purchase),
+  };
+}
+
+function monthTable(months: TradingMonth[], whole: TradingMonth): Table {
+  return {
+    key: 'month',
+    title: 'Net by month',
+    columns: [
+      { key: 'name', label: 'Month', type: 'month' },
+      ...TRADE_KINDS.map((key): Column => ({ key, label: TITLES[key], type: 'money' })),
+      { key: 'net', label: DIFFERENCE, type: 'money' },
+    ],
+    rows: months.map((month) => monthRow(startOfMonth(month.range.from), month)),
+    total: monthRow('Total', whole),
+  };
+}
+
+function monthChart(months: TradingMonth[], currency: string): Chart {
+  return {
+    key: 'month',
+    title: `Net by month (${currency})`,
+    kind: 'bars',
+    type: 'money',
+    days: months.map(({ range }) => startOfMonth(range.from)),
+    series: TRADE_KINDS.map((kind) => ({
+      label: TITLES[kind],
+      tone: kind === 'sale' ? 'green' : 'soil',
+      values: months.map(({ netCents }) => netCents[kind]),
+    })),
+  };
+}
+
+function unpricedWarnings(report: TradingReport): string[] {
+  return TRADE_KINDS.flatMap((kind) => {
+    const { unpriced } = report[kind].total;
+    const subject = `${unpriced} ${plural(unpriced, `${kind} has`, `${kind}s have`)}`;
+    return unpriced
+      ? `${subject} no price yet, so ${plural(unpriced, 'it is', 'they are')} left out of the averages.`
+      : [];
+  });
+}
+
+export function tradingView(report: TradingReport, setup: Setup, range: DayRange): ReportBody {
+  const { sale, purchase, months } = report;
+  if (sale.total.records + purchase.total.records === 0) return NOTHING;
+  const netCents = { sale: sale.total.netCents, purchase: purchase.total.netCents };
+  const headline = (kind: TradeKind): Headline => ({
+    label: `Net ${TITLES[kind].toLowerCase()}`,
+    type: 'money',
+    value: netCents[kind],
+    records: { ...range, kind },
+  });
+  return {
+    headlines: [
+      ...TRADE_KINDS.map(headline),
+      { label: DIFFERENCE, type: 'money', value: netCents.sale - netCents.purchase },
+    ],
+    charts: [monthChart(months, setup.farm.currency)],
+    sections: [
+      { key: 'type', label: 'By type', tables: tradeTables('type', report, setup, range) },
+      { key: 'contact', label: 'By contact', tables: tradeTables('contact', report, setup, range) },
+      { key: 'month', label: 'By month', tables: [monthTable(months, { range, netCents })] },
+    ],
+    warnings: unpricedWarnings(report),
+    notes: NOTES,
+  };
+}

@@ -1,0 +1,116 @@
+import type { Setup } from '../../model/setup';
+import type { DayRange } from '../../values/day';
+import type { WeightGainOfType, WeightOnDay } from '../weight-gain';
+import {
+  type Cell,
+  cell,
+  type Chart,
+  type Column,
+  NOTHING,
+  type ReportBody,
+  type Row,
+  type Table,
+  withoutBlankColumns,
+} from './report-view';
+
+export const NOT_ENOUGH_WEIGHINGS = 'Not enough weighings';
+
+const GAIN_COLUMNS: Column[] = [
+  { key: 'name', label: 'Stock type', type: 'text' },
+  { key: 'gain', label: 'Gain per head', type: 'gain' },
+  { key: 'change', label: 'Change in average', type: 'gain' },
+  { key: 'first', label: 'First average', type: 'weight' },
+  { key: 'firstOn', label: 'First weighed', type: 'day' },
+  { key: 'last', label: 'Last average', type: 'weight' },
+  { key: 'lastOn', label: 'Last weighed', type: 'day' },
+  { key: 'remark', label: 'Note', type: 'text' },
+];
+
+const WEIGHT_COLUMNS: Column[] = [
+  { key: 'name', label: 'Stock type', type: 'text' },
+  { key: 'day', label: 'Date', type: 'day' },
+  { key: 'head', label: 'Head weighed', type: 'count' },
+  { key: 'weight', label: 'Average weight', type: 'weight' },
+];
+
+const NOTES = [
+  'Gain per head compares animals with their own last weight, so buying light stock or selling the heaviest does not distort it.',
+  'Change in average is the last average less the first, over the days between them. Both use only live weights dated inside the range.',
+];
+
+function weightCell(stockTypeId: string, on: WeightOnDay | undefined): Cell | undefined {
+  return on && cell(on.weight, { stockTypeId, from: on.day, to: on.day });
+}
+
+function gainRow(gain: WeightGainOfType, setup: Setup, range: DayRange): Row {
+  const { stockTypeId, gainPerDay, averageChangePerDay, weights } = gain;
+  const first = weights[0];
+  const last = weights.length > 1 ? weights[weights.length - 1] : undefined;
+  const records = { ...range, stockTypeId };
+  const known = (gainPerDay ?? averageChangePerDay) !== undefined;
+  return {
+    name: cell(setup.stockTypeName(stockTypeId)),
+    gain: cell(gainPerDay, records),
+    change: cell(averageChangePerDay, records),
+    first: weightCell(stockTypeId, first),
+    firstOn: cell(first?.day),
+    last: weightCell(stockTypeId, last),
+    lastOn: cell(last?.day),
+    remark: known ? undefined : cell(NOT_ENOUGH_WEIGHINGS),
+  };
+}
+
+function weightRows({ stockTypeId, weights }: WeightGainOfType, setup: Setup): Row[] {
+  const name = cell(setup.stockTypeName(stockTypeId));
+  return weights.map((on) => ({
+    name,
+    day: cell(on.day),
+    head: cell(on.head),
+    weight: weightCell(stockTypeId, on),
+  }));
+}
+
+/** One to a stock type, since lambs would be a flat line on the steers' scale. */
+function weightChart({ stockTypeId, weights }: WeightGainOfType, setup: Setup): Chart {
+  const label = setup.stockTypeName(stockTypeId);
+  return {
+    key: stockTypeId,
+    title: `${label}, average weight (${setup.farm.weightUnit})`,
+    kind: 'line',
+    type: 'weight',
+    days: weights.map(({ day }) => day),
+    series: [{ label, tone: 'green', values: weights.map(({ weight }) => weight) }],
+  };
+}
+
+export function weightGainView(
+  report: WeightGainOfType[],
+  setup: Setup,
+  range: DayRange,
+): ReportBody {
+  if (!report.some(({ weights }) => weights.length > 0)) return NOTHING;
+  const rows = report.map((gain) => gainRow(gain, setup, range));
+  const gains = withoutBlankColumns({
+    key: 'gain',
+    title: 'Gain by type',
+    columns: GAIN_COLUMNS,
+    rows: [...rows.filter((row) => !row.remark), ...rows.filter((row) => row.remark)],
+  });
+  const weights: Table = {
+    key: 'weights',
+    title: 'Weights by date',
+    columns: WEIGHT_COLUMNS,
+    rows: report.flatMap((gain) => weightRows(gain, setup)),
+  };
+  return {
+    ...NOTHING,
+    charts: report
+      .filter((gain) => gain.weights.length > 1)
+      .map((gain) => weightChart(gain, setup)),
+    sections: [
+      { key: 'type', label: 'By type', tables: [gains] },
+      { key: 'date', label: 'By date', tables: [weights] },
+    ],
+    notes: NOTES,
+  };
+}
