@@ -28,5 +28,10 @@ export const locationSchema = rowSchema.merge({
 export type Location = typeof locationSchema.infer;
 export type Boundary = typeof boundarySchema.infer;
 
+/** What an import of boundaries saves for one location. A new one has no id yet. */
+export type FencedLocation = Pick<Location, 'name' | 'boundary' | 'areaSquareMetres'> & {
+  id?: string;
+};
+
 /** What screens call the implicit place, where a record with no location happens. */
 export const IMPLICIT_PLACE = 'On farm';
