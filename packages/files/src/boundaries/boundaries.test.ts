@@ -126,6 +126,7 @@ describe('reading', () => {
     ['latitude before longitude', () => geoJson(feature({}, triangle(-40, 176)))],
     ['not numbers', () => geoJson(feature({}, triangle('176', '-40')))],
     ['shape in this file is damaged', () => geoJson(feature({}, [1, 2]))],
+    ['of type “polygon”', () => geoJson(feature({}, triangle(1, 1), 'polygon'))],
     ['drawn as a polygon', () => geoJson(feature({}, square(0, 0), 'LineString'))],
     [
       'only links to a map online',

@@ -97,7 +97,13 @@ export class OutlineCollector {
     const { type, coordinates, geometries } = membersOf(geometry);
     if (type === 'GeometryCollection')
       return listOf(geometries).flatMap((each) => this.polygonsOf(each, depth + 1));
-    if (type !== 'Polygon' && type !== 'MultiPolygon') return [];
+    if (typeof type !== 'string' || /^(Multi)?(Point|LineString)$/.test(type)) return [];
+    if (type !== 'Polygon' && type !== 'MultiPolygon') {
+      refuse(
+        '',
+        `This file has a shape of type “${type.slice(0, 30)}”, which GeoJSON does not have.`,
+      );
+    }
     return (type === 'Polygon' ? [coordinates] : listOf(coordinates)).flatMap((polygon) => {
       const [outer, ...holes] = listOf(polygon).map((ring) => this.ringOf(listOf(ring)));
       return outer ? [[outer, ...holes.filter((hole) => hole !== undefined)]] : [];
