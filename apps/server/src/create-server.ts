@@ -8,6 +8,7 @@ import { createApp } from './http/create-app';
 import { routeServer } from './http/serve';
 import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
+import { serveXero } from './xero/routes';
 
 export interface Server {
   app: FastifyInstance;
@@ -31,6 +32,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveMedia(feature);
   serveAuth(feature);
   serveBilling(feature);
+  serveXero(feature);
 
   return { app, routes };
 }

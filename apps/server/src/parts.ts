@@ -4,6 +4,7 @@ import type { BillingProvider } from './billing/provider';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/media-store';
+import type { XeroService } from './xero/service';
 
 /** What a server is made from. It keeps no state of its own. */
 export interface ServerParts {
@@ -11,6 +12,8 @@ export interface ServerParts {
   mailer: Mailer;
   /** With 'none', nothing is gated. */
   billing: BillingProvider | 'none';
+  /** Without it, Xero is off. */
+  xero?: XeroService;
   media: MediaStore;
   /** For each account's photos and files. The default is `MEDIA_QUOTA_BYTES`. */
   mediaQuotaBytes?: number;

@@ -4,6 +4,7 @@ import { billingMigration } from '../billing/tables';
 import { farmsMigration } from '../farms/migration';
 import { mediaMigration } from '../media/tables';
 import type { Database } from './database';
+import { xeroMigration } from '../xero/tables';
 
 /** Applied in the order of their names. */
 const MIGRATIONS: Record<string, Migration> = {
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '020-billing': billingMigration,
   '030-farms': farmsMigration,
   '040-media': mediaMigration,
+  '050-xero': xeroMigration,
 };
 
 /** Safe to run from several processes at once: the migrator takes a lock. */

@@ -1,0 +1,126 @@
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { XeroOrganisation } from '@stockbook/protocol/xero';
+import { readSetup } from '../farms/read-rows';
+import { claimsOf, type TokenSet } from './api/identity';
+import { listOrganisations } from './api/user';
+import { type Connector, spendConsent } from './consent';
+import { readLink, updateLink, withBooks } from './links';
+import { removeLink } from './queue';
+import type { XeroJobs, XeroParts } from './service';
+import type { Link } from './tables';
+import { saveTokens } from './tokens';
+
+/** Those allowed just now come first. */
+async function organisationsOf(
+  { xero }: XeroParts,
+  { accessToken }: TokenSet,
+): Promise<XeroOrganisation[]> {
+  const eventId = claimsOf(accessToken).authentication_event_id;
+  const connections = await listOrganisations({
+    apiAddress: xero.app.addresses.api,
+    accessToken: () => Promise.resolve(accessToken),
+  });
+  return connections
+    .sort((a, b) => Number(b.authEventId === eventId) - Number(a.authEventId === eventId))
+    .map(({ tenantId, tenantName }) => ({ tenantId, name: tenantName ?? 'Unnamed organisation' }));
+}
+
+/** One sign-in mends all of an agent's farms that expired with this Xero user. */
+async function reviveLinks(
+  { db, clock }: XeroParts,
+  userId: string,
+  xeroUserId: string,
+  offered: readonly XeroOrganisation[],
+): Promise<void> {
+  const tenantIds = offered.map(({ tenantId }) => tenantId);
+  await db
+    .updateTable('xero_links')
+    .set({ status: 'connected', problem: null, connected_at: clock() })
+    .where('xero_user_id', '=', xeroUserId)
+    .where('tenant_id', 'in', tenantIds)
+    .where('farm_id', 'in', db.selectFrom('farms').select('id').where('owner_id', '=', userId))
+    .execute();
+}
+
+/** The choice is among these alone: the same Xero user may later connect other people's books. */
+async function offerChoice(
+  parts: XeroParts,
+  farmId: string,
+  xeroUserId: string,
+  offered: readonly XeroOrganisation[],
+): Promise<Link> {
+  await removeLink(parts.db, farmId);
+  return parts.db
+    .insertInto('xero_links')
+    .values({
+      farm_id: farmId,
+      xero_user_id: xeroUserId,
+      status: 'choosing',
+      offered: JSON.stringify(offered),
+      connected_at: parts.clock(),
+      seen_change: parts.db.selectFrom('farms').select('last_change').where('id', '=', farmId),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Links the farm to the organisation, or gives the reason why that would not work. */
+async function settleOn(
+  parts: XeroParts,
+  link: Link,
+  { tenantId, name }: XeroOrganisation,
+): Promise<string | undefined> {
+  const { currency } = (await readSetup(parts.db, link.farm_id)).farm;
+  const chosen = { tenant_id: tenantId, organisation_name: name, offered: null, problem: null };
+  const currencies = await withBooks(parts, { ...link, ...chosen }, (books) => books.currencies());
+  if (!currencies.includes(currency)) {
+    return `This farm's prices are in ${currency}, which ${name} does not use. Add ${currency} in Xero's currency settings, or choose another organisation.`;
+  }
+  await updateLink(parts.db, link.farm_id, { ...chosen, status: 'connected' });
+  return undefined;
+}
+
+export async function finishConnecting(
+  outer: XeroParts,
+  jobs: XeroJobs,
+  connector: Connector,
+  answer: { state: string; code: string },
+): Promise<void> {
+  const { farmId, userId } = connector;
+  const tokens = await spendConsent(outer, connector, answer);
+  const xeroUserId = claimsOf(tokens.accessToken).xero_userid;
+  const offered = await organisationsOf(outer, tokens);
+  const [first, second] = offered;
+  if (!first) refuse('', 'No organisation was chosen in Xero. Connect again and choose one.');
+
+  const before = await readLink(outer.db, farmId);
+  const isReconnecting = offered.some(({ tenantId }) => tenantId === before?.tenant_id);
+  const choice = await outer.db.transaction().execute(async (db) => {
+    const parts = { ...outer, db };
+    await saveTokens(parts, xeroUserId, tokens);
+    if (isReconnecting) await updateLink(db, farmId, { xero_user_id: xeroUserId });
+    await reviveLinks(parts, userId, xeroUserId, offered);
+    return isReconnecting ? undefined : offerChoice(parts, farmId, xeroUserId, offered);
+  });
+  if (before) await jobs.release(before.xero_user_id, before.tenant_id);
+  const problem = choice && !second && (await settleOn(outer, choice, first));
+  if (problem) await updateLink(outer.db, farmId, { problem });
+}
+
+export async function chooseOrganisation(
+  parts: XeroParts,
+  farmId: string,
+  tenantId: string,
+): Promise<void> {
+  const link = await readLink(parts.db, farmId);
+  if (link?.tenant_id === tenantId) return;
+  const organisation = link?.offered?.find((each) => each.tenantId === tenantId);
+  if (!link || !organisation) refuse('tenantId', 'Choose one of the organisations listed.');
+  const problem = await settleOn(parts, link, organisation);
+  if (problem) refuse('tenantId', problem);
+}
+
+export async function disconnect({ db }: XeroParts, jobs: XeroJobs, farmId: string): Promise<void> {
+  const link = (await readLink(db, farmId)) && (await removeLink(db, farmId));
+  if (link) await jobs.release(link.xero_user_id, link.tenant_id);
+}

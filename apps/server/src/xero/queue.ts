@@ -1,0 +1,118 @@
+import { type Day, LAST_DAY } from '@stockbook/domain/values/day';
+import type { XeroSendRequest } from '@stockbook/protocol/xero';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../db/database';
+import { type FarmWrite, writeFarm } from '../farms/farm-write';
+import { writeServerFields } from '../farms/server-fields';
+import { readLink, updateLink } from './links';
+import type { XeroParts } from './service';
+import type { Link } from './tables';
+
+export const RECONCILED_TRADE = sql`
+  reconciled_at IS NOT NULL AND deleted_at IS NULL AND kind IN ('sale', 'purchase')`;
+
+/** Backups can come every minute, and each retry spends some of the day's allowance of calls. */
+const failedLately = (now: number): RawBuilder<unknown> => sql`
+  EXISTS (
+    SELECT FROM xero_sends AS send
+    WHERE send.farm_id = record.farm_id AND send.record_id = record.id AND send.due_at > ${now}
+      AND send.failed_change >= greatest(record.change_number, (
+        SELECT change_number FROM stock_types
+        WHERE farm_id = record.farm_id AND id = record.stock_type_id
+      ))
+  )`;
+
+async function wantedRecords(
+  { db, farmId }: FarmWrite,
+  request: XeroSendRequest | 'backup',
+  sendFrom: Day,
+  now: number,
+): Promise<string[]> {
+  const { recordId, includeImported = false } = request === 'backup' ? {} : request;
+  const trades = sql`
+    SELECT id FROM transactions AS record WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
+  const query = recordId
+    ? sql<{ id: string }>`${trades} AND id = ${recordId}`
+    : sql<{ id: string }>`
+        ${trades} AND xero_status IS NULL AND date >= ${sendFrom}
+          AND (import_id IS NULL OR ${includeImported})
+        UNION ALL
+        ${trades} AND xero_status = 'failed'
+          ${request === 'backup' ? sql`AND NOT ${failedLately(now)}` : sql``}`;
+  return (await query.execute(db)).rows.map(({ id }) => id);
+}
+
+async function recordsWithNewFiles(
+  { db, farmId, changeNumber }: FarmWrite,
+  link: Link,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT parent_id AS id FROM attachments AS file
+    WHERE farm_id = ${farmId} AND change_number > ${link.seen_change}
+      AND media_id IS NOT NULL AND deleted_at IS NULL
+      AND (SELECT xero_id FROM transactions WHERE farm_id = ${farmId} AND id = file.parent_id) > ''
+  `.execute(db);
+  await updateLink(db, farmId, { seen_change: changeNumber - 1 });
+  return rows.map(({ id }) => id);
+}
+
+/** Marks records pending and notes the work, together. Gives the organisation, if there is any. */
+export function queueRecords(
+  { db: pool, clock }: XeroParts,
+  farmId: string,
+  request: XeroSendRequest | 'backup',
+): Promise<string | null> {
+  return writeFarm(pool, farmId, async (write) => {
+    const { db } = write;
+    const link = await readLink(db, farmId);
+    if (!link?.settings) return null;
+    const wanted = await wantedRecords(write, request, link.settings.sendFrom, clock());
+    const ids = new Set([...wanted, ...(await recordsWithNewFiles(write, link))]);
+    if (ids.size === 0) return null;
+    await sql`
+      INSERT INTO xero_sends (farm_id, record_id, due_at)
+      SELECT ${farmId}, unnest(${[...ids]}::uuid[]), ${clock()}
+      ON CONFLICT (farm_id, record_id) DO UPDATE SET queued = true, due_at = excluded.due_at
+    `.execute(db);
+    const pending = { xeroStatus: 'pending', xeroError: undefined } as const;
+    await writeServerFields(
+      db,
+      farmId,
+      wanted.map((id) => ({ id, ...pending })),
+    );
+    return link.tenant_id;
+  });
+}
+
+/** Gives up on the pending and failed records that are dated before a day. */
+export function withdrawBefore(pool: Database, farmId: string, day: Day): Promise<void> {
+  return writeFarm(pool, farmId, async ({ db }) => {
+    const { rows } = await sql<{ id: string; xero_id: string | null }>`
+      DELETE FROM xero_sends AS send USING transactions AS record
+      WHERE send.farm_id = ${farmId} AND record.farm_id = ${farmId}
+        AND record.id = send.record_id AND record.date < ${day}
+      RETURNING record.id, record.xero_id
+    `.execute(db);
+    await writeServerFields(
+      db,
+      farmId,
+      rows.map(({ id, xero_id }) => ({
+        id,
+        xeroStatus: xero_id ? 'sent' : undefined,
+        xeroError: undefined,
+      })),
+    );
+  });
+}
+
+/** Sent records stay sent, so that connecting again repeats none of them. */
+export function removeLink(pool: Database, farmId: string): Promise<Link | undefined> {
+  return writeFarm(pool, farmId, async ({ db }) => {
+    await withdrawBefore(db, farmId, LAST_DAY);
+    return db
+      .deleteFrom('xero_links')
+      .where('farm_id', '=', farmId)
+      .returningAll()
+      .executeTakeFirst();
+  });
+}

@@ -1,0 +1,102 @@
+import type { XeroSettings } from '@stockbook/protocol/xero';
+import { type RawBuilder, sql } from 'kysely';
+import { isSubscribed } from '../billing/gate';
+import { readRowsById, readSetup } from '../farms/read-rows';
+import type { Books } from './api/books';
+import { XeroConnectionLost, XeroUnavailable } from './api/errors';
+import { readAccounts } from './chart';
+import { type ChosenLink, pauseOrganisation, withBooks } from './links';
+import { sendRecord } from './send-record';
+import type { XeroParts } from './service';
+import type { Send } from './tables';
+
+/** Then other farms get their turn, and settings are read afresh. */
+const RECORDS_PER_ROUND = 25;
+const REST_AFTER_FAULT_MS = 10_000;
+const SUBSCRIPTION_CHECK_MS = 15 * 60_000;
+
+type DueLink = ChosenLink & { settings: XeroSettings; owner_id: string };
+
+const dueLinks = (now: number): RawBuilder<DueLink> => sql`
+  SELECT link.*, farms.owner_id FROM xero_links AS link JOIN farms ON farms.id = link.farm_id
+  WHERE status = 'connected' AND settings IS NOT NULL AND paused_until <= ${now}
+    AND link.farm_id IN (SELECT farm_id FROM xero_sends WHERE queued AND due_at <= ${now})`;
+
+export async function dueOrganisations({ db, clock }: XeroParts): Promise<Set<string>> {
+  const { rows } = await dueLinks(clock()).execute(db);
+  return new Set(rows.map((link) => link.tenant_id));
+}
+
+function nextSend({ db, clock }: XeroParts, farmId: string): Promise<Send | undefined> {
+  return db
+    .selectFrom('xero_sends')
+    .selectAll()
+    .where('farm_id', '=', farmId)
+    .where(sql<boolean>`queued`)
+    .where('due_at', '<=', clock())
+    .orderBy('due_at')
+    .orderBy('record_id')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+async function sendRound(
+  parts: XeroParts,
+  { farm_id: farmId, settings }: DueLink,
+  books: Books,
+  stop: AbortSignal,
+): Promise<void> {
+  let accounts: ReturnType<typeof readAccounts> | undefined;
+  const round = { parts, books, settings, accounts: () => (accounts ??= readAccounts(books)) };
+  for (let sent = 0; sent < RECORDS_PER_ROUND && !stop.aborted; sent++) {
+    const send = await nextSend(parts, farmId);
+    if (!send) return;
+    const [record] = await readRowsById(parts.db, farmId, 'transactions', [send.record_id]);
+    if (!record) throw new Error('A record queued for Xero is missing.');
+    await sendRecord({ ...round, send, record, setup: await readSetup(parts.db, farmId) });
+    if (books.restMs > 0) return pauseOrganisation(parts, books.tenantId, books.restMs);
+  }
+}
+
+async function sendForOneFarm(
+  parts: XeroParts,
+  tenantId: string,
+  stop: AbortSignal,
+): Promise<boolean> {
+  const { db, clock, log } = parts;
+  const query = sql<DueLink>`${dueLinks(clock())} AND tenant_id = ${tenantId} ORDER BY random()`;
+  const [link] = (await query.execute(db)).rows;
+  if (!link) return false;
+  if (!(await isSubscribed(parts, link.owner_id))) {
+    const wait = { due_at: clock() + SUBSCRIPTION_CHECK_MS };
+    await db.updateTable('xero_sends').set(wait).where('farm_id', '=', link.farm_id).execute();
+    return true;
+  }
+  try {
+    await withBooks(parts, link, (books) => sendRound(parts, link, books, stop));
+  } catch (error) {
+    if (error instanceof XeroConnectionLost) return true;
+    await pauseOrganisation(parts, tenantId, REST_AFTER_FAULT_MS);
+    if (!(error instanceof XeroUnavailable)) throw error;
+    log.warn({ error }, 'Xero is unavailable');
+  }
+  return true;
+}
+
+/**
+ * Sends one round of what is due, and says whether anything was. One process at a time works in an
+ * organisation. It does so on the connection that holds the lock, so a worker that dies frees the
+ * lock, and one that has lost the lock can note no new attempt.
+ */
+export function sendDue(parts: XeroParts, tenantId: string, stop: AbortSignal): Promise<boolean> {
+  const lock = sql`hashtextextended(${`xero ${tenantId}`}, 0)`;
+  return parts.db.connection().execute(async (db) => {
+    const locking = sql<{ held: boolean }>`SELECT pg_try_advisory_lock(${lock}) AS held`;
+    if (!(await locking.execute(db)).rows[0]?.held) return false;
+    try {
+      return await sendForOneFarm({ ...parts, db }, tenantId, stop);
+    } finally {
+      await sql`SELECT pg_advisory_unlock(${lock})`.execute(db);
+    }
+  });
+}

@@ -1,0 +1,97 @@
+import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import { Refusal } from '@stockbook/domain/values/refusal';
+import { writeFarm } from '../farms/farm-write';
+import { type ServerFields, writeServerFields } from '../farms/server-fields';
+import { XeroBusy, XeroConnectionLost, XeroRejection } from './api/errors';
+import type { Invoice } from './api/shapes';
+import { forgetContact } from './contacts';
+import { type Delivery, updateSend } from './delivery';
+import { placeInvoice } from './exactly-once';
+import { netCentsInXero } from './invoice';
+import { explainMismatch, explainRejection } from './plain-words';
+import { attachReceipts } from './receipts';
+
+const FIRST_WAIT_MS = 30_000;
+const LONGEST_WAIT_MS = 3_600_000;
+/** After this many looks, a photo that is still on the phone waits for that phone's next backup. */
+const LOOKS_FOR_PHOTO = 6;
+/** What a record's `xeroError` holds, counted so that no character is cut in two. */
+const REASON_THAT_FITS = /^.{0,500}/su;
+
+type Mark = Omit<ServerFields, 'id'>;
+
+function mark({ parts, send }: Delivery, fields: Mark, db = parts.db): Promise<void> {
+  const xeroError = fields.xeroError?.match(REASON_THAT_FITS)?.[0];
+  return writeServerFields(db, send.farm_id, [{ ...fields, xeroError, id: send.record_id }]);
+}
+
+function later({ parts, send }: Delivery): { tries: number; due_at: number } {
+  const waitMs = Math.min(FIRST_WAIT_MS * 2 ** send.tries, LONGEST_WAIT_MS);
+  return { tries: send.tries + 1, due_at: parts.clock() + waitMs };
+}
+
+function fail(delivery: Delivery, fields: Mark): Promise<void> {
+  const { parts, send } = delivery;
+  return writeFarm(parts.db, send.farm_id, async ({ db, changeNumber }) => {
+    const rest = { ...later(delivery), queued: false, attempt: null, failed_change: changeNumber };
+    const stillWanted = await updateSend(db, send, rest);
+    if (stillWanted) await mark(delivery, { ...fields, xeroStatus: 'failed' }, db);
+  });
+}
+
+/** Ends the work, unless it was asked for again meanwhile. */
+async function finish({ parts, send }: Delivery): Promise<void> {
+  await parts.db
+    .deleteFrom('xero_sends')
+    .where('farm_id', '=', send.farm_id)
+    .where('record_id', '=', send.record_id)
+    .where('due_at', '=', send.due_at)
+    .execute();
+}
+
+async function accept(delivery: Delivery, invoice: Invoice): Promise<void> {
+  const { parts, record, send, setup } = delivery;
+  const { netCents } = tradeAmounts(record);
+  const held = { xeroId: invoice.InvoiceID, xeroNetCents: netCentsInXero(invoice, record) };
+  // Otherwise a difference is an edit since, on one side or the other, which the record shows.
+  if (netCents === send.attempt?.netCents && netCents !== held.xeroNetCents) {
+    const xeroError = explainMismatch(held.xeroNetCents, netCents, setup.farm.currency);
+    return fail(delivery, { ...held, xeroError });
+  }
+  await mark(delivery, { ...held, xeroStatus: 'sent' });
+  const { waiting, problem } = await attachReceipts(delivery, invoice);
+  if (problem) await mark(delivery, { xeroError: problem });
+  if (!waiting) return finish(delivery);
+  const queued = send.tries < LOOKS_FOR_PHOTO;
+  await updateSend(parts.db, send, { ...later(delivery), queued, attempt: null });
+}
+
+async function deliver(delivery: Delivery): Promise<void> {
+  const placing = await placeInvoice(delivery);
+  if (placing === 'not wanted') {
+    await mark(delivery, { xeroStatus: delivery.record.xeroId ? 'sent' : undefined });
+    await finish(delivery);
+  } else if ('invoice' in placing) {
+    await accept(delivery, placing.invoice);
+  } else {
+    await updateSend(delivery.parts.db, delivery.send, { due_at: placing.undecidedUntil });
+  }
+}
+
+/** Takes one record as far as it can go. It throws when the record is still pending. */
+export async function sendRecord(delivery: Delivery): Promise<void> {
+  try {
+    await deliver(delivery);
+  } catch (error) {
+    if (error instanceof Refusal) return fail(delivery, { xeroError: error.message });
+    if (error instanceof XeroRejection) {
+      if (/contact/i.test(error.message)) await forgetContact(delivery);
+      return fail(delivery, { xeroError: explainRejection(error.message) });
+    }
+    // This record may be the cause, so it goes behind the others.
+    if (!(error instanceof XeroBusy || error instanceof XeroConnectionLost)) {
+      await updateSend(delivery.parts.db, delivery.send, later(delivery));
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,54 @@
+import type { Day } from '@stockbook/domain/values/day';
+import type { XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
+import { sql } from 'kysely';
+import { readRows } from '../farms/read-rows';
+import { readLink } from './links';
+import { RECONCILED_TRADE } from './queue';
+import type { XeroParts } from './service';
+import type { Link } from './tables';
+
+const MOST_FAILURES_LISTED = 30;
+
+type Counts = Pick<XeroProgress, 'unsent' | 'imported' | 'pending' | 'failed'>;
+
+async function readProgress(
+  { db, clock }: XeroParts,
+  { farm_id: farmId, paused_until }: Link,
+  sendFrom: Day,
+): Promise<XeroProgress> {
+  const count = sql`SELECT count(*) FROM transactions WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
+  const unsent = sql`${count} AND xero_status IS NULL AND date >= ${sendFrom}`;
+  const figures = sql<Counts & { due_at: number | null }>`(
+    SELECT (${unsent} AND import_id IS NULL) AS unsent,
+      (${unsent} AND import_id IS NOT NULL) AS imported,
+      (${count} AND xero_status = 'pending') AS pending,
+      (${count} AND xero_status = 'failed') AS failed,
+      (SELECT min(due_at) FROM xero_sends WHERE farm_id = ${farmId} AND queued) AS due_at
+  )`;
+  const { due_at, ...counts } = await db
+    .selectFrom(figures.as('figures'))
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  const latestFailed = sql`AND ${RECONCILED_TRADE} AND xero_status = 'failed'
+    ORDER BY date DESC, id LIMIT ${MOST_FAILURES_LISTED}`;
+  return {
+    ...counts,
+    failures: await readRows(db, farmId, 'transactions', latestFailed),
+    nextTryInMs:
+      due_at === null ? undefined : Math.max(0, Math.max(due_at, paused_until) - clock()),
+  };
+}
+
+export async function readStatus(parts: XeroParts, farmId: string): Promise<XeroStatus> {
+  const link = await readLink(parts.db, farmId);
+  if (!link) return { state: 'disconnected' };
+  const settings = link.settings ?? undefined;
+  return {
+    state: link.status,
+    organisations: link.offered ?? undefined,
+    organisationName: link.organisation_name ?? undefined,
+    problem: link.problem ?? undefined,
+    settings,
+    progress: settings && (await readProgress(parts, link, settings.sendFrom)),
+  };
+}
