@@ -5,6 +5,7 @@ import { serveBilling } from './billing/routes';
 import type { FeatureParts } from './feature';
 import { serveHealth } from './health/routes';
 import { createApp } from './http/create-app';
+import { serveOpenApi } from './http/openapi';
 import { routeServer } from './http/serve';
 import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
@@ -28,6 +29,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
     farmHooks: { ledgerChanged: [], backupFinished: [] },
   };
 
+  serveOpenApi(serve, routes);
   serveHealth(feature);
   serveMedia(feature);
   serveAuth(feature);

@@ -35,3 +35,10 @@ export function openDatabase(databaseUrl: string, mostConnections = 10): Databas
   pool.on('connect', (client) => client.on('error', carryOn));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+/** One line for whoever is starting the server. It leaves out the address's password. */
+export function whyUnreachable(databaseUrl: string, error: unknown): string {
+  const { host, pathname } = new URL(databaseUrl);
+  const { message, code } = error as NodeJS.ErrnoException;
+  return `Cannot use PostgreSQL at ${host}${pathname} (${message || String(code)}). Start it, or set DATABASE_URL.`;
+}

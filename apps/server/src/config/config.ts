@@ -1,0 +1,120 @@
+import { type } from 'arktype';
+import type { StripeSettings } from '../billing/stripe-provider';
+import type { LogSettings } from '../log/logger';
+import type { SmtpSettings } from '../mail/smtp-mailer';
+import type { ServerParts } from '../parts';
+import { Environment, type Rule } from './environment';
+
+export interface Config {
+  listen: { host: string; port: number };
+  databaseUrl: string;
+  databaseConnections: number | undefined;
+  mediaFolder: string;
+  smtp: SmtpSettings;
+  billing: StripeSettings | 'none';
+  log: LogSettings;
+  /** The parts that are plain values. */
+  values: Pick<
+    ServerParts,
+    'secret' | 'publicUrl' | 'appOrigins' | 'trustedProxies' | 'mediaQuotaBytes'
+  >;
+}
+
+export class ConfigError extends Error {}
+
+const text = (what: string, pattern = /\S/): Rule<string> => type(pattern).message(what);
+
+const count = (what: string, least: number, most: number): Rule<number> =>
+  type('string.integer.parse')
+    .to(type.number.atLeast(least).atMost(most))
+    .message(`${what}, from ${least} to ${most}`);
+
+const port = count('a port', 1, 65_535);
+
+// Tokens and cookies cross this connection, so plain HTTP is only for the machine itself.
+const ORIGIN = /^(https:\/\/[a-z\d.-]+|http:\/\/(localhost|127\.0\.0\.1))(:\d{1,5})?\/?$/i;
+const originOf = (address: string): string => new URL(address).origin;
+
+const publicUrl = type(ORIGIN)
+  .pipe.try(originOf)
+  .message('the address that users reach, like https://stock.example.com');
+
+const origins = type('string')
+  .pipe((list) => list.split(/[\s,]+/))
+  .to(type(ORIGIN).array())
+  .pipe.try((list) => list.map(originOf))
+  .message('a list like https://app.example.com, with commas between');
+
+const secret = type('string >= 32')
+  .narrow((value) => new Set(value).size >= 10 && !/secret|change|password|example/i.test(value))
+  .message('32 or more random characters, as `openssl rand -base64 32` gives');
+
+function readSmtp(env: Environment): SmtpSettings {
+  const smtpPort = env.optional('SMTP_PORT', port) ?? 587;
+  const security = type("'tls' | 'starttls' | 'none'").message('tls, starttls or none');
+  return {
+    host: env.required('SMTP_HOST', text("the mail server's host name", /^[\w.:-]+$/)),
+    port: smtpPort,
+    security: env.optional('SMTP_SECURITY', security) ?? (smtpPort === 465 ? 'tls' : 'starttls'),
+    from: env.required('MAIL_FROM', text('the address that codes are sent from', /^.+@.+$/)),
+    ...((env.has('SMTP_USER') || env.has('SMTP_PASSWORD')) && {
+      login: {
+        user: env.required('SMTP_USER', text("the mail server's user name")),
+        pass: env.required('SMTP_PASSWORD', text("the mail server's password")),
+      },
+    }),
+  };
+}
+
+function readBilling(env: Environment): Config['billing'] {
+  const mode = type("'stripe' | 'none'").message('stripe, or none to leave every feature open');
+  if (env.required('BILLING', mode) !== 'stripe') return 'none';
+  return {
+    secretKey: env.required('STRIPE_SECRET_KEY', text('a key that starts sk_ or rk_', /^[sr]k_./)),
+    webhookSecret: env.required(
+      'STRIPE_WEBHOOK_SECRET',
+      text('a secret that starts whsec_', /^whsec_./),
+    ),
+    priceId: env.required('STRIPE_PRICE_ID', text('an id that starts price_', /^price_./)),
+  };
+}
+
+function readValues(env: Environment): Config['values'] {
+  const quotaMb = env.optional('MEDIA_QUOTA_MB', count('megabytes', 1, 10_000_000));
+  const proxies = count('the number of proxies in front of the server', 0, 10);
+  return {
+    secret: env.required('SESSION_SECRET', secret),
+    publicUrl: env.required('PUBLIC_URL', publicUrl),
+    appOrigins: env.optional('APP_ORIGINS', origins) ?? [],
+    // No default is safe: too few, and all users share one rate limit; too many, and none has one.
+    trustedProxies: env.required('TRUSTED_PROXIES', proxies),
+    mediaQuotaBytes: quotaMb && quotaMb * 1024 * 1024,
+  };
+}
+
+export function readConfig(variables: Record<string, string | undefined>): Config {
+  const env = new Environment(variables);
+  const level = type("'debug' | 'info' | 'warn' | 'error'").message('debug, info, warn or error');
+  const database = type('string.url')
+    .matching(/^postgres(ql)?:\/\//)
+    .message('an address like postgres://user:password@host/name');
+  const config: Config = {
+    listen: {
+      host: env.optional('HOST', text('an address to listen on')) ?? '0.0.0.0',
+      port: env.optional('PORT', port) ?? 3000,
+    },
+    databaseUrl: env.required('DATABASE_URL', database),
+    databaseConnections: env.optional('DATABASE_CONNECTIONS', count('a number', 2, 500)),
+    values: readValues(env),
+    mediaFolder: env.required('MEDIA_DIR', text('the folder that keeps photos and files')),
+    smtp: readSmtp(env),
+    billing: readBilling(env),
+    log: {
+      level: env.optional('LOG_LEVEL', level) ?? 'info',
+      env: variables.DD_ENV,
+      version: variables.DD_VERSION,
+    },
+  };
+  if (env.faults.length > 0) throw new ConfigError(env.faults.join('\n'));
+  return config;
+}

@@ -1,0 +1,23 @@
+import { ConfigError, readConfig } from './config/config';
+import { realParts } from './config/real-parts';
+import { createServer } from './create-server';
+import { migrate } from './db/migrate';
+import { shutDownOnSignal } from './shutdown';
+
+try {
+  const config = readConfig(process.env);
+  const parts = await realParts(config);
+  await migrate(parts.db);
+  const { app } = await createServer(parts);
+  await app.listen(config.listen);
+  shutDownOnSignal(app, parts.db);
+  // Node would print the error's message, which may quote what a user sent.
+  process.on('uncaughtException', (error) => {
+    parts.log.fatal({ error }, 'The server crashed');
+    process.exit(1);
+  });
+} catch (error) {
+  if (!(error instanceof ConfigError)) throw error;
+  console.error(`The server cannot start.\n${error.message}`);
+  process.exit(1);
+}

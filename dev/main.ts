@@ -1,0 +1,58 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
+import { migrate } from '@stockbook/server/db/migrate';
+import { shutDownOnSignal } from '@stockbook/server/shutdown';
+import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
+import { createDevServer } from './dev-server';
+import { startPhoneApp, whenAnswering } from './phone-app';
+import { INBOX_PATH } from './stand-ins/inbox-page';
+
+// Codes are shown to whoever asks, so the server stays on this machine unless HOST says otherwise.
+const host = process.env.HOST || 'localhost';
+const port = Number(process.env.PORT || 3000);
+const appPort = Number(process.env.APP_PORT || 8081);
+const hostName = host === '0.0.0.0' ? 'localhost' : host;
+const publicUrl = `http://${hostName}:${port}`;
+const appUrl = `http://localhost:${appPort}`;
+
+function stop(why: string): never {
+  console.error(why);
+  process.exit(1);
+}
+
+async function requireFree(wanted: number, setting: string): Promise<void> {
+  const probe = createServer().listen(wanted, host);
+  await once(probe, 'listening').catch(() =>
+    stop(`Cannot listen on ${host}:${wanted}. Stop whatever is using it, or set ${setting}.`),
+  );
+  await once(probe.close(), 'close');
+}
+
+await requireFree(port, 'PORT');
+await requireFree(appPort, 'APP_PORT');
+
+const databaseUrl = configuredDatabaseUrl();
+await createDatabaseIfMissing(databaseUrl).catch((error: unknown) =>
+  stop(whyUnreachable(databaseUrl, error)),
+);
+const db = openDatabase(databaseUrl);
+await migrate(db);
+
+const appOrigins = [appUrl, `http://127.0.0.1:${appPort}`, `http://${hostName}:${appPort}`];
+const server = await createDevServer({ db, publicUrl, appOrigins });
+await server.app.listen({ host, port });
+shutDownOnSignal(server.app, db);
+
+startPhoneApp(appPort, publicUrl).on('exit', (code) => {
+  if (code) stop('The app’s bundler stopped. Its reason is above.');
+});
+await whenAnswering(`${appUrl}/status`);
+
+console.log(`
+Stock Book is running. Ctrl-C stops it.
+
+  The app         ${appUrl} (the first load takes a minute to build)
+  The server      ${publicUrl}
+  A new account   any email address; its code appears here and at ${publicUrl}${INBOX_PATH}
+`);
