@@ -1,7 +1,8 @@
+import type { FarmSummary } from '@stockbook/device/store/farm-summary';
 import type { HeldList, HeldRows } from '@stockbook/device/store/working-set';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { createContext } from 'react';
-import { useWorkingSet } from './device';
+import { useFarms, useWorkingSet } from './device';
 import { useProvided } from './provided';
 
 export interface OpenFarm {
@@ -16,6 +17,13 @@ export const SwitchFarmContext = createContext<SwitchFarm | undefined>(undefined
 
 export function useFarm(): OpenFarm {
   return useProvided(FarmContext, 'an open farm');
+}
+
+export function useFarmSummary(): FarmSummary {
+  const { farmId } = useFarm();
+  const summary = useFarms().find(({ farm }) => farm.id === farmId);
+  if (!summary) throw new Error('The open farm has no summary.');
+  return summary;
 }
 
 /** Makes another farm the open one, now and at the next start. It does not navigate. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -26,6 +26,10 @@ export function Badge({ label, status = 'neutral', icon }: BadgeProps): ReactEle
   );
 }
 
+export function Badges({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.badges}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   // Keeps the badge to the width of its words, in a row or a column alike.
   holder: { flexDirection: 'row', maxWidth: '100%' },
@@ -39,4 +43,5 @@ const styles = StyleSheet.create({
     borderRadius: 4,
   },
   label: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

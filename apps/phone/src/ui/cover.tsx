@@ -14,6 +14,7 @@ export function Cover({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.cover}>
       {focused && <StatusBar style="light" />}
+      <View style={styles.overscroll} />
       <View style={styles.content}>{children}</View>
       <Svg
         aria-hidden
@@ -33,6 +34,8 @@ export function Cover({ children }: PropsWithChildren): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   cover: { backgroundColor: colours.cover },
+  // What iOS shows when the page is pulled down past its top.
+  overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 1000, backgroundColor: colours.cover },
   content: { paddingHorizontal: EDGE },
   // Overlaps the page, or rounding leaves a green hairline under the hills.
   hills: { marginBottom: -1 },

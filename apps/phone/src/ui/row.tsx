@@ -16,6 +16,8 @@ export interface RowProps extends PropsWithChildren {
   figureDetail?: string;
   /** Plain words at the right, where a figure would be too loud. */
   value?: string;
+  /** A lighter line, for a part of the row above it. */
+  minor?: boolean;
   icon?: IconName;
   /** Of the icon, the title and the figure. */
   colour?: ColourName;
@@ -34,6 +36,7 @@ function Words({
   unit,
   figureDetail,
   value,
+  minor,
   colour,
   children,
 }: RowProps): ReactElement {
@@ -42,7 +45,7 @@ function Words({
     <View style={styles.words}>
       <View style={styles.line}>
         <View style={styles.names}>
-          <Text variant="label" colour={colour}>
+          <Text variant={minor ? 'body' : 'label'} colour={colour}>
             {title}
           </Text>
           {detail ? <Text variant="detail">{detail}</Text> : null}
@@ -50,7 +53,7 @@ function Words({
         {(figure ?? value ?? figureDetail) !== undefined && (
           <View style={styles.figures}>
             {figure ? (
-              <Text variant="figure" colour={colour}>
+              <Text variant={minor ? 'label' : 'figure'} colour={colour} align="right">
                 {figure}
                 {unit ? <Text variant="detail"> {unit}</Text> : null}
               </Text>

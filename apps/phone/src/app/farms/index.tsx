@@ -1,0 +1,1 @@
+export { FarmsScreen as default } from '@/features/farms/farms-screen';

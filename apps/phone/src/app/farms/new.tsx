@@ -1,0 +1,1 @@
+export { NewFarmScreen as default } from '@/features/farms/new-farm-screen';

@@ -1,0 +1,1 @@
+export { FarmSettingsScreen as default } from '@/features/setup/farm-settings-screen';

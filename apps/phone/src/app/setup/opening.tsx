@@ -1,0 +1,1 @@
+export { OpeningStockScreen as default } from '@/features/setup/opening-stock-screen';

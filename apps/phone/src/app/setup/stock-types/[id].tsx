@@ -1,0 +1,1 @@
+export { StockTypeScreen as default } from '@/features/setup/stock-type-screen';

@@ -1,0 +1,1 @@
+export { StockTypesScreen as default } from '@/features/setup/stock-types-screen';

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useFormat } from '@/services/device';
+import { useFarmSummary } from '@/services/farm';
+import { useOnline } from '@/services/online';
+import { Badge } from '@/ui/badge';
+import { Cover } from '@/ui/cover';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { TARGET } from '@/ui/theme';
+
+export function HomeCover(): ReactElement {
+  const { farm, head } = useFarmSummary();
+  const count = useFormat().count(head);
+  const online = useOnline();
+  return (
+    <Cover>
+      <View style={styles.top}>
+        <Pressable
+          role="button"
+          aria-label={`${farm.name}. Switch farm`}
+          onPress={() => router.navigate('/farms')}
+          style={({ pressed }) => [styles.farm, pressed && styles.pressed]}
+        >
+          <Text variant="heading" colour="onCover" numberOfLines={2} style={styles.name}>
+            {farm.name}
+          </Text>
+          <Icon name="chevron-down" colour="onCover" />
+        </Pressable>
+        {!online && <Badge label="Offline" icon="cloud-off-outline" />}
+      </View>
+      <View accessible role="heading" aria-label={`${count} head on hand`} style={styles.count}>
+        <Text variant="display" colour="onCover">{count}</Text>
+        <Text variant="label" colour="onCover">head on hand</Text>
+      </View>
+    </Cover>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12, paddingTop: 8 },
+  farm: { flexShrink: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  pressed: { opacity: 0.7 },
+  name: { flexShrink: 1 },
+  count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },
+});

@@ -1,0 +1,60 @@
+import { totalsByType } from '@stockbook/domain/ledger/type-totals';
+import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm, useFarmSummary, useHeld } from '@/services/farm';
+import { useToday } from '@/services/today';
+import { cappedCount } from '@/ui/capped-count';
+import { Row, type RowProps } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+function useUnreconciled(): RowProps[] {
+  const { unreconciled } = useFarmSummary();
+  const format = useFormat();
+  if (unreconciled === 0) return [];
+  return [
+    {
+      icon: 'receipt-text-check-outline',
+      title: `${cappedCount(unreconciled, format)} to reconcile`,
+      detail: 'Waiting for a receipt or waybill',
+      onPress: () => router.navigate('/reconcile'),
+    },
+  ];
+}
+
+function useWithheld(): RowProps[] {
+  const { setup } = useFarm();
+  const balances = useHeld('balances');
+  const format = useFormat();
+  const today = useToday();
+  return useMemo(
+    () =>
+      totalsByType(balances, setup).flatMap(({ stockTypeId, withheldParts }): RowProps[] => {
+        const withheld = withheldOn(withheldParts, today);
+        if (!withheld) return [];
+        const [{ product, clearOn }] = withheld.products;
+        return [
+          {
+            icon: 'needle',
+            title: `${format.count(withheld.head)} ${setup.stockTypeName(stockTypeId)} withheld`,
+            detail: `${product} · clear on ${format.day(clearOn)}`,
+            onPress: () => router.navigate('/health'),
+          },
+        ];
+      }),
+    [balances, setup, format, today],
+  );
+}
+
+export function NeedsAttention(): ReactElement | null {
+  const rows = [...useUnreconciled(), ...useWithheld()];
+  if (rows.length === 0) return null;
+  return (
+    <Section title="Needs attention">
+      {rows.map((row) => (
+        <Row key={row.title} colour="amber" {...row} />
+      ))}
+    </Section>
+  );
+}

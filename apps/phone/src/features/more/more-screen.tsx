@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFarm } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { FarmTag } from '../farms/farm-row';
+import { MENU } from './menu';
+
+export function MoreScreen(): ReactElement {
+  const { name } = useFarm().setup.farm;
+  return (
+    <Screen title="More">
+      <Section>
+        <Row title={name} detail="Switch or add a farm" leading={<FarmTag name={name} open />} onPress={() => router.navigate('/farms')} />
+      </Section>
+      {Object.entries(MENU).map(([heading, pages]) => (
+        <Section key={heading} title={heading}>
+          {pages.map(({ href, ...page }) => (
+            <Row key={href} {...page} onPress={() => router.navigate(href)} />
+          ))}
+        </Section>
+      ))}
+    </Screen>
+  );
+}

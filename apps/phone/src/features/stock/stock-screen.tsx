@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { stockAsAt } from '@stockbook/device/ledger/source';
+import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { Day } from '@stockbook/domain/values/day';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { useToday } from '@/services/today';
+import { Block, Columns } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/date-field';
+import { Screen } from '@/ui/screen';
+import { Segmented } from '@/ui/segmented';
+import { Empty, Loaded } from '@/ui/states';
+import { linesByLocation, linesByType } from './stock-lines';
+import { StockRow } from './stock-row';
+
+const GROUPINGS = [
+  { value: 'type', label: 'Type' },
+  { value: 'location', label: 'Location' },
+] as const;
+
+function NoStock({ stock }: { stock: StockOnHand }): ReactElement {
+  const format = useFormat();
+  if (stock.day !== useToday()) {
+    return <Empty icon="calendar-blank-outline" title={`No stock on ${format.day(stock.day)}`} message="Try a later date." />;
+  }
+  return (
+    <Empty
+      icon="sheep"
+      title="Nothing to show yet"
+      message="Each stock type will show here with its paddocks, weight and ages."
+      action={{ label: 'Enter what you have', onPress: () => router.navigate('/setup/opening') }}
+    />
+  );
+}
+
+export function StockScreen(): ReactElement {
+  const { setup } = useFarm();
+  const format = useFormat();
+  const today = useToday();
+  const [chosenDay, setChosenDay] = useState<Day>();
+  const [grouping, setGrouping] = useState<'type' | 'location'>('type');
+  const day = chosenDay ?? today;
+  const query = useFarmQuery(['stock', day], (device, farmId) => stockAsAt(device, farmId, day), { keepPrevious: true });
+  const stock = query.data;
+  const lines = useMemo(() => stock && (grouping === 'type' ? linesByType : linesByLocation)(stock, setup), [stock, grouping, setup]);
+  const shownDay = stock?.day ?? day;
+
+  return (
+    <Screen
+      title="Stock on hand"
+      subtitle={`${stock ? format.count(stock.head) : '…'} head ${shownDay === today ? 'today' : `on ${format.day(shownDay)}`}`}
+      actions={day !== today && <Button label="Today" variant="quiet" onPress={() => setChosenDay(undefined)} />}
+      scroll={false}
+    >
+      <FlashList
+        data={lines}
+        keyExtractor={({ stockTypeId = '', locationId = '' }) => `${stockTypeId}/${locationId}`}
+        getItemType={(line) => line.role}
+        renderItem={({ item }) => <StockRow line={item} day={shownDay} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Block>
+            <Columns least={150}>
+              <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
+              <Segmented label="Group by" options={GROUPINGS} value={grouping} onChange={setGrouping} />
+            </Columns>
+          </Block>
+        }
+        ListEmptyComponent={<Loaded query={query}>{(none) => <NoStock stock={none} />}</Loaded>}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: 32 } });
