@@ -2,4 +2,4 @@ import '@expo/metro-runtime';
 import { platformServices } from '@/services/platform-services';
 import { start } from '@/start';
 
-start(platformServices());
+start(platformServices);

@@ -1,3 +1,4 @@
+import type { Session } from '@stockbook/device/account/session';
 import type { DeviceParts } from '@stockbook/device/device';
 import type { Sqlite } from '@stockbook/device/store/sqlite';
 import { createContext } from 'react';
@@ -9,7 +10,7 @@ export type Connection = 'offline' | 'cellular' | 'wifi';
 
 /** What the app needs from the world outside it. An entry point hands these to `start`. */
 export interface Services extends Omit<DeviceParts, 'sqlite' | 'mediaFiles'> {
-  serverUrl: string;
+  session: Promise<Session>;
   openSqlite: (accountId: string) => Promise<Sqlite>;
   openMediaFiles: (accountId: string) => DeviceParts['mediaFiles'];
   network: Watched<Connection>;

@@ -35,7 +35,13 @@ export function Cover({ children }: PropsWithChildren): ReactElement {
 const useStyles = themedStyles((colours) => ({
   cover: { backgroundColor: colours.cover },
   // What iOS shows when the page is pulled down past its top.
-  overscroll: { position: 'absolute', bottom: '100%', width: '100%', height: 1000, backgroundColor: colours.cover },
+  overscroll: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: 1000,
+    backgroundColor: colours.cover,
+  },
   content: { paddingHorizontal: EDGE },
   // Overlaps the page, or rounding leaves a green hairline under the hills.
   hills: { marginBottom: -1 },

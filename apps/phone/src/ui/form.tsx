@@ -11,6 +11,7 @@ import {
   useFormState,
 } from 'react-hook-form';
 import { Banner } from './banner';
+import { Button } from './button';
 import { Chips } from './chips';
 import { confirm } from './confirm';
 import { DateField, type DateFieldProps } from './date-field';
@@ -115,6 +116,24 @@ export function FormError<Values extends FieldValues>({
 }): ReactElement | null {
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Banner status="error" message={message} /> : null;
+}
+
+/** A form's footer: its FormError, and its main button. */
+export function SaveButton<Values extends FieldValues>({
+  control,
+  label = 'Save',
+  onPress,
+}: {
+  control: Control<Values>;
+  label?: string;
+  onPress: () => Promise<void>;
+}): ReactElement {
+  return (
+    <>
+      <FormError control={control} />
+      <Button label={label} onPress={onPress} />
+    </>
+  );
 }
 
 /** Asks before the screen is left with changes that are not saved. */

@@ -26,3 +26,16 @@ export async function hasAttachments({ sql, copy }: FarmCopy, parentId: string):
   );
   return found.length > 0;
 }
+
+export async function hasCustomValues(
+  { sql, copy }: FarmCopy,
+  stockTypeId: string,
+  key: string,
+): Promise<boolean> {
+  const found = await sql.all(
+    `SELECT 1 FROM records
+     WHERE copy = ? AND stock_type_id = ? AND deleted_at IS NULL AND instr(body, ?) LIMIT 1`,
+    [copy, stockTypeId, `"${key}":`],
+  );
+  return found.length > 0;
+}

@@ -16,5 +16,9 @@ export function totalsByType(balances: readonly Balance[], setup: Setup): TypeTo
       quantityMilli: sumOf(held, (balance) => balance.quantityMilli),
       withheldParts: held.flatMap((balance) => balance.withheldParts),
     }))
-    .sort((a, b) => rank(b) - rank(a) || compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)));
+    .sort(
+      (a, b) =>
+        rank(b) - rank(a) ||
+        compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)),
+    );
 }

@@ -4,7 +4,7 @@ import { rowSchema } from './row';
 
 export const MOST_CUSTOM_FIELDS = 50;
 
-const customFieldSchema = type({
+export const customFieldSchema = type({
   /** Values are stored by key, so a field can be renamed or archived without losing them. */
   key: id,
   label: requiredText(60),

@@ -13,7 +13,12 @@ export function FarmTag({ name, open }: { name: string; open: boolean }): ReactE
   const [initial = ''] = name.toUpperCase();
   return (
     <EarTag size={44} colour={open ? 'green' : 'greenSoft'}>
-      <Text aria-hidden variant="heading" colour={open ? 'onGreen' : 'green'} allowFontScaling={false}>
+      <Text
+        aria-hidden
+        variant="heading"
+        colour={open ? 'onGreen' : 'green'}
+        allowFontScaling={false}
+      >
         {initial}
       </Text>
     </EarTag>
@@ -26,14 +31,26 @@ interface FarmRowProps {
   onPress: PressHandler;
 }
 
-export function FarmRow({ summary: { farm, head, unreconciled }, open, onPress }: FarmRowProps): ReactElement {
+export function FarmRow({
+  summary: { farm, head, unreconciled },
+  open,
+  onPress,
+}: FarmRowProps): ReactElement {
   const format = useFormat();
   return (
-    <Row title={farm.name} leading={<FarmTag name={farm.name} open={open} />} figure={format.count(head)} unit="head" onPress={onPress}>
+    <Row
+      title={farm.name}
+      leading={<FarmTag name={farm.name} open={open} />}
+      figure={format.count(head)}
+      unit="head"
+      onPress={onPress}
+    >
       {(open || unreconciled > 0) && (
         <Badges>
           {open && <Badge status="good" label="Open now" />}
-          {unreconciled > 0 && <Badge status="attention" label={`${cappedCount(unreconciled, format)} to reconcile`} />}
+          {unreconciled > 0 && (
+            <Badge status="attention" label={`${cappedCount(unreconciled, format)} to reconcile`} />
+          )}
         </Badges>
       )}
     </Row>

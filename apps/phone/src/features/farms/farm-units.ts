@@ -21,5 +21,8 @@ export function usualUnits(locale: string): Pick<Farm, 'currency' | 'weightUnit'
 export function currencyOptions(first: string): Option[] {
   const codes = new Set([first, ...LISTED_FIRST, ...Object.values(countryToCurrency).sort()]);
   const names = new Map(currencies.map(({ code, currency }) => [code, currency]));
-  return [...codes].map((code) => ({ value: code, label: [code, names.get(code)].filter(Boolean).join(' · ') }));
+  return [...codes].map((code) => ({
+    value: code,
+    label: [code, names.get(code)].filter(Boolean).join(' · '),
+  }));
 }

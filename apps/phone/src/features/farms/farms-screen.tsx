@@ -31,8 +31,23 @@ export function FarmsScreen(): ReactElement {
       title="Farms"
       subtitle={none ? undefined : `${farms.length} ${plural(farms.length, 'farm')} on this phone`}
       back={openFarmId !== undefined}
-      actions={!openFarmId && <Button label="Account" icon="account-circle-outline" variant="quiet" onPress={() => router.navigate('/account')} />}
-      footer={<Button label={none ? 'Create your first farm' : 'New farm'} icon="plus" onPress={() => router.navigate('/farms/new')} />}
+      actions={
+        !openFarmId && (
+          <Button
+            label="Account"
+            icon="account-circle-outline"
+            variant="quiet"
+            onPress={() => router.navigate('/account')}
+          />
+        )
+      }
+      footer={
+        <Button
+          label={none ? 'Create your first farm' : 'New farm'}
+          icon="plus"
+          onPress={() => router.navigate('/farms/new')}
+        />
+      }
     >
       {farms.length > LONG_LIST && (
         <Block>
@@ -42,12 +57,29 @@ export function FarmsScreen(): ReactElement {
       {found.length > 0 && (
         <Section>
           {found.map((summary) => (
-            <FarmRow key={summary.farm.id} summary={summary} open={summary.farm.id === openFarmId} onPress={() => open(summary.farm.id)} />
+            <FarmRow
+              key={summary.farm.id}
+              summary={summary}
+              open={summary.farm.id === openFarmId}
+              onPress={() => open(summary.farm.id)}
+            />
           ))}
         </Section>
       )}
-      {none && <Empty icon="barn" title="No farms yet" message="Give your farm a name, and you can be recording stock in a minute." />}
-      {!none && found.length === 0 && <Empty icon="magnify" title="No farm by that name" message="Check the spelling, or try fewer letters." />}
+      {none && (
+        <Empty
+          icon="barn"
+          title="No farms yet"
+          message="Give your farm a name, and you can be recording stock in a minute."
+        />
+      )}
+      {!none && found.length === 0 && (
+        <Empty
+          icon="magnify"
+          title="No farm by that name"
+          message="Check the spelling, or try fewer letters."
+        />
+      )}
     </Screen>
   );
 }

@@ -5,10 +5,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useSwitchFarm } from '@/services/farm';
 import { startAt } from '@/services/navigation';
-import { Button } from '@/ui/button';
 import { Chip, ChipRow } from '@/ui/chips';
 import { Field, type FieldProps } from '@/ui/field';
-import { FormError, FormPicker, FormSegmented, FormText, useLeaveGuard, useSubmit } from '@/ui/form';
+import {
+  FormPicker,
+  FormSegmented,
+  FormText,
+  SaveButton,
+  useLeaveGuard,
+  useSubmit,
+} from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { currencyOptions, usualUnits, WEIGHT_UNITS } from './farm-units';
 import { ENTERPRISES, starterStockTypes } from './starter-stock';
@@ -24,7 +30,16 @@ function Enterprises({ label, value = [], onChange }: FieldProps<string[]>): Rea
         {ENTERPRISES.map(({ name }) => {
           const chosen = value.includes(name);
           const toggled = chosen ? value.filter((other) => other !== name) : [...value, name];
-          return <Chip key={name} role="checkbox" label={name} icon={chosen ? 'check' : 'plus'} selected={chosen} onPress={() => onChange(toggled)} />;
+          return (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={name}
+              icon={chosen ? 'check' : 'plus'}
+              selected={chosen}
+              onPress={() => onChange(toggled)}
+            />
+          );
         })}
       </ChipRow>
     </Field>
@@ -52,16 +67,16 @@ export function NewFarmScreen(): ReactElement {
     <Screen
       title="New farm"
       padded
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label="Create farm" onPress={create} />
-        </>
-      }
+      footer={<SaveButton label="Create farm" control={control} onPress={create} />}
     >
       <FormText control={control} name="name" label="Farm name" autoCapitalize="words" />
       <FormPicker control={control} name="currency" label="Currency" options={currencies} />
-      <FormSegmented control={control} name="weightUnit" label="Weight unit" options={WEIGHT_UNITS} />
+      <FormSegmented
+        control={control}
+        name="weightUnit"
+        label="Weight unit"
+        options={WEIGHT_UNITS}
+      />
       <Enterprises label="What do you run?" value={field.value} onChange={field.onChange} />
     </Screen>
   );

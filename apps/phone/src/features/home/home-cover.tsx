@@ -31,15 +31,25 @@ export function HomeCover(): ReactElement {
         {!online && <Badge label="Offline" icon="cloud-off-outline" />}
       </View>
       <View accessible role="heading" aria-label={`${count} head on hand`} style={styles.count}>
-        <Text variant="display" colour="onCover">{count}</Text>
-        <Text variant="label" colour="onCover">head on hand</Text>
+        <Text variant="display" colour="onCover">
+          {count}
+        </Text>
+        <Text variant="label" colour="onCover">
+          head on hand
+        </Text>
       </View>
     </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12, paddingTop: 8 },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 12,
+    paddingTop: 8,
+  },
   farm: { flexShrink: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
   pressed: { opacity: 0.7 },
   name: { flexShrink: 1 },

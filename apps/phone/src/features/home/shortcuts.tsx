@@ -11,9 +11,16 @@ export function Shortcuts(): ReactElement {
   return (
     <View style={styles.shortcuts}>
       {BOOK_PAGES.map(({ title, icon, href }) => (
-        <Pressable key={href} role="button" onPress={() => router.navigate(href)} style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}>
+        <Pressable
+          key={href}
+          role="button"
+          onPress={() => router.navigate(href)}
+          style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
+        >
           <Icon name={icon} />
-          <Text variant="label" colour="green">{title}</Text>
+          <Text variant="label" colour="green">
+            {title}
+          </Text>
         </Pressable>
       ))}
     </View>
@@ -22,6 +29,16 @@ export function Shortcuts(): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: EDGE },
-  shortcut: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: 4, paddingVertical: 8, borderWidth: 1, borderRadius: RADIUS, borderColor: colours.rule, backgroundColor: colours.surface },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '30%',
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
   pressed: { backgroundColor: colours.sunken },
 }));

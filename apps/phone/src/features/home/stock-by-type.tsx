@@ -30,19 +30,31 @@ export function StockByType(): ReactElement {
   }
   const long = totals.length > SHOWN_AT_FIRST + 1;
   return (
-    <Section title="Stock by type" action={long ? { label: expanded ? 'Show fewer' : `Show all ${totals.length}`, onPress: () => setExpanded(!expanded) } : undefined}>
-      {(long && !expanded ? totals.slice(0, SHOWN_AT_FIRST) : totals).map(({ stockTypeId, quantityMilli }) => {
-        const stockType = setup.stockType(stockTypeId);
-        return (
-          <Row
-            key={stockTypeId}
-            title={setup.stockTypeName(stockTypeId)}
-            figure={format.quantity(quantityMilli)}
-            unit={isLivestock(stockType) ? undefined : unitOf(stockType)}
-            onPress={() => router.navigate({ pathname: '/records', params: { stockTypeId } })}
-          />
-        );
-      })}
+    <Section
+      title="Stock by type"
+      action={
+        long
+          ? {
+              label: expanded ? 'Show fewer' : `Show all ${totals.length}`,
+              onPress: () => setExpanded(!expanded),
+            }
+          : undefined
+      }
+    >
+      {(long && !expanded ? totals.slice(0, SHOWN_AT_FIRST) : totals).map(
+        ({ stockTypeId, quantityMilli }) => {
+          const stockType = setup.stockType(stockTypeId);
+          return (
+            <Row
+              key={stockTypeId}
+              title={setup.stockTypeName(stockTypeId)}
+              figure={format.quantity(quantityMilli)}
+              unit={isLivestock(stockType) ? undefined : unitOf(stockType)}
+              onPress={() => router.navigate({ pathname: '/records', params: { stockTypeId } })}
+            />
+          );
+        },
+      )}
     </Section>
   );
 }

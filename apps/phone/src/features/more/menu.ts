@@ -9,9 +9,24 @@ interface Page {
 
 /** These also have buttons on Home. */
 export const BOOK_PAGES: Page[] = [
-  { title: 'Records', detail: 'Find, check or change one', icon: 'notebook-outline', href: '/records' },
-  { title: 'Reconcile', detail: 'Match trades to their dockets', icon: 'receipt-text-check-outline', href: '/reconcile' },
-  { title: 'Reports', detail: 'Stock, trading and weight gain', icon: 'chart-line', href: '/reports' },
+  {
+    title: 'Records',
+    detail: 'Find, check or change one',
+    icon: 'notebook-outline',
+    href: '/records',
+  },
+  {
+    title: 'Reconcile',
+    detail: 'Match trades to their dockets',
+    icon: 'receipt-text-check-outline',
+    href: '/reconcile',
+  },
+  {
+    title: 'Reports',
+    detail: 'Stock, trading and weight gain',
+    icon: 'chart-line',
+    href: '/reports',
+  },
 ];
 
 export const MENU: Record<string, Page[]> = {
@@ -19,12 +34,37 @@ export const MENU: Record<string, Page[]> = {
   'The farm': [
     { title: 'Health', detail: 'Treatments and withholding', icon: 'needle', href: '/health' },
     { title: 'Alarms', detail: 'Reminders for jobs', icon: 'bell-outline', href: '/alarms' },
-    { title: 'Contacts', detail: 'Buyers, sellers, agents and vets', icon: 'account-multiple-outline', href: '/contacts' },
-    { title: 'Setup', detail: 'Stock types, locations and units', icon: 'tune-variant', href: '/setup' },
+    {
+      title: 'Contacts',
+      detail: 'Buyers, sellers, agents and vets',
+      icon: 'account-multiple-outline',
+      href: '/contacts',
+    },
+    {
+      title: 'Setup',
+      detail: 'Stock types, locations and units',
+      icon: 'tune-variant',
+      href: '/setup',
+    },
   ],
   Settings: [
-    { title: 'Backup & Sync', detail: 'Back up, restore and Xero', icon: 'cloud-upload-outline', href: '/backup' },
-    { title: 'Import', detail: 'Bring in a spreadsheet', icon: 'file-table-outline', href: '/import' },
-    { title: 'Account', detail: 'Sign-in and subscription', icon: 'account-circle-outline', href: '/account' },
+    {
+      title: 'Backup & Sync',
+      detail: 'Back up, restore and Xero',
+      icon: 'cloud-upload-outline',
+      href: '/backup',
+    },
+    {
+      title: 'Import',
+      detail: 'Bring in a spreadsheet',
+      icon: 'file-table-outline',
+      href: '/import',
+    },
+    {
+      title: 'Account',
+      detail: 'Sign-in and subscription',
+      icon: 'account-circle-outline',
+      href: '/account',
+    },
   ],
 };

@@ -12,7 +12,12 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title="More">
       <Section>
-        <Row title={name} detail="Switch or add a farm" leading={<FarmTag name={name} open />} onPress={() => router.navigate('/farms')} />
+        <Row
+          title={name}
+          detail="Switch or add a farm"
+          leading={<FarmTag name={name} open />}
+          onPress={() => router.navigate('/farms')}
+        />
       </Section>
       {Object.entries(MENU).map(([heading, pages]) => (
         <Section key={heading} title={heading}>

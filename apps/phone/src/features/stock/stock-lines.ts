@@ -20,8 +20,14 @@ const NO_LOCATION = 'none';
 
 export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
   return stockTypes.flatMap(({ stockTypeId, locations, ...figures }): StockLine[] => {
-    const total = { role: 'total', title: setup.stockTypeName(stockTypeId), stockTypeId, figures } as const;
-    if (locations.length === 1) return [{ ...total, onlyAt: setup.location(locations[0]?.locationId)?.name }];
+    const total = {
+      role: 'total',
+      title: setup.stockTypeName(stockTypeId),
+      stockTypeId,
+      figures,
+    } as const;
+    if (locations.length === 1)
+      return [{ ...total, onlyAt: setup.location(locations[0]?.locationId)?.name }];
     const parts = locations.map(({ locationId, ...here }): StockLine => ({
       role: 'part',
       title: setup.locationName(locationId),
@@ -34,7 +40,9 @@ export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLin
 }
 
 export function linesByLocation({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
-  const mobs = stockTypes.flatMap(({ stockTypeId, locations }) => locations.map((here) => ({ stockTypeId, ...here })));
+  const mobs = stockTypes.flatMap(({ stockTypeId, locations }) =>
+    locations.map((here) => ({ stockTypeId, ...here })),
+  );
   return [...groupBy(mobs, (mob) => mob.locationId)]
     .map(([id, held]) => ({ title: setup.locationName(id), locationId: id ?? NO_LOCATION, held }))
     .sort((a, b) => compareNames(a.title, b.title))
@@ -48,6 +56,9 @@ export function linesByLocation({ stockTypes }: StockOnHand, setup: Setup): Stoc
         locationId,
         figures,
       }));
-      return [{ role: 'total', title, locationId, figures: livestock.length > 0 ? head : undefined }, ...parts];
+      return [
+        { role: 'total', title, locationId, figures: livestock.length > 0 ? head : undefined },
+        ...parts,
+      ];
     });
 }

@@ -22,7 +22,12 @@ function describeAges({ ageMonths }: StockFigures): string | undefined {
 }
 
 /** "weighed 3 days ago", saying so when that is true of only some of them. */
-function describeWeighing(average: AverageWeight, quantityMilli: number, day: Day, format: Format): string {
+function describeWeighing(
+  average: AverageWeight,
+  quantityMilli: number,
+  day: Day,
+  format: Format,
+): string {
   const [latest, oldest] = [describeAgo(average.latestOn, day), describeAgo(average.oldestOn, day)];
   const when = latest === oldest ? latest : `${latest.replace(' ago', '')} to ${oldest}`;
   const some = average.head * ONE_MILLI < quantityMilli;
@@ -46,17 +51,29 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         detail={[onlyAt, figures && describeAges(figures)].filter(Boolean).join(' · ')}
         figure={figures && format.quantity(quantityMilli)}
         unit={total || unit !== 'head' ? unit : undefined}
-        onPress={() => router.navigate({ pathname: '/records', params: { stockTypeId, locationId } })}
+        onPress={() =>
+          router.navigate({ pathname: '/records', params: { stockTypeId, locationId } })
+        }
       >
         {averageWeight && (
           <Text variant="detail" style={styles.weight}>
-            <Text variant="detail" colour="ink">{format.weight(averageWeight.weight, setup.farm.weightUnit)} average</Text>
+            <Text variant="detail" colour="ink">
+              {format.weight(averageWeight.weight, setup.farm.weightUnit)} average
+            </Text>
             {`, ${describeWeighing(averageWeight, quantityMilli, day, format)}`}
           </Text>
         )}
         {total && ageBands && <AgeBar bands={ageBands} />}
-        {withheld && <Badge status="attention" icon="needle" label={`${format.count(withheld.head)} withheld · clear on ${format.day(withheld.products[0].clearOn)}`} />}
-        {quantityMilli < 0 && <Badge status="attention" icon="alert-outline" label="More went out than came in" />}
+        {withheld && (
+          <Badge
+            status="attention"
+            icon="needle"
+            label={`${format.count(withheld.head)} withheld · clear on ${format.day(withheld.products[0].clearOn)}`}
+          />
+        )}
+        {quantityMilli < 0 && (
+          <Badge status="attention" icon="alert-outline" label="More went out than came in" />
+        )}
       </Row>
     </View>
   );

@@ -26,7 +26,13 @@ const GROUPINGS = [
 function NoStock({ stock }: { stock: StockOnHand }): ReactElement {
   const format = useFormat();
   if (stock.day !== useToday()) {
-    return <Empty icon="calendar-blank-outline" title={`No stock on ${format.day(stock.day)}`} message="Try a later date." />;
+    return (
+      <Empty
+        icon="calendar-blank-outline"
+        title={`No stock on ${format.day(stock.day)}`}
+        message="Try a later date."
+      />
+    );
   }
   return (
     <Empty
@@ -45,16 +51,25 @@ export function StockScreen(): ReactElement {
   const [chosenDay, setChosenDay] = useState<Day>();
   const [grouping, setGrouping] = useState<'type' | 'location'>('type');
   const day = chosenDay ?? today;
-  const query = useFarmQuery(['stock', day], (device, farmId) => stockAsAt(device, farmId, day), { keepPrevious: true });
+  const query = useFarmQuery(['stock', day], (device, farmId) => stockAsAt(device, farmId, day), {
+    keepPrevious: true,
+  });
   const stock = query.data;
-  const lines = useMemo(() => stock && (grouping === 'type' ? linesByType : linesByLocation)(stock, setup), [stock, grouping, setup]);
+  const lines = useMemo(
+    () => stock && (grouping === 'type' ? linesByType : linesByLocation)(stock, setup),
+    [stock, grouping, setup],
+  );
   const shownDay = stock?.day ?? day;
 
   return (
     <Screen
       title="Stock on hand"
       subtitle={`${stock ? format.count(stock.head) : '…'} head ${shownDay === today ? 'today' : `on ${format.day(shownDay)}`}`}
-      actions={day !== today && <Button label="Today" variant="quiet" onPress={() => setChosenDay(undefined)} />}
+      actions={
+        day !== today && (
+          <Button label="Today" variant="quiet" onPress={() => setChosenDay(undefined)} />
+        )
+      }
       scroll={false}
     >
       <FlashList
@@ -68,7 +83,12 @@ export function StockScreen(): ReactElement {
           <Block>
             <Columns least={150}>
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
-              <Segmented label="Group by" options={GROUPINGS} value={grouping} onChange={setGrouping} />
+              <Segmented
+                label="Group by"
+                options={GROUPINGS}
+                value={grouping}
+                onChange={setGrouping}
+              />
             </Columns>
           </Block>
         }

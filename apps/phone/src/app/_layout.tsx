@@ -1,0 +1,1 @@
+export { AppRoot as default, AppFault as ErrorBoundary } from '@/features/shell/app-root';

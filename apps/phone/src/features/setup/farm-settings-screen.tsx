@@ -1,0 +1,84 @@
+import { editFarm } from '@stockbook/device/setup/farms';
+import { areaUnitOf } from '@stockbook/domain/map/area';
+import { USUAL_YEAR_START_MONTH } from '@stockbook/domain/reports/ranges';
+import { type ReactElement, useMemo } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import {
+  FormPicker,
+  FormSegmented,
+  FormText,
+  SaveButton,
+  useLeaveGuard,
+  useSubmit,
+} from '@/ui/form';
+import type { Option } from '@/ui/option';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { currencyOptions, WEIGHT_UNITS } from '../farms/farm-units';
+
+const AREA_UNITS = [
+  { value: 'ha', label: 'Hectares' },
+  { value: 'acres', label: 'Acres' },
+];
+
+function monthOptions(locale: string): Option[] {
+  const names = new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, month) => ({
+    value: String(month + 1),
+    label: names.format(Date.UTC(2000, month)),
+  }));
+}
+
+export function FarmSettingsScreen(): ReactElement {
+  const device = useDevice();
+  const { farm } = useFarm().setup;
+  const currencies = useMemo(() => currencyOptions(farm.currency), [farm.currency]);
+  const months = useMemo(() => monthOptions(device.format.locale), [device]);
+  const form = useForm({
+    defaultValues: {
+      name: farm.name,
+      currency: farm.currency,
+      weightUnit: farm.weightUnit,
+      areaUnit: areaUnitOf(farm),
+      yearStartMonth: String(farm.yearStartMonth ?? USUAL_YEAR_START_MONTH),
+    },
+  });
+  const { control } = form;
+  useLeaveGuard(control);
+
+  const save = useSubmit(form, async (values) => {
+    await editFarm(device, farm.id, { ...values, yearStartMonth: Number(values.yearStartMonth) });
+    toast('Farm saved');
+    goBack();
+  });
+
+  return (
+    <Screen title="Farm settings" padded footer={<SaveButton control={control} onPress={save} />}>
+      <FormText control={control} name="name" label="Farm name" autoCapitalize="words" />
+      <FormPicker
+        control={control}
+        name="currency"
+        label="Currency"
+        hint="Fixed once a record has a price."
+        options={currencies}
+      />
+      <FormSegmented
+        control={control}
+        name="weightUnit"
+        label="Weight unit"
+        hint="Fixed once a record has a weight."
+        options={WEIGHT_UNITS}
+      />
+      <FormSegmented control={control} name="areaUnit" label="Area unit" options={AREA_UNITS} />
+      <FormPicker
+        control={control}
+        name="yearStartMonth"
+        label="Financial year starts in"
+        options={months}
+      />
+    </Screen>
+  );
+}

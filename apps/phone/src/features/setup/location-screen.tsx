@@ -1,0 +1,98 @@
+import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
+import { areaUnitOf, toArea, toSquareMetres } from '@stockbook/domain/map/area';
+import type { Location } from '@stockbook/domain/model/location';
+import { E4, parseDecimal, toNumber } from '@stockbook/domain/values/decimal';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { FormNumber, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { RetireSection } from './retire-section';
+
+function LocationForm({ location }: { location: Location | undefined }): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const unit = areaUnitOf(setup.farm);
+  const stored = location?.areaSquareMetres;
+  const initial = {
+    name: location?.name ?? '',
+    areaSquareMetres: stored ? String(Number(toArea(stored, unit).toFixed(E4))) : '',
+  };
+  const form = useForm({ defaultValues: initial });
+  const {
+    control,
+    reset,
+    formState: { isSubmitSuccessful },
+  } = form;
+  useLeaveGuard(control);
+  useEffect(() => {
+    if (isSubmitSuccessful && !location) reset();
+  }, [isSubmitSuccessful, location, reset]);
+
+  const readArea = (text: string): number | undefined => {
+    if (!text.trim()) return undefined;
+    const areaE4 =
+      parseDecimal(text, E4) ?? refuse('areaSquareMetres', 'Enter an area, such as 12.5.');
+    return toSquareMetres(toNumber(areaE4, E4), unit);
+  };
+  const write = async (values: typeof initial): Promise<void> => {
+    const fields = { name: values.name, areaSquareMetres: readArea(values.areaSquareMetres) };
+    const saved = await (location
+      ? editNamed(device, farmId, 'locations', location.id, fields)
+      : addNamed(device, farmId, 'locations', fields));
+    toast(`${saved.name} saved`);
+  };
+  const save = useSubmit(form, (values) => write(values).then(goBack));
+  const saveAndStay = useSubmit(form, (values) => write(values).then(() => form.setFocus('name')));
+
+  return (
+    <Screen
+      title={location?.name ?? 'New location'}
+      subtitle={location?.archived ? 'Archived' : undefined}
+      footer={
+        <>
+          <SaveButton control={control} onPress={save} />
+          {!location && (
+            <Button label="Save and add another" variant="quiet" onPress={saveAndStay} />
+          )}
+        </>
+      }
+    >
+      <Block>
+        <FormText
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoFocus={!location}
+        />
+        <FormNumber
+          control={control}
+          name="areaSquareMetres"
+          label="Area"
+          unit={unit}
+          hint="Optional. It gives the stocking rate on the map."
+        />
+      </Block>
+      {location && <RetireSection table="locations" row={location} />}
+    </Screen>
+  );
+}
+
+export function LocationScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const location = useFarm().setup.location(id);
+  return location || id === 'new' ? (
+    <LocationForm key={id} location={location} />
+  ) : (
+    <NotFoundScreen />
+  );
+}

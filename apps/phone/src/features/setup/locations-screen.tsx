@@ -1,0 +1,30 @@
+import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Empty } from '@/ui/states';
+import { NamedList } from './named-list';
+
+export function LocationsScreen(): ReactElement {
+  const { farm, locations } = useFarm().setup;
+  const format = useFormat();
+  return (
+    <NamedList
+      title="Locations"
+      noun="location"
+      path="/setup/locations"
+      items={locations}
+      groupOf={() => 'In use'}
+      describe={({ areaSquareMetres }) =>
+        areaSquareMetres ? { value: describeArea(areaSquareMetres, areaUnitOf(farm), format) } : {}
+      }
+      empty={
+        <Empty
+          icon="gate"
+          title="No locations yet"
+          message="Add your paddocks, pens and sheds to see where stock is. Until then it is all simply on the farm."
+        />
+      }
+    />
+  );
+}

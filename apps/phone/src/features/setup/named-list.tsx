@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { Row, type RowProps } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { LONG_LIST, matching } from '@/ui/search';
+import { Section } from '@/ui/section';
+import { Empty } from '@/ui/states';
+import { SearchField } from '@/ui/text-field';
+
+interface Named {
+  id: string;
+  name: string;
+  archived?: boolean;
+}
+
+interface NamedListProps<Item extends Named> {
+  title: string;
+  noun: string;
+  /** An item's screen is under this path by its id, and the one that adds another is "new". */
+  path: string;
+  /** The items that are not archived, under their headings. */
+  groupOf: (item: Item) => string;
+  items: readonly Item[];
+  describe: (item: Item) => Partial<RowProps>;
+  empty: ReactElement;
+}
+
+/** Stock types or locations, with the archived ones last. */
+export function NamedList<Item extends Named>({
+  title,
+  noun,
+  path,
+  groupOf,
+  items,
+  describe,
+  empty,
+}: NamedListProps<Item>): ReactElement {
+  const [search, setSearch] = useState('');
+  const found = [...matching(items, search, ({ name }) => name)].sort(
+    (a, b) => Number(a.archived ?? false) - Number(b.archived ?? false),
+  );
+  const lines = [...groupBy(found, (item) => (item.archived ? 'Archived' : groupOf(item)))].flatMap(
+    ([heading, group]) => [heading, ...group],
+  );
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        <Button label={`New ${noun}`} icon="plus" onPress={() => router.navigate(`${path}/new`)} />
+      }
+    >
+      {(items.length > LONG_LIST || search !== '') && (
+        <Block>
+          <SearchField label={`Search ${noun}s`} value={search} onChange={setSearch} />
+        </Block>
+      )}
+      {items.length === 0 ? (
+        empty
+      ) : (
+        <FlashList
+          data={lines}
+          keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+          getItemType={(line) => typeof line}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <View style={styles.heading}>
+                <Section title={item} />
+              </View>
+            ) : (
+              <Row
+                title={item.name}
+                {...describe(item)}
+                onPress={() => router.navigate(`${path}/${item.id}`)}
+              />
+            )
+          }
+          ListEmptyComponent={
+            <Empty
+              icon="magnify"
+              title={`No ${noun} by that name`}
+              message="Check the spelling, or try fewer letters."
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingBottom: 24 },
+  heading: { paddingTop: 12 },
+});

@@ -1,0 +1,86 @@
+import { addNamed } from '@stockbook/device/setup/named-rows';
+import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
+import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Columns } from '@/ui/block';
+import { FormNumber, FormPicker } from '@/ui/form';
+import { Text } from '@/ui/text';
+import { EDGE, themedStyles } from '@/ui/theme';
+
+export const BLANK_LINE = { quantityMilli: '', ageMonths: '', locationId: '' };
+
+/** As typed, by stock type. */
+export type OpeningValues = Record<string, typeof BLANK_LINE>;
+
+interface OpeningRowProps {
+  control: Control<OpeningValues>;
+  stockType: StockType;
+}
+
+/** Asks only for the number until there is one, and then where they are and how old. */
+export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElement {
+  const styles = useStyles();
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const { id, name } = stockType;
+  const alive = isLivestock(stockType);
+  const entered = Boolean(useWatch({ control, name: `${id}.quantityMilli` }));
+  const places = setup.locations
+    .filter(({ archived }) => !archived)
+    .map((place) => ({ value: place.id, label: place.name }));
+  const addPlace = async (placeName: string): Promise<string> =>
+    (await addNamed(device, farmId, 'locations', { name: placeName })).id;
+  return (
+    <View role="group" aria-label={name} style={styles.row}>
+      <Columns>
+        <Text variant="label" style={styles.name}>
+          {name}
+        </Text>
+        <FormNumber
+          control={control}
+          name={`${id}.quantityMilli`}
+          label={name}
+          hideLabel
+          whole={alive}
+          unit={unitOf(stockType)}
+        />
+      </Columns>
+      {entered && (
+        <Columns>
+          <FormPicker
+            control={control}
+            name={`${id}.locationId`}
+            label="Where"
+            options={[{ value: '', label: IMPLICIT_PLACE }, ...places]}
+            create={{ noun: 'location', save: addPlace }}
+          />
+          {alive && (
+            <FormNumber
+              control={control}
+              name={`${id}.ageMonths`}
+              label="Age, if known"
+              whole
+              unit="months"
+            />
+          )}
+        </Columns>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  row: {
+    gap: 8,
+    paddingHorizontal: EDGE,
+    paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  name: { paddingVertical: 14 },
+}));

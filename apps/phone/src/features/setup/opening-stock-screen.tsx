@@ -1,0 +1,89 @@
+import { addOpeningStock, type OpeningLine } from '@stockbook/device/records/opening-stock';
+import { isLivestock } from '@stockbook/domain/model/stock-type';
+import { MILLI, parseDecimal } from '@stockbook/domain/values/decimal';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm, useHeld } from '@/services/farm';
+import { goHome } from '@/services/navigation';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { BLANK_LINE, OpeningRow, type OpeningValues } from './opening-row';
+
+function readLines(values: OpeningValues): OpeningLine[] {
+  return Object.entries(values).flatMap(([stockTypeId, typed]) => {
+    const read = (
+      field: 'quantityMilli' | 'ageMonths',
+      decimals: number,
+      advice: string,
+    ): number | undefined =>
+      typed[field].trim()
+        ? (parseDecimal(typed[field], decimals) ?? refuse(`${stockTypeId}.${field}`, advice))
+        : undefined;
+    const quantityMilli = read('quantityMilli', MILLI, 'Enter a number, such as 120.');
+    if (!quantityMilli) return [];
+    const ageMonths = read('ageMonths', 0, 'Enter whole months.');
+    return { stockTypeId, quantityMilli, ageMonths, locationId: typed.locationId || undefined };
+  });
+}
+
+export function OpeningStockScreen(): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const stocked = new Set(useHeld('balances').map(({ stockTypeId }) => stockTypeId));
+  // Offering a type that is already in the book would count it twice.
+  const stockTypes = setup.stockTypes
+    .filter(({ id, archived }) => !archived && !stocked.has(id))
+    .sort((a, b) => Number(isLivestock(b)) - Number(isLivestock(a)));
+  const form = useForm<OpeningValues>({
+    values: Object.fromEntries(setup.stockTypes.map(({ id }) => [id, { ...BLANK_LINE }])),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  useLeaveGuard(control);
+
+  const save = useSubmit(form, async (values) => {
+    await addOpeningStock(device, farmId, readLines(values));
+    toast('Opening stock saved');
+    goHome();
+  });
+
+  return (
+    <Screen
+      title="What do you have today?"
+      actions={<Button label="Skip" variant="quiet" onPress={goHome} />}
+      footer={
+        stockTypes.length > 0 && (
+          <SaveButton label="Save opening stock" control={control} onPress={save} />
+        )
+      }
+    >
+      <Block>
+        <Text colour="muted">
+          {stocked.size > 0
+            ? 'For stock that is not in the book yet. To correct a number that is, record a count.'
+            : 'Fill in the ones you have. Near enough will do, since a count can correct it later.'}
+        </Text>
+      </Block>
+      <Section>
+        {stockTypes.map((stockType) => (
+          <OpeningRow key={stockType.id} control={control} stockType={stockType} />
+        ))}
+        <Row
+          icon="plus"
+          colour="green"
+          title="Add a stock type"
+          onPress={() => router.navigate('/setup/stock-types/new')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+
+export function SetupScreen(): ReactElement {
+  const { farm, stockTypes, locations } = useFarm().setup;
+  const format = useFormat();
+  const inUse = (rows: readonly { archived?: boolean }[]): string =>
+    format.count(rows.filter(({ archived }) => !archived).length);
+  return (
+    <Screen title="Setup" subtitle={farm.name}>
+      <Section>
+        <Row
+          icon="sheep"
+          title="Stock types"
+          detail="Livestock, other inventory and their custom fields"
+          figure={inUse(stockTypes)}
+          onPress={() => router.navigate('/setup/stock-types')}
+        />
+        <Row
+          icon="gate"
+          title="Locations"
+          detail="Paddocks, pens and sheds"
+          figure={inUse(locations)}
+          onPress={() => router.navigate('/setup/locations')}
+        />
+        <Row
+          icon="barn"
+          title="Farm settings"
+          detail="Name, currency, units and financial year"
+          onPress={() => router.navigate('/setup/farm')}
+        />
+      </Section>
+      <Section title="Getting started">
+        <Row
+          icon="flag-outline"
+          title="Opening stock"
+          detail="What is on the farm today"
+          onPress={() => router.navigate('/setup/opening')}
+        />
+        <Row
+          icon="file-table-outline"
+          title="Import"
+          detail="Past records from a spreadsheet"
+          onPress={() => router.navigate('/import')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
+import type { StockType } from '@stockbook/domain/model/stock-type';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import { Block } from '@/ui/block';
+import { Chips } from '@/ui/chips';
+import { FormSegmented, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { CustomFieldsSection } from './custom-fields-section';
+import { RetireSection } from './retire-section';
+
+const CATEGORIES = [
+  { value: 'livestock', label: 'Livestock' },
+  { value: 'other', label: 'Other inventory' },
+];
+const CATEGORY_HINTS = {
+  livestock: 'Counted by the head, with ages and weights.',
+  other: 'Hay, diesel, wool or drench, in its own unit.',
+};
+const COMMON_UNITS = ['bales', 'L', 'gal', 'kg', 't'].map((unit) => ({ value: unit, label: unit }));
+
+function StockTypeForm({ stockType }: { stockType: StockType | undefined }): ReactElement {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const form = useForm({
+    defaultValues: {
+      name: stockType?.name ?? '',
+      category: stockType?.category ?? 'livestock',
+      unit: stockType?.unit ?? '',
+    },
+  });
+  const { control } = form;
+  const [category, unit] = useWatch({ control, name: ['category', 'unit'] });
+  useLeaveGuard(control);
+
+  const save = useSubmit(form, async (values) => {
+    const fields = {
+      ...values,
+      unit: values.category === 'other' ? values.unit.trim() : undefined,
+    };
+    const saved = await (stockType
+      ? editNamed(device, farmId, 'stockTypes', stockType.id, fields)
+      : addNamed(device, farmId, 'stockTypes', fields));
+    toast(`${saved.name} saved`);
+    goBack();
+  });
+
+  return (
+    <Screen
+      title={stockType?.name ?? 'New stock type'}
+      subtitle={stockType?.archived ? 'Archived' : undefined}
+      footer={<SaveButton control={control} onPress={save} />}
+    >
+      <Block>
+        <FormText control={control} name="name" label="Name" autoFocus={!stockType} />
+        <FormSegmented
+          control={control}
+          name="category"
+          label="Kind of stock"
+          hint={CATEGORY_HINTS[category]}
+          options={CATEGORIES}
+        />
+        {category === 'other' && (
+          <>
+            <FormText control={control} name="unit" label="Unit" autoCapitalize="none" />
+            <Chips
+              label="Common measures"
+              hideLabel
+              options={COMMON_UNITS}
+              value={unit}
+              onChange={(chosen) =>
+                form.setValue('unit', chosen, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          </>
+        )}
+      </Block>
+      {stockType && (
+        <>
+          <CustomFieldsSection stockType={stockType} />
+          <RetireSection table="stockTypes" row={stockType} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function StockTypeScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const stockType = useFarm().setup.stockType(id);
+  return stockType || id === 'new' ? (
+    <StockTypeForm key={id} stockType={stockType} />
+  ) : (
+    <NotFoundScreen />
+  );
+}

@@ -1,0 +1,47 @@
+import type { Session } from '@stockbook/device/account/session';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { useServices } from '@/services/services';
+import { useFontsSettled } from '@/ui/fonts';
+import { ErrorState } from '@/ui/states';
+import { useColours } from '@/ui/theme';
+import { SessionProvider } from '../account/session-context';
+import { AppStack } from './app-stack';
+
+export function AppRoot(): ReactElement | null {
+  const services = useServices();
+  const fontsSettled = useFontsSettled();
+  const [session, setSession] = useState<Session | Error>();
+  useEffect(() => {
+    services.session.then(setSession, (cause: unknown) =>
+      setSession(new Error('The sign-in could not be read.', { cause })),
+    );
+  }, [services]);
+
+  if (session instanceof Error) throw session;
+  if (!session || !fontsSettled) return null;
+  return (
+    <KeyboardProvider>
+      <SessionProvider session={session}>
+        <AppStack />
+      </SessionProvider>
+    </KeyboardProvider>
+  );
+}
+
+/** What shows when a screen throws. */
+export function AppFault({ retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => hideSplash(), []);
+  return (
+    <View style={{ flex: 1, backgroundColor: useColours().ground }}>
+      <ErrorState
+        title="Stock Book hit a snag"
+        error="Everything that you saved is still on this phone."
+        onRetry={retry}
+      />
+    </View>
+  );
+}

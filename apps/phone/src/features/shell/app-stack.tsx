@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+import { DialogHost } from '@/platform/dialog';
+import { ToastHost } from '@/platform/toast-host';
+import { AccountData } from '@/services/account-data';
+import { COLUMN, themedStyles, useColours, useScheme } from '@/ui/theme';
+import { withdrawUndo } from '@/ui/undo-bar';
+import { useSession } from '../account/session-context';
+import { BackgroundWork } from './background-work';
+import { ScreenGate } from './screen-gate';
+
+export function AppStack(): ReactElement {
+  const styles = useStyles();
+  const accountId = useSession().account?.id;
+  const { ground, green } = useColours();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: ground, primary: green } }),
+    [base, ground, green],
+  );
+  useEffect(() => withdrawUndo, [accountId]);
+
+  return (
+    <AccountData accountId={accountId}>
+      <ThemeProvider value={theme}>
+        <StatusBar style="auto" />
+        <View style={styles.desk}>
+          <View style={styles.book}>
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => (
+                <ScreenGate route={route.name}>{children}</ScreenGate>
+              )}
+            />
+          </View>
+        </View>
+      </ThemeProvider>
+      <BackgroundWork />
+      <DialogHost />
+      <ToastHost />
+    </AccountData>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  desk: { flex: 1, backgroundColor: colours.sunken },
+  book: { ...COLUMN, flex: 1, backgroundColor: colours.ground },
+}));

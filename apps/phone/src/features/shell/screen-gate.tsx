@@ -1,0 +1,57 @@
+import { type Href, useFocusEffect } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
+import { OpenFailureContext } from '@/services/account-data';
+import { DeviceContext } from '@/services/device';
+import { FarmContext } from '@/services/farm';
+import { startAt } from '@/services/navigation';
+import { ErrorState, Loading } from '@/ui/states';
+import { useSession } from '../account/session-context';
+
+const WITHOUT_A_FARM = ['farms/index', 'farms/new', 'account', 'subscribe'];
+
+function StartAt({ href }: { href: Href }): null {
+  useFocusEffect(useCallback(() => startAt(href), [href]));
+  return null;
+}
+
+/** Moves on once someone else is signed in. Renewing an expired sign-in is left to the screen. */
+function SignInGate({ children }: PropsWithChildren): ReactNode {
+  const accountId = useSession().account?.id;
+  const [arrivedAs, setArrivedAs] = useState(accountId);
+  if (arrivedAs && !accountId) setArrivedAs(undefined);
+  return accountId && accountId !== arrivedAs ? <StartAt href="/" /> : children;
+}
+
+/** Shows a screen only once it has what it needs: an account, its database and an open farm. */
+export function ScreenGate({ route, children }: PropsWithChildren<{ route: string }>): ReactNode {
+  const { account } = useSession();
+  const failure = use(OpenFailureContext);
+  const device = use(DeviceContext);
+  const farm = use(FarmContext);
+  const opening = account !== undefined && !device && !failure;
+  useEffect(() => {
+    if (!opening) hideSplash();
+  }, [opening]);
+
+  if (route === 'sign-in') return <SignInGate>{children}</SignInGate>;
+  if (!account) return <StartAt href="/sign-in" />;
+  if (failure)
+    return (
+      <ErrorState
+        title="Your records could not be opened"
+        error={failure.error}
+        onRetry={failure.retry}
+      />
+    );
+  if (opening) return <Loading label="Opening your records" />;
+  const needsFarm = !WITHOUT_A_FARM.some((name) => route.startsWith(name));
+  return needsFarm && !farm ? <StartAt href="/farms" /> : children;
+}
