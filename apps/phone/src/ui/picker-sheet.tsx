@@ -1,5 +1,5 @@
 import { nameKey } from '@stockbook/domain/model/setup';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Block } from './block';
 import { Button } from './button';
@@ -17,6 +17,8 @@ import { usePress } from './use-press';
 export interface Creation<Value extends string> {
   /** As in "New location". */
   noun: string;
+  /** Whatever else `save` needs to know, shown under the name. */
+  fields?: ReactNode;
   save: (name: string) => Promise<Value>;
 }
 
@@ -55,6 +57,7 @@ function NewOption<Value extends string>({
         error={error}
         onSubmitEditing={press}
       />
+      {create.fields}
       <Button label={`Add ${create.noun}`} busy={busy} onPress={press} />
     </Block>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, useFieldStyles } from './field';
 import { Icon, type IconName } from './icon';
@@ -13,6 +13,8 @@ export interface TextFieldProps
   /** Before and after the value, inside the box: "$", "kg". */
   prefix?: string;
   unit?: string;
+  /** A quiet button at the end of the box. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +29,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     icon,
     prefix,
     unit,
+    trailing,
     ...input
   } = props;
   const box = useFieldStyles();
@@ -64,6 +67,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           style={[styles.input, input.multiline && styles.lines, { color: colours.ink }]}
         />
         {unit ? <Text colour="muted">{unit}</Text> : null}
+        {trailing}
       </View>
     </Field>
   );

@@ -1,5 +1,10 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
+import {
+  compareEntries,
+  type Place,
+  placeKey,
+  type Position,
+} from '@stockbook/domain/ledger/entry';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { type Day, earlierDay } from '@stockbook/domain/values/day';
@@ -39,4 +44,9 @@ export function balancesForForm(
 ): Promise<Balance[]> {
   const point = edited?.date === date ? edited : endOfDay(date);
   return readFarm(device, farmId, (farm) => readBalancesBefore(farm, point, edited));
+}
+
+export function quantityAt(balances: readonly Balance[], place: Place): number {
+  const key = placeKey(place);
+  return balances.find(({ id }) => id === key)?.quantityMilli ?? 0;
 }

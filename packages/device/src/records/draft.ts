@@ -7,6 +7,8 @@ import { farmSetting, type Setting } from '../store/settings';
 export interface Draft<Values> {
   /** The id that the record will be saved under. */
   recordId: string;
+  /** The stock and places that another screen opened the form for, or ''. */
+  openedFor: string;
   values: Values;
 }
 

@@ -7,6 +7,7 @@ import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
 import { endOfDay, readBalancesBefore } from './balances-before';
+import type { CountOrder } from './day-order';
 import { writeRecord } from './save-record';
 
 export interface PaddockMove {
@@ -15,6 +16,7 @@ export interface PaddockMove {
   toLocationId?: string;
   /** Stock types to leave behind. */
   stayingTypeIds?: readonly string[];
+  countOrder?: CountOrder;
 }
 
 /** The livestock at a location, in name order. Hay and diesel do not walk through the gate. */
@@ -35,7 +37,7 @@ export function mobsAt(
 export function moveWholePaddock(
   device: Device,
   farmId: string,
-  { stayingTypeIds = [], ...move }: PaddockMove,
+  { stayingTypeIds = [], countOrder, ...move }: PaddockMove,
 ): Promise<StockRecord[]> {
   return changeFarm(device, farmId, async (change) => {
     const setup = await change.setup();
@@ -49,7 +51,7 @@ export function moveWholePaddock(
     for (const { stockTypeId, quantityMilli } of mobs) {
       const transfer: RecordInput = { ...move, kind: 'transfer', stockTypeId, quantityMilli };
       try {
-        moved.push(await writeRecord(change, undefined, transfer));
+        moved.push(await writeRecord(change, undefined, transfer, { countOrder }));
       } catch (error) {
         if (!(error instanceof Refusal) || error.problems[0]?.field !== 'quantityMilli')
           throw error;

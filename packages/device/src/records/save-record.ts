@@ -101,8 +101,9 @@ export function reconcileRecord(
   farmId: string,
   id: string,
   finalFigures: Partial<RecordInput> = {},
+  options?: SaveOptions,
 ): Promise<StockRecord> {
-  return editRecord(device, farmId, id, { ...finalFigures, reconciledAt: device.now() });
+  return editRecord(device, farmId, id, { ...finalFigures, reconciledAt: device.now() }, options);
 }
 
 export function unreconcileRecord(

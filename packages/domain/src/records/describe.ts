@@ -38,6 +38,11 @@ export function kindLabel(kind: RecordKind, stockType: StockType | undefined): s
   return isHomeKill(kind, stockType) ? 'Home kill' : KINDS[kind].label;
 }
 
+/** One of a stock type's unit, as in "per head", "per bale" and "per L". */
+export function singleUnit(stockType: StockType | undefined): string {
+  return unitOf(stockType).replace(/(x|ch|sh)es$|([a-z][^s])s$/, '$1$2');
+}
+
 /** "20 head", "962.5 L" */
 export function describeQuantity(
   quantityMilli: number,

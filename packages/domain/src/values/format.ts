@@ -7,6 +7,8 @@ export interface Format {
   count(value: number): string;
   quantity(quantityMilli: number): string;
   money(cents: number, currency: string): string;
+  /** "$", to stand before a price that is being typed. */
+  currencySign(currency: string): string;
   /** A typed price, with as many of its 4 decimals as it uses. */
   rate(rateE4: number, currency: string): string;
   weight(weight: number, unit: string): string;
@@ -60,6 +62,10 @@ export function createFormat(locale: string): Format {
     count: (value) => number(value, 0, 0),
     quantity: (quantityMilli) => number(toNumber(quantityMilli, MILLI), 0, MILLI),
     money: (cents, currency) => number(toNumber(cents, CENTS), CENTS, CENTS, currency),
+    currencySign: (currency) =>
+      number(0, 0, 0, currency)
+        .replace(number(0, 0, 0), '')
+        .trim(),
     rate: (rateE4, currency) => number(toNumber(rateE4, E4), CENTS, E4, currency),
     weight: (weight, unit) => `${number(weight, 1, 1)} ${unit}`,
     gain: (perDay, unit) => `${number(perDay, 1, 3)} ${unit}/day`,

@@ -1,0 +1,1 @@
+export { RecordTab as default } from '@/features/records/record-tab';

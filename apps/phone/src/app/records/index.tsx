@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { filterFromParams } from '@/features/records/list/filter-params';
+import { RecordsScreen } from '@/features/records/list/records-screen';
+
+export default function RecordsRoute(): ReactElement {
+  const filter = filterFromParams(useLocalSearchParams());
+  return <RecordsScreen key={JSON.stringify(filter)} opening={filter} />;
+}

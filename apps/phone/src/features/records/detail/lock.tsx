@@ -1,0 +1,44 @@
+import { unreconcileRecord } from '@stockbook/device/records/save-record';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { confirm } from '@/ui/confirm';
+import { Empty } from '@/ui/states';
+
+const LOCKED = 'This record is locked';
+const WHY = 'It has been reconciled. Unreconcile it to edit or delete it.';
+const XERO_WARNINGS = {
+  sent: ' It has already been sent to Xero, and the copy there will not change.',
+  pending: ' It may already have reached Xero, and the copy there will not change.',
+  failed: '',
+};
+
+interface Lock {
+  /** Each gives whether the record is now unlocked. */
+  unreconcile: () => Promise<boolean>;
+  /** For a tap on Edit or Delete: it explains the lock, and offers to lift it. */
+  passLock: () => Promise<boolean>;
+}
+
+export function useLock(record: StockRecord): Lock {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const lift = async (title: string, words: string): Promise<boolean> => {
+    const message = words + (record.xeroStatus ? XERO_WARNINGS[record.xeroStatus] : '');
+    const agreed = await confirm({ title, message, action: 'Unreconcile', cancel: 'Keep locked' });
+    if (agreed) await unreconcileRecord(device, farmId, record.id);
+    return agreed;
+  };
+  return {
+    unreconcile: () =>
+      lift('Unreconcile this record?', 'It goes back on the Reconcile list, and can be changed.'),
+    passLock: async () => !record.reconciledAt || lift(LOCKED, WHY),
+  };
+}
+
+/** In place of a form, when the record was reconciled elsewhere or the form was opened by a link. */
+export function LockNotice({ record }: { record: StockRecord }): ReactElement {
+  const action = { label: 'Unreconcile', onPress: useLock(record).unreconcile };
+  return <Empty icon="lock-outline" title={LOCKED} message={WHY} action={action} />;
+}

@@ -1,0 +1,74 @@
+import { deleteRecord, undoDeleteRecord } from '@stockbook/device/records/save-record';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { recordTitle } from '@stockbook/domain/records/describe';
+import { isTrade } from '@stockbook/domain/records/kinds';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import { Banner } from '@/ui/banner';
+import { Button, ButtonRow } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { offerUndo } from '@/ui/undo-bar';
+import { useLock } from './lock';
+
+export function RecordActions({ record }: { record: StockRecord }): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const { unreconcile, passLock } = useLock(record);
+  // A refusal names a later record, which takes longer to read than a toast stays.
+  const [failure, setFailure] = useState<{ title: string; message: string }>();
+  const explain = (title: string) => (error: unknown) =>
+    setFailure({ title, message: errorMessage(error) });
+  const restore = (): Promise<void> => undoDeleteRecord(device, farmId, record.id);
+
+  const edit = async (): Promise<void> => {
+    setFailure(undefined);
+    if (await passLock()) router.navigate(`/records/${record.id}/edit`);
+  };
+  const remove = async (): Promise<void> => {
+    if (!(await passLock())) return;
+    await deleteRecord(device, farmId, record.id);
+    offerUndo(`Deleted: ${recordTitle(record, setup, device.format)}`, restore);
+    goBack();
+  };
+
+  return (
+    <>
+      {failure && <Banner status="error" {...failure} />}
+      {record.deletedAt ? (
+        <Button
+          label="Bring it back"
+          icon="undo"
+          onPress={() => restore().catch(explain('Not brought back'))}
+        />
+      ) : (
+        <ButtonRow>
+          <Button
+            label="Delete"
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={() => remove().catch(explain('Not deleted'))}
+          />
+          <Button
+            label="Edit"
+            icon={record.reconciledAt ? 'lock-outline' : 'pencil-outline'}
+            variant="secondary"
+            onPress={edit}
+          />
+          {record.reconciledAt !== undefined && (
+            <Button label="Unreconcile" variant="secondary" onPress={unreconcile} />
+          )}
+        </ButtonRow>
+      )}
+      {isTrade(record.kind) && !record.reconciledAt && !record.deletedAt && (
+        <Button
+          label="Reconcile"
+          icon="check-decagram-outline"
+          onPress={() => router.navigate(`/reconcile/${record.id}`)}
+        />
+      )}
+    </>
+  );
+}

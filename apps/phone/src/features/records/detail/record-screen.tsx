@@ -1,0 +1,25 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
+import { describeAgo } from '@stockbook/domain/values/format';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useToday } from '@/services/today';
+import { Screen } from '@/ui/screen';
+import { RecordActions } from './record-actions';
+import { RecordSummary } from './record-summary';
+
+export function RecordScreen({ record }: { record: StockRecord }): ReactElement {
+  const { setup } = useFarm();
+  const title = recordTitle(record, setup, useFormat());
+  const kind = kindLabel(record.kind, setup.stockType(record.stockTypeId));
+  return (
+    <Screen
+      title={title}
+      subtitle={`${kind} · ${describeAgo(record.date, useToday())}`}
+      footer={<RecordActions record={record} />}
+    >
+      <RecordSummary record={record} />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { quantityAt } from '@stockbook/device/records/balances-before';
+import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import { isTrade } from '@stockbook/domain/records/kinds';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { CountResult } from '../count-result';
+import { useBalancesOn } from '../form/use-record-form';
+import { PricePanel } from '../price-panel';
+import { TradeBadge } from '../trade-badge';
+import { recordFacts } from './record-facts';
+
+const CONTACT_LABELS: Partial<Record<RecordKind, string>> = {
+  sale: 'Sold to',
+  purchase: 'Bought from',
+};
+
+function CountFinding({ record }: { record: StockRecord }): ReactElement | undefined {
+  const balances = useBalancesOn(record.date, record);
+  return (
+    balances && (
+      <Block>
+        <CountResult
+          stockTypeId={record.stockTypeId}
+          bookMilli={quantityAt(balances, record)}
+          countedMilli={record.quantityMilli}
+        />
+      </Block>
+    )
+  );
+}
+
+/** Every field of a record. */
+export function RecordSummary({ record }: { record: StockRecord }): ReactElement {
+  const { setup } = useFarm();
+  const facts = recordFacts(record, setup, useFormat());
+  const contact = setup.contact(record.contactId);
+  const deleted = record.deletedAt !== undefined;
+  return (
+    <>
+      {deleted && (
+        <Block>
+          <Banner
+            status="attention"
+            title="Deleted"
+            message="This record no longer counts in stock or reports."
+          />
+        </Block>
+      )}
+      {isTrade(record.kind) && (
+        <Block>
+          {!deleted && <TradeBadge record={record} />}
+          {(record.priceMode ?? record.fees) && <PricePanel record={record} />}
+        </Block>
+      )}
+      {record.kind === 'count' && !deleted && <CountFinding record={record} />}
+      <Section>
+        {facts.map(({ label, value }, index) => (
+          <Row key={index} title={label} value={value} />
+        ))}
+        {contact && (
+          <Row
+            title={CONTACT_LABELS[record.kind] ?? 'Contact'}
+            value={contact.name}
+            onPress={() => router.push(`/contacts/${contact.id}`)}
+          />
+        )}
+      </Section>
+      {record.notes ? (
+        <Section padded title="Notes">
+          <Text selectable>{record.notes}</Text>
+        </Section>
+      ) : null}
+    </>
+  );
+}

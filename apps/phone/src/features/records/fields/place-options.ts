@@ -1,0 +1,84 @@
+import type { Balance } from '@stockbook/domain/ledger/balance';
+import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
+import { describeQuantity } from '@stockbook/domain/records/describe';
+import { NONE } from '@stockbook/domain/records/filter';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import type { Format } from '@stockbook/domain/values/format';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import type { Option } from '@/ui/option';
+
+export interface Stocked {
+  setup: Setup;
+  format: Format;
+  balances: readonly Balance[] | undefined;
+}
+
+const MOST_NAMED = 3;
+
+const totalMilli = (balances: readonly Balance[] = []): number =>
+  sumOf(balances, ({ quantityMilli }) => quantityMilli);
+
+/** Livestock first, each with what is on hand. An archived type is offered while it has stock. */
+export function stockTypeOptions(
+  { setup, format, balances = [] }: Stocked,
+  chosenId: string,
+  suits: (stockType: StockType) => boolean,
+): Option[] {
+  const byType = groupBy(balances, (held) => held.stockTypeId);
+  const chosen = setup.stockType(chosenId);
+  const offered = setup.stockTypes.filter(
+    (each) => suits(each) && (!each.archived || byType.has(each.id)),
+  );
+  return [...new Set(chosen ? [...offered, chosen] : offered)]
+    .sort((a, b) => Number(isLivestock(b)) - Number(isLivestock(a)))
+    .map((stockType) => {
+      const held = byType.get(stockType.id);
+      const figure = held && describeQuantity(totalMilli(held), stockType, format);
+      return { value: stockType.id, label: stockType.name, figure };
+    });
+}
+
+interface LocationChoice {
+  chosenId: string;
+  /** Whose quantity each location shows. Without one, it shows all its livestock. */
+  stockType?: StockType;
+  /** Lists the places that hold that stock before the rest. */
+  heldFirst?: boolean;
+}
+
+/** Each location with the stock concerned as its figure, and whatever else is there beneath. */
+export function locationOptions(
+  { setup, format, balances = [] }: Stocked,
+  { chosenId, stockType, heldFirst }: LocationChoice,
+): Option[] {
+  const byLocation = groupBy(balances, (held) => held.locationId ?? NONE);
+  const concerns = ({ stockTypeId }: Balance): boolean =>
+    stockType ? stockTypeId === stockType.id : isLivestock(setup.stockType(stockTypeId));
+  // The implicit place drops out of use once the farm has places of its own.
+  const implicit = {
+    id: NONE,
+    name: IMPLICIT_PLACE,
+    archived: setup.locations.some((each) => !each.archived),
+  };
+
+  const options = [...setup.locations, implicit]
+    .filter(({ id, archived }) => !archived || byLocation.has(id) || id === chosenId)
+    .map(({ id, name }) => {
+      const here = byLocation.get(id) ?? [];
+      const milli = totalMilli(here.filter(concerns));
+      const others = here.filter((held) => held.stockTypeId !== stockType?.id);
+      const named = others
+        .slice(0, MOST_NAMED)
+        .map((held) => setup.stockTypeName(held.stockTypeId));
+      const detail = named.join(', ') + (others.length > MOST_NAMED ? ' and more' : '');
+      return {
+        value: id,
+        label: name,
+        figure: milli ? describeQuantity(milli, stockType, format) : undefined,
+        detail: detail && `${stockType && milli ? 'With' : 'Has'} ${detail}`,
+      };
+    });
+  return heldFirst ? options.sort((a, b) => Number(!a.figure) - Number(!b.figure)) : options;
+}

@@ -1,0 +1,41 @@
+import type { RecordKind } from '@stockbook/domain/model/record';
+import { MILLI } from '@stockbook/domain/values/decimal';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/ui/button';
+import { FormNumber } from '@/ui/form';
+import { typedFigure } from '../form/record-values';
+import type { FormProps } from '../form/use-record-form';
+
+const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing'];
+const QUALIFIERS: Partial<Record<RecordKind, string>> = { count: ' counted', weighing: ' weighed' };
+
+export function QuantityField({ form }: FormProps): ReactElement {
+  const { kind, fields, format, stockType, inUnits, edited, onHandMilli = 0 } = form;
+  const takeAll = (): void =>
+    fields.setValue('quantity', typedFigure(onHandMilli, MILLI, format), { shouldValidate: true });
+  return (
+    <FormNumber
+      control={fields.control}
+      name="quantity"
+      label={`${inUnits ? 'Quantity' : 'Head'}${QUALIFIERS[kind] ?? ''}`}
+      whole={!inUnits}
+      unit={inUnits ? stockType?.unit : undefined}
+      autoFocus={!edited && stockType !== undefined}
+      trailing={
+        !edited &&
+        onHandMilli > 0 &&
+        OFTEN_WHOLE_MOB.includes(kind) && (
+          <Button
+            variant="quiet"
+            label={`All ${format.quantity(onHandMilli)}`}
+            onPress={takeAll}
+            style={styles.all}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ all: { marginRight: -8 } });

@@ -1,0 +1,102 @@
+import type { Fee, PriceMode, StockRecord } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { NONE } from '@stockbook/domain/records/filter';
+import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import type { Format } from '@stockbook/domain/values/format';
+import { asTyped } from '@stockbook/domain/values/typed-number';
+
+export interface FeeValues {
+  label: string;
+  basis: Fee['basis'];
+  value: string;
+}
+
+/** A form as typed. '' is not filled in, and a location of NONE is the implicit place. */
+export const BLANK_VALUES = {
+  date: '',
+  stockTypeId: '',
+  locationId: '',
+  toStockTypeId: '',
+  toLocationId: '',
+  quantity: '',
+  age: '',
+  totalWeight: '',
+  averageWeight: '',
+  carcass: false,
+  priceMode: 'perHead' as PriceMode,
+  totalPrice: '',
+  pricePerHead: '',
+  pricePerWeight: '',
+  pricedPer: 'one' as 'one' | 'hundred',
+  fees: [] as FeeValues[],
+  contactId: '',
+  reference: '',
+  cause: '',
+  notes: '',
+  customValues: {} as Record<string, string | undefined>,
+};
+
+export type RecordValues = typeof BLANK_VALUES;
+
+/** Each typed figure, with the record's field that holds it and that field's decimals. */
+export const FIGURES = {
+  quantity: ['quantityMilli', MILLI],
+  age: ['ageMonths', 0],
+  totalWeight: ['totalWeightMilli', MILLI],
+  averageWeight: ['averageWeightMilli', MILLI],
+  totalPrice: ['totalCents', CENTS],
+  pricePerHead: ['pricePerHeadE4', E4],
+  pricePerWeight: ['pricePerWeightE4', E4],
+} as const;
+
+export type FigureName = keyof typeof FIGURES;
+
+export const FIGURE_NAMES = Object.keys(FIGURES) as FigureName[];
+
+export const PRICE_OF_MODE = {
+  total: 'totalPrice',
+  perHead: 'pricePerHead',
+  perKg: 'pricePerWeight',
+  weightPerKg: 'pricePerWeight',
+} as const satisfies Record<PriceMode, FigureName>;
+
+/** The form's field that shows a problem with one of the record's. */
+export function formFieldFor(recordField: string, priceMode: PriceMode): string {
+  if (recordField === 'totalCents') return PRICE_OF_MODE[priceMode];
+  const figure = FIGURE_NAMES.find((name) => FIGURES[name][0] === recordField);
+  return figure ?? recordField.replace(/\.valueE4$/, '.value');
+}
+
+export function typedFigure(figure: number | undefined, decimals: number, format: Format): string {
+  return figure === undefined ? '' : asTyped(String(toNumber(figure, decimals)), format);
+}
+
+export function feeValues({ label, basis, valueE4 }: Fee, format: Format): FeeValues {
+  return { label, basis, value: typedFigure(valueE4, E4, format) };
+}
+
+export function valuesOf(record: StockRecord, setup: Setup, format: Format): RecordValues {
+  const { date, stockTypeId, toStockTypeId = '', contactId = '' } = record;
+  const { reference = '', cause = '', notes = '' } = record;
+  const staysPut = record.kind === 'reclass' && record.toLocationId === record.locationId;
+  const values: RecordValues = {
+    ...BLANK_VALUES,
+    ...{ date, stockTypeId, toStockTypeId, contactId, reference, cause, notes },
+    locationId: record.locationId ?? NONE,
+    toLocationId: staysPut ? '' : (record.toLocationId ?? NONE),
+    carcass: record.weightBasis === 'carcass',
+    priceMode: record.priceMode ?? 'total',
+    pricedPer: record.perHundredweight ? 'hundred' : 'one',
+    fees: (record.fees ?? []).map((fee) => feeValues(fee, format)),
+    customValues: { ...record.customValues },
+  };
+  for (const name of FIGURE_NAMES) {
+    const [field, decimals] = FIGURES[name];
+    values[name] = typedFigure(record[field], decimals, format);
+  }
+  for (const { key, type } of setup.stockType(stockTypeId)?.customFields ?? []) {
+    const value = record.customValues?.[key] ?? '';
+    values.customValues[key] = type === 'number' ? asTyped(value, format) : value;
+  }
+  return values;
+}

@@ -1,0 +1,53 @@
+import type { RecordKind } from '@stockbook/domain/model/record';
+import { defaultPlace, type DefaultSources } from '@stockbook/domain/records/defaults';
+import { NONE } from '@stockbook/domain/records/filter';
+import type { Day } from '@stockbook/domain/values/day';
+import { BLANK_VALUES, type RecordValues } from './record-values';
+
+/** What the screen that opened the form already knows. */
+export interface Given {
+  stockTypeId?: string;
+  locationId?: string;
+  toLocationId?: string;
+}
+
+export function startValues(
+  kind: RecordKind,
+  given: Given,
+  today: Day,
+  sources: DefaultSources,
+): RecordValues {
+  const { setup, recent, balances } = sources;
+  const known = {
+    stockTypeId: setup.stockType(given.stockTypeId)?.id,
+    locationId: setup.location(given.locationId)?.id,
+  };
+  const { stockTypeId = '', locationId } = defaultPlace(kind, known, sources);
+  const unplaced =
+    setup.locations.every(({ archived }) => archived) ||
+    balances.some((held) => held.stockTypeId === stockTypeId && !held.locationId);
+  const lastPriced = recent.find(
+    (record) => record.kind === kind && record.stockTypeId === stockTypeId && record.priceMode,
+  );
+  const lastByWeight = recent.find((record) => record.pricePerWeightE4 !== undefined);
+  return {
+    ...BLANK_VALUES,
+    date: today,
+    stockTypeId,
+    locationId: given.locationId === NONE ? NONE : (locationId ?? (unplaced ? NONE : '')),
+    toLocationId: setup.location(given.toLocationId)?.id ?? '',
+    priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
+    pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
+  };
+}
+
+/** The next record of a run keeps its day, its places and its docket, and none of its figures. */
+export function valuesAfter(saved: RecordValues): RecordValues {
+  const { date, stockTypeId, locationId, toLocationId, priceMode, pricedPer, carcass } = saved;
+  const { contactId, reference } = saved;
+  return {
+    ...BLANK_VALUES,
+    ...{ date, stockTypeId, locationId, toLocationId },
+    ...{ priceMode, pricedPer, carcass, contactId, reference },
+  };
+}

@@ -1,0 +1,46 @@
+import { keepDraft, readDraft } from '@stockbook/device/records/draft';
+import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarmQuery } from '@/services/farm-query';
+import { FIGURE_NAMES, type RecordValues } from './record-values';
+import type { RecordForm } from './use-record-form';
+
+/** A choice from a picker is one tap to make again, so it takes typing to make a draft. */
+function hasTyping(values: RecordValues): boolean {
+  const { reference, cause, notes, fees, customValues } = values;
+  const figures = [...FIGURE_NAMES.map((name) => values[name]), ...fees.map(({ value }) => value)];
+  return [...figures, reference, cause, notes, ...Object.values(customValues)].some(Boolean);
+}
+
+/** Stores the form at each change, so that it outlasts a phone call or a flat battery. */
+export function useKeepDraft(
+  { fields, kind, setup }: RecordForm,
+  recordId: string,
+  openedFor: string,
+): void {
+  const device = useDevice();
+  const farmId = setup.farm.id;
+  const { subscribe } = fields;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const draft = hasTyping(values) ? { recordId, openedFor, values } : undefined;
+          // Save reports a full disk, and until then the form still holds what was typed.
+          keepDraft(device, farmId, kind, draft).catch(() => undefined);
+        },
+      }),
+    [device, farmId, kind, recordId, openedFor, subscribe],
+  );
+}
+
+export function useDraftKinds(): readonly RecordKind[] {
+  // A draft is no change to the farm, so they are read again each time the screen is shown.
+  const query = useFarmQuery(['drafts', useIsFocused()], (device, farmId) =>
+    Promise.all(RECORD_KINDS.map((kind) => readDraft(device, farmId, kind))),
+  );
+  return RECORD_KINDS.filter((_, index) => query.data?.[index]);
+}

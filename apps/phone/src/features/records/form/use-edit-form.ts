@@ -1,0 +1,13 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useLeaveGuard } from '@/ui/form';
+import { valuesOf } from './record-values';
+import { type RecordForm, useRecordForm } from './use-record-form';
+
+/** The form of a stored record. It asks before it is left with changes. */
+export function useEditForm(record: StockRecord): RecordForm {
+  const form = useRecordForm(record.kind, valuesOf(record, useFarm().setup, useFormat()), record);
+  useLeaveGuard(form.fields.control);
+  return form;
+}

@@ -1,0 +1,55 @@
+import { balancesForForm, quantityAt } from '@stockbook/device/records/balances-before';
+import type { Balance } from '@stockbook/domain/ledger/balance';
+import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import type { StockType } from '@stockbook/domain/model/stock-type';
+import type { Day } from '@stockbook/domain/values/day';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { type FormSubject, readValues } from './read-values';
+import type { RecordValues } from './record-values';
+
+/** A record's form, with what its groups of fields need to know. */
+export interface RecordForm extends FormSubject {
+  fields: UseFormReturn<RecordValues>;
+  values: RecordValues;
+  /** The record as far as it has been typed. */
+  input: RecordInput;
+  stockType: StockType | undefined;
+  /** Hay, diesel and the like. Until a stock type is chosen, the form is laid out for livestock. */
+  inUnits: boolean;
+  /** As at the form's date. Undefined until they have been read. */
+  balances: readonly Balance[] | undefined;
+  /** Of the chosen stock at the chosen place. */
+  onHandMilli: number | undefined;
+}
+
+export interface FormProps {
+  form: RecordForm;
+}
+
+export function useBalancesOn(date: Day, edited?: StockRecord): readonly Balance[] | undefined {
+  return useFarmQuery(
+    ['balances', date, edited?.id],
+    (device, farmId) => balancesForForm(device, farmId, date, edited),
+    { keepPrevious: true },
+  ).data;
+}
+
+export function useRecordForm(
+  kind: RecordKind,
+  defaultValues: RecordValues,
+  edited?: StockRecord,
+): RecordForm {
+  const subject = { kind, edited, setup: useFarm().setup, format: useFormat() };
+  const fields = useForm({ defaultValues });
+  const values = useWatch({ control: fields.control }) as RecordValues;
+  const balances = useBalancesOn(values.date, edited);
+  const { input } = readValues(values, subject);
+  const stockType = subject.setup.stockType(values.stockTypeId);
+  const onHandMilli =
+    balances && stockType && values.locationId ? quantityAt(balances, input) : undefined;
+  const inUnits = stockType ? stockType.category === 'other' : kind === 'produced';
+  return { ...subject, fields, values, input, stockType, inUnits, balances, onHandMilli };
+}

@@ -1,0 +1,41 @@
+import type { SaveOptions } from '@stockbook/device/records/save-record';
+import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
+import { refuseAny } from '@stockbook/domain/values/refusal';
+import { useDevice } from '@/services/device';
+import { useSubmit } from '@/ui/form';
+import { askCountOrder, confirmWithheld } from './questions';
+import { readValues } from './read-values';
+import { formFieldFor, type RecordValues } from './record-values';
+import type { RecordForm } from './use-record-form';
+
+interface Saving {
+  write: (input: RecordInput, options: SaveOptions) => Promise<StockRecord>;
+  /** Runs only once the record is on disk. */
+  onSaved: (record: StockRecord, values: RecordValues) => void;
+  /** Leaves a record on its side of that day's count without asking, unless its date changes. */
+  keepsPlace?: boolean;
+}
+
+/** A form's save action: it reads what was typed, asks what the rules need asked, and writes. */
+export function useSave(
+  form: RecordForm,
+  { write, onSaved, keepsPlace }: Saving,
+): () => Promise<void> {
+  const device = useDevice();
+  const save = async (values: RecordValues): Promise<void> => {
+    const { input, problems } = readValues(values, form);
+    refuseAny(problems);
+    const settled = keepsPlace && input.date === form.edited?.date;
+    const options = settled ? {} : await askCountOrder(device, form.setup.farm.id, [input]);
+    if (!options) return;
+
+    const saved = await write(input, options).catch(async (error: unknown) => {
+      if (!(error instanceof WithholdingStop)) throw error;
+      const withholdingConfirmed = await confirmWithheld(error, input);
+      return withholdingConfirmed && write(input, { ...options, withholdingConfirmed });
+    });
+    if (saved) onSaved(saved, values);
+  };
+  return useSubmit(form.fields, save, (field) => formFieldFor(field, form.values.priceMode));
+}

@@ -1,0 +1,51 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { describeRecord } from '@stockbook/domain/records/describe';
+import { isTrade } from '@stockbook/domain/records/kinds';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { KIND_ICONS } from '../kind-icons';
+import { TradeBadge } from '../trade-badge';
+
+interface RecordRowProps {
+  record: StockRecord;
+  /** False under a heading that gives the date. */
+  dated?: boolean;
+}
+
+/** One of the open farm's records in a list. A tap opens it. */
+export function RecordRow({ record, dated = true }: RecordRowProps): ReactElement {
+  const format = useFormat();
+  const { title, detail, amount } = describeRecord(record, useFarm().setup, format);
+  return (
+    <Row
+      icon={KIND_ICONS[record.kind]}
+      title={title}
+      value={amount}
+      onPress={() => router.navigate(`/records/${record.id}`)}
+    >
+      <SecondLine parts={[dated && format.day(record.date), detail]} />
+      {isTrade(record.kind) && !record.reconciledAt && <TradeBadge record={record} />}
+    </Row>
+  );
+}
+
+/** Runs under the amount as well, where a row's own second line would wrap beside it. */
+export function SecondLine({
+  parts,
+}: {
+  parts: (string | false | undefined)[];
+}): ReactElement | null {
+  const line = parts.filter(Boolean).join(' · ');
+  return line ? (
+    <Text variant="detail" style={styles.close}>
+      {line}
+    </Text>
+  ) : null;
+}
+
+const styles = StyleSheet.create({ close: { marginTop: -8 } });

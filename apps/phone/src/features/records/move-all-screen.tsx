@@ -1,0 +1,142 @@
+import type { Device } from '@stockbook/device/device';
+import { mobsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
+import type { Balance } from '@stockbook/domain/ledger/balance';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack, goHome } from '@/services/navigation';
+import { useToday } from '@/services/today';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { FormDate, FormError, FormPicker, useSubmit } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+import { Toggle } from '@/ui/toggle';
+import { locationOptions } from './fields/place-options';
+import { useNewLocation } from './fields/use-creations';
+import { askCountOrder } from './form/questions';
+import { locationIdOf } from './form/read-values';
+import type { Given } from './form/start-values';
+import { useBalancesOn } from './form/use-record-form';
+
+interface MoveValues {
+  date: string;
+  locationId: string;
+  toLocationId: string;
+  stayingTypeIds: string[];
+}
+
+/** Gives whether the stock was moved. */
+async function move(
+  device: Device,
+  farmId: string,
+  values: MoveValues,
+  moving: Balance[],
+): Promise<boolean> {
+  if (!values.locationId) refuse('locationId', 'Choose where from.');
+  if (!values.toLocationId) refuse('toLocationId', 'Choose where to.');
+  const locationId = locationIdOf(values.locationId);
+  const toLocationId = locationIdOf(values.toLocationId);
+  // All that is there at the day's end moves, so only a count where they arrive is in question.
+  const arrivals = moving.map(
+    (mob) =>
+      ({
+        ...mob,
+        kind: 'transfer',
+        date: values.date,
+        locationId: toLocationId,
+        toLocationId,
+      }) as const,
+  );
+  const answer = await askCountOrder(device, farmId, arrivals);
+  if (!answer) return false;
+  const moved = await moveWholePaddock(device, farmId, {
+    ...values,
+    ...answer,
+    locationId,
+    toLocationId,
+  });
+  toast(`Saved: moved ${device.format.quantity(sumOf(moved, (each) => each.quantityMilli))} head`);
+  return true;
+}
+
+export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): ReactElement {
+  const device = useDevice();
+  const { format } = device;
+  const { farmId, setup } = useFarm();
+  const today = useToday();
+  const form = useForm<MoveValues>({
+    defaultValues: { date: today, locationId, toLocationId, stayingTypeIds: [] },
+  });
+  const { control } = form;
+  const [date, from, staying] = useWatch({
+    control,
+    name: ['date', 'locationId', 'stayingTypeIds'],
+  });
+  const balances = useBalancesOn(date) ?? [];
+  const places = locationOptions({ setup, format, balances }, { chosenId: from });
+  const mobs = from ? mobsAt(balances, locationIdOf(from), setup) : [];
+  const moving = mobs.filter(({ stockTypeId }) => !staying.includes(stockTypeId));
+  const headMilli = sumOf(moving, (mob) => mob.quantityMilli);
+  const save = useSubmit(form, async (values) => {
+    if (await move(device, farmId, values, moving)) (locationId ? goBack : goHome)();
+  });
+  const setMoving = (id: string, moves: boolean): void =>
+    form.setValue(
+      'stayingTypeIds',
+      moves ? staying.filter((each) => each !== id) : [...staying, id],
+    );
+
+  return (
+    <Screen
+      title="Move a whole paddock"
+      subtitle={setup.farm.name}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={headMilli ? `Move ${format.quantity(headMilli)} head` : 'Move'}
+            onPress={save}
+          />
+        </>
+      }
+    >
+      <Block>
+        <FormPicker
+          control={control}
+          name="locationId"
+          label="From"
+          options={places.filter(({ value, figure }) => figure ?? value === from)}
+        />
+        <FormPicker
+          control={control}
+          name="toLocationId"
+          label="To"
+          options={places.filter(({ value }) => value !== from)}
+          create={useNewLocation()}
+        />
+        <FormDate control={control} name="date" label="Date" max={today} />
+      </Block>
+      {mobs.length > 0 && (
+        <Section
+          title="Moving"
+          note={mobs.length > 1 ? 'Switch off any that stay behind.' : undefined}
+        >
+          {mobs.map(({ stockTypeId, quantityMilli }) => (
+            <Toggle
+              ruled
+              key={stockTypeId}
+              label={`${format.quantity(quantityMilli)} ${setup.stockTypeName(stockTypeId)}`}
+              value={!staying.includes(stockTypeId)}
+              onChange={(moves) => setMoving(stockTypeId, moves)}
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { reconcileRecord } from '@stockbook/device/records/save-record';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { recordTitle } from '@stockbook/domain/records/describe';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import { Block } from '@/ui/block';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { DocketFields } from '../fields/docket-fields';
+import { DayField } from '../fields/plain-fields';
+import { QuantityField } from '../fields/quantity-field';
+import { SaveBar } from '../form/save-bar';
+import { useEditForm } from '../form/use-edit-form';
+import { useSave } from '../form/use-save';
+
+export function ReconcileScreen({ record }: { record: StockRecord }): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const form = useEditForm(record);
+  const save = useSave(form, {
+    keepsPlace: true,
+    write: (input, options) => reconcileRecord(device, farmId, record.id, input, options),
+    onSaved: () => {
+      toast('Reconciled');
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      title={recordTitle(record, setup, device.format)}
+      subtitle={`Reconcile · ${setup.farm.name}`}
+      footer={<SaveBar form={form} label="Mark reconciled" onSave={save} />}
+    >
+      <Block>
+        <Text colour="muted">
+          Enter the final figures from the receipt or waybill. The record is then locked.
+        </Text>
+        <QuantityField form={form} />
+        <DocketFields form={form} />
+        <DayField form={form} />
+      </Block>
+    </Screen>
+  );
+}

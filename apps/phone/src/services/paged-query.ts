@@ -1,0 +1,37 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
+
+/**
+ * A list read from the phone a page at a time. When `revision` moves, the pages on show are read
+ * again in place, so the list keeps its scroll position.
+ */
+export function usePages<Cursor, Page extends { next?: Cursor }>(
+  key: QueryKey,
+  revision: number,
+  read: (after: Cursor | undefined, signal: AbortSignal) => Promise<Page>,
+): Pages<Page> {
+  const pages = useInfiniteQuery({
+    queryKey: key,
+    queryFn: ({ pageParam, signal }) => read(pageParam as Cursor | undefined, signal),
+    initialPageParam: undefined as unknown,
+    getNextPageParam: (page: Page) => page.next,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const { refetch } = pages;
+  const shown = useRef(revision);
+  useEffect(() => {
+    if (shown.current !== revision) void refetch();
+    shown.current = revision;
+  }, [revision, refetch]);
+  return pages;
+}

@@ -1,0 +1,31 @@
+import { parseDecimal } from './decimal';
+import type { Format } from './format';
+
+const GROUPED = {
+  '.': /^[1-9]\d{0,2}([,\s]\d{3})+(?=(\.\d*)?$)/,
+  ',': /^[1-9]\d{0,2}([.\s]\d{3})+(?=(,\d*)?$)/,
+};
+
+function decimalMark(format: Format): '.' | ',' {
+  return format.quantity(500).includes(',') ? ',' : '.';
+}
+
+/**
+ * Typed text with a decimal point and no grouping. Either mark may be the decimal one, except
+ * where the user's locale would group that way: in English "5,50" is 5.5, and "6,786" is 6786.
+ */
+export function plainDecimal(typed: string, format: Format): string {
+  return typed
+    .trim()
+    .replace(GROUPED[decimalMark(format)], (whole) => whole.replace(/\D/g, ''))
+    .replace(',', '.');
+}
+
+export function readTyped(typed: string, decimals: number, format: Format): number | undefined {
+  return parseDecimal(plainDecimal(typed, format), decimals);
+}
+
+/** A plain decimal as the user would type it. */
+export function asTyped(plain: string, format: Format): string {
+  return plain.replace('.', decimalMark(format));
+}
