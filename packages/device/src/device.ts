@@ -37,6 +37,12 @@ export interface Device {
 
 const storedWriterId = setting<string>('writerId');
 
+export async function storeNewWriterId(sql: Sqlite, newId: () => string): Promise<string> {
+  const writerId = newId().slice(-12);
+  await storedWriterId.write(sql, writerId);
+  return writerId;
+}
+
 export async function openDevice({
   sqlite,
   mediaFiles,
@@ -48,11 +54,9 @@ export async function openDevice({
   // Ids that rise with time keep index writes together, here and on the server.
   const newId = (): string => uuidV7({ msecs: now(), random: randomBytes(16) });
 
-  let writerId = await store.read((sql) => storedWriterId.read(sql));
-  if (!writerId) {
-    writerId = newId().slice(-12);
-    await store.write((sql) => storedWriterId.write(sql, writerId));
-  }
+  const writerId =
+    (await store.read((sql) => storedWriterId.read(sql))) ??
+    (await store.write((sql) => storeNewWriterId(sql, newId)));
   await rebuildOutdatedLedgers(store);
 
   const workingSet = new WorkingSet();

@@ -21,7 +21,7 @@ export interface SaveOptions {
   withholdingConfirmed?: boolean;
 }
 
-async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
+export async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
   const shortages = await shortagesAfter(change, [edit]);
   if (shortages.length === 0) return;
   const setup = await change.setup();

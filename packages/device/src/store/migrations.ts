@@ -55,6 +55,8 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX rows_by_parent ON farm_rows (copy, parent_id) WHERE parent_id IS NOT NULL;
   CREATE INDEX rows_by_media ON farm_rows (copy, media_id)
     WHERE media_id IS NOT NULL AND deleted_at IS NULL;
+  CREATE INDEX open_conflicts ON farm_rows (copy) WHERE table_name = 'revisions'
+    AND body ->> '$.outcome' = 'conflict' AND body ->> '$.settledAt' IS NULL;
   CREATE INDEX treatments ON farm_rows (copy, treated_on, day_order)
     WHERE treated_on IS NOT NULL AND deleted_at IS NULL;
 
@@ -67,6 +69,7 @@ export const MIGRATIONS: readonly string[] = [
     refusal TEXT,
     UNIQUE (copy, table_name, row_id)
   );
+  CREATE INDEX refused ON outbox (copy) WHERE refusal IS NOT NULL;
 
   -- Where the bytes of each photo or file are. It belongs to no copy, so it survives a restore.
   CREATE TABLE media (

@@ -53,13 +53,19 @@ export async function readSetup(farm: FarmCopy): Promise<Setup> {
   });
 }
 
-/** Stores a JSON array of rows as they are, over any with the same ids. */
-export function putRows({ sql, copy }: FarmCopy, table: TableName, json: string): Promise<void> {
-  const statement =
-    table === 'transactions'
-      ? 'REPLACE INTO records (copy, body) SELECT ?, value'
-      : `REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, '${table}', value`;
-  return sql.run(`${statement} FROM json_each(?)`, [copy, json]);
+/**
+ * Stores a JSON array of rows as they are, over any with the same ids. The table may be one that
+ * only a newer app knows.
+ */
+export function putRows({ sql, copy }: FarmCopy, table: string, json: string): Promise<void> {
+  const rows = 'value FROM json_each(?)';
+  return table === 'transactions'
+    ? sql.run(`REPLACE INTO records (copy, body) SELECT ?, ${rows}`, [copy, json])
+    : sql.run(`REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, ?, ${rows}`, [
+        copy,
+        table,
+        json,
+      ]);
 }
 
 export function queueForBackup(

@@ -11,7 +11,7 @@ export const rowSchema = type({
   /** With `updatedBy`, this names the version. It is always later than the version it changed. */
   updatedAt: moment,
   updatedBy: writerId,
-  /** For each writer, the `updatedAt` of its latest version that this one was made from. */
+  /** For each writer, the `updatedAt` of its latest version that this one was made from or beat. */
   'seen?': type({ '[string]': moment }).narrow((seen) => {
     const writers = Object.keys(seen);
     return writers.length <= MOST_WRITERS && writers.every((writer) => writerId.allows(writer));
@@ -26,11 +26,14 @@ export type Fields<Stored extends Row> = Omit<Stored, keyof Row>;
 
 export type Stamp = Pick<Row, 'updatedAt' | 'updatedBy' | 'seen'>;
 
-/** Stamps a version later than the one it changes, so that a wrong clock cannot bury it. */
+/**
+ * Stamps a version later than the one it changes, and than this writer's own last version of the
+ * row, so that a wrong clock cannot bury it.
+ */
 export function nextStamp(previous: Stamp | undefined, writer: string, nowMs: number): Stamp {
   if (!previous) return { updatedAt: nowMs, updatedBy: writer };
   return {
-    updatedAt: Math.max(nowMs, previous.updatedAt + 1),
+    updatedAt: Math.max(nowMs, previous.updatedAt + 1, (previous.seen?.[writer] ?? 0) + 1),
     updatedBy: writer,
     seen: { ...previous.seen, [previous.updatedBy]: previous.updatedAt },
   };
