@@ -66,11 +66,12 @@ export function editTreatment(
   farmId: string,
   id: string,
   input: HealthInput,
+  treated?: Parent | Place,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireRow(change, 'attachments', id);
-    return change.edit('attachments', id, {
-      health: await healthFrom(change, input, before.health),
-    });
+    const health = await healthFrom(change, input, before.health);
+    const { parentType, parentId } = await parentOf(change, treated ?? before, health.date);
+    return change.edit('attachments', id, { health, parentType, parentId });
   });
 }

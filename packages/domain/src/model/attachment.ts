@@ -2,6 +2,8 @@ import { type } from 'arktype';
 import { day, id, moment, NOTE_LENGTH, requiredText, text, wholeNumber } from './fields';
 import { rowSchema } from './row';
 
+export const MOST_WITHHOLD_DAYS = 3650;
+
 const healthSchema = type({
   date: day,
   /** The entry's place among the records of its date. */
@@ -10,7 +12,7 @@ const healthSchema = type({
   'treatment?': text(120),
   'dose?': text(60),
   'batch?': text(60),
-  withholdDays: wholeNumber(0, 3650, 'Enter whole days, from 0 to 3,650.'),
+  withholdDays: wholeNumber(0, MOST_WITHHOLD_DAYS, 'Enter whole days, from 0 to 3,650.'),
 });
 
 export const attachmentSchema = rowSchema.merge({

@@ -1,9 +1,9 @@
 import type { Treatment } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
-import type { Setup } from '../model/setup';
+import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import type { DayRange } from '../values/day';
-import { ONE_MILLI } from '../values/decimal';
+import { ONE_MILLI, sumOf } from '../values/decimal';
 import { replayRange } from './replay-range';
 
 export interface TreatedStock {
@@ -37,4 +37,22 @@ export async function treatmentRegister(
     },
   });
   return register;
+}
+
+function listOf(names: string[]): string | undefined {
+  return [...new Set(names)].sort(compareNames).join(', ') || undefined;
+}
+
+/** An entry that found no stock on hand still says what it was meant for. */
+export function describeTreated(
+  { treated, covers, stockTypeId, locationId }: RegisterEntry,
+  setup: Setup,
+): { stock: string; location: string; head: number } {
+  const meantStock = covers === 'location' ? 'All livestock' : setup.stockTypeName(stockTypeId);
+  const meantPlace = covers === 'stockType' ? 'Everywhere' : setup.locationName(locationId);
+  return {
+    stock: listOf(treated.map((at) => setup.stockTypeName(at.stockTypeId))) ?? meantStock,
+    location: listOf(treated.map((at) => setup.locationName(at.locationId))) ?? meantPlace,
+    head: sumOf(treated, (at) => at.head),
+  };
 }

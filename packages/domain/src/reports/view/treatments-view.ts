@@ -1,6 +1,5 @@
-import { compareNames, type Setup } from '../../model/setup';
-import { sumOf } from '../../values/decimal';
-import type { RegisterEntry } from '../treatments';
+import type { Setup } from '../../model/setup';
+import { describeTreated, type RegisterEntry } from '../treatments';
 import { cell, type Column, NOTHING, type ReportBody, type Row } from './report-view';
 
 const COLUMNS: Column[] = [
@@ -16,21 +15,14 @@ const COLUMNS: Column[] = [
   { key: 'clearOn', label: 'Clear on', type: 'day' },
 ];
 
-function listOf(names: string[]): string | undefined {
-  return [...new Set(names)].sort(compareNames).join(', ') || undefined;
-}
-
-/** An entry that found no stock on hand still says what it was meant for. */
 function registerRow(entry: RegisterEntry, setup: Setup): Row {
-  const { health, treated, covers } = entry;
-  const meantStock =
-    covers === 'location' ? 'All livestock' : setup.stockTypeName(entry.stockTypeId);
-  const meantPlace = covers === 'stockType' ? 'Everywhere' : setup.locationName(entry.locationId);
+  const { health } = entry;
+  const { stock, location, head } = describeTreated(entry, setup);
   return {
     day: cell(entry.date),
-    stock: cell(listOf(treated.map((at) => setup.stockTypeName(at.stockTypeId))) ?? meantStock),
-    location: cell(listOf(treated.map((at) => setup.locationName(at.locationId))) ?? meantPlace),
-    head: cell(sumOf(treated, (at) => at.head)),
+    stock: cell(stock),
+    location: cell(location),
+    head: cell(head),
     treatment: cell(health.treatment),
     name: cell(health.product),
     dose: cell(health.dose),
