@@ -12,6 +12,8 @@ import { StandInBilling } from './stand-ins/billing';
 import { serveBillingPages } from './stand-ins/billing-pages';
 import { serveInboxPage } from './stand-ins/inbox-page';
 import { StandInMailer } from './stand-ins/mailer';
+import { startLastingXero } from './xero/lasting-xero';
+import type { XeroStandIn } from './xero/start-xero';
 
 const DATA_FOLDER = fileURLToPath(new URL('../.data', import.meta.url));
 
@@ -19,6 +21,7 @@ export interface DevServer {
   app: FastifyInstance;
   parts: ServerParts;
   billing: StandInBilling;
+  xero: XeroStandIn;
 }
 
 /** Kept in a file, so that a restart signs nobody out. */
@@ -42,13 +45,16 @@ async function resumeBilling(db: Database, publicUrl: string): Promise<StandInBi
 /** The real server, with a stand-in for each outside service. */
 export async function createDevServer(
   given: Pick<ServerParts, 'db' | 'publicUrl' | 'appOrigins'>,
+  databaseUrl: string,
 ): Promise<DevServer> {
   const mailer = new StandInMailer(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));
   const billing = await resumeBilling(given.db, given.publicUrl);
+  const xero = await startLastingXero(join(DATA_FOLDER, 'xero'));
   const parts: ServerParts = {
     ...given,
     mailer,
     billing,
+    xero: { app: xero.register(given.publicUrl), databaseUrl },
     media: diskMediaStore(join(DATA_FOLDER, 'media')),
     clock: Date.now,
     log: createDevLogger(),
@@ -57,5 +63,5 @@ export async function createDevServer(
   const { app } = await createServer(parts);
   serveBillingPages(app, billing);
   serveInboxPage(app, mailer);
-  return { app, parts, billing };
+  return { app, parts, billing, xero };
 }

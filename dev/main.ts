@@ -40,7 +40,7 @@ const db = openDatabase(databaseUrl);
 await migrate(db);
 
 const appOrigins = [appUrl, `http://127.0.0.1:${appPort}`, `http://${hostName}:${appPort}`];
-const server = await createDevServer({ db, publicUrl, appOrigins });
+const server = await createDevServer({ db, publicUrl, appOrigins }, databaseUrl);
 await server.app.listen({ host, port });
 shutDownOnSignal(server.app, db);
 
@@ -54,5 +54,6 @@ Stock Book is running. Ctrl-C stops it.
 
   The app         ${appUrl} (the first load takes a minute to build)
   The server      ${publicUrl}
+  Xero stand-in   ${server.xero.url} (the invoices that it has received)
   A new account   any email address; its code appears here and at ${publicUrl}${INBOX_PATH}
 `);

@@ -3,6 +3,7 @@ import type { StripeSettings } from '../billing/stripe-provider';
 import type { LogSettings } from '../log/logger';
 import type { SmtpSettings } from '../mail/smtp-mailer';
 import type { ServerParts } from '../parts';
+import { XERO_ADDRESSES, type XeroApp } from '../xero/api/identity';
 import { Environment, type Rule } from './environment';
 
 export interface Config {
@@ -12,6 +13,7 @@ export interface Config {
   mediaFolder: string;
   smtp: SmtpSettings;
   billing: StripeSettings | 'none';
+  xero: XeroApp | undefined;
   log: LogSettings;
   /** The parts that are plain values. */
   values: Pick<
@@ -79,6 +81,15 @@ function readBilling(env: Environment): Config['billing'] {
   };
 }
 
+function readXero(env: Environment): Config['xero'] {
+  if (!env.has('XERO_CLIENT_ID') && !env.has('XERO_CLIENT_SECRET')) return undefined;
+  return {
+    clientId: env.required('XERO_CLIENT_ID', text("the Xero app's client id", /^[\w-]+$/)),
+    clientSecret: env.required('XERO_CLIENT_SECRET', text("the Xero app's secret", /^[!-~]+$/)),
+    addresses: XERO_ADDRESSES,
+  };
+}
+
 function readValues(env: Environment): Config['values'] {
   const quotaMb = env.optional('MEDIA_QUOTA_MB', count('megabytes', 1, 10_000_000));
   const proxies = count('the number of proxies in front of the server', 0, 10);
@@ -98,17 +109,21 @@ export function readConfig(variables: Record<string, string | undefined>): Confi
   const database = type('string.url')
     .matching(/^postgres(ql)?:\/\//)
     .message('an address like postgres://user:password@host/name');
+  const xero = readXero(env);
+  // Sending to Xero can hold three connections, and requests need some too.
+  const connections = count('a number', xero ? 5 : 2, 500);
   const config: Config = {
     listen: {
       host: env.optional('HOST', text('an address to listen on')) ?? '0.0.0.0',
       port: env.optional('PORT', port) ?? 3000,
     },
     databaseUrl: env.required('DATABASE_URL', database),
-    databaseConnections: env.optional('DATABASE_CONNECTIONS', count('a number', 2, 500)),
+    databaseConnections: env.optional('DATABASE_CONNECTIONS', connections),
     values: readValues(env),
     mediaFolder: env.required('MEDIA_DIR', text('the folder that keeps photos and files')),
     smtp: readSmtp(env),
     billing: readBilling(env),
+    xero,
     log: {
       level: env.optional('LOG_LEVEL', level) ?? 'info',
       env: variables.DD_ENV,

@@ -22,6 +22,7 @@ export async function realParts(config: Config): Promise<ServerParts> {
 
   const log = createLogger(config.log);
   if (config.billing === 'none') log.info('Billing is off: every feature is open to every account');
+  if (!config.xero) log.info('Xero is off: XERO_CLIENT_ID and XERO_CLIENT_SECRET are not set');
   return {
     ...config.values,
     db,
@@ -29,6 +30,7 @@ export async function realParts(config: Config): Promise<ServerParts> {
     clock: Date.now,
     mailer: smtpMailer(config.smtp),
     billing: config.billing === 'none' ? 'none' : stripeProvider(config.billing, log),
+    xero: config.xero && { app: config.xero, databaseUrl: config.databaseUrl },
     media: diskMediaStore(config.mediaFolder),
   };
 }

@@ -1,0 +1,14 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { deserialize, serialize } from 'node:v8';
+import { startXero, type XeroStandIn } from './start-xero';
+
+/** Keeps its books in a file, so that a restart disconnects no farm and loses no invoice. */
+export async function startLastingXero(file: string): Promise<XeroStandIn> {
+  const xero = await startXero();
+  if (existsSync(file)) Object.assign(xero.world, deserialize(readFileSync(file)));
+  process.once('exit', () => {
+    const { organisations, connections, refreshTokens } = xero.world;
+    writeFileSync(file, serialize({ organisations, connections, refreshTokens }));
+  });
+  return xero;
+}
