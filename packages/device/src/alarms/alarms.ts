@@ -1,10 +1,10 @@
 import { doneDay } from '@stockbook/domain/alarms/occurrences';
 import type { FarmAlarms } from '@stockbook/domain/alarms/rings';
 import type { Alarm } from '@stockbook/domain/model/alarm';
+import { groupBy } from '@stockbook/domain/values/group-by';
 import type { Device } from '../device';
 import { changeFarm, type Patch } from '../farm-change';
-import { liveCopies } from '../store/farm-copy';
-import { readRow, readTable, requireRow } from '../store/rows';
+import { readRow, requireRow } from '../store/rows';
 
 export type AlarmInput = Pick<Alarm, 'title' | 'dueOn' | 'dueTime' | 'repeat' | 'linkedId'>;
 
@@ -71,17 +71,17 @@ export function undoAlarmChange(device: Device, farmId: string, before: Alarm): 
 }
 
 /** The alarms of every farm on the device, open or not. */
-export function readAllAlarms(device: Device): Promise<FarmAlarms[]> {
-  return device.store.read(async (sql) => {
-    const farms: FarmAlarms[] = [];
-    for (const farm of await liveCopies(sql)) {
-      const {
-        id: farmId,
-        name: farmName,
-        deletedAt,
-      } = await requireRow(farm, 'farms', farm.farmId);
-      if (!deletedAt) farms.push({ farmId, farmName, alarms: await readTable(farm, 'alarms') });
-    }
-    return farms;
-  });
+export async function readAllAlarms(device: Device): Promise<FarmAlarms[]> {
+  const rows = await device.store.read((sql) =>
+    sql.all<{ farmId: string; body: string }>(
+      `SELECT farm_id AS farmId, body FROM farm_copies CROSS JOIN farm_rows USING (copy)
+       WHERE live AND table_name = 'alarms' AND deleted_at IS NULL`,
+    ),
+  );
+  const byFarm = groupBy(rows, (row) => row.farmId);
+  return device.workingSet.farms().map(({ farm }) => ({
+    farmId: farm.id,
+    farmName: farm.name,
+    alarms: (byFarm.get(farm.id) ?? []).map(({ body }) => JSON.parse(body) as Alarm),
+  }));
 }

@@ -1,4 +1,4 @@
-import { MAP_PALETTES } from '@stockbook/domain/map/palette';
+import { MAP_PALETTES } from '@stockbook/domain/look/map-colours';
 import { currentImage } from '@stockbook/domain/map/pins';
 import { placeFacts } from '@stockbook/domain/map/place-words';
 import { mapScene } from '@stockbook/domain/map/scene';

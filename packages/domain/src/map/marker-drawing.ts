@@ -84,7 +84,7 @@ function overlaps(a: Frame, b: Frame): boolean {
 
 export interface PlacedMarker {
   marker: Marker;
-  /** The parts that there is room for. With none, a marker that has a tag is drawn as a dot. */
+  /** The parts that there is room for. With none, its tag is drawn as a dot. */
   parts: MarkerPart[];
 }
 
@@ -111,5 +111,5 @@ export function placeMarkers(
       parts.push(part);
     }
   }
-  return placing;
+  return placing.filter(({ marker, parts }) => marker.tag ?? parts.length > 0);
 }

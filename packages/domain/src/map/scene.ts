@@ -2,7 +2,7 @@ import type { Boundary } from '../model/location';
 import type { MapPin } from '../model/map';
 import { ONE_MILLI } from '../values/decimal';
 import { type Box, boxOf, centreOf, labelPoint, type Point } from './geometry';
-import type { MapPalette } from './palette';
+import type { MapPalette } from '../look/map-colours';
 import { type Layer, pinPoint } from './pins';
 import { describeAmount, describeDays, mainAmount } from './place-words';
 import type { MapPlace } from './places';

@@ -1,6 +1,6 @@
 import type { Format } from '../values/format';
 import { type AreaUnit, singleUnit } from './area';
-import type { MapPalette } from './palette';
+import type { MapPalette } from '../look/map-colours';
 import type { MapPlace } from './places';
 
 export type ShadeBy = 'stocking' | 'rest';

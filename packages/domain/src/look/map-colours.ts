@@ -1,3 +1,5 @@
+import { DARK, LIGHT } from './colours';
+
 /** The colours of the map itself, which the phone and the website share. */
 export interface MapPalette {
   ground: string;
@@ -5,7 +7,8 @@ export interface MapPalette {
   fence: string;
   /** A soft band around the whole farm. */
   verge: string;
-  chosen: string;
+  /** The dot for the user's own position. */
+  here: string;
   ink: string;
   halo: string;
   tags: Record<'location' | 'stockType' | 'withheld', { fill: string; ink: string }>;
@@ -21,9 +24,9 @@ export interface MapPalette {
 }
 
 const TAGS: MapPalette['tags'] = {
-  location: { fill: '#FFFDF7', ink: '#14472F' },
-  stockType: { fill: '#14472F', ink: '#FFFDF7' },
-  withheld: { fill: '#F6CB72', ink: '#3D2700' },
+  location: { fill: LIGHT.surface, ink: LIGHT.green },
+  stockType: { fill: LIGHT.green, ink: LIGHT.onGreen },
+  withheld: { fill: LIGHT.tag, ink: LIGHT.ink },
 };
 
 export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
@@ -32,9 +35,9 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     grid: '#E0D9C4',
     fence: '#33452F',
     verge: '#CFD3B4',
-    chosen: '#1B1F1A',
-    ink: '#1B1F1A',
-    halo: '#FFFDF7',
+    here: '#1463D8',
+    ink: LIGHT.ink,
+    halo: LIGHT.surface,
     tags: TAGS,
     fills: {
       unknown: '#D8D5CA',
@@ -45,13 +48,13 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     },
   },
   dark: {
-    ground: '#111511',
+    ground: DARK.ground,
     grid: '#1F261E',
     fence: '#B4C2A8',
     verge: '#27321F',
-    chosen: '#FFFDF7',
-    ink: '#F1EEE3',
-    halo: '#111511',
+    here: '#6FB1FF',
+    ink: DARK.ink,
+    halo: DARK.ground,
     tags: TAGS,
     fills: {
       unknown: '#41443E',
