@@ -102,10 +102,7 @@ export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[s
 }
 
 /** How many stored entries stand at or after a record's place in the order. It stops at 2. */
-export async function countEntriesFrom(
-  { sql, copy }: FarmCopy,
-  record: Position,
-): Promise<number> {
+export async function countEntriesFrom({ sql, copy }: FarmCopy, record: Position): Promise<number> {
   const fromThereOn = await sql.all(
     `SELECT 1 FROM ${RECORDS} AND (date, day_order) >= (?2, ?3)
      UNION ALL SELECT 1 FROM ${TREATMENTS} AND (treated_on, day_order) >= (?2, ?3)
