@@ -1,0 +1,73 @@
+/**
+ * What a column can hold: its name on screen, and the headers that farmers give it. When two
+ * columns claim one field, the header that comes earlier in its list wins.
+ */
+export const FIELDS = {
+  date: ['Date', 'date|transaction date|event date|sale date|weigh date|date time|timestamp|when'],
+  kind: [
+    'Kind',
+    'kind|transaction type|record type|event type|transaction|event|action|movement|activity',
+  ],
+  stockType: [
+    'Stock type',
+    'stock type|stock class|class|stock|livestock|animal type|category|mob|item',
+  ],
+  quantity: [
+    'Quantity',
+    'quantity|head|qty|hd|head count|no of head|no head|number of head|number|no|count|tally|#',
+  ],
+  unit: ['Unit', 'unit|units|uom'],
+  location: [
+    'Location',
+    'location|paddock|from location|from paddock|field|pasture|pen|place|from',
+  ],
+  toLocation: ['To location', 'to location|to paddock|moved to|new paddock|destination|to'],
+  toStockType: [
+    'To stock type',
+    'to stock type|to stock class|to class|new class|to mob|to type|becomes',
+  ],
+  ageMonths: ['Age in months', 'age in months|age months|age mths|age mo|months old'],
+  totalWeight: ['Total weight', 'total weight|weight total'],
+  averageWeight: ['Average weight', 'average weight|weight per head|weight average|weight each'],
+  weightBasis: ['Weight basis', 'weight basis|basis|weight type'],
+  totalPrice: ['Total price', 'total price|price total|gross price|gross|total'],
+  pricePerHead: ['Price per head', 'price per head|price per unit|unit price|price each|per head'],
+  pricePerWeight: ['Price per weight', 'price per weight'],
+  fees: ['Fees', 'fees|total fees|fee|charges|commission|freight|cartage|levies|levy|yard fees'],
+  contact: [
+    'Contact',
+    'contact|buyer per seller|seller per buyer|buyer|seller|vendor|purchaser|supplier|customer|sold to|bought from',
+  ],
+  reference: [
+    'Reference',
+    'reference|ref|ref no|waybill|waybill no|docket|docket no|invoice|invoice no|receipt|nvd',
+  ],
+  cause: ['Cause', 'cause|cause of death'],
+  notes: ['Notes', 'notes|note|comments|comment|remarks|memo|details|description'],
+  reconciled: ['Reconciled', 'reconciled'],
+  id: ['Id', 'id|record id'],
+  eid: ['Electronic tag', 'eid|rfid|electronic id|eid tag|nlis|nlis id|nait'],
+  vid: ['Visual tag', 'vid|visual id|visual tag|tag|tag no|tag number|ear tag|animal|animal id'],
+} as const;
+
+export type Field = keyof typeof FIELDS;
+
+export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
+
+/** Several columns may each hold a part: commission and freight, or a buyer and a seller. */
+export const SHARED_FIELDS: readonly Field[] = ['fees', 'contact', 'notes'];
+
+export const NUMBER_FIELDS = [
+  'quantity',
+  'ageMonths',
+  'totalWeight',
+  'averageWeight',
+  'totalPrice',
+  'pricePerHead',
+  'pricePerWeight',
+  'fees',
+] as const satisfies Field[];
+
+export function labelOf(field: Field): string {
+  return FIELDS[field][0];
+}

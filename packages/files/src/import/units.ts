@@ -1,0 +1,56 @@
+/** Hundred-millionths of a kilogram in each, which is exact for the pound. */
+export const WEIGHT_SIZES = { kg: 100_000_000, lb: 45_359_237, cwt: 4_535_923_700, t: 1e11 };
+
+export type SheetWeightUnit = keyof typeof WEIGHT_SIZES;
+
+/** What a header or a cell says about its figure, and the words that are left. */
+export interface Units {
+  weight?: SheetWeightUnit;
+  money?: 'whole' | 'cents';
+  currency?: string;
+  carcass?: boolean;
+  rest: string;
+}
+
+const WEIGHT_WORDS: [SheetWeightUnit, RegExp][] = [
+  ['cwt', / (100 ?lbs?|cwt|hundredweight) /],
+  ['kg', / (kgs?|kilos?|kilograms?) /],
+  ['lb', / (lbs?|pounds?) /],
+  ['t', / (t|tonnes?) /],
+];
+
+const SPELLINGS: [RegExp, string][] = [
+  [/ (live|carcass|dead)weight /, ' $1 weight '],
+  [/ (wt|wgt|lwt) /, ' weight '],
+  [/ (avg|ave|av|mean) /, ' average '],
+  [/ (cost|value) /, ' price '],
+  [/ per hd /, ' per head '],
+];
+
+/** `words` is as `wordsOf` gives it. */
+export function unitsIn(words: string): Units {
+  if (words === '') return { rest: '' };
+  let rest = SPELLINGS.reduce((text, spelling) => text.replace(...spelling), ` ${words} `);
+  const take = (pattern: RegExp): string | undefined => {
+    const found = pattern.exec(rest)?.[1];
+    rest = rest.replace(pattern, ' ');
+    return found;
+  };
+  // Beside kg, "cwt" is the Australian short form of carcass weight.
+  const carcass =
+    take(/ (carcass|carcase|dressed|hscw|cw) /) ??
+    (/ kg /.test(rest) ? take(/ (cwt) /) : undefined) ??
+    take(/ (dead) (?=weight)/);
+  take(/ (live|lw) /);
+  const currency = take(/ (nzd|aud|usd|cad|gbp|eur|zar) /)?.toUpperCase();
+  const sign = take(/ (?:nz |au |us )?(\$) /) ?? currency;
+  const money = take(/ (c|¢|cents?) /) ? 'cents' : sign ? 'whole' : undefined;
+  const weight = WEIGHT_WORDS.find(([, pattern]) => take(pattern))?.[0];
+  return {
+    weight,
+    money,
+    currency,
+    carcass: Boolean(carcass),
+    rest: rest.replace(/ in $/, '').trim(),
+  };
+}
