@@ -1,0 +1,139 @@
+import { type Candidate, localIdOf, notYetHeld } from '@stockbook/domain/import/already-held';
+import {
+  checkImportedStock,
+  type HeldStock,
+  recordsOf,
+} from '@stockbook/domain/import/check-stock';
+import { runsNewestFirst } from '@stockbook/domain/import/import-order';
+import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
+import { forEachEntry } from '@stockbook/domain/ledger/source';
+import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
+import { nextStamp, type Row } from '@stockbook/domain/model/row';
+import type { Setup } from '@stockbook/domain/model/setup';
+import type { StockType } from '@stockbook/domain/model/stock-type';
+import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
+import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
+import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
+import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { type Device, farmSetup, readFarm } from '../device';
+import { withoutUndefined } from '../farm-change';
+import { ledgerSource } from '../ledger/source';
+import { readRows } from '../store/rows';
+
+/** What an import would do. Nothing is written until it is applied. */
+export interface ImportPlan {
+  importId: string;
+  farmId: string;
+  /** The farm's revision when it was planned. */
+  revision: number;
+  rows: readonly ImportedRow[];
+  records: StockRecord[];
+  setupChanges: SetupChanges;
+  /** The setup with those changes. */
+  setup: Setup;
+  /** How many rows the farm has already. */
+  skipped: number;
+  /** What there will be of each stock type that the new records touch. */
+  onHand: { stockType: StockType; quantityMilli: number }[];
+  problems: RowNote[];
+}
+
+async function readHeldStock(
+  device: Device,
+  farmId: string,
+  rows: readonly ImportedRow[],
+): Promise<HeldStock> {
+  const source = ledgerSource(device, farmId);
+  const start = await source.checkpoint(
+    rows.reduce((day, { fields }) => earlierDay(day, fields.date), LAST_DAY),
+  );
+  const held: HeldStock = { opening: start.holdings, entries: [] };
+  await forEachEntry(source, { from: start.day, to: LAST_DAY }, (entry) =>
+    held.entries.push(entry),
+  );
+  return held;
+}
+
+/** Records that the file names by id, and that have since been deleted or moved to an earlier date. */
+function readOthersNamed(
+  device: Device,
+  farmId: string,
+  rows: readonly ImportedRow[],
+  held: HeldStock,
+): Promise<StockRecord[]> {
+  const heldIds = new Set<string | undefined>(held.entries.map(({ id }) => id));
+  const named = rows.flatMap(({ id }) =>
+    id && !heldIds.has(id) ? [id, localIdOf(id, farmId) ?? id] : [],
+  );
+  return readFarm(device, farmId, (farm) =>
+    readRows(
+      farm,
+      'transactions',
+      named.filter((id) => !heldIds.has(id)),
+    ),
+  );
+}
+
+export async function planImport(
+  device: Device,
+  farmId: string,
+  rows: readonly ImportedRow[],
+  onProgress?: OnProgress,
+): Promise<ImportPlan> {
+  const revision = device.workingSet.revision(farmId);
+  const [importId, nowMs, today] = [device.newId(), device.now(), device.today()];
+  const held = await readHeldStock(device, farmId, rows);
+  const others = await readOthersNamed(device, farmId, rows, held);
+  const usedIds = new Set<string | undefined>(
+    others.filter((record) => record.deletedAt).map(({ id }) => id),
+  );
+  const newRow = (id = device.newId()): Row => ({
+    id,
+    ...nextStamp(undefined, device.writerId, nowMs),
+  });
+  const names = new NameBook(await farmSetup(device, farmId), rows, newRow);
+
+  const problems: RowNote[] = [];
+  const candidates: Candidate[] = [];
+  const addCandidate = (imported: ImportedRow): void => {
+    const localId = localIdOf(imported.id, farmId);
+    const record = withoutUndefined({
+      ...names.resolve(imported),
+      ...newRow(usedIds.has(localId) ? undefined : localId),
+      dayOrder: 0,
+      reconciledAt: imported.reconciled ? nowMs : undefined,
+      importId,
+    });
+    usedIds.add(localId);
+    refuseAny(schemaProblems(recordSchema, record));
+    refuseAny([...entryProblems(record, names.lookUps, today), ...shapeProblems(record)]);
+    candidates.push({ row: imported.row, exportedId: imported.id, record });
+  };
+  const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
+    ? [...rows].reverse()
+    : rows;
+  await mapInSteps(
+    oldestFirst,
+    (row) => noteRefusal(problems, row.row, () => addCandidate(row)),
+    onProgress,
+  );
+
+  const added = await notYetHeld(
+    candidates,
+    recordsOf(held).concat(others.filter((each) => !each.deletedAt)),
+  );
+  const records = added.map(({ record }) => record);
+  const { setup, setupChanges } = names.neededBy(records);
+  const stock = await checkImportedStock(added, held, { setup, format: device.format, nowMs });
+  const touched = new Set(records.flatMap((record) => [record.stockTypeId, record.toStockTypeId]));
+  return {
+    ...{ importId, farmId, revision, rows, records, setupChanges, setup },
+    skipped: candidates.length - added.length,
+    onHand: setup.stockTypes
+      .filter(({ id }) => touched.has(id))
+      .map((stockType) => ({ stockType, quantityMilli: stock.balances.ofStockType(stockType.id) })),
+    // A row that could not be used would make later ones seem to oversell.
+    problems: (problems.length > 0 ? problems : stock.problems).sort((a, b) => a.row - b.row),
+  };
+}

@@ -1,0 +1,73 @@
+import type { Balances } from '../ledger/balance-check';
+import { orderAfter } from '../ledger/day-order';
+import { destinationOf, type Entry, placeKey } from '../ledger/entry';
+import type { StockRecord } from '../model/record';
+import { KINDS, takesStock } from '../records/kinds';
+import type { Day } from '../values/day';
+import { groupBy } from '../values/group-by';
+import { mapInSteps } from '../values/steps';
+
+/** A few rows out of place do not change which way a file runs. */
+export function runsNewestFirst(dates: readonly Day[]): boolean {
+  const steps = (isStep: (date: Day, next: Day) => boolean): number =>
+    dates.filter((date, at) => isStep(date, dates[at + 1] ?? date)).length;
+  return steps((date, next) => next < date) > 3 * steps((date, next) => next > date);
+}
+
+/** Told of a record that takes more than there is, and of how much there is. */
+type OnOversell = (record: StockRecord, onHandMilli: number) => void;
+
+/**
+ * Keeps a day's order, but for a record that would oversell. The day's arrivals at its place go
+ * before it, whether by purchase, birth or a move from elsewhere.
+ */
+function applyDay(
+  records: readonly StockRecord[],
+  balances: Balances,
+  onOversell: OnOversell,
+): StockRecord[] {
+  const started = new Set<StockRecord>();
+  const ordered: StockRecord[] = [];
+  const arrivalsAt = groupBy(
+    records.filter(({ kind }) => ['in', 'move'].includes(KINDS[kind].effect)),
+    (record) => placeKey(destinationOf(record)),
+  );
+
+  const apply = (record: StockRecord): void => {
+    if (started.has(record)) return;
+    started.add(record);
+    const place = placeKey(record);
+    const oversells = (): boolean =>
+      takesStock(record.kind) && balances.at(place) < record.quantityMilli;
+    if (oversells()) arrivalsAt.get(place)?.splice(0).forEach(apply);
+    if (oversells()) {
+      onOversell(record, Math.max(0, balances.at(place)));
+      // Made good, so that one wrong row does not put the blame on all those after it.
+      balances.apply({ ...record, kind: 'count' });
+    }
+    balances.apply(record);
+    ordered.push(record);
+  };
+  records.forEach(apply);
+  return ordered;
+}
+
+/** Sets the day order of each added record, after the entries held for its date, and runs `balances` on. */
+export async function placeInOrder(
+  added: readonly StockRecord[],
+  held: readonly Entry[],
+  { balances, nowMs, onOversell }: { balances: Balances; nowMs: number; onOversell: OnOversell },
+): Promise<void> {
+  const addedOn = groupBy(added, ({ date }) => date);
+  const heldOn = groupBy(held, ({ date }) => date);
+  await mapInSteps([...new Set([...addedOn.keys(), ...heldOn.keys()])].sort(), (date) => {
+    let lastOrder: number | undefined;
+    for (const entry of heldOn.get(date) ?? []) {
+      if (entry.kind !== 'treatment') balances.apply(entry);
+      lastOrder = entry.dayOrder;
+    }
+    for (const record of applyDay(addedOn.get(date) ?? [], balances, onOversell)) {
+      record.dayOrder = lastOrder = orderAfter(lastOrder, nowMs);
+    }
+  });
+}

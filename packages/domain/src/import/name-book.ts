@@ -1,0 +1,164 @@
+import type { Contact } from '../model/contact';
+import { IMPLICIT_PLACE, type Location } from '../model/location';
+import type { RecordInput } from '../model/record';
+import type { Row } from '../model/row';
+import { createSetup, nameKey, type Setup } from '../model/setup';
+import { type StockType, unitOf } from '../model/stock-type';
+import { TABLES } from '../model/tables';
+import type { LookUps } from '../records/check-record';
+import { KINDS } from '../records/kinds';
+import { refuse, schemaProblems } from '../values/refusal';
+import type { ImportedRow } from './imported-row';
+
+interface Named {
+  stockTypes: StockType;
+  locations: Location;
+  contacts: Contact;
+}
+
+type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]> };
+
+/** New rows, and stock types that gain a custom field. */
+export type SetupChanges = { [Table in keyof Named]: Named[Table][] };
+
+/** A full stop after a name is a slip of typing, as in "Lambs." among "Lambs". */
+const looseKey = (name: string): string => nameKey(name.normalize('NFKC')).replace(/\.$/, '');
+
+function unitKey(unit: string): string {
+  return looseKey(unit)
+    .replace(/(.)s$/, '$1')
+    .replace(/^lit(re|er)$/, 'l')
+    .replace(/^tonne$/, 't');
+}
+
+/** Finds the farm's rows by a file's names, and makes those that it lacks. */
+export class NameBook {
+  readonly lookUps: LookUps = {
+    stockType: (id) => this.before.stockType(id) ?? this.changed.stockTypes.get(id),
+    location: (id) => this.before.location(id) ?? this.changed.locations.get(id),
+    contact: (id) => this.before.contact(id) ?? this.changed.contacts.get(id),
+  };
+  private readonly changed: NamedMaps = {
+    stockTypes: new Map(),
+    locations: new Map(),
+    contacts: new Map(),
+  };
+  private readonly byName: NamedMaps;
+  private readonly units = new Map<string, string>();
+
+  constructor(
+    private readonly before: Setup,
+    rows: readonly ImportedRow[],
+    private readonly newRow: () => Row,
+  ) {
+    const index = <Each extends Named[keyof Named]>(all: readonly Each[]): Map<string, Each> => {
+      const copies = all.map((row) => ({ ...row }));
+      return new Map(
+        [looseKey, String].flatMap((key) => copies.map((row) => [key(row.name), row] as const)),
+      );
+    };
+    const { stockTypes, locations, contacts } = before;
+    this.byName = {
+      stockTypes: index(stockTypes),
+      locations: index(locations),
+      contacts: index(contacts),
+    };
+    // One row that names the unit is enough, wherever in the file it is.
+    for (const { stockType, toStockType = stockType, unit } of [...rows].reverse()) {
+      if (unit) this.units.set(looseKey(stockType), unit).set(looseKey(toStockType), unit);
+    }
+  }
+
+  /** The changes that these records need, and the farm's setup with them. Skipped rows need none. */
+  neededBy(records: readonly RecordInput[]): { setup: Setup; setupChanges: SetupChanges } {
+    const used = new Set<string | undefined>();
+    for (const { stockTypeId, toStockTypeId, locationId, toLocationId, contactId } of records) {
+      used.add(stockTypeId).add(toStockTypeId).add(locationId).add(toLocationId).add(contactId);
+    }
+    const needed = <Table extends keyof Named>(table: Table): Named[Table][] =>
+      [...this.changed[table].values()].filter(({ id }) => used.has(id));
+    const all = <Table extends keyof Named>(table: Table): Named[Table][] => {
+      const rows = [...(this.before[table] as Named[Table][]), ...needed(table)];
+      return [...new Map(rows.map((row) => [row.id, row])).values()];
+    };
+    const ofEach = (rowsOf: typeof all): SetupChanges => ({
+      stockTypes: rowsOf('stockTypes'),
+      locations: rowsOf('locations'),
+      contacts: rowsOf('contacts'),
+    });
+    return {
+      setup: createSetup({ farm: this.before.farm, ...ofEach(all) }),
+      setupChanges: ofEach(needed),
+    };
+  }
+
+  /** Refuses a row whose names cannot be used. */
+  resolve(row: ImportedRow): RecordInput {
+    const { fields, unit, contact, toStockType } = row;
+    const stockType = this.stockType(row.stockType);
+    if (unit && unitKey(unit) !== unitKey(unitOf(stockType))) {
+      refuse('', `${stockType.name} is counted in ${unitOf(stockType)}, not ${unit}.`);
+    }
+    const locationId = this.locationId(row.location);
+    const staysPut = KINDS[fields.kind].effect === 'move' && !row.toLocation;
+    const role = fields.kind === 'sale' ? 'buyer' : fields.kind === 'purchase' ? 'seller' : 'other';
+    const custom = row.custom?.map(
+      ([label, value]) => [this.customKey(stockType, label), value] as const,
+    );
+    return {
+      ...fields,
+      stockTypeId: stockType.id,
+      locationId,
+      toLocationId: staysPut ? locationId : this.locationId(row.toLocation),
+      toStockTypeId: toStockType && this.stockType(toStockType).id,
+      contactId: contact && this.find('contacts', contact, (named) => ({ ...named, role })).id,
+      customValues: custom?.length ? Object.fromEntries(custom) : undefined,
+    };
+  }
+
+  private stockType(name: string): StockType {
+    return this.find('stockTypes', name, (named) => {
+      const unit = this.units.get(looseKey(name));
+      return unit ? { ...named, category: 'other', unit } : { ...named, category: 'livestock' };
+    });
+  }
+
+  private locationId(name: string | undefined): string | undefined {
+    if (!name || (name === IMPLICIT_PLACE && !this.byName.locations.has(name))) return undefined;
+    return this.find('locations', name, (named) => named).id;
+  }
+
+  private customKey(stockType: StockType, label: string): string {
+    const fields = stockType.customFields ?? [];
+    let field = fields.find((each) => nameKey(each.label) === nameKey(label));
+    if (!field) {
+      field = { key: this.newRow().id, label, type: 'text' };
+      this.check('stockTypes', { ...stockType, customFields: [...fields, field] }, label);
+      stockType.customFields = [...fields, field];
+      this.changed.stockTypes.set(stockType.id, stockType);
+    }
+    return field.key;
+  }
+
+  private find<Table extends keyof Named>(
+    table: Table,
+    name: string,
+    make: (named: Row & { name: string }) => Named[Table],
+  ): Named[Table] {
+    const known = this.byName[table];
+    let row = known.get(name) ?? known.get(looseKey(name));
+    if (!row) {
+      row = make({ ...this.newRow(), name: name.replace(/\s+/g, ' ') });
+      this.check(table, row, name);
+      this.changed[table].set(row.id, row);
+      known.set(looseKey(name), row);
+    }
+    known.set(name, row);
+    return row;
+  }
+
+  private check(table: keyof Named, row: Named[keyof Named], name: string): void {
+    const [problem] = schemaProblems(TABLES[table], row);
+    if (problem) refuse('', `“${name.slice(0, 40)}”: ${problem.message}`);
+  }
+}
