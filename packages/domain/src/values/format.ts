@@ -5,6 +5,8 @@ import { CENTS, E4, MILLI, toNumber } from './decimal';
 export interface Format {
   locale: string;
   count(value: number): string;
+  /** "1 record", "1,250 records". */
+  counted(value: number, noun: string): string;
   quantity(quantityMilli: number): string;
   money(cents: number, currency: string): string;
   /** "$", to stand before a price that is being typed. */
@@ -60,6 +62,7 @@ export function createFormat(locale: string): Format {
   return {
     locale,
     count: (value) => number(value, 0, 0),
+    counted: (value, noun) => `${number(value, 0, 0)} ${plural(value, noun)}`,
     quantity: (quantityMilli) => number(toNumber(quantityMilli, MILLI), 0, MILLI),
     money: (cents, currency) => number(toNumber(cents, CENTS), CENTS, CENTS, currency),
     currencySign: (currency) =>
