@@ -1,3 +1,15 @@
+import type { Diary } from './diary';
+
+export interface Job {
+  days: string[];
+  work: (diary: Diary) => Promise<void>;
+}
+
+/** Work that is done every year on each of these days, given as MM-DD with spaces between. */
+export function on(days: string, work: Job['work']): Job {
+  return { days: days.split(' '), work };
+}
+
 /** These days of each of these months, as a job lists them. */
 export function eachMonth(
   days: number[],

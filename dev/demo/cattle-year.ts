@@ -1,6 +1,6 @@
 import { addDays } from '@stockbook/domain/values/day';
-import { eachMonth } from './calendar';
-import { averaging, type Diary, type Job } from './diary';
+import { eachMonth, type Job, on } from './calendar';
+import { averaging, type Diary } from './diary';
 import { SALEYARDS, sellAtYards, sellToWorks } from './dockets';
 
 const REPLACEMENTS = 24;
@@ -62,47 +62,39 @@ const STEER_WEIGHTS = {
 };
 
 export const CATTLE_YEAR: Job[] = [
-  [eachMonth([17], [1, 2, 3, 5, 6, 7, 8, 11, 12]), shiftHerd],
-  [
-    eachMonth([5, 19]),
-    (diary) => diary.rotate('Steers', ['River Terrace', 'Cabbage Tree', 'Airstrip']),
-  ],
-  ['08-14', buySteers],
-  ...Object.entries(STEER_WEIGHTS).map(([day, kg]): Job => [
-    day,
-    (diary) => diary.weigh('Steers', kg),
-  ]),
-  ['09-14 10-20', (diary) => calve(diary, 0.16)],
-  ['09-26 10-07', (diary) => calve(diary, 0.3)],
-  ['09-29', (diary) => diary.lose(1, 'Cows', 'Grass staggers')],
-  ['10-11', (diary) => diary.lose(2, 'Calves', 'Scours')],
-  ['10-29', (diary) => diary.lose(1, 'Steers', 'Bloat')],
-  ['12-02', (diary) => diary.weigh('Calves', 104, { notes: 'Calf marking' })],
-  [
-    '12-03 12-17 01-17',
-    (diary) => diary.muster('Bulls', diary.mobs('Cows')[0]?.at ?? 'Back Block'),
-  ],
-  ['02-05', (diary) => diary.muster('Bulls', 'House Paddock')],
-  ['11-12', (diary) => diary.weigh('Heifers', 335)],
-  ['04-07', wean],
-  [
-    '04-16',
-    (diary) =>
-      sellAtYards(diary, diary.total('Calves'), 'Calves', {
-        ...diary.perHead(790, 5),
-        notes: 'Weaner fair',
-      }),
-  ],
-  ['04-22', (diary) => sellToWorks(diary, diary.roughly(42), 'Steers', STEER)],
-  ['05-27', (diary) => sellToWorks(diary, diary.total('Steers'), 'Steers', STEER)],
-  [
-    '05-08',
-    (diary) =>
-      sellToWorks(diary, diary.roughly(20), 'Cows', { ...STEER, carcassKg: 255, perKg: 4.3 }),
-  ],
-  ['06-09', replaceBull],
-  [
-    '06-30',
-    (diary) => diary.record('count', diary.total('Cows'), 'Cows', { notes: 'Balance date muster' }),
-  ],
+  on(eachMonth([17], [1, 2, 3, 5, 6, 7, 8, 11, 12]), shiftHerd),
+  on(eachMonth([5, 19]), (diary) =>
+    diary.rotate('Steers', ['River Terrace', 'Cabbage Tree', 'Airstrip']),
+  ),
+  on('08-14', buySteers),
+  ...Object.entries(STEER_WEIGHTS).map(([day, kg]) =>
+    on(day, (diary) => diary.weigh('Steers', kg)),
+  ),
+  on('09-14 10-20', (diary) => calve(diary, 0.16)),
+  on('09-26 10-07', (diary) => calve(diary, 0.3)),
+  on('09-29', (diary) => diary.lose(1, 'Cows', 'Grass staggers')),
+  on('10-11', (diary) => diary.lose(2, 'Calves', 'Scours')),
+  on('10-29', (diary) => diary.lose(1, 'Steers', 'Bloat')),
+  on('12-02', (diary) => diary.weigh('Calves', 104, { notes: 'Calf marking' })),
+  on('12-03 12-17 01-17', (diary) =>
+    diary.muster('Bulls', diary.mobs('Cows')[0]?.at ?? 'Back Block'),
+  ),
+  on('02-05', (diary) => diary.muster('Bulls', 'House Paddock')),
+  on('11-12', (diary) => diary.weigh('Heifers', 335)),
+  on('04-07', wean),
+  on('04-16', (diary) =>
+    sellAtYards(diary, diary.total('Calves'), 'Calves', {
+      ...diary.perHead(790, 5),
+      notes: 'Weaner fair',
+    }),
+  ),
+  on('04-22', (diary) => sellToWorks(diary, diary.roughly(42), 'Steers', STEER)),
+  on('05-27', (diary) => sellToWorks(diary, diary.total('Steers'), 'Steers', STEER)),
+  on('05-08', (diary) =>
+    sellToWorks(diary, diary.roughly(20), 'Cows', { ...STEER, carcassKg: 255, perKg: 4.3 }),
+  ),
+  on('06-09', replaceBull),
+  on('06-30', (diary) =>
+    diary.record('count', diary.total('Cows'), 'Cows', { notes: 'Balance date muster' }),
+  ),
 ];

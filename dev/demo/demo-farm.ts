@@ -35,7 +35,7 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
   await openBooks(diary);
   for (; diary.date <= today; diary.date = addDays(diary.date, 1)) {
     const dayOfYear = diary.date.slice(5);
-    for (const [days, work] of JOBS) if (days.includes(dayOfYear)) await work(diary);
+    for (const { days, work } of JOBS) if (days.includes(dayOfYear)) await work(diary);
     if (dayOfYear === '06-30') diary.season += 1;
   }
   return farm;

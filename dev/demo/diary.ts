@@ -11,9 +11,6 @@ const DOCKET_DAYS = 40;
 
 export type Extras = Partial<RecordInput>;
 
-/** What is done each year on each of these days, given as MM-DD with spaces between. */
-export type Job = [days: string, work: (diary: Diary) => Promise<void>];
-
 export function averaging(kg: number): Extras {
   return { averageWeightMilli: Math.round(kg * 10) * 100 };
 }

@@ -1,5 +1,5 @@
-import { eachMonth } from './calendar';
-import { averaging, type Diary, type Job } from './diary';
+import { eachMonth, type Job, on } from './calendar';
+import { averaging, type Diary } from './diary';
 import { sellAtYards, sellToWorks } from './dockets';
 
 const REPLACEMENTS = 480;
@@ -91,58 +91,51 @@ async function countAtBalanceDate(diary: Diary): Promise<void> {
 }
 
 export const SHEEP_YEAR: Job[] = [
-  [
-    eachMonth([3, 13, 23], [1, 2, 3, 4, 5, 6, 7]),
-    (diary) => diary.rotate('Ewes', ['Top Hill', 'Tōtara Ridge', 'Long Gully', 'Back Block']),
-  ],
-  [eachMonth([6, 21]), (diary) => diary.rotate('Hoggets', ['Airstrip', 'Cabbage Tree'])],
-  [
-    '07-16',
-    (diary) =>
-      sellToWorks(diary, diary.roughly(52), 'Ewes', { carcassKg: 27, perKg: 3.9, levy: 0.75 }),
-  ],
-  ['08-18', setStock],
-  ['08-27 09-04', (diary) => diary.lose(7, 'Ewes', 'Bearing')],
-  ['09-10 09-17 09-25', (diary) => diary.lose(6, 'Ewes', 'Birthing')],
-  ['11-06 02-11 05-19', (diary) => diary.lose(4, 'Ewes', 'Cast')],
-  ['08-08 11-14', (diary) => diary.lose(3, 'Hoggets', 'Unknown')],
-  ['06-11', (diary) => diary.lose(1, 'Rams', 'Injury')],
-  ['08-12', (diary) => diary.weigh('Hoggets', 47)],
-  ['11-10', (diary) => diary.weigh('Hoggets', 54)],
-  ['02-24', (diary) => diary.weigh('Hoggets', 61)],
-  ['10-02', (diary) => shear(diary, 'Hoggets', 3.1, 32)],
-  ['10-14', tail],
-  ['10-24', (diary) => diary.lose(14, 'Lambs', 'Weather')],
-  ['11-24', replaceRams],
-  ['12-08', wean],
-  [
-    '12-16 01-06 01-28 02-18 03-11',
-    (diary) => sellToWorks(diary, diary.roughly(290), 'Lambs', LAMB),
-  ],
-  ['01-04', (diary) => diary.weigh('Lambs', 34.5)],
-  ['02-02', (diary) => diary.weigh('Lambs', 38.5)],
-  ['03-04', (diary) => diary.weigh('Lambs', 41)],
-  ['02-06', (diary) => diary.lose(6, 'Lambs', 'Flystrike')],
-  ['12-19 03-20', (diary) => diary.record('used', 3, 'Lambs', { notes: 'For the freezer' })],
-  ['01-15', (diary) => shear(diary, 'Ewes', 4.6, 37)],
-  ['02-12', sellWool],
-  [
-    '01-22',
-    (diary) =>
-      sellAtYards(diary, diary.roughly(340, 0.04), 'Ewes', {
-        ...diary.perHead(112),
-        notes: 'Annual draft, ewe fair',
-      }),
-  ],
-  ['03-02', joinFlock],
-  ['03-28', (diary) => weighEwes(diary, 66)],
-  ['12-10', (diary) => weighEwes(diary, 63)],
-  [
-    '04-03 04-13 04-23 05-03',
-    (diary) => diary.muster('Rams', diary.mobs('Ewes')[0]?.at ?? 'Top Hill'),
-  ],
-  ['05-12', (diary) => diary.muster('Rams', 'House Paddock')],
-  ['04-09', sellLastLambs],
-  ['05-01', (diary) => diary.reclass(diary.total('Lambs'), 'Lambs', 'Hoggets', 'Airstrip')],
-  ['06-30', countAtBalanceDate],
+  on(eachMonth([3, 13, 23], [1, 2, 3, 4, 5, 6, 7]), (diary) =>
+    diary.rotate('Ewes', ['Top Hill', 'Tōtara Ridge', 'Long Gully', 'Back Block']),
+  ),
+  on(eachMonth([6, 21]), (diary) => diary.rotate('Hoggets', ['Airstrip', 'Cabbage Tree'])),
+  on('07-16', (diary) =>
+    sellToWorks(diary, diary.roughly(52), 'Ewes', { carcassKg: 27, perKg: 3.9, levy: 0.75 }),
+  ),
+  on('08-18', setStock),
+  on('08-27 09-04', (diary) => diary.lose(7, 'Ewes', 'Bearing')),
+  on('09-10 09-17 09-25', (diary) => diary.lose(6, 'Ewes', 'Birthing')),
+  on('11-06 02-11 05-19', (diary) => diary.lose(4, 'Ewes', 'Cast')),
+  on('08-08 11-14', (diary) => diary.lose(3, 'Hoggets', 'Unknown')),
+  on('06-11', (diary) => diary.lose(1, 'Rams', 'Injury')),
+  on('08-12', (diary) => diary.weigh('Hoggets', 47)),
+  on('11-10', (diary) => diary.weigh('Hoggets', 54)),
+  on('02-24', (diary) => diary.weigh('Hoggets', 61)),
+  on('10-02', (diary) => shear(diary, 'Hoggets', 3.1, 32)),
+  on('10-14', tail),
+  on('10-24', (diary) => diary.lose(14, 'Lambs', 'Weather')),
+  on('11-24', replaceRams),
+  on('12-08', wean),
+  on('12-16 01-06 01-28 02-18 03-11', (diary) =>
+    sellToWorks(diary, diary.roughly(290), 'Lambs', LAMB),
+  ),
+  on('01-04', (diary) => diary.weigh('Lambs', 34.5)),
+  on('02-02', (diary) => diary.weigh('Lambs', 38.5)),
+  on('03-04', (diary) => diary.weigh('Lambs', 41)),
+  on('02-06', (diary) => diary.lose(6, 'Lambs', 'Flystrike')),
+  on('12-19 03-20', (diary) => diary.record('used', 3, 'Lambs', { notes: 'For the freezer' })),
+  on('01-15', (diary) => shear(diary, 'Ewes', 4.6, 37)),
+  on('02-12', sellWool),
+  on('01-22', (diary) =>
+    sellAtYards(diary, diary.roughly(340, 0.04), 'Ewes', {
+      ...diary.perHead(112),
+      notes: 'Annual draft, ewe fair',
+    }),
+  ),
+  on('03-02', joinFlock),
+  on('03-28', (diary) => weighEwes(diary, 66)),
+  on('12-10', (diary) => weighEwes(diary, 63)),
+  on('04-03 04-13 04-23 05-03', (diary) =>
+    diary.muster('Rams', diary.mobs('Ewes')[0]?.at ?? 'Top Hill'),
+  ),
+  on('05-12', (diary) => diary.muster('Rams', 'House Paddock')),
+  on('04-09', sellLastLambs),
+  on('05-01', (diary) => diary.reclass(diary.total('Lambs'), 'Lambs', 'Hoggets', 'Airstrip')),
+  on('06-30', countAtBalanceDate),
 ];

@@ -1,5 +1,5 @@
-import { eachMonth } from './calendar';
-import type { Diary, Job } from './diary';
+import { eachMonth, type Job, on } from './calendar';
+import type { Diary } from './diary';
 
 const TANK_LITRES = 1200;
 const DRUM_LITRES = 20;
@@ -27,38 +27,29 @@ async function drench(diary: Diary, stock: 'Lambs' | 'Hoggets', doseMl: number):
 }
 
 export const SUPPLIES_YEAR: Job[] = [
-  [
-    eachMonth([7, 14, 21, 28], [6, 7, 8]),
-    (diary) => diary.record('used', diary.roughly(28), 'Hay', { notes: 'Fed out to the cows' }),
-  ],
-  [
-    '12-29 01-19',
-    (diary) =>
-      diary.record('produced', diary.roughly(175), 'Hay', {
-        at: 'Hay Barn',
-        notes: 'Rounds off the river flats',
-      }),
-  ],
-  [
-    eachMonth([25]),
-    (diary) =>
-      diary.record('used', diary.roughly(1100, 0.3) / 2, 'Diesel', { notes: 'Tractor and ute' }),
-  ],
-  [eachMonth([27]), fillTank],
-  ['12-09 01-08 02-04 03-05', (diary) => drench(diary, 'Lambs', 7)],
-  ['09-08 05-20', (diary) => drench(diary, 'Hoggets', 10)],
-  [
-    '06-30',
-    (diary) =>
-      diary.record('count', diary.total('Diesel') - diary.roughly(50, 0.5) / 2, 'Diesel', {
-        notes: 'Tank dipped',
-      }),
-  ],
-  [
-    '06-30',
-    (diary) =>
-      diary.record('count', diary.total('Hay') - diary.roughly(4, 0.5), 'Hay', {
-        notes: 'Bottom row spoiled',
-      }),
-  ],
+  on(eachMonth([7, 14, 21, 28], [6, 7, 8]), (diary) =>
+    diary.record('used', diary.roughly(28), 'Hay', { notes: 'Fed out to the cows' }),
+  ),
+  on('12-29 01-19', (diary) =>
+    diary.record('produced', diary.roughly(175), 'Hay', {
+      at: 'Hay Barn',
+      notes: 'Rounds off the river flats',
+    }),
+  ),
+  on(eachMonth([25]), (diary) =>
+    diary.record('used', diary.roughly(1100, 0.3) / 2, 'Diesel', { notes: 'Tractor and ute' }),
+  ),
+  on(eachMonth([27]), fillTank),
+  on('12-09 01-08 02-04 03-05', (diary) => drench(diary, 'Lambs', 7)),
+  on('09-08 05-20', (diary) => drench(diary, 'Hoggets', 10)),
+  on('06-30', (diary) =>
+    diary.record('count', diary.total('Diesel') - diary.roughly(50, 0.5) / 2, 'Diesel', {
+      notes: 'Tank dipped',
+    }),
+  ),
+  on('06-30', (diary) =>
+    diary.record('count', diary.total('Hay') - diary.roughly(4, 0.5), 'Hay', {
+      notes: 'Bottom row spoiled',
+    }),
+  ),
 ];

@@ -18,11 +18,11 @@ export function usePages<Cursor, Page extends { next?: Cursor }>(
   revision: number,
   read: (after: Cursor | undefined, signal: AbortSignal) => Promise<Page>,
 ): Pages<Page> {
-  const pages = useInfiniteQuery({
+  const pages = useInfiniteQuery<Page>({
     queryKey: key,
     queryFn: ({ pageParam, signal }) => read(pageParam as Cursor | undefined, signal),
-    initialPageParam: undefined as unknown,
-    getNextPageParam: (page: Page) => page.next,
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 0,
