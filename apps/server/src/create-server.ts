@@ -10,6 +10,7 @@ import { routeServer } from './http/serve';
 import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
 import { serveXero } from './xero/routes';
+import { serveView } from './view/routes';
 
 export interface Server {
   app: FastifyInstance;
@@ -34,6 +35,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveMedia(feature);
   serveAuth(feature);
   serveBilling(feature);
+  serveView(feature);
   serveXero(feature);
 
   return { app, routes };

@@ -3,6 +3,7 @@ import { authMigration } from '../auth/tables';
 import { billingMigration } from '../billing/tables';
 import { farmsMigration } from '../farms/migration';
 import { mediaMigration } from '../media/tables';
+import { viewMigration } from '../view/tables';
 import type { Database } from './database';
 import { xeroMigration } from '../xero/tables';
 
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '030-farms': farmsMigration,
   '040-media': mediaMigration,
   '050-xero': xeroMigration,
+  '060-view': viewMigration,
 };
 
 /** Safe to run from several processes at once: the migrator takes a lock. */

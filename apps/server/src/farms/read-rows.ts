@@ -1,4 +1,4 @@
-import { createSetup, type Setup } from '@stockbook/domain/model/setup';
+import { createSetup, type Setup, type SetupRows } from '@stockbook/domain/model/setup';
 import type { RowOf, TableName } from '@stockbook/domain/model/tables';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { type RawBuilder, sql } from 'kysely';
@@ -62,13 +62,17 @@ export function farmNotFound(): ApiError {
   return new ApiError('notFound', 'This farm is not on the server.');
 }
 
-export async function readSetup(db: Database, farmId: string): Promise<Setup> {
+export async function readSetupRows(db: Database, farmId: string): Promise<SetupRows> {
   const [farm] = await readRows(db, farmId, 'farms');
   if (!farm) throw farmNotFound();
-  return createSetup({
+  return {
     farm,
     stockTypes: await readRows(db, farmId, 'stockTypes'),
     locations: await readRows(db, farmId, 'locations'),
     contacts: await readRows(db, farmId, 'contacts'),
-  });
+  };
+}
+
+export async function readSetup(db: Database, farmId: string): Promise<Setup> {
+  return createSetup(await readSetupRows(db, farmId));
 }

@@ -2,7 +2,7 @@ import { AGE_BANDS } from '../../ledger/age';
 import type { StockFigures } from '../../ledger/stock-on-hand';
 import type { Setup } from '../../model/setup';
 import { unitOf } from '../../model/stock-type';
-import type { RecordFilter } from '../../records/filter';
+import { NONE, type RecordFilter } from '../../records/filter';
 import { ONE_MILLI, sumOf } from '../../values/decimal';
 import type { StockReport } from '../stock';
 import {
@@ -79,7 +79,7 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
   );
   const byLocation = stockTypes.flatMap(({ stockTypeId, locations }) =>
     locations.map((stock) => ({
-      ...stockRow(stock, { stockTypeId, locationId: stock.locationId, to }, setup),
+      ...stockRow(stock, { stockTypeId, locationId: stock.locationId ?? NONE, to }, setup),
       location: cell(setup.locationName(stock.locationId)),
     })),
   );

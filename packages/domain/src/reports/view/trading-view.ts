@@ -1,6 +1,6 @@
 import type { Setup } from '../../model/setup';
 import { unitOf } from '../../model/stock-type';
-import type { RecordFilter } from '../../records/filter';
+import { NONE, type RecordFilter } from '../../records/filter';
 import { type DayRange, startOfMonth } from '../../values/day';
 import { plural } from '../../values/format';
 import { QUOTED_WEIGHT, type TradeFigures } from '../trade-tally';
@@ -77,7 +77,7 @@ function tradeTables(
           }))
         : byContact.map(({ contactId, ...figures }) => {
             const name = setup.contact(contactId)?.name ?? 'No contact';
-            return tradeRow(name, figures, { ...records, contactId });
+            return tradeRow(name, figures, { ...records, contactId: contactId ?? NONE });
           });
     return withoutBlankColumns({
       key: `${kind}-${by}`,

@@ -1,0 +1,117 @@
+import { encodeHoldings, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import { Ledger } from '@stockbook/domain/ledger/ledger';
+import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import {
+  addDays,
+  type Day,
+  earlierDay,
+  laterDay,
+  monthsOf,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
+import type { Database } from '../db/database';
+import { farmNotFound } from '../farms/read-rows';
+import { ledgerSource } from './ledger-source';
+import { inSnapshot } from './snapshot';
+import type { ViewTables } from './tables';
+
+/** Checkpoints are built and saved this many at a time, so that memory stays flat. */
+const MONTHS_AT_ONCE = 6;
+
+interface Built {
+  /** The farm's change number in the snapshot that they were built from. */
+  changeNumber: number;
+  checkpoints: ViewTables['ledger_checkpoints'][];
+}
+
+/** Runs inside a backup's transaction. A month's own checkpoint is from before any of its days. */
+export async function dropCheckpoints(db: Database, farmId: string, changed: Day): Promise<void> {
+  await db
+    .deleteFrom('ledger_checkpoints')
+    .where('farm_id', '=', farmId)
+    .where('month', '>', changed)
+    .execute();
+}
+
+/** The next few missing checkpoints on the way to `day`'s month. Undefined once that has one. */
+async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<Built | undefined> {
+  const source = ledgerSource(snapshot, farmId);
+  const span = await source.span();
+  const wanted = span && startOfMonth(earlierDay(day, span.to));
+  if (!wanted || wanted <= span.from) return undefined;
+
+  const farm = await snapshot
+    .selectFrom('farms')
+    .leftJoin('ledger_checkpoints as saved', (join) =>
+      join
+        .onRef('saved.farm_id', '=', 'farms.id')
+        .on('month', '=', wanted)
+        .on('ledger_version', '=', LEDGER_VERSION),
+    )
+    .select(['last_change', 'month'])
+    .where('id', '=', farmId)
+    .executeTakeFirstOrThrow(farmNotFound);
+  if (farm.month) return undefined;
+
+  const start = await source.checkpoint(wanted);
+  const ledger = new Ledger(start.holdings);
+  const missing = monthsOf({ from: laterDay(start.day, span.from), to: addDays(wanted, -1) });
+  const checkpoints: Built['checkpoints'] = [];
+  for (const month of missing.slice(0, MONTHS_AT_ONCE)) {
+    for (const entry of await source.entries(month)) ledger.apply(entry);
+    checkpoints.push({
+      farm_id: farmId,
+      month: addDays(month.to, 1),
+      ledger_version: LEDGER_VERSION,
+      holdings: encodeHoldings(ledger.everHeld()),
+    });
+  }
+  return { changeNumber: farm.last_change, checkpoints };
+}
+
+class FarmChanged extends Error {}
+
+/**
+ * False, with nothing saved, if a backup has changed the farm since the snapshot or is doing so
+ * now. The farm's lock is taken last, so a backup waits only for the commit. One that starts after
+ * that sees these checkpoints, and drops those that it outdates.
+ */
+async function save(db: Database, farmId: string, built: Built): Promise<boolean> {
+  try {
+    await db.transaction().execute(async (transaction) => {
+      await transaction
+        .insertInto('ledger_checkpoints')
+        .values(built.checkpoints)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      await transaction
+        .selectFrom('farms')
+        .select('id')
+        .where('id', '=', farmId)
+        .where('last_change', '=', built.changeNumber)
+        .forShare()
+        .skipLocked()
+        .executeTakeFirstOrThrow(() => new FarmChanged());
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof FarmChanged) return false;
+    throw error;
+  }
+}
+
+/**
+ * Reads a farm's ledger from `day` on, in one snapshot, after building the checkpoints that lead
+ * up to it. While a backup is arriving, it replays from the latest one that still holds.
+ */
+export async function readLedger<Result>(
+  db: Database,
+  farmId: string,
+  day: Day,
+  read: (source: LedgerSource, snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  let built: Built | undefined;
+  do built = await inSnapshot(db, (snapshot) => buildNext(snapshot, farmId, day));
+  while (built && (await save(db, farmId, built)));
+  return inSnapshot(db, (snapshot) => read(ledgerSource(snapshot, farmId), snapshot));
+}

@@ -1,0 +1,36 @@
+import type { Farm } from '@stockbook/domain/model/farm';
+import { compareNames } from '@stockbook/domain/model/setup';
+import type { FarmListing } from '@stockbook/protocol/view';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { rowJson } from '../farms/read-rows';
+import { UNRECONCILED } from './tables';
+
+export async function noteBackup(db: Database, farmId: string, nowMs: number): Promise<void> {
+  await db
+    .insertInto('farm_backups')
+    .values({ farm_id: farmId, finished_at: nowMs })
+    .onConflict((conflict) => conflict.column('farm_id').doUpdateSet({ finished_at: nowMs }))
+    .execute();
+}
+
+export async function readListings(
+  db: Database,
+  by: 'id' | 'owner_id',
+  id: string,
+): Promise<FarmListing[]> {
+  const { rows } = await sql<{ body: string; unreconciled: number; finished_at: number | null }>`
+    SELECT ${rowJson('farms')} AS body,
+      (SELECT count(*) FROM transactions WHERE farm_id = farms.id AND ${UNRECONCILED})
+        AS unreconciled,
+      (SELECT finished_at FROM farm_backups WHERE farm_id = farms.id)
+    FROM farms WHERE ${sql.ref(by)} = ${id} AND deleted_at IS NULL
+  `.execute(db);
+  return rows
+    .map(({ body, unreconciled, finished_at }) => ({
+      farm: JSON.parse(body) as Farm,
+      unreconciled,
+      lastBackupAt: finished_at ?? undefined,
+    }))
+    .sort((a, b) => compareNames(a.farm.name, b.farm.name));
+}

@@ -1,0 +1,70 @@
+import { decodeHoldings, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import {
+  compareEntries,
+  type Entry,
+  type Treatment,
+  treatmentOf,
+} from '@stockbook/domain/ledger/entry';
+import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { readRows, readRowsById } from '../farms/read-rows';
+
+const TREATMENTS = sql`health IS NOT NULL AND deleted_at IS NULL`;
+
+async function readSpan(db: Database, farmId: string): Promise<DayRange | undefined> {
+  const [first, last] = [
+    ['least', 'min'],
+    ['greatest', 'max'],
+  ].map(
+    ([ofBoth = '', ofEach = '']) => sql`${sql.raw(ofBoth)}(
+      (SELECT ${sql.raw(ofEach)}(date) FROM transactions
+       WHERE farm_id = ${farmId} AND deleted_at IS NULL),
+      (SELECT ${sql.raw(ofEach)}(health ->> 'date') FROM attachments
+       WHERE farm_id = ${farmId} AND ${TREATMENTS})::date)`,
+  );
+  const { rows } = await sql<DayRange | { from: null }>`
+    SELECT ${first} AS "from", ${last} AS "to"`.execute(db);
+  const [span] = rows;
+  return span?.from ? span : undefined;
+}
+
+async function readTreatments(db: Database, farmId: string, range: DayRange): Promise<Treatment[]> {
+  const inRange = sql`AND ${TREATMENTS} AND health ->> 'date' BETWEEN ${range.from} AND ${range.to}`;
+  const attachments = await readRows(db, farmId, 'attachments', inRange);
+  const recordIds = attachments
+    .filter(({ parentType }) => parentType === 'transaction')
+    .map(({ parentId }) => parentId);
+  const records = recordIds.length ? await readRowsById(db, farmId, 'transactions', recordIds) : [];
+  const parents = new Map(records.map((record) => [record.id, record]));
+  return attachments.flatMap((each) => treatmentOf(each, parents.get(each.parentId)) ?? []);
+}
+
+/** `snapshot` must not change between reads, as `inSnapshot` ensures. */
+export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
+  let span: Promise<DayRange | undefined> | undefined;
+  return {
+    span: () => (span ??= readSpan(snapshot, farmId)),
+
+    async checkpoint(day) {
+      const latest = await snapshot
+        .selectFrom('ledger_checkpoints')
+        .select(['month', 'holdings'])
+        .where('farm_id', '=', farmId)
+        .where('ledger_version', '=', LEDGER_VERSION)
+        .where('month', '<=', day)
+        .orderBy('month', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      if (!latest) return { day: FIRST_DAY, holdings: [] };
+      return { day: latest.month, holdings: decodeHoldings(latest.holdings) };
+    },
+
+    async entries(range) {
+      const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}`;
+      const records: Entry[] = await readRows(snapshot, farmId, 'transactions', inRange);
+      return records.concat(await readTreatments(snapshot, farmId, range)).sort(compareEntries);
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import { compareEntries } from '@stockbook/domain/ledger/entry';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import { type RecordFilter, recordMatcher } from '@stockbook/domain/records/filter';
+import { RECORDS_PER_PAGE, type RecordsQuery } from '@stockbook/protocol/view';
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../db/database';
+import { readRows } from '../farms/read-rows';
+import { candidatesOf } from './record-candidates';
+import { type Cursor, type Rank, rankBy, readCursor, writeCursor } from './record-order';
+
+interface Walk {
+  order: 'asc' | 'desc';
+  rank?: Rank;
+  after?: Cursor;
+  batchSize?: number;
+}
+
+interface Ranked extends Cursor {
+  record: StockRecord;
+}
+
+function ranked(record: StockRecord, rank = 0): Ranked {
+  return { rank, date: record.date, dayOrder: record.dayOrder, id: record.id, record };
+}
+
+function pastCursor({ order, rank, after }: Walk): RawBuilder<unknown> {
+  if (!after) return sql`TRUE`;
+  const past = sql.raw(order === 'asc' ? '>' : '<');
+  const position = sql`${after.date}::date, ${after.dayOrder}::bigint, ${after.id}::uuid`;
+  return rank
+    ? sql`(${rank.sql}, date, day_order, id) ${past} (${after.rank}::bigint, ${position})`
+    : sql`date ${past}= ${after.date} AND (date, day_order, id) ${past} (${position})`;
+}
+
+/** The records that match, a batch at a time, each batch starting where the last one ended. */
+export async function* walkRecords(
+  db: Database,
+  setup: Setup,
+  filter: RecordFilter,
+  { order, rank, after, batchSize = 1000 }: Walk,
+): AsyncGenerator<StockRecord[]> {
+  const matches = recordMatcher(filter, setup);
+  const candidates = candidatesOf(filter, setup);
+  const keys = [...(rank ? [rank.sql] : []), sql`date`, sql`day_order`, sql`id`];
+  const orderBy = sql.join(keys.map((key) => sql`${key} ${sql.raw(order)}`));
+  for (let cursor = after; ;) {
+    const past = pastCursor({ order, rank, after: cursor });
+    const next = sql`AND ${candidates} AND ${past} ORDER BY ${orderBy} LIMIT ${batchSize}`;
+    const batch = await readRows(db, setup.farm.id, 'transactions', next);
+    yield batch.filter(matches);
+    const last = batch[batchSize - 1];
+    if (!last) return;
+    cursor = ranked(last, rank?.of(last));
+  }
+}
+
+/** One more than a page, to learn whether there is another. */
+const WANTED = RECORDS_PER_PAGE + 1;
+
+async function firstByRank(
+  db: Database,
+  setup: Setup,
+  filter: RecordFilter,
+  walk: Walk,
+): Promise<Ranked[]> {
+  const found: Ranked[] = [];
+  // A search can pass over many candidates, which are better fetched together.
+  const batchSize = filter.search ? WANTED * 4 : WANTED;
+  for await (const batch of walkRecords(db, setup, filter, { ...walk, batchSize })) {
+    found.push(...batch.map((record) => ranked(record, walk.rank?.of(record))));
+    if (found.length >= WANTED) break;
+  }
+  return found;
+}
+
+/** Only the pricing rules know a net, so every trade that matches is read, and the best kept. */
+async function firstByNet(
+  db: Database,
+  setup: Setup,
+  filter: RecordFilter,
+  { order, after }: Walk,
+): Promise<Ranked[]> {
+  const compare = (a: Cursor, b: Cursor): number =>
+    (a.rank - b.rank || compareEntries(a, b)) * (order === 'asc' ? 1 : -1);
+  let best: Ranked[] = [];
+  for (const kind of ['purchase', 'sale'] as const) {
+    if (filter.kind && filter.kind !== kind) continue;
+    for await (const batch of walkRecords(db, setup, { ...filter, kind }, { order })) {
+      const trades = batch
+        .map((record) => ranked(record, tradeAmounts(record).netCents))
+        .filter((trade) => !after || compare(trade, after) > 0);
+      best = best.concat(trades).sort(compare).slice(0, WANTED);
+    }
+  }
+  return best;
+}
+
+export async function readRecordsPage(
+  db: Database,
+  setup: Setup,
+  { sort = 'date', order = 'desc', after, ...filter }: RecordsQuery,
+): Promise<{ records: StockRecord[]; next?: string }> {
+  const walk = { order, after: after ? readCursor(after) : undefined };
+  const found = await (sort === 'net'
+    ? firstByNet(db, setup, filter, walk)
+    : firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, setup) }));
+  const last = found.length >= WANTED ? found[RECORDS_PER_PAGE - 1] : undefined;
+  return {
+    records: found.slice(0, RECORDS_PER_PAGE).map(({ record }) => record),
+    next: last && writeCursor(last),
+  };
+}

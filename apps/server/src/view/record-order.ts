@@ -1,0 +1,63 @@
+import type { Position } from '@stockbook/domain/ledger/entry';
+import { day, id } from '@stockbook/domain/model/fields';
+import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { refuse } from '@stockbook/domain/values/refusal';
+import type { RecordSort } from '@stockbook/protocol/view';
+import { type } from 'arktype';
+import { type RawBuilder, sql } from 'kysely';
+
+/** A record's place in a sorted list: by rank, and then in the order that records apply. */
+export interface Cursor extends Position {
+  rank: number;
+}
+
+/** The same number, as PostgreSQL and as JavaScript find it. */
+export interface Rank {
+  sql: RawBuilder<unknown>;
+  of: (record: StockRecord) => number;
+}
+
+/** A record that names none of `ordered` ranks before those that do. */
+function placeIn(
+  ordered: readonly string[],
+  column: string,
+  field: 'kind' | 'stockTypeId' | 'locationId' | 'contactId',
+): Rank {
+  return {
+    sql: sql`coalesce(array_position(${ordered}, ${sql.ref(column)}), 0)`,
+    of: (record) => ordered.indexOf(record[field] ?? '') + 1,
+  };
+}
+
+export function rankBy(sort: Exclude<RecordSort, 'net'>, setup: Setup): Rank | undefined {
+  const ids = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
+  switch (sort) {
+    case 'date':
+      return undefined;
+    case 'kind':
+      return placeIn([...RECORD_KINDS].sort(), 'kind', 'kind');
+    case 'stockType':
+      return placeIn(ids(setup.stockTypes), 'stock_type_id', 'stockTypeId');
+    case 'location':
+      return placeIn(ids(setup.locations), 'location_id', 'locationId');
+    case 'contact':
+      return placeIn(ids(setup.contacts), 'contact_id', 'contactId');
+    case 'quantity':
+      return { sql: sql`quantity_milli`, of: (record) => record.quantityMilli };
+  }
+}
+
+const whole = type('number.integer & number.safe');
+const cursorSchema = type({ rank: whole, date: day, dayOrder: whole, id });
+
+export function writeCursor(cursor: Cursor): string {
+  return [cursor.rank, cursor.date, cursor.dayOrder, cursor.id].join('_');
+}
+
+export function readCursor(text: string): Cursor {
+  const [rank, date, dayOrder, recordId] = text.split('_');
+  const cursor = { rank: Number(rank), date, dayOrder: Number(dayOrder), id: recordId };
+  if (!cursorSchema.allows(cursor)) refuse('after', 'There is no such page. Start from the first.');
+  return cursor;
+}

@@ -1,0 +1,104 @@
+import { balanceOf } from '@stockbook/domain/ledger/balance';
+import type { Ledger } from '@stockbook/domain/ledger/ledger';
+import { ledgerAsAt } from '@stockbook/domain/ledger/source';
+import { stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { Attachment } from '@stockbook/domain/model/attachment';
+import type { Day } from '@stockbook/domain/values/day';
+import { ApiError } from '@stockbook/protocol/api-error';
+import * as view from '@stockbook/protocol/view';
+import { sql } from 'kysely';
+import type { Database } from '../db/database';
+import { farmNotFound, readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
+import type { FeatureParts } from '../feature';
+import { dropCheckpoints, readLedger } from './checkpoints';
+import { noteBackup, readListings } from './farm-listings';
+import { readRecordsPage } from './read-records';
+import { readReport } from './read-report';
+import { inSnapshot } from './snapshot';
+
+const LATEST_RECORDS = 10;
+const NOT_DELETED = sql`AND deleted_at IS NULL`;
+
+function readAsAt<Result>(
+  db: Database,
+  farmId: string,
+  day: Day,
+  read: (ledger: Ledger, snapshot: Database) => Promise<Result>,
+): Promise<Result> {
+  return readLedger(db, farmId, day, async (source, snapshot) =>
+    read(await ledgerAsAt(source, day), snapshot),
+  );
+}
+
+function readAttachments(db: Database, farmId: string, parentId: string): Promise<Attachment[]> {
+  const attached = sql`AND parent_id = ${parentId} ${NOT_DELETED} ORDER BY created_at, id`;
+  return readRows(db, farmId, 'attachments', attached);
+}
+
+function serveStock({ serve, db }: FeatureParts): void {
+  serve(view.viewDashboard, ({ farmId, query: { day } }) =>
+    readAsAt(db, farmId, day, async (ledger, snapshot) => {
+      const [listing] = await readListings(snapshot, 'id', farmId);
+      if (!listing) throw farmNotFound();
+      const setup = await readSetup(snapshot, farmId);
+      const { records } = await readRecordsPage(snapshot, setup, {});
+      return {
+        ...listing,
+        stock: stockOnHand(ledger.holdings(), day, setup),
+        latestRecords: records.slice(0, LATEST_RECORDS),
+        alarms: await readRows(snapshot, farmId, 'alarms', NOT_DELETED),
+      };
+    }),
+  );
+
+  serve(view.viewStock, ({ farmId, query: { day } }) =>
+    readAsAt(db, farmId, day, async (ledger, snapshot) =>
+      stockOnHand(ledger.holdings(), day, await readSetup(snapshot, farmId)),
+    ),
+  );
+
+  serve(view.viewMap, ({ farmId, query: { day } }) =>
+    readAsAt(db, farmId, day, async (ledger, snapshot) => ({
+      mapPins: await readRows(snapshot, farmId, 'mapPins', NOT_DELETED),
+      farmImages: await readRows(snapshot, farmId, 'farmImages', NOT_DELETED),
+      balances: ledger.everHeld().map(balanceOf),
+    })),
+  );
+
+  serve(view.viewReport, ({ farmId, params, query }) =>
+    readReport(db, farmId, params.report, query),
+  );
+}
+
+function serveRecords({ serve, db }: FeatureParts): void {
+  serve(view.viewRecords, ({ farmId, query }) =>
+    inSnapshot(db, async (snapshot) =>
+      readRecordsPage(snapshot, await readSetup(snapshot, farmId), query),
+    ),
+  );
+
+  serve(view.viewRecord, async ({ farmId, params: { recordId } }) => {
+    const [record] = await readRowsById(db, farmId, 'transactions', [recordId]);
+    if (!record) throw new ApiError('notFound', 'This record has not been backed up.');
+    const versions = sql`AND row_id = ${recordId} ${NOT_DELETED}
+      ORDER BY version -> 'updatedAt' DESC`;
+    return {
+      record,
+      attachments: await readAttachments(db, farmId, recordId),
+      history: await readRows(db, farmId, 'revisions', versions),
+    };
+  });
+
+  serve(view.viewAttachments, ({ farmId, params }) => readAttachments(db, farmId, params.parentId));
+}
+
+export function serveView(feature: FeatureParts): void {
+  const { serve, db, clock, farmHooks } = feature;
+  farmHooks.ledgerChanged.push(dropCheckpoints);
+  farmHooks.backupFinished.push((farmId) => noteBackup(db, farmId, clock()));
+
+  serve(view.viewFarms, ({ userId }) => readListings(db, 'owner_id', userId));
+  serve(view.viewSetup, ({ farmId }) => readSetupRows(db, farmId));
+  serveStock(feature);
+  serveRecords(feature);
+}

@@ -1,0 +1,57 @@
+import { day, id } from '@stockbook/domain/model/fields';
+import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { type } from 'arktype';
+import { route } from './route';
+
+export const EXPORT_TYPES = { pdf: 'application/pdf', csv: 'text/csv' } as const;
+
+export type ExportFormat = keyof typeof EXPORT_TYPES;
+
+function isLocale(tag: string): boolean {
+  try {
+    return Intl.getCanonicalLocales(tag).length === 1;
+  } catch {
+    return false;
+  }
+}
+
+const exportQuery = type({
+  farmId: id,
+  report: type.enumerated(...REPORT_NAMES, 'records'),
+  /** A report needs both. Without them, `records` is every record. */
+  'from?': day,
+  'to?': day,
+  /** How a PDF writes its dates and figures, and which paper it is for. */
+  'locale?': type('string <= 60').narrow(
+    (tag, context) => isLocale(tag) || context.reject({ message: 'Give a locale such as en-NZ.' }),
+  ),
+});
+
+export type ExportQuery = typeof exportQuery.infer;
+
+export const exportFile = route({
+  method: 'GET',
+  path: '/export/:format',
+  summary: 'A report, or the records, as a file',
+  access: 'farm',
+  needsSubscription: true,
+  params: type({ format: "'pdf' | 'csv'" }),
+  query: exportQuery,
+  reply: 'bytes',
+  timeoutMs: 15 * 60_000,
+});
+
+/** "Kōwhai Downs - Weight gain - 2025-07-01 to 2026-06-30.pdf", which every file system takes. */
+export function exportFileName(
+  farmName: string,
+  { report, from, to }: Omit<ExportQuery, 'farmId'>,
+  format: ExportFormat,
+): string {
+  const words = farmName.replace(/[^\p{L}\p{M}\p{N}&'’-]+/gu, ' ');
+  const parts = [
+    Array.from(words).slice(0, 45).join('').trim(),
+    report === 'records' ? 'Records' : REPORTS[report].title,
+    [from, to && `to ${to}`].filter(Boolean).join(' '),
+  ];
+  return `${parts.filter(Boolean).join(' - ')}.${format}`;
+}

@@ -1,0 +1,151 @@
+import type { Balance } from '@stockbook/domain/ledger/balance';
+import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import { day, id } from '@stockbook/domain/model/fields';
+import { TABLES } from '@stockbook/domain/model/tables';
+import { recordFilterSchema } from '@stockbook/domain/records/filter';
+import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
+import type { ReportView } from '@stockbook/domain/reports/view/report-view';
+import { type } from 'arktype';
+import { route } from './route';
+
+/* What the website reads. None of it needs a subscription. */
+
+export const RECORDS_PER_PAGE = 50;
+
+export const RECORD_SORTS = [
+  'date',
+  'kind',
+  'stockType',
+  'location',
+  'contact',
+  'quantity',
+  'net',
+] as const;
+
+export type RecordSort = (typeof RECORD_SORTS)[number];
+
+const ofFarm = { method: 'GET', access: 'farm', params: type({ farmId: id }) } as const;
+
+/** The reader's own today, or any other day: the server does not know their time zone. */
+const onDay = type({ day });
+
+/** The first view of a long history builds its checkpoints. */
+const LEDGER_MS = 120_000;
+
+const stockOnHand = type('object').as<StockOnHand>();
+
+const farmListing = type({
+  farm: TABLES.farms,
+  unreconciled: 'number',
+  /** Milliseconds since 1970. Absent until a backup has run to its end. */
+  'lastBackupAt?': 'number',
+});
+
+export type FarmListing = typeof farmListing.infer;
+
+export const viewFarms = route({
+  method: 'GET',
+  path: '/view/farms',
+  summary: "The account's backed-up farms, in name order",
+  access: 'user',
+  reply: farmListing.array(),
+});
+
+export const viewSetup = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/setup',
+  summary: "The rows that name a farm's records, deleted ones included",
+  reply: type({
+    farm: TABLES.farms,
+    stockTypes: TABLES.stockTypes.array().readonly(),
+    locations: TABLES.locations.array().readonly(),
+    contacts: TABLES.contacts.array().readonly(),
+  }),
+});
+
+export const viewDashboard = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/dashboard',
+  summary: 'Stock on hand, the latest records, alarms and when the farm was last backed up',
+  query: onDay,
+  reply: farmListing.merge({
+    stock: stockOnHand,
+    latestRecords: TABLES.transactions.array(),
+    alarms: TABLES.alarms.array(),
+  }),
+  timeoutMs: LEDGER_MS,
+});
+
+export const viewStock = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/stock',
+  summary: 'Stock on hand as a day ends',
+  query: onDay,
+  reply: stockOnHand,
+  timeoutMs: LEDGER_MS,
+});
+
+export const viewMap = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/map',
+  summary: 'The pins, the farm image and what is at each place as a day ends',
+  query: onDay,
+  reply: type({
+    mapPins: TABLES.mapPins.array(),
+    farmImages: TABLES.farmImages.array(),
+    balances: type('object').as<Balance>().array(),
+  }),
+  timeoutMs: LEDGER_MS,
+});
+
+const recordsQuery = recordFilterSchema.merge({
+  'reconciled?': type("'true' | 'false'").pipe((text) => text === 'true'),
+  /** By date when absent. Sorting by `net` lists only purchases and sales. */
+  'sort?': type.enumerated(...RECORD_SORTS),
+  /** Descending when absent. */
+  'order?': "'asc' | 'desc'",
+  /** The `next` of the page before. */
+  'after?': 'string <= 120',
+});
+
+export type RecordsQuery = typeof recordsQuery.infer;
+
+export const viewRecords = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/records',
+  summary: 'One page of the records that match a filter',
+  query: recordsQuery,
+  reply: type({ records: TABLES.transactions.array(), 'next?': 'string' }),
+});
+
+export const viewRecord = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/records/:recordId',
+  summary: 'A record, even a deleted one, with its attachments and its earlier versions',
+  params: type({ farmId: id, recordId: id }),
+  reply: type({
+    record: TABLES.transactions,
+    /** Oldest first. */
+    attachments: TABLES.attachments.array(),
+    /** Newest first. */
+    history: TABLES.revisions.array(),
+  }),
+});
+
+export const viewAttachments = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/attachments/:parentId',
+  summary: 'What is attached to a stock type, a location or a record, oldest first',
+  params: type({ farmId: id, parentId: id }),
+  reply: TABLES.attachments.array(),
+});
+
+export const viewReport = route({
+  ...ofFarm,
+  path: '/view/farms/:farmId/reports/:report',
+  summary: 'A report over a range of days',
+  params: type({ farmId: id, report: type.enumerated(...REPORT_NAMES) }),
+  query: type({ from: day, to: day }),
+  reply: type('object').as<ReportView>(),
+  timeoutMs: LEDGER_MS,
+});
