@@ -68,6 +68,12 @@ export function RecordTab(): ReactElement {
           detail="Every mob in it, in one go"
           onPress={() => router.navigate('/records/move-all')}
         />
+        <Row
+          icon="needle"
+          title="Treatment"
+          detail="A drench, a dip or an injection"
+          onPress={() => router.navigate('/health/new')}
+        />
         {RARER.map(([kind, hint]) => (
           <Row
             key={kind}

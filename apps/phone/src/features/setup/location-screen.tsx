@@ -6,6 +6,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { Attachments } from '@/features/attachments/attachments';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
@@ -82,6 +83,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
           hint="Optional. It gives the stocking rate on the map."
         />
       </Block>
+      {location && <Attachments parentType="location" parentId={location.id} />}
       {location && <RetireSection table="locations" row={location} />}
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
-import type { StockType } from '@stockbook/domain/model/stock-type';
+import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Attachments } from '@/features/attachments/attachments';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
@@ -84,6 +85,11 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
       {stockType && (
         <>
           <CustomFieldsSection stockType={stockType} />
+          <Attachments
+            parentType="stockType"
+            parentId={stockType.id}
+            treatable={isLivestock(stockType)}
+          />
           <RetireSection table="stockTypes" row={stockType} />
         </>
       )}

@@ -1,7 +1,9 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
 import { describeAgo } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
+import { Attachments } from '@/features/attachments/attachments';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
@@ -20,6 +22,13 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
       footer={<RecordActions record={record} />}
     >
       <RecordSummary record={record} />
+      {!record.deletedAt && (
+        <Attachments
+          parentType="transaction"
+          parentId={record.id}
+          treatable={isLivestock(setup.stockType(record.stockTypeId))}
+        />
+      )}
     </Screen>
   );
 }

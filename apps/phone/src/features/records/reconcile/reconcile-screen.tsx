@@ -2,6 +2,7 @@ import { reconcileRecord } from '@stockbook/device/records/save-record';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
+import { ReceiptPhotos } from '@/features/attachments/receipt-photos';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
@@ -38,6 +39,7 @@ export function ReconcileScreen({ record }: { record: StockRecord }): ReactEleme
         <Text colour="muted">
           Enter the final figures from the receipt or waybill. The record is then locked.
         </Text>
+        <ReceiptPhotos recordId={record.id} />
         <QuantityField form={form} />
         <DocketFields form={form} />
         <DayField form={form} />

@@ -1,0 +1,1 @@
+export { NewTreatmentScreen as default } from '@/features/health/treatment-screens';

@@ -1,0 +1,74 @@
+import {
+  attachMedia,
+  deleteAttachment,
+  type Parent,
+  undoDeleteAttachment,
+} from '@stockbook/device/attachments/save-attachment';
+import { StorageError } from '@stockbook/device/store/store';
+import type { Attachment } from '@stockbook/domain/model/attachment';
+import { useState } from 'react';
+import type { Picked } from '@/platform/pick-media';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import type { Action } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { offerUndo } from '@/ui/undo-bar';
+
+export const MOST_PHOTOS_AT_ONCE = 20;
+
+interface Failure {
+  message: string;
+  action?: Action;
+}
+
+interface MediaAdder {
+  addFrom: (picker: () => Promise<Picked[]>) => Promise<void>;
+  /** For a banner. A photo that found the phone full is held, so that it can be tried again. */
+  failure: Failure | undefined;
+}
+
+export function useAddMedia(parent: Parent): MediaAdder {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const [failure, setFailure] = useState<Failure>();
+
+  async function add(picked: readonly Picked[]): Promise<void> {
+    const messages = new Set<string>();
+    const unsaved: Picked[] = [];
+    for (const each of picked) {
+      try {
+        await attachMedia(device, farmId, parent, await each.load());
+      } catch (error) {
+        messages.add(errorMessage(error));
+        if (error instanceof StorageError) unsaved.push(each);
+      }
+    }
+    const action =
+      unsaved.length > 0 ? { label: 'Try again', onPress: () => add(unsaved) } : undefined;
+    setFailure(messages.size > 0 ? { message: [...messages].join(' '), action } : undefined);
+  }
+
+  return {
+    addFrom: (picker) =>
+      picker().then(add, (error: unknown) => setFailure({ message: errorMessage(error) })),
+    failure,
+  };
+}
+
+const DELETED: Record<Attachment['kind'], string> = {
+  photo: 'Photo deleted',
+  file: 'File deleted',
+  note: 'Note deleted',
+  health: 'Treatment deleted',
+  contact: 'Contact removed',
+};
+
+/** Deletes at once, and offers Undo. */
+export function useDeleteAttachment(): (attachment: Attachment) => Promise<void> {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  return async ({ id, kind }) => {
+    await deleteAttachment(device, farmId, id);
+    offerUndo(DELETED[kind], () => undoDeleteAttachment(device, farmId, id));
+  };
+}

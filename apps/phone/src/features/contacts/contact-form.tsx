@@ -1,0 +1,63 @@
+import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
+import { CONTACT_ROLES } from '@stockbook/domain/model/contact';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack } from '@/services/navigation';
+import { Button } from '@/ui/button';
+import { FormChips, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { offerUndo } from '@/ui/undo-bar';
+import { ROLES } from './roles';
+
+const ROLE_OPTIONS = CONTACT_ROLES.map((value) => ({ value, ...ROLES[value] }));
+
+export function ContactForm({ id }: { id?: string }): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const contact = setup.contact(id);
+  const { name = '', role = 'other', phone = '', notes = '' } = contact ?? {};
+  const form = useForm({ defaultValues: { name, role, phone, notes } });
+  const { control } = form;
+  useLeaveGuard(control);
+
+  const save = useSubmit(form, async (values) => {
+    const fields = {
+      ...values,
+      phone: values.phone.trim() || undefined,
+      notes: values.notes.trim() || undefined,
+    };
+    if (contact) await editNamed(device, farmId, 'contacts', contact.id, fields);
+    else await addNamed(device, farmId, 'contacts', fields);
+    toast('Contact saved');
+    goBack();
+  });
+  const remove = useSubmit(form, async () => {
+    if (!contact) return;
+    await deleteNamed(device, farmId, 'contacts', contact.id);
+    offerUndo(`${contact.name} deleted`, () =>
+      editNamed(device, farmId, 'contacts', contact.id, { deletedAt: undefined }),
+    );
+    router.dismissTo('/contacts');
+  });
+
+  const footer = <SaveButton control={control} onPress={save} />;
+  return (
+    <Screen title={contact ? 'Edit contact' : 'New contact'} padded footer={footer}>
+      <FormText
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        autoFocus={!contact}
+      />
+      <FormChips control={control} name="role" label="Role" options={ROLE_OPTIONS} />
+      <FormText control={control} name="phone" label="Phone" inputMode="tel" />
+      <FormText control={control} name="notes" label="Notes" multiline />
+      {contact && <Button label="Delete contact" variant="danger" onPress={remove} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { clearDay } from '@stockbook/domain/ledger/entry';
+import { MOST_WITHHOLD_DAYS } from '@stockbook/domain/model/attachment';
+import { isDay } from '@stockbook/domain/values/day';
+import { readTyped } from '@stockbook/domain/values/typed-number';
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useFormat } from '@/services/device';
+import { Banner } from '@/ui/banner';
+import { useLivestockOn } from './mob-fields';
+import { headIn, type TreatmentValues } from './treatment-values';
+
+interface ClearDateProps {
+  control: Control<TreatmentValues>;
+  /** An edit keeps its own place in the day, where the head may differ from the day's end. */
+  countsHead: boolean;
+}
+
+/** What saving would do, as it is typed. */
+export function ClearDate({ control, countsHead }: ClearDateProps): ReactElement | null {
+  const format = useFormat();
+  const [date, stockTypeId, locationId, typedDays] = useWatch({
+    control,
+    name: ['date', 'stockTypeId', 'locationId', 'withholdDays'],
+  });
+  const livestock = useLivestockOn(date);
+  const counted = countsHead && stockTypeId !== '' && livestock;
+  const head = counted ? headIn(livestock, { stockTypeId, locationId }) : undefined;
+  if (head === 0) {
+    const message = 'None of that stock was there on that date, so nothing will be withheld.';
+    return <Banner status="attention" message={message} />;
+  }
+
+  const days = readTyped(typedDays, 0, format);
+  if (days === undefined || days > MOST_WITHHOLD_DAYS || !isDay(date)) return null;
+  const stock = head === undefined ? 'Clear' : `${format.count(head)} head, clear`;
+  const message = `${stock} on ${format.day(clearDay(date, days))}`;
+  return <Banner status="good" icon="calendar-check-outline" message={message} />;
+}

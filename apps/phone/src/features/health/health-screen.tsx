@@ -1,0 +1,78 @@
+import { registerPage } from '@stockbook/device/attachments/read-treatments';
+import { describeTreated, type RegisterEntry } from '@stockbook/domain/reports/treatments';
+import type { Day } from '@stockbook/domain/values/day';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice, useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmRevision } from '@/services/farm-query';
+import { usePages } from '@/services/paged-query';
+import { Button } from '@/ui/button';
+import { PagedList } from '@/ui/paged-list';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Empty } from '@/ui/states';
+import { TreatmentRow } from './treatment-row';
+import { WithheldNow } from './withheld-now';
+
+function RegisterRow({ entry }: { entry: RegisterEntry }): ReactElement {
+  const { setup } = useFarm();
+  const format = useFormat();
+  const { head, stock, location } = describeTreated(entry, setup);
+  const mob = setup.locations.length > 0 ? `${stock} · ${location}` : stock;
+  const words = head > 0 ? `${format.count(head)} ${mob}` : `${mob} · none on hand`;
+  return <TreatmentRow id={entry.id} health={entry.health} stock={words} />;
+}
+
+function Heading(): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <WithheldNow />
+      <Section title="Treatment register" />
+    </View>
+  );
+}
+
+export function HealthScreen(): ReactElement {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const pages = usePages(['register', farmId], useFarmRevision(), (upTo: Day | undefined) =>
+    registerPage(device, farmId, upTo),
+  );
+  const entries = pages.data?.pages.flatMap((page) => page.entries) ?? [];
+  const report = (
+    <Button label="Report" variant="quiet" onPress={() => router.navigate('/reports/treatments')} />
+  );
+  return (
+    <Screen
+      title="Health"
+      scroll={false}
+      actions={entries.length > 0 && report}
+      footer={
+        <Button
+          label="Record a treatment"
+          icon="needle"
+          onPress={() => router.navigate('/health/new')}
+        />
+      }
+    >
+      <PagedList
+        pages={pages}
+        data={entries}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RegisterRow entry={item} />}
+        ListHeaderComponent={Heading}
+        empty={
+          <Empty
+            icon="needle"
+            title="No treatments yet"
+            message="Record each drench, dip or injection with its withholding days. You will be warned before selling that stock, wherever it has moved."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: 16 } });

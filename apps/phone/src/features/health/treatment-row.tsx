@@ -1,0 +1,36 @@
+import { clearDay } from '@stockbook/domain/ledger/entry';
+import type { Health } from '@stockbook/domain/model/attachment';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SecondLine } from '@/features/records/list/record-row';
+import { useFormat } from '@/services/device';
+import { useToday } from '@/services/today';
+import { Badge } from '@/ui/badge';
+import { Row, type RowProps } from '@/ui/row';
+
+interface TreatmentRowProps extends Pick<RowProps, 'icon'> {
+  id: string;
+  health: Health;
+  /** What was treated, where the screen does not already say. */
+  stock?: string;
+}
+
+export function TreatmentRow({ id, health, stock, icon }: TreatmentRowProps): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { date, product, treatment, dose, batch } = health;
+  const clearOn = clearDay(date, health.withholdDays);
+  return (
+    <Row
+      icon={icon}
+      title={product}
+      detail={stock}
+      onPress={() => router.navigate(`/health/${id}`)}
+    >
+      <SecondLine parts={[format.day(date), treatment, dose, batch && `Batch ${batch}`]} />
+      {clearOn > today && (
+        <Badge status="attention" label={`Withheld · clear on ${format.day(clearOn)}`} />
+      )}
+    </Row>
+  );
+}
