@@ -1,4 +1,7 @@
 import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import { KINDS } from '@stockbook/domain/records/kinds';
+
+export const KIND_CHOICES = RECORD_KINDS.map((value) => ({ value, label: KINDS[value].label }));
 
 const WORDS: Record<RecordKind, string> = {
   purchase: 'purchases|purchased|bought|bought in|buy',

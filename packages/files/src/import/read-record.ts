@@ -1,13 +1,13 @@
 import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import type { Farm } from '@stockbook/domain/model/farm';
-import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import type { RecordKind } from '@stockbook/domain/model/record';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
-import { kindOf } from './kind-words';
+import { KIND_CHOICES, kindOf } from './kind-words';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
 import { readPrice } from './read-price';
 import { readWeight } from './read-weight';
@@ -34,10 +34,7 @@ export function readKindMeanings(
 
 /** One for each word that is not ours, answered or not. */
 export function kindQuestions(meanings: KindMeanings): Question[] {
-  const answer = [
-    ...RECORD_KINDS.map((value) => ({ value, label: KINDS[value].label })),
-    { value: LEAVE_OUT, label: 'Leave these rows out' },
-  ];
+  const answer = [...KIND_CHOICES, { value: LEAVE_OUT, label: 'Leave these rows out' }];
   const questions = new Map<string, Question>();
   let open = 0;
   for (const [entry, meaning] of meanings) {

@@ -1,0 +1,48 @@
+import type { Column } from '@stockbook/files/import/columns';
+import { labelOf } from '@stockbook/files/import/fields';
+import { LEAVE_OUT } from '@stockbook/files/import/questions';
+import { COLUMN_CHOICES } from '@stockbook/files/import/read-import';
+import { type ReactNode, useState } from 'react';
+import { PickerSheet } from '@/ui/picker-sheet';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+interface ColumnListProps {
+  columns: readonly Column[];
+  onAnswer: (key: string, value: string) => void;
+}
+
+function meaningOf({ field, custom }: Column): string {
+  if (field) return labelOf(field);
+  return custom ? 'Custom field' : 'Left out';
+}
+
+export function ColumnList({ columns, onAnswer }: ColumnListProps): ReactNode {
+  const [open, setOpen] = useState<Column>();
+  if (columns.length === 0) return null;
+  return (
+    <Section
+      title="Columns"
+      note="Tap a column to change what it holds. That is remembered for files with these headings."
+    >
+      {columns.map((column) => (
+        <Row
+          key={column.key}
+          title={column.header}
+          detail={String(column.sample ?? 'Empty').slice(0, 40)}
+          value={meaningOf(column)}
+          onPress={() => setOpen(column)}
+        />
+      ))}
+      {open && (
+        <PickerSheet
+          title={open.header}
+          options={COLUMN_CHOICES}
+          value={open.custom ? undefined : (open.field ?? LEAVE_OUT)}
+          onChange={(value) => onAnswer(open.key, value)}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

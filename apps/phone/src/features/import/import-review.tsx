@@ -1,0 +1,91 @@
+import { applyImport } from '@stockbook/device/import/apply-import';
+import type { ImportPlan } from '@stockbook/device/import/plan-import';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useDevice } from '@/services/device';
+import { goHome } from '@/services/navigation';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+import { type ChosenFile, rememberAnswers } from './chosen-file';
+import { ColumnList } from './column-list';
+import { PlanSummary } from './plan-summary';
+import { QuestionField } from './question-field';
+import { RowNotes } from './row-notes';
+import { useImportPreview } from './use-import-preview';
+import { problemsIn, Verdict } from './verdict';
+
+export function ImportReview({
+  file,
+  onClose,
+}: {
+  file: ChosenFile;
+  onClose: () => void;
+}): ReactElement {
+  const device = useDevice();
+  const [answers, setAnswers] = useState(file.remembered);
+  const [progress, setProgress] = useState(0);
+  const { data: preview, error, isFetching } = useImportPreview(file, answers, setProgress);
+  const importing = useMutation({
+    async mutationFn(plan: ImportPlan) {
+      await rememberAnswers(device, plan.farmId, file, answers);
+      const { recordCount } = await applyImport(device, plan, file.name, setProgress);
+      toast(`Imported ${device.format.counted(recordCount, 'record')}`);
+    },
+    gcTime: 0,
+  });
+  const answer = (key: string, value: string): void => setAnswers({ ...answers, [key]: value });
+
+  const footer = (plan: ImportPlan | undefined): ReactElement => {
+    if (importing.isPending) return <ProgressBar label="Importing" fraction={progress} />;
+    if (isFetching) return <ProgressBar label="Checking the file" fraction={progress} />;
+    if (!plan?.records.length || plan.problems.length > 0) {
+      return <Button variant="secondary" label="Choose another file" onPress={onClose} />;
+    }
+    const label = `Import ${device.format.counted(plan.records.length, 'record')}`;
+    return <Button label={label} onPress={() => importing.mutate(plan, { onSuccess: goHome })} />;
+  };
+
+  const failure = importing.error ?? error;
+  return (
+    <Screen
+      title="Check the import"
+      subtitle={file.name}
+      back={onClose}
+      footer={footer(preview?.plan)}
+    >
+      <Block>
+        {failure ? (
+          <Banner status="error" message={errorMessage(failure)} />
+        ) : (
+          preview && <Verdict preview={preview} />
+        )}
+      </Block>
+      {preview && (
+        <>
+          {preview.questions.length > 0 && (
+            <Section padded>
+              {preview.questions.map((question) => (
+                <QuestionField
+                  key={question.key}
+                  question={question}
+                  value={answers[question.key]}
+                  onChange={(value) => answer(question.key, value)}
+                />
+              ))}
+            </Section>
+          )}
+          <RowNotes title="Problems" notes={problemsIn(preview)} />
+          {preview.plan?.problems.length === 0 && <PlanSummary plan={preview.plan} />}
+          <RowNotes title="Left out" notes={preview.read?.leftOut ?? []} />
+          <ColumnList columns={preview.columns} onAnswer={answer} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { importTemplate } from '@stockbook/files/records-sheet/template';
+import { useMutation } from '@tanstack/react-query';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import type { ReactElement } from 'react';
+import { shareFile } from '@/platform/share-file';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { openChosenFile } from './chosen-file';
+import { ImportReview } from './import-review';
+import { PastImports } from './past-imports';
+
+export function ImportScreen(): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const opening = useMutation({
+    mutationFn: (asset: DocumentPickerAsset) => openChosenFile(device, farmId, asset),
+    gcTime: 0,
+  });
+  if (opening.data) return <ImportReview file={opening.data} onClose={opening.reset} />;
+
+  // Any type, since phones give a CSV many different ones.
+  const choose = async (): Promise<void> => {
+    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (asset) opening.mutate(asset);
+  };
+  const shareTemplate = (): Promise<void> =>
+    shareFile({
+      name: 'Stock Book template.csv',
+      bytes: new TextEncoder().encode(importTemplate(setup.farm.weightUnit)),
+      mimeType: 'text/csv',
+    });
+
+  return (
+    <Screen
+      title="Import"
+      subtitle={setup.farm.name}
+      footer={
+        <Button
+          label="Choose a file"
+          icon="folder-open-outline"
+          busy={opening.isPending}
+          onPress={choose}
+        />
+      }
+    >
+      <Block>
+        {opening.isError && (
+          <Banner
+            status="error"
+            title={opening.variables.name}
+            message={errorMessage(opening.error)}
+          />
+        )}
+        <Text>
+          Bring in a CSV or Excel file. You see what it will add before anything is saved.
+        </Text>
+      </Block>
+      <Section>
+        <Row
+          icon="table"
+          title="Your old spreadsheet"
+          detail="A row for each purchase, sale, birth, death or move. Your own headings are fine."
+        />
+        <Row
+          icon="scale"
+          title="The scale’s file"
+          detail="A row for each animal, with its tag and weight. Each day becomes one weighing."
+        />
+      </Section>
+      <Block>
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label="Get a template"
+          onPress={shareTemplate}
+        />
+      </Block>
+      <PastImports />
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  type PastImport,
+  readPastImports,
+  undoImport,
+} from '@stockbook/device/import/apply-import';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { errorMessage } from '@/ui/error-message';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+
+export function PastImports(): ReactNode {
+  const device = useDevice();
+  const { format } = device;
+  const { farmId } = useFarm();
+  const { data: imports = [] } = useFarmQuery(['imports'], readPastImports);
+  const [progress, setProgress] = useState(0);
+  const undoing = useMutation({
+    mutationFn: (id: string) => undoImport(device, farmId, id, setProgress),
+    onSuccess: () => toast('Import undone'),
+  });
+  if (imports.length === 0) return null;
+
+  const undo = async ({ id, fileName, recordCount }: PastImport): Promise<void> => {
+    const message = `This deletes ${format.counted(recordCount, 'record')} from ${fileName}, with any changes made to them since.`;
+    if (
+      await confirm({
+        title: 'Undo this import?',
+        message,
+        action: 'Undo import',
+        destructive: true,
+      })
+    ) {
+      undoing.mutate(id);
+    }
+  };
+
+  return (
+    <>
+      <Section title="Imported on this phone">
+        {imports.map((each) => (
+          <Row
+            key={each.id}
+            title={each.fileName}
+            detail={`${format.counted(each.recordCount, 'record')} · ${format.moment(each.at)}`}
+            trailing={
+              <Button
+                variant="quiet"
+                label="Undo"
+                spokenLabel={`Undo ${each.fileName}`}
+                disabled={undoing.isPending}
+                onPress={() => undo(each)}
+              />
+            }
+          />
+        ))}
+      </Section>
+      <Block>
+        {undoing.isPending && <ProgressBar label="Undoing the import" fraction={progress} />}
+        {undoing.isError && <Banner status="error" message={errorMessage(undoing.error)} />}
+      </Block>
+    </>
+  );
+}

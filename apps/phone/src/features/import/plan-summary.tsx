@@ -1,0 +1,80 @@
+import type { ImportPlan } from '@stockbook/device/import/plan-import';
+import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
+import { unitOf } from '@stockbook/domain/model/stock-type';
+import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import { KINDS } from '@stockbook/domain/records/kinds';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import type { Format } from '@stockbook/domain/values/format';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import { memo, type ReactNode } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { KIND_ICONS } from '../records/kind-icons';
+
+const NEW_NAMES = [
+  ['stockTypes', 'Stock types'],
+  ['locations', 'Locations'],
+  ['contacts', 'Contacts'],
+] as const;
+
+/** The dates and the money show at a glance whether the file was read as it was meant. */
+function describe(records: readonly StockRecord[], currency: string, format: Format): string {
+  const days = [...new Set(records.map(({ date }) => date))].sort();
+  const ends = days.filter((_, at) => at === 0 || at === days.length - 1);
+  const grossCents = sumOf(records, (record) => tradeAmounts(record).grossCents);
+  const span = ends.map((day) => format.day(day)).join(' to ');
+  return grossCents > 0 ? `${span}\n${format.money(grossCents, currency)}` : span;
+}
+
+export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
+  const format = useFormat();
+  const { setup } = useFarm();
+  if (plan.records.length === 0) return null;
+  const byKind = groupBy(plan.records, ({ kind }) => kind);
+  const created = NEW_NAMES.flatMap(([table, title]) => {
+    const added = plan.setupChanges[table].filter(
+      ({ id }) => !setup[table].some((row) => row.id === id),
+    );
+    return added.length > 0 ? { title, detail: added.map(({ name }) => name).join(' · ') } : [];
+  });
+
+  return (
+    <>
+      <Section title="New records">
+        {RECORD_KINDS.map((kind) => {
+          const records = byKind.get(kind);
+          return (
+            records && (
+              <Row
+                key={kind}
+                icon={KIND_ICONS[kind]}
+                title={KINDS[kind].label}
+                detail={describe(records, setup.farm.currency, format)}
+                figure={format.count(records.length)}
+              />
+            )
+          );
+        })}
+      </Section>
+      <Section title="On hand afterwards">
+        {plan.onHand.map(({ stockType, quantityMilli }) => (
+          <Row
+            key={stockType.id}
+            title={stockType.name}
+            figure={format.quantity(quantityMilli)}
+            unit={unitOf(stockType)}
+          />
+        ))}
+      </Section>
+      {created.length > 0 && (
+        <Section title="New to the farm">
+          {created.map((row) => (
+            <Row key={row.title} {...row} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,34 @@
+import type { RowNote } from '@stockbook/domain/import/imported-row';
+import { type ReactNode, useState } from 'react';
+import { useFormat } from '@/services/device';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+
+const FIRST_SHOWN = 10;
+const MORE_SHOWN = 100;
+
+export function RowNotes({
+  title,
+  notes,
+}: {
+  title: string;
+  notes: readonly RowNote[];
+}): ReactNode {
+  const format = useFormat();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (notes.length === 0) return null;
+  return (
+    <Section title={title}>
+      {notes.slice(0, shown).map(({ row, message }) => (
+        <Row key={`${row} ${message}`} title={`Row ${row}`} detail={message} />
+      ))}
+      {notes.length > shown && (
+        <Row
+          title={`${format.count(notes.length - shown)} more`}
+          colour="green"
+          onPress={() => setShown(shown + MORE_SHOWN)}
+        />
+      )}
+    </Section>
+  );
+}

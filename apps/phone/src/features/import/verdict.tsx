@@ -1,0 +1,52 @@
+import type { RowNote } from '@stockbook/domain/import/imported-row';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { Banner } from '@/ui/banner';
+import type { ImportPreview } from './use-import-preview';
+
+export function problemsIn({ plan, read }: ImportPreview): RowNote[] {
+  return plan?.problems ?? read?.problems ?? [];
+}
+
+/** Where the import stands, and what to do next. */
+export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
+  const format = useFormat();
+  const { missing, plan, columns } = preview;
+  const problems = problemsIn(preview).length;
+  if (missing)
+    return <Banner status="attention" title={missing} message="Choose it under Columns, below." />;
+  if (problems > 0) {
+    const message =
+      'Nothing is imported until every row is right. Correct the file and choose it again.';
+    return (
+      <Banner
+        status="error"
+        title={`${format.counted(problems, 'row')} to correct`}
+        message={message}
+      />
+    );
+  }
+  if (!plan)
+    return (
+      <Banner
+        status="attention"
+        message="Answer what the file leaves open to see what it will add."
+      />
+    );
+
+  const unread = columns
+    .filter(({ field, custom }) => !field && !custom)
+    .map(({ header }) => header);
+  const remarks = [
+    plan.skipped > 0 &&
+      `The farm already has ${format.counted(plan.skipped, 'record')} of this file.`,
+    unread.length > 0 && `Columns left out: ${unread.join(', ')}.`,
+  ].filter(Boolean);
+  if (plan.records.length === 0) {
+    return (
+      <Banner title="Nothing to add" message={remarks.join(' ') || 'No row holds a record.'} />
+    );
+  }
+  const message = [...remarks, 'You can undo it afterwards.'].join(' ');
+  return <Banner status="good" title="Ready to import" message={message} />;
+}
