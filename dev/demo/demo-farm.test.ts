@@ -1,4 +1,7 @@
+import { readFarm } from '@stockbook/device/device';
+import { stockAsAt } from '@stockbook/device/ledger/source';
 import { listRecords } from '@stockbook/device/records/list-records';
+import { readTable } from '@stockbook/device/store/rows';
 import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import { daysBetween } from '@stockbook/domain/values/day';
 import { expect, test } from 'vitest';
@@ -19,4 +22,9 @@ test.each(['2027-06-30', '2027-07-01'])('the demo farm is whole on %s', async (t
   expect(summary.head).toBeLessThan(2800);
   expect(summary.unreconciled).toBeGreaterThan(1);
   expect(summary.unreconciled).toBeLessThan(10);
+
+  const attachments = await readFarm(device, farmId, (farm) => readTable(farm, 'attachments'));
+  expect(new Set(attachments.map(({ kind }) => kind)).size).toBe(5);
+  const { stockTypes } = await stockAsAt(device, farmId, today);
+  expect(stockTypes.filter(({ withheld }) => withheld)).toHaveLength(1);
 });

@@ -1,12 +1,14 @@
 import type { Device } from '@stockbook/device/device';
 import { addDays, addMonths } from '@stockbook/domain/values/day';
 import { CATTLE_YEAR } from './cattle-year';
+import { addDemoAttachments } from './demo-attachments';
 import { type DemoFarm, setUpDemoFarm } from './demo-setup';
 import { averaging, Diary } from './diary';
+import { HEALTH_YEAR } from './health-year';
 import { SHEEP_YEAR } from './sheep-year';
 import { SUPPLIES_YEAR } from './supplies-year';
 
-const JOBS = [...SHEEP_YEAR, ...CATTLE_YEAR, ...SUPPLIES_YEAR];
+const JOBS = [...SHEEP_YEAR, ...CATTLE_YEAR, ...SUPPLIES_YEAR, ...HEALTH_YEAR];
 
 async function openBooks(diary: Diary): Promise<void> {
   for (const [head, stock, at, ageMonths, kg] of [
@@ -38,5 +40,6 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
     for (const { days, work } of JOBS) if (days.includes(dayOfYear)) await work(diary);
     if (dayOfYear === '06-30') diary.season += 1;
   }
+  await addDemoAttachments(device, farm);
   return farm;
 }

@@ -1,3 +1,4 @@
+import { addTreatment, type HealthInput } from '@stockbook/device/attachments/save-treatment';
 import type { Device } from '@stockbook/device/device';
 import { addRecord } from '@stockbook/device/records/save-record';
 import type { RecordInput, RecordKind } from '@stockbook/domain/model/record';
@@ -127,6 +128,13 @@ export class Diary {
       const weight = averaging(this.about(kg, 0.015));
       await this.record('weighing', Math.min(quantity, 120), stock, { at, ...weight, ...extras });
     }
+  }
+
+  async treat(stock: StockName, health: Omit<HealthInput, 'date'>): Promise<void> {
+    const { device, farm, date } = this;
+    const parent = { parentType: 'stockType', parentId: farm.stockTypes[stock] } as const;
+    const batch = `B${date.slice(2, 4)}${health.product.length * 17}`;
+    await addTreatment(device, farm.farmId, parent, { ...health, date, batch });
   }
 
   lose(head: number, stock: StockName, cause: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { eachMonth, type Job, on } from './calendar';
 import type { Diary } from './diary';
+import { ORAL_DRENCH } from './health-year';
 
 const TANK_LITRES = 1200;
 const DRUM_LITRES = 20;
@@ -24,6 +25,7 @@ async function drench(diary: Diary, stock: 'Lambs' | 'Hoggets', doseMl: number):
     });
   }
   await diary.record('used', litres, 'Drench', { notes: `${stock}, ${doseMl} mL each` });
+  await diary.treat(stock, { ...ORAL_DRENCH, dose: `${doseMl} mL` });
 }
 
 export const SUPPLIES_YEAR: Job[] = [
@@ -40,7 +42,7 @@ export const SUPPLIES_YEAR: Job[] = [
     diary.record('used', diary.roughly(1100, 0.3) / 2, 'Diesel', { notes: 'Tractor and ute' }),
   ),
   on(eachMonth([27]), fillTank),
-  on('12-09 01-08 02-04 03-05', (diary) => drench(diary, 'Lambs', 7)),
+  on('12-20 01-08 01-30 03-21', (diary) => drench(diary, 'Lambs', 7)),
   on('09-08 05-20', (diary) => drench(diary, 'Hoggets', 10)),
   on('06-30', (diary) =>
     diary.record('count', diary.total('Diesel') - diary.roughly(50, 0.5) / 2, 'Diesel', {
