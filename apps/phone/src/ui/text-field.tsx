@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, useFieldStyles } from './field';
 import { Icon, type IconName } from './icon';
@@ -13,6 +13,8 @@ export interface TextFieldProps
   /** Before and after the value, inside the box: "$", "kg". */
   prefix?: string;
   unit?: string;
+  /** An icon button at the end of the box. */
+  trailing?: ReactNode;
   /** A quiet button at the end of the box. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -29,6 +31,7 @@ export function TextField(props: TextFieldProps): ReactElement {
     icon,
     prefix,
     unit,
+    trailing,
     trailing,
     ...input
   } = props;
@@ -67,6 +70,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           style={[styles.input, input.multiline && styles.lines, { color: colours.ink }]}
         />
         {unit ? <Text colour="muted">{unit}</Text> : null}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {trailing}
       </View>
     </Field>
@@ -100,5 +104,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  trailing: { marginRight: -8 },
   lines: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
 });

@@ -2,6 +2,8 @@ import * as auth from '@stockbook/protocol/auth';
 import { refreshSubscription } from '@stockbook/protocol/billing';
 import { type Client, createClient, type Fetch } from '@stockbook/protocol/client';
 import { v5 as uuidV5 } from 'uuid';
+import type { Device } from '../device';
+import { removeFarm } from '../setup/farms';
 import { accountTokens } from './account-tokens';
 import type { Secrets } from './secrets';
 import { StoredSession } from './stored-session';
@@ -96,14 +98,14 @@ export async function setPassword(
   await remember(session, accountId, profile);
 }
 
-/** `eraseLocalData` runs once the server has deleted its side. */
+/** The phone's copy goes only once the server has deleted its own. */
 export async function deleteAccount(
   session: Session,
   accountId: string,
+  device: Device,
   code: string,
-  eraseLocalData: () => Promise<void>,
 ): Promise<void> {
   await session.apiFor(accountId).call(auth.deleteAccount, { body: { code } });
-  await eraseLocalData();
+  for (const { farm } of device.workingSet.farms()) await removeFarm(device, farm.id);
   await forget(session, accountId);
 }
