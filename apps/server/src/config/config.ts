@@ -43,7 +43,7 @@ const publicUrl = type(ORIGIN)
 
 const origins = type('string')
   .pipe((list) => list.split(/[\s,]+/))
-  .to(type(ORIGIN).array())
+  .narrow((list) => list.every((address) => ORIGIN.test(address)))
   .pipe.try((list) => list.map(originOf))
   .message('a list like https://app.example.com, with commas between');
 

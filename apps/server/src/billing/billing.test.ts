@@ -1,0 +1,149 @@
+import { deleteAccount, getProfile, sendConfirmationCode } from '@stockbook/protocol/auth';
+import * as billing from '@stockbook/protocol/billing';
+import Stripe from 'stripe';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { startStripeStandIn } from '../../../../test/support/stripe-stand-in';
+import { createAccount, startTestServer } from '../../../../test/support/test-server';
+import { createLogger } from '../log/logger';
+import { isSubscribed } from './gate';
+import { stripeProvider } from './stripe-provider';
+
+const SETTINGS = { secretKey: 'sk_test_fake', webhookSecret: 'whsec_fake', priceId: 'price_1' };
+const PERIOD_END = 1_900_000_000;
+let stripe, server, account, customer;
+
+beforeAll(async () => {
+  stripe = await startStripeStandIn();
+  const log = createLogger({ level: 'silent' });
+  server = await startTestServer({
+    log,
+    billing: stripeProvider({ ...SETTINGS, address: stripe.address }, log),
+  });
+});
+afterAll(() => server.close().then(stripe.close));
+beforeEach(async () => {
+  stripe.state.down = false;
+  account = await createAccount(server);
+  await checkOut();
+  customer = stripe.state.sessions.at(-1).customer;
+});
+
+const checkOut = (returnTo = 'app') =>
+  account.client.call(billing.createCheckout, { body: { returnTo } });
+const stored = async () => (await account.client.call(getProfile, {})).subscription;
+
+function stripeHolds(...subscriptions) {
+  const items = { data: [{ current_period_end: PERIOD_END }] };
+  stripe.state.subscriptions = subscriptions.map((fields) => ({ customer, items, ...fields }));
+}
+
+async function sendEvent(change, status, { alter = (body) => body, ...signing } = {}) {
+  const type = `customer.subscription.${change}`;
+  const payload = JSON.stringify(
+    { object: 'event', type, data: { object: { customer, status } } },
+    null,
+    2,
+  );
+  const signature = Stripe.webhooks.generateTestHeaderString({
+    payload,
+    secret: SETTINGS.webhookSecret,
+    ...signing,
+  });
+  const response = await fetch(`${server.url}/webhooks/billing`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json; charset=utf-8', 'stripe-signature': signature },
+    body: alter(payload),
+  });
+  return response.status;
+}
+
+test('checkout sells the configured price to one customer, one page at a time', async () => {
+  await checkOut('website');
+  expect(stripe.state.customers.get(customer)).toEqual({
+    email: account.email,
+    'metadata[userId]': account.id,
+  });
+  expect(stripe.state.sessions.slice(-2)).toMatchObject([
+    { customer, status: 'expired', success_url: `${server.url}/checkout/done` },
+    { customer, status: 'open', mode: 'subscription', 'line_items[0][price]': 'price_1' },
+  ]);
+  expect(await account.client.call(billing.getPlan, {})).toEqual({
+    name: 'Stock Book Plus',
+    amountMinor: 1500,
+    currency: 'NZD',
+    interval: 'month',
+    intervalCount: 1,
+  });
+});
+
+test.each([
+  ['active', 'active'],
+  ['trialing', 'active'],
+  ['past_due', 'past_due'],
+  ['unpaid', 'past_due'],
+  ['canceled', 'canceled'],
+  ['paused', 'canceled'],
+  ['incomplete', 'none'],
+  ['something_new', 'none'],
+])("Stripe's %s is our %s", async (theirs, ours) => {
+  stripeHolds({ status: theirs });
+  expect(await sendEvent('updated', theirs)).toBe(204);
+  expect((await stored()).status).toBe(ours);
+  expect(await isSubscribed(server.parts, account.id)).toBe(ours === 'active');
+  expect(await isSubscribed({ ...server.parts, billing: 'none' }, account.id)).toBe(true);
+});
+
+test('events that repeat or come out of order leave the true status', async () => {
+  stripeHolds({ status: 'canceled' });
+  await sendEvent('deleted', 'canceled');
+  await Promise.all([sendEvent('created', 'active'), sendEvent('created', 'active')]);
+  expect((await stored()).status).toBe('canceled');
+
+  stripeHolds({ status: 'canceled' }, { status: 'active', cancel_at_period_end: true });
+  await sendEvent('deleted', 'canceled');
+  expect(await stored()).toEqual({
+    billing: true,
+    status: 'active',
+    currentPeriodEnd: PERIOD_END * 1000,
+    endsAtPeriodEnd: true,
+  });
+});
+
+test.each([
+  ['another secret', { secret: 'whsec_other' }],
+  ['a changed body', { alter: (body) => `${body} ` }],
+  ['an old signature', { timestamp: Math.floor(Date.now() / 1000) - 301 }],
+])('an event with %s is refused', async (_, fault) => {
+  stripeHolds({ status: 'active' });
+  expect(await sendEvent('created', 'active', fault)).toBe(400);
+  expect((await stored()).status).toBe('none');
+});
+
+test('someone back from paying is subscribed before any event, and cannot pay twice', async () => {
+  stripeHolds({ status: 'active' });
+  expect((await account.client.call(billing.refreshSubscription, {})).status).toBe('active');
+  await expect(checkOut()).rejects.toMatchObject({ code: 'conflict' });
+  expect(
+    await account.client.call(billing.manageSubscription, { body: { returnTo: 'app' } }),
+  ).toEqual({
+    url: `https://billing.example.com/${customer}`,
+  });
+});
+
+test('an account is deleted only once its subscription is cancelled', async () => {
+  async function remove() {
+    await account.client.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
+    await account.client.call(deleteAccount, {
+      body: { code: server.mailer.lastCode(account.email) },
+    });
+  }
+  stripe.state.down = true;
+  expect(await sendEvent('updated', 'active')).toBe(503);
+  await expect(remove()).rejects.toThrow('The payment service cannot be reached.');
+
+  stripe.state.down = false;
+  await remove();
+  expect(stripe.state.customers.has(customer)).toBe(false);
+  await expect(stored()).rejects.toMatchObject({ code: 'unauthorized' });
+  expect(await sendEvent('deleted', 'canceled')).toBe(204);
+});
