@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, useFieldStyles } from './field';
 import { Icon, type IconName } from './icon';
