@@ -1,0 +1,124 @@
+import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { listRecords } from '@stockbook/device/records/list-records';
+import { editFarm } from '@stockbook/device/setup/farms';
+import { addNamed } from '@stockbook/device/setup/named-rows';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { testFarm } from '../../../../../test/support/test-farm';
+import { answer, fill, press, renderApp, toasts } from '../../../test/render-app';
+
+async function farmWithEwes() {
+  const farm = await testFarm();
+  await farm.record('2025-03-01', 'opening', 100);
+  const records = async () => (await listRecords(farm.device, farm.farmId)).records;
+  return { ...farm, records };
+}
+
+/** Gives the number of taps. Typing in a field takes one, unless the form opens in that field. */
+async function tapThrough(...steps) {
+  let taps = 0;
+  for (const step of steps) {
+    if (Array.isArray(step)) {
+      if (!(await screen.findByLabelText(step[0])).props.autoFocus) taps += 1;
+      await fill(...step);
+    } else {
+      taps += 1;
+      await press(step);
+    }
+  }
+  return taps;
+}
+
+test('from Home, a birth or death takes 4 taps at most, a transfer 6 and a sale 8', async () => {
+  const farm = await farmWithEwes();
+  const works = await addNamed(farm.device, farm.farmId, 'contacts', {
+    name: 'Valley Meats',
+    role: 'buyer',
+  });
+  const app = await renderApp({ device: farm.device });
+
+  expect(await tapThrough('Record', 'Birth', ['Head', '3'], 'Save')).toBeLessThanOrEqual(4);
+  expect(await tapThrough('Record', 'Death', ['Head', '1'], 'Weather', 'Save')).toBeLessThanOrEqual(
+    4,
+  );
+  expect(
+    await tapThrough('Record', 'Transfer', ['Head', '40'], /^To:/, /^South/, 'Save'),
+  ).toBeLessThanOrEqual(6);
+  const docket = [['Price per head', '142,5'], /^Sold to:/, 'Valley Meats', ['Reference', 'WB-1']];
+  expect(await tapThrough('Record', 'Sale', ['Head', '10'], ...docket, 'Save')).toBeLessThanOrEqual(
+    8,
+  );
+
+  expect(await screen.findByLabelText('92 head on hand')).toBeVisible();
+  expect(app.pathname()).toBe('/');
+  expect(toasts().at(-1)).toBe('Saved: Sold 10 Ewes');
+  expect(await farm.records()).toMatchObject([
+    { kind: 'sale', locationId: farm.south, pricePerHeadE4: 1_425_000, contactId: works.id },
+    { kind: 'transfer', locationId: farm.north, toLocationId: farm.south },
+    { kind: 'death', cause: 'Weather' },
+    { kind: 'birth', date: farm.device.today() },
+    { kind: 'opening' },
+  ]);
+});
+
+test('a full disk says so and keeps the form, and a double tap then saves once', async () => {
+  const farm = await farmWithEwes();
+  const limitPages = (pages) =>
+    farm.device.store.read((sql) => sql.exec(`PRAGMA max_page_count = ${pages}`));
+  await renderApp({ device: farm.device, path: '/records/new?kind=birth' });
+  await limitPages(1);
+  await fill('Head', '7');
+  await press(/notes$/);
+  await fill('Notes', 'ō'.repeat(4000));
+  await press('Save');
+  expect(await screen.findByText(/^Not saved: this phone’s storage is full/)).toBeVisible();
+  expect(toasts()).toEqual([]);
+  expect(await farm.records()).toHaveLength(1);
+  expect(screen.getByLabelText('Head')).toHaveDisplayValue('7');
+
+  await limitPages(100_000);
+  const save = screen.getByRole('button', { name: 'Save and add another' });
+  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  expect(toasts()).toEqual(['Saved: 7 Ewes born']);
+  expect(await farm.records()).toHaveLength(2);
+  expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
+});
+
+test('a count shows what is missing, and a sale that day is asked about the count and the withholding', async () => {
+  const farm = await farmWithEwes();
+  const treatment = { date: '2025-03-01', product: 'Long drench', withholdDays: 3650 };
+  await addTreatment(
+    farm.device,
+    farm.farmId,
+    { parentType: 'location', parentId: farm.north },
+    treatment,
+  );
+  await renderApp({ device: farm.device, path: '/records/new?kind=count' });
+  await fill('Head counted', '93');
+  expect(await screen.findByText('7 missing')).toBeVisible();
+  await tapThrough('Save', 'Record', 'Sale', ['Head', '4'], 'Save');
+
+  await answer('Before the count');
+  expect((await answer('Go back')).message).toMatch('Long drench: clear on 28 Feb 2035');
+  expect(await farm.records()).toHaveLength(2);
+  await press('Save');
+  await answer('Before the count');
+  await answer('Sell anyway');
+  expect(await screen.findByLabelText('93 head on hand')).toBeVisible();
+  expect((await farm.records()).map(({ kind }) => kind)).toEqual(['count', 'sale', 'opening']);
+});
+
+test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', async () => {
+  const { device, farmId } = await farmWithEwes();
+  await editFarm(device, farmId, { weightUnit: 'lb' });
+  const app = await renderApp({ device, path: '/records/new?kind=purchase' });
+  await tapThrough(['Head', '144'], 'Per lb', 'Each 100 lb', ['Price per 100 lb', '248.50']);
+  app.close();
+
+  await renderApp({ device, path: '/record' });
+  await tapThrough('Purchase, draft', ['Average weight', '845']);
+  expect(screen.getByLabelText('Total: $302,374.80')).toBeVisible();
+  await tapThrough('Add a fee', 'Freight', ['Freight, how much', '625.20']);
+  expect(screen.getByLabelText('Net: $303,000.00')).toBeVisible();
+  await press('Start again');
+  expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
+});
