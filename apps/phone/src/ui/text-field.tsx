@@ -13,9 +13,7 @@ export interface TextFieldProps
   /** Before and after the value, inside the box: "$", "kg". */
   prefix?: string;
   unit?: string;
-  /** An icon button at the end of the box. */
-  trailing?: ReactNode;
-  /** A quiet button at the end of the box. */
+  /** An icon button or a quiet button at the end of the box. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -31,7 +29,6 @@ export function TextField(props: TextFieldProps): ReactElement {
     icon,
     prefix,
     unit,
-    trailing,
     trailing,
     ...input
   } = props;
@@ -71,7 +68,6 @@ export function TextField(props: TextFieldProps): ReactElement {
         />
         {unit ? <Text colour="muted">{unit}</Text> : null}
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-        {trailing}
       </View>
     </Field>
   );

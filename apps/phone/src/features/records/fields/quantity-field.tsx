@@ -1,7 +1,6 @@
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/ui/button';
 import { FormNumber } from '@/ui/form';
 import { typedFigure } from '../form/record-values';
@@ -30,12 +29,9 @@ export function QuantityField({ form }: FormProps): ReactElement {
             variant="quiet"
             label={`All ${format.quantity(onHandMilli)}`}
             onPress={takeAll}
-            style={styles.all}
           />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ all: { marginRight: -8 } });
