@@ -1,8 +1,9 @@
 import { signOutEverywhere, signOutHere } from '@stockbook/device/account/session';
-import { COUNT_CAP } from '@stockbook/device/store/farm-summary';
 import { type Device, readFarm } from '@stockbook/device/device';
 import { describeWaiting, readWaitingMedia } from '@stockbook/device/media/waiting-media';
+import { plural } from '@stockbook/domain/values/format';
 import { useDevice } from '@/services/device';
+import { cappedCount } from '@/ui/capped-count';
 import { confirm } from '@/ui/confirm';
 import { useAccount, useSession } from './session-context';
 
@@ -13,10 +14,9 @@ async function describeUnsent(device: Device): Promise<string> {
   const media = await Promise.all(
     farms.map(({ farm }) => readFarm(device, farm.id, readWaitingMedia)),
   );
-  const count = changes < COUNT_CAP ? changes : `${COUNT_CAP - 1}+`;
   return [
-    changes > 0 && `${count} ${changes === 1 ? 'change' : 'changes'}`,
-    media.flat().length > 0 && describeWaiting(media.flat()),
+    changes > 0 && `${cappedCount(changes, device.format)} ${plural(changes, 'change')}`,
+    describeWaiting(media.flat()),
   ]
     .filter(Boolean)
     .join(', ');
