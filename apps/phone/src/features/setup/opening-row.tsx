@@ -35,7 +35,7 @@ export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElemen
   const addPlace = async (placeName: string): Promise<string> =>
     (await addNamed(device, farmId, 'locations', { name: placeName })).id;
   return (
-    <View role="group" aria-label={name} style={styles.row}>
+    <View style={styles.row}>
       <Columns>
         <Text variant="label" style={styles.name}>
           {name}

@@ -1,0 +1,28 @@
+/** Packages that ship only as ES modules, or as source. */
+const TO_TRANSFORM = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify',
+  '@?ark',
+  'tinybase',
+  'uuid',
+  'burnt',
+  'country-to-currency',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TO_TRANSFORM.join('|')})`,
+    '/@react-native/babel-preset/',
+  ],
+});
+
+// The first test also pays for compiling the app.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };

@@ -1,0 +1,20 @@
+import { configure } from '@testing-library/react-native';
+import { Alert } from 'react-native';
+
+// Each of these is native code, which Jest cannot load.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+// FlashList draws what fits its measured size, and nothing is measured here.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
+});
