@@ -1,14 +1,12 @@
 import { readFarm } from '@stockbook/device/device';
 import { readPastImports, undoImport } from '@stockbook/device/import/apply-import';
 import { editRecord } from '@stockbook/device/records/save-record';
-import { readSetup, readTable } from '@stockbook/device/store/rows';
-import { compareEntries } from '@stockbook/domain/ledger/entry';
-import { recordsSheetColumns } from '@stockbook/files/records-sheet/write';
+import { readTable } from '@stockbook/device/store/rows';
 import { importTemplate } from '@stockbook/files/records-sheet/template';
 import fc from 'fast-check';
-import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { generateFarm } from '../../bench/farm/generate';
+import { recordsSheetOf } from '../../bench/farm/records-sheet';
 import { openNodeDevice } from '../../dev/node-device/node-device';
 import { farmFigures } from '../../dev/replay/figures';
 import { importFile } from '../../dev/replay/import-file';
@@ -20,20 +18,11 @@ const HEAD = 'Date,Kind,Stock type,Quantity,Location,To location';
 const recordsOf = ({ device, farmId }) =>
   readFarm(device, farmId, (farm) => readTable(farm, 'transactions'));
 
-async function exported({ device, farmId }) {
-  const columns = recordsSheetColumns(await readFarm(device, farmId, readSetup));
-  const records = (await recordsOf({ device, farmId })).sort(compareEntries);
-  const rows = records.map((record) => columns.map(({ value }) => value(record)));
-  return Buffer.from(
-    Papa.unparse([columns.map(({ header }) => header), ...rows], { escapeFormulae: true }),
-  );
-}
-
 test('a farm exported and imported gives the same reports, and adds nothing to itself', async () => {
   const property = fc.asyncProperty(fc.nat(), async (seed) => {
     const device = await openNodeDevice();
     const farmId = await generateFarm(device, 400, seed);
-    const file = await exported({ device, farmId });
+    const file = await recordsSheetOf(device, farmId);
     const copy = await importingFarm();
     await copy.add(file);
     const range = { from: '2020-01-01', to: device.today() };
@@ -56,7 +45,7 @@ test('an exported row keeps its text, takes a new id, and is known again after a
   await first.add(
     'Date,Kind,Class,Head,Notes,Breed (custom)\n2026-01-05,birth,Lambs,2,=twins,Romney',
   );
-  const file = await exported(first);
+  const file = await recordsSheetOf(first.device, first.farmId);
   await second.add(file);
   const [[original], [copy]] = [await recordsOf(first), await recordsOf(second)];
   expect(copy.id).not.toBe(original.id);

@@ -68,11 +68,13 @@ export function ImportScreen(): ReactElement {
           icon="table"
           title="Your old spreadsheet"
           detail="A row for each purchase, sale, birth, death or move. Your own headings are fine."
+          onPress={choose}
         />
         <Row
           icon="scale"
           title="The scale’s file"
           detail="A row for each animal, with its tag and weight. Each day becomes one weighing."
+          onPress={choose}
         />
       </Section>
       <Block>
