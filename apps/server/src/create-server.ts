@@ -9,6 +9,7 @@ import { serveOpenApi } from './http/openapi';
 import { routeServer } from './http/serve';
 import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
+import { serveSync } from './sync/routes';
 import { serveXero } from './xero/routes';
 import { serveView } from './view/routes';
 
@@ -32,6 +33,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
 
   serveOpenApi(serve, routes);
   serveHealth(feature);
+  serveSync(feature);
   serveMedia(feature);
   serveAuth(feature);
   serveBilling(feature);

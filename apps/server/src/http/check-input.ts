@@ -1,5 +1,5 @@
 import type { StandardSchemaV1 } from '@standard-schema/spec';
-import { schemaProblems } from '@stockbook/domain/values/refusal';
+import { type Problem, schemaProblems } from '@stockbook/domain/values/refusal';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { LIMITS } from '@stockbook/protocol/limits';
 
@@ -14,14 +14,20 @@ export function checkInput(schema: StandardSchemaV1 | undefined, value: unknown)
   if (!result.issues) return result.value;
 
   const problems = schemaProblems(schema, value).slice(0, MOST_PROBLEMS);
-  // Our own messages are whole sentences. The validator's, like "must be a string", need a subject.
-  const sentences = problems.map(({ field, message }) =>
-    message.endsWith('.') ? message : `${field || 'The request'} ${message}.`,
-  );
-  throw new ApiError('invalid', sentences.join(' '), { problems });
+  throw new ApiError('invalid', describeProblems(problems), { problems });
 }
 
-function nestsDeeperThan(levels: number, value: unknown): boolean {
+export function describeProblems(problems: readonly Problem[]): string {
+  // Our own messages are whole sentences. The validator's, like "must be a string", need a subject.
+  const sentences = problems
+    .slice(0, MOST_PROBLEMS)
+    .map(({ field, message }) =>
+      message.endsWith('.') ? message : `${field || 'The request'} ${message}.`,
+    );
+  return sentences.join(' ');
+}
+
+export function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (typeof value !== 'object' || value === null) return false;
   if (levels === 0) return true;
   const children: unknown[] = Array.isArray(value) ? value : Object.values(value);

@@ -18,7 +18,7 @@ export function wholeNumber(least: number, most: number, message: string): Type<
 }
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const storableText = type(/^[^\0\ud800-\udfff]*$/u).configure({
+export const storableText = type(/^[^\0\ud800-\udfff]*$/u).configure({
   message: 'This has a character that cannot be saved.',
 });
 

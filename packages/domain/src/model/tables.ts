@@ -26,3 +26,8 @@ export type TableName = keyof typeof TABLES;
 export type RowOf<Table extends TableName> = (typeof TABLES)[Table]['infer'];
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+/** False for a table that only a newer release knows. */
+export function isTableName(name: string): name is TableName {
+  return (TABLE_NAMES as string[]).includes(name);
+}

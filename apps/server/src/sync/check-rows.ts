@@ -1,0 +1,74 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { Row } from '@stockbook/domain/model/row';
+import { isTableName, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import { storableText } from '@stockbook/domain/model/fields';
+import { shapeProblems } from '@stockbook/domain/records/check-record';
+import { schemaProblems } from '@stockbook/domain/values/refusal';
+import { ApiError } from '@stockbook/protocol/api-error';
+import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
+import type { Batch, RefusedRow } from '@stockbook/protocol/sync/routes';
+import { LAYOUTS } from '../farms/columns';
+import { describeProblems, nestsDeeperThan } from '../http/check-input';
+
+export interface CheckedRows {
+  accepted: Map<TableName, Row[]>;
+  refused: RefusedRow[];
+}
+
+function isStorable(value: unknown): boolean {
+  if (typeof value === 'string') return storableText.allows(value);
+  if (typeof value !== 'object' || value === null) return true;
+  return Object.entries(value).every(([key, each]) => isStorable(key) && isStorable(each));
+}
+
+/** A schema bounds only the fields that it knows, and lets others through at any depth. */
+function hasOpenParts(table: TableName, row: Record<string, unknown>): boolean {
+  const { fields } = LAYOUTS[table];
+  for (const field in row) if (typeof row[field] === 'object' || !fields.has(field)) return true;
+  return false;
+}
+
+function limitProblem(table: TableName, row: Row): string | undefined {
+  // A revision wraps a whole row, which may itself be at the limits.
+  const wrappings = Number(table === 'revisions');
+  if (nestsDeeperThan(SYNC_LIMITS.rowNesting + wrappings, row)) {
+    return `This is nested more than ${SYNC_LIMITS.rowNesting} levels deep.`;
+  }
+  if (JSON.stringify(row).length > SYNC_LIMITS.rowSize * (1 + wrappings)) {
+    return `This is larger than the limit of ${SYNC_LIMITS.rowSize / 1000} kB.`;
+  }
+  return isStorable(row) ? undefined : 'This has a character that cannot be saved.';
+}
+
+/** Why the server will not store this row, if it will not. */
+export function rowProblem(farmId: string, table: TableName, row: unknown): string | undefined {
+  if (!TABLES[table].allows(row)) return describeProblems(schemaProblems(TABLES[table], row));
+  if (table === 'farms' && (row.id !== farmId || row.deletedAt !== undefined)) {
+    return 'A backup cannot delete a farm, or change another.';
+  }
+  const problems = table === 'transactions' ? shapeProblems(row as StockRecord) : [];
+  if (problems.length > 0) return describeProblems(problems);
+  return hasOpenParts(table, row) ? limitProblem(table, row) : undefined;
+}
+
+export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRows {
+  const count = Object.values(rowsByTable).reduce((sum, rows) => sum + rows.length, 0);
+  if (count > SYNC_LIMITS.batchRows) {
+    throw new ApiError('tooLarge', `A batch can have at most ${SYNC_LIMITS.batchRows} rows.`);
+  }
+  const checked: CheckedRows = { accepted: new Map(), refused: [] };
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    const known = isTableName(table);
+    const good = rows.filter((row): row is Row => {
+      const message = known
+        ? rowProblem(farmId, table, row)
+        : 'The server is too old to keep this.';
+      if (message === undefined) return true;
+      const { id } = Object(row) as { id?: unknown };
+      checked.refused.push({ table, id: typeof id === 'string' ? id : '', message });
+      return false;
+    });
+    if (known) checked.accepted.set(table, good);
+  }
+  return checked;
+}

@@ -1,0 +1,86 @@
+import type { Farm } from '@stockbook/domain/model/farm';
+import type { Row } from '@stockbook/domain/model/row';
+import { TABLE_NAMES, type TableName } from '@stockbook/domain/model/tables';
+import { ApiError } from '@stockbook/protocol/api-error';
+import type { Batch, BatchReply } from '@stockbook/protocol/sync/routes';
+import type { Database } from '../db/database';
+import { type FarmWrite, writeFarm } from '../farms/farm-write';
+import type { FarmHooks } from '../farms/hooks';
+import { farmNotFound, readRowsById } from '../farms/read-rows';
+import { insertFarm } from '../farms/write-rows';
+import type { FeatureParts } from '../feature';
+import { type CheckedRows, checkRows, rowProblem } from './check-rows';
+import { latestCursor, requireCursors } from './cursors';
+import { enrolDevice, isEnrolled, passFor } from './devices';
+import { firstChangedDay } from './ledger-change';
+import { type Merged, mergeRows } from './merge-rows';
+
+interface BatchCall {
+  userId: string;
+  farmId: string;
+  body: Batch;
+}
+
+async function createIfNew(db: Database, { userId, farmId, body }: BatchCall): Promise<void> {
+  const problem = rowProblem(farmId, 'farms', body.farm);
+  if (problem) {
+    // Where the farm exists, a bad version of its row is refused like any other.
+    if ((await readRowsById(db, farmId, 'farms', [farmId])).length > 0) return;
+    throw new ApiError('invalid', problem);
+  }
+  const farm = body.farm as Farm;
+  if (!(await insertFarm(db, userId, farm))) return;
+  await writeFarm(db, farmId, (write) => write.put('farms', [farm]));
+  await enrolDevice(db, farmId, body.deviceId);
+}
+
+/** True when it wrote something, and only rows just as they were sent. */
+async function mergeBatch(
+  write: FarmWrite,
+  accepted: CheckedRows['accepted'],
+  hooks: FarmHooks,
+): Promise<boolean> {
+  const written = new Map<TableName, Merged['changes']>();
+  const conflicts: Row[] = [];
+  let asSent = true;
+  // Revisions come last, by when every other table's conflicts are known.
+  for (const table of TABLE_NAMES) {
+    const sent = accepted.get(table) ?? [];
+    const rows = table === 'revisions' ? [...sent, ...conflicts] : sent;
+    if (rows.length === 0) continue;
+    const ids = rows.map(({ id }) => id);
+    const merged = mergeRows(table, await readRowsById(write.db, write.farmId, table, ids), rows);
+    conflicts.push(...merged.conflicts);
+    if (merged.changes.length === 0) continue;
+
+    const changed = merged.changes.map(({ after }) => after);
+    await write.put(table, changed);
+    written.set(table, merged.changes);
+    const untouched = new Set(sent);
+    asSent &&= changed.every((row) => untouched.has(row));
+  }
+  const from = await firstChangedDay(write, written);
+  if (from) for (const tell of hooks.ledgerChanged) await tell(write.db, write.farmId, from);
+  return asSent && written.size > 0;
+}
+
+/** One transaction: the batch is stored whole, but for the rows that it reports as refused. */
+export async function storeBatch(
+  { db, secret, farmHooks }: FeatureParts,
+  call: BatchCall,
+): Promise<BatchReply> {
+  const { userId, farmId, body } = call;
+  const { accepted, refused } = checkRows(farmId, body.rows);
+  const stored = await db.transaction().execute(async (open) => {
+    if (body.farm) await createIfNew(open, call);
+    const storedAsSent = await writeFarm(open, farmId, async (write) => {
+      // Another account may have taken a new farm's id since this call was admitted.
+      if (write.ownerId !== userId) throw farmNotFound();
+      await requireCursors(open, farmId, body.cursors);
+      return mergeBatch(write, accepted, farmHooks);
+    });
+    return { storedAsSent, cursor: await latestCursor(open, farmId) };
+  });
+  const needsPass = !body.pass && (await isEnrolled(db, farmId, body.deviceId));
+  return { ...stored, refused, ...(needsPass && { pass: passFor(secret, farmId, body.deviceId) }) };
+}

@@ -1,0 +1,31 @@
+import { hasCode } from '@stockbook/protocol/api-error';
+import type { Client } from '@stockbook/protocol/client';
+import { deleteBackup, forgetDeletion } from '@stockbook/protocol/sync/routes';
+import type { Device } from '../device';
+import { removeFarm } from '../setup/farms';
+import { inTurn, keepBooks, showOutbox } from './link';
+import { updateBackupHistory } from './runs';
+import { sendEverythingAgain } from './sync-state';
+
+/** Deletes the farm from the server, and only then from this device. */
+export function deleteFarm(device: Device, client: Client, farmId: string): Promise<void> {
+  return inTurn({ device, client, farmId }, async () => {
+    await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
+      if (!hasCode(error, 'farmDeleted')) throw error;
+    });
+    await removeFarm(device, farmId);
+  });
+}
+
+/** For a farm that another device deleted: queues all of this device's copy to go up again. */
+export function keepDeletedFarm(device: Device, client: Client, farmId: string): Promise<void> {
+  const link = { device, client, farmId };
+  return inTurn(link, async () => {
+    await client.call(forgetDeletion, { params: { id: farmId } });
+    await keepBooks(link, async (farm) => {
+      await sendEverythingAgain(farm);
+      await updateBackupHistory(farm, { deletedOnServer: false });
+    });
+    await showOutbox(link);
+  });
+}

@@ -1,0 +1,99 @@
+import type { Row } from '@stockbook/domain/model/row';
+import { isTableName, type RowOf, type TableName } from '@stockbook/domain/model/tables';
+import { accountsFor, resolve } from '@stockbook/protocol/sync/conflict';
+import { cursorsAfter } from '@stockbook/protocol/sync/cursor';
+import { type Page, readPage } from '@stockbook/protocol/sync/page';
+import { fetchChanges, type Sender } from '@stockbook/protocol/sync/routes';
+import equal from 'fast-deep-equal';
+import { readFarm } from '../device';
+import { changeFarm, type FarmChange } from '../farm-change';
+import type { FarmCopy } from '../store/farm-copy';
+import { putRows, readRows } from '../store/rows';
+import { keepBooks, type Link } from './link';
+import type { TableCount } from './outbox';
+import { readSyncState, senderOf, type SyncState, updateSyncState } from './sync-state';
+
+export async function fetchPage(
+  { client, farmId }: Link,
+  sender: Sender,
+  range: { after: number; until?: number },
+): Promise<Page> {
+  const body = { ...senderOf(sender), ...range };
+  return readPage(await client.text(fetchChanges, { params: { farmId }, body }));
+}
+
+/**
+ * An unsent version stays until the server has ruled on it. Whatever it rules is a new change,
+ * so the version that was passed over here comes again if it wins.
+ */
+export function keepUnsent<Version extends Row>(fetched: Version, unsent: Version): Version {
+  return accountsFor(fetched, unsent) ? resolve(fetched, unsent).current : unsent;
+}
+
+async function queuedAmong(
+  { sql, copy }: FarmCopy,
+  table: TableName,
+  ids: string[],
+): Promise<Set<string>> {
+  const queued = await sql.all<{ id: string }>(
+    `SELECT row_id AS id FROM outbox
+     WHERE copy = ? AND table_name = ? AND row_id IN (SELECT value FROM json_each(?))`,
+    [copy, table, JSON.stringify(ids)],
+  );
+  return new Set(queued.map(({ id }) => id));
+}
+
+/** Gives the number of rows that it changed. */
+async function acceptRows(change: FarmChange, table: TableName, json: string): Promise<number> {
+  const fetched = JSON.parse(json) as RowOf<TableName>[];
+  const ids = fetched.map(({ id }) => id);
+  const held = new Map((await readRows(change, table, ids)).map((row) => [row.id, row]));
+  const unsent = await queuedAmong(change, table, ids);
+  const changes = fetched.flatMap((row) => {
+    const before = held.get(row.id);
+    const after = before && unsent.has(row.id) ? keepUnsent(row, before) : row;
+    return equal(before, after) ? [] : { before, after };
+  });
+  if (changes.length > 0) await change.accept(table, changes);
+  return changes.length;
+}
+
+async function acceptPage(change: FarmChange, page: Page): Promise<TableCount[]> {
+  const counts: TableCount[] = [];
+  for (const { table, json } of page.tables) {
+    if (isTableName(table)) counts.push({ table, count: await acceptRows(change, table, json) });
+    else await putRows(change, table, json);
+  }
+  return counts;
+}
+
+function notePage(farm: FarmCopy, sender: Sender, page: Page): Promise<SyncState> {
+  return updateSyncState(farm, ({ cursors }) => ({
+    cursors: cursorsAfter(cursors, sender.cursors, page.cursor),
+    fetchedTo: page.fetchedTo,
+  }));
+}
+
+/** Fetches what other devices and the server have written. Each page commits with its cursor. */
+export async function receiveChanges(
+  link: Link,
+  onReceived: (counts: TableCount[]) => void,
+): Promise<void> {
+  const { device, farmId } = link;
+  for (let more = true; more;) {
+    const asked = await readFarm(device, farmId, readSyncState);
+    const [nextOwn] = asked.ownChanges;
+    const page = await fetchPage(link, asked, {
+      after: asked.fetchedTo,
+      until: nextOwn && nextOwn - 1,
+    });
+    const [counts, state] =
+      page.tables.length === 0
+        ? [[], await keepBooks(link, (farm) => notePage(farm, asked, page))]
+        : await changeFarm(device, farmId, async (change) => {
+            return [await acceptPage(change, page), await notePage(change, asked, page)] as const;
+          });
+    onReceived(counts);
+    more = state.fetchedTo < page.cursor.changeNumber;
+  }
+}

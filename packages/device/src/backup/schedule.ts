@@ -1,0 +1,63 @@
+import { setting } from '../store/settings';
+import type { BackupHistory, BackupRun } from './runs';
+
+/** `wifi` is any connection but mobile data. */
+export type Connection = 'offline' | 'cellular' | 'wifi';
+
+export interface BackupSchedule {
+  automatic: boolean;
+  interval: 'afterChange' | 'daily' | 'onOpenWifi';
+  /** The user asked for a backup that has not got through yet. */
+  requested: boolean;
+}
+
+export const USUAL_SCHEDULE: BackupSchedule = {
+  automatic: true,
+  interval: 'afterChange',
+  requested: false,
+};
+
+export const storedSchedule = setting<BackupSchedule>('backupSchedule');
+
+const DAY_MS = 86_400_000;
+
+/** Long enough to gather a run of quick entries into one backup. */
+export const SETTLE_MS = 3000;
+const FIRST_RETRY_MS = 5000;
+const LOOK_FOR_CHANGES_MS = 5 * 60_000;
+
+export interface Circumstances {
+  nowMs: number;
+  connection: Connection;
+  /** No backup has got through since the app was last opened. */
+  newlyOpened: boolean;
+}
+
+export function isDue(
+  { automatic, interval, requested }: BackupSchedule,
+  { syncedAt, deletedOnServer, runs: [last] }: BackupHistory,
+  { nowMs, connection, newlyOpened }: Circumstances,
+): boolean {
+  if (connection === 'offline') return false;
+  if (requested) return true;
+  if (!automatic || (deletedOnServer && !newlyOpened)) return false;
+  if (interval === 'onOpenWifi') return newlyOpened && connection === 'wifi';
+  if (last?.waitingMedia) return true;
+  // Either way round, since the clock may have been put back.
+  if (interval === 'daily') return Math.abs(nowMs - (syncedAt ?? -Infinity)) >= DAY_MS;
+  return true;
+}
+
+/** Whether trying again later could help. */
+export function wasCutShort({ error }: BackupRun): boolean {
+  const lasting = ['farmDeleted', 'subscriptionRequired', 'notFound', 'invalid', 'tooLarge'];
+  return error !== undefined && !lasting.includes(error.code ?? '');
+}
+
+/**
+ * Looks come quickly after a change, to retry it or to fetch the server's answer to it, and then
+ * further and further apart.
+ */
+export function delayBeforeLook(looksSinceChange: number): number {
+  return Math.min(FIRST_RETRY_MS * 3 ** looksSinceChange, LOOK_FOR_CHANGES_MS);
+}

@@ -1,0 +1,68 @@
+import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
+import type { Row, Stamp } from '@stockbook/domain/model/row';
+import equal from 'fast-deep-equal';
+
+type Version = Row & { reconciledAt?: number };
+
+export interface Resolution<Of extends Version> {
+  /** The very object that was passed in, unless its `seen` had to grow. */
+  current: Of;
+  /** Set when neither version had seen the other. It must be kept as a conflict. */
+  loser?: Of;
+}
+
+export function isSameVersion(a: Stamp, b: Stamp): boolean {
+  return a.updatedAt === b.updatedAt && a.updatedBy === b.updatedBy;
+}
+
+function covers(version: Stamp, writer: string, updatedAt: number): boolean {
+  return (version.seen?.[writer] ?? -1) >= updatedAt;
+}
+
+/** Whether `version` is `other`, was made from it, or has already beaten it. */
+export function accountsFor(version: Stamp, other: Stamp): boolean {
+  return isSameVersion(version, other) || covers(version, other.updatedBy, other.updatedAt);
+}
+
+/** Between versions made apart: a reconciled record is locked, and otherwise the latest wins. */
+function beats(incoming: Version, stored: Version): boolean {
+  if (stored.reconciledAt !== undefined) return false;
+  if (incoming.reconciledAt !== undefined) return true;
+  if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt;
+  return incoming.updatedBy > stored.updatedBy;
+}
+
+/** The winner remembers all that it displaced, so that a repeated batch cannot reopen the matter. */
+function absorb<Of extends Version>(winner: Of, other: Of): Of {
+  const marks = Object.entries(other.seen ?? {});
+  if (!isSameVersion(winner, other)) marks.push([other.updatedBy, other.updatedAt]);
+  return marks.reduce(
+    (row, [writer, updatedAt]) =>
+      covers(row, writer, updatedAt) ? row : { ...row, seen: { ...row.seen, [writer]: updatedAt } },
+    winner,
+  );
+}
+
+/** Decides, for the whole row, between the server's version and one that a device sends. */
+export function resolve<Of extends Version>(stored: Of | undefined, incoming: Of): Resolution<Of> {
+  if (!stored) return { current: incoming };
+  if (accountsFor(stored, incoming)) return { current: absorb(stored, incoming) };
+  if (accountsFor(incoming, stored)) return { current: absorb(incoming, stored) };
+  const [winner, loser] = beats(incoming, stored) ? [incoming, stored] : [stored, incoming];
+  return { current: absorb(winner, loser), loser };
+}
+
+const NOT_THE_USERS = Object.fromEntries(
+  ['updatedAt', 'updatedBy', 'seen', ...SERVER_OWNED_FIELDS].map((field) => [field, undefined]),
+);
+
+/** Two devices that made the same change leave the user nothing to decide. */
+export function saysTheSame(a: Version, b: Version): boolean {
+  const said = (version: Version): object => ({
+    ...version,
+    ...NOT_THE_USERS,
+    deletedAt: version.deletedAt !== undefined,
+    reconciledAt: version.reconciledAt !== undefined,
+  });
+  return equal(said(a), said(b));
+}

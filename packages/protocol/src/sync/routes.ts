@@ -1,0 +1,115 @@
+import { id, moment } from '@stockbook/domain/model/fields';
+import { TABLE_NAMES } from '@stockbook/domain/model/tables';
+import { type } from 'arktype';
+import { route } from '../route';
+import { changeNumber, cursorSchema } from './cursor';
+import { SYNC_LIMITS } from './limits';
+
+/** Long enough for a full batch or page on one bar of signal. */
+const SLOW_LINK_MS = 120_000;
+
+const ofFarm = { method: 'POST', access: 'farm', params: type({ farmId: id }) } as const;
+
+const senderSchema = type({
+  deviceId: id,
+  /** The server's signed word that this device created or restored the farm. */
+  'pass?': 'string <= 100',
+  /** The server answers `conflict` unless it knows every one. */
+  cursors: cursorSchema.array().atMostLength(SYNC_LIMITS.cursors),
+});
+
+export type Sender = typeof senderSchema.infer;
+
+const backedUpFarmSchema = type({ id, name: 'string', backedUpAt: moment });
+
+export type BackedUpFarm = typeof backedUpFarmSchema.infer;
+
+export const listBackups = route({
+  method: 'GET',
+  path: '/backups',
+  summary: "The account's backed-up farms",
+  access: 'user',
+  reply: type({ farms: backedUpFarmSchema.array() }),
+});
+
+const refusedRowSchema = type({ table: 'string', id: 'string', message: 'string' });
+
+export type RefusedRow = typeof refusedRowSchema.infer;
+
+export const sendBatch = route({
+  ...ofFarm,
+  path: '/farms/:farmId/backup',
+  summary: 'Store a batch of rows. Repeating one changes nothing',
+  farmMayBeNew: true,
+  body: senderSchema.merge({
+    /** The farm's own row, from which the server creates a farm that it does not have. */
+    'farm?': 'object',
+    /** By table. Each row is checked by itself, so that a bad one blocks no other. */
+    rows: { '[string]': 'unknown[]' },
+  }),
+  bodyLimitBytes: SYNC_LIMITS.batchBytes,
+  reply: type({
+    cursor: cursorSchema,
+    /** The cursor's change holds only rows just as they were sent, so it need not be fetched. */
+    storedAsSent: 'boolean',
+    refused: refusedRowSchema.array(),
+    'pass?': 'string',
+  }),
+  timeoutMs: SLOW_LINK_MS,
+});
+
+export type Batch = typeof sendBatch.body.infer;
+export type BatchReply = typeof sendBatch.reply.infer;
+
+export const finishBackup = route({
+  ...ofFarm,
+  path: '/farms/:farmId/backup/finish',
+  summary: 'Say that every batch is sent, which starts whatever follows a backup',
+});
+
+export const fetchChanges = route({
+  ...ofFarm,
+  path: '/farms/:farmId/changes',
+  summary: 'A page of the rows written after a change number, as lines of JSON',
+  body: senderSchema.merge({ after: changeNumber, 'until?': changeNumber }),
+  reply: 'bytes',
+  timeoutMs: SLOW_LINK_MS,
+});
+
+export const fetchRow = route({
+  ...ofFarm,
+  path: '/farms/:farmId/changes/row',
+  summary: 'The backed-up version of one row, to take the place of a refused one',
+  body: senderSchema.merge({ table: type.enumerated(...TABLE_NAMES), id }),
+  reply: type({ 'row?': 'object' }),
+});
+
+export const startRestore = route({
+  ...ofFarm,
+  path: '/farms/:farmId/restore',
+  summary: 'Let a device download the farm',
+  needsSubscription: true,
+  body: type({ deviceId: id }),
+  reply: type({
+    pass: 'string',
+    cursor: cursorSchema,
+    /** The change number that each page ends at, so that several can be fetched at once. */
+    pageEnds: changeNumber.array(),
+  }),
+});
+
+export const deleteBackup = route({
+  ...ofFarm,
+  method: 'DELETE',
+  path: '/farms/:farmId',
+  summary: 'Delete a farm and all of its data',
+  farmMayBeNew: true,
+});
+
+export const forgetDeletion = route({
+  method: 'DELETE',
+  path: '/deleted-farms/:id',
+  summary: 'Let a device that still holds a deleted farm back it up again',
+  access: 'user',
+  params: type({ id }),
+});

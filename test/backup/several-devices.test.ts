@@ -1,0 +1,153 @@
+import { bringBack, keepCurrent, readConflicts } from '@stockbook/device/attention/conflicts';
+import { readHistory } from '@stockbook/device/attention/history';
+import { recordsBehind } from '@stockbook/device/attention/shortfalls';
+import { readFarm } from '@stockbook/device/device';
+import {
+  addRecord,
+  deleteRecord,
+  editRecord,
+  reconcileRecord,
+  unreconcileRecord,
+} from '@stockbook/device/records/save-record';
+import { requireRow } from '@stockbook/device/store/rows';
+import { writeServerFields } from '@stockbook/server/farms/server-fields';
+import { expect, test } from 'vitest';
+import { backedUpFarm, serverForFile, writeRecords, YEAR_MS } from './support';
+
+const server = serverForFile();
+const clock = (offsetMs) => ({ now: () => Date.now() + offsetMs });
+
+async function twoPhones(secondsClock = clock(60_000)) {
+  const farm = await backedUpFarm(server);
+  const { farmId, purchase } = farm;
+  const read = (query) => (device) => readFarm(device, farmId, query);
+  return {
+    ...farm,
+    first: farm.device,
+    second: await farm.anotherPhone(secondsClock),
+    edit: (device, patch) => editRecord(device, farmId, purchase.id, patch),
+    current: read((copy) => requireRow(copy, 'transactions', purchase.id)),
+    conflicts: read((copy) => readConflicts(copy, 10)),
+    history: read((copy) => readHistory(copy, 'transactions', purchase.id)),
+  };
+}
+
+test('rows arrive from a phone that was away for a week, or whose clock is set back', async () => {
+  const farm = await twoPhones(clock(-YEAR_MS));
+  await writeRecords({ ...farm, device: farm.second }, 7);
+  await writeRecords(farm, 3);
+  await farm.backUp();
+  expect(await farm.backUp(farm.second)).toMatchObject({
+    sent: { records: 7 },
+    received: { records: 3 },
+  });
+  expect(await farm.backUp()).toMatchObject({ received: { records: 7 } });
+  for (const device of [farm.first, farm.second])
+    expect(device.workingSet.farms()[0].head).toBe(30);
+});
+
+test('a wrong clock cannot bury a later correction', async () => {
+  const { first, second, edit, sync, current, conflicts } = await twoPhones(clock(YEAR_MS));
+  await edit(second, { notes: 'From next year' });
+  await sync(second, first);
+  await edit(first, { notes: 'Corrected' });
+  await sync(first, second);
+  expect((await current(second)).notes).toBe('Corrected');
+  expect(await conflicts(second)).toEqual([]);
+});
+
+test('the latest edit wins whole, and one tap brings the other back', async () => {
+  const { first, second, farmId, edit, sync, current, conflicts, history } = await twoPhones();
+  await edit(first, { quantityMilli: 22_000 });
+  await edit(second, { notes: 'Later' });
+  await sync(second, first);
+  expect(await current(first)).toMatchObject({ quantityMilli: 20_000, notes: 'Later' });
+  const [conflict, ...more] = await conflicts(second);
+  expect([conflict.lost.quantityMilli, more]).toEqual([22_000, []]);
+  expect(await conflicts(first)).toEqual([conflict]);
+
+  await bringBack(first, farmId, conflict);
+  await sync(first, second);
+  const { quantityMilli, notes } = await current(second);
+  expect([quantityMilli, notes]).toEqual([22_000, undefined]);
+  expect(await conflicts(second)).toEqual([]);
+  const steps = await history(second);
+  expect(steps.map(({ outcome }) => outcome)).toEqual([
+    'current',
+    'replaced',
+    'conflict',
+    'replaced',
+  ]);
+  const [, later, , original] = steps.map(({ version }) => version.updatedAt);
+  expect(steps.map(({ madeFrom }) => madeFrom?.updatedAt)).toEqual([
+    later,
+    original,
+    original,
+    undefined,
+  ]);
+});
+
+test('two phones that made the same change have nothing to settle', async () => {
+  const { first, second, farmId, purchase, sync, conflicts } = await twoPhones();
+  for (const device of [first, second]) await deleteRecord(device, farmId, purchase.id);
+  await sync(first, second);
+  expect(await conflicts(first)).toEqual([]);
+});
+
+test.each(['before', 'after'])(
+  'a later edit that arrives %s a reconciliation never undoes it',
+  async (order) => {
+    const { first, second, farmId, purchase, edit, sync, current, conflicts } = await twoPhones();
+    await reconcileRecord(first, farmId, purchase.id, { totalCents: 210_000 });
+    await edit(second, { totalCents: 5 });
+    await sync(...(order === 'before' ? [second, first] : [first, second]));
+    expect(await current(second)).toMatchObject({
+      totalCents: 210_000,
+      reconciledAt: expect.any(Number),
+    });
+    const [conflict] = await conflicts(second);
+    await expect(bringBack(second, farmId, conflict)).rejects.toThrow('Unreconcile it');
+    await keepCurrent(second, farmId, conflict);
+
+    await unreconcileRecord(second, farmId, purchase.id);
+    await sync(second, first);
+    expect((await current(first)).reconciledAt).toBeUndefined();
+    expect(await conflicts(first)).toEqual([]);
+  },
+);
+
+test('two phones that each sell 15 of 20 both show −10, with the two sales', async () => {
+  const { first, second, farmId, ewes, north, record, sync } = await twoPhones();
+  const sale = { kind: 'sale', stockTypeId: ewes, locationId: north, quantityMilli: 15_000 };
+  const sales = [
+    await addRecord(first, farmId, { ...sale, date: '2026-04-01' }),
+    await addRecord(second, farmId, { ...sale, date: '2026-05-02' }),
+  ];
+  await sync(first, second);
+  for (const device of [first, second]) {
+    const [balance] = device.workingSet.list(farmId, 'balances');
+    expect(balance.quantityMilli).toBe(-10_000);
+    expect(await readFarm(device, farmId, (farm) => recordsBehind(farm, balance))).toEqual(sales);
+  }
+  await record('2026-06-01', 'purchase', 12);
+  await sync(first, second);
+  expect(second.workingSet.farms()[0].head).toBe(2);
+});
+
+test('Xero’s fields are the server’s, and a newer app’s fields outlast an older app’s edit', async () => {
+  const { first, second, farmId, purchase, edit, sync, current, conflicts } = await twoPhones();
+  await edit(first, { earTags: [{ eid: '982 0001' }], xeroStatus: 'sent', xeroId: 'made up' });
+  await sync(first, second);
+  expect((await current(first)).xeroId).toBeUndefined();
+
+  await writeServerFields(server.db, farmId, [{ id: purchase.id, xeroStatus: 'failed' }]);
+  await edit(second, { notes: 'Edited on an old app' });
+  await sync(second, first);
+  expect(await current(first)).toMatchObject({
+    earTags: [{ eid: '982 0001' }],
+    xeroStatus: 'failed',
+    notes: 'Edited on an old app',
+  });
+  expect(await current(second)).toEqual(await current(first));
+  expect(await conflicts(first)).toEqual([]);
+});
