@@ -2,6 +2,7 @@ import type { Route } from '@stockbook/protocol/route';
 import type { FastifyInstance } from 'fastify';
 import { serveAuth } from './auth/routes';
 import { serveBilling } from './billing/routes';
+import { serveExports } from './exports/routes';
 import type { FeatureParts } from './feature';
 import { serveHealth } from './health/routes';
 import { createApp } from './http/create-app';
@@ -38,6 +39,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveAuth(feature);
   serveBilling(feature);
   serveView(feature);
+  serveExports(feature);
   serveXero(feature);
 
   return { app, routes };

@@ -78,7 +78,10 @@ export function recordTitle(record: RecordInput, setup: Setup, format: Format): 
   return isHomeKill(record.kind, stockType) ? `Home kill of ${stock}` : TITLES[record.kind](stock);
 }
 
-function describePlaces({ kind, locationId, toLocationId }: RecordInput, setup: Setup): string {
+export function describePlaces(
+  { kind, locationId, toLocationId }: RecordInput,
+  setup: Setup,
+): string {
   if (KINDS[kind].effect === 'move' && toLocationId !== locationId) {
     return `${setup.locationName(locationId)} to ${setup.locationName(toLocationId)}`;
   }

@@ -1,7 +1,7 @@
 import type { LedgerSource } from '../ledger/source';
 import type { Setup } from '../model/setup';
 import type { DayRange } from '../values/day';
-import { refuse } from '../values/refusal';
+import { requireForwards } from './ranges';
 import { reconciliationReport } from './reconciliation';
 import { stockReport } from './stock';
 import { tradingReport } from './trading';
@@ -66,7 +66,7 @@ export async function buildReport(
   { from, to }: DayRange,
   setup: Setup,
 ): Promise<ReportView> {
-  if (from > to) refuse('to', 'The last day cannot be before the first.');
+  requireForwards({ from, to });
   const { title, whenEmpty, build } = REPORTS[name];
   const { currency, weightUnit } = setup.farm;
   const farm = { name: setup.farm.name, currency, weightUnit };

@@ -1,5 +1,6 @@
 import type { Farm } from '../model/farm';
 import { addDays, addMonths, type Day, type DayRange, startOfMonth } from '../values/day';
+import { refuse } from '../values/refusal';
 
 export const RANGE_PRESETS = {
   thisMonth: 'This month',
@@ -42,4 +43,8 @@ export function presetRange(preset: RangePreset, today: Day, farm: FarmYear): Da
     case 'twelveMonths':
       return { from: addDays(addMonths(today, -12), 1), to: today };
   }
+}
+
+export function requireForwards({ from, to }: DayRange): void {
+  if (from > to) refuse('to', 'The last day cannot be before the first.');
 }

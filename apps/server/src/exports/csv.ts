@@ -1,0 +1,49 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
+import type { Column, ReportView, Row } from '@stockbook/domain/reports/view/report-view';
+import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
+import { CSV_START, csvLines } from '@stockbook/files/write-csv';
+
+/** A figure stays a plain number, so its unit goes in the header. */
+function headerOf({ label, type }: Column, { currency, weightUnit }: ReportView['farm']): string {
+  const units: Partial<Record<Column['type'], string>> = {
+    money: currency,
+    weight: weightUnit,
+    gain: `${weightUnit}/day`,
+  };
+  const unit = units[type];
+  return unit ? `${label} (${unit})` : label;
+}
+
+function valueOf(row: Row, { key, type }: Column): SheetValue {
+  const value = row[key]?.value;
+  if (typeof value !== 'number') return value;
+  if (type === 'money') return toNumber(value, CENTS);
+  return type === 'quantity' ? toNumber(value, MILLI) : value;
+}
+
+/** A heading, then each table under its title, with an empty line between. */
+export function* reportCsv(report: ReportView): Generator<string> {
+  const { title, farm, range, sections } = report;
+  yield (
+    CSV_START + csvLines([[title], ['Farm', farm.name], ['From', range.from], ['To', range.to]])
+  );
+  for (const { title, columns, rows, total } of sections.flatMap(({ tables }) => tables)) {
+    const lines = rows.concat(total ?? []).map((row) => columns.map((each) => valueOf(row, each)));
+    yield csvLines([[], [title], columns.map((column) => headerOf(column, farm)), ...lines]);
+  }
+  const remarks = sections.length > 0 ? [...report.warnings, ...report.notes] : [report.whenEmpty];
+  yield csvLines([[], ...remarks.map((remark) => [remark])]);
+}
+
+export async function* recordsCsv(
+  setup: Setup,
+  batches: AsyncIterable<StockRecord[]>,
+): AsyncGenerator<string> {
+  const columns = recordsSheetColumns(setup);
+  yield CSV_START + csvLines([columns.map(({ header }) => header)]);
+  for await (const records of batches) {
+    yield csvLines(records.map((record) => columns.map(({ value }) => value(record))));
+  }
+}

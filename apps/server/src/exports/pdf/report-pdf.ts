@@ -1,0 +1,103 @@
+import type { ReportView, Row, Table } from '@stockbook/domain/reports/view/report-view';
+import {
+  isFigure,
+  showRange,
+  type ShowValue,
+  typeInTotal,
+  valueShower,
+} from '@stockbook/domain/reports/view/show-value';
+import type { Format } from '@stockbook/domain/values/format';
+import { chartBlocks } from './chart';
+import { type Page, paginate, printPages } from './pages';
+import { type Block, Sheet } from './sheet';
+import { measureColumn, type PrintColumn, PrintTable, TABLE_TEXT_SIZE, tableWidth } from './table';
+import {
+  figuresBlock,
+  gap,
+  HEADING,
+  masthead,
+  NOTE,
+  paragraph,
+  STATEMENT,
+  WARNING,
+} from './text-blocks';
+
+/** A table of up to this many rows moves to the next page sooner than be split. */
+const SHORT_TABLE_ROWS = 6;
+
+type Measured = Table & { printColumns: PrintColumn[] };
+
+function measured(sheet: Sheet, table: Table, show: ShowValue): Measured {
+  const printColumns = table.columns.map(({ key, label, type, sign }) => {
+    const values = new Set(table.rows.flatMap((row) => row[key]?.value ?? []));
+    const cells = [...values].map((value) => show(type, value));
+    const total = table.total?.[key];
+    if (total) cells.push(show(typeInTotal(type), total.value));
+    const signed = sign ? `${sign}\u00A0${label}` : label;
+    const column = { label: signed, alignRight: isFigure(type), wraps: type === 'text' };
+    return measureColumn(sheet, column, cells);
+  });
+  return { ...table, printColumns };
+}
+
+function keptWithNext(blocks: Block[]): Block[] {
+  return blocks.map((block) => ({ ...block, keepWithNext: true }));
+}
+
+function* tableBlocks(sheet: Sheet, table: Measured, show: ShowValue): Generator<Block> {
+  const { columns, rows, total } = table;
+  const print = new PrintTable(sheet, table.printColumns);
+  const cellsOf = (row: Row): string[] =>
+    columns.map(({ key, type }) => {
+      const cell = row[key];
+      return cell ? show(row === total ? typeInTotal(type) : type, cell.value) : '';
+    });
+
+  yield* [gap(18), ...keptWithNext(paragraph(sheet, table.title, HEADING)), print.header];
+  for (const [index, row] of rows.entries()) {
+    const blocks = print.row(cellsOf(row));
+    const withTotal = total && (rows.length <= SHORT_TABLE_ROWS || index === rows.length - 1);
+    yield* withTotal ? keptWithNext(blocks) : blocks;
+  }
+  if (total) yield* print.row(cellsOf(total), 'total');
+}
+
+function* reportBlocks(
+  sheet: Sheet,
+  report: ReportView,
+  tables: Measured[],
+  format: Format,
+): Generator<Block> {
+  const { farm, headlines } = report;
+  const show = valueShower(format, farm);
+  const hasMoney = tables.some(({ columns }) => columns.some(({ type }) => type === 'money'));
+  const amounts = hasMoney ? ` · Amounts in ${farm.currency}` : '';
+  yield* masthead(sheet, report.title, farm.name, showRange(format, report.range) + amounts);
+
+  const figures = headlines.map(({ label, type, value }) => ({ label, text: show(type, value) }));
+  if (figures.length > 0) yield figuresBlock(sheet, figures);
+  if (tables.length === 0) yield* [gap(16), ...paragraph(sheet, `${report.whenEmpty}.`, STATEMENT)];
+  for (const warning of report.warnings) yield* paragraph(sheet, warning, WARNING);
+  yield* chartBlocks(sheet, report.charts, format);
+  for (const table of tables) yield* tableBlocks(sheet, table, show);
+  yield gap(14);
+  for (const note of report.notes) yield* paragraph(sheet, note, NOTE);
+}
+
+export async function* reportPdf(report: ReportView, format: Format): AsyncGenerator<Uint8Array> {
+  const title = [report.farm.name, report.title, showRange(format, report.range)].join(' · ');
+  const sheet = new Sheet(title, format.locale);
+  const show = valueShower(format, report.farm);
+  const tables = report.sections
+    .flatMap((section) => section.tables)
+    .map((table) => measured(sheet, table, show));
+  const tooWide = ({ printColumns }: Measured): boolean =>
+    tableWidth(printColumns, 'whole') * TABLE_TEXT_SIZE > sheet.width;
+  if (tables.some(tooWide)) sheet.turnSideways();
+
+  const pages: Page[] = [];
+  for await (const page of paginate(sheet, reportBlocks(sheet, report, tables, format))) {
+    pages.push(page);
+  }
+  yield* printPages(sheet, pages, title);
+}
