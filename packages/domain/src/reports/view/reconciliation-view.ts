@@ -63,8 +63,8 @@ function lineCells(
   const row: Row = {};
   for (const line of RECONCILIATION_LINES) {
     const milli = sumOf(types, (type) => type.milli[line]);
-    if (milli) row[line] = cell(milli, { ...recordsBehind(line, types, range), stockTypeId });
-    else if (!LINES[line].sign) row[line] = cell(0);
+    if (milli === 0 && LINES[line].sign) continue;
+    row[line] = cell(milli, { ...recordsBehind(line, types, range), stockTypeId });
   }
   return row;
 }

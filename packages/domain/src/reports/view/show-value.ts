@@ -1,6 +1,6 @@
 import type { DayRange } from '../../values/day';
 import type { Format } from '../../values/format';
-import type { Cell, ReportView, ValueType } from './report-view';
+import type { Cell, Chart, ReportView, ValueType } from './report-view';
 
 export type ShowValue = (type: ValueType, value: Cell['value']) => string;
 
@@ -28,4 +28,19 @@ export function typeInTotal(type: ValueType): ValueType {
 
 export function showRange(format: Format, { from, to }: DayRange): string {
   return from === to ? format.day(to) : `${format.day(from)} to ${format.day(to)}`;
+}
+
+/** What a chart shows, for someone who cannot see it. */
+export function describeChart({ title, kind, type, days, series }: Chart, show: ShowValue): string {
+  const sentences = series.map(({ label, values }) => {
+    const point = (at: number): string => {
+      const day = days[at] ?? '';
+      const when = kind === 'bars' ? `in ${show('month', day)}` : `on ${show('day', day)}`;
+      return `${show(type, values[at] ?? 0)} ${when}`;
+    };
+    return kind === 'bars'
+      ? `${label}: at most ${point(values.indexOf(Math.max(...values)))}.`
+      : `${label}: from ${point(0)} to ${point(values.length - 1)}.`;
+  });
+  return [`${title}.`, ...sentences].join(' ');
 }

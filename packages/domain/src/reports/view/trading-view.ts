@@ -96,7 +96,7 @@ function monthRow(name: string, { range, netCents }: TradingMonth): Row {
     name: cell(name),
     sale: cell(netCents.sale, traded('sale')),
     purchase: cell(netCents.purchase, traded('purchase')),
-    net: cell(netCents.sale - netCents.purchase),
+    net: cell(netCents.sale - netCents.purchase, range),
   };
 }
 
@@ -152,7 +152,12 @@ export function tradingView(report: TradingReport, setup: Setup, range: DayRange
   return {
     headlines: [
       ...TRADE_KINDS.map(headline),
-      { label: DIFFERENCE, type: 'money', value: netCents.sale - netCents.purchase },
+      {
+        label: DIFFERENCE,
+        type: 'money',
+        value: netCents.sale - netCents.purchase,
+        records: range,
+      },
     ],
     charts: [monthChart(months, setup.farm.currency)],
     sections: [
