@@ -1,8 +1,9 @@
+import { agendaItem } from '@stockbook/domain/alarms/agenda';
 import { doneDay } from '@stockbook/domain/alarms/occurrences';
 import type { FarmAlarms } from '@stockbook/domain/alarms/rings';
 import type { Alarm } from '@stockbook/domain/model/alarm';
 import { groupBy } from '@stockbook/domain/values/group-by';
-import type { Device } from '../device';
+import { type Device, readFarm } from '../device';
 import { changeFarm, type Patch } from '../farm-change';
 import { readRow, requireRow } from '../store/rows';
 
@@ -44,20 +45,31 @@ function editAlarm(
   );
 }
 
-export function markAlarmDone(device: Device, farmId: string, id: string): Promise<Alarm> {
-  return editAlarm(device, farmId, id, (alarm) => ({
-    doneOn: doneDay(alarm, device.now()),
-    snoozedUntil: undefined,
-  }));
+/** `onlyIfDue` keeps a second tap, or an old notification's, from finishing the next occurrence too. */
+export function markAlarmDone(
+  device: Device,
+  farmId: string,
+  id: string,
+  { onlyIfDue = false } = {},
+): Promise<Alarm> {
+  return editAlarm(device, farmId, id, (alarm) => {
+    const early = agendaItem(alarm, device.now()).state === 'upcoming';
+    return {
+      doneOn: early && onlyIfDue ? alarm.doneOn : doneDay(alarm, device.now()),
+      snoozedUntil: undefined,
+    };
+  });
 }
 
+/** Like every other ring, a snooze ends on a whole minute. */
 export function snoozeAlarm(
   device: Device,
   farmId: string,
   id: string,
   minutes: number,
 ): Promise<Alarm> {
-  return editAlarm(device, farmId, id, () => ({ snoozedUntil: device.now() + minutes * 60_000 }));
+  const snoozedUntil = (Math.floor(device.now() / 60_000) + minutes) * 60_000;
+  return editAlarm(device, farmId, id, () => ({ snoozedUntil }));
 }
 
 export function deleteAlarm(device: Device, farmId: string, id: string): Promise<void> {
@@ -84,4 +96,17 @@ export async function readAllAlarms(device: Device): Promise<FarmAlarms[]> {
     farmName: farm.name,
     alarms: (byFarm.get(farm.id) ?? []).map(({ body }) => JSON.parse(body) as Alarm),
   }));
+}
+
+/** Undefined when the alarm has no record, or that has been deleted. */
+export function linkedRecordId(
+  device: Device,
+  farmId: string,
+  alarmId: string,
+): Promise<string | undefined> {
+  return readFarm(device, farmId, async (farm) => {
+    const { linkedId = '' } = (await readRow(farm, 'alarms', alarmId)) ?? {};
+    const record = await readRow(farm, 'transactions', linkedId);
+    return record?.deletedAt ? undefined : record?.id;
+  });
 }

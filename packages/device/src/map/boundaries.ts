@@ -3,6 +3,7 @@ import { nameKey } from '@stockbook/domain/model/setup';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
+import { preferLayer } from './preferences';
 
 /** Gives locations their boundaries, and creates those without an id: all of them, or none. */
 export function saveBoundaries(
@@ -24,5 +25,6 @@ export function saveBoundaries(
       return { before, after: change.version('locations', before, fields) };
     });
     await change.write('locations', changes);
+    await preferLayer(change, 'provider');
   });
 }

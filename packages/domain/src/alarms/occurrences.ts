@@ -1,6 +1,14 @@
 import dayjs from 'dayjs';
 import type { Alarm } from '../model/alarm';
-import { addDays, addMonths, type Day, daysBetween, laterDay, localDay } from '../values/day';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  LAST_DAY,
+  laterDay,
+  localDay,
+} from '../values/day';
 
 export type Timing = Pick<Alarm, 'dueOn' | 'dueTime' | 'repeat' | 'doneOn' | 'snoozedUntil'>;
 
@@ -23,6 +31,7 @@ function* daysFrom({ dueOn, repeat }: Timing, from: Day): Generator<Day, undefin
   for (let step = Math.max(0, Math.floor(daysBetween(dueOn, from) / stepDays)); ; step++) {
     // Counted from the first, so that February does not pull the 31st back for good.
     const day = repeat === 'monthly' ? addMonths(dueOn, step) : addDays(dueOn, step * stepDays);
+    if (day > LAST_DAY) return;
     if (day >= from) yield day;
   }
 }
@@ -30,6 +39,11 @@ function* daysFrom({ dueOn, repeat }: Timing, from: Day): Generator<Day, undefin
 /** When the wall clock here shows the alarm's time on `day`. */
 export function momentOn({ dueTime }: Pick<Timing, 'dueTime'>, day: Day): number {
   return dayjs(`${day}T${dueTime}`).valueOf();
+}
+
+export function nextWholeHour(nowMs: number): Pick<Timing, 'dueOn' | 'dueTime'> {
+  const next = dayjs(nowMs).add(1, 'hour');
+  return { dueOn: localDay(next.valueOf()), dueTime: next.format('HH:00') };
 }
 
 function firstDayNotDone({ dueOn, doneOn }: Timing): Day {

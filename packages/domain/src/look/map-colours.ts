@@ -13,6 +13,8 @@ export interface MapPalette {
   halo: string;
   tags: Record<'location' | 'stockType' | 'withheld', { fill: string; ink: string }>;
   fills: {
+    /** Where paddocks are shown without their stock. */
+    plain: string;
     unknown: string;
     empty: string;
     grazing: string;
@@ -40,6 +42,7 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     halo: LIGHT.surface,
     tags: TAGS,
     fills: {
+      plain: '#C5DEA3',
       unknown: '#D8D5CA',
       empty: '#FAF6E4',
       grazing: '#9CC3D5',
@@ -57,6 +60,7 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     halo: DARK.ground,
     tags: TAGS,
     fills: {
+      plain: '#2D4429',
       unknown: '#41443E',
       empty: '#20271D',
       grazing: '#2F5F78',

@@ -20,6 +20,8 @@ export interface TileSettings {
   apiUrl?: string;
 }
 
+const GRID: MapBase = { kind: 'grid' };
+
 export const TILE_STYLE = 'satellite-streets-v12';
 export const MOST_TILE_ZOOM = 19;
 
@@ -70,7 +72,7 @@ export function chooseBase(
   image?: ImageBase,
 ): MapBase {
   const inOrder = chosen === 'provider' ? [tiles] : chosen ? [image, tiles] : [tiles, image];
-  return inOrder.find(Boolean) ?? { kind: 'grid' };
+  return inOrder.find(Boolean) ?? GRID;
 }
 
 export function layerOf({ kind }: MapBase): Layer {

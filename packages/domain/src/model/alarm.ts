@@ -2,6 +2,9 @@ import { type } from 'arktype';
 import { day, id, moment, requiredText } from './fields';
 import { rowSchema } from './row';
 
+/** The time of an alarm for which only the day is known. */
+export const MORNING = '07:00';
+
 export const alarmSchema = rowSchema.merge({
   title: requiredText(120, 'Enter a title.'),
   /** The first occurrence, by the wall clock, so that 06:00 stays 06:00 across daylight saving. */

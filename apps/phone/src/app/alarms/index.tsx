@@ -1,0 +1,1 @@
+export { AlarmsScreen as default } from '@/features/alarms/alarms-screen';

@@ -1,0 +1,1 @@
+export { ImportBoundariesScreen as default } from '@/features/map/boundaries/import-screen';

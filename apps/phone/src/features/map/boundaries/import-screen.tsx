@@ -1,0 +1,54 @@
+import { refuse } from '@stockbook/domain/values/refusal';
+import { MOST_FILE_MEGABYTES, TOO_LARGE } from '@stockbook/files/boundaries/limits';
+import { type BoundaryFile, readBoundaryFile } from '@stockbook/files/boundaries/read';
+import { MEGABYTE } from '@stockbook/files/bytes';
+import { useMutation } from '@tanstack/react-query';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { ReactElement } from 'react';
+import { readPicked } from '@/platform/read-picked';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { errorMessage } from '@/ui/error-message';
+import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { Preview } from './preview';
+
+async function chooseFile(): Promise<(BoundaryFile & { name: string }) | undefined> {
+  const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+  if (!picked) return undefined;
+  if ((picked.size ?? 0) > MOST_FILE_MEGABYTES * MEGABYTE) refuse('', TOO_LARGE);
+  return { name: picked.name, ...readBoundaryFile(await readPicked(picked.uri)) };
+}
+
+export function ImportBoundariesScreen(): ReactElement {
+  const {
+    data: file,
+    error,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({ mutationFn: chooseFile, gcTime: 0 });
+  if (file) return <Preview {...file} onBack={reset} />;
+  return (
+    <Screen
+      title="Import paddocks"
+      footer={
+        <>
+          {error && <Banner status="error" message={errorMessage(error)} />}
+          <Button
+            label="Choose a file"
+            icon="folder-open-outline"
+            busy={isPending}
+            onPress={() => mutate()}
+          />
+        </>
+      }
+    >
+      <Empty
+        icon="vector-polygon"
+        title="Your fences, from a file"
+        message="Export your paddocks as KML, KMZ or GeoJSON from Google Earth, your fertiliser company or your last farm software. You check them before anything is saved."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,168 @@
+import { removePin, undoRemovePin } from '@stockbook/device/map/pins';
+import { areaUnitOf } from '@stockbook/domain/map/area';
+import {
+  describeAmount,
+  describeWithheld,
+  mainAmount,
+  placeFacts,
+} from '@stockbook/domain/map/place-words';
+import type { MapPlace } from '@stockbook/domain/map/places';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDevice, useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Button, ButtonRow } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { EDGE, MAIN_TARGET } from '@/ui/theme';
+import { offerUndo } from '@/ui/undo-bar';
+import { RecordHere } from './record-here';
+import { LOOKING, placeParams, type Task } from './task';
+
+interface PlaceCardProps {
+  place: MapPlace;
+  pinId: string | undefined;
+  /** False for a place found in the list that has neither a boundary nor a pin. */
+  onMap: boolean;
+  setTask: (task: Task) => void;
+}
+
+function Facts({ place }: { place: MapPlace }): ReactElement | null {
+  const facts = placeFacts(place, areaUnitOf(useFarm().setup.farm), useFormat());
+  if (facts.length === 0) return null;
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ label, value }) => (
+        <View key={label} accessible style={styles.fact}>
+          <Text variant="small" colour="muted">
+            {label}
+          </Text>
+          <Text variant="heading">{value}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Links({ place, pinId, onMap, setTask }: PlaceCardProps): ReactElement {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const placeId = place.id;
+  const remove = async (id: string): Promise<void> => {
+    await removePin(device, farmId, id);
+    setTask(LOOKING);
+    offerUndo('Pin removed', () => undoRemovePin(device, farmId, id));
+  };
+  return (
+    <ButtonRow>
+      <Button
+        label="Records"
+        spokenLabel={`Records of ${place.name}`}
+        variant="quiet"
+        onPress={() => router.navigate({ pathname: '/records', params: placeParams(place) })}
+      />
+      {pinId && (
+        <Button
+          label="Move pin"
+          variant="quiet"
+          onPress={() => setTask({ doing: 'movingPin', placeId, pinId })}
+        />
+      )}
+      {pinId && <Button label="Remove pin" variant="quiet" onPress={() => remove(pinId)} />}
+      {!pinId && (
+        <Button
+          label="Details"
+          spokenLabel={`Details of ${place.name}`}
+          variant="quiet"
+          onPress={() => router.navigate(`/setup/locations/${placeId}`)}
+        />
+      )}
+      {!onMap && (
+        <Button
+          label="Pin it"
+          variant="quiet"
+          onPress={() => setTask({ doing: 'placingPin', placeId })}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+/** What is in the paddock that was tapped, and what can be done there. */
+export function PlaceCard(props: PlaceCardProps): ReactElement {
+  const { place, setTask } = props;
+  const { id, name, stock, withheld } = place;
+  const format = useFormat();
+  const [recording, setRecording] = useState(false);
+  const stocked = stock.some(({ quantityMilli }) => quantityMilli > 0);
+  return (
+    <View role="region" aria-label={name} aria-live="polite" style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="heading" colour="green">
+          {stock.length > 0 ? describeAmount(mainAmount(place), format) : 'Empty'}
+        </Text>
+        <IconButton label="Close" icon="close" onPress={() => setTask(LOOKING)} />
+      </View>
+      <ScrollView alwaysBounceVertical={false}>
+        <Facts place={place} />
+        {withheld && (
+          <Block style={styles.withheld}>
+            <Banner status="attention" icon="needle" message={describeWithheld(withheld, format)} />
+          </Block>
+        )}
+        <Section>
+          {stock.map((line) => (
+            <Row
+              key={line.id}
+              title={line.name}
+              figure={format.quantity(line.quantityMilli)}
+              unit={line.livestock ? undefined : line.unit}
+            />
+          ))}
+        </Section>
+        <Links {...props} />
+      </ScrollView>
+      <Block>
+        <ButtonRow>
+          <Button
+            label="Record here"
+            variant={stocked ? 'secondary' : 'primary'}
+            style={styles.main}
+            onPress={() => setRecording(true)}
+          />
+          {stocked && (
+            <Button
+              label="Move stock"
+              onPress={() => setTask({ doing: 'movingStock', placeId: id })}
+            />
+          )}
+        </ButtonRow>
+      </Block>
+      {recording && <RecordHere place={place} onClose={() => setRecording(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexShrink: 1, paddingBottom: 16 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 4, paddingLeft: EDGE },
+  name: { flex: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 12,
+    paddingHorizontal: EDGE,
+    paddingBottom: 12,
+  },
+  fact: { flexGrow: 1 },
+  withheld: { paddingBottom: 12 },
+  main: { minHeight: MAIN_TARGET },
+});

@@ -1,0 +1,58 @@
+import type { MapPlace } from '@stockbook/domain/map/places';
+import { KINDS } from '@stockbook/domain/records/kinds';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFarm } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { KIND_ICONS } from '../records/kind-icons';
+import { placeParams } from './task';
+
+const COMMONEST_FIRST = [
+  'birth',
+  'death',
+  'weighing',
+  'count',
+  'sale',
+  'purchase',
+  'reclass',
+  'used',
+  'produced',
+] as const;
+
+export function RecordHere({
+  place,
+  onClose,
+}: {
+  place: MapPlace;
+  onClose: () => void;
+}): ReactElement {
+  const category = useFarm().setup.stockType(place.id)?.category;
+  const kinds = COMMONEST_FIRST.filter(
+    (kind) => !category || (KINDS[kind].onlyFor ?? category) === category,
+  );
+  return (
+    <Sheet
+      title={`Record ${place.type === 'location' ? 'at' : 'for'} ${place.name}`}
+      onClose={onClose}
+    >
+      <Section>
+        {kinds.map((kind) => (
+          <Row
+            key={kind}
+            icon={KIND_ICONS[kind]}
+            title={KINDS[kind].label}
+            onPress={() => {
+              onClose();
+              router.navigate({
+                pathname: '/records/new',
+                params: { kind, ...placeParams(place) },
+              });
+            }}
+          />
+        ))}
+      </Section>
+    </Sheet>
+  );
+}

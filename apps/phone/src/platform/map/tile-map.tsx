@@ -1,0 +1,137 @@
+import { MOST_TILE_ZOOM, type TileBase } from '@stockbook/domain/map/base';
+import {
+  type MapDisplay,
+  paddockAt,
+  paddockPaint,
+  wholeFarmBox,
+} from '@stockbook/domain/map/display';
+import { type Point, project } from '@stockbook/domain/map/geometry';
+import { memo, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import MapView, { type LatLng, Marker, Polygon, type Region, UrlTile } from 'react-native-maps';
+import type { MapCanvasProps } from './canvas-types';
+import { HereDot, MarkerArt, usePlacedMarkers } from './marker-art';
+import { TILE_REFRESH_SECONDS, tileFolder } from './tile-cache';
+import { TileCredits } from './tile-credits';
+import { type Camera, type Size, Viewport, WORLD } from './viewport';
+
+const MIDDLE = { x: 0.5, y: 0.5 };
+
+const toLatLng = ([longitude, latitude]: Point): LatLng => ({ longitude, latitude });
+const toPoint = ({ longitude, latitude }: LatLng): Point => [longitude, latitude];
+
+function regionOf(camera: Camera, size: Size): Region {
+  const viewport = new Viewport(WORLD, size, camera);
+  const [west, north] = viewport.fromScreen([0, 0]);
+  const [east, south] = viewport.fromScreen([size.width, size.height]);
+  // Google Maps cannot show a region that goes most of the way round the world.
+  const spans = {
+    longitudeDelta: Math.min(east - west, 170),
+    latitudeDelta: Math.min(north - south, 120),
+  };
+  return { ...toLatLng(WORLD.unflatten(camera.centre)), ...spans };
+}
+
+const Paddocks = memo(function Paddocks({
+  base,
+  scene,
+  chosenId,
+}: MapDisplay & { base: TileBase }): ReactElement[] {
+  const { fence, fillOpacity } = paddockPaint(base, scene);
+  const alpha = Math.round(fillOpacity * 255).toString(16);
+  return scene.paddocks.flatMap(({ placeId, boundary, fill }) =>
+    boundary.map(([outer = [], ...holes], piece) => (
+      <Polygon
+        key={`${placeId} ${piece}`}
+        coordinates={outer.map(toLatLng)}
+        holes={holes.map((hole) => hole.map(toLatLng))}
+        fillColor={fill + alpha}
+        strokeColor={fence}
+        strokeWidth={placeId === chosenId ? 5 : 1.5}
+        zIndex={placeId === chosenId ? 2 : 1}
+      />
+    )),
+  );
+});
+
+/** Mapbox's tiles in place of Apple's or Google's own map. */
+export function TileMap(props: MapCanvasProps<TileBase> & { size: Size }): ReactElement {
+  const { ref, base, size, scene, chosenId, here, onPress, onLongPress } = props;
+  const map = useRef<MapView>(null);
+  const wholeFarm = Viewport.fitting(WORLD, size, wholeFarmBox(base, scene));
+  const [camera, setCamera] = useState(wholeFarm);
+  const placed = usePlacedMarkers(scene, WORLD, camera.scale);
+  useImperativeHandle(ref, () =>
+    new Viewport(WORLD, size, camera).controls((to = wholeFarm) =>
+      map.current?.animateToRegion(regionOf(to, size), 250),
+    ),
+  );
+
+  return (
+    <>
+      <MapView
+        ref={map}
+        style={{ flex: 1 }}
+        mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+        initialRegion={regionOf(wholeFarm, size)}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        onRegionChangeComplete={(region) =>
+          setCamera({
+            centre: project(toPoint(region)),
+            scale: (size.width * 360) / region.longitudeDelta,
+          })
+        }
+        onLongPress={({ nativeEvent }) => onLongPress?.(toPoint(nativeEvent.coordinate))}
+        onPress={({ nativeEvent: { action, coordinate } }) => {
+          if (action === 'marker-press') return;
+          const at = toPoint(coordinate);
+          onPress({ at, placeId: paddockAt(scene, at) });
+        }}
+      >
+        <UrlTile
+          urlTemplate={base.urlTemplate}
+          tileSize={256}
+          maximumNativeZ={MOST_TILE_ZOOM}
+          shouldReplaceMapContent
+          tileCachePath={tileFolder().uri}
+          tileCacheMaxAge={TILE_REFRESH_SECONDS}
+          offlineMode={base.offline === true}
+          zIndex={-1}
+        />
+        <Paddocks {...{ base, scene, chosenId }} />
+        {placed.map(({ marker, parts }) => {
+          const chosen = marker.placeId === chosenId;
+          return (
+            <Marker
+              // Android draws a marker once, as a bitmap, so one that looks different is a new one.
+              key={[
+                marker.id,
+                chosen,
+                scene.palette.ink,
+                marker.tag?.fill,
+                ...parts.map(({ text }) => text),
+              ].join()}
+              coordinate={toLatLng(marker.at)}
+              anchor={MIDDLE}
+              zIndex={parts.length}
+              accessibilityLabel={marker.spoken}
+              stopPropagation
+              onPress={() => onPress(marker)}
+            >
+              <MarkerArt {...{ marker, parts, chosen }} palette={scene.palette} />
+            </Marker>
+          );
+        })}
+        {here && (
+          <Marker coordinate={toLatLng(here)} anchor={MIDDLE} zIndex={4}>
+            <HereDot palette={scene.palette} />
+          </Marker>
+        )}
+      </MapView>
+      <TileCredits />
+    </>
+  );
+}
