@@ -7,6 +7,7 @@ import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
 import { createDevServer } from './dev-server';
 import { startPhoneApp, whenAnswering } from './phone-app';
 import { INBOX_PATH } from './stand-ins/inbox-page';
+import { startTiles } from './stand-ins/tiles';
 
 // Codes are shown to whoever asks, so the server stays on this machine unless HOST says otherwise.
 const host = process.env.HOST || 'localhost';
@@ -44,7 +45,7 @@ const server = await createDevServer({ db, publicUrl, appOrigins }, databaseUrl)
 await server.app.listen({ host, port });
 shutDownOnSignal(server.app, db);
 
-startPhoneApp(appPort, publicUrl).on('exit', (code) => {
+startPhoneApp(appPort, publicUrl, await startTiles()).on('exit', (code) => {
   if (code) stop('The app’s bundler stopped. Its reason is above.');
 });
 await whenAnswering(`${appUrl}/status`);

@@ -9,6 +9,8 @@ const TO_TRANSFORM = [
   'tinybase',
   'uuid',
   'burnt',
+  'polylabel',
+  'tinyqueue',
   'country-to-currency',
 ];
 

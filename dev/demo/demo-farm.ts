@@ -1,7 +1,9 @@
 import type { Device } from '@stockbook/device/device';
 import { addDays, addMonths } from '@stockbook/domain/values/day';
 import { CATTLE_YEAR } from './cattle-year';
+import { setDemoAlarms } from './demo-alarms';
 import { addDemoAttachments } from './demo-attachments';
+import { mapDemoFarm } from './demo-map';
 import { type DemoFarm, setUpDemoFarm } from './demo-setup';
 import { averaging, Diary } from './diary';
 import { HEALTH_YEAR } from './health-year';
@@ -41,5 +43,7 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
     if (dayOfYear === '06-30') diary.season += 1;
   }
   await addDemoAttachments(device, farm);
+  await mapDemoFarm(device, farm);
+  await setDemoAlarms(device, farm);
   return farm;
 }

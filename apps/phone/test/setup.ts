@@ -7,6 +7,8 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/notifications'));
+jest.mock('react-native-maps', () => jest.requireActual('./stand-ins/maps'));
 // FlashList draws what fits its measured size, and nothing is measured here.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,

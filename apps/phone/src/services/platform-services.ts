@@ -1,7 +1,7 @@
 import { openSession } from '@stockbook/device/account/session';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { hostedServerUrl } from '@/platform/hosted-server-url';
+import { hostedSetting } from '@/platform/hosted-setting';
 import { openMediaFiles } from '@/platform/media-files';
 import { watchNetwork } from '@/platform/network';
 import { secrets } from '@/platform/secrets';
@@ -9,7 +9,7 @@ import { openSqlite } from '@/platform/sqlite';
 import type { Services } from './services';
 
 const serverUrl =
-  hostedServerUrl() ?? process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000';
+  hostedSetting('server-url') ?? process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000';
 
 /** One set for the whole process, so that the screens and background tasks share a session. */
 export const platformServices: Services = {
@@ -17,6 +17,10 @@ export const platformServices: Services = {
   openSqlite,
   openMediaFiles,
   network: watchNetwork(),
+  tiles: {
+    token: hostedSetting('mapbox-token') ?? process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+    apiUrl: hostedSetting('mapbox-url') ?? process.env.EXPO_PUBLIC_MAPBOX_URL,
+  },
   now: () => Date.now(),
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   locale: getLocales()[0].languageTag,

@@ -1,6 +1,7 @@
 import type { Session } from '@stockbook/device/account/session';
 import type { DeviceParts } from '@stockbook/device/device';
 import type { Sqlite } from '@stockbook/device/store/sqlite';
+import type { TileSettings } from '@stockbook/domain/map/base';
 import { createContext } from 'react';
 import { useProvided } from './provided';
 import type { Watched } from './signal';
@@ -14,6 +15,7 @@ export interface Services extends Omit<DeviceParts, 'sqlite' | 'mediaFiles'> {
   openSqlite: (accountId: string) => Promise<Sqlite>;
   openMediaFiles: (accountId: string) => DeviceParts['mediaFiles'];
   network: Watched<Connection>;
+  tiles?: TileSettings;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from './services';
 
-function watchClock(listener: () => void): () => void {
+export function watchClock(listener: () => void): () => void {
   const timer = setInterval(listener, 30_000);
   const waking = AppState.addEventListener('change', listener);
   return () => {

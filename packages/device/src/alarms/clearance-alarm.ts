@@ -38,3 +38,13 @@ export async function keepClearanceAlarm(
       ...(dueOn !== before.dueOn && { doneOn: undefined, snoozedUntil: undefined }),
     });
 }
+
+/** Brings back the alarm that went with a treatment, given the treatment as it was when deleted. */
+export async function restoreClearanceAlarm(
+  change: FarmChange,
+  { id, deletedAt }: Attachment,
+): Promise<void> {
+  const alarm = await readRow(change, 'alarms', id);
+  if (deletedAt && alarm?.deletedAt === deletedAt)
+    await change.edit('alarms', id, { deletedAt: undefined });
+}

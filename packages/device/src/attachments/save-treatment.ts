@@ -3,6 +3,7 @@ import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Attachment, Health } from '@stockbook/domain/model/attachment';
 import type { Day } from '@stockbook/domain/values/day';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { keepClearanceAlarm } from '../alarms/clearance-alarm';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
@@ -10,14 +11,17 @@ import { requireRow } from '../store/rows';
 import { readLatestArrival } from './latest-arrival';
 import { attach, type Parent } from './save-attachment';
 
-export type HealthInput = Omit<Health, 'dayOrder'>;
+export interface HealthInput extends Omit<Health, 'dayOrder'> {
+  /** Whether to have an alarm on the day that the withholding clears. */
+  alarm?: boolean;
+}
 
 const tidy = (text: string | undefined): string | undefined => text?.trim() || undefined;
 
 /** A new entry goes last in its day. An edit keeps its place unless its date changes. */
 async function healthFrom(
   change: FarmChange,
-  input: HealthInput,
+  input: Omit<HealthInput, 'alarm'>,
   before?: Health,
 ): Promise<Health> {
   const { device } = change;
@@ -51,13 +55,15 @@ export function addTreatment(
   device: Device,
   farmId: string,
   treated: Parent | Place,
-  input: HealthInput,
+  { alarm, ...input }: HealthInput,
   id?: string,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
     const health = await healthFrom(change, input);
     const parent = await parentOf(change, treated, health.date);
-    return attach(change, parent, { kind: 'health', health }, id);
+    const saved = await attach(change, parent, { kind: 'health', health }, id);
+    await keepClearanceAlarm(change, saved, alarm);
+    return saved;
   });
 }
 
@@ -65,13 +71,15 @@ export function editTreatment(
   device: Device,
   farmId: string,
   id: string,
-  input: HealthInput,
+  { alarm, ...input }: HealthInput,
   treated?: Parent | Place,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireRow(change, 'attachments', id);
     const health = await healthFrom(change, input, before.health);
     const { parentType, parentId } = await parentOf(change, treated ?? before, health.date);
-    return change.edit('attachments', id, { health, parentType, parentId });
+    const saved = await change.edit('attachments', id, { health, parentType, parentId });
+    await keepClearanceAlarm(change, saved, alarm);
+    return saved;
   });
 }

@@ -93,6 +93,7 @@ export function RecordLinkField({ value, onChange }: RecordLinkProps): ReactElem
         label={LABEL}
         shown={shown}
         empty={!record}
+        invalid={false}
         icon="chevron-down"
         onPress={() => setOpen(true)}
       />

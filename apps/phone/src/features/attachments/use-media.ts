@@ -21,7 +21,7 @@ export function isPhoto(attachment: Attachment): attachment is MediaAttachment {
 const LOOK_AGAIN_MS = 10_000;
 
 /** A picture's address on this phone. One that is not here yet is fetched first, and kept. */
-export function useMediaUri(mediaId: string): UseQueryResult<string> {
+export function useMediaUri(mediaId = ''): UseQueryResult<string> {
   const device = useDevice();
   const api = useApi();
   const key = { farmId: useFarm().farmId, mediaId };
@@ -33,6 +33,7 @@ export function useMediaUri(mediaId: string): UseQueryResult<string> {
       await fetchMedia(device, api, key);
       return (await device.mediaFiles.uri(key)) ?? refuse('', 'This could not be kept here.');
     },
+    enabled: mediaId !== '',
     networkMode: 'always',
     retry: false,
     staleTime: Infinity,

@@ -1,13 +1,9 @@
-import { clearDay } from '@stockbook/domain/ledger/entry';
-import { MOST_WITHHOLD_DAYS } from '@stockbook/domain/model/attachment';
-import { isDay } from '@stockbook/domain/values/day';
-import { readTyped } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import { useLivestockOn } from './mob-fields';
-import { headIn, type TreatmentValues } from './treatment-values';
+import { headIn, type TreatmentValues, typedClearDay } from './treatment-values';
 
 interface ClearDateProps {
   control: Control<TreatmentValues>;
@@ -30,9 +26,9 @@ export function ClearDate({ control, countsHead }: ClearDateProps): ReactElement
     return <Banner status="attention" message={message} />;
   }
 
-  const days = readTyped(typedDays, 0, format);
-  if (days === undefined || days > MOST_WITHHOLD_DAYS || !isDay(date)) return null;
+  const clearOn = typedClearDay(date, typedDays, format);
+  if (!clearOn) return null;
   const stock = head === undefined ? 'Clear' : `${format.count(head)} head, clear`;
-  const message = `${stock} on ${format.day(clearDay(date, days))}`;
+  const message = `${stock} on ${format.day(clearOn)}`;
   return <Banner status="good" icon="calendar-check-outline" message={message} />;
 }

@@ -3,15 +3,17 @@ import { addTreatment, editTreatment } from '@stockbook/device/attachments/save-
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { askPermissionOnce } from '@/features/alarms/alarm-state';
 import { useDeleteAttachment } from '@/features/attachments/use-attachment-actions';
 import { useDevice } from '@/services/device';
-import { useFarm } from '@/services/farm';
+import { useFarm, useHeld } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
 import { FormDate, FormError, useLeaveGuard, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
-import { toast } from '@/ui/toast';
+import { toast, toastError } from '@/ui/toast';
+import { AlarmOffer } from './alarm-offer';
 import { ClearDate } from './clear-date';
 import { MobFields } from './mob-fields';
 import { ProductFields } from './product-fields';
@@ -40,8 +42,9 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
   const deleteAttachment = useDeleteAttachment();
   const [id] = useState(device.newId);
   const { date = today, batch = '' } = edited?.health ?? {};
+  const alarm = useHeld('alarms').some((each) => each.id === edited?.id && !each.deletedAt);
   const form = useForm<TreatmentValues>({
-    defaultValues: { ...mob, ...productValues(edited?.health), date, batch },
+    defaultValues: { ...mob, ...productValues(edited?.health), date, batch, alarm },
   });
   const { control } = form;
   useLeaveGuard(control);
@@ -60,6 +63,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
       await write(values);
       toast('Treatment saved');
       goBack();
+      if (values.alarm) askPermissionOnce(device).catch(toastError);
     },
     fieldFor,
   );
@@ -77,6 +81,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
       <MobFields control={control} />
       <ProductFields form={form} />
       <FormDate control={control} name="date" label="Date" max={today} />
+      <AlarmOffer control={control} />
       {edited && <Button label="Delete treatment" variant="danger" onPress={remove} />}
     </Screen>
   );

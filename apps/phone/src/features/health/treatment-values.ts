@@ -1,11 +1,11 @@
 import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import type { HealthInput } from '@stockbook/device/attachments/save-treatment';
 import type { Balance } from '@stockbook/domain/ledger/balance';
-import { destinationOf, type Place } from '@stockbook/domain/ledger/entry';
-import type { Health } from '@stockbook/domain/model/attachment';
+import { clearDay, destinationOf, type Place } from '@stockbook/domain/ledger/entry';
+import { type Health, MOST_WITHHOLD_DAYS } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { NONE } from '@stockbook/domain/records/filter';
-import type { Day } from '@stockbook/domain/values/day';
+import { type Day, isDay } from '@stockbook/domain/values/day';
 import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -26,6 +26,7 @@ export interface TreatmentValues extends Mob {
   dose: string;
   batch: string;
   withholdDays: string;
+  alarm: boolean;
 }
 
 export function mobOf({ parentType, parentId }: Parent, record?: StockRecord): Mob {
@@ -61,9 +62,17 @@ export function productValues(
   return { product, treatment, dose, withholdDays: String(withholdDays) };
 }
 
+/** Undefined until both the date and the days can be read. */
+export function typedClearDay(date: string, typedDays: string, format: Format): Day | undefined {
+  const days = readTyped(typedDays, 0, format);
+  return days !== undefined && days <= MOST_WITHHOLD_DAYS && isDay(date)
+    ? clearDay(date, days)
+    : undefined;
+}
+
 export function healthOf(values: TreatmentValues, format: Format): HealthInput {
-  const { date, product, treatment, dose, batch } = values;
+  const { date, product, treatment, dose, batch, alarm } = values;
   // A blank is refused, and never taken as 0, which would clear the stock for sale.
   const withholdDays = readTyped(values.withholdDays, 0, format) ?? -1;
-  return { date, product, treatment, dose, batch, withholdDays };
+  return { date, product, treatment, dose, batch, withholdDays, alarm };
 }

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/ui/theme';
 import { UndoBar } from '@/ui/undo-bar';
+import { HomeAlarms } from '../alarms/alarm-sections';
 import { HomeCover } from './home-cover';
 import { NeedsAttention } from './needs-attention';
 import { Shortcuts } from './shortcuts';
@@ -19,6 +20,7 @@ export function HomeScreen(): ReactElement {
           <Shortcuts />
           <StockByType />
           <NeedsAttention />
+          <HomeAlarms />
         </View>
       </ScrollView>
       <UndoBar />

@@ -15,6 +15,7 @@ import { Button } from '@/ui/button';
 import { FormNumber, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { BoundarySection } from '../map/boundaries/boundary-section';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { RetireSection } from './retire-section';
 
@@ -23,9 +24,11 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
   const { farmId, setup } = useFarm();
   const unit = areaUnitOf(setup.farm);
   const stored = location?.areaSquareMetres;
+  const areaText = (squareMetres: number): string =>
+    String(Number(toArea(squareMetres, unit).toFixed(E4)));
   const initial = {
     name: location?.name ?? '',
-    areaSquareMetres: stored ? String(Number(toArea(stored, unit).toFixed(E4))) : '',
+    areaSquareMetres: stored ? areaText(stored) : '',
   };
   const form = useForm({ defaultValues: initial });
   const {
@@ -83,6 +86,14 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
           hint="Optional. It gives the stocking rate on the map."
         />
       </Block>
+      {location && (
+        <BoundarySection
+          location={location}
+          onUseArea={(area) =>
+            form.setValue('areaSquareMetres', areaText(area), { shouldDirty: true })
+          }
+        />
+      )}
       {location && <Attachments parentType="location" parentId={location.id} />}
       {location && <RetireSection table="locations" row={location} />}
     </Screen>

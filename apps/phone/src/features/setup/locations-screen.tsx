@@ -1,4 +1,5 @@
 import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -23,6 +24,10 @@ export function LocationsScreen(): ReactElement {
           icon="gate"
           title="No locations yet"
           message="Add your paddocks, pens and sheds to see where stock is. Until then it is all simply on the farm."
+          action={{
+            label: 'Import them from a map file',
+            onPress: () => router.navigate('/boundaries'),
+          }}
         />
       }
     />

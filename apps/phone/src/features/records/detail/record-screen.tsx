@@ -3,6 +3,7 @@ import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
 import { describeAgo } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
+import { RecordAlarms } from '@/features/alarms/alarm-sections';
 import { Attachments } from '@/features/attachments/attachments';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -29,6 +30,7 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
           treatable={isLivestock(setup.stockType(record.stockTypeId))}
         />
       )}
+      {!record.deletedAt && <RecordAlarms recordId={record.id} />}
     </Screen>
   );
 }
