@@ -4,6 +4,7 @@ import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
 import { migrate } from '@stockbook/server/db/migrate';
 import { shutDownOnSignal } from '@stockbook/server/shutdown';
 import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
+import { DEMO_ACCOUNT, ensureDemoAccount } from './demo/demo-account';
 import { createDevServer } from './dev-server';
 import { startPhoneApp, whenAnswering } from './phone-app';
 import { INBOX_PATH } from './stand-ins/inbox-page';
@@ -48,6 +49,7 @@ shutDownOnSignal(server.app, db);
 startPhoneApp(appPort, publicUrl, await startTiles()).on('exit', (code) => {
   if (code) stop('The app’s bundler stopped. Its reason is above.');
 });
+await ensureDemoAccount(server);
 await whenAnswering(`${appUrl}/status`);
 
 console.log(`
@@ -56,5 +58,6 @@ Stock Book is running. Ctrl-C stops it.
   The app         ${appUrl} (the first load takes a minute to build)
   The server      ${publicUrl}
   Xero stand-in   ${server.xero.url} (the invoices that it has received)
+  Demo account    ${DEMO_ACCOUNT.email}, password "${DEMO_ACCOUNT.password}"
   A new account   any email address; its code appears here and at ${publicUrl}${INBOX_PATH}
 `);

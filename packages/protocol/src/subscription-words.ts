@@ -19,7 +19,9 @@ export function describeSubscription(subscription: Subscription, format: Format)
     case 'active':
       return {
         word: 'Active',
-        sentence: endsAtPeriodEnd ? `It ends${on}, and will not renew.` : `It renews${on}.`,
+        sentence: endsAtPeriodEnd
+          ? `It ends${on}, and will not renew.`
+          : `It renews${on || ' by itself'}.`,
         status: 'good',
       };
     case 'past_due':
