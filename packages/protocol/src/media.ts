@@ -1,10 +1,18 @@
 import { id } from '@stockbook/domain/model/fields';
-import { MEGABYTE, MOST_MEDIA_BYTES } from '@stockbook/domain/model/media';
+import { describeSize, MEGABYTE, MOST_MEDIA_BYTES } from '@stockbook/domain/model/media';
 import { type } from 'arktype';
+import { ApiError } from './api-error';
 import { route } from './route';
 
 /** What one account's photos and files may take up, unless the server is set otherwise. */
 export const MEDIA_QUOTA_BYTES = 10_000 * MEGABYTE;
+
+export function quotaFull(quotaBytes: number): ApiError {
+  return new ApiError(
+    'quotaFull',
+    `Your ${describeSize(quotaBytes)} for photos and files is full. Delete some to make room.`,
+  );
+}
 
 /** Enough for a 10 MB photo on one bar of signal. */
 const TRANSFER_MS = 10 * 60_000;

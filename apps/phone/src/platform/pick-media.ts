@@ -3,6 +3,7 @@ import { MOST_MEDIA_BYTES, tooLargeMessage } from '@stockbook/domain/model/media
 import { refuse } from '@stockbook/domain/values/refusal';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -36,6 +37,12 @@ export async function choosePhotos(most = 1): Promise<Picked<Photo>[]> {
       selectionLimit: most,
     }),
   );
+}
+
+/** What the camera gave after Android had ended the app to make room for it. */
+export async function interruptedPhotos(): Promise<Picked<Photo>[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? photosOf(result) : [];
 }
 
 export async function chooseFiles(): Promise<Picked[]> {

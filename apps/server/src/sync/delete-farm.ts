@@ -6,7 +6,7 @@ import type { FeatureParts } from '../feature';
  * would take the farm for one that the server had lost, and send it all again.
  */
 export async function deleteFarm(
-  { db, clock, cleanUps }: FeatureParts,
+  { db, clock, cleanUps, media }: FeatureParts,
   { userId, farmId }: { userId: string; farmId: string },
 ): Promise<void> {
   for (const cleanUp of cleanUps.farm) await cleanUp(farmId);
@@ -25,4 +25,6 @@ export async function deleteFarm(
       ...stamp,
     });
   });
+  // An upload may have finished since the clean-up. None can now.
+  await media.removeFarm(farmId);
 }

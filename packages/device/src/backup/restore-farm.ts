@@ -2,6 +2,7 @@ import type { Client } from '@stockbook/protocol/client';
 import { countRefused } from '../attention/refused-rows';
 import { type Device, readFarm, readFarmUpdate, storeNewWriterId } from '../device';
 import { rebuildLedger } from '../ledger/rebuild';
+import { compareMedia } from '../media/media-state';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
 import { addCopy, type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
 import { carryOutbox, discardUnsent } from './carry-over';
@@ -116,6 +117,8 @@ export function restoreFarm(
         await mindingLostChanges(link, () => checkServer(link));
       }
       await swapIn(link, copy, state, discard);
+      // This starts the photos on their way. If it fails, the next backup does the same.
+      await compareMedia(device, client, farmId).catch(() => undefined);
       onProgress?.(1);
     } finally {
       // Failing to free the space must not change the outcome. The next start tries again.

@@ -6,7 +6,7 @@ import { type Device, readFarm } from '../device';
 import { liveCopy } from '../store/farm-copy';
 import { StorageError } from '../store/store';
 import { writeMediaState } from './media-state';
-import { readMediaIn } from './waiting-media';
+import { type MediaInUse, readMediaIn } from './waiting-media';
 
 /** Fetches bytes that are not on this device yet, and keeps them. */
 export async function fetchMedia(device: Device, api: Client, key: MediaKey): Promise<void> {
@@ -26,12 +26,12 @@ export async function downloadMedia(
   device: Device,
   api: Client,
   farmId: string,
-  giveWay: () => boolean = () => false,
+  wanted: (media: MediaInUse) => boolean = () => true,
 ): Promise<void> {
   const remote = await readFarm(device, farmId, (farm) => readMediaIn(farm, ['remote']));
-  for (const { mediaId } of remote) {
-    if (giveWay()) return;
-    await fetchMedia(device, api, { farmId, mediaId }).catch((error: unknown) => {
+  for (const media of remote) {
+    if (!wanted(media)) continue;
+    await fetchMedia(device, api, { farmId, mediaId: media.mediaId }).catch((error: unknown) => {
       if (!hasCode(error, 'notFound')) throw error;
     });
   }

@@ -1,10 +1,16 @@
 import { ApiError, hasCode } from '@stockbook/protocol/api-error';
 import type { Client } from '@stockbook/protocol/client';
-import { upload } from '@stockbook/protocol/media';
+import { getMediaUsage, quotaFull, upload } from '@stockbook/protocol/media';
 import { type Device, readFarm } from '../device';
 import { changeFarm } from '../farm-change';
 import { compareMedia, writeMediaState } from './media-state';
 import { type MediaState, readWaitingMedia } from './waiting-media';
+
+/** Saves sending a whole photo, over and over, only to hear that there is no room for it. */
+async function requireRoom(api: Client, byteCount: number): Promise<void> {
+  const { usedBytes, quotaBytes } = await api.call(getMediaUsage, {});
+  if (usedBytes + byteCount > quotaBytes) throw quotaFull(quotaBytes);
+}
 
 /**
  * Sends what the server lacks. It passes over a file that the server turns down, and stops at a
@@ -17,17 +23,18 @@ export async function uploadMedia(
   giveWay: () => boolean = () => false,
 ): Promise<void> {
   await compareMedia(device, api, farmId);
-  for (const { mediaId, kind } of await readFarm(device, farmId, readWaitingMedia)) {
+  for (const { mediaId, kind, problem } of await readFarm(device, farmId, readWaitingMedia)) {
     if (giveWay()) return;
     const key = { farmId, mediaId };
-    const mark = (state: MediaState, problem?: string): Promise<void> =>
-      changeFarm(device, farmId, ({ sql }) => writeMediaState(sql, key, state, problem));
+    const mark = (state: MediaState, reason?: string): Promise<void> =>
+      changeFarm(device, farmId, ({ sql }) => writeMediaState(sql, key, state, reason));
     const body = await device.mediaFiles.read(key);
     if (!body) {
       await mark('failed', `This ${kind} is no longer on this phone.`);
       continue;
     }
     try {
+      if (problem) await requireRoom(api, body.length);
       await api.call(upload, { query: { ...key, kind }, body });
       await mark('done');
     } catch (error) {

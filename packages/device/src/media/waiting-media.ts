@@ -10,6 +10,7 @@ export interface MediaInUse {
   kind: MediaKind;
   table: 'attachments' | 'farmImages';
   rowId: string;
+  updatedAt: number;
   /** Why the last try at uploading it failed. */
   problem: string | null;
 }
@@ -21,7 +22,7 @@ export function readMediaIn(
 ): Promise<MediaInUse[]> {
   return sql.all(
     `SELECT media.media_id AS mediaId, table_name AS "table", id AS rowId, problem,
-       coalesce(body ->> '$.kind', 'photo') AS kind
+       coalesce(body ->> '$.kind', 'photo') AS kind, body ->> '$.updatedAt' AS updatedAt
      FROM media INDEXED BY media_by_state
      CROSS JOIN farm_rows INDEXED BY rows_by_media
        ON copy = ? AND farm_rows.media_id = media.media_id AND deleted_at IS NULL

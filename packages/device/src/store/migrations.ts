@@ -53,8 +53,7 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE UNIQUE INDEX rows_by_id ON farm_rows (copy, table_name, id);
   CREATE INDEX rows_by_parent ON farm_rows (copy, parent_id) WHERE parent_id IS NOT NULL;
-  CREATE INDEX rows_by_media ON farm_rows (copy, media_id)
-    WHERE media_id IS NOT NULL AND deleted_at IS NULL;
+  CREATE INDEX rows_by_media ON farm_rows (copy, media_id, deleted_at) WHERE media_id IS NOT NULL;
   CREATE INDEX open_conflicts ON farm_rows (copy) WHERE table_name = 'revisions'
     AND body ->> '$.outcome' = 'conflict' AND body ->> '$.settledAt' IS NULL;
   CREATE INDEX treatments ON farm_rows (copy, treated_on, day_order)

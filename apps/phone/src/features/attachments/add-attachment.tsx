@@ -12,7 +12,6 @@ import { chooseFiles, choosePhotos, takePhoto } from '@/platform/pick-media';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import type { Action } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { PickerSheet } from '@/ui/picker-sheet';
@@ -44,7 +43,7 @@ function Tile({
       <View style={styles.mark}>
         {busy ? <ActivityIndicator aria-hidden color={green} /> : <Icon name={icon} />}
       </View>
-      <Text variant="label" colour="green">
+      <Text variant="detail" colour="green">
         {label}
       </Text>
     </Pressable>
@@ -104,7 +103,7 @@ export function AddAttachment({ parent, treatable }: AddAttachmentProps): ReactE
   const fromLibrary = (): Promise<void> => addFrom(() => choosePhotos(MOST_PHOTOS_AT_ONCE));
   const treat = (): void => router.navigate({ pathname: '/health/new', params: { ...parent } });
   return (
-    <Block>
+    <>
       {failure && <Banner status="error" {...failure} />}
       <View style={styles.tiles}>
         <Tile
@@ -143,7 +142,7 @@ export function AddAttachment({ parent, treatable }: AddAttachmentProps): ReactE
       </View>
       {sheet === 'note' && <NewNoteSheet parent={parent} onClose={close} />}
       {sheet === 'contact' && <ContactSheet parent={parent} onClose={close} />}
-    </Block>
+    </>
   );
 }
 

@@ -62,7 +62,7 @@ function FileRow({ attachment }: RowProps<MediaAttachment>): ReactElement {
   const load = useNamedFile();
   return (
     <Row
-      icon="file-document-outline"
+      icon="paperclip"
       title={text}
       detail={`${useFormat().day(localDay(createdAt))} · ${describeSize(mediaBytes)}`}
       trailing={<EditButton attachment={attachment} />}

@@ -1,7 +1,6 @@
 import { attachmentsOf } from '@stockbook/device/attachments/read-attachments';
 import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
 import { errorMessage } from '@/ui/error-message';
@@ -32,17 +31,12 @@ export function Attachments({ treatable = true, ...parent }: AttachmentsProps): 
   const others = shown.filter(({ kind }) => kind !== 'photo');
   const hasOlder = data.length > most;
   return (
-    <View style={styles.parts}>
-      <View>
-        <Section title="Attachments" padded />
+    <>
+      <Section title="Attachments" padded>
+        {error && <Banner status="error" message={errorMessage(error)} />}
+        {photos.length > 0 && <PhotoGrid photos={photos} />}
         <AddAttachment parent={parent} treatable={treatable} />
-      </View>
-      {(error !== null || photos.length > 0) && (
-        <Section padded>
-          {error && <Banner status="error" message={errorMessage(error)} />}
-          <PhotoGrid photos={photos} />
-        </Section>
-      )}
+      </Section>
       {(others.length > 0 || hasOlder) && (
         <Section>
           {others.map((attachment) => (
@@ -58,8 +52,6 @@ export function Attachments({ treatable = true, ...parent }: AttachmentsProps): 
           )}
         </Section>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ parts: { gap: 16 } });

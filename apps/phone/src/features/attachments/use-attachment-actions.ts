@@ -13,6 +13,7 @@ import { useFarm } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { offerUndo } from '@/ui/undo-bar';
+import { notePhotoTarget } from './interrupted-photo';
 
 export const MOST_PHOTOS_AT_ONCE = 20;
 
@@ -48,11 +49,13 @@ export function useAddMedia(parent: Parent): MediaAdder {
     setFailure(messages.size > 0 ? { message: [...messages].join(' '), action } : undefined);
   }
 
-  return {
-    addFrom: (picker) =>
-      picker().then(add, (error: unknown) => setFailure({ message: errorMessage(error) })),
-    failure,
-  };
+  async function addFrom(picker: () => Promise<Picked[]>): Promise<void> {
+    notePhotoTarget(device, { ...parent, farmId });
+    await picker().then(add, (error: unknown) => setFailure({ message: errorMessage(error) }));
+    notePhotoTarget(device, undefined);
+  }
+
+  return { addFrom, failure };
 }
 
 const DELETED: Record<Attachment['kind'], string> = {

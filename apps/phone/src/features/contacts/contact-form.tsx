@@ -13,7 +13,7 @@ import { toast } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
 import { ROLES } from './roles';
 
-const ROLE_OPTIONS = CONTACT_ROLES.map((value) => ({ value, ...ROLES[value] }));
+const ROLE_OPTIONS = CONTACT_ROLES.map((value) => ({ value, label: ROLES[value].label }));
 
 export function ContactForm({ id }: { id?: string }): ReactElement {
   const device = useDevice();

@@ -20,15 +20,13 @@ export function ClearDate({ control, countsHead }: ClearDateProps): ReactElement
   });
   const livestock = useLivestockOn(date);
   const counted = countsHead && stockTypeId !== '' && livestock;
-  const head = counted ? headIn(livestock, { stockTypeId, locationId }) : undefined;
-  if (head === 0) {
+  if (counted && headIn(livestock, { stockTypeId, locationId }) === 0) {
     const message = 'None of that stock was there on that date, so nothing will be withheld.';
     return <Banner status="attention" message={message} />;
   }
 
   const clearOn = typedClearDay(date, typedDays, format);
   if (!clearOn) return null;
-  const stock = head === undefined ? 'Clear' : `${format.count(head)} head, clear`;
-  const message = `${stock} on ${format.day(clearOn)}`;
+  const message = `Clear on ${format.day(clearOn)}`;
   return <Banner status="good" icon="calendar-check-outline" message={message} />;
 }

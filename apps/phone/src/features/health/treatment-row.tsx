@@ -24,10 +24,11 @@ export function TreatmentRow({ id, health, stock, icon }: TreatmentRowProps): Re
     <Row
       icon={icon}
       title={product}
-      detail={stock}
+      value={format.day(date)}
       onPress={() => router.navigate(`/health/${id}`)}
     >
-      <SecondLine parts={[format.day(date), treatment, dose, batch && `Batch ${batch}`]} />
+      <SecondLine parts={[stock]} />
+      <SecondLine parts={[treatment, dose, batch && `Batch\u00a0${batch}`]} />
       {clearOn > today && (
         <Badge status="attention" label={`Withheld · clear on ${format.day(clearOn)}`} />
       )}

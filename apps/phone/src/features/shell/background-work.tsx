@@ -2,10 +2,16 @@ import { type ComponentType, type ReactNode, use } from 'react';
 import { DeviceContext } from '@/services/device';
 import { SessionWatch } from '../account/session-watch';
 import { AlarmWorker } from '../alarms/alarm-worker';
+import { MediaWorker } from '../attachments/media-worker';
 import { TileUpkeep } from '../map/tile-upkeep';
 
 /** Each is mounted over the screens while an account's database is open, with or without a farm. */
-const WORKERS: Record<string, ComponentType> = { AlarmWorker, TileUpkeep, SessionWatch };
+const WORKERS: Record<string, ComponentType> = {
+  AlarmWorker,
+  MediaWorker,
+  TileUpkeep,
+  SessionWatch,
+};
 
 export function BackgroundWork(): ReactNode {
   if (!use(DeviceContext)) return null;

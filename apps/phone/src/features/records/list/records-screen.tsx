@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
+import { AttachmentsLink } from '@/features/attachments/attachments-link';
 import { useDevice, useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmRevision } from '@/services/farm-query';
@@ -76,7 +77,14 @@ export function RecordsScreen({ opening }: { opening: RecordFilter }): ReactElem
     <Screen
       title="Records"
       scroll={false}
-      actions={filtered && <Button variant="quiet" {...showAll} />}
+      actions={
+        filtered && (
+          <>
+            <AttachmentsLink {...filter} />
+            <Button variant="quiet" {...showAll} />
+          </>
+        )
+      }
     >
       <View style={styles.filters}>
         <Block>
