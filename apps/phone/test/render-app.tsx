@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { accountIdOf, openSession } from '@stockbook/device/account/session';
 import type { Device } from '@stockbook/device/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toast } from 'burnt';
 import { renderRouter } from 'expo-router/testing-library';
-import { Alert } from 'react-native';
+import { Alert, Platform } from 'react-native';
 import { type Connection, type Services, ServicesContext } from '@/services/services';
 import { createSignal } from '@/services/signal';
 import { memorySecrets } from '../../../dev/node-device/memory-secrets';
@@ -82,6 +83,18 @@ export async function press(
 export async function fill(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Opens a date or time field, and chooses in the system's picker. */
+export async function chooseWhen(label: string, when: Date) {
+  await press(new RegExp(`^${label}:`));
+  if (Platform.OS === 'android') {
+    const [{ onValueChange }] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall;
+    await act(async () => onValueChange({}, when));
+  } else {
+    fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, when);
+    await press('Done');
+  }
 }
 
 /** Presses a button of the system dialog, and gives the dialog's words. */

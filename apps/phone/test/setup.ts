@@ -6,6 +6,11 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/notifications'));
 jest.mock('react-native-maps', () => jest.requireActual('./stand-ins/maps'));
