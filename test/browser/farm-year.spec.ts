@@ -17,11 +17,12 @@ async function enterDocket(app, row) {
     await app.page.getByRole('radio', { name: mode }).click();
     await app.field(column).fill(row[column]);
   }
-  if (row['Weight basis'] === 'carcass') await app.page.getByRole('switch').click();
+  if (row['Weight basis'] === 'carcass')
+    await app.page.getByRole('radio', { name: 'Carcass weight' }).click();
   if (row.Fees) {
     await app.button('Add a fee').click();
     await app.answer('Freight');
-    await app.field('Freight, how much').fill(row.Fees);
+    await app.field('Freight').fill(row.Fees);
   }
   await pickOrAdd(app, row.Kind === 'sale' ? 'Sold to' : 'Bought from', row.Contact);
   await app.field('Reference').fill(row.Reference);
@@ -33,7 +34,7 @@ async function enterRow(app, row) {
   await app.field('Date').fill(row.Date);
   await pickOrAdd(app, 'Stock type', row['Stock type'], row.Unit);
   await pickOrAdd(app, transfer ? 'From' : 'Location', row.Location);
-  if (row['To stock type']) await pickOrAdd(app, 'They become', row['To stock type']);
+  if (row['To stock type']) await pickOrAdd(app, 'Reclass as', row['To stock type']);
   if (row['To location']) await pickOrAdd(app, transfer ? 'To' : 'Move to', row['To location']);
   await app.page
     .getByRole('textbox', { name: row.Unit ? /^Quantity/ : /^Head/ })

@@ -74,7 +74,7 @@ test('acceptance 6: a reconciled purchase is locked until it is unreconciled', a
   await app.field('Price per head').fill('112');
   await app.button('Add a fee').click();
   await app.answer('Freight');
-  await app.field('Freight, how much').fill('160');
+  await app.field('Freight').fill('160');
   await app.button('Mark reconciled').click();
   await expect(app.text('Reconciled and locked')).toBeVisible();
   await expect(app.field('Net: $2,400.00')).toBeVisible();
@@ -86,10 +86,11 @@ test('acceptance 6: a reconciled purchase is locked until it is unreconciled', a
 
   await app.button('Unreconcile').click();
   await app.answer('Unreconcile');
+  await expect(app.text('Not reconciled')).toBeVisible();
   await app.button('Edit').click();
   await app.field('Head').fill('21');
   await saveButton(app).click();
-  await expect(app.text('Not reconciled')).toBeVisible();
+  await expect(app.text('21 head')).toBeVisible();
 
   await app.button('Delete').click();
   await expect(app.text('No records yet')).toBeVisible();

@@ -31,4 +31,5 @@ export async function pickOrAdd(app: Phone, label: string, name: string, unit?: 
     await sheet.getByLabel('Counted in').fill(unit);
   }
   await sheet.getByRole('button', { name: /^Add / }).click();
+  await expect(sheet).toBeHidden();
 }

@@ -41,7 +41,7 @@ export function searchTerms(search: string | undefined, setup: Setup): SearchTer
       rows.filter(({ name }) => searchKey(name).includes(word)).map((row) => row.id);
     return {
       word,
-      kinds: RECORD_KINDS.filter((kind) => searchKey(KINDS[kind].label).startsWith(word)),
+      kinds: RECORD_KINDS.filter((kind) => searchKey(`${KINDS[kind].label}s`).startsWith(word)),
       stockTypeIds: named(setup.stockTypes),
       locationIds: named(setup.locations),
       contactIds: named(setup.contacts),

@@ -117,7 +117,7 @@ test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', as
   await renderApp({ device, path: '/record' });
   await tapThrough('Purchase, draft', ['Average weight', '845']);
   expect(screen.getByLabelText('Total: $302,374.80')).toBeVisible();
-  await tapThrough('Add a fee', 'Freight', ['Freight, how much', '625.20']);
+  await tapThrough('Add a fee', 'Freight', ['Freight', '625.20']);
   expect(screen.getByLabelText('Net: $303,000.00')).toBeVisible();
   await press('Start again');
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '@/ui/chips';
 import { FormText } from '@/ui/form';
-import { EDGE } from '@/ui/theme';
+import { EDGE, TARGET } from '@/ui/theme';
 import { useLatest } from '../form/use-latest';
 import type { FormProps } from '../form/use-record-form';
 
@@ -11,14 +11,14 @@ const MOST_OFFERED = 10;
 
 /** The farm's own causes are offered first, so that one cause is not spelt three ways. */
 export function CauseField({ form: { fields, values } }: FormProps): ReactElement {
-  const own = useLatest('death').flatMap(({ cause }) => cause ?? []);
-  const causes = [...new Set([...own, ...USUAL_CAUSES])].slice(0, MOST_OFFERED);
+  const own = useLatest('death')?.flatMap(({ cause }) => cause ?? []);
+  const causes = own && [...new Set([...own, ...USUAL_CAUSES])].slice(0, MOST_OFFERED);
   return (
     <View style={styles.field}>
       <FormText control={fields.control} name="cause" label="Cause" placeholder="Optional" />
       <View style={styles.causes}>
         <ChipRow scroll>
-          {causes.map((cause) => (
+          {causes?.map((cause) => (
             <Chip
               key={cause}
               label={cause}
@@ -34,4 +34,7 @@ export function CauseField({ form: { fields, values } }: FormProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 8 }, causes: { marginHorizontal: -EDGE } });
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+  causes: { minHeight: TARGET, marginHorizontal: -EDGE },
+});

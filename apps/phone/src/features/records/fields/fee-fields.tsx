@@ -2,15 +2,13 @@ import { MOST_FEES } from '@stockbook/domain/model/record';
 import { singleUnit } from '@stockbook/domain/records/describe';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { FormNumber, FormSegmented, FormText } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
-import { Columns } from '@/ui/block';
-import { themedStyles } from '@/ui/theme';
 import { type FeeValues, feeValues } from '../form/record-values';
 import { useLatest } from '../form/use-latest';
 import type { FormProps } from '../form/use-record-form';
@@ -24,40 +22,44 @@ const USUAL_FEES: FeeValues[] = [
   { label: '', basis: 'amount', value: '' },
 ];
 
-function FeeLine({
-  form,
-  index,
-  onRemove,
-}: FormProps & { index: number; onRemove: () => void }): ReactElement {
-  const styles = useStyles();
+interface FeeLineProps extends FormProps {
+  index: number;
+  /** The label that the fee came with. Without one, the line asks for it. */
+  name: string;
+  onRemove: () => void;
+}
+
+function FeeLine({ form, index, name, onRemove }: FeeLineProps): ReactElement {
   const { control } = form.fields;
-  const { label = '', basis } = form.values.fees[index] ?? {};
-  const fee = label.trim() || `Fee ${index + 1}`;
+  const label = name || 'Other fee';
   const sign = form.format.currencySign(form.setup.farm.currency);
   return (
-    <View style={styles.fee}>
-      <Columns least={116}>
-        <FormText
-          control={control}
-          name={`fees.${index}.label`}
-          label={`Fee ${index + 1}`}
-          placeholder="What for"
-        />
-        <FormNumber
-          control={control}
-          name={`fees.${index}.value`}
-          label="How much"
-          aria-label={`${fee}, how much`}
-          {...(basis === 'percent' ? { unit: '%' } : { prefix: sign })}
-        />
-      </Columns>
+    <>
+      {!name && (
+        <FormText control={control} name={`fees.${index}.label`} label="What the fee is for" />
+      )}
       <View style={styles.line}>
+        <View style={styles.value}>
+          <FormNumber
+            control={control}
+            name={`fees.${index}.value`}
+            label={label}
+            {...(form.values.fees[index]?.basis === 'percent' ? { unit: '%' } : { prefix: sign })}
+            trailing={
+              <IconButton
+                label={`Remove ${label}`}
+                icon="trash-can-outline"
+                colour="red"
+                onPress={onRemove}
+              />
+            }
+          />
+        </View>
         <View style={styles.basis}>
           <FormSegmented
-            hideLabel
             control={control}
             name={`fees.${index}.basis`}
-            label={`${fee} is charged`}
+            label="Charged"
             options={[
               { value: 'amount', label: 'Flat' },
               { value: 'perHead', label: `Per ${singleUnit(form.stockType)}` },
@@ -65,14 +67,8 @@ function FeeLine({
             ]}
           />
         </View>
-        <IconButton
-          label={`Remove ${fee}`}
-          icon="trash-can-outline"
-          colour="red"
-          onPress={onRemove}
-        />
       </View>
-    </View>
+    </>
   );
 }
 
@@ -83,7 +79,7 @@ interface FeeChoicesProps extends FormProps {
 
 function FeeChoices({ form, onChoose, onClose }: FeeChoicesProps): ReactElement {
   const { kind, values, setup, format } = form;
-  const charged = useLatest(kind).filter(({ fees }) => fees?.length);
+  const charged = useLatest(kind)?.filter(({ fees }) => fees?.length) ?? [];
   const last = charged.find(({ contactId }) => contactId === values.contactId) ?? charged[0];
   const lastFees = values.fees.length === 0 ? last?.fees : undefined;
   return (
@@ -118,8 +114,8 @@ export function FeeFields({ form }: FormProps): ReactElement {
   };
   return (
     <>
-      {fields.map(({ id }, index) => (
-        <FeeLine key={id} form={form} index={index} onRemove={() => remove(index)} />
+      {fields.map(({ id, label }, index) => (
+        <FeeLine key={id} form={form} index={index} name={label} onRemove={() => remove(index)} />
       ))}
       {fields.length < MOST_FEES && (
         <Button
@@ -135,8 +131,8 @@ export function FeeFields({ form }: FormProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  fee: { gap: 8, paddingTop: 12, borderTopWidth: 1, borderColor: colours.rule },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  basis: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  value: { flexGrow: 8, flexBasis: 160 },
+  basis: { flexGrow: 1, maxWidth: '100%' },
+});

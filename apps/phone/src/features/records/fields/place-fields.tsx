@@ -28,7 +28,7 @@ function SourceFields({ form }: FormProps): ReactElement {
   const { stockTypeId, locationId } = form.values;
   const type = useField<string, RecordValues>({ control: fields.control, name: 'stockTypeId' });
   const location = useField<string, RecordValues>({ control: fields.control, name: 'locationId' });
-  const locationPicked = useRef(form.edited !== undefined);
+  const locationPicked = useRef(form.placeSettled);
   const heldFirst = KINDS[kind].effect !== 'in';
   const [types, locations] = useMemo(() => {
     const stocked = { setup, format, balances };
@@ -47,6 +47,7 @@ function SourceFields({ form }: FormProps): ReactElement {
         create={useNewStockType(KINDS[kind].onlyFor)}
         onChange={(id) => {
           type.onChange(id);
+          fields.clearErrors('quantity');
           if (!locationPicked.current) followStock(form, id);
         }}
       />
@@ -62,6 +63,7 @@ function SourceFields({ form }: FormProps): ReactElement {
         create={useNewLocation()}
         onChange={(id) => {
           location.onChange(id);
+          fields.clearErrors('quantity');
           locationPicked.current = true;
         }}
       />
@@ -86,7 +88,7 @@ function DestinationFields({ form }: FormProps): ReactElement {
         toStockTypeId,
         (each) => each !== stockType && unitOf(each) === unitOf(stockType),
       ),
-      kind === 'reclass' ? [{ value: '', label: 'Stay where they are' }, ...elsewhere] : elsewhere,
+      kind === 'reclass' ? [{ value: '', label: 'Same place' }, ...elsewhere] : elsewhere,
     ];
   }, [setup, format, balances, kind, stockType, toStockTypeId, locationId, toLocationId]);
 
@@ -96,7 +98,7 @@ function DestinationFields({ form }: FormProps): ReactElement {
         <FormPicker
           control={fields.control}
           name="toStockTypeId"
-          label="They become"
+          label="Reclass as"
           options={types}
           create={newStockType}
         />

@@ -2,7 +2,7 @@ import { priceFigures } from '@stockbook/domain/pricing/price';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import type { ReactElement } from 'react';
 import { Columns } from '@/ui/block';
-import { FormToggle, useField } from '@/ui/form';
+import { FormSegmented, useField } from '@/ui/form';
 import { NumberField } from '@/ui/number-field';
 import type { RecordValues } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
@@ -11,6 +11,11 @@ const WEIGHTS = {
   totalWeight: { label: 'Total weight', other: 'averageWeight' },
   averageWeight: { label: 'Average weight', other: 'totalWeight' },
 } as const;
+
+const BASES = [
+  { value: 'live', label: 'Live weight' },
+  { value: 'carcass', label: 'Carcass weight' },
+];
 
 /** One weight is typed, and the other shows what that comes to. */
 function WeightField({ form, name }: FormProps & { name: keyof typeof WEIGHTS }): ReactElement {
@@ -34,20 +39,20 @@ function WeightField({ form, name }: FormProps & { name: keyof typeof WEIGHTS })
 export function WeightFields({ form }: FormProps): ReactElement {
   const { kind, values, inUnits } = form;
   const totalOnly = isTrade(kind) && values.priceMode === 'weightPerKg' && !values.averageWeight;
-  const weighed = Boolean(values.totalWeight || values.averageWeight);
-  const mayBeKilled = (kind === 'sale' || kind === 'used') && !inUnits && weighed;
+  const mayBeKilled = (kind === 'sale' || kind === 'used') && !inUnits;
   return (
     <>
       <Columns>
         <WeightField form={form} name="totalWeight" />
         {!totalOnly && <WeightField form={form} name="averageWeight" />}
       </Columns>
-      {(mayBeKilled || values.carcass) && (
-        <FormToggle
+      {(mayBeKilled || values.weightBasis === 'carcass') && (
+        <FormSegmented
+          hideLabel
           control={form.fields.control}
-          name="carcass"
-          label="Carcass weight"
-          hint={values.carcass ? 'Left out of weight gain.' : 'Off: this is a live weight.'}
+          name="weightBasis"
+          label="Kind of weight"
+          options={BASES}
         />
       )}
     </>

@@ -1,105 +1,79 @@
 import { type Draft, keepDraft, readDraft } from '@stockbook/device/records/draft';
 import { recentRecords } from '@stockbook/device/records/recent-records';
-import { addRecord, type SaveOptions } from '@stockbook/device/records/save-record';
-import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
-import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
+import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useState } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
-import { goBack, goHome } from '@/services/navigation';
 import { Banner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { toast } from '@/ui/toast';
-import { RecordFields } from './record-fields';
+import { NewRecordForm } from './new-record-form';
 import { BLANK_VALUES, type RecordValues } from './record-values';
-import { SaveBar } from './save-bar';
 import { type Given, startValues, valuesAfter } from './start-values';
-import { useKeepDraft } from './use-draft';
-import { useRecordForm } from './use-record-form';
-import { useSave } from './use-save';
 
 interface NewRecordProps {
   kind: RecordKind;
   given: Given;
 }
 
-/** One filling-in of the form, which makes at most one record. */
-interface Sitting extends Draft<RecordValues> {
-  resumed?: boolean;
+interface Stored {
+  recent: StockRecord[];
+  draft?: Draft<RecordValues>;
 }
 
-interface FormProps {
-  kind: RecordKind;
-  sitting: Sitting;
-  startAnother: (values?: RecordValues) => void;
+interface Start extends Draft<RecordValues> {
+  /** The draft that was waiting when the screen opened: this one, or one about other stock. */
+  earlier?: Draft<RecordValues>;
 }
 
-function NewRecordForm({ kind, sitting, startAnother }: FormProps): ReactElement {
+/** Decides what the form starts from: a draft, the defaults, or the record just saved. */
+function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
-  const form = useRecordForm(kind, sitting.values);
-  useKeepDraft(form, sitting.recordId, sitting.openedFor);
-
-  const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
-    const saved = await addRecord(device, farmId, input, { ...options, id: sitting.recordId });
-    toast(`Saved: ${recordTitle(saved, setup, device.format)}`);
-    return saved;
-  };
-  // Someone who came from a paddock on the map, or a mob in Stock, is taken back there.
-  const save = useSave(form, { write, onSaved: sitting.openedFor ? goBack : goHome });
-  const saveAndAdd = useSave(form, {
-    write,
-    onSaved: (_, values) => startAnother(valuesAfter(values)),
-  });
-  const discard = (): Promise<void> =>
-    keepDraft(device, farmId, kind, undefined).then(() => startAnother());
-
-  return (
-    <Screen
-      padded
-      title={kindLabel(kind, form.stockType)}
-      subtitle={setup.farm.name}
-      footer={<SaveBar form={form} onSave={save} onSaveAndAdd={saveAndAdd} />}
-    >
-      {sitting.resumed && (
-        <Banner
-          status="attention"
-          icon="pencil-outline"
-          message="You started this earlier. It is not saved yet."
-          action={{ label: 'Start again', onPress: discard }}
-        />
-      )}
-      <RecordFields form={form} />
-    </Screen>
-  );
-}
-
-function Sittings(
-  props: NewRecordProps & { recent: StockRecord[]; draft?: Draft<RecordValues> },
-): ReactElement {
-  const { kind, given, recent, draft } = props;
-  const device = useDevice();
-  const sources = { setup: useFarm().setup, balances: useHeld('balances'), recent };
+  const sources = { setup, balances: useHeld('balances'), recent };
   const openedFor = [given.stockTypeId, given.locationId, given.toLocationId].join(' ').trim();
-  const fresh = (values = startValues(kind, given, device.today(), sources)): Sitting => ({
+  const fresh = (values = startValues(kind, given, device.today(), sources)): Start => ({
     recordId: device.newId(),
     openedFor,
     values,
   });
-  const [sitting, setSitting] = useState<Sitting>(() => {
-    // A draft about one mob is not offered to someone who has just pointed at another.
-    if (!draft || (openedFor && openedFor !== draft.openedFor)) return fresh();
-    return { ...draft, openedFor, values: { ...BLANK_VALUES, ...draft.values }, resumed: true };
+  const resumed = (earlier: Draft<RecordValues>): Start => ({
+    recordId: earlier.recordId,
+    openedFor,
+    values: { ...BLANK_VALUES, ...earlier.values },
+    earlier,
   });
+  const [start, setStart] = useState<Start>(() =>
+    draft && ['', draft.openedFor].includes(openedFor)
+      ? resumed(draft)
+      : { ...fresh(), earlier: draft },
+  );
+
+  const { earlier } = start;
+  const discard = (): Promise<void> =>
+    keepDraft(device, farmId, kind, undefined).then(() => setStart(fresh()));
+  const notice = earlier && (
+    <Banner
+      status="attention"
+      icon="pencil-outline"
+      {...(earlier.recordId === start.recordId
+        ? {
+            message: `A draft for ${device.format.day(earlier.values.date)}, not saved yet.`,
+            action: { label: 'Start again', onPress: discard },
+          }
+        : {
+            message: 'Typing here replaces a draft that you have not saved.',
+            action: { label: 'Open the draft', onPress: () => setStart(resumed(earlier)) },
+          })}
+    />
+  );
   return (
     <NewRecordForm
-      key={sitting.recordId}
-      kind={kind}
-      sitting={sitting}
-      startAnother={(values) => setSitting(fresh(values))}
+      key={start.recordId}
+      {...{ kind, start, notice }}
+      onAddAnother={(saved) => setStart(fresh(valuesAfter(saved)))}
     />
   );
 }
@@ -109,7 +83,7 @@ export function NewRecordScreen({ kind, given }: NewRecordProps): ReactElement {
     draft: await readDraft<RecordValues>(device, farmId, kind),
     recent: await recentRecords(device, farmId),
   }));
-  if (start.data) return <Sittings kind={kind} given={given} {...start.data} />;
+  if (start.data) return <FormStarter kind={kind} given={given} {...start.data} />;
   return (
     <Screen title={KINDS[kind].label}>
       <Loaded query={start}>{() => null}</Loaded>

@@ -49,7 +49,7 @@ test.each([
   ['birth', { age: '1.5' }, 'age', 'Enter a whole number.'],
   ['birth', { locationId: '' }, 'locationId', 'Choose a location.'],
   ['transfer', {}, 'toLocationId', 'Choose where to.'],
-  ['reclass', {}, 'toStockTypeId', 'Choose what they become.'],
+  ['reclass', {}, 'toStockTypeId', 'Choose a stock type.'],
   ['sale', { priceMode: 'total', totalPrice: '10.005' }, 'totalPrice', 'Use at most 2 decimals.'],
   ['sale', { pricePerHead: '-5' }, 'pricePerHead', 'That cannot be read as a number.'],
   [

@@ -55,8 +55,7 @@ function readFigure(reader: Reader, name: FigureName): number | undefined {
 
 function readDestination({ kind, values, report }: Reader): Partial<RecordInput> {
   if (kind === 'transfer' && !values.toLocationId) report('toLocationId', 'Choose where to.');
-  if (kind === 'reclass' && !values.toStockTypeId)
-    report('toStockTypeId', 'Choose what they become.');
+  if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
   return {
     toStockTypeId: tidy(values.toStockTypeId),
     toLocationId: locationIdOf(values.toLocationId || values.locationId),
@@ -66,7 +65,9 @@ function readDestination({ kind, values, report }: Reader): Partial<RecordInput>
 function readWeight(reader: Reader): Partial<RecordInput> {
   const totalWeightMilli = readFigure(reader, 'totalWeight');
   const averageWeightMilli = readFigure(reader, 'averageWeight');
-  const carcass = reader.values.carcass && (totalWeightMilli ?? averageWeightMilli) !== undefined;
+  const carcass =
+    reader.values.weightBasis === 'carcass' &&
+    (totalWeightMilli ?? averageWeightMilli) !== undefined;
   return { totalWeightMilli, averageWeightMilli, weightBasis: carcass ? 'carcass' : undefined };
 }
 

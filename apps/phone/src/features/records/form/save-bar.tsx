@@ -1,3 +1,5 @@
+import { priceFigures } from '@stockbook/domain/pricing/price';
+import { describeRecord } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +12,23 @@ interface SaveBarProps extends FormProps {
   label?: string;
   onSave: () => Promise<void>;
   onSaveAndAdd?: () => Promise<void>;
+}
+
+/** The keyboard covers the price panel, so its last line is repeated above the buttons. */
+function RunningTotal({ form: { input, setup, format } }: FormProps): ReactElement | null {
+  const { title, amount } = describeRecord(input, setup, format);
+  if (!input.quantityMilli || !input.stockTypeId || priceFigures(input).totalCents === undefined)
+    return null;
+  return (
+    <View aria-hidden style={styles.total}>
+      <Text variant="detail" numberOfLines={1} style={styles.trade}>
+        {input.fees ? `${title}, net` : title}
+      </Text>
+      <Text variant="figure" colour="green">
+        {amount}
+      </Text>
+    </View>
+  );
 }
 
 export function SaveBar({
@@ -30,6 +49,7 @@ export function SaveBar({
           Not saved. Check what is marked in red.
         </Text>
       )}
+      <RunningTotal form={form} />
       <View style={styles.buttons}>
         {onSaveAndAdd && (
           <Button
@@ -46,7 +66,9 @@ export function SaveBar({
 }
 
 const styles = StyleSheet.create({
+  total: { flexDirection: 'row', alignItems: 'baseline', gap: 12, marginTop: -4 },
+  trade: { flex: 1 },
   buttons: { flexDirection: 'row', gap: 8 },
   another: { flexShrink: 1, paddingHorizontal: 12 },
-  save: { flexGrow: 1, maxWidth: '100%' },
+  save: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

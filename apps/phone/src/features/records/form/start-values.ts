@@ -43,11 +43,11 @@ export function startValues(
 
 /** The next record of a run keeps its day, its places and its docket, and none of its figures. */
 export function valuesAfter(saved: RecordValues): RecordValues {
-  const { date, stockTypeId, locationId, toLocationId, priceMode, pricedPer, carcass } = saved;
+  const { date, stockTypeId, locationId, toLocationId, priceMode, pricedPer, weightBasis } = saved;
   const { contactId, reference } = saved;
   return {
     ...BLANK_VALUES,
     ...{ date, stockTypeId, locationId, toLocationId },
-    ...{ priceMode, pricedPer, carcass, contactId, reference },
+    ...{ priceMode, pricedPer, weightBasis, contactId, reference },
   };
 }

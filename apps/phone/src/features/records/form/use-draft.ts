@@ -1,4 +1,4 @@
-import { keepDraft, readDraft } from '@stockbook/device/records/draft';
+import { type Draft, keepDraft, readDraft } from '@stockbook/device/records/draft';
 import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
@@ -17,24 +17,25 @@ function hasTyping(values: RecordValues): boolean {
 /** Stores the form at each change, so that it outlasts a phone call or a flat battery. */
 export function useKeepDraft(
   { fields, kind, setup }: RecordForm,
-  recordId: string,
-  openedFor: string,
+  start: Draft<RecordValues>,
 ): void {
   const device = useDevice();
   const farmId = setup.farm.id;
   const { subscribe } = fields;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) => {
-          const draft = hasTyping(values) ? { recordId, openedFor, values } : undefined;
-          // Save reports a full disk, and until then the form still holds what was typed.
-          keepDraft(device, farmId, kind, draft).catch(() => undefined);
-        },
-      }),
-    [device, farmId, kind, recordId, openedFor, subscribe],
-  );
+  useEffect(() => {
+    const { recordId, openedFor } = start;
+    // Until something is typed here, the stored draft may be another form's.
+    let owned = hasTyping(start.values);
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        const draft = hasTyping(values) ? { recordId, openedFor, values } : undefined;
+        owned ||= draft !== undefined;
+        // Save reports a full disk, and until then the form still holds what was typed.
+        if (owned) keepDraft(device, farmId, kind, draft).catch(() => undefined);
+      },
+    });
+  }, [device, farmId, kind, start, subscribe]);
 }
 
 export function useDraftKinds(): readonly RecordKind[] {

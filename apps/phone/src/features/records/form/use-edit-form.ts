@@ -7,7 +7,8 @@ import { type RecordForm, useRecordForm } from './use-record-form';
 
 /** The form of a stored record. It asks before it is left with changes. */
 export function useEditForm(record: StockRecord): RecordForm {
-  const form = useRecordForm(record.kind, valuesOf(record, useFarm().setup, useFormat()), record);
+  const values = valuesOf(record, useFarm().setup, useFormat());
+  const form = useRecordForm(record.kind, values, { edited: record, placeSettled: true });
   useLeaveGuard(form.fields.control);
   return form;
 }

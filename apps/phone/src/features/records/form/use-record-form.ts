@@ -19,6 +19,8 @@ export interface RecordForm extends FormSubject {
   stockType: StockType | undefined;
   /** Hay, diesel and the like. Until a stock type is chosen, the form is laid out for livestock. */
   inUnits: boolean;
+  /** The location was decided before the form opened, so it does not follow the stock type. */
+  placeSettled: boolean;
   /** As at the form's date. Undefined until they have been read. */
   balances: readonly Balance[] | undefined;
   /** Of the chosen stock at the chosen place. */
@@ -40,7 +42,7 @@ export function useBalancesOn(date: Day, edited?: StockRecord): readonly Balance
 export function useRecordForm(
   kind: RecordKind,
   defaultValues: RecordValues,
-  edited?: StockRecord,
+  { edited, placeSettled }: Pick<RecordForm, 'edited' | 'placeSettled'>,
 ): RecordForm {
   const subject = { kind, edited, setup: useFarm().setup, format: useFormat() };
   const fields = useForm({ defaultValues });
@@ -51,5 +53,15 @@ export function useRecordForm(
   const onHandMilli =
     balances && stockType && values.locationId ? quantityAt(balances, input) : undefined;
   const inUnits = stockType ? stockType.category === 'other' : kind === 'produced';
-  return { ...subject, fields, values, input, stockType, inUnits, balances, onHandMilli };
+  return {
+    ...subject,
+    fields,
+    values,
+    input,
+    stockType,
+    inUnits,
+    placeSettled,
+    balances,
+    onHandMilli,
+  };
 }

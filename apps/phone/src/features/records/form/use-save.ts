@@ -12,7 +12,7 @@ import type { RecordForm } from './use-record-form';
 interface Saving {
   write: (input: RecordInput, options: SaveOptions) => Promise<StockRecord>;
   /** Runs only once the record is on disk. */
-  onSaved: (record: StockRecord, values: RecordValues) => void;
+  onSaved: (values: RecordValues) => void;
   /** Leaves a record on its side of that day's count without asking, unless its date changes. */
   keepsPlace?: boolean;
 }
@@ -35,7 +35,7 @@ export function useSave(
       const withholdingConfirmed = await confirmWithheld(error, input);
       return withholdingConfirmed && write(input, { ...options, withholdingConfirmed });
     });
-    if (saved) onSaved(saved, values);
+    if (saved) onSaved(values);
   };
   return useSubmit(form.fields, save, (field) => formFieldFor(field, form.values.priceMode));
 }

@@ -1,0 +1,57 @@
+import type { Draft } from '@stockbook/device/records/draft';
+import { addRecord, type SaveOptions } from '@stockbook/device/records/save-record';
+import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
+import type { ReactElement, ReactNode } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { goBack, goHome } from '@/services/navigation';
+import { Screen } from '@/ui/screen';
+import { toast } from '@/ui/toast';
+import { RecordFields } from './record-fields';
+import type { RecordValues } from './record-values';
+import { SaveBar } from './save-bar';
+import { useKeepDraft } from './use-draft';
+import { useRecordForm } from './use-record-form';
+import { useSave } from './use-save';
+
+interface NewRecordFormProps {
+  kind: RecordKind;
+  start: Draft<RecordValues>;
+  notice: ReactNode;
+  onAddAnother: (saved: RecordValues) => void;
+}
+
+/** One filling-in of the form, which makes at most one record. */
+export function NewRecordForm({
+  kind,
+  start,
+  notice,
+  onAddAnother,
+}: NewRecordFormProps): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const form = useRecordForm(kind, start.values, { placeSettled: start.openedFor !== '' });
+  useKeepDraft(form, start);
+
+  const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
+    const saved = await addRecord(device, farmId, input, { ...options, id: start.recordId });
+    toast(`Saved: ${recordTitle(saved, setup, device.format)}`);
+    return saved;
+  };
+  // Someone who came from a paddock on the map is taken back there.
+  const save = useSave(form, { write, onSaved: start.openedFor ? goBack : goHome });
+  const saveAndAdd = useSave(form, { write, onSaved: onAddAnother });
+
+  return (
+    <Screen
+      padded
+      title={kindLabel(kind, form.stockType)}
+      subtitle={setup.farm.name}
+      footer={<SaveBar form={form} onSave={save} onSaveAndAdd={saveAndAdd} />}
+    >
+      {notice}
+      <RecordFields form={form} />
+    </Screen>
+  );
+}
