@@ -4,6 +4,7 @@ import { type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tabl
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { type Device, readFarmUpdate } from './device';
 import { LedgerUpkeep, type RowChange } from './ledger/upkeep';
+import { forgetMonthContents } from './records/month-contents';
 import { addCopy, type FarmCopy, liveCopy } from './store/farm-copy';
 import { putRows, queueForBackup, readSetup, requireRow } from './store/rows';
 import type { Sqlite } from './store/sqlite';
@@ -108,6 +109,10 @@ export class FarmChange implements FarmCopy {
     await putRows(this, table, JSON.stringify(changes.map(({ after }) => after)));
     this.written.add(table);
     this.ledger.note(table, changes);
+    if (table === 'transactions') {
+      const days = changes.map(({ after }) => (after as RowOf<'transactions'>).date);
+      await forgetMonthContents(this, days);
+    }
   }
 
   /** Brings the derived stock up to date, and reads what screens are to be shown. */

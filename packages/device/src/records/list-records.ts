@@ -1,13 +1,15 @@
 import type { Position } from '@stockbook/domain/ledger/entry';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { type RecordFilter, recordMatcher, SEARCH_LENGTH } from '@stockbook/domain/records/filter';
-import { FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
+import { endOfMonth, FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type Device, farmSetup, readFarm } from '../device';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, type SqlValue } from '../store/sqlite';
 import { endOfDay } from './balances-before';
-import { type Clause, indexFor, narrowing } from './list-sql';
+import type { Clause } from './clause';
+import { indexFor, narrowing } from './list-sql';
+import { nextMonthToSearch } from './search-ahead';
 
 export interface RecordPage {
   /** Newest first. */
@@ -24,7 +26,7 @@ export interface PageOptions {
 }
 
 /** How many records one turn of the store looks through, so that a save never waits on a search. */
-const STRETCH = 4000;
+const STRETCH = 1000;
 const NEWEST_FIRST = 'ORDER BY date DESC, day_order DESC';
 
 const positionOf = ({ date, dayOrder, id }: Position): Position => ({ date, dayOrder, id });
@@ -32,20 +34,23 @@ const positionOf = ({ date, dayOrder, id }: Position): Position => ({ date, dayO
 /** The candidates in the next stretch of the index. */
 async function readStretch(
   { sql, copy }: FarmCopy,
-  { index, narrowed, from }: { index: Clause; narrowed: Clause; from: string },
+  { index, narrowed, from }: { index: string; narrowed: Clause; from: string },
   after: Position,
   size: number,
 ): Promise<RecordPage> {
-  const within = `${index.text} AND copy = ?
+  const within = `${index} AND copy = ?
     AND (date, day_order) <= (?, ?) AND (date, day_order) >= (?, ?)`;
   const bounds = (floor = { date: from, dayOrder: Number.MIN_SAFE_INTEGER }): SqlValue[] => [
-    ...index.params,
-    ...[copy, after.date, after.dayOrder, floor.date, floor.dayOrder],
+    copy,
+    after.date,
+    after.dayOrder,
+    floor.date,
+    floor.dayOrder,
   ];
   const [floor] = await sql.all<Position>(
     `SELECT date, day_order AS dayOrder, '' AS id FROM ${within} AND (date, day_order) <> (?, ?)
-     ${NEWEST_FIRST} LIMIT 1 OFFSET ${STRETCH}`,
-    [...bounds(), after.date, after.dayOrder],
+     ${NEWEST_FIRST} LIMIT 1 OFFSET ?`,
+    [...bounds(), after.date, after.dayOrder, Math.max(STRETCH, size)],
   );
   const records = await selectBodies<StockRecord>(
     sql,
@@ -80,6 +85,9 @@ export async function listRecords(
     const stretch = await readFarm(device, farmId, (farm) => readStretch(farm, query, start, size));
     const records = stretch.records.filter(matches);
     if (records.length > 0 || !stretch.next || signal?.aborted) return { ...stretch, records };
-    start = stretch.next;
+    const month = await nextMonthToSearch(device, farmId, filter, { from, to: stretch.next.date });
+    if (!month) return { records };
+    const monthEnd = endOfMonth(month);
+    start = monthEnd < stretch.next.date ? endOfDay(monthEnd) : stretch.next;
   }
 }

@@ -7,35 +7,27 @@ import {
   searchTerms,
 } from '@stockbook/domain/records/filter';
 import { UNRECONCILED } from '../store/farm-summary';
-import type { SqlValue } from '../store/sqlite';
+import { type Clause, clause, join } from './clause';
 
-/** A piece of SQL with the values of its `?`s. What users type is only ever among the values. */
-export interface Clause {
-  text: string;
-  params: SqlValue[];
-}
-
-const clause = (text: string, ...params: SqlValue[]): Clause => ({ text, params });
-
-function join(word: 'AND' | 'OR', parts: (Clause | false | '' | undefined)[]): Clause {
-  const given = parts.filter((part) => typeof part === 'object');
-  return {
-    text: `(${given.map(({ text }) => text).join(` ${word} `) || 'TRUE'})`,
-    params: given.flatMap(({ params }) => params),
-  };
-}
-
-export function indexFor({ reconciled }: RecordFilter): Clause {
+export function indexFor({ reconciled }: RecordFilter): string {
   return reconciled === false
-    ? clause(`records INDEXED BY unreconciled WHERE ${UNRECONCILED}`)
-    : clause('records INDEXED BY records_by_date WHERE deleted_at IS NULL');
+    ? `records INDEXED BY unreconciled WHERE ${UNRECONCILED}`
+    : 'records INDEXED BY records_by_date WHERE deleted_at IS NULL';
 }
 
-const field = (name: keyof StockRecord): string => `(body ->> '$.${name}')`;
+export function bodyField(name: keyof StockRecord): string {
+  return `(body ->> '$.${name}')`;
+}
 
-const OWN_WORDS = (['reference', 'notes', 'cause', 'customValues'] as const)
+/** What the user wrote in a record, still as JSON text. */
+export const OWN_WORDS = (['reference', 'notes', 'cause', 'customValues'] as const)
   .map((name) => `ifnull(body -> '$.${name}', '')`)
   .join(' || ');
+
+/** A word as it stands in JSON text. */
+export function asStored(word: string): string {
+  return JSON.stringify(word).slice(1, -1);
+}
 
 function among(values: readonly string[], ...columns: string[]): Clause[] {
   if (values.length === 0) return [];
@@ -45,13 +37,12 @@ function among(values: readonly string[], ...columns: string[]): Clause[] {
 }
 
 function mayHave(term: SearchTerm): Clause {
-  const asStored = JSON.stringify(term.word).slice(1, -1);
-  const pattern = `%${asStored.replace(/[%_!]/g, '!$&')}%`;
+  const pattern = `%${asStored(term.word).replace(/[%_!]/g, '!$&')}%`;
   return join('OR', [
     ...among(term.kinds, 'kind'),
     ...among(term.stockTypeIds, 'stock_type_id', 'to_stock_type_id'),
-    ...among(term.locationIds, field('locationId'), field('toLocationId')),
-    ...among(term.contactIds, field('contactId')),
+    ...among(term.locationIds, bodyField('locationId'), bodyField('toLocationId')),
+    ...among(term.contactIds, bodyField('contactId')),
     // The first test spares most records the parsing that the second needs.
     clause(`(body LIKE ? ESCAPE '!' AND ${OWN_WORDS} LIKE ? ESCAPE '!')`, pattern, pattern),
     // SQLite folds only ASCII, so a record with any other character is left to the matcher.

@@ -92,6 +92,13 @@ export const MIGRATIONS: readonly string[] = [
     state TEXT NOT NULL,
     UNIQUE (copy, stock_type_id, location_id)
   );
+  CREATE TABLE month_contents (
+    copy INTEGER NOT NULL,
+    month TEXT NOT NULL,
+    tags TEXT NOT NULL,
+    words TEXT NOT NULL,
+    UNIQUE (copy, month)
+  );
   CREATE TABLE checkpoints (
     copy INTEGER NOT NULL,
     month TEXT NOT NULL,
@@ -108,6 +115,7 @@ export const COPY_TABLES = [
   'farm_rows',
   'outbox',
   'holdings',
+  'month_contents',
   'checkpoints',
   'farm_copies',
 ] as const;

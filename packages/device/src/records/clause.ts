@@ -1,0 +1,19 @@
+import type { SqlValue } from '../store/sqlite';
+
+/** A piece of SQL with the values of its `?`s. What users type is only ever among the values. */
+export interface Clause {
+  text: string;
+  params: SqlValue[];
+}
+
+export function clause(text: string, ...params: SqlValue[]): Clause {
+  return { text, params };
+}
+
+export function join(word: 'AND' | 'OR', parts: (Clause | false | '' | undefined)[]): Clause {
+  const given = parts.filter((part) => typeof part === 'object');
+  return {
+    text: `(${given.map(({ text }) => text).join(` ${word} `) || 'TRUE'})`,
+    params: given.flatMap(({ params }) => params),
+  };
+}
