@@ -1,100 +1,120 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import { withDefaultUser } from '../db/database';
 import { dueOrganisations, sendDue } from './send-due';
 import type { XeroJobs, XeroParts } from './service';
 import { idleUsers, tendUser } from './upkeep';
 
-const SEND = 'xero-send';
-const UPKEEP = 'xero-upkeep';
-
 /** Each holds one database connection while it works. */
-const SENDERS = 3;
+const MOST_WORKERS = 3;
 const USUAL_POLL_SECONDS = 5;
 
-interface Upkeep {
-  xeroUserId: string;
-  leftTenantId: string | null;
+interface Queues {
+  'xero-send': { tenantId: string };
+  'xero-upkeep': { xeroUserId: string; leftTenantId: string | null };
 }
 
+const QUEUES: (PgBoss.Queue & { name: keyof Queues })[] = [
+  { name: 'xero-send', policy: 'short', retryLimit: 0 },
+  { name: 'xero-upkeep', retryLimit: 12, retryDelay: 30, retryBackoff: true },
+];
+
 /**
- * A job names an organisation, and what is owed to it is in `xero_sends`. So a job that is lost,
- * repeated or cut short does no harm: the next sweep finds the same work due.
+ * A send job names an organisation, and what is owed to it is in `xero_sends`. So a job that is
+ * lost, repeated or cut short does no harm: the next sweep finds the same work due.
  */
 export class XeroWorkers implements XeroJobs {
   private readonly boss: PgBoss;
-  private readonly pollSeconds: number;
-  private readonly workerIds: string[] = [];
+  private readonly workers = new Set<Promise<void>>();
   private readonly stopping = new AbortController();
   private sweeping?: Promise<void>;
 
   constructor(private readonly parts: XeroParts) {
-    this.pollSeconds = parts.xero.pollSeconds ?? USUAL_POLL_SECONDS;
-    this.boss = new PgBoss({
-      connectionString: withDefaultUser(parts.xero.databaseUrl),
-      max: 2,
-      schedule: false,
-      pollingIntervalSeconds: this.pollSeconds,
-    });
-    this.boss.on('error', (error) => this.report(error));
+    const connectionString = withDefaultUser(parts.xero.databaseUrl);
+    this.boss = new PgBoss({ connectionString, max: 2, schedule: false });
+    this.boss.on('error', this.report);
   }
 
   async start(): Promise<void> {
-    const { boss, parts } = this;
-    await boss.start();
-    await boss.createQueue(SEND, { name: SEND, policy: 'short', retryLimit: 0 });
-    const retries = { retryLimit: 12, retryDelay: 30, retryBackoff: true };
-    await boss.createQueue(UPKEEP, { name: UPKEEP, ...retries });
-    await this.work(UPKEEP, (job: PgBoss.Job<Upkeep>) =>
-      tendUser(parts, job.data.xeroUserId, job.data.leftTenantId),
-    );
-    for (let sender = 0; sender < SENDERS; sender++) {
-      await this.work(SEND, async ({ data }: PgBoss.Job<{ tenantId: string }>) => {
-        const didWork = await sendDue(parts, data.tenantId, this.stopping.signal);
-        if (didWork) await this.send(data.tenantId);
-      });
-    }
+    await this.parts.db.transaction().execute(async (db) => {
+      // Two processes that create a queue at the same moment would deadlock.
+      await sql`SELECT pg_advisory_xact_lock(hashtextextended('xero queues', 0))`.execute(db);
+      await this.boss.start();
+      for (const queue of QUEUES) await this.boss.createQueue(queue.name, queue);
+    });
     this.sweeping = this.keepSweeping();
   }
 
-  /** Lets each sender finish the record in hand. */
+  /** Lets each worker finish the record in hand. */
   async stop(): Promise<void> {
     this.stopping.abort();
     await this.sweeping;
-    await this.boss.stop();
+    await Promise.all(this.workers);
+    await this.boss.stop({ graceful: false });
   }
 
-  async send(tenantId: string): Promise<void> {
-    await this.enqueue(SEND, { tenantId }, { singletonKey: tenantId });
+  send(tenantId: string): Promise<void> {
+    return this.enqueue('xero-send', { tenantId }, { singletonKey: tenantId });
   }
 
-  async release(xeroUserId: string, leftTenantId: string | null): Promise<void> {
-    await this.enqueue(UPKEEP, { xeroUserId, leftTenantId });
+  release(xeroUserId: string, leftTenantId: string | null): Promise<void> {
+    return this.enqueue('xero-upkeep', { xeroUserId, leftTenantId });
   }
 
-  private async enqueue(queue: string, data: object, options = {}): Promise<void> {
-    if (!(await this.boss.send(queue, data, options)) || this.stopping.signal.aborted) return;
-    for (const id of this.workerIds) this.boss.notifyWorker(id);
-  }
-
-  private async work<Data>(
-    queue: string,
-    handle: (job: PgBoss.Job<Data>) => Promise<void>,
+  private async enqueue<Queue extends keyof Queues>(
+    queue: Queue,
+    data: Queues[Queue],
+    options: PgBoss.SendOptions = {},
   ): Promise<void> {
-    const id = await this.boss.work<Data>(queue, (jobs) =>
-      Promise.all(jobs.map(handle)).catch((error: unknown) => {
-        this.report(error);
-        throw error;
-      }),
-    );
-    this.workerIds.push(id);
+    await this.boss.send(queue, data, options);
+    this.addWorker();
+  }
+
+  private addWorker(): void {
+    if (this.workers.size >= MOST_WORKERS) return;
+    const worker = this.workUntilIdle()
+      .catch(this.report)
+      .finally(() => this.workers.delete(worker));
+    this.workers.add(worker);
+  }
+
+  private async workUntilIdle(): Promise<void> {
+    const { parts, stopping } = this;
+    for (let busy = true; busy && !stopping.signal.aborted;) {
+      const tended = await this.runNext('xero-upkeep', ({ xeroUserId, leftTenantId }) =>
+        tendUser(parts, xeroUserId, leftTenantId),
+      );
+      const sent = await this.runNext('xero-send', async ({ tenantId }) => {
+        if (await sendDue(parts, tenantId, stopping.signal)) await this.send(tenantId);
+      });
+      busy = tended || sent;
+    }
+  }
+
+  /** Not `boss.work`, which ends the process if the database is away when a job finishes. */
+  private async runNext<Queue extends keyof Queues>(
+    queue: Queue,
+    handle: (data: Queues[Queue]) => Promise<void>,
+  ): Promise<boolean> {
+    const [job] = await this.boss.fetch<Queues[Queue]>(queue);
+    if (!job) return false;
+    try {
+      await handle(job.data);
+      await this.boss.complete(queue, job.id);
+    } catch (error) {
+      this.report(error);
+      await this.boss.fail(queue, job.id);
+    }
+    return true;
   }
 
   private async keepSweeping(): Promise<void> {
     const { signal } = this.stopping;
+    const { pollSeconds = USUAL_POLL_SECONDS } = this.parts.xero;
     while (!signal.aborted) {
-      await this.sweep().catch((error: unknown) => this.report(error));
-      await sleep(this.pollSeconds * 1000, undefined, { signal }).catch(() => undefined);
+      await this.sweep().catch(this.report);
+      await sleep(pollSeconds * 1000, undefined, { signal }).catch(() => undefined);
     }
   }
 
@@ -102,11 +122,12 @@ export class XeroWorkers implements XeroJobs {
     for (const tenantId of await dueOrganisations(this.parts)) await this.send(tenantId);
     for (const { id, refreshed_at } of await idleUsers(this.parts)) {
       const once = { singletonKey: `${id} ${refreshed_at}`, singletonHours: 12 };
-      await this.enqueue(UPKEEP, { xeroUserId: id, leftTenantId: null }, once);
+      await this.enqueue('xero-upkeep', { xeroUserId: id, leftTenantId: null }, once);
     }
+    this.addWorker();
   }
 
-  private report(error: unknown): void {
+  private readonly report = (error: unknown): void => {
     this.parts.log.error({ error }, 'A Xero job failed');
-  }
+  };
 }

@@ -1,0 +1,169 @@
+import { deleteFarm } from '@stockbook/device/backup/delete-farm';
+import { deleteAccount, sendConfirmationCode } from '@stockbook/protocol/auth';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../dev/xero/world';
+import { createAccount, startTestServer } from '../support/test-server';
+import { allowAccess } from '../support/test-xero';
+import { eventually, tradingFarm, useXeroRig } from './rig';
+
+const rig = useXeroRig();
+const storedUsers = () => rig.server.db.selectFrom('xero_users').selectAll().execute();
+const connectedNames = () => rig.world.connections.map(({ organisation }) => organisation.name);
+
+describe('connecting', () => {
+  test('one organisation is chosen at once, with accounts proposed from its own chart', async () => {
+    const farm = await rig.farm();
+    expect(await farm.xero.status()).toEqual({ state: 'disconnected' });
+    expect(await farm.xero.consent(rig.books.tenantId)).toEqual({
+      state: 'connected',
+      organisationName: 'Hill Country Farming Ltd',
+    });
+    await expect(farm.xero.sendNow()).rejects.toThrow('Finish setting up Xero first.');
+
+    const { accounts, proposed } = await farm.xero.chart();
+    expect(proposed).toEqual({ salesAccount: '200', purchasesAccount: '300', feesAccount: '430' });
+    const bankArchivedAndSystem = ['090', '240', '610', '820'];
+    expect(accounts.filter(({ code }) => bankArchivedAndSystem.includes(code))).toEqual([]);
+    await expect(farm.xero.configure({ feesAccount: '240' })).rejects.toMatchObject({
+      problems: [{ field: 'feesAccount', message: 'Xero has no account 240 in use.' }],
+    });
+
+    const [{ tokens }] = await storedUsers();
+    const readable = tokens.split('.').map((part) => Buffer.from(part, 'base64url').toString());
+    const [refreshToken] = rig.world.refreshTokens.keys();
+    expect(tokens + readable.join()).not.toContain(refreshToken);
+  });
+
+  test('several organisations give a choice, checked for the currency', async () => {
+    const abroad = rig.organisation('Downs Pastoral Pty', 'AUD');
+    const farm = await rig.farm();
+    const { state, organisations } = await farm.xero.consent(rig.books.tenantId, abroad.tenantId);
+    expect([state, organisations.length]).toEqual(['choosing', 2]);
+    await expect(farm.xero.choose(abroad.tenantId)).rejects.toThrow(/in NZD, which Downs Pastoral/);
+
+    const connectedLater = rig.organisation('Another Client Ltd');
+    await (await rig.farm()).xero.connect(connectedLater);
+    await expect(farm.xero.choose(connectedLater.tenantId)).rejects.toThrow(/Choose one of/);
+    expect((await farm.xero.choose(rig.books.tenantId)).state).toBe('connected');
+  });
+
+  test('a state works once, for its own user and farm, and for half an hour', async () => {
+    const farm = await rig.farm();
+    const answer = await allowAccess(await farm.xero.begin(), [rig.books.tenantId]);
+    const spent = /expired or was already used/;
+    await expect((await rig.farm()).xero.finish(answer)).rejects.toThrow(spent);
+    await expect((await rig.farm(farm.account)).xero.finish(answer)).rejects.toThrow(spent);
+    expect((await farm.xero.finish(answer)).state).toBe('connected');
+    await expect(farm.xero.finish(answer)).rejects.toThrow(spent);
+
+    const consentUrl = await farm.xero.begin();
+    rig.pass(31 * MINUTE_MS);
+    const late = await allowAccess(consentUrl, [rig.books.tenantId]);
+    await expect(farm.xero.finish(late)).rejects.toThrow(spent);
+    const stray = await fetch(`${rig.server.url}/xero/callback?state=unknown&code=1`);
+    expect([stray.status, await stray.text()]).toEqual([400, expect.stringMatching(spent)]);
+  });
+
+  test('it returns only to the app, also when the user cancels or allows nothing', async () => {
+    const farm = await rig.farm();
+    await expect(farm.xero.begin('https://example.com/xero')).rejects.toThrow(/return address/);
+    expect(await allowAccess(await farm.xero.begin(), [], 'deny')).toMatchObject({
+      error: 'access_denied',
+    });
+    await expect(farm.xero.consent()).rejects.toThrow(/No organisation was chosen/);
+    expect(await farm.xero.status()).toEqual({ state: 'disconnected' });
+  });
+
+  test('a server with no Xero app says that it is off', async () => {
+    const server = await startTestServer();
+    try {
+      const farm = await tradingFarm(await createAccount(server, { subscribed: true }));
+      expect(await farm.xero.status()).toEqual({ state: 'off' });
+      await expect(farm.xero.begin()).rejects.toMatchObject({ code: 'notConfigured' });
+    } finally {
+      await server.close();
+    }
+  });
+});
+
+describe('staying connected', () => {
+  test('tokens outlive a quiet season', async () => {
+    await rig.connectedFarm();
+    for (const days of [8, 55, 55]) {
+      const [before] = await storedUsers();
+      rig.pass(days * DAY_MS);
+      await eventually(storedUsers).not.toEqual([before]);
+      expect(await storedUsers()).toMatchObject([{ tokens: expect.any(String) }]);
+    }
+  });
+
+  test('calls that all meet a dead access token refresh it once', async () => {
+    const farm = await rig.connectedFarm();
+    rig.world.accessTokens.clear();
+    await Promise.all([1, 2, 3, 4].map(() => farm.xero.chart()));
+    expect(rig.world.accessTokens.size).toBe(1);
+  });
+
+  test("a dead refresh token expires an agent's farms, and one Reconnect mends all", async () => {
+    const farm = await rig.connectedFarm();
+    const other = await rig.farm(farm.account);
+    await other.xero.connect(rig.world.organisations[1]);
+    rig.world.accessTokens.clear();
+    rig.world.refreshTokens.clear();
+    const sale = await farm.trade('sale', 20, 220_000);
+    await rig.sync(farm);
+    expect((await farm.onPhone(sale)).xeroStatus).toBe('pending');
+    expect((await other.xero.status()).state).toBe('expired');
+    await expect(farm.xero.sendNow()).rejects.toThrow('Reconnect this farm to Xero first.');
+
+    expect((await farm.xero.consent(rig.books.tenantId)).settings.tax).toBe('exclusive');
+    await rig.sync(farm);
+    expect((await farm.onPhone(sale)).xeroStatus).toBe('sent');
+    expect((await other.xero.status()).state).toBe('connected');
+  });
+
+  test.each([
+    ['is removed in Xero', (world) => (world.connections = []), /disconnected in Xero/],
+    [
+      'answers 401 twice',
+      (world) => (world.fault = () => ({ instead: { status: 401 } })),
+      /sign in/,
+    ],
+    [
+      'lacks a scope',
+      (world) => world.accessTokens.forEach((grant) => grant.scopes.splice(3)),
+      /allow access again/,
+    ],
+  ])('a connection that %s expires, and says why', async (_name, spoil, reason) => {
+    const farm = await rig.connectedFarm();
+    spoil(rig.world);
+    await farm.trade('sale', 20, 220_000);
+    await rig.sync(farm);
+    expect(await farm.xero.status()).toMatchObject({
+      state: 'expired',
+      problem: expect.stringMatching(reason),
+      progress: { pending: 1, failed: 0 },
+    });
+  });
+});
+
+test("disconnecting leaves an agent's other farms, and the last to go revokes", async () => {
+  const home = await rig.connectedFarm();
+  const [runOff, client] = [await rig.farm(home.account), await rig.farm(home.account)];
+  await runOff.xero.connect(rig.books);
+  await client.xero.connect(rig.world.organisations[1]);
+  expect(await storedUsers()).toHaveLength(1);
+
+  expect(await runOff.xero.disconnect()).toEqual({ state: 'disconnected' });
+  const { client: api, email } = home.account;
+  await deleteFarm(client.device, api, client.farmId);
+  await eventually(connectedNames).toEqual(['Hill Country Farming Ltd']);
+  await home.trade('sale', 20, 220_000);
+  await rig.sync(home);
+  expect(rig.books.invoices).toHaveLength(1);
+
+  await api.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
+  await api.call(deleteAccount, { body: { code: rig.server.mailer.lastCode(email) } });
+  await eventually(storedUsers).toEqual([]);
+  expect([connectedNames(), rig.world.refreshTokens.size]).toEqual([[], 0]);
+});

@@ -1,0 +1,95 @@
+import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
+import { readFarm } from '@stockbook/device/device';
+import { requireRow } from '@stockbook/device/store/rows';
+import { fetchXeroOutcomes } from '@stockbook/device/xero/outcomes';
+import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { createOrganisation } from '../../dev/xero/organisation';
+import { startXero } from '../../dev/xero/start-xero';
+import { createWorld } from '../../dev/xero/world';
+import { testFarm } from '../support/test-farm';
+import { createAccount, startTestServer } from '../support/test-server';
+import { xeroCalls } from '../support/test-xero';
+
+export const eventually = (read) => expect.poll(read, { timeout: 30_000, interval: 40 });
+
+/** A backed-up farm with stock to sell, on the real device code. */
+export async function tradingFarm(account, device?) {
+  const farm = await testFarm(device);
+  const backUp = (client = account.client) => backUpFarm(farm.device, client, farm.farmId);
+  await farm.record('2019-01-01', 'opening', 100_000);
+  await backUp();
+  return {
+    ...farm,
+    account,
+    backUp,
+    xero: xeroCalls(account.client, farm.farmId),
+    onPhone: ({ id }) =>
+      readFarm(farm.device, farm.farmId, (copy) => requireRow(copy, 'transactions', id)),
+    trade: (kind, head, totalCents, { date = '2025-05-02', ...fields } = {}) =>
+      farm.record(date, kind, head, { priceMode: 'total', totalCents, reconciledAt: 1, ...fields }),
+  };
+}
+
+/** One server and one stand-in for a file's tests, on a clock that they can move forward. */
+export function useXeroRig() {
+  let aheadMs = 0;
+  const clock = () => Date.now() + aheadMs;
+  const rig = {
+    server: undefined,
+    standIn: undefined,
+    world: undefined,
+    books: undefined,
+    pass: (ms: number) => void (aheadMs += ms),
+    creates: () => rig.world.calls.filter((call) => call.idempotencyKey),
+    organisation(name: string, currency = 'NZD') {
+      rig.world.organisations.push(createOrganisation(name, [currency]));
+      return rig.world.organisations.at(-1);
+    },
+    farm: async (account?) =>
+      tradingFarm(account ?? (await createAccount(rig.server, { subscribed: true }))),
+    async connectedFarm(settings = {}) {
+      const farm = await rig.farm();
+      await farm.xero.connect(rig.books, settings);
+      return farm;
+    },
+    /** Waits until nothing is due. */
+    async rest(farm) {
+      await eventually(async () => {
+        const { state, progress } = await farm.xero.status();
+        return state === 'connected' && progress.nextTryInMs === 0;
+      }).toBe(false);
+    },
+    /** Backs up, lets the server do what it can, and fetches the outcome. */
+    async sync(farm) {
+      await farm.backUp();
+      await rig.rest(farm);
+      await fetchXeroOutcomes({ ...farm, client: farm.account.client });
+    },
+  };
+
+  beforeAll(async () => {
+    rig.standIn = await startXero({ now: clock });
+    rig.world = rig.standIn.world;
+    rig.server = await startTestServer(({ url, databaseUrl }) => ({
+      clock,
+      xero: { app: rig.standIn.register(url), databaseUrl, pollSeconds: 0.2 },
+    }));
+  });
+  beforeEach(async () => {
+    await rig.server.db.deleteFrom('xero_links').execute();
+    await rig.server.db.deleteFrom('xero_users').execute();
+    const { redirectUris } = rig.world;
+    Object.assign(rig.world, createWorld(clock), { redirectUris, fault: undefined });
+    rig.books = rig.world.organisations[0];
+  });
+  afterAll(async () => {
+    await rig.server.close();
+    await rig.standIn.close();
+  });
+  return rig;
+}
+
+/** Spoils the next creates with these faults, one each. */
+export function spoilCreates(world, ...faults) {
+  world.fault = (call) => (call.idempotencyKey ? faults.shift() : undefined);
+}
