@@ -17,7 +17,7 @@ interface JsonSchema {
 }
 
 /** A rule that JSON Schema cannot state is left out of the description, and still enforced. */
-function jsonSchemaOf(schema: object): JsonSchema {
+export function jsonSchemaOf(schema: object): JsonSchema {
   return (schema as Type).in.toJsonSchema({
     dialect: null,
     fallback: ({ base }) => base,

@@ -1,0 +1,130 @@
+import { spawn } from 'node:child_process';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { openSession, signIn } from '@stockbook/device/account/session';
+import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
+import { sendCode } from '@stockbook/protocol/auth';
+import { exportFile } from '@stockbook/protocol/exports';
+import { readiness } from '@stockbook/protocol/health';
+import { viewRecords } from '@stockbook/protocol/view';
+import { getXeroStatus } from '@stockbook/protocol/xero';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { bundleServer } from '../apps/server/bundle';
+import { memorySecrets } from '../dev/node-device/memory-secrets';
+import { freePort } from './support/free-port';
+import { createScratchDatabase } from './support/scratch-database';
+import { startSmtpServer } from './support/smtp-server';
+import { testFarm } from './support/test-farm';
+
+// Inside the server's folder, where the bundle finds its dependencies.
+const folder = fileURLToPath(new URL(`../apps/server/dist/${randomUUID()}`, import.meta.url));
+const PATIENTLY = { timeout: 60_000, interval: 100 };
+let bundle;
+
+beforeAll(async () => void (bundle = await bundleServer(folder)));
+afterAll(() => rm(folder, { recursive: true }));
+
+function run(env) {
+  const child = spawn(process.execPath, [`${folder}/main.js`], { env });
+  const running = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (text) => (running.output += text));
+  onTestFinished(() => void child.kill('SIGKILL'));
+  return running;
+}
+
+const settings = (port, smtpPort, DATABASE_URL) => ({
+  DATABASE_URL,
+  HOST: '127.0.0.1',
+  PORT: port,
+  PUBLIC_URL: `http://127.0.0.1:${port}`,
+  SESSION_SECRET: randomBytes(32).toString('hex'),
+  TRUSTED_PROXIES: 0,
+  MEDIA_DIR: `${folder}/media`,
+  BILLING: 'none',
+  MAIL_FROM: 'codes@example.com',
+  SMTP_HOST: '127.0.0.1',
+  SMTP_PORT: smtpPort,
+  SMTP_SECURITY: 'none',
+  SMTP_USER: 'stockbook',
+  SMTP_PASSWORD: 'right',
+});
+
+test('the bundle holds no stand-in', () => {
+  const sources = Object.keys(bundle.inputs).filter((path) => !path.includes('node_modules'));
+  expect(sources).toContain('src/billing/stripe-provider.ts');
+  expect(sources.filter((path) => !/^(\.\.\/\.\.\/packages\/[\w-]+\/)?src\//.test(path))).toEqual(
+    [],
+  );
+});
+
+test('it will not start without its settings or its database, and says which', async () => {
+  const [port, unused] = [await freePort(), await freePort()];
+  const unset = run({});
+  const cutOff = run(settings(port, unused, `postgres://jo:hunter2@127.0.0.1:${unused}/stock`));
+  expect([await unset.exitCode, await cutOff.exitCode]).toEqual([1, 1]);
+  expect(unset.output).toContain('SESSION_SECRET is missing.');
+  expect(cutOff.output).toContain(`Cannot use PostgreSQL at 127.0.0.1:${unused}/stock`);
+  expect(cutOff.output).not.toContain('hunter2');
+});
+
+test('it serves a farm, logs nothing private, and finishes its work before stopping', async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  let whileMailing = async () => {};
+  const smtp = await startSmtpServer(() => whileMailing());
+  const env = settings(await freePort(), smtp.port, database.url);
+  const server = run(env);
+  const session = await openSession({ secrets: memorySecrets(), serverUrl: env.PUBLIC_URL, fetch });
+  await vi.waitFor(() => session.anonymous.call(readiness, {}), PATIENTLY);
+
+  const email = 'jo@example.com';
+  await session.anonymous.call(sendCode, { body: { email } });
+  const [code] = smtp.received[0].message.match(/^\d{6}/m);
+  await signIn(session, { email, code });
+  const { accountId, tokens } = session.stored.current();
+  const api = session.apiFor(accountId);
+  const { device, farmId, record } = await testFarm();
+  await record('2026-03-01', 'opening', 20);
+  expect((await backUpFarm(device, api, farmId)).status).toBe('ok');
+  await api.call(viewRecords, { params: { farmId }, query: { search: 'Ewes' } });
+
+  const pdf = await api.text(exportFile, {
+    params: { format: 'pdf' },
+    query: { farmId, report: 'records' },
+  });
+  expect(pdf).toMatch(/^%PDF/);
+  expect(await api.call(getXeroStatus, { query: { farmId } })).toEqual({ state: 'off' });
+  const inbox = await fetch(`${env.PUBLIC_URL}/dev/mail?to=${email}`);
+  expect(inbox.status).toBe(404);
+
+  // PostgreSQL's error for this quotes the farm's name.
+  await sql`ALTER TABLE farms ADD CHECK (name::int > 0) NOT VALID`.execute(database.db);
+  expect((await backUpFarm(device, api, (await testFarm(device)).farmId)).status).toBe('failed');
+
+  whileMailing = async () => {
+    server.child.kill('SIGTERM');
+    await vi.waitFor(() => expect(server.output).toContain('Shutting down'), PATIENTLY);
+  };
+  await session.anonymous.call(sendCode, { body: { email } });
+  expect(await server.exitCode).toBe(0);
+
+  const lines = server.output
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  expect(lines.find((line) => line.request_id === inbox.headers.get('x-request-id'))).toMatchObject(
+    {
+      status: 'info',
+      service: 'stockbook-server',
+      timestamp: expect.stringMatching(/^\d{4}-.*Z$/),
+      http: { status_code: 404 },
+    },
+  );
+  expect(lines.find((line) => line.status === 'error').error.message).toBe('DatabaseError 22P02');
+  const secrets = [email, code, 'Test Hills', 'Ewes', env.SESSION_SECRET, ...Object.values(tokens)];
+  expect(server.output).not.toMatch(new RegExp(`\\b(${secrets.join('|')})\\b`));
+});
