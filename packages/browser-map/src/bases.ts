@@ -51,6 +51,8 @@ class Grid extends L.GridLayer {
   }
 }
 
+export const CREDITS_HEIGHT = 24;
+
 function link(url: string, content: Node | string): HTMLElement {
   const anchor = Object.assign(document.createElement('a'), {
     href: url,
@@ -61,7 +63,7 @@ function link(url: string, content: Node | string): HTMLElement {
     color: 'inherit',
     display: 'flex',
     alignItems: 'center',
-    minHeight: '24px',
+    minHeight: `${CREDITS_HEIGHT}px`,
   });
   anchor.append(content);
   return anchor;
@@ -94,7 +96,11 @@ function tileLayer({ urlTemplate }: TileBase, onFail?: () => void): L.Layer {
     referrerPolicy: 'strict-origin',
   }).on({
     loading: () => (anyLoaded = false),
-    tileload: () => (anyLoaded = true),
+    tileload: ({ tile }) => {
+      anyLoaded = true;
+      // Between whole zoom levels, tiles that only just meet show a seam.
+      Object.assign(tile.style, { width: '257px', height: '257px', mixBlendMode: 'normal' });
+    },
     load: () => {
       if (!anyLoaded) onFail?.();
     },

@@ -12,7 +12,7 @@ import {
 import type { Point } from '@stockbook/domain/map/geometry';
 import { placeMarkers } from '@stockbook/domain/map/marker-drawing';
 import * as L from 'leaflet';
-import { addBase, type Plane, planeOf } from './bases';
+import { addBase, CREDITS_HEIGHT, type Plane, planeOf } from './bases';
 import { watchLongPress } from './long-press';
 import { type MapFonts, markerIcon } from './markers';
 import { chosenOutline, paddockLayers } from './paddocks';
@@ -72,14 +72,14 @@ export class BrowserMap implements MapControls {
     const { scene } = this.display;
     this.display = display;
     if (display.scene !== scene) this.drawLand();
-    if (display.scene.paddocks.length !== scene.paddocks.length) this.showWholeFarm();
     this.drawHighlights();
     this.drawMarkers();
   }
 
   readonly showWholeFarm = (): void => {
     const { min, max } = wholeFarmBox(this.options.base, this.display.scene);
-    const { top, side, bottom } = MAP_MARGIN;
+    const { top, side } = MAP_MARGIN;
+    const bottom = MAP_MARGIN.bottom + (this.options.base.kind === 'tiles' ? CREDITS_HEIGHT : 0);
     const bounds = L.latLngBounds([min, max].map(this.plane.toLatLng));
     this.following = true;
     if (this.isHidden())
@@ -168,13 +168,13 @@ export class BrowserMap implements MapControls {
   private drawMarkers(): void {
     const { scene, chosenId } = this.display;
     const { fonts, onPress } = this.options;
-    const placed = placeMarkers(scene.markers, (at) => {
+    const toScreen = (at: Point): Point => {
       const { x, y } = this.map.project(this.plane.toLatLng(at));
       return [x, y];
-    });
+    };
     const before = this.markers;
     this.markers = new Map();
-    for (const each of placed) {
+    for (const each of placeMarkers(scene.markers, toScreen, chosenId)) {
       const { id, at, placeId, pinId, spoken } = each.marker;
       const latLng = this.plane.toLatLng(at);
       const icon = markerIcon(each, {

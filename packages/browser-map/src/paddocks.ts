@@ -16,20 +16,14 @@ export function paddockLayers(
   base: MapBase,
   onPress: (placeId: string, at: L.LatLng) => void,
 ): L.Layer[] {
-  const { fence, fillOpacity } = paddockPaint(base, scene);
   const verges = base.kind === 'grid' ? scene.paddocks : [];
-  return [
-    ...verges.map((paddock) => outline(paddock, scene.palette.verge, 12)),
-    ...scene.paddocks.map((paddock) =>
-      shape(paddock, {
-        color: fence,
-        weight: 1.25,
-        fillColor: paddock.fill,
-        fillOpacity,
-        bubblingMouseEvents: false,
-      }).on('click', ({ latlng }) => onPress(paddock.placeId, latlng)),
-    ),
-  ];
+  const filled = scene.paddocks.map((paddock) => {
+    const { fence, fillOpacity } = paddockPaint(base, scene, paddock.fill);
+    const paint = { color: fence, weight: 1.25, fillColor: paddock.fill, fillOpacity };
+    const layer = shape(paddock, { ...paint, bubblingMouseEvents: false });
+    return layer.on('click', ({ latlng }) => onPress(paddock.placeId, latlng));
+  });
+  return [...verges.map((paddock) => outline(paddock, scene.palette.verge, 12)), ...filled];
 }
 
 export function chosenOutline({ paddocks, palette }: MapScene, chosenId?: string): L.Layer[] {

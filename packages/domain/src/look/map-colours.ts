@@ -11,13 +11,13 @@ export interface MapPalette {
   here: string;
   ink: string;
   halo: string;
-  tags: Record<'location' | 'stockType' | 'withheld', { fill: string; ink: string }>;
+  tags: Record<'location' | 'stockType' | 'supplies' | 'withheld', { fill: string; ink: string }>;
   fills: {
     /** Where paddocks are shown without their stock. */
     plain: string;
     unknown: string;
-    empty: string;
-    grazing: string;
+    /** Off the scale: empty when shading by stocking, and being grazed when shading by rest. */
+    blank: string;
     /** Lightly to heavily stocked. */
     stocking: readonly string[];
     /** Bare soil to long grass. */
@@ -28,6 +28,7 @@ export interface MapPalette {
 const TAGS: MapPalette['tags'] = {
   location: { fill: LIGHT.surface, ink: LIGHT.green },
   stockType: { fill: LIGHT.green, ink: LIGHT.onGreen },
+  supplies: { fill: '#EADBC0', ink: '#4A2F12' },
   withheld: { fill: LIGHT.tag, ink: LIGHT.ink },
 };
 
@@ -44,8 +45,7 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     fills: {
       plain: '#C5DEA3',
       unknown: '#D8D5CA',
-      empty: '#FAF6E4',
-      grazing: '#9CC3D5',
+      blank: '#FAF6E4',
       stocking: ['#D5E7B0', '#A5CF8A', '#68AC6C', '#2F7F52'],
       rest: ['#D2AE7E', '#E6DC9F', '#B3D48D', '#5FA567'],
     },
@@ -62,8 +62,7 @@ export const MAP_PALETTES: Record<'light' | 'dark', MapPalette> = {
     fills: {
       plain: '#2D4429',
       unknown: '#41443E',
-      empty: '#20271D',
-      grazing: '#2F5F78',
+      blank: '#20271D',
       stocking: ['#2D4429', '#386538', '#468B4E', '#69B872'],
       rest: ['#66492A', '#66642F', '#467038', '#4E9E5A'],
     },

@@ -34,9 +34,9 @@ export interface MapControls {
 }
 
 /** Room around the whole farm for the buttons, and for the labels of its outermost pins. */
-export const MAP_MARGIN = { top: 64, side: 20, bottom: 36 } as const;
+export const MAP_MARGIN = { top: 60, side: 20, bottom: 48 } as const;
 /** A revealed point keeps this far from every edge. */
-export const REVEAL_MARGIN = 56;
+export const REVEAL_MARGIN = 64;
 /** A few paddocks across: for a lone pin, or the user's own position. */
 export const CLOSE_ZOOM = 16;
 export const MOST_ZOOM = 21;
@@ -46,10 +46,13 @@ export const LONG_PRESS_MS = 500;
 export function paddockPaint(
   { kind }: MapBase,
   { palette }: MapScene,
+  fill: string,
 ): { fence: string; fillOpacity: number } {
-  return kind === 'tiles'
-    ? { fence: palette.tags.location.fill, fillOpacity: 0.6 }
-    : { fence: palette.fence, fillOpacity: 1 };
+  if (kind !== 'tiles') return { fence: palette.fence, fillOpacity: 1 };
+  return {
+    fence: palette.tags.location.fill,
+    fillOpacity: fill === palette.fills.blank ? 0.2 : 0.7,
+  };
 }
 
 /** About 100 m, so that a lone pin is not shown at the closest zoom there is. */

@@ -56,7 +56,7 @@ export function markerParts({ tag, name, note }: Marker): MarkerPart[] {
   if (note) parts.push(caption('note', note, top + tagHeight + LINE_HEIGHT));
   if (!tag) return parts;
   const { figure: text, fill, ink } = tag;
-  const width = Math.max(34, text.length * 9 + 13);
+  const width = Math.max(34, text.length * 9 - (text.match(/[\s.,]/g)?.length ?? 0) * 4 + 15);
   const frame = { left: -width / 2, top, width, height: TAG_HEIGHT };
   return [
     { kind: 'tag', text, fill, ink, path: earTagPath(width, top), baseline: top + 32.5, ...frame },
@@ -88,10 +88,11 @@ export interface PlacedMarker {
   parts: MarkerPart[];
 }
 
-/** Keeps labels from covering each other. Counts get room first, then names, then notes. */
+/** Keeps labels from covering each other. The chosen place gets room first, then counts, names and notes. */
 export function placeMarkers(
   markers: readonly Marker[],
   toScreen: (at: Point) => Point,
+  chosenId?: string,
 ): PlacedMarker[] {
   const taken: (Frame & { marker: Marker })[] = [];
   const placing = markers.map((marker) => ({
@@ -100,8 +101,12 @@ export function placeMarkers(
     wanted: markerParts(marker),
     parts: [] as MarkerPart[],
   }));
-  for (const kind of ['tag', 'name', 'note']) {
-    for (const { marker, spot, wanted, parts } of placing) {
+  const chosen = placing.filter(({ marker }) => chosenId && marker.placeId === chosenId);
+  const rounds = [chosen, placing].flatMap((group) =>
+    ['tag', 'name', 'note'].map((kind) => ({ group, kind })),
+  );
+  for (const { group, kind } of rounds) {
+    for (const { marker, spot, wanted, parts } of group) {
       const part = wanted[parts.length];
       if (part?.kind !== kind) continue;
       const { width, height } = part;

@@ -1,6 +1,5 @@
 import type { Boundary } from '../model/location';
 import type { MapPin } from '../model/map';
-import { ONE_MILLI } from '../values/decimal';
 import { type Box, boxOf, centreOf, labelPoint, type Point } from './geometry';
 import type { MapPalette } from '../look/map-colours';
 import { type Layer, pinPoint } from './pins';
@@ -98,23 +97,25 @@ function boundsOf(
 }
 
 function markerOf(place: MapPlace, at: Point, options: ShadingOptions, pinId?: string): Marker {
-  const { format, palette } = options;
   const { id, name, withheld, stock } = place;
-  const amount = mainAmount(place);
-  const figure = format.measure(amount.quantityMilli / ONE_MILLI);
+  const amount = describeAmount(mainAmount(place), options.format);
   return {
     id: pinId ?? id,
     placeId: id,
     pinId,
     at,
-    tag:
-      pinId || stock.length > 0
-        ? { figure, ...palette.tags[withheld ? 'withheld' : place.type] }
-        : undefined,
+    tag: pinId || stock.length > 0 ? tagOf(place, options) : undefined,
     name,
     note: noteOf(place, options),
-    spoken: `${name}, ${describeAmount(amount, format)}${withheld ? ', withheld' : ''}`,
+    spoken: `${name}, ${amount}${withheld ? ', withheld' : ''}`,
   };
+}
+
+/** A bare figure is always head. */
+function tagOf(place: MapPlace, { format, palette: { tags } }: ShadingOptions): Marker['tag'] {
+  if (place.stock[0]?.livestock === false)
+    return { figure: describeAmount(mainAmount(place), format), ...tags.supplies };
+  return { figure: format.count(place.head), ...tags[place.withheld ? 'withheld' : place.type] };
 }
 
 function noteOf(
@@ -125,7 +126,6 @@ function noteOf(
   if (withheld) return 'Withheld';
   if (shadeBy === 'rest' && grazing?.state === 'rested') return describeDays(grazing, format);
   if (!first) return '';
-  if (type === 'stockType') return first.livestock ? 'Whole farm' : first.unit;
-  const what = first.livestock ? first.name : first.unit;
-  return others.length > 0 ? `${what} +${others.length}` : what;
+  if (type === 'stockType') return 'Whole farm';
+  return others.length > 0 ? `${first.name} +${others.length}` : first.name;
 }

@@ -60,9 +60,7 @@ export function shading(paddocks: readonly MapPlace[], options: ShadingOptions):
   const byRest = shadeBy === 'rest';
   const breaks = byRest ? REST_BREAKS_DAYS : stockingBreaks(paddocks);
   const scale = bands(breaks, fills[shadeBy], format);
-  const offScale = byRest
-    ? { label: 'Grazing', fill: fills.grazing }
-    : { label: 'Empty', fill: fills.empty };
+  const offScale = { label: byRest ? 'Grazing' : 'Empty', fill: fills.blank };
   const unknown = { label: byRest ? 'Unused' : 'No area', fill: fills.unknown };
 
   const shadeOf = ({ head, headPerArea, grazing }: MapPlace): Shade => {

@@ -66,6 +66,16 @@ function Links({ place, pinId, onMap, setTask }: PlaceCardProps): ReactElement {
         variant="quiet"
         onPress={() => router.navigate({ pathname: '/records', params: placeParams(place) })}
       />
+      <Button
+        label="Details"
+        spokenLabel={`Details of ${place.name}`}
+        variant="quiet"
+        onPress={() =>
+          router.navigate(
+            `/setup/${place.type === 'location' ? 'locations' : 'stock-types'}/${placeId}`,
+          )
+        }
+      />
       {pinId && (
         <Button
           label="Move pin"
@@ -74,14 +84,6 @@ function Links({ place, pinId, onMap, setTask }: PlaceCardProps): ReactElement {
         />
       )}
       {pinId && <Button label="Remove pin" variant="quiet" onPress={() => remove(pinId)} />}
-      {!pinId && (
-        <Button
-          label="Details"
-          spokenLabel={`Details of ${place.name}`}
-          variant="quiet"
-          onPress={() => router.navigate(`/setup/locations/${placeId}`)}
-        />
-      )}
       {!onMap && (
         <Button
           label="Pin it"

@@ -10,7 +10,7 @@ import { currentImage, type Layer } from '@stockbook/domain/map/pins';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
-import { CAN_SHOW_TILES } from '@/platform/map/map-canvas';
+import { canShowTiles } from '@/platform/map/map-canvas';
 import { useHeld } from '@/services/farm';
 import { useOnline } from '@/services/online';
 import { useServices } from '@/services/services';
@@ -30,7 +30,7 @@ const PROBE_KEY = ['tile-probe'];
 /** Tiles are taken to work until a probe says not, so the map never waits on a weak signal. */
 export function useTiles(): Tiles {
   const { tiles: settings = {} } = useServices();
-  const urlTemplate = CAN_SHOW_TILES ? tileUrlTemplate(settings) : undefined;
+  const urlTemplate = canShowTiles() ? tileUrlTemplate(settings) : undefined;
   const online = useOnline();
   const focused = useIsFocused();
   const queries = useQueryClient();

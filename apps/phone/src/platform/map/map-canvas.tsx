@@ -7,8 +7,9 @@ import { TileMap } from './tile-map';
 import type { Size } from './viewport';
 
 /** Android draws tiles on Google Maps, which crashes as it mounts if the build has no key. */
-export const CAN_SHOW_TILES: boolean =
-  Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+export function canShowTiles(): boolean {
+  return Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+}
 
 export function MapCanvas({ base, still, ...props }: MapCanvasProps): ReactElement {
   const [size, setSize] = useState<Size>();

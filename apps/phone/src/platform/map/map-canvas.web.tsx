@@ -5,7 +5,9 @@ import type { MapCanvasProps } from './canvas-types';
 
 const MAP_FONTS = { figure: { family: FONTS.slab }, caption: { family: FONTS.semibold } };
 
-export const CAN_SHOW_TILES: boolean = true;
+export function canShowTiles(): boolean {
+  return true;
+}
 
 export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { ref, base, scene, chosenId, here } = props;

@@ -1,4 +1,6 @@
 import type { MapPalette } from '@stockbook/domain/look/map-colours';
+import type { MapDisplay } from '@stockbook/domain/map/display';
+import type { Point } from '@stockbook/domain/map/geometry';
 import {
   CAPTION_SIZE,
   DOT_RADIUS,
@@ -8,7 +10,6 @@ import {
   type PlacedMarker,
   placeMarkers,
 } from '@stockbook/domain/map/marker-drawing';
-import type { MapScene } from '@stockbook/domain/map/scene';
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
@@ -22,19 +23,18 @@ interface Look {
 
 /** Labels are placed again at each eighth of a zoom level, and not at each frame of a pinch. */
 export function usePlacedMarkers(
-  { markers }: MapScene,
+  { scene: { markers }, chosenId }: MapDisplay,
   { flatten }: Plane,
   scale: number,
 ): PlacedMarker[] {
   const stepped = 2 ** (Math.floor(Math.log2(scale) * 8) / 8);
-  return useMemo(
-    () =>
-      placeMarkers(markers, (at) => {
-        const [x, y] = flatten(at);
-        return [x * stepped, y * stepped];
-      }),
-    [markers, flatten, stepped],
-  );
+  return useMemo(() => {
+    const toScreen = (at: Point): Point => {
+      const [x, y] = flatten(at);
+      return [x * stepped, y * stepped];
+    };
+    return placeMarkers(markers, toScreen, chosenId);
+  }, [markers, chosenId, flatten, stepped]);
 }
 
 function Part({ part, palette, chosen }: Look & { part: MarkerPart }): ReactElement {

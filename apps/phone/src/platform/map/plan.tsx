@@ -29,7 +29,7 @@ export function Plan(props: MapCanvasProps & { size: Size }): ReactElement {
   const viewportAt = (moved: Camera | undefined): Viewport =>
     new Viewport(plane, size, moved ?? Viewport.fitting(plane, size, wholeFarmBox(base, scene)));
   const viewport = viewportAt(camera);
-  const placed = usePlacedMarkers(scene, plane, viewport.camera.scale);
+  const placed = usePlacedMarkers(props, plane, viewport.camera.scale);
   useImperativeHandle(ref, () => viewport.controls(setCamera));
 
   const tap = (spot: Point): void => {

@@ -37,10 +37,10 @@ const Paddocks = memo(function Paddocks({
   scene,
   chosenId,
 }: MapDisplay & { base: TileBase }): ReactElement[] {
-  const { fence, fillOpacity } = paddockPaint(base, scene);
-  const alpha = Math.round(fillOpacity * 255).toString(16);
-  return scene.paddocks.flatMap(({ placeId, boundary, fill }) =>
-    boundary.map(([outer = [], ...holes], piece) => (
+  return scene.paddocks.flatMap(({ placeId, boundary, fill }) => {
+    const { fence, fillOpacity } = paddockPaint(base, scene, fill);
+    const alpha = Math.round(fillOpacity * 255).toString(16);
+    return boundary.map(([outer = [], ...holes], piece) => (
       <Polygon
         key={`${placeId} ${piece}`}
         coordinates={outer.map(toLatLng)}
@@ -50,8 +50,8 @@ const Paddocks = memo(function Paddocks({
         strokeWidth={placeId === chosenId ? 5 : 1.5}
         zIndex={placeId === chosenId ? 2 : 1}
       />
-    )),
-  );
+    ));
+  });
 });
 
 /** Mapbox's tiles in place of Apple's or Google's own map. */
@@ -60,7 +60,7 @@ export function TileMap(props: MapCanvasProps<TileBase> & { size: Size }): React
   const map = useRef<MapView>(null);
   const wholeFarm = Viewport.fitting(WORLD, size, wholeFarmBox(base, scene));
   const [camera, setCamera] = useState(wholeFarm);
-  const placed = usePlacedMarkers(scene, WORLD, camera.scale);
+  const placed = usePlacedMarkers(props, WORLD, camera.scale);
   useImperativeHandle(ref, () =>
     new Viewport(WORLD, size, camera).controls((to = wholeFarm) =>
       map.current?.animateToRegion(regionOf(to, size), 250),
