@@ -10,3 +10,5 @@ export interface WhenInputProps {
   max?: string;
   invalid: boolean;
 }
+
+export const WHEN_ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' } as const;

@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { FieldButton } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { useColours } from '@/ui/theme';
-import type { WhenInputProps } from './when-input-types';
+import { WHEN_ICONS, type WhenInputProps } from './when-input-types';
 
 /** The system's own date or time picker: a dialog on Android, and in a sheet on iOS. */
 export function WhenInput({
@@ -44,12 +44,7 @@ export function WhenInput({
 
   return (
     <>
-      <FieldButton
-        {...field}
-        empty={!value}
-        icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        onPress={open}
-      />
+      <FieldButton {...field} empty={!value} icon={WHEN_ICONS[mode]} onPress={open} />
       {draft && (
         <Sheet
           title={field.label}

@@ -6,7 +6,7 @@ export interface NumberFieldProps extends TextFieldProps {
   whole?: boolean;
 }
 
-/** Its value is the text as typed. `parseDecimal` reads it, with a decimal point or comma. */
+/** Its value is the text as typed. `readTyped` reads it, with a decimal point or comma. */
 export function NumberField({ whole, ...field }: NumberFieldProps): ReactElement {
   return (
     <TextField

@@ -9,3 +9,6 @@ export const HILL_PATHS = {
   nearHill: 'M0 44C52 50 96 30 158 34S262 50 318 34 380 26 400 30V60H0Z',
   ground: 'M0 50C48 40 104 44 166 52S312 44 400 50V61H0Z',
 } as const;
+
+/** Five, as stock is tallied through a gate. It is stroked on the face of the ear tag. */
+export const TALLY_PATH = 'M20.5 34v19M28.2 34v19M35.8 34v19M43.5 34v19M15 49.5L49 37.5';

@@ -1,8 +1,9 @@
 import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { areaUnitOf, toArea, toSquareMetres } from '@stockbook/domain/map/area';
 import type { Location } from '@stockbook/domain/model/location';
-import { E4, parseDecimal, toNumber } from '@stockbook/domain/values/decimal';
+import { E4, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { asTyped, readTyped } from '@stockbook/domain/values/typed-number';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,7 +45,8 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
   const readArea = (text: string): number | undefined => {
     if (!text.trim()) return undefined;
     const areaE4 =
-      parseDecimal(text, E4) ?? refuse('areaSquareMetres', 'Enter an area, such as 12.5.');
+      readTyped(text, E4, device.format) ??
+      refuse('areaSquareMetres', 'Enter an area, such as 12.5.');
     return toSquareMetres(toNumber(areaE4, E4), unit);
   };
   const write = async (values: typeof initial): Promise<void> => {

@@ -1,7 +1,9 @@
 import { addOpeningStock, type OpeningLine } from '@stockbook/device/records/opening-stock';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
-import { MILLI, parseDecimal } from '@stockbook/domain/values/decimal';
+import { MILLI } from '@stockbook/domain/values/decimal';
+import type { Format } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { readTyped } from '@stockbook/domain/values/typed-number';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +20,7 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { BLANK_LINE, OpeningRow, type OpeningValues } from './opening-row';
 
-function readLines(values: OpeningValues): OpeningLine[] {
+function readLines(values: OpeningValues, format: Format): OpeningLine[] {
   return Object.entries(values).flatMap(([stockTypeId, typed]) => {
     const read = (
       field: 'quantityMilli' | 'ageMonths',
@@ -26,7 +28,7 @@ function readLines(values: OpeningValues): OpeningLine[] {
       advice: string,
     ): number | undefined =>
       typed[field].trim()
-        ? (parseDecimal(typed[field], decimals) ?? refuse(`${stockTypeId}.${field}`, advice))
+        ? (readTyped(typed[field], decimals, format) ?? refuse(`${stockTypeId}.${field}`, advice))
         : undefined;
     const quantityMilli = read('quantityMilli', MILLI, 'Enter a number, such as 120.');
     if (!quantityMilli) return [];
@@ -51,7 +53,7 @@ export function OpeningStockScreen(): ReactElement {
   useLeaveGuard(control);
 
   const save = useSubmit(form, async (values) => {
-    await addOpeningStock(device, farmId, readLines(values));
+    await addOpeningStock(device, farmId, readLines(values, device.format));
     toast('Opening stock saved');
     goHome();
   });

@@ -1,6 +1,7 @@
 import type { StockFigures, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { compareNames, type Setup } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
+import { NONE } from '@stockbook/domain/records/filter';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 
@@ -16,8 +17,6 @@ export interface StockLine {
   figures?: StockFigures;
 }
 
-const NO_LOCATION = 'none';
-
 export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
   return stockTypes.flatMap(({ stockTypeId, locations, ...figures }): StockLine[] => {
     const total = {
@@ -32,7 +31,7 @@ export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLin
       role: 'part',
       title: setup.locationName(locationId),
       stockTypeId,
-      locationId: locationId ?? NO_LOCATION,
+      locationId: locationId ?? NONE,
       figures: here,
     }));
     return [total, ...parts];
@@ -44,7 +43,7 @@ export function linesByLocation({ stockTypes }: StockOnHand, setup: Setup): Stoc
     locations.map((here) => ({ stockTypeId, ...here })),
   );
   return [...groupBy(mobs, (mob) => mob.locationId)]
-    .map(([id, held]) => ({ title: setup.locationName(id), locationId: id ?? NO_LOCATION, held }))
+    .map(([id, held]) => ({ title: setup.locationName(id), locationId: id ?? NONE, held }))
     .sort((a, b) => compareNames(a.title, b.title))
     .flatMap(({ title, locationId, held }): StockLine[] => {
       const livestock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
