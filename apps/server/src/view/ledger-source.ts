@@ -62,7 +62,8 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
     },
 
     async entries(range) {
-      const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}`;
+      const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
+        ORDER BY date`;
       const records: Entry[] = await readRows(snapshot, farmId, 'transactions', inRange);
       return records.concat(await readTreatments(snapshot, farmId, range)).sort(compareEntries);
     },

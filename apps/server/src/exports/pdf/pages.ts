@@ -11,19 +11,23 @@ const FOOTER_HEIGHT = 14;
 const FOOTER: TextStyle = { face: 'body', size: 8, colour: LIGHT.muted };
 const PAGE_NUMBER_WIDTH = 80;
 
+function heightOf(blocks: readonly Block[]): number {
+  return sumOf(blocks, ({ height }) => height);
+}
+
 export async function* paginate(sheet: Sheet, blocks: Sequence<Block>): AsyncGenerator<Page> {
   const room = sheet.pageHeight - 2 * MARGIN - FOOTER_HEIGHT;
   let page: Page = [];
   let together: Block[] = [];
   for await (const block of blocks) {
     together.push(block);
-    if (block.keepWithNext) continue;
-    if (page.length > 0 && sumOf(page.concat(together), ({ height }) => height) > room) {
+    // A run that is kept together must still fit a page, however tall its next block is.
+    if (block.keepWithNext && heightOf(together) < room / 3) continue;
+    if (page.length > 0 && heightOf(page) + heightOf(together) > room) {
       yield page;
       // Other requests get a turn between pages.
       await nextTurn();
-      const header = together[0]?.header;
-      page = header ? [header] : [];
+      page = [...(together[0]?.header ?? [])];
     }
     page.push(...together);
     together = [];

@@ -10,7 +10,7 @@ import type { Format } from '@stockbook/domain/values/format';
 import { paginate, printPages } from './pages';
 import { type Block, Sheet } from './sheet';
 import { type PrintColumn, PrintTable } from './table';
-import { figuresBlock, gap, masthead, NOTE, paragraph } from './text-blocks';
+import { figuresBlock, gap, keptWithNext, masthead, NOTE, paragraph } from './text-blocks';
 
 function column(label: string, ems: number, alignRight = false): PrintColumn {
   return { label, alignRight, least: ems, whole: ems };
@@ -72,6 +72,14 @@ function notesOf({ cause, notes, customValues, stockTypeId }: StockRecord, setup
   return [cause && `Cause: ${cause}`, ...custom, notes].filter(Boolean).join(' · ');
 }
 
+function noteBlocks(sheet: Sheet, table: PrintTable, notes: string): Block[] {
+  return paragraph(sheet, notes, { ...NOTE, size: 7.5 }, NOTES_INDENT).map((line) => ({
+    ...line,
+    header: [table.header],
+    draw: (top) => line.draw(top - 3),
+  }));
+}
+
 function describePeriod({ from, to }: Partial<DayRange>, format: Format): string {
   if (from && to) return showRange(format, { from, to });
   if (from) return `From ${format.day(from)}`;
@@ -102,15 +110,9 @@ export function recordsPdf(
       count += records.length;
       for (const record of records) {
         if (isTrade(record.kind)) trades[record.kind].add(record);
-        yield* table.row(cellsOf(record, setup, format));
+        const row = table.row(cellsOf(record, setup, format));
         const notes = notesOf(record, setup);
-        if (!notes) continue;
-        const lines = paragraph(sheet, notes, NOTE, NOTES_INDENT);
-        yield* lines.map((line) => ({
-          ...line,
-          header: table.header,
-          draw: (top: number) => line.draw(top - 3),
-        }));
+        yield* notes ? [...keptWithNext(row), ...noteBlocks(sheet, table, notes)] : row;
       }
     }
     yield gap(8);

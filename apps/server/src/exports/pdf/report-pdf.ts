@@ -1,6 +1,5 @@
 import type { ReportView, Row, Table } from '@stockbook/domain/reports/view/report-view';
 import {
-  isFigure,
   showRange,
   type ShowValue,
   typeInTotal,
@@ -10,11 +9,12 @@ import type { Format } from '@stockbook/domain/values/format';
 import { chartBlocks } from './chart';
 import { type Page, paginate, printPages } from './pages';
 import { type Block, Sheet } from './sheet';
-import { measureColumn, type PrintColumn, PrintTable, TABLE_TEXT_SIZE, tableWidth } from './table';
+import { measureColumn, type PrintColumn, PrintTable, tableWidth } from './table';
 import {
   figuresBlock,
   gap,
   HEADING,
+  keptWithNext,
   masthead,
   NOTE,
   paragraph,
@@ -24,27 +24,25 @@ import {
 
 /** A table of up to this many rows moves to the next page sooner than be split. */
 const SHORT_TABLE_ROWS = 6;
+/** The page is turned sideways sooner than set a table smaller than this. */
+const SMALLEST_UPRIGHT_TEXT = 7.5;
 
 type Measured = Table & { printColumns: PrintColumn[] };
 
 function measured(sheet: Sheet, table: Table, show: ShowValue): Measured {
-  const printColumns = table.columns.map(({ key, label, type, sign }) => {
+  const printColumns = table.columns.map(({ key, label, type }, index) => {
     const values = new Set(table.rows.flatMap((row) => row[key]?.value ?? []));
     const cells = [...values].map((value) => show(type, value));
     const total = table.total?.[key];
     if (total) cells.push(show(typeInTotal(type), total.value));
-    const signed = sign ? `${sign}\u00A0${label}` : label;
-    const column = { label: signed, alignRight: isFigure(type), wraps: type === 'text' };
+    const column = { label, alignRight: index > 0 && type !== 'text', wraps: type === 'text' };
     return measureColumn(sheet, column, cells);
   });
   return { ...table, printColumns };
 }
 
-function keptWithNext(blocks: Block[]): Block[] {
-  return blocks.map((block) => ({ ...block, keepWithNext: true }));
-}
-
-function* tableBlocks(sheet: Sheet, table: Measured, show: ShowValue): Generator<Block> {
+/** The notes follow the last table, and take its last row with them sooner than stand alone. */
+function* tableBlocks(sheet: Sheet, table: Measured, show: ShowValue, isLast: boolean): Generator<Block> {
   const { columns, rows, total } = table;
   const print = new PrintTable(sheet, table.printColumns);
   const cellsOf = (row: Row): string[] =>
@@ -54,12 +52,14 @@ function* tableBlocks(sheet: Sheet, table: Measured, show: ShowValue): Generator
     });
 
   yield* [gap(18), ...keptWithNext(paragraph(sheet, table.title, HEADING)), print.header];
-  for (const [index, row] of rows.entries()) {
-    const blocks = print.row(cellsOf(row));
-    const withTotal = total && (rows.length <= SHORT_TABLE_ROWS || index === rows.length - 1);
-    yield* withTotal ? keptWithNext(blocks) : blocks;
+  const header = [...paragraph(sheet, `${table.title}, continued`, HEADING), print.header];
+  const lines = rows.concat(total ?? []);
+  for (const [index, row] of lines.entries()) {
+    const blocks = print.row(cellsOf(row)).map((block) => ({ ...block, header }));
+    const following = lines.length - 1 - index;
+    const kept = following === 0 ? isLast : following === 1 || rows.length <= SHORT_TABLE_ROWS;
+    yield* kept ? keptWithNext(blocks) : blocks;
   }
-  if (total) yield* print.row(cellsOf(total), 'total');
 }
 
 function* reportBlocks(
@@ -78,8 +78,12 @@ function* reportBlocks(
   if (figures.length > 0) yield figuresBlock(sheet, figures);
   if (tables.length === 0) yield* [gap(16), ...paragraph(sheet, `${report.whenEmpty}.`, STATEMENT)];
   for (const warning of report.warnings) yield* paragraph(sheet, warning, WARNING);
-  yield* chartBlocks(sheet, report.charts, format);
-  for (const table of tables) yield* tableBlocks(sheet, table, show);
+  const parts: Iterable<Block>[] = tables.map((table, index) =>
+    tableBlocks(sheet, table, show, index === tables.length - 1),
+  );
+  // One chart leads the page. Many would bury the figures, so they follow the first table.
+  parts.splice(report.charts.length > 1 ? 1 : 0, 0, chartBlocks(sheet, report.charts, format));
+  for (const part of parts) yield* part;
   yield gap(14);
   for (const note of report.notes) yield* paragraph(sheet, note, NOTE);
 }
@@ -92,7 +96,7 @@ export async function* reportPdf(report: ReportView, format: Format): AsyncGener
     .flatMap((section) => section.tables)
     .map((table) => measured(sheet, table, show));
   const tooWide = ({ printColumns }: Measured): boolean =>
-    tableWidth(printColumns, 'whole') * TABLE_TEXT_SIZE > sheet.width;
+    tableWidth(printColumns, 'whole') * SMALLEST_UPRIGHT_TEXT > sheet.width;
   if (tables.some(tooWide)) sheet.turnSideways();
 
   const pages: Page[] = [];

@@ -15,7 +15,7 @@ export interface Block {
   /** For a heading, which must not end a page. */
   keepWithNext?: boolean;
   /** Drawn above this block when it starts a page. */
-  header?: Block;
+  header?: Block[];
 }
 
 export const MARGIN = 40;

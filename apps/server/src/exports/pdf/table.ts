@@ -10,7 +10,7 @@ export interface PrintColumn {
   whole: number;
 }
 
-export const TABLE_TEXT_SIZE = 9;
+const TEXT_SIZE = 9;
 const GUTTER_EMS = 1.3;
 const PADDING = 3;
 /** Longer text than this may wrap. */
@@ -30,14 +30,16 @@ export function measureColumn(
       most = Math.max(most, sheet.measure(text, { face: 'strong', size: 1 }));
     return most + 0.01;
   };
-  const labelWord = widest(label.split(' '));
-  const labelHalf = widest([label]) * 0.6;
+  const words = label.split(' ');
+  const onTwoLines = Math.min(
+    ...words.map((_, at) => widest([words.slice(0, at).join(' '), words.slice(at).join(' ')])),
+  );
   const content = widest(cells);
   return {
     label,
     alignRight,
-    least: Math.max(labelWord, wraps ? Math.min(content, UNWRAPPED_EMS) : content),
-    whole: Math.max(labelWord, labelHalf, content),
+    least: Math.max(onTwoLines, wraps ? Math.min(content, UNWRAPPED_EMS) : content),
+    whole: Math.max(onTwoLines, content),
   };
 }
 
@@ -57,7 +59,7 @@ export class PrintTable {
     columns: readonly PrintColumn[],
   ) {
     const [least, whole] = [tableWidth(columns, 'least'), tableWidth(columns, 'whole')];
-    this.size = Math.min(TABLE_TEXT_SIZE, sheet.width / least);
+    this.size = Math.min(TEXT_SIZE, sheet.width / least);
     const room = sheet.width / this.size;
     const shareOfWish = whole > least ? Math.min(1, (room - least) / (whole - least)) : 1;
     const spare = Math.max(0, room - whole) / columns.length;
@@ -83,7 +85,7 @@ export class PrintTable {
         else if (from === 0) this.sheet.rule(top, LIGHT.rule);
         this.drawCells(piece, style, top);
       };
-      blocks.push({ height: this.heightOf(piece), header: this.header, draw });
+      blocks.push({ height: this.heightOf(piece), header: [this.header], draw });
     }
     return blocks;
   }

@@ -17,6 +17,10 @@ export function gap(height: number): Block {
   return { height, draw: () => undefined, keepWithNext: true };
 }
 
+export function keptWithNext(blocks: Block[]): Block[] {
+  return blocks.map((block) => ({ ...block, keepWithNext: true }));
+}
+
 export function paragraph(sheet: Sheet, text: string, style: TextStyle, indent = 0): Block[] {
   return sheet.wrap(text, style, sheet.width - indent).map((line) => ({
     height: style.size * LINE_SPACING + 1,

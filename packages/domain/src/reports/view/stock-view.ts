@@ -17,6 +17,7 @@ import {
 } from './report-view';
 
 export const AGE_BAND_KEYS = AGE_BANDS.map((_, band) => `band${band}`);
+const KNOWN_AGE_KEYS = AGE_BAND_KEYS.slice(0, -1);
 
 const COLUMNS: Column[] = [
   { key: 'name', label: 'Stock type', type: 'text' },
@@ -72,7 +73,7 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
   const section = (key: string, label: string, rows: Row[]): Section => ({
     key,
     label,
-    tables: [withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total })],
+    tables: [withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total }, KNOWN_AGE_KEYS)],
   });
   const byType = stockTypes.map((stock) =>
     stockRow(stock, { stockTypeId: stock.stockTypeId, to }, setup),

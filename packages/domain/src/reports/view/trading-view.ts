@@ -84,7 +84,7 @@ function tradeTables(
       title: `${TITLES[kind]} by ${by}`,
       columns: tradeColumns(by, setup),
       rows,
-      total: tradeRow('Total', total, records),
+      total: { ...tradeRow('Total', total, records), unit: total.quantityMilli ? cell('head') : undefined },
     });
   });
 }

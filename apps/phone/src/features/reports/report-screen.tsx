@@ -1,0 +1,142 @@
+import { FlashList } from '@shopify/flash-list';
+import { farmReport } from '@stockbook/device/reports/farm-report';
+import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
+import type { ReportView, Row, Section, Table } from '@stockbook/domain/reports/view/report-view';
+import { showRange, type ShowValue, valueShower } from '@stockbook/domain/reports/view/show-value';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Row as RuledRow } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section as RuledSection } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
+import { Empty, Loaded } from '@/ui/states';
+import { Text } from '@/ui/text';
+import { ReportCharts } from './chart/report-chart';
+import { ExportButtons } from './export-buttons';
+import { LAYOUTS } from './layouts';
+import { recordsOpener } from './open-records';
+import { RangeFields, useReportRange } from './report-range';
+import { RowReader } from './rows/row-reader';
+
+/** Without a row, it is the table's heading. */
+interface Line {
+  table: Table;
+  row?: Row;
+}
+
+function linesOf(section: Section | undefined): Line[] {
+  return (section?.tables ?? []).flatMap((table) => [
+    { table },
+    ...table.rows.concat(table.total ?? []).map((row) => ({ table, row })),
+  ]);
+}
+
+function Summary({ report, show }: { report: ReportView; show: ShowValue }): ReactElement {
+  return (
+    <>
+      {report.headlines.length > 0 && (
+        <RuledSection>
+          {report.headlines.map((headline) => (
+            <RuledRow
+              key={headline.label}
+              title={headline.label}
+              figure={show(headline.type, headline.value)}
+              onPress={recordsOpener(headline)}
+            />
+          ))}
+        </RuledSection>
+      )}
+      {report.warnings.length > 0 && (
+        <Block>
+          <Banner status="attention" message={report.warnings.join(' ')} />
+        </Block>
+      )}
+      <ReportCharts charts={report.charts} show={show} />
+    </>
+  );
+}
+
+function Notes({ notes }: Pick<ReportView, 'notes'>): ReactElement {
+  return (
+    <Block style={styles.notes}>
+      {notes.map((note) => (
+        <Text key={note} variant="detail">
+          {note}
+        </Text>
+      ))}
+    </Block>
+  );
+}
+
+export function ReportScreen({ name }: { name: ReportName }): ReactElement {
+  const { icon, advice, Row: ReportRow } = LAYOUTS[name];
+  const format = useFormat();
+  const range = useReportRange();
+  const show = valueShower(format, useFarm().setup.farm);
+  const query = useFarmQuery(['report', name, range], (device, farmId) =>
+    farmReport(device, farmId, name, range),
+  );
+  const report = query.data;
+  const [sectionKey, setSectionKey] = useState<string>();
+  const sections = report?.sections ?? [];
+  const section = sections.find(({ key }) => key === sectionKey) ?? sections[0];
+  const lines = useMemo(() => linesOf(section), [section]);
+
+  const header = (
+    <View style={styles.header}>
+      <RangeFields />
+      {report && <Summary report={report} show={show} />}
+      {sections.length > 1 && (
+        <Block>
+          <Segmented
+            label="Show"
+            hideLabel
+            options={sections.map(({ key, label }) => ({ value: key, label }))}
+            value={section?.key}
+            onChange={setSectionKey}
+          />
+        </Block>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title={REPORTS[name].title}
+      subtitle={showRange(format, range)}
+      scroll={false}
+      footer={<ExportButtons of={{ report: name, ...range }} />}
+    >
+      <FlashList
+        data={lines}
+        keyExtractor={({ table }, index) => `${table.key} ${index}`}
+        getItemType={({ table, row }) => (row ? table.key : 'heading')}
+        renderItem={({ item: { table, row } }) =>
+          row ? (
+            <ReportRow row={new RowReader(table, row, show)} />
+          ) : (
+            <RuledSection title={name === 'trading' ? table.title : undefined} />
+          )
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Loaded query={query}>
+            {({ whenEmpty }) => <Empty icon={icon} title={whenEmpty} message={advice} />}
+          </Loaded>
+        }
+        ListFooterComponent={report && <Notes notes={report.notes} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 16, paddingTop: 4, paddingBottom: 16 },
+  notes: { gap: 8, paddingVertical: 16 },
+});

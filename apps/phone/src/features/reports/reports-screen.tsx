@@ -1,0 +1,38 @@
+import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { showRange } from '@stockbook/domain/reports/view/show-value';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { ExportButtons } from './export-buttons';
+import { LAYOUTS } from './layouts';
+import { RangeFields, useReportRange } from './report-range';
+
+export function ReportsScreen(): ReactElement {
+  return (
+    <Screen title="Reports" subtitle={showRange(useFormat(), useReportRange())}>
+      <RangeFields />
+      <Section>
+        {REPORT_NAMES.map((name) => (
+          <Row
+            key={name}
+            icon={LAYOUTS[name].icon}
+            title={REPORTS[name].title}
+            detail={REPORTS[name].purpose}
+            onPress={() => router.navigate(`/reports/${name}`)}
+          />
+        ))}
+      </Section>
+      <Section title="All records" padded>
+        <Text variant="detail">
+          Every record of this farm, whatever its date. The CSV opens in Excel, and Import reads it
+          back.
+        </Text>
+        <ExportButtons of={{ report: 'records' }} variant="secondary" />
+      </Section>
+    </Screen>
+  );
+}
