@@ -1,5 +1,8 @@
 import '@expo/metro-runtime';
+import { backUpInBackground } from '@/features/backup/background-backup';
+import { runInBackground } from '@/platform/background-task';
 import { platformServices } from '@/services/platform-services';
 import { start } from '@/start';
 
+runInBackground('backup', () => backUpInBackground(platformServices));
 start(platformServices);

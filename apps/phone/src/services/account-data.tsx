@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { DeviceContext } from './device';
 import { FarmContext, type OpenFarm, SwitchFarmContext } from './farm';
-import { type OpenAccount, openAccount } from './open-account';
+import { holdAccount, type OpenAccount } from './open-account';
 import { useServices } from './services';
 
 export interface OpenFailure {
@@ -35,7 +35,8 @@ function useOpening(accountId: string | undefined): Opening {
   useEffect(() => {
     if (!accountId) return;
     let wanted = true;
-    const outcome = openAccount(services, accountId).then(
+    const held = holdAccount(services, accountId);
+    const outcome = held.account.then(
       (account): Opening => ({ account }),
       (error: unknown): Opening => ({ failure: { error, retry: () => setAttempt(attempt + 1) } }),
     );
@@ -45,7 +46,7 @@ function useOpening(accountId: string | undefined): Opening {
     return () => {
       wanted = false;
       setOpening({});
-      void outcome.then(({ account }) => account?.device.store.close());
+      void held.release();
     };
   }, [services, accountId, attempt]);
 

@@ -12,7 +12,7 @@ export interface OpenAccount {
 const lastFarmId = setting<string>('lastFarmId');
 
 /** Opens the account's own database, and the farm that it last had open. */
-export async function openAccount(services: Services, accountId: string): Promise<OpenAccount> {
+async function openAccount(services: Services, accountId: string): Promise<OpenAccount> {
   const sqlite = await services.openSqlite(accountId);
   try {
     const mediaFiles = services.openMediaFiles(accountId);
@@ -21,6 +21,34 @@ export async function openAccount(services: Services, accountId: string): Promis
     await sqlite.close();
     throw error;
   }
+}
+
+interface Opened {
+  account: Promise<OpenAccount>;
+  holders: number;
+}
+
+const openedBy = new WeakMap<Services, Map<string, Opened>>();
+
+/**
+ * Keeps an account open until its last holder lets go. The screens and the background task share
+ * it, so that they take turns at the database and see each other's changes.
+ */
+export function holdAccount(
+  services: Services,
+  accountId: string,
+): { account: Promise<OpenAccount>; release: () => Promise<void> } {
+  const accounts = openedBy.get(services) ?? new Map<string, Opened>();
+  const opened = accounts.get(accountId) ?? { account: openAccount(services, accountId), holders: 0 };
+  openedBy.set(services, accounts.set(accountId, opened));
+  opened.holders++;
+
+  const release = async (): Promise<void> => {
+    if (--opened.holders > 0) return;
+    accounts.delete(accountId);
+    await (await opened.account.catch(() => undefined))?.device.store.close();
+  };
+  return { account: opened.account, release };
 }
 
 async function withLastFarm(device: Device): Promise<OpenAccount> {

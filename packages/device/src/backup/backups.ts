@@ -78,6 +78,11 @@ export class Backups {
     this.lookSoon(SETTLE_MS / 3);
   }
 
+  /** A phone goes into a pocket straight after Save, and its timers stop there. */
+  appLeft(): void {
+    if (this.withRowsWaiting.size > 0) unattended(this.backUpWhatIsDue());
+  }
+
   async setSchedule(patch: Partial<BackupSchedule>): Promise<void> {
     await this.device.store.write(async (sql) => {
       const stored = await storedSchedule.read(sql);
@@ -94,10 +99,16 @@ export class Backups {
     return this.backUpWhatIsDue();
   }
 
+  /** Backs one farm up at once, whatever the schedule. It rejects if that does not get through. */
+  async send(farmId: string): Promise<BackupRun> {
+    const run = await this.backUp(farmId, { automatic: true });
+    if (run.error) throw new ApiError(run.error.code ?? 'unavailable', run.error.message);
+    return run;
+  }
+
   /** For work that the server does from the backup. It rejects unless every row is there. */
   async backUpAndWait(farmId: string): Promise<void> {
-    const { error, refused } = await this.backUp(farmId, { automatic: true });
-    if (error) throw new ApiError(error.code ?? 'unavailable', error.message);
+    const { refused } = await this.send(farmId);
     if (refused > 0) refuse('', 'The server refused some changes. See Needs attention first.');
   }
 

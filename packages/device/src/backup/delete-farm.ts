@@ -5,14 +5,17 @@ import type { Device } from '../device';
 import { removeFarm } from '../setup/farms';
 import { inTurn, keepBooks, showOutbox } from './link';
 import { updateBackupHistory } from './runs';
-import { sendEverythingAgain } from './sync-state';
+import { sendEverythingAgain, storedSyncState } from './sync-state';
 
 /** Deletes the farm from the server, and only then from this device. */
 export function deleteFarm(device: Device, client: Client, farmId: string): Promise<void> {
   return inTurn({ device, client, farmId }, async () => {
+    // With no sync state, the server has never heard of it.
+    if (await device.store.read((sql) => storedSyncState(farmId).read(sql))) {
     await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
       if (!hasCode(error, 'farmDeleted')) throw error;
     });
+}
     await removeFarm(device, farmId);
   });
 }

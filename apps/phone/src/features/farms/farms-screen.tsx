@@ -11,6 +11,7 @@ import { LONG_LIST, matching } from '@/ui/search';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
 import { SearchField } from '@/ui/text-field';
+import { RestorableFarms, useRestorableFarms } from '../backup/restorable-farms';
 import { FarmRow } from './farm-row';
 
 export function FarmsScreen(): ReactElement {
@@ -20,6 +21,8 @@ export function FarmsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const found = matching(farms, search, ({ farm }) => farm.name);
   const none = farms.length === 0;
+  const restorable = useRestorableFarms();
+  const newAccount = none && restorable.farms.length === 0;
 
   const open = async (farmId: string): Promise<void> => {
     await switchFarm(farmId);
@@ -43,7 +46,7 @@ export function FarmsScreen(): ReactElement {
       }
       footer={
         <Button
-          label={none ? 'Create your first farm' : 'New farm'}
+          label={newAccount ? 'Create your first farm' : 'New farm'}
           icon="plus"
           onPress={() => router.navigate('/farms/new')}
         />
@@ -66,7 +69,8 @@ export function FarmsScreen(): ReactElement {
           ))}
         </Section>
       )}
-      {none && (
+      <RestorableFarms {...restorable} onRestored={open} />
+      {newAccount && (
         <Empty
           icon="barn"
           title="No farms yet"

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/ui/theme';
 import { UndoBar } from '@/ui/undo-bar';
 import { HomeAlarms } from '../alarms/alarm-sections';
+import { BackupSection } from '../backup/backup-section';
 import { HomeCover } from './home-cover';
 import { NeedsAttention } from './needs-attention';
 import { Shortcuts } from './shortcuts';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
           <StockByType />
           <NeedsAttention />
           <HomeAlarms />
+<BackupSection />
         </View>
       </ScrollView>
       <UndoBar />

@@ -8,6 +8,7 @@ import { useToday } from '@/services/today';
 import { cappedCount } from '@/ui/capped-count';
 import { Row, type RowProps } from '@/ui/row';
 import { Section } from '@/ui/section';
+import { useSyncAttention } from '../attention/use-attention';
 
 function useUnreconciled(): RowProps[] {
   const { unreconciled } = useFarmSummary();
@@ -48,7 +49,7 @@ function useWithheld(): RowProps[] {
 }
 
 export function NeedsAttention(): ReactElement | null {
-  const rows = [...useUnreconciled(), ...useWithheld()];
+  const rows = [...useSyncAttention(), ...useUnreconciled(), ...useWithheld()];
   if (rows.length === 0) return null;
   return (
     <Section title="Needs attention">

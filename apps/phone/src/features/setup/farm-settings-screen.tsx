@@ -17,6 +17,7 @@ import {
 import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { DeleteFarm } from '../backup/delete-farm';
 import { currencyOptions, WEIGHT_UNITS } from '../farms/farm-units';
 
 const AREA_UNITS = [
@@ -79,6 +80,7 @@ export function FarmSettingsScreen(): ReactElement {
         label="Financial year starts in"
         options={months}
       />
+<DeleteFarm />
     </Screen>
   );
 }

@@ -3,11 +3,13 @@ import { DeviceContext } from '@/services/device';
 import { SessionWatch } from '../account/session-watch';
 import { AlarmWorker } from '../alarms/alarm-worker';
 import { MediaWorker } from '../attachments/media-worker';
+import { BackupWork } from '../backup/backup-work';
 import { TileUpkeep } from '../map/tile-upkeep';
 
 /** Each is mounted over the screens while an account's database is open, with or without a farm. */
 const WORKERS: Record<string, ComponentType> = {
   AlarmWorker,
+  BackupWork,
   MediaWorker,
   TileUpkeep,
   SessionWatch,

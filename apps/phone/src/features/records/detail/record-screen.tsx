@@ -5,6 +5,7 @@ import { describeAgo } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
 import { RecordAlarms } from '@/features/alarms/alarm-sections';
 import { Attachments } from '@/features/attachments/attachments';
+import { RecordHistory } from '@/features/attention/record-history';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
@@ -31,6 +32,7 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
         />
       )}
       {!record.deletedAt && <RecordAlarms recordId={record.id} />}
+<RecordHistory recordId={record.id} />
     </Screen>
   );
 }

@@ -1,0 +1,58 @@
+import { bringBack, type Conflict, keepCurrent } from '@stockbook/device/attention/conflicts';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { differences, rowWords } from './row-words';
+
+const UNLOCK = {
+  title: 'Unreconcile this record?',
+  message: 'It was reconciled on one phone while it was changed on another.',
+  action: 'Unreconcile and bring back',
+};
+
+/** Both versions, by what differs between them, each with the tap that chooses it. */
+export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElement {
+  const device = useDevice();
+  const { format } = device;
+  const { farmId, setup } = useFarm();
+  const { table, current, lost } = conflict;
+  const words = rowWords(table, current, setup, format);
+  const { title, href } = words;
+  const differing = differences(words, rowWords(table, lost, setup, format));
+  const side = (which: 'from' | 'to'): ReactElement | false =>
+    differing.length > 0 && <Text>{differing.map((each) => `${each.label}: ${each[which] ?? 'none'}`).join('\n')}</Text>;
+
+  const restoreLost = async (): Promise<void> => {
+    const unreconcile = 'reconciledAt' in current;
+    const inXero = 'xeroId' in current ? ' The copy in Xero will not change.' : '';
+    if (unreconcile && !(await confirm({ ...UNLOCK, message: UNLOCK.message + inXero }))) return;
+    await bringBack(device, farmId, conflict, { unreconcile });
+    toast('Brought back');
+  };
+
+  return (
+    <Section>
+      <Row icon="compare-horizontal" colour="amber" title={title} detail={words.detail} onPress={href ? () => router.navigate(href) : undefined} />
+      <Row title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
+        {side('from')}
+        <Button
+          label="Keep this"
+          spokenLabel={`Keep this version of ${title}`}
+          variant="secondary"
+          onPress={() => keepCurrent(device, farmId, conflict)}
+        />
+      </Row>
+      <Row title="The other version" detail={`Saved ${format.moment(lost.updatedAt)}`}>
+        {side('to')}
+        <Button label="Bring this back" spokenLabel={`Bring this back for ${title}`} variant="secondary" onPress={restoreLost} />
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import { discardRefused, type RefusedChange } from '@stockbook/device/attention/refused-rows';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Button, ButtonRow } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { useApi } from '../account/session-context';
+import { rowWords } from './row-words';
+
+function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
+  const device = useDevice();
+  const client = useApi();
+  const { farmId, setup } = useFarm();
+  const { title, detail, href } = rowWords(refused.table, refused.row, setup, device.format);
+  const discard = async (): Promise<void> => {
+    const question = {
+      title: 'Discard this change?',
+      message: 'It goes back to the backed-up version, or is deleted if there is none.',
+      action: 'Discard',
+      destructive: true,
+    };
+    if (await confirm(question)) await discardRefused(device, client, farmId, refused);
+  };
+  return (
+    <Row colour="amber" title={title} detail={detail}>
+      <Text>{refused.reason}</Text>
+      <ButtonRow>
+        {href && <Button label="Correct" spokenLabel={`Correct ${title}`} variant="secondary" onPress={() => router.navigate(href)} />}
+        <Button label="Discard" spokenLabel={`Discard ${title}`} variant="danger" onPress={discard} />
+      </ButtonRow>
+    </Row>
+  );
+}
+
+export function RefusedSection({ changes }: { changes: readonly RefusedChange[] }): ReactElement {
+  return (
+    <Section>
+      {changes.map((refused) => (
+        <RefusedRow key={refused.row.id} refused={refused} />
+      ))}
+    </Section>
+  );
+}

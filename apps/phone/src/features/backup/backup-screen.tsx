@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFarms } from '@/services/device';
+import { useFarm, useFarmSummary } from '@/services/farm';
+import { useOnline } from '@/services/online';
+import { Banner } from '@/ui/banner';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { ProgressBar } from '@/ui/progress-bar';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+import { useAccount } from '../account/session-context';
+import { useSyncAttention } from '../attention/use-attention';
+import { useBackupStatus, WILL_BACK_UP } from './backup-status';
+import { useBackups, useBackupState } from './backups-context';
+import { RestoreSection } from './restore-section';
+import { RunHistory } from './run-history';
+import { ScheduleSection } from './schedule-section';
+
+function Standing(): ReactElement {
+  const summary = useFarmSummary();
+  const { detail, ...status } = useBackupStatus()(summary);
+  const { schedule, progress, histories } = useBackupState();
+  const underWay = progress[summary.farm.id];
+  // One bar of signal can be a connection to the phone and none to the server.
+  const unreachable = !underWay && histories[summary.farm.id]?.runs[0]?.error?.code === 'offline';
+  const offline = !useOnline() || unreachable;
+  return (
+    <Block>
+      {schedule.requested && offline && (
+        <Banner status="attention" icon="cloud-off-outline" message={WILL_BACK_UP} />
+      )}
+      {underWay?.step === 'sending' ? (
+        <ProgressBar label={detail} fraction={underWay.done / underWay.total} />
+      ) : (
+        <Banner {...status} message={detail} />
+      )}
+    </Block>
+  );
+}
+
+function OtherFarms(): ReactElement | null {
+  const { farmId } = useFarm();
+  const statusOf = useBackupStatus();
+  const others = useFarms().filter(({ farm }) => farm.id !== farmId);
+  if (others.length === 0) return null;
+  return (
+    <Section title="Other farms" note="Each backup covers every farm on this phone.">
+      {others.map((summary) => {
+        const { icon, status, title, detail } = statusOf(summary);
+        const { id, name } = summary.farm;
+        const colour = status === 'attention' ? 'amber' : undefined;
+        return <Row key={id} icon={icon} colour={colour} title={name} detail={`${title}\n${detail}`} />;
+      })}
+    </Section>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  const { farmId, setup } = useFarm();
+  const { expired } = useAccount();
+  const backups = useBackups();
+  const { histories, progress } = useBackupState();
+  const attention = useSyncAttention();
+  const runs = histories[farmId]?.runs ?? [];
+  const stillRunning = progress[farmId] !== undefined && !runs[0]?.finishedAt;
+
+  const backUp = async (): Promise<void> => {
+    if (expired) router.push('/sign-in');
+    const done = await backups.backUpNow();
+    if (done.length > 0 && done.every(({ status }) => status === 'ok')) toast('Backup done');
+  };
+
+  return (
+    <Screen
+      title="Backup & Sync"
+      subtitle={setup.farm.name}
+      footer={<Button label="Back up now" icon="cloud-upload-outline" onPress={backUp} />}
+    >
+      <Standing />
+      {attention.length > 0 && (
+        <Section title="Needs attention">
+          {attention.map((row) => (
+            <Row key={row.title} colour="amber" {...row} />
+          ))}
+        </Section>
+      )}
+      <RunHistory runs={stillRunning ? runs.slice(1) : runs} />
+      <ScheduleSection />
+      <RestoreSection />
+      <OtherFarms />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFarmSummary } from '@/services/farm';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { useBackupStatus } from './backup-status';
+
+/** Home's line on whether the open farm is backed up. */
+export function BackupSection(): ReactElement {
+  const { status, ...words } = useBackupStatus()(useFarmSummary());
+  return (
+    <Section title="Backup">
+      <Row {...words} colour={status === 'attention' ? 'amber' : undefined} onPress={() => router.navigate('/backup')} />
+    </Section>
+  );
+}

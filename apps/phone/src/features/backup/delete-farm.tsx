@@ -1,0 +1,53 @@
+import { deleteFarm } from '@stockbook/device/backup/delete-farm';
+import { nameKey } from '@stockbook/domain/model/setup';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Button } from '@/ui/button';
+import { FormError, FormText, useSubmit } from '@/ui/form';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { useApi } from '../account/session-context';
+
+function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const device = useDevice();
+  const client = useApi();
+  const { id, name } = useFarm().setup.farm;
+  const form = useForm({ defaultValues: { word: '' } });
+  const remove = useSubmit(form, async ({ word }) => {
+    if (nameKey(word) !== 'delete') refuse('word', 'Type the word “delete” to go ahead.');
+    await deleteFarm(device, client, id);
+    toast(`${name} deleted`);
+  });
+  return (
+    <Sheet
+      title={`Delete ${name}?`}
+      padded
+      onClose={onClose}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label="Delete for good" variant="danger" onPress={remove} />
+        </>
+      }
+    >
+      <Text>
+        Every record and photo of this farm goes from this phone, from the backup and from the website. This cannot be undone.
+      </Text>
+      <FormText control={form.control} name="word" label="Type “delete” to confirm" autoCapitalize="none" />
+    </Sheet>
+  );
+}
+
+export function DeleteFarm(): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Delete this farm" icon="trash-can-outline" variant="danger" onPress={() => setOpen(true)} />
+      {open && <DeleteSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
+import { addRecord, editRecord } from '@stockbook/device/records/save-record';
+import { restoredPhone, rowsOnServer } from '../support/backed-up-farm';
+import { expect, test } from '../support/browser/fixtures';
+import { testFarm } from '../support/test-farm';
+import { createAccount } from '../support/test-server';
+
+/** A farm with 20 ewes at North, already backed up to a new account. */
+async function backedUpFarm(server, options = {}) {
+  const account = await createAccount(server, options);
+  const farm = await testFarm();
+  const opening = await farm.record('2026-03-01', 'opening', 20);
+  await backUpFarm(farm.device, account.client, farm.farmId);
+  return { ...farm, ...account, opening };
+}
+
+test('acceptance 7: a backup asked for offline runs on reconnecting, with 3 rows', async ({ app, page, server }) => {
+  const { device, email, farmId, record } = await backedUpFarm(server);
+  for (const day of ['02', '03', '04']) await record(`2026-03-${day}`, 'death', 1);
+  await app.start({ device, email, offline: true });
+  await expect(app.text('3 changes to back up')).toBeVisible();
+  await app.button('Saved on this phone').click();
+  await page.getByRole('switch', { name: 'Back up automatically' }).click();
+
+  await app.button('Back up now').click();
+  await expect(app.text('Offline, will back up when connected')).toBeVisible();
+  await app.open('/backup');
+  await expect(app.text('Offline, will back up when connected')).toBeVisible();
+
+  await app.goOnline();
+  await expect(app.text('Sent 3 records.')).toBeVisible();
+  await expect(app.text(/^OK$/)).toBeVisible();
+  await expect(app.text(/^Backed up$/)).toBeVisible();
+  expect((await rowsOnServer(server, farmId)).transactions).toHaveLength(4);
+});
+
+test('two phones disagree, and the user settles it, restores over the farm and deletes it', async ({ app, server }) => {
+  const farm = await backedUpFarm(server, { subscribed: true });
+  const { device, client, email, farmId, opening } = farm;
+  const other = await restoredPhone(client, farmId, { now: () => Date.now() + 60_000 });
+  const sale = { kind: 'sale', stockTypeId: farm.ewes, locationId: farm.north, quantityMilli: 15_000 };
+  await addRecord(device, farmId, { ...sale, date: '2026-04-01' });
+  await editRecord(device, farmId, opening.id, { quantityMilli: 32_000 });
+  await addRecord(other, farmId, { ...sale, date: '2026-04-02' });
+  await editRecord(other, farmId, opening.id, { notes: 'Counted through the gate' });
+  await backUpFarm(other, client, farmId);
+
+  await app.start({ device, email });
+  await app.button('−10 Ewes at North').click();
+  await expect(app.text('Sold 15 Ewes')).toHaveCount(2);
+  await expect(app.text(/Quantity: 32 head/)).toBeVisible();
+  await app.button('Bring this back').click();
+  await expect(app.text('All settled')).toBeVisible();
+  await app.open(`/records/${opening.id}`);
+  await expect(app.text('Another phone’s change won')).toBeVisible();
+  await expect(app.text(/Quantity: 20 head → 32 head/)).toHaveCount(2);
+
+  await app.open('/backup');
+  await app.button('Restore this farm').click();
+  await app.page.getByRole('dialog').getByRole('button', { name: /^(Restore|Back up, then restore)$/ }).click();
+  await expect(app.text('Test Hills restored')).toBeVisible();
+  await backUpFarm(other, client, farmId);
+  expect(other.workingSet.farms()[0].head).toBe(2);
+
+  await app.open('/setup/farm');
+  await app.button('Delete this farm').click();
+  await app.field('Type “delete” to confirm').fill('Delete');
+  await app.answer('Delete for good');
+  await expect(app.button('Create your first farm')).toBeVisible();
+  expect((await rowsOnServer(server, farmId)).transactions).toEqual([]);
+});
