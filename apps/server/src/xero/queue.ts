@@ -31,14 +31,17 @@ async function wantedRecords(
   const { recordId, includeImported = false } = request === 'backup' ? {} : request;
   const trades = sql`
     SELECT id FROM transactions AS record WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
+  const toRetry =
+    request === 'backup'
+      ? sql`xero_status = 'failed' AND NOT ${failedLately(now)}`
+      : sql`xero_status IN ('failed', 'pending')`;
   const query = recordId
     ? sql<{ id: string }>`${trades} AND id = ${recordId}`
     : sql<{ id: string }>`
         ${trades} AND xero_status IS NULL AND date >= ${sendFrom}
           AND (import_id IS NULL OR ${includeImported})
         UNION ALL
-        ${trades} AND xero_status = 'failed'
-          ${request === 'backup' ? sql`AND NOT ${failedLately(now)}` : sql``}`;
+        ${trades} AND ${toRetry}`;
   return (await query.execute(db)).rows.map(({ id }) => id);
 }
 

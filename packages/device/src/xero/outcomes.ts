@@ -2,14 +2,24 @@ import { inTurn, type Link } from '../backup/link';
 import { receiveChanges } from '../backup/receive';
 import { type Device, readFarm } from '../device';
 
-export function countPendingInXero(device: Device, farmId: string): Promise<number> {
+/** The records that were meant for Xero and have not got there. */
+export interface XeroBacklog {
+  pending: number;
+  failed: number;
+}
+
+export const NO_BACKLOG: XeroBacklog = { pending: 0, failed: 0 };
+
+export function readXeroBacklog(device: Device, farmId: string): Promise<XeroBacklog> {
   return readFarm(device, farmId, async ({ sql, copy }) => {
-    const [row] = await sql.all<{ count: number }>(
-      `SELECT count(*) AS count FROM records INDEXED BY pending_in_xero
-       WHERE copy = ? AND body ->> '$.xeroStatus' = 'pending'`,
+    const status = "body ->> '$.xeroStatus'";
+    const [backlog] = await sql.all<XeroBacklog>(
+      `SELECT count(*) FILTER (WHERE ${status} = 'pending') AS pending,
+         count(reconciled_at) FILTER (WHERE ${status} = 'failed') AS failed
+       FROM records INDEXED BY xero_backlog WHERE copy = ? AND ${status} <> 'sent'`,
       [copy],
     );
-    return row?.count ?? 0;
+    return backlog ?? NO_BACKLOG;
   });
 }
 

@@ -1,0 +1,1 @@
+export { StockAccountsScreen as default } from '@/features/xero/stock-accounts-screen';

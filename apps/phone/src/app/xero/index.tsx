@@ -1,0 +1,1 @@
+export { XeroScreen as default } from '@/features/xero/xero-screen';

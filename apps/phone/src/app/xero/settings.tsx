@@ -1,0 +1,1 @@
+export { XeroSettingsScreen as default } from '@/features/xero/settings-screen';

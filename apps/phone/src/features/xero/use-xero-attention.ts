@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import type { RowProps } from '@/ui/row';
+import { countTrades } from './sending-state';
+import { useXeroBacklog, useXeroStatus } from './use-xero';
+
+/** Home's row for trades that will not reach Xero until the user steps in. */
+export function useXeroAttention(): RowProps[] {
+  const { farmId } = useFarm();
+  const format = useFormat();
+  const { pending, failed } = useXeroBacklog(farmId);
+  const expired = useXeroStatus(farmId, pending > 0).data?.state === 'expired';
+  const stuck = expired ? pending + failed : failed;
+  if (stuck === 0) return [];
+  return [
+    {
+      icon: 'book-arrow-right-outline',
+      title: `${countTrades(stuck, format)} not in Xero`,
+      detail: expired ? 'Reconnect to carry on sending' : 'See what Xero said',
+      onPress: () => router.navigate('/xero'),
+    },
+  ];
+}

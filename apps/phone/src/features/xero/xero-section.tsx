@@ -1,0 +1,51 @@
+import type { XeroStatus } from '@stockbook/protocol/xero';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Block } from '@/ui/block';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { FailureRows } from './failure-rows';
+import { SendOnBackup } from './send-on-backup';
+import { SendingBanner } from './sending-banner';
+import { sendingState } from './sending-state';
+import { useXeroStatus } from './use-xero';
+
+const STATES: Record<XeroStatus['state'], string> = {
+  off: 'Not set up on this server',
+  disconnected: 'Not connected',
+  choosing: 'Finish connecting',
+  connected: 'Finish connecting',
+  expired: 'Expired',
+};
+
+/** Xero's part of Backup & Sync. */
+export function XeroSection(): ReactElement {
+  const { format, now } = useDevice();
+  const { data: status } = useXeroStatus(useFarm().farmId);
+  const { state, settings, progress, organisationName } = status ?? {};
+  const detail =
+    state === 'connected' && progress
+      ? sendingState(progress, format, now()).title
+      : state && STATES[state];
+  return (
+    <>
+      <Section title="Xero">
+        <Row
+          icon="book-arrow-right-outline"
+          title={organisationName ?? 'Send trades to Xero'}
+          detail={detail}
+          onPress={() => router.push('/xero')}
+        />
+        {progress && <FailureRows progress={progress} most={3} />}
+        {settings && <SendOnBackup settings={settings} />}
+      </Section>
+      {status?.state === 'expired' && (
+        <Block>
+          <SendingBanner status={status} />
+        </Block>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+export const returnUrlFor = (path: string): string => new URL(path, location.href).href;
+
+/** In this tab, since a second one could not open the database when the page returns to the app. */
+export function openConsentPage(url: string): Promise<void> {
+  location.assign(url);
+  return Promise.resolve();
+}
