@@ -3,13 +3,14 @@ const TESTS = String.raw`\.test\.tsx?$|(^|/)test/`;
 /** What each workspace may import from the rest of the repository. */
 const MAY_IMPORT = {
   'packages/domain': [],
+  'packages/monitoring': [],
   'packages/protocol': ['domain'],
   'packages/files': ['domain'],
   'packages/browser-map': ['domain'],
   'packages/device': ['domain', 'protocol'],
-  'apps/phone': ['domain', 'protocol', 'device', 'files', 'browser-map'],
-  'apps/web': ['domain', 'protocol', 'browser-map'],
-  'apps/server': ['domain', 'protocol', 'files'],
+  'apps/phone': ['domain', 'protocol', 'device', 'files', 'browser-map', 'monitoring'],
+  'apps/web': ['domain', 'protocol', 'browser-map', 'monitoring'],
+  'apps/server': ['domain', 'protocol', 'files', 'monitoring'],
 };
 
 module.exports = {

@@ -1,4 +1,5 @@
 import { hostname } from 'node:os';
+import { describeError } from '@stockbook/monitoring/scrub';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
 export interface LogSettings {
@@ -32,26 +33,4 @@ export function createLogger(
     },
     destination,
   );
-}
-
-/**
- * Errors quote their input: PostgreSQL a value, SMTP an address, JSON.parse the text. So the log
- * gets an error's kind, codes and place in the source, and never its message.
- */
-function describeError(error: unknown): object {
-  if (!(error instanceof Error)) return { kind: typeof error };
-  const { code, table, column, constraint, responseCode, statusCode } = error as Error &
-    Record<string, string | number | undefined>;
-  const kind = error.constructor.name;
-  return {
-    kind,
-    message: [kind, code, table, column, constraint, responseCode, statusCode]
-      .filter(Boolean)
-      .join(' '),
-    stack: error.stack
-      ?.replace(error.message, '')
-      .match(/^ {4}at .*$/gm)
-      ?.join('\n'),
-    cause: error.cause ? describeError(error.cause) : undefined,
-  };
 }
