@@ -1,5 +1,6 @@
 import { TABLE_NAMES } from '@stockbook/domain/model/tables';
 import type { Cursor } from '@stockbook/protocol/sync/cursor';
+import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import type { Page } from '@stockbook/protocol/sync/page';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -7,8 +8,6 @@ import { LAYOUTS } from '../farms/columns';
 import { rowJson } from '../farms/read-rows';
 import { latestCursor, requireCursors } from './cursors';
 
-/** Characters of JSON. A page never splits a change, so it may run over by one batch. */
-const PAGE_SIZE = 1_000_000;
 const MOST_CHANGES_IN_PAGE = 10_000;
 
 interface Range {
@@ -24,7 +23,8 @@ export async function readPageEnds(
 ): Promise<number[]> {
   const { rows } = await sql<{ last: number }>`
     SELECT max(change_number) AS last FROM (
-      SELECT change_number, (sum(size) OVER (ORDER BY change_number) - size) / ${PAGE_SIZE} AS page
+      SELECT change_number,
+        (sum(size) OVER (ORDER BY change_number) - size) / ${SYNC_LIMITS.pageSize} AS page
       FROM farm_changes
       WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
     ) AS changes GROUP BY page ORDER BY page

@@ -8,4 +8,6 @@ export const SYNC_LIMITS = {
   /** Levels of arrays and objects in a row. */
   rowNesting: 8,
   cursors: 16,
+  /** Characters of JSON. A page never splits a change, so it may run over by one batch. */
+  pageSize: 1_000_000,
 } as const;
