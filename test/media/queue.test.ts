@@ -163,18 +163,26 @@ test('a save that fails leaves neither a row nor a file', async () => {
   const files = memoryMediaFiles();
   const keys = [];
   const write = (key, bytes) =>
-    keys.push(key) === 1 ? Promise.reject(new Error('No space left on device')) : files.write(key, bytes);
-  const { attach, device, farmId, purchase } = await farmWithCamera({ mediaFiles: { ...files, write } });
+    keys.push(key) === 1
+      ? Promise.reject(new Error('No space left on device'))
+      : files.write(key, bytes);
+  const { attach, device, farmId, purchase } = await farmWithCamera({
+    mediaFiles: { ...files, write },
+  });
 
   await expect(attach()).rejects.toThrow('storage is full');
-  await expect(attach({ ...(await testPhoto()), text: 'x'.repeat(5000) })).rejects.toThrow('Keep this to');
+  await expect(attach({ ...(await testPhoto()), text: 'x'.repeat(5000) })).rejects.toThrow(
+    'Keep this to',
+  );
   expect(await attachmentsOf(device, farmId, purchase.id)).toEqual([]);
   expect(await files.read(keys[1])).toBeUndefined();
 });
 
 test('files leave the phone a month after they are deleted, or with their farm', async () => {
   let aheadMs = 0;
-  const { attach, onPhone, device, farmId } = await farmWithCamera({ now: () => Date.now() + aheadMs });
+  const { attach, onPhone, device, farmId } = await farmWithCamera({
+    now: () => Date.now() + aheadMs,
+  });
   const [deleted, kept] = [await attach(), await attach()];
   await deleteAttachment(device, farmId, deleted.id);
   await removeDeletedMedia(device, farmId);

@@ -5,7 +5,7 @@ import { PassThrough } from 'node:stream';
 import { gzipSync } from 'node:zlib';
 import { MOST_MEDIA_BYTES } from '@stockbook/domain/model/media';
 import { getMedia, getMediaUsage, getThumbnail, upload } from '@stockbook/protocol/media';
-import { forgetDeletion } from '@stockbook/protocol/sync/routes';
+import { deleteBackup } from '@stockbook/protocol/sync/routes';
 import { createServer } from '@stockbook/server/create-server';
 import { openDatabase } from '@stockbook/server/db/database';
 import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
@@ -71,7 +71,9 @@ test('repeated and racing uploads store one file, and never replace it with anot
   const { client, farmId, send } = await uploader();
   const bodies = [randomBytes(50_000), randomBytes(50_000)];
   const mediaId = randomUUID();
-  const tries = await Promise.allSettled([0, 1, 0, 1].map((at) => send('file', bodies[at], mediaId)));
+  const tries = await Promise.allSettled(
+    [0, 1, 0, 1].map((at) => send('file', bodies[at], mediaId)),
+  );
 
   const stored = await client.call(getMedia, { params: { farmId, mediaId } });
   expect(tries.map(({ reason }) => reason?.code)).toEqual(
@@ -81,21 +83,26 @@ test('repeated and racing uploads store one file, and never replace it with anot
   expect((await client.call(getMediaUsage, {})).usedBytes).toBe(50_000);
 });
 
-test.each([PAGE, SVG])('a page or a drawing is no photo, and is only ever a download', async (text) => {
-  const { send, get } = await uploader();
-  await expect(send('photo', Buffer.from(text))).rejects.toMatchObject({ code: 'unsupportedType' });
+test.each([PAGE, SVG])(
+  'a page or a drawing is no photo, and is only ever a download',
+  async (text) => {
+    const { send, get } = await uploader();
+    await expect(send('photo', Buffer.from(text))).rejects.toMatchObject({
+      code: 'unsupportedType',
+    });
 
-  const params = await send('file', Buffer.from(text));
-  const response = await get(getMedia, params);
-  expect(Object.fromEntries(response.headers)).toMatchObject({
-    'content-type': 'application/octet-stream',
-    'content-disposition': 'attachment',
-    'content-security-policy': "default-src 'none'; sandbox",
-    'x-content-type-options': 'nosniff',
-  });
-  expect(await response.text()).toBe(text);
-  expect((await get(getThumbnail, params)).status).toBe(404);
-});
+    const params = await send('file', Buffer.from(text));
+    const response = await get(getMedia, params);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-type': 'application/octet-stream',
+      'content-disposition': 'attachment',
+      'content-security-policy': "default-src 'none'; sandbox",
+      'x-content-type-options': 'nosniff',
+    });
+    expect(await response.text()).toBe(text);
+    expect((await get(getThumbnail, params)).status).toBe(404);
+  },
+);
 
 test('the size limits hold for what really arrives, and a refusal leaves nothing behind', async () => {
   const { farmId, send, post } = await uploader();
@@ -120,13 +127,16 @@ test('bytes go to disk as they arrive, and a dropped signal leaves none', async 
   const signal = new AbortController();
   const body = new PassThrough();
   body.write(randomBytes(1000));
-  const sending = fetch(client.url(upload, { query: { farmId, mediaId: randomUUID(), kind: 'file' } }), {
-    method: 'POST',
-    headers: { authorization: `Bearer ${account.accessToken}` },
-    body,
-    duplex: 'half',
-    signal: signal.signal,
-  });
+  const sending = fetch(
+    client.url(upload, { query: { farmId, mediaId: randomUUID(), kind: 'file' } }),
+    {
+      method: 'POST',
+      headers: { authorization: `Bearer ${account.accessToken}` },
+      body,
+      duplex: 'half',
+      signal: signal.signal,
+    },
+  );
   await expect.poll(() => filesIn('incoming'), { timeout: 20_000 }).toHaveLength(1);
   signal.abort();
   await expect(sending).rejects.toThrow();
@@ -160,7 +170,7 @@ test('deleting a farm removes its files, even one that was still arriving', asyn
   const late = post(body).then((reply) => reply.statusCode);
   await vi.waitUntil(async () => (await filesIn('incoming')).length > 0, 20_000);
 
-  await client.call(forgetDeletion, { params: { farmId } });
+  await client.call(deleteBackup, { params: { farmId } });
   body.end('and the rest');
   expect(await late).toBe(404);
   expect(await filesIn('')).not.toContain(farmId);

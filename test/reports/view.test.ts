@@ -208,7 +208,11 @@ describe('checkpoints', () => {
     let arrived;
     const overtaken = server.db.withPlugin({
       transformQuery: ({ node }) => node,
-      transformResult: async ({ result }) => (arrived ??= backUp(farm)).then(() => result),
+      // A snapshot begins at its first read.
+      async transformResult({ result }) {
+        if (result.rows.length > 0) await (arrived ??= backUp(farm));
+        return result;
+      },
     });
     await readLedger(overtaken, farm.farmId, '2025-06-30', async () => undefined);
     expect(await farm.saved()).toEqual([]);

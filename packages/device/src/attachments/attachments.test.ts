@@ -26,8 +26,10 @@ async function twoMobs() {
     ...farm,
     purchase,
     atNorth: { stockTypeId: ewes, locationId: north },
-    treat: (treated, health = {}, id?) => addTreatment(device, farmId, treated, { ...DRENCH, ...health }, id),
-    withheld: async (day, stockTypeId = ewes) => (await farm.stockOf(stockTypeId, day)).withheld?.head,
+    treat: (treated, health = {}, id?) =>
+      addTreatment(device, farmId, treated, { ...DRENCH, ...health }, id),
+    withheld: async (day, stockTypeId = ewes) =>
+      (await farm.stockOf(stockTypeId, day)).withheld?.head,
   };
 }
 
@@ -55,7 +57,10 @@ test('a mob’s treatment goes on the record that brought it there', async () =>
   expect((await treat(atNorth, { date: '2025-05-01' })).parentId).toBe(purchase.id);
 
   await expect(treat({ stockTypeId: steers })).rejects.toThrow('None of that stock was there');
-  const unplaced = await record('2025-01-01', 'opening', 3, { stockTypeId: steers, locationId: undefined });
+  const unplaced = await record('2025-01-01', 'opening', 3, {
+    stockTypeId: steers,
+    locationId: undefined,
+  });
   expect((await treat({ stockTypeId: steers })).parentId).toBe(unplaced.id);
 });
 
@@ -76,8 +81,12 @@ test('a treatment keeps its place in the day through an edit, a delete and an un
 
 test('a bad treatment names its fields, and a double tap saves once', async () => {
   const { device, farmId, treat, atNorth } = await twoMobs();
-  const fieldsOf = (health) => treat(atNorth, health).catch(({ problems }) => problems.map(({ field }) => field));
-  expect(await fieldsOf({ product: ' ', withholdDays: -1 })).toEqual(['health.product', 'health.withholdDays']);
+  const fieldsOf = (health) =>
+    treat(atNorth, health).catch(({ problems }) => problems.map(({ field }) => field));
+  expect(await fieldsOf({ product: ' ', withholdDays: -1 })).toEqual([
+    'health.product',
+    'health.withholdDays',
+  ]);
   expect(await fieldsOf({ date: addDays(device.today(), 1) })).toEqual(['health.date']);
   expect(await fieldsOf({ date: '' })).toEqual(['health.date']);
 
@@ -94,7 +103,11 @@ test('the register pages through every treatment, and each product’s last use 
   await treat(atNorth, { date: '2025-01-04', product: '5-in-1', withholdDays: 0 });
 
   const listed = [];
-  for (let page = await registerPage(device, farmId); ; page = await registerPage(device, farmId, page.next)) {
+  for (
+    let page = await registerPage(device, farmId);
+    ;
+    page = await registerPage(device, farmId, page.next)
+  ) {
     listed.push(...page.entries);
     if (!page.next) break;
   }

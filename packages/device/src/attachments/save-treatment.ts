@@ -1,7 +1,7 @@
 import { orderAfter } from '@stockbook/domain/ledger/day-order';
 import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Attachment, Health } from '@stockbook/domain/model/attachment';
-import type { Day } from '@stockbook/domain/values/day';
+import { type Day, isDay } from '@stockbook/domain/values/day';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { keepClearanceAlarm } from '../alarms/clearance-alarm';
 import type { Device } from '../device';
@@ -25,6 +25,7 @@ async function healthFrom(
   before?: Health,
 ): Promise<Health> {
   const { device } = change;
+  if (!isDay(input.date)) refuse('health.date', 'Enter a real date, from 1970 on.');
   const sameDay = before?.date === input.date;
   if (!sameDay && input.date > device.today()) {
     refuse('health.date', 'The date cannot be later than today.');

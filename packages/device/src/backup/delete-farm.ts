@@ -12,10 +12,10 @@ export function deleteFarm(device: Device, client: Client, farmId: string): Prom
   return inTurn({ device, client, farmId }, async () => {
     // With no sync state, the server has never heard of it.
     if (await device.store.read((sql) => storedSyncState(farmId).read(sql))) {
-    await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
-      if (!hasCode(error, 'farmDeleted')) throw error;
-    });
-}
+      await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
+        if (!hasCode(error, 'farmDeleted')) throw error;
+      });
+    }
     await removeFarm(device, farmId);
   });
 }

@@ -44,6 +44,7 @@ export function findUnsent(device: Device, client: Client, farmId: string): Prom
   const link = { device, client, farmId };
   return inTurn(link, async () => {
     await mindingLostChanges(link, () => checkServer(link));
+    await compareMedia(device, client, farmId);
     await showOutbox(link);
     return readFarm(device, farmId, readUnsent);
   });

@@ -6,7 +6,7 @@ import type { Sqlite } from './sqlite';
 export class StorageError extends Error {
   constructor(cause: unknown) {
     super(
-      /full|quota/i.test(String(cause))
+      /full|quota|no space|enough space/i.test(String(cause))
         ? 'Not saved: this phone’s storage is full. Free some space, then try again.'
         : 'Not saved: this phone could not write to its storage. Try again.',
       { cause },

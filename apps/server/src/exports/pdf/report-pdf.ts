@@ -42,7 +42,12 @@ function measured(sheet: Sheet, table: Table, show: ShowValue): Measured {
 }
 
 /** The notes follow the last table, and take its last row with them sooner than stand alone. */
-function* tableBlocks(sheet: Sheet, table: Measured, show: ShowValue, isLast: boolean): Generator<Block> {
+function* tableBlocks(
+  sheet: Sheet,
+  table: Measured,
+  show: ShowValue,
+  isLast: boolean,
+): Generator<Block> {
   const { columns, rows, total } = table;
   const print = new PrintTable(sheet, table.printColumns);
   const cellsOf = (row: Row): string[] =>

@@ -91,6 +91,7 @@ export function cell(value: Cell['value'] | undefined, records?: RecordFilter): 
 
 /** Leaves out each column that no row has a value for, such as carcass weights on a store farm. */
 export function withoutBlankColumns(table: Table, kept: readonly string[] = []): Table {
-  const used = ({ key }: Column): boolean => kept.includes(key) || table.rows.some((row) => row[key]);
+  const used = ({ key }: Column): boolean =>
+    kept.includes(key) || table.rows.some((row) => row[key]);
   return { ...table, columns: table.columns.filter(used) };
 }

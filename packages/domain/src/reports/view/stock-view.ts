@@ -73,7 +73,9 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
   const section = (key: string, label: string, rows: Row[]): Section => ({
     key,
     label,
-    tables: [withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total }, KNOWN_AGE_KEYS)],
+    tables: [
+      withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total }, KNOWN_AGE_KEYS),
+    ],
   });
   const byType = stockTypes.map((stock) =>
     stockRow(stock, { stockTypeId: stock.stockTypeId, to }, setup),

@@ -84,7 +84,10 @@ function tradeTables(
       title: `${TITLES[kind]} by ${by}`,
       columns: tradeColumns(by, setup),
       rows,
-      total: { ...tradeRow('Total', total, records), unit: total.quantityMilli ? cell('head') : undefined },
+      total: {
+        ...tradeRow('Total', total, records),
+        unit: total.quantityMilli ? cell('head') : undefined,
+      },
     });
   });
 }
