@@ -23,10 +23,12 @@ export async function syncAll(client, farmId, ...devices) {
   }
 }
 
+const byId = (a, b) => (a.id < b.id ? -1 : 1);
+
 async function everyTable(read) {
   const tables = {};
   for (const table of TABLE_NAMES) {
-    tables[table] = (await read(table)).sort((a, b) => (a.id < b.id ? -1 : 1));
+    tables[table] = (await read(table)).sort(byId);
   }
   return tables;
 }
@@ -35,6 +37,12 @@ export const rowsOnDevice = (device, farmId) =>
   readFarm(device, farmId, (farm) => everyTable((table) => readTable(farm, table)));
 
 export const rowsOnServer = ({ db }, farmId) => everyTable((table) => readRows(db, farmId, table));
+
+/** The summary and balances that Home draws from. */
+export const stockShown = ({ workingSet }, farmId) => ({
+  summary: workingSet.farms().find(({ farm }) => farm.id === farmId),
+  balances: workingSet.list(farmId, 'balances').toSorted(byId),
+});
 
 const COPIED_COLUMNS = sql`
   SELECT attrelid::regclass::text AS name, array_agg(attname::text ORDER BY attnum) AS columns
