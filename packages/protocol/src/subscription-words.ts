@@ -2,6 +2,25 @@ import { localDay } from '@stockbook/domain/values/day';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Plan, Subscription } from './billing';
 
+/** What a subscription adds. Each icon is named as Material Community Icons has it. */
+export const PAID_FEATURES = [
+  {
+    icon: 'cloud-download-outline',
+    title: 'Restore',
+    detail: 'Bring your farms onto a new or second phone',
+  },
+  {
+    icon: 'file-export-outline',
+    title: 'PDF and CSV',
+    detail: 'Every report, ready for the accountant or the bank',
+  },
+  {
+    icon: 'swap-horizontal',
+    title: 'Xero',
+    detail: 'Reconciled sales and purchases sent as drafts',
+  },
+] as const;
+
 export interface StandingWords {
   word: string;
   sentence: string;

@@ -16,3 +16,10 @@ export const revisionSchema = rowSchema.merge({
 });
 
 export type Revision = typeof revisionSchema.infer;
+
+export interface HistoryStep<Version> {
+  version: Version;
+  /** The version that it changed. The first has none. */
+  madeFrom?: Version;
+  outcome: Revision['outcome'] | 'current';
+}

@@ -1,4 +1,4 @@
-import { parseDecimal } from './decimal';
+import { parseDecimal, toNumber } from './decimal';
 import type { Format } from './format';
 
 const GROUPED = {
@@ -28,4 +28,8 @@ export function readTyped(typed: string, decimals: number, format: Format): numb
 /** A plain decimal as the user would type it. */
 export function asTyped(plain: string, format: Format): string {
   return plain.replace('.', decimalMark(format));
+}
+
+export function typedFigure(figure: number | undefined, decimals: number, format: Format): string {
+  return figure === undefined ? '' : asTyped(String(toNumber(figure, decimals)), format);
 }

@@ -1,6 +1,6 @@
+import { filterFromParams } from '@stockbook/domain/records/filter-params';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { filterFromParams } from '@/features/records/list/filter-params';
 import { RecordsScreen } from '@/features/records/list/records-screen';
 
 export default function RecordsRoute(): ReactElement {

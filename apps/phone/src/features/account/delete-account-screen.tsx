@@ -1,4 +1,5 @@
 import { deleteAccount } from '@stockbook/device/account/session';
+import { checked } from '@stockbook/domain/values/checked';
 import * as auth from '@stockbook/protocol/auth';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,7 +12,6 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
-import { checked } from './checked';
 import { CodeField } from './fields';
 import { useAccount, useSession } from './session-context';
 import { useConfirmation, WhereCodeGoes } from './confirmation';

@@ -1,4 +1,5 @@
 import { setPassword } from '@stockbook/device/account/session';
+import { checked } from '@stockbook/domain/values/checked';
 import * as auth from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { ReactElement } from 'react';
@@ -9,7 +10,6 @@ import { FormError, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { checked } from './checked';
 import { CodeField, PasswordField } from './fields';
 import { useAccount, useSession } from './session-context';
 import { useConfirmation, WhereCodeGoes } from './confirmation';

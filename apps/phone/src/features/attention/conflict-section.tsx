@@ -1,4 +1,5 @@
 import { bringBack, type Conflict, keepCurrent } from '@stockbook/device/attention/conflicts';
+import { differences } from '@stockbook/domain/records/changes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
@@ -9,7 +10,7 @@ import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { differences, rowWords } from './row-words';
+import { rowWords } from './row-words';
 
 const UNLOCK = {
   title: 'Unreconcile this record?',
@@ -27,7 +28,9 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
   const { title, href } = words;
   const differing = differences(words, rowWords(table, lost, setup, format));
   const side = (which: 'from' | 'to'): ReactElement | false =>
-    differing.length > 0 && <Text>{differing.map((each) => `${each.label}: ${each[which] ?? 'none'}`).join('\n')}</Text>;
+    differing.length > 0 && (
+      <Text>{differing.map((each) => `${each.label}: ${each[which] ?? 'none'}`).join('\n')}</Text>
+    );
 
   const restoreLost = async (): Promise<void> => {
     const unreconcile = 'reconciledAt' in current;
@@ -39,7 +42,13 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
 
   return (
     <Section>
-      <Row icon="compare-horizontal" colour="amber" title={title} detail={words.detail} onPress={href ? () => router.navigate(href) : undefined} />
+      <Row
+        icon="compare-horizontal"
+        colour="amber"
+        title={title}
+        detail={words.detail}
+        onPress={href ? () => router.navigate(href) : undefined}
+      />
       <Row title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
         {side('from')}
         <Button
@@ -51,7 +60,12 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
       </Row>
       <Row title="The other version" detail={`Saved ${format.moment(lost.updatedAt)}`}>
         {side('to')}
-        <Button label="Bring this back" spokenLabel={`Bring this back for ${title}`} variant="secondary" onPress={restoreLost} />
+        <Button
+          label="Bring this back"
+          spokenLabel={`Bring this back for ${title}`}
+          variant="secondary"
+          onPress={restoreLost}
+        />
       </Row>
     </Section>
   );

@@ -2,13 +2,10 @@ import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { RowOf, TableName } from '@stockbook/domain/model/tables';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
-import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
+import { everyFact, type Facts } from '@stockbook/domain/records/changes';
+import { recordTitle } from '@stockbook/domain/records/describe';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Href } from 'expo-router';
-import { recordFacts } from '../records/detail/record-facts';
-
-type Facts = Record<string, string | false | undefined>;
 
 /** Any backed-up row, as the user knows it. */
 export interface RowWords {
@@ -21,17 +18,7 @@ export interface RowWords {
 }
 
 function recordWords(record: StockRecord, setup: Setup, format: Format): RowWords {
-  const money = (cents: number): string => format.money(cents, setup.farm.currency);
-  const { grossCents, fees } = tradeAmounts(record);
-  const shared = recordFacts(record, setup, format).map(({ label, value }) => [label, value] as const);
-  const facts = {
-    Kind: kindLabel(record.kind, setup.stockType(record.stockTypeId)),
-    ...Object.fromEntries(shared),
-    Total: record.priceMode && money(grossCents),
-    Fees: fees.map(({ label, cents }) => `${label} ${money(cents)}`).join(', '),
-    Contact: setup.contact(record.contactId)?.name,
-    Notes: record.notes,
-  };
+  const facts = everyFact(record, setup, format);
   const title = recordTitle(record, setup, format);
   return { title, detail: format.day(record.date), facts, href: `/records/${record.id}` };
 }
@@ -42,7 +29,13 @@ const PARENT_PATHS = {
   location: '/setup/locations',
 } as const;
 
-const ATTACHMENT_KINDS = { photo: 'Photo', note: 'Note', health: 'Treatment', contact: 'Contact', file: 'File' };
+const ATTACHMENT_KINDS = {
+  photo: 'Photo',
+  note: 'Note',
+  health: 'Treatment',
+  contact: 'Contact',
+  file: 'File',
+};
 
 type Describers = {
   [Table in TableName]: (row: RowOf<Table>, setup: Setup, format: Format) => RowWords;
@@ -69,7 +62,9 @@ const DESCRIBERS: Describers = {
       Name: stockType.name,
       Unit: stockType.unit,
       Archived: stockType.archived ? 'Yes' : 'No',
-      'Custom fields': stockType.customFields?.flatMap(({ label, archived }) => (archived ? [] : label)).join(', '),
+      'Custom fields': stockType.customFields
+        ?.flatMap(({ label, archived }) => (archived ? [] : label))
+        .join(', '),
       'Xero sales account': stockType.xeroSalesAccount,
       'Xero purchases account': stockType.xeroPurchasesAccount,
     },
@@ -81,7 +76,8 @@ const DESCRIBERS: Describers = {
     facts: {
       Name: name,
       Archived: archived ? 'Yes' : 'No',
-      Area: areaSquareMetres !== undefined && describeArea(areaSquareMetres, areaUnitOf(farm), format),
+      Area:
+        areaSquareMetres !== undefined && describeArea(areaSquareMetres, areaUnitOf(farm), format),
       Boundary: boundary && `${format.count(boundary.flat(2).length)} points`,
     },
     href: `/setup/locations/${id}`,
@@ -109,31 +105,29 @@ const DESCRIBERS: Describers = {
   alarms: ({ title, dueOn, dueTime, repeat, doneOn }, _, format) => ({
     title,
     detail: 'Alarm',
-    facts: { Title: title, Due: `${format.day(dueOn)} ${dueTime}`, Repeats: repeat, Done: doneOn && format.day(doneOn) },
+    facts: {
+      Title: title,
+      Due: `${format.day(dueOn)} ${dueTime}`,
+      Repeats: repeat,
+      Done: doneOn && format.day(doneOn),
+    },
     href: '/alarms',
   }),
   mapPins: ({ linkType, linkId }, setup) => {
-    const title = linkType === 'location' ? setup.locationName(linkId) : setup.stockTypeName(linkId);
+    const title =
+      linkType === 'location' ? setup.locationName(linkId) : setup.stockTypeName(linkId);
     return { title, detail: 'Map pin', facts: { 'Linked to': title }, href: '/map' };
   },
   farmImages: () => ({ title: 'Farm image', detail: 'Map', facts: {}, href: '/map' }),
   revisions: () => ({ title: 'An earlier version', detail: 'History', facts: {} }),
 };
 
-export function rowWords<Table extends TableName>(table: Table, row: RowOf<Table>, setup: Setup, format: Format): RowWords {
+export function rowWords<Table extends TableName>(
+  table: Table,
+  row: RowOf<Table>,
+  setup: Setup,
+  format: Format,
+): RowWords {
   const words = DESCRIBERS[table](row, setup, format);
   return { ...words, facts: { Deleted: row.deletedAt ? 'Yes' : 'No', ...words.facts } };
-}
-
-export interface Difference {
-  label: string;
-  from?: string;
-  to?: string;
-}
-
-export function differences({ facts: from }: RowWords, { facts: to }: RowWords): Difference[] {
-  const given = (fact: Facts[string]): string | undefined => (fact ? fact : undefined);
-  return Object.keys({ ...from, ...to })
-    .map((label) => ({ label, from: given(from[label]), to: given(to[label]) }))
-    .filter((difference) => difference.from !== difference.to);
 }

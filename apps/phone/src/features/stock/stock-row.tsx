@@ -1,8 +1,12 @@
-import type { AverageWeight, StockFigures } from '@stockbook/domain/ledger/stock-on-hand';
+import type { StockLine } from '@stockbook/domain/ledger/stock-lines';
+import {
+  BELOW_ZERO,
+  describeAges,
+  describeWeighing,
+  withheldLabel,
+} from '@stockbook/domain/ledger/stock-words';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import type { Day } from '@stockbook/domain/values/day';
-import { ONE_MILLI } from '@stockbook/domain/values/decimal';
-import { describeAgo, type Format, plural } from '@stockbook/domain/values/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,26 +17,6 @@ import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import type { StockLine } from './stock-lines';
-
-function describeAges({ ageMonths }: StockFigures): string | undefined {
-  if (!ageMonths) return undefined;
-  const { youngest, oldest } = ageMonths;
-  return `${youngest === oldest ? oldest : `${youngest}–${oldest}`} ${plural(oldest, 'month')} old`;
-}
-
-/** "weighed 3 days ago", saying so when that is true of only some of them. */
-function describeWeighing(
-  average: AverageWeight,
-  quantityMilli: number,
-  day: Day,
-  format: Format,
-): string {
-  const [latest, oldest] = [describeAgo(average.latestOn, day), describeAgo(average.oldestOn, day)];
-  const when = latest === oldest ? latest : `${latest.replace(' ago', '')} to ${oldest}`;
-  const some = average.head * ONE_MILLI < quantityMilli;
-  return `${some ? `${format.count(average.head)} ` : ''}weighed ${when}`;
-}
 
 export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactElement {
   const styles = useStyles();
@@ -65,15 +49,9 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         )}
         {total && ageBands && <AgeBar bands={ageBands} />}
         {withheld && (
-          <Badge
-            status="attention"
-            icon="needle"
-            label={`${format.count(withheld.head)} withheld · clear on ${format.day(withheld.products[0].clearOn)}`}
-          />
+          <Badge status="attention" icon="needle" label={withheldLabel(withheld, format)} />
         )}
-        {quantityMilli < 0 && (
-          <Badge status="attention" icon="alert-outline" label="More went out than came in" />
-        )}
+        {quantityMilli < 0 && <Badge status="attention" icon="alert-outline" label={BELOW_ZERO} />}
       </Row>
     </View>
   );

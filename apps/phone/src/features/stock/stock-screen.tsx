@@ -1,3 +1,4 @@
+import { linesByLocation, linesByType } from '@stockbook/domain/ledger/stock-lines';
 import { FlashList } from '@shopify/flash-list';
 import { stockAsAt } from '@stockbook/device/ledger/source';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
@@ -15,7 +16,6 @@ import { DateField } from '@/ui/date-field';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Empty, Loaded } from '@/ui/states';
-import { linesByLocation, linesByType } from './stock-lines';
 import { StockRow } from './stock-row';
 
 const GROUPINGS = [

@@ -1,11 +1,11 @@
 import { signIn } from '@stockbook/device/account/session';
+import { checked } from '@stockbook/domain/values/checked';
 import { hasCode } from '@stockbook/protocol/api-error';
 import * as auth from '@stockbook/protocol/auth';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useSubmit } from '@/ui/form';
 import { toast } from '@/ui/toast';
-import { checked } from '../checked';
 import { useSession } from '../session-context';
 
 export type Step = 'email' | 'code' | 'password';

@@ -1,5 +1,9 @@
 import { createCheckout, getPlan, manageSubscription } from '@stockbook/protocol/billing';
-import { describePlan, describeSubscription } from '@stockbook/protocol/subscription-words';
+import {
+  describePlan,
+  describeSubscription,
+  PAID_FEATURES,
+} from '@stockbook/protocol/subscription-words';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,7 +15,7 @@ import { Button } from '@/ui/button';
 import { EarTag } from '@/ui/ear-tag';
 import { errorMessage } from '@/ui/error-message';
 import { Icon } from '@/ui/icon';
-import { Row, type RowProps } from '@/ui/row';
+import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -20,24 +24,6 @@ import { useAccount, useApi } from '../session-context';
 import { useSubscriptionGate } from '../subscription-gate';
 import { offersCheckout } from './checkout-setting';
 import { useBilling } from './use-billing';
-
-const FEATURES: RowProps[] = [
-  {
-    icon: 'cloud-download-outline',
-    title: 'Restore',
-    detail: 'Bring your farms onto a new or second phone',
-  },
-  {
-    icon: 'file-export-outline',
-    title: 'PDF and CSV',
-    detail: 'Every report, ready for the accountant or the bank',
-  },
-  {
-    icon: 'swap-horizontal',
-    title: 'Xero',
-    detail: 'Reconciled sales and purchases sent as drafts',
-  },
-];
 
 function PlanBand({ onSale }: { onSale: boolean }): ReactElement {
   const styles = useStyles();
@@ -109,7 +95,7 @@ export function SubscribeScreen(): ReactElement {
         )}
       </Block>
       <Section title={unlocked ? 'Open to you' : 'A subscription adds'}>
-        {FEATURES.map((feature) => (
+        {PAID_FEATURES.map((feature) => (
           <Row key={feature.title} {...feature} />
         ))}
       </Section>

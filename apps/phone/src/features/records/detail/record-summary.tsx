@@ -1,5 +1,6 @@
 import { quantityAt } from '@stockbook/device/records/balances-before';
-import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { contactLabel, recordFacts } from '@stockbook/domain/records/facts';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -14,12 +15,6 @@ import { CountResult } from '../count-result';
 import { useBalancesOn } from '../form/use-record-form';
 import { PricePanel } from '../price-panel';
 import { TradeBadge } from '../trade-badge';
-import { recordFacts } from './record-facts';
-
-const CONTACT_LABELS: Partial<Record<RecordKind, string>> = {
-  sale: 'Sold to',
-  purchase: 'Bought from',
-};
 
 function CountFinding({ record }: { record: StockRecord }): ReactElement | undefined {
   const balances = useBalancesOn(record.date, record);
@@ -66,7 +61,7 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
         ))}
         {contact && (
           <Row
-            title={CONTACT_LABELS[record.kind] ?? 'Contact'}
+            title={contactLabel(record)}
             value={contact.name}
             onPress={() => router.push(`/contacts/${contact.id}`)}
           />

@@ -1,9 +1,9 @@
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { MILLI } from '@stockbook/domain/values/decimal';
+import { typedFigure } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { Button } from '@/ui/button';
 import { FormNumber } from '@/ui/form';
-import { typedFigure } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
 
 const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing'];
@@ -25,11 +25,7 @@ export function QuantityField({ form }: FormProps): ReactElement {
         !edited &&
         onHandMilli > 0 &&
         OFTEN_WHOLE_MOB.includes(kind) && (
-          <Button
-            variant="quiet"
-            label={`All ${format.quantity(onHandMilli)}`}
-            onPress={takeAll}
-          />
+          <Button variant="quiet" label={`All ${format.quantity(onHandMilli)}`} onPress={takeAll} />
         )
       }
     />

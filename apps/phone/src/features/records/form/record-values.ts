@@ -1,9 +1,9 @@
 import type { Fee, PriceMode, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { NONE } from '@stockbook/domain/records/filter';
-import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import { CENTS, E4, MILLI } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
-import { asTyped } from '@stockbook/domain/values/typed-number';
+import { asTyped, typedFigure } from '@stockbook/domain/values/typed-number';
 
 export interface FeeValues {
   label: string;
@@ -65,10 +65,6 @@ export function formFieldFor(recordField: string, priceMode: PriceMode): string 
   if (recordField === 'totalCents') return PRICE_OF_MODE[priceMode];
   const figure = FIGURE_NAMES.find((name) => FIGURES[name][0] === recordField);
   return figure ?? recordField.replace(/\.valueE4$/, '.value');
-}
-
-export function typedFigure(figure: number | undefined, decimals: number, format: Format): string {
-  return figure === undefined ? '' : asTyped(String(toNumber(figure, decimals)), format);
 }
 
 export function feeValues({ label, basis, valueE4 }: Fee, format: Format): FeeValues {

@@ -2,6 +2,7 @@ import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { NONE, type RecordFilter } from '@stockbook/domain/records/filter';
+import { filterFromParams } from '@stockbook/domain/records/filter-params';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useState } from 'react';
 import { useFarm } from '@/services/farm';
@@ -10,7 +11,6 @@ import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { KIND_ICONS } from '../kind-icons';
 import { DatesFilter } from './dates-filter';
-import { filterFromParams } from './filter-params';
 
 interface Choice {
   part: keyof RecordFilter;

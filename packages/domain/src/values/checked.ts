@@ -1,4 +1,4 @@
-import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
+import { refuseAny, schemaProblems } from './refusal';
 import type { type } from 'arktype';
 
 /** Applies a route's own rules before sending, so that a slip is named at once, signal or not. */

@@ -1,9 +1,9 @@
-import type { StockFigures, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
-import { compareNames, type Setup } from '@stockbook/domain/model/setup';
-import { isLivestock } from '@stockbook/domain/model/stock-type';
-import { NONE } from '@stockbook/domain/records/filter';
-import { sumOf } from '@stockbook/domain/values/decimal';
-import { groupBy } from '@stockbook/domain/values/group-by';
+import type { StockFigures, StockOnHand } from './stock-on-hand';
+import { compareNames, type Setup } from '../model/setup';
+import { isLivestock } from '../model/stock-type';
+import { NONE } from '../records/filter';
+import { sumOf } from '../values/decimal';
+import { groupBy } from '../values/group-by';
 
 /** One row of the Stock screen. A group's first line is its total, and its parts follow. */
 export interface StockLine {

@@ -1,11 +1,11 @@
-import type { StockRecord } from '@stockbook/domain/model/record';
-import type { Setup } from '@stockbook/domain/model/setup';
-import { priceFigures } from '@stockbook/domain/pricing/price';
-import { describeQuantity } from '@stockbook/domain/records/describe';
-import { KINDS } from '@stockbook/domain/records/kinds';
-import { isDay, localDay } from '@stockbook/domain/values/day';
-import { type Format, plural } from '@stockbook/domain/values/format';
-import { asTyped } from '@stockbook/domain/values/typed-number';
+import type { StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import { priceFigures } from '../pricing/price';
+import { describeQuantity } from './describe';
+import { KINDS } from './kinds';
+import { isDay, localDay } from '../values/day';
+import { type Format, plural } from '../values/format';
+import { asTyped } from '../values/typed-number';
 
 type Fact = [label: string, value: string | false | undefined];
 
@@ -50,4 +50,14 @@ export function recordFacts(
     ['Reconciled on', reconciledAt !== undefined && format.day(localDay(reconciledAt))],
   ];
   return facts.flatMap(([label, value]) => (value ? { label, value } : []));
+}
+
+export function contactLabel({ kind }: StockRecord): string {
+  if (kind === 'sale') return 'Sold to';
+  return kind === 'purchase' ? 'Bought from' : 'Contact';
+}
+
+export function tradeStanding(trade: StockRecord): { status: 'good' | 'attention'; label: string } {
+  if (trade.reconciledAt) return { status: 'good', label: 'Reconciled and locked' };
+  return { status: 'attention', label: trade.priceMode ? 'Not reconciled' : 'No price yet' };
 }

@@ -1,4 +1,4 @@
-import { type RecordFilter, recordFilterSchema } from '@stockbook/domain/records/filter';
+import { type RecordFilter, recordFilterSchema } from './filter';
 
 const FLAGS: Partial<Record<string, boolean>> = { true: true, false: false };
 
