@@ -53,8 +53,16 @@ export async function makeChange(world, phone, [name, , command]) {
   }
   await world.settle();
   const saved = witness.noteSave(rows, await world.look(phone));
-  if (saved.length > 0 || !problem) world.note(name, `${phone.name} ${saved.join(', ')}`);
+  const succeeded = saved.length > 0 || !problem;
+  if (succeeded) world.note(name, `${phone.name} ${saved.join(', ')}`);
   else world.note('not saved', `${phone.name} ${name}. ${problem}`);
+  return succeeded;
+}
+
+async function changeSomething(world, phone) {
+  for (let tries = 3; tries > 0 && phone.hasFarm; tries--) {
+    if (await makeChange(world, phone, pickWeighted(world.random, USER_CHANGES))) return;
+  }
 }
 
 export function startBackup(world, phone, automatic = false) {
@@ -78,15 +86,14 @@ async function unsentNames(world, phone) {
   );
 }
 
-export function startRestore(world, phone, { discard, names = [] } = {}) {
+export function startRestore(world, phone, { discard, names } = {}) {
   const { device, client } = phone;
   phone.begin(async () => {
     await restoreFarm(device, client, world.farmId, { discard });
     world.note(discard ? 'restore, giving up unsent changes' : 'restore', phone.name);
+    phone.confirmation = undefined;
     await openFarm(device, world.farmId);
   });
-  if (!discard) return;
-  phone.confirmation = undefined;
   phone.givingUp = names;
 }
 
@@ -103,7 +110,7 @@ function startTask(world, phone) {
   const { random } = world;
   if (phone.task) return;
   if (!phone.hasFarm || phone.confirmation) startRestore(world, phone, phone.confirmation);
-  else if (random.chance(0.88)) startBackup(world, phone, random.chance(0.7));
+  else if (random.chance(world.destroysData ? 0.75 : 0.9)) startBackup(world, phone, random.chance(0.7));
   else if (world.destroysData) askToRestore(world, phone);
   else startRestore(world, phone);
 }
@@ -164,12 +171,7 @@ async function viewWebsite({ directClient, farmId }, { device }) {
 }
 
 const STEPS = [
-  [
-    'change',
-    56,
-    (world, phone) =>
-      phone.hasFarm && makeChange(world, phone, pickWeighted(world.random, USER_CHANGES)),
-  ],
+  ['change', 48, changeSomething],
   ['task', 40, startTask],
   ['network', 66, moveMessages],
   ['stray', 8, ({ network }) => network.strays.length > 0 && network.deliverStray()],

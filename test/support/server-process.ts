@@ -21,8 +21,8 @@ const { app } = await createServer({
   mailer: new StandInMailer(),
   billing: 'none',
   media: diskMediaStore(mediaFolder),
-  xero: { app: xeroApp, databaseUrl, pollSeconds: 0.2 },
-  clock: fastClock(startedAt),
+  xero: xeroApp && { app: xeroApp, databaseUrl, pollSeconds: 0.2 },
+  clock: startedAt ? fastClock(startedAt) : Date.now,
   log: pino({ level: 'silent' }),
   appOrigins: [],
 });
