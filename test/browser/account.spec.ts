@@ -1,26 +1,14 @@
 import { signOut } from '@stockbook/protocol/auth';
+import { enterEmailedCode, signInAs, subscribe } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import type { Phone } from '../support/browser/phone';
 import { testFarm } from '../support/test-farm';
-import type { TestServer } from '../support/test-server';
-
-async function enterEmailedCode(app: Phone, server: TestServer, email: string) {
-  await app.button('Email me a code').click();
-  await app.field('Code').waitFor();
-  await app.field('Code').fill(server.mailer.lastCode(email));
-}
-
-async function signInAs(app: Phone, server: TestServer, email: string) {
-  await app.field('Email').fill(email);
-  await enterEmailedCode(app, server, email);
-}
 
 const pressSignOut = (app: Phone) =>
   app.page.getByRole('button', { name: 'Sign out', exact: true }).click();
 
-test('acceptance 1: a new account signs in to an empty farm list, and lives out its life', async ({
+test('an account signs in by code, sets a password, subscribes and is deleted', async ({
   app,
-  page,
   server,
 }) => {
   const email = 'jo@example.com';
@@ -61,14 +49,7 @@ test('acceptance 1: a new account signs in to an empty farm list, and lives out 
   await test.step('the status follows checkout', async () => {
     await app.button('Subscription').click();
     await expect(app.text('$149.00 a year')).toBeVisible();
-    const opened = page.context().waitForEvent('page');
-    await app.button('Subscribe').click();
-    const checkout = await opened;
-    await checkout.getByRole('button', { name: 'Pay and subscribe' }).click();
-    await expect(checkout.getByRole('heading', { name: 'Back to the app' })).toBeVisible();
-    await checkout.close();
-    await expect(app.text('It renews on')).toBeVisible();
-    await app.button('Done').click();
+    await subscribe(app);
   });
 
   await test.step('deleting the account needs a code', async () => {

@@ -1,7 +1,10 @@
 import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { addRecord, editRecord } from '@stockbook/device/records/save-record';
 import { restoredPhone, rowsOnServer } from '../support/backed-up-farm';
+import { signInAs, subscribe } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
+import { openForm, saveForm } from '../support/browser/recording';
+import { picture } from '../support/photos';
 import { testFarm } from '../support/test-farm';
 import { createAccount } from '../support/test-server';
 
@@ -14,7 +17,11 @@ async function backedUpFarm(server, options = {}) {
   return { ...farm, ...account, opening };
 }
 
-test('acceptance 7: a backup asked for offline runs on reconnecting, with 3 rows', async ({ app, page, server }) => {
+test('acceptance 7: a backup asked for offline runs on reconnecting, with 3 rows', async ({
+  app,
+  page,
+  server,
+}) => {
   const { device, email, farmId, record } = await backedUpFarm(server);
   for (const day of ['02', '03', '04']) await record(`2026-03-${day}`, 'death', 1);
   await app.start({ device, email, offline: true });
@@ -34,11 +41,59 @@ test('acceptance 7: a backup asked for offline runs on reconnecting, with 3 rows
   expect((await rowsOnServer(server, farmId)).transactions).toHaveLength(4);
 });
 
-test('two phones disagree, and the user settles it, restores over the farm and deletes it', async ({ app, server }) => {
+test('a lost phone’s records, and a photo taken offline, come back on another', async ({
+  app,
+  anotherPhone,
+  server,
+}) => {
+  const { email } = await app.start({ ...(await testFarm()), offline: true });
+  await openForm(app, 'Purchase');
+  await app.pick('Stock type', 'Ewes');
+  await app.pick('Location', 'North');
+  await app.field('Head').fill('20');
+  await app.field('Price per head').fill('142.50');
+  await app.field('Total weight').fill('1250');
+  await saveForm(app);
+  await app.button('Reconcile').click();
+  await app.button('Bought 20 Ewes').click();
+  const buffer = await picture('teal', 640, 480).jpeg().toBuffer();
+  await app.chooseFile('Take photo', { name: 'docket.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(app.button('Photo 1 of 1')).toContainText('Waiting');
+  await app.button('Mark reconciled').click();
+  await expect(app.text('Nothing to reconcile')).toBeVisible();
+  await app.restart();
+  await app.goOnline();
+  await expect(app.button('Backed up')).toBeVisible();
+  await app.page.close();
+
+  const next = await anotherPhone();
+  await next.open();
+  await signInAs(next, server, email);
+  await next.button('Restore Test Hills').click();
+  await subscribe(next);
+  await next.button('Restore Test Hills').click();
+  await expect(next.field('20 head on hand')).toBeVisible();
+  await next.tab('Stock');
+  await next.button('Ewes North 20 head 62.5 kg average').click();
+  await next.button('Bought 20 Ewes').click();
+  await expect(next.field('Total: $2,850.00')).toBeVisible();
+  await expect(next.text('Reconciled and locked')).toBeVisible();
+  await expect(next.button('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 640);
+});
+
+test('two phones disagree, and the user settles it, restores over the farm and deletes it', async ({
+  app,
+  server,
+}) => {
   const farm = await backedUpFarm(server, { subscribed: true });
   const { device, client, email, farmId, opening } = farm;
   const other = await restoredPhone(client, farmId, { now: () => Date.now() + 60_000 });
-  const sale = { kind: 'sale', stockTypeId: farm.ewes, locationId: farm.north, quantityMilli: 15_000 };
+  const sale = {
+    kind: 'sale',
+    stockTypeId: farm.ewes,
+    locationId: farm.north,
+    quantityMilli: 15_000,
+  };
   await addRecord(device, farmId, { ...sale, date: '2026-04-01' });
   await editRecord(device, farmId, opening.id, { quantityMilli: 32_000 });
   await addRecord(other, farmId, { ...sale, date: '2026-04-02' });
@@ -57,7 +112,10 @@ test('two phones disagree, and the user settles it, restores over the farm and d
 
   await app.open('/backup');
   await app.button('Restore this farm').click();
-  await app.page.getByRole('dialog').getByRole('button', { name: /^(Restore|Back up, then restore)$/ }).click();
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Restore|Back up, then restore)$/ })
+    .click();
   await expect(app.text('Test Hills restored')).toBeVisible();
   await backUpFarm(other, client, farmId);
   expect(other.workingSet.farms()[0].head).toBe(2);

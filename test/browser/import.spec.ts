@@ -6,11 +6,8 @@ test('a year’s spreadsheet and a scale’s workbook are imported offline, and 
   app,
   page,
 }) => {
-  const choose = async (name, contents) => {
-    const chooser = page.waitForEvent('filechooser');
-    await app.button('Choose a file').click();
-    await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(contents) });
-  };
+  const choose = (name, contents) =>
+    app.chooseFile('Choose a file', { name, mimeType: '', buffer: Buffer.from(contents) });
   const openImport = async () => {
     await app.tab('More');
     await app.button('Import').click();

@@ -6,11 +6,6 @@ import { stationKml } from '../support/boundary-files';
 import { expect, test } from '../support/browser/fixtures';
 import { testFarm } from '../support/test-farm';
 
-async function chooseFile({ page, button }, label, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(label).click()]);
-  await chooser.setFiles(file);
-}
-
 async function pointOn(element, x = 0.5, y = 0.5) {
   const box = await element.boundingBox();
   return [box.x + box.width * x, box.y + box.height * y];
@@ -28,7 +23,7 @@ test('acceptance 11: a long press on the farm image drops a pin that shows North
   })
     .png()
     .toBuffer();
-  await chooseFile(app, 'Use a farm image', { name: 'farm.png', mimeType: 'image/png', buffer });
+  await app.chooseFile('Use a farm image', { name: 'farm.png', mimeType: 'image/png', buffer });
 
   const image = page.getByRole('img', { name: 'Farm image' });
   await page.mouse.move(...(await pointOn(image, 0.25, 0.4)));
@@ -71,8 +66,10 @@ test('the demo farm opens on its paddocks and pins with tiles and with no networ
 }) => {
   const tiles = await startTiles();
   Object.assign(host.settings, { 'mapbox-url': tiles.apiUrl, 'mapbox-token': tiles.token });
-  const device = await openNodeDevice({ now: () => new Date('2026-01-07T12:00').getTime() });
+  const time = new Date('2026-01-07T12:00');
+  const device = await openNodeDevice({ now: () => time.getTime() });
   await buildDemoFarm(device);
+  await page.clock.install({ time });
   await app.start({ device, path: '/map' });
   await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
   await expect(page.getByRole('link', { name: 'Improve this map' })).toBeVisible();
@@ -110,7 +107,7 @@ test('80 paddocks are previewed, matched and imported, and their names stay text
   await app.start({ device, path: '/map' });
   await app.button('Import paddocks').click();
   const choose = (text) =>
-    chooseFile(app, 'Choose a file', {
+    app.chooseFile('Choose a file', {
       name: 'farm.kml',
       mimeType: 'text/xml',
       buffer: Buffer.from(text),

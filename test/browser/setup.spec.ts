@@ -1,4 +1,5 @@
 import { createFarm } from '@stockbook/device/setup/farms';
+import { signInAs } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { testFarm } from '../support/test-farm';
 
@@ -8,12 +9,7 @@ test('acceptance 1: a new account has no farms, and is offered its first', async
   server,
 }) => {
   await app.open();
-  await app.field('Email').fill('new@example.com');
-  await app.button('Email me a code').click();
-  await expect.poll(() => server.mailer.lastCode('new@example.com')).toBeDefined();
-  await page
-    .getByRole('textbox', { name: /code/i })
-    .fill(server.mailer.lastCode('new@example.com'));
+  await signInAs(app, server, 'new@example.com');
   await expect(app.text('No farms yet')).toBeVisible();
   await expect(app.button('Create your first farm')).toBeVisible();
 
@@ -30,6 +26,7 @@ test('acceptance 1: a new account has no farms, and is offered its first', async
     await app.answer('New location');
     await app.field('Name of the new location').fill('North');
     await app.answer('Add location');
+    await expect(app.button('Where: North')).toBeVisible();
     await app.field('Age, if known').fill('30');
 
     await app.button('Add a stock type').click();
@@ -111,6 +108,7 @@ test('an agent finds one of 30 farms, and changes its setup', async ({ app, page
     await app.button('Add a field').click();
     await app.field('Field name').fill('Breed');
     await app.answer('Save field');
+    await expect(page.getByRole('dialog')).toBeHidden();
     await app.field('Name').fill('Mixed-age ewes');
     await app.button('Save').click();
     await app.button('Mixed-age ewes Breed').click();

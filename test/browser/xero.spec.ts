@@ -27,7 +27,7 @@ test('acceptance 9: a backup sends the reconciled sale to Xero', async ({ app, p
   await app.start({ device: farm.device, subscribed: true, path: '/backup' });
 
   await test.step('connect, choose the organisation and answer the questions', async () => {
-    await page.getByRole('switch', { name: 'AUTO' }).uncheck();
+    await page.getByRole('switch', { name: 'Back up automatically' }).uncheck();
     await app.button('Send trades to Xero').click();
     await app.button('Connect to Xero').click();
     await page.getByLabel('River Flats Partnership').check();

@@ -77,6 +77,11 @@ export function phoneOn(page: Page, host: AppHost, server: TestServer) {
         .getByRole('radio', { name: startingWith(option) })
         .click();
     },
+    async chooseFile(button: string, file: { name: string; mimeType: string; buffer: Buffer }) {
+      const chooser = page.waitForEvent('filechooser');
+      await page.getByRole('button', { name: startingWith(button) }).click();
+      await (await chooser).setFiles(file);
+    },
     /** Presses a button of the open dialog or sheet. */
     answer: (name: string) =>
       page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),

@@ -39,7 +39,10 @@ export function holdAccount(
   accountId: string,
 ): { account: Promise<OpenAccount>; release: () => Promise<void> } {
   const accounts = openedBy.get(services) ?? new Map<string, Opened>();
-  const opened = accounts.get(accountId) ?? { account: openAccount(services, accountId), holders: 0 };
+  const opened = accounts.get(accountId) ?? {
+    account: openAccount(services, accountId),
+    holders: 0,
+  };
   openedBy.set(services, accounts.set(accountId, opened));
   opened.holders++;
 

@@ -1,3 +1,4 @@
+import { schemaProblems } from '@stockbook/domain/values/refusal';
 import { codeField } from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
 import { type ReactElement, useState } from 'react';
@@ -28,7 +29,7 @@ export function CodeField<Values extends FieldValues>({
       autoComplete="one-time-code"
       onChange={(typed) => {
         field.onChange(typed);
-        if (!codeField['~standard'].validate(typed).issues) onComplete?.();
+        if (schemaProblems(codeField, typed).length === 0) onComplete?.();
       }}
     />
   );

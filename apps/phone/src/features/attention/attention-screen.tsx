@@ -14,7 +14,10 @@ import { RefusedSection } from './refused-section';
 import { ShortfallSection } from './shortfall-section';
 import { type Disputes, useDeletedOnServer, useDisputes, useShortfalls } from './use-attention';
 
-function Topic({ children, ...heading }: PropsWithChildren<{ title: string; note: string; action?: Action }>): ReactElement {
+function Topic({
+  children,
+  ...heading
+}: PropsWithChildren<{ title: string; note: string; action?: Action }>): ReactElement {
   return (
     <View style={styles.topic}>
       <Section {...heading} />
@@ -35,31 +38,50 @@ function Topics({ conflicts, refused }: Disputes): ReactElement {
   };
 
   if (!deleted && shortfalls.length + conflicts.length + refused.length === 0) {
-    return <Empty icon="check-circle-outline" title="All settled" message="If two phones ever disagree, both versions are kept and shown here." />;
+    return (
+      <Empty
+        icon="check-circle-outline"
+        title="All settled"
+        message="If two phones ever disagree, both versions are kept and shown here."
+      />
+    );
   }
   return (
     <>
       {deleted && (
-        <Topic title="Deleted on another phone" note="Its backup is gone. Everything is still on this phone.">
+        <Topic
+          title="Deleted on another phone"
+          note="Its backup is gone. Everything is still on this phone."
+        >
           <DeletedFarmSection />
         </Topic>
       )}
       {shortfalls.length > 0 && (
-        <Topic title="Below zero" note="Two phones recorded the same stock going out. Correct or delete a record, or count what is there.">
+        <Topic
+          title="Below zero"
+          note="Two phones recorded the same stock going out. Correct or delete a record, or count what is there."
+        >
           {shortfalls.map((balance) => (
             <ShortfallSection key={balance.id} balance={balance} />
           ))}
         </Topic>
       )}
       {conflicts.length > 0 && (
-        <Topic title="Changed on two phones" note="Whichever you choose, the other stays in the history.">
+        <Topic
+          title="Changed on two phones"
+          note="Whichever you choose, the other stays in the history."
+        >
           {conflicts.map((conflict) => (
             <ConflictSection key={conflict.id} conflict={conflict} />
           ))}
         </Topic>
       )}
       {refused.length > 0 && (
-        <Topic title="Not backed up" note="The server refused these. They are still on this phone." action={{ label: 'Try again', onPress: retry }}>
+        <Topic
+          title="Not backed up"
+          note="The server refused these. They are still on this phone."
+          action={{ label: 'Try again', onPress: retry }}
+        >
           <RefusedSection changes={refused} />
         </Topic>
       )}

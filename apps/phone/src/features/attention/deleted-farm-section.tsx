@@ -29,8 +29,18 @@ export function DeletedFarmSection(): ReactElement {
   };
   return (
     <Section>
-      <Row icon="cloud-upload-outline" title="Keep this farm" detail="Back it up again from this phone" onPress={keep} />
-      <Row icon="trash-can-outline" colour="red" title="Remove it from this phone" onPress={remove} />
+      <Row
+        icon="cloud-upload-outline"
+        title="Keep this farm"
+        detail="Back it up again from this phone"
+        onPress={keep}
+      />
+      <Row
+        icon="trash-can-outline"
+        colour="red"
+        title="Remove it from this phone"
+        onPress={remove}
+      />
     </Section>
   );
 }

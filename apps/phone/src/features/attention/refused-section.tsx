@@ -29,8 +29,20 @@ function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
     <Row colour="amber" title={title} detail={detail}>
       <Text>{refused.reason}</Text>
       <ButtonRow>
-        {href && <Button label="Correct" spokenLabel={`Correct ${title}`} variant="secondary" onPress={() => router.navigate(href)} />}
-        <Button label="Discard" spokenLabel={`Discard ${title}`} variant="danger" onPress={discard} />
+        {href && (
+          <Button
+            label="Correct"
+            spokenLabel={`Correct ${title}`}
+            variant="secondary"
+            onPress={() => router.navigate(href)}
+          />
+        )}
+        <Button
+          label="Discard"
+          spokenLabel={`Discard ${title}`}
+          variant="danger"
+          onPress={discard}
+        />
       </ButtonRow>
     </Row>
   );

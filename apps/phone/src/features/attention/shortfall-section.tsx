@@ -17,12 +17,26 @@ export function ShortfallSection({ balance }: { balance: Balance }): ReactElemen
     readFarm(device, farmId, (farm) => recordsBehind(farm, balance)),
   );
   const count = (): void =>
-    router.navigate({ pathname: '/records/new', params: { kind: 'count', stockTypeId, locationId } });
+    router.navigate({
+      pathname: '/records/new',
+      params: { kind: 'count', stockTypeId, locationId },
+    });
   return (
     <Section>
-      <Row icon="scale-unbalanced" colour="amber" title={shortfallTitle(balance, useFarm().setup, useFormat())} />
-      {behind.data?.map((record) => <RecordRow key={record.id} record={record} />)}
-      <Row icon="counter" title="Record a count" detail="Set the book to what is there" onPress={count} />
+      <Row
+        icon="scale-unbalanced"
+        colour="amber"
+        title={shortfallTitle(balance, useFarm().setup, useFormat())}
+      />
+      {behind.data?.map((record) => (
+        <RecordRow key={record.id} record={record} />
+      ))}
+      <Row
+        icon="counter"
+        title="Record a count"
+        detail="Set the book to what is there"
+        onPress={count}
+      />
     </Section>
   );
 }

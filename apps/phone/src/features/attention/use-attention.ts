@@ -1,5 +1,9 @@
 import { type Conflict, readConflicts } from '@stockbook/device/attention/conflicts';
-import { countRefused, readRefused, type RefusedChange } from '@stockbook/device/attention/refused-rows';
+import {
+  countRefused,
+  readRefused,
+  type RefusedChange,
+} from '@stockbook/device/attention/refused-rows';
 import type { Shortfall } from '@stockbook/device/attention/shortfalls';
 import { readFarm } from '@stockbook/device/device';
 import type { Balance } from '@stockbook/domain/ledger/balance';
@@ -63,7 +67,10 @@ export function useSyncAttention(): RowProps[] {
     shortfall && {
       icon: 'scale-unbalanced',
       title: shortfallTitle(shortfall, setup, format),
-      detail: moreShortfalls.length > 0 ? `And ${moreShortfalls.length} more below zero` : 'More went out than was there',
+      detail:
+        moreShortfalls.length > 0
+          ? `And ${moreShortfalls.length} more below zero`
+          : 'More went out than was there',
     },
     conflicts.length > 0 && {
       icon: 'compare-horizontal',
@@ -76,5 +83,7 @@ export function useSyncAttention(): RowProps[] {
       detail: 'Refused by the server',
     },
   ];
-  return rows.flatMap((row) => (row ? { ...row, onPress: () => router.navigate('/attention') } : []));
+  return rows.flatMap((row) =>
+    row ? { ...row, onPress: () => router.navigate('/attention') } : [],
+  );
 }

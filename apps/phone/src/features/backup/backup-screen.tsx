@@ -13,6 +13,7 @@ import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { useAccount } from '../account/session-context';
 import { useSyncAttention } from '../attention/use-attention';
+import { XeroSection } from '../xero/xero-section';
 import { useBackupStatus, WILL_BACK_UP } from './backup-status';
 import { useBackups, useBackupState } from './backups-context';
 import { RestoreSection } from './restore-section';
@@ -52,7 +53,9 @@ function OtherFarms(): ReactElement | null {
         const { icon, status, title, detail } = statusOf(summary);
         const { id, name } = summary.farm;
         const colour = status === 'attention' ? 'amber' : undefined;
-        return <Row key={id} icon={icon} colour={colour} title={name} detail={`${title}\n${detail}`} />;
+        return (
+          <Row key={id} icon={icon} colour={colour} title={name} detail={`${title}\n${detail}`} />
+        );
       })}
     </Section>
   );
@@ -89,6 +92,7 @@ export function BackupScreen(): ReactElement {
       )}
       <RunHistory runs={stillRunning ? runs.slice(1) : runs} />
       <ScheduleSection />
+      <XeroSection />
       <RestoreSection />
       <OtherFarms />
     </Screen>

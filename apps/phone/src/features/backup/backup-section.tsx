@@ -10,7 +10,11 @@ export function BackupSection(): ReactElement {
   const { status, ...words } = useBackupStatus()(useFarmSummary());
   return (
     <Section title="Backup">
-      <Row {...words} colour={status === 'attention' ? 'amber' : undefined} onPress={() => router.navigate('/backup')} />
+      <Row
+        {...words}
+        colour={status === 'attention' ? 'amber' : undefined}
+        onPress={() => router.navigate('/backup')}
+      />
     </Section>
   );
 }

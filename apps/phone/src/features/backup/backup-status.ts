@@ -46,7 +46,8 @@ function statusOf(
     title: 'Saved on this phone',
     detail: details.filter(Boolean).join('\n'),
   });
-  const waiting = unsent > 0 && `${cappedCount(unsent, format)} ${plural(unsent, 'change')} to back up`;
+  const waiting =
+    unsent > 0 && `${cappedCount(unsent, format)} ${plural(unsent, 'change')} to back up`;
 
   if (deletedOnServer) return saved('attention', 'Its backup was deleted from another phone');
   // A routine look for changes is over too soon to be worth a flicker.

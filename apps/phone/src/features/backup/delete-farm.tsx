@@ -35,9 +35,15 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
       }
     >
       <Text>
-        Every record and photo of this farm goes from this phone, from the backup and from the website. This cannot be undone.
+        Every record and photo of this farm goes from this phone, from the backup and from the
+        website. This cannot be undone.
       </Text>
-      <FormText control={form.control} name="word" label="Type “delete” to confirm" autoCapitalize="none" />
+      <FormText
+        control={form.control}
+        name="word"
+        label="Type “delete” to confirm"
+        autoCapitalize="none"
+      />
     </Sheet>
   );
 }
@@ -46,7 +52,12 @@ export function DeleteFarm(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button label="Delete this farm" icon="trash-can-outline" variant="danger" onPress={() => setOpen(true)} />
+      <Button
+        label="Delete this farm"
+        icon="trash-can-outline"
+        variant="danger"
+        onPress={() => setOpen(true)}
+      />
       {open && <DeleteSheet onClose={() => setOpen(false)} />}
     </>
   );

@@ -40,7 +40,13 @@ export function useRestorableFarms(): Restorable {
 
 type OnRestored = (farmId: string) => Promise<void>;
 
-function RestorableRow({ farm, onRestored }: { farm: BackedUpFarm; onRestored?: OnRestored }): ReactElement {
+function RestorableRow({
+  farm,
+  onRestored,
+}: {
+  farm: BackedUpFarm;
+  onRestored?: OnRestored;
+}): ReactElement {
   const format = useFormat();
   const { restore, ...state } = useRestore(farm);
   const restoreAndOpen = async (): Promise<void> => {
@@ -63,7 +69,12 @@ function RestorableRow({ farm, onRestored }: { farm: BackedUpFarm; onRestored?: 
 }
 
 /** Someone with several farms to restore stays on the list until the last is done. */
-export function RestorableFarms({ farms, problem, retry, onRestored }: Restorable & { onRestored: OnRestored }): ReactElement | null {
+export function RestorableFarms({
+  farms,
+  problem,
+  retry,
+  onRestored,
+}: Restorable & { onRestored: OnRestored }): ReactElement | null {
   const { unlocked } = useSubscriptionGate();
   if (problem) {
     return (
@@ -79,9 +90,16 @@ export function RestorableFarms({ farms, problem, retry, onRestored }: Restorabl
   }
   if (farms.length === 0) return null;
   return (
-    <Section title="Not on this phone" note={unlocked ? undefined : 'Your records are safe. Restoring them needs a subscription.'}>
+    <Section
+      title="Not on this phone"
+      note={unlocked ? undefined : 'Your records are safe. Restoring them needs a subscription.'}
+    >
       {farms.map((farm) => (
-        <RestorableRow key={farm.id} farm={farm} onRestored={farms.length === 1 ? onRestored : undefined} />
+        <RestorableRow
+          key={farm.id}
+          farm={farm}
+          onRestored={farms.length === 1 ? onRestored : undefined}
+        />
       ))}
     </Section>
   );

@@ -14,7 +14,10 @@ import { RestoreState } from './restore-state';
 import { type ConfirmRestore, useRestore } from './use-restore';
 
 function describeKept({ refused, waitingMedia }: Unsent): string {
-  const kept = [refused > 0 && `${refused} refused ${plural(refused, 'change')}`, waitingMedia].filter(Boolean);
+  const kept = [
+    refused > 0 && `${refused} refused ${plural(refused, 'change')}`,
+    waitingMedia,
+  ].filter(Boolean);
   return kept.length > 0 ? ` These stay on this phone: ${kept.join(' and ')}.` : '';
 }
 
@@ -51,7 +54,10 @@ export function RestoreSection(): ReactElement {
   const { unlocked } = useSubscriptionGate();
   const begun = state.problem !== undefined || state.fraction !== undefined;
   return (
-    <Section title="Restore" note={unlocked ? undefined : 'Backup is free. Restore needs a subscription.'}>
+    <Section
+      title="Restore"
+      note={unlocked ? undefined : 'Backup is free. Restore needs a subscription.'}
+    >
       <Row
         icon={unlocked ? 'cloud-download-outline' : 'lock-outline'}
         title="Restore this farm"

@@ -15,7 +15,11 @@ const RESULTS = {
 function RunRow({ run }: { run: BackupRun }): ReactElement {
   const format = useFormat();
   return (
-    <Row title={format.moment(run.startedAt)} detail={describeRun(run, format)} trailing={<Badge {...RESULTS[run.status]} />} />
+    <Row
+      title={format.moment(run.startedAt)}
+      detail={describeRun(run, format)}
+      trailing={<Badge {...RESULTS[run.status]} />}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { BackupSchedule } from '@stockbook/device/backup/schedule';
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useOptimistic } from 'react';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { toastError } from '@/ui/toast';
@@ -15,16 +15,18 @@ const INTERVALS: [BackupSchedule['interval'], string][] = [
 export function ScheduleSection(): ReactElement {
   const backups = useBackups();
   const { schedule } = useBackupState();
+  // A switch that waited for the disk would spring back under the finger.
+  const [automatic, showAutomatic] = useOptimistic(schedule.automatic);
+  const setAutomatic = (on: boolean): void =>
+    startTransition(() => {
+      showAutomatic(on);
+      return backups.setSchedule({ automatic: on }).catch(toastError);
+    });
   const note = 'Until you back up, your changes are on this phone alone.';
   return (
-    <Section title="When to back up" note={schedule.automatic ? undefined : note}>
-      <Toggle
-        ruled
-        label="Back up automatically"
-        value={schedule.automatic}
-        onChange={(automatic) => void backups.setSchedule({ automatic }).catch(toastError)}
-      />
-      {schedule.automatic &&
+    <Section title="When to back up" note={automatic ? undefined : note}>
+      <Toggle ruled label="Back up automatically" value={automatic} onChange={setAutomatic} />
+      {automatic &&
         INTERVALS.map(([interval, title]) => (
           <Row
             key={interval}

@@ -1,13 +1,14 @@
 import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import { addTreatment, editTreatment } from '@stockbook/device/attachments/save-treatment';
 import type { Attachment } from '@stockbook/domain/model/attachment';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { askPermissionOnce } from '@/features/alarms/alarm-state';
 import { useDeleteAttachment } from '@/features/attachments/use-attachment-actions';
 import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
-import { goBack } from '@/services/navigation';
+import { goBack, goHome } from '@/services/navigation';
 import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
 import { FormDate, FormError, useLeaveGuard, useSubmit } from '@/ui/form';
@@ -40,6 +41,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
   const { farmId } = useFarm();
   const today = useToday();
   const deleteAttachment = useDeleteAttachment();
+  const { then } = useLocalSearchParams<{ then?: string }>();
   const [id] = useState(device.newId);
   const { date = today, batch = '' } = edited?.health ?? {};
   const alarm = useHeld('alarms').some((each) => each.id === edited?.id && !each.deletedAt);
@@ -62,7 +64,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
     async (values) => {
       await write(values);
       toast('Treatment saved');
-      goBack();
+      (then === 'home' ? goHome : goBack)();
       if (values.alarm) askPermissionOnce(device).catch(toastError);
     },
     fieldFor,

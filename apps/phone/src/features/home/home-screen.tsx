@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
           <StockByType />
           <NeedsAttention />
           <HomeAlarms />
-<BackupSection />
+          <BackupSection />
         </View>
       </ScrollView>
       <UndoBar />

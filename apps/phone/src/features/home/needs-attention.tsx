@@ -9,6 +9,7 @@ import { cappedCount } from '@/ui/capped-count';
 import { Row, type RowProps } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { useSyncAttention } from '../attention/use-attention';
+import { useXeroAttention } from '../xero/use-xero-attention';
 
 function useUnreconciled(): RowProps[] {
   const { unreconciled } = useFarmSummary();
@@ -49,7 +50,12 @@ function useWithheld(): RowProps[] {
 }
 
 export function NeedsAttention(): ReactElement | null {
-  const rows = [...useSyncAttention(), ...useUnreconciled(), ...useWithheld()];
+  const rows = [
+    ...useSyncAttention(),
+    ...useXeroAttention(),
+    ...useUnreconciled(),
+    ...useWithheld(),
+  ];
   if (rows.length === 0) return null;
   return (
     <Section title="Needs attention">

@@ -72,7 +72,7 @@ export function RecordTab(): ReactElement {
           icon="needle"
           title="Treatment"
           detail="A drench, a dip or an injection"
-          onPress={() => router.navigate('/health/new')}
+          onPress={() => router.navigate('/health/new?then=home')}
         />
         {RARER.map(([kind, hint]) => (
           <Row

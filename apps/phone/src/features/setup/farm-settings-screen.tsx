@@ -80,7 +80,7 @@ export function FarmSettingsScreen(): ReactElement {
         label="Financial year starts in"
         options={months}
       />
-<DeleteFarm />
+      <DeleteFarm />
     </Screen>
   );
 }

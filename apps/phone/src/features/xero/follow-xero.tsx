@@ -23,7 +23,10 @@ function FollowFarm({ farmId }: { farmId: string }): null {
     queryFn: () => fetchXeroOutcomes({ device, client, farmId }).then(() => null),
     enabled: pending > 0 && online && !expired,
     refetchInterval: ({ state }) =>
-      Math.min(FIRST_WAIT_MS * 1.5 ** (state.dataUpdateCount + state.errorUpdateCount), LONGEST_WAIT_MS),
+      Math.min(
+        FIRST_WAIT_MS * 1.5 ** (state.dataUpdateCount + state.errorUpdateCount),
+        LONGEST_WAIT_MS,
+      ),
     gcTime: 0,
   });
   useEffect(() => {

@@ -40,7 +40,9 @@ export function SettingsForm({ title, status, chart }: SettingsFormProps): React
   });
   const income = accountOptions(chart.accounts, 'income');
   const expenses = accountOptions(chart.accounts, 'expense');
-  const footer = <SaveButton control={control} label={isFirst ? 'Finish connecting' : 'Save'} onPress={save} />;
+  const footer = (
+    <SaveButton control={control} label={isFirst ? 'Finish connecting' : 'Save'} onPress={save} />
+  );
   return (
     <Screen
       {...{ title, footer }}
@@ -63,7 +65,12 @@ export function SettingsForm({ title, status, chart }: SettingsFormProps): React
       </Block>
       <Section padded title="Accounts" note="Any stock type can be given its own accounts too.">
         <FormPicker control={control} name="salesAccount" label="Sales" options={income} />
-        <FormPicker control={control} name="purchasesAccount" label="Purchases" options={expenses} />
+        <FormPicker
+          control={control}
+          name="purchasesAccount"
+          label="Purchases"
+          options={expenses}
+        />
         <FormPicker control={control} name="feesAccount" label="Fees" options={expenses} />
       </Section>
     </Screen>

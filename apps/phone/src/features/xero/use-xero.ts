@@ -1,6 +1,16 @@
 import { NO_BACKLOG, readXeroBacklog, type XeroBacklog } from '@stockbook/device/xero/outcomes';
-import { getXeroAccounts, getXeroStatus, type XeroChart, type XeroStatus } from '@stockbook/protocol/xero';
-import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  getXeroAccounts,
+  getXeroStatus,
+  type XeroChart,
+  type XeroStatus,
+} from '@stockbook/protocol/xero';
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useDevice, useWorkingSet } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useApi } from '../account/session-context';

@@ -32,7 +32,7 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
         />
       )}
       {!record.deletedAt && <RecordAlarms recordId={record.id} />}
-<RecordHistory recordId={record.id} />
+      <RecordHistory recordId={record.id} />
     </Screen>
   );
 }

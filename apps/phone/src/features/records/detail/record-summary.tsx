@@ -11,6 +11,7 @@ import { Block } from '@/ui/block';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { RecordInXero } from '../../xero/record-in-xero';
 import { CountResult } from '../count-result';
 import { useBalancesOn } from '../form/use-record-form';
 import { PricePanel } from '../price-panel';
@@ -54,6 +55,7 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
           {(record.priceMode ?? record.fees) && <PricePanel record={record} />}
         </Block>
       )}
+      <RecordInXero record={record} />
       {record.kind === 'count' && !deleted && <CountFinding record={record} />}
       <Section>
         {facts.map(({ label, value }, index) => (

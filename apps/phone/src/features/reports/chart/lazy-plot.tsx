@@ -11,3 +11,8 @@ export function LazyPlot(props: PlotProps): ReactElement {
     </Suspense>
   );
 }
+
+/** A phone has Skia installed. */
+export function KeepPlotAtHand(): null {
+  return null;
+}

@@ -1,16 +1,39 @@
-import { WithSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKit from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
-import type { ReactElement } from 'react';
+import { type ComponentType, lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { useOnline } from '@/services/online';
 import type { PlotProps } from './plot-types';
 
-/** In a browser Skia is 8 MB of WebAssembly, fetched from our own host by the first chart. */
+/** Long enough for the app to have opened and backed up. */
+const FETCH_AFTER_MS = 10_000;
+
+/** In a browser Skia is 8 MB of WebAssembly, fetched from our own host. */
+async function loadPlot(): Promise<{ default: ComponentType<PlotProps> }> {
+  if (!('CanvasKit' in globalThis)) {
+    // Skia never tries again after a failed download of its own.
+    const wasm = await (await fetch(Asset.fromModule(canvasKit).uri)).blob();
+    await LoadSkiaWeb({ locateFile: () => URL.createObjectURL(wasm) });
+  }
+  return import('./plot');
+}
+
 export function LazyPlot(props: PlotProps): ReactElement {
+  const [Plot] = useState(() => lazy(loadPlot));
   return (
-    <WithSkiaWeb
-      opts={{ locateFile: () => Asset.fromModule(canvasKit).uri }}
-      getComponent={() => import('./plot')}
-      componentProps={props}
-    />
+    <Suspense>
+      <Plot {...props} />
+    </Suspense>
   );
+}
+
+/** Fetches Skia while there is a connection, so that the first chart does not need one. */
+export function KeepPlotAtHand(): null {
+  const online = useOnline();
+  useEffect(() => {
+    if (!online) return;
+    const timer = setTimeout(() => void loadPlot().catch(() => undefined), FETCH_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [online]);
+  return null;
 }
