@@ -7,8 +7,8 @@ import { createOrganisation } from '../../dev/xero/organisation';
 import { tooMany } from '../../dev/xero/rate-limits';
 import { startXero } from '../../dev/xero/start-xero';
 import { MINUTE_MS } from '../../dev/xero/world';
+import { fastClock } from '../support/fast-clock';
 import { startCluster } from './cluster';
-import { fastClock } from './fast-clock';
 import { tradingFarm } from './rig';
 
 const until = (read) => expect.poll(read, { timeout: 120_000, interval: 100 });
