@@ -2,8 +2,8 @@ import type { Sqlite, SqlValue } from '@stockbook/device/store/sqlite';
 import Database from 'better-sqlite3';
 
 /** Real SQLite for the device's code when it runs in Node: tests, benchmarks and tools. */
-export function openNodeSqlite(path = ':memory:'): Sqlite {
-  const database = new Database(path);
+export function openNodeSqlite(pathOrBytes: string | Buffer = ':memory:'): Sqlite {
+  const database = new Database(pathOrBytes);
   const statements = new Map<string, Database.Statement>();
   const prepare = (sql: string): Database.Statement => {
     const statement = statements.get(sql) ?? database.prepare(sql);

@@ -53,6 +53,8 @@ class Run {
       this.options.onProgress?.({ step: 'receiving' });
       await receiveChanges(this.link, (counts) => this.received.push(...counts));
     }).then(() => undefined, describeFailure);
+    // What failed on the phone may have been the showing of the outbox itself.
+    if (error && !error.code) await showOutbox(this.link);
     return this.conclude(error);
   }
 
