@@ -52,7 +52,8 @@ export async function openDevice({
 }: DeviceParts): Promise<Device> {
   const store = await Store.open(sqlite);
   // Ids that rise with time keep index writes together, here and on the server.
-  const newId = (): string => uuidV7({ msecs: now(), random: randomBytes(16) });
+  let seq = randomBytes(3).reduce((start, byte) => start * 256 + byte, 0);
+  const newId = (): string => uuidV7({ msecs: now(), seq: seq++, random: randomBytes(16) });
 
   const writerId =
     (await store.read((sql) => storedWriterId.read(sql))) ??

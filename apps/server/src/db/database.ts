@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withCopy } from './copy';
 import type { Tables } from './tables';
 
 /** A connection pool, or a transaction on one. */
@@ -33,7 +34,7 @@ export function openDatabase(databaseUrl: string, mostConnections = 10): Databas
   const carryOn = (): void => undefined;
   pool.on('error', carryOn);
   pool.on('connect', (client) => client.on('error', carryOn));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: withCopy(pool) }) });
 }
 
 /** One line for whoever is starting the server. It leaves out the address's password. */

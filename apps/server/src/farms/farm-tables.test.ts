@@ -50,8 +50,10 @@ test('a row reads back as it was written, and server fields take a change of the
     stockTypeId: randomUUID(),
     quantityMilli: 1000,
     notes: '',
+    cause: '\\N',
+    reference: 'a\tb\r\n\\.\n"Tōtara" \\ 🐑',
     perHundredweight: false,
-    fees: [{ label: 'Yard', basis: 'amount', valueE4: 1, taxed: true }],
+    fees: [{ label: 'Yard\t"\\\n', basis: 'amount', valueE4: 1, taxed: true }],
     extra: 'a field of a newer app',
     earTags: [{ eid: '982 0001' }, null],
   };
@@ -59,7 +61,7 @@ test('a row reads back as it was written, and server fields take a change of the
   expect(await insertFarm(db, (await createAccount(server)).id, farm)).toBe(false);
   await writeFarm(db, farm.id, async (write) => {
     await write.put('farms', [{ ...farm, yearStartMonth: 6 }]);
-    await write.put('transactions', [sale]);
+    await write.add('transactions', [sale]);
   });
   expect((await readSetup(db, farm.id)).farm).toEqual({ ...farm, yearStartMonth: 6 });
   expect(await readRows(db, farm.id, 'transactions')).toEqual([sale]);

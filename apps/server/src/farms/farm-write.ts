@@ -4,11 +4,13 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { farmNotFound } from './read-rows';
-import { type Target, upsertRows } from './write-rows';
+import { addRows, type Target, upsertRows } from './write-rows';
 
 /** A transaction that holds the farm's row lock. */
 export interface FarmWrite extends Target {
   put(table: TableName, rows: readonly Row[]): Promise<void>;
+  /** A quicker `put`, for rows of which none is stored. */
+  add(table: TableName, rows: readonly Row[]): Promise<void>;
 }
 
 /**
@@ -36,6 +38,9 @@ export async function writeFarm<Result>(
     ...target,
     async put(table, rows) {
       if (rows.length > 0) size += await upsertRows(target, table, rows);
+    },
+    async add(table, rows) {
+      size += await addRows(target, table, rows);
     },
   });
   if (size === 0) return result;

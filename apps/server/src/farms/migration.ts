@@ -11,16 +11,19 @@ const EVERY_ROW = `
   extra jsonb`;
 
 // References between rows are not foreign keys: batches arrive in any order, and an id is only
-// ever looked up within its own farm.
+// ever looked up within its own farm. Nor is the farm's: every write holds the farm's row lock, and
+// checking each row again would take 40% of a backup's time. A trigger does the cascade.
 const farmTable = (name: string, columns: string): string => `
   CREATE TABLE ${name} (
-    farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
+    farm_id uuid NOT NULL,
     id uuid NOT NULL,
     ${columns},
     ${EVERY_ROW},
     PRIMARY KEY (farm_id, id)
   );
-  CREATE INDEX ${name}_by_change ON ${name} (farm_id, change_number);`;
+  CREATE INDEX ${name}_by_change ON ${name} (farm_id, change_number);
+  CREATE TRIGGER delete_${name} AFTER DELETE ON farms
+    FOR EACH ROW EXECUTE FUNCTION delete_farm_rows('${name}');`;
 
 const SCRIPT = `
   CREATE TABLE farms (
@@ -37,6 +40,11 @@ const SCRIPT = `
     UNIQUE (farm_id, id)
   );
   CREATE INDEX farms_by_owner ON farms (owner_id);
+
+  CREATE FUNCTION delete_farm_rows() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+    EXECUTE format('DELETE FROM %I WHERE farm_id = %L', TG_ARGV[0], OLD.id);
+    RETURN NULL;
+  END $$;
 
   CREATE TABLE farm_changes (
     farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,

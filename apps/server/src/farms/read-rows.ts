@@ -58,6 +58,26 @@ export async function readRowsById<Table extends TableName>(
   return rows.map(({ body }) => JSON.parse(body) as RowOf<Table>);
 }
 
+/** A condition that every one of `ids` meets. Ids rise with time, so few others do. */
+export function spanning(column: string, ids: readonly string[]): RawBuilder<unknown> {
+  const sorted = [...ids].sort();
+  return sql`${sql.ref(column)} BETWEEN ${sorted[0]} AND ${sorted.at(-1)}`;
+}
+
+/** False only if none is stored, which for a batch of new rows takes one look. */
+export async function mayHoldAny(
+  db: Database,
+  farmId: string,
+  table: TableName,
+  ids: readonly string[],
+): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 FROM ${sql.table(LAYOUTS[table].name)}
+    WHERE farm_id = ${farmId} AND ${spanning('id', ids)} ORDER BY id LIMIT 1
+  `.execute(db);
+  return rows.length > 0;
+}
+
 export function farmNotFound(): ApiError {
   return new ApiError('notFound', 'This farm is not on the server.');
 }

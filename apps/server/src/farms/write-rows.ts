@@ -2,13 +2,14 @@ import type { Farm } from '@stockbook/domain/model/farm';
 import type { Row } from '@stockbook/domain/model/row';
 import type { TableName } from '@stockbook/domain/model/tables';
 import { type RawBuilder, sql } from 'kysely';
+import { COPY_NULL, copyQuery, escapeForCopy } from '../db/copy';
 import type { Database } from '../db/database';
 import { type Column, type Layout, LAYOUTS } from './columns';
 
 const EXTRA: Column = { field: 'extra', name: 'extra', type: 'jsonb', required: false };
 
 /** Gathers the fields that have no column under `extra`. */
-function withExtra(row: Row, { fields }: Layout): object {
+function withExtra(row: Row, { fields }: Layout): Record<string, unknown> {
   if (Object.keys(row).every((field) => fields.has(field))) return row;
   const entries = Object.entries(row);
   const part = (known: boolean): object =>
@@ -55,6 +56,41 @@ export async function upsertRows(
       ${listOf(LAYOUTS[table], ({ name }) => `"${name}" = excluded."${name}"`)}
   `.execute(target.db);
   return json.length;
+}
+
+function copyValue({ type }: Column, value: unknown): string {
+  if (type === 'jsonb') return escapeForCopy(JSON.stringify(value));
+  return type === 'text' ? escapeForCopy(String(value)) : String(value);
+}
+
+/** The quotes, colon and comma around a member of a JSON object. */
+const MEMBER_PUNCTUATION = 5;
+
+/** Like `upsertRows`, for checked rows of which none is stored yet. */
+export async function addRows(
+  { db, farmId, changeNumber }: Target,
+  table: TableName,
+  rows: readonly Row[],
+): Promise<number> {
+  const layout = LAYOUTS[table];
+  const columns = [...layout.columns, EXTRA];
+  const places = new Map(columns.map((column, place) => [column.field, { column, place }]));
+  const blank = [...columns.map(() => COPY_NULL), farmId, String(changeNumber)];
+  let size = 0;
+  const lines = rows.map((row) => {
+    const fields = withExtra(row, layout);
+    const values = blank.slice();
+    for (const field in fields) {
+      const found = places.get(field);
+      if (!found || fields[field] === undefined) continue;
+      const value = (values[found.place] = copyValue(found.column, fields[field]));
+      size += field.length + value.length + MEMBER_PUNCTUATION;
+    }
+    return values.join('\t');
+  });
+  const names = [...columns.map(({ name }) => name), 'farm_id', 'change_number'];
+  await db.executeQuery(copyQuery(layout.name, names, lines));
+  return size;
 }
 
 /** False when there is already a farm with its id, whoever's it is. */

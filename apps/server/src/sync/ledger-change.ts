@@ -5,6 +5,7 @@ import type { TableName } from '@stockbook/domain/model/tables';
 import { type Day, earlierDay } from '@stockbook/domain/values/day';
 import { sql } from 'kysely';
 import type { FarmWrite } from '../farms/farm-write';
+import { spanning } from '../farms/read-rows';
 import type { Merged } from './merge-rows';
 
 /** A treatment covers what its record covers, so it changes when the record does. */
@@ -15,12 +16,12 @@ async function firstTreatmentOf(
   if (recordIds.length === 0) return undefined;
   const { rows } = await sql<{ day: Day | null }>`
     SELECT min(health ->> 'date') AS day FROM attachments
-    WHERE farm_id = ${farmId} AND parent_id = ANY(${recordIds}::uuid[])
+    WHERE farm_id = ${farmId} AND parent_type = 'transaction' AND ${spanning('parent_id', recordIds)}
   `.execute(db);
   return rows[0]?.day ?? undefined;
 }
 
-/** The earliest day whose stock these changes alter, if they alter any. */
+/** A day before which these changes alter no stock. Undefined if they alter none at all. */
 export async function firstChangedDay(
   write: FarmWrite,
   changes: ReadonlyMap<TableName, Merged['changes']>,

@@ -6,7 +6,7 @@ import type { Batch, BatchReply } from '@stockbook/protocol/sync/routes';
 import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
 import type { FarmHooks } from '../farms/hooks';
-import { farmNotFound, readRowsById } from '../farms/read-rows';
+import { farmNotFound, mayHoldAny, readRowsById } from '../farms/read-rows';
 import { insertFarm } from '../farms/write-rows';
 import type { FeatureParts } from '../feature';
 import { type CheckedRows, checkRows, rowProblem } from './check-rows';
@@ -40,6 +40,7 @@ async function mergeBatch(
   accepted: CheckedRows['accepted'],
   hooks: FarmHooks,
 ): Promise<boolean> {
+  const { db, farmId } = write;
   const written = new Map<TableName, Merged['changes']>();
   const conflicts: Row[] = [];
   let asSent = true;
@@ -49,18 +50,21 @@ async function mergeBatch(
     const rows = table === 'revisions' ? [...sent, ...conflicts] : sent;
     if (rows.length === 0) continue;
     const ids = rows.map(({ id }) => id);
-    const merged = mergeRows(table, await readRowsById(write.db, write.farmId, table, ids), rows);
+    const stored = (await mayHoldAny(db, farmId, table, ids))
+      ? await readRowsById(db, farmId, table, ids)
+      : [];
+    const merged = mergeRows(table, stored, rows);
     conflicts.push(...merged.conflicts);
     if (merged.changes.length === 0) continue;
 
     const changed = merged.changes.map(({ after }) => after);
-    await write.put(table, changed);
+    await (stored.length === 0 ? write.add(table, changed) : write.put(table, changed));
     written.set(table, merged.changes);
     const untouched = new Set(sent);
     asSent &&= changed.every((row) => untouched.has(row));
   }
   const from = await firstChangedDay(write, written);
-  if (from) for (const tell of hooks.ledgerChanged) await tell(write.db, write.farmId, from);
+  if (from) for (const tell of hooks.ledgerChanged) await tell(db, farmId, from);
   return asSent && written.size > 0;
 }
 

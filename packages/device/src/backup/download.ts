@@ -23,7 +23,7 @@ export async function downloadFarm(
     const carried = cursors;
     const page = await fetchPage(link, { deviceId, pass, cursors }, { after, until });
     cursors = cursorsAfter(cursors, carried, page.cursor);
-    await device.store.write(async (sql) => {
+    await device.store.writeRepeatable(async (sql) => {
       for (const { table, json } of page.tables) await putRows({ sql, farmId, copy }, table, json);
     });
     return page;

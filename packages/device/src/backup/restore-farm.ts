@@ -14,7 +14,7 @@ import { checkServer } from './send';
 import { mindingLostChanges, storedSyncState, type SyncState } from './sync-state';
 
 /** The download's share of the progress bar. Working out the stock takes the rest. */
-const DOWNLOAD_SHARE = 0.8;
+const DOWNLOAD_SHARE = 0.7;
 
 /** What this device has of a farm and the server lacks. */
 export interface Unsent {
@@ -55,7 +55,7 @@ async function swapIn(
   { device, farmId }: Link,
   copy: number,
   state: SyncState,
-  discard?: Unsent,
+  { discard, onProgress }: RestoreOptions,
 ): Promise<void> {
   await device.store.write(
     async (sql) => {
@@ -67,7 +67,9 @@ async function swapIn(
       }
       await sql.run('UPDATE farm_copies SET live = 0 WHERE farm_id = ?', [farmId]);
       await sql.run('UPDATE farm_copies SET live = 1 WHERE copy = ?', [copy]);
-      await rebuildLedger(restored);
+      await rebuildLedger(restored, {
+        onProgress: (done) => onProgress?.(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
+      });
       await storedSyncState(farmId).write(sql, state);
       await updateBackupHistory(restored, { syncedAt: device.now(), deletedOnServer: false });
       // This device may have written versions that it no longer holds. Under its old name, its
@@ -117,7 +119,7 @@ export function restoreFarm(
       if (await device.store.read((sql) => findLiveCopy(sql, farmId))) {
         await mindingLostChanges(link, () => checkServer(link));
       }
-      await swapIn(link, copy, state, discard);
+      await swapIn(link, copy, state, { discard, onProgress });
       // This starts the photos on their way. If it fails, the next backup does the same.
       await compareMedia(device, client, farmId).catch(() => undefined);
       onProgress?.(1);

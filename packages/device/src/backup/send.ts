@@ -1,10 +1,10 @@
 import { cursorsAfter } from '@stockbook/protocol/sync/cursor';
 import { type BatchReply, sendBatch, type Sender } from '@stockbook/protocol/sync/routes';
 import { readFarm } from '../device';
-import type { FarmCopy } from '../store/farm-copy';
+import { type FarmCopy, liveCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { keepInFlight } from './in-flight';
-import { keepBooks, type Link } from './link';
+import type { Link } from './link';
 import { acknowledge, type OutboxBatch, readBatch, type TableCount } from './outbox';
 import { readSyncState, senderOf, updateSyncState } from './sync-state';
 
@@ -55,7 +55,9 @@ export async function sendOutbox(link: Link, onStored: OnStored): Promise<void> 
     });
     if (batch.tables.length === 0) return false;
     const reply = await post(link, heading, batch);
-    await keepBooks(link, async (farm) => {
+    // Losing this is the same as losing the reply.
+    await device.store.writeRepeatable(async (sql) => {
+      const farm = await liveCopy(sql, farmId);
       await acknowledge(farm, batch, reply.refused);
       await noteReply(farm, heading, reply);
       await onStored(farm, storedCounts(batch, reply));

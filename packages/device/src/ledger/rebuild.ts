@@ -35,11 +35,16 @@ async function withRelatedTypes(
   return [...related];
 }
 
+interface Rebuild {
+  from?: Day;
+  changedTypeIds?: Iterable<string>;
+  onProgress?: (fraction: number) => void;
+}
+
 /** Derives the checkpoints and current holdings again, from the month of `from` on. */
 export async function rebuildLedger(
   farm: FarmCopy,
-  from: Day = FIRST_DAY,
-  changedTypeIds?: Iterable<string>,
+  { from = FIRST_DAY, changedTypeIds, onProgress }: Rebuild = {},
 ): Promise<void> {
   const { sql, copy } = farm;
   const ledgerMonth = await readLedgerMonth(farm);
@@ -60,11 +65,12 @@ export async function rebuildLedger(
   ]);
 
   const ledger = new Ledger(start.holdings);
-  const replayed = {
+  const months = monthsOf({
     from: laterDay(start.day, startOfMonth(span.from)),
     to: endOfMonth(lastMonth),
-  };
-  for (const month of monthsOf(replayed)) {
+  });
+  for (const [done, month] of months.entries()) {
+    onProgress?.(done / months.length);
     if (month.from > start.day) await writeCheckpoint(farm, month.from, ledger.everHeld());
     for (const entry of await readEntries(farm, month, typeIds)) ledger.apply(entry);
   }

@@ -49,11 +49,8 @@ export class LedgerUpkeep {
     if (only && !only.before && !this.treatmentsChanged && (await this.endsLedger(only.after))) {
       return this.append(only.after);
     }
-    await rebuildLedger(
-      this.farm,
-      this.from,
-      this.treatmentsChanged ? undefined : this.stockTypeIds,
-    );
+    const changedTypeIds = this.treatmentsChanged ? undefined : this.stockTypeIds;
+    await rebuildLedger(this.farm, { from: this.from, changedTypeIds });
     return 'all';
   }
 

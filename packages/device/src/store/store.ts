@@ -26,8 +26,7 @@ export class Store {
   private constructor(private readonly sql: Sqlite) {}
 
   static async open(sql: Sqlite): Promise<Store> {
-    // FULL, since a commit must outlast a flat battery before the app says "Saved".
-    await sql.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await sql.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
     const store = new Store(sql);
     const [stored] = await sql.all<{ user_version: number }>('PRAGMA user_version');
     const version = stored?.user_version ?? 0;
@@ -55,10 +54,31 @@ export class Store {
     work: (sql: Sqlite) => Promise<Result>,
     committed?: (result: Result) => void,
   ): Promise<Result> {
+    // A commit must outlast a flat battery before the app says "Saved".
+    return this.transact('FULL', work, committed);
+  }
+
+  /**
+   * A `write` that does not wait for the disk, for work that would simply be done again. A flat
+   * battery may undo it, whole, until the next `write` commits.
+   */
+  writeRepeatable<Result>(work: (sql: Sqlite) => Promise<Result>): Promise<Result> {
+    return this.transact('NORMAL', work);
+  }
+
+  close(): Promise<void> {
+    return this.read((sql) => sql.close());
+  }
+
+  private transact<Result>(
+    synchronous: 'FULL' | 'NORMAL',
+    work: (sql: Sqlite) => Promise<Result>,
+    committed?: (result: Result) => void,
+  ): Promise<Result> {
     return this.read(async (sql) => {
       let result: Result;
       try {
-        await sql.exec('BEGIN IMMEDIATE');
+        await sql.exec(`PRAGMA synchronous = ${synchronous}; BEGIN IMMEDIATE`);
         result = await work(sql);
         await sql.exec('COMMIT');
       } catch (error) {
@@ -69,9 +89,5 @@ export class Store {
       committed?.(result);
       return result;
     });
-  }
-
-  close(): Promise<void> {
-    return this.read((sql) => sql.close());
   }
 }

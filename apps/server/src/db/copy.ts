@@ -1,0 +1,44 @@
+import { type PostgresPool, type PostgresPoolClient, CompiledQuery } from 'kysely';
+import type pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+
+class CopyText {
+  constructor(readonly text: string) {}
+}
+
+const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
+
+export const COPY_NULL = '\\N';
+
+export function escapeForCopy(text: string): string {
+  return text.replace(/[\\\n\r\t]/g, (special) => ESCAPES[special] ?? special);
+}
+
+/** Adds rows in half the time of an INSERT. `lines` are in COPY's text format. */
+export function copyQuery(table: string, columns: string[], lines: string[]): CompiledQuery {
+  const statement = `COPY "${table}" ("${columns.join('", "')}") FROM STDIN`;
+  return CompiledQuery.raw(statement, [new CopyText(lines.join('\n'))]);
+}
+
+function copyingClient(client: pg.PoolClient): PostgresPoolClient {
+  const query = (statement: string, values: unknown[]): Promise<unknown> => {
+    const [first] = values;
+    if (!(first instanceof CopyText)) return client.query(statement, values);
+    return new Promise((resolve, reject) => {
+      client
+        .query(copyFrom(statement))
+        .on('error', reject)
+        .on('finish', () => resolve({ rows: [] }))
+        .end(first.text);
+    });
+  };
+  return {
+    query: query as PostgresPoolClient['query'],
+    release: (destroy) => client.release(destroy),
+  };
+}
+
+/** Kysely keeps its connections to itself, so this is how a `copyQuery` joins a transaction. */
+export function withCopy(pool: pg.Pool): PostgresPool {
+  return { connect: async () => copyingClient(await pool.connect()), end: () => pool.end() };
+}
