@@ -71,6 +71,15 @@ test('it will not start without its settings or its database, and says which', a
   expect(cutOff.output).not.toContain('hunter2');
 });
 
+test('it names a port that is taken', async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  const { port } = await startSmtpServer();
+  const server = run(settings(port, port, database.url));
+  expect(await server.exitCode).toBe(1);
+  expect(server.output).toContain(`Cannot listen on 127.0.0.1:${port}.`);
+});
+
 test('it serves a farm, logs nothing private, and finishes its work before stopping', async () => {
   const database = await createScratchDatabase();
   onTestFinished(database.drop);

@@ -1,4 +1,3 @@
-import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { deleteFarm, keepDeletedFarm } from '@stockbook/device/backup/delete-farm';
 import { findUnsent, restoreFarm } from '@stockbook/device/backup/restore-farm';
 import { keepMedia } from '@stockbook/device/media/keep-media';

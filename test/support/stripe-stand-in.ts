@@ -20,6 +20,16 @@ export async function startStripeStandIn() {
       case 'POST /v1/customers':
         state.customers.set(`cus_${++serial}`, fields);
         return { id: `cus_${serial}` };
+      case 'GET /v1/customers':
+        return list(
+          [...state.customers]
+            .filter(([, { email }]) => email === fields.email)
+            .map(([id, made]) => ({
+              id,
+              metadata: { stockbookUserId: made['metadata[stockbookUserId]'] },
+            }))
+            .reverse(),
+        );
       case 'DELETE /v1/customers/:id':
         return state.customers.delete(id) && { id, deleted: true };
       case 'POST /v1/checkout/sessions':

@@ -9,7 +9,11 @@ try {
   const parts = await realParts(config);
   await migrate(parts.db);
   const { app } = await createServer(parts);
-  await app.listen(config.listen);
+  await app.ready();
+  const { host, port } = config.listen;
+  await app.listen({ host, port }).catch(() => {
+    throw new ConfigError(`Cannot listen on ${host}:${port}. Free it, or set HOST and PORT.`);
+  });
   shutDownOnSignal(app, parts.db);
   // Node would print the error's message, which may quote what a user sent.
   process.on('uncaughtException', (error) => {

@@ -61,7 +61,7 @@ test('checkout sells the configured price to one customer, one page at a time', 
   await checkOut('website');
   expect(stripe.state.customers.get(customer)).toEqual({
     email: account.email,
-    'metadata[userId]': account.id,
+    'metadata[stockbookUserId]': account.id,
   });
   expect(stripe.state.sessions.slice(-2)).toMatchObject([
     { customer, status: 'expired', success_url: `${server.url}/checkout/done` },
@@ -128,6 +128,14 @@ test('someone back from paying is subscribed before any event, and cannot pay tw
   ).toEqual({
     url: `https://billing.example.com/${customer}`,
   });
+});
+
+test('a subscriber whom a database put back has forgotten is found, and not charged again', async () => {
+  stripeHolds({ status: 'active' });
+  stripe.state.customers.set('cus_ofAnotherProduct', { email: account.email });
+  await server.db.deleteFrom('subscriptions').where('user_id', '=', account.id).execute();
+  await expect(checkOut()).rejects.toThrow('You already have a subscription.');
+  expect((await stored()).status).toBe('active');
 });
 
 test('an account is deleted only once its subscription is cancelled', async () => {

@@ -6,7 +6,7 @@ export type Standing = Omit<Subscription, 'billing'>;
 /** What the server needs of a payment service. */
 export interface BillingProvider {
   plan(): Promise<Plan>;
-  /** Gives the provider's id for this user. */
+  /** Gives the provider's id for this user: their old one, if a database put back forgot it. */
   createCustomer(user: { id: string; email: string }): Promise<string>;
   /** Gives the address of a page that takes payment. */
   createCheckout(customerId: string, returnUrl: string): Promise<string>;

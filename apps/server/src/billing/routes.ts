@@ -41,11 +41,11 @@ function serveHostedPages(parts: FeatureParts): void {
 
   serve(routes.createCheckout, async ({ userId, body }) => {
     const provider = providerOf(parts);
+    const customerId = await findOrCreateCustomer(db, provider, userId);
     const { status } = await freshSubscription(parts, userId);
     if (status === 'active' || status === 'past_due') {
       throw new ApiError('conflict', 'You already have a subscription. Manage that one instead.');
     }
-    const customerId = await findOrCreateCustomer(db, provider, userId);
     const returnUrl = publicUrl + RETURN_PATHS[body.returnTo];
     return { url: await provider.createCheckout(customerId, returnUrl).catch(providerFailed) };
   });

@@ -31,8 +31,12 @@ export function stripeProvider(settings: StripeSettings, log: FastifyBaseLogger)
 
   return {
     plan: async () => (plan ??= await readPlan(stripe, priceId)),
-    createCustomer: async ({ id, email }) =>
-      (await stripe.customers.create({ email, metadata: { userId: id } })).id,
+    async createCustomer({ id, email }) {
+      const { data } = await stripe.customers.list({ email, limit: 100 });
+      const ours = data.find(({ metadata }) => metadata.stockbookUserId);
+      return (ours ?? (await stripe.customers.create({ email, metadata: { stockbookUserId: id } })))
+        .id;
+    },
     createCheckout: (customer, returnUrl) => openCheckout(stripe, priceId, customer, returnUrl),
     createPortal: async (customer, return_url) =>
       (await stripe.billingPortal.sessions.create({ customer, return_url })).url,
