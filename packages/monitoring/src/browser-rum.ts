@@ -1,14 +1,10 @@
 import { datadogRum, type RumEvent } from '@datadog/browser-rum';
-import { DEFAULT_SITE, type Monitor, type MonitorSettings } from './monitor';
+import type { Monitor, RumSettings } from './monitor';
 import { describeError, type ErrorDescription, scrubAddress } from './scrub';
 
-export function startRum(
-  service: string,
-  settings: MonitorSettings & { clientToken: string; applicationId: string },
-): Monitor {
+export function startRum(service: string, settings: RumSettings): Monitor {
   datadogRum.init({
     ...settings,
-    site: settings.site ?? DEFAULT_SITE,
     service,
     trackViewsManually: true,
     // A click is named by the text that was clicked.

@@ -31,7 +31,26 @@ export interface Monitor {
 
 export const NO_MONITOR: Monitor = { showView: () => undefined, reportError: () => undefined };
 
-export const DEFAULT_SITE: Site = 'datadoghq.com';
+const DEFAULT_SITE: Site = 'datadoghq.com';
+
+export type RumSettings = MonitorSettings &
+  Record<'clientToken' | 'applicationId' | 'site', string>;
+
+/** Datadog's code is loaded only when monitoring is on, and nothing waits for it. */
+export function lazyMonitor(
+  settings: MonitorSettings,
+  start: (settings: RumSettings) => Promise<Monitor>,
+): Monitor {
+  const { clientToken, applicationId, site } = settings;
+  if (!clientToken || !applicationId) return NO_MONITOR;
+  const given = { ...settings, clientToken, applicationId, site: site || DEFAULT_SITE };
+  // It may be out of reach, or stopped by a content blocker.
+  const started = start(given).catch(() => NO_MONITOR);
+  return {
+    showView: (pattern) => void started.then((rum) => rum.showView(pattern)),
+    reportError: (error) => void started.then((rum) => rum.reportError(error)),
+  };
+}
 
 /** Where a browser sends its events, for a page's content security policy. */
 export function intakeOrigin({ site = DEFAULT_SITE, proxy }: MonitorSettings): string {

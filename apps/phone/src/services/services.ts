@@ -2,6 +2,7 @@ import type { Session } from '@stockbook/device/account/session';
 import type { DeviceParts } from '@stockbook/device/device';
 import type { Sqlite } from '@stockbook/device/store/sqlite';
 import type { TileSettings } from '@stockbook/domain/map/base';
+import type { Monitor } from '@stockbook/monitoring/monitor';
 import { createContext } from 'react';
 import { useProvided } from './provided';
 import type { Watched } from './signal';
@@ -16,6 +17,7 @@ export interface Services extends Omit<DeviceParts, 'sqlite' | 'mediaFiles'> {
   openMediaFiles: (accountId: string) => DeviceParts['mediaFiles'];
   network: Watched<Connection>;
   tiles?: TileSettings;
+  monitor?: Monitor;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

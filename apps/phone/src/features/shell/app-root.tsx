@@ -10,6 +10,7 @@ import { ErrorState } from '@/ui/states';
 import { useColours } from '@/ui/theme';
 import { SessionProvider } from '../account/session-context';
 import { AppStack } from './app-stack';
+import { ReportViews } from './report-views';
 
 export function AppRoot(): ReactElement | null {
   const services = useServices();
@@ -25,6 +26,7 @@ export function AppRoot(): ReactElement | null {
   if (!session || !fontsSettled) return null;
   return (
     <KeyboardProvider>
+      <ReportViews />
       <SessionProvider session={session}>
         <AppStack />
       </SessionProvider>
@@ -33,7 +35,9 @@ export function AppRoot(): ReactElement | null {
 }
 
 /** What shows when a screen throws. */
-export function AppFault({ retry }: ErrorBoundaryProps): ReactElement {
+export function AppFault({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { monitor } = useServices();
+  useEffect(() => monitor?.reportError(error), [monitor, error]);
   useEffect(() => hideSplash(), []);
   return (
     <View style={{ flex: 1, backgroundColor: useColours().ground }}>

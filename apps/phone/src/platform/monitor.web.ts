@@ -1,0 +1,1 @@
+export { startBrowserMonitor as startMonitor } from '@stockbook/monitoring/browser';
