@@ -1,11 +1,20 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
-/** Adds to app.json what comes from the build's environment. */
-export default function appConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+/** expo-notifications asks for push as well, and alarms are all set on the phone. */
+function withoutPush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (changed) => {
+    delete changed.modResults['aps-environment'];
+    return changed;
+  });
+}
+
+/** Adds to app.json what comes from the build's environment, and what JSON cannot say. */
+export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
-  return {
-    ...config,
+  return withoutPush({
+    ...(config as ExpoConfig),
     plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
     extra: { ...config.extra, hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
-  };
+  });
 }
