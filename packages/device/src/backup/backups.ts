@@ -41,6 +41,7 @@ export class Backups {
   private newlyOpened = false;
   private looksSinceChange = 0;
   private lastEntry = 0;
+  private timesAsked = 0;
   /** Farms with rows that are waiting their turn. Photos give way to them. */
   private withRowsWaiting = new Set<string>();
 
@@ -94,6 +95,7 @@ export class Backups {
 
   /** Every farm. Offline it gives no runs, and the request stands until it gets through. */
   async backUpNow(): Promise<BackupRun[]> {
+    this.timesAsked++;
     await this.setSchedule({ requested: true });
     this.looksSinceChange = 0;
     return this.backUpWhatIsDue();
@@ -125,6 +127,7 @@ export class Backups {
   private async runRound(): Promise<BackupRun[]> {
     clearTimeout(this.timer);
     this.timer = undefined;
+    const { timesAsked } = this;
     const waiting = await this.readStored();
     const { schedule, histories } = this.state;
     const now = {
@@ -146,7 +149,9 @@ export class Backups {
     }
     if (runs.length > 0 && !photos.gaveWay && !runs.some(wasCutShort)) {
       this.newlyOpened = false;
-      if (schedule.requested) await this.setSchedule({ requested: false });
+      // A request made during this round may be for changes that the round has missed.
+      const answered = schedule.requested && timesAsked === this.timesAsked;
+      if (answered) await this.setSchedule({ requested: false });
     }
     return runs;
   }

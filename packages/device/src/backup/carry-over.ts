@@ -11,7 +11,7 @@ const ROWS_AT_ONCE = 1000;
 
 /**
  * Drops the outbox entries up to `lastEntry`. It spares refused rows, the rows of waiting photos,
- * changes made since, and whatever unsent rows any of those refer to.
+ * changes made since, whatever unsent rows any of those refer to, and the history of them all.
  */
 export async function discardUnsent(farm: FarmCopy, lastEntry: number): Promise<void> {
   const withMedia = (await readWaitingMedia(farm)).map(({ rowId }) => rowId);
@@ -27,7 +27,10 @@ export async function discardUnsent(farm: FarmCopy, lastEntry: number): Promise<
          AND parent.table_name IN ('stockTypes', 'locations', 'contacts', 'transactions')
        WHERE field.key GLOB '*Id'
      )
-     DELETE FROM outbox WHERE copy = ?1 AND entry NOT IN (SELECT entry FROM spared)`,
+     DELETE FROM outbox AS queued
+     WHERE copy = ?1 AND entry NOT IN (SELECT entry FROM spared) AND NOT (
+       table_name = 'revisions' AND ${QUEUED_BODY} ->> '$.rowId' IN (SELECT row_id FROM spared)
+     )`,
     [farm.copy, lastEntry, JSON.stringify(withMedia)],
   );
 }
