@@ -32,17 +32,12 @@ function checkNothingDoubled({ saved }, rows) {
 function checkNothingLost({ saved, released, forfeited }, rows) {
   const standing = namesOf([...currentVersions(rows), ...keptAs('conflict', rows)]);
   const inHistory = namesOf(keptAs('replaced', rows));
-  const editsOf = groupBy([...saved.values()], ({ madeFrom }) => madeFrom?.name);
-
-  function isAccountedFor({ name }) {
-    if (standing.has(name)) return true;
-    const edits = editsOf.get(name) ?? [];
-    if (inHistory.has(name)) return edits.length > 0;
-    // A phone may be lost between sending an edit and sending the history behind it.
-    return released.has(name) && edits.some(isAccountedFor);
-  }
-  for (const version of saved.values()) {
-    assert(isAccountedFor(version) || forfeited.has(version.name), `Lost: ${version.name}`);
+  const replaced = namesOf([...saved.values()].flatMap(({ madeFrom }) => madeFrom ?? []));
+  for (const name of saved.keys()) {
+    if (standing.has(name) || forfeited.has(name)) continue;
+    assert(inHistory.has(name), `Lost: ${name}`);
+    // A phone that is lost may take with it the only word that this version lost a conflict.
+    assert(replaced.has(name) || released.has(name), `Replaced unseen: ${name}`);
   }
 }
 

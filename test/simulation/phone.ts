@@ -8,8 +8,6 @@ import { faultySqlite } from '../support/faulty-sqlite';
 
 /** A phone's storage and clock, which outlast the app that runs on them. */
 export class Phone {
-  disk = openNodeSqlite();
-  mediaFiles = memoryMediaFiles();
   clockErrorMs = 0;
   statements = 0;
   /** The app dies when it has run this many SQLite statements. */
@@ -17,8 +15,8 @@ export class Phone {
   /** The backup or restore under way. */
   task = undefined;
 
-  constructor(world, name) {
-    Object.assign(this, { world, name });
+  constructor(world, name, { image, mediaFiles = memoryMediaFiles() } = {}) {
+    Object.assign(this, { world, name, mediaFiles, disk: openNodeSqlite(image) });
     this.randomBytes = seededRandom(world.random.between(0, 2 ** 30)).bytes;
     this.client = world.account.clientWith(world.network.fetchFor(this));
   }

@@ -7,6 +7,7 @@ import { hasCode } from '@stockbook/protocol/api-error';
 import { viewStock } from '@stockbook/protocol/view';
 import { writeServerFields } from '@stockbook/server/farms/server-fields';
 import { dumpFarm } from '../support/backed-up-farm';
+import { diskImage } from '../support/disk-image';
 import { Phone } from './phone';
 import { USER_CHANGES } from './user-changes';
 import { namesIn } from './witness';
@@ -110,7 +111,8 @@ function startTask(world, phone) {
   const { random } = world;
   if (phone.task) return;
   if (!phone.hasFarm || phone.confirmation) startRestore(world, phone, phone.confirmation);
-  else if (random.chance(world.destroysData ? 0.75 : 0.9)) startBackup(world, phone, random.chance(0.7));
+  else if (random.chance(world.destroysData ? 0.75 : 0.9))
+    startBackup(world, phone, random.chance(0.7));
   else if (world.destroysData) askToRestore(world, phone);
   else startRestore(world, phone);
 }
@@ -135,14 +137,22 @@ export async function dumpServer(world) {
   world.dumps.push(await dumpFarm(world.server, world.farmId));
 }
 
+/** As iCloud or Google does. The phone that is set up from it may run beside this one. */
+async function takeSystemBackup(world, { name, disk, mediaFiles }) {
+  if (!world.destroysData) return;
+  world.systemBackup = { image: await diskImage(disk), mediaFiles };
+  world.note('system backup', name);
+}
+
 async function losePhone(world, phone) {
   const { phones } = world;
   if (!world.destroysData || !phones.some((other) => other !== phone && other.hasFarm)) return;
   world.witness.release(namesIn(await world.look(phone)));
   await phone.killApp();
   await phone.disk.close();
-  phones[phones.indexOf(phone)] = await new Phone(world, `${phone.name}′`).startApp();
-  world.note('phone lost', phone.name);
+  const copied = world.random.chance(0.7) ? world.systemBackup : undefined;
+  phones[phones.indexOf(phone)] = await new Phone(world, `${phone.name}′`, copied).startApp();
+  world.note(copied ? 'phone lost, and set up from a system backup' : 'phone lost', phone.name);
   await world.noteSurvivors();
 }
 
@@ -179,7 +189,8 @@ const STEPS = [
   ['death', 6, doomApp],
   ['dump', 4, dumpServer],
   ['put back', 3, putServerBack],
-  ['lose phone', 1, losePhone],
+  ['system backup', 3, takeSystemBackup],
+  ['lose phone', 2, losePhone],
   ['Xero', 2, reportFromXero],
   ['website', 1, viewWebsite],
 ];

@@ -8,7 +8,6 @@ import type { MediaFiles } from './media/media-files';
 import { type FarmCopy, liveCopies, liveCopy } from './store/farm-copy';
 import { readFarmSummary } from './store/farm-summary';
 import { readSetup, readTable } from './store/rows';
-import { setting } from './store/settings';
 import type { Sqlite } from './store/sqlite';
 import { Store } from './store/store';
 import { type FarmUpdate, HELD_TABLES, type HeldList, WorkingSet } from './store/working-set';
@@ -27,7 +26,7 @@ export interface Device {
   store: Store;
   workingSet: WorkingSet;
   mediaFiles: MediaFiles;
-  /** Names this device in the stamps of the rows that it writes. */
+  /** Names this run of the app in the stamps of the rows that it writes. */
   writerId: string;
   format: Format;
   now: () => number;
@@ -35,12 +34,12 @@ export interface Device {
   newId: () => string;
 }
 
-const storedWriterId = setting<string>('writerId');
-
-export async function storeNewWriterId(sql: Sqlite, newId: () => string): Promise<string> {
-  const writerId = newId().slice(-12);
-  await storedWriterId.write(sql, writerId);
-  return writerId;
+/**
+ * A writer's edit claims to have seen all of that writer's earlier versions. So the name is never
+ * stored: a system backup may put the database back, or copy it to a second phone.
+ */
+export function newWriterId(newId: () => string): string {
+  return newId().slice(-12);
 }
 
 export async function openDevice({
@@ -55,9 +54,7 @@ export async function openDevice({
   let seq = randomBytes(3).reduce((start, byte) => start * 256 + byte, 0);
   const newId = (): string => uuidV7({ msecs: now(), seq: seq++, random: randomBytes(16) });
 
-  const writerId =
-    (await store.read((sql) => storedWriterId.read(sql))) ??
-    (await store.write((sql) => storeNewWriterId(sql, newId)));
+  const writerId = newWriterId(newId);
   await rebuildOutdatedLedgers(store);
 
   const workingSet = new WorkingSet();

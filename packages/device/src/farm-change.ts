@@ -2,6 +2,7 @@ import { type Fields, nextStamp, type Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
+import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
 import { LedgerUpkeep, type RowChange } from './ledger/upkeep';
 import { forgetMonthContents } from './records/month-contents';
@@ -12,6 +13,11 @@ import { type FarmUpdate, HELD_TABLES, type HeldList } from './store/working-set
 
 /** Fields to set. An undefined one is cleared, and one that is left out is kept. */
 export type Patch<Table extends TableName> = Partial<Fields<RowOf<Table>> & Pick<Row, 'deletedAt'>>;
+
+interface Edit<Edited extends Row> extends RowChange<Edited> {
+  /** The version that the user's form was filled from. */
+  opened?: Row;
+}
 
 export function withoutUndefined<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value)) as Value;
@@ -70,10 +76,11 @@ export class FarmChange implements FarmCopy {
     table: Table,
     id: string,
     patch: Patch<Table>,
+    opened?: Row,
   ): Promise<RowOf<Table>> {
     const before = await requireRow(this, table, id);
     const after = this.version(table, before, patch);
-    await this.write(table, [{ before, after }]);
+    await this.write(table, [{ before, after, opened }]);
     return after;
   }
 
@@ -84,21 +91,29 @@ export class FarmChange implements FarmCopy {
   /** Writes versions made here, and keeps each one that they replace in the row's history. */
   async write<Table extends TableName>(
     table: Table,
-    changes: readonly RowChange<RowOf<Table>>[],
+    changes: readonly Edit<RowOf<Table>>[],
   ): Promise<void> {
     if (changes.length === 0) return;
+    const revisions = changes.flatMap((edit) => {
+      const { before } = edit;
+      if (!before || table === 'revisions') return [];
+      const outcome = this.overwritesUnseen(edit) ? 'conflict' : 'replaced';
+      const fields = { rowTable: table, rowId: before.id, version: before, outcome } as const;
+      return { after: this.version('revisions', undefined, fields) };
+    });
+    await this.write('revisions', revisions);
     await this.accept(table, changes);
     await queueForBackup(
       this,
       table,
       changes.map(({ after }) => after.id),
     );
-    const revisions = changes.flatMap(({ before }) => {
-      if (!before || table === 'revisions') return [];
-      const fields = { rowTable: table, rowId: before.id, version: before } as const;
-      return { after: this.version('revisions', undefined, { ...fields, outcome: 'replaced' }) };
-    });
-    await this.write('revisions', revisions);
+  }
+
+  /** Another device's version may arrive while a form is open. */
+  private overwritesUnseen({ opened, before, after }: Edit<Row>): boolean {
+    if (!opened || !before || before.updatedBy === this.device.writerId) return false;
+    return !saysTheSame(before, opened) && !saysTheSame(before, after);
   }
 
   /** Stores versions as they are, with no outbox entry: for those that the server already has. */

@@ -1,14 +1,16 @@
-import { createHash } from 'node:crypto';
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
 import type { Row } from '@stockbook/domain/model/row';
 import type { TableName } from '@stockbook/domain/model/tables';
-import { resolve, saysTheSame } from '@stockbook/protocol/sync/conflict';
+import { isSameVersion, resolve, saysTheSame } from '@stockbook/protocol/sync/conflict';
 import type { ServerFields } from '../farms/server-fields';
+import { type PastVersion, revisionOf } from './keep-versions';
 
 export interface Merged {
   changes: { before?: Row; after: Row }[];
   conflicts: Revision[];
+  /** Versions, stored or sent, that gave way to one which had already accounted for them. */
+  outdated: PastVersion[];
 }
 
 const SERVER_OWNED: ReadonlySet<string> = new Set(SERVER_OWNED_FIELDS);
@@ -22,18 +24,9 @@ function withServerFields(sent: Row & ServerFields, stored?: Row & ServerFields)
   ]) as Row;
 }
 
-/** Its id and stamp follow from the loser, so losing again, on a server put back, adds nothing. */
-function conflictOf(table: TableName, loser: Row, winner: Row): Revision {
-  const name = [table, loser.id, loser.updatedAt, loser.updatedBy].join('/');
-  const hash = createHash('sha256').update(name).digest('hex');
+function conflictOf(rowTable: TableName, loser: Row, winner: Row): Revision {
   return {
-    id: hash.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5'),
-    updatedAt: loser.updatedAt,
-    updatedBy: 'server',
-    rowTable: table,
-    rowId: loser.id,
-    version: loser,
-    outcome: 'conflict',
+    ...revisionOf({ rowTable, version: loser, outcome: 'conflict' }),
     ...(saysTheSame(loser, winner) && { settledAt: loser.updatedAt }),
   };
 }
@@ -43,17 +36,21 @@ export function mergeRows(table: TableName, stored: readonly Row[], sent: readon
   const storedById = new Map(stored.map((row) => [row.id, row]));
   const changed = new Map<string, Row>();
   const conflicts: Revision[] = [];
+  const outdated: PastVersion[] = [];
   for (const row of sent) {
     const held = changed.get(row.id) ?? storedById.get(row.id);
     const incoming = table === 'transactions' ? withServerFields(row, held) : row;
     const { current, loser } = resolve(held, incoming);
     if (current !== held) changed.set(row.id, current);
     // Versions of a revision differ only in when it was settled.
-    if (loser && table !== 'revisions') conflicts.push(conflictOf(table, loser, current));
+    if (!held || table === 'revisions' || isSameVersion(held, incoming)) continue;
+    const version = isSameVersion(current, held) ? incoming : held;
+    if (loser) conflicts.push(conflictOf(table, loser, current));
+    else outdated.push({ rowTable: table, version, outcome: 'replaced' });
   }
   const changes = [...changed.values()].map((after) => ({
     before: storedById.get(after.id),
     after,
   }));
-  return { changes, conflicts };
+  return { changes, conflicts, outdated };
 }

@@ -12,6 +12,7 @@ import type { FeatureParts } from '../feature';
 import { type CheckedRows, checkRows, rowProblem } from './check-rows';
 import { latestCursor, requireCursors } from './cursors';
 import { enrolDevice, isEnrolled, passFor } from './devices';
+import { missingHistory, type PastVersion } from './keep-versions';
 import { firstChangedDay } from './ledger-change';
 import { type Merged, mergeRows } from './merge-rows';
 
@@ -43,11 +44,15 @@ async function mergeBatch(
   const { db, farmId } = write;
   const written = new Map<TableName, Merged['changes']>();
   const conflicts: Row[] = [];
+  const outdated: PastVersion[] = [];
   let asSent = true;
   // Revisions come last, by when every other table's conflicts are known.
   for (const table of TABLE_NAMES) {
     const sent = accepted.get(table) ?? [];
-    const rows = table === 'revisions' ? [...sent, ...conflicts] : sent;
+    const rows =
+      table === 'revisions'
+        ? [...sent, ...conflicts, ...(await missingHistory(write, outdated, sent))]
+        : sent;
     if (rows.length === 0) continue;
     const ids = rows.map(({ id }) => id);
     const stored = (await mayHoldAny(db, farmId, table, ids))
@@ -55,6 +60,7 @@ async function mergeBatch(
       : [];
     const merged = mergeRows(table, stored, rows);
     conflicts.push(...merged.conflicts);
+    outdated.push(...merged.outdated);
     if (merged.changes.length === 0) continue;
 
     const changed = merged.changes.map(({ after }) => after);

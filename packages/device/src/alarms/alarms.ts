@@ -15,12 +15,13 @@ export function saveAlarm(
   farmId: string,
   input: AlarmInput,
   id: string = device.newId(),
+  opened?: Alarm,
 ): Promise<Alarm> {
   const fields = { ...input, title: input.title.trim() };
   return changeFarm(device, farmId, async (change) => {
     const before = await readRow(change, 'alarms', id);
     if (!before) return change.add('alarms', fields, id);
-    return change.edit('alarms', id, { ...fields, ...progressAfterEdit(before, input) });
+    return change.edit('alarms', id, { ...fields, ...progressAfterEdit(before, input) }, opened);
   });
 }
 

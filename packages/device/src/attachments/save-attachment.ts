@@ -88,10 +88,11 @@ export function editAttachmentText(
   farmId: string,
   id: string,
   text: string,
+  opened?: Attachment,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
     const { kind } = await requireRow(change, 'attachments', id);
-    return change.edit('attachments', id, { text: wordsOf(kind, text) });
+    return change.edit('attachments', id, { text: wordsOf(kind, text) }, opened);
   });
 }
 

@@ -74,12 +74,13 @@ export function editTreatment(
   id: string,
   { alarm, ...input }: HealthInput,
   treated?: Parent | Place,
+  opened?: Attachment,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireRow(change, 'attachments', id);
     const health = await healthFrom(change, input, before.health);
     const { parentType, parentId } = await parentOf(change, treated ?? before, health.date);
-    const saved = await change.edit('attachments', id, { health, parentType, parentId });
+    const saved = await change.edit('attachments', id, { health, parentType, parentId }, opened);
     await keepClearanceAlarm(change, saved, alarm);
     return saved;
   });

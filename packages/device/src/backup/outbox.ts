@@ -103,9 +103,13 @@ export async function acknowledge(
   ]);
 }
 
-/** History goes before the records, so that a version which beat another never arrives without it. */
+/** History goes first, as it does after an edit, so that the server has it by when a row arrives. */
 export async function queueEverything({ sql, copy }: FarmCopy): Promise<void> {
   const queue = 'REPLACE INTO outbox (copy, table_name, row_id)';
-  await sql.run(`${queue} SELECT copy, table_name, id FROM farm_rows WHERE copy = ?`, [copy]);
+  await sql.run(
+    `${queue} SELECT copy, table_name, id FROM farm_rows
+     WHERE copy = ? ORDER BY table_name <> 'revisions'`,
+    [copy],
+  );
   await sql.run(`${queue} SELECT copy, 'transactions', id FROM records WHERE copy = ?`, [copy]);
 }

@@ -1,6 +1,6 @@
 import type { Client } from '@stockbook/protocol/client';
 import { countRefused } from '../attention/refused-rows';
-import { type Device, readFarm, readFarmUpdate, storeNewWriterId } from '../device';
+import { type Device, newWriterId, readFarm, readFarmUpdate } from '../device';
 import { rebuildLedger } from '../ledger/rebuild';
 import { compareMedia } from '../media/media-state';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
@@ -72,14 +72,12 @@ async function swapIn(
       });
       await storedSyncState(farmId).write(sql, state);
       await updateBackupHistory(restored, { syncedAt: device.now(), deletedOnServer: false });
+      return readFarmUpdate(restored, device.workingSet.isOpen(farmId) ? undefined : []);
+    },
+    (update) => {
       // This device may have written versions that it no longer holds. Under its old name, its
       // next edit would claim to have seen them.
-      const writerId = await storeNewWriterId(sql, device.newId);
-      const lists = device.workingSet.isOpen(farmId) ? undefined : [];
-      return { writerId, update: await readFarmUpdate(restored, lists) };
-    },
-    ({ writerId, update }) => {
-      device.writerId = writerId;
+      device.writerId = newWriterId(device.newId);
       device.workingSet.show(update);
     },
   );

@@ -19,6 +19,8 @@ export interface SaveOptions {
   countOrder?: CountOrder;
   /** The user has read the `WithholdingStop` and confirmed that the record stands. */
   withholdingConfirmed?: boolean;
+  /** The version that an edit's form was filled from. */
+  opened?: StockRecord;
 }
 
 export async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
@@ -45,7 +47,7 @@ export async function writeRecord(
   change: FarmChange,
   before: StockRecord | undefined,
   input: RecordInput,
-  { id, countOrder, withholdingConfirmed }: SaveOptions & { id?: string } = {},
+  { id, countOrder, withholdingConfirmed, opened }: SaveOptions & { id?: string } = {},
 ): Promise<StockRecord> {
   const dayOrder = await dayOrderFor(change, input, before, countOrder);
   const after = change.version('transactions', before, { ...input, dayOrder }, id);
@@ -54,7 +56,7 @@ export async function writeRecord(
   refuseAny([...entryProblems(after, await change.setup(), latestDay), ...shapeProblems(after)]);
   await checkStock(change, { before, after });
   if (!withholdingConfirmed) await checkWithholding(change, { before, after });
-  await change.write('transactions', [{ before, after }]);
+  await change.write('transactions', [{ before, after, opened }]);
   return after;
 }
 

@@ -35,13 +35,12 @@ export function editFarm(
   device: Device,
   farmId: string,
   patch: Partial<Fields<Farm>>,
+  opened?: Farm,
 ): Promise<Farm> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireRow(change, 'farms', farmId);
-    const after = await change.edit('farms', farmId, {
-      ...patch,
-      name: (patch.name ?? before.name).trim(),
-    });
+    const name = (patch.name ?? before.name).trim();
+    const after = await change.edit('farms', farmId, { ...patch, name }, opened);
     for (const [field, usedBy, message] of FIXED_ONCE_USED) {
       const changed = after[field] !== before[field];
       if (changed && (await hasRecordWith(change, usedBy))) refuse(field, message);

@@ -36,6 +36,7 @@ async function writeNamed<Table extends NamedTable>(
   table: Table,
   before: RowOf<Table> | undefined,
   patch: Patch<Table>,
+  opened?: RowOf<Table>,
 ): Promise<RowOf<Table>> {
   const after = change.version(table, before, patch);
   after.name = after.name.trim();
@@ -50,7 +51,7 @@ async function writeNamed<Table extends NamedTable>(
   if (table === 'stockTypes') {
     await checkStockType(change, after as StockType, before as StockType | undefined);
   }
-  await change.write(table, [{ before, after }]);
+  await change.write(table, [{ before, after, opened }]);
   return after;
 }
 
@@ -71,9 +72,10 @@ export function editNamed<Table extends NamedTable>(
   table: Table,
   id: string,
   patch: Patch<Table>,
+  opened?: RowOf<Table>,
 ): Promise<RowOf<Table>> {
   return changeFarm(device, farmId, async (change) =>
-    writeNamed(change, table, await requireRow(change, table, id), patch),
+    writeNamed(change, table, await requireRow(change, table, id), patch, opened),
   );
 }
 

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { id, moment } from './fields';
 
-const MOST_WRITERS = 200;
+const MOST_WRITERS = 32;
 
 const writerId = type(/^[0-9a-z]{1,16}$/);
 
@@ -27,6 +27,21 @@ export type Fields<Stored extends Row> = Omit<Stored, keyof Row>;
 export type Stamp = Pick<Row, 'updatedAt' | 'updatedBy' | 'seen'>;
 
 /**
+ * The marks with one for `version`. Past the limit the oldest others go, which can at worst show
+ * a very old version as a conflict.
+ */
+export function seenWith(seen: Stamp['seen'], { updatedBy, updatedAt }: Stamp): Stamp['seen'] {
+  const others = Object.entries(seen ?? {})
+    .filter(([writer]) => writer !== updatedBy)
+    .sort(([a, aAt], [b, bAt]) => bAt - aAt || (a < b ? -1 : 1))
+    .slice(0, MOST_WRITERS - 1);
+  return {
+    ...Object.fromEntries(others),
+    [updatedBy]: Math.max(updatedAt, seen?.[updatedBy] ?? 0),
+  };
+}
+
+/**
  * Stamps a version later than the one it changes, and than this writer's own last version of the
  * row, so that a wrong clock cannot bury it.
  */
@@ -35,6 +50,6 @@ export function nextStamp(previous: Stamp | undefined, writer: string, nowMs: nu
   return {
     updatedAt: Math.max(nowMs, previous.updatedAt + 1, (previous.seen?.[writer] ?? 0) + 1),
     updatedBy: writer,
-    seen: { ...previous.seen, [previous.updatedBy]: previous.updatedAt },
+    seen: seenWith(previous.seen, previous),
   };
 }

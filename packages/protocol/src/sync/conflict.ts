@@ -1,5 +1,5 @@
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
-import type { Row, Stamp } from '@stockbook/domain/model/row';
+import { type Row, seenWith, type Stamp } from '@stockbook/domain/model/row';
 import equal from 'fast-deep-equal';
 
 type Version = Row & { reconciledAt?: number };
@@ -34,13 +34,10 @@ function beats(incoming: Version, stored: Version): boolean {
 
 /** The winner remembers all that it displaced, so that a repeated batch cannot reopen the matter. */
 function absorb<Of extends Version>(winner: Of, other: Of): Of {
-  const marks = Object.entries(other.seen ?? {});
-  if (!isSameVersion(winner, other)) marks.push([other.updatedBy, other.updatedAt]);
-  return marks.reduce(
-    (row, [writer, updatedAt]) =>
-      covers(row, writer, updatedAt) ? row : { ...row, seen: { ...row.seen, [writer]: updatedAt } },
-    winner,
-  );
+  const unseen = Object.entries(other.seen ?? {}).filter((mark) => !covers(winner, ...mark));
+  if (unseen.length === 0 && accountsFor(winner, other)) return winner;
+  const seen = seenWith({ ...winner.seen, ...Object.fromEntries(unseen) }, other);
+  return equal(seen, winner.seen) ? winner : { ...winner, seen };
 }
 
 /** Decides, for the whole row, between the server's version and one that a device sends. */

@@ -64,13 +64,15 @@ function AlarmForm({ start, alarm }: { start: Values; alarm?: Alarm }): ReactEle
   const device = useDevice();
   const { farmId } = useFarm();
   const [id] = useState(() => alarm?.id ?? device.newId());
+  const [opened] = useState(alarm);
   const form = useForm({ defaultValues: start });
   const { control } = form;
   const link = useField<string, Values>({ control, name: 'linkedId' });
   useLeaveGuard(control);
 
   const save = useSubmit(form, async (values) => {
-    await saveAlarm(device, farmId, { ...values, linkedId: values.linkedId || undefined }, id);
+    const linkedId = values.linkedId || undefined;
+    await saveAlarm(device, farmId, { ...values, linkedId }, id, opened);
     toast('Alarm saved');
     goBack();
     askPermissionOnce(device).catch(toastError);

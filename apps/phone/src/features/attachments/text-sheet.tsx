@@ -1,6 +1,6 @@
 import { editAttachmentText } from '@stockbook/device/attachments/save-attachment';
 import type { Attachment } from '@stockbook/domain/model/attachment';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -64,12 +64,13 @@ export function EditTextSheet({ attachment, label, onClose }: EditTextSheetProps
   const device = useDevice();
   const { farmId } = useFarm();
   const remove = useDeleteAttachment();
+  const [opened] = useState(attachment);
   return (
     <TextSheet
       title={`Edit ${attachment.kind}`}
       label={label}
       text={attachment.text}
-      onSave={(text) => editAttachmentText(device, farmId, attachment.id, text)}
+      onSave={(text) => editAttachmentText(device, farmId, attachment.id, text, opened)}
       onDelete={label === 'Caption' ? undefined : () => remove(attachment).then(onClose)}
       onClose={onClose}
     />

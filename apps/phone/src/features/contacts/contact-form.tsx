@@ -1,7 +1,7 @@
 import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { CONTACT_ROLES } from '@stockbook/domain/model/contact';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -20,6 +20,7 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
   const { farmId, setup } = useFarm();
   const contact = setup.contact(id);
   const { name = '', role = 'other', phone = '', notes = '' } = contact ?? {};
+  const [opened] = useState(contact);
   const form = useForm({ defaultValues: { name, role, phone, notes } });
   const { control } = form;
   useLeaveGuard(control);
@@ -30,7 +31,7 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
       phone: values.phone.trim() || undefined,
       notes: values.notes.trim() || undefined,
     };
-    if (contact) await editNamed(device, farmId, 'contacts', contact.id, fields);
+    if (contact) await editNamed(device, farmId, 'contacts', contact.id, fields, opened);
     else await addNamed(device, farmId, 'contacts', fields);
     toast('Contact saved');
     goBack();

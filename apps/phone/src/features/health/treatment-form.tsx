@@ -45,6 +45,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
   const [id] = useState(device.newId);
   const { date = today, batch = '' } = edited?.health ?? {};
   const alarm = useHeld('alarms').some((each) => each.id === edited?.id && !each.deletedAt);
+  const [opened] = useState(edited);
   const form = useForm<TreatmentValues>({
     defaultValues: { ...mob, ...productValues(edited?.health), date, batch, alarm },
   });
@@ -56,7 +57,7 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
     const treated = sameMob && parent ? parent : treatedOf(values);
     const health = healthOf(values, device.format);
     return edited
-      ? editTreatment(device, farmId, edited.id, health, treated)
+      ? editTreatment(device, farmId, edited.id, health, treated, opened)
       : addTreatment(device, farmId, treated, health, id);
   };
   const save = useSubmit(

@@ -1,7 +1,7 @@
 import { editFarm } from '@stockbook/device/setup/farms';
 import { areaUnitOf } from '@stockbook/domain/map/area';
 import { USUAL_YEAR_START_MONTH } from '@stockbook/domain/reports/ranges';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -38,6 +38,7 @@ export function FarmSettingsScreen(): ReactElement {
   const { farm } = useFarm().setup;
   const currencies = useMemo(() => currencyOptions(farm.currency), [farm.currency]);
   const months = useMemo(() => monthOptions(device.format.locale), [device]);
+  const [opened] = useState(farm);
   const form = useForm({
     defaultValues: {
       name: farm.name,
@@ -51,7 +52,8 @@ export function FarmSettingsScreen(): ReactElement {
   useLeaveGuard(control);
 
   const save = useSubmit(form, async (values) => {
-    await editFarm(device, farm.id, { ...values, yearStartMonth: Number(values.yearStartMonth) });
+    const yearStartMonth = Number(values.yearStartMonth);
+    await editFarm(device, farm.id, { ...values, yearStartMonth }, opened);
     toast('Farm saved');
     goBack();
   });

@@ -5,7 +5,7 @@ import { E4, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { asTyped, readTyped } from '@stockbook/domain/values/typed-number';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Attachments } from '@/features/attachments/attachments';
 import { useDevice } from '@/services/device';
@@ -31,6 +31,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
     name: location?.name ?? '',
     areaSquareMetres: stored ? areaText(stored) : '',
   };
+  const [opened] = useState(location);
   const form = useForm({ defaultValues: initial });
   const {
     control,
@@ -52,7 +53,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
   const write = async (values: typeof initial): Promise<void> => {
     const fields = { name: values.name, areaSquareMetres: readArea(values.areaSquareMetres) };
     const saved = await (location
-      ? editNamed(device, farmId, 'locations', location.id, fields)
+      ? editNamed(device, farmId, 'locations', location.id, fields, opened)
       : addNamed(device, farmId, 'locations', fields));
     toast(`${saved.name} saved`);
   };

@@ -1,7 +1,7 @@
 import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Attachments } from '@/features/attachments/attachments';
 import { useDevice } from '@/services/device';
@@ -29,6 +29,7 @@ const COMMON_UNITS = ['bales', 'L', 'gal', 'kg', 't'].map((unit) => ({ value: un
 function StockTypeForm({ stockType }: { stockType: StockType | undefined }): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
+  const [opened] = useState(stockType);
   const form = useForm({
     defaultValues: {
       name: stockType?.name ?? '',
@@ -46,7 +47,7 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
       unit: values.category === 'other' ? values.unit.trim() : undefined,
     };
     const saved = await (stockType
-      ? editNamed(device, farmId, 'stockTypes', stockType.id, fields)
+      ? editNamed(device, farmId, 'stockTypes', stockType.id, fields, opened)
       : addNamed(device, farmId, 'stockTypes', fields));
     toast(`${saved.name} saved`);
     goBack();

@@ -2,6 +2,7 @@ import type { SaveOptions } from '@stockbook/device/records/save-record';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuseAny } from '@stockbook/domain/values/refusal';
+import { useState } from 'react';
 import { useDevice } from '@/services/device';
 import { useSubmit } from '@/ui/form';
 import { askCountOrder, confirmWithheld } from './questions';
@@ -23,13 +24,15 @@ export function useSave(
   { write, onSaved, keepsPlace }: Saving,
 ): () => Promise<void> {
   const device = useDevice();
+  const [opened] = useState(form.edited);
   const save = async (values: RecordValues): Promise<void> => {
     const { input, problems } = readValues(values, form);
     refuseAny(problems);
     const settled = keepsPlace && input.date === form.edited?.date;
-    const options = settled ? {} : await askCountOrder(device, form.setup.farm.id, [input]);
-    if (!options) return;
+    const order = settled ? {} : await askCountOrder(device, form.setup.farm.id, [input]);
+    if (!order) return;
 
+    const options = { ...order, opened };
     const saved = await write(input, options).catch(async (error: unknown) => {
       if (!(error instanceof WithholdingStop)) throw error;
       const withholdingConfirmed = await confirmWithheld(error, input);
