@@ -29,14 +29,12 @@ export const lostSignal = (strikes) => ({
 export function cutConnection(strikes) {
   const { query } = pg.Client.prototype;
   onTestFinished(() => void (pg.Client.prototype.query = query));
-  pg.Client.prototype.query = async function (statement, ...rest) {
-    const cut = () => {
-      this.connection.stream.destroy();
-      return query.call(this, 'SELECT 1');
-    };
-    if (strikes()) return cut();
-    const result = await query.call(this, statement, ...rest);
-    return statement === 'commit' && strikes() ? cut() : result;
+  pg.Client.prototype.query = function (statement, ...rest) {
+    const socket = this.connection.stream;
+    if (strikes()) socket.destroy();
+    const result = query.call(this, statement, ...rest);
+    if (statement !== 'commit' || !strikes()) return result;
+    return result.then(() => socket.destroy() && query.call(this, 'SELECT 1'));
   };
   return {};
 }
