@@ -1,4 +1,10 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+import { colourSheet } from './colour-sheet';
 
-export default defineConfig({ plugins: [react()] });
+export default defineConfig({
+  plugins: [react(), colourSheet(), compression({ include: /\.(js|css)$/ })],
+  // The content security policy refuses a font that is inlined.
+  build: { assetsInlineLimit: 0, emptyOutDir: true },
+});

@@ -1,0 +1,126 @@
+import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import { BELOW_ZERO } from '@stockbook/domain/ledger/stock-words';
+import { describeWithheld } from '@stockbook/domain/map/place-words';
+import { presetRange } from '@stockbook/domain/reports/ranges';
+import type { ReportView } from '@stockbook/domain/reports/view/report-view';
+import type { Checked } from '@stockbook/protocol/route';
+import { viewDashboard, viewReport } from '@stockbook/protocol/view';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useRead } from '../api/client';
+import { format, today } from '../api/locale';
+import { BackupBadge } from '../farms/backup-badge';
+import { useSetup } from '../farms/farm-context';
+import { headlinesOf } from '../reports/report-body';
+import { ReportChart } from '../reports/report-chart';
+import { farmPath, recordsPath } from '../shell/paths';
+import { Headlines, Page } from '../ui/page';
+import { Badge, Banner, Empty, Failure, Loaded } from '../ui/states';
+import { Alarms, LatestRecords } from './side-lists';
+import { StockByType } from './stock-by-type';
+
+type Dashboard = Checked<typeof viewDashboard, 'reply'> &
+  Record<'trading' | 'history', UseQueryResult<ReportView>>;
+
+function LeadingFigures({ stock, unreconciled, trading }: Dashboard): ReactElement {
+  const { farm } = useSetup();
+  const traded = trading.data ? headlinesOf(trading.data, farm.id) : [];
+  const figures = [
+    {
+      label: 'Head on hand',
+      value: format.count(stock.head),
+      to: farmPath(farm.id, 'stock'),
+      note: `On ${format.day(stock.day)}`,
+    },
+    ...['Net sales', 'Net purchases'].map((label, at) => ({
+      label,
+      value: trading.data ? format.money(0, farm.currency) : '–',
+      ...traded[at],
+      note: 'This financial year',
+    })),
+    {
+      label: 'To reconcile',
+      value: format.counted(unreconciled, 'trade'),
+      to: unreconciled > 0 ? recordsPath(farm.id, { reconciled: false }) : undefined,
+      note: unreconciled > 0 ? <Badge status="attention">Check the dockets</Badge> : 'All checked',
+    },
+  ];
+  return <Headlines figures={figures} />;
+}
+
+function Warnings({ stock }: { stock: StockOnHand }): ReactElement[] {
+  const setup = useSetup();
+  return stock.stockTypes.flatMap(({ stockTypeId, withheld, locations }) => {
+    const short = locations.filter(({ quantityMilli }) => quantityMilli < 0);
+    const sentences = [
+      ...(withheld ? [describeWithheld(withheld, format)] : []),
+      ...short.map(({ locationId }) => `${BELOW_ZERO} (${setup.locationName(locationId)}).`),
+    ];
+    if (sentences.length === 0) return [];
+    return (
+      <Banner key={stockTypeId} status="attention">
+        <strong>{setup.stockTypeName(stockTypeId)}:</strong> {sentences.join(' ')}
+      </Banner>
+    );
+  });
+}
+
+function Overview(dashboard: Dashboard): ReactElement {
+  const { stock, alarms, latestRecords, trading, history } = dashboard;
+  if (latestRecords.length === 0) {
+    return (
+      <>
+        <Empty
+          title="Nothing recorded yet"
+          advice="Record your opening stock in the Stock Book app. It shows here after the next backup."
+        />
+        {alarms.length > 0 && <Alarms alarms={alarms} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <LeadingFigures {...dashboard} />
+      {trading.error && <Failure error={trading.error} retry={trading.refetch} />}
+      <Warnings stock={stock} />
+      <div className="columns">
+        <div className="stack">
+          <StockByType stock={stock} />
+          <Loaded query={history}>
+            {({ charts }) => charts.map((chart) => <ReportChart key={chart.key} chart={chart} />)}
+          </Loaded>
+        </div>
+        <div className="stack">
+          <Alarms alarms={alarms} />
+          <LatestRecords records={latestRecords} />
+        </div>
+      </div>
+    </>
+  );
+}
+
+export function DashboardPage(): ReactElement {
+  const { farm } = useSetup();
+  const farmId = farm.id;
+  const day = today();
+  const dashboard = useRead(viewDashboard, { params: { farmId }, query: { day } });
+  const trading = useRead(viewReport, {
+    params: { farmId, report: 'trading' },
+    query: presetRange('thisYear', day, farm),
+  });
+  const history = useRead(viewReport, {
+    params: { farmId, report: 'stock' },
+    query: presetRange('twelveMonths', day, farm),
+  });
+  return (
+    <Page
+      title="Dashboard"
+      heading={farm.name}
+      actions={dashboard.data && <BackupBadge at={dashboard.data.lastBackupAt} />}
+    >
+      <Loaded query={dashboard}>
+        {(data) => <Overview {...data} trading={trading} history={history} />}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  mdiAccountOutline,
+  mdiImageOffOutline,
+  mdiNeedle,
+  mdiNoteTextOutline,
+  mdiPaperclip,
+} from '@mdi/js';
+import { clearDay } from '@stockbook/domain/ledger/entry';
+import type { Attachment } from '@stockbook/domain/model/attachment';
+import { describeSize } from '@stockbook/domain/model/media';
+import { localDay } from '@stockbook/domain/values/day';
+import { getMedia, getThumbnail } from '@stockbook/protocol/media';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { api } from '../api/client';
+import { format } from '../api/locale';
+import { useSetup } from '../farms/farm-context';
+import { Icon } from '../ui/art';
+import { Section } from '../ui/page';
+
+function Photo({ mediaId = '', name }: { mediaId?: string; name: string }): ReactElement {
+  const params = { farmId: useSetup().farm.id, mediaId };
+  const viewer = useRef<HTMLDialogElement>(null);
+  const [missing, setMissing] = useState(false);
+  if (missing)
+    return (
+      <li className="missing">
+        <Icon path={mdiImageOffOutline} />
+        Not backed up yet
+      </li>
+    );
+  const whole = api.url(getMedia, { params });
+  return (
+    <li>
+      <button onClick={() => viewer.current?.showModal()}>
+        <img src={api.url(getThumbnail, { params })} alt={name} onError={() => setMissing(true)} />
+      </button>
+      <dialog ref={viewer} aria-label={name} onClick={() => viewer.current?.close()}>
+        <img src={whole} alt={name} loading="lazy" />
+        <div className="actions">
+          <button className="button">Close</button>
+          <a className="button" href={whole} target="_blank">
+            Open at full size
+          </a>
+        </div>
+      </dialog>
+    </li>
+  );
+}
+
+function Attached({ attachment }: { attachment: Attachment }): ReactElement | null {
+  const setup = useSetup();
+  const { kind, text, health, mediaId, mediaBytes = 0, createdAt } = attachment;
+  const added = format.day(localDay(createdAt));
+  const row = (
+    icon: string,
+    title: ReactNode,
+    ...details: (string | undefined)[]
+  ): ReactElement => (
+    <li>
+      <Icon path={icon} />
+      <p className="written">
+        {title}
+        <small>{details.filter(Boolean).join(' · ')}</small>
+      </p>
+    </li>
+  );
+  if (health) {
+    const { date, product, treatment, dose, batch, withholdDays } = health;
+    return row(
+      mdiNeedle,
+      product,
+      format.day(date),
+      treatment,
+      dose,
+      batch && `Batch ${batch}`,
+      `Clear on ${format.day(clearDay(date, withholdDays))}`,
+    );
+  }
+  if (mediaId) {
+    const href = api.url(getMedia, { params: { farmId: setup.farm.id, mediaId } });
+    return row(
+      mdiPaperclip,
+      <a href={href} download={text ?? 'File'}>
+        {text ?? 'File'}
+      </a>,
+      added,
+      describeSize(mediaBytes),
+    );
+  }
+  if (kind !== 'contact') return row(mdiNoteTextOutline, text, added);
+  const contact = setup.contact(attachment.contactId);
+  return contact && !contact.deletedAt ? row(mdiAccountOutline, contact.name, contact.phone) : null;
+}
+
+export function Attachments({ attachments }: { attachments: Attachment[] }): ReactElement | null {
+  if (attachments.length === 0) return null;
+  const photos = attachments.filter(({ kind }) => kind === 'photo');
+  const others = attachments.filter(({ kind }) => kind !== 'photo');
+  return (
+    <Section title="Attachments">
+      <ul className="photos">
+        {photos.map(({ id, mediaId }, at) => (
+          <Photo key={id} mediaId={mediaId} name={`Photo ${at + 1} of ${photos.length}`} />
+        ))}
+      </ul>
+      <ul className="ruled">
+        {others.map((attachment) => (
+          <Attached key={attachment.id} attachment={attachment} />
+        ))}
+      </ul>
+    </Section>
+  );
+}

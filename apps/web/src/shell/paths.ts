@@ -1,0 +1,21 @@
+import type { RecordFilter } from '@stockbook/domain/records/filter';
+
+export type Params = Record<string, string | boolean | undefined>;
+
+export const FARMS_PATH = '/app/farms';
+export const SUBSCRIPTION_PATH = '/app/subscription';
+
+/** A part with no value is left out. */
+export function searchOf(params: Params): string {
+  const given = Object.entries(params).filter(([, value]) => value !== undefined && value !== '');
+  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]));
+  return given.length > 0 ? `?${search.toString()}` : '';
+}
+
+export function farmPath(farmId: string, page = '', params: Params = {}): string {
+  return `${FARMS_PATH}/${farmId}${page && `/${page}`}${searchOf(params)}`;
+}
+
+export function recordsPath(farmId: string, filter: RecordFilter): string {
+  return farmPath(farmId, 'records', filter);
+}

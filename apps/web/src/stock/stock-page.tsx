@@ -1,0 +1,183 @@
+import { linesByLocation, linesByType, type StockLine } from '@stockbook/domain/ledger/stock-lines';
+import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import {
+  BELOW_ZERO,
+  describeAges,
+  describeWeighing,
+  withheldLabel,
+} from '@stockbook/domain/ledger/stock-words';
+import { unitOf } from '@stockbook/domain/model/stock-type';
+import { presetRange } from '@stockbook/domain/reports/ranges';
+import { type Day, isDay } from '@stockbook/domain/values/day';
+import { viewStock } from '@stockbook/protocol/view';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { useRead } from '../api/client';
+import { format, today } from '../api/locale';
+import { DownloadButtons } from '../downloads/download-buttons';
+import { useSetup } from '../farms/farm-context';
+import { recordsPath } from '../shell/paths';
+import { useAddress } from '../shell/use-address';
+import { DateField, Segmented } from '../ui/controls';
+import { Page, PrintButton, Section } from '../ui/page';
+import { Badge, Empty, Loaded } from '../ui/states';
+import { Table } from '../ui/table';
+import { AgeBar, AgeKey } from './age-bar';
+
+const GROUPINGS = [
+  { value: 'type', label: 'By type' },
+  { value: 'location', label: 'By location' },
+];
+
+function StockRow({
+  line,
+  day,
+  byType,
+}: {
+  line: StockLine;
+  day: Day;
+  byType: boolean;
+}): ReactElement {
+  const setup = useSetup();
+  const { role, title, onlyAt, stockTypeId, locationId, figures } = line;
+  const { quantityMilli = 0, averageWeight, ageBands, withheld } = figures ?? {};
+  return (
+    <tr className={role}>
+      <th scope="row">
+        <Link
+          className="row-link"
+          to={recordsPath(setup.farm.id, { stockTypeId, locationId, to: day })}
+        >
+          {title}
+        </Link>
+        {onlyAt && <span className="muted"> · {onlyAt}</span>}
+        {withheld && <Badge status="attention">{withheldLabel(withheld, format)}</Badge>}
+        {quantityMilli < 0 && <Badge status="attention">{BELOW_ZERO}</Badge>}
+      </th>
+      <td className={role === 'total' ? 'figure lead' : 'figure'}>
+        {figures && format.quantity(quantityMilli)}
+      </td>
+      <td className="unit">
+        {figures && (role === 'total' || !byType) && unitOf(setup.stockType(stockTypeId))}
+      </td>
+      <td className="figure">
+        {averageWeight && format.weight(averageWeight.weight, setup.farm.weightUnit)}
+      </td>
+      <td className="muted from-large">
+        {averageWeight && describeWeighing(averageWeight, quantityMilli, day, format)}
+      </td>
+      <td className="whole from-small">{figures && describeAges(figures)}</td>
+      <td className="bar from-small">{ageBands && <AgeBar bands={ageBands} />}</td>
+    </tr>
+  );
+}
+
+function StockTable({ stock, byType }: { stock: StockOnHand; byType: boolean }): ReactElement {
+  const lines = (byType ? linesByType : linesByLocation)(stock, useSetup());
+  if (lines.length === 0) {
+    return (
+      <Empty
+        title={`No stock on ${format.day(stock.day)}`}
+        advice="Choose another date, or record your opening stock in the app and back up."
+      />
+    );
+  }
+  return (
+    <Section
+      title={`${format.count(stock.head)} head on ${format.day(stock.day)}`}
+      actions={
+        <div className="from-small">
+          <AgeKey />
+        </div>
+      }
+    >
+      <Table label="Stock on hand">
+        <thead>
+          <tr>
+            <th scope="col">{byType ? 'Stock type and location' : 'Location and stock type'}</th>
+            <th scope="col" className="figure">
+              On hand
+            </th>
+            <th scope="col" className="unit">
+              <span className="unseen">Unit</span>
+            </th>
+            <th scope="col" className="figure">
+              Average weight
+            </th>
+            <th scope="col" className="from-large">
+              <span className="unseen">Weighed</span>
+            </th>
+            <th scope="col" className="from-small">
+              Age
+            </th>
+            <th scope="col" className="from-small">
+              Age bands
+            </th>
+          </tr>
+        </thead>
+        <tbody>
+          {lines.map((line) => (
+            <StockRow
+              key={[line.stockTypeId, line.locationId].join()}
+              line={line}
+              day={stock.day}
+              byType={byType}
+            />
+          ))}
+        </tbody>
+      </Table>
+    </Section>
+  );
+}
+
+export function StockPage(): ReactElement {
+  const { farm } = useSetup();
+  const [address, change] = useAddress();
+  const day = address.day && isDay(address.day) ? address.day : today();
+  const byType = address.by !== 'location';
+  const stock = useRead(viewStock, { params: { farmId: farm.id }, query: { day } });
+  const shortcuts = [
+    { label: 'Today', day: undefined },
+    { label: 'Last month end', day: presetRange('lastMonth', today(), farm).to },
+    { label: 'Last year end', day: presetRange('lastYear', today(), farm).to },
+  ];
+  return (
+    <Page
+      title="Stock"
+      subtitle={farm.name}
+      actions={
+        <>
+          <DownloadButtons report="stock" from={day} to={day} />
+          <PrintButton />
+        </>
+      }
+    >
+      <div className="tools">
+        <DateField
+          required
+          label="As at"
+          value={day}
+          onChange={(chosen) => change({ day: chosen })}
+        />
+        <div className="actions fill">
+          {shortcuts.map((shortcut) => (
+            <button
+              key={shortcut.label}
+              className="button quiet"
+              onClick={() => change({ day: shortcut.day })}
+            >
+              {shortcut.label}
+            </button>
+          ))}
+        </div>
+        <Segmented
+          label="Group stock"
+          options={GROUPINGS}
+          value={byType ? 'type' : 'location'}
+          onChange={(by) => change({ by })}
+        />
+      </div>
+      <Loaded query={stock}>{(onHand) => <StockTable stock={onHand} byType={byType} />}</Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,10 @@
+@import './base.css';
+@import './controls.css';
+@import './shell.css';
+@import './page.css';
+@import './tables.css';
+@import './charts.css';
+@import './record.css';
+@import './map.css';
+@import './account.css';
+@import './print.css' print;

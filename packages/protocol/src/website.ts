@@ -1,0 +1,25 @@
+import { type } from 'arktype';
+import { route } from './route';
+
+/** Each is absent when its service is off. Both kinds of token are made to be public. */
+const settingsSchema = type({
+  'tiles?': { token: 'string', 'apiUrl?': 'string' },
+  'monitoring?': {
+    clientToken: 'string',
+    applicationId: 'string',
+    'site?': 'string',
+    'env?': 'string',
+    'version?': 'string',
+    'proxy?': 'string',
+  },
+});
+
+export type WebsiteSettings = typeof settingsSchema.infer;
+
+export const getWebsiteSettings = route({
+  method: 'GET',
+  path: '/website/settings',
+  summary: 'The map tiles and the monitoring that the website may use',
+  access: 'public',
+  reply: settingsSchema,
+});

@@ -1,0 +1,89 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { buildDemoFarm } from '../../../dev/demo/demo-farm';
+import { openNodeDevice } from '../../../dev/node-device/node-device';
+import { startTiles } from '../../../dev/stand-ins/tiles';
+import { syncAll } from '../backed-up-farm';
+import { createAccount, type TestServer } from '../test-server';
+import { type BuiltWebsite, builtWebsite, signInBrowser } from './website';
+
+/** Backs a device's farm up to an account. `open` shows one of its pages, signed in. */
+export async function backedUp(server: TestServer, { device, farmId }, owner?) {
+  const account = owner ?? (await createAccount(server));
+  await syncAll(account.client, farmId, device);
+  const url = `${server.url}/app/farms/${farmId}`;
+  async function open(page: Page, path = '') {
+    await signInBrowser(page.context(), server, account);
+    await page.goto(url + path);
+    await settled(page);
+  }
+  return { account, device, farmId, url, open };
+}
+
+/** Waits until the page has all that it asked for. */
+export async function settled(page: Page) {
+  await page.waitForFunction(
+    () => document.querySelector('h1') && !document.querySelector('.loading, [aria-busy=true]'),
+  );
+}
+
+interface Shared {
+  website: BuiltWebsite;
+  /** One server for all the tests, each of which keeps to its own accounts. */
+  site: TestServer;
+  /** The demo farm in a subscribed account, for tests that only read. */
+  demo: Awaited<ReturnType<typeof backedUp>>;
+}
+
+export const test = base.extend<{ faults: string[] }, Shared>({
+  viewport: { width: 1440, height: 900 },
+  website: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
+    async ({}, use) => {
+      const website = await builtWebsite();
+      await use(website);
+      await website.remove();
+    },
+    { scope: 'worker' },
+  ],
+  site: [
+    async ({ website }, use) => {
+      const { close, ...tiles } = await startTiles();
+      const server = await website.serve({ tiles });
+      await use(server);
+      await Promise.all([server.close(), close()]);
+    },
+    { scope: 'worker' },
+  ],
+  demo: [
+    async ({ site }, use) => {
+      const device = await openNodeDevice();
+      const { farmId } = await buildDemoFarm(device);
+      await use(
+        await backedUp(
+          site,
+          { device, farmId },
+          await createAccount(site, { email: 'demo@example.com', subscribed: true }),
+        ),
+      );
+    },
+    { scope: 'worker' },
+  ],
+  // A crash or a breach of the content security policy, in any tab, fails the test.
+  faults: [
+    async ({ context }, use) => {
+      const faults: string[] = [];
+      context.on('weberror', (crash) => faults.push(crash.error().stack ?? crash.error().message));
+      await context.exposeFunction('noteBreach', (breach: string) => faults.push(breach));
+      await context.addInitScript(() =>
+        addEventListener('securitypolicyviolation', (event) =>
+          window.noteBreach(`${event.effectiveDirective} ${event.blockedURI}`),
+        ),
+      );
+      await use(faults);
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
