@@ -44,7 +44,7 @@ async function resumeBilling(db: Database, publicUrl: string): Promise<StandInBi
 
 /** The real server, with a stand-in for each outside service. */
 export async function createDevServer(
-  given: Pick<ServerParts, 'db' | 'publicUrl' | 'appOrigins'>,
+  given: Pick<ServerParts, 'db' | 'publicUrl' | 'appOrigins' | 'website'>,
   databaseUrl: string,
 ): Promise<DevServer> {
   const mailer = new StandInMailer(({ to, subject }) => console.log(`Email to ${to}: ${subject}`));

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { fileURLToPath } from 'node:url';
 import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
 import { migrate } from '@stockbook/server/db/migrate';
 import { shutDownOnSignal } from '@stockbook/server/shutdown';
@@ -9,6 +10,7 @@ import { createDevServer } from './dev-server';
 import { startPhoneApp, whenAnswering } from './phone-app';
 import { INBOX_PATH } from './stand-ins/inbox-page';
 import { startTiles } from './stand-ins/tiles';
+import { buildWebsite } from './website';
 
 // Codes are shown to whoever asks, so the server stays on this machine unless HOST says otherwise.
 const host = process.env.HOST || 'localhost';
@@ -42,13 +44,20 @@ const db = openDatabase(databaseUrl);
 await migrate(db);
 
 const appOrigins = [appUrl, `http://127.0.0.1:${appPort}`, `http://${hostName}:${appPort}`];
-const server = await createDevServer({ db, publicUrl, appOrigins }, databaseUrl);
+const tiles = await startTiles();
+const website = {
+  folder: fileURLToPath(new URL('../apps/web/dist', import.meta.url)),
+  settings: { tiles: { token: tiles.token, apiUrl: tiles.apiUrl } },
+};
+const server = await createDevServer({ db, publicUrl, appOrigins, website }, databaseUrl);
 await server.app.listen({ host, port });
 shutDownOnSignal(server.app, db);
 
-startPhoneApp(appPort, publicUrl, await startTiles()).on('exit', (code) => {
+startPhoneApp(appPort, publicUrl, tiles).on('exit', (code) => {
   if (code) stop('The app’s bundler stopped. Its reason is above.');
 });
+// After the app's bundler has started, since Vite sets NODE_ENV for this process and its children.
+await buildWebsite({ outDir: website.folder, watch: {} });
 await ensureDemoAccount(server);
 await whenAnswering(`${appUrl}/status`);
 
@@ -56,7 +65,7 @@ console.log(`
 Stock Book is running. Ctrl-C stops it.
 
   The app         ${appUrl} (the first load takes a minute to build)
-  The server      ${publicUrl}
+  The website     ${publicUrl} (also the server; reload to see a change)
   Xero stand-in   ${server.xero.url} (the invoices that it has received)
   Demo account    ${DEMO_ACCOUNT.email}, password "${DEMO_ACCOUNT.password}"
   A new account   any email address; its code appears here and at ${publicUrl}${INBOX_PATH}

@@ -1,6 +1,6 @@
 import type { Plugin } from 'vite';
 // By its file, since Vite leaves a package's import to Node, which cannot read TypeScript.
-import { AGE_COLOURS, type Colours, DARK, LIGHT } from '../../packages/domain/src/look/colours';
+import { AGE_COLOURS, type Colours, DARK, LIGHT } from '../../packages/domain/src/look/colours.ts';
 
 const NAME = 'virtual:colours.css';
 

@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
-import { colourSheet } from './colour-sheet';
+import { colourSheet } from './colour-sheet.ts';
 
 export default defineConfig({
   plugins: [react(), colourSheet(), compression({ include: /\.(js|css)$/ })],

@@ -13,6 +13,7 @@ import type { ServerParts } from './parts';
 import { serveSync } from './sync/routes';
 import { serveXero } from './xero/routes';
 import { serveView } from './view/routes';
+import { serveWebsite } from './website/routes';
 
 export interface Server {
   app: FastifyInstance;
@@ -41,6 +42,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveView(feature);
   serveExports(feature);
   serveXero(feature);
+  serveWebsite(feature);
 
   return { app, routes };
 }

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { ConfigError, readConfig } from './config/config';
 import { realParts } from './config/real-parts';
 import { createServer } from './create-server';
@@ -8,7 +9,8 @@ try {
   const config = readConfig(process.env);
   const parts = await realParts(config);
   await migrate(parts.db);
-  const { app } = await createServer(parts);
+  const folder = fileURLToPath(new URL('website', import.meta.url));
+  const { app } = await createServer({ ...parts, website: { folder, settings: config.website } });
   await app.ready();
   const { host, port } = config.listen;
   await app.listen({ host, port }).catch(() => {

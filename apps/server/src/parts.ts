@@ -1,4 +1,5 @@
 import type { Rates } from '@stockbook/protocol/limits';
+import type { WebsiteSettings } from '@stockbook/protocol/website';
 import type { FastifyBaseLogger } from 'fastify';
 import type { BillingProvider } from './billing/provider';
 import type { Database } from './db/database';
@@ -14,6 +15,8 @@ export interface ServerParts {
   billing: BillingProvider | 'none';
   /** Without it, Xero is off. */
   xero?: XeroService;
+  /** The folder holds the built website. Without this part, only the API is served. */
+  website?: { folder: string; settings: WebsiteSettings };
   media: MediaStore;
   /** For each account's photos and files. The default is `MEDIA_QUOTA_BYTES`. */
   mediaQuotaBytes?: number;

@@ -129,6 +129,8 @@ export const viewRecord = route({
     attachments: TABLES.attachments.array(),
     /** Newest first. */
     history: TABLES.revisions.array(),
+    /** For a count: what it found, against the book. */
+    'differenceMilli?': 'number',
   }),
 });
 

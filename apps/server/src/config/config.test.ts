@@ -34,6 +34,9 @@ test.each([
   ['PORT', 'eighty', 'PORT must be a port, from 1 to 65535.'],
   ['BILLING', 'off', 'BILLING must be stripe, or none'],
   ['BILLING', 'stripe', 'STRIPE_WEBHOOK_SECRET is missing.'],
+  ['MAPBOX_TOKEN', 'sk.secret', 'MAPBOX_TOKEN must be a public token'],
+  ['DD_CLIENT_TOKEN', '0123456789abcdef', 'DD_CLIENT_TOKEN must be a client token'],
+  ['DD_CLIENT_TOKEN', 'pub0123456789', 'DD_APPLICATION_ID is missing.'],
   ['SMTP_USER', 'stockbook', 'SMTP_PASSWORD is missing.'],
 ])('%s=%s is refused', (name, value, message) => {
   expect(() => readConfig({ ...GOOD, [name]: value })).toThrow(message);

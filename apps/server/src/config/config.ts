@@ -1,3 +1,5 @@
+import { type Site, SITES } from '@stockbook/monitoring/monitor';
+import type { WebsiteSettings } from '@stockbook/protocol/website';
 import { type } from 'arktype';
 import type { StripeSettings } from '../billing/stripe-provider';
 import type { LogSettings } from '../log/logger';
@@ -14,6 +16,7 @@ export interface Config {
   smtp: SmtpSettings;
   billing: StripeSettings | 'none';
   xero: XeroApp | undefined;
+  website: WebsiteSettings;
   log: LogSettings;
   /** The parts that are plain values. */
   values: Pick<
@@ -90,6 +93,25 @@ function readXero(env: Environment): Config['xero'] {
   };
 }
 
+/** Every visitor is given these, so a secret key that was set by mistake is refused. */
+function readWebsite(env: Environment): WebsiteSettings {
+  const token = env.optional('MAPBOX_TOKEN', text('a public token, which starts pk', /^pk\.\S+$/));
+  const tiles = token ? { token } : undefined;
+  if (!env.has('DD_CLIENT_TOKEN') && !env.has('DD_APPLICATION_ID')) return { tiles };
+  const sites = Object.keys(SITES) as Site[];
+  const monitoring = {
+    clientToken: env.required(
+      'DD_CLIENT_TOKEN',
+      text('a client token, which starts pub', /^pub\w+$/),
+    ),
+    applicationId: env.required('DD_APPLICATION_ID', text("the RUM application's id", /^[\w-]+$/)),
+    site: env.optional('DD_SITE', type.enumerated(...sites).message(`one of ${sites.join(', ')}`)),
+    env: env.optional('DD_ENV', type.string),
+    version: env.optional('DD_VERSION', type.string),
+  };
+  return { tiles, monitoring };
+}
+
 function readValues(env: Environment): Config['values'] {
   const quotaMb = env.optional('MEDIA_QUOTA_MB', count('megabytes', 1, 10_000_000));
   const proxies = count('the number of proxies in front of the server', 0, 10);
@@ -124,6 +146,7 @@ export function readConfig(variables: Record<string, string | undefined>): Confi
     smtp: readSmtp(env),
     billing: readBilling(env),
     xero,
+    website: readWebsite(env),
     log: {
       level: env.optional('LOG_LEVEL', level) ?? 'info',
       env: variables.DD_ENV,

@@ -3,6 +3,8 @@ import type { Ledger } from '@stockbook/domain/ledger/ledger';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import { stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { Attachment } from '@stockbook/domain/model/attachment';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { replayRange } from '@stockbook/domain/reports/replay-range';
 import type { Day } from '@stockbook/domain/values/day';
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
@@ -33,6 +35,23 @@ function readAsAt<Result>(
 function readAttachments(db: Database, farmId: string, parentId: string): Promise<Attachment[]> {
   const attached = sql`AND parent_id = ${parentId} ${NOT_DELETED} ORDER BY created_at, id`;
   return readRows(db, farmId, 'attachments', attached);
+}
+
+async function readDifference(
+  db: Database,
+  farmId: string,
+  { id, kind, date }: StockRecord,
+): Promise<number | undefined> {
+  if (kind !== 'count') return undefined;
+  const found = new Map<string, number>();
+  await readLedger(db, farmId, date, (source) =>
+    replayRange(
+      source,
+      { from: date, to: date },
+      { counted: (count, milli) => found.set(count.id, milli) },
+    ),
+  );
+  return found.get(id);
 }
 
 function serveStock({ serve, db }: FeatureParts): void {
@@ -86,6 +105,7 @@ function serveRecords({ serve, db }: FeatureParts): void {
       record,
       attachments: await readAttachments(db, farmId, recordId),
       history: await readRows(db, farmId, 'revisions', versions),
+      differenceMilli: await readDifference(db, farmId, record),
     };
   });
 

@@ -8,7 +8,7 @@ import { FARMS_PATH, farmPath } from '../shell/paths';
 import { useAddress } from '../shell/use-address';
 import { SearchField } from '../ui/controls';
 import { Page } from '../ui/page';
-import { Badge, Empty, Loaded } from '../ui/states';
+import { Badge, Empty, Loaded, Loading } from '../ui/states';
 import { Table } from '../ui/table';
 import { BackupBadge } from './backup-badge';
 
