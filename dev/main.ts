@@ -26,6 +26,7 @@ function stop(why: string): never {
 }
 
 async function requireFree(wanted: number, setting: string): Promise<void> {
+  if (!(wanted >= 1 && wanted <= 65_535)) stop(`${setting} must be a port, from 1 to 65535.`);
   const probe = createServer().listen(wanted, host);
   await once(probe, 'listening').catch(() =>
     stop(`Cannot listen on ${host}:${wanted}. Stop whatever is using it, or set ${setting}.`),
@@ -36,6 +37,9 @@ async function requireFree(wanted: number, setting: string): Promise<void> {
 await requireFree(port, 'PORT');
 await requireFree(appPort, 'APP_PORT');
 
+if (process.env.DATABASE_URL && !URL.canParse(process.env.DATABASE_URL)) {
+  stop('DATABASE_URL must be an address like postgres://user:password@host/name.');
+}
 const databaseUrl = configuredDatabaseUrl();
 await createDatabaseIfMissing(databaseUrl).catch((error: unknown) =>
   stop(whyUnreachable(databaseUrl, error)),

@@ -14,6 +14,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { bundleServer } from '../apps/server/bundle';
 import { memorySecrets } from '../dev/node-device/memory-secrets';
+import { buildWebsite } from '../dev/website';
 import { freePort } from './support/free-port';
 import { createScratchDatabase } from './support/scratch-database';
 import { startSmtpServer } from './support/smtp-server';
@@ -22,9 +23,14 @@ import { testFarm } from './support/test-farm';
 // Inside the server's folder, where the bundle finds its dependencies.
 const folder = fileURLToPath(new URL(`../apps/server/dist/${randomUUID()}`, import.meta.url));
 const PATIENTLY = { timeout: 60_000, interval: 100 };
+const websiteSources = [];
 let bundle;
 
-beforeAll(async () => void (bundle = await bundleServer(folder)));
+beforeAll(async () => {
+  bundle = await bundleServer(folder);
+  const lister = { name: 'list-sources', moduleParsed: ({ id }) => void websiteSources.push(id) };
+  await buildWebsite({ outDir: `${folder}/website`, rolldownOptions: { plugins: [lister] } });
+});
 afterAll(() => rm(folder, { recursive: true }));
 
 function run(env) {
@@ -59,6 +65,15 @@ test('the bundle holds no stand-in', () => {
   expect(sources.filter((path) => !/^(\.\.\/\.\.\/packages\/[\w-]+\/)?src\//.test(path))).toEqual(
     [],
   );
+});
+
+test('nor does the website', () => {
+  const root = fileURLToPath(new URL('..', import.meta.url));
+  const sources = websiteSources
+    .filter((path) => path.startsWith(root) && !path.includes('node_modules'))
+    .map((path) => path.slice(root.length));
+  expect(sources).toContain('apps/web/index.html');
+  expect(sources.filter((path) => !/^(apps\/web|packages)\/(?!.*\btest\b)/.test(path))).toEqual([]);
 });
 
 test('it will not start without its settings or its database, and says which', async () => {
@@ -109,6 +124,11 @@ test('it serves a farm, logs nothing private, and finishes its work before stopp
   expect(await api.call(getXeroStatus, { query: { farmId } })).toEqual({ state: 'off' });
   const inbox = await fetch(`${env.PUBLIC_URL}/dev/mail?to=${email}`);
   expect(inbox.status).toBe(404);
+  const page = await fetch(`${env.PUBLIC_URL}/app/farms/${farmId}/records?search=Ewes`);
+  const [script] = (await page.text()).match(/\/assets\/[^"]+\.js/);
+  expect((await fetch(env.PUBLIC_URL + script, { method: 'HEAD' })).status).toBe(200);
+  const unreadable = await fetch(`${env.PUBLIC_URL}/%zz/Ewes`);
+  expect([unreadable.status, unreadable.headers.has('x-request-id')]).toEqual([400, true]);
 
   // PostgreSQL's error for this quotes the farm's name.
   await sql`ALTER TABLE farms ADD CHECK (name::int > 0) NOT VALID`.execute(database.db);

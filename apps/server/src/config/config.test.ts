@@ -20,6 +20,10 @@ test('the defaults are the safe ones', () => {
   });
 });
 
+test('the quota is in the megabytes that users are shown', () => {
+  expect(readConfig({ ...GOOD, MEDIA_QUOTA_MB: '500' }).values.mediaQuotaBytes).toBe(500_000_000);
+});
+
 test.each(Object.keys(GOOD))('with no settings, %s is among those named', (name) => {
   expect(() => readConfig({})).toThrow(`${name} is missing. Set it to `);
 });

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@stockbook/domain/model/media';
 import { type Site, SITES } from '@stockbook/monitoring/monitor';
 import type { WebsiteSettings } from '@stockbook/protocol/website';
 import { type } from 'arktype';
@@ -121,7 +122,7 @@ function readValues(env: Environment): Config['values'] {
     appOrigins: env.optional('APP_ORIGINS', origins) ?? [],
     // No default is safe: too few, and all users share one rate limit; too many, and none has one.
     trustedProxies: env.required('TRUSTED_PROXIES', proxies),
-    mediaQuotaBytes: quotaMb && quotaMb * 1024 * 1024,
+    mediaQuotaBytes: quotaMb && quotaMb * MEGABYTE,
   };
 }
 

@@ -17,7 +17,9 @@ export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
     genReqId: () => randomUUID(),
     trustProxy: (_address, hop) => hop < (parts.trustedProxies ?? 0),
     requestTimeout: 10 * 60_000,
-    frameworkErrors: sendError,
+    // An address that cannot be read is refused before any hook runs.
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, reply.header('x-request-id', request.id)),
   });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);

@@ -1,4 +1,4 @@
-/** Each is well above a real farm's file. docs/map.md lists them. */
+/** Each is well above a real farm's file. docs/limits.md lists them. */
 export const MOST_FILE_MEGABYTES = 20;
 export const MOST_UNPACKED_MEGABYTES = 20;
 export const MOST_NESTING = 64;
