@@ -1,4 +1,4 @@
-// Draws the app's icons into apps/phone/assets. Run it with tsx after changing the look.
+// Draws the app's icons into apps/phone/assets. Run `npm run icons` after changing the look.
 import { fileURLToPath } from 'node:url';
 import { LIGHT } from '@stockbook/domain/look/colours';
 import { EAR_TAG_PATH, HILL_PATHS, TALLY_PATH } from '@stockbook/domain/look/shapes';

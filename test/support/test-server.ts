@@ -17,7 +17,6 @@ import { freePort } from './free-port';
 import { createScratchDatabase } from './scratch-database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-export type TestAccount = Awaited<ReturnType<typeof createAccount>>;
 
 type Overrides = Partial<ServerParts>;
 

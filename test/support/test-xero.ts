@@ -1,7 +1,7 @@
 import type { Client } from '@stockbook/protocol/client';
 import * as routes from '@stockbook/protocol/xero';
 
-export const RETURN_URL = 'stockbook://xero';
+const RETURN_URL = 'stockbook://xero';
 
 /** What the browser does: allows access on the consent page, and follows it back to the app. */
 export async function allowAccess(consentUrl: string, tenantIds: string[], decision = 'allow') {
