@@ -1,3 +1,4 @@
+import { attachMedia } from '@stockbook/device/attachments/save-attachment';
 import {
   discardRefused,
   readRefused,
@@ -117,4 +118,21 @@ test('paddocks with the largest boundaries go up in smaller batches', async () =
     await addNamed(device, farmId, 'locations', { name: `Block ${paddock}`, boundary: [[ring]] });
   }
   expect(await backUp()).toMatchObject({ status: 'ok', sent: { setupChanges: 24 } });
+});
+
+test('how an upload is going stays on the phone, and makes nothing to send', async () => {
+  const { device, farmId, purchase, account, backUp } = await backedUpFarm(server);
+  const parent = { parentType: 'transaction', parentId: purchase.id };
+  const file = await attachMedia(device, farmId, parent, {
+    kind: 'file',
+    bytes: new Uint8Array(9),
+  });
+  const withoutUploads = account.clientWith((url, init) =>
+    url.includes('/upload') ? Promise.reject(new Error('No signal')) : fetch(url, init),
+  );
+  expect((await backUpFarm(device, withoutUploads, farmId)).waitingMedia).toBe('1 file waiting');
+  expect(await backUp()).toMatchObject({ status: 'ok', sent: { attachments: 0 } });
+  expect(file).not.toHaveProperty('uploadState');
+  expect((await rowsOnDevice(device, farmId)).attachments).toEqual([file]);
+  expect((await rowsOnServer(server, farmId)).attachments).toEqual([file]);
 });

@@ -38,3 +38,9 @@ export function cutConnection(strikes) {
   };
   return {};
 }
+
+export const FAULTS = [
+  ['SQLite', fullDisk],
+  ['PostgreSQL', cutConnection],
+  ['the network', lostSignal],
+];

@@ -6,17 +6,15 @@ export const NOW_MS = Date.UTC(2026, 3, 15, 12);
 
 /** Its clock stands still and each `attempt` draws the same ids, so that outcomes can be compared. */
 export async function openPhone(sqlite, client, facts) {
-  let random = seededRandom(1);
-  const device = await openNodeDevice({
-    sqlite,
-    now: () => NOW_MS,
-    randomBytes: (count) => random.bytes(count),
-  });
+  const randomBytes = seededRandom(1).bytes;
+  const device = await openNodeDevice({ sqlite, now: () => NOW_MS, randomBytes });
   for (const { farm } of device.workingSet.farms()) await openFarm(device, farm.id);
+  const idStart = device.newId().slice(0, -3);
   return {
     device,
     attempt(operation) {
-      random = seededRandom(2);
+      let idEnd = 100;
+      device.newId = () => `${idStart}${idEnd++}`;
       return operation({ ...facts, device, client });
     },
   };

@@ -83,7 +83,8 @@ test('the currency is fixed by the first price, and the weight unit is not', asy
 test('a full disk says so, and leaves neither the record nor its stock behind', async () => {
   const { record, device, farmId } = await testFarm();
   await device.store.read((sql) => sql.exec('PRAGMA max_page_count = 1'));
-  await expect(record('2025-03-01', 'birth', 5, { notes: 'ā'.repeat(4000) })).rejects.toThrow(
+  const largerThanAPage = { earTags: 'x'.repeat(200_000) };
+  await expect(record('2025-03-01', 'birth', 5, largerThanAPage)).rejects.toThrow(
     'storage is full',
   );
   expect(await readFarm(device, farmId, (farm) => readTable(farm, 'transactions'))).toEqual([]);

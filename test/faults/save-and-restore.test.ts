@@ -1,17 +1,11 @@
 import { expect, test } from 'vitest';
-import { cutConnection, fullDisk, lostSignal } from './faults';
-import { backUp, restore, SAVES } from './operations';
-import { expectWholeChanges, readBoth, readPhone, rehearse } from './outcomes';
+import { FAULTS, fullDisk } from './faults';
+import { restore, SAVES } from './operations';
+import { readPhone, rehearse } from './outcomes';
 import { sceneForFile } from './scene';
 import { sweep } from './sweep';
 
 const scene = sceneForFile();
-
-const FAULTS = [
-  ['SQLite', fullDisk],
-  ['PostgreSQL', cutConnection],
-  ['the network', lostSignal],
-];
 
 test.each(Object.entries(SAVES))(
   'wherever saving %s fails, it says so, leaves nothing, and can be tried again',
@@ -24,22 +18,6 @@ test.each(Object.entries(SAVES))(
         await phone.attempt(operation);
       }
       expect(await readPhone(phone)).toEqual(after.phone);
-    });
-  },
-);
-
-test.each(FAULTS)(
-  'wherever %s fails in a backup, each change is whole or absent, and the next one completes it',
-  async (_, fault) => {
-    const rehearsal = await rehearse(scene, backUp);
-    await scene.resetServer();
-    await sweep(scene, { operation: backUp, fault }, async (phone, error) => {
-      if (error) {
-        expectWholeChanges(await readBoth(scene, phone), rehearsal);
-        await phone.attempt(backUp);
-      }
-      expect(await readBoth(scene, phone)).toEqual(rehearsal.after);
-      await scene.resetServer();
     });
   },
 );
