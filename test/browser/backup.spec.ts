@@ -1,4 +1,5 @@
 import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
+import { storedSchedule } from '@stockbook/device/backup/schedule';
 import { addRecord, editRecord } from '@stockbook/device/records/save-record';
 import { restoredPhone, rowsOnServer } from '../support/backed-up-farm';
 import { signInAs, subscribe } from '../support/browser/account';
@@ -79,6 +80,21 @@ test('a lost phone’s records, and a photo taken offline, come back on another'
   await expect(next.field('Total: $2,850.00')).toBeVisible();
   await expect(next.text('Reconciled and locked')).toBeVisible();
   await expect(next.button('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 640);
+});
+
+test('a restore counts what the backup lacks, and offers to send it first', async ({
+  app,
+  server,
+}) => {
+  const { device, email, farmId, record } = await backedUpFarm(server, { subscribed: true });
+  await device.store.write((sql) => storedSchedule.write(sql, { automatic: false }));
+  for (const day of ['02', '03']) await record(`2026-03-${day}`, 'death', 1);
+  await app.start({ device, email, path: '/backup' });
+  await app.button('Restore this farm').click();
+  await expect(app.text('The backup lacks 2 records from this phone.')).toBeVisible();
+  await app.answer('Back up, then restore');
+  await expect(app.text('Test Hills restored')).toBeVisible();
+  expect((await rowsOnServer(server, farmId)).transactions).toHaveLength(3);
 });
 
 test('two phones disagree, and the user settles it, restores over the farm and deletes it', async ({
