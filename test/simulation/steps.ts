@@ -6,6 +6,7 @@ import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import { hasCode } from '@stockbook/protocol/api-error';
 import { viewStock } from '@stockbook/protocol/view';
 import { writeServerFields } from '@stockbook/server/farms/server-fields';
+import { memoryMediaFiles } from '../../dev/node-device/memory-media-files';
 import { dumpFarm } from '../support/backed-up-farm';
 import { diskImage } from '../support/disk-image';
 import { Phone } from './phone';
@@ -140,7 +141,12 @@ export async function dumpServer(world) {
 /** As iCloud or Google does. The phone that is set up from it may run beside this one. */
 async function takeSystemBackup(world, { name, disk, mediaFiles }) {
   if (!world.destroysData) return;
-  world.systemBackup = { image: await diskImage(disk), mediaFiles };
+  const copies = memoryMediaFiles();
+  for (const key of await disk.all('SELECT farm_id AS farmId, media_id AS mediaId FROM media')) {
+    const bytes = await mediaFiles.read(key);
+    if (bytes) await copies.write(key, bytes);
+  }
+  world.systemBackup = { image: await diskImage(disk), mediaFiles: copies };
   world.note('system backup', name);
 }
 
