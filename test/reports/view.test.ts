@@ -1,6 +1,6 @@
 import { attachNote } from '@stockbook/device/attachments/save-attachment';
 import { addTreatment } from '@stockbook/device/attachments/save-treatment';
-import { stockAsAt } from '@stockbook/device/ledger/source';
+import { ledgerSource, stockAsAt } from '@stockbook/device/ledger/source';
 import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { compareEntries } from '@stockbook/domain/ledger/entry';
@@ -9,7 +9,10 @@ import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { recordMatcher } from '@stockbook/domain/records/filter';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
-import { addDays } from '@stockbook/domain/values/day';
+import { presetRange } from '@stockbook/domain/reports/ranges';
+import { stockReport } from '@stockbook/domain/reports/stock';
+import { tradingReport } from '@stockbook/domain/reports/trading';
+import { addDays, startOfMonth } from '@stockbook/domain/values/day';
 import * as view from '@stockbook/protocol/view';
 import { writeFarm } from '@stockbook/server/farms/farm-write';
 import { readLedger } from '@stockbook/server/view/checkpoints';
@@ -66,6 +69,27 @@ describe('ten years of records', () => {
         expect(await read(view.viewReport, farm, range, { report })).toEqual(
           await farmReport(device, farmId, report, range),
         );
+      }
+    }
+  });
+
+  test('give a dashboard that agrees with the phone’s reports', async () => {
+    const source = ledgerSource(farm.device, farm.farmId);
+    const today = farm.device.today();
+    for (const day of [today, startOfMonth(today), addDays(today, -3400), addDays(today, 500)]) {
+      const [charted, year] = ['twelveMonths', 'thisYear'].map((name) =>
+        presetRange(name, day, {}),
+      );
+      const { onHand, headOverTime } = await stockReport(source, charted, setup);
+      const { sale, purchase } = await tradingReport(source, year, setup);
+      const dashboard = await read(view.viewDashboard, farm, { day });
+      expect([dashboard.stock, dashboard.headOverTime]).toEqual([onHand, headOverTime]);
+      expect(dashboard.netCentsThisYear).toEqual({
+        sale: sale.total.netCents,
+        purchase: purchase.total.netCents,
+      });
+      for (const point of headOverTime.filter((_, index) => index % 40 === 0)) {
+        expect(point.head).toBe((await stockAsAt(farm.device, farm.farmId, point.day)).head);
       }
     }
   });

@@ -70,6 +70,9 @@ export const viewDashboard = route({
   query: onDay,
   reply: farmListing.merge({
     stock: stockOnHand,
+    /** Over the last 12 months. */
+    headOverTime: type({ day, head: 'number' }).array(),
+    netCentsThisYear: { sale: 'number', purchase: 'number' },
     latestRecords: TABLES.transactions.array(),
     alarms: TABLES.alarms.array(),
   }),

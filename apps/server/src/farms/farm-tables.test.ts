@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createAccount, startTestServer } from '../../../../test/support/test-server';
 import { LAYOUTS } from './columns';
+import { derivedColumns } from './derived-columns';
 import { writeFarm } from './farm-write';
 import { readRows, readRowsById, readSetup } from './read-rows';
 import { writeServerFields } from './server-fields';
@@ -22,7 +23,8 @@ test.each(TABLE_NAMES)('%s has a column of the right type for each field', async
     WHERE table_schema = 'public' AND table_name = ${LAYOUTS[table].name}
       AND column_name NOT IN ('farm_id', 'change_number', 'extra', 'owner_id', 'last_change')
   `.execute(server.db);
-  const wanted = LAYOUTS[table].columns.map(({ name, type, required }) => ({
+  const columns = [...LAYOUTS[table].columns, ...derivedColumns(table)];
+  const wanted = columns.map(({ name, type, required }) => ({
     name,
     type,
     required,

@@ -85,7 +85,8 @@ const SCRIPT = `
      per_hundredweight boolean, fees jsonb,
      contact_id uuid, reference text, cause text, notes text, custom_values jsonb,
      reconciled_at bigint, import_id uuid,
-     xero_status text, xero_id text, xero_error text, xero_net_cents bigint`,
+     xero_status text, xero_id text, xero_error text, xero_net_cents bigint,
+     net_cents bigint, words text NOT NULL`,
   )}
   CREATE INDEX transactions_by_date ON transactions (farm_id, date) WHERE deleted_at IS NULL;
 

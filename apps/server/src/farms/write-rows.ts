@@ -4,22 +4,15 @@ import type { TableName } from '@stockbook/domain/model/tables';
 import { type RawBuilder, sql } from 'kysely';
 import { COPY_NULL, copyQuery, escapeForCopy } from '../db/copy';
 import type { Database } from '../db/database';
-import { type Column, type Layout, LAYOUTS } from './columns';
+import { type Column, LAYOUTS, perTable } from './columns';
+import { derivedColumns } from './derived-columns';
 
 const EXTRA: Column = { field: 'extra', name: 'extra', type: 'jsonb', required: false };
 
-/** Gathers the fields that have no column under `extra`. */
-function withExtra(row: Row, { fields }: Layout): Record<string, unknown> {
-  if (Object.keys(row).every((field) => fields.has(field))) return row;
-  const entries = Object.entries(row);
-  const part = (known: boolean): object =>
-    Object.fromEntries(entries.filter(([field]) => fields.has(field) === known));
-  return { ...part(true), extra: part(false) };
-}
+const STORED = perTable((table) => [...LAYOUTS[table].columns, ...derivedColumns(table), EXTRA]);
 
-function listOf({ columns }: Layout, write: (column: Column) => string): RawBuilder<unknown> {
-  return sql.raw([...columns, EXTRA].map(write).join());
-}
+/** The quotes, colon and comma around a member of a JSON object. */
+const MEMBER_PUNCTUATION = 5;
 
 export interface Target {
   db: Database;
@@ -28,19 +21,43 @@ export interface Target {
   changeNumber: number;
 }
 
+/** Gives each value of `STORED`. Fields that have no column are gathered under `extra`. */
+function forEachValue(
+  table: TableName,
+  row: Row & Record<string, unknown>,
+  take: (field: string, value: unknown) => void,
+): void {
+  const { fields } = LAYOUTS[table];
+  const unknown: [string, unknown][] = [];
+  for (const field in row) {
+    if (fields.has(field)) take(field, row[field]);
+    else unknown.push([field, row[field]]);
+  }
+  if (unknown.length > 0) take(EXTRA.field, Object.fromEntries(unknown));
+  for (const column of derivedColumns(table)) take(column.field, column.of(row));
+}
+
+function listOf(table: TableName, write: (column: Column) => string): RawBuilder<unknown> {
+  return sql.raw(STORED[table].map(write).join());
+}
+
 function insertion(target: Target, table: TableName, json: string): RawBuilder<unknown> {
-  const layout = LAYOUTS[table];
   const [parent, parentId] =
     table === 'farms' ? ['owner_id', target.ownerId] : ['farm_id', target.farmId];
   return sql`
-    INSERT INTO ${sql.table(layout.name)}
-      (${sql.ref(parent)}, change_number, ${listOf(layout, ({ name }) => `"${name}"`)})
+    INSERT INTO ${sql.table(LAYOUTS[table].name)}
+      (${sql.ref(parent)}, change_number, ${listOf(table, ({ name }) => `"${name}"`)})
     SELECT ${parentId}, ${target.changeNumber}, * FROM json_to_recordset(${json})
-      AS incoming (${listOf(layout, ({ field, type }) => `"${field}" ${type}`)})`;
+      AS incoming (${listOf(table, ({ field, type }) => `"${field}" ${type}`)})`;
 }
 
 function jsonOf(table: TableName, rows: readonly Row[]): string {
-  return JSON.stringify(rows.map((row) => withExtra(row, LAYOUTS[table])));
+  const stored = rows.map((row) => {
+    const values: Record<string, unknown> = {};
+    forEachValue(table, row, (field, value) => (values[field] = value));
+    return values;
+  });
+  return JSON.stringify(stored);
 }
 
 /** One statement for all the rows. Gives their size in characters. */
@@ -53,7 +70,7 @@ export async function upsertRows(
   await sql`
     ${insertion(target, table, json)}
     ON CONFLICT (farm_id, id) DO UPDATE SET change_number = excluded.change_number,
-      ${listOf(LAYOUTS[table], ({ name }) => `"${name}" = excluded."${name}"`)}
+      ${listOf(table, ({ name }) => `"${name}" = excluded."${name}"`)}
   `.execute(target.db);
   return json.length;
 }
@@ -63,33 +80,28 @@ function copyValue({ type }: Column, value: unknown): string {
   return type === 'text' ? escapeForCopy(String(value)) : String(value);
 }
 
-/** The quotes, colon and comma around a member of a JSON object. */
-const MEMBER_PUNCTUATION = 5;
-
 /** Like `upsertRows`, for checked rows of which none is stored yet. */
 export async function addRows(
   { db, farmId, changeNumber }: Target,
   table: TableName,
   rows: readonly Row[],
 ): Promise<number> {
-  const layout = LAYOUTS[table];
-  const columns = [...layout.columns, EXTRA];
+  const columns = STORED[table];
   const places = new Map(columns.map((column, place) => [column.field, { column, place }]));
   const blank = [...columns.map(() => COPY_NULL), farmId, String(changeNumber)];
   let size = 0;
   const lines = rows.map((row) => {
-    const fields = withExtra(row, layout);
     const values = blank.slice();
-    for (const field in fields) {
+    forEachValue(table, row, (field, value) => {
       const found = places.get(field);
-      if (!found || fields[field] === undefined) continue;
-      const value = (values[found.place] = copyValue(found.column, fields[field]));
-      size += field.length + value.length + MEMBER_PUNCTUATION;
-    }
+      if (!found || value === undefined) return;
+      const text = (values[found.place] = copyValue(found.column, value));
+      size += field.length + text.length + MEMBER_PUNCTUATION;
+    });
     return values.join('\t');
   });
   const names = [...columns.map(({ name }) => name), 'farm_id', 'change_number'];
-  await db.executeQuery(copyQuery(layout.name, names, lines));
+  await db.executeQuery(copyQuery(LAYOUTS[table].name, names, lines));
   return size;
 }
 

@@ -1,9 +1,13 @@
 import { encodeHoldings, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
+import { replayOnto } from '@stockbook/domain/reports/replay-range';
+import type { KnownChanges } from '@stockbook/domain/reports/stock';
 import {
   addDays,
   type Day,
+  type DayRange,
   earlierDay,
   laterDay,
   monthsOf,
@@ -33,6 +37,26 @@ export async function dropCheckpoints(db: Database, farmId: string, changed: Day
     .execute();
 }
 
+/** What the checkpoints hold of a range's comings and goings. */
+export async function readKnownChanges(
+  db: Database,
+  farmId: string,
+  { from, to }: DayRange,
+): Promise<KnownChanges> {
+  const saved = await db
+    .selectFrom('ledger_checkpoints')
+    .select(['month', 'changes'])
+    .where('farm_id', '=', farmId)
+    .where('ledger_version', '=', LEDGER_VERSION)
+    .where((where) => where.between('month', from, to))
+    .orderBy('month')
+    .execute();
+  return {
+    day: saved.at(-1)?.month ?? from,
+    changes: saved.map(({ changes }) => JSON.parse(changes) as StockChanges),
+  };
+}
+
 /** The next few missing checkpoints on the way to `day`'s month. Undefined once that has one. */
 async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<Built | undefined> {
   const source = ledgerSource(snapshot, farmId);
@@ -58,12 +82,14 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
   const missing = monthsOf({ from: laterDay(start.day, span.from), to: addDays(wanted, -1) });
   const checkpoints: Built['checkpoints'] = [];
   for (const month of missing.slice(0, MONTHS_AT_ONCE)) {
-    for (const entry of await source.entries(month)) ledger.apply(entry);
+    const changes: StockChanges = {};
+    await replayOnto(ledger, source, month, noteChanges(changes));
     checkpoints.push({
       farm_id: farmId,
       month: addDays(month.to, 1),
       ledger_version: LEDGER_VERSION,
       holdings: encodeHoldings(ledger.everHeld()),
+      changes: JSON.stringify(changes),
     });
   }
   return { changeNumber: farm.last_change, checkpoints };

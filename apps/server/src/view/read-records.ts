@@ -1,7 +1,5 @@
-import { compareEntries } from '@stockbook/domain/ledger/entry';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { type RecordFilter, recordMatcher } from '@stockbook/domain/records/filter';
 import { RECORDS_PER_PAGE, type RecordsQuery } from '@stockbook/protocol/view';
 import { type RawBuilder, sql } from 'kysely';
@@ -42,7 +40,7 @@ export async function* walkRecords(
   { order, rank, after, batchSize = 1000 }: Walk,
 ): AsyncGenerator<StockRecord[]> {
   const matches = recordMatcher(filter, setup);
-  const candidates = candidatesOf(filter, setup);
+  const candidates = sql`${candidatesOf(filter, setup)} AND ${rank?.only ?? sql`TRUE`}`;
   const keys = [...(rank ? [rank.sql] : []), sql`date`, sql`day_order`, sql`id`];
   const orderBy = sql.join(keys.map((key) => sql`${key} ${sql.raw(order)}`));
   for (let cursor = after; ;) {
@@ -75,37 +73,13 @@ async function firstByRank(
   return found;
 }
 
-/** Only the pricing rules know a net, so every trade that matches is read, and the best kept. */
-async function firstByNet(
-  db: Database,
-  setup: Setup,
-  filter: RecordFilter,
-  { order, after }: Walk,
-): Promise<Ranked[]> {
-  const compare = (a: Cursor, b: Cursor): number =>
-    (a.rank - b.rank || compareEntries(a, b)) * (order === 'asc' ? 1 : -1);
-  let best: Ranked[] = [];
-  for (const kind of ['purchase', 'sale'] as const) {
-    if (filter.kind && filter.kind !== kind) continue;
-    for await (const batch of walkRecords(db, setup, { ...filter, kind }, { order })) {
-      const trades = batch
-        .map((record) => ranked(record, tradeAmounts(record).netCents))
-        .filter((trade) => !after || compare(trade, after) > 0);
-      best = best.concat(trades).sort(compare).slice(0, WANTED);
-    }
-  }
-  return best;
-}
-
 export async function readRecordsPage(
   db: Database,
   setup: Setup,
   { sort = 'date', order = 'desc', after, ...filter }: RecordsQuery,
 ): Promise<{ records: StockRecord[]; next?: string }> {
   const walk = { order, after: after ? readCursor(after) : undefined };
-  const found = await (sort === 'net'
-    ? firstByNet(db, setup, filter, walk)
-    : firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, setup) }));
+  const found = await firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, setup) });
   const last = found.length >= WANTED ? found[RECORDS_PER_PAGE - 1] : undefined;
   return {
     records: found.slice(0, RECORDS_PER_PAGE).map(({ record }) => record),

@@ -10,16 +10,16 @@ import { UNRECONCILED } from './tables';
 
 type Condition = RawBuilder<unknown>;
 
-const OWN_WORDS = sql`concat(to_json(reference), to_json(notes), to_json(cause), custom_values)`;
-
 function mayHave({ word, kinds, stockTypeIds, locationIds, contactIds }: SearchTerm): Condition {
-  // How PostgreSQL folds case depends on its locale, so text beyond ASCII is left to the matcher.
-  return sql`(
-    kind = ANY(${kinds}) OR contact_id = ANY(${contactIds})
-    OR stock_type_id = ANY(${stockTypeIds}) OR to_stock_type_id = ANY(${stockTypeIds})
-    OR location_id = ANY(${locationIds}) OR to_location_id = ANY(${locationIds})
-    OR strpos(lower(${OWN_WORDS} COLLATE "C"), ${JSON.stringify(word).slice(1, -1)}) > 0
-    OR ${OWN_WORDS} ~ '[^[:ascii:]]')`;
+  const named = Object.entries({
+    kind: kinds,
+    contact_id: contactIds,
+    stock_type_id: stockTypeIds,
+    to_stock_type_id: stockTypeIds,
+    location_id: locationIds,
+    to_location_id: locationIds,
+  }).flatMap(([column, values]) => (values.length ? sql`${sql.ref(column)} = ANY(${values})` : []));
+  return sql`(${sql.join([...named, sql`strpos(words, ${word}) > 0`], sql` OR `)})`;
 }
 
 /** Lets through every record that `recordMatcher` would accept, and few others. */

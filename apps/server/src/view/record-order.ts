@@ -2,6 +2,7 @@ import type { Position } from '@stockbook/domain/ledger/entry';
 import { day, id } from '@stockbook/domain/model/fields';
 import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { RecordSort } from '@stockbook/protocol/view';
 import { type } from 'arktype';
@@ -16,6 +17,8 @@ export interface Cursor extends Position {
 export interface Rank {
   sql: RawBuilder<unknown>;
   of: (record: StockRecord) => number;
+  /** The records that have a rank, where not all do. */
+  only?: RawBuilder<unknown>;
 }
 
 /** A record that names none of `ordered` ranks before those that do. */
@@ -30,7 +33,7 @@ function placeIn(
   };
 }
 
-export function rankBy(sort: Exclude<RecordSort, 'net'>, setup: Setup): Rank | undefined {
+export function rankBy(sort: RecordSort, setup: Setup): Rank | undefined {
   const ids = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
   switch (sort) {
     case 'date':
@@ -45,6 +48,12 @@ export function rankBy(sort: Exclude<RecordSort, 'net'>, setup: Setup): Rank | u
       return placeIn(ids(setup.contacts), 'contact_id', 'contactId');
     case 'quantity':
       return { sql: sql`quantity_milli`, of: (record) => record.quantityMilli };
+    case 'net':
+      return {
+        sql: sql`net_cents`,
+        of: (record) => tradeAmounts(record).netCents,
+        only: sql`net_cents IS NOT NULL`,
+      };
   }
 }
 

@@ -10,15 +10,15 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { farmNotFound, readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
+import { readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
 import type { FeatureParts } from '../feature';
 import { dropCheckpoints, readLedger } from './checkpoints';
+import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
 import { readRecordsPage } from './read-records';
 import { readReport } from './read-report';
 import { inSnapshot } from './snapshot';
 
-const LATEST_RECORDS = 10;
 const NOT_DELETED = sql`AND deleted_at IS NULL`;
 
 function readAsAt<Result>(
@@ -55,20 +55,7 @@ async function readDifference(
 }
 
 function serveStock({ serve, db }: FeatureParts): void {
-  serve(view.viewDashboard, ({ farmId, query: { day } }) =>
-    readAsAt(db, farmId, day, async (ledger, snapshot) => {
-      const [listing] = await readListings(snapshot, 'id', farmId);
-      if (!listing) throw farmNotFound();
-      const setup = await readSetup(snapshot, farmId);
-      const { records } = await readRecordsPage(snapshot, setup, {});
-      return {
-        ...listing,
-        stock: stockOnHand(ledger.holdings(), day, setup),
-        latestRecords: records.slice(0, LATEST_RECORDS),
-        alarms: await readRows(snapshot, farmId, 'alarms', NOT_DELETED),
-      };
-    }),
-  );
+  serve(view.viewDashboard, ({ farmId, query: { day } }) => readDashboard(db, farmId, day));
 
   serve(view.viewStock, ({ farmId, query: { day } }) =>
     readAsAt(db, farmId, day, async (ledger, snapshot) =>

@@ -2,7 +2,13 @@ import type { Day } from '@stockbook/domain/values/day';
 import { type Migration, sql } from 'kysely';
 
 export interface ViewTables {
-  ledger_checkpoints: { farm_id: string; ledger_version: number; month: Day; holdings: string };
+  ledger_checkpoints: {
+    farm_id: string;
+    ledger_version: number;
+    month: Day;
+    holdings: string;
+    changes: string;
+  };
   farm_backups: { farm_id: string; finished_at: number };
 }
 
@@ -19,6 +25,8 @@ export const viewMigration: Migration = {
         month date NOT NULL,
         ledger_version integer NOT NULL,
         holdings text NOT NULL,
+        -- What came and went on each day of the month before.
+        changes text NOT NULL,
         PRIMARY KEY (farm_id, month, ledger_version)
       );
 

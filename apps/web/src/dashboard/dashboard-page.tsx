@@ -2,29 +2,26 @@ import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { BELOW_ZERO } from '@stockbook/domain/ledger/stock-words';
 import { describeWithheld } from '@stockbook/domain/map/place-words';
 import { presetRange } from '@stockbook/domain/reports/ranges';
-import type { ReportView } from '@stockbook/domain/reports/view/report-view';
+import { headChart } from '@stockbook/domain/reports/view/stock-view';
 import type { Checked } from '@stockbook/protocol/route';
-import { viewDashboard, viewReport } from '@stockbook/protocol/view';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { viewDashboard } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { useRead } from '../api/client';
 import { format, today } from '../api/locale';
 import { BackupBadge } from '../farms/backup-badge';
 import { useSetup } from '../farms/farm-context';
-import { headlinesOf } from '../reports/report-body';
 import { ReportChart } from '../reports/report-chart';
 import { farmPath, recordsPath } from '../shell/paths';
 import { Headlines, Page } from '../ui/page';
-import { Badge, Banner, Empty, Failure, Loaded } from '../ui/states';
+import { Badge, Banner, Empty, Loaded } from '../ui/states';
 import { Alarms, LatestRecords } from './side-lists';
 import { StockByType } from './stock-by-type';
 
-type Dashboard = Checked<typeof viewDashboard, 'reply'> &
-  Record<'trading' | 'history', UseQueryResult<ReportView>>;
+type Dashboard = Checked<typeof viewDashboard, 'reply'>;
 
-function LeadingFigures({ stock, unreconciled, trading }: Dashboard): ReactElement {
+function LeadingFigures({ stock, unreconciled, netCentsThisYear }: Dashboard): ReactElement {
   const { farm } = useSetup();
-  const traded = trading.data ? headlinesOf(trading.data, farm.id) : [];
+  const thisYear = presetRange('thisYear', stock.day, farm);
   const figures = [
     {
       label: 'Head on hand',
@@ -32,10 +29,10 @@ function LeadingFigures({ stock, unreconciled, trading }: Dashboard): ReactEleme
       to: farmPath(farm.id, 'stock'),
       note: `On ${format.day(stock.day)}`,
     },
-    ...['Net sales', 'Net purchases'].map((label, at) => ({
-      label,
-      value: trading.data ? format.money(0, farm.currency) : '–',
-      ...traded[at],
+    ...(['sale', 'purchase'] as const).map((kind) => ({
+      label: `Net ${kind}s`,
+      value: format.money(netCentsThisYear[kind], farm.currency),
+      to: recordsPath(farm.id, { ...thisYear, kind }),
       note: 'This financial year',
     })),
     {
@@ -66,7 +63,7 @@ function Warnings({ stock }: { stock: StockOnHand }): ReactElement[] {
 }
 
 function Overview(dashboard: Dashboard): ReactElement {
-  const { stock, alarms, latestRecords, trading, history } = dashboard;
+  const { stock, alarms, latestRecords } = dashboard;
   if (latestRecords.length === 0) {
     return (
       <>
@@ -81,14 +78,13 @@ function Overview(dashboard: Dashboard): ReactElement {
   return (
     <>
       <LeadingFigures {...dashboard} />
-      {trading.error && <Failure error={trading.error} retry={trading.refetch} />}
       <Warnings stock={stock} />
       <div className="columns">
         <div className="stack">
           <StockByType stock={stock} />
-          <Loaded query={history}>
-            {({ charts }) => charts.map((chart) => <ReportChart key={chart.key} chart={chart} />)}
-          </Loaded>
+          {headChart(dashboard).map((chart) => (
+            <ReportChart key={chart.key} chart={chart} />
+          ))}
         </div>
         <div className="stack">
           <Alarms alarms={alarms} />
@@ -104,23 +100,13 @@ export function DashboardPage(): ReactElement {
   const farmId = farm.id;
   const day = today();
   const dashboard = useRead(viewDashboard, { params: { farmId }, query: { day } });
-  const trading = useRead(viewReport, {
-    params: { farmId, report: 'trading' },
-    query: presetRange('thisYear', day, farm),
-  });
-  const history = useRead(viewReport, {
-    params: { farmId, report: 'stock' },
-    query: presetRange('twelveMonths', day, farm),
-  });
   return (
     <Page
       title="Dashboard"
       heading={farm.name}
       actions={dashboard.data && <BackupBadge at={dashboard.data.lastBackupAt} />}
     >
-      <Loaded query={dashboard}>
-        {(data) => <Overview {...data} trading={trading} history={history} />}
-      </Loaded>
+      <Loaded query={dashboard}>{(data) => <Overview {...data} />}</Loaded>
     </Page>
   );
 }

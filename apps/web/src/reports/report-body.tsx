@@ -11,7 +11,7 @@ import { Banner, Empty } from '../ui/states';
 import { ReportChart } from './report-chart';
 import { ReportTable } from './report-table';
 
-export function headlinesOf({ headlines, farm }: ReportView, farmId: string): Headline[] {
+function headlinesOf({ headlines, farm }: ReportView, farmId: string): Headline[] {
   const show = valueShower(format, farm);
   return headlines.map(({ label, type, value, records }) => ({
     label,

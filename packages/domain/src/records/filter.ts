@@ -49,8 +49,13 @@ export function searchTerms(search: string | undefined, setup: Setup): SearchTer
   });
 }
 
+/** What a search finds in the record itself, apart from the names that it refers to. */
+export function ownWords({ reference, notes, cause, customValues = {} }: StockRecord): string {
+  const words = [reference, notes, cause, ...Object.values(customValues)].filter(Boolean);
+  return words.length > 0 ? searchKey(words.join(' ')) : '';
+}
+
 function hasTerm(record: StockRecord, term: SearchTerm): boolean {
-  const { reference, notes, cause, customValues = {} } = record;
   const among = (ids: string[], ...own: (string | undefined)[]): boolean =>
     ids.some((each) => own.includes(each));
   return (
@@ -58,9 +63,7 @@ function hasTerm(record: StockRecord, term: SearchTerm): boolean {
     among(term.stockTypeIds, record.stockTypeId, record.toStockTypeId) ||
     among(term.locationIds, record.locationId, record.toLocationId) ||
     among(term.contactIds, record.contactId) ||
-    searchKey([reference, notes, cause, ...Object.values(customValues)].join(' ')).includes(
-      term.word,
-    )
+    ownWords(record).includes(term.word)
   );
 }
 

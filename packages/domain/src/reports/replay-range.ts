@@ -11,6 +11,18 @@ export interface RangeObserver extends LedgerObserver {
   applied?(entry: Entry): void;
 }
 
+export function replayOnto(
+  ledger: Ledger,
+  source: LedgerSource,
+  range: DayRange,
+  observer: RangeObserver,
+): Promise<void> {
+  return forEachEntry(source, range, (entry) => {
+    ledger.apply(entry, observer);
+    observer.applied?.(entry);
+  });
+}
+
 /** Shows the observer everything that happens in the range, and gives the ledger as it ends. */
 export async function replayRange(
   source: LedgerSource,
@@ -19,10 +31,7 @@ export async function replayRange(
 ): Promise<Ledger> {
   const ledger = await ledgerAsAt(source, addDays(range.from, -1));
   observer.opened?.(ledger);
-  await forEachEntry(source, range, (entry) => {
-    ledger.apply(entry, observer);
-    observer.applied?.(entry);
-  });
+  await replayOnto(ledger, source, range, observer);
   return ledger;
 }
 

@@ -50,7 +50,7 @@ function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): Row
   };
 }
 
-function headChart({ headOverTime }: StockReport): Chart[] {
+export function headChart({ headOverTime }: Pick<StockReport, 'headOverTime'>): Chart[] {
   const values = headOverTime.map(({ head }) => head);
   if (values.length < 2 || !values.some(Boolean)) return [];
   const days = headOverTime.map(({ day }) => day);

@@ -1,0 +1,27 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { Row } from '@stockbook/domain/model/row';
+import type { TableName } from '@stockbook/domain/model/tables';
+import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import { ownWords } from '@stockbook/domain/records/filter';
+import { isTrade } from '@stockbook/domain/records/kinds';
+import type { Column } from './columns';
+
+export interface DerivedColumn extends Column {
+  of(row: Row): string | number | undefined;
+}
+
+const OF_RECORDS: DerivedColumn[] = [
+  {
+    field: 'netCents',
+    name: 'net_cents',
+    type: 'bigint',
+    required: false,
+    of: (record: StockRecord) => (isTrade(record.kind) ? tradeAmounts(record).netCents : undefined),
+  },
+  { field: 'words', name: 'words', type: 'text', required: true, of: ownWords },
+];
+
+/** What the domain works out as a row is stored, so that SQL can sort, add up and search by it. */
+export function derivedColumns(table: TableName): readonly DerivedColumn[] {
+  return table === 'transactions' ? OF_RECORDS : [];
+}
