@@ -14,7 +14,7 @@ function sourceFiles() {
     .map((folder) => join(ROOT, folder))
     .filter(changedAt)
     .flatMap((folder) =>
-      readdirSync(folder, { recursive: true }).map((file) => join(folder, file)),
+      readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((file) => join(folder, file)),
     );
   return [...within.filter((file) => !/\.test\.tsx?$/.test(file)), join(ROOT, 'package-lock.json')];
 }

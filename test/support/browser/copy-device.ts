@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Device } from '@stockbook/device/device';
+import type { MediaKey } from '@stockbook/domain/model/media';
 import type { AppHost } from './host-app';
 
 const MEDIA = `SELECT farm_id AS farmId, body ->> '$.mediaId' AS mediaId
@@ -42,7 +43,7 @@ export async function copyDevice(device: Device, page: Page, host: AppHost, acco
     workerScript(host.url, accountId),
   );
 
-  for (const key of await device.store.read((sql) => sql.all(MEDIA))) {
+  for (const key of await device.store.read((sql) => sql.all<MediaKey>(MEDIA))) {
     const bytes = await device.mediaFiles.read(key);
     if (!bytes) continue;
     host.files.set(key.mediaId, bytes);

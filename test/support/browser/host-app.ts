@@ -25,7 +25,9 @@ export async function hostApp(serverUrl: string) {
     decorateReply: false,
   });
   host.get('/test/blank', (_, reply) => reply.type('text/html').send(''));
-  host.get('/test/files/:name', ({ params }) => files.get(params.name));
+  host.get<{ Params: { name: string } }>('/test/files/:name', ({ params }) =>
+    files.get(params.name),
+  );
   host.get('/', (_, reply) => reply.type('text/html').send(page()));
   host.setNotFoundHandler((_, reply) => reply.type('text/html').send(page()));
   const url = await host.listen({ host: '127.0.0.1', port: 0 });
