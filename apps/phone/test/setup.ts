@@ -12,6 +12,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/notifications'));
 jest.mock('react-native-maps', () => jest.requireActual('./stand-ins/maps'));
 // FlashList draws what fits its measured size, and nothing is measured here.

@@ -20,7 +20,7 @@ export function Toggle({
   const styles = useStyles();
   const colours = useColours();
   // react-native-web has its own name for the thumb of a switch that is on.
-  const thumb = { thumbColor: colours.surface, activeThumbColor: colours.surface };
+  const thumb = { thumbColor: colours.onCover, activeThumbColor: colours.onCover };
   return (
     <View style={[styles.toggle, ruled && styles.ruled]}>
       <Pressable
@@ -40,7 +40,7 @@ export function Toggle({
         aria-label={label}
         value={value}
         onValueChange={onChange}
-        trackColor={{ false: colours.outline, true: colours.green }}
+        trackColor={{ false: colours.outline, true: colours.nearHill }}
         ios_backgroundColor={colours.outline}
         {...thumb}
         style={styles.switch}

@@ -38,7 +38,7 @@ export const MIGRATIONS: readonly string[] = [
     WHERE to_stock_type_id IS NOT NULL AND deleted_at IS NULL;
   CREATE INDEX unreconciled ON records (copy, date, day_order)
     WHERE kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL;
-  CREATE INDEX pending_in_xero ON records (copy) WHERE body ->> '$.xeroStatus' = 'pending';
+  CREATE INDEX xero_backlog ON records (copy) WHERE body ->> '$.xeroStatus' <> 'sent';
 
   -- Every backed-up table but the records.
   CREATE TABLE farm_rows (

@@ -2,6 +2,7 @@ import type { RecordInput, RecordKind } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock, type StockType, unitOf } from '../model/stock-type';
 import { priceFigures, tradeAmounts } from '../pricing/price';
+import { ONE_MILLI } from '../values/decimal';
 import type { Format } from '../values/format';
 import { KINDS } from './kinds';
 
@@ -38,9 +39,17 @@ export function kindLabel(kind: RecordKind, stockType: StockType | undefined): s
   return isHomeKill(kind, stockType) ? 'Home kill' : KINDS[kind].label;
 }
 
+/** "Ewes" to "Ewe" and "Calves" to "Calf". "Angus" and "Charolais" are not plurals. */
+function singular(name: string): string {
+  return name
+    .replace(/lves$/, 'lfs')
+    .replace(/ies$/, 'ys')
+    .replace(/(x|ch|sh|ss)es$|([a-z][^sui])s$/, '$1$2');
+}
+
 /** One of a stock type's unit, as in "per head", "per bale" and "per L". */
 export function singleUnit(stockType: StockType | undefined): string {
-  return unitOf(stockType).replace(/(x|ch|sh)es$|([a-z][^s])s$/, '$1$2');
+  return singular(unitOf(stockType));
 }
 
 /** "20 head", "962.5 L" */
@@ -74,7 +83,7 @@ export function recordTitle(record: RecordInput, setup: Setup, format: Format): 
   const stock =
     stockType?.category === 'other' && !namesUnit
       ? `${describeQuantity(record.quantityMilli, stockType, format)} of ${name}`
-      : `${format.quantity(record.quantityMilli)} ${name}`;
+      : `${format.quantity(record.quantityMilli)} ${record.quantityMilli === ONE_MILLI ? singular(name) : name}`;
   return isHomeKill(record.kind, stockType) ? `Home kill of ${stock}` : TITLES[record.kind](stock);
 }
 

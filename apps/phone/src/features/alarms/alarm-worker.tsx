@@ -25,7 +25,8 @@ export function AlarmWorker(): ReactElement {
   const respond = useRespond();
 
   useEffect(() => {
-    const accountId = stored.current()?.accountId;
+    const signedIn = (): string | undefined => stored.current()?.accountId;
+    const accountId = signedIn();
     const clock = new AlarmClock(device, { schedule: notifier.schedule, ring });
     const stopWatching = permission.subscribe(() => void clock.topUp());
     const waking = AppState.addEventListener('change', (state) => {
@@ -38,7 +39,7 @@ export function AlarmWorker(): ReactElement {
       waking.remove();
       ringing.set([]);
       // Closing the app unmounts this too, and then the alarms must stay.
-      if (stored.current()?.accountId !== accountId) void notifier.clear();
+      if (signedIn() !== accountId) void notifier.clear();
     };
   }, [device, stored]);
   useEffect(

@@ -9,11 +9,6 @@ import { testFarm } from '../../../../../test/support/test-farm';
 import { fill, press, renderApp } from '../../../test/render-app';
 import { system } from '../../../test/stand-ins/notifications';
 
-jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
-  startActivityAsync: jest.fn(),
-}));
-
 const newFarm = async () => testFarm(await openNodeDevice({ now: () => Date.now() }));
 const pendingDays = () => system.pending().map(({ trigger }) => localDay(trigger.date));
 const inDays = (days) => addDays(localDay(Date.now()), days);

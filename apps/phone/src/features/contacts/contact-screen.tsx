@@ -35,7 +35,7 @@ function Trades({ contact: { id: contactId, name } }: { contact: Contact }): Rea
         ) : (
           <Section title="Trades">
             {records.map((record) => (
-              <RecordRow key={record.id} record={record} />
+              <RecordRow key={record.id} record={record} namesContact={false} />
             ))}
             {next && <Row title="All trades" colour="green" onPress={showAll} />}
           </Section>

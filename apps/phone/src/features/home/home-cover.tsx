@@ -28,7 +28,17 @@ export function HomeCover(): ReactElement {
           </Text>
           <Icon name="chevron-down" colour="onCover" />
         </Pressable>
-        {!online && <Badge label="Offline" icon="cloud-off-outline" />}
+        <View style={styles.corner}>
+          {!online && <Badge label="Offline" icon="cloud-off-outline" />}
+          <Pressable
+            role="button"
+            aria-label="Settings"
+            onPress={() => router.navigate('/more')}
+            style={({ pressed }) => [styles.settings, pressed && styles.pressed]}
+          >
+            <Icon name="cog-outline" colour="onCover" size={26} />
+          </Pressable>
+        </View>
       </View>
       <View accessible role="heading" aria-label={`${count} head on hand`} style={styles.count}>
         <Text variant="display" colour="onCover">
@@ -51,6 +61,8 @@ const styles = StyleSheet.create({
     paddingTop: 8,
   },
   farm: { flexShrink: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  corner: { flexDirection: 'row', alignItems: 'center', marginRight: -8 },
+  settings: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.7 },
   name: { flexShrink: 1 },
   count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 12 },

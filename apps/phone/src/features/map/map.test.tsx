@@ -14,8 +14,9 @@ import { answer, press, renderApp } from '../../../test/render-app';
 
 const TILES = { token: 'pk.test', apiUrl: 'http://tiles.test' };
 const marker = (name) => screen.findByLabelText(name);
-const gesture = (name, ...events) =>
-  act(async () => fireGestureHandler(getByGestureTestId(name), events));
+// The first event both begins the gesture and activates it.
+const gesture = (name, start, ...moves) =>
+  act(async () => fireGestureHandler(getByGestureTestId(name), [start, start, ...moves]));
 
 async function spotOf(name) {
   const [{ translateX }, { translateY }] = StyleSheet.flatten(
@@ -99,9 +100,9 @@ test('a long press pins the farm image, and the pin follows a pan and a pinch', 
     { baseLayer: 'image', x: expect.closeTo(0.25), y: expect.closeTo(0.5) },
   ]);
 
-  await gesture('pan', { translationX: 0 }, { translationX: 0 }, { translationX: 40 });
+  await gesture('pan', { translationX: 0 }, { translationX: 40 });
   expect(await spotOf('North, 20 head')).toEqual({ x: 150, y: 306 });
-  await gesture('pinch', { scale: 1 }, { scale: 1 }, { scale: 2, focalX: 100, focalY: 306 });
+  await gesture('pinch', { scale: 1 }, { scale: 2, focalX: 100, focalY: 306 });
   expect(await spotOf('North, 20 head')).toEqual({ x: 200, y: 306 });
 });
 

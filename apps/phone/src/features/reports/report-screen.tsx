@@ -32,7 +32,10 @@ interface Line {
 function linesOf(section: Section | undefined): Line[] {
   return (section?.tables ?? []).flatMap((table) => [
     { table },
-    ...table.rows.concat(table.total ?? []).map((row) => ({ table, row })),
+    // The total of one row would only repeat it.
+    ...table.rows
+      .concat(table.total && table.rows.length > 1 ? table.total : [])
+      .map((row) => ({ table, row })),
   ]);
 }
 

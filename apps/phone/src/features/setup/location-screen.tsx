@@ -3,7 +3,7 @@ import { areaUnitOf, toArea, toSquareMetres } from '@stockbook/domain/map/area';
 import type { Location } from '@stockbook/domain/model/location';
 import { E4, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { asTyped, readTyped } from '@stockbook/domain/values/typed-number';
+import { readTyped } from '@stockbook/domain/values/typed-number';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,14 +1,13 @@
 import type { XeroStatus } from '@stockbook/protocol/xero';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import { useSubscriptionGate } from '../account/subscription-gate';
-import { sendingState } from './sending-state';
+import { useSendingState } from './sending-state';
 import { useXeroActions } from './use-xero-actions';
 
 export function SendingBanner({ status }: { status: XeroStatus }): ReactElement | undefined {
-  const { format, now } = useDevice();
+  const sending = useSendingState(status);
   const { connect } = useXeroActions();
   const { unlocked } = useSubscriptionGate();
   if (status.state === 'expired') {
@@ -31,5 +30,5 @@ export function SendingBanner({ status }: { status: XeroStatus }): ReactElement 
       />
     );
   }
-  return status.progress && <Banner {...sendingState(status.progress, format, now())} />;
+  return sending && <Banner {...sending} />;
 }

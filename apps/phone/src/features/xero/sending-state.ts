@@ -1,5 +1,8 @@
+import { countTradesInOutbox } from '@stockbook/device/xero/outcomes';
 import { type Format, plural } from '@stockbook/domain/values/format';
-import type { XeroProgress } from '@stockbook/protocol/xero';
+import type { XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
+import { useDevice } from '@/services/device';
+import { useFarmQuery } from '@/services/farm-query';
 import type { Status } from '@/ui/theme';
 
 /** A wait no longer than this is the ordinary pacing of a backlog. */
@@ -14,8 +17,7 @@ export interface SendingState {
 export const countTrades = (count: number, format: Format): string =>
   `${format.count(count)} ${plural(count, 'trade')}`;
 
-/** The one thing most worth knowing about a farm that is connected. */
-export function sendingState(
+function sendingState(
   { pending, failed, unsent, nextTryInMs = 0 }: XeroProgress,
   format: Format,
   nowMs: number,
@@ -41,4 +43,17 @@ export function sendingState(
   }
   const message = 'Trades arrive as drafts, for you to approve in Xero.';
   return { status: 'good', title: 'Xero is up to date', message };
+}
+
+/** The one thing most worth knowing about a farm that is connected. */
+export function useSendingState(status: XeroStatus | undefined): SendingState | undefined {
+  const { format, now } = useDevice();
+  const { settings, progress } = status ?? {};
+  const { data: inOutbox } = useFarmQuery(
+    ['xero-outbox', settings?.sendFrom],
+    async (device, farmId) =>
+      settings ? countTradesInOutbox(device, farmId, settings.sendFrom) : 0,
+  );
+  if (!progress || inOutbox === undefined) return undefined;
+  return sendingState({ ...progress, unsent: progress.unsent + inOutbox }, format, now());
 }

@@ -1,7 +1,6 @@
 import type { XeroStatus } from '@stockbook/protocol/xero';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
 import { Row } from '@/ui/row';
@@ -9,7 +8,7 @@ import { Section } from '@/ui/section';
 import { FailureRows } from './failure-rows';
 import { SendOnBackup } from './send-on-backup';
 import { SendingBanner } from './sending-banner';
-import { sendingState } from './sending-state';
+import { useSendingState } from './sending-state';
 import { useXeroStatus } from './use-xero';
 
 const STATES: Record<XeroStatus['state'], string> = {
@@ -22,13 +21,10 @@ const STATES: Record<XeroStatus['state'], string> = {
 
 /** Xero's part of Backup & Sync. */
 export function XeroSection(): ReactElement {
-  const { format, now } = useDevice();
   const { data: status } = useXeroStatus(useFarm().farmId);
   const { state, settings, progress, organisationName } = status ?? {};
-  const detail =
-    state === 'connected' && progress
-      ? sendingState(progress, format, now()).title
-      : state && STATES[state];
+  const sending = useSendingState(status);
+  const detail = state === 'connected' && progress ? sending?.title : state && STATES[state];
   return (
     <>
       <Section title="Xero">

@@ -7,6 +7,11 @@ import { openConsentPage } from '@/platform/consent-page';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { answer, fill, press, renderApp } from '../../../test/render-app';
 
+// A build's own link scheme comes from its native manifest.
+jest.mock('expo-linking/build/Schemes', () => ({
+  hasCustomScheme: () => true,
+  resolveScheme: () => 'stockbook',
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 test('a sent sale warns before it is unreconciled, and then says that its figures differ', async () => {

@@ -6,7 +6,7 @@ import type { Block, Sheet, TextStyle } from './sheet';
 
 const TITLE: TextStyle = { face: 'strong', size: 10 };
 const LABEL: TextStyle = { face: 'body', size: 8, colour: LIGHT.muted };
-const HEIGHT = 160;
+const HEIGHT = 144;
 const GUTTER = 24;
 const VALUE_LABELS_WIDTH = 32;
 const DATE_LABEL_WIDTH = 56;

@@ -60,7 +60,9 @@ function* tableBlocks(
   const header = [...paragraph(sheet, `${table.title}, continued`, HEADING), print.header];
   const lines = rows.concat(total ?? []);
   for (const [index, row] of lines.entries()) {
-    const blocks = print.row(cellsOf(row)).map((block) => ({ ...block, header }));
+    const blocks = print
+      .row(cellsOf(row), row === total ? 'total' : 'row')
+      .map((block) => ({ ...block, header }));
     const following = lines.length - 1 - index;
     const kept = following === 0 ? isLast : following === 1 || rows.length <= SHORT_TABLE_ROWS;
     yield* kept ? keptWithNext(blocks) : blocks;

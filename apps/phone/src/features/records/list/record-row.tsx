@@ -15,12 +15,19 @@ interface RecordRowProps {
   record: StockRecord;
   /** False under a heading that gives the date. */
   dated?: boolean;
+  /** False on the contact's own screen. */
+  namesContact?: boolean;
 }
 
 /** One of the open farm's records in a list. A tap opens it. */
-export function RecordRow({ record, dated = true }: RecordRowProps): ReactElement {
+export function RecordRow({
+  record,
+  dated = true,
+  namesContact = true,
+}: RecordRowProps): ReactElement {
   const format = useFormat();
-  const { title, detail, amount } = describeRecord(record, useFarm().setup, format);
+  const described = namesContact ? record : { ...record, contactId: undefined };
+  const { title, detail, amount } = describeRecord(described, useFarm().setup, format);
   return (
     <Row
       icon={KIND_ICONS[record.kind]}

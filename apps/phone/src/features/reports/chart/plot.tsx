@@ -24,10 +24,9 @@ const SERIES_KEYS = ['first', 'second'] as const;
 interface MarksProps extends Pick<PlotProps, 'chart'> {
   series: { points: PointsArray; color: string }[];
   bounds: ChartBounds;
-  zeroY: number;
 }
 
-function Marks({ chart, series, bounds, zeroY }: MarksProps): ReactElement | null {
+function Marks({ chart, series, bounds }: MarksProps): ReactElement | null {
   if (chart.kind === 'bars') {
     const room = bounds.right - bounds.left - DOMAIN_PADDING.left - DOMAIN_PADDING.right;
     const barWidth = Math.min(WIDEST_BAR, (0.8 * room) / chart.days.length / series.length);
@@ -44,7 +43,9 @@ function Marks({ chart, series, bounds, zeroY }: MarksProps): ReactElement | nul
   const curveType = chart.kind === 'steps' ? 'stepAfter' : 'linear';
   return (
     <>
-      {chart.kind === 'steps' && <Area {...line} y0={zeroY} curveType={curveType} opacity={0.14} />}
+      {chart.kind === 'steps' && (
+        <Area {...line} y0={bounds.bottom} curveType={curveType} opacity={0.14} />
+      )}
       <Line {...line} curveType={curveType} strokeWidth={2.5} strokeJoin="round" />
       {chart.kind === 'line' && line.points.length <= MOST_DOTS && (
         <Scatter {...line} radius={4.5} />
@@ -95,11 +96,10 @@ export default function Plot({ chart, axes }: PlotProps): ReactElement | null {
         },
       ]}
     >
-      {({ points, chartBounds, yScale }) => (
+      {({ points, chartBounds }) => (
         <Marks
           chart={chart}
           bounds={chartBounds}
-          zeroY={yScale(0)}
           series={chart.series.map(({ tone }, index) => ({
             points: points[SERIES_KEYS[index] ?? 'first'],
             color: colours[tone],

@@ -62,7 +62,8 @@ export function ReportCharts({
   show: ShowValue;
 }): ReactElement | null {
   const [chosenKey, setChosenKey] = useState<string>();
-  const chosen = charts.find(({ key }) => key === chosenKey) ?? charts[0];
+  const [fullest] = [...charts].sort((a, b) => b.days.length - a.days.length);
+  const chosen = charts.find(({ key }) => key === chosenKey) ?? fullest;
   if (!chosen) return null;
   return (
     <>
