@@ -60,6 +60,8 @@ async function calmDown(world) {
   while (network.strays.length > 0) await network.deliverStray();
   for (const phone of phones) {
     await backUp(world, phone);
+    // A fetch may undelete an attachment whose file only this phone has.
+    if (phone.lastRun.waitingMedia) await backUp(world, phone);
     assert.equal(phone.lastRun.status, 'ok', `The last backup: ${JSON.stringify(phone.lastRun)}`);
   }
 }
