@@ -1,4 +1,5 @@
 import { toast as showToast } from 'burnt';
+import { ask } from './confirm';
 import { errorMessage } from './error-message';
 
 /** A few words that something is done. Android shows a title alone, so that is all there is. */
@@ -6,6 +7,14 @@ export function toast(title: string): void {
   void showToast({ title, preset: 'done', haptic: 'success', duration: 3 });
 }
 
+/** An iPhone's toast is one line, and cuts off the rest. */
+const MOST_TOAST_LETTERS = 36;
+
 export function toastError(error: unknown): void {
-  void showToast({ title: errorMessage(error), preset: 'error', haptic: 'error' });
+  const message = errorMessage(error);
+  if (process.env.EXPO_OS === 'web' || message.length <= MOST_TOAST_LETTERS) {
+    void showToast({ title: message, preset: 'error', haptic: 'error' });
+  } else {
+    void ask({ title: 'That did not work', message, choices: [], cancel: 'OK' });
+  }
 }

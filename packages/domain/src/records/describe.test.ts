@@ -9,7 +9,9 @@ const other = (name, unit) => named(name, { category: 'other', unit });
 const setup = createSetup({
   farm: { currency: 'NZD', weightUnit: 'kg' },
   stockTypes: [
-    ...['Lambs', 'Hoggets'].map((name) => named(name, { category: 'livestock' })),
+    ...['Lambs', 'Hoggets', 'Calves', 'Angus'].map((name) =>
+      named(name, { category: 'livestock' }),
+    ),
     ...[other('Hay', 'bales'), other('Hay bales', 'bales'), other('Diesel', 'L')],
   ],
   locations: [named('North'), named('South')],
@@ -26,6 +28,9 @@ const docket = {
 test.each([
   ['sale', docket, 'Sold 20 Lambs', 'North · Valley Meats · KS-7', '$2,985.00'],
   ['death', { cause: 'Weather', locationId: undefined }, '20 Lambs died', 'Weather'],
+  ['death', { quantityMilli: 1000 }, '1 Lamb died', 'North'],
+  ['birth', { quantityMilli: 1000, stockTypeId: 'Calves' }, '1 Calf born', 'North'],
+  ['birth', { quantityMilli: 1000, stockTypeId: 'Angus' }, '1 Angus born', 'North'],
   ['transfer', {}, 'Moved 20 Lambs', 'North to On farm'],
   [
     'reclass',

@@ -96,11 +96,7 @@ test('a treatment offers an alarm for its clear day, which rings inside the app 
   await renderApp({ device, path: `/health/new?parentType=stockType&parentId=${ewes}` });
   await fill('Product', 'Pour-on');
   await fill(/^Withholding/, '14');
-  fireEvent(
-    await screen.findByRole('switch', { name: 'Alarm on the day it clears' }),
-    'valueChange',
-    true,
-  );
+  fireEvent(await screen.findByLabelText('Alarm on the day it clears'), 'valueChange', true);
   await press('Save');
   await press('See all alarms');
   expect(await screen.findByText('Alarms will only show inside the app')).toBeOnTheScreen();

@@ -65,10 +65,13 @@ test('a full disk says so and keeps the form, and a double tap then saves once',
   const limitPages = (pages) =>
     farm.device.store.read((sql) => sql.exec(`PRAGMA max_page_count = ${pages}`));
   await renderApp({ device: farm.device, path: '/records/new?kind=birth' });
+  // Otherwise a record could fit in the spare room of a page.
+  await farm.device.store.read((sql) =>
+    sql.exec(`CREATE TABLE ballast (bytes);
+      CREATE TRIGGER heavy AFTER INSERT ON records BEGIN INSERT INTO ballast VALUES (zeroblob(1e6)); END`),
+  );
   await limitPages(1);
   await fill('Head', '7');
-  await press(/notes$/);
-  await fill('Notes', 'ō'.repeat(4000));
   await press('Save');
   expect(await screen.findByText(/^Not saved: this phone’s storage is full/)).toBeVisible();
   expect(toasts()).toEqual([]);

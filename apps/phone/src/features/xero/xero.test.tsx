@@ -1,5 +1,6 @@
 import { changeFarm } from '@stockbook/device/farm-change';
 import { act, screen } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -7,11 +8,7 @@ import { openConsentPage } from '@/platform/consent-page';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { answer, fill, press, renderApp } from '../../../test/render-app';
 
-// A build's own link scheme comes from its native manifest.
-jest.mock('expo-linking/build/Schemes', () => ({
-  hasCustomScheme: () => true,
-  resolveScheme: () => 'stockbook',
-}));
+Object.assign(Constants.expoConfig, { scheme: 'stockbook' });
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
 test('a sent sale warns before it is unreconciled, and then says that its figures differ', async () => {
