@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, Ref } from 'react';
 import type { Pages } from '@/services/paged-query';
 import { ErrorState, Loading } from './states';
@@ -11,6 +12,8 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
 
 /** A list that fills the screen, and reads its next page as the end comes near. */
 export function PagedList<Item>({ pages, empty, ...list }: PagedListProps<Item>): ReactElement {
+  // A hidden list has no height, so it is always at its end, and would read the whole history.
+  const shown = useIsFocused();
   if (pages.isError) return <ErrorState error={pages.error} onRetry={() => pages.refetch()} />;
   if (pages.isPending) return <Loading />;
   if (!list.data?.length) return pages.isPlaceholderData ? <Loading /> : empty;
@@ -21,7 +24,7 @@ export function PagedList<Item>({ pages, empty, ...list }: PagedListProps<Item>)
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
       onEndReached={() => {
-        if (pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
+        if (shown && pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });
       }}
       ListFooterComponent={pages.hasNextPage ? <Loading label="Looking further back" /> : null}
       {...list}

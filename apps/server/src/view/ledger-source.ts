@@ -7,25 +7,21 @@ import {
 } from '@stockbook/domain/ledger/entry';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
 import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { readRows, readRowsById } from '../farms/read-rows';
 
 const TREATMENTS = sql`health IS NOT NULL AND deleted_at IS NULL`;
 
 async function readSpan(db: Database, farmId: string): Promise<DayRange | undefined> {
-  const [first, last] = [
-    ['least', 'min'],
-    ['greatest', 'max'],
-  ].map(
-    ([ofBoth = '', ofEach = '']) => sql`${sql.raw(ofBoth)}(
-      (SELECT ${sql.raw(ofEach)}(date) FROM transactions
-       WHERE farm_id = ${farmId} AND deleted_at IS NULL),
-      (SELECT ${sql.raw(ofEach)}(health ->> 'date') FROM attachments
-       WHERE farm_id = ${farmId} AND ${TREATMENTS})::date)`,
-  );
+  // Asked for min or max, PostgreSQL scans a farm that it has no statistics on yet.
+  const ends = (order: 'ASC' | 'DESC'): RawBuilder<unknown> => sql`
+    (SELECT date FROM transactions WHERE farm_id = ${farmId} AND deleted_at IS NULL
+     ORDER BY 1 ${sql.raw(order)} LIMIT 1),
+    (SELECT health ->> 'date' FROM attachments WHERE farm_id = ${farmId} AND ${TREATMENTS}
+     ORDER BY 1 ${sql.raw(order)} LIMIT 1)::date`;
   const { rows } = await sql<DayRange | { from: null }>`
-    SELECT ${first} AS "from", ${last} AS "to"`.execute(db);
+    SELECT least(${ends('ASC')}) AS "from", greatest(${ends('DESC')}) AS "to"`.execute(db);
   const [span] = rows;
   return span?.from ? span : undefined;
 }
