@@ -6,10 +6,17 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { readRows } from '../farms/read-rows';
 import { candidatesOf } from './record-candidates';
-import { type Cursor, type Rank, rankBy, readCursor, writeCursor } from './record-order';
+import {
+  type Cursor,
+  type Order,
+  type Rank,
+  rankBy,
+  readCursor,
+  writeCursor,
+} from './record-order';
 
 interface Walk {
-  order: 'asc' | 'desc';
+  order: Order;
   rank?: Rank;
   after?: Cursor;
   batchSize?: number;
@@ -40,13 +47,19 @@ export async function* walkRecords(
   { order, rank, after, batchSize = 1000 }: Walk,
 ): AsyncGenerator<StockRecord[]> {
   const matches = recordMatcher(filter, setup);
-  const candidates = sql`${candidatesOf(filter, setup)} AND ${rank?.only ?? sql`TRUE`}`;
-  const keys = [...(rank ? [rank.sql] : []), sql`date`, sql`day_order`, sql`id`];
-  const orderBy = sql.join(keys.map((key) => sql`${key} ${sql.raw(order)}`));
+  const candidates = candidatesOf(filter, setup);
+  const read = (walk: Walk, only: RawBuilder<unknown> = sql`TRUE`): Promise<StockRecord[]> => {
+    const keys = [...(walk.rank ? [walk.rank.sql] : []), sql`date`, sql`day_order`, sql`id`];
+    const orderBy = sql.join(keys.map((key) => sql`${key} ${sql.raw(order)}`));
+    const next = sql`AND ${only} AND ${candidates} AND ${pastCursor(walk)}
+      ORDER BY ${orderBy} LIMIT ${batchSize}`;
+    return readRows(db, setup.farm.id, 'transactions', next);
+  };
   for (let cursor = after; ;) {
-    const past = pastCursor({ order, rank, after: cursor });
-    const next = sql`AND ${candidates} AND ${past} ORDER BY ${orderBy} LIMIT ${batchSize}`;
-    const batch = await readRows(db, setup.farm.id, 'transactions', next);
+    // In a large farm one rank fills the batch, and the date index finds that with no sorting.
+    const sharing = rank?.sharing?.(cursor?.rank);
+    let batch = sharing ? await read({ order, after: cursor }, sharing) : [];
+    if (batch.length < batchSize) batch = await read({ order, rank, after: cursor }, rank?.only);
     yield batch.filter(matches);
     const last = batch[batchSize - 1];
     if (!last) return;
@@ -79,7 +92,7 @@ export async function readRecordsPage(
   { sort = 'date', order = 'desc', after, ...filter }: RecordsQuery,
 ): Promise<{ records: StockRecord[]; next?: string }> {
   const walk = { order, after: after ? readCursor(after) : undefined };
-  const found = await firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, setup) });
+  const found = await firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, order, setup) });
   const last = found.length >= WANTED ? found[RECORDS_PER_PAGE - 1] : undefined;
   return {
     records: found.slice(0, RECORDS_PER_PAGE).map(({ record }) => record),

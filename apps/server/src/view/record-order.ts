@@ -8,6 +8,8 @@ import type { RecordSort } from '@stockbook/protocol/view';
 import { type } from 'arktype';
 import { type RawBuilder, sql } from 'kysely';
 
+export type Order = 'asc' | 'desc';
+
 /** A record's place in a sorted list: by rank, and then in the order that records apply. */
 export interface Cursor extends Position {
   rank: number;
@@ -19,33 +21,41 @@ export interface Rank {
   of: (record: StockRecord) => number;
   /** The records that have a rank, where not all do. */
   only?: RawBuilder<unknown>;
+  /** A plain condition for the records of one rank, or of the list's first. */
+  sharing?: (rank?: number) => RawBuilder<unknown> | undefined;
 }
 
-/** A record that names none of `ordered` ranks before those that do. */
+/** A record that names none of `ordered` comes last, whichever way the list runs. */
 function placeIn(
+  order: Order,
   ordered: readonly string[],
   column: string,
   field: 'kind' | 'stockTypeId' | 'locationId' | 'contactId',
 ): Rank {
+  const [first, none] = order === 'asc' ? [1, ordered.length + 1] : [ordered.length, 0];
   return {
-    sql: sql`coalesce(array_position(${ordered}, ${sql.ref(column)}), 0)`,
-    of: (record) => ordered.indexOf(record[field] ?? '') + 1,
+    sql: sql`coalesce(array_position(${ordered}, ${sql.ref(column)}), ${none})`,
+    of: (record) => ordered.indexOf(record[field] ?? '') + 1 || none,
+    sharing(rank = first) {
+      const value = ordered[rank - 1];
+      return value ? sql`${sql.ref(column)} = ${value}` : undefined;
+    },
   };
 }
 
-export function rankBy(sort: RecordSort, setup: Setup): Rank | undefined {
+export function rankBy(sort: RecordSort, order: Order, setup: Setup): Rank | undefined {
   const ids = (rows: readonly { id: string }[]): string[] => rows.map((row) => row.id);
   switch (sort) {
     case 'date':
       return undefined;
     case 'kind':
-      return placeIn([...RECORD_KINDS].sort(), 'kind', 'kind');
+      return placeIn(order, [...RECORD_KINDS].sort(), 'kind', 'kind');
     case 'stockType':
-      return placeIn(ids(setup.stockTypes), 'stock_type_id', 'stockTypeId');
+      return placeIn(order, ids(setup.stockTypes), 'stock_type_id', 'stockTypeId');
     case 'location':
-      return placeIn(ids(setup.locations), 'location_id', 'locationId');
+      return placeIn(order, ids(setup.locations), 'location_id', 'locationId');
     case 'contact':
-      return placeIn(ids(setup.contacts), 'contact_id', 'contactId');
+      return placeIn(order, ids(setup.contacts), 'contact_id', 'contactId');
     case 'quantity':
       return { sql: sql`quantity_milli`, of: (record) => record.quantityMilli };
     case 'net':
