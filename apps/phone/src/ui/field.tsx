@@ -78,10 +78,12 @@ export function FieldButton({
         (pressed || disabled) && styles.sunken,
       ]}
     >
-      <Text colour={empty ? 'muted' : 'ink'} style={styles.shown}>
-        {shown}
-      </Text>
-      {figure ? <Text variant="detail">{figure}</Text> : null}
+      <View style={[styles.shown, styles.withFigure]}>
+        <Text colour={empty ? 'muted' : 'ink'} style={styles.name}>
+          {shown}
+        </Text>
+        {figure ? <Text variant="detail">{figure}</Text> : null}
+      </View>
       <Icon name={icon} colour="muted" />
     </Pressable>
   );
@@ -104,4 +106,6 @@ export const useFieldStyles = themedStyles((colours) => ({
   invalid: { borderWidth: 2, paddingHorizontal: 11, borderColor: colours.red },
   sunken: { backgroundColor: colours.sunken },
   shown: { flex: 1, paddingVertical: 8 },
+  withFigure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

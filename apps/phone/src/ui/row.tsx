@@ -1,6 +1,6 @@
 import type { ColourName } from '@stockbook/domain/look/colours';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { EDGE, MAIN_TARGET, themedStyles, useColours } from './theme';
@@ -29,6 +29,9 @@ export interface RowProps extends PropsWithChildren {
   onPress?: PressHandler;
 }
 
+/** A title that takes more room than this many letters has its figure under it, not beside it. */
+const LONG_TITLE = 30;
+
 function Words({
   title,
   detail,
@@ -41,10 +44,11 @@ function Words({
   children,
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const long = title.length * PixelRatio.getFontScale() > LONG_TITLE;
   return (
     <View style={styles.words}>
       <View style={styles.line}>
-        <View style={styles.names}>
+        <View style={[styles.names, long && styles.wide]}>
           <Text variant={minor ? 'body' : 'label'} colour={colour}>
             {title}
           </Text>
@@ -142,6 +146,7 @@ const useStyles = themedStyles((colours) => ({
   words: { flex: 1, gap: 8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  wide: { flexBasis: '70%' },
   figures: { maxWidth: '100%', marginLeft: 'auto' },
   chevron: { marginHorizontal: -8 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },

@@ -44,7 +44,7 @@ function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" numberOfLines={1}>
+          <Text variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}

@@ -66,6 +66,9 @@ const useStyles = themedStyles((colours) => ({
     flexShrink: 1,
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
+    // In the dark, the scrim alone does not show where the sheet begins.
+    borderTopWidth: 1,
+    borderColor: colours.outline,
     backgroundColor: colours.ground,
   },
   tall: { flexGrow: 1 },

@@ -1,6 +1,7 @@
 import type { BackupProgress } from '@stockbook/device/backup/back-up-farm';
 import type { BackupState } from '@stockbook/device/backup/backups';
 import type { FarmSummary } from '@stockbook/device/store/farm-summary';
+import { describeWhen } from '@stockbook/domain/alarms/agenda';
 import { type Format, plural } from '@stockbook/domain/values/format';
 import { useFormat } from '@/services/device';
 import { useOnline } from '@/services/online';
@@ -8,6 +9,7 @@ import { cappedCount } from '@/ui/capped-count';
 import type { IconName } from '@/ui/icon';
 import type { Status } from '@/ui/theme';
 import { useAccount } from '../account/session-context';
+import { useMinute } from '../alarms/use-agenda';
 import { useBackupState } from './backups-context';
 
 export const WILL_BACK_UP = 'Offline, will back up when connected';
@@ -23,6 +25,7 @@ interface Circumstances extends BackupState {
   online: boolean;
   expired: boolean;
   format: Format;
+  nowMs: number;
 }
 
 function describeProgress(progress: BackupProgress, format: Format): string {
@@ -34,12 +37,12 @@ function describeProgress(progress: BackupProgress, format: Format): string {
 
 function statusOf(
   { farm, unsent }: FarmSummary,
-  { histories, progress, schedule, online, expired, format }: Circumstances,
+  { histories, progress, schedule, online, expired, format, nowMs }: Circumstances,
 ): BackupStatus {
   const { runs = [], syncedAt, deletedOnServer } = histories[farm.id] ?? {};
   const [run] = runs;
   const underWay = progress[farm.id];
-  const last = syncedAt ? `Last backup ${format.moment(syncedAt)}` : 'No backup yet';
+  const last = syncedAt ? `Last backup: ${describeWhen(syncedAt, nowMs, format)}` : 'No backup yet';
   const saved = (status: Status, ...details: (string | false | undefined)[]): BackupStatus => ({
     status,
     icon: 'cellphone-check',
@@ -72,6 +75,7 @@ export function useBackupStatus(): (summary: FarmSummary) => BackupStatus {
     online: useOnline(),
     expired: useAccount().expired,
     format: useFormat(),
+    nowMs: useMinute(),
   };
   return (summary) => statusOf(summary, circumstances);
 }
