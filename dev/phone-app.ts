@@ -10,6 +10,8 @@ export function startPhoneApp(port: number, serverUrl: string, tiles: TileStandI
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...OFFLINE,
+      // Otherwise Expo downloads a desktop debugger, which it has no keyboard here to open.
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...process.env,
       EXPO_PUBLIC_SERVER_URL: serverUrl,
       EXPO_PUBLIC_MAPBOX_URL: tiles.apiUrl,

@@ -15,7 +15,7 @@ export const fullDisk = (strikes) => ({
     }),
 });
 
-export const lostSignal = (strikes) => ({
+const lostSignal = (strikes) => ({
   fetch: (fetch) => async (url, init) => {
     if (strikes()) throw new Error('The request was lost');
     if (strikes()) return new Response('<h1>Sign in to this Wi-Fi</h1>');
@@ -26,7 +26,7 @@ export const lostSignal = (strikes) => ({
 });
 
 /** Really cuts the socket to PostgreSQL: before a statement, or once a commit has gone through. */
-export function cutConnection(strikes) {
+function cutConnection(strikes) {
   const { query } = pg.Client.prototype;
   onTestFinished(() => void (pg.Client.prototype.query = query));
   pg.Client.prototype.query = function (statement, ...rest) {

@@ -1,4 +1,4 @@
-// Bundles the app for iOS and Android as a release would, and checks what went in.
+// Bundles the app for iOS and Android as a release would, short of minifying, and checks what went in.
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
@@ -12,7 +12,7 @@ const ONLY_FOR_BROWSERS = /\/node_modules\/(leaflet|canvaskit-wasm|@datadog\/bro
 
 function exportWith(serverUrl, stdio) {
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  const options = ['--no-bytecode', '--source-maps', '--dump-assetmap', '--output-dir', OUTPUT];
+  const options = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', OUTPUT];
   return spawnSync(process.execPath, [EXPO_CLI, 'export', ...platforms, ...options], {
     cwd: PHONE_FOLDER,
     env: { ...OFFLINE, ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl },
