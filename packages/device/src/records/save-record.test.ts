@@ -43,6 +43,17 @@ test('a count holds its balance when earlier records are added', async () => {
   expect((await stockOf(ewes)).quantityMilli).toBe(92_000);
 });
 
+test('a move before the count is before the counts of both its places', async () => {
+  const { record, stockOf, ewes, south } = await testFarm();
+  await record('2025-06-01', 'opening', 100);
+  await record('2025-06-30', 'count', 70);
+  await record('2025-06-30', 'count', 30, { locationId: south });
+  await record('2025-06-30', 'transfer', 30, { toLocationId: south }, { countOrder: 'before' });
+  expect((await stockOf(ewes)).locations.map((held) => held.quantityMilli)).toEqual([
+    70_000, 30_000,
+  ]);
+});
+
 test('a new record goes after the others of its date, though the clock has been set back', async () => {
   let nowMs = Date.parse('2026-06-01');
   const { record } = await testFarm(await openNodeDevice({ now: () => nowMs }));
