@@ -53,3 +53,22 @@ test('tags that Excel has turned into one number do not make a mob one animal', 
   });
   expect((await farm.figures()).onHand[0].averageWeight).toBe(294.8);
 });
+
+test.each([
+  ['rows that are numbered', 'No.,Tag Number,Live Weight (kg)', '1,11,300', '2,12,310', '3,13,350'],
+  ['an ID and a drafting action', 'ID,Weight,Action', '11,300,Left', '12,310,Left', '13,350,Right'],
+  ['lost tags', 'VID,Weight', 'No tag,300', 'NO TAG,310', '-,290', '-,380'],
+  ['tags that Excel cut short', 'EID,VID,Weight', '982123000000000,1,300', '982123000000000,2,340'],
+  ['a summary below', 'VID,Weight', '11,300', '12,340', 'Count,2', 'Std dev,28.3', 'Total,640'],
+])('a scale file with %s gives its animals’ mean', async (_, ...rows) => {
+  const farm = await farmWithSteers();
+  await farm.add(rows.join('\n'), { ...MOB, 'all:date': '2026-01-01' });
+  expect((await farm.figures()).onHand[0].averageWeight).toBe(320);
+});
+
+test('a kill sheet is not a weighing', async () => {
+  const farm = await farmWithSteers();
+  await expect(farm.add('EID,Date,HSCW (kg)\n982 1,2026-01-01,280', MOB)).rejects.toThrow(
+    'Row 2: A carcass weight is not a weighing.',
+  );
+});

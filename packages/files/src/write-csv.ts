@@ -5,7 +5,8 @@ import type { SheetValue } from './records-sheet/write';
 export const CSV_START = '\uFEFF';
 
 const LINE_END = '\r\n';
-const STARTS_LIKE_A_FORMULA = /^\s*[=+\-@]/;
+/** Import takes one apostrophe off, so text that has its own there gets another. */
+const STARTS_LIKE_A_FORMULA = /^'*\s*[=+\-@]/;
 
 /** Text that a spreadsheet would run gets an apostrophe before it. Numbers stay numbers. */
 export function csvLines(rows: SheetValue[][]): string {

@@ -1,6 +1,6 @@
 import type { Fields } from '@stockbook/domain/model/row';
 import { nameKey } from '@stockbook/domain/model/setup';
-import type { StockType } from '@stockbook/domain/model/stock-type';
+import { meansHead, type StockType } from '@stockbook/domain/model/stock-type';
 import type { RowOf } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
@@ -25,6 +25,8 @@ async function checkStockType(
 ): Promise<void> {
   if (after.category === 'other' && !after.unit)
     refuse('unit', 'Enter a unit, such as bales or L.');
+  if (after.category === 'other' && meansHead(after.unit ?? ''))
+    refuse('unit', 'Stock that is counted in head is livestock. Choose that, or another unit.');
   if (!before || before.category === after.category) return;
   if (await hasRecordWith(change, REFERRED_TO_BY.stockTypes, after.id)) {
     refuse('category', `${after.name} has records, so what kind of stock it is cannot change.`);

@@ -2,6 +2,7 @@ import { id as idSchema } from '../model/fields';
 import type { RecordInput, StockRecord } from '../model/record';
 import { nameKey } from '../model/setup';
 import { totalWeightMicro, tradeAmounts } from '../pricing/price';
+import { MapOf } from '../values/map-of';
 import { mapInSteps } from '../values/steps';
 
 /** Equal for a record and its row, however the price, weight and fees were written. */
@@ -33,6 +34,8 @@ export interface Candidate {
   row: number;
   exportedId: string | undefined;
   record: StockRecord;
+  /** The id of a count that the farm has, and that the file puts later on the same day. */
+  beforeCount?: string;
 }
 
 /** The rows that the farm lacks: by id, or else by content and how many times that occurs. */
@@ -41,21 +44,25 @@ export async function notYetHeld(
   held: readonly StockRecord[],
 ): Promise<Candidate[]> {
   if (held.length === 0) return candidates;
-  const heldIds = new Set<string | undefined>(held.map(({ id }) => id));
+  const byId = new Map<string | undefined, StockRecord>(held.map((record) => [record.id, record]));
   const namedIds = new Set(candidates.flatMap(({ exportedId, record }) => [exportedId, record.id]));
 
-  const spare = new Map<string, number>();
+  const spare = new MapOf<string, StockRecord[]>(() => []);
   await mapInSteps(held, (record) => {
-    if (namedIds.has(record.id)) return;
-    const content = contentOf(record);
-    spare.set(content, (spare.get(content) ?? 0) + 1);
+    if (!namedIds.has(record.id)) spare.at(contentOf(record)).push(record);
   });
-  const isNew = await mapInSteps(candidates, ({ exportedId, record }) => {
-    if (heldIds.has(exportedId) || heldIds.has(record.id)) return false;
-    const content = contentOf(record);
-    const count = spare.get(content) ?? 0;
-    if (count > 0) spare.set(content, count - 1);
-    return count === 0;
+  const added: Candidate[] = [];
+  const sinceCount = new MapOf<string, Candidate[]>(() => []);
+  await mapInSteps(candidates, (candidate) => {
+    const { exportedId, record } = candidate;
+    const same =
+      byId.get(exportedId) ?? byId.get(record.id) ?? spare.made.get(contentOf(record))?.shift();
+    if (!same) {
+      added.push(candidate);
+      sinceCount.at(record.date).push(candidate);
+    } else if (same.kind === 'count' && same.date === record.date) {
+      for (const earlier of sinceCount.at(same.date).splice(0)) earlier.beforeCount = same.id;
+    }
   });
-  return candidates.filter((_, index) => isNew[index]);
+  return added;
 }

@@ -42,7 +42,7 @@ export async function checkImportedStock(
       `Only ${format.quantity(onHandMilli)} on hand${where} for the ${nameRecord(record, setup, format)}.`,
     );
   };
-  await placeInOrder(records, held.entries, { balances, nowMs, onOversell });
+  await placeInOrder(added, held.entries, { balances, nowMs, onOversell });
   if (problems.length > 0 || held.entries.length === 0) return { balances, problems };
 
   const changes = records.map((after) => ({ after }));

@@ -1,11 +1,12 @@
 import type { Balances } from '../ledger/balance-check';
-import { orderAfter } from '../ledger/day-order';
+import { orderAfter, orderBefore } from '../ledger/day-order';
 import { destinationOf, type Entry, placeKey } from '../ledger/entry';
 import type { StockRecord } from '../model/record';
 import { KINDS, takesStock } from '../records/kinds';
 import type { Day } from '../values/day';
 import { groupBy } from '../values/group-by';
 import { mapInSteps } from '../values/steps';
+import type { Candidate } from './already-held';
 
 /** A few rows out of place do not change which way a file runs. */
 export function runsNewestFirst(dates: readonly Day[]): boolean {
@@ -52,22 +53,32 @@ function applyDay(
   return ordered;
 }
 
-/** Sets the day order of each added record, after the entries held for its date, and runs `balances` on. */
+/**
+ * Sets the day order of each added record, and runs `balances` on. It goes after the entries held
+ * for its date, unless the file shows that it came before one of their counts.
+ */
 export async function placeInOrder(
-  added: readonly StockRecord[],
+  added: readonly Candidate[],
   held: readonly Entry[],
   { balances, nowMs, onOversell }: { balances: Balances; nowMs: number; onOversell: OnOversell },
 ): Promise<void> {
-  const addedOn = groupBy(added, ({ date }) => date);
+  const addedOn = groupBy(added, ({ record }) => record.date);
   const heldOn = groupBy(held, ({ date }) => date);
   await mapInSteps([...new Set([...addedOn.keys(), ...heldOn.keys()])].sort(), (date) => {
     let lastOrder: number | undefined;
+    const byCount = groupBy(addedOn.get(date) ?? [], ({ beforeCount }) => beforeCount);
+    const placeBefore = (count?: Entry): void => {
+      const records = (byCount.get(count?.id) ?? []).map(({ record }) => record);
+      for (const record of applyDay(records, balances, onOversell)) {
+        lastOrder = count ? orderBefore(count.dayOrder, lastOrder) : orderAfter(lastOrder, nowMs);
+        record.dayOrder = lastOrder;
+      }
+    };
     for (const entry of heldOn.get(date) ?? []) {
+      if (entry.kind === 'count') placeBefore(entry);
       if (entry.kind !== 'treatment') balances.apply(entry);
       lastOrder = entry.dayOrder;
     }
-    for (const record of applyDay(addedOn.get(date) ?? [], balances, onOversell)) {
-      record.dayOrder = lastOrder = orderAfter(lastOrder, nowMs);
-    }
+    placeBefore();
   });
 }

@@ -9,6 +9,7 @@ import type { LookUps } from '../records/check-record';
 import { KINDS } from '../records/kinds';
 import { refuse, schemaProblems } from '../values/refusal';
 import type { ImportedRow } from './imported-row';
+import { looseKey, unitKey, usualSpellings } from './name-keys';
 
 interface Named {
   stockTypes: StockType;
@@ -20,16 +21,6 @@ type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]>
 
 /** New rows, and stock types that gain a custom field. */
 export type SetupChanges = { [Table in keyof Named]: Named[Table][] };
-
-/** A full stop after a name is a slip of typing, as in "Lambs." among "Lambs". */
-const looseKey = (name: string): string => nameKey(name.normalize('NFKC')).replace(/\.$/, '');
-
-function unitKey(unit: string): string {
-  return looseKey(unit)
-    .replace(/(.)s$/, '$1')
-    .replace(/^lit(re|er)$/, 'l')
-    .replace(/^tonne$/, 't');
-}
 
 /** Finds the farm's rows by a file's names, and makes those that it lacks. */
 export class NameBook {
@@ -44,6 +35,7 @@ export class NameBook {
     contacts: new Map(),
   };
   private readonly byName: NamedMaps;
+  private readonly spellings: Record<keyof Named, Map<string, string>>;
   private readonly units = new Map<string, string>();
 
   constructor(
@@ -62,6 +54,11 @@ export class NameBook {
       stockTypes: index(stockTypes),
       locations: index(locations),
       contacts: index(contacts),
+    };
+    this.spellings = {
+      stockTypes: usualSpellings(rows.flatMap((row) => [row.stockType, row.toStockType])),
+      locations: usualSpellings(rows.flatMap((row) => [row.location, row.toLocation])),
+      contacts: usualSpellings(rows.map((row) => row.contact)),
     };
     // One row that names the unit is enough, wherever in the file it is.
     for (const { stockType, toStockType = stockType, unit } of [...rows].reverse()) {
@@ -148,7 +145,8 @@ export class NameBook {
     const known = this.byName[table];
     let row = known.get(name) ?? known.get(looseKey(name));
     if (!row) {
-      row = make({ ...this.newRow(), name: name.replace(/\s+/g, ' ') });
+      const usual = this.spellings[table].get(looseKey(name)) ?? name;
+      row = make({ ...this.newRow(), name: usual.replace(/\s+/g, ' ') });
       this.check(table, row, name);
       this.changed[table].set(row.id, row);
       known.set(looseKey(name), row);

@@ -30,6 +30,11 @@ export function isLivestock(stockType: Pick<StockType, 'category'> | undefined):
   return stockType?.category === 'livestock';
 }
 
+/** The unit that marks livestock in a records sheet, so no other stock may have it. */
+export function meansHead(unit: string): boolean {
+  return /^(heads?|hds?)\.?$/i.test(unit.normalize('NFKC').trim());
+}
+
 export function unitOf(stockType: Pick<StockType, 'category' | 'unit'> | undefined): string {
   return stockType?.category === 'other' ? (stockType.unit ?? 'units') : 'head';
 }

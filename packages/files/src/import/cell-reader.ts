@@ -1,13 +1,14 @@
+import { id } from '@stockbook/domain/model/fields';
 import type { Day } from '@stockbook/domain/values/day';
 import type { Format } from '@stockbook/domain/values/format';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type DateOrder, dateReadings } from '../sheet/dates';
 import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/numbers';
-import type { Cell } from '../sheet/sheet';
+import { type Cell, FORMULA_ERROR, NOTHING } from '../sheet/sheet';
 import { TwoWays } from '../sheet/two-ways';
 import type { Column } from './columns';
-import { type Field, NUMBER_FIELDS } from './fields';
+import { type Field, labelOf, NUMBER_FIELDS } from './fields';
 import { answerKey, type Answers, type Question } from './questions';
 import type { Table, TableRow } from './table';
 import { type Units, unitsIn } from './units';
@@ -22,9 +23,6 @@ export interface Figure extends Units {
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 const DECIMAL_MARKS = ['point', 'comma'] as const;
-
-/** What people put in a cell that has no figure. */
-const NO_FIGURE = /^([$€£]?\s*[-–—]*|n\/?a)$/i;
 
 /** Reads a table's cells by field, in the date order and decimal mark that the file uses. */
 export class CellReader {
@@ -101,6 +99,15 @@ export class CellReader {
     return this.texts(row, field)[0];
   }
 
+  /** A dash is no name, except in an export, where it is one that the user chose. */
+  name(row: TableRow, field: Field): string | undefined {
+    const texts = this.texts(row, field);
+    const name = texts.find((text) => !NOTHING.test(text));
+    if (texts.length === 0 || (name && !FORMULA_ERROR.test(name))) return name;
+    if (id.allows(this.text(row, 'id'))) return texts[0];
+    return name && refuse('', `${labelOf(field)} shows the spreadsheet error ${name}.`);
+  }
+
   dayIn(text: string): Day {
     return (
       this.dates.value(text) ?? refuse('', `“${text}” is not a date. Write it like 2026-03-31.`)
@@ -113,14 +120,17 @@ export class CellReader {
 
   figureIn({ cells }: TableRow, column: Column): Figure | undefined {
     const cell = cells[column.index] ?? '';
-    if (cell === '' || NO_FIGURE.test(String(cell))) return undefined;
+    if (cell === '' || NOTHING.test(String(cell))) return undefined;
     const value = this.numbers.value(cell);
     if (value === undefined || !(Math.abs(value) < 1e15)) {
-      refuse('', `${column.header} “${cell}” is not a number.`);
+      const fault = String(cell).startsWith('=')
+        ? 'is a formula with no result. Open the file in a spreadsheet and save it again'
+        : 'is not a number';
+      refuse('', `${column.header} “${cell}” ${fault}.`);
     }
     const written = this.numbers.see(cell).unit;
     const own = unitsIn(written);
-    const { weight, money, currency, carcass } = column.units;
+    const { weight, money, currency, basis } = column.units;
     return {
       value,
       column,
@@ -129,7 +139,7 @@ export class CellReader {
       weight: own.weight ?? weight,
       money: own.money ?? (/[$€£]/.test(String(cell)) ? 'whole' : money),
       currency: own.currency ?? currency,
-      carcass: own.carcass === true || carcass,
+      basis: own.basis ?? basis,
     };
   }
 

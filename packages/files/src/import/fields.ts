@@ -3,7 +3,10 @@
  * columns claim one field, the header that comes earlier in its list wins.
  */
 export const FIELDS = {
-  date: ['Date', 'date|transaction date|event date|sale date|weigh date|date time|timestamp|when'],
+  date: [
+    'Date',
+    'date|transaction date|event date|sale date|kill date|weigh date|date weighed|session date|date time|date per time|timestamp|when',
+  ],
   kind: [
     'Kind',
     'kind|transaction type|record type|event type|transaction|event|action|movement|activity',
@@ -14,13 +17,11 @@ export const FIELDS = {
   ],
   quantity: [
     'Quantity',
-    'quantity|head|qty|hd|head count|no of head|no head|number of head|number|no|count|tally|#',
+    'quantity|head|qty|hd|head count|no of head|no head|number of head|total head|number|no|count|tally|#',
   ],
   unit: ['Unit', 'unit|units|uom'],
-  location: [
-    'Location',
-    'location|paddock|from location|from paddock|field|pasture|pen|place|from',
-  ],
+  location: ['Location', 'location|paddock|field|pasture|pen|place'],
+  fromLocation: ['From location', 'from location|from paddock|moved from|from'],
   toLocation: ['To location', 'to location|to paddock|moved to|new paddock|destination|to'],
   toStockType: [
     'To stock type',
@@ -33,7 +34,10 @@ export const FIELDS = {
   totalPrice: ['Total price', 'total price|price total|gross price|gross|total'],
   pricePerHead: ['Price per head', 'price per head|price per unit|unit price|price each|per head'],
   pricePerWeight: ['Price per weight', 'price per weight'],
-  fees: ['Fees', 'fees|total fees|fee|charges|commission|freight|cartage|levies|levy|yard fees'],
+  fees: [
+    'Fees',
+    'fees|total fees|total charges|total deductions|fee|charges|deductions|commission|comm|freight|cartage|transport|trucking|haulage|levies|levy|checkoff|yard fees|yard dues|yardage|insurance',
+  ],
   contact: [
     'Contact',
     'contact|buyer per seller|seller per buyer|buyer|seller|vendor|purchaser|supplier|customer|sold to|bought from',
@@ -46,16 +50,33 @@ export const FIELDS = {
   notes: ['Notes', 'notes|note|comments|comment|remarks|memo|details|description'],
   reconciled: ['Reconciled', 'reconciled'],
   id: ['Id', 'id|record id'],
-  eid: ['Electronic tag', 'eid|rfid|electronic id|eid tag|nlis|nlis id|nait'],
-  vid: ['Visual tag', 'vid|visual id|visual tag|tag|tag no|tag number|ear tag|animal|animal id'],
+  eid: [
+    'Electronic tag',
+    'eid|rfid|electronic id|electronic tag|eid tag|eid number|nlis|nlis id|nait',
+  ],
+  vid: [
+    'Visual tag',
+    'vid|visual id|visual tag|tag|tag no|tag number|tag id|tag #|ear tag|animal|animal id|animal no|animal tag',
+  ],
 } as const;
 
 export type Field = keyof typeof FIELDS;
 
 export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 
-/** Several columns may each hold a part: commission and freight, or a buyer and a seller. */
-export const SHARED_FIELDS: readonly Field[] = ['fees', 'contact', 'notes'];
+export const PRICE_FIELDS: readonly Field[] = ['totalPrice', 'pricePerHead', 'pricePerWeight'];
+export const WEIGHT_FIELDS: readonly Field[] = ['totalWeight', 'averageWeight'];
+
+/** Several columns may each hold a part: commission and freight, or a price per lb and per 100 lb. */
+export const SHARED_FIELDS: readonly Field[] = [
+  ...WEIGHT_FIELDS,
+  'pricePerHead',
+  'pricePerWeight',
+  'fees',
+  'contact',
+  'reference',
+  'notes',
+];
 
 export const NUMBER_FIELDS = [
   'quantity',

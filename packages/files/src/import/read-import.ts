@@ -5,7 +5,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { type Sheet, wordsOf } from '../sheet/sheet';
 import { CellReader } from './cell-reader';
-import { type Column, isScaleFile, mapColumns, needsAsking } from './columns';
+import { type Column, isScaleFile, mapColumns, unclearColumns } from './columns';
 import { type Field, FIELD_NAMES, labelOf } from './fields';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
 import { type KindMeanings, kindQuestions, readKindMeanings, readRecord } from './read-record';
@@ -66,9 +66,8 @@ function fieldQuestions(reader: CellReader, scaleFile: boolean): Question[] {
       ...lacking(['date']),
     ];
   }
-  const unclear = reader.columns.filter((column) => needsAsking(column));
   return [
-    ...unclear.map(({ key, header }) => ({
+    ...unclearColumns(reader.columns).map(({ key, header }) => ({
       key,
       text: `What does the column “${header}” hold?`,
       answer: COLUMN_CHOICES,

@@ -4,14 +4,15 @@ import { CENTS, divideBig, E4 } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { type CellReader, type Figure, onlyWith } from './cell-reader';
-import type { Field } from './fields';
-import type { SheetWeight } from './read-weight';
+import { type Field, PRICE_FIELDS } from './fields';
+import { moneyIn, readMoney } from './read-money';
+import { readBasis, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
-import { WEIGHT_SIZES } from './units';
+import { unitsIn, WEIGHT_SIZES } from './units';
 
 type PriceFields = Pick<
   RecordInput,
-  'priceMode' | 'totalCents' | 'pricePerHeadE4' | 'pricePerWeightE4' | 'perHundredweight' | 'fees'
+  'priceMode' | 'totalCents' | 'pricePerHeadE4' | 'pricePerWeightE4' | 'perHundredweight'
 >;
 
 /** One of the ways that a row gives its price. */
@@ -26,10 +27,6 @@ interface Quote {
 
 const FINE = 9;
 const fine = (value: number): bigint => BigInt(toScaled(value, FINE));
-
-function moneyIn({ value, money }: Figure, decimals: number): number {
-  return toScaled(value, money === 'cents' ? decimals - CENTS : decimals);
-}
 
 /** The rate times each amount, where an amount is a fraction. */
 function quoteAt(
@@ -62,7 +59,7 @@ function quoteByWeight(rate: Figure, weight: SheetWeight, { weightUnit }: Farm):
     [weight.times, 1],
     [WEIGHT_SIZES[weight.unit] / WEIGHT_SIZES.kg, WEIGHT_SIZES[per] / WEIGHT_SIZES.kg],
   ];
-  const quote = quoteAt(rate, amounts, inFarmUnit ? typed : undefined);
+  const quote = quoteAt(rate, amounts, inFarmUnit && weight.fields ? typed : undefined);
   // The weight may itself have been rounded to 1 decimal.
   return {
     ...quote,
@@ -70,37 +67,58 @@ function quoteByWeight(rate: Figure, weight: SheetWeight, { weightUnit }: Farm):
   };
 }
 
+/** The cell's own words, as in "$4.15/kg" or "$150 each", count before its column's. */
+function fieldOf(figure: Figure): Field | undefined {
+  const { rest, written, column } = onlyWith(figure, /^(per \S+|per|each|ea|total)$/);
+  if (unitsIn(written).weight) return 'pricePerWeight';
+  if (rest === '') return column.field;
+  return rest === 'total' ? 'totalPrice' : 'pricePerHead';
+}
+
 /** Several prices must agree within rounding, and then the total wins. */
 export function readPrice(
   reader: CellReader,
   row: TableRow,
-  { quantity, weight, farm }: { quantity: number; weight?: SheetWeight; farm: Farm },
+  { quantity, weights, farm }: { quantity: number; weights: SheetWeight[]; farm: Farm },
 ): PriceFields {
-  const money = (field: Field, allowedWords = /^$/): Figure[] =>
-    reader.figures(row, field).map((figure) => {
-      const { currency = farm.currency } = figure;
-      if (currency === farm.currency) return onlyWith(figure, allowedWords);
-      return refuse(
-        '',
-        `${figure.column.header} is in ${currency}, and the farm uses ${farm.currency}.`,
-      );
-    });
+  // A formula for the price per kg divides by zero in a row with no weight.
+  const unworked = (field: Field): boolean =>
+    field === 'pricePerWeight' &&
+    weights.length === 0 &&
+    reader.texts(row, field).every((text) => text === '#DIV/0!');
+  const figures = PRICE_FIELDS.flatMap((field) =>
+    unworked(field) ? [] : readMoney(reader, row, field, farm),
+  );
+  if (figures.length === 0) return {};
+  const money = (field: Field): Figure[] => figures.filter((figure) => fieldOf(figure) === field);
+  const weightFor = (rate: Figure): SheetWeight | undefined =>
+    !rate.basis && weights.length === 1
+      ? weights[0]
+      : weights.find(({ basis }) => basis === (rate.basis ?? readBasis(reader, row)));
 
-  const byWeight = money('pricePerWeight', /^per( weight)?$/);
+  const byWeight = money('pricePerWeight');
   const given: Quote[] = [
     ...money('totalPrice').map((total) => quoteAt(total, [])),
-    ...money('pricePerHead', /^(per \S+|per|each)$/).map((rate) =>
+    ...money('pricePerHead').map((rate) =>
       quoteAt(rate, [[quantity, 1]], (pricePerHeadE4) => ({
         priceMode: 'perHead',
         pricePerHeadE4,
       })),
     ),
-    ...(weight ? byWeight.map((rate) => quoteByWeight(rate, weight, farm)) : []),
+    ...byWeight.flatMap((rate) => {
+      const weight = weightFor(rate);
+      return weight ? quoteByWeight(rate, weight, farm) : [];
+    }),
   ];
   // A formula leaves 0 in the price columns that a row does not use.
   const priced = given.filter(({ totalCents }) => totalCents > 0);
-  const [unweighed] = priced.length > 0 || weight ? [] : byWeight.filter(({ value }) => value > 0);
-  if (unweighed) refuse('', `${unweighed.column.header} needs a weight.`);
+  const unweighed = byWeight.find((rate) => rate.value > 0 && !weightFor(rate));
+  if (unweighed && priced.length === 0) {
+    const { column, basis } = unweighed;
+    const need =
+      weights.length > 1 ? 'to say live or carcass' : `a ${basis ? `${basis} ` : ''}weight`;
+    refuse('', `${column.header} needs ${need}.`);
+  }
 
   const [best = given[0], ...others] = priced;
   for (const other of others) {
@@ -111,15 +129,5 @@ export function readPrice(
       refuse('', `${best.header} and ${other.header} do not agree. Correct or clear one.`);
     }
   }
-  const fees = money('fees')
-    .filter(({ value }) => value > 0)
-    .map((fee) => ({
-      label: fee.column.header.slice(0, 60),
-      basis: 'amount' as const,
-      valueE4: moneyIn(fee, E4),
-    }));
-  return {
-    ...(best && (best.rate ?? { priceMode: 'total', totalCents: best.totalCents })),
-    fees: fees.length > 0 ? fees : undefined,
-  };
+  return best ? (best.rate ?? { priceMode: 'total', totalCents: best.totalCents }) : {};
 }

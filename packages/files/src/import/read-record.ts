@@ -2,16 +2,19 @@ import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
-import { MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import { MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
 import { KIND_CHOICES, kindOf } from './kind-words';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
+import { readFees } from './read-fees';
 import { readPrice } from './read-price';
-import { readWeight } from './read-weight';
+import { readQuantity } from './read-quantity';
+import { readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
+import { unitsIn } from './units';
 
 const MOST_WORDS_ASKED = 10;
 
@@ -46,15 +49,25 @@ export function kindQuestions(meanings: KindMeanings): Question[] {
   return [...questions.values()];
 }
 
-function readQuantity(reader: CellReader, row: TableRow): { quantity: number; unit?: string } {
-  const figure = reader.figure(row, 'quantity') ?? refuse('', 'The quantity is missing.');
-  const { value, written, column } = onlyWith(figure, /^(?!k$)[^\d+%]+3?$/);
-  if (toNumber(toScaled(value, MILLI), MILLI) !== value) {
-    refuse('', `${column.header} ${value} has more than 3 decimals.`);
-  }
-  const inCell = written && /[^\d\s.,][^\d]*3?$/.exec(String(row.cells[column.index]))?.[0];
-  const unit = reader.text(row, 'unit') ?? inCell;
-  return { quantity: value, unit: unit && !/^(heads?|hd)$/.test(wordsOf(unit)) ? unit : undefined };
+/** Sheets with From and To columns put an arrival's place under To, and a sale's under From. */
+function readPlaces(
+  reader: CellReader,
+  row: TableRow,
+  kind: RecordKind,
+): Pick<ImportedRow, 'location' | 'toLocation'> {
+  const [at, from, to] = (['location', 'fromLocation', 'toLocation'] as const).map((field) =>
+    reader.name(row, field),
+  );
+  const { effect } = KINDS[kind];
+  if (effect === 'move') return { location: from ?? at, toLocation: to ?? at };
+  const location = at ?? from ?? (effect === 'in' ? to : undefined);
+  return { location, toLocation: to === location ? undefined : to };
+}
+
+/** Wool in kg or grain in tonnes is priced by weight with no weight beside it. */
+function ownWeight(value: number, unit: string | undefined): SheetWeight[] {
+  const weight = unit && unitsIn(wordsOf(unit)).weight;
+  return weight ? [{ value, unit: weight, times: 1, basis: 'live' }] : [];
 }
 
 function readCustomValues(reader: CellReader, row: TableRow): ImportedRow['custom'] {
@@ -62,10 +75,19 @@ function readCustomValues(reader: CellReader, row: TableRow): ImportedRow['custo
     const text = column.custom && String(row.cells[column.index] ?? '');
     if (!text || !column.custom) return [];
     const { label, type } = column.custom;
-    if (type === 'text') return [[label, text]];
+    if (type === 'text' || (type === 'number' && /^\d+$/.test(text))) return [[label, text]];
     const value = type === 'date' ? reader.dayIn(text) : reader.figureIn(row, column)?.value;
     return value === undefined ? [] : [[label, String(value)]];
   });
+}
+
+function readAgeMonths(reader: CellReader, row: TableRow): number | undefined {
+  const age = reader.figure(row, 'ageMonths');
+  if (!age) return undefined;
+  const { value, rest, column } = onlyWith(age, /^(months?|mths?|mo|m|years?|yrs?|y)$/);
+  const unit = rest || column.units.rest;
+  if (/\b(days|weeks|wks)\b/.test(unit)) refuse('', `${column.header} must be in months or years.`);
+  return /\b(years?|yrs?|y)\b/.test(unit) ? value * 12 : value;
 }
 
 /** Figures that the row's kind of record has no place for are noted in `leftOut`. */
@@ -77,16 +99,19 @@ export function readRecord(
 ): ImportedRow {
   const date = reader.day(row);
   const { quantity, unit } = readQuantity(reader, row);
-  const weight = readWeight(reader, row, quantity, farm.weightUnit);
-  const price = readPrice(reader, row, { quantity, weight, farm });
-  const age = reader.figure(row, 'ageMonths');
-  const ageMonths = age && onlyWith(age, /^(months?|mths?|mo|m)$/).value;
+  const quantityMilli = toScaled(quantity, MILLI);
+  const weighed = readWeights(reader, row, quantity, farm.weightUnit);
+  const [weight] = weighed;
+  const weights = weight ? weighed : ownWeight(quantity, unit);
+  const price = readPrice(reader, row, { quantity, weights, farm });
+  const fees = readFees(reader, row, { kind, quantityMilli, ...weight?.fields, ...price }, farm);
+  const ageMonths = readAgeMonths(reader, row);
 
   const { takesAge, label } = KINDS[kind];
   const drop = (what: string): void => {
     leftOut.push({ row: row.row, message: `${what} is left out, since “${label}” has none.` });
   };
-  const hasPrice = price.fees ?? price.totalCents ?? price.pricePerHeadE4 ?? price.pricePerWeightE4;
+  const hasPrice = fees ?? price.totalCents ?? price.pricePerHeadE4 ?? price.pricePerWeightE4;
   if (hasPrice && !isTrade(kind)) drop('The price');
   if (ageMonths && !takesAge) drop('The age');
   if (weight && kind === 'count') drop('The weight');
@@ -94,24 +119,23 @@ export function readRecord(
   return {
     row: row.row,
     id: reader.text(row, 'id')?.toLowerCase(),
-    stockType: reader.text(row, 'stockType') ?? refuse('', 'The stock type is missing.'),
+    stockType: reader.name(row, 'stockType') ?? refuse('', 'The stock type is missing.'),
     unit,
-    toStockType: reader.text(row, 'toStockType'),
-    location: reader.text(row, 'location'),
-    toLocation: reader.text(row, 'toLocation'),
-    contact: reader.text(row, 'contact'),
+    toStockType: reader.name(row, 'toStockType'),
+    ...readPlaces(reader, row, kind),
+    contact: reader.name(row, 'contact'),
     reconciled: isTrade(kind) && /^(yes|y|true|1|x|✓)$/i.test(reader.text(row, 'reconciled') ?? ''),
     custom: readCustomValues(reader, row),
     fields: {
       kind,
       date,
-      quantityMilli: toScaled(quantity, MILLI),
+      quantityMilli,
       ageMonths: takesAge && ageMonths,
-      reference: reader.text(row, 'reference'),
+      reference: reader.texts(row, 'reference').join(', ') || undefined,
       cause: reader.text(row, 'cause'),
       notes: reader.texts(row, 'notes').join('\n') || undefined,
       ...(kind !== 'count' && weight?.fields),
-      ...(isTrade(kind) && price),
+      ...(isTrade(kind) && { ...price, fees }),
     },
   };
 }

@@ -5,7 +5,7 @@ import { MILLI, ONE_MILLI, sumOf, toNumber } from '@stockbook/domain/values/deci
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { CellReader } from './cell-reader';
-import { toWeightMilli } from './read-weight';
+import { cutToMilli, toWeightMicro } from './read-weight';
 import type { TableRow } from './table';
 
 export interface Reading {
@@ -13,20 +13,23 @@ export interface Reading {
   date: Day;
   eid?: string;
   vid?: string;
-  weightMilli: number;
+  weightMicro: number;
 }
 
-const HEAVIEST_ANIMAL_MILLI = { kg: 2_000_000, lb: 4_400_000 };
+const HEAVIEST_ANIMAL_MICRO = { kg: 2000e6, lb: 4400e6 };
 
 /** A reading this many times above or below the day's middle one is a slip, or half an animal. */
 const STRAY_FACTOR = 3;
 const FEWEST_FOR_A_MIDDLE = 3;
 
-/** Excel turns a long tag into 9.82E+14, which is the same for every animal. */
-const MANGLED_TAG = /^\d[.,]\d+e\+\d+$/i;
+/** Excel turns a long tag into 9.82E+14 and then 982000000000000, the same for every animal. */
+const MANGLED_TAG = /^(\d([.,]\d+)?E\+\d+|\d{6}0{9})$/;
+const NO_TAG =
+  /^(0+|[-–—?]+|N\/?A|NT|NONE|NO(TAG|ID|EID|VID|READ)|LOST(TAG)?|MISSING|UNTAGGED|UNKNOWN)$/;
 
-function tagOf(text: string | undefined): string | undefined {
-  return text && !MANGLED_TAG.test(text) ? text.replace(/\s/g, '').toUpperCase() : undefined;
+function tagOf(text = ''): string | undefined {
+  const tag = text.replace(/\s/g, '').toUpperCase();
+  return tag && !MANGLED_TAG.test(tag) && !NO_TAG.test(tag) ? tag : undefined;
 }
 
 export function readReading(
@@ -35,28 +38,31 @@ export function readReading(
   farmUnit: WeightUnit,
   leftOut: RowNote[],
 ): Reading | undefined {
-  const weightMilli = noteRefusal(leftOut, row.row, () => {
+  const weightMicro = noteRefusal(leftOut, row.row, () => {
     const figure = reader.figure(row, 'averageWeight') ?? refuse('', 'There is no weight.');
-    return toWeightMilli(figure, farmUnit) || refuse('', 'The weight is zero.');
+    return toWeightMicro(figure, farmUnit) || refuse('', 'The weight is zero.');
   });
-  if (!weightMilli) return undefined;
+  if (!weightMicro) return undefined;
+  if (reader.figure(row, 'averageWeight')?.basis === 'carcass') {
+    refuse('', 'A carcass weight is not a weighing. Enter it on the sale.');
+  }
   const [eid, vid] = [tagOf(reader.text(row, 'eid')), tagOf(reader.text(row, 'vid'))];
-  return { row: row.row, date: reader.day(row), eid, vid, weightMilli };
+  return { row: row.row, date: reader.day(row), eid, vid, weightMicro };
 }
 
 function plausible(readings: Reading[], unit: WeightUnit, leftOut: RowNote[]): Reading[] {
-  const weights = readings.map(({ weightMilli }) => weightMilli);
+  const weights = readings.map(({ weightMicro }) => weightMicro);
   const possible = weights
-    .filter((milli) => milli <= HEAVIEST_ANIMAL_MILLI[unit])
+    .filter((micro) => micro <= HEAVIEST_ANIMAL_MICRO[unit])
     .sort((a, b) => a - b);
   const middle =
     possible.length >= FEWEST_FOR_A_MIDDLE ? possible[possible.length >> 1] : undefined;
-  return readings.filter(({ row, weightMilli }) => {
-    const strays = middle && Math.max(weightMilli / middle, middle / weightMilli) > STRAY_FACTOR;
-    if (!strays && weightMilli <= HEAVIEST_ANIMAL_MILLI[unit]) return true;
+  return readings.filter(({ row, weightMicro }) => {
+    const strays = middle && Math.max(weightMicro / middle, middle / weightMicro) > STRAY_FACTOR;
+    if (!strays && weightMicro <= HEAVIEST_ANIMAL_MICRO[unit]) return true;
     leftOut.push({
       row,
-      message: `${toNumber(weightMilli, MILLI)} ${unit} is not a likely weight for this mob.`,
+      message: `${toNumber(cutToMilli(weightMicro), MILLI)} ${unit} is not a likely weight for this mob.`,
     });
     return false;
   });
@@ -92,7 +98,7 @@ export function toWeighings(
   return [...groupBy(readings, ({ date }) => date)].flatMap(([date, ofDay]): ImportedRow[] => {
     const counted = oncePerAnimal(plausible(ofDay, unit, leftOut), leftOut);
     const quantityMilli = counted.length * ONE_MILLI;
-    const totalWeightMilli = sumOf(counted, ({ weightMilli }) => weightMilli);
+    const totalWeightMilli = cutToMilli(sumOf(counted, ({ weightMicro }) => weightMicro));
     const fields = { kind: 'weighing', date, quantityMilli, totalWeightMilli } as const;
     return counted[0] ? [{ row: counted[0].row, ...mob, fields }] : [];
   });

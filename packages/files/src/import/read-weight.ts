@@ -1,12 +1,12 @@
 import type { WeightUnit } from '@stockbook/domain/model/farm';
 import type { RecordInput } from '@stockbook/domain/model/record';
-import { multiplyDivide } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, type Figure, onlyWith } from './cell-reader';
+import { WEIGHT_FIELDS } from './fields';
 import type { TableRow } from './table';
-import { type SheetWeightUnit, unitsIn, WEIGHT_SIZES } from './units';
+import { type SheetWeightUnit, unitsIn, WEIGHT_SIZES, type WeightBasis } from './units';
 
 /** A weight in the file's own unit, from which a price is worked out before any converting. */
 export interface SheetWeight {
@@ -14,54 +14,101 @@ export interface SheetWeight {
   unit: SheetWeightUnit;
   /** The quantity for an average weight, and 1 for a total. */
   times: number;
-  fields: Pick<RecordInput, 'totalWeightMilli' | 'averageWeightMilli' | 'weightBasis'>;
+  basis: WeightBasis;
+  /** Present on the one weight that the record keeps. */
+  fields?: Pick<RecordInput, 'totalWeightMilli' | 'averageWeightMilli' | 'weightBasis'>;
 }
 
-export function toWeightMilli(figure: Figure, farmUnit: WeightUnit): number {
-  const { value, weight = farmUnit } = onlyWith(figure, /^(weight|per head|average)$/);
-  return multiplyDivide(toScaled(value, 6), WEIGHT_SIZES[weight], WEIGHT_SIZES[farmUnit] * 1000);
+/** The figure × `times`, in millionths of the farm's unit. */
+export function toWeightMicro(figure: Figure, farmUnit: WeightUnit, times = 1): number {
+  const { value, weight = farmUnit } = onlyWith(figure, /^(weight|per head|each|average|total)$/);
+  if (weight === 'cwt') {
+    refuse(
+      '',
+      `“cwt” in ${figure.column.header} could be 100 lb or carcass weight. Name kg or lb.`,
+    );
+  }
+  return toScaled(value * times * (WEIGHT_SIZES[weight] / WEIGHT_SIZES[farmUnit]), 6);
 }
 
-function isCarcass(basis: string): boolean {
-  const words = wordsOf(basis);
-  const { carcass, rest } = unitsIn(words);
-  if (carcass === true || ['cwt', 'dead'].includes(words)) return true;
+/** Cut and not rounded, since 170.9499 kept as 170.950 would show as 171.0. */
+export function cutToMilli(micro: number): number {
+  return Math.floor(micro / 1000);
+}
+
+export function readBasis(reader: CellReader, row: TableRow): WeightBasis | undefined {
+  const written = reader.name(row, 'weightBasis');
+  if (!written) return undefined;
+  const words = wordsOf(written);
+  const { basis, rest } = unitsIn(words);
+  if (basis === 'carcass' || ['cwt', 'dead'].includes(words)) return 'carcass';
   return /^(weight)?$/.test(rest)
-    ? false
-    : refuse('', `Weight basis “${basis}” must be live or carcass.`);
+    ? 'live'
+    : refuse('', `Weight basis “${written}” must be live or carcass.`);
 }
 
-export function readWeight(
+/** The cell's own words, as in "330 kg avg", count before its column's. */
+function isTotal({ rest, column }: Figure): boolean {
+  return /^(weight)?$/.test(rest) ? column.field === 'totalWeight' : rest === 'total';
+}
+
+/** Several figures must agree within rounding, and then the total wins. */
+function agreedWeight(
+  figures: readonly Figure[],
+  basis: WeightBasis,
+  quantity: number,
+  farmUnit: WeightUnit,
+): SheetWeight | undefined {
+  const figure = figures.find(isTotal) ?? figures[0];
+  if (!figure) return undefined;
+  const timesOf = (each: Figure): number => (isTotal(each) ? 1 : quantity);
+  const micro = toWeightMicro(figure, farmUnit, timesOf(figure));
+  for (const other of figures) {
+    if (other === figure) continue;
+    const rounding = { ...other, value: Number.isInteger(other.value) ? 0.5 : 0.05 };
+    const gapMicro = Math.abs(toWeightMicro(other, farmUnit, timesOf(other)) - micro);
+    if (gapMicro > toWeightMicro(rounding, farmUnit, timesOf(other)) + 500_000) {
+      refuse(
+        '',
+        `${figure.column.header} and ${other.column.header} do not agree. Correct or clear one.`,
+      );
+    }
+  }
+  // An average with more decimals than a record holds loses least as a total.
+  const averageMilli = toWeightMicro(figure, farmUnit) / 1000;
+  const asTotal = isTotal(figure) || !Number.isInteger(averageMilli);
+  return {
+    value: figure.value,
+    unit: figure.weight ?? farmUnit,
+    times: timesOf(figure),
+    basis,
+    fields: {
+      ...(asTotal ? { totalWeightMilli: cutToMilli(micro) } : { averageWeightMilli: averageMilli }),
+      weightBasis: basis === 'carcass' ? basis : undefined,
+    },
+  };
+}
+
+/** A kill sheet has a live and a carcass weight. The record keeps the live one, which comes first. */
+export function readWeights(
   reader: CellReader,
   row: TableRow,
   quantity: number,
   farmUnit: WeightUnit,
-): SheetWeight | undefined {
-  const [total, average] = (['totalWeight', 'averageWeight'] as const).map((field) =>
-    reader.figures(row, field).find(({ value }) => value > 0),
+): SheetWeight[] {
+  const figures = WEIGHT_FIELDS.flatMap((field) => reader.figures(row, field)).filter(
+    ({ value }) => value > 0,
   );
-  const figure = total ?? average;
-  if (!figure) return undefined;
-  const milli = toWeightMilli(figure, farmUnit);
-  if (total && average) {
-    const roundingMilli = Number.isInteger(average.value) ? 500 : 50;
-    const gapMilli = Math.abs(toWeightMilli(average, farmUnit) * quantity - milli);
-    if (gapMilli > roundingMilli * quantity + 500) {
-      refuse(
-        '',
-        `${total.column.header} and ${average.column.header} do not agree. Correct or clear one.`,
-      );
-    }
+  if (figures.length === 0) return [];
+  const dressed = figures.filter(({ basis }) => basis === 'carcass');
+  const others = figures.filter(({ basis }) => basis !== 'carcass');
+  if (dressed.length === 0 || others.length === 0) {
+    const rates = reader.figures(row, 'pricePerWeight').filter(({ value }) => value > 0);
+    const named = [...figures, ...rates].find(({ basis }) => basis)?.basis;
+    const basis = readBasis(reader, row) ?? named ?? 'live';
+    return [agreedWeight(figures, basis, quantity, farmUnit) ?? []].flat();
   }
-  const basis = reader.text(row, 'weightBasis');
-  const carcass = basis ? isCarcass(basis) : figure.carcass;
-  return {
-    value: figure.value,
-    unit: figure.weight ?? farmUnit,
-    times: total ? 1 : quantity,
-    fields: {
-      [total ? 'totalWeightMilli' : 'averageWeightMilli']: milli,
-      weightBasis: carcass ? 'carcass' : undefined,
-    },
-  };
+  const live = agreedWeight(others, 'live', quantity, farmUnit);
+  const carcass = agreedWeight(dressed, 'carcass', quantity, farmUnit);
+  return live && carcass ? [live, { ...carcass, fields: undefined }] : [];
 }

@@ -3,12 +3,14 @@ export const WEIGHT_SIZES = { kg: 100_000_000, lb: 45_359_237, cwt: 4_535_923_70
 
 export type SheetWeightUnit = keyof typeof WEIGHT_SIZES;
 
+export type WeightBasis = 'live' | 'carcass';
+
 /** What a header or a cell says about its figure, and the words that are left. */
 export interface Units {
   weight?: SheetWeightUnit;
   money?: 'whole' | 'cents';
   currency?: string;
-  carcass?: boolean;
+  basis?: WeightBasis;
   rest: string;
 }
 
@@ -20,8 +22,10 @@ const WEIGHT_WORDS: [SheetWeightUnit, RegExp][] = [
 ];
 
 const SPELLINGS: [RegExp, string][] = [
-  [/ (live|carcass|dead)weight /, ' $1 weight '],
-  [/ (wt|wgt|lwt) /, ' weight '],
+  [/ (live|carcass|carcase|dead)weight /, ' $1 weight '],
+  [/ lwt /, ' live weight '],
+  [/ (wt|wgt) /, ' weight '],
+  [/ (ex|exc|excl|excluding|before) (gst|vat|tax) /, ' '],
   [/ (avg|ave|av|mean) /, ' average '],
   [/ (cost|value) /, ' price '],
   [/ per hd /, ' per head '],
@@ -38,19 +42,19 @@ export function unitsIn(words: string): Units {
   };
   // Beside kg, "cwt" is the Australian short form of carcass weight.
   const carcass =
-    take(/ (carcass|carcase|dressed|hscw|cw) /) ??
+    take(/ (carcass|carcase|dressed|hscw|hcw|cw|dw|dwt) /) ??
     (/ kg /.test(rest) ? take(/ (cwt) /) : undefined) ??
     take(/ (dead) (?=weight)/);
-  take(/ (live|lw) /);
+  const live = take(/ (live|lw) /);
   const currency = take(/ (nzd|aud|usd|cad|gbp|eur|zar) /)?.toUpperCase();
   const sign = take(/ (?:nz |au |us )?(\$) /) ?? currency;
-  const money = take(/ (c|¢|cents?) /) ? 'cents' : sign ? 'whole' : undefined;
+  const money = take(/ (c|¢|cents?|p(?= per )|pence) /) ? 'cents' : sign ? 'whole' : undefined;
   const weight = WEIGHT_WORDS.find(([, pattern]) => take(pattern))?.[0];
   return {
     weight,
     money,
     currency,
-    carcass: Boolean(carcass),
+    basis: carcass ? 'carcass' : live ? 'live' : undefined,
     rest: rest.replace(/ in $/, '').trim(),
   };
 }

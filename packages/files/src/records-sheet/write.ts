@@ -1,3 +1,4 @@
+import { looseKey } from '@stockbook/domain/import/name-keys';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { nameKey, type Setup } from '@stockbook/domain/model/setup';
@@ -6,6 +7,7 @@ import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
+import { MapOf } from '@stockbook/domain/values/map-of';
 
 /** Whoever writes the file must keep a string as text, even one that starts like a formula. */
 export type SheetValue = string | number | undefined;
@@ -46,12 +48,30 @@ function customColumns({ stockTypes }: Setup): [string, SheetColumn['value']][] 
   ]);
 }
 
+/** Two phones may each have added an "Ewes". The second is "Ewes (2)", or Import would merge them. */
+function namesApart(
+  nameOf: (id: string) => string,
+  reserved: string[] = [],
+): (id: string | undefined) => string | undefined {
+  const taken = new Set(reserved.map(looseKey));
+  const names = new MapOf<string, string>((id) => {
+    let name = nameOf(id);
+    for (let nth = 2; taken.has(looseKey(name)); nth++)
+      name = `${nameOf(id).slice(0, 55)} (${nth})`;
+    taken.add(looseKey(name));
+    return name;
+  });
+  return (id) => id && names.at(id);
+}
+
 /** The records sheet's columns. Rows must be written in the order that the records apply. */
 export function recordsSheetColumns(setup: Setup): SheetColumn[] {
   const { weightUnit } = setup.farm;
+  const stockTypeName = namesApart((id) => setup.stockTypeName(id));
+  const locationName = namesApart((id) => setup.locationName(id), [IMPLICIT_PLACE]);
   const destination = ({ kind, locationId, toLocationId }: StockRecord): SheetValue =>
     KINDS[kind].effect === 'move' && toLocationId !== locationId
-      ? (setup.location(toLocationId)?.name ?? IMPLICIT_PLACE)
+      ? (locationName(toLocationId) ?? IMPLICIT_PLACE)
       : undefined;
   const weighed = (record: StockRecord): boolean =>
     Boolean(record.totalWeightMilli ?? record.averageWeightMilli);
@@ -59,12 +79,12 @@ export function recordsSheetColumns(setup: Setup): SheetColumn[] {
   const columns: [string, SheetColumn['value']][] = [
     ['Date', (record) => record.date],
     ['Kind', (record) => record.kind],
-    ['Stock type', (record) => setup.stockTypeName(record.stockTypeId)],
+    ['Stock type', (record) => stockTypeName(record.stockTypeId)],
     ['Quantity', (record) => figure(record.quantityMilli, MILLI)],
     ['Unit', (record) => unitOf(setup.stockType(record.stockTypeId))],
-    ['Location', (record) => setup.location(record.locationId)?.name],
+    ['Location', (record) => locationName(record.locationId)],
     ['To location', destination],
-    ['To stock type', (record) => setup.stockType(record.toStockTypeId)?.name],
+    ['To stock type', (record) => stockTypeName(record.toStockTypeId)],
     ['Age in months', (record) => record.ageMonths],
     [`Total weight (${weightUnit})`, (record) => figure(record.totalWeightMilli, MILLI)],
     [`Average weight (${weightUnit})`, (record) => figure(record.averageWeightMilli, MILLI)],

@@ -3,6 +3,7 @@ import { mapInSteps } from '@stockbook/domain/values/steps';
 import { zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { unzipWithin } from '../bytes';
+import { mendXlsx } from './mend-xlsx';
 import { type Cell, cleanText, type Sheet, SHEET_LIMITS } from './sheet';
 
 function toCell(value: unknown): Cell {
@@ -11,13 +12,16 @@ function toCell(value: unknown): Cell {
   if (typeof value === 'string') return cleanText(value);
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (!(value instanceof Date)) return '';
-  return Number.isNaN(value.getTime()) ? '#####' : value.toISOString().slice(0, 10);
+  // A formula's midnight can fall a hair short.
+  const moment = new Date(value.getTime() + 1);
+  return Number.isNaN(moment.getTime()) ? '#####' : moment.toISOString().slice(0, 10);
 }
 
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   const parts = unzipWithin(bytes, SHEET_LIMITS.unpackedMegabytes, (name) =>
     /\.(xml|rels)$/.test(name),
   );
+  mendXlsx(parts);
   // Repacked without compression, since the reader would unpack in a Worker, which phones lack.
   const workbook = await readXlsxFile(zipSync(parts, { level: 0 }).buffer).catch(() =>
     refuse('', 'This is not a workbook that can be read. Save it as .xlsx or “CSV UTF-8”.'),

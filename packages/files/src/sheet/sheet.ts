@@ -11,11 +11,17 @@ export interface Sheet {
 
 export const SHEET_LIMITS = { rows: 250_000, columns: 1000, megabytes: 60, unpackedMegabytes: 300 };
 
+/** What people put in a cell that has nothing to hold. */
+export const NOTHING = /^([$€£]?\s*[-–—]*|n\/?a)$/i;
+
+/** What a spreadsheet shows for a formula that failed. */
+export const FORMULA_ERROR = /^#(DIV\/0!|N\/A|NAME\?|NULL!|NUM!|REF!|VALUE!)$/;
+
 export function cleanText(text: string): string {
   if (text === '') return text;
   const cleaned = /[^ -~]/.test(text) ? text.normalize().replace(/[\u00a0\u202f]/g, ' ') : text;
   // Exports put an apostrophe before text that a spreadsheet would take for a formula.
-  return cleaned.trim().replace(/^'(?=\s*[=+\-@])/, '');
+  return cleaned.trim().replace(/^'(?='*\s*[=+\-@])/, '');
 }
 
 /** A header or keyword without its letter case and punctuation: "No. of Head" is "no of head". */
