@@ -6,18 +6,20 @@ class CopyText {
   constructor(readonly text: string) {}
 }
 
+const SPECIAL = /[\\\n\r\t]/g;
 const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
 
 export const COPY_NULL = '\\N';
 
 export function escapeForCopy(text: string): string {
-  return text.replace(/[\\\n\r\t]/g, (special) => ESCAPES[special] ?? special);
+  if (text.search(SPECIAL) < 0) return text;
+  return text.replace(SPECIAL, (special) => ESCAPES[special] ?? special);
 }
 
-/** Adds rows in half the time of an INSERT. `lines` are in COPY's text format. */
-export function copyQuery(table: string, columns: string[], lines: string[]): CompiledQuery {
+/** Adds rows in half the time of an INSERT. `text` is in COPY's text format. */
+export function copyQuery(table: string, columns: string[], text: string): CompiledQuery {
   const statement = `COPY "${table}" ("${columns.join('", "')}") FROM STDIN`;
-  return CompiledQuery.raw(statement, [new CopyText(lines.join('\n'))]);
+  return CompiledQuery.raw(statement, [new CopyText(text)]);
 }
 
 function copyingClient(client: pg.PoolClient): PostgresPoolClient {

@@ -8,7 +8,7 @@ import { derivedColumns } from './derived-columns';
 import { writeFarm } from './farm-write';
 import { readRows, readRowsById, readSetup } from './read-rows';
 import { writeServerFields } from './server-fields';
-import { insertFarm } from './write-rows';
+import { encodeRows, insertFarm } from './write-rows';
 
 let server;
 beforeAll(async () => {
@@ -63,7 +63,7 @@ test('a row reads back as it was written, and server fields take a change of the
   expect(await insertFarm(db, (await createAccount(server)).id, farm)).toBe(false);
   await writeFarm(db, farm.id, async (write) => {
     await write.put('farms', [{ ...farm, yearStartMonth: 6 }]);
-    await write.add('transactions', [sale]);
+    await write.add(encodeRows('transactions', [sale]));
   });
   expect((await readSetup(db, farm.id)).farm).toEqual({ ...farm, yearStartMonth: 6 });
   expect(await readRows(db, farm.id, 'transactions')).toEqual([sale]);

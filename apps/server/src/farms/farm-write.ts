@@ -4,13 +4,13 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { farmNotFound } from './read-rows';
-import { addRows, type Target, upsertRows } from './write-rows';
+import { addRows, type EncodedRows, type Target, upsertRows } from './write-rows';
 
 /** A transaction that holds the farm's row lock. */
 export interface FarmWrite extends Target {
   put(table: TableName, rows: readonly Row[]): Promise<void>;
   /** A quicker `put`, for rows of which none is stored. */
-  add(table: TableName, rows: readonly Row[]): Promise<void>;
+  add(rows: EncodedRows): Promise<void>;
 }
 
 /**
@@ -39,8 +39,8 @@ export async function writeFarm<Result>(
     async put(table, rows) {
       if (rows.length > 0) size += await upsertRows(target, table, rows);
     },
-    async add(table, rows) {
-      size += await addRows(target, table, rows);
+    async add(rows) {
+      size += await addRows(target, rows);
     },
   });
   if (size === 0) return result;

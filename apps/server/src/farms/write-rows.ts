@@ -80,15 +80,17 @@ function copyValue({ type }: Column, value: unknown): string {
   return type === 'text' ? escapeForCopy(String(value)) : String(value);
 }
 
-/** Like `upsertRows`, for checked rows of which none is stored yet. */
-export async function addRows(
-  { db, farmId, changeNumber }: Target,
-  table: TableName,
-  rows: readonly Row[],
-): Promise<number> {
+/** Checked rows in COPY's text format, less the farm and the change number. */
+export interface EncodedRows {
+  table: TableName;
+  lines: string[];
+  size: number;
+}
+
+export function encodeRows(table: TableName, rows: readonly Row[]): EncodedRows {
   const columns = STORED[table];
   const places = new Map(columns.map((column, place) => [column.field, { column, place }]));
-  const blank = [...columns.map(() => COPY_NULL), farmId, String(changeNumber)];
+  const blank = columns.map(() => COPY_NULL);
   let size = 0;
   const lines = rows.map((row) => {
     const values = blank.slice();
@@ -100,8 +102,17 @@ export async function addRows(
     });
     return values.join('\t');
   });
-  const names = [...columns.map(({ name }) => name), 'farm_id', 'change_number'];
-  await db.executeQuery(copyQuery(LAYOUTS[table].name, names, lines));
+  return { table, lines, size };
+}
+
+/** Like `upsertRows`, for rows of which none is stored yet. */
+export async function addRows(
+  { db, farmId, changeNumber }: Target,
+  { table, lines, size }: EncodedRows,
+): Promise<number> {
+  const names = [...STORED[table].map(({ name }) => name), 'farm_id', 'change_number'];
+  const ending = `\t${farmId}\t${changeNumber}\n`;
+  await db.executeQuery(copyQuery(LAYOUTS[table].name, names, lines.join(ending) + ending));
   return size;
 }
 

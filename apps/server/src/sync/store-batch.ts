@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
 import type { FarmHooks } from '../farms/hooks';
 import { farmNotFound, mayHoldAny, readRowsById } from '../farms/read-rows';
-import { insertFarm } from '../farms/write-rows';
+import { type EncodedRows, encodeRows, insertFarm } from '../farms/write-rows';
 import type { FeatureParts } from '../feature';
 import { type CheckedRows, checkRows, rowProblem } from './check-rows';
 import { latestCursor, requireCursors } from './cursors';
@@ -39,6 +39,7 @@ async function createIfNew(db: Database, { userId, farmId, body }: BatchCall): P
 async function mergeBatch(
   write: FarmWrite,
   accepted: CheckedRows['accepted'],
+  encoded: readonly EncodedRows[],
   hooks: FarmHooks,
 ): Promise<boolean> {
   const { db, farmId } = write;
@@ -64,12 +65,15 @@ async function mergeBatch(
     if (merged.changes.length === 0) continue;
 
     const changed = merged.changes.map(({ after }) => after);
-    await (stored.length === 0 ? write.add(table, changed) : write.put(table, changed));
-    written.set(table, merged.changes);
     const untouched = new Set(sent);
-    asSent &&= changed.every((row) => untouched.has(row));
+    const tableAsSent = changed.every((row) => untouched.has(row));
+    const allNew = tableAsSent && stored.length === 0 && changed.length === sent.length;
+    const ready = allNew && encoded.find((each) => each.table === table);
+    await (ready ? write.add(ready) : write.put(table, changed));
+    written.set(table, merged.changes);
+    asSent &&= tableAsSent;
   }
-  const from = await firstChangedDay(write, written);
+  const from = firstChangedDay(farmId, written);
   if (from) for (const tell of hooks.ledgerChanged) await tell(db, farmId, from);
   return asSent && written.size > 0;
 }
@@ -81,13 +85,15 @@ export async function storeBatch(
 ): Promise<BatchReply> {
   const { userId, farmId, body } = call;
   const { accepted, refused } = checkRows(farmId, body.rows);
+  // A farm's batches take turns at its lock, so all that can be done ahead of it is.
+  const encoded = [...accepted].map(([table, rows]) => encodeRows(table, rows));
   const stored = await db.transaction().execute(async (open) => {
     if (body.farm) await createIfNew(open, call);
+    await requireCursors(open, farmId, body.cursors);
     const storedAsSent = await writeFarm(open, farmId, async (write) => {
       // Another account may have taken a new farm's id since this call was admitted.
       if (write.ownerId !== userId) throw farmNotFound();
-      await requireCursors(open, farmId, body.cursors);
-      return mergeBatch(write, accepted, farmHooks);
+      return mergeBatch(write, accepted, encoded, farmHooks);
     });
     return { storedAsSent, cursor: await latestCursor(open, farmId) };
   });

@@ -13,6 +13,7 @@ import {
   monthsOf,
   startOfMonth,
 } from '@stockbook/domain/values/day';
+import type { Expression } from 'kysely';
 import type { Database } from '../db/database';
 import { farmNotFound } from '../farms/read-rows';
 import { ledgerSource } from './ledger-source';
@@ -29,7 +30,11 @@ interface Built {
 }
 
 /** Runs inside a backup's transaction. A month's own checkpoint is from before any of its days. */
-export async function dropCheckpoints(db: Database, farmId: string, changed: Day): Promise<void> {
+export async function dropCheckpoints(
+  db: Database,
+  farmId: string,
+  changed: Expression<Day>,
+): Promise<void> {
   await db
     .deleteFrom('ledger_checkpoints')
     .where('farm_id', '=', farmId)
