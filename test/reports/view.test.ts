@@ -1,5 +1,7 @@
 import { attachNote } from '@stockbook/device/attachments/save-attachment';
 import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { readFarm } from '@stockbook/device/device';
+import { readBalancesEverHeld } from '@stockbook/device/ledger/holdings';
 import { ledgerSource, stockAsAt } from '@stockbook/device/ledger/source';
 import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
 import { farmReport } from '@stockbook/device/reports/farm-report';
@@ -71,6 +73,14 @@ describe('ten years of records', () => {
         );
       }
     }
+  });
+
+  test('give the map the phone’s paddocks, with when each was left', async () => {
+    const { balances } = await read(view.viewMap, farm, { day: farm.device.today() });
+    const byId = (list) => Object.fromEntries(list.map((balance) => [balance.id, balance]));
+    const onPhone = await readFarm(farm.device, farm.farmId, readBalancesEverHeld);
+    expect(onPhone.some(({ quantityMilli }) => quantityMilli === 0)).toBe(true);
+    expect(byId(balances)).toEqual(byId(onPhone));
   });
 
   test('give a dashboard that agrees with the phone’s reports', async () => {

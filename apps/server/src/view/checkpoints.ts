@@ -1,4 +1,4 @@
-import { encodeHoldings, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
 import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
@@ -82,18 +82,19 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
     .executeTakeFirstOrThrow(farmNotFound);
   if (farm.month) return undefined;
 
-  const start = await source.checkpoint(wanted);
+  const start = await source.checkpoint(wanted, 'everHeld');
   const ledger = new Ledger(start.holdings);
   const missing = monthsOf({ from: laterDay(start.day, span.from), to: addDays(wanted, -1) });
   const checkpoints: Built['checkpoints'] = [];
   for (const month of missing.slice(0, MONTHS_AT_ONCE)) {
     const changes: StockChanges = {};
     await replayOnto(ledger, source, month, noteChanges(changes));
+    const nextMonth = addDays(month.to, 1);
     checkpoints.push({
       farm_id: farmId,
-      month: addDays(month.to, 1),
+      month: nextMonth,
       ledger_version: LEDGER_VERSION,
-      holdings: encodeHoldings(ledger.everHeld()),
+      ...encodeCheckpoint(ledger.everHeld(), nextMonth),
       changes: JSON.stringify(changes),
     });
   }

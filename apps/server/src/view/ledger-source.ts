@@ -1,4 +1,4 @@
-import { decodeHoldings, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import { decodeCheckpoint, januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import {
   compareEntries,
   type Entry,
@@ -43,18 +43,22 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
   return {
     span: () => (span ??= readSpan(snapshot, farmId)),
 
-    async checkpoint(day) {
-      const latest = await snapshot
+    async checkpoint(day, extent) {
+      const upToDay = snapshot
         .selectFrom('ledger_checkpoints')
-        .select(['month', 'holdings'])
         .where('farm_id', '=', farmId)
         .where('ledger_version', '=', LEDGER_VERSION)
-        .where('month', '<=', day)
+        .where('month', '<=', day);
+      const latest = await upToDay
+        .select(['month', 'stocked'])
         .orderBy('month', 'desc')
         .limit(1)
         .executeTakeFirst();
       if (!latest) return { day: FIRST_DAY, holdings: [] };
-      return { day: latest.month, holdings: decodeHoldings(latest.holdings) };
+      const ofYear = upToDay.where('month', '>=', januaryOf(latest.month)).orderBy('month');
+      const rows = extent === 'everHeld' ? await ofYear.select('emptied').execute() : [];
+      const emptied = rows.map((row) => row.emptied);
+      return { day: latest.month, holdings: decodeCheckpoint([latest.stocked], emptied) };
     },
 
     async entries(range) {

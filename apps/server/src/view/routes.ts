@@ -1,5 +1,4 @@
 import { balanceOf } from '@stockbook/domain/ledger/balance';
-import type { Ledger } from '@stockbook/domain/ledger/ledger';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import { stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { Attachment } from '@stockbook/domain/model/attachment';
@@ -20,17 +19,6 @@ import { readReport } from './read-report';
 import { inSnapshot } from './snapshot';
 
 const NOT_DELETED = sql`AND deleted_at IS NULL`;
-
-function readAsAt<Result>(
-  db: Database,
-  farmId: string,
-  day: Day,
-  read: (ledger: Ledger, snapshot: Database) => Promise<Result>,
-): Promise<Result> {
-  return readLedger(db, farmId, day, async (source, snapshot) =>
-    read(await ledgerAsAt(source, day), snapshot),
-  );
-}
 
 function readAttachments(db: Database, farmId: string, parentId: string): Promise<Attachment[]> {
   const attached = sql`AND parent_id = ${parentId} ${NOT_DELETED} ORDER BY created_at, id`;
@@ -58,16 +46,20 @@ function serveStock({ serve, db }: FeatureParts): void {
   serve(view.viewDashboard, ({ farmId, query: { day } }) => readDashboard(db, farmId, day));
 
   serve(view.viewStock, ({ farmId, query: { day } }) =>
-    readAsAt(db, farmId, day, async (ledger, snapshot) =>
-      stockOnHand(ledger.holdings(), day, await readSetup(snapshot, farmId)),
+    readLedger(db, farmId, day, async (source, snapshot) =>
+      stockOnHand(
+        (await ledgerAsAt(source, day)).holdings(),
+        day,
+        await readSetup(snapshot, farmId),
+      ),
     ),
   );
 
   serve(view.viewMap, ({ farmId, query: { day } }) =>
-    readAsAt(db, farmId, day, async (ledger, snapshot) => ({
+    readLedger(db, farmId, day, async (source, snapshot) => ({
       mapPins: await readRows(snapshot, farmId, 'mapPins', NOT_DELETED),
       farmImages: await readRows(snapshot, farmId, 'farmImages', NOT_DELETED),
-      balances: ledger.everHeld().map(balanceOf),
+      balances: (await ledgerAsAt(source, day, 'everHeld')).everHeld().map(balanceOf),
     })),
   );
 

@@ -6,7 +6,8 @@ export interface ViewTables {
     farm_id: string;
     ledger_version: number;
     month: Day;
-    holdings: string;
+    stocked: string;
+    emptied: string;
     changes: string;
   };
   farm_backups: { farm_id: string; finished_at: number };
@@ -24,7 +25,8 @@ export const viewMigration: Migration = {
         farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
         month date NOT NULL,
         ledger_version integer NOT NULL,
-        holdings text NOT NULL,
+        stocked text NOT NULL,
+        emptied text NOT NULL,
         -- What came and went on each day of the month before.
         changes text NOT NULL,
         PRIMARY KEY (farm_id, month, ledger_version)

@@ -1,4 +1,10 @@
-import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/checkpoint';
+import {
+  decodeCheckpoint,
+  encodeCheckpoint,
+  type EncodedCheckpoint,
+  type Extent,
+  januaryOf,
+} from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { type Day, earlierDay, FIRST_DAY, startOfMonth } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
@@ -27,13 +33,19 @@ export async function readCheckpoint(
   farm: FarmCopy,
   day: Day,
   stockTypeIds?: readonly string[],
+  extent: Extent = 'stocked',
 ): Promise<{ day: Day; holdings: Holding[] }> {
   const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
-  const rows = await farm.sql.all<{ state: string }>(
-    `SELECT state FROM checkpoints WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month = ?3`,
-    [farm.copy, stockTypeFilter(stockTypeIds), month],
-  );
-  return { day: month, holdings: rows.flatMap(({ state }) => decodeHoldings(state)) };
+  const read = async (column: keyof EncodedCheckpoint, from: Day): Promise<string[]> => {
+    const rows = await farm.sql.all<{ text: string }>(
+      `SELECT ${column} AS text FROM checkpoints
+       WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month BETWEEN ?3 AND ?4 ORDER BY month`,
+      [farm.copy, stockTypeFilter(stockTypeIds), from, month],
+    );
+    return rows.map(({ text }) => text);
+  };
+  const emptied = extent === 'everHeld' ? await read('emptied', januaryOf(month)) : [];
+  return { day: month, holdings: decodeCheckpoint(await read('stocked', month), emptied) };
 }
 
 export async function writeCheckpoint(
@@ -44,7 +56,10 @@ export async function writeCheckpoint(
   const byStockType = [...groupBy(holdings, (holding) => holding.stockTypeId)];
   if (byStockType.length === 0) return;
   await sql.run(
-    `REPLACE INTO checkpoints VALUES ${byStockType.map(() => '(?, ?, ?, ?)').join()}`,
-    byStockType.flatMap(([stockTypeId, held]) => [copy, month, stockTypeId, encodeHoldings(held)]),
+    `REPLACE INTO checkpoints VALUES ${byStockType.map(() => '(?, ?, ?, ?, ?)').join()}`,
+    byStockType.flatMap(([stockTypeId, held]) => {
+      const { emptied, stocked } = encodeCheckpoint(held, month);
+      return [copy, month, stockTypeId, emptied, stocked];
+    }),
   );
 }

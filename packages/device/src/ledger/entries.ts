@@ -30,11 +30,8 @@ export function readRecords(
   const types = '(SELECT value FROM json_each(?4))';
   return selectBodies(
     sql,
-    `SELECT body FROM records INDEXED BY records_by_stock_type
-     WHERE copy = ?1 AND deleted_at IS NULL AND ${inRange} AND stock_type_id IN ${types}
-     UNION ALL
-     SELECT body FROM ${RECLASSES}
-       AND ${inRange} AND to_stock_type_id IN ${types} AND stock_type_id NOT IN ${types}`,
+    `SELECT body FROM ${RECORDS} AND ${inRange}
+       AND (stock_type_id IN ${types} OR to_stock_type_id IN ${types})`,
     [copy, from, to, JSON.stringify(stockTypeIds)],
   );
 }

@@ -1,5 +1,5 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/checkpoint';
+import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import type { FarmCopy } from '../store/farm-copy';

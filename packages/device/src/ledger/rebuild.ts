@@ -56,7 +56,7 @@ export async function rebuildLedger(
       ? await withRelatedTypes(farm, from, changedTypeIds)
       : undefined;
 
-  const start = await readCheckpoint(farm, from, typeIds);
+  const start = await readCheckpoint(farm, from, typeIds, 'everHeld');
   const ofTypes = [copy, stockTypeFilter(typeIds)];
   await sql.run(`DELETE FROM holdings WHERE copy = ?1 AND ${OF_STOCK_TYPES}`, ofTypes);
   await sql.run(`DELETE FROM checkpoints WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month > ?3`, [

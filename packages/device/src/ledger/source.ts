@@ -9,7 +9,8 @@ import { readEntries, readSpan } from './entries';
 export function ledgerSource(device: Device, farmId: string): LedgerSource {
   return {
     span: () => readFarm(device, farmId, readSpan),
-    checkpoint: (day) => readFarm(device, farmId, (farm) => readCheckpoint(farm, day)),
+    checkpoint: (day, extent) =>
+      readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
     entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
   };
 }

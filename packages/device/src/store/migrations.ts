@@ -31,8 +31,8 @@ export const MIGRATIONS: readonly string[] = [
     deleted_at INTEGER AS (body ->> '$.deletedAt') STORED
   );
   CREATE UNIQUE INDEX records_by_id ON records (copy, id);
-  CREATE INDEX records_by_date ON records (copy, date, day_order) WHERE deleted_at IS NULL;
-  CREATE INDEX records_by_stock_type ON records (copy, stock_type_id, date, day_order)
+  -- An index in stock type order would add a third to the time that a restore spends writing.
+  CREATE INDEX records_by_date ON records (copy, date, day_order, stock_type_id, to_stock_type_id)
     WHERE deleted_at IS NULL;
   CREATE INDEX reclasses ON records (copy, date, stock_type_id, to_stock_type_id)
     WHERE to_stock_type_id IS NOT NULL AND deleted_at IS NULL;
@@ -104,7 +104,8 @@ export const MIGRATIONS: readonly string[] = [
     copy INTEGER NOT NULL,
     month TEXT NOT NULL,
     stock_type_id TEXT NOT NULL,
-    state TEXT NOT NULL,
+    emptied TEXT NOT NULL,
+    stocked TEXT NOT NULL,
     UNIQUE (copy, month, stock_type_id)
   );
   `,

@@ -1,105 +1,44 @@
-import type { Cohort } from './cohort';
+import { addMonths, type Day, toDayNumber } from '../values/day';
+import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
-import type { Stays } from './stays';
-import type { Weight } from './weight';
-import type { Withholding } from './withholding';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
 export const LEDGER_VERSION = 1;
 
-/** Cohorts are a flat list of numbers, which is a third of the size of objects and parses faster. */
-type EncodedHolding = [
-  stockTypeId: string,
-  locationId: string,
-  quantityMilli: number,
-  openWeighing: number,
-  weights: Weight[],
-  withholdings: (readonly Withholding[])[],
-  cohorts: number[],
-  stays: Stays,
-];
-
-const NONE = -1;
-
-function indexIn<Shared>(list: Shared[], item: Shared | undefined): number {
-  if (item === undefined) return NONE;
-  const index = list.lastIndexOf(item);
-  return index === NONE ? list.push(item) - 1 : index;
+/**
+ * Holdings as a month began. After years of rotation, most are places that stock has left. Only
+ * days grazed and rested need those, so they are kept apart, and in full only once a year.
+ */
+export interface EncodedCheckpoint {
+  stocked: string;
+  /** In January, every place that stock has left. Otherwise, those left in the month before. */
+  emptied: string;
 }
 
-function encode(holding: Holding): EncodedHolding {
-  const weights: Weight[] = [];
-  const withholdings: (readonly Withholding[])[] = [];
-  const cohorts: number[] = [];
-  for (const cohort of holding.cohorts) {
-    cohorts.push(
-      cohort.madeOn,
-      cohort.ageKnown ? cohort.madeOn - cohort.bornOn : NONE,
-      cohort.madeOrder,
-      cohort.quantityMilli,
-      indexIn(weights, cohort.weight),
-      indexIn(withholdings, cohort.withheld),
-    );
-  }
-  const { stockTypeId, locationId = '', quantityMilli, stays } = holding;
-  const openWeighing = indexIn(weights, holding.openWeighing);
-  return [
-    stockTypeId,
-    locationId,
-    quantityMilli,
-    openWeighing,
-    weights,
-    withholdings,
-    cohorts,
-    stays,
-  ];
+/** `stocked` gives the right stock, but stays are right only with the emptied places too. */
+export type Extent = 'stocked' | 'everHeld';
+
+export function januaryOf(day: Day): Day {
+  return `${day.slice(0, 4)}-01-01`;
 }
 
-function decode(encoded: EncodedHolding): Holding {
-  const [
-    stockTypeId,
-    locationId,
-    quantityMilli,
-    openWeighing,
-    weights,
-    withholdings,
-    numbers,
-    stays,
-  ] = encoded;
-  const cohorts: Cohort[] = [];
-  let at = 0;
-  const next = (): number => numbers[at++] ?? NONE;
-  while (at < numbers.length) {
-    const madeOn = next();
-    const ageDays = next();
-    cohorts.push({
-      bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
-      ageKnown: ageDays !== NONE,
-      madeOn,
-      madeOrder: next(),
-      quantityMilli: next(),
-      weight: itemAt(weights, next()),
-      withheld: itemAt(withholdings, next()),
-    });
-  }
+export function encodeCheckpoint(everHeld: readonly Holding[], month: Day): EncodedCheckpoint {
+  const since = month === januaryOf(month) ? 0 : toDayNumber(addMonths(month, -1));
+  const leftSince = ({ stays }: Holding): boolean =>
+    stays.length % 2 === 0 && (stays[stays.length - 1] ?? -1) >= since;
   return {
-    stockTypeId,
-    locationId: locationId || undefined,
-    quantityMilli,
-    cohorts,
-    openWeighing: itemAt(weights, openWeighing),
-    stays,
+    stocked: encodeHoldings(everHeld.filter((holding) => holding.quantityMilli !== 0)),
+    // A shortfall is in both, since it may be made good without stock ever being there again.
+    emptied: encodeHoldings(
+      everHeld.filter(leftSince).map((each) => ({ ...each, quantityMilli: 0 })),
+    ),
   };
 }
 
-function itemAt<Shared>(list: Shared[], index: number): Shared | undefined {
-  return index === NONE ? undefined : list[index];
-}
-
-export function encodeHoldings(holdings: readonly Holding[]): string {
-  return JSON.stringify(holdings.map(encode));
-}
-
-export function decodeHoldings(text: string): Holding[] {
-  return (JSON.parse(text) as EncodedHolding[]).map(decode);
+/** `emptied` runs from January on. Of two holdings of one place, a `Ledger` takes the later. */
+export function decodeCheckpoint(
+  stocked: readonly string[],
+  emptied: readonly string[],
+): Holding[] {
+  return [...emptied, ...stocked].flatMap(decodeHoldings);
 }

@@ -56,7 +56,7 @@ export class Ledger {
     return this.everHeld().filter((holding) => holding.quantityMilli !== 0);
   }
 
-  /** What a checkpoint keeps: emptied holdings too, since they know when their stock left. */
+  /** With the emptied holdings, which know when their stock left. */
   everHeld(): Holding[] {
     const holdings: Holding[] = [];
     this.byStockType.forEach((locations) => {

@@ -1,4 +1,5 @@
 import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
+import type { Extent } from './checkpoint';
 import type { Entry } from './entry';
 import type { Holding } from './holding';
 import { Ledger } from './ledger';
@@ -8,7 +9,7 @@ export interface LedgerSource {
   /** The dates of the first and last entries. Undefined when there are none. */
   span(): Promise<DayRange | undefined>;
   /** The latest checkpoint on or before `day`: the holdings as its own day began. */
-  checkpoint(day: Day): Promise<{ day: Day; holdings: Holding[] }>;
+  checkpoint(day: Day, extent?: Extent): Promise<{ day: Day; holdings: Holding[] }>;
   /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
   entries(range: DayRange): Promise<Entry[]>;
 }
@@ -28,8 +29,8 @@ export async function forEachEntry(
 }
 
 /** The ledger as `day` ends. */
-export async function ledgerAsAt(source: LedgerSource, day: Day): Promise<Ledger> {
-  const checkpoint = await source.checkpoint(addDays(day, 1));
+export async function ledgerAsAt(source: LedgerSource, day: Day, extent?: Extent): Promise<Ledger> {
+  const checkpoint = await source.checkpoint(addDays(day, 1), extent);
   const ledger = new Ledger(checkpoint.holdings);
   await forEachEntry(source, { from: checkpoint.day, to: day }, (entry) => {
     ledger.apply(entry);
