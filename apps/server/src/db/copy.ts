@@ -6,19 +6,13 @@ class CopyText {
   constructor(readonly text: string) {}
 }
 
-const SPECIAL = /[\\\n\r\t]/g;
-const ESCAPES: Record<string, string> = { '\\': '\\\\', '\n': '\\n', '\r': '\\r', '\t': '\\t' };
-
-export const COPY_NULL = '\\N';
-
-export function escapeForCopy(text: string): string {
-  if (text.search(SPECIAL) < 0) return text;
-  return text.replace(SPECIAL, (special) => ESCAPES[special] ?? special);
+export function quoteForCopy(text: string): string {
+  return `"${text.replaceAll('"', '""')}"`;
 }
 
-/** Adds rows in half the time of an INSERT. `text` is in COPY's text format. */
+/** Adds rows in half the time of an INSERT. `text` is CSV, in which a blank is NULL. */
 export function copyQuery(table: string, columns: string[], text: string): CompiledQuery {
-  const statement = `COPY "${table}" ("${columns.join('", "')}") FROM STDIN`;
+  const statement = `COPY "${table}" ("${columns.join('", "')}") FROM STDIN (FORMAT csv)`;
   return CompiledQuery.raw(statement, [new CopyText(text)]);
 }
 

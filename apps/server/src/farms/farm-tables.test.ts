@@ -63,7 +63,7 @@ test('a row reads back as it was written, and server fields take a change of the
   expect(await insertFarm(db, (await createAccount(server)).id, farm)).toBe(false);
   await writeFarm(db, farm.id, async (write) => {
     await write.put('farms', [{ ...farm, yearStartMonth: 6 }]);
-    await write.add(encodeRows('transactions', [sale]));
+    await write.add(await encodeRows('transactions', [sale]));
   });
   expect((await readSetup(db, farm.id)).farm).toEqual({ ...farm, yearStartMonth: 6 });
   expect(await readRows(db, farm.id, 'transactions')).toEqual([sale]);

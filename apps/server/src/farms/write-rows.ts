@@ -2,17 +2,22 @@ import type { Farm } from '@stockbook/domain/model/farm';
 import type { Row } from '@stockbook/domain/model/row';
 import type { TableName } from '@stockbook/domain/model/tables';
 import { type RawBuilder, sql } from 'kysely';
-import { COPY_NULL, copyQuery, escapeForCopy } from '../db/copy';
+import { copyQuery, quoteForCopy } from '../db/copy';
 import type { Database } from '../db/database';
 import { type Column, LAYOUTS, perTable } from './columns';
 import { derivedColumns } from './derived-columns';
+import { mapInSlices } from './in-slices';
 
 const EXTRA: Column = { field: 'extra', name: 'extra', type: 'jsonb', required: false };
 
 const STORED = perTable((table) => [...LAYOUTS[table].columns, ...derivedColumns(table), EXTRA]);
 
-/** The quotes, colon and comma around a member of a JSON object. */
-const MEMBER_PUNCTUATION = 5;
+const PLACES = perTable(
+  (table) => new Map(LAYOUTS[table].columns.map(({ field }, at) => [field, at])),
+);
+
+/** With its field names, a row's JSON is about this many times as long as its CSV. */
+const JSON_PER_CSV = 1.5;
 
 export interface Target {
   db: Database;
@@ -21,20 +26,20 @@ export interface Target {
   changeNumber: number;
 }
 
-/** Gives each value of `STORED`. Fields that have no column are gathered under `extra`. */
-function forEachValue(
-  table: TableName,
-  row: Row & Record<string, unknown>,
-  take: (field: string, value: unknown) => void,
-): void {
-  const { fields } = LAYOUTS[table];
+/** A value for each of `STORED`. Fields that have no column are gathered under `extra`. */
+function valuesOf(table: TableName, row: Row & Record<string, unknown>): unknown[] {
+  const places = PLACES[table];
+  const values = new Array<unknown>(STORED[table].length);
   const unknown: [string, unknown][] = [];
   for (const field in row) {
-    if (fields.has(field)) take(field, row[field]);
-    else unknown.push([field, row[field]]);
+    const place = places.get(field);
+    if (place === undefined) unknown.push([field, row[field]]);
+    else values[place] = row[field];
   }
-  if (unknown.length > 0) take(EXTRA.field, Object.fromEntries(unknown));
-  for (const column of derivedColumns(table)) take(column.field, column.of(row));
+  let next = places.size;
+  for (const column of derivedColumns(table)) values[next++] = column.of(row);
+  if (unknown.length > 0) values[next] = Object.fromEntries(unknown);
+  return values;
 }
 
 function listOf(table: TableName, write: (column: Column) => string): RawBuilder<unknown> {
@@ -53,9 +58,8 @@ function insertion(target: Target, table: TableName, json: string): RawBuilder<u
 
 function jsonOf(table: TableName, rows: readonly Row[]): string {
   const stored = rows.map((row) => {
-    const values: Record<string, unknown> = {};
-    forEachValue(table, row, (field, value) => (values[field] = value));
-    return values;
+    const values = valuesOf(table, row);
+    return Object.fromEntries(STORED[table].map(({ field }, at) => [field, values[at]]));
   });
   return JSON.stringify(stored);
 }
@@ -75,45 +79,36 @@ export async function upsertRows(
   return json.length;
 }
 
-function copyValue({ type }: Column, value: unknown): string {
-  if (type === 'jsonb') return escapeForCopy(JSON.stringify(value));
-  return type === 'text' ? escapeForCopy(String(value)) : String(value);
+function csvLine(table: TableName, row: Row): string {
+  const values = valuesOf(table, row);
+  STORED[table].forEach(({ type }, at) => {
+    if (values[at] === undefined) return;
+    if (type === 'jsonb') values[at] = quoteForCopy(JSON.stringify(values[at]));
+    else if (type === 'text') values[at] = quoteForCopy(values[at] as string);
+  });
+  return values.join();
 }
 
-/** Checked rows in COPY's text format, less the farm and the change number. */
+/** Checked rows as lines of CSV, less the farm and the change number. */
 export interface EncodedRows {
   table: TableName;
   lines: string[];
-  size: number;
 }
 
-export function encodeRows(table: TableName, rows: readonly Row[]): EncodedRows {
-  const columns = STORED[table];
-  const places = new Map(columns.map((column, place) => [column.field, { column, place }]));
-  const blank = columns.map(() => COPY_NULL);
-  let size = 0;
-  const lines = rows.map((row) => {
-    const values = blank.slice();
-    forEachValue(table, row, (field, value) => {
-      const found = places.get(field);
-      if (!found || value === undefined) return;
-      const text = (values[found.place] = copyValue(found.column, value));
-      size += field.length + text.length + MEMBER_PUNCTUATION;
-    });
-    return values.join('\t');
-  });
-  return { table, lines, size };
+export async function encodeRows(table: TableName, rows: readonly Row[]): Promise<EncodedRows> {
+  return { table, lines: await mapInSlices(rows, (row) => csvLine(table, row)) };
 }
 
 /** Like `upsertRows`, for rows of which none is stored yet. */
 export async function addRows(
   { db, farmId, changeNumber }: Target,
-  { table, lines, size }: EncodedRows,
+  { table, lines }: EncodedRows,
 ): Promise<number> {
   const names = [...STORED[table].map(({ name }) => name), 'farm_id', 'change_number'];
-  const ending = `\t${farmId}\t${changeNumber}\n`;
-  await db.executeQuery(copyQuery(LAYOUTS[table].name, names, lines.join(ending) + ending));
-  return size;
+  const ending = `,${farmId},${changeNumber}\n`;
+  const text = lines.join(ending) + ending;
+  await db.executeQuery(copyQuery(LAYOUTS[table].name, names, text));
+  return Math.round(text.length * JSON_PER_CSV);
 }
 
 /** False when there is already a farm with its id, whoever's it is. */

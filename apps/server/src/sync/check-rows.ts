@@ -8,6 +8,7 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import type { Batch, RefusedRow } from '@stockbook/protocol/sync/routes';
 import { LAYOUTS } from '../farms/columns';
+import { mapInSlices } from '../farms/in-slices';
 import { describeProblems, nestsDeeperThan } from '../http/check-input';
 
 export interface CheckedRows {
@@ -51,7 +52,7 @@ export function rowProblem(farmId: string, table: TableName, row: unknown): stri
   return hasOpenParts(table, row) ? limitProblem(table, row) : undefined;
 }
 
-export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRows {
+export async function checkRows(farmId: string, rowsByTable: Batch['rows']): Promise<CheckedRows> {
   const count = Object.values(rowsByTable).reduce((sum, rows) => sum + rows.length, 0);
   if (count > SYNC_LIMITS.batchRows) {
     throw new ApiError('tooLarge', `A batch can have at most ${SYNC_LIMITS.batchRows} rows.`);
@@ -59,10 +60,11 @@ export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRo
   const checked: CheckedRows = { accepted: new Map(), refused: [] };
   for (const [table, rows] of Object.entries(rowsByTable)) {
     const known = isTableName(table);
-    const good = rows.filter((row): row is Row => {
-      const message = known
-        ? rowProblem(farmId, table, row)
-        : 'The server is too old to keep this.';
+    const problems = await mapInSlices(rows, (row) =>
+      known ? rowProblem(farmId, table, row) : 'The server is too old to keep this.',
+    );
+    const good = rows.filter((row, index): row is Row => {
+      const message = problems[index];
       if (message === undefined) return true;
       const { id } = Object(row) as { id?: unknown };
       checked.refused.push({ table, id: typeof id === 'string' ? id : '', message });

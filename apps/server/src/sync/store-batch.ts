@@ -84,13 +84,13 @@ export async function storeBatch(
   call: BatchCall,
 ): Promise<BatchReply> {
   const { userId, farmId, body } = call;
-  const { accepted, refused } = checkRows(farmId, body.rows);
+  const { accepted, refused } = await checkRows(farmId, body.rows);
   // A farm's batches take turns at its lock, so all that can be done ahead of it is.
-  const encoded = [...accepted].map(([table, rows]) => encodeRows(table, rows));
+  const encoded = await Promise.all([...accepted].map(([table, rows]) => encodeRows(table, rows)));
   const stored = await db.transaction().execute(async (open) => {
     if (body.farm) await createIfNew(open, call);
     await requireCursors(open, farmId, body.cursors);
-    const storedAsSent = await writeFarm(open, farmId, async (write) => {
+    const storedAsSent = await writeFarm(open, farmId, (write) => {
       // Another account may have taken a new farm's id since this call was admitted.
       if (write.ownerId !== userId) throw farmNotFound();
       return mergeBatch(write, accepted, encoded, farmHooks);
