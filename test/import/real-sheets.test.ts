@@ -41,6 +41,7 @@ describe('a sale of 100 lambs', () => {
 
   test.each([
     ['Proceeds', '15000', 'What does the column “Proceeds” hold?'],
+    ['Price', 'TBC\n2026-01-06,bought,Lambs,5,150', 'What does the column “Price” hold?'],
     ['Rate', '150', 'What does the column “Rate” hold?'],
     ['Gross,Agent fee', '15000,825', 'What does the column “Agent fee” hold?'],
     ['Total,Total', '4000,15000', 'What does the column “Total” hold?'],

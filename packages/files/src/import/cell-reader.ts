@@ -144,11 +144,14 @@ export class CellReader {
   }
 
   figures(row: TableRow, field: Field): Figure[] {
-    const figures = (this.byField.get(field) ?? []).flatMap(
-      (column) => this.figureIn(row, column) ?? [],
-    );
-    const negative = figures.find(({ value }) => value < 0);
-    return negative ? refuse('', `${negative.column.header} cannot be below zero.`) : figures;
+    const figures: Figure[] = [];
+    for (const column of this.byField.get(field) ?? []) {
+      const figure = this.figureIn(row, column);
+      if (!figure) continue;
+      if (figure.value < 0) refuse('', `${column.header} cannot be below zero.`);
+      figures.push(figure);
+    }
+    return figures;
   }
 
   figure(row: TableRow, field: Field): Figure | undefined {

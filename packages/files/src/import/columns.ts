@@ -61,12 +61,14 @@ const WORKED_FROM_THE_PRICE = /\b(net|nett|gst|vat|tax|balance)\b/;
  * Headers such as "Price", "Weight" or a second "Total": leaving one out would lose figures, and
  * reading it is a guess.
  */
-export function unclearColumns(columns: readonly Column[]): Column[] {
+export function unclearColumns(columns: readonly Column[], { rows }: Table): Column[] {
   const priced = columns.some(({ header }) =>
     PRICE_FIELDS.some((field) => field === recognise(header)?.field),
   );
-  return columns.filter(({ index, header, custom, sample, units }) => {
-    if (custom ?? !/\d/.test(String(sample))) return false;
+  const hasFigures = ({ index }: Column): boolean =>
+    rows.some(({ cells }) => /\d/.test(String(cells[index])));
+  const isUnclear = ({ index, header, custom, units }: Column): boolean => {
+    if (custom) return false;
     const known = recognise(header);
     if (known) {
       const twinned = columns.some((other) => other.header === header && other.index !== index);
@@ -76,7 +78,8 @@ export function unclearColumns(columns: readonly Column[]): Column[] {
     if (weight ?? basis ?? rest.includes('weight')) return true;
     if (rest.includes('running') || (priced && WORKED_FROM_THE_PRICE.test(rest))) return false;
     return Boolean(money) || FIGURE_WORDS.test(rest) || (!priced && PRICE_WORDS.test(rest));
-  });
+  };
+  return columns.filter(isUnclear).filter(hasFigures);
 }
 
 /** One row for each animal: tags and a weight, and no head count. */

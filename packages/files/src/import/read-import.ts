@@ -47,7 +47,7 @@ export function layoutOf(sheets: readonly Sheet[]): string {
   return (likelyTables(sheets)[0]?.headers ?? []).map(wordsOf).sort().join('|');
 }
 
-function fieldQuestions(reader: CellReader, scaleFile: boolean): Question[] {
+function fieldQuestions(table: Table, reader: CellReader, scaleFile: boolean): Question[] {
   const ask = (answer: Field, text: string): Question => ({
     key: answerKey.wholeFile(answer),
     text,
@@ -67,7 +67,7 @@ function fieldQuestions(reader: CellReader, scaleFile: boolean): Question[] {
     ];
   }
   return [
-    ...unclearColumns(reader.columns).map(({ key, header }) => ({
+    ...unclearColumns(reader.columns, table).map(({ key, header }) => ({
       key,
       text: `What does the column “${header}” hold?`,
       answer: COLUMN_CHOICES,
@@ -144,7 +144,7 @@ export async function readImport(
   await mapInSteps(table.rows, (row) => reader.survey(row));
   const kinds = readKindMeanings(reader, table.rows, answers);
   questions.push(
-    ...fieldQuestions(reader, scaleFile),
+    ...fieldQuestions(table, reader, scaleFile),
     ...kindQuestions(kinds),
     ...reader.questions(format),
   );

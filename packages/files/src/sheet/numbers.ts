@@ -41,6 +41,8 @@ export function numberReadings(cell: Cell): NumberReadings {
 
 /** Rounds half up by the decimal digits, where multiplying would take 1.005 to 100.49999. */
 export function toScaled(value: number, decimals: number): number {
+  const scaled = value * 10 ** decimals;
+  if (Number.isInteger(scaled) && Math.abs(scaled) < 1e15) return scaled;
   const [digits = '', exponent = ''] = value.toExponential().split('e');
   return Math.round(Number(`${digits}e${Number(exponent) + decimals}`));
 }
