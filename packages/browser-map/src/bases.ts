@@ -73,7 +73,14 @@ class Credits extends L.Control {
   override onAdd(): HTMLElement {
     const logo = svg(
       'svg',
-      { width: 66, height: 16, viewBox: '0 0 82 20', fill: 'currentColor' },
+      {
+        width: 66,
+        height: 16,
+        viewBox: '0 0 82 20',
+        role: 'img',
+        'aria-label': 'Mapbox',
+        fill: 'currentColor',
+      },
       svg('path', { d: MAPBOX_MARK_PATH, 'fill-rule': 'evenodd' }),
       svg('text', { x: 23, y: 15, 'font-size': 15, 'font-weight': 700 }, 'mapbox'),
     );

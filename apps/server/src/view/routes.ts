@@ -4,7 +4,6 @@ import { stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { replayRange } from '@stockbook/domain/reports/replay-range';
-import type { Day } from '@stockbook/domain/values/day';
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
 import { sql } from 'kysely';

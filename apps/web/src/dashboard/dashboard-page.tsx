@@ -78,13 +78,15 @@ function Overview(dashboard: Dashboard): ReactElement {
   return (
     <>
       <LeadingFigures {...dashboard} />
-      <Warnings stock={stock} />
+      <div className="warnings">
+        <Warnings stock={stock} />
+      </div>
       <div className="columns">
         <div className="stack">
-          <StockByType stock={stock} />
           {headChart(dashboard).map((chart) => (
             <ReportChart key={chart.key} chart={chart} />
           ))}
+          <StockByType stock={stock} />
         </div>
         <div className="stack">
           <Alarms alarms={alarms} />

@@ -90,7 +90,7 @@ export function ReportTable({
                 first={column.type === 'text' ? 'asc' : 'desc'}
                 onSort={(order) => setSort({ key: column.key, order })}
               >
-                {column.sign && `${column.sign}\u00a0`}
+                {column.sign && `${column.sign} `}
                 {column.label}
               </SortHeader>
             ))}

@@ -29,12 +29,17 @@
 .section {
   gap: 8px;
 }
-:is(.stack, .notes, .badges, ul):empty {
+:is(.stack, .notes, .warnings, .badges, ul):empty {
   display: none;
 }
 .stack[aria-busy='true'] {
   opacity: 0.5;
   transition: opacity 0.1s 0.15s;
+}
+.warnings {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 480px), 1fr));
+  gap: 8px;
 }
 .narrow {
   max-width: 680px;

@@ -75,6 +75,15 @@ li,
 .section-head {
   break-after: avoid;
 }
+tfoot {
+  break-before: avoid;
+}
+.plot {
+  height: 140px;
+}
+.map {
+  height: 225mm;
+}
 a,
 td > a {
   color: inherit;

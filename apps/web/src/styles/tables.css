@@ -28,7 +28,8 @@ td {
 th {
   font-weight: 600;
   .badge {
-    margin-left: 8px;
+    display: table;
+    margin-top: 2px;
   }
 }
 thead th {
@@ -184,7 +185,7 @@ tbody tr:has([aria-current]) {
     table:has(th:nth-child(10) button) {
       font-size: 0.875rem;
       :is(th, td) {
-        padding-inline: 5px;
+        padding-inline: 3px;
       }
     }
   }

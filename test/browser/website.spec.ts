@@ -1,0 +1,168 @@
+import { readFile } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
+import { backedUp, expect, settled, test } from '../support/browser/website-fixtures';
+import { FARM_YEAR, farmYearExpected, farmYearFarm } from '../support/farm-year';
+import { testFarm } from '../support/test-farm';
+
+const figure = (text = '') => Number(text.replace(/[^\d.-]/g, ''));
+
+/** A report's table, as the text of each row by column. */
+async function rowsOf(page, name) {
+  const table = page.getByRole('table', { name, exact: true });
+  await table.waitFor();
+  return table
+    .locator('tbody tr')
+    .evaluateAll((rows) =>
+      rows.map((row) =>
+        Object.fromEntries([...row.cells].map((cell) => [cell.dataset.column, cell.textContent])),
+      ),
+    );
+}
+
+function expectFigures(rows, stockType, expected) {
+  const row = rows.find(({ name }) => name === stockType);
+  for (const [key, value] of Object.entries(expected))
+    expect(figure(row[key]), `${stockType} ${key}`).toBe(value ?? 0);
+}
+
+test('the sample year gives its expected figures, and a figure opens its records', async ({
+  page,
+  site,
+}) => {
+  const farm = await backedUp(site, await farmYearFarm());
+  const open = (report) =>
+    farm.open(page, `/reports/${report}?by=location&${new URLSearchParams(FARM_YEAR)}`);
+
+  await open('stock');
+  const held = await rowsOf(page, 'By location');
+  expect(held).toHaveLength(farmYearExpected.onHand.length);
+  for (const {
+    stockType,
+    location,
+    quantity,
+    averageWeight,
+    ageBands,
+  } of farmYearExpected.onHand) {
+    const bands = Object.fromEntries((ageBands ?? []).map((head, band) => [`band${band}`, head]));
+    expectFigures(
+      held.filter((row) => row.location === location),
+      stockType,
+      { quantity, weight: averageWeight, ...bands },
+    );
+  }
+  await open('weight-gain');
+  const gains = await rowsOf(page, 'Gain by type');
+  for (const { stockType, gainPerDay, averageChangePerDay } of farmYearExpected.weightGain) {
+    expectFigures(gains, stockType, { gain: gainPerDay, change: averageChangePerDay });
+  }
+  await open('reconciliation');
+  const lines = [...(await rowsOf(page, 'Livestock')), ...(await rowsOf(page, 'Other stock'))];
+  for (const { stockType, ...expected } of farmYearExpected.reconciliation)
+    expectFigures(lines, stockType, expected);
+  await open('trading');
+  for (const { stockType, kind, quantity, total, fees } of farmYearExpected.trading) {
+    const rows = await rowsOf(page, `${kind === 'sale' ? 'Sales' : 'Purchases'} by type`);
+    expectFigures(rows, stockType, { quantity, gross: total, fees });
+  }
+
+  await page.getByRole('link', { name: '$183,777.50' }).click();
+  await expect(page.getByRole('table', { name: 'Records' }).locator('tfoot')).toHaveText(
+    'Total1,200head$183,777.50',
+  );
+});
+
+test('records page, filter and open by keyboard, and keep their place in the address', async ({
+  page,
+  demo,
+}) => {
+  await demo.open(page, '/records');
+  await page.getByRole('link', { name: 'Next' }).click();
+  await expect(page.getByText('Records 51 to 100')).toBeVisible();
+  await page.getByRole('link', { name: 'Previous' }).click();
+  await expect(page.getByText('Records 1 to 50')).toBeVisible();
+
+  await page.keyboard.press('/');
+  await page.keyboard.type('sale');
+  await page.waitForURL(/search=sale/);
+  await page.reload();
+  const rows = page.locator('.row-link');
+  await rows.first().focus();
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  const record = page.getByRole('region', { name: 'Record', exact: true });
+  await expect(record.getByRole('region', { name: 'History' })).toContainText('Recorded');
+  await record.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  await expect(page.getByRole('dialog').getByRole('img')).not.toHaveJSProperty('naturalWidth', 0);
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.keyboard.press('Escape');
+  await expect(record).toBeHidden();
+  await expect(rows.nth(1)).toBeFocused();
+});
+
+test('a download leads to checkout, and then gives its file', async ({ page, site }) => {
+  const made = await testFarm();
+  await made.record('2026-03-01', 'opening', 20);
+  const farm = await backedUp(site, made);
+  await farm.open(page, '/downloads');
+  const button = page.getByRole('button', { name: 'All records as CSV' });
+  await button.click();
+  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await page.getByRole('button', { name: 'Pay and subscribe' }).click();
+  await expect(page.getByRole('button', { name: 'Manage or cancel' })).toBeVisible();
+  await page.getByRole('link', { name: 'Downloads' }).click();
+  const [file] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  expect(file.suggestedFilename()).toBe('Test Hills - Records.csv');
+  expect(await readFile(await file.path(), 'utf8')).toContain('Ewes,20');
+});
+
+test('the map says what is in a paddock, even when its tiles fail', async ({ page, demo }) => {
+  await page.route('**/styles/v1/**', (route) => route.abort());
+  await demo.open(page, '/map?layer=provider');
+  await expect(page.getByText('No satellite photos just now')).toBeVisible();
+  await page.getByRole('button', { name: /^Lucerne, / }).click();
+  await expect(page.getByRole('region', { name: 'Lucerne' })).toContainText(
+    'Never put hungry stock on it',
+  );
+});
+
+test('axe finds no serious fault on any page, light or dark', async ({ page, demo }) => {
+  test.slow();
+  async function check(where) {
+    await settled(page);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .options({ resultTypes: ['violations'] })
+        .analyze();
+      const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+      expect
+        .soft(
+          serious.map(({ id, nodes }) => `${id} ${nodes[0].html}`),
+          `${where} ${colorScheme}`,
+        )
+        .toEqual([]);
+    }
+  }
+  await page.goto(demo.url);
+  await check('sign-in');
+  const reports = REPORT_NAMES.map((name) => `/reports/${name}?dates=lastYear`);
+  for (const path of [
+    '',
+    '/..',
+    '/../../subscription',
+    '/stock',
+    '/map',
+    '/downloads',
+    ...reports,
+    '/records?kind=sale',
+  ]) {
+    await demo.open(page, path);
+    await check(path);
+  }
+  await page.locator('.row-link').nth(1).click();
+  await page.getByRole('heading', { name: 'History' }).waitFor();
+  await check('a record');
+});
