@@ -18,15 +18,14 @@ type EncodedHolding = [
 
 const NONE = -1;
 
-function indexIn<Shared>(list: Shared[], item: Shared | undefined): number {
+function indexIn<Shared>(indexes: Map<Shared, number>, item: Shared | undefined): number {
   if (item === undefined) return NONE;
-  const index = list.lastIndexOf(item);
-  return index === NONE ? list.push(item) - 1 : index;
+  return indexes.get(item) ?? indexes.set(item, indexes.size).size - 1;
 }
 
 function encode(holding: Holding): EncodedHolding {
-  const weights: Weight[] = [];
-  const withholdings: (readonly Withholding[])[] = [];
+  const weights = new Map<Weight, number>();
+  const withholdings = new Map<readonly Withholding[], number>();
   const cohorts: number[] = [];
   for (const cohort of holding.cohorts) {
     cohorts.push(
@@ -45,8 +44,8 @@ function encode(holding: Holding): EncodedHolding {
     locationId,
     quantityMilli,
     openWeighing,
-    weights,
-    withholdings,
+    [...weights.keys()],
+    [...withholdings.keys()],
     cohorts,
     stays,
   ];

@@ -57,6 +57,21 @@ function joinSameParts(cohorts: readonly Cohort[]): Cohort[] {
   return joined;
 }
 
+/** Of two parts of one cohort, the one here longest stays first. */
+function insert(cohorts: Cohort[], part: Cohort): void {
+  let at = 0;
+  let end = cohorts.length;
+  // The search starts at the youngest, since most arrivals go last.
+  for (let probe = end - 1; at < end; probe = (at + end) >> 1) {
+    if (compareDrawOrder(cohorts[probe] ?? part, part) <= 0) at = probe + 1;
+    else end = probe;
+  }
+  const before = at > 0 ? cohorts[at - 1] : undefined;
+  if (before && isSamePart(before, part)) before.quantityMilli += part.quantityMilli;
+  else if (at === cohorts.length) cohorts.push(part);
+  else cohorts.splice(at, 0, part);
+}
+
 /** Gives the cohorts drawn, which come to less than the quantity in a shortfall. */
 export function draw(holding: Holding, quantityMilli: number): Cohort[] {
   holding.quantityMilli -= quantityMilli;
@@ -69,13 +84,7 @@ export function receive(holding: Holding, arriving: Cohort[], quantityMilli: num
   if (holding.quantityMilli < 0) takeOldest(arriving, -holding.quantityMilli);
   holding.quantityMilli += quantityMilli;
   holding.openWeighing = undefined;
-
-  const youngest = holding.cohorts[holding.cohorts.length - 1];
-  const first = arriving[0];
-  const all = holding.cohorts.concat(arriving);
-  const inOrder = !youngest || !first || compareDrawOrder(youngest, first) < 0;
-  // The sort is stable, so of two parts of one cohort, the one here longest stays first.
-  holding.cohorts = inOrder ? all : joinSameParts(all.sort(compareDrawOrder));
+  for (const part of arriving) insert(holding.cohorts, part);
 }
 
 export function weigh(holding: Holding, weight: Weight): void {
