@@ -6,5 +6,5 @@ import { colourSheet } from './colour-sheet.ts';
 export default defineConfig({
   plugins: [react(), colourSheet(), compression({ include: /\.(js|css)$/ })],
   // The content security policy refuses a font that is inlined.
-  build: { assetsInlineLimit: 0, emptyOutDir: true },
+  build: { assetsInlineLimit: 0, emptyOutDir: true, chunkSizeWarningLimit: 1000 },
 });

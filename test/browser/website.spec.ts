@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import { editFarm } from '@stockbook/device/setup/farms';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
+import { openNodeDevice } from '../../dev/node-device/node-device';
 import { backedUp, expect, settled, test } from '../support/browser/website-fixtures';
+import { pdfPages } from '../support/exported-files';
 import { FARM_YEAR, farmYearExpected, farmYearFarm } from '../support/farm-year';
 import { testFarm } from '../support/test-farm';
 
@@ -101,6 +104,31 @@ test('records page, filter and open by keyboard, and keep their place in the add
   await expect(rows.nth(1)).toBeFocused();
 });
 
+test('records are filtered by a choice, and sorted by a column', async ({ page, site }) => {
+  const farm = await backedUp(site, await farmYearFarm());
+  await farm.open(page, '/records');
+  await page.getByRole('combobox', { name: 'Kind' }).selectOption('sale');
+  await page.getByRole('button', { name: 'Net' }).click();
+  await page.waitForURL(/kind=sale.*sort=net/);
+  const nets = page.locator('tbody tr').getByText(/^\$/);
+  await expect(nets).toHaveText(['$157,815.00', '$50,000.00', '$25,962.50']);
+});
+
+test('an agent finds one of 30 farms, with its head', async ({ page, site }) => {
+  const device = await openNodeDevice();
+  let listed;
+  for (let number = 1; number <= 30; number++) {
+    const made = await testFarm(device);
+    await editFarm(device, made.farmId, { name: `Tōtara ${number}` });
+    await made.record('2026-03-01', 'purchase', number * 10);
+    listed = await backedUp(site, made, listed?.account);
+  }
+  await listed.open(page, '/..');
+  await expect(page.locator('tbody tr')).toHaveCount(30);
+  await page.getByRole('searchbox').fill('totara 27');
+  await expect(page.locator('tbody tr')).toHaveText([/^Tōtara 272701 trade/]);
+});
+
 test('a download leads to checkout, and then gives its file', async ({ page, site }) => {
   const made = await testFarm();
   await made.record('2026-03-01', 'opening', 20);
@@ -115,6 +143,10 @@ test('a download leads to checkout, and then gives its file', async ({ page, sit
   const [file] = await Promise.all([page.waitForEvent('download'), button.click()]);
   expect(file.suggestedFilename()).toBe('Test Hills - Records.csv');
   expect(await readFile(await file.path(), 'utf8')).toContain('Ewes,20');
+
+  const asPdf = page.getByRole('button', { name: 'Stock on hand as PDF' });
+  const [pdf] = await Promise.all([page.waitForEvent('download'), asPdf.click()]);
+  expect((await pdfPages(await readFile(await pdf.path())))[0]).toContain('Ewes 20');
 });
 
 test('the map says what is in a paddock, even when its tiles fail', async ({ page, demo }) => {

@@ -64,6 +64,8 @@ export class BrowserMap implements MapControls {
       );
     }
     this.resizing.observe(element);
+    // Laying the page out for paper tells no observer.
+    matchMedia('print').addEventListener('change', () => this.resized(), { signal });
     this.drawLand();
     this.show(display);
   }

@@ -6,7 +6,8 @@ import type {
   Table as TableView,
 } from '@stockbook/domain/reports/view/report-view';
 import { isFigure, typeInTotal, valueShower } from '@stockbook/domain/reports/view/show-value';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { Link } from 'react-router';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
@@ -77,6 +78,11 @@ export function ReportTable({
 }): ReactElement {
   const [sort, setSort] = useState<Sort>();
   const [most, setMost] = useState(FIRST_ROWS);
+  useEffect(() => {
+    const showAll = (): void => flushSync(() => setMost(Infinity));
+    addEventListener('beforeprint', showAll);
+    return () => removeEventListener('beforeprint', showAll);
+  }, []);
   return (
     <Section title={title}>
       <Table label={title}>
