@@ -4,7 +4,7 @@ import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed } from '@stockbook/device/setup/named-rows';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
-import { answer, fill, press, renderApp, toasts } from '../../../test/render-app';
+import { answer, chooseWhen, fill, press, renderApp, toasts } from '../../../test/render-app';
 
 async function farmWithEwes() {
   const farm = await testFarm();
@@ -124,4 +124,16 @@ test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', as
   expect(screen.getByLabelText('Net: $303,000.00')).toBeVisible();
   await press('Start again');
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
+});
+
+test('deaths back-dated in the system’s date picker are held to a later sale', async () => {
+  const { device, record } = await testFarm();
+  await record('2025-03-01', 'purchase', 100);
+  await record('2025-06-01', 'sale', 90);
+  await renderApp({ device, path: '/records/new?kind=death' });
+  await chooseWhen('Date', new Date('2025-04-01T23:30'));
+  await fill('Head', '20');
+  await press('Save');
+  expect(screen.getByLabelText('Date: 1 Apr 2025')).toBeVisible();
+  expect(await screen.findByText(/^Only 10 on hand.*1 Jun 2025/)).toBeVisible();
 });

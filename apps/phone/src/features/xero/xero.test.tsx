@@ -8,6 +8,8 @@ import { openConsentPage } from '@/platform/consent-page';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { answer, fill, press, renderApp } from '../../../test/render-app';
 
+// A build has these from its native manifest.
+Object.assign(Constants, { linkingUri: 'stockbook://' });
 Object.assign(Constants.expoConfig, { scheme: 'stockbook' });
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 
