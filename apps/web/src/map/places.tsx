@@ -45,8 +45,8 @@ export function PlaceList({
                 {name}
               </button>
               <small>{stock.map((line) => line.name).join(', ') || rested}</small>
+              {withheld && <Badge status="attention">Withheld</Badge>}
             </p>
-            {withheld && <Badge status="attention">Withheld</Badge>}
             {stock.length > 0 && (
               <strong className="figure">{describeAmount(mainAmount(place), format)}</strong>
             )}
