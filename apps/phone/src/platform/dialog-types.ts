@@ -8,6 +8,6 @@ export interface Question<Value> {
   title: string;
   message?: string;
   /** Android's dialog has room for two beside Cancel. The main one comes last. */
-  choices: readonly [] | readonly [Choice<Value>] | readonly [Choice<Value>, Choice<Value>];
+  choices: readonly [Choice<Value>] | readonly [Choice<Value>, Choice<Value>];
   cancel?: string;
 }

@@ -11,8 +11,18 @@ export function ToastHost(): ReactElement {
     borderRadius: RADIUS,
     fontFamily: FONTS.semibold,
     fontSize: 17,
+    // Any taller, and it would cover the head count that a save has just changed.
+    padding: '10px 16px',
     // It lies over the top of the screen, whose buttons must still take a tap.
     pointerEvents: 'none',
   } as const;
-  return <Toaster position="top-center" visibleToasts={1} toastOptions={{ style }} />;
+  return (
+    <Toaster
+      position="top-center"
+      offset={8}
+      mobileOffset={8}
+      visibleToasts={1}
+      toastOptions={{ style }}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { toast as showToast } from 'burnt';
-import { ask } from './confirm';
+import { Alert } from 'react-native';
 import { errorMessage } from './error-message';
 
 /** A few words that something is done. Android shows a title alone, so that is all there is. */
@@ -15,6 +15,6 @@ export function toastError(error: unknown): void {
   if (process.env.EXPO_OS === 'web' || message.length <= MOST_TOAST_LETTERS) {
     void showToast({ title: message, preset: 'error', haptic: 'error' });
   } else {
-    void ask({ title: 'That did not work', message, choices: [], cancel: 'OK' });
+    Alert.alert('That did not work', message, [{ text: 'OK' }]);
   }
 }

@@ -12,7 +12,7 @@ import { Text } from '@/ui/text';
 import { COLUMN, useColours } from '@/ui/theme';
 import { LazyPlot } from './lazy-plot';
 
-const WIDTH_PER_DATE = 96;
+const WIDTH_PER_DATE = 104;
 const NOT_DRAWN = 'The chart cannot be drawn here just now. The figures below are complete.';
 
 function Legend({ series }: Pick<Chart, 'series'>): ReactElement {
