@@ -11,7 +11,9 @@ import { type MediaInUse, readMediaIn } from './waiting-media';
 /** Fetches bytes that are not on this device yet, and keeps them. */
 export async function fetchMedia(device: Device, api: Client, key: MediaKey): Promise<void> {
   if (!(await device.mediaFiles.uri(key))) {
-    const bytes = new Uint8Array(await api.call(getMedia, { params: key }));
+    // Only a reply that is not compressed gives its length, which shows that it came whole.
+    const headers = { 'accept-encoding': 'identity' };
+    const bytes = new Uint8Array(await api.call(getMedia, { params: key, headers }));
     // The farm may have been removed meanwhile, and then nothing would ever clear this file.
     await device.store.read((sql) => liveCopy(sql, key.farmId));
     await device.mediaFiles.write(key, bytes).catch((error: unknown) => {
