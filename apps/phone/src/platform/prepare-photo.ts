@@ -19,6 +19,9 @@ export interface Photo extends Omit<Picture, 'uri'> {
 /** The longest side, in the order tried. The first still shows a docket's small print. */
 const SIDES = [4096, 3072, 2048];
 
+/** Android ends an app that draws a bitmap of over 100 MB, at 4 bytes a pixel. */
+const MOST_PIXELS = 25_000_000;
+
 const UNREADABLE = 'That picture cannot be opened here. Save it as a JPEG or PNG, and try again.';
 
 /** Goes by the first bytes, since a HEIC that has been shared is often named .jpg. */
@@ -42,6 +45,7 @@ async function toJpeg({ uri, width, height }: Picture, side: number): Promise<Pi
 }
 
 async function ifFit({ uri, width, height }: Picture): Promise<Photo | undefined> {
+  if (width * height > MOST_PIXELS) return undefined;
   const bytes = await readPicked(uri);
   const mediaType = plainType(bytes);
   // A picker gives no width for a picture that it could not decode.
@@ -49,7 +53,7 @@ async function ifFit({ uri, width, height }: Picture): Promise<Photo | undefined
   return { kind: 'photo', bytes, mediaType, width, height };
 }
 
-/** A JPEG or PNG of up to 10 MB is kept as it is. Anything else becomes a JPEG that fits. */
+/** A JPEG or PNG of up to 10 MB and 25 megapixels is kept. Anything else becomes a JPEG that fits. */
 export async function preparePhoto(picked: Picture): Promise<Photo> {
   let photo = await ifFit(picked);
   for (const side of SIDES) {
