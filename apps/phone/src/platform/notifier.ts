@@ -96,10 +96,14 @@ export const notifier: Notifier = {
   clear: () => inTurn(clear),
   onResponse(listener) {
     const respond = (response: Notifications.NotificationResponse | null): void => {
-      const { farmId, alarmId } = response?.notification.request.content.data ?? {};
+      if (!response) return;
+      const { identifier, content } = response.notification.request;
+      const { farmId, alarmId } = content.data ?? {};
       if (typeof farmId !== 'string' || typeof alarmId !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      const button = response?.actionIdentifier;
+      // Android leaves a notification up after one of its buttons is pressed.
+      void Notifications.dismissNotificationAsync(identifier);
+      const button = response.actionIdentifier;
       listener({
         farmId,
         alarmId,

@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
+const PLAIN_TAP = 'expo.modules.notifications.actions.DEFAULT';
+
 const listeners = new Set();
 const newPhone = () => ({
   /** What the user will say to the prompt. */
@@ -12,6 +14,7 @@ const newPhone = () => ({
   prompts: 0,
   channels: new Set(),
   scheduled: new Map(),
+  leftInTray: new Set(),
   lastResponse: null,
 });
 
@@ -20,7 +23,9 @@ export const system = {
   reset: () => Object.assign(system, newPhone()),
   pending: () => [...system.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date),
   /** Delivers a notification and taps it, or one of its buttons, with the app open or closed. */
-  tap(request, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
+  tap(request, actionIdentifier = PLAIN_TAP) {
+    if (Platform.OS === 'android' && actionIdentifier !== PLAIN_TAP)
+      system.leftInTray.add(request.identifier);
     system.scheduled.delete(request.identifier);
     const response = (system.lastResponse = { actionIdentifier, notification: { request } });
     for (const listener of listeners) listener(response);
@@ -51,6 +56,7 @@ export const setNotificationChannelAsync = async (id) => system.channels.add(id)
 export const getAllScheduledNotificationsAsync = async () => system.pending();
 export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);
 export const cancelAllScheduledNotificationsAsync = async () => system.scheduled.clear();
+export const dismissNotificationAsync = async (id) => system.leftInTray.delete(id);
 export const dismissAllNotificationsAsync = async () => undefined;
 export const getLastNotificationResponse = () => system.lastResponse;
 export const clearLastNotificationResponse = () => (system.lastResponse = null);
