@@ -93,7 +93,8 @@ export async function chooseWhen(label: string, when: Date) {
     await act(async () => onValueChange({}, when));
   } else {
     fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, when);
-    await press('Done');
+    // A sheet that holds the field has a Done of its own, further down.
+    await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Done' })[0]));
   }
 }
 

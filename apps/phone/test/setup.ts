@@ -20,7 +20,9 @@ jest.mock('expo-notifications', () => jest.requireActual('./stand-ins/notificati
 jest.mock('react-native-maps', () => jest.requireActual('./stand-ins/maps'));
 // FlashList draws what fits its measured size, and nothing is measured here.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
+  FlashList: class extends jest.requireActual('react-native').FlatList {
+    scrollToTop = () => undefined;
+  },
 }));
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -137,3 +137,13 @@ test('deaths back-dated in the system’s date picker are held to a later sale',
   expect(screen.getByLabelText('Date: 1 Apr 2025')).toBeVisible();
   expect(await screen.findByText(/^Only 10 on hand.*1 Jun 2025/)).toBeVisible();
 });
+
+test('both ends of a range are chosen in one visit to the dates sheet', async () => {
+  const { device } = await farmWithEwes();
+  await renderApp({ device, path: '/records?kind=opening' });
+  await press('Dates');
+  await chooseWhen('From', new Date(2025, 1, 1, 12));
+  await chooseWhen('To', new Date(2025, 2, 31, 12));
+  await press('Done');
+  expect(await screen.findByText(/Feb.* – .*Mar/)).toBeVisible();
+});

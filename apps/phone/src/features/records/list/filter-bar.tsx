@@ -5,12 +5,13 @@ import { NONE, type RecordFilter } from '@stockbook/domain/records/filter';
 import { filterFromParams } from '@stockbook/domain/records/filter-params';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useState } from 'react';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Chip, ChipRow } from '@/ui/chips';
 import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { KIND_ICONS } from '../kind-icons';
-import { DatesFilter } from './dates-filter';
+import { DatesSheet, describeDates } from './dates-filter';
 
 interface Choice {
   part: keyof RecordFilter;
@@ -84,16 +85,30 @@ function ChoiceFilter({
 /** The filters in force come first, so that none narrows the list from out of sight. */
 export function FilterBar({ filter, onChange }: FilterProps): ReactElement {
   const { from, to } = filter;
+  const [choosingDates, setChoosingDates] = useState(false);
+  const dates = describeDates({ from, to }, useFormat());
+  const dated = Boolean(from ?? to);
   const chips = [
-    { on: Boolean(from ?? to), chip: <DatesFilter key="dates" {...{ from, to, onChange }} /> },
+    {
+      on: dated,
+      chip: (
+        <Chip key="dates" label={dates} selected={dated} onPress={() => setChoosingDates(true)} />
+      ),
+    },
     ...choicesOf(useFarm().setup).map((choice) => ({
       on: filter[choice.part] !== undefined,
       chip: <ChoiceFilter key={choice.part} {...choice} {...{ filter, onChange }} />,
     })),
   ];
   return (
-    <ChipRow scroll>
-      {chips.sort((a, b) => Number(b.on) - Number(a.on)).map(({ chip }) => chip)}
-    </ChipRow>
+    <>
+      <ChipRow scroll>
+        {chips.sort((a, b) => Number(b.on) - Number(a.on)).map(({ chip }) => chip)}
+      </ChipRow>
+      {/* Its chip moves while it is open, and iOS closes a sheet that is moved. */}
+      {choosingDates && (
+        <DatesSheet {...{ from, to, onChange }} onClose={() => setChoosingDates(false)} />
+      )}
+    </>
   );
 }
