@@ -76,6 +76,25 @@ test('Mapbox tiles replace the system’s map, with credits, and stock is moved 
   expect(pathname()).toBe('/records/new');
 });
 
+test('Android’s map keeps each child in its place through a tap, a zoom and a new count', async () => {
+  const { device, record, south } = await openMap();
+  const map = await screen.findByTestId('MapView');
+  const north = await marker('North, 20 head');
+  const children = () => screen.getAllByTestId(/Polygon|Marker/);
+  const first = children();
+  const places = () =>
+    children()
+      .map((child) => [first.indexOf(child), child.props.zIndex])
+      .join();
+  const before = places();
+
+  fireEvent.press(north);
+  fireEvent(map, 'regionChangeComplete', { ...map.props.initialRegion, longitudeDelta: 20 });
+  await act(() => record(device.today(), 'purchase', 50, { locationId: south }));
+  await marker('South, 50 head');
+  expect(places() === before).toBe(Platform.OS === 'android');
+});
+
 test('when tiles are refused, the grid shows the paddocks and takes taps', async () => {
   await openMap({ tileStatus: 401 });
   await screen.findByText(/No satellite photos/);

@@ -6,6 +6,7 @@ import {
   wholeFarmBox,
 } from '@stockbook/domain/map/display';
 import { type Point, project } from '@stockbook/domain/map/geometry';
+import type { PlacedMarker } from '@stockbook/domain/map/marker-drawing';
 import { memo, type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import MapView, { type LatLng, Marker, Polygon, type Region, UrlTile } from 'react-native-maps';
@@ -16,6 +17,12 @@ import { TileCredits } from './tile-credits';
 import { type Camera, type Size, Viewport, WORLD } from './viewport';
 
 const MIDDLE = { x: 0.5, y: 0.5 };
+/**
+ * Android's map loses track of its children when one is inserted or moved, as a new zIndex does,
+ * and leaves old labels showing (https://github.com/react-native-maps/react-native-maps/issues/5977).
+ * So there each child keeps its place, and another set of children gets another map.
+ */
+const FIXED_CHILDREN = Platform.OS === 'android';
 
 const toLatLng = ([longitude, latitude]: Point): LatLng => ({ longitude, latitude });
 const toPoint = ({ longitude, latitude }: LatLng): Point => [longitude, latitude];
@@ -30,6 +37,19 @@ function regionOf(camera: Camera, size: Size): Region {
     latitudeDelta: Math.min(north - south, 120),
   };
   return { ...toLatLng(WORLD.unflatten(camera.centre)), ...spans };
+}
+
+function childrenKey({ paddocks, markers }: MapDisplay['scene']): string {
+  const pieces = paddocks.map(({ placeId, boundary }) => `${placeId} ${boundary.length}`);
+  return [...pieces, ...markers.map(({ id }) => id).sort()].join();
+}
+
+/** Every marker, in an order that no count changes. One that has no room is drawn empty. */
+function withUnplaced(placed: PlacedMarker[], { markers }: MapDisplay['scene']): PlacedMarker[] {
+  const byId = new Map(placed.map((each) => [each.marker.id, each]));
+  return markers
+    .map((marker) => byId.get(marker.id) ?? { marker, parts: [] })
+    .sort((a, b) => (a.marker.id < b.marker.id ? -1 : 1));
 }
 
 const Paddocks = memo(function Paddocks({
@@ -48,7 +68,7 @@ const Paddocks = memo(function Paddocks({
         fillColor={fill + alpha}
         strokeColor={fence}
         strokeWidth={placeId === chosenId ? 5 : 1.5}
-        zIndex={placeId === chosenId ? 2 : 1}
+        zIndex={placeId === chosenId && !FIXED_CHILDREN ? 2 : 1}
       />
     ));
   });
@@ -70,10 +90,11 @@ export function TileMap(props: MapCanvasProps<TileBase> & { size: Size }): React
   return (
     <>
       <MapView
+        key={FIXED_CHILDREN ? childrenKey(scene) : undefined}
         ref={map}
         style={{ flex: 1 }}
         mapType={Platform.OS === 'android' ? 'none' : 'standard'}
-        initialRegion={regionOf(wholeFarm, size)}
+        initialRegion={regionOf(FIXED_CHILDREN ? camera : wholeFarm, size)}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
@@ -102,26 +123,22 @@ export function TileMap(props: MapCanvasProps<TileBase> & { size: Size }): React
           zIndex={-1}
         />
         <Paddocks {...{ base, scene, chosenId }} />
-        {placed.map(({ marker, parts }) => {
+        {(FIXED_CHILDREN ? withUnplaced(placed, scene) : placed).map(({ marker, parts }) => {
           const chosen = marker.placeId === chosenId;
+          const texts = parts.map(({ text }) => text);
+          // A marker's art is measured and drawn once, so art that looks different is new art.
+          const look = [marker.id, chosen, scene.palette.ink, marker.tag?.fill, ...texts].join();
           return (
             <Marker
-              // Android draws a marker once, as a bitmap, so one that looks different is a new one.
-              key={[
-                marker.id,
-                chosen,
-                scene.palette.ink,
-                marker.tag?.fill,
-                ...parts.map(({ text }) => text),
-              ].join()}
+              key={FIXED_CHILDREN ? marker.id : look}
               coordinate={toLatLng(marker.at)}
               anchor={MIDDLE}
-              zIndex={parts.length}
+              zIndex={FIXED_CHILDREN ? 2 : parts.length}
               accessibilityLabel={marker.spoken}
               stopPropagation
               onPress={() => onPress(marker)}
             >
-              <MarkerArt {...{ marker, parts, chosen }} palette={scene.palette} />
+              <MarkerArt key={look} {...{ marker, parts, chosen }} palette={scene.palette} />
             </Marker>
           );
         })}
