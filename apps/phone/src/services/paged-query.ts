@@ -27,11 +27,13 @@ export function usePages<Cursor, Page extends { next?: Cursor }>(
     staleTime: Infinity,
     gcTime: 0,
   });
-  const { refetch } = pages;
+  const { refetch, isFetching } = pages;
   const shown = useRef(revision);
   useEffect(() => {
-    if (shown.current !== revision) void refetch();
+    // A read that was started again at each change would not finish until a backup did.
+    if (isFetching || shown.current === revision) return;
     shown.current = revision;
-  }, [revision, refetch]);
+    void refetch();
+  }, [revision, refetch, isFetching]);
   return pages;
 }

@@ -2,6 +2,7 @@ import type { ColourName } from '@stockbook/domain/look/colours';
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { noteSecondTap } from './second-tap';
 import { Text } from './text';
 import { MAIN_TARGET, RADIUS, TARGET, themedStyles, useColours } from './theme';
 import { type PressHandler, usePress } from './use-press';
@@ -23,6 +24,8 @@ export interface ButtonProps extends Action {
   variant?: keyof typeof TEXT_COLOURS;
   /** For screen readers, where the label alone does not say what it acts on. */
   spokenLabel?: string;
+  /** For a Delete that does not ask, and is left under the thumb when a form above it closes. */
+  ignoresSecondTap?: boolean;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -41,7 +44,9 @@ export function Button(props: ButtonProps): ReactElement {
       aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={press}
+      onPress={(event) => {
+        if (!noteSecondTap(event) || !props.ignoresSecondTap) press();
+      }}
       style={({ pressed }) => [
         styles.button,
         styles[variant],

@@ -23,18 +23,21 @@ export async function listUnreconciled(
   farmIds: readonly string[],
   after?: Position,
 ): Promise<UnreconciledPage> {
-  const found: UnreconciledTrade[] = [];
-  for (const { farm, unreconciled } of device.workingSet.farms()) {
-    if (unreconciled === 0 || !farmIds.includes(farm.id)) continue;
-    const setup = await farmSetup(device, farm.id);
-    const page = await listRecords(
-      device,
-      farm.id,
-      { reconciled: false },
-      { after, size: PAGE_SIZE },
-    );
-    found.push(...page.records.map((record) => ({ record, setup })));
-  }
-  const trades = found.sort((a, b) => compareEntries(b.record, a.record)).slice(0, PAGE_SIZE);
+  const waiting = device.workingSet
+    .farms()
+    .filter(({ farm, unreconciled }) => unreconciled > 0 && farmIds.includes(farm.id));
+  // Asked for together, or during a backup each farm would queue behind another of its writes.
+  const byFarm = await Promise.all(
+    waiting.map(async ({ farm }) => {
+      const setup = await farmSetup(device, farm.id);
+      const paging = { after, size: PAGE_SIZE };
+      const page = await listRecords(device, farm.id, { reconciled: false }, paging);
+      return page.records.map((record) => ({ record, setup }));
+    }),
+  );
+  const trades = byFarm
+    .flat()
+    .sort((a, b) => compareEntries(b.record, a.record))
+    .slice(0, PAGE_SIZE);
   return { trades, next: trades[PAGE_SIZE - 1]?.record };
 }

@@ -1,5 +1,6 @@
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
+import { describeStock } from '../records/describe';
 import { KINDS } from '../records/kinds';
 import type { Format } from '../values/format';
 import type { Problem } from '../values/refusal';
@@ -9,8 +10,7 @@ import { compareEntries } from './entry';
 /** As in "sale of 8 Ewes on 5 Mar 2026". */
 export function nameRecord(record: StockRecord, setup: Setup, format: Format): string {
   const noun = record.kind === 'used' ? 'use' : KINDS[record.kind].label.toLowerCase();
-  const stock = `${format.quantity(record.quantityMilli)} ${setup.stockTypeName(record.stockTypeId)}`;
-  return `${noun} of ${stock} on ${format.day(record.date)}`;
+  return `${noun} of ${describeStock(record, setup, format)} on ${format.day(record.date)}`;
 }
 
 /** Says why one change is refused, and what would be accepted. */

@@ -47,6 +47,7 @@ test.each([
     'North',
   ],
   ['produced', { stockTypeId: 'Hay' }, 'Produced 20 bales of Hay', 'North'],
+  ['used', { stockTypeId: 'Hay', quantityMilli: 1000 }, 'Used 1 bale of Hay', 'North'],
   ['count', { stockTypeId: 'Hay bales' }, 'Counted 20 Hay bales', 'North'],
 ])('a %s of %j reads "%s"', (kind, fields, title, detail, amount = undefined) => {
   const record = {

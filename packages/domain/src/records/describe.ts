@@ -47,6 +47,11 @@ function singular(name: string): string {
     .replace(/(x|ch|sh|ss)es$|([a-z][^sui])s$/, '$1$2');
 }
 
+function counted(quantityMilli: number, plural: string, format: Format): string {
+  const noun = quantityMilli === ONE_MILLI ? singular(plural) : plural;
+  return `${format.quantity(quantityMilli)} ${noun}`;
+}
+
 /** One of a stock type's unit, as in "per head", "per bale" and "per L". */
 export function singleUnit(stockType: StockType | undefined): string {
   return singular(unitOf(stockType));
@@ -58,7 +63,7 @@ export function describeQuantity(
   stockType: StockType | undefined,
   format: Format,
 ): string {
-  return `${format.quantity(quantityMilli)} ${unitOf(stockType)}`;
+  return counted(quantityMilli, unitOf(stockType), format);
 }
 
 /** What a count finds, against the balance just before it: "7 missing", "37.5 L found". */
@@ -75,15 +80,24 @@ export function describeCountDifference(
   return `${amount} ${differenceMilli < 0 ? 'missing' : 'found'}`;
 }
 
-export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
-  const stockType = setup.stockType(record.stockTypeId);
-  const name = setup.stockTypeName(record.stockTypeId);
+/** "20 Ewes", "1 Ewe", "962.5 L of Diesel" */
+export function describeStock(
+  { stockTypeId, quantityMilli }: Pick<RecordInput, 'stockTypeId' | 'quantityMilli'>,
+  setup: Setup,
+  format: Format,
+): string {
+  const stockType = setup.stockType(stockTypeId);
+  const name = setup.stockTypeName(stockTypeId);
   // "Hay bales" counted in bales needs no "bales of".
   const namesUnit = name.toLowerCase().split(' ').includes(unitOf(stockType).toLowerCase());
-  const stock =
-    stockType?.category === 'other' && !namesUnit
-      ? `${describeQuantity(record.quantityMilli, stockType, format)} of ${name}`
-      : `${format.quantity(record.quantityMilli)} ${record.quantityMilli === ONE_MILLI ? singular(name) : name}`;
+  return stockType?.category === 'other' && !namesUnit
+    ? `${describeQuantity(quantityMilli, stockType, format)} of ${name}`
+    : counted(quantityMilli, name, format);
+}
+
+export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
+  const stockType = setup.stockType(record.stockTypeId);
+  const stock = describeStock(record, setup, format);
   return isHomeKill(record.kind, stockType) ? `Home kill of ${stock}` : TITLES[record.kind](stock);
 }
 

@@ -40,6 +40,7 @@ function Footer({ photo, onDeleted }: PhotoProps & { onDeleted: () => void }): R
           label="Delete"
           spokenLabel="Delete photo"
           variant="danger"
+          ignoresSecondTap
           onPress={() => remove(photo).then(onDeleted)}
         />
         <Button label="Caption" variant="secondary" onPress={() => setCaptioning(true)} />

@@ -8,6 +8,7 @@ import type { Shortfall } from '@stockbook/device/attention/shortfalls';
 import { readFarm } from '@stockbook/device/device';
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { describeStock } from '@stockbook/domain/records/describe';
 import { type Format, plural } from '@stockbook/domain/values/format';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -48,7 +49,7 @@ export function useDeletedOnServer(): boolean {
 export function shortfallTitle(shortfall: Shortfall, setup: Setup, format: Format): string {
   const { quantityMilli, stockTypeId, locationId } = shortfall;
   const where = locationId ? ` at ${setup.locationName(locationId)}` : '';
-  return `−${format.quantity(-quantityMilli)} ${setup.stockTypeName(stockTypeId)}${where}`;
+  return `−${describeStock({ stockTypeId, quantityMilli: -quantityMilli }, setup, format)}${where}`;
 }
 
 /** A line for each kind of thing that backup has left for the user to settle. */

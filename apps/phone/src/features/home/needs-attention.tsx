@@ -1,5 +1,7 @@
 import { totalsByType } from '@stockbook/domain/ledger/type-totals';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
+import { describeStock } from '@stockbook/domain/records/describe';
+import { ONE_MILLI } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useFormat } from '@/services/device';
@@ -36,10 +38,11 @@ function useWithheld(): RowProps[] {
         const withheld = withheldOn(withheldParts, today);
         if (!withheld) return [];
         const [{ product, clearOn }] = withheld.products;
+        const stock = { stockTypeId, quantityMilli: withheld.head * ONE_MILLI };
         return [
           {
             icon: 'needle',
-            title: `${format.count(withheld.head)} ${setup.stockTypeName(stockTypeId)} withheld`,
+            title: `${describeStock(stock, setup, format)} withheld`,
             detail: `${product} · clear on ${format.day(clearOn)}`,
             onPress: () => router.navigate('/health'),
           },

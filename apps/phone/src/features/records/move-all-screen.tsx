@@ -1,6 +1,7 @@
 import type { Device } from '@stockbook/device/device';
 import { mobsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
 import type { Balance } from '@stockbook/domain/ledger/balance';
+import { describeStock } from '@stockbook/domain/records/describe';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
@@ -130,7 +131,7 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
             <Toggle
               ruled
               key={stockTypeId}
-              label={`${format.quantity(quantityMilli)} ${setup.stockTypeName(stockTypeId)}`}
+              label={describeStock({ stockTypeId, quantityMilli }, setup, format)}
               value={!staying.includes(stockTypeId)}
               onChange={(moves) => setMoving(stockTypeId, moves)}
             />

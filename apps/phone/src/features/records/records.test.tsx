@@ -1,7 +1,8 @@
 import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { changeFarm } from '@stockbook/device/farm-change';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { editFarm } from '@stockbook/device/setup/farms';
-import { addNamed } from '@stockbook/device/setup/named-rows';
+import { addNamed, deleteNamed } from '@stockbook/device/setup/named-rows';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { answer, chooseWhen, fill, press, renderApp, toasts } from '../../../test/render-app';
@@ -86,6 +87,40 @@ test('a full disk says so and keeps the form, and a double tap then saves once',
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
 });
 
+test('a late second tap on Save and add another reports no failure, and Save then ends the run', async () => {
+  const farm = await farmWithEwes();
+  const app = await renderApp({ device: farm.device });
+  await tapThrough(
+    'Record',
+    'Birth',
+    ['Head', '7'],
+    'Save and add another',
+    'Save and add another',
+  );
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
+  await press('Save');
+  expect(await screen.findByLabelText('107 head on hand')).toBeVisible();
+  expect(app.pathname()).toBe('/');
+});
+
+test('a double tap on Save does not press the Delete that appears beneath it', async () => {
+  const farm = await farmWithEwes();
+  const [{ id }] = await farm.records();
+  await renderApp({ device: farm.device, path: `/records/${id}` });
+  const tap = async (name, timeStamp) => {
+    const button = await screen.findByRole('button', { name });
+    await act(async () =>
+      fireEvent.press(button, { timeStamp, nativeEvent: { pageX: 90, pageY: 800 } }),
+    );
+  };
+  await tapThrough('Edit', ['Head', '101']);
+  await tap('Save', 1000);
+  await tap('Delete', 1200);
+  expect(await farm.records()).toMatchObject([{ quantityMilli: 101_000 }]);
+  await tap('Delete', 3000);
+  expect(await farm.records()).toEqual([]);
+});
+
 test('a count shows what is missing, and a sale that day is asked about the count and the withholding', async () => {
   const farm = await farmWithEwes();
   const treatment = { date: '2025-03-01', product: 'Long drench', withholdDays: 3650 };
@@ -124,6 +159,34 @@ test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', as
   expect(screen.getByLabelText('Net: $303,000.00')).toBeVisible();
   await press('Start again');
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
+});
+
+test('a draft is not saved into a location that has since been deleted', async () => {
+  const { device, farmId, south, records } = await farmWithEwes();
+  const app = await renderApp({ device, path: '/records/new?kind=birth' });
+  await tapThrough(/^Location:/, /^South/, ['Head', '3']);
+  app.close();
+  await deleteNamed(device, farmId, 'locations', south);
+
+  await renderApp({ device, path: '/record' });
+  await tapThrough('Birth, draft', 'Save');
+  expect(await screen.findByText('Choose a location.')).toBeVisible();
+  expect(await records()).toHaveLength(1);
+});
+
+test('stock can be moved after another phone has deleted its type and its location', async () => {
+  const { device, farmId, lambs, north, south, record, records } = await farmWithEwes();
+  await record('2025-03-01', 'birth', 3, { stockTypeId: lambs, locationId: south });
+  await record('2025-03-02', 'death', 1);
+  await changeFarm(device, farmId, async (change) => {
+    await change.remove('stockTypes', lambs);
+    await change.remove('locations', south);
+  });
+  await renderApp({ device, path: '/records/new?kind=transfer' });
+  await tapThrough(/^Stock type:/, /^Lambs/);
+  expect(screen.getByLabelText(/^From: South/)).toBeVisible();
+  await tapThrough(/^To:/, /^North/, ['Head', '3'], 'Save');
+  expect((await records())[0]).toMatchObject({ stockTypeId: lambs, toLocationId: north });
 });
 
 test('deaths back-dated in the system’s date picker are held to a later sale', async () => {

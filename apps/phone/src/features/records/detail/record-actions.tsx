@@ -49,6 +49,7 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
             label="Delete"
             icon="trash-can-outline"
             variant="danger"
+            ignoresSecondTap
             onPress={() => remove().catch(explain('Not deleted'))}
           />
           <Button

@@ -1,5 +1,6 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
+import type { Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
 import { describeQuantity } from '@stockbook/domain/records/describe';
@@ -20,6 +21,10 @@ const MOST_NAMED = 3;
 const totalMilli = (balances: readonly Balance[] = []): number =>
   sumOf(balances, ({ quantityMilli }) => quantityMilli);
 
+/** One phone can delete a row while another puts stock in it, and that stock must stay in reach. */
+const deletedAmong = <Named extends Row>(rows: (Named | undefined)[]): Named[] =>
+  rows.filter((row): row is Named => row?.deletedAt !== undefined);
+
 /** Livestock first, each with what is on hand. An archived type is offered while it has stock. */
 export function stockTypeOptions(
   { setup, format, balances = [] }: Stocked,
@@ -28,7 +33,8 @@ export function stockTypeOptions(
 ): Option[] {
   const byType = groupBy(balances, (held) => held.stockTypeId);
   const chosen = setup.stockType(chosenId);
-  const offered = setup.stockTypes.filter(
+  const stranded = deletedAmong([...byType.keys()].map((id) => setup.stockType(id)));
+  const offered = [...setup.stockTypes, ...stranded].filter(
     (each) => suits(each) && (!each.archived || byType.has(each.id)),
   );
   return [...new Set(chosen ? [...offered, chosen] : offered)]
@@ -63,7 +69,8 @@ export function locationOptions(
     archived: setup.locations.some((each) => !each.archived),
   };
 
-  const options = [...setup.locations, implicit]
+  const stranded = deletedAmong([...byLocation.keys()].map((id) => setup.location(id)));
+  const options = [...setup.locations, ...stranded, implicit]
     .filter(({ id, archived }) => !archived || byLocation.has(id) || id === chosenId)
     .map(({ id, name }) => {
       const here = byLocation.get(id) ?? [];

@@ -11,7 +11,7 @@ import { toast } from '@/ui/toast';
 import { RecordFields } from './record-fields';
 import type { RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
-import { useKeepDraft } from './use-draft';
+import { hasTyping, useKeepDraft } from './use-draft';
 import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
 
@@ -19,6 +19,8 @@ interface NewRecordFormProps {
   kind: RecordKind;
   start: Draft<RecordValues>;
   notice: ReactNode;
+  /** It was opened by "Save and add another". */
+  followsSave?: boolean;
   onAddAnother: (saved: RecordValues) => void;
 }
 
@@ -27,6 +29,7 @@ export function NewRecordForm({
   kind,
   start,
   notice,
+  followsSave,
   onAddAnother,
 }: NewRecordFormProps): ReactElement {
   const device = useDevice();
@@ -40,15 +43,26 @@ export function NewRecordForm({
     return saved;
   };
   // Someone who came from a paddock on the map is taken back there.
-  const save = useSave(form, { write, onSaved: start.openedFor ? goBack : goHome });
+  const leave = start.openedFor ? goBack : goHome;
+  const save = useSave(form, { write, onSaved: leave });
   const saveAndAdd = useSave(form, { write, onSaved: onAddAnother });
+  // "Not saved" here would be taken to mean the last record, which would then be entered twice.
+  const nothingMore = (): boolean => followsSave === true && !hasTyping(form.fields.getValues());
 
   return (
     <Screen
       padded
       title={kindLabel(kind, form.stockType)}
       subtitle={setup.farm.name}
-      footer={<SaveBar form={form} onSave={save} onSaveAndAdd={saveAndAdd} />}
+      footer={
+        <SaveBar
+          form={form}
+          onSave={async () => (nothingMore() ? leave() : save())}
+          onSaveAndAdd={async () =>
+            nothingMore() ? form.fields.setFocus('quantity') : saveAndAdd()
+          }
+        />
+      }
     >
       {notice}
       <RecordFields form={form} />

@@ -10,8 +10,8 @@ import { Banner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { NewRecordForm } from './new-record-form';
-import { BLANK_VALUES, type RecordValues } from './record-values';
-import { type Given, startValues, valuesAfter } from './start-values';
+import type { RecordValues } from './record-values';
+import { type Given, resumedValues, startValues, valuesAfter } from './start-values';
 
 interface NewRecordProps {
   kind: RecordKind;
@@ -26,6 +26,7 @@ interface Stored {
 interface Start extends Draft<RecordValues> {
   /** The draft that was waiting when the screen opened: this one, or one about other stock. */
   earlier?: Draft<RecordValues>;
+  followsSave?: true;
 }
 
 /** Decides what the form starts from: a draft, the defaults, or the record just saved. */
@@ -42,7 +43,7 @@ function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): R
   const resumed = (earlier: Draft<RecordValues>): Start => ({
     recordId: earlier.recordId,
     openedFor,
-    values: { ...BLANK_VALUES, ...earlier.values },
+    values: resumedValues(earlier.values, setup),
     earlier,
   });
   const [start, setStart] = useState<Start>(() =>
@@ -73,7 +74,8 @@ function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): R
     <NewRecordForm
       key={start.recordId}
       {...{ kind, start, notice }}
-      onAddAnother={(saved) => setStart(fresh(valuesAfter(saved)))}
+      followsSave={start.followsSave}
+      onAddAnother={(saved) => setStart({ ...fresh(valuesAfter(saved)), followsSave: true })}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { RecordKind } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
 import { defaultPlace, type DefaultSources } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import type { Day } from '@stockbook/domain/values/day';
@@ -39,6 +40,22 @@ export function startValues(
     priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
     pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
   };
+}
+
+/** A draft's values, without the choices that have been deleted since it was typed. */
+export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
+  const values = { ...BLANK_VALUES, ...draft };
+  const choices = [
+    ['stockTypeId', 'stockType'],
+    ['toStockTypeId', 'stockType'],
+    ['locationId', 'location'],
+    ['toLocationId', 'location'],
+    ['contactId', 'contact'],
+  ] as const;
+  for (const [field, lookUp] of choices) {
+    if (setup[lookUp](values[field])?.deletedAt) values[field] = '';
+  }
+  return values;
 }
 
 /** The next record of a run keeps its day, its places and its docket, and none of its figures. */

@@ -8,7 +8,7 @@ import { FIGURE_NAMES, type RecordValues } from './record-values';
 import type { RecordForm } from './use-record-form';
 
 /** A choice from a picker is one tap to make again, so it takes typing to make a draft. */
-function hasTyping(values: RecordValues): boolean {
+export function hasTyping(values: RecordValues): boolean {
   const { reference, cause, notes, fees, customValues } = values;
   const figures = [...FIGURE_NAMES.map((name) => values[name]), ...fees.map(({ value }) => value)];
   return [...figures, reference, cause, notes, ...Object.values(customValues)].some(Boolean);
