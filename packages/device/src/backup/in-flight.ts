@@ -1,4 +1,4 @@
-const REQUESTS_IN_FLIGHT = 4;
+const REQUESTS_IN_FLIGHT = 3;
 
 /**
  * Repeats `step`, a few at once, until it finds nothing left to do. After a failure it starts no
