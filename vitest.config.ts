@@ -6,5 +6,6 @@ export default defineConfig({
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
   },
 });

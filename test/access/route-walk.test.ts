@@ -239,11 +239,14 @@ test('deleting an account leaves nothing of it, and all of the other', async () 
   await first.client.call(deleteAccount, { body: { code: server.mailer.lastCode(first.email) } });
 
   expect(before.some((line) => line.startsWith('file '))).toBe(true);
-  expect(await everythingStored(server)).toEqual(
-    before.filter(
-      (line) =>
-        line.includes(second.id) || line.includes(second.email) || line.startsWith('kysely_'),
-    ),
-  );
+  // Xero's tokens go once a job has given them back, which is retried while Xero is away.
+  await expect
+    .poll(() => everythingStored(server))
+    .toEqual(
+      before.filter(
+        (line) =>
+          line.includes(second.id) || line.includes(second.email) || line.startsWith('kysely_'),
+      ),
+    );
   expect(xero.world.connections).toEqual([]);
 });

@@ -22,7 +22,6 @@ function network(connection) {
 
 const recordsOnServer = async ({ farmId }) =>
   (await rowsOnServer(server, farmId)).transactions.length;
-const soon = (read) => expect.poll(read, { timeout: 60_000 });
 
 test('with nothing set, every farm on the phone is backed up soon after a change', async () => {
   const first = await backedUpFarm(server);
@@ -31,7 +30,7 @@ test('with nothing set, every farm on the phone is backed up soon after a change
   const second = await testFarm(first.device);
   await writeRecords(first, 2);
   await writeRecords(second, 5);
-  await soon(() => Promise.all([first, second].map(recordsOnServer))).toEqual([3, 5]);
+  await expect.poll(() => Promise.all([first, second].map(recordsOnServer))).toEqual([3, 5]);
   await backups.backUpWhatIsDue();
 });
 
@@ -46,8 +45,8 @@ test('a backup asked for offline outlasts a restart, and runs on reconnecting', 
   const backups = new Backups(farm.device, farm.client, signal);
   onTestFinished(backups.start());
   signal.become('cellular');
-  await soon(() => recordsOnServer(farm)).toBe(4);
-  await soon(() => backups.get().schedule.requested).toBe(false);
+  await expect.poll(() => recordsOnServer(farm)).toBe(4);
+  await expect.poll(() => backups.get().schedule.requested).toBe(false);
   await writeRecords(farm, 1);
   expect(await backups.backUpWhatIsDue()).toEqual([]);
 });

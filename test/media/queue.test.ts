@@ -20,7 +20,6 @@ import { testPhoto } from '../support/photos';
 import { startTestServer } from '../support/test-server';
 
 const server = serverForFile();
-const PATIENT = { timeout: 20_000 };
 
 async function farmWithCamera(parts = {}, on = server) {
   const farm = await backedUpFarm(on, parts);
@@ -121,17 +120,17 @@ test('a restored phone fetches new photos on mobile data, and old ones on Wi-Fi'
   let changed;
   const subscribe = (listener) => ((changed = listener), () => undefined);
   onTestFinished(keepMediaAtHand(phone, client, { get: () => connection, subscribe }));
-  await expect.poll(() => onPhone(recent, phone), PATIENT).toBeDefined();
+  await expect.poll(() => onPhone(recent, phone)).toBeDefined();
 
   const later = await attach();
   await backUp();
   await backUp(phone);
-  await expect.poll(() => onPhone(later, phone), PATIENT).toBeDefined();
+  await expect.poll(() => onPhone(later, phone)).toBeDefined();
   expect(await onPhone(old, phone)).toBeUndefined();
 
   connection = 'wifi';
   changed();
-  await expect.poll(() => onPhone(old, phone), PATIENT).toEqual(await onPhone(old));
+  await expect.poll(() => onPhone(old, phone)).toEqual(await onPhone(old));
   expect((await backUp(phone)).status).toBe('ok');
 });
 

@@ -137,10 +137,10 @@ test('bytes go to disk as they arrive, and a dropped signal leaves none', async 
       signal: signal.signal,
     },
   );
-  await expect.poll(() => filesIn('incoming'), { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => filesIn('incoming')).toHaveLength(1);
   signal.abort();
   await expect(sending).rejects.toThrow();
-  await expect.poll(() => filesIn('incoming'), { timeout: 20_000 }).toEqual([]);
+  await expect.poll(() => filesIn('incoming')).toEqual([]);
   expect(await filesIn(farmId)).toEqual([]);
 });
 

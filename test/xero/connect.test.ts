@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../dev/xero/world';
 import { createAccount, startTestServer } from '../support/test-server';
 import { allowAccess } from '../support/test-xero';
-import { eventually, tradingFarm, useXeroRig } from './rig';
+import { tradingFarm, useXeroRig } from './rig';
 
 const rig = useXeroRig();
 const storedUsers = () => rig.server.db.selectFrom('xero_users').selectAll().execute();
@@ -92,7 +92,7 @@ describe('staying connected', () => {
     for (const days of [8, 55, 55]) {
       const [before] = await storedUsers();
       rig.pass(days * DAY_MS);
-      await eventually(storedUsers).not.toEqual([before]);
+      await expect.poll(storedUsers).not.toEqual([before]);
       expect(await storedUsers()).toMatchObject([{ tokens: expect.any(String) }]);
     }
   });
@@ -157,13 +157,13 @@ test("disconnecting leaves an agent's other farms, and the last to go revokes", 
   expect(await runOff.xero.disconnect()).toEqual({ state: 'disconnected' });
   const { client: api, email } = home.account;
   await deleteFarm(client.device, api, client.farmId);
-  await eventually(connectedNames).toEqual(['Hill Country Farming Ltd']);
+  await expect.poll(connectedNames).toEqual(['Hill Country Farming Ltd']);
   await home.trade('sale', 20, 220_000);
   await rig.sync(home);
   expect(rig.books.invoices).toHaveLength(1);
 
   await api.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
   await api.call(deleteAccount, { body: { code: rig.server.mailer.lastCode(email) } });
-  await eventually(storedUsers).toEqual([]);
+  await expect.poll(storedUsers).toEqual([]);
   expect([connectedNames(), rig.world.refreshTokens.size]).toEqual([[], 0]);
 });

@@ -3,7 +3,7 @@ import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { expect, test } from 'vitest';
 import { tooMany } from '../../dev/xero/rate-limits';
 import { MINUTE_MS } from '../../dev/xero/world';
-import { eventually, spoilCreates, useXeroRig } from './rig';
+import { spoilCreates, useXeroRig } from './rig';
 
 const rig = useXeroRig();
 
@@ -144,7 +144,7 @@ test('a lost reply, a disconnection and a new waybill still make one invoice', a
   await farm.xero.disconnect();
   await unreconcileRecord(farm.device, farm.farmId, sale.id);
   await reconcileRecord(farm.device, farm.farmId, sale.id, { reference: 'WB-8', totalCents: 900 });
-  await eventually(() => rig.world.connections).toEqual([]);
+  await expect.poll(() => rig.world.connections).toEqual([]);
   await afterMinutes(10, farm);
   expect(await statusOf(farm, sale)).toBeUndefined();
 

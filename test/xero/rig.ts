@@ -10,8 +10,6 @@ import { testFarm } from '../support/test-farm';
 import { createAccount, startTestServer } from '../support/test-server';
 import { xeroCalls } from '../support/test-xero';
 
-export const eventually = (read) => expect.poll(read, { timeout: 30_000, interval: 40 });
-
 /** A backed-up farm with stock to sell, on the real device code. */
 export async function tradingFarm(account, device?) {
   const farm = await testFarm(device);
@@ -54,10 +52,12 @@ export function useXeroRig() {
     },
     /** Waits until nothing is due. */
     async rest(farm) {
-      await eventually(async () => {
-        const { state, progress } = await farm.xero.status();
-        return state === 'connected' && progress.nextTryInMs === 0;
-      }).toBe(false);
+      await expect
+        .poll(async () => {
+          const { state, progress } = await farm.xero.status();
+          return state === 'connected' && progress.nextTryInMs === 0;
+        })
+        .toBe(false);
     },
     /** Backs up, lets the server do what it can, and fetches the outcome. */
     async sync(farm) {
