@@ -33,3 +33,8 @@ export function asTyped(plain: string, format: Format): string {
 export function typedFigure(figure: number | undefined, decimals: number, format: Format): string {
   return figure === undefined ? '' : asTyped(String(toNumber(figure, decimals)), format);
 }
+
+/** Money with any cents has both of their digits: 140, 140.50, 3.455. */
+export function typedMoney(figure: number | undefined, decimals: number, format: Format): string {
+  return typedFigure(figure, decimals, format).replace(/[.,]\d$/, '$&0');
+}

@@ -88,3 +88,24 @@ test('an edit keeps the value of an archived custom field', () => {
   expect(after('3,5')).toEqual({ [score]: '3.5', [oldTag]: 'Red' });
   expect(after('')).toEqual({ [oldTag]: 'Red' });
 });
+
+test.each([
+  ['en-NZ', ['140.50', '3.455', '50000.10', '41.5', '0.90', '220', '5.5']],
+  ['de-DE', ['140,50', '3,455', '50000,10', '41,5', '0,90', '220', '5,5']],
+])('in %s, money reopens with both digits of its cents', (locale, expected) => {
+  const record = {
+    pricePerHeadE4: 1_405_000,
+    pricePerWeightE4: 34_550,
+    totalCents: 5_000_010,
+    averageWeightMilli: 41_500,
+    fees: [
+      { basis: 'perHead', valueE4: 9_000 },
+      { basis: 'amount', valueE4: 2_200_000 },
+      { basis: 'percent', valueE4: 55_000 },
+    ],
+  };
+  const values = valuesOf(record, device.workingSet.setup(farmId), createFormat(locale));
+  const { pricePerHead, pricePerWeight, totalPrice, averageWeight } = values;
+  const fees = values.fees.map(({ value }) => value);
+  expect([pricePerHead, pricePerWeight, totalPrice, averageWeight, ...fees]).toEqual(expected);
+});

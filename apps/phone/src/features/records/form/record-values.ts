@@ -3,7 +3,7 @@ import type { Setup } from '@stockbook/domain/model/setup';
 import { NONE } from '@stockbook/domain/records/filter';
 import { CENTS, E4, MILLI } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
-import { asTyped, typedFigure } from '@stockbook/domain/values/typed-number';
+import { asTyped, typedFigure, typedMoney } from '@stockbook/domain/values/typed-number';
 
 export interface FeeValues {
   label: string;
@@ -60,6 +60,8 @@ export const PRICE_OF_MODE = {
   weightPerKg: 'pricePerWeight',
 } as const satisfies Record<PriceMode, FigureName>;
 
+const PRICES: FigureName[] = Object.values(PRICE_OF_MODE);
+
 /** The form's field that shows a problem with one of the record's. */
 export function formFieldFor(recordField: string, priceMode: PriceMode): string {
   if (recordField === 'totalCents') return PRICE_OF_MODE[priceMode];
@@ -68,7 +70,8 @@ export function formFieldFor(recordField: string, priceMode: PriceMode): string 
 }
 
 export function feeValues({ label, basis, valueE4 }: Fee, format: Format): FeeValues {
-  return { label, basis, value: typedFigure(valueE4, E4, format) };
+  const typed = basis === 'percent' ? typedFigure : typedMoney;
+  return { label, basis, value: typed(valueE4, E4, format) };
 }
 
 export function valuesOf(record: StockRecord, setup: Setup, format: Format): RecordValues {
@@ -88,7 +91,8 @@ export function valuesOf(record: StockRecord, setup: Setup, format: Format): Rec
   };
   for (const name of FIGURE_NAMES) {
     const [field, decimals] = FIGURES[name];
-    values[name] = typedFigure(record[field], decimals, format);
+    const typed = PRICES.includes(name) ? typedMoney : typedFigure;
+    values[name] = typed(record[field], decimals, format);
   }
   for (const { key, type } of setup.stockType(stockTypeId)?.customFields ?? []) {
     const value = record.customValues?.[key] ?? '';
