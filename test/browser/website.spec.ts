@@ -123,10 +123,16 @@ test('an agent finds one of 30 farms, with its head', async ({ page, site }) => 
     await made.record('2026-03-01', 'purchase', number * 10);
     listed = await backedUp(site, made, listed?.account);
   }
+  const asked = new Set();
+  page.on('request', (request) => asked.add(new URL(request.url()).pathname));
   await listed.open(page, '/..');
   await expect(page.locator('tbody tr')).toHaveCount(30);
   await page.getByRole('searchbox').fill('totara 27');
   await expect(page.locator('tbody tr')).toHaveText([/^Tōtara 272701 trade/]);
+  expect([...asked].filter((path) => path.startsWith('/view/'))).toEqual([
+    '/view/farms',
+    '/view/head-counts',
+  ]);
 });
 
 test('a download leads to checkout, and then gives its file', async ({ page, site }) => {

@@ -190,9 +190,11 @@ test('the dashboard, the map and a record show what was backed up, to its owner 
     history: [{ version: { quantityMilli: 21_000 } }, { version: { quantityMilli: 20_000 } }],
   });
   expect((await client.call(view.viewFarms, {})).map((each) => each.farm.id)).toContain(farmId);
+  expect((await client.call(view.viewHeadCounts, { query: { day } }))[farmId]).toBe(22);
 
   const neighbour = (await createAccount(server)).client;
   expect(await neighbour.call(view.viewFarms, {})).toEqual([]);
+  expect(await neighbour.call(view.viewHeadCounts, { query: { day } })).toEqual({});
   await expect(neighbour.call(view.viewSetup, { params: { farmId } })).rejects.toMatchObject({
     status: 404,
   });

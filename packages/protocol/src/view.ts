@@ -51,6 +51,16 @@ export const viewFarms = route({
   reply: farmListing.array(),
 });
 
+export const viewHeadCounts = route({
+  method: 'GET',
+  path: '/view/head-counts',
+  summary: "The head on each of the account's farms as a day ends, by the farm's id",
+  access: 'user',
+  query: onDay,
+  reply: type({ '[string]': 'number' }),
+  timeoutMs: LEDGER_MS,
+});
+
 export const viewSetup = route({
   ...ofFarm,
   path: '/view/farms/:farmId/setup',

@@ -1,6 +1,5 @@
 import { balanceOf } from '@stockbook/domain/ledger/balance';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
-import { stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { replayRange } from '@stockbook/domain/reports/replay-range';
@@ -15,6 +14,7 @@ import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
 import { readRecordsPage } from './read-records';
 import { readReport } from './read-report';
+import { readHeadCounts, readStock } from './read-stock';
 import { inSnapshot } from './snapshot';
 
 const NOT_DELETED = sql`AND deleted_at IS NULL`;
@@ -43,16 +43,8 @@ async function readDifference(
 
 function serveStock({ serve, db }: FeatureParts): void {
   serve(view.viewDashboard, ({ farmId, query: { day } }) => readDashboard(db, farmId, day));
-
-  serve(view.viewStock, ({ farmId, query: { day } }) =>
-    readLedger(db, farmId, day, async (source, snapshot) =>
-      stockOnHand(
-        (await ledgerAsAt(source, day)).holdings(),
-        day,
-        await readSetup(snapshot, farmId),
-      ),
-    ),
-  );
+  serve(view.viewStock, ({ farmId, query: { day } }) => readStock(db, farmId, day));
+  serve(view.viewHeadCounts, ({ userId, query: { day } }) => readHeadCounts(db, userId, day));
 
   serve(view.viewMap, ({ farmId, query: { day } }) =>
     readLedger(db, farmId, day, async (source, snapshot) => ({

@@ -1,5 +1,5 @@
 import { matchesSearch } from '@stockbook/domain/values/search';
-import { type FarmListing, viewFarms, viewStock } from '@stockbook/protocol/view';
+import { type FarmListing, viewFarms, viewHeadCounts } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { Link, Navigate } from 'react-router';
 import { useRead } from '../api/client';
@@ -12,11 +12,12 @@ import { Badge, Empty, Loaded, Loading } from '../ui/states';
 import { Table } from '../ui/table';
 import { BackupBadge } from './backup-badge';
 
-function FarmRow({ farm, unreconciled, lastBackupAt }: FarmListing): ReactElement {
-  const { data: stock } = useRead(viewStock, {
-    params: { farmId: farm.id },
-    query: { day: today() },
-  });
+function FarmRow({
+  farm,
+  unreconciled,
+  lastBackupAt,
+  head,
+}: FarmListing & { head?: number }): ReactElement {
   return (
     <tr className="roomy">
       <th scope="row">
@@ -24,7 +25,7 @@ function FarmRow({ farm, unreconciled, lastBackupAt }: FarmListing): ReactElemen
           {farm.name}
         </Link>
       </th>
-      <td className="figure lead">{stock ? format.count(stock.head) : '–'}</td>
+      <td className="figure lead">{head === undefined ? '–' : format.count(head)}</td>
       <td className="figure">
         {unreconciled > 0 && (
           <Badge status="attention">{format.counted(unreconciled, 'trade')}</Badge>
@@ -39,6 +40,8 @@ function FarmRow({ farm, unreconciled, lastBackupAt }: FarmListing): ReactElemen
 
 function FarmList({ listings }: { listings: FarmListing[] }): ReactElement {
   const [{ search = '' }, change] = useAddress();
+  // Apart from the list, which need not wait for a long history to be replayed.
+  const { data: heads } = useRead(viewHeadCounts, { query: { day: today() } });
   if (listings.length === 0) {
     return (
       <Empty
@@ -80,7 +83,7 @@ function FarmList({ listings }: { listings: FarmListing[] }): ReactElement {
           </thead>
           <tbody>
             {found.map((listing) => (
-              <FarmRow key={listing.farm.id} {...listing} />
+              <FarmRow key={listing.farm.id} {...listing} head={heads?.[listing.farm.id]} />
             ))}
           </tbody>
         </Table>
