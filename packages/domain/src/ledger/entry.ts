@@ -46,6 +46,8 @@ type Movement = Pick<
   'kind' | 'stockTypeId' | 'locationId' | 'toStockTypeId' | 'toLocationId'
 >;
 
+type DatedMovement = Movement & { date: Day };
+
 /** Where a record leaves its stock. */
 export function destinationOf(record: Movement): Place {
   const moves = KINDS[record.kind].effect === 'move';
@@ -53,6 +55,12 @@ export function destinationOf(record: Movement): Place {
     stockTypeId: record.toStockTypeId ?? record.stockTypeId,
     locationId: moves ? record.toLocationId : record.locationId,
   };
+}
+
+/** True for an edit that leaves a record on its day and at its places, and so among the same counts. */
+export function keepsItsPlace(before: DatedMovement, after: DatedMovement): boolean {
+  const places = (record: Movement): string => [record, destinationOf(record)].map(placeKey).join();
+  return before.date === after.date && places(before) === places(after);
 }
 
 /** Treated on 1 March for 14 days, stock is clear on 16 March. */

@@ -210,3 +210,23 @@ test('both ends of a range are chosen in one visit to the dates sheet', async ()
   await press('Done');
   expect(await screen.findByText(/Feb.* – .*Mar/)).toBeVisible();
 });
+
+test('an edit keeps its side of that day’s count, and is asked again only at another place', async () => {
+  const { device, south, record, records } = await farmWithEwes();
+  const { id } = await record('2025-04-01', 'birth', 4);
+  await record('2025-04-01', 'count', 90);
+  await record('2025-04-01', 'count', 7, { locationId: south });
+  const kinds = async () => (await records()).map(({ kind }) => kind);
+  await renderApp({ device, path: `/records/${id}` });
+
+  await tapThrough('Edit', ['Head', '5'], 'Save', 'Edit');
+  expect((await records())[2]).toMatchObject({ id, quantityMilli: 5000 });
+  expect(await screen.findByRole('radio', { name: 'Before the count' })).toBeChecked();
+  await tapThrough('After the count', 'Save', 'Edit');
+  expect(await kinds()).toEqual(['birth', 'count', 'count', 'opening']);
+
+  await tapThrough(/^Location:/, /^South/, 'Save');
+  expect((await answer('Before the count')).message).toMatch('at South');
+  await screen.findByRole('button', { name: 'Edit' });
+  expect(await kinds()).toEqual(['count', 'birth', 'count', 'opening']);
+});

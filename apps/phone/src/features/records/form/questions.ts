@@ -5,6 +5,11 @@ import { recordTitle } from '@stockbook/domain/records/describe';
 import type { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { ask, confirm } from '@/ui/confirm';
 
+export const COUNT_ORDERS: { label: string; value: CountOrder }[] = [
+  { label: 'Before the count', value: 'before' },
+  { label: 'After the count', value: 'after' },
+];
+
 /** Asks which came first, if the stock was counted that day. Undefined when the user backs out. */
 export async function askCountOrder(
   device: Device,
@@ -22,10 +27,7 @@ export async function askCountOrder(
   const countOrder = await ask<CountOrder>({
     title: 'Before or after the count?',
     message: `${recordTitle(count, setup, device.format)}${where} on the same day. If this happened first, that count already allows for it.`,
-    choices: [
-      { label: 'Before the count', value: 'before' },
-      { label: 'After the count', value: 'after' },
-    ],
+    choices: COUNT_ORDERS,
   });
   return countOrder && { countOrder };
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Columns } from '@/ui/block';
 import { CountResult } from '../count-result';
 import { CauseField } from '../fields/cause-field';
+import { CountOrderField } from '../fields/count-order-field';
 import { CustomFields } from '../fields/custom-fields';
 import { DocketFields } from '../fields/docket-fields';
 import { Fold } from '../fields/fold';
@@ -44,6 +45,7 @@ export function RecordFields({ form }: FormProps): ReactElement {
         <DayField form={form} />
         {(kind === 'purchase' || kind === 'opening') && !inUnits && <AgeField form={form} />}
       </Columns>
+      {form.edited && <CountOrderField form={form} edited={form.edited} />}
       {kind === 'death' && <CauseField form={form} />}
       {trade && <DocketFields form={form} />}
       <CustomFields form={form} />

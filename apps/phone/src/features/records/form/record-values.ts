@@ -1,3 +1,4 @@
+import type { CountOrder } from '@stockbook/device/records/day-order';
 import type { Fee, PriceMode, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { NONE } from '@stockbook/domain/records/filter';
@@ -14,6 +15,8 @@ export interface FeeValues {
 /** A form as typed. '' is not filled in, and a location of NONE is the implicit place. */
 export const BLANK_VALUES = {
   date: '',
+  /** Set when an edit moves the record across that day's count. */
+  countOrder: '' as CountOrder | '',
   stockTypeId: '',
   locationId: '',
   toStockTypeId: '',

@@ -1,4 +1,5 @@
 import type { SaveOptions } from '@stockbook/device/records/save-record';
+import { keepsItsPlace } from '@stockbook/domain/ledger/entry';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuseAny } from '@stockbook/domain/values/refusal';
@@ -14,22 +15,19 @@ interface Saving {
   write: (input: RecordInput, options: SaveOptions) => Promise<StockRecord>;
   /** Runs only once the record is on disk. */
   onSaved: (values: RecordValues) => void;
-  /** Leaves a record on its side of that day's count without asking, unless its date changes. */
-  keepsPlace?: boolean;
 }
 
 /** A form's save action: it reads what was typed, asks what the rules need asked, and writes. */
-export function useSave(
-  form: RecordForm,
-  { write, onSaved, keepsPlace }: Saving,
-): () => Promise<void> {
+export function useSave(form: RecordForm, { write, onSaved }: Saving): () => Promise<void> {
   const device = useDevice();
   const [opened] = useState(form.edited);
   const save = async (values: RecordValues): Promise<void> => {
     const { input, problems } = readValues(values, form);
     refuseAny(problems);
-    const settled = keepsPlace && input.date === form.edited?.date;
-    const order = settled ? {} : await askCountOrder(device, form.setup.farm.id, [input]);
+    const settled = form.edited && keepsItsPlace(form.edited, input);
+    const order = settled
+      ? { countOrder: values.countOrder || undefined }
+      : await askCountOrder(device, form.setup.farm.id, [input]);
     if (!order) return;
 
     const options = { ...order, opened };

@@ -22,7 +22,6 @@ export function ReconcileScreen({ record }: { record: StockRecord }): ReactEleme
   const { farmId, setup } = useFarm();
   const form = useEditForm(record);
   const save = useSave(form, {
-    keepsPlace: true,
     write: (input, options) => reconcileRecord(device, farmId, record.id, input, options),
     onSaved: () => {
       toast('Reconciled');
