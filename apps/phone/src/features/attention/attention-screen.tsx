@@ -1,8 +1,8 @@
 import { retryRefused } from '@stockbook/device/attention/refused-rows';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '@/services/device';
-import { useFarm } from '@/services/farm';
+import { useFarm, useFarmSummary } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -26,25 +26,42 @@ function Topic({
   );
 }
 
-function Topics({ conflicts, refused }: Disputes): ReactElement {
+/** A change that was corrected or tried again is not settled until the server has taken it. */
+function NothingToSettle(): ReactElement {
+  return useFarmSummary().unsent > 0 ? (
+    <Empty
+      status="neutral"
+      icon="cloud-clock-outline"
+      title="Waiting to back up"
+      message="Your changes are saved on this phone. If the server refuses one, it will show here."
+    />
+  ) : (
+    <Empty
+      icon="check-circle-outline"
+      title="All settled"
+      message="If two phones ever disagree, both versions are kept and shown here."
+    />
+  );
+}
+
+function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
   const backups = useBackups();
   const shortfalls = useShortfalls();
   const deleted = useDeletedOnServer();
-  const retry = async (): Promise<void> => {
-    await retryRefused(device, farmId);
-    await backups.backUpNow();
+  // Rows that are back in line no longer count as refused, but stay listed until the server answers.
+  const [beingRetried, setBeingRetried] = useState<Disputes['refused']>();
+  const refused = beingRetried ?? disputes.refused;
+  const retry = (): Promise<unknown> => {
+    setBeingRetried(refused);
+    return retryRefused(device, farmId)
+      .then(() => backups.backUpNow())
+      .finally(() => setBeingRetried(undefined));
   };
 
   if (!deleted && shortfalls.length + conflicts.length + refused.length === 0) {
-    return (
-      <Empty
-        icon="check-circle-outline"
-        title="All settled"
-        message="If two phones ever disagree, both versions are kept and shown here."
-      />
-    );
+    return <NothingToSettle />;
   }
   return (
     <>

@@ -1,7 +1,7 @@
 import { readConflicts } from '@stockbook/device/attention/conflicts';
 import { readFarm } from '@stockbook/device/device';
 import { editRecord } from '@stockbook/device/records/save-record';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { fill, press, renderApp, toasts } from '../../../test/render-app';
 
@@ -18,4 +18,28 @@ test('saving a form over another phone’s change, which came while it was open,
   expect(await readFarm(device, farmId, (farm) => readConflicts(farm, 5))).toMatchObject([
     { lost: { quantityMilli: 110_000 }, current: { quantityMilli: 101_000 } },
   ]);
+});
+
+test('refused rows that are tried again are not called settled before the server takes them', async () => {
+  const { device, record } = await testFarm();
+  const { id } = await record('2025-03-01', 'birth', 100);
+  await device.store.write((sql) =>
+    sql.run(`UPDATE outbox SET refusal = 'Too many.' WHERE row_id = ?`, [id]),
+  );
+  let dropConnection;
+  const dropped = new Promise((resolve) => (dropConnection = resolve));
+  const fetch = jest.fn(() =>
+    dropped.then(() => Promise.reject(new TypeError('Network request failed'))),
+  );
+  await renderApp({ device, fetch, path: '/attention' });
+
+  await press('Try again');
+  await waitFor(() =>
+    expect(fetch).toHaveBeenCalledWith(expect.stringMatching(/backup$/), expect.anything()),
+  );
+  expect(screen.getByText('Too many.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
+
+  dropConnection();
+  expect(await screen.findByText('Waiting to back up')).toBeVisible();
 });
