@@ -72,6 +72,8 @@ test('the sample year is reported with no signal, and exported once there is som
   }
 
   await turnTo('Weight gain');
+  const chips = page.getByRole('radiogroup', { name: 'Chart' }).getByRole('radio');
+  await expect(chips.first()).toBeChecked();
   for (const { stockType, gainPerDay, averageChangePerDay } of expected.weightGain) {
     if (!gainPerDay) continue;
     const row = app.button(`${stockType} Gain per head ${grouped(gainPerDay, 1)} kg/day`);

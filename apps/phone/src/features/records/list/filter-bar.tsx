@@ -102,7 +102,8 @@ export function FilterBar({ filter, onChange }: FilterProps): ReactElement {
   ];
   return (
     <>
-      <ChipRow scroll>
+      {/* A new key takes the row back to its start, where a filter that was just set has gone. */}
+      <ChipRow scroll key={chips.filter(({ on }) => on).length}>
         {chips.sort((a, b) => Number(b.on) - Number(a.on)).map(({ chip }) => chip)}
       </ChipRow>
       {/* Its chip moves while it is open, and iOS closes a sheet that is moved. */}

@@ -62,15 +62,16 @@ export function ReportCharts({
   show: ShowValue;
 }): ReactElement | null {
   const [chosenKey, setChosenKey] = useState<string>();
-  const [fullest] = [...charts].sort((a, b) => b.days.length - a.days.length);
-  const chosen = charts.find(({ key }) => key === chosenKey) ?? fullest;
+  // The chart that shows at first has the first chip, which is always in view.
+  const fullestFirst = [...charts].sort((a, b) => b.days.length - a.days.length);
+  const chosen = charts.find(({ key }) => key === chosenKey) ?? fullestFirst[0];
   if (!chosen) return null;
   return (
     <>
       {charts.length > 1 && (
         <View role="radiogroup" aria-label="Chart">
           <ChipRow scroll>
-            {charts.map(({ key, title, series }) => (
+            {fullestFirst.map(({ key, title, series }) => (
               <Chip
                 key={key}
                 role="radio"
