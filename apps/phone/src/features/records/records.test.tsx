@@ -3,7 +3,7 @@ import { changeFarm } from '@stockbook/device/farm-change';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed, deleteNamed } from '@stockbook/device/setup/named-rows';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { answer, chooseWhen, fill, press, renderApp, toasts } from '../../../test/render-app';
 
@@ -229,4 +229,18 @@ test('an edit keeps its side of that day’s count, and is asked again only at a
   expect((await answer('Before the count')).message).toMatch('at South');
   await screen.findByRole('button', { name: 'Edit' });
   expect(await kinds()).toEqual(['count', 'birth', 'count', 'opening']);
+});
+
+test('a reconciled trade leaves the list even while other work holds the store', async () => {
+  const { device, record } = await farmWithEwes();
+  await record('2025-04-01', 'sale', 10, { priceMode: 'total', totalCents: 100_000 });
+  await record('2025-04-02', 'sale', 20);
+  await renderApp({ device, path: '/reconcile' });
+  await press(/^Sold 10 Ewes/);
+  await screen.findByRole('button', { name: 'Mark reconciled' });
+  device.workingSet.subscribe(() => device.store.read(() => new Promise(() => undefined)));
+  await press('Mark reconciled');
+
+  expect(await screen.findByRole('button', { name: /^Sold 20 Ewes/ })).toBeVisible();
+  await waitFor(() => expect(screen.queryByText('Sold 10 Ewes')).toBeNull());
 });

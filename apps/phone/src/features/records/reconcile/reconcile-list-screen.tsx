@@ -1,14 +1,12 @@
-import { listUnreconciled, type UnreconciledTrade } from '@stockbook/device/records/unreconciled';
+import type { UnreconciledTrade } from '@stockbook/device/records/unreconciled';
 import { COUNT_CAP, type FarmSummary } from '@stockbook/device/store/farm-summary';
-import type { Position } from '@stockbook/domain/ledger/entry';
 import { describeRecord } from '@stockbook/domain/records/describe';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice, useFarms, useFormat, useWorkingSet } from '@/services/device';
+import { useFarms, useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { usePages } from '@/services/paged-query';
 import { Badge } from '@/ui/badge';
 import { Block } from '@/ui/block';
 import { PagedList } from '@/ui/paged-list';
@@ -19,6 +17,7 @@ import { Segmented } from '@/ui/segmented';
 import { Empty } from '@/ui/states';
 import { KIND_ICONS } from '../kind-icons';
 import { SecondLine } from '../list/record-row';
+import { useUnreconciled } from './use-unreconciled';
 
 function TradeRow({
   record,
@@ -44,18 +43,12 @@ function waitingOn(farms: readonly FarmSummary[]): string {
 }
 
 export function ReconcileListScreen({ allFarms }: { allFarms: boolean }): ReactElement {
-  const device = useDevice();
   const { farmId } = useFarm();
   const all = useFarms();
   const scopes = { all, open: all.filter(({ farm }) => farm.id === farmId) };
   const [scope, setScope] = useState<keyof typeof scopes>(allFarms ? 'all' : 'open');
   const farmIds = scopes[scope].map(({ farm }) => farm.id);
-  const revision = useWorkingSet((workingSet) =>
-    sumOf(all, ({ farm }) => workingSet.revision(farm.id)),
-  );
-  const pages = usePages(['unreconciled', farmIds], revision, (after: Position | undefined) =>
-    listUnreconciled(device, farmIds, after),
-  );
+  const pages = useUnreconciled(farmIds);
 
   return (
     <Screen title="Reconcile" subtitle="Check each against its docket" scroll={false}>

@@ -16,14 +16,17 @@ import { QuantityField } from '../fields/quantity-field';
 import { SaveBar } from '../form/save-bar';
 import { useEditForm } from '../form/use-edit-form';
 import { useSave } from '../form/use-save';
+import { useTakeOffList } from './use-unreconciled';
 
 export function ReconcileScreen({ record }: { record: StockRecord }): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
   const form = useEditForm(record);
+  const takeOffList = useTakeOffList();
   const save = useSave(form, {
     write: (input, options) => reconcileRecord(device, farmId, record.id, input, options),
     onSaved: () => {
+      takeOffList(record.id);
       toast('Reconciled');
       goBack();
     },

@@ -1,0 +1,33 @@
+import { listUnreconciled, type UnreconciledPage } from '@stockbook/device/records/unreconciled';
+import type { Position } from '@stockbook/domain/ledger/entry';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
+import { useDevice, useWorkingSet } from '@/services/device';
+import { type Pages, usePages } from '@/services/paged-query';
+
+const queryKey = ['unreconciled'];
+
+export function useUnreconciled(farmIds: string[]): Pages<UnreconciledPage> {
+  const device = useDevice();
+  const revision = useWorkingSet((workingSet) => sumOf(farmIds, (id) => workingSet.revision(id)));
+  return usePages([...queryKey, farmIds], revision, (after: Position | undefined) =>
+    listUnreconciled(device, farmIds, after),
+  );
+}
+
+/** Takes a trade off the list at once, since reading many farms again can wait behind a backup. */
+export function useTakeOffList(): (recordId: string) => void {
+  const queries = useQueryClient();
+  return (recordId) => {
+    const without = (page: UnreconciledPage): UnreconciledPage => ({
+      ...page,
+      trades: page.trades.filter(({ record }) => record.id !== recordId),
+    });
+    queries.setQueriesData<InfiniteData<UnreconciledPage>>(
+      { queryKey },
+      (list) => list && { ...list, pages: list.pages.map(without) },
+    );
+    // A read that began before the save would put the trade back.
+    void queries.refetchQueries({ queryKey });
+  };
+}
