@@ -40,6 +40,7 @@ test('acceptance 11: a long press on the farm image drops a pin that shows North
   };
   await app.open('/map');
   await expect.poll(() => offBy(0.25, 0.4)).toBeLessThan(3);
+  await expect(page).toHaveURL(`${app.url}/map`);
   await pin.click();
   await app.button('Move pin').click();
   await page.mouse.click(...(await pointOn(image, 0.6, 0.5)));

@@ -9,7 +9,7 @@ import { COLUMN, themedStyles, useColours, useScheme } from '@/ui/theme';
 import { withdrawUndo } from '@/ui/undo-bar';
 import { useSession } from '../account/session-context';
 import { BackgroundWork } from './background-work';
-import { ScreenGate } from './screen-gate';
+import { LaunchGate, ScreenGate } from './screen-gate';
 
 export function AppStack(): ReactElement {
   const styles = useStyles();
@@ -28,12 +28,14 @@ export function AppStack(): ReactElement {
         <StatusBar style="auto" />
         <View style={styles.desk}>
           <View style={styles.book}>
-            <Stack
-              screenOptions={{ headerShown: false }}
-              screenLayout={({ route, children }) => (
-                <ScreenGate route={route.name}>{children}</ScreenGate>
-              )}
-            />
+            <LaunchGate>
+              <Stack
+                screenOptions={{ headerShown: false }}
+                screenLayout={({ route, children }) => (
+                  <ScreenGate route={route.name}>{children}</ScreenGate>
+                )}
+              />
+            </LaunchGate>
           </View>
         </View>
       </ThemeProvider>

@@ -30,13 +30,27 @@ function SignInGate({ children }: PropsWithChildren): ReactNode {
   return accountId && accountId !== arrivedAs ? <StartAt href="/" /> : children;
 }
 
+function useOpening(): boolean {
+  const { account } = useSession();
+  return account !== undefined && !use(DeviceContext) && !use(OpenFailureContext);
+}
+
+const OPENING = <Loading label="Opening your records" />;
+
+/** At launch the navigators mount together: the router forgets the address of tabs that mount late. */
+export function LaunchGate({ children }: PropsWithChildren): ReactNode {
+  const opening = useOpening();
+  const [launching, setLaunching] = useState(opening);
+  if (launching && !opening) setLaunching(false);
+  return launching ? OPENING : children;
+}
+
 /** Shows a screen only once it has what it needs: an account, its database and an open farm. */
 export function ScreenGate({ route, children }: PropsWithChildren<{ route: string }>): ReactNode {
   const { account } = useSession();
   const failure = use(OpenFailureContext);
-  const device = use(DeviceContext);
   const farm = use(FarmContext);
-  const opening = account !== undefined && !device && !failure;
+  const opening = useOpening();
   useEffect(() => {
     if (!opening) hideSplash();
   }, [opening]);
@@ -51,7 +65,7 @@ export function ScreenGate({ route, children }: PropsWithChildren<{ route: strin
         onRetry={failure.retry}
       />
     );
-  if (opening) return <Loading label="Opening your records" />;
+  if (opening) return OPENING;
   const needsFarm = !WITHOUT_A_FARM.some((name) => route.startsWith(name));
   return needsFarm && !farm ? <StartAt href="/farms" /> : children;
 }
