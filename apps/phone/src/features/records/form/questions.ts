@@ -5,10 +5,10 @@ import { recordTitle } from '@stockbook/domain/records/describe';
 import type { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { ask, confirm } from '@/ui/confirm';
 
-export const COUNT_ORDERS: { label: string; value: CountOrder }[] = [
+export const COUNT_ORDERS = [
   { label: 'Before the count', value: 'before' },
   { label: 'After the count', value: 'after' },
-];
+] as const;
 
 /** Asks which came first, if the stock was counted that day. Undefined when the user backs out. */
 export async function askCountOrder(
