@@ -5,7 +5,6 @@ import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { TABLE_NAMES } from '@stockbook/domain/model/tables';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { readRows } from '@stockbook/server/farms/read-rows';
-import { latestCursor } from '@stockbook/server/sync/cursors';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { openNodeSqlite } from '../../dev/node-device/node-sqlite';
@@ -43,8 +42,9 @@ export const readBoth = async ({ server, facts }, phone) => ({
 /** The versions that each of the server's changes wrote. */
 async function readChanges({ db }, farmId) {
   const changes = [];
-  for (let change = (await latestCursor(db, farmId)).changeNumber; change > 0; change--) {
-    const read = (table) => readRows(db, farmId, table, sql`AND change_number = ${change}`);
+  const writes = db.selectFrom('farm_changes').select('write_id').where('farm_id', '=', farmId);
+  for (const { write_id } of await writes.orderBy('change_number', 'desc').execute()) {
+    const read = (table) => readRows(db, farmId, table, sql`AND write_id = ${write_id}`);
     changes.push([...stampsIn(await Promise.all(TABLE_NAMES.map(read)))]);
   }
   return changes;

@@ -8,7 +8,7 @@ import { derivedColumns } from './derived-columns';
 import { writeFarm } from './farm-write';
 import { readRows, readRowsById, readSetup } from './read-rows';
 import { writeServerFields } from './server-fields';
-import { encodeRows, insertFarm } from './write-rows';
+import { addRows, insertFarm } from './write-rows';
 
 let server;
 beforeAll(async () => {
@@ -21,7 +21,7 @@ test.each(TABLE_NAMES)('%s has a column of the right type for each field', async
     SELECT column_name AS name, data_type AS type, is_nullable = 'NO' AS required
     FROM information_schema.columns
     WHERE table_schema = 'public' AND table_name = ${LAYOUTS[table].name}
-      AND column_name NOT IN ('farm_id', 'change_number', 'extra', 'owner_id', 'last_change')
+      AND column_name NOT IN ('farm_id', 'write_id', 'extra', 'owner_id', 'last_change')
   `.execute(server.db);
   const columns = [...LAYOUTS[table].columns, ...derivedColumns(table)];
   const wanted = columns.map(({ name, type, required }) => ({
@@ -63,7 +63,7 @@ test('a row reads back as it was written, and server fields take a change of the
   expect(await insertFarm(db, (await createAccount(server)).id, farm)).toBe(false);
   await writeFarm(db, farm.id, async (write) => {
     await write.put('farms', [{ ...farm, yearStartMonth: 6 }]);
-    await write.add(await encodeRows('transactions', [sale]));
+    await addRows(write, 'transactions', [sale]);
   });
   expect((await readSetup(db, farm.id)).farm).toEqual({ ...farm, yearStartMonth: 6 });
   expect(await readRows(db, farm.id, 'transactions')).toEqual([sale]);

@@ -1,22 +1,60 @@
 import type { Row } from '@stockbook/domain/model/row';
 import type { TableName } from '@stockbook/domain/model/tables';
 import { ApiError } from '@stockbook/protocol/api-error';
-import { sql } from 'kysely';
+import type { Cursor } from '@stockbook/protocol/sync/cursor';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { farmNotFound } from './read-rows';
-import { addRows, type EncodedRows, type Target, upsertRows } from './write-rows';
+import { type Target, upsertRows } from './write-rows';
 
-/** A transaction that holds the farm's row lock. */
+/*
+ * A write's rows carry its id, which it takes as it begins. It takes the farm's next change number
+ * only as it ends, so writes that only add rows can do most of their work side by side. Any other
+ * has the farm to itself: each lower id has then ended, and each later write gets a higher one.
+ */
+
+export const NEXT_WRITE_ID = sql<number>`nextval('write_ids')`;
+
+const lockOf = (farmId: string): RawBuilder<unknown> =>
+  sql`hashtextextended(${`farm/${farmId}`}, 0)`;
+
+/** A transaction that has the farm to itself. */
 export interface FarmWrite extends Target {
   put(table: TableName, rows: readonly Row[]): Promise<void>;
-  /** A quicker `put`, for rows of which none is stored. */
-  add(rows: EncodedRows): Promise<void>;
 }
 
 /**
- * Whatever `work` puts takes the farm's next change number. The lock makes those numbers commit in
- * order, so a device that fetches by them misses nothing. It joins `db` if that is a transaction.
+ * Numbers a write of `size` characters. The farm's row lock makes the numbers commit in order, so a
+ * device that fetches by them misses nothing.
  */
+export async function takeChangeNumber(
+  { db, farmId, ownerId, writeId }: Target,
+  size: number,
+): Promise<Cursor> {
+  const { rows } = await sql<Cursor>`
+    WITH farm AS (
+      UPDATE farms SET last_change = last_change + 1
+      WHERE id = ${farmId} AND owner_id = ${ownerId} AND deleted_at IS NULL
+      RETURNING id, last_change
+    )
+    INSERT INTO farm_changes (farm_id, change_number, write_id, size)
+    SELECT id, last_change, ${writeId}, ${size} FROM farm
+    RETURNING change_number AS "changeNumber", token
+  `.execute(db);
+  if (!rows[0]) throw farmNotFound();
+  return rows[0];
+}
+
+/** Gives the id for a transaction that will add rows, and change none. */
+export async function beginAdding(db: Database, farmId: string): Promise<number> {
+  const { writeId } = await db
+    .selectFrom(sql`pg_advisory_xact_lock_shared(${lockOf(farmId)})`.as('lock'))
+    .select(NEXT_WRITE_ID.as('writeId'))
+    .executeTakeFirstOrThrow();
+  return writeId;
+}
+
+/** Whatever `work` puts becomes the farm's next change. It joins `db` if that is a transaction. */
 export async function writeFarm<Result>(
   db: Database,
   farmId: string,
@@ -24,30 +62,23 @@ export async function writeFarm<Result>(
 ): Promise<Result> {
   if (!db.isTransaction) return db.transaction().execute((open) => writeFarm(open, farmId, work));
 
+  await sql`SELECT pg_advisory_xact_lock(${lockOf(farmId)})`.execute(db);
   const farm = await db
     .selectFrom('farms')
-    .select(['owner_id', 'last_change', 'deleted_at'])
+    .select(['owner_id', 'deleted_at', NEXT_WRITE_ID.as('writeId')])
     .where('id', '=', farmId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(farmNotFound);
   if (farm.deleted_at !== null) throw new ApiError('farmDeleted', 'This farm has been deleted.');
 
-  const target = { db, farmId, ownerId: farm.owner_id, changeNumber: farm.last_change + 1 };
+  const target = { db, farmId, ownerId: farm.owner_id, writeId: farm.writeId };
   let size = 0;
   const result = await work({
     ...target,
     async put(table, rows) {
       if (rows.length > 0) size += await upsertRows(target, table, rows);
     },
-    async add(rows) {
-      size += await addRows(target, rows);
-    },
   });
-  if (size === 0) return result;
-  await sql`
-    WITH numbered AS (UPDATE farms SET last_change = ${target.changeNumber} WHERE id = ${farmId})
-    INSERT INTO farm_changes (farm_id, change_number, size)
-    VALUES (${farmId}, ${target.changeNumber}, ${size})
-  `.execute(db);
+  if (size > 0) await takeChangeNumber(target, size);
   return result;
 }

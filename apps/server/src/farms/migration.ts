@@ -5,13 +5,13 @@ const EVERY_ROW = `
   updated_by text NOT NULL,
   seen jsonb,
   deleted_at bigint,
-  -- The farm's change that last wrote this row.
-  change_number bigint NOT NULL,
+  -- The last write of this row, as farm_changes has it.
+  write_id bigint NOT NULL,
   -- Fields that only a newer app knows.
   extra jsonb`;
 
 // References between rows are not foreign keys: batches arrive in any order, and an id is only
-// ever looked up within its own farm. Nor is the farm's: every write holds the farm's row lock, and
+// ever looked up within its own farm. Nor is the farm's: every write locks the farm's row, and
 // checking each row again would take 40% of a backup's time. A trigger does the cascade.
 const farmTable = (name: string, columns: string): string => `
   CREATE TABLE ${name} (
@@ -21,7 +21,7 @@ const farmTable = (name: string, columns: string): string => `
     ${EVERY_ROW},
     PRIMARY KEY (farm_id, id)
   );
-  CREATE INDEX ${name}_by_change ON ${name} (farm_id, change_number);
+  CREATE INDEX ${name}_by_write ON ${name} (farm_id, write_id);
   CREATE TRIGGER delete_${name} AFTER DELETE ON farms
     FOR EACH ROW EXECUTE FUNCTION delete_farm_rows('${name}');`;
 
@@ -46,9 +46,11 @@ const SCRIPT = `
     RETURN NULL;
   END $$;
 
+  CREATE SEQUENCE write_ids;
   CREATE TABLE farm_changes (
     farm_id uuid NOT NULL REFERENCES farms ON DELETE CASCADE,
     change_number bigint NOT NULL,
+    write_id bigint NOT NULL,
     -- A database put back from a dump uses the numbers again, but never the tokens.
     token uuid NOT NULL DEFAULT gen_random_uuid(),
     -- Characters of JSON, so that a fetch can size its page before reading it.

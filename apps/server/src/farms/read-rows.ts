@@ -64,8 +64,8 @@ export function spanning(column: string, ids: readonly string[]): RawBuilder<unk
   return sql`${sql.ref(column)} BETWEEN ${sorted[0]} AND ${sorted.at(-1)}`;
 }
 
-/** False only if none is stored, which for a batch of new rows takes one look. */
-export async function mayHoldAny(
+/** For a batch of new rows, this nearly always takes one look. */
+export async function holdsAny(
   db: Database,
   farmId: string,
   table: TableName,
@@ -75,7 +75,7 @@ export async function mayHoldAny(
     SELECT 1 FROM ${sql.table(LAYOUTS[table].name)}
     WHERE farm_id = ${farmId} AND ${spanning('id', ids)} ORDER BY id LIMIT 1
   `.execute(db);
-  return rows.length > 0;
+  return rows.length > 0 && (await readRowsById(db, farmId, table, ids)).length > 0;
 }
 
 export function farmNotFound(): ApiError {

@@ -9,14 +9,15 @@ type ColumnsOf<Row> = {
   [Field in keyof Row as SnakeCase<Field>]-?: undefined extends Row[Field]
     ? Exclude<Row[Field], undefined> | null
     : Row[Field];
-} & { farm_id: Generated<string>; change_number: number; extra: object | null };
+} & { farm_id: Generated<string>; write_id: number; extra: object | null };
 
-/** The data model, in snake case. Write it only through `writeFarm`, or no device will hear. */
+/** The data model, in snake case. Write it only through farm-write.ts, or no device will hear. */
 export type FarmTables = { [Table in TableName as SnakeCase<Table>]: ColumnsOf<RowOf<Table>> } & {
   farms: { owner_id: string; last_change: Generated<number> };
   farm_changes: {
     farm_id: string;
     change_number: number;
+    write_id: number;
     token: Generated<string>;
     size: number;
     made_at: Generated<Date>;

@@ -6,7 +6,6 @@ import { copyQuery, quoteForCopy } from '../db/copy';
 import type { Database } from '../db/database';
 import { type Column, LAYOUTS, perTable } from './columns';
 import { derivedColumns } from './derived-columns';
-import { mapInSlices } from './in-slices';
 
 const EXTRA: Column = { field: 'extra', name: 'extra', type: 'jsonb', required: false };
 
@@ -23,7 +22,7 @@ export interface Target {
   db: Database;
   farmId: string;
   ownerId: string;
-  changeNumber: number;
+  writeId: number;
 }
 
 /** A value for each of `STORED`. Fields that have no column are gathered under `extra`. */
@@ -51,8 +50,8 @@ function insertion(target: Target, table: TableName, json: string): RawBuilder<u
     table === 'farms' ? ['owner_id', target.ownerId] : ['farm_id', target.farmId];
   return sql`
     INSERT INTO ${sql.table(LAYOUTS[table].name)}
-      (${sql.ref(parent)}, change_number, ${listOf(table, ({ name }) => `"${name}"`)})
-    SELECT ${parentId}, ${target.changeNumber}, * FROM json_to_recordset(${json})
+      (${sql.ref(parent)}, write_id, ${listOf(table, ({ name }) => `"${name}"`)})
+    SELECT ${parentId}, ${target.writeId}, * FROM json_to_recordset(${json})
       AS incoming (${listOf(table, ({ field, type }) => `"${field}" ${type}`)})`;
 }
 
@@ -73,7 +72,7 @@ export async function upsertRows(
   const json = jsonOf(table, rows);
   await sql`
     ${insertion(target, table, json)}
-    ON CONFLICT (farm_id, id) DO UPDATE SET change_number = excluded.change_number,
+    ON CONFLICT (farm_id, id) DO UPDATE SET write_id = excluded.write_id,
       ${listOf(table, ({ name }) => `"${name}" = excluded."${name}"`)}
   `.execute(target.db);
   return json.length;
@@ -89,31 +88,22 @@ function csvLine(table: TableName, row: Row): string {
   return values.join();
 }
 
-/** Checked rows as lines of CSV, less the farm and the change number. */
-export interface EncodedRows {
-  table: TableName;
-  lines: string[];
-}
-
-export async function encodeRows(table: TableName, rows: readonly Row[]): Promise<EncodedRows> {
-  return { table, lines: await mapInSlices(rows, (row) => csvLine(table, row)) };
-}
-
 /** Like `upsertRows`, for rows of which none is stored yet. */
 export async function addRows(
-  { db, farmId, changeNumber }: Target,
-  { table, lines }: EncodedRows,
+  { db, farmId, writeId }: Target,
+  table: TableName,
+  rows: readonly Row[],
 ): Promise<number> {
-  const names = [...STORED[table].map(({ name }) => name), 'farm_id', 'change_number'];
-  const ending = `,${farmId},${changeNumber}\n`;
-  const text = lines.join(ending) + ending;
+  const names = [...STORED[table].map(({ name }) => name), 'farm_id', 'write_id'];
+  const ending = `,${farmId},${writeId}\n`;
+  const text = rows.map((row) => csvLine(table, row)).join(ending) + ending;
   await db.executeQuery(copyQuery(LAYOUTS[table].name, names, text));
   return Math.round(text.length * JSON_PER_CSV);
 }
 
 /** False when there is already a farm with its id, whoever's it is. */
 export async function insertFarm(db: Database, ownerId: string, farm: Farm): Promise<boolean> {
-  const target = { db, farmId: farm.id, ownerId, changeNumber: 1 };
+  const target = { db, farmId: farm.id, ownerId, writeId: 0 };
   const { rows } = await sql`
     ${insertion(target, 'farms', jsonOf('farms', [farm]))} ON CONFLICT DO NOTHING RETURNING id
   `.execute(db);

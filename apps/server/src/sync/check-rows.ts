@@ -8,12 +8,18 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import type { Batch, RefusedRow } from '@stockbook/protocol/sync/routes';
 import { LAYOUTS } from '../farms/columns';
-import { mapInSlices } from '../farms/in-slices';
 import { describeProblems, nestsDeeperThan } from '../http/check-input';
 
-export interface CheckedRows {
+interface CheckedRows {
+  /** Only the tables that have any. */
   accepted: Map<TableName, Row[]>;
   refused: RefusedRow[];
+}
+
+export interface CheckedBatch extends Omit<Batch, 'rows'> {
+  userId: string;
+  farmId: string;
+  rows: CheckedRows['accepted'];
 }
 
 function isStorable(value: unknown): boolean {
@@ -52,7 +58,7 @@ export function rowProblem(farmId: string, table: TableName, row: unknown): stri
   return hasOpenParts(table, row) ? limitProblem(table, row) : undefined;
 }
 
-export async function checkRows(farmId: string, rowsByTable: Batch['rows']): Promise<CheckedRows> {
+export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRows {
   const count = Object.values(rowsByTable).reduce((sum, rows) => sum + rows.length, 0);
   if (count > SYNC_LIMITS.batchRows) {
     throw new ApiError('tooLarge', `A batch can have at most ${SYNC_LIMITS.batchRows} rows.`);
@@ -60,17 +66,16 @@ export async function checkRows(farmId: string, rowsByTable: Batch['rows']): Pro
   const checked: CheckedRows = { accepted: new Map(), refused: [] };
   for (const [table, rows] of Object.entries(rowsByTable)) {
     const known = isTableName(table);
-    const problems = await mapInSlices(rows, (row) =>
-      known ? rowProblem(farmId, table, row) : 'The server is too old to keep this.',
-    );
-    const good = rows.filter((row, index): row is Row => {
-      const message = problems[index];
+    const good = rows.filter((row): row is Row => {
+      const message = known
+        ? rowProblem(farmId, table, row)
+        : 'The server is too old to keep this.';
       if (message === undefined) return true;
       const { id } = Object(row) as { id?: unknown };
       checked.refused.push({ table, id: typeof id === 'string' ? id : '', message });
       return false;
     });
-    if (known) checked.accepted.set(table, good);
+    if (known && good.length > 0) checked.accepted.set(table, good);
   }
   return checked;
 }

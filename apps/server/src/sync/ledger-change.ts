@@ -4,8 +4,12 @@ import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { TableName } from '@stockbook/domain/model/tables';
 import { type Day, earlierDay } from '@stockbook/domain/values/day';
 import { type Expression, sql } from 'kysely';
+import type { FarmHooks } from '../farms/hooks';
 import { spanning } from '../farms/read-rows';
+import type { Target } from '../farms/write-rows';
 import type { Merged } from './merge-rows';
+
+export type Written = Map<TableName, Merged['changes']>;
 
 /** A treatment covers what its record covers, so it changes when the record does. */
 function firstTreatmentOf(farmId: string, recordIds: string[]): Expression<Day | null> {
@@ -15,10 +19,7 @@ function firstTreatmentOf(farmId: string, recordIds: string[]): Expression<Day |
 }
 
 /** A day before which these changes alter no stock. Undefined if they alter none at all. */
-export function firstChangedDay(
-  farmId: string,
-  changes: ReadonlyMap<TableName, Merged['changes']>,
-): Expression<Day> | undefined {
+function firstChangedDay(farmId: string, changes: Written): Expression<Day> | undefined {
   let first: Day | undefined;
   const note = (day: Day | undefined): void => {
     if (day) first = earlierDay(first ?? day, day);
@@ -34,4 +35,14 @@ export function firstChangedDay(
     for (const version of [before, after]) note((version as Attachment | undefined)?.health?.date);
   }
   return first ? sql`least(${first}::date, ${firstTreatmentOf(farmId, recordIds)})` : undefined;
+}
+
+/** Call it with the farm's row locked, so that listeners see all that came before. */
+export async function announceLedgerChange(
+  { db, farmId }: Target,
+  written: Written,
+  hooks: FarmHooks,
+): Promise<void> {
+  const from = firstChangedDay(farmId, written);
+  if (from) for (const tell of hooks.ledgerChanged) await tell(db, farmId, from);
 }

@@ -24,6 +24,11 @@ function withServerFields(sent: Row & ServerFields, stored?: Row & ServerFields)
   ]) as Row;
 }
 
+/** Whether a row that the server does not have yet needs no change. */
+export function isStoredAsSent(table: TableName, row: Row): boolean {
+  return table !== 'transactions' || withServerFields(row) === row;
+}
+
 function conflictOf(rowTable: TableName, loser: Row, winner: Row): Revision {
   return {
     ...revisionOf({ rowTable, version: loser, outcome: 'conflict' }),

@@ -10,6 +10,11 @@ import { latestCursor, requireCursors } from './cursors';
 
 const MOST_CHANGES_IN_PAGE = 10_000;
 
+/** The range is for the index. IS TRUE keeps the rest a filter, not a look-up for each write. */
+const OF_WRITES = sql`
+  write_id BETWEEN (SELECT min(write_id) FROM writes) AND (SELECT max(write_id) FROM writes)
+  AND (write_id IN (SELECT write_id FROM writes)) IS TRUE`;
+
 interface Range {
   after: number;
   until: number;
@@ -41,10 +46,14 @@ async function readTables(
     (table) => sql`
       SELECT ${sql.lit(table)} AS "table", '[' || string_agg(${rowJson(table)}, ',') || ']' AS json
       FROM ${sql.table(LAYOUTS[table].name)}
-      WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
+      WHERE farm_id = ${farmId} AND ${OF_WRITES}
       HAVING count(*) > 0`,
   );
-  const query = sql<Page['tables'][number]>`${sql.join(perTable, sql` UNION ALL `)}`;
+  const query = sql<Page['tables'][number]>`
+    WITH writes AS (
+      SELECT write_id FROM farm_changes
+      WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
+    ) ${sql.join(perTable, sql` UNION ALL `)}`;
   return (await query.execute(db)).rows;
 }
 

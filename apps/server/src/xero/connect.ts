@@ -1,5 +1,6 @@
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { XeroOrganisation } from '@stockbook/protocol/xero';
+import { NEXT_WRITE_ID } from '../farms/farm-write';
 import { readSetup } from '../farms/read-rows';
 import { claimsOf, type TokenSet } from './api/identity';
 import { listOrganisations } from './api/user';
@@ -58,7 +59,7 @@ async function offerChoice(
       status: 'choosing',
       offered: JSON.stringify(offered),
       connected_at: parts.clock(),
-      seen_change: parts.db.selectFrom('farms').select('last_change').where('id', '=', farmId),
+      seen_write: NEXT_WRITE_ID,
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -16,8 +16,8 @@ const failedLately = (now: number): RawBuilder<unknown> => sql`
   EXISTS (
     SELECT FROM xero_sends AS send
     WHERE send.farm_id = record.farm_id AND send.record_id = record.id AND send.due_at > ${now}
-      AND send.failed_change >= greatest(record.change_number, (
-        SELECT change_number FROM stock_types
+      AND send.failed_write >= greatest(record.write_id, (
+        SELECT write_id FROM stock_types
         WHERE farm_id = record.farm_id AND id = record.stock_type_id
       ))
   )`;
@@ -46,16 +46,16 @@ async function wantedRecords(
 }
 
 async function recordsWithNewFiles(
-  { db, farmId, changeNumber }: FarmWrite,
+  { db, farmId, writeId }: FarmWrite,
   link: Link,
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     SELECT parent_id AS id FROM attachments AS file
-    WHERE farm_id = ${farmId} AND change_number > ${link.seen_change}
+    WHERE farm_id = ${farmId} AND write_id > ${link.seen_write}
       AND media_id IS NOT NULL AND deleted_at IS NULL
       AND (SELECT xero_id FROM transactions WHERE farm_id = ${farmId} AND id = file.parent_id) > ''
   `.execute(db);
-  await updateLink(db, farmId, { seen_change: changeNumber - 1 });
+  await updateLink(db, farmId, { seen_write: writeId });
   return rows.map(({ id }) => id);
 }
 

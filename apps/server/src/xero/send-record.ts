@@ -32,8 +32,8 @@ function later({ parts, send }: Delivery): { tries: number; due_at: number } {
 
 function fail(delivery: Delivery, fields: Mark): Promise<void> {
   const { parts, send } = delivery;
-  return writeFarm(parts.db, send.farm_id, async ({ db, changeNumber }) => {
-    const rest = { ...later(delivery), queued: false, attempt: null, failed_change: changeNumber };
+  return writeFarm(parts.db, send.farm_id, async ({ db, writeId }) => {
+    const rest = { ...later(delivery), queued: false, attempt: null, failed_write: writeId };
     const stillWanted = await updateSend(db, send, rest);
     if (stillWanted) await mark(delivery, { ...fields, xeroStatus: 'failed' }, db);
   });

@@ -38,8 +38,8 @@ export interface XeroTables {
     settings: OptionalJson<XeroSettings>;
     connected_at: number;
     paused_until: Generated<number>;
-    /** The farm's change number when its attachments were last looked through. */
-    seen_change: Generated<number>;
+    /** The write in which the farm's attachments were last looked through. */
+    seen_write: Generated<number>;
   };
   /** Records with work left. One that is not `queued` waits for the next backup or "Send now". */
   xero_sends: {
@@ -48,8 +48,8 @@ export interface XeroTables {
     queued: Generated<boolean>;
     due_at: number;
     tries: Generated<number>;
-    /** The farm's change number when the record was last turned down. */
-    failed_change: number | null;
+    /** The write in which the record was last turned down. */
+    failed_write: number | null;
     keys_used: Generated<number>;
     attempt: OptionalJson<Attempt>;
   };
@@ -85,7 +85,7 @@ export const xeroMigration: Migration = {
         settings jsonb,
         connected_at bigint NOT NULL,
         paused_until bigint NOT NULL DEFAULT 0,
-        seen_change bigint NOT NULL DEFAULT 0
+        seen_write bigint NOT NULL DEFAULT 0
       );
       CREATE INDEX ON xero_links (xero_user_id);
       CREATE INDEX ON xero_links (tenant_id);
@@ -95,7 +95,7 @@ export const xeroMigration: Migration = {
         queued boolean NOT NULL DEFAULT true,
         due_at bigint NOT NULL,
         tries integer NOT NULL DEFAULT 0,
-        failed_change bigint,
+        failed_write bigint,
         keys_used integer NOT NULL DEFAULT 0,
         -- Not jsonb, which would reorder the keys of a body that must be sent again unchanged.
         attempt json,

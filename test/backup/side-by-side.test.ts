@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { fetchPage } from '@stockbook/device/backup/receive';
+import { deleteBackup, sendBatch } from '@stockbook/protocol/sync/routes';
+import { sql } from 'kysely';
+import { beforeAll, expect, test } from 'vitest';
+import { rowsOnDevice, rowsOnServer } from '../support/backed-up-farm';
+import { backedUpFarm, serverForFile } from './support';
+
+const server = serverForFile();
+const sender = { deviceId: randomUUID(), cursors: [] };
+
+beforeAll(async () => {
+  await sql`
+    CREATE FUNCTION hold() RETURNS trigger LANGUAGE plpgsql
+      AS $$BEGIN PERFORM pg_advisory_xact_lock_shared(1); RETURN NEW; END$$;
+    CREATE TRIGGER hold BEFORE INSERT ON transactions
+      FOR EACH ROW WHEN (NEW.notes = 'hold') EXECUTE FUNCTION hold()`.execute(server.db);
+});
+
+const WAITING = sql`
+  SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+async function racingFarm() {
+  const farm = await backedUpFarm(server);
+  const params = { farmId: farm.farmId };
+  const birth = (fields = {}) => ({
+    ...{ id: randomUUID(), updatedAt: 1, updatedBy: 'one', kind: 'birth', date: '2026-09-01' },
+    ...{ dayOrder: 1, stockTypeId: farm.ewes, quantityMilli: 1000, ...fields },
+  });
+  const send = (transactions) =>
+    farm.client.call(sendBatch, { params, body: { ...sender, rows: { transactions } } });
+
+  /** Starts each batch in turn, and lets none past its `hold` row until `meanwhile` is done. */
+  async function race(batches, meanwhile = async () => {}) {
+    const replies = [];
+    await server.db.transaction().execute(async (gate) => {
+      await sql`SELECT pg_advisory_xact_lock(1)`.execute(gate);
+      for (const batch of batches) {
+        replies.push(send(batch).catch((error) => error));
+        await expect
+          .poll(async () => (await WAITING.execute(server.db)).rows.length)
+          .toBe(replies.length);
+      }
+      await meanwhile();
+    });
+    return Promise.all(replies);
+  }
+  const stored = () => rowsOnServer(server, farm.farmId);
+  return { ...farm, params, birth, hold: () => birth({ notes: 'hold' }), send, race, stored };
+}
+
+test('a batch that is overtaken is still fetched, and each change holds only its own rows', async () => {
+  const farm = await racingFarm();
+  const [slow, quick, later] = [farm.hold(), farm.birth(), farm.birth()];
+  const [{ cursor }] = await farm.race([[slow]], async () => {
+    await farm.send([quick]);
+    expect(await farm.backUp()).toMatchObject({ received: { records: 1 } });
+  });
+  await farm.send([later]);
+
+  const { tables } = await fetchPage(farm, sender, { after: cursor.changeNumber - 1 });
+  expect(new Set(JSON.parse(tables[0].json))).toEqual(new Set([slow, later]));
+  await farm.backUp();
+  expect(await rowsOnDevice(farm.device, farm.farmId)).toEqual(await farm.stored());
+});
+
+test('the same new rows, sent at once in opposite orders, are stored once', async () => {
+  const { birth, hold, race, stored } = await racingFarm();
+  const [first, second] = [birth(), birth()];
+  const replies = await race([
+    [first, hold(), second],
+    [second, hold(), first],
+  ]);
+  expect(replies).toMatchObject([{ refused: [] }, { refused: [] }]);
+  expect(await stored()).toMatchObject({ transactions: { length: 5 }, revisions: [] });
+});
+
+test.each([
+  ['other new rows', () => []],
+  ['a stored row', (farm) => [farm.purchase]],
+])('a version sent with %s is weighed against one that is still arriving', async (_, others) => {
+  const farm = await racingFarm();
+  const latest = farm.birth({ updatedAt: 2, quantityMilli: 2000 });
+  const earlier = farm.birth({ id: latest.id, updatedBy: 'two' });
+  await farm.race([
+    [latest, farm.hold()],
+    [earlier, ...others(farm)],
+  ]);
+  const { transactions, revisions } = await farm.stored();
+  expect(transactions).toContainEqual(expect.objectContaining(latest));
+  expect(revisions).toMatchObject([{ outcome: 'conflict', version: earlier }]);
+});
+
+test('a farm that is deleted while a batch is arriving keeps none of it', async () => {
+  const { client, params, birth, hold, race, stored } = await racingFarm();
+  const replies = await race([[birth(), hold()]], () => client.call(deleteBackup, { params }));
+  expect(replies).toMatchObject([{ code: 'farmDeleted' }]);
+  expect((await stored()).transactions).toEqual([]);
+});
