@@ -1,11 +1,15 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { PATIENCE } from './test/support/patience';
 
 export default defineConfig({
   test: {
     // Screens are *.test.tsx, under Jest. Browser journeys are *.spec.ts, under Playwright.
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
+    // A file can hold 23 connections, and PostgreSQL allows 100 unless it is told otherwise.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 120_000,
-    expect: { poll: { timeout: 60_000 } },
+    expect: { poll: PATIENCE },
   },
 });

@@ -16,13 +16,13 @@ import { bundleServer } from '../apps/server/bundle';
 import { memorySecrets } from '../dev/node-device/memory-secrets';
 import { buildWebsite } from '../dev/website';
 import { freePort } from './support/free-port';
+import { PATIENCE } from './support/patience';
 import { createScratchDatabase } from './support/scratch-database';
 import { startSmtpServer } from './support/smtp-server';
 import { testFarm } from './support/test-farm';
 
 // Inside the server's folder, where the bundle finds its dependencies.
 const folder = fileURLToPath(new URL(`../apps/server/dist/${randomUUID()}`, import.meta.url));
-const PATIENTLY = { timeout: 60_000, interval: 100 };
 const websiteSources = [];
 let bundle;
 
@@ -103,7 +103,7 @@ test('it serves a farm, logs nothing private, and finishes its work before stopp
   const env = settings(await freePort(), smtp.port, database.url);
   const server = run(env);
   const session = await openSession({ secrets: memorySecrets(), serverUrl: env.PUBLIC_URL, fetch });
-  await vi.waitFor(() => session.anonymous.call(readiness, {}), PATIENTLY);
+  await vi.waitFor(() => session.anonymous.call(readiness, {}), PATIENCE);
 
   const email = 'jo@example.com';
   await session.anonymous.call(sendCode, { body: { email } });
@@ -136,7 +136,7 @@ test('it serves a farm, logs nothing private, and finishes its work before stopp
 
   whileMailing = async () => {
     server.child.kill('SIGTERM');
-    await vi.waitFor(() => expect(server.output).toContain('Shutting down'), PATIENTLY);
+    await vi.waitFor(() => expect(server.output).toContain('Shutting down'), PATIENCE);
   };
   await session.anonymous.call(sendCode, { body: { email } });
   expect(await server.exitCode).toBe(0);

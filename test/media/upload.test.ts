@@ -10,7 +10,7 @@ import { createServer } from '@stockbook/server/create-server';
 import { openDatabase } from '@stockbook/server/db/database';
 import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
 import sharp from 'sharp';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { backedUpFarm, serverForFile } from '../backup/support';
 import { picture, testPhoto } from '../support/photos';
 import { createAccount } from '../support/test-server';
@@ -168,7 +168,7 @@ test('deleting a farm removes its files, even one that was still arriving', asyn
   const body = new PassThrough();
   body.write('the first half');
   const late = post(body).then((reply) => reply.statusCode);
-  await vi.waitUntil(async () => (await filesIn('incoming')).length > 0, 20_000);
+  await expect.poll(() => filesIn('incoming')).toHaveLength(1);
 
   await client.call(deleteBackup, { params: { farmId } });
   body.end('and the rest');

@@ -4,9 +4,9 @@ import { openDatabase } from '@stockbook/server/db/database';
 import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
 import { pino } from 'pino';
 import { StandInMailer } from '../../dev/stand-ins/mailer';
-import { fastClock } from './fast-clock';
+import { sharedClock } from './shared-clock';
 
-const { port, databaseUrl, mediaFolder, xeroApp, startedAt, ...values } = JSON.parse(
+const { port, databaseUrl, mediaFolder, xeroApp, clockFile, ...values } = JSON.parse(
   process.argv[2],
 );
 
@@ -22,7 +22,7 @@ const { app } = await createServer({
   billing: 'none',
   media: diskMediaStore(mediaFolder),
   xero: xeroApp && { app: xeroApp, databaseUrl, pollSeconds: 0.2 },
-  clock: startedAt ? fastClock(startedAt) : Date.now,
+  clock: clockFile ? sharedClock(clockFile).now : Date.now,
   log: pino({ level: 'silent' }),
   appOrigins: [],
 });

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { readFarm } from '@stockbook/device/device';
 import { readTable } from '@stockbook/device/store/rows';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
@@ -7,11 +11,10 @@ import { createOrganisation } from '../../dev/xero/organisation';
 import { tooMany } from '../../dev/xero/rate-limits';
 import { startXero } from '../../dev/xero/start-xero';
 import { MINUTE_MS } from '../../dev/xero/world';
-import { fastClock } from '../support/fast-clock';
+import { PATIENCE } from '../support/patience';
+import { sharedClock } from '../support/shared-clock';
 import { startCluster } from './cluster';
 import { tradingFarm } from './rig';
-
-const until = (read) => expect.poll(read, { timeout: 120_000, interval: 100 });
 
 /** Spoils one create in each 12. After a `forgotten key`, Xero is away for longer than keys last. */
 function troubleMaker(world) {
@@ -42,7 +45,7 @@ function killMidCreate(world, cluster) {
       world.fault = usual;
       const sender = () =>
         cluster.servers.find(({ creates }) => creates.join().includes(call.idempotencyKey));
-      const killed = await vi.waitUntil(sender, 10_000);
+      const killed = await vi.waitUntil(sender, PATIENCE);
       await killed.kill();
       resolve(killed);
     };
@@ -50,10 +53,12 @@ function killMidCreate(world, cluster) {
 }
 
 test('500 records, two processes and every kind of trouble make exactly 500 invoices', async () => {
-  const startedAt = Date.now();
-  const standIn = await startXero({ now: fastClock(startedAt) });
+  const clock = sharedClock(join(tmpdir(), `stockbook-clock-${randomUUID()}`));
+  onTestFinished(() => rm(clock.file));
+  const standIn = await startXero({ now: clock.now });
   onTestFinished(standIn.close);
-  const cluster = await startCluster(standIn, startedAt);
+  const cluster = await startCluster(standIn, clock);
+  const until = (read) => expect.poll(() => cluster.skipWaiting().then(read), { timeout: 200_000 });
   const { world } = standIn;
   const organisations = ['A', 'B', 'C', 'D'].map((name) => createOrganisation(name, ['NZD']));
   Object.assign(world, { organisations, search: { lagMs: 30_000, midText: true } });
@@ -115,4 +120,4 @@ test('500 records, two processes and every kind of trouble make exactly 500 invo
   expect(trouble.caused).toEqual(new Set(trouble.kinds));
   expect(world.calls.map(({ status }) => status)).toContain(401);
   expect(cluster.servers.map(({ creates }) => creates.length > 0)).toEqual([true, true, true]);
-}, 300_000);
+}, 600_000);

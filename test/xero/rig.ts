@@ -2,13 +2,17 @@ import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { readFarm } from '@stockbook/device/device';
 import { requireRow } from '@stockbook/device/store/rows';
 import { fetchXeroOutcomes } from '@stockbook/device/xero/outcomes';
-import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { createOrganisation } from '../../dev/xero/organisation';
 import { startXero } from '../../dev/xero/start-xero';
 import { createWorld } from '../../dev/xero/world';
+import { PATIENCE } from '../support/patience';
 import { testFarm } from '../support/test-farm';
 import { createAccount, startTestServer } from '../support/test-server';
 import { xeroCalls } from '../support/test-xero';
+
+const UNFINISHED_JOBS = sql`SELECT name FROM pgboss.job WHERE state IN ('created', 'active')`;
 
 /** A backed-up farm with stock to sell, on the real device code. */
 export async function tradingFarm(account, device?) {
@@ -30,14 +34,20 @@ export async function tradingFarm(account, device?) {
 
 /** One server and one stand-in for a file's tests, on a clock that they can move forward. */
 export function useXeroRig() {
-  let aheadMs = 0;
-  const clock = () => Date.now() + aheadMs;
+  // It ticks when it is read, so that no wait runs out just because the machine is slow.
+  let nowMs = Date.now();
+  const clock = () => nowMs++;
+  const jobsEnd = () =>
+    vi.waitUntil(
+      async () => (await UNFINISHED_JOBS.execute(rig.server.db)).rows.length === 0,
+      PATIENCE,
+    );
   const rig = {
     server: undefined,
     standIn: undefined,
     world: undefined,
     books: undefined,
-    pass: (ms: number) => void (aheadMs += ms),
+    pass: (ms: number) => void (nowMs += ms),
     creates: () => rig.world.calls.filter((call) => call.idempotencyKey),
     organisation(name: string, currency = 'NZD') {
       rig.world.organisations.push(createOrganisation(name, [currency]));
@@ -50,7 +60,7 @@ export function useXeroRig() {
       await farm.xero.connect(rig.books, settings);
       return farm;
     },
-    /** Waits until nothing is due. */
+    /** Waits until nothing is due, and for the job, which may yet pause the organisation. */
     async rest(farm) {
       await expect
         .poll(async () => {
@@ -58,6 +68,7 @@ export function useXeroRig() {
           return state === 'connected' && progress.nextTryInMs === 0;
         })
         .toBe(false);
+      await jobsEnd();
     },
     /** Backs up, lets the server do what it can, and fetches the outcome. */
     async sync(farm) {
@@ -78,6 +89,9 @@ export function useXeroRig() {
   beforeEach(async () => {
     await rig.server.db.deleteFrom('xero_links').execute();
     await rig.server.db.deleteFrom('xero_users').execute();
+    // Every test has the same Xero user, whom a job left by the last one would act on.
+    await jobsEnd();
+    await sql`DELETE FROM pgboss.job`.execute(rig.server.db);
     const { redirectUris } = rig.world;
     Object.assign(rig.world, createWorld(clock), { redirectUris, fault: undefined });
     rig.books = rig.world.organisations[0];

@@ -1,6 +1,7 @@
 import { health, readiness } from '@stockbook/protocol/health';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { PATIENCE } from '../../../../test/support/patience';
 import { createAccount, startTestServer } from '../../../../test/support/test-server';
 
 test('the server carries on after its database connections are cut', async () => {
@@ -15,7 +16,7 @@ test('the server carries on after its database connections are cut', async () =>
   await expect(cutInATransaction).rejects.toThrow();
 
   expect(await server.anonymous.call(health, {})).toEqual({ status: 'ok' });
-  await vi.waitFor(() => server.anonymous.call(readiness, {}), { timeout: 10_000 });
+  await vi.waitFor(() => server.anonymous.call(readiness, {}), PATIENCE);
   const { rows } = await sql`SELECT '2026-07-01'::date AS day, 5::bigint AS n`.execute(server.db);
   expect(rows).toEqual([{ day: '2026-07-01', n: 5 }]);
 });
