@@ -1,3 +1,4 @@
+import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { bringBack, keepCurrent, readConflicts } from '@stockbook/device/attention/conflicts';
 import { readHistory } from '@stockbook/device/attention/history';
 import { recordsBehind } from '@stockbook/device/attention/shortfalls';
@@ -85,6 +86,23 @@ test('the latest edit wins whole, and one tap brings the other back', async () =
     original,
     undefined,
   ]);
+});
+
+test('bringing back a version that sells withheld stock needs the confirmation', async () => {
+  const { first, second, farmId, ewes, record, sync, conflicts } = await twoPhones();
+  const drench = { date: '2026-03-02', product: 'Drench', withholdDays: 14 };
+  await addTreatment(first, farmId, { parentType: 'stockType', parentId: ewes }, drench);
+  const sale = await record('2026-04-01', 'sale', 5);
+  await sync(first, second);
+  const confirmed = { withholdingConfirmed: true };
+  await editRecord(first, farmId, sale.id, { date: '2026-03-10' }, confirmed);
+  await editRecord(second, farmId, sale.id, { notes: 'Later' });
+  await sync(first, second);
+
+  const [conflict] = await conflicts(second);
+  await expect(bringBack(second, farmId, conflict)).rejects.toThrow('clear on 17 Mar 2026');
+  await bringBack(second, farmId, conflict, confirmed);
+  expect(await conflicts(second)).toEqual([]);
 });
 
 test('two phones that made the same change have nothing to settle', async () => {

@@ -6,7 +6,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
-import { checkStock } from '../records/save-record';
+import { checkAgainstLedger, type WithholdingAnswer } from '../records/save-record';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRow, requireRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
@@ -63,7 +63,7 @@ export function bringBack(
   device: Device,
   farmId: string,
   conflict: Conflict,
-  { unreconcile = false } = {},
+  { unreconcile, ...answer }: WithholdingAnswer & { unreconcile?: boolean } = {},
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const { table, lost } = conflict;
@@ -72,7 +72,7 @@ export function bringBack(
       refuse('', 'This record is reconciled. Unreconcile it to change it.');
     }
     const edit = { before, after: change.version(table, before, patchTo(conflict)) };
-    if (table === 'transactions') await checkStock(change, edit as RecordChange);
+    if (table === 'transactions') await checkAgainstLedger(change, edit as RecordChange, answer);
     await change.write(table, [edit]);
     await settle(change, conflict);
   });

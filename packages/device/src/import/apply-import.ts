@@ -1,12 +1,14 @@
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { nameRecord } from '@stockbook/domain/ledger/shortage-message';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import type { RowChange } from '../ledger/upkeep';
 import { shortagesAfter } from '../records/check-stock';
+import type { WithholdingAnswer } from '../records/save-record';
 import { type NamedTable, reasonToKeep } from '../setup/named-rows';
 import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
@@ -59,22 +61,32 @@ async function writeSetup(
   return created;
 }
 
+function stopForWithholding(
+  { format }: Device,
+  { withheld: [first, ...others] }: ImportPlan,
+): void {
+  if (!first) return;
+  const more = ` Withheld stock is also in ${format.counted(others.length, 'other row')}.`;
+  throw new WithholdingStop(describeRowNote(first) + (others.length > 0 ? more : ''));
+}
+
 /** Whole or not at all. A plan that the farm has changed under is made again first. */
 export async function applyImport(
   device: Device,
   plan: ImportPlan,
   fileName: string,
-  onProgress?: OnProgress,
+  options: WithholdingAnswer & { onProgress?: OnProgress } = {},
 ): Promise<PastImport> {
   const { farmId, importId: id, records, problems } = plan;
   if (problems[0]) refuse('', describeRowNote(problems[0]));
+  if (!options.withholdingConfirmed) stopForWithholding(device, plan);
   const done = await changeFarm(device, farmId, async (change) => {
     if (device.workingSet.revision(farmId) !== plan.revision) return undefined;
     const created = await writeSetup(change, plan);
     await writeRecords(
       change,
       records.map((after) => ({ after })),
-      onProgress,
+      options.onProgress,
     );
     const made = { id, fileName, at: device.now(), recordCount: records.length, created };
     const listed = [made, ...((await pastImports(farmId).read(change.sql)) ?? [])];
@@ -83,7 +95,7 @@ export async function applyImport(
     return made;
   });
   return (
-    done ?? applyImport(device, await planImport(device, farmId, plan.rows), fileName, onProgress)
+    done ?? applyImport(device, await planImport(device, farmId, plan.rows), fileName, options)
   );
 }
 

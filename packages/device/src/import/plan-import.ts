@@ -4,6 +4,7 @@ import {
   type HeldStock,
   recordsOf,
 } from '@stockbook/domain/import/check-stock';
+import { findWithheldRows } from '@stockbook/domain/import/check-withholding';
 import { runsNewestFirst } from '@stockbook/domain/import/import-order';
 import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
@@ -37,6 +38,8 @@ export interface ImportPlan {
   /** What there will be of each stock type that the new records touch. */
   onHand: { stockType: StockType; quantityMilli: number }[];
   problems: RowNote[];
+  /** Sales and home kills of withheld stock, which the user must confirm. */
+  withheld: RowNote[];
 }
 
 async function readHeldStock(
@@ -135,5 +138,6 @@ export async function planImport(
       .map((stockType) => ({ stockType, quantityMilli: stock.balances.ofStockType(stockType.id) })),
     // A row that could not be used would make later ones seem to oversell.
     problems: (problems.length > 0 ? problems : stock.problems).sort((a, b) => a.row - b.row),
+    withheld: await findWithheldRows(added, held, { setup, format: device.format }),
   };
 }

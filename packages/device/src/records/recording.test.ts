@@ -7,7 +7,7 @@ import { balancesForForm } from './balances-before';
 import { keepDraft, readDraft } from './draft';
 import { moveWholePaddock } from './move-all';
 import { recentRecords } from './recent-records';
-import { editRecord, reconcileRecord } from './save-record';
+import { deleteRecord, editRecord, reconcileRecord, undoDeleteRecord } from './save-record';
 
 async function heldOn({ device, farmId }, date, edited?) {
   const setup = device.workingSet.setup(farmId);
@@ -65,6 +65,18 @@ describe('the withholding stop', () => {
       WithholdingStop,
     );
     await reconcileRecord(device, farmId, sale.id, { priceMode: 'total', totalCents: 30_000 });
+  });
+
+  test('asks when a deleted sale is brought back, and not when it is deleted', async () => {
+    const farm = await treatedFarm();
+    const { device, farmId, record, soldFirst } = farm;
+    const sale = await record('2025-03-05', 'sale', 2, {}, { withholdingConfirmed: true });
+    for (const { id } of [sale, soldFirst]) await deleteRecord(device, farmId, id);
+    await undoDeleteRecord(device, farmId, soldFirst.id);
+    await expect(undoDeleteRecord(device, farmId, sale.id)).rejects.toThrow(WithholdingStop);
+    expect(await heldOn(farm, '2025-03-05')).toEqual(['15 Ewes North', '5 Ewes South']);
+    await undoDeleteRecord(device, farmId, sale.id, { withholdingConfirmed: true });
+    expect(await heldOn(farm, '2025-03-05')).toEqual(['13 Ewes North', '5 Ewes South']);
   });
 });
 

@@ -4,7 +4,11 @@ import { shortageProblem } from '@stockbook/domain/ledger/shortage-message';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
-import { needsWithholdingCheck, WithholdingStop } from '@stockbook/domain/records/withholding-stop';
+import {
+  describeWithheldPlace,
+  needsWithholdingCheck,
+  WithholdingStop,
+} from '@stockbook/domain/records/withholding-stop';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
@@ -14,16 +18,19 @@ import { shortagesAfter } from './check-stock';
 import { type CountOrder, dayOrderFor } from './day-order';
 import { lastEnteredId } from './recent-records';
 
-export interface SaveOptions {
+export interface WithholdingAnswer {
+  /** The user has read the `WithholdingStop` and confirmed that what it names stands. */
+  withholdingConfirmed?: boolean;
+}
+
+export interface SaveOptions extends WithholdingAnswer {
   /** The user's answer, when the same stock was counted on the same day. */
   countOrder?: CountOrder;
-  /** The user has read the `WithholdingStop` and confirmed that the record stands. */
-  withholdingConfirmed?: boolean;
   /** The version that an edit's form was filled from. */
   opened?: StockRecord;
 }
 
-export async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
+async function checkStock(change: FarmChange, edit: RecordChange): Promise<void> {
   const shortages = await shortagesAfter(change, [edit]);
   if (shortages.length === 0) return;
   const setup = await change.setup();
@@ -39,7 +46,18 @@ async function checkWithholding(
   const balances = await readBalancesBefore(change, after, before);
   const held = balances.find(({ id }) => id === placeKey(after));
   const withheld = held && withheldOn(held.withheldParts, after.date);
-  if (withheld) throw new WithholdingStop(after, withheld, setup, change.device.format);
+  if (!withheld) return;
+  throw new WithholdingStop(describeWithheldPlace(after, withheld, setup, change.device.format));
+}
+
+/** What a version of a record must pass, whether it was typed, undeleted or brought back. */
+export async function checkAgainstLedger(
+  change: FarmChange,
+  edit: RecordChange,
+  { withholdingConfirmed }: WithholdingAnswer = {},
+): Promise<void> {
+  await checkStock(change, edit);
+  if (!withholdingConfirmed) await checkWithholding(change, edit);
 }
 
 /** Writes a new record or a new version of one, within a larger change, after every check. */
@@ -54,8 +72,7 @@ export async function writeRecord(
   // Another device's clock may be ahead of this one's, and its records can still be corrected.
   const latestDay = after.date === before?.date ? after.date : change.device.today();
   refuseAny([...entryProblems(after, await change.setup(), latestDay), ...shapeProblems(after)]);
-  await checkStock(change, { before, after });
-  if (!withholdingConfirmed) await checkWithholding(change, { before, after });
+  await checkAgainstLedger(change, { before, after }, { withholdingConfirmed });
   await change.write('transactions', [{ before, after, opened }]);
   return after;
 }
@@ -123,11 +140,12 @@ function setDeleted(
   farmId: string,
   id: string,
   patch: Patch<'transactions'>,
+  answer?: WithholdingAnswer,
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireUnlocked(change, id);
     const edit = { before, after: change.version('transactions', before, patch) };
-    await checkStock(change, edit);
+    await checkAgainstLedger(change, edit, answer);
     await change.write('transactions', [edit]);
   });
 }
@@ -136,6 +154,11 @@ export function deleteRecord(device: Device, farmId: string, id: string): Promis
   return setDeleted(device, farmId, id, { deletedAt: device.now() });
 }
 
-export function undoDeleteRecord(device: Device, farmId: string, id: string): Promise<void> {
-  return setDeleted(device, farmId, id, { deletedAt: undefined });
+export function undoDeleteRecord(
+  device: Device,
+  farmId: string,
+  id: string,
+  answer?: WithholdingAnswer,
+): Promise<void> {
+  return setDeleted(device, farmId, id, { deletedAt: undefined }, answer);
 }

@@ -1,4 +1,4 @@
-import { compareEntries, placeKey } from '../ledger/entry';
+import { compareEntries, type Place, placeKey } from '../ledger/entry';
 import type { WithheldStock } from '../ledger/withheld-stock';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
@@ -8,26 +8,40 @@ import { Refusal } from '../values/refusal';
 
 /** A refusal that the user can overrule, by confirming that the animals going are clear. */
 export class WithholdingStop extends Refusal {
-  constructor(record: StockRecord, withheld: WithheldStock, setup: Setup, format: Format) {
-    const where = record.locationId ? ` at ${setup.locationName(record.locationId)}` : '';
-    const products = withheld.products.map(
-      ({ product, clearOn }) => `${product}: clear on ${format.day(clearOn)}.`,
-    );
-    const stock = `${setup.stockTypeName(record.stockTypeId)}${where}`;
-    super([{ field: '', message: `${stock} are under withholding. ${products.join(' ')}` }]);
+  constructor(message: string) {
+    super([{ field: '', message }]);
   }
 }
 
-/** A sale or home kill, when it is new or an edit sends other animals, or more of them. */
+export function describeWithholdings({ products }: WithheldStock, format: Format): string {
+  return products
+    .map(({ product, clearOn }) => `${product}: clear on ${format.day(clearOn)}.`)
+    .join(' ');
+}
+
+export function describeWithheldPlace(
+  place: Place,
+  withheld: WithheldStock,
+  setup: Setup,
+  format: Format,
+): string {
+  const where = place.locationId ? ` at ${setup.locationName(place.locationId)}` : '';
+  const stock = `${setup.stockTypeName(place.stockTypeId)}${where}`;
+  return `${stock} are under withholding. ${describeWithholdings(withheld, format)}`;
+}
+
+/** A sale or home kill, when it is new or brought back, or an edit sends other animals or more. */
 export function needsWithholdingCheck(
   before: StockRecord | undefined,
   after: StockRecord,
   setup: Setup,
 ): boolean {
   if (after.kind !== 'sale' && after.kind !== 'used') return false;
-  if (!isLivestock(setup.stockType(after.stockTypeId))) return false;
+  if (after.deletedAt !== undefined || !isLivestock(setup.stockType(after.stockTypeId)))
+    return false;
   return (
     before?.kind !== after.kind ||
+    before.deletedAt !== undefined ||
     placeKey(before) !== placeKey(after) ||
     compareEntries(before, after) !== 0 ||
     after.quantityMilli > before.quantityMilli

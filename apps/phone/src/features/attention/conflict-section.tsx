@@ -10,6 +10,7 @@ import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { writeAskingIfWithheld } from '../records/withholding-question';
 import { rowWords } from './row-words';
 
 const UNLOCK = {
@@ -36,8 +37,10 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
     const unreconcile = 'reconciledAt' in current;
     const inXero = 'xeroId' in current ? ' The copy in Xero will not change.' : '';
     if (unreconcile && !(await confirm({ ...UNLOCK, message: UNLOCK.message + inXero }))) return;
-    await bringBack(device, farmId, conflict, { unreconcile });
-    toast('Brought back');
+    const done = await writeAskingIfWithheld('Bring back anyway', (answer) =>
+      bringBack(device, farmId, conflict, { ...answer, unreconcile }),
+    );
+    if (done) toast('Brought back');
   };
 
   return (

@@ -12,6 +12,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
+import { writeAskingIfWithheld } from '../records/withholding-question';
 import { type ChosenFile, rememberAnswers } from './chosen-file';
 import { ColumnList } from './column-list';
 import { PlanSummary } from './plan-summary';
@@ -34,8 +35,11 @@ export function ImportReview({
   const importing = useMutation({
     async mutationFn(plan: ImportPlan) {
       await rememberAnswers(device, plan.farmId, file, answers);
-      const { recordCount } = await applyImport(device, plan, file.name, setProgress);
-      toast(`Imported ${device.format.counted(recordCount, 'record')}`);
+      return writeAskingIfWithheld('Import anyway', async (confirmed) => {
+        const options = { ...confirmed, onProgress: setProgress };
+        const { recordCount } = await applyImport(device, plan, file.name, options);
+        toast(`Imported ${device.format.counted(recordCount, 'record')}`);
+      });
     },
     gcTime: 0,
   });
@@ -48,7 +52,10 @@ export function ImportReview({
       return <Button variant="secondary" label="Choose another file" onPress={onClose} />;
     }
     const label = `Import ${device.format.counted(plan.records.length, 'record')}`;
-    return <Button label={label} onPress={() => importing.mutate(plan, { onSuccess: goHome })} />;
+    const onSuccess = (imported: boolean): void => {
+      if (imported) goHome();
+    };
+    return <Button label={label} onPress={() => importing.mutate(plan, { onSuccess })} />;
   };
 
   const failure = importing.error ?? error;
@@ -81,7 +88,12 @@ export function ImportReview({
             </Section>
           )}
           <RowNotes title="Problems" notes={problemsIn(preview)} />
-          {preview.plan?.problems.length === 0 && <PlanSummary plan={preview.plan} />}
+          {preview.plan?.problems.length === 0 && (
+            <>
+              <RowNotes title="Under withholding" notes={preview.plan.withheld} />
+              <PlanSummary plan={preview.plan} />
+            </>
+          )}
           <RowNotes title="Left out" notes={preview.read?.leftOut ?? []} />
           <ColumnList columns={preview.columns} onAnswer={answer} />
         </>

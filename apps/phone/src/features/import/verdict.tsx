@@ -47,6 +47,11 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
       <Banner title="Nothing to add" message={remarks.join(' ') || 'No row holds a record.'} />
     );
   }
+  if (plan.withheld.length > 0) {
+    const title = `Withheld stock in ${format.counted(plan.withheld.length, 'row')}`;
+    const message = ['Check the list below before you import.', ...remarks].join(' ');
+    return <Banner status="attention" title={title} message={message} />;
+  }
   const message = [...remarks, 'You can undo it afterwards.'].join(' ');
   return <Banner status="good" title="Ready to import" message={message} />;
 }

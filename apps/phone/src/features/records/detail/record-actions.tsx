@@ -11,6 +11,7 @@ import { Banner } from '@/ui/banner';
 import { Button, ButtonRow } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { offerUndo } from '@/ui/undo-bar';
+import { writeAskingIfWithheld } from '../withholding-question';
 import { useLock } from './lock';
 
 export function RecordActions({ record }: { record: StockRecord }): ReactElement {
@@ -21,7 +22,10 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
   const [failure, setFailure] = useState<{ title: string; message: string }>();
   const explain = (title: string) => (error: unknown) =>
     setFailure({ title, message: errorMessage(error) });
-  const restore = (): Promise<void> => undoDeleteRecord(device, farmId, record.id);
+  const restore = (): Promise<boolean> =>
+    writeAskingIfWithheld('Bring back anyway', (answer) =>
+      undoDeleteRecord(device, farmId, record.id, answer),
+    );
 
   const edit = async (): Promise<void> => {
     setFailure(undefined);

@@ -2,8 +2,7 @@ import { type Device, farmSetup, readFarm } from '@stockbook/device/device';
 import { type CountOrder, findSameDayCount } from '@stockbook/device/records/day-order';
 import type { RecordInput } from '@stockbook/domain/model/record';
 import { recordTitle } from '@stockbook/domain/records/describe';
-import type { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
-import { ask, confirm } from '@/ui/confirm';
+import { ask } from '@/ui/confirm';
 
 export const COUNT_ORDERS = [
   { label: 'Before the count', value: 'before' },
@@ -30,14 +29,4 @@ export async function askCountOrder(
     choices: COUNT_ORDERS,
   });
   return countOrder && { countOrder };
-}
-
-export function confirmWithheld(stop: WithholdingStop, { kind }: RecordInput): Promise<boolean> {
-  return confirm({
-    title: 'Still under withholding',
-    message: stop.message,
-    action: kind === 'sale' ? 'Sell anyway' : 'Record anyway',
-    cancel: 'Go back',
-    destructive: true,
-  });
 }

@@ -1,12 +1,12 @@
 import type { SaveOptions } from '@stockbook/device/records/save-record';
 import { keepsItsPlace } from '@stockbook/domain/ledger/entry';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
-import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuseAny } from '@stockbook/domain/values/refusal';
 import { useState } from 'react';
 import { useDevice } from '@/services/device';
 import { useSubmit } from '@/ui/form';
-import { askCountOrder, confirmWithheld } from './questions';
+import { writeAskingIfWithheld } from '../withholding-question';
+import { askCountOrder } from './questions';
 import { readValues } from './read-values';
 import { formFieldFor, type RecordValues } from './record-values';
 import type { RecordForm } from './use-record-form';
@@ -30,12 +30,10 @@ export function useSave(form: RecordForm, { write, onSaved }: Saving): () => Pro
       : await askCountOrder(device, form.setup.farm.id, [input]);
     if (!order) return;
 
-    const options = { ...order, opened };
-    const saved = await write(input, options).catch(async (error: unknown) => {
-      if (!(error instanceof WithholdingStop)) throw error;
-      const withholdingConfirmed = await confirmWithheld(error, input);
-      return withholdingConfirmed && write(input, { ...options, withholdingConfirmed });
-    });
+    const saved = await writeAskingIfWithheld(
+      input.kind === 'sale' ? 'Sell anyway' : 'Record anyway',
+      (answer) => write(input, { ...order, ...answer, opened }),
+    );
     if (saved) onSaved(values);
   };
   return useSubmit(form.fields, save, (field) => formFieldFor(field, form.values.priceMode));
