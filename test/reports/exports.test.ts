@@ -9,6 +9,7 @@ import { viewReport } from '@stockbook/protocol/view';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { farmFigures } from '../../dev/replay/figures';
 import { importFile } from '../../dev/replay/import-file';
+import { writeRecords } from '../backup/support';
 import { syncAll } from '../support/backed-up-farm';
 import { csvRows, csvTable, pdfPages } from '../support/exported-files';
 import {
@@ -137,6 +138,25 @@ describe('the sample year', () => {
       await farmFigures(year.device, year.farmId, FARM_YEAR),
     );
   });
+});
+
+test('a farm that two phones oversold comes back from its export with the same shortfall', async () => {
+  const farm = await testFarm();
+  const sale = { kind: 'sale', date: '2025-09-01', locationId: farm.north, quantityMilli: 15_000 };
+  await farm.record('2025-08-01', 'purchase', 20);
+  await writeRecords(farm, 2, sale);
+  await farm.record(sale.date, 'birth', 4);
+  await backUp(farm);
+  const { device, farmId } = await emptyFarm();
+  const importExport = async (range) =>
+    importFile(device, farmId, await download(farm, 'records', 'csv', range));
+
+  await expect(importExport({ from: sale.date })).rejects.toThrow('Row 2: Only 4 on hand');
+  await importExport({ to: '2025-08-31' });
+  await importExport({});
+  const figures = await farmFigures(device, farmId, FARM_YEAR);
+  expect(figures.onHand).toMatchObject([{ location: 'North', quantity: -6 }]);
+  expect(figures).toEqual(await farmFigures(farm.device, farm.farmId, FARM_YEAR));
 });
 
 test('acceptance 8: without a subscription the server makes no file, and viewing is free', async () => {

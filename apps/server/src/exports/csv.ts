@@ -1,6 +1,7 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { Column, ReportView, Row } from '@stockbook/domain/reports/view/report-view';
+import type { Day } from '@stockbook/domain/values/day';
 import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
 import { CSV_START, csvLines } from '@stockbook/files/write-csv';
@@ -40,8 +41,9 @@ export function* reportCsv(report: ReportView): Generator<string> {
 export async function* recordsCsv(
   setup: Setup,
   batches: AsyncIterable<StockRecord[]>,
+  from: Day | undefined,
 ): AsyncGenerator<string> {
-  const columns = recordsSheetColumns(setup);
+  const columns = recordsSheetColumns(setup, { fromFirstRecord: !from });
   yield CSV_START + csvLines([columns.map(({ header }) => header)]);
   for await (const records of batches) {
     yield csvLines(records.map((record) => columns.map(({ value }) => value(record))));

@@ -40,7 +40,7 @@ function writeRecords(
     const batches = walkRecords(snapshot, setup, { from, to }, { order: 'asc' });
     const chunks: AsyncIterable<string | Uint8Array> =
       format === 'csv'
-        ? recordsCsv(setup, batches)
+        ? recordsCsv(setup, batches, from)
         : recordsPdf(setup, batches, { from, to }, createFormat(locale));
     await pipeline(chunks, file);
   });

@@ -111,7 +111,8 @@ export async function planImport(
     usedIds.add(localId);
     refuseAny(schemaProblems(recordSchema, record));
     refuseAny([...entryProblems(record, names.lookUps, today), ...shapeProblems(record)]);
-    candidates.push({ row: imported.row, exportedId: imported.id, record });
+    const { row, id: exportedId, leftShortfall } = imported;
+    candidates.push({ row, exportedId, record, leftShortfall });
   };
   const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
     ? [...rows].reverse()

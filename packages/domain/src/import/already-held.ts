@@ -34,6 +34,7 @@ export interface Candidate {
   row: number;
   exportedId: string | undefined;
   record: StockRecord;
+  leftShortfall: boolean | undefined;
   /** The id of a count that the farm has, and that the file puts later on the same day. */
   beforeCount?: string;
 }

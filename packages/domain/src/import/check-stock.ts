@@ -46,7 +46,11 @@ export async function checkImportedStock(
   if (problems.length > 0 || held.entries.length === 0) return { balances, problems };
 
   const changes = records.map((after) => ({ after }));
+  const declaredShort = new Set(
+    added.flatMap(({ record, leftShortfall }) => (leftShortfall ? placeKey(record) : [])),
+  );
   for (const { place, at, shortMilli } of findShortages(held.opening, recordsOf(held), changes)) {
+    if (declaredShort.has(place)) continue;
     const earlier = records.filter(
       (record) =>
         record.kind !== 'weighing' && placeKey(record) === place && compareEntries(record, at) <= 0,

@@ -23,23 +23,24 @@ type OnOversell = (record: StockRecord, onHandMilli: number) => void;
  * before it, whether by purchase, birth or a move from elsewhere.
  */
 function applyDay(
-  records: readonly StockRecord[],
+  candidates: readonly Candidate[],
   balances: Balances,
   onOversell: OnOversell,
 ): StockRecord[] {
-  const started = new Set<StockRecord>();
+  const started = new Set<Candidate>();
   const ordered: StockRecord[] = [];
   const arrivalsAt = groupBy(
-    records.filter(({ kind }) => ['in', 'move'].includes(KINDS[kind].effect)),
-    (record) => placeKey(destinationOf(record)),
+    candidates.filter(({ record }) => ['in', 'move'].includes(KINDS[record.kind].effect)),
+    ({ record }) => placeKey(destinationOf(record)),
   );
 
-  const apply = (record: StockRecord): void => {
-    if (started.has(record)) return;
-    started.add(record);
+  const apply = (candidate: Candidate): void => {
+    if (started.has(candidate)) return;
+    started.add(candidate);
+    const { record, leftShortfall } = candidate;
     const place = placeKey(record);
     const oversells = (): boolean =>
-      takesStock(record.kind) && balances.at(place) < record.quantityMilli;
+      !leftShortfall && takesStock(record.kind) && balances.at(place) < record.quantityMilli;
     if (oversells()) arrivalsAt.get(place)?.splice(0).forEach(apply);
     if (oversells()) {
       onOversell(record, Math.max(0, balances.at(place)));
@@ -49,7 +50,7 @@ function applyDay(
     balances.apply(record);
     ordered.push(record);
   };
-  records.forEach(apply);
+  candidates.forEach(apply);
   return ordered;
 }
 
@@ -68,8 +69,7 @@ export async function placeInOrder(
     let lastOrder: number | undefined;
     const byCount = groupBy(addedOn.get(date) ?? [], ({ beforeCount }) => beforeCount);
     const placeBefore = (count?: Entry): void => {
-      const records = (byCount.get(count?.id) ?? []).map(({ record }) => record);
-      for (const record of applyDay(records, balances, onOversell)) {
+      for (const record of applyDay(byCount.get(count?.id) ?? [], balances, onOversell)) {
         lastOrder = count ? orderBefore(count.dayOrder, lastOrder) : orderAfter(lastOrder, nowMs);
         record.dayOrder = lastOrder;
       }

@@ -17,6 +17,8 @@ export interface ImportedRow {
   toLocation?: string;
   contact?: string;
   reconciled?: boolean;
+  /** The farm that it was exported from kept it, though it took more than there was. */
+  leftShortfall?: boolean;
   custom?: [label: string, value: string][];
   fields: Omit<RecordInput, Linked | 'customValues' | 'reconciledAt' | 'importId'>;
 }

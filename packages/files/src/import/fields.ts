@@ -49,6 +49,7 @@ export const FIELDS = {
   cause: ['Cause', 'cause|cause of death'],
   notes: ['Notes', 'notes|note|comments|comment|remarks|memo|details|description'],
   reconciled: ['Reconciled', 'reconciled'],
+  shortfall: ['Left a shortfall', 'left a shortfall'],
   id: ['Id', 'id|record id'],
   eid: [
     'Electronic tag',

@@ -16,6 +16,8 @@ import { readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
 import { unitsIn } from './units';
 
+const YES = /^(yes|y|true|1|x|✓)$/i;
+
 const MOST_WORDS_ASKED = 10;
 
 export type KindMeanings = Map<string, RecordKind | typeof LEAVE_OUT | undefined>;
@@ -124,7 +126,8 @@ export function readRecord(
     toStockType: reader.name(row, 'toStockType'),
     ...readPlaces(reader, row, kind),
     contact: reader.name(row, 'contact'),
-    reconciled: isTrade(kind) && /^(yes|y|true|1|x|✓)$/i.test(reader.text(row, 'reconciled') ?? ''),
+    reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
+    leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
     custom: readCustomValues(reader, row),
     fields: {
       kind,

@@ -1,10 +1,11 @@
 import { looseKey } from '@stockbook/domain/import/name-keys';
+import { Balances } from '@stockbook/domain/ledger/balance-check';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { nameKey, type Setup } from '@stockbook/domain/model/setup';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
-import { KINDS } from '@stockbook/domain/records/kinds';
+import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
 import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
@@ -64,8 +65,20 @@ function namesApart(
   return (id) => id && names.at(id);
 }
 
-/** The records sheet's columns. Rows must be written in the order that the records apply. */
-export function recordsSheetColumns(setup: Setup): SheetColumn[] {
+/** Phones that were apart can take more than there was. Import refuses such a row unless it says so. */
+function shortfallMarks(): SheetColumn['value'] {
+  const balances = new Balances();
+  return (record) => {
+    const [from = ''] = balances.apply(record);
+    return takesStock(record.kind) && balances.at(from) < 0 ? 'yes' : undefined;
+  };
+}
+
+/**
+ * The records sheet's columns. Rows must be written in the order that the records apply. Balances
+ * are known only in a sheet that starts at the farm's first record.
+ */
+export function recordsSheetColumns(setup: Setup, { fromFirstRecord = true } = {}): SheetColumn[] {
   const { weightUnit } = setup.farm;
   const stockTypeName = namesApart((id) => setup.stockTypeName(id));
   const locationName = namesApart((id) => setup.locationName(id), [IMPLICIT_PLACE]);
@@ -96,6 +109,7 @@ export function recordsSheetColumns(setup: Setup): SheetColumn[] {
     ['Cause', (record) => record.cause],
     ['Notes', (record) => record.notes],
     ['Reconciled', ({ kind, reconciledAt }) => KINDS[kind].priced && (reconciledAt ? 'yes' : 'no')],
+    ['Left a shortfall', fromFirstRecord ? shortfallMarks() : () => undefined],
     ...customColumns(setup),
     ['Id', (record) => record.id],
   ];
