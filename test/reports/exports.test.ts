@@ -4,7 +4,7 @@ import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { AGE_BANDS } from '@stockbook/domain/ledger/age';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
 import { addDays } from '@stockbook/domain/values/day';
-import { exportFile } from '@stockbook/protocol/exports';
+import { downloadExport, exportFile } from '@stockbook/protocol/exports';
 import { viewReport } from '@stockbook/protocol/view';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { farmFigures } from '../../dev/replay/figures';
@@ -18,6 +18,7 @@ import {
   farmYearExpected as expected,
   farmYearFarm,
 } from '../support/farm-year';
+import { cutShort } from '../support/in-process-fetch';
 import { testFarm } from '../support/test-farm';
 import { createAccount, setSubscription, startTestServer } from '../support/test-server';
 
@@ -241,6 +242,25 @@ describe('a long PDF', () => {
     expect(csvRows(await download(farm, 'records', 'csv', {}))).toHaveLength(73);
   });
 });
+
+test.each(['records', 'stock'])(
+  'a %s file that ends early never passes as whole',
+  async (report) => {
+    const { query } = address(year, report);
+    expect(await downloadExport(account.client, 'csv', query)).toEqual(
+      await download(year, report, 'csv'),
+    );
+    expect(Buffer.from(await downloadExport(account.client, 'pdf', query)).toString()).toMatch(
+      /%%EOF\n$/,
+    );
+    for (const share of [0, 0.5, 0.999]) {
+      const client = account.clientWith(async (url, init) =>
+        cutShort(await fetch(url, init), share),
+      );
+      await expect(downloadExport(client, 'csv', query)).rejects.toThrow('did not arrive whole');
+    }
+  },
+);
 
 test('a report of nothing says so', async () => {
   const before = { from: '1970-01-01', to: '1999-12-31' };

@@ -1,11 +1,16 @@
 import { day, id } from '@stockbook/domain/model/fields';
 import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { type } from 'arktype';
+import { ApiError } from './api-error';
+import type { Client } from './client';
 import { route } from './route';
 
 export const EXPORT_TYPES = { pdf: 'application/pdf', csv: 'text/csv' } as const;
 
 export type ExportFormat = keyof typeof EXPORT_TYPES;
+
+/** No CSV or PDF holds this, so a reply that ends with it is whole. */
+export const END_MARK = '\0End of export\0';
 
 function isLocale(tag: string): boolean {
   try {
@@ -25,6 +30,8 @@ const exportQuery = type({
   'locale?': type('string <= 60').narrow(
     (tag, context) => isLocale(tag) || context.reject({ message: 'Give a locale such as en-NZ.' }),
   ),
+  /** Asks for `END_MARK` after the file. */
+  'marked?': "'true'",
 });
 
 export type ExportQuery = typeof exportQuery.infer;
@@ -40,6 +47,22 @@ export const exportFile = route({
   reply: 'bytes',
   timeoutMs: 15 * 60_000,
 });
+
+/** A file is streamed with no length, and Android or a proxy can end a failed stream as if whole. */
+export async function downloadExport(
+  client: Client,
+  format: ExportFormat,
+  query: ExportQuery,
+): Promise<Uint8Array> {
+  const reply = await client.call(exportFile, {
+    params: { format },
+    query: { ...query, marked: 'true' },
+  });
+  if (String.fromCharCode(...reply.subarray(-END_MARK.length)) !== END_MARK) {
+    throw new ApiError('unavailable', 'The file did not arrive whole. Try again.');
+  }
+  return reply.slice(0, -END_MARK.length);
+}
 
 /** "Kōwhai Downs - Weight gain - 2025-07-01 to 2026-06-30.pdf", which every file system takes. */
 export function exportFileName(

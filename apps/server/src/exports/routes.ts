@@ -4,6 +4,7 @@ import { requireForwards } from '@stockbook/domain/reports/ranges';
 import { createFormat } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
 import {
+  END_MARK,
   EXPORT_TYPES,
   exportFile,
   exportFileName,
@@ -29,20 +30,30 @@ const RECORD_EXPORTS_AT_ONCE = 3;
 /** A download that takes nothing for this long gives its turn up. */
 const STALLED_MS = 60_000;
 
+type Chunk = string | Uint8Array;
+
+async function* withEnd(
+  chunks: AsyncIterable<Chunk> | Iterable<Chunk>,
+  marked: ExportQuery['marked'],
+): AsyncGenerator<Chunk> {
+  yield* chunks;
+  if (marked) yield END_MARK;
+}
+
 function writeRecords(
   db: Database,
   format: ExportFormat,
-  { farmId, from, to, locale = USUAL_LOCALE }: ExportQuery,
+  { farmId, from, to, locale = USUAL_LOCALE, marked }: ExportQuery,
   file: PassThrough,
 ): Promise<void> {
   return inSnapshot(db, async (snapshot) => {
     const setup = await readSetup(snapshot, farmId);
     const batches = walkRecords(snapshot, setup, { from, to }, { order: 'asc' });
-    const chunks: AsyncIterable<string | Uint8Array> =
+    const chunks =
       format === 'csv'
         ? recordsCsv(setup, batches, from)
         : recordsPdf(setup, batches, { from, to }, createFormat(locale));
-    await pipeline(chunks, file);
+    await pipeline(withEnd(chunks, marked), file);
   });
 }
 
@@ -77,9 +88,7 @@ export function serveExports({ serve, db }: FeatureParts): void {
 
     if (!from || !to) refuse(from ? 'to' : 'from', 'A report needs its first and last days.');
     const view = await readReport(db, farmId, report, { from, to });
-    return Readable.from(
-      format === 'csv' ? reportCsv(view) : reportPdf(view, createFormat(locale)),
-      { objectMode: false },
-    );
+    const chunks = format === 'csv' ? reportCsv(view) : reportPdf(view, createFormat(locale));
+    return Readable.from(withEnd(chunks, query.marked), { objectMode: false });
   });
 }

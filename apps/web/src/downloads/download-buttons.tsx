@@ -2,8 +2,8 @@ import { mdiLoading, mdiLockOutline, mdiTrayArrowDown } from '@mdi/js';
 import { hasCode } from '@stockbook/protocol/api-error';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
 import {
+  downloadExport,
   EXPORT_TYPES,
-  exportFile,
   exportFileName,
   type ExportFormat,
   type ExportQuery,
@@ -37,7 +37,7 @@ export function DownloadButtons({ title = 'Download', ...wanted }: WantedFile): 
   const { mutate, error, isPending, variables } = useMutation({
     mutationFn: async (format: ExportFormat) => {
       const query = { ...wanted, farmId: farm.id, locale: reading.locale };
-      const bytes = await api.call(exportFile, { params: { format }, query });
+      const bytes = await downloadExport(api, format, query);
       save(
         new Blob([bytes as BlobPart], { type: EXPORT_TYPES[format] }),
         exportFileName(farm.name, wanted, format),

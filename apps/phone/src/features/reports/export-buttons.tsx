@@ -1,6 +1,6 @@
 import {
+  downloadExport,
   EXPORT_TYPES,
-  exportFile,
   exportFileName,
   type ExportFormat,
   type ExportQuery,
@@ -38,10 +38,7 @@ export function ExportButtons({ of, variant }: ExportButtonsProps): ReactElement
     if (!online) refuse('', OFFLINE);
     // The server makes the file, so it must first have everything that the screen shows.
     await backups.backUpAndWait(farmId);
-    const bytes = await api.call(exportFile, {
-      params: { format },
-      query: { ...of, farmId, locale },
-    });
+    const bytes = await downloadExport(api, format, { ...of, farmId, locale });
     const name = exportFileName(setup.farm.name, of, format);
     await shareFile({ name, bytes, mimeType: EXPORT_TYPES[format] });
   }
