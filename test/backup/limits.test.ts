@@ -19,9 +19,16 @@ const record = (fields = {}) => ({ ...farm.purchase, id: randomUUID(), ...fields
 const nested = (levels) => (levels === 0 ? 1 : [nested(levels - 1)]);
 
 test.each([
-  ['long text', { notes: 'x'.repeat(4001) }, 'Keep this to 4000 characters.'],
-  ['a day that never was', { date: '2026-02-30' }, 'Enter a real date, from 1970 on.'],
-  ['a null', { reference: null }, /reference|character/],
+  ['long text', { notes: 'x'.repeat(4001) }, 'Notes: Keep this to 4000 characters.'],
+  ['a day that never was', { date: '2026-02-30' }, 'Date: Enter a real date, from 1970 on.'],
+  ['a null', { reference: null }, /^Reference: /],
+  ['a place that is no id', { toLocationId: 'North' }, 'To location: Choose one from the list.'],
+  ['an unknown basis', { weightBasis: 'wet' }, 'Weight basis: This must be "carcass" or "live"'],
+  [
+    'a fee with no label',
+    { fees: [{ label: ' ', basis: 'amount', valueE4: 1 }] },
+    'Fees 1 label: Say what the fee is for.',
+  ],
   ['a NUL in an unknown field', { tag: { 'a\0': 1 } }, 'a character that cannot be saved'],
   ['half a character', { tag: '\ud83d' }, 'a character that cannot be saved'],
   ['deep nesting', { tag: nested(SYNC_LIMITS.rowNesting) }, 'more than 8 levels'],

@@ -96,9 +96,9 @@ test('a refused row keeps its reason, blocks no other, and has three ways out', 
   await backUp();
   const refused = await refusedNow();
   expect(refused.map(({ row, reason }) => [row.id, reason])).toEqual([
-    [corrected.id, 'Enter a number above zero.'],
-    [dropped.id, 'Enter a number above zero.'],
-    [purchase.id, 'Enter the price.'],
+    [corrected.id, 'Quantity: Enter a number above zero.'],
+    [dropped.id, 'Quantity: Enter a number above zero.'],
+    [purchase.id, 'Total: Enter the price.'],
   ]);
 
   await editRecord(device, farmId, corrected.id, { quantityMilli: 3000 });

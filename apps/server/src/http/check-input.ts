@@ -14,17 +14,34 @@ export function checkInput(schema: StandardSchemaV1 | undefined, value: unknown)
   if (!result.issues) return result.value;
 
   const problems = schemaProblems(schema, value).slice(0, MOST_PROBLEMS);
-  throw new ApiError('invalid', describeProblems(problems), { problems });
+  const sentences = problems.map(({ field, message }) =>
+    asSentence(message, field || 'The request'),
+  );
+  throw new ApiError('invalid', sentences.join(' '), { problems });
 }
 
+/** Our own messages are whole sentences. The validator's, like "must be a string", need a subject. */
+function asSentence(message: string, subject: string): string {
+  return message.endsWith('.') ? message : `${subject} ${message}.`;
+}
+
+/** `totalWeightMilli` is "Total weight", and `fees.0.label` is "Fees 1 label". */
+function fieldInWords(field: string): string {
+  const words = field
+    .replace(/(Milli|Cents|E4|Id)$/, '')
+    .replace(/(?<=\.)\d+(?=\.|$)/g, (index) => String(Number(index) + 1))
+    .replace(/\.|(?=[A-Z])/g, ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1).toLowerCase();
+}
+
+/** For a reason that is read with no form beside it, and so must name each field. */
 export function describeProblems(problems: readonly Problem[]): string {
-  // Our own messages are whole sentences. The validator's, like "must be a string", need a subject.
-  const sentences = problems
+  return problems
     .slice(0, MOST_PROBLEMS)
-    .map(({ field, message }) =>
-      message.endsWith('.') ? message : `${field || 'The request'} ${message}.`,
-    );
-  return sentences.join(' ');
+    .map(
+      ({ field, message }) => (field && `${fieldInWords(field)}: `) + asSentence(message, 'This'),
+    )
+    .join(' ');
 }
 
 export function nestsDeeperThan(levels: number, value: unknown): boolean {
