@@ -18,7 +18,7 @@ const MONTHS_PER_TURN = 6;
 /** Gives false on a full disk, where a search must still work, by reading every record. */
 async function learnContents(device: Device, farmId: string, months: Day[]): Promise<boolean> {
   try {
-    await device.store.write(async (sql) => {
+    await device.store.writeRepeatable(async (sql) => {
       const farm = await liveCopy(sql, farmId);
       for (const month of months) await writeMonthContents(farm, month);
     });
