@@ -13,6 +13,9 @@ import { openNodeDevice } from '../../../dev/node-device/node-device';
 
 const EMAIL = 'farmer@example.com';
 
+// The router's tests run on fake timers anyway. From noon on a set day, none meets midnight.
+beforeEach(() => void jest.useFakeTimers({ now: new Date('2027-01-07T12:00') }));
+
 interface Options extends Partial<Services> {
   /** Holds the farms to start with. The app opens the same database, so it can be read after. */
   device?: Device;
