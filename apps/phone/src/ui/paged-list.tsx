@@ -22,6 +22,8 @@ export function PagedList<Item>({ pages, empty, ...list }: PagedListProps<Item>)
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={{ disabled: true }}
+      // As on phones. In a browser it would draw twice as far ahead.
+      drawDistance={250}
       onEndReachedThreshold={2}
       onEndReached={() => {
         if (shown && pages.hasNextPage) void pages.fetchNextPage({ cancelRefetch: false });

@@ -3,6 +3,7 @@ import { groupBy } from '@stockbook/domain/values/group-by';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReadAttachmentsAhead } from '@/features/attachments/use-attachments';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { Row, type RowProps } from '@/ui/row';
@@ -80,7 +81,9 @@ export function NamedList<Item extends Named>({
                 title={item.name}
                 {...describe(item)}
                 onPress={() => router.navigate(`${path}/${item.id}`)}
-              />
+              >
+                <ReadAttachmentsAhead parentId={item.id} />
+              </Row>
             )
           }
           ListEmptyComponent={
