@@ -3,21 +3,21 @@ import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/encode-
 import type { Place } from '@stockbook/domain/ledger/entry';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import type { FarmCopy } from '../store/farm-copy';
+import { STOCKED } from '../store/farm-summary';
 import { selectBodies, selectValue } from '../store/sqlite';
 
 export type { Balance };
 
-const BALANCES = 'SELECT balance AS body FROM holdings WHERE copy = ?';
 const HOLDINGS_PER_STATEMENT = 100;
 const AT_PLACE = 'copy = ? AND stock_type_id = ? AND location_id = ?';
 
 export function readBalances({ sql, copy }: FarmCopy): Promise<Balance[]> {
-  return selectBodies(sql, `${BALANCES} AND quantity_milli != 0`, [copy]);
+  return selectBodies(sql, `SELECT balance AS body FROM ${STOCKED}`, [copy]);
 }
 
 /** With the places that stock has left. */
 export function readBalancesEverHeld({ sql, copy }: FarmCopy): Promise<Balance[]> {
-  return selectBodies(sql, BALANCES, [copy]);
+  return selectBodies(sql, 'SELECT balance AS body FROM holdings WHERE copy = ?', [copy]);
 }
 
 export function readQuantities(
@@ -26,7 +26,7 @@ export function readQuantities(
 ): Promise<(Place & { quantityMilli: number })[]> {
   return sql.all(
     `SELECT stock_type_id AS stockTypeId, location_id AS locationId, quantity_milli AS quantityMilli
-     FROM holdings WHERE copy = ? AND stock_type_id IN (SELECT value FROM json_each(?))`,
+     FROM ${STOCKED} AND stock_type_id IN (SELECT value FROM json_each(?2))`,
     [copy, JSON.stringify(stockTypeIds)],
   );
 }

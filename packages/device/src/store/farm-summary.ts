@@ -7,6 +7,8 @@ export const COUNT_CAP = 1000;
 
 export const UNRECONCILED = `kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL`;
 
+export const STOCKED = 'holdings INDEXED BY stocked WHERE copy = ?1 AND quantity_milli != 0';
+
 /** What the farm list shows. It is kept for every farm, open or not. */
 export interface FarmSummary {
   farm: Farm;
@@ -20,7 +22,7 @@ const capped = (rows: string): string =>
   `(SELECT count(*) FROM (SELECT 1 FROM ${rows} LIMIT ${COUNT_CAP}))`;
 
 const COUNTS = `SELECT
-  (SELECT total(quantity_milli) / 1000 FROM holdings WHERE copy = ?1 AND stock_type_id IN (
+  (SELECT total(quantity_milli) / 1000 FROM ${STOCKED} AND stock_type_id IN (
     SELECT id FROM farm_rows
     WHERE copy = ?1 AND table_name = 'stockTypes' AND body ->> '$.category' = 'livestock'
   )) AS head,

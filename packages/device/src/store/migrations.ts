@@ -93,6 +93,9 @@ export const MIGRATIONS: readonly string[] = [
     state TEXT NOT NULL,
     UNIQUE (copy, stock_type_id, location_id)
   );
+  -- After years of rotation, most holdings are places that the stock has left.
+  CREATE INDEX stocked ON holdings (copy, stock_type_id, location_id, quantity_milli)
+    WHERE quantity_milli != 0;
   CREATE TABLE month_contents (
     copy INTEGER NOT NULL,
     month TEXT NOT NULL,
