@@ -140,6 +140,13 @@ test('a new record starts where the last one entered left its stock, if that sui
   await record('2025-07-01', 'sale', 50, { stockTypeId: ids.steers });
   expect(await placeFor('sale')).toEqual(at('ewes', 'south'));
   expect(await placeFor('purchase')).toEqual(at('steers', 'north'));
+
+  await record('2025-07-02', 'purchase', 900, { stockTypeId: ids.diesel });
+  expect(await placeFor('sale')).toEqual(at('ewes', 'south'));
+  expect(await placeFor('transfer')).toEqual(at('ewes', 'south'));
+  expect(await placeFor('purchase')).toEqual(at('diesel', 'north'));
+  await record('2025-07-03', 'death', 1);
+  expect(await placeFor('used')).toEqual(at('diesel', 'north'));
 });
 
 test('a draft lasts until its record is saved, and saving it twice makes one record', async () => {

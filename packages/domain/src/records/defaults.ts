@@ -1,7 +1,7 @@
 import { destinationOf, type Place, placeKey } from '../ledger/entry';
 import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
-import type { StockType } from '../model/stock-type';
+import { isLivestock, type StockType } from '../model/stock-type';
 import { KINDS } from './kinds';
 
 export function suitsKind(stockType: StockType, kind: RecordKind): boolean {
@@ -13,6 +13,20 @@ export interface DefaultSources {
   /** The last one entered comes first. */
   recent: readonly StockRecord[];
   balances: readonly (Place & { quantityMilli: number })[];
+}
+
+/**
+ * "Used" after a day's sheep work is far more often hay or diesel than a home kill, and a sale after
+ * feeding out is far more often of livestock than of hay. A run of one kind keeps to its stock.
+ */
+function likeliestFirst(kind: RecordKind, { setup, recent, balances }: DefaultSources): Place[] {
+  const ofSupplies = kind === 'used';
+  const run = (ofSupplies ? recent : recent.slice(0, 1)).filter((record) => record.kind === kind);
+  const places = [...recent.map(destinationOf), ...balances];
+  const usual = places.filter(
+    ({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)) !== ofSupplies,
+  );
+  return [...run.map(destinationOf), ...usual, ...places];
 }
 
 /**
@@ -37,9 +51,7 @@ export function defaultPlace(
     (heldKeys.has(placeKey(place)) ||
       (KINDS[kind].effect === 'in' && locations.some(({ id }) => id === place.locationId)));
 
-  // "Used" after a day's sheep work is far more often hay or diesel than a home kill.
-  const likely = kind === 'used' ? recent.filter((record) => record.kind === kind) : [];
-  const best = [...[...likely, ...recent].map(destinationOf), ...held].find(fits);
+  const best = likeliestFirst(kind, { setup, recent, balances: held }).find(fits);
   if (best) return { stockTypeId: best.stockTypeId, locationId: best.locationId };
   const onlyOne = (rows: { id: string }[]): string | undefined =>
     rows.length === 1 ? rows[0]?.id : undefined;
