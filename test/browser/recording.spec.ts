@@ -34,6 +34,20 @@ test('acceptance 2: 20 head at 5.50 per kg and 1000 kg come to 5500.00 and avera
   await expect(app.button('Ewes 20')).toBeVisible();
 });
 
+test('on a small screen, the running total does not cover the price being typed', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.start({ ...(await twentyEwes()), path: '/records/new?kind=sale' });
+  await app.field('Head').fill('5');
+  const price = app.field('Price per head');
+  await price.evaluate((field) => field.scrollIntoView({ block: 'end' }));
+  await price.fill('9');
+  await expect(app.text('Sold 5 Ewes')).toBeVisible();
+  await expect(price).toBeInViewport({ ratio: 0.9 });
+});
+
 test('acceptance 3: a sale of 25 from 20 is blocked', async ({ app, page }) => {
   await app.start(await twentyEwes());
   await openForm(app, 'Sale');
