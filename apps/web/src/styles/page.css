@@ -37,9 +37,12 @@
   transition: opacity 0.1s 0.15s;
 }
 .warnings {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 480px), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
+  > * {
+    flex: 1 1 480px;
+  }
 }
 .narrow {
   max-width: 680px;

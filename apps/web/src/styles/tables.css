@@ -5,19 +5,21 @@
   background: var(--surface);
 }
 table {
+  --gutter: 8px;
+  --edge: 16px;
   width: 100%;
   border-spacing: 0;
 }
 th,
 td {
-  padding: 7px 8px;
+  padding: 7px var(--gutter);
   border-bottom: var(--line);
   text-align: left;
   &:first-child {
-    padding-left: 16px;
+    padding-left: var(--edge);
   }
   &:last-child {
-    padding-right: 16px;
+    padding-right: var(--edge);
   }
   > .icon,
   > span > .icon {
@@ -75,6 +77,10 @@ td > a {
 .figure:not(th),
 .whole {
   white-space: nowrap;
+}
+/* Without this, 14 beside 4 Jan reads as one figure. */
+.figure + :is(th, td):not(.figure, .unit) {
+  padding-left: 20px;
 }
 .lead {
   font-family: var(--slab);
@@ -184,9 +190,8 @@ tbody tr:has([aria-current]) {
     }
     table:has(th:nth-child(10) button) {
       font-size: 0.875rem;
-      :is(th, td) {
-        padding-inline: 3px;
-      }
+      --gutter: 3px;
+      --edge: 8px;
     }
   }
   @container (width < 740px) {
