@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import { setFarmImage } from '@stockbook/device/map/farm-image';
+import { addPin } from '@stockbook/device/map/pins';
 import { editFarm } from '@stockbook/device/setup/farms';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
 import { openNodeDevice } from '../../dev/node-device/node-device';
 import { backedUp, expect, settled, test } from '../support/browser/website-fixtures';
 import { pdfPages } from '../support/exported-files';
 import { FARM_YEAR, farmYearExpected, farmYearFarm } from '../support/farm-year';
+import { testPhoto } from '../support/photos';
 import { testFarm } from '../support/test-farm';
 
 const figure = (text = '') => Number(text.replace(/[^\d.-]/g, ''));
@@ -163,6 +166,34 @@ test('the map says what is in a paddock, even when its tiles fail', async ({ pag
   await expect(page.getByRole('region', { name: 'Lucerne' })).toContainText(
     'Never put hungry stock on it',
   );
+});
+
+test('a farm with no paddocks shows its own image, with each pin where it was dropped', async ({
+  page,
+  site,
+}) => {
+  const made = await testFarm();
+  const { device, farmId } = made;
+  await made.record('2026-03-01', 'opening', 20);
+  await setFarmImage(device, farmId, { ...(await testPhoto()), width: 800, height: 600 });
+  await addPin(device, farmId, made.north, 'image', [0.25, 0.4]);
+  await (await backedUp(site, made)).open(page, '/map');
+
+  const image = page.getByRole('img', { name: 'Farm image' });
+  const pin = page.getByRole('button', { name: 'North, 20 head' });
+  await expect(image).toHaveJSProperty('naturalWidth', 800);
+  const pinnedAt = async () => {
+    const [whole, tag] = [await image.boundingBox(), await pin.boundingBox()];
+    return [
+      (tag.x + tag.width / 2 - whole.x) / whole.width,
+      (tag.y + tag.height / 2 - whole.y) / whole.height,
+    ];
+  };
+  await pin.click();
+  await expect(page.getByRole('region', { name: 'North' })).toContainText('Ewes20 head');
+  await expect(async () =>
+    expect(await pinnedAt()).toEqual([expect.closeTo(0.25), expect.closeTo(0.4)]),
+  ).toPass();
 });
 
 test('axe finds no serious fault on any page, light or dark', async ({ page, demo }) => {
