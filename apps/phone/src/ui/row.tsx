@@ -115,7 +115,15 @@ export function Row(props: RowProps): ReactElement {
           ]}
         >
           {content}
-          {busy ? <ActivityIndicator aria-hidden color={colours.green} /> : mark}
+          {busy ? (
+            <ActivityIndicator
+              aria-hidden
+              color={colours.green}
+              style={selected === undefined && styles.chevron}
+            />
+          ) : (
+            mark
+          )}
         </Pressable>
       ) : (
         <View style={styles.body}>{content}</View>
@@ -148,6 +156,6 @@ const useStyles = themedStyles((colours) => ({
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   wide: { flexBasis: '70%' },
   figures: { maxWidth: '100%', marginLeft: 'auto' },
-  chevron: { marginHorizontal: -8 },
+  chevron: { width: 24, marginHorizontal: -8 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
 }));

@@ -9,7 +9,7 @@ export interface ChoiceProps<Value extends string = string> extends FieldProps<V
   options: readonly Option<Value>[];
 }
 
-/** Two to four short choices, all in view. */
+/** Two to four short choices, all in view. Four that need two lines go two and two. */
 export function Segmented<Value extends string>({
   options,
   value,
@@ -17,29 +17,36 @@ export function Segmented<Value extends string>({
   ...words
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const segments = options.map((option) => {
+    const chosen = option.value === value;
+    return (
+      <Pressable
+        key={option.value}
+        role="radio"
+        aria-checked={chosen}
+        onPress={() => onChange(option.value)}
+        style={({ pressed }) => [
+          styles.segment,
+          pressed && styles.pressed,
+          chosen && styles.chosen,
+        ]}
+      >
+        <Text variant="label" colour={chosen ? 'onGreen' : 'ink'} align="center">
+          {option.label}
+        </Text>
+      </Pressable>
+    );
+  });
   return (
     <Field {...words}>
       <View role="radiogroup" aria-label={words.label} style={styles.track}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              style={({ pressed }) => [
-                styles.segment,
-                pressed && styles.pressed,
-                chosen && styles.chosen,
-              ]}
-            >
-              <Text variant="label" colour={chosen ? 'onGreen' : 'ink'} align="center">
-                {option.label}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {options.length === 4
+          ? [0, 2].map((start) => (
+              <View key={start} style={styles.pair}>
+                {segments.slice(start, start + 2)}
+              </View>
+            ))
+          : segments}
       </View>
     </Field>
   );
@@ -56,6 +63,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.outline,
   },
+  pair: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 1 },
   segment: {
     flexGrow: 1,
     minWidth: TARGET,

@@ -4,7 +4,7 @@ import type { MapControls } from '@stockbook/domain/map/display';
 import type { Point } from '@stockbook/domain/map/geometry';
 import type { ShadeBy } from '@stockbook/domain/map/shading';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MapCanvas } from '@/platform/map/map-canvas';
 import { currentPosition } from '@/platform/position';
 import { useHeld } from '@/services/farm';
@@ -25,6 +25,9 @@ interface FarmMapProps extends FarmBase, TaskState {
   prefer: (changed: MapPreferences) => void;
 }
 
+/** On a screen shorter than this, the buttons would cover what a paddock's card leaves of the map. */
+const SHORT_SCREEN = 700;
+
 export function FarmMap(props: FarmMapProps): ReactElement {
   const { base, places, task, setTask, shadeBy, prefer, notice, onTilesFail } = props;
   const styles = useStyles();
@@ -35,6 +38,8 @@ export function FarmMap(props: FarmMapProps): ReactElement {
   const [here, setHere] = useState<Point>();
   const [keyHeight, setKeyHeight] = useState(0);
   const place = places.get(task.placeId ?? '');
+  const cramped =
+    useWindowDimensions().height < SHORT_SCREEN && task.doing === 'viewing' && place !== undefined;
 
   const paddockCount = scene.paddocks.length;
   const choosingDestination = task.doing === 'movingStock';
@@ -62,7 +67,9 @@ export function FarmMap(props: FarmMapProps): ReactElement {
           onPress={steps.press}
           onLongPress={(at) => setTask({ doing: 'linkingPin', at })}
         />
-        <MapButtons controls={controls} onLocate={layer === 'provider' ? locate : undefined} />
+        {!cramped && (
+          <MapButtons controls={controls} onLocate={layer === 'provider' ? locate : undefined} />
+        )}
       </View>
       <View
         onLayout={({ nativeEvent }) => setKeyHeight(nativeEvent.layout.height)}

@@ -122,7 +122,7 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
         renderItem={({ item: { table, row } }) =>
           row ? (
             <ReportRow row={new RowReader(table, row, show)} />
-          ) : (
+          ) : name === 'reconciliation' ? null : (
             <RuledSection title={name === 'trading' ? table.title : undefined} />
           )
         }

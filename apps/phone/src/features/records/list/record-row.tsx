@@ -47,7 +47,11 @@ export function SecondLine({
 }: {
   parts: (string | false | undefined)[];
 }): ReactElement | null {
-  const line = parts.filter(Boolean).join(' · ');
+  // A word joiner keeps a reference such as KS-3399 on one line.
+  const line = parts
+    .filter(Boolean)
+    .join(' · ')
+    .replace(/-(?=\d)/g, '-\u2060');
   return line ? (
     <Text variant="detail" style={styles.close}>
       {line}
