@@ -56,7 +56,7 @@ function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
   const retry = (): Promise<unknown> => {
     setBeingRetried(refused);
     return retryRefused(device, farmId)
-      .then(() => backups.backUpNow())
+      .then(() => backups.send(farmId))
       .finally(() => setBeingRetried(undefined));
   };
 
