@@ -1,19 +1,24 @@
 import type { Device } from '@stockbook/device/device';
+import { sumOf } from '@stockbook/domain/values/decimal';
 import { hashKey, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useDevice, useWorkingSet } from './device';
 import { useFarm } from './farm';
 
-/** Rises with each change to the open farm. On a hidden screen it waits until that is shown. */
-export function useFarmRevision(): number {
+/** Rises with each change to these farms. On a hidden screen it waits until that is shown. */
+export function useRevision(farmIds: readonly string[]): number {
   const { workingSet } = useDevice();
-  const { farmId } = useFarm();
   const focused = useIsFocused();
-  const [seen, setSeen] = useState(() => workingSet.revision(farmId));
-  const revision = useWorkingSet(() => (focused ? workingSet.revision(farmId) : seen));
+  const current = (): number => sumOf(farmIds, (farmId) => workingSet.revision(farmId));
+  const [seen, setSeen] = useState(current);
+  const revision = useWorkingSet(() => (focused ? current() : seen));
   if (revision !== seen) setSeen(revision);
   return revision;
+}
+
+export function useFarmRevision(): number {
+  return useRevision([useFarm().farmId]);
 }
 
 interface FarmQueryOptions {

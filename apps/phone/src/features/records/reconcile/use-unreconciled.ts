@@ -1,15 +1,15 @@
 import { listUnreconciled, type UnreconciledPage } from '@stockbook/device/records/unreconciled';
 import type { Position } from '@stockbook/domain/ledger/entry';
-import { sumOf } from '@stockbook/domain/values/decimal';
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
-import { useDevice, useWorkingSet } from '@/services/device';
+import { useDevice, useFarms } from '@/services/device';
+import { useRevision } from '@/services/farm-query';
 import { type Pages, usePages } from '@/services/paged-query';
 
 const queryKey = ['unreconciled'];
 
 export function useUnreconciled(farmIds: string[]): Pages<UnreconciledPage> {
   const device = useDevice();
-  const revision = useWorkingSet((workingSet) => sumOf(farmIds, (id) => workingSet.revision(id)));
+  const revision = useRevision(useFarms().map(({ farm }) => farm.id));
   return usePages([...queryKey, farmIds], revision, (after: Position | undefined) =>
     listUnreconciled(device, farmIds, after),
   );
@@ -23,11 +23,11 @@ export function useTakeOffList(): (recordId: string) => void {
       ...page,
       trades: page.trades.filter(({ record }) => record.id !== recordId),
     });
+    // A read that began before the save would put the trade back.
+    void queries.cancelQueries({ queryKey });
     queries.setQueriesData<InfiniteData<UnreconciledPage>>(
       { queryKey },
       (list) => list && { ...list, pages: list.pages.map(without) },
     );
-    // A read that began before the save would put the trade back.
-    void queries.refetchQueries({ queryKey });
   };
 }
