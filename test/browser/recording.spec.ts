@@ -34,7 +34,7 @@ test('acceptance 2: 20 head at 5.50 per kg and 1000 kg come to 5500.00 and avera
   await expect(app.button('Ewes 20')).toBeVisible();
 });
 
-test('on a small screen, the running total does not cover the price being typed', async ({
+test('on a small screen, the price being typed and the filter just set stay in view', async ({
   app,
   page,
 }) => {
@@ -46,6 +46,11 @@ test('on a small screen, the running total does not cover the price being typed'
   await price.fill('9');
   await expect(app.text('Sold 5 Ewes')).toBeVisible();
   await expect(price).toBeInViewport({ ratio: 0.9 });
+
+  await app.open('/records');
+  await app.button('Status').click();
+  await page.getByRole('radio', { name: 'Not reconciled' }).click();
+  await expect(app.button('Not reconciled')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('acceptance 3: a sale of 25 from 20 is blocked', async ({ app, page }) => {
