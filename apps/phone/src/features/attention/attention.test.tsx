@@ -37,6 +37,8 @@ test('refused rows that are tried again are not called settled before the server
   await waitFor(() =>
     expect(fetch).toHaveBeenCalledWith(expect.stringMatching(/backup$/), expect.anything()),
   );
+  // Queries tell the screen on a timer, and the clock here is a fake one.
+  await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.getByText('Too many.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
 

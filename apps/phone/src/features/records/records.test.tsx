@@ -235,10 +235,15 @@ test('a reconciled trade leaves the list even while other work holds the store',
   const { device, record } = await farmWithEwes();
   await record('2025-04-01', 'sale', 10, { priceMode: 'total', totalCents: 100_000 });
   await record('2025-04-02', 'sale', 20);
-  await renderApp({ device, path: '/reconcile' });
+  const sqlite = await device.store.read(async (sql) => sql);
+  const exec = async (script) => {
+    const reconciled = await sqlite.all('SELECT 1 FROM records WHERE reconciled_at IS NOT NULL');
+    await sqlite.exec(script);
+    if (reconciled.length > 0) busyOnceSaved.all = () => new Promise(() => undefined);
+  };
+  const busyOnceSaved = { ...sqlite, exec };
+  await renderApp({ device, path: '/reconcile', openSqlite: async () => busyOnceSaved });
   await press(/^Sold 10 Ewes/);
-  await screen.findByRole('button', { name: 'Mark reconciled' });
-  device.workingSet.subscribe(() => device.store.read(() => new Promise(() => undefined)));
   await press('Mark reconciled');
 
   expect(await screen.findByRole('button', { name: /^Sold 20 Ewes/ })).toBeVisible();
