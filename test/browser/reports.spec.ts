@@ -18,11 +18,17 @@ test('acceptance 5: ten days from 50 kg to 60 kg is 1.0 kg/day', async ({ app, p
   await record('2025-03-01', 'opening', 20);
   await record('2025-03-01', 'weighing', 20, { averageWeightMilli: 50_000 });
   await record('2025-03-11', 'weighing', 20, { averageWeightMilli: 60_000 });
+  await page.context().route(/canvaskit/, (route) => route.abort());
   await app.start({ device });
   await app.button('Reports').click();
   await chooseDates(app, { from: '2025-03-01', to: '2025-03-11' });
   await app.button('Weight gain').click();
   await expect(app.button('Ewes Gain per head 1.0 kg/day')).toBeVisible();
+  await expect(app.text('The chart cannot be drawn')).toBeVisible();
+
+  await page.context().unroute(/canvaskit/);
+  await app.button('Back').click();
+  await app.button('Weight gain').click();
   const chart = page.getByRole('img', { name: /from 50.0 kg on 1 Mar 2025 to 60.0 kg/ });
   await expect(chart.locator('canvas')).toBeVisible();
 

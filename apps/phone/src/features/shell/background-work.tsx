@@ -5,7 +5,7 @@ import { AlarmWorker } from '../alarms/alarm-worker';
 import { MediaWorker } from '../attachments/media-worker';
 import { BackupWork } from '../backup/backup-work';
 import { TileUpkeep } from '../map/tile-upkeep';
-import { KeepPlotAtHand } from '../reports/chart/lazy-plot';
+import { KeepPlotAtHand } from '../reports/chart/load-plot';
 import { FollowXero } from '../xero/follow-xero';
 
 /** Each is mounted over the screens while an account's database is open, with or without a farm. */

@@ -1,18 +1,17 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { loadPlot } from './load-plot';
 import type { PlotProps } from './plot-types';
 
-// Skia is started by the first chart, so that opening the app does not wait for it.
-const Plot = lazy(() => import('./plot'));
-
-export function LazyPlot(props: PlotProps): ReactElement {
-  return (
-    <Suspense>
-      <Plot {...props} />
-    </Suspense>
-  );
-}
-
-/** A phone has Skia installed. */
-export function KeepPlotAtHand(): null {
-  return null;
+/** Not `lazy`, since React holds back whatever has suspended for 300 ms. */
+export function LazyPlot(props: PlotProps): ReactNode {
+  const { data: Plot, error } = useQuery({
+    queryKey: ['plot'],
+    queryFn: async () => (await loadPlot()).default,
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+  // With `throwOnError`, the next chart would not try again.
+  if (error) throw error;
+  return Plot && <Plot {...props} />;
 }
