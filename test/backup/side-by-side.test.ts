@@ -97,3 +97,11 @@ test('a farm that is deleted while a batch is arriving keeps none of it', async 
   expect(replies).toMatchObject([{ code: 'farmDeleted' }]);
   expect((await stored()).transactions).toEqual([]);
 });
+
+test("a new farm's row is not taken for a new row to add", async () => {
+  const { client } = await racingFarm();
+  const farm = { id: randomUUID(), updatedAt: 1, updatedBy: 'one', name: 'Far Hills' };
+  const body = { ...sender, rows: { farms: [{ ...farm, currency: 'NZD', weightUnit: 'kg' }] } };
+  const reply = client.call(sendBatch, { params: { farmId: farm.id }, body });
+  await expect(reply).rejects.toMatchObject({ code: 'notFound' });
+});

@@ -32,7 +32,7 @@ export async function addBatch(
   batch: CheckedBatch,
 ): Promise<Cursor | undefined> {
   const { userId, farmId, cursors, rows } = batch;
-  if (batch.farm || !(await isAllNew(pool, batch))) return undefined;
+  if (batch.farm || rows.has('farms') || !(await isAllNew(pool, batch))) return undefined;
   try {
     return await pool.transaction().execute(async (db) => {
       const target = { db, farmId, ownerId: userId, writeId: await beginAdding(db, farmId) };
