@@ -33,6 +33,21 @@ test("a rejection fails with Xero's reason, blocks no other, and goes once it is
   expect([await statusOf(farm, locked), rig.books.invoices.length]).toEqual(['sent', 2]);
 });
 
+test('backups leave a rejected record alone until it changes', async () => {
+  const farm = await rig.connectedFarm();
+  rig.books.lockedUntil = '2025-03-31';
+  const locked = await farm.trade('sale', 1, 100, { date: '2025-03-01' });
+  await rig.sync(farm);
+  await farm.record('2025-06-01', 'death', 1);
+  await rig.sync(farm);
+  expect([await statusOf(farm, locked), rig.creates().length]).toEqual(['failed', 1]);
+
+  await unreconcileRecord(farm.device, farm.farmId, locked.id);
+  await reconcileRecord(farm.device, farm.farmId, locked.id, { date: '2025-04-01' });
+  await rig.sync(farm);
+  expect([await statusOf(farm, locked), rig.creates().length]).toEqual(['sent', 2]);
+});
+
 test('a rejection as a 400 fails too, and a later start date gives up on it', async () => {
   const farm = await rig.connectedFarm();
   const body = { Elements: [{ ValidationErrors: [{ Message: 'The plan’s limit is reached' }] }] };

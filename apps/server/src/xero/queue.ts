@@ -3,7 +3,7 @@ import type { XeroSendRequest } from '@stockbook/protocol/xero';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
-import { writeServerFields } from '../farms/server-fields';
+import { putServerFields } from '../farms/server-fields';
 import { readLink, updateLink } from './links';
 import type { XeroParts } from './service';
 import type { Link } from './tables';
@@ -78,9 +78,8 @@ export function queueRecords(
       ON CONFLICT (farm_id, record_id) DO UPDATE SET queued = true, due_at = excluded.due_at
     `.execute(db);
     const pending = { xeroStatus: 'pending', xeroError: undefined } as const;
-    await writeServerFields(
-      db,
-      farmId,
+    await putServerFields(
+      write,
       wanted.map((id) => ({ id, ...pending })),
     );
     return link.tenant_id;
@@ -89,16 +88,15 @@ export function queueRecords(
 
 /** Gives up on the pending and failed records that are dated before a day. */
 export function withdrawBefore(pool: Database, farmId: string, day: Day): Promise<void> {
-  return writeFarm(pool, farmId, async ({ db }) => {
+  return writeFarm(pool, farmId, async (write) => {
     const { rows } = await sql<{ id: string; xero_id: string | null }>`
       DELETE FROM xero_sends AS send USING transactions AS record
       WHERE send.farm_id = ${farmId} AND record.farm_id = ${farmId}
         AND record.id = send.record_id AND record.date < ${day}
       RETURNING record.id, record.xero_id
-    `.execute(db);
-    await writeServerFields(
-      db,
-      farmId,
+    `.execute(write.db);
+    await putServerFields(
+      write,
       rows.map(({ id, xero_id }) => ({
         id,
         xeroStatus: xero_id ? 'sent' : undefined,

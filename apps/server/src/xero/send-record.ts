@@ -1,7 +1,7 @@
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { Refusal } from '@stockbook/domain/values/refusal';
 import { writeFarm } from '../farms/farm-write';
-import { type ServerFields, writeServerFields } from '../farms/server-fields';
+import { putServerFields, type ServerFields, writeServerFields } from '../farms/server-fields';
 import { XeroBusy, XeroConnectionLost, XeroRejection } from './api/errors';
 import type { Invoice } from './api/shapes';
 import { forgetContact } from './contacts';
@@ -20,9 +20,13 @@ const REASON_THAT_FITS = /^.{0,500}/su;
 
 type Mark = Omit<ServerFields, 'id'>;
 
-function mark({ parts, send }: Delivery, fields: Mark, db = parts.db): Promise<void> {
+function patchOf({ send }: Delivery, fields: Mark): ServerFields {
   const xeroError = fields.xeroError?.match(REASON_THAT_FITS)?.[0];
-  return writeServerFields(db, send.farm_id, [{ ...fields, xeroError, id: send.record_id }]);
+  return { ...fields, xeroError, id: send.record_id };
+}
+
+function mark(delivery: Delivery, fields: Mark): Promise<void> {
+  return writeServerFields(delivery.parts.db, delivery.send.farm_id, [patchOf(delivery, fields)]);
 }
 
 function later({ parts, send }: Delivery): { tries: number; due_at: number } {
@@ -30,12 +34,16 @@ function later({ parts, send }: Delivery): { tries: number; due_at: number } {
   return { tries: send.tries + 1, due_at: parts.clock() + waitMs };
 }
 
+/** One write, since a later one would look like a change that is worth another try. */
 function fail(delivery: Delivery, fields: Mark): Promise<void> {
   const { parts, send } = delivery;
-  return writeFarm(parts.db, send.farm_id, async ({ db, writeId }) => {
+  return writeFarm(parts.db, send.farm_id, async (write) => {
+    const { db, writeId } = write;
     const rest = { ...later(delivery), queued: false, attempt: null, failed_write: writeId };
     const stillWanted = await updateSend(db, send, rest);
-    if (stillWanted) await mark(delivery, { ...fields, xeroStatus: 'failed' }, db);
+    if (stillWanted) {
+      await putServerFields(write, [patchOf(delivery, { ...fields, xeroStatus: 'failed' })]);
+    }
   });
 }
 
