@@ -84,6 +84,23 @@ test('the confirmation counts what a server that was put back lacks', async () =
   expect((await findUnsent(device, client, farmId)).counts.records).toBe(4);
 });
 
+test('what a server put back lacks is uncertain, until it has been sent everything', async () => {
+  const farm = await backedUpFarm(server);
+  const unsent = () => findUnsent(farm.device, farm.client, farm.farmId);
+  const putBack = await dumpFarm(server, farm.farmId);
+  await writeRecords(farm, 1);
+  await farm.backUp();
+  await putBack();
+  expect([await unsent(), await unsent()]).toMatchObject([
+    { uncertain: true },
+    { uncertain: true },
+  ]);
+
+  await farm.backUp();
+  await writeRecords(farm, 1);
+  expect(await unsent()).toMatchObject({ uncertain: false, counts: { records: 1 } });
+});
+
 test('restoring over a farm drops only what the user gave up', async () => {
   const farm = await backedUpFarm(server);
   const { device, client, farmId } = farm;

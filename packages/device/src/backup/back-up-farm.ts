@@ -99,7 +99,9 @@ class Run {
     const { unfinished } = await readFarm(device, farmId, readSyncState);
     if (this.start.automatic && !unfinished) return;
     await client.call(finishBackup, { params: { farmId } });
-    await keepBooks(this.link, (farm) => updateSyncState(farm, () => ({ unfinished: false })));
+    await keepBooks(this.link, (farm) =>
+      updateSyncState(farm, () => ({ unfinished: false, resending: undefined })),
+    );
   }
 
   private conclude(error: BackupRun['error']): Promise<BackupRun> {

@@ -11,7 +11,7 @@ import { inTurn, type Link, showOutbox } from './link';
 import { countWaiting, readLastEntry, type RowCounts, rowCounts } from './outbox';
 import { updateBackupHistory } from './runs';
 import { checkServer } from './send';
-import { mindingLostChanges, storedSyncState, type SyncState } from './sync-state';
+import { mindingLostChanges, readSyncState, storedSyncState, type SyncState } from './sync-state';
 
 /** The download's share of the progress bar. Working out the stock takes the rest. */
 const DOWNLOAD_SHARE = 0.7;
@@ -19,6 +19,8 @@ const DOWNLOAD_SHARE = 0.7;
 /** What this device has of a farm and the server lacks. */
 export interface Unsent {
   counts: RowCounts;
+  /** The server lost changes, and the counts are of all that could be among them. */
+  uncertain: boolean;
   refused: number;
   waitingMedia?: string;
   lastEntry: number;
@@ -33,6 +35,7 @@ export interface RestoreOptions {
 async function readUnsent(farm: FarmCopy): Promise<Unsent> {
   return {
     counts: rowCounts(await countWaiting(farm)),
+    uncertain: (await readSyncState(farm)).resending ?? false,
     refused: await countRefused(farm),
     waitingMedia: describeWaiting(await readWaitingMedia(farm)),
     lastEntry: await readLastEntry(farm.sql),

@@ -14,6 +14,8 @@ export interface SyncState extends Sender {
   ownChanges: number[];
   /** Rows have gone up since the server was last told that a backup had finished. */
   unfinished?: boolean;
+  /** The whole farm was queued again, so the server may have some of what is waiting. */
+  resending?: boolean;
 }
 
 export function storedSyncState(farmId: string): Setting<SyncState> {
@@ -57,7 +59,7 @@ async function readyForBackup(link: Link): Promise<void> {
 
 export async function sendEverythingAgain(farm: FarmCopy): Promise<void> {
   await queueEverything(farm);
-  await updateSyncState(farm, () => FROM_THE_START);
+  await updateSyncState(farm, () => ({ ...FROM_THE_START, resending: true }));
 }
 
 /** Runs `work` a second time, with everything queued, if the server has less than it said it had. */

@@ -35,9 +35,12 @@ function useConfirmRestore(): ConfirmRestore {
       const message = `This replaces the farm on this phone with its backup.${describeKept(unsent)}`;
       return (await confirm({ title, message, action: 'Restore' })) ? {} : undefined;
     }
+    const finding = unsent.uncertain
+      ? `The backup has lost some recent changes, which may be among the ${lacking} on this phone.`
+      : `The backup lacks ${lacking} from this phone.`;
     const choice = await ask({
       title,
-      message: `The backup lacks ${lacking} from this phone.${describeKept(unsent)}`,
+      message: finding + describeKept(unsent),
       choices: [
         { label: 'Discard and restore', value: 'discard', destructive: true },
         { label: 'Back up, then restore', value: 'send' },
