@@ -1,11 +1,11 @@
 import { orderAfter } from '@stockbook/domain/ledger/day-order';
 import type { Place } from '@stockbook/domain/ledger/entry';
-import type { Attachment, Health } from '@stockbook/domain/model/attachment';
+import { type Attachment, type Health, healthSchema } from '@stockbook/domain/model/attachment';
 import { type Day, isDay } from '@stockbook/domain/values/day';
-import { refuse } from '@stockbook/domain/values/refusal';
+import { type Problem, refuse, refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { keepClearanceAlarm } from '../alarms/clearance-alarm';
 import type { Device } from '../device';
-import { changeFarm, type FarmChange } from '../farm-change';
+import { changeFarm, type FarmChange, withoutUndefined } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
 import { requireRow } from '../store/rows';
 import { readLatestArrival } from './latest-arrival';
@@ -16,7 +16,28 @@ export interface HealthInput extends Omit<Health, 'dayOrder'> {
   alarm?: boolean;
 }
 
+const typedHealth = healthSchema.omit('dayOrder');
+
 const tidy = (text: string | undefined): string | undefined => text?.trim() || undefined;
+
+function tidied(input: HealthInput): HealthInput {
+  return {
+    ...input,
+    product: input.product.trim(),
+    treatment: tidy(input.treatment),
+    dose: tidy(input.dose),
+    batch: tidy(input.batch),
+  };
+}
+
+/** An edit may keep a date that another device's clock allowed. */
+export function healthProblems(input: HealthInput, today: Day, before?: Health): Problem[] {
+  const problems = schemaProblems(typedHealth, withoutUndefined(tidied(input)));
+  if (isDay(input.date) && input.date > today && input.date !== before?.date) {
+    problems.push({ field: 'date', message: 'The date cannot be later than today.' });
+  }
+  return problems.map(({ field, message }) => ({ field: `health.${field}`, message }));
+}
 
 /** A new entry goes last in its day. An edit keeps its place unless its date changes. */
 async function healthFrom(
@@ -25,22 +46,12 @@ async function healthFrom(
   before?: Health,
 ): Promise<Health> {
   const { device } = change;
-  if (!isDay(input.date)) refuse('health.date', 'Enter a real date, from 1970 on.');
-  const sameDay = before?.date === input.date;
-  if (!sameDay && input.date > device.today()) {
-    refuse('health.date', 'The date cannot be later than today.');
-  }
-  return {
-    ...before,
-    ...input,
-    dayOrder: sameDay
+  refuseAny(healthProblems(input, device.today(), before));
+  const dayOrder =
+    before?.date === input.date
       ? before.dayOrder
-      : orderAfter(await readLastOrder(change, input.date), device.now()),
-    product: input.product.trim(),
-    treatment: tidy(input.treatment),
-    dose: tidy(input.dose),
-    batch: tidy(input.batch),
-  };
+      : orderAfter(await readLastOrder(change, input.date), device.now());
+  return { ...before, ...tidied(input), dayOrder };
 }
 
 /** One mob's treatment goes on the record that brought it to where it is. */

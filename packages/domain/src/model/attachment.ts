@@ -4,7 +4,7 @@ import { rowSchema } from './row';
 
 export const MOST_WITHHOLD_DAYS = 3650;
 
-const healthSchema = type({
+export const healthSchema = type({
   date: day,
   /** The entry's place among the records of its date. */
   dayOrder: 'number.integer & number.safe',

@@ -1,6 +1,11 @@
 import type { Parent } from '@stockbook/device/attachments/save-attachment';
-import { addTreatment, editTreatment } from '@stockbook/device/attachments/save-treatment';
+import {
+  addTreatment,
+  editTreatment,
+  healthProblems,
+} from '@stockbook/device/attachments/save-treatment';
 import type { Attachment } from '@stockbook/domain/model/attachment';
+import { refuseAny } from '@stockbook/domain/values/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -21,6 +26,7 @@ import { ProductFields } from './product-fields';
 import {
   healthOf,
   type Mob,
+  mobProblems,
   productValues,
   treatedOf,
   type TreatmentValues,
@@ -53,9 +59,10 @@ export function TreatmentForm({ mob, parent, edited }: TreatmentFormProps): Reac
   useLeaveGuard(control);
 
   const write = (values: TreatmentValues): Promise<Attachment> => {
+    const health = healthOf(values, device.format);
+    refuseAny([...mobProblems(values), ...healthProblems(health, today, edited?.health)]);
     const sameMob = values.stockTypeId === mob.stockTypeId && values.locationId === mob.locationId;
     const treated = sameMob && parent ? parent : treatedOf(values);
-    const health = healthOf(values, device.format);
     return edited
       ? editTreatment(device, farmId, edited.id, health, treated, opened)
       : addTreatment(device, farmId, treated, health, id);

@@ -8,7 +8,7 @@ import { NONE } from '@stockbook/domain/records/filter';
 import { type Day, isDay } from '@stockbook/domain/values/day';
 import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
-import { refuse } from '@stockbook/domain/values/refusal';
+import type { Problem } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
 
 export const ALL = 'all';
@@ -36,12 +36,15 @@ export function mobOf({ parentType, parentId }: Parent, record?: StockRecord): M
   return { stockTypeId, locationId };
 }
 
+export function mobProblems({ stockTypeId, locationId }: Mob): Problem[] {
+  if (!stockTypeId)
+    return [{ field: 'stockTypeId', message: 'Choose the stock that was treated.' }];
+  const needsLocation = stockTypeId === ALL && [ALL, NONE].includes(locationId);
+  return needsLocation ? [{ field: 'locationId', message: 'Choose a location.' }] : [];
+}
+
 export function treatedOf({ stockTypeId, locationId }: Mob): Parent | Place {
-  if (!stockTypeId) refuse('stockTypeId', 'Choose the stock that was treated.');
-  if (stockTypeId === ALL) {
-    if (locationId === ALL || locationId === NONE) refuse('locationId', 'Choose a location.');
-    return { parentType: 'location', parentId: locationId };
-  }
+  if (stockTypeId === ALL) return { parentType: 'location', parentId: locationId };
   if (locationId === ALL) return { parentType: 'stockType', parentId: stockTypeId };
   return { stockTypeId, locationId: locationId === NONE ? undefined : locationId };
 }
