@@ -13,6 +13,10 @@ const EVERY_ROW = `
 // References between rows are not foreign keys: batches arrive in any order, and an id is only
 // ever looked up within its own farm. Nor is the farm's: every write locks the farm's row, and
 // checking each row again would take 40% of a backup's time. A trigger does the cascade.
+//
+// Every other index has a condition, even one that is always true, which only its own queries state.
+// PostgreSQL takes a farm that it has no statistics on to be empty, and would otherwise read all of
+// it through the smallest index to find one id.
 const farmTable = (name: string, columns: string): string => `
   CREATE TABLE ${name} (
     farm_id uuid NOT NULL,
@@ -21,7 +25,7 @@ const farmTable = (name: string, columns: string): string => `
     ${EVERY_ROW},
     PRIMARY KEY (farm_id, id)
   );
-  CREATE INDEX ${name}_by_write ON ${name} (farm_id, write_id);
+  CREATE INDEX ${name}_by_write ON ${name} (farm_id, write_id) WHERE write_id IS NOT NULL;
   CREATE TRIGGER delete_${name} AFTER DELETE ON farms
     FOR EACH ROW EXECUTE FUNCTION delete_farm_rows('${name}');`;
 
@@ -98,7 +102,8 @@ const SCRIPT = `
      created_at bigint NOT NULL, text text, media_id uuid, media_type text, media_bytes bigint,
      contact_id uuid, health jsonb`,
   )}
-  CREATE INDEX attachments_by_parent ON attachments (farm_id, parent_id);
+  CREATE INDEX attachments_by_parent ON attachments (farm_id, parent_id)
+    WHERE parent_id IS NOT NULL;
   CREATE INDEX treatments_by_date ON attachments (farm_id, (health ->> 'date'))
     WHERE health IS NOT NULL AND deleted_at IS NULL;
 

@@ -19,7 +19,7 @@ export interface Cursor extends Position {
 export interface Rank {
   sql: RawBuilder<unknown>;
   of: (record: StockRecord) => number;
-  /** The records that have a rank, where not all do. */
+  /** The records that have a rank, as its index states them. */
   only?: RawBuilder<unknown>;
   /** A plain condition for the records of one rank, or of the list's first. */
   sharing?: (rank?: number) => RawBuilder<unknown> | undefined;
@@ -57,7 +57,11 @@ export function rankBy(sort: RecordSort, order: Order, setup: Setup): Rank | und
     case 'contact':
       return placeIn(order, ids(setup.contacts), 'contact_id', 'contactId');
     case 'quantity':
-      return { sql: sql`quantity_milli`, of: (record) => record.quantityMilli };
+      return {
+        sql: sql`quantity_milli`,
+        of: (record) => record.quantityMilli,
+        only: sql`quantity_milli >= 0`,
+      };
     case 'net':
       return {
         sql: sql`net_cents`,

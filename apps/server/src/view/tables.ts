@@ -39,10 +39,10 @@ export const viewMigration: Migration = {
 
       CREATE INDEX transactions_unreconciled ON transactions (farm_id, date) WHERE ${UNRECONCILED};
       CREATE INDEX transactions_by_quantity ON transactions (farm_id, quantity_milli)
-        WHERE deleted_at IS NULL;
+        WHERE quantity_milli >= 0 AND deleted_at IS NULL;
       CREATE INDEX transactions_by_net ON transactions (farm_id, net_cents)
         WHERE net_cents IS NOT NULL AND deleted_at IS NULL;
-      CREATE INDEX revisions_of_row ON revisions (farm_id, row_id);
+      CREATE INDEX revisions_of_row ON revisions (farm_id, row_id) WHERE row_id IS NOT NULL;
     `.execute(db);
   },
 };
