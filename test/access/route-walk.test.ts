@@ -7,9 +7,9 @@ import { connectXero, finishConnectingXero } from '@stockbook/protocol/xero';
 import { startPhoneSession, startWebsiteSession } from '@stockbook/server/auth/sessions';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { buildDemoFarm } from '../../dev/demo/demo-farm';
-import { openNodeDevice } from '../../dev/node-device/node-device';
 import { startXero } from '../../dev/xero/start-xero';
 import { rowsOnServer, syncAll } from '../support/backed-up-farm';
+import { deviceOnSetDay } from '../support/set-day';
 import { testFarm } from '../support/test-farm';
 import { createAccount, setSubscription, startTestServer } from '../support/test-server';
 import { everythingStored } from './everything-stored';
@@ -73,7 +73,7 @@ async function connectToXero(account, farmId) {
 
 /** Fills the first account, and gives its real ids and secrets under the names that routes use. */
 async function fillFirstAccount() {
-  const device = await openNodeDevice();
+  const device = await deviceOnSetDay();
   const { farmId } = await buildDemoFarm(device);
   const [deletedFarmId, deviceId] = [randomUUID(), randomUUID()];
   await syncAll(first.client, farmId, device);

@@ -5,6 +5,7 @@ import { restoredPhone, rowsOnServer } from '../support/backed-up-farm';
 import { signInAs, subscribe } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { openForm, saveForm } from '../support/browser/recording';
+import { expectToast } from '../support/browser/toasts';
 import { picture } from '../support/photos';
 import { testFarm } from '../support/test-farm';
 import { createAccount } from '../support/test-server';
@@ -93,7 +94,7 @@ test('a restore counts what the backup lacks, and offers to send it first', asyn
   await app.button('Restore this farm').click();
   await expect(app.text('The backup lacks 2 records from this phone.')).toBeVisible();
   await app.answer('Back up, then restore');
-  await expect(app.text('Test Hills restored')).toBeVisible();
+  await expectToast(app, 'Test Hills restored');
   expect((await rowsOnServer(server, farmId)).transactions).toHaveLength(3);
 });
 
@@ -132,7 +133,7 @@ test('two phones disagree, and the user settles it, restores over the farm and d
     .getByRole('dialog')
     .getByRole('button', { name: /^(Restore|Back up, then restore)$/ })
     .click();
-  await expect(app.text('Test Hills restored')).toBeVisible();
+  await expectToast(app, 'Test Hills restored');
   await backUpFarm(other, client, farmId);
   expect(other.workingSet.farms()[0].head).toBe(2);
 

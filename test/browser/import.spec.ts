@@ -1,6 +1,9 @@
+import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import writeXlsxFile from 'write-excel-file/node';
 import { expect, test } from '../support/browser/fixtures';
+import { expectToast } from '../support/browser/toasts';
 import { emptyFarm, farmYearCsv } from '../support/farm-year';
+import { testFarm } from '../support/test-farm';
 
 test('a year’s spreadsheet and a scale’s workbook are imported offline, and undone', async ({
   app,
@@ -48,8 +51,30 @@ test('a year’s spreadsheet and a scale’s workbook are imported offline, and 
   await app.button('Back').click();
   await app.button('Undo scale.xlsx').click();
   await app.button('Undo import').click();
-  await shown('Import undone');
+  await expectToast(app, 'Import undone');
   await app.button('Back').click();
   await app.tab('Stock');
   await shown('348.3 kg');
+});
+
+test('sales of withheld stock are named, and imported only once that is confirmed', async ({
+  app,
+  page,
+}) => {
+  const { device, farmId, ewes, record } = await testFarm();
+  await record('2026-01-01', 'opening', 100);
+  const drench = { date: '2026-03-01', product: 'Triple oral', withholdDays: 14 };
+  await addTreatment(device, farmId, { parentType: 'stockType', parentId: ewes }, drench);
+  await app.start({ device, path: '/import' });
+  const sales = ['05', '15', '16'].map((day) => `2026-03-${day},sold,Ewes,10,North`);
+  const buffer = Buffer.from(['Date,Kind,Class,Head,Paddock', ...sales].join('\n'));
+  await app.chooseFile('Choose a file', { name: 'sales.csv', mimeType: 'text/csv', buffer });
+  await expect(app.text('Triple oral: clear on 16 Mar 2026')).toHaveCount(2);
+
+  await app.button('Import 3 records').click();
+  await expect(page.getByRole('dialog')).toContainText('Row 2: The sale of 10 Ewes on 5 Mar 2026');
+  await app.answer('Go back');
+  await app.button('Import 3 records').click();
+  await app.answer('Import anyway');
+  await expect(app.field('70 head on hand')).toBeVisible();
 });

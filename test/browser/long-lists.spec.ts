@@ -1,12 +1,12 @@
 import { generateFarm } from '../../bench/farm/generate';
-import { openNodeDevice } from '../../dev/node-device/node-device';
 import { expect, test } from '../support/browser/fixtures';
+import { deviceOnSetDay } from '../support/set-day';
 
 test('a list under an open record draws no more rows, and keeps its place', async ({
   app,
   page,
 }) => {
-  const device = await openNodeDevice();
+  const device = await deviceOnSetDay();
   await generateFarm(device, 300, 1);
   await app.start({ device, offline: true, path: '/records' });
   const rows = page.getByRole('button', { name: /Paddock \d/, includeHidden: true });
@@ -25,5 +25,5 @@ test('a list under an open record draws no more rows, and keeps its place', asyn
   expect(await rows.count()).toBeLessThan(40);
   await app.button('Back').click();
   await expect(app.field('Search records')).toBeVisible();
-  expect(await scrolled()).toBe(place);
+  await expect.poll(scrolled).toBe(place);
 });

@@ -7,6 +7,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { testFarm } from '../support/test-farm';
 
 async function pointOn(element, x = 0.5, y = 0.5) {
+  await (await element.elementHandle()).waitForElementState('stable');
   const box = await element.boundingBox();
   return [box.x + box.width * x, box.y + box.height * y];
 }

@@ -1,6 +1,7 @@
 import { signInAs } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { openForm, saveButton, saveForm } from '../support/browser/recording';
+import { expectToast } from '../support/browser/toasts';
 import { testFarm } from '../support/test-farm';
 
 async function twentyEwes(device?) {
@@ -29,7 +30,7 @@ test('acceptance 2: 20 head at 5.50 per kg and 1000 kg come to 5500.00 and avera
   await expect(app.field('Per head: $275.00')).toBeVisible();
 
   await saveButton(app).dblclick();
-  await expect(app.text('Saved: Bought 20 Ewes')).toBeVisible();
+  await expectToast(app, 'Saved: Bought 20 Ewes');
   await app.restart();
   await expect(app.button('Ewes 20')).toBeVisible();
 });

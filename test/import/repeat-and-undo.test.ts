@@ -7,10 +7,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { generateFarm } from '../../bench/farm/generate';
 import { recordsSheetOf } from '../../bench/farm/records-sheet';
-import { openNodeDevice } from '../../dev/node-device/node-device';
 import { farmFigures } from '../../dev/replay/figures';
 import { importFile } from '../../dev/replay/import-file';
 import { farmYearCsv, farmYearExpected } from '../support/farm-year';
+import { deviceOnSetDay } from '../support/set-day';
 import { figuresOf, importingFarm, sorted } from './support';
 
 const HEAD = 'Date,Kind,Stock type,Quantity,Location,To location';
@@ -20,7 +20,7 @@ const recordsOf = ({ device, farmId }) =>
 
 test('a farm exported and imported gives the same reports, and adds nothing to itself', async () => {
   const property = fc.asyncProperty(fc.nat(), async (seed) => {
-    const device = await openNodeDevice();
+    const device = await deviceOnSetDay();
     const farmId = await generateFarm(device, 400, seed);
     const file = await recordsSheetOf(device, farmId);
     const copy = await importingFarm();

@@ -20,8 +20,8 @@ import { writeFarm } from '@stockbook/server/farms/farm-write';
 import { readLedger } from '@stockbook/server/view/checkpoints';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { generateFarm } from '../../bench/farm/generate';
-import { openNodeDevice } from '../../dev/node-device/node-device';
 import { rowsOnDevice, syncAll } from '../support/backed-up-farm';
+import { deviceOnSetDay } from '../support/set-day';
 import { testFarm } from '../support/test-farm';
 import { createAccount, startTestServer } from '../support/test-server';
 
@@ -41,7 +41,7 @@ describe('ten years of records', () => {
   let farm, setup, records;
 
   beforeAll(async () => {
-    const device = await openNodeDevice();
+    const device = await deviceOnSetDay();
     farm = { device, farmId: await generateFarm(device, 400, 3) };
     await backUp(farm);
     setup = createSetup(await read(view.viewSetup, farm));

@@ -2,6 +2,7 @@ import { test as base, type BrowserContext, expect, type Page } from '@playwrigh
 import { startTestServer, type TestServer } from '../test-server';
 import { type AppHost, hostApp } from './host-app';
 import { type Phone, phoneOn } from './phone';
+import { keepToasts } from './toasts';
 
 interface Fixtures {
   /** For `test.use`, to start the server with other parts. */
@@ -14,7 +15,8 @@ interface Fixtures {
   anotherPhone: () => Promise<Phone>;
 }
 
-function collectCrashes(page: Page, crashes: string[]) {
+async function watched(page: Page, crashes: string[]) {
+  await keepToasts(page);
   return page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
 }
 
@@ -32,7 +34,7 @@ export const test = base.extend<Fixtures>({
   },
   app: async ({ host, server, page }, use) => {
     const crashes: string[] = [];
-    await use(phoneOn(collectCrashes(page, crashes), host, server));
+    await use(phoneOn(await watched(page, crashes), host, server));
     expect(crashes).toEqual([]);
   },
   anotherPhone: async ({ host, server, browser }, use) => {
@@ -41,7 +43,7 @@ export const test = base.extend<Fixtures>({
     await use(async () => {
       const context = await browser.newContext();
       contexts.push(context);
-      return phoneOn(collectCrashes(await context.newPage(), crashes), host, server);
+      return phoneOn(await watched(await context.newPage(), crashes), host, server);
     });
     for (const context of contexts) await context.close();
     expect(crashes).toEqual([]);

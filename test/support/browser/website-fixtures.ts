@@ -1,8 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { buildDemoFarm } from '../../../dev/demo/demo-farm';
-import { openNodeDevice } from '../../../dev/node-device/node-device';
 import { startTiles } from '../../../dev/stand-ins/tiles';
 import { syncAll } from '../backed-up-farm';
+import { deviceOnSetDay, SET_TIME } from '../set-day';
 import { createAccount, type TestServer } from '../test-server';
 import { type BuiltWebsite, builtWebsite, signInBrowser } from './website';
 
@@ -56,15 +56,14 @@ export const test = base.extend<{ faults: string[] }, Shared>({
   ],
   demo: [
     async ({ site }, use) => {
-      const device = await openNodeDevice();
+      const device = await deviceOnSetDay();
       const { farmId } = await buildDemoFarm(device);
-      await use(
-        await backedUp(
-          site,
-          { device, farmId },
-          await createAccount(site, { email: 'demo@example.com', subscribed: true }),
-        ),
-      );
+      const owner = await createAccount(site, { email: 'demo@example.com', subscribed: true });
+      const farm = await backedUp(site, { device, farmId }, owner);
+      await use({
+        ...farm,
+        open: (page, path) => page.clock.setSystemTime(SET_TIME).then(() => farm.open(page, path)),
+      });
     },
     { scope: 'worker' },
   ],
