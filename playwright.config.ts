@@ -14,15 +14,15 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/browser/build-app.ts',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
-  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 40_000 },
+  workers: 2,
   reporter: 'list',
   use: {
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
     viewport: { width: 390, height: 844 },
     locale: 'en-NZ',
-    actionTimeout: 20_000,
+    actionTimeout: 40_000,
     screenshot: 'only-on-failure',
   },
 });

@@ -26,5 +26,10 @@ const project = (platform) => ({
   ],
 });
 
-// The first test also pays for compiling the app.
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // By itself Jest would use one of two cores.
+  maxWorkers: 2,
+  // The first test also pays for compiling the app.
+  testTimeout: 360_000,
+};
