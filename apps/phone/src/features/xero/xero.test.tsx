@@ -32,6 +32,21 @@ test('a sent sale warns before it is unreconciled, and then says that its figure
   expect(screen.getByText(/Xero has \$2,200\.00, and this record comes to \$2,300/)).toBeVisible();
 });
 
+test('a failed sale warns too, when its draft is in Xero', async () => {
+  const { device, farmId, record } = await testFarm();
+  await record('2025-03-01', 'opening', 20);
+  const before = await record('2025-05-02', 'sale', 1, {
+    priceMode: 'total',
+    totalCents: 100,
+    reconciledAt: 1,
+  });
+  const after = { ...before, xeroStatus: 'failed', xeroId: 'invoice', xeroNetCents: 99 };
+  await changeFarm(device, farmId, (change) => change.accept('transactions', [{ before, after }]));
+  await renderApp({ device, path: `/records/${before.id}` });
+  await press('Unreconcile');
+  expect((await answer('Keep locked')).message).toMatch(/sent to Xero.*will not change/);
+});
+
 test('coming back from Xero spends the code once, and asks the questions', async () => {
   const organisation = { tenantId: 'tenant', name: 'River Flats Partnership' };
   const connected = { state: 'connected', organisationName: organisation.name };

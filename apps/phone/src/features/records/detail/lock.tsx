@@ -8,11 +8,13 @@ import { Empty } from '@/ui/states';
 
 const LOCKED = 'This record is locked';
 const WHY = 'It has been reconciled. Unreconcile it to edit or delete it.';
-const XERO_WARNINGS = {
-  sent: ' It has already been sent to Xero, and the copy there will not change.',
-  pending: ' It may already have reached Xero, and the copy there will not change.',
-  failed: '',
-};
+
+/** A draft that arrived at another total has failed, and is in Xero all the same. */
+function xeroWarning({ xeroId, xeroStatus }: StockRecord): string {
+  if (xeroId) return ' It has already been sent to Xero, and the copy there will not change.';
+  if (xeroStatus !== 'pending') return '';
+  return ' It may already have reached Xero, and the copy there will not change.';
+}
 
 interface Lock {
   /** Each gives whether the record is now unlocked. */
@@ -25,7 +27,7 @@ export function useLock(record: StockRecord): Lock {
   const device = useDevice();
   const { farmId } = useFarm();
   const lift = async (title: string, words: string): Promise<boolean> => {
-    const message = words + (record.xeroStatus ? XERO_WARNINGS[record.xeroStatus] : '');
+    const message = words + xeroWarning(record);
     const agreed = await confirm({ title, message, action: 'Unreconcile', cancel: 'Keep locked' });
     if (agreed) await unreconcileRecord(device, farmId, record.id);
     return agreed;
