@@ -7,10 +7,6 @@ import type { Answers } from '@stockbook/files/import/questions';
 import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
 
-function refuseRows(problems: readonly RowNote[]): void {
-  if (problems.length > 0) refuse('', problems.map(describeRowNote).join('\n'));
-}
-
 /** The Import screen's steps with nobody to ask: an open question is a refusal. */
 export async function importFile(
   device: Device,
@@ -22,8 +18,7 @@ export async function importFile(
   const { read, questions, missing = [] } = await readImport(await readSheets(bytes), context);
   const open = questions.filter(({ key }) => !answers[key]).map(({ text }) => text);
   if (!read) refuse('', [missing, open].flat().join('\n'));
-  refuseRows(read.problems);
-  const plan = await planImport(device, farmId, read.rows);
-  refuseRows(plan.problems);
+  const plan = await planImport(device, farmId, read.rows, { unread: read.problems });
+  if (plan.problems.length > 0) refuse('', plan.problems.map(describeRowNote).join('\n'));
   return { ...(await applyImport(device, plan, 'A file')), leftOut: read.leftOut };
 }

@@ -121,3 +121,17 @@ test('a workbook that would unpack past the limit is refused before it is unpack
   zip.writeUInt32LE(400_000_000, unpackedSizeAt);
   await expect(figuresOf(zip)).rejects.toThrow('limit of 300 MB');
 });
+
+test('a row that cannot be read hides no other problem, and blames no later sale', async () => {
+  const file = [
+    'Date,Kind,Class,Head',
+    '2026-02-30,bought,Steers,100',
+    '2026-03-01,born,Steers,1.5',
+    '2026-06-01,sold,Steers,90',
+  ].join('\n');
+  const { message } = await figuresOf(file).catch((error) => error);
+  expect(message.split('\n')).toEqual([
+    expect.stringMatching(/^Row 2: .*not a date/),
+    expect.stringMatching(/^Row 3: .*whole number of head/),
+  ]);
+});

@@ -78,11 +78,17 @@ function readOthersNamed(
   );
 }
 
+interface PlanOptions {
+  /** The problems of the file's other rows, which could not be read. */
+  unread?: readonly RowNote[];
+  onProgress?: OnProgress;
+}
+
 export async function planImport(
   device: Device,
   farmId: string,
   rows: readonly ImportedRow[],
-  onProgress?: OnProgress,
+  { unread = [], onProgress }: PlanOptions = {},
 ): Promise<ImportPlan> {
   const revision = device.workingSet.revision(farmId);
   const [importId, nowMs, today] = [device.newId(), device.now(), device.today()];
@@ -97,7 +103,7 @@ export async function planImport(
   });
   const names = new NameBook(await farmSetup(device, farmId), rows, newRow);
 
-  const problems: RowNote[] = [];
+  const problems = [...unread];
   const candidates: Candidate[] = [];
   const addCandidate = (imported: ImportedRow): void => {
     const localId = localIdOf(imported.id, farmId);

@@ -19,7 +19,7 @@ import { PlanSummary } from './plan-summary';
 import { QuestionField } from './question-field';
 import { RowNotes } from './row-notes';
 import { useImportPreview } from './use-import-preview';
-import { problemsIn, Verdict } from './verdict';
+import { Verdict } from './verdict';
 
 export function ImportReview({
   file,
@@ -87,7 +87,7 @@ export function ImportReview({
               ))}
             </Section>
           )}
-          <RowNotes title="Problems" notes={problemsIn(preview)} />
+          <RowNotes title="Problems" notes={preview.plan?.problems ?? []} />
           {preview.plan?.problems.length === 0 && (
             <>
               <RowNotes title="Under withholding" notes={preview.plan.withheld} />

@@ -9,7 +9,7 @@ import { useFarm } from '@/services/farm';
 import type { ChosenFile } from './chosen-file';
 
 export interface ImportPreview extends ImportReading {
-  /** Present once every row could be read. */
+  /** Present once no question is open. */
   plan?: ImportPlan;
 }
 
@@ -36,8 +36,10 @@ export function useImportPreview(
         answers,
         onProgress: half(0),
       });
-      if (reading.read?.problems.length !== 0) return reading;
-      return { ...reading, plan: await planImport(device, farmId, reading.read.rows, half(0.5)) };
+      if (!reading.read) return reading;
+      const { rows, problems: unread } = reading.read;
+      const plan = await planImport(device, farmId, rows, { unread, onProgress: half(0.5) });
+      return { ...reading, plan };
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,

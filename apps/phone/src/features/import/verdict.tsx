@@ -1,18 +1,13 @@
-import type { RowNote } from '@stockbook/domain/import/imported-row';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import type { ImportPreview } from './use-import-preview';
 
-export function problemsIn({ plan, read }: ImportPreview): RowNote[] {
-  return plan?.problems ?? read?.problems ?? [];
-}
-
 /** Where the import stands, and what to do next. */
 export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
   const format = useFormat();
   const { missing, plan, columns } = preview;
-  const problems = problemsIn(preview).length;
+  const problems = plan?.problems.length ?? 0;
   if (missing)
     return <Banner status="attention" title={missing} message="Choose it under Columns, below." />;
   if (problems > 0) {
