@@ -12,6 +12,7 @@ import { Fold } from '../fields/fold';
 import { PlaceFields } from '../fields/place-fields';
 import { AgeField, DayField, NotesField, ReferenceField } from '../fields/plain-fields';
 import { QuantityField } from '../fields/quantity-field';
+import { TreatmentNotice } from '../fields/treatment-notice';
 import { WeightFields } from '../fields/weight-fields';
 import type { FormProps } from './use-record-form';
 
@@ -32,6 +33,7 @@ export function RecordFields({ form }: FormProps): ReactElement {
   return (
     <>
       <PlaceFields form={form} />
+      {form.edited && <TreatmentNotice form={form} edited={form.edited} />}
       <QuantityField form={form} />
       {kind === 'count' && form.onHandMilli !== undefined && (
         <CountResult
