@@ -145,18 +145,18 @@ test('a count shows what is missing, and a sale that day is asked about the coun
   expect((await farm.records()).map(({ kind }) => kind)).toEqual(['count', 'sale', 'opening']);
 });
 
-test('undoing the delete of a sale of withheld stock asks again', async () => {
-  const { device, farmId, north, record, records } = await farmWithEwes();
+test.each([
+  ['Go back', 100],
+  ['Bring back anyway', 96],
+])('undoing the delete of a withheld sale asks, and %s leaves %i', async (choice, head) => {
+  const { device, farmId, north, record } = await farmWithEwes();
   const { id } = await record('2025-03-10', 'sale', 4);
   const drench = { date: '2025-03-01', product: 'Drench', withholdDays: 14 };
   await addTreatment(device, farmId, { parentType: 'location', parentId: north }, drench);
   await renderApp({ device, path: `/records/${id}` });
   await tapThrough('Delete', 'Undo');
-  expect((await answer('Go back')).message).toMatch('Drench: clear on 16 Mar 2025');
-  expect(await records()).toHaveLength(1);
-  await press('Undo');
-  await answer('Bring back anyway');
-  expect(await records()).toHaveLength(2);
+  expect((await answer(choice)).message).toMatch('Drench: clear on 16 Mar 2025');
+  expect(await screen.findByLabelText(`${head} head on hand`)).toBeVisible();
 });
 
 test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', async () => {
