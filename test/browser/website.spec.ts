@@ -132,7 +132,7 @@ test('an agent finds one of 30 farms, with its head', async ({ page, site }) => 
   await expect(page.locator('tbody tr')).toHaveCount(30);
   await page.getByRole('searchbox').fill('totara 27');
   await expect(page.locator('tbody tr')).toHaveText([/^Tōtara 272701 trade/]);
-  expect([...asked].filter((path) => path.startsWith('/view/'))).toEqual([
+  expect([...asked].filter((path) => path.startsWith('/view/')).sort()).toEqual([
     '/view/farms',
     '/view/head-counts',
   ]);
