@@ -7,6 +7,8 @@ import type { Link } from './link';
 import { fetchPage } from './receive';
 import type { SyncState } from './sync-state';
 
+const PAGES_IN_FLIGHT = 3;
+
 /** Fills a copy that no screen reads yet with all that the server has. */
 export async function downloadFarm(
   link: Link,
@@ -37,7 +39,7 @@ export async function downloadFarm(
 
   let begun = 0;
   let done = 0;
-  await keepInFlight(async () => {
+  await keepInFlight(PAGES_IN_FLIGHT, async () => {
     const index = begun++;
     if (index >= pageEnds.length) return false;
     await downloadRange(pageEnds[index - 1] ?? 0, pageEnds[index]);

@@ -1,10 +1,8 @@
-const REQUESTS_IN_FLIGHT = 3;
-
 /**
- * Repeats `step`, a few at once, until it finds nothing left to do. After a failure it starts no
+ * Repeats `step`, `lanes` at once, until it finds nothing left to do. After a failure it starts no
  * more, and waits for those under way, so that none is still writing when the caller moves on.
  */
-export async function keepInFlight(step: () => Promise<boolean>): Promise<void> {
+export async function keepInFlight(lanes: number, step: () => Promise<boolean>): Promise<void> {
   const failures: unknown[] = [];
   const lane = async (): Promise<void> => {
     try {
@@ -13,6 +11,6 @@ export async function keepInFlight(step: () => Promise<boolean>): Promise<void> 
       failures.push(error);
     }
   };
-  await Promise.all(Array.from({ length: REQUESTS_IN_FLIGHT }, lane));
+  await Promise.all(Array.from({ length: lanes }, lane));
   if (failures.length > 0) throw failures[0];
 }

@@ -8,6 +8,10 @@ import type { Link } from './link';
 import { acknowledge, type OutboxBatch, readBatch, type TableCount } from './outbox';
 import { readSyncState, senderOf, updateSyncState } from './sync-state';
 
+const MOST_IN_FLIGHT = 6;
+/** Batches in flight share the signal, and must all arrive well before they time out. */
+const ALL_ARRIVE_IN_MS = 30_000;
+
 type Heading = Sender & { farm?: object };
 
 /** Hears, in the transaction that clears them, how many rows of each table the server took. */
@@ -65,8 +69,11 @@ export async function sendOutbox(link: Link, onStored: OnStored): Promise<void> 
     return true;
   }
 
-  // The first batch goes alone: it is usually the only one, and it shows that the server is there.
-  if (await sendNext()) await keepInFlight(sendNext);
+  // The first batch goes alone: it is usually the only one, and it shows how good the signal is.
+  const startedAt = device.now();
+  if (!(await sendNext())) return;
+  const batchMs = Math.max(1, device.now() - startedAt);
+  await keepInFlight(Math.min(MOST_IN_FLIGHT, Math.ceil(ALL_ARRIVE_IN_MS / batchMs)), sendNext);
 }
 
 /** Rejects if the server has less than this device was told that it had. It sends no rows. */
