@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-import { PATIENCE } from './test/support/patience';
 
 export default defineConfig({
   test: {
@@ -10,6 +9,6 @@ export default defineConfig({
     maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 120_000,
-    expect: { poll: PATIENCE },
+    expect: { poll: { timeout: 60_000 } },
   },
 });
