@@ -1,6 +1,6 @@
 import { type Fields, nextStamp, type Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import { RECORDS, type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
@@ -124,8 +124,8 @@ export class FarmChange implements FarmCopy {
     await putRows(this, table, JSON.stringify(changes.map(({ after }) => after)));
     this.written.add(table);
     this.ledger.note(table, changes);
-    if (table === 'transactions') {
-      const days = changes.map(({ after }) => (after as RowOf<'transactions'>).date);
+    if (table === RECORDS) {
+      const days = changes.map(({ after }) => (after as RowOf<typeof RECORDS>).date);
       await forgetMonthContents(this, days);
     }
   }

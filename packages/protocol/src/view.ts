@@ -1,6 +1,7 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { day, id } from '@stockbook/domain/model/fields';
+import { recordSchema } from '@stockbook/domain/model/record';
 import { TABLES } from '@stockbook/domain/model/tables';
 import { recordFilterSchema } from '@stockbook/domain/records/filter';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
@@ -83,7 +84,7 @@ export const viewDashboard = route({
     /** Over the last 12 months. */
     headOverTime: type({ day, head: 'number' }).array(),
     netCentsThisYear: { sale: 'number', purchase: 'number' },
-    latestRecords: TABLES.transactions.array(),
+    latestRecords: recordSchema.array(),
     alarms: TABLES.alarms.array(),
   }),
   timeoutMs: LEDGER_MS,
@@ -128,7 +129,7 @@ export const viewRecords = route({
   path: '/view/farms/:farmId/records',
   summary: 'One page of the records that match a filter',
   query: recordsQuery,
-  reply: type({ records: TABLES.transactions.array(), 'next?': 'string' }),
+  reply: type({ records: recordSchema.array(), 'next?': 'string' }),
 });
 
 export const viewRecord = route({
@@ -137,7 +138,7 @@ export const viewRecord = route({
   summary: 'A record, even a deleted one, with its attachments and its earlier versions',
   params: type({ farmId: id, recordId: id }),
   reply: type({
-    record: TABLES.transactions,
+    record: recordSchema,
     /** Oldest first. */
     attachments: TABLES.attachments.array(),
     /** Newest first. */

@@ -13,14 +13,14 @@ export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
  * A list read from the phone a page at a time. When `revision` moves, the pages on show are read
  * again in place, so the list keeps its scroll position.
  */
-export function usePages<Cursor, Page extends { next?: Cursor }>(
+export function usePages<PageMark, Page extends { next?: PageMark }>(
   key: QueryKey,
   revision: number,
-  read: (after: Cursor | undefined, signal: AbortSignal) => Promise<Page>,
+  read: (after: PageMark | undefined, signal: AbortSignal) => Promise<Page>,
 ): Pages<Page> {
   const pages = useInfiniteQuery<Page>({
     queryKey: key,
-    queryFn: ({ pageParam, signal }) => read(pageParam as Cursor | undefined, signal),
+    queryFn: ({ pageParam, signal }) => read(pageParam as PageMark | undefined, signal),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,

@@ -5,7 +5,7 @@ import { Block } from './block';
 import { Button } from './button';
 import { errorMessage } from './error-message';
 import type { Option } from './option';
-import { Row } from './row';
+import { ListItem } from './list-item';
 import { LONG_LIST, matching } from './search';
 import { Section } from './section';
 import { Sheet } from './sheet';
@@ -111,7 +111,7 @@ export function PickerSheet<Value extends string>({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
         renderItem={({ item: { value: own, label, ...rest } }) => (
-          <Row {...rest} title={label} selected={own === value} onPress={() => choose(own)} />
+          <ListItem {...rest} title={label} selected={own === value} onPress={() => choose(own)} />
         )}
         ListEmptyComponent={
           <Text colour="muted" align="center" style={styles.none}>

@@ -8,13 +8,13 @@ import { eraseAccount } from './delete-account';
 import { checkPassword, storePassword } from './passwords';
 import { addressOf, spend } from './rate-limit';
 import { rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
-import { keepSweeping } from './sweep';
+import { scheduleSweeps } from './sweep';
 import { findOrCreateUser, readProfile } from './users';
 
 export function serveAuth(parts: FeatureParts): void {
   serveSigningIn(parts);
   serveAccount(parts);
-  keepSweeping(parts);
+  scheduleSweeps(parts);
 }
 
 function serveSigningIn(parts: FeatureParts): void {

@@ -11,7 +11,7 @@ export async function sweepExpired({
   }
 }
 
-export function keepSweeping(parts: FeatureParts): void {
+export function scheduleSweeps(parts: FeatureParts): void {
   const timer = setInterval(() => {
     sweepExpired(parts).catch((error: unknown) => {
       parts.log.warn({ error }, 'Expired sessions were not swept');

@@ -1,6 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import type { Column, ReportView, Row } from '@stockbook/domain/reports/view/report-view';
+import type { Column, ReportView, ReportRow } from '@stockbook/domain/reports/view/report-view';
 import type { Day } from '@stockbook/domain/values/day';
 import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
@@ -17,7 +17,7 @@ function headerOf({ label, type }: Column, { currency, weightUnit }: ReportView[
   return unit ? `${label} (${unit})` : label;
 }
 
-function valueOf(row: Row, { key, type }: Column): SheetValue {
+function valueOf(row: ReportRow, { key, type }: Column): SheetValue {
   const value = row[key]?.value;
   if (typeof value !== 'number') return value;
   if (type === 'money') return toNumber(value, CENTS);

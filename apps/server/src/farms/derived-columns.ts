@@ -1,6 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
-import type { TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { ownWords } from '@stockbook/domain/records/filter';
 import { isTrade } from '@stockbook/domain/records/kinds';
@@ -23,5 +23,5 @@ const OF_RECORDS: DerivedColumn[] = [
 
 /** What the domain works out as a row is stored, so that SQL can sort, add up and search by it. */
 export function derivedColumns(table: TableName): readonly DerivedColumn[] {
-  return table === 'transactions' ? OF_RECORDS : [];
+  return table === RECORDS ? OF_RECORDS : [];
 }

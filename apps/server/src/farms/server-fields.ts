@@ -1,4 +1,5 @@
 import { SERVER_OWNED_FIELDS, type StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from './farm-write';
 import { readRowsById } from './read-rows';
@@ -14,12 +15,12 @@ export async function putServerFields(
   patches: readonly ServerFields[],
 ): Promise<void> {
   const byId = new Map(patches.map((patch) => [patch.id, patch]));
-  const stored = await readRowsById(write.db, write.farmId, 'transactions', [...byId.keys()]);
+  const stored = await readRowsById(write.db, write.farmId, RECORDS, [...byId.keys()]);
   const changed = stored.flatMap((before) => {
     const after = { ...before, ...byId.get(before.id) };
     return SERVER_OWNED_FIELDS.some((field) => after[field] !== before[field]) ? after : [];
   });
-  await write.put('transactions', changed);
+  await write.put(RECORDS, changed);
 }
 
 /** The same, as a write of its own. */

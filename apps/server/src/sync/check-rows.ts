@@ -1,6 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
-import { isTableName, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import { RECORDS, isTableName, type TableName, TABLES } from '@stockbook/domain/model/tables';
 import { storableText } from '@stockbook/domain/model/fields';
 import { shapeProblems } from '@stockbook/domain/records/check-record';
 import { schemaProblems } from '@stockbook/domain/values/refusal';
@@ -53,7 +53,7 @@ export function rowProblem(farmId: string, table: TableName, row: unknown): stri
   if (table === 'farms' && (row.id !== farmId || row.deletedAt !== undefined)) {
     return 'A backup cannot delete a farm, or change another.';
   }
-  const problems = table === 'transactions' ? shapeProblems(row as StockRecord) : [];
+  const problems = table === RECORDS ? shapeProblems(row as StockRecord) : [];
   if (problems.length > 0) return describeProblems(problems);
   return hasOpenParts(table, row) ? limitProblem(table, row) : undefined;
 }

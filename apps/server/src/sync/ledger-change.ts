@@ -1,7 +1,7 @@
 import { changesLedger } from '@stockbook/domain/ledger/entry';
 import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
 import type { Attachment } from '@stockbook/domain/model/attachment';
-import type { TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { type Day, earlierDay } from '@stockbook/domain/values/day';
 import { type Expression, sql } from 'kysely';
 import type { FarmHooks } from '../farms/hooks';
@@ -25,7 +25,7 @@ function firstChangedDay(farmId: string, changes: Written): Expression<Day> | un
     if (day) first = earlierDay(first ?? day, day);
   };
   const recordIds: string[] = [];
-  for (const { before, after } of (changes.get('transactions') ?? []) as RecordChange[]) {
+  for (const { before, after } of (changes.get(RECORDS) ?? []) as RecordChange[]) {
     if (!changesLedger(before, after)) continue;
     recordIds.push(after.id);
     note(before?.date);

@@ -1,7 +1,7 @@
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
 import type { Row } from '@stockbook/domain/model/row';
-import type { TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { isSameVersion, resolve, saysTheSame } from '@stockbook/protocol/sync/conflict';
 import type { ServerFields } from '../farms/server-fields';
 import { type PastVersion, revisionOf } from './keep-versions';
@@ -26,7 +26,7 @@ function withServerFields(sent: Row & ServerFields, stored?: Row & ServerFields)
 
 /** Whether a row that the server does not have yet needs no change. */
 export function isStoredAsSent(table: TableName, row: Row): boolean {
-  return table !== 'transactions' || withServerFields(row) === row;
+  return table !== RECORDS || withServerFields(row) === row;
 }
 
 function conflictOf(rowTable: TableName, loser: Row, winner: Row): Revision {
@@ -44,7 +44,7 @@ export function mergeRows(table: TableName, stored: readonly Row[], sent: readon
   const outdated: PastVersion[] = [];
   for (const row of sent) {
     const held = changed.get(row.id) ?? storedById.get(row.id);
-    const incoming = table === 'transactions' ? withServerFields(row, held) : row;
+    const incoming = table === RECORDS ? withServerFields(row, held) : row;
     const { current, loser } = resolve(held, incoming);
     if (current !== held) changed.set(row.id, current);
     // Versions of a revision differ only in when it was settled.

@@ -6,6 +6,7 @@ import {
   treatmentOf,
 } from '@stockbook/domain/ledger/entry';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -32,7 +33,7 @@ async function readTreatments(db: Database, farmId: string, range: DayRange): Pr
   const recordIds = attachments
     .filter(({ parentType }) => parentType === 'transaction')
     .map(({ parentId }) => parentId);
-  const records = recordIds.length ? await readRowsById(db, farmId, 'transactions', recordIds) : [];
+  const records = recordIds.length ? await readRowsById(db, farmId, RECORDS, recordIds) : [];
   const parents = new Map(records.map((record) => [record.id, record]));
   return attachments.flatMap((each) => treatmentOf(each, parents.get(each.parentId)) ?? []);
 }
@@ -64,7 +65,7 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
     async entries(range) {
       const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
         ORDER BY date`;
-      const records: Entry[] = await readRows(snapshot, farmId, 'transactions', inRange);
+      const records: Entry[] = await readRows(snapshot, farmId, RECORDS, inRange);
       return records.concat(await readTreatments(snapshot, farmId, range)).sort(compareEntries);
     },
   };

@@ -1,5 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { type RecordFilter, recordMatcher } from '@stockbook/domain/records/filter';
 import { RECORDS_PER_PAGE, type RecordsQuery } from '@stockbook/protocol/view';
 import { type RawBuilder, sql } from 'kysely';
@@ -7,22 +8,22 @@ import type { Database } from '../db/database';
 import { readRows } from '../farms/read-rows';
 import { candidatesOf } from './record-candidates';
 import {
-  type Cursor,
+  type PageMark,
   type Order,
   type Rank,
   rankBy,
-  readCursor,
-  writeCursor,
+  readPageMark,
+  writePageMark,
 } from './record-order';
 
 interface Walk {
   order: Order;
   rank?: Rank;
-  after?: Cursor;
+  after?: PageMark;
   batchSize?: number;
 }
 
-interface Ranked extends Cursor {
+interface Ranked extends PageMark {
   record: StockRecord;
 }
 
@@ -53,17 +54,17 @@ export async function* walkRecords(
     const orderBy = sql.join(keys.map((key) => sql`${key} ${sql.raw(order)}`));
     const next = sql`AND ${only} AND ${candidates} AND ${pastCursor(walk)}
       ORDER BY ${orderBy} LIMIT ${batchSize}`;
-    return readRows(db, setup.farm.id, 'transactions', next);
+    return readRows(db, setup.farm.id, RECORDS, next);
   };
-  for (let cursor = after; ;) {
+  for (let mark = after; ;) {
     // In a large farm one rank fills the batch, and the date index finds that with no sorting.
-    const sharing = rank?.sharing?.(cursor?.rank);
-    let batch = sharing ? await read({ order, after: cursor }, sharing) : [];
-    if (batch.length < batchSize) batch = await read({ order, rank, after: cursor }, rank?.only);
+    const sharing = rank?.sharing?.(mark?.rank);
+    let batch = sharing ? await read({ order, after: mark }, sharing) : [];
+    if (batch.length < batchSize) batch = await read({ order, rank, after: mark }, rank?.only);
     yield batch.filter(matches);
     const last = batch[batchSize - 1];
     if (!last) return;
-    cursor = ranked(last, rank?.of(last));
+    mark = ranked(last, rank?.of(last));
   }
 }
 
@@ -91,11 +92,11 @@ export async function readRecordsPage(
   setup: Setup,
   { sort = 'date', order = 'desc', after, ...filter }: RecordsQuery,
 ): Promise<{ records: StockRecord[]; next?: string }> {
-  const walk = { order, after: after ? readCursor(after) : undefined };
+  const walk = { order, after: after ? readPageMark(after) : undefined };
   const found = await firstByRank(db, setup, filter, { ...walk, rank: rankBy(sort, order, setup) });
   const last = found.length >= WANTED ? found[RECORDS_PER_PAGE - 1] : undefined;
   return {
     records: found.slice(0, RECORDS_PER_PAGE).map(({ record }) => record),
-    next: last && writeCursor(last),
+    next: last && writePageMark(last),
   };
 }

@@ -11,7 +11,7 @@ import { type RawBuilder, sql } from 'kysely';
 export type Order = 'asc' | 'desc';
 
 /** A record's place in a sorted list: by rank, and then in the order that records apply. */
-export interface Cursor extends Position {
+export interface PageMark extends Position {
   rank: number;
 }
 
@@ -72,15 +72,15 @@ export function rankBy(sort: RecordSort, order: Order, setup: Setup): Rank | und
 }
 
 const whole = type('number.integer & number.safe');
-const cursorSchema = type({ rank: whole, date: day, dayOrder: whole, id });
+const markSchema = type({ rank: whole, date: day, dayOrder: whole, id });
 
-export function writeCursor(cursor: Cursor): string {
-  return [cursor.rank, cursor.date, cursor.dayOrder, cursor.id].join('_');
+export function writePageMark(mark: PageMark): string {
+  return [mark.rank, mark.date, mark.dayOrder, mark.id].join('_');
 }
 
-export function readCursor(text: string): Cursor {
+export function readPageMark(text: string): PageMark {
   const [rank, date, dayOrder, recordId] = text.split('_');
-  const cursor = { rank: Number(rank), date, dayOrder: Number(dayOrder), id: recordId };
-  if (!cursorSchema.allows(cursor)) refuse('after', 'There is no such page. Start from the first.');
-  return cursor;
+  const mark = { rank: Number(rank), date, dayOrder: Number(dayOrder), id: recordId };
+  if (!markSchema.allows(mark)) refuse('after', 'There is no such page. Start from the first.');
+  return mark;
 }

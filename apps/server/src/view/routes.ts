@@ -2,6 +2,7 @@ import { balanceOf } from '@stockbook/domain/ledger/balance';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { replayRange } from '@stockbook/domain/reports/replay-range';
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
@@ -67,7 +68,7 @@ function serveRecords({ serve, db }: FeatureParts): void {
   );
 
   serve(view.viewRecord, async ({ farmId, params: { recordId } }) => {
-    const [record] = await readRowsById(db, farmId, 'transactions', [recordId]);
+    const [record] = await readRowsById(db, farmId, RECORDS, [recordId]);
     if (!record) throw new ApiError('notFound', 'This record has not been backed up.');
     const versions = sql`AND row_id = ${recordId} ${NOT_DELETED}
       ORDER BY version -> 'updatedAt' DESC`;

@@ -5,10 +5,10 @@ import { readSetup } from '../farms/read-rows';
 import { claimsOf, type TokenSet } from './api/identity';
 import { listOrganisations } from './api/user';
 import { type Connector, spendConsent } from './consent';
-import { readLink, updateLink, withBooks } from './links';
-import { removeLink } from './queue';
+import { readConnection, updateConnection, withBooks } from './connections';
+import { removeConnection } from './queue';
 import type { XeroJobs, XeroParts } from './service';
-import type { Link } from './tables';
+import type { XeroConnection } from './tables';
 import { saveTokens } from './tokens';
 
 /** Those allowed just now come first. */
@@ -49,8 +49,8 @@ async function offerChoice(
   farmId: string,
   xeroUserId: string,
   offered: readonly XeroOrganisation[],
-): Promise<Link> {
-  await removeLink(parts.db, farmId);
+): Promise<XeroConnection> {
+  await removeConnection(parts.db, farmId);
   return parts.db
     .insertInto('xero_links')
     .values({
@@ -68,16 +68,18 @@ async function offerChoice(
 /** Links the farm to the organisation, or gives the reason why that would not work. */
 async function settleOn(
   parts: XeroParts,
-  link: Link,
+  connection: XeroConnection,
   { tenantId, name }: XeroOrganisation,
 ): Promise<string | undefined> {
-  const { currency } = (await readSetup(parts.db, link.farm_id)).farm;
+  const { currency } = (await readSetup(parts.db, connection.farm_id)).farm;
   const chosen = { tenant_id: tenantId, organisation_name: name, offered: null, problem: null };
-  const currencies = await withBooks(parts, { ...link, ...chosen }, (books) => books.currencies());
+  const currencies = await withBooks(parts, { ...connection, ...chosen }, (books) =>
+    books.currencies(),
+  );
   if (!currencies.includes(currency)) {
     return `This farm's prices are in ${currency}, which ${name} does not use. Add ${currency} in Xero's currency settings, or choose another organisation.`;
   }
-  await updateLink(parts.db, link.farm_id, { ...chosen, status: 'connected' });
+  await updateConnection(parts.db, connection.farm_id, { ...chosen, status: 'connected' });
   return undefined;
 }
 
@@ -94,18 +96,18 @@ export async function finishConnecting(
   const [first, second] = offered;
   if (!first) refuse('', 'No organisation was chosen in Xero. Connect again and choose one.');
 
-  const before = await readLink(outer.db, farmId);
+  const before = await readConnection(outer.db, farmId);
   const isReconnecting = offered.some(({ tenantId }) => tenantId === before?.tenant_id);
   const choice = await outer.db.transaction().execute(async (db) => {
     const parts = { ...outer, db };
     await saveTokens(parts, xeroUserId, tokens);
-    if (isReconnecting) await updateLink(db, farmId, { xero_user_id: xeroUserId });
+    if (isReconnecting) await updateConnection(db, farmId, { xero_user_id: xeroUserId });
     await reviveLinks(parts, userId, xeroUserId, offered);
     return isReconnecting ? undefined : offerChoice(parts, farmId, xeroUserId, offered);
   });
   if (before) await jobs.release(before.xero_user_id, before.tenant_id);
   const problem = choice && !second && (await settleOn(outer, choice, first));
-  if (problem) await updateLink(outer.db, farmId, { problem });
+  if (problem) await updateConnection(outer.db, farmId, { problem });
 }
 
 export async function chooseOrganisation(
@@ -113,15 +115,15 @@ export async function chooseOrganisation(
   farmId: string,
   tenantId: string,
 ): Promise<void> {
-  const link = await readLink(parts.db, farmId);
-  if (link?.tenant_id === tenantId) return;
-  const organisation = link?.offered?.find((each) => each.tenantId === tenantId);
-  if (!link || !organisation) refuse('tenantId', 'Choose one of the organisations listed.');
-  const problem = await settleOn(parts, link, organisation);
+  const connection = await readConnection(parts.db, farmId);
+  if (connection?.tenant_id === tenantId) return;
+  const organisation = connection?.offered?.find((each) => each.tenantId === tenantId);
+  if (!connection || !organisation) refuse('tenantId', 'Choose one of the organisations listed.');
+  const problem = await settleOn(parts, connection, organisation);
   if (problem) refuse('tenantId', problem);
 }
 
 export async function disconnect({ db }: XeroParts, jobs: XeroJobs, farmId: string): Promise<void> {
-  const link = (await readLink(db, farmId)) && (await removeLink(db, farmId));
-  if (link) await jobs.release(link.xero_user_id, link.tenant_id);
+  const connection = (await readConnection(db, farmId)) && (await removeConnection(db, farmId));
+  if (connection) await jobs.release(connection.xero_user_id, connection.tenant_id);
 }

@@ -4,7 +4,7 @@ import PgBoss from 'pg-boss';
 import { withDefaultUser } from '../db/database';
 import { dueOrganisations, sendDue } from './send-due';
 import type { XeroJobs, XeroParts } from './service';
-import { idleUsers, tendUser } from './upkeep';
+import { idleUsers, refreshIdleUser } from './upkeep';
 
 /** Each holds one database connection while it works. */
 const MOST_WORKERS = 3;
@@ -43,7 +43,7 @@ export class XeroWorkers implements XeroJobs {
       await this.boss.start();
       for (const queue of QUEUES) await this.boss.createQueue(queue.name, queue);
     });
-    this.sweeping = this.keepSweeping();
+    this.sweeping = this.scheduleSweeps();
   }
 
   /** Lets each worker finish the record in hand. */
@@ -83,7 +83,7 @@ export class XeroWorkers implements XeroJobs {
     const { parts, stopping } = this;
     for (let busy = true; busy && !stopping.signal.aborted;) {
       const tended = await this.runNext('xero-upkeep', ({ xeroUserId, leftTenantId }) =>
-        tendUser(parts, xeroUserId, leftTenantId),
+        refreshIdleUser(parts, xeroUserId, leftTenantId),
       );
       const sent = await this.runNext('xero-send', async ({ tenantId }) => {
         if (await sendDue(parts, tenantId, stopping.signal)) await this.send(tenantId);
@@ -109,7 +109,7 @@ export class XeroWorkers implements XeroJobs {
     return true;
   }
 
-  private async keepSweeping(): Promise<void> {
+  private async scheduleSweeps(): Promise<void> {
     const { signal } = this.stopping;
     const { pollSeconds = USUAL_POLL_SECONDS } = this.parts.xero;
     while (!signal.aborted) {

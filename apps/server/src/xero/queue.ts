@@ -4,9 +4,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
 import { putServerFields } from '../farms/server-fields';
-import { readLink, updateLink } from './links';
+import { readConnection, updateConnection } from './connections';
 import type { XeroParts } from './service';
-import type { Link } from './tables';
+import type { XeroConnection } from './tables';
 
 export const RECONCILED_TRADE = sql`
   reconciled_at IS NOT NULL AND deleted_at IS NULL AND kind IN ('sale', 'purchase')`;
@@ -47,15 +47,15 @@ async function wantedRecords(
 
 async function recordsWithNewFiles(
   { db, farmId, writeId }: FarmWrite,
-  link: Link,
+  connection: XeroConnection,
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     SELECT parent_id AS id FROM attachments AS file
-    WHERE farm_id = ${farmId} AND write_id > ${link.seen_write}
+    WHERE farm_id = ${farmId} AND write_id > ${connection.seen_write}
       AND media_id IS NOT NULL AND deleted_at IS NULL
       AND (SELECT xero_id FROM transactions WHERE farm_id = ${farmId} AND id = file.parent_id) > ''
   `.execute(db);
-  await updateLink(db, farmId, { seen_write: writeId });
+  await updateConnection(db, farmId, { seen_write: writeId });
   return rows.map(({ id }) => id);
 }
 
@@ -67,10 +67,10 @@ export function queueRecords(
 ): Promise<string | null> {
   return writeFarm(pool, farmId, async (write) => {
     const { db } = write;
-    const link = await readLink(db, farmId);
-    if (!link?.settings) return null;
-    const wanted = await wantedRecords(write, request, link.settings.sendFrom, clock());
-    const ids = new Set([...wanted, ...(await recordsWithNewFiles(write, link))]);
+    const connection = await readConnection(db, farmId);
+    if (!connection?.settings) return null;
+    const wanted = await wantedRecords(write, request, connection.settings.sendFrom, clock());
+    const ids = new Set([...wanted, ...(await recordsWithNewFiles(write, connection))]);
     if (ids.size === 0) return null;
     await sql`
       INSERT INTO xero_sends (farm_id, record_id, due_at)
@@ -82,7 +82,7 @@ export function queueRecords(
       write,
       wanted.map((id) => ({ id, ...pending })),
     );
-    return link.tenant_id;
+    return connection.tenant_id;
   });
 }
 
@@ -107,7 +107,10 @@ export function withdrawBefore(pool: Database, farmId: string, day: Day): Promis
 }
 
 /** Sent records stay sent, so that connecting again repeats none of them. */
-export function removeLink(pool: Database, farmId: string): Promise<Link | undefined> {
+export function removeConnection(
+  pool: Database,
+  farmId: string,
+): Promise<XeroConnection | undefined> {
   return writeFarm(pool, farmId, async ({ db }) => {
     await withdrawBefore(db, farmId, LAST_DAY);
     return db

@@ -6,7 +6,7 @@ import { noticePage } from '../http/notice-page';
 import { chooseOrganisation, disconnect, finishConnecting } from './connect';
 import { addressInApp, beginConsent, CONSENT_SPENT } from './consent';
 import { XeroWorkers } from './jobs';
-import { readLink, requireConnected, tellUser } from './links';
+import { readConnection, requireConnected, throwForUser } from './connections';
 import { queueRecords } from './queue';
 import type { XeroJobs, XeroParts } from './service';
 import { readChart, saveSettings } from './settings';
@@ -32,7 +32,7 @@ function start(parts: FeatureParts & XeroParts): Running {
   app.addHook('onReady', () => jobs.start());
   app.addHook('onClose', () => jobs.stop());
   farmHooks.backupFinished.push(async (farmId, userId) => {
-    const isOn = (await readLink(db, farmId))?.settings?.sendOnBackup;
+    const isOn = (await readConnection(db, farmId))?.settings?.sendOnBackup;
     if (isOn && (await isSubscribed(parts, userId))) await send({ parts, jobs }, farmId, 'backup');
   });
   cleanUps.farm.push((farmId) => disconnect(parts, jobs, farmId));
@@ -45,7 +45,7 @@ export function serveXero(feature: FeatureParts): void {
 
   async function use<Result>(work: (on: Running) => Promise<Result>): Promise<Result> {
     if (!running) throw new ApiError('notConfigured', 'Xero is not set up on this server.');
-    return work(running).catch(tellUser);
+    return work(running).catch(throwForUser);
   }
   const change = (
     farmId: string,

@@ -1,3 +1,4 @@
+import { RECORDS } from '@stockbook/domain/model/tables';
 import type { XeroSettings } from '@stockbook/protocol/xero';
 import { type RawBuilder, sql } from 'kysely';
 import { isSubscribed } from '../billing/gate';
@@ -5,7 +6,7 @@ import { readRowsById, readSetup } from '../farms/read-rows';
 import type { Books } from './api/books';
 import { XeroConnectionLost, XeroUnavailable } from './api/errors';
 import { readAccounts } from './chart';
-import { type ChosenLink, pauseOrganisation, withBooks } from './links';
+import { type ChosenConnection, pauseOrganisation, withBooks } from './connections';
 import { sendRecord } from './send-record';
 import type { XeroParts } from './service';
 import type { Send } from './tables';
@@ -15,16 +16,16 @@ const RECORDS_PER_ROUND = 25;
 const REST_AFTER_FAULT_MS = 10_000;
 const SUBSCRIPTION_CHECK_MS = 15 * 60_000;
 
-type DueLink = ChosenLink & { settings: XeroSettings; owner_id: string };
+type DueLink = ChosenConnection & { settings: XeroSettings; owner_id: string };
 
 const dueLinks = (now: number): RawBuilder<DueLink> => sql`
-  SELECT link.*, farms.owner_id FROM xero_links AS link JOIN farms ON farms.id = link.farm_id
+  SELECT connection.*, farms.owner_id FROM xero_links AS connection JOIN farms ON farms.id = connection.farm_id
   WHERE status = 'connected' AND settings IS NOT NULL AND paused_until <= ${now}
-    AND link.farm_id IN (SELECT farm_id FROM xero_sends WHERE queued AND due_at <= ${now})`;
+    AND connection.farm_id IN (SELECT farm_id FROM xero_sends WHERE queued AND due_at <= ${now})`;
 
 export async function dueOrganisations({ db, clock }: XeroParts): Promise<Set<string>> {
   const { rows } = await dueLinks(clock()).execute(db);
-  return new Set(rows.map((link) => link.tenant_id));
+  return new Set(rows.map((connection) => connection.tenant_id));
 }
 
 function nextSend({ db, clock }: XeroParts, farmId: string): Promise<Send | undefined> {
@@ -51,7 +52,7 @@ async function sendRound(
   for (let sent = 0; sent < RECORDS_PER_ROUND && !stop.aborted; sent++) {
     const send = await nextSend(parts, farmId);
     if (!send) return;
-    const [record] = await readRowsById(parts.db, farmId, 'transactions', [send.record_id]);
+    const [record] = await readRowsById(parts.db, farmId, RECORDS, [send.record_id]);
     if (!record) throw new Error('A record queued for Xero is missing.');
     await sendRecord({ ...round, send, record, setup: await readSetup(parts.db, farmId) });
     if (books.restMs > 0) return pauseOrganisation(parts, books.tenantId, books.restMs);
@@ -65,15 +66,19 @@ async function sendForOneFarm(
 ): Promise<boolean> {
   const { db, clock, log } = parts;
   const query = sql<DueLink>`${dueLinks(clock())} AND tenant_id = ${tenantId} ORDER BY random()`;
-  const [link] = (await query.execute(db)).rows;
-  if (!link) return false;
-  if (!(await isSubscribed(parts, link.owner_id))) {
+  const [connection] = (await query.execute(db)).rows;
+  if (!connection) return false;
+  if (!(await isSubscribed(parts, connection.owner_id))) {
     const wait = { due_at: clock() + SUBSCRIPTION_CHECK_MS };
-    await db.updateTable('xero_sends').set(wait).where('farm_id', '=', link.farm_id).execute();
+    await db
+      .updateTable('xero_sends')
+      .set(wait)
+      .where('farm_id', '=', connection.farm_id)
+      .execute();
     return true;
   }
   try {
-    await withBooks(parts, link, (books) => sendRound(parts, link, books, stop));
+    await withBooks(parts, connection, (books) => sendRound(parts, connection, books, stop));
   } catch (error) {
     if (error instanceof XeroConnectionLost) return true;
     await pauseOrganisation(parts, tenantId, REST_AFTER_FAULT_MS);

@@ -1,7 +1,7 @@
 import { refuseAny } from '@stockbook/domain/values/refusal';
 import type { XeroChart, XeroSettings } from '@stockbook/protocol/xero';
 import { proposeAccounts, readAccounts } from './chart';
-import { requireConnected, updateLink, withBooks } from './links';
+import { requireConnected, updateConnection, withBooks } from './connections';
 import { withdrawBefore } from './queue';
 import type { XeroParts } from './service';
 
@@ -17,16 +17,18 @@ export async function saveSettings(
   farmId: string,
   settings: XeroSettings,
 ): Promise<void> {
-  const link = await requireConnected(parts.db, farmId);
-  const changed = ACCOUNT_FIELDS.filter((field) => settings[field] !== link.settings?.[field]);
-  const accounts = changed.length > 0 ? await withBooks(parts, link, readAccounts) : [];
+  const connection = await requireConnected(parts.db, farmId);
+  const changed = ACCOUNT_FIELDS.filter(
+    (field) => settings[field] !== connection.settings?.[field],
+  );
+  const accounts = changed.length > 0 ? await withBooks(parts, connection, readAccounts) : [];
   refuseAny(
     changed
       .filter((field) => !accounts.some(({ code }) => code === settings[field]))
       .map((field) => ({ field, message: `Xero has no account ${settings[field]} in use.` })),
   );
-  await updateLink(parts.db, farmId, { settings: JSON.stringify(settings) });
-  if (link.settings && settings.sendFrom > link.settings.sendFrom) {
+  await updateConnection(parts.db, farmId, { settings: JSON.stringify(settings) });
+  if (connection.settings && settings.sendFrom > connection.settings.sendFrom) {
     await withdrawBefore(parts.db, farmId, settings.sendFrom);
   }
 }

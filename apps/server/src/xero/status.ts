@@ -1,11 +1,12 @@
+import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
 import type { XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
 import { sql } from 'kysely';
 import { readRows } from '../farms/read-rows';
-import { readLink } from './links';
+import { readConnection } from './connections';
 import { RECONCILED_TRADE } from './queue';
 import type { XeroParts } from './service';
-import type { Link } from './tables';
+import type { XeroConnection } from './tables';
 
 const MOST_FAILURES_LISTED = 30;
 
@@ -13,7 +14,7 @@ type Counts = Pick<XeroProgress, 'unsent' | 'imported' | 'pending' | 'failed'>;
 
 async function readProgress(
   { db, clock }: XeroParts,
-  { farm_id: farmId, paused_until }: Link,
+  { farm_id: farmId, paused_until }: XeroConnection,
   sendFrom: Day,
 ): Promise<XeroProgress> {
   const count = sql`SELECT count(*) FROM transactions WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
@@ -33,22 +34,22 @@ async function readProgress(
     ORDER BY date DESC, id LIMIT ${MOST_FAILURES_LISTED}`;
   return {
     ...counts,
-    failures: await readRows(db, farmId, 'transactions', latestFailed),
+    failures: await readRows(db, farmId, RECORDS, latestFailed),
     nextTryInMs:
       due_at === null ? undefined : Math.max(0, Math.max(due_at, paused_until) - clock()),
   };
 }
 
 export async function readStatus(parts: XeroParts, farmId: string): Promise<XeroStatus> {
-  const link = await readLink(parts.db, farmId);
-  if (!link) return { state: 'disconnected' };
-  const settings = link.settings ?? undefined;
+  const connection = await readConnection(parts.db, farmId);
+  if (!connection) return { state: 'disconnected' };
+  const settings = connection.settings ?? undefined;
   return {
-    state: link.status,
-    organisations: link.offered ?? undefined,
-    organisationName: link.organisation_name ?? undefined,
-    problem: link.problem ?? undefined,
+    state: connection.status,
+    organisations: connection.offered ?? undefined,
+    organisationName: connection.organisation_name ?? undefined,
+    problem: connection.problem ?? undefined,
     settings,
-    progress: settings && (await readProgress(parts, link, settings.sendFrom)),
+    progress: settings && (await readProgress(parts, connection, settings.sendFrom)),
   };
 }

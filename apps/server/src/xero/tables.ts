@@ -56,7 +56,7 @@ export interface XeroTables {
   xero_contacts: { farm_id: string; contact_id: string; xero_contact_id: string };
 }
 
-export type Link = Selectable<XeroTables['xero_links']>;
+export type XeroConnection = Selectable<XeroTables['xero_links']>;
 export type Send = Selectable<XeroTables['xero_sends']>;
 
 export const xeroMigration: Migration = {

@@ -32,12 +32,12 @@ function tenantsOrRevoke(parts: XeroParts, xeroUserId: string): Promise<(string 
       if (tokens) await revokeTokens(parts.xero.app, tokens.refreshToken);
       await db.deleteFrom('xero_users').where('id', '=', xeroUserId).execute();
     }
-    return links.map((link) => link.tenant_id);
+    return links.map((connection) => connection.tenant_id);
   });
 }
 
 /** Keeps a user's tokens alive while a farm needs them, and gives back what none does. */
-export async function tendUser(
+export async function refreshIdleUser(
   parts: XeroParts,
   xeroUserId: string,
   leftTenantId: string | null,

@@ -8,7 +8,7 @@ import { useAddress } from '../shell/use-address';
 import { Icon } from '../ui/art';
 
 /**
- * The server pages forwards from a cursor. The way back is the trail of cursors in the tab's
+ * The server pages forwards from a mark. The way back is the trail of marks in the tab's
  * history, which a page that was opened from a link does not have.
  */
 export function Pager({ count, next }: { count: number; next: string | undefined }): ReactElement {
@@ -16,8 +16,8 @@ export function Pager({ count, next }: { count: number; next: string | undefined
   const { after = '' } = address;
   const kept = useLocation().state as string[] | null;
   const trail = after ? kept : [];
-  const pageAfter = (cursor: string | undefined): string =>
-    `.${searchOf({ ...address, after: cursor })}`;
+  const pageAfter = (mark: string | undefined): string =>
+    `.${searchOf({ ...address, after: mark })}`;
   const before = (trail?.length ?? 0) * RECORDS_PER_PAGE;
   return (
     <nav className="pager" aria-label="Pages">

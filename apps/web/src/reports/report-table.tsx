@@ -2,7 +2,7 @@ import { compareNames } from '@stockbook/domain/model/setup';
 import type {
   Cell,
   Column,
-  Row,
+  ReportRow,
   Table as TableView,
 } from '@stockbook/domain/reports/view/report-view';
 import { isFigure, typeInTotal, valueShower } from '@stockbook/domain/reports/view/show-value';
@@ -33,7 +33,7 @@ function compareCells({ value: a }: Cell, { value: b }: Cell): number {
 }
 
 /** Blank cells come last either way. */
-function sorted(rows: Row[], { key, order }: Sort): Row[] {
+function sorted(rows: ReportRow[], { key, order }: Sort): ReportRow[] {
   return [...rows].sort(({ [key]: a }, { [key]: b }) =>
     a && b ? compareCells(a, b) * (order === 'asc' ? 1 : -1) : Number(!a) - Number(!b),
   );
@@ -44,7 +44,7 @@ function Cells({
   columns,
   total,
 }: {
-  row: Row;
+  row: ReportRow;
   columns: Column[];
   total?: boolean;
 }): ReactElement {

@@ -2,6 +2,7 @@ import { agendaItem } from '@stockbook/domain/alarms/agenda';
 import { doneDay } from '@stockbook/domain/alarms/occurrences';
 import type { FarmAlarms } from '@stockbook/domain/alarms/rings';
 import type { Alarm } from '@stockbook/domain/model/alarm';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { type Device, readFarm } from '../device';
 import { changeFarm, type Patch } from '../farm-change';
@@ -107,7 +108,7 @@ export function linkedRecordId(
 ): Promise<string | undefined> {
   return readFarm(device, farmId, async (farm) => {
     const { linkedId = '' } = (await readRow(farm, 'alarms', alarmId)) ?? {};
-    const record = await readRow(farm, 'transactions', linkedId);
+    const record = await readRow(farm, RECORDS, linkedId);
     return record?.deletedAt ? undefined : record?.id;
   });
 }

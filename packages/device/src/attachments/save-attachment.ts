@@ -1,5 +1,6 @@
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { Fields } from '@stockbook/domain/model/row';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { keepClearanceAlarm, restoreClearanceAlarm } from '../alarms/clearance-alarm';
 import type { Device } from '../device';
@@ -12,7 +13,7 @@ import { readAttachments } from './read-attachments';
 export type Parent = Pick<Attachment, 'parentType' | 'parentId'>;
 
 const PARENT_TABLES = {
-  transaction: 'transactions',
+  transaction: RECORDS,
   stockType: 'stockTypes',
   location: 'locations',
 } as const;

@@ -1,7 +1,13 @@
 import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
-import { isTableName, type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import {
+  RECORDS,
+  isTableName,
+  type RowOf,
+  type TableName,
+  TABLES,
+} from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import type { Device } from '../device';
@@ -72,7 +78,7 @@ export function bringBack(
       refuse('', 'This record is reconciled. Unreconcile it to change it.');
     }
     const edit = { before, after: change.version(table, before, patchTo(conflict)) };
-    if (table === 'transactions') await checkAgainstLedger(change, edit as RecordChange, answer);
+    if (table === RECORDS) await checkAgainstLedger(change, edit as RecordChange, answer);
     await change.write(table, [edit]);
     await settle(change, conflict);
   });

@@ -3,7 +3,7 @@ import type { Client } from '@stockbook/protocol/client';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import { fetchRow } from '@stockbook/protocol/sync/routes';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { inTurn } from '../backup/link';
+import { withFarmLock } from '../backup/sync-target';
 import { QUEUED_BODY } from '../backup/outbox';
 import { readSyncState, senderOf } from '../backup/sync-state';
 import { type Device, readFarm } from '../device';
@@ -52,7 +52,7 @@ export function discardRefused(
   farmId: string,
   { table, row }: RefusedChange,
 ): Promise<void> {
-  return inTurn({ device, client, farmId }, async () => {
+  return withFarmLock({ device, client, farmId }, async () => {
     const sender = senderOf(await readFarm(device, farmId, readSyncState));
     const body = { ...sender, table, id: row.id };
     const backedUp = await client.call(fetchRow, { params: { farmId }, body });

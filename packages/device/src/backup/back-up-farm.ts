@@ -7,12 +7,12 @@ import { type Device, readFarm } from '../device';
 import { uploadMedia } from '../media/upload-media';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
 import { StorageError } from '../store/store';
-import { inTurn, keepBooks, type Link, showOutbox } from './link';
+import { withFarmLock, syncTransaction, type SyncTarget, refreshOutboxCounts } from './sync-target';
 import { countWaiting, rowCounts, type TableCount } from './outbox';
 import { receiveChanges } from './receive';
 import { type BackupRun, saveRun, totalOf, updateBackupHistory } from './runs';
 import { sendOutbox } from './send';
-import { mindingLostChanges, readSyncState, updateSyncState } from './sync-state';
+import { retryIfServerIsBehind, readSyncState, updateSyncState } from './sync-state';
 
 export type BackupProgress =
   { step: 'sending'; done: number; total: number } | { step: 'photos' | 'receiving' };
@@ -38,23 +38,23 @@ class Run {
   private hadSomethingToSend = false;
 
   constructor(
-    private readonly link: Link,
+    private readonly target: SyncTarget,
     private readonly options: BackupOptions,
   ) {
     const { automatic = false } = options;
-    this.start = { id: link.device.newId(), startedAt: link.device.now(), automatic };
+    this.start = { id: target.device.newId(), startedAt: target.device.now(), automatic };
   }
 
   async run(): Promise<BackupRun> {
-    const error = await mindingLostChanges(this.link, async () => {
+    const error = await retryIfServerIsBehind(this.target, async () => {
       await this.sendRows();
       await this.sendMedia();
       await this.finish();
       this.options.onProgress?.({ step: 'receiving' });
-      await receiveChanges(this.link, (counts) => this.received.push(...counts));
+      await receiveChanges(this.target, (counts) => this.received.push(...counts));
     }).then(() => undefined, describeFailure);
     // What failed on the phone may have been the showing of the outbox itself.
-    if (error && !error.code) await showOutbox(this.link);
+    if (error && !error.code) await refreshOutboxCounts(this.target);
     return this.conclude(error);
   }
 
@@ -64,7 +64,7 @@ class Run {
   }
 
   private async sendRows(): Promise<void> {
-    const waiting = await readFarm(this.link.device, this.link.farmId, countWaiting);
+    const waiting = await readFarm(this.target.device, this.target.farmId, countWaiting);
     if (waiting.length === 0) return;
     this.hadSomethingToSend ||= totalOf(rowCounts(waiting)) > 0;
     this.sent.length = 0;
@@ -74,18 +74,18 @@ class Run {
     };
     report();
     try {
-      await sendOutbox(this.link, async (farm, stored) => {
+      await sendOutbox(this.target, async (farm, stored) => {
         this.sent.push(...stored);
         if (this.hadSomethingToSend) await saveRun(farm, this.soFar());
         report();
       });
     } finally {
-      await showOutbox(this.link);
+      await refreshOutboxCounts(this.target);
     }
   }
 
   private async sendMedia(): Promise<void> {
-    const { device, client, farmId } = this.link;
+    const { device, client, farmId } = this.target;
     if ((await readFarm(device, farmId, readWaitingMedia)).length > 0) {
       this.hadSomethingToSend = true;
       this.options.onProgress?.({ step: 'photos' });
@@ -95,18 +95,18 @@ class Run {
   }
 
   private async finish(): Promise<void> {
-    const { device, client, farmId } = this.link;
+    const { device, client, farmId } = this.target;
     const { unfinished } = await readFarm(device, farmId, readSyncState);
     if (this.start.automatic && !unfinished) return;
     await client.call(finishBackup, { params: { farmId } });
-    await keepBooks(this.link, (farm) =>
+    await syncTransaction(this.target, (farm) =>
       updateSyncState(farm, () => ({ unfinished: false, resending: undefined })),
     );
   }
 
   private conclude(error: BackupRun['error']): Promise<BackupRun> {
-    return keepBooks(this.link, async (farm) => {
-      const finishedAt = this.link.device.now();
+    return syncTransaction(this.target, async (farm) => {
+      const finishedAt = this.target.device.now();
       const refused = await countRefused(farm);
       const waitingMedia = describeWaiting(await readWaitingMedia(farm));
       const run = { ...this.soFar(), finishedAt, refused, waitingMedia, error };
@@ -132,6 +132,6 @@ export function backUpFarm(
   farmId: string,
   options: BackupOptions = {},
 ): Promise<BackupRun> {
-  const link = { device, client, farmId };
-  return inTurn(link, () => new Run(link, options).run());
+  const target = { device, client, farmId };
+  return withFarmLock(target, () => new Run(target, options).run());
 }

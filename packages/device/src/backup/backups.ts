@@ -11,7 +11,7 @@ import { type BackupHistory, type BackupRun, readBackupHistory } from './runs';
 import {
   type BackupSchedule,
   type Connection,
-  delayBeforeLook,
+  delayBeforeCheck,
   isDue,
   SETTLE_MS,
   storedSchedule,
@@ -39,7 +39,7 @@ export class Backups {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private started = false;
   private newlyOpened = false;
-  private looksSinceChange = 0;
+  private checksSinceChange = 0;
   private lastEntry = 0;
   private timesAsked = 0;
   /** Farms with rows that are waiting their turn. Photos give way to them. */
@@ -62,10 +62,10 @@ export class Backups {
   start(): () => void {
     this.started = true;
     const stops = [
-      this.network.subscribe(() => this.lookSoon(0)),
-      this.device.workingSet.subscribe(() => unattended(this.noticeChanges())),
+      this.network.subscribe(() => this.restartSchedule(0)),
+      this.device.workingSet.subscribe(() => runInBackground(this.noticeChanges())),
     ];
-    unattended(this.readStored().then(() => removeSpareCopies(this.device, this.client)));
+    runInBackground(this.readStored().then(() => removeSpareCopies(this.device, this.client)));
     this.appOpened();
     return () => {
       this.started = false;
@@ -76,12 +76,12 @@ export class Backups {
 
   appOpened(): void {
     this.newlyOpened = true;
-    this.lookSoon(SETTLE_MS / 3);
+    this.restartSchedule(SETTLE_MS / 3);
   }
 
   /** A phone goes into a pocket straight after Save, and its timers stop there. */
   appLeft(): void {
-    if (this.withRowsWaiting.size > 0) unattended(this.backUpWhatIsDue());
+    if (this.withRowsWaiting.size > 0) runInBackground(this.backUpWhatIsDue());
   }
 
   async setSchedule(patch: Partial<BackupSchedule>): Promise<void> {
@@ -90,14 +90,14 @@ export class Backups {
       await storedSchedule.write(sql, { ...USUAL_SCHEDULE, ...stored, ...patch });
     });
     await this.readStored();
-    if (patch.requested === undefined) this.lookSoon(SETTLE_MS);
+    if (patch.requested === undefined) this.restartSchedule(SETTLE_MS);
   }
 
   /** Every farm. Offline it gives no runs, and the request stands until it gets through. */
   async backUpNow(): Promise<BackupRun[]> {
     this.timesAsked++;
     await this.setSchedule({ requested: true });
-    this.looksSinceChange = 0;
+    this.checksSinceChange = 0;
     return this.backUpWhatIsDue();
   }
 
@@ -117,7 +117,8 @@ export class Backups {
   backUpWhatIsDue(): Promise<BackupRun[]> {
     const next = (): Promise<BackupRun[]> =>
       this.runRound().finally(() => {
-        if (this.timer === undefined) this.lookIn(delayBeforeLook(this.looksSinceChange++));
+        if (this.timer === undefined)
+          this.scheduleCheck(delayBeforeCheck(this.checksSinceChange++));
       });
     const round = this.round.then(next, next);
     this.round = round;
@@ -189,17 +190,18 @@ export class Backups {
     if (lastEntry === this.lastEntry || waiting.length === 0) return;
     this.lastEntry = lastEntry;
     for (const farmId of waiting) this.withRowsWaiting.add(farmId);
-    this.lookSoon(SETTLE_MS);
+    this.restartSchedule(SETTLE_MS);
   }
 
-  private lookSoon(delayMs: number): void {
-    this.looksSinceChange = 0;
-    this.lookIn(delayMs);
+  private restartSchedule(delayMs: number): void {
+    this.checksSinceChange = 0;
+    this.scheduleCheck(delayMs);
   }
 
-  private lookIn(delayMs: number): void {
+  private scheduleCheck(delayMs: number): void {
     clearTimeout(this.timer);
-    if (this.started) this.timer = setTimeout(() => unattended(this.backUpWhatIsDue()), delayMs);
+    if (this.started)
+      this.timer = setTimeout(() => runInBackground(this.backUpWhatIsDue()), delayMs);
   }
 
   private show(news: Partial<BackupState>): void {
@@ -210,7 +212,7 @@ export class Backups {
   }
 }
 
-/** If storage fails here, the changes still show as not backed up, and the next look tries again. */
-function unattended(work: Promise<unknown>): void {
+/** If storage fails here, the changes still show as not backed up, and the next check tries again. */
+function runInBackground(work: Promise<unknown>): void {
   work.catch(() => undefined);
 }

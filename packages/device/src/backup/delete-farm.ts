@@ -3,13 +3,13 @@ import type { Client } from '@stockbook/protocol/client';
 import { deleteBackup, forgetDeletion } from '@stockbook/protocol/sync/routes';
 import type { Device } from '../device';
 import { removeFarm } from '../setup/farms';
-import { inTurn, keepBooks, showOutbox } from './link';
+import { withFarmLock, syncTransaction, refreshOutboxCounts } from './sync-target';
 import { updateBackupHistory } from './runs';
 import { sendEverythingAgain, storedSyncState } from './sync-state';
 
 /** Deletes the farm from the server, and only then from this device. */
 export function deleteFarm(device: Device, client: Client, farmId: string): Promise<void> {
-  return inTurn({ device, client, farmId }, async () => {
+  return withFarmLock({ device, client, farmId }, async () => {
     // With no sync state, the server has never heard of it.
     if (await device.store.read((sql) => storedSyncState(farmId).read(sql))) {
       await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
@@ -22,13 +22,13 @@ export function deleteFarm(device: Device, client: Client, farmId: string): Prom
 
 /** For a farm that another device deleted: queues all of this device's copy to go up again. */
 export function keepDeletedFarm(device: Device, client: Client, farmId: string): Promise<void> {
-  const link = { device, client, farmId };
-  return inTurn(link, async () => {
+  const target = { device, client, farmId };
+  return withFarmLock(target, async () => {
     await client.call(forgetDeletion, { params: { id: farmId } });
-    await keepBooks(link, async (farm) => {
+    await syncTransaction(target, async (farm) => {
       await sendEverythingAgain(farm);
       await updateBackupHistory(farm, { deletedOnServer: false });
     });
-    await showOutbox(link);
+    await refreshOutboxCounts(target);
   });
 }

@@ -3,7 +3,7 @@ import type { Page } from '@stockbook/protocol/sync/page';
 import { startRestore } from '@stockbook/protocol/sync/routes';
 import { putRows } from '../store/rows';
 import { keepInFlight } from './in-flight';
-import type { Link } from './link';
+import type { SyncTarget } from './sync-target';
 import { fetchPage } from './receive';
 import type { SyncState } from './sync-state';
 
@@ -11,11 +11,11 @@ const PAGES_IN_FLIGHT = 3;
 
 /** Fills a copy that no screen reads yet with all that the server has. */
 export async function downloadFarm(
-  link: Link,
+  target: SyncTarget,
   copy: number,
   onProgress: (fraction: number) => void,
 ): Promise<SyncState> {
-  const { device, client, farmId } = link;
+  const { device, client, farmId } = target;
   const deviceId = device.newId();
   const started = await client.call(startRestore, { params: { farmId }, body: { deviceId } });
   const { pass, pageEnds } = started;
@@ -23,7 +23,7 @@ export async function downloadFarm(
 
   async function download(after: number, until?: number): Promise<Page> {
     const carried = cursors;
-    const page = await fetchPage(link, { deviceId, pass, cursors }, { after, until });
+    const page = await fetchPage(target, { deviceId, pass, cursors }, { after, until });
     cursors = cursorsAfter(cursors, carried, page.cursor);
     await device.store.writeRepeatable(async (sql) => {
       for (const { table, json } of page.tables) await putRows({ sql, farmId, copy }, table, json);

@@ -1,3 +1,4 @@
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import type { RefusedRow } from '@stockbook/protocol/sync/routes';
@@ -29,7 +30,7 @@ export interface OutboxBatch {
 export function rowCounts(tables: readonly TableCount[]): RowCounts {
   const counts = { records: 0, attachments: 0, setupChanges: 0 };
   for (const { table, count } of tables) {
-    if (table === 'transactions') counts.records += count;
+    if (table === RECORDS) counts.records += count;
     else if (table === 'attachments') counts.attachments += count;
     else if (table !== 'revisions') counts.setupChanges += count;
   }
@@ -57,7 +58,7 @@ export async function readLastEntry(sql: Sqlite): Promise<number> {
 }
 
 /** The JSON of the row that the outbox entry `queued` stands for. */
-export const QUEUED_BODY = `iif(queued.table_name = 'transactions',
+export const QUEUED_BODY = `iif(queued.table_name = '${RECORDS}',
   (SELECT body FROM records WHERE copy = queued.copy AND id = queued.row_id),
   (SELECT body FROM farm_rows
    WHERE copy = queued.copy AND table_name = queued.table_name AND id = queued.row_id))`;
@@ -111,5 +112,5 @@ export async function queueEverything({ sql, copy }: FarmCopy): Promise<void> {
      WHERE copy = ? ORDER BY table_name <> 'revisions'`,
     [copy],
   );
-  await sql.run(`${queue} SELECT copy, 'transactions', id FROM records WHERE copy = ?`, [copy]);
+  await sql.run(`${queue} SELECT copy, '${RECORDS}', id FROM records WHERE copy = ?`, [copy]);
 }

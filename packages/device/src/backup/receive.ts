@@ -9,12 +9,12 @@ import { readFarm } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
 import { putRows, readRows } from '../store/rows';
-import { keepBooks, type Link } from './link';
+import { syncTransaction, type SyncTarget } from './sync-target';
 import type { TableCount } from './outbox';
 import { readSyncState, senderOf, type SyncState, updateSyncState } from './sync-state';
 
 export async function fetchPage(
-  { client, farmId }: Link,
+  { client, farmId }: SyncTarget,
   sender: Sender,
   range: { after: number; until?: number },
 ): Promise<Page> {
@@ -76,20 +76,20 @@ function notePage(farm: FarmCopy, sender: Sender, page: Page): Promise<SyncState
 
 /** Fetches what other devices and the server have written. Each page commits with its cursor. */
 export async function receiveChanges(
-  link: Link,
+  target: SyncTarget,
   onReceived: (counts: TableCount[]) => void,
 ): Promise<void> {
-  const { device, farmId } = link;
+  const { device, farmId } = target;
   for (let more = true; more;) {
     const asked = await readFarm(device, farmId, readSyncState);
     const [nextOwn] = asked.ownChanges;
-    const page = await fetchPage(link, asked, {
+    const page = await fetchPage(target, asked, {
       after: asked.fetchedTo,
       until: nextOwn && nextOwn - 1,
     });
     const [counts, state] =
       page.tables.length === 0
-        ? [[], await keepBooks(link, (farm) => notePage(farm, asked, page))]
+        ? [[], await syncTransaction(target, (farm) => notePage(farm, asked, page))]
         : await changeFarm(device, farmId, async (change) => {
             return [await acceptPage(change, page), await notePage(change, asked, page)] as const;
           });

@@ -7,11 +7,16 @@ import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
 import { addCopy, type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
 import { carryOutbox, discardUnsent } from './carry-over';
 import { downloadFarm } from './download';
-import { inTurn, type Link, showOutbox } from './link';
+import { withFarmLock, type SyncTarget, refreshOutboxCounts } from './sync-target';
 import { countWaiting, readLastEntry, type RowCounts, rowCounts } from './outbox';
 import { updateBackupHistory } from './runs';
 import { checkServer } from './send';
-import { mindingLostChanges, readSyncState, storedSyncState, type SyncState } from './sync-state';
+import {
+  retryIfServerIsBehind,
+  readSyncState,
+  storedSyncState,
+  type SyncState,
+} from './sync-state';
 
 /** The download's share of the progress bar. Working out the stock takes the rest. */
 const DOWNLOAD_SHARE = 0.7;
@@ -44,18 +49,18 @@ async function readUnsent(farm: FarmCopy): Promise<Unsent> {
 
 /** For a restore's confirmation. It asks the server first, which may have lost what it once had. */
 export function findUnsent(device: Device, client: Client, farmId: string): Promise<Unsent> {
-  const link = { device, client, farmId };
-  return inTurn(link, async () => {
-    await mindingLostChanges(link, () => checkServer(link));
+  const target = { device, client, farmId };
+  return withFarmLock(target, async () => {
+    await retryIfServerIsBehind(target, () => checkServer(target));
     await compareMedia(device, client, farmId);
-    await showOutbox(link);
+    await refreshOutboxCounts(target);
     return readFarm(device, farmId, readUnsent);
   });
 }
 
 /** The one transaction in which the downloaded copy becomes the farm. */
 async function swapIn(
-  { device, farmId }: Link,
+  { device, farmId }: SyncTarget,
   copy: number,
   state: SyncState,
   { discard, onProgress }: RestoreOptions,
@@ -88,7 +93,7 @@ async function swapIn(
 
 const SPARE_COPIES = 'SELECT copy, farm_id AS farmId FROM farm_copies WHERE NOT live';
 
-function removeSpareCopiesOf({ device, farmId }: Link): Promise<void> {
+function removeSpareCopiesOf({ device, farmId }: SyncTarget): Promise<void> {
   return device.store.write(async (sql) => {
     const spare = await sql.all<{ copy: number }>(`${SPARE_COPIES} AND farm_id = ?`, [farmId]);
     for (const { copy } of spare) await removeCopy({ sql, farmId, copy });
@@ -99,8 +104,8 @@ function removeSpareCopiesOf({ device, farmId }: Link): Promise<void> {
 export async function removeSpareCopies(device: Device, client: Client): Promise<void> {
   const spare = await device.store.read((sql) => sql.all<{ farmId: string }>(SPARE_COPIES));
   for (const { farmId } of spare) {
-    const link = { device, client, farmId };
-    await inTurn(link, () => removeSpareCopiesOf(link));
+    const target = { device, client, farmId };
+    await withFarmLock(target, () => removeSpareCopiesOf(target));
   }
 }
 
@@ -111,22 +116,22 @@ export function restoreFarm(
   farmId: string,
   { discard, onProgress }: RestoreOptions = {},
 ): Promise<void> {
-  const link = { device, client, farmId };
-  return inTurn(link, async () => {
+  const target = { device, client, farmId };
+  return withFarmLock(target, async () => {
     try {
       const { copy } = await device.store.write((sql) => addCopy(sql, farmId, false));
-      const state = await downloadFarm(link, copy, (done) => onProgress?.(done * DOWNLOAD_SHARE));
+      const state = await downloadFarm(target, copy, (done) => onProgress?.(done * DOWNLOAD_SHARE));
       // What the server has lost since it was last asked counts as unsent, and so survives.
       if (await device.store.read((sql) => findLiveCopy(sql, farmId))) {
-        await mindingLostChanges(link, () => checkServer(link));
+        await retryIfServerIsBehind(target, () => checkServer(target));
       }
-      await swapIn(link, copy, state, { discard, onProgress });
+      await swapIn(target, copy, state, { discard, onProgress });
       // This starts the photos on their way. If it fails, the next backup does the same.
       await compareMedia(device, client, farmId).catch(() => undefined);
       onProgress?.(1);
     } finally {
       // Failing to free the space must not change the outcome. The next start tries again.
-      await removeSpareCopiesOf(link).catch(() => undefined);
+      await removeSpareCopiesOf(target).catch(() => undefined);
     }
   });
 }

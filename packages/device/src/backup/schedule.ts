@@ -24,7 +24,7 @@ const DAY_MS = 86_400_000;
 /** Long enough to gather a run of quick entries into one backup. */
 export const SETTLE_MS = 3000;
 const FIRST_RETRY_MS = 5000;
-const LOOK_FOR_CHANGES_MS = 5 * 60_000;
+const LONGEST_CHECK_DELAY_MS = 5 * 60_000;
 
 export interface Circumstances {
   nowMs: number;
@@ -55,9 +55,9 @@ export function wasCutShort({ error }: BackupRun): boolean {
 }
 
 /**
- * Looks come quickly after a change, to retry it or to fetch the server's answer to it, and then
+ * Checks come quickly after a change, to retry it or to fetch the server's answer to it, and then
  * further and further apart.
  */
-export function delayBeforeLook(looksSinceChange: number): number {
-  return Math.min(FIRST_RETRY_MS * 3 ** looksSinceChange, LOOK_FOR_CHANGES_MS);
+export function delayBeforeCheck(checksSinceChange: number): number {
+  return Math.min(FIRST_RETRY_MS * 3 ** checksSinceChange, LONGEST_CHECK_DELAY_MS);
 }

@@ -4,7 +4,7 @@ import { readFarm } from '../device';
 import { type FarmCopy, liveCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { keepInFlight } from './in-flight';
-import type { Link } from './link';
+import type { SyncTarget } from './sync-target';
 import { acknowledge, type OutboxBatch, readBatch, type TableCount } from './outbox';
 import { readSyncState, senderOf, updateSyncState } from './sync-state';
 
@@ -24,7 +24,11 @@ async function readHeading(farm: FarmCopy): Promise<Heading> {
   return { ...sender, farm: await requireRow(farm, 'farms', farm.farmId) };
 }
 
-function post({ client, farmId }: Link, heading: Heading, batch: OutboxBatch): Promise<BatchReply> {
+function post(
+  { client, farmId }: SyncTarget,
+  heading: Heading,
+  batch: OutboxBatch,
+): Promise<BatchReply> {
   const tables = batch.tables.map(({ table, rows }) => `${JSON.stringify(table)}:[${rows}]`);
   const jsonText = `${JSON.stringify(heading).slice(0, -1)},"rows":{${tables.join()}}}`;
   return client.call(sendBatch, { params: { farmId }, jsonText });
@@ -47,8 +51,8 @@ function storedCounts({ tables }: OutboxBatch, { refused }: BatchReply): TableCo
 }
 
 /** Sends the outbox until it is empty. An entry clears only once the server has stored its row. */
-export async function sendOutbox(link: Link, onStored: OnStored): Promise<void> {
-  const { device, farmId } = link;
+export async function sendOutbox(target: SyncTarget, onStored: OnStored): Promise<void> {
+  const { device, farmId } = target;
   let taken = 0;
 
   async function sendNext(): Promise<boolean> {
@@ -58,7 +62,7 @@ export async function sendOutbox(link: Link, onStored: OnStored): Promise<void> 
       return next;
     });
     if (batch.tables.length === 0) return false;
-    const reply = await post(link, heading, batch);
+    const reply = await post(target, heading, batch);
     // Losing this is the same as losing the reply.
     await device.store.writeRepeatable(async (sql) => {
       const farm = await liveCopy(sql, farmId);
@@ -77,7 +81,7 @@ export async function sendOutbox(link: Link, onStored: OnStored): Promise<void> 
 }
 
 /** Rejects if the server has less than this device was told that it had. It sends no rows. */
-export async function checkServer({ device, client, farmId }: Link): Promise<void> {
+export async function checkServer({ device, client, farmId }: SyncTarget): Promise<void> {
   const sender = senderOf(await readFarm(device, farmId, readSyncState));
   if (sender.cursors.length === 0) return;
   await client.call(sendBatch, { params: { farmId }, body: { ...sender, rows: {} } });

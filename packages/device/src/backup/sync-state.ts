@@ -3,7 +3,7 @@ import type { Sender } from '@stockbook/protocol/sync/routes';
 import { readFarm } from '../device';
 import type { FarmCopy } from '../store/farm-copy';
 import { farmSetting, type Setting } from '../store/settings';
-import { keepBooks, type Link } from './link';
+import { syncTransaction, type SyncTarget } from './sync-target';
 import { queueEverything } from './outbox';
 
 /** Where this device's copy of a farm stands with the server. */
@@ -48,11 +48,11 @@ export function senderOf({ deviceId, pass, cursors }: Sender): Sender {
 const FROM_THE_START = { cursors: [], fetchedTo: 0, ownChanges: [] };
 
 /** The device's id is on disk before the server first hears it, in case the reply is lost. */
-async function readyForBackup(link: Link): Promise<void> {
-  const { device, farmId } = link;
+async function readyForBackup(target: SyncTarget): Promise<void> {
+  const { device, farmId } = target;
   const stored = storedSyncState(farmId);
   if (await readFarm(device, farmId, ({ sql }) => stored.read(sql))) return;
-  await keepBooks(link, ({ sql }) =>
+  await syncTransaction(target, ({ sql }) =>
     stored.write(sql, { ...FROM_THE_START, deviceId: device.newId() }),
   );
 }
@@ -63,16 +63,16 @@ export async function sendEverythingAgain(farm: FarmCopy): Promise<void> {
 }
 
 /** Runs `work` a second time, with everything queued, if the server has less than it said it had. */
-export async function mindingLostChanges<Result>(
-  link: Link,
+export async function retryIfServerIsBehind<Result>(
+  target: SyncTarget,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await readyForBackup(link);
+  await readyForBackup(target);
   try {
     return await work();
   } catch (error) {
     if (!hasCode(error, 'conflict', 'notFound')) throw error;
-    await keepBooks(link, sendEverythingAgain);
+    await syncTransaction(target, sendEverythingAgain);
     return work();
   }
 }

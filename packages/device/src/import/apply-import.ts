@@ -1,6 +1,7 @@
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { nameRecord } from '@stockbook/domain/ledger/shortage-message';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
@@ -41,7 +42,7 @@ async function writeRecords(
 ): Promise<void> {
   for (let start = 0; start < edits.length; start += RECORDS_PER_WRITE) {
     onProgress?.(start / edits.length);
-    await change.write('transactions', edits.slice(start, start + RECORDS_PER_WRITE));
+    await change.write(RECORDS, edits.slice(start, start + RECORDS_PER_WRITE));
   }
 }
 
@@ -121,7 +122,7 @@ export function undoImport(
     const edits = await mapInSteps(records, (before) => {
       if (before.reconciledAt && (before.seen ?? before.xeroId))
         refuseFor(before, 'must be unreconciled first');
-      return { before, after: change.version('transactions', before, { deletedAt: device.now() }) };
+      return { before, after: change.version(RECORDS, before, { deletedAt: device.now() }) };
     });
     const [shortage] = await shortagesAfter(change, edits);
     if (shortage) refuseFor(shortage.at, 'needs stock that it brought');

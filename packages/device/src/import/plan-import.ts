@@ -13,6 +13,7 @@ import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
 import { nextStamp, type Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
@@ -72,7 +73,7 @@ function readOthersNamed(
   return readFarm(device, farmId, (farm) =>
     readRows(
       farm,
-      'transactions',
+      RECORDS,
       named.filter((id) => !heldIds.has(id)),
     ),
   );

@@ -5,7 +5,7 @@ import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
-import type { TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type Day, earlierDay, startOfMonth } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
@@ -31,7 +31,7 @@ export class LedgerUpkeep {
 
   note(table: TableName, changes: readonly RowChange<Row>[]): void {
     for (const change of changes) {
-      if (table === 'transactions') this.noteRecord(change as RowChange<StockRecord>);
+      if (table === RECORDS) this.noteRecord(change as RowChange<StockRecord>);
       if (table !== 'attachments') continue;
       const { before, after } = change as RowChange<Attachment>;
       this.noteTreatment(before?.health?.date);

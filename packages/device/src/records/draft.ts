@@ -1,4 +1,5 @@
 import type { RecordKind } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Device, readFarm } from '../device';
 import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
@@ -24,7 +25,7 @@ export function readDraft<Values>(
 ): Promise<Draft<Values> | undefined> {
   return readFarm(device, farmId, async (farm) => {
     const draft = await draftSetting<Values>(farmId, kind).read(farm.sql);
-    return draft && !(await readRow(farm, 'transactions', draft.recordId)) ? draft : undefined;
+    return draft && !(await readRow(farm, RECORDS, draft.recordId)) ? draft : undefined;
   });
 }
 

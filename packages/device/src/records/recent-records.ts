@@ -1,4 +1,5 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Device, readFarm } from '../device';
 import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
@@ -17,7 +18,7 @@ export function findRecord(
   farmId: string,
   id: string,
 ): Promise<StockRecord | undefined> {
-  return readFarm(device, farmId, (farm) => readRow(farm, 'transactions', id));
+  return readFarm(device, farmId, (farm) => readRow(farm, RECORDS, id));
 }
 
 /** What a new form takes its defaults from: the last record entered, then the latest by date. */

@@ -3,6 +3,7 @@ import { placeKey } from '@stockbook/domain/ledger/entry';
 import { shortageProblem } from '@stockbook/domain/ledger/shortage-message';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import {
   describeWithheldPlace,
@@ -68,12 +69,12 @@ export async function writeRecord(
   { id, countOrder, withholdingConfirmed, opened }: SaveOptions & { id?: string } = {},
 ): Promise<StockRecord> {
   const dayOrder = await dayOrderFor(change, input, before, countOrder);
-  const after = change.version('transactions', before, { ...input, dayOrder }, id);
+  const after = change.version(RECORDS, before, { ...input, dayOrder }, id);
   // Another device's clock may be ahead of this one's, and its records can still be corrected.
   const latestDay = after.date === before?.date ? after.date : change.device.today();
   refuseAny([...entryProblems(after, await change.setup(), latestDay), ...shapeProblems(after)]);
   await checkAgainstLedger(change, { before, after }, { withholdingConfirmed });
-  await change.write('transactions', [{ before, after, opened }]);
+  await change.write(RECORDS, [{ before, after, opened }]);
   return after;
 }
 
@@ -85,7 +86,7 @@ export function addRecord(
   options: SaveOptions & { id?: string } = {},
 ): Promise<StockRecord> {
   return changeFarm(device, farmId, async (change) => {
-    const saved = options.id ? await readRow(change, 'transactions', options.id) : undefined;
+    const saved = options.id ? await readRow(change, RECORDS, options.id) : undefined;
     if (saved) return saved;
     const record = await writeRecord(change, undefined, input, options);
     await lastEnteredId(farmId).write(change.sql, record.id);
@@ -94,7 +95,7 @@ export function addRecord(
 }
 
 async function requireUnlocked(change: FarmChange, id: string): Promise<StockRecord> {
-  const record = await requireRow(change, 'transactions', id);
+  const record = await requireRow(change, RECORDS, id);
   if (record.reconciledAt) refuse('', 'This record is reconciled. Unreconcile it to change it.');
   return record;
 }
@@ -131,7 +132,7 @@ export function unreconcileRecord(
   id: string,
 ): Promise<StockRecord> {
   return changeFarm(device, farmId, (change) =>
-    change.edit('transactions', id, { reconciledAt: undefined }),
+    change.edit(RECORDS, id, { reconciledAt: undefined }),
   );
 }
 
@@ -139,14 +140,14 @@ function setDeleted(
   device: Device,
   farmId: string,
   id: string,
-  patch: Patch<'transactions'>,
+  patch: Patch<typeof RECORDS>,
   answer?: WithholdingAnswer,
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const before = await requireUnlocked(change, id);
-    const edit = { before, after: change.version('transactions', before, patch) };
+    const edit = { before, after: change.version(RECORDS, before, patch) };
     await checkAgainstLedger(change, edit, answer);
-    await change.write('transactions', [edit]);
+    await change.write(RECORDS, [edit]);
   });
 }
 

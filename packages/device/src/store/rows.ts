@@ -1,12 +1,12 @@
 import { createSetup, type Setup } from '@stockbook/domain/model/setup';
-import type { RowOf, TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { FarmCopy } from './farm-copy';
 import { selectBodies } from './sqlite';
 
 /** The start of a query for a table's rows in the copy `?1`, deleted ones included. */
 function fromTable(table: TableName): string {
-  return table === 'transactions'
+  return table === RECORDS
     ? 'SELECT body FROM records WHERE copy = ?1'
     : `SELECT body FROM farm_rows WHERE copy = ?1 AND table_name = '${table}'`;
 }
@@ -59,7 +59,7 @@ export async function readSetup(farm: FarmCopy): Promise<Setup> {
  */
 export function putRows({ sql, copy }: FarmCopy, table: string, json: string): Promise<void> {
   const rows = 'value FROM json_each(?)';
-  return table === 'transactions'
+  return table === RECORDS
     ? sql.run(`REPLACE INTO records (copy, body) SELECT ?, ${rows}`, [copy, json])
     : sql.run(`REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, ?, ${rows}`, [
         copy,

@@ -1,5 +1,6 @@
+import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
-import { inTurn, type Link } from '../backup/link';
+import { withFarmLock, type SyncTarget } from '../backup/sync-target';
 import { receiveChanges } from '../backup/receive';
 import { type Device, readFarm } from '../device';
 
@@ -25,8 +26,8 @@ export function readXeroBacklog(device: Device, farmId: string): Promise<XeroBac
 }
 
 /** The server sends after a backup has ended, so its outcome takes a fetch. This uploads nothing. */
-export function fetchXeroOutcomes(link: Link): Promise<void> {
-  return inTurn(link, () => receiveChanges(link, () => undefined));
+export function fetchXeroOutcomes(target: SyncTarget): Promise<void> {
+  return withFarmLock(target, () => receiveChanges(target, () => undefined));
 }
 
 /** Trades that are due in Xero, and that the server cannot count until the next backup. */
@@ -34,7 +35,7 @@ export function countTradesInOutbox(device: Device, farmId: string, from: Day): 
   return readFarm(device, farmId, async ({ sql, copy }) => {
     const [found] = await sql.all<{ trades: number }>(
       `SELECT count(*) AS trades FROM outbox CROSS JOIN records ON records.copy = outbox.copy AND id = row_id
-       WHERE outbox.copy = ? AND table_name = 'transactions' AND date >= ?
+       WHERE outbox.copy = ? AND table_name = '${RECORDS}' AND date >= ?
          AND reconciled_at IS NOT NULL AND deleted_at IS NULL
          AND coalesce(body ->> '$.xeroStatus', body ->> '$.importId') IS NULL`,
       [copy, from],

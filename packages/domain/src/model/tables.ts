@@ -8,13 +8,16 @@ import { recordSchema } from './record';
 import { revisionSchema } from './revision';
 import { stockTypeSchema } from './stock-type';
 
+/** The records' table. Stored data and the API know it by this name. */
+export const RECORDS = 'transactions' as const;
+
 /** Everything that is stored and backed up for a farm. Parents come before their children. */
 export const TABLES = {
   farms: farmSchema,
   stockTypes: stockTypeSchema,
   locations: locationSchema,
   contacts: contactSchema,
-  transactions: recordSchema,
+  [RECORDS]: recordSchema,
   attachments: attachmentSchema,
   mapPins: mapPinSchema,
   farmImages: farmImageSchema,

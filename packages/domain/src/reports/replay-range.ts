@@ -36,11 +36,11 @@ export async function replayRange(
 }
 
 /** Livestock first, then other stock, each in name order. */
-export function inStockOrder<Row extends { stockTypeId: string }>(
-  rows: Iterable<Row>,
+export function inStockOrder<Line extends { stockTypeId: string }>(
+  rows: Iterable<Line>,
   setup: Setup,
-): Row[] {
-  const rank = (row: Row): number => Number(!isLivestock(setup.stockType(row.stockTypeId)));
+): Line[] {
+  const rank = (row: Line): number => Number(!isLivestock(setup.stockType(row.stockTypeId)));
   return [...rows].sort(
     (a, b) =>
       rank(a) - rank(b) ||

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useAccount } from './session-context';
@@ -27,8 +27,8 @@ export function AccountScreen(): ReactElement {
         </Block>
       )}
       <Section>
-        <Row icon="email-outline" title="Email" detail={email} />
-        <Row
+        <ListItem icon="email-outline" title="Email" detail={email} />
+        <ListItem
           icon="key-outline"
           title={hasPassword ? 'Change password' : 'Set a password'}
           detail={
@@ -36,7 +36,7 @@ export function AccountScreen(): ReactElement {
           }
           onPress={() => router.push('/account/password')}
         />
-        <Row
+        <ListItem
           icon="star-outline"
           title="Subscription"
           detail={standing.word}
@@ -44,8 +44,8 @@ export function AccountScreen(): ReactElement {
         />
       </Section>
       <Section>
-        <Row icon="logout" title="Sign out" onPress={() => signOut('here')} />
-        <Row
+        <ListItem icon="logout" title="Sign out" onPress={() => signOut('here')} />
+        <ListItem
           icon="cellphone-remove"
           title="Sign out everywhere"
           detail="For a lost or stolen phone"
@@ -53,7 +53,7 @@ export function AccountScreen(): ReactElement {
         />
       </Section>
       <Section>
-        <Row
+        <ListItem
           icon="delete-outline"
           colour="red"
           title="Delete account"

@@ -8,7 +8,7 @@ import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { FormError, useSubmit } from '@/ui/form';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
@@ -23,14 +23,14 @@ function WhatGoes(): ReactElement {
       title="This cannot be undone"
       note="Export any records that you must keep first. Invoices already in Xero stay there, and your other phones keep their own copies."
     >
-      <Row
+      <ListItem
         icon="barn"
         colour="red"
         title="Every farm is deleted"
         detail="All records, photos and backups, on the server and on this phone"
       />
       {(status === 'active' || status === 'past_due') && (
-        <Row
+        <ListItem
           icon="star-off-outline"
           colour="red"
           title="Your subscription ends now"

@@ -9,7 +9,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { offerUndo } from '@/ui/undo-bar';
@@ -36,7 +36,7 @@ function SnoozeSheet({ alarm, onClose }: { alarm: Alarm; onClose: () => void }):
     <Sheet title="Snooze for" onClose={onClose}>
       <Section>
         {SNOOZES.map(([minutes, label]) => (
-          <Row
+          <ListItem
             key={minutes}
             title={label}
             value={describeWhen(now + minutes * 60_000, now, device.format)}
@@ -78,7 +78,7 @@ export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
     </>
   );
   return (
-    <Row
+    <ListItem
       title={alarm.title}
       detail={alarm.repeat === 'none' ? when(at) : `${when(at)} · ${REPEAT_LABELS[alarm.repeat]}`}
       trailing={buttons}
@@ -87,6 +87,6 @@ export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
       {state === 'overdue' && <Badge label="Overdue" status="attention" icon="bell-ring-outline" />}
       {state === 'snoozed' && <Badge label="Snoozed" icon="alarm-snooze" />}
       {state === 'done' && <Badge label="Done" status="good" icon="check" />}
-    </Row>
+    </ListItem>
   );
 }

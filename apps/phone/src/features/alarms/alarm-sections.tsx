@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { AlarmRow } from './alarm-row';
 import { DeliveryNotice } from './delivery-notice';
@@ -27,10 +27,14 @@ export function HomeAlarms(): ReactElement {
         <AlarmRow key={item.alarm.id} {...item} />
       ))}
       {overdue > MOST_ON_HOME && (
-        <Row title={`${overdue - MOST_ON_HOME} more overdue`} colour="amber" onPress={seeAll} />
+        <ListItem
+          title={`${overdue - MOST_ON_HOME} more overdue`}
+          colour="amber"
+          onPress={seeAll}
+        />
       )}
       {open.length === 0 && (
-        <Row
+        <ListItem
           icon="bell-plus-outline"
           title="Set an alarm"
           detail="Nothing is coming up"
@@ -50,7 +54,7 @@ export function RecordAlarms({ recordId }: { recordId: string }): ReactElement {
         {linked.map((item) => (
           <AlarmRow key={item.alarm.id} {...item} />
         ))}
-        <Row
+        <ListItem
           icon="bell-plus-outline"
           title="Set an alarm"
           onPress={() =>

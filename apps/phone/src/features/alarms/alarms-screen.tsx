@@ -6,7 +6,7 @@ import { notifier } from '@/platform/notifier';
 import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
@@ -32,7 +32,7 @@ function Group({ title, items }: { title: string; items: readonly AgendaItem[] }
         <AlarmRow key={item.alarm.id} {...item} />
       ))}
       {items.length > shown && (
-        <Row title="Show more" colour="green" onPress={() => setShown(shown + PAGE)} />
+        <ListItem title="Show more" colour="green" onPress={() => setShown(shown + PAGE)} />
       )}
     </Section>
   );

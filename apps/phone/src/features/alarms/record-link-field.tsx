@@ -9,7 +9,7 @@ import { useFarmQuery } from '@/services/farm-query';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { Field, FieldButton } from '@/ui/field';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
@@ -54,12 +54,12 @@ function RecordSheet({
               records.length === 0 ? 'No records found.' : next && 'Search to find an older record.'
             }
           >
-            <Row title="None" selected={!value} onPress={() => choose('')} />
+            <ListItem title="None" selected={!value} onPress={() => choose('')} />
             {records.map((record) => {
               const { title, detail } = describeRecord(record, setup, format);
               const { id, kind, date } = record;
               return (
-                <Row
+                <ListItem
                   key={id}
                   icon={KIND_ICONS[kind]}
                   title={title}

@@ -10,7 +10,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import { EDGE, themedStyles } from '@/ui/theme';
 import { EditTextSheet } from './text-sheet';
@@ -18,11 +18,11 @@ import { useDeleteAttachment } from './use-attachment-actions';
 import { hasMedia, type MediaAttachment, useNamedFile } from './use-media';
 import { WaitingBadge } from './waiting-badge';
 
-interface RowProps<Shown = Attachment> {
+interface ListItemProps<Shown = Attachment> {
   attachment: Shown;
 }
 
-function EditButton({ attachment }: RowProps): ReactElement {
+function EditButton({ attachment }: ListItemProps): ReactElement {
   const [editing, setEditing] = useState(false);
   const isNote = attachment.kind === 'note';
   return (
@@ -43,7 +43,7 @@ function EditButton({ attachment }: RowProps): ReactElement {
   );
 }
 
-function NoteRow({ attachment }: RowProps): ReactElement {
+function NoteRow({ attachment }: ListItemProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.note}>
@@ -57,11 +57,11 @@ function NoteRow({ attachment }: RowProps): ReactElement {
   );
 }
 
-function FileRow({ attachment }: RowProps<MediaAttachment>): ReactElement {
+function FileRow({ attachment }: ListItemProps<MediaAttachment>): ReactElement {
   const { text = 'File', mediaId, mediaBytes = 0, createdAt } = attachment;
   const load = useNamedFile();
   return (
-    <Row
+    <ListItem
       icon="paperclip"
       title={text}
       detail={`${useFormat().day(localDay(createdAt))} · ${describeSize(mediaBytes)}`}
@@ -69,11 +69,11 @@ function FileRow({ attachment }: RowProps<MediaAttachment>): ReactElement {
       onPress={() => load(attachment).then(openFile)}
     >
       <WaitingBadge mediaId={mediaId} />
-    </Row>
+    </ListItem>
   );
 }
 
-function AttachedContact({ attachment }: RowProps): ReactElement | null {
+function AttachedContact({ attachment }: ListItemProps): ReactElement | null {
   const contact = useFarm().setup.contact(attachment.contactId);
   const remove = useDeleteAttachment();
   if (!contact || contact.deletedAt) return null;
@@ -89,7 +89,7 @@ function AttachedContact({ attachment }: RowProps): ReactElement | null {
 }
 
 /** Any attachment but a photo. */
-export function AttachmentRow({ attachment }: RowProps): ReactElement {
+export function AttachmentRow({ attachment }: ListItemProps): ReactElement {
   const { id, health, kind } = attachment;
   if (health) return <TreatmentRow id={id} health={health} icon="needle" />;
   if (hasMedia(attachment)) return <FileRow attachment={attachment} />;

@@ -2,7 +2,7 @@ import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import type { ReactElement } from 'react';
 import { Banner } from '@/ui/banner';
 import { errorMessage } from '@/ui/error-message';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { AddAttachment } from './add-attachment';
 import { AttachmentRow } from './attachment-row';
@@ -33,7 +33,12 @@ export function Attachments({ treatable = true, ...parent }: AttachmentsProps): 
             <AttachmentRow key={attachment.id} attachment={attachment} />
           ))}
           {showOlder && (
-            <Row icon="history" title="Show older attachments" colour="green" onPress={showOlder} />
+            <ListItem
+              icon="history"
+              title="Show older attachments"
+              colour="green"
+              onPress={showOlder}
+            />
           )}
         </Section>
       )}

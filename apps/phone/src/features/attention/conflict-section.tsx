@@ -6,7 +6,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
@@ -45,14 +45,14 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
 
   return (
     <Section>
-      <Row
+      <ListItem
         icon="compare-horizontal"
         colour="amber"
         title={title}
         detail={words.detail}
         onPress={href ? () => router.navigate(href) : undefined}
       />
-      <Row title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
+      <ListItem title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
         {side('from')}
         <Button
           label="Keep this"
@@ -60,8 +60,8 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
           variant="secondary"
           onPress={() => keepCurrent(device, farmId, conflict)}
         />
-      </Row>
-      <Row title="The other version" detail={`Saved ${format.moment(lost.updatedAt)}`}>
+      </ListItem>
+      <ListItem title="The other version" detail={`Saved ${format.moment(lost.updatedAt)}`}>
         {side('to')}
         <Button
           label="Bring this back"
@@ -69,7 +69,7 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
           variant="secondary"
           onPress={restoreLost}
         />
-      </Row>
+      </ListItem>
     </Section>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useApi } from '../account/session-context';
 import { useBackups } from '../backup/backups-context';
@@ -29,13 +29,13 @@ export function DeletedFarmSection(): ReactElement {
   };
   return (
     <Section>
-      <Row
+      <ListItem
         icon="cloud-upload-outline"
         title="Keep this farm"
         detail="Back it up again from this phone"
         onPress={keep}
       />
-      <Row
+      <ListItem
         icon="trash-can-outline"
         colour="red"
         title="Remove it from this phone"

@@ -5,7 +5,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useApi } from '../account/session-context';
@@ -26,7 +26,7 @@ function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
     if (await confirm(question)) await discardRefused(device, client, farmId, refused);
   };
   return (
-    <Row colour="amber" title={title} detail={detail}>
+    <ListItem colour="amber" title={title} detail={detail}>
       <Text>{refused.reason}</Text>
       <ButtonRow>
         {href && (
@@ -44,7 +44,7 @@ function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
           onPress={discard}
         />
       </ButtonRow>
-    </Row>
+    </ListItem>
   );
 }
 

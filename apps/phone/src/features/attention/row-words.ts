@@ -1,7 +1,7 @@
 import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import type { RowOf, TableName } from '@stockbook/domain/model/tables';
+import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { everyFact, type Facts } from '@stockbook/domain/records/changes';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import type { Format } from '@stockbook/domain/values/format';
@@ -42,7 +42,7 @@ type Describers = {
 };
 
 const DESCRIBERS: Describers = {
-  transactions: recordWords,
+  [RECORDS]: recordWords,
   farms: ({ name, currency, weightUnit, areaUnit, yearStartMonth }) => ({
     title: name,
     detail: 'Farm settings',

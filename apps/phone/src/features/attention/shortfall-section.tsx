@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { RecordRow } from '../records/list/record-row';
 import { shortfallTitle } from './use-attention';
@@ -23,7 +23,7 @@ export function ShortfallSection({ balance }: { balance: Balance }): ReactElemen
     });
   return (
     <Section>
-      <Row
+      <ListItem
         icon="scale-unbalanced"
         colour="amber"
         title={shortfallTitle(balance, useFarm().setup, useFormat())}
@@ -31,7 +31,7 @@ export function ShortfallSection({ balance }: { balance: Balance }): ReactElemen
       {behind.data?.map((record) => (
         <RecordRow key={record.id} record={record} />
       ))}
-      <Row
+      <ListItem
         icon="counter"
         title="Record a count"
         detail="Set the book to what is there"

@@ -15,7 +15,7 @@ import { router } from 'expo-router';
 import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
-import type { RowProps } from '@/ui/row';
+import type { ListItemProps } from '@/ui/list-item';
 import { useBackupState } from '../backup/backups-context';
 
 /** More come into view as these are dealt with. */
@@ -53,13 +53,13 @@ export function shortfallTitle(shortfall: Shortfall, setup: Setup, format: Forma
 }
 
 /** A line for each kind of thing that backup has left for the user to settle. */
-export function useSyncAttention(): RowProps[] {
+export function useSyncAttention(): ListItemProps[] {
   const { setup } = useFarm();
   const format = useFormat();
   const [shortfall, ...moreShortfalls] = useShortfalls();
   const { conflicts = [], refusedCount = 0 } = useDisputes().data ?? {};
   const orMore = conflicts.length === MOST_SHOWN ? '+' : '';
-  const rows: (RowProps | false | undefined)[] = [
+  const rows: (ListItemProps | false | undefined)[] = [
     useDeletedOnServer() && {
       icon: 'cloud-alert-outline',
       title: 'Deleted on another phone',

@@ -7,7 +7,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
@@ -54,7 +54,13 @@ function OtherFarms(): ReactElement | null {
         const { id, name } = summary.farm;
         const colour = status === 'attention' ? 'amber' : undefined;
         return (
-          <Row key={id} icon={icon} colour={colour} title={name} detail={`${title}\n${detail}`} />
+          <ListItem
+            key={id}
+            icon={icon}
+            colour={colour}
+            title={name}
+            detail={`${title}\n${detail}`}
+          />
         );
       })}
     </Section>
@@ -86,7 +92,7 @@ export function BackupScreen(): ReactElement {
       {attention.length > 0 && (
         <Section title="Needs attention">
           {attention.map((row) => (
-            <Row key={row.title} colour="amber" {...row} />
+            <ListItem key={row.title} colour="amber" {...row} />
           ))}
         </Section>
       )}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarmSummary } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useBackupStatus } from './backup-status';
 
@@ -10,7 +10,7 @@ export function BackupSection(): ReactElement {
   const { status, ...words } = useBackupStatus()(useFarmSummary());
   return (
     <Section title="Backup">
-      <Row
+      <ListItem
         {...words}
         colour={status === 'attention' ? 'amber' : undefined}
         onPress={() => router.navigate('/backup')}

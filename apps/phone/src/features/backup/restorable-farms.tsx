@@ -7,7 +7,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
@@ -53,7 +53,7 @@ function RestorableRow({
     if (await restore()) await onRestored?.(farm.id);
   };
   return (
-    <Row title={farm.name} detail={`Backed up ${format.moment(farm.backedUpAt)}`}>
+    <ListItem title={farm.name} detail={`Backed up ${format.moment(farm.backedUpAt)}`}>
       <RestoreState {...state} />
       {state.fraction === undefined && (
         <Button
@@ -64,7 +64,7 @@ function RestorableRow({
           onPress={restoreAndOpen}
         />
       )}
-    </Row>
+    </ListItem>
   );
 }
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ask, confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
@@ -61,14 +61,14 @@ export function RestoreSection(): ReactElement {
       title="Restore"
       note={unlocked ? undefined : 'Backup is free. Restore needs a subscription.'}
     >
-      <Row
+      <ListItem
         icon={unlocked ? 'cloud-download-outline' : 'lock-outline'}
         title="Restore this farm"
         detail="Replace what is on this phone with the backup"
         onPress={() => restore(confirmRestore)}
       >
         {begun && <RestoreState {...state} />}
-      </Row>
+      </ListItem>
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import { type BackupRun, describeRun } from '@stockbook/device/backup/runs';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 
@@ -15,7 +15,7 @@ const RESULTS = {
 function RunRow({ run }: { run: BackupRun }): ReactElement {
   const format = useFormat();
   return (
-    <Row
+    <ListItem
       title={format.moment(run.startedAt)}
       detail={describeRun(run, format)}
       trailing={<Badge {...RESULTS[run.status]} />}

@@ -1,6 +1,6 @@
 import type { BackupSchedule } from '@stockbook/device/backup/schedule';
 import { type ReactElement, startTransition, useOptimistic } from 'react';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { toastError } from '@/ui/toast';
 import { Toggle } from '@/ui/toggle';
@@ -28,7 +28,7 @@ export function ScheduleSection(): ReactElement {
       <Toggle ruled label="Back up automatically" value={automatic} onChange={setAutomatic} />
       {automatic &&
         INTERVALS.map(([interval, title]) => (
-          <Row
+          <ListItem
             key={interval}
             title={title}
             selected={schedule.interval === interval}

@@ -3,7 +3,7 @@ import { dialledNumber } from '@stockbook/domain/values/phone-number';
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { dial } from './dial';
 import { ROLES } from './roles';
 
@@ -22,7 +22,7 @@ export function ContactRow({
     </>
   );
   return (
-    <Row
+    <ListItem
       icon={ROLES[role].icon}
       title={name}
       detail={[ROLES[role].label, phone].filter(Boolean).join(' · ')}

@@ -8,7 +8,7 @@ import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Block } from '@/ui/block';
 import { Button, ButtonRow } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty, Loaded } from '@/ui/states';
@@ -37,7 +37,7 @@ function Trades({ contact: { id: contactId, name } }: { contact: Contact }): Rea
             {records.map((record) => (
               <RecordRow key={record.id} record={record} namesContact={false} />
             ))}
-            {next && <Row title="All trades" colour="green" onPress={showAll} />}
+            {next && <ListItem title="All trades" colour="green" onPress={showAll} />}
           </Section>
         )
       }
@@ -75,7 +75,7 @@ export function ContactScreen({ id }: { id: string }): ReactElement {
       footer={footer}
     >
       <Section>
-        <Row icon={ROLES[role].icon} title={ROLES[role].label} value={phone} />
+        <ListItem icon={ROLES[role].icon} title={ROLES[role].label} value={phone} />
       </Section>
       {notes ? (
         <Block>

@@ -4,7 +4,7 @@ import { useFormat } from '@/services/device';
 import { Badge, Badges } from '@/ui/badge';
 import { cappedCount } from '@/ui/capped-count';
 import { EarTag } from '@/ui/ear-tag';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import type { PressHandler } from '@/ui/use-press';
 
@@ -38,7 +38,7 @@ export function FarmRow({
 }: FarmRowProps): ReactElement {
   const format = useFormat();
   return (
-    <Row
+    <ListItem
       title={farm.name}
       leading={<FarmTag name={farm.name} open={open} />}
       figure={format.count(head)}
@@ -53,6 +53,6 @@ export function FarmRow({
           )}
         </Badges>
       )}
-    </Row>
+    </ListItem>
   );
 }

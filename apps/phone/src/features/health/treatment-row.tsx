@@ -6,9 +6,9 @@ import { SecondLine } from '@/features/records/list/record-row';
 import { useFormat } from '@/services/device';
 import { useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
-import { Row, type RowProps } from '@/ui/row';
+import { ListItem, type ListItemProps } from '@/ui/list-item';
 
-interface TreatmentRowProps extends Pick<RowProps, 'icon'> {
+interface TreatmentRowProps extends Pick<ListItemProps, 'icon'> {
   id: string;
   health: Health;
   /** What was treated, where the screen does not already say. */
@@ -21,7 +21,7 @@ export function TreatmentRow({ id, health, stock, icon }: TreatmentRowProps): Re
   const { date, product, treatment, dose, batch } = health;
   const clearOn = clearDay(date, health.withholdDays);
   return (
-    <Row
+    <ListItem
       icon={icon}
       title={product}
       value={format.day(date)}
@@ -32,6 +32,6 @@ export function TreatmentRow({ id, health, stock, icon }: TreatmentRowProps): Re
       {clearOn > today && (
         <Badge status="attention" label={`Withheld · clear on ${format.day(clearOn)}`} />
       )}
-    </Row>
+    </ListItem>
   );
 }

@@ -9,7 +9,7 @@ import { useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 
 /** Each mob that cannot be sold today, the first to clear at the top. */
@@ -38,7 +38,7 @@ export function WithheldNow(): ReactElement {
   return (
     <Section title="Withheld now">
       {mobs.map(({ id, title, head, products, clearOn, daysLeft }) => (
-        <Row
+        <ListItem
           key={id}
           title={title}
           detail={products.map(({ product }) => product).join(', ')}
@@ -49,7 +49,7 @@ export function WithheldNow(): ReactElement {
             icon="timer-sand"
             label={`Clear ${daysLeft === 1 ? 'tomorrow' : `in ${daysLeft} days`}, ${format.day(clearOn)}`}
           />
-        </Row>
+        </ListItem>
       ))}
     </Section>
   );

@@ -8,12 +8,12 @@ import { useFormat } from '@/services/device';
 import { useFarm, useFarmSummary, useHeld } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { cappedCount } from '@/ui/capped-count';
-import { Row, type RowProps } from '@/ui/row';
+import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useSyncAttention } from '../attention/use-attention';
 import { useXeroAttention } from '../xero/use-xero-attention';
 
-function useUnreconciled(): RowProps[] {
+function useUnreconciled(): ListItemProps[] {
   const { unreconciled } = useFarmSummary();
   const format = useFormat();
   if (unreconciled === 0) return [];
@@ -27,14 +27,14 @@ function useUnreconciled(): RowProps[] {
   ];
 }
 
-function useWithheld(): RowProps[] {
+function useWithheld(): ListItemProps[] {
   const { setup } = useFarm();
   const balances = useHeld('balances');
   const format = useFormat();
   const today = useToday();
   return useMemo(
     () =>
-      totalsByType(balances, setup).flatMap(({ stockTypeId, withheldParts }): RowProps[] => {
+      totalsByType(balances, setup).flatMap(({ stockTypeId, withheldParts }): ListItemProps[] => {
         const withheld = withheldOn(withheldParts, today);
         if (!withheld) return [];
         const [{ product, clearOn }] = withheld.products;
@@ -63,7 +63,7 @@ export function NeedsAttention(): ReactElement | null {
   return (
     <Section title="Needs attention">
       {rows.map((row) => (
-        <Row key={row.title} colour="amber" {...row} />
+        <ListItem key={row.title} colour="amber" {...row} />
       ))}
     </Section>
   );

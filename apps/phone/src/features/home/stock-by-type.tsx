@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
 
@@ -45,7 +45,7 @@ export function StockByType(): ReactElement {
         ({ stockTypeId, quantityMilli }) => {
           const stockType = setup.stockType(stockTypeId);
           return (
-            <Row
+            <ListItem
               key={stockTypeId}
               title={setup.stockTypeName(stockTypeId)}
               figure={format.quantity(quantityMilli)}

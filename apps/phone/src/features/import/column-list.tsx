@@ -4,7 +4,7 @@ import { LEAVE_OUT } from '@stockbook/files/import/questions';
 import { COLUMN_CHOICES } from '@stockbook/files/import/read-import';
 import { type ReactNode, useState } from 'react';
 import { PickerSheet } from '@/ui/picker-sheet';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 
 interface ColumnListProps {
@@ -26,7 +26,7 @@ export function ColumnList({ columns, onAnswer }: ColumnListProps): ReactNode {
       note="Tap a column to change what it holds. That is remembered for files with these headings."
     >
       {columns.map((column) => (
-        <Row
+        <ListItem
           key={column.key}
           title={column.header}
           detail={String(column.sample ?? 'Empty').slice(0, 40)}

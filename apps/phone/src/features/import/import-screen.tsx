@@ -9,7 +9,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -64,13 +64,13 @@ export function ImportScreen(): ReactElement {
         </Text>
       </Block>
       <Section>
-        <Row
+        <ListItem
           icon="table"
           title="Your old spreadsheet"
           detail="A row for each purchase, sale, birth, death or move. Your own headings are fine."
           onPress={choose}
         />
-        <Row
+        <ListItem
           icon="scale"
           title="The scale’s file"
           detail="A row for each animal, with its tag and weight. Each day becomes one weighing."

@@ -14,7 +14,7 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { errorMessage } from '@/ui/error-message';
 import { ProgressBar } from '@/ui/progress-bar';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 
@@ -48,7 +48,7 @@ export function PastImports(): ReactNode {
     <>
       <Section title="Imported on this phone">
         {imports.map((each) => (
-          <Row
+          <ListItem
             key={each.id}
             title={each.fileName}
             detail={`${format.counted(each.recordCount, 'record')} · ${format.moment(each.at)}`}

@@ -9,7 +9,7 @@ import { groupBy } from '@stockbook/domain/values/group-by';
 import { memo, type ReactNode } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { KIND_ICONS } from '../records/kind-icons';
 
@@ -47,7 +47,7 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
           const records = byKind.get(kind);
           return (
             records && (
-              <Row
+              <ListItem
                 key={kind}
                 icon={KIND_ICONS[kind]}
                 title={KINDS[kind].label}
@@ -60,7 +60,7 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
       </Section>
       <Section title="On hand afterwards">
         {plan.onHand.map(({ stockType, quantityMilli }) => (
-          <Row
+          <ListItem
             key={stockType.id}
             title={stockType.name}
             figure={format.quantity(quantityMilli)}
@@ -71,7 +71,7 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
       {created.length > 0 && (
         <Section title="New to the farm">
           {created.map((row) => (
-            <Row key={row.title} {...row} />
+            <ListItem key={row.title} {...row} />
           ))}
         </Section>
       )}

@@ -1,7 +1,7 @@
 import type { RowNote } from '@stockbook/domain/import/imported-row';
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/services/device';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 
 const FIRST_SHOWN = 10;
@@ -20,10 +20,10 @@ export function RowNotes({
   return (
     <Section title={title}>
       {notes.slice(0, shown).map(({ row, message }) => (
-        <Row key={`${row} ${message}`} title={`Row ${row}`} detail={message} />
+        <ListItem key={`${row} ${message}`} title={`Row ${row}`} detail={message} />
       ))}
       {notes.length > shown && (
-        <Row
+        <ListItem
           title={`${format.count(notes.length - shown)} more`}
           colour="green"
           onPress={() => setShown(shown + MORE_SHOWN)}

@@ -7,7 +7,7 @@ import { takePhoto } from '@/platform/pick-media';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { useAddImage } from './use-add-image';
@@ -54,14 +54,14 @@ export function MapOptions({
   return (
     <Sheet title="Map options" onClose={onClose}>
       <Section>
-        <Row
+        <ListItem
           icon={offered ? 'satellite-variant' : 'grid'}
           title={offered ? 'Satellite map' : 'Paddock plan'}
           detail="Paddock boundaries and pins"
           selected={!onImage}
           onPress={() => show('provider')}
         />
-        <Row
+        <ListItem
           icon="image-outline"
           title="Farm image"
           detail="Your own picture, with its own pins"
@@ -70,24 +70,24 @@ export function MapOptions({
         />
       </Section>
       <Section title="Add to the map">
-        <Row
+        <ListItem
           icon="vector-polygon"
           title="Import paddocks"
           detail="KML, KMZ or GeoJSON"
           onPress={importPaddocks}
         />
-        <Row
+        <ListItem
           icon="image-plus-outline"
           title={hasImage ? 'Replace the farm image' : 'Choose a farm image'}
           onPress={() => addImage()}
         />
-        <Row
+        <ListItem
           icon="camera-outline"
           title="Photograph a paper map"
           onPress={() => addImage(takePhoto)}
         />
         {hasImage && (
-          <Row
+          <ListItem
             icon="delete-outline"
             colour="red"
             title="Remove the farm image"

@@ -16,7 +16,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button, ButtonRow } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { EDGE, MAIN_TARGET } from '@/ui/theme';
@@ -122,7 +122,7 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
         )}
         <Section>
           {stock.map((line) => (
-            <Row
+            <ListItem
               key={line.id}
               title={line.name}
               figure={format.quantity(line.quantityMilli)}

@@ -3,7 +3,7 @@ import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { KIND_ICONS } from '../records/kind-icons';
@@ -39,7 +39,7 @@ export function RecordHere({
     >
       <Section>
         {kinds.map((kind) => (
-          <Row
+          <ListItem
             key={kind}
             icon={KIND_ICONS[kind]}
             title={KINDS[kind].label}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { FarmTag } from '../farms/farm-row';
@@ -12,7 +12,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title="More">
       <Section>
-        <Row
+        <ListItem
           title={name}
           detail="Switch or add a farm"
           leading={<FarmTag name={name} open />}
@@ -22,7 +22,7 @@ export function MoreScreen(): ReactElement {
       {Object.entries(MENU).map(([heading, pages]) => (
         <Section key={heading} title={heading}>
           {pages.map(({ href, ...page }) => (
-            <Row key={href} {...page} onPress={() => router.navigate(href)} />
+            <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
           ))}
         </Section>
       ))}

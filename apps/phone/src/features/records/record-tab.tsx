@@ -6,7 +6,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -62,20 +62,20 @@ export function RecordTab(): ReactElement {
         ))}
       </View>
       <Section>
-        <Row
+        <ListItem
           icon="gate-arrow-right"
           title="Move a whole paddock"
           detail="Every mob in it, in one go"
           onPress={() => router.navigate('/records/move-all')}
         />
-        <Row
+        <ListItem
           icon="needle"
           title="Treatment"
           detail="A drench, a dip or an injection"
           onPress={() => router.navigate('/health/new?then=home')}
         />
         {RARER.map(([kind, hint]) => (
-          <Row
+          <ListItem
             key={kind}
             icon={KIND_ICONS[kind]}
             title={KINDS[kind].label}

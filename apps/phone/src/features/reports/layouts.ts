@@ -10,7 +10,7 @@ import { WeightGainRow } from './rows/weight-gain-row';
 
 interface Layout {
   icon: IconName;
-  Row: ComponentType<ReportRowProps>;
+  Item: ComponentType<ReportRowProps>;
   /** What to do when the report is empty. */
   advice: string;
 }
@@ -18,27 +18,27 @@ interface Layout {
 export const LAYOUTS: Record<ReportName, Layout> = {
   stock: {
     icon: 'sheep',
-    Row: StockRow,
+    Item: StockRow,
     advice: 'Choose other dates, or record your opening stock.',
   },
   trading: {
     icon: 'cash-multiple',
-    Row: TradingRow,
+    Item: TradingRow,
     advice: 'Choose other dates, or record a sale or a purchase.',
   },
   'weight-gain': {
     icon: 'chart-line',
-    Row: WeightGainRow,
+    Item: WeightGainRow,
     advice: 'A gain needs live weights on two days. Choose a longer range, or record a weighing.',
   },
   reconciliation: {
     icon: 'scale-balance',
-    Row: ReconciliationRow,
+    Item: ReconciliationRow,
     advice: 'Choose other dates, or record your opening stock.',
   },
   treatments: {
     icon: 'needle',
-    Row: TreatmentRow,
+    Item: TreatmentRow,
     advice: 'Choose other dates, or add a treatment under Health.',
   },
 };

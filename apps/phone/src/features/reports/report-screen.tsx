@@ -1,7 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
-import type { ReportView, Row, Section, Table } from '@stockbook/domain/reports/view/report-view';
+import type {
+  ReportView,
+  ReportRow,
+  Section,
+  Table,
+} from '@stockbook/domain/reports/view/report-view';
 import { showRange, type ShowValue, valueShower } from '@stockbook/domain/reports/view/show-value';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +15,7 @@ import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
-import { Row as RuledRow } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section as RuledSection } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
@@ -26,7 +31,7 @@ import { RowReader } from './rows/row-reader';
 /** Without a row, it is the table's heading. */
 interface Line {
   table: Table;
-  row?: Row;
+  row?: ReportRow;
 }
 
 function linesOf(section: Section | undefined): Line[] {
@@ -45,7 +50,7 @@ function Summary({ report, show }: { report: ReportView; show: ShowValue }): Rea
       {report.headlines.length > 0 && (
         <RuledSection>
           {report.headlines.map((headline) => (
-            <RuledRow
+            <ListItem
               key={headline.label}
               title={headline.label}
               figure={show(headline.type, headline.value)}
@@ -77,7 +82,7 @@ function Notes({ notes }: Pick<ReportView, 'notes'>): ReactElement {
 }
 
 export function ReportScreen({ name }: { name: ReportName }): ReactElement {
-  const { icon, advice, Row: ReportRow } = LAYOUTS[name];
+  const { icon, advice, Item } = LAYOUTS[name];
   const format = useFormat();
   const range = useReportRange();
   const show = valueShower(format, useFarm().setup.farm);
@@ -121,7 +126,7 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
         getItemType={({ table, row }) => (row ? table.key : 'heading')}
         renderItem={({ item: { table, row } }) =>
           row ? (
-            <ReportRow row={new RowReader(table, row, show)} />
+            <Item row={new RowReader(table, row, show)} />
           ) : name === 'reconciliation' ? null : (
             <RuledSection title={name === 'trading' ? table.title : undefined} />
           )

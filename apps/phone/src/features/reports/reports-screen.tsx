@@ -3,7 +3,7 @@ import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ export function ReportsScreen(): ReactElement {
       <RangeFields />
       <Section>
         {REPORT_NAMES.map((name) => (
-          <Row
+          <ListItem
             key={name}
             icon={LAYOUTS[name].icon}
             title={REPORTS[name].title}

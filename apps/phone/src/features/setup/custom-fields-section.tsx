@@ -6,7 +6,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { FormSegmented, FormText, FormToggle, SaveButton, useSubmit } from '@/ui/form';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 
@@ -66,7 +66,7 @@ export function CustomFieldsSection({ stockType }: { stockType: StockType }): Re
   return (
     <Section title="Custom fields">
       {fields.map((field) => (
-        <Row
+        <ListItem
           key={field.key}
           title={field.label}
           detail={field.archived ? 'Archived' : undefined}
@@ -74,7 +74,7 @@ export function CustomFieldsSection({ stockType }: { stockType: StockType }): Re
           onPress={() => setEditing(field)}
         />
       ))}
-      <Row
+      <ListItem
         icon="plus"
         colour="green"
         title="Add a field"

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReadAttachmentsAhead } from '@/features/attachments/use-attachments';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
-import { Row, type RowProps } from '@/ui/row';
+import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { LONG_LIST, matching } from '@/ui/search';
 import { Section } from '@/ui/section';
@@ -27,7 +27,7 @@ interface NamedListProps<Item extends Named> {
   /** The items that are not archived, under their headings. */
   groupOf: (item: Item) => string;
   items: readonly Item[];
-  describe: (item: Item) => Partial<RowProps>;
+  describe: (item: Item) => Partial<ListItemProps>;
   empty: ReactElement;
 }
 
@@ -77,13 +77,13 @@ export function NamedList<Item extends Named>({
                 <Section title={item} />
               </View>
             ) : (
-              <Row
+              <ListItem
                 title={item.name}
                 {...describe(item)}
                 onPress={() => router.navigate(`${path}/${item.id}`)}
               >
                 <ReadAttachmentsAhead parentId={item.id} />
-              </Row>
+              </ListItem>
             )
           }
           ListEmptyComponent={

@@ -13,7 +13,7 @@ import { goHome } from '@/services/navigation';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -79,7 +79,7 @@ export function OpeningStockScreen(): ReactElement {
         {stockTypes.map((stockType) => (
           <OpeningRow key={stockType.id} control={control} stockType={stockType} />
         ))}
-        <Row
+        <ListItem
           icon="plus"
           colour="green"
           title="Add a stock type"

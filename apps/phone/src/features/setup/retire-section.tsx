@@ -6,7 +6,7 @@ import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
@@ -62,21 +62,21 @@ export function RetireSection({
   return (
     <Section>
       {archived ? (
-        <Row
+        <ListItem
           icon="archive-arrow-up-outline"
           title="Unarchive"
           detail="Offer it for new records again"
           onPress={() => setArchived(undefined)}
         />
       ) : (
-        <Row
+        <ListItem
           icon="archive-outline"
           title="Archive"
           detail="Hide it from new records, and keep its history"
           onPress={archive}
         />
       )}
-      <Row
+      <ListItem
         icon="trash-can-outline"
         colour="red"
         title="Delete"

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 
@@ -14,21 +14,21 @@ export function SetupScreen(): ReactElement {
   return (
     <Screen title="Setup" subtitle={farm.name}>
       <Section>
-        <Row
+        <ListItem
           icon="sheep"
           title="Stock types"
           detail="Livestock, other inventory and their custom fields"
           figure={inUse(stockTypes)}
           onPress={() => router.navigate('/setup/stock-types')}
         />
-        <Row
+        <ListItem
           icon="gate"
           title="Locations"
           detail="Paddocks, pens and sheds"
           figure={inUse(locations)}
           onPress={() => router.navigate('/setup/locations')}
         />
-        <Row
+        <ListItem
           icon="barn"
           title="Farm settings"
           detail="Name, currency, units and financial year"
@@ -36,13 +36,13 @@ export function SetupScreen(): ReactElement {
         />
       </Section>
       <Section title="Getting started">
-        <Row
+        <ListItem
           icon="flag-outline"
           title="Opening stock"
           detail="What is on the farm today"
           onPress={() => router.navigate('/setup/opening')}
         />
-        <Row
+        <ListItem
           icon="file-table-outline"
           title="Import"
           detail="Past records from a spreadsheet"

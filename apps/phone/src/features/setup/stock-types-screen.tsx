@@ -1,11 +1,11 @@
 import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
-import type { RowProps } from '@/ui/row';
+import type { ListItemProps } from '@/ui/list-item';
 import { Empty } from '@/ui/states';
 import { NamedList } from './named-list';
 
-function describe(stockType: StockType): Partial<RowProps> {
+function describe(stockType: StockType): Partial<ListItemProps> {
   const fields = stockType.customFields?.filter(({ archived }) => !archived);
   return {
     detail: fields?.map(({ label }) => label).join(', '),

@@ -14,7 +14,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { AgeBar } from '@/ui/age-bar';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 
@@ -28,7 +28,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const unit = unitOf(setup.stockType(stockTypeId));
   return (
     <View style={total && styles.group}>
-      <Row
+      <ListItem
         title={title}
         minor={!total}
         leading={total ? undefined : <View style={styles.indent} />}
@@ -52,7 +52,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
           <Badge status="attention" icon="needle" label={withheldLabel(withheld, format)} />
         )}
         {quantityMilli < 0 && <Badge status="attention" icon="alert-outline" label={BELOW_ZERO} />}
-      </Row>
+      </ListItem>
     </View>
   );
 }

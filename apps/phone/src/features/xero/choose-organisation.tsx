@@ -5,7 +5,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { useXeroActions } from './use-xero-actions';
@@ -27,7 +27,7 @@ export function ChooseOrganisation({ status }: { status: XeroStatus }): ReactEle
         note={`Sales and purchases of ${name} go to these books. If the right one is missing, start again and allow it in Xero.`}
       >
         {status.organisations?.map(({ tenantId, name: title }) => (
-          <Row key={tenantId} icon="domain" title={title} onPress={() => choose(tenantId)} />
+          <ListItem key={tenantId} icon="domain" title={title} onPress={() => choose(tenantId)} />
         ))}
       </Section>
       {problem !== undefined && (

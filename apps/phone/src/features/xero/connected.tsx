@@ -5,7 +5,7 @@ import { useFormat } from '@/services/device';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { FailureRows } from './failure-rows';
@@ -24,7 +24,11 @@ function ImportedRow({ count }: { count: number }): ReactElement {
     if (await confirm({ title, message, action: 'Send' })) await send({ includeImported: true });
   };
   return (
-    <Row title={`${trades} from a spreadsheet`} detail="Sent only when you ask" onPress={offer} />
+    <ListItem
+      title={`${trades} from a spreadsheet`}
+      detail="Sent only when you ask"
+      onPress={offer}
+    />
   );
 }
 
@@ -65,12 +69,12 @@ export function Connected({ status, settings, notice }: ConnectedProps): ReactEl
       ) : null}
       <Section title="What is sent">
         <SendOnBackup settings={settings} />
-        <Row
+        <ListItem
           title="Xero settings"
           detail={`From ${format.day(settings.sendFrom)} · ${tax}`}
           onPress={() => router.push('/xero/settings')}
         />
-        <Row
+        <ListItem
           title="Stock accounts"
           detail="Sales and purchases, by stock type"
           onPress={() => router.push('/xero/accounts')}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 
 interface FailureRowsProps {
@@ -24,14 +24,14 @@ export function FailureRows({ progress, most }: FailureRowsProps): ReactElement 
         const open = (): void => router.push(`/records/${record.id}`);
         const detail = format.day(record.date);
         return (
-          <Row key={record.id} {...{ title, detail }} value={amount} onPress={open}>
+          <ListItem key={record.id} {...{ title, detail }} value={amount} onPress={open}>
             <Text variant="detail" colour="red">
               {record.xeroError}
             </Text>
-          </Row>
+          </ListItem>
         );
       })}
-      {more > 0 && <Row title={`And ${format.count(more)} more`} colour="muted" />}
+      {more > 0 && <ListItem title={`And ${format.count(more)} more`} colour="muted" />}
     </>
   );
 }

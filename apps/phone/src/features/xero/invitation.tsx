@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
@@ -24,17 +24,17 @@ export function Invitation({ notice }: { notice: ReactNode }): ReactElement {
         message="Reconcile a sale or a purchase here, and it turns up in Xero."
       />
       <Section note={unlocked ? undefined : 'Sending to Xero needs a subscription.'}>
-        <Row
+        <ListItem
           icon="file-document-edit-outline"
           title="Always as a draft"
           detail="Nothing counts until it is approved in Xero"
         />
-        <Row
+        <ListItem
           icon="receipt-text-check-outline"
           title="Right to the cent"
           detail="With each fee, the waybill number and the receipt"
         />
-        <Row
+        <ListItem
           icon="calendar-check-outline"
           title="Never twice"
           detail="You choose the date to start from"

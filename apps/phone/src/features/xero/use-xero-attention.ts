@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import type { RowProps } from '@/ui/row';
+import type { ListItemProps } from '@/ui/list-item';
 import { countTrades } from './sending-state';
 import { useXeroBacklog, useXeroStatus } from './use-xero';
 
 /** Home's row for trades that will not reach Xero until the user steps in. */
-export function useXeroAttention(): RowProps[] {
+export function useXeroAttention(): ListItemProps[] {
   const { farmId } = useFarm();
   const format = useFormat();
   const { pending, failed } = useXeroBacklog(farmId);

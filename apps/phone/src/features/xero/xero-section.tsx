@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { FailureRows } from './failure-rows';
 import { SendOnBackup } from './send-on-backup';
@@ -28,7 +28,7 @@ export function XeroSection(): ReactElement {
   return (
     <>
       <Section title="Xero">
-        <Row
+        <ListItem
           icon="book-arrow-right-outline"
           title={organisationName ?? 'Send trades to Xero'}
           detail={detail}

@@ -1,4 +1,4 @@
-import type { ReportView, Row, Table } from '@stockbook/domain/reports/view/report-view';
+import type { ReportView, ReportRow, Table } from '@stockbook/domain/reports/view/report-view';
 import {
   showRange,
   type ShowValue,
@@ -50,7 +50,7 @@ function* tableBlocks(
 ): Generator<Block> {
   const { columns, rows, total } = table;
   const print = new PrintTable(sheet, table.printColumns);
-  const cellsOf = (row: Row): string[] =>
+  const cellsOf = (row: ReportRow): string[] =>
     columns.map(({ key, type }) => {
       const cell = row[key];
       return cell ? show(row === total ? typeInTotal(type) : type, cell.value) : '';

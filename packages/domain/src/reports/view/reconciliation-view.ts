@@ -15,7 +15,7 @@ import {
   type Headline,
   NOTHING,
   type ReportBody,
-  type Row,
+  type ReportRow,
   type Table,
 } from './report-view';
 
@@ -59,8 +59,8 @@ function lineCells(
   types: readonly ReconciliationOfType[],
   range: DayRange,
   stockTypeId?: string,
-): Row {
-  const row: Row = {};
+): ReportRow {
+  const row: ReportRow = {};
   for (const line of RECONCILIATION_LINES) {
     const milli = sumOf(types, (type) => type.milli[line]);
     if (milli === 0 && LINES[line].sign) continue;
@@ -77,14 +77,14 @@ export function reconciliationView(
   if (report.length === 0) return NOTHING;
   const alive = (type: ReconciliationOfType): boolean =>
     isLivestock(setup.stockType(type.stockTypeId));
-  const rowOf = (type: ReconciliationOfType): Row => ({
+  const rowOf = (type: ReconciliationOfType): ReportRow => ({
     name: cell(setup.stockTypeName(type.stockTypeId)),
     unit: cell(unitOf(setup.stockType(type.stockTypeId))),
     ...lineCells([type], range, type.stockTypeId),
   });
 
   const livestock = report.filter(alive);
-  const total: Row = { name: cell('All livestock'), ...lineCells(livestock, range) };
+  const total: ReportRow = { name: cell('All livestock'), ...lineCells(livestock, range) };
   const columns = [NAME, UNIT, ...FIGURES];
   const others = report.filter((type) => !alive(type));
   const tables: Table[] = [

@@ -24,14 +24,14 @@ export interface Cell {
 }
 
 /** By column key. A cell with nothing to say is absent. */
-export type Row = Partial<Record<string, Cell>>;
+export type ReportRow = Partial<Record<string, Cell>>;
 
 export interface Table {
   key: string;
   title: string;
   columns: Column[];
-  rows: Row[];
-  total?: Row;
+  rows: ReportRow[];
+  total?: ReportRow;
 }
 
 /** One way to cut the report. A screen shows one at a time, and a file holds them all. */

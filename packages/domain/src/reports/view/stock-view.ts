@@ -11,7 +11,7 @@ import {
   type Column,
   NOTHING,
   type ReportBody,
-  type Row,
+  type ReportRow,
   type Section,
   withoutBlankColumns,
 } from './report-view';
@@ -31,13 +31,13 @@ const COLUMNS: Column[] = [
   { key: 'clearOn', label: 'Clear on', type: 'day' },
 ];
 
-function ageCells(headIn: (band: number) => number | undefined): Row {
+function ageCells(headIn: (band: number) => number | undefined): ReportRow {
   return Object.fromEntries(
     AGE_BAND_KEYS.map((key, band) => [key, cell(headIn(band) || undefined)]),
   );
 }
 
-function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): Row {
+function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): ReportRow {
   return {
     name: cell(setup.stockTypeName(records.stockTypeId)),
     quantity: cell(stock.quantityMilli, records),
@@ -63,14 +63,14 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
   const charts = headChart(report);
   if (stockTypes.length === 0) return { ...NOTHING, charts };
 
-  const total: Row = {
+  const total: ReportRow = {
     name: cell('All livestock'),
     quantity: cell(head * ONE_MILLI, { to }),
     unit: cell('head'),
     ...ageCells((band) => sumOf(stockTypes, (stock) => stock.ageBands?.[band] ?? 0)),
     withheld: cell(sumOf(stockTypes, (stock) => stock.withheld?.head ?? 0) || undefined),
   };
-  const section = (key: string, label: string, rows: Row[]): Section => ({
+  const section = (key: string, label: string, rows: ReportRow[]): Section => ({
     key,
     label,
     tables: [

@@ -12,7 +12,7 @@ import {
   type Headline,
   NOTHING,
   type ReportBody,
-  type Row,
+  type ReportRow,
   type Table,
   withoutBlankColumns,
 } from './report-view';
@@ -44,7 +44,7 @@ function tradeColumns(by: 'type' | 'contact', setup: Setup): Column[] {
   ];
 }
 
-function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): Row {
+function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): ReportRow {
   return {
     name: cell(name),
     quantity: cell(figures.quantityMilli || undefined, records),
@@ -92,7 +92,7 @@ function tradeTables(
   });
 }
 
-function monthRow(name: string, { range, netCents }: TradingMonth): Row {
+function monthRow(name: string, { range, netCents }: TradingMonth): ReportRow {
   const traded = (kind: TradeKind): RecordFilter | undefined =>
     netCents[kind] ? { ...range, kind } : undefined;
   return {

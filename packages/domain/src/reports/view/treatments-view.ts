@@ -1,6 +1,6 @@
 import type { Setup } from '../../model/setup';
 import { describeTreated, type RegisterEntry } from '../treatments';
-import { cell, type Column, NOTHING, type ReportBody, type Row } from './report-view';
+import { cell, type Column, NOTHING, type ReportBody, type ReportRow } from './report-view';
 
 const COLUMNS: Column[] = [
   { key: 'day', label: 'Date', type: 'day' },
@@ -15,7 +15,7 @@ const COLUMNS: Column[] = [
   { key: 'clearOn', label: 'Clear on', type: 'day' },
 ];
 
-function registerRow(entry: RegisterEntry, setup: Setup): Row {
+function registerRow(entry: RegisterEntry, setup: Setup): ReportRow {
   const { health } = entry;
   const { stock, location, head } = describeTreated(entry, setup);
   return {

@@ -8,7 +8,7 @@ import {
   type Column,
   NOTHING,
   type ReportBody,
-  type Row,
+  type ReportRow,
   type Table,
   withoutBlankColumns,
 } from './report-view';
@@ -42,7 +42,7 @@ function weightCell(stockTypeId: string, on: WeightOnDay | undefined): Cell | un
   return on && cell(on.weight, { stockTypeId, from: on.day, to: on.day });
 }
 
-function gainRow(gain: WeightGainOfType, setup: Setup, range: DayRange): Row {
+function gainRow(gain: WeightGainOfType, setup: Setup, range: DayRange): ReportRow {
   const { stockTypeId, gainPerDay, averageChangePerDay, weights } = gain;
   const first = weights[0];
   const last = weights.length > 1 ? weights[weights.length - 1] : undefined;
@@ -60,7 +60,7 @@ function gainRow(gain: WeightGainOfType, setup: Setup, range: DayRange): Row {
   };
 }
 
-function weightRows({ stockTypeId, weights }: WeightGainOfType, setup: Setup): Row[] {
+function weightRows({ stockTypeId, weights }: WeightGainOfType, setup: Setup): ReportRow[] {
   const name = cell(setup.stockTypeName(stockTypeId));
   return weights.map((on) => ({
     name,

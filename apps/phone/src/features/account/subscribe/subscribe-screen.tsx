@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { EarTag } from '@/ui/ear-tag';
 import { errorMessage } from '@/ui/error-message';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -96,7 +96,7 @@ export function SubscribeScreen(): ReactElement {
       </Block>
       <Section title={unlocked ? 'Open to you' : 'A subscription adds'}>
         {PAID_FEATURES.map((feature) => (
-          <Row key={feature.title} {...feature} />
+          <ListItem key={feature.title} {...feature} />
         ))}
       </Section>
     </Screen>

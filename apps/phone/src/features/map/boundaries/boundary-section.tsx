@@ -5,7 +5,7 @@ import { boundaryArea } from '@stockbook/files/boundaries/measure';
 import { type ReactElement, useMemo } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { offerUndo } from '@/ui/undo-bar';
 import { OutlineMap } from './outline-map';
@@ -33,13 +33,18 @@ export function BoundarySection({
   return (
     <Section title="Boundary">
       <OutlineMap outlines={outlines} />
-      <Row
+      <ListItem
         icon="ruler-square"
         title="Use its area"
         value={describeArea(squareMetres, areaUnitOf(setup.farm), device.format)}
         onPress={() => onUseArea(squareMetres)}
       />
-      <Row icon="vector-square-remove" colour="red" title="Remove the boundary" onPress={remove} />
+      <ListItem
+        icon="vector-square-remove"
+        colour="red"
+        title="Remove the boundary"
+        onPress={remove}
+      />
     </Section>
   );
 }

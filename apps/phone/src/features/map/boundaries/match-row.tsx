@@ -8,7 +8,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { PickerSheet } from '@/ui/picker-sheet';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 
 const RENAMED = { missing: 'No name in the file', repeated: 'Its name is repeated' };
 
@@ -40,7 +40,7 @@ export function MatchRow({ match, onPress }: { match: Match; onPress: () => void
     location?.archived && 'Archived',
   ];
   return (
-    <Row
+    <ListItem
       title={title}
       detail={notes.filter(Boolean).join(' · ')}
       trailing={<Outcome {...match} />}

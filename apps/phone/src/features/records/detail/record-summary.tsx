@@ -8,7 +8,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { RecordInXero } from '../../xero/record-in-xero';
@@ -59,10 +59,10 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
       {record.kind === 'count' && !deleted && <CountFinding record={record} />}
       <Section>
         {facts.map(({ label, value }, index) => (
-          <Row key={index} title={label} value={value} />
+          <ListItem key={index} title={label} value={value} />
         ))}
         {contact && (
-          <Row
+          <ListItem
             title={contactLabel(record)}
             value={contact.name}
             onPress={() => router.push(`/contacts/${contact.id}`)}

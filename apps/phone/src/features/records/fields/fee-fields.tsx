@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { FormNumber, FormSegmented, FormText } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { type FeeValues, feeValues } from '../form/record-values';
@@ -86,7 +86,7 @@ function FeeChoices({ form, onChoose, onClose }: FeeChoicesProps): ReactElement 
     <Sheet title="Add a fee" onClose={onClose}>
       <Section>
         {lastFees && (
-          <Row
+          <ListItem
             icon="history"
             title={`As last time${last?.contactId ? ` with ${setup.contact(last.contactId)?.name ?? 'them'}` : ''}`}
             detail={lastFees.map(({ label }) => label).join(', ')}
@@ -94,7 +94,7 @@ function FeeChoices({ form, onChoose, onClose }: FeeChoicesProps): ReactElement 
           />
         )}
         {USUAL_FEES.map((fee) => (
-          <Row
+          <ListItem
             key={fee.label}
             title={fee.label || 'Something else'}
             onPress={() => onChoose([fee])}

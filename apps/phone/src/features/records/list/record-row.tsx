@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import { KIND_ICONS } from '../kind-icons';
 import { TradeBadge } from '../trade-badge';
@@ -29,7 +29,7 @@ export function RecordRow({
   const described = namesContact ? record : { ...record, contactId: undefined };
   const { title, detail, amount } = describeRecord(described, useFarm().setup, format);
   return (
-    <Row
+    <ListItem
       icon={KIND_ICONS[record.kind]}
       title={title}
       value={amount}
@@ -37,7 +37,7 @@ export function RecordRow({
     >
       <SecondLine parts={[dated && format.day(record.date), detail]} />
       {isTrade(record.kind) && !record.reconciledAt && <TradeBadge record={record} />}
-    </Row>
+    </ListItem>
   );
 }
 

@@ -10,7 +10,7 @@ import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { Block } from '@/ui/block';
 import { PagedList } from '@/ui/paged-list';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
@@ -28,12 +28,12 @@ function TradeRow({
   const { title, amount = 'No price yet' } = describeRecord(record, setup, format);
   const open = (): void => router.navigate(`/reconcile/${record.id}?farmId=${setup.farm.id}`);
   return (
-    <Row icon={KIND_ICONS[record.kind]} title={title} value={amount} onPress={open}>
+    <ListItem icon={KIND_ICONS[record.kind]} title={title} value={amount} onPress={open}>
       <SecondLine
         parts={[format.day(record.date), setup.contact(record.contactId)?.name, record.reference]}
       />
       {namesFarm && <Badge icon="barn" label={setup.farm.name} />}
-    </Row>
+    </ListItem>
   );
 }
 

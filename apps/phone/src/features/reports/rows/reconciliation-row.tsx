@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import type { ReportRowProps } from './row-reader';
 
@@ -11,7 +11,7 @@ export function ReconciliationRow({ row }: ReportRowProps): ReactElement {
     <View role="group" aria-label={row.name} style={styles.statement}>
       <Section title={row.name}>
         {lines.map(({ key, label, sign }) => (
-          <Row
+          <ListItem
             key={key}
             title={label}
             minor={key !== 'closing'}

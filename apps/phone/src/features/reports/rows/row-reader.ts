@@ -1,4 +1,4 @@
-import type { Row, Table } from '@stockbook/domain/reports/view/report-view';
+import type { ReportRow, Table } from '@stockbook/domain/reports/view/report-view';
 import { type ShowValue, typeInTotal } from '@stockbook/domain/reports/view/show-value';
 import { recordsOpener } from '../open-records';
 
@@ -11,7 +11,7 @@ export interface Fact {
 export class RowReader {
   constructor(
     readonly table: Table,
-    private readonly cells: Row,
+    private readonly cells: ReportRow,
     private readonly show: ShowValue,
   ) {}
 

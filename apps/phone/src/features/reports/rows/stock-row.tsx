@@ -2,7 +2,7 @@ import { AGE_BAND_KEYS } from '@stockbook/domain/reports/view/stock-view';
 import type { ReactElement } from 'react';
 import { AgeBar } from '@/ui/age-bar';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import type { ReportRowProps } from './row-reader';
 
 export function StockRow({ row }: ReportRowProps): ReactElement {
@@ -11,7 +11,7 @@ export function StockRow({ row }: ReportRowProps): ReactElement {
   const withheld = row.text('withheld');
   const clearOn = row.text('clearOn');
   return (
-    <Row
+    <ListItem
       title={location ? `${row.name} · ${location}` : row.name}
       detail={weight && `${weight} on ${row.text('weighedOn') ?? ''}`}
       figure={row.text('quantity')}
@@ -23,6 +23,6 @@ export function StockRow({ row }: ReportRowProps): ReactElement {
       {withheld && clearOn ? (
         <Badge status="attention" label={`${withheld} withheld, clear on ${clearOn}`} />
       ) : null}
-    </Row>
+    </ListItem>
   );
 }

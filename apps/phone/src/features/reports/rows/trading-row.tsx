@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Facts } from './facts';
 import type { Fact, ReportRowProps, RowReader } from './row-reader';
 
@@ -20,7 +20,7 @@ export function TradingRow({ row }: ReportRowProps): ReactElement {
   const unpriced = row.text('unpriced');
   const traded = row.number('sale') !== 0 || row.number('purchase') !== 0;
   return (
-    <Row
+    <ListItem
       title={row.name}
       detail={quantityWords(row)}
       figure={row.text('net')}
@@ -29,6 +29,6 @@ export function TradingRow({ row }: ReportRowProps): ReactElement {
     >
       <Facts facts={traded ? row.facts('sale', 'purchase') : tradeFacts(row)} />
       {unpriced ? <Badge status="attention" label={`${unpriced} with no price yet`} /> : null}
-    </Row>
+    </ListItem>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Row } from '@/ui/row';
+import { ListItem } from '@/ui/list-item';
 import { Facts } from './facts';
 import type { ReportRowProps } from './row-reader';
 
 function WeighingRow({ row }: ReportRowProps): ReactElement {
   return (
-    <Row
+    <ListItem
       title={row.name}
       detail={`${row.text('day') ?? ''} · ${row.text('head') ?? ''} head`}
       figure={row.text('weight')}
@@ -18,20 +18,20 @@ function WeighingRow({ row }: ReportRowProps): ReactElement {
 export function WeightGainRow({ row }: ReportRowProps): ReactElement {
   if (row.text('day')) return <WeighingRow row={row} />;
   const [lead, ...other] = row.facts('gain', 'change').filter(({ text }) => text);
-  if (!lead) return <Row title={row.name} value={row.text('remark')} />;
+  if (!lead) return <ListItem title={row.name} value={row.text('remark')} />;
 
   const ends = ['first', 'last'].map((end) => ({
     label: row.text(`${end}On`) ?? '',
     text: row.text(end),
   }));
   return (
-    <Row
+    <ListItem
       title={row.name}
       detail={lead.label}
       figure={lead.text}
       onPress={row.opener('gain') ?? row.opener('change')}
     >
       <Facts facts={[...ends, ...other]} />
-    </Row>
+    </ListItem>
   );
 }

@@ -3,7 +3,7 @@ import { type Device, readFarm, readFarmUpdate } from '../device';
 import { type FarmCopy, liveCopy } from '../store/farm-copy';
 
 /** One farm on one device, and the way to its server. */
-export interface Link {
+export interface SyncTarget {
   device: Device;
   client: Client;
   farmId: string;
@@ -12,8 +12,8 @@ export interface Link {
 const lastTurns = new WeakMap<Device, Map<string, Promise<unknown>>>();
 
 /** A farm's backups and restores take turns, so that no reply is applied after a later one. */
-export function inTurn<Result>(
-  { device, farmId }: Link,
+export function withFarmLock<Result>(
+  { device, farmId }: SyncTarget,
   work: () => Promise<Result>,
 ): Promise<Result> {
   const turns = lastTurns.get(device) ?? new Map<string, Promise<unknown>>();
@@ -24,15 +24,15 @@ export function inTurn<Result>(
 }
 
 /** A transaction for backup's own bookkeeping, which gives screens nothing to redraw. */
-export function keepBooks<Result>(
-  { device, farmId }: Link,
+export function syncTransaction<Result>(
+  { device, farmId }: SyncTarget,
   work: (farm: FarmCopy) => Promise<Result>,
 ): Promise<Result> {
   return device.store.write(async (sql) => work(await liveCopy(sql, farmId)));
 }
 
 /** Tells screens what the bookkeeping has come to. */
-export function showOutbox({ device, farmId }: Link): Promise<void> {
+export function refreshOutboxCounts({ device, farmId }: SyncTarget): Promise<void> {
   return readFarm(device, farmId, async (farm) => {
     device.workingSet.show(await readFarmUpdate(farm, []));
   });

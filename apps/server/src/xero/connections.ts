@@ -4,16 +4,16 @@ import type { Database } from '../db/database';
 import { Books } from './api/books';
 import { XeroConnectionLost, XeroRejection, XeroUnavailable } from './api/errors';
 import type { XeroParts } from './service';
-import type { Link, XeroTables } from './tables';
+import type { XeroConnection, XeroTables } from './tables';
 import { xeroUser } from './tokens';
 
-export type ChosenLink = Link & { tenant_id: string };
+export type ChosenConnection = XeroConnection & { tenant_id: string };
 
-export function readLink(db: Database, farmId: string): Promise<Link | undefined> {
+export function readConnection(db: Database, farmId: string): Promise<XeroConnection | undefined> {
   return db.selectFrom('xero_links').selectAll().where('farm_id', '=', farmId).executeTakeFirst();
 }
 
-export async function updateLink(
+export async function updateConnection(
   db: Database,
   farmId: string,
   fields: Updateable<XeroTables['xero_links']>,
@@ -21,10 +21,11 @@ export async function updateLink(
   await db.updateTable('xero_links').set(fields).where('farm_id', '=', farmId).execute();
 }
 
-export async function requireConnected(db: Database, farmId: string): Promise<ChosenLink> {
-  const link = await readLink(db, farmId);
-  if (link?.status === 'connected' && link.tenant_id) return { ...link, tenant_id: link.tenant_id };
-  const verb = link?.status === 'expired' ? 'Reconnect' : 'Connect';
+export async function requireConnected(db: Database, farmId: string): Promise<ChosenConnection> {
+  const connection = await readConnection(db, farmId);
+  if (connection?.status === 'connected' && connection.tenant_id)
+    return { ...connection, tenant_id: connection.tenant_id };
+  const verb = connection?.status === 'expired' ? 'Reconnect' : 'Connect';
   throw new ApiError('conflict', `${verb} this farm to Xero first.`);
 }
 
@@ -43,24 +44,24 @@ export async function pauseOrganisation(
     .execute();
 }
 
-/** Works in a farm's organisation, and notes on the link when Xero is lost or asks for a pause. */
+/** Works in a farm's organisation, and notes on the connection when Xero is lost or asks for a pause. */
 export async function withBooks<Result>(
   parts: XeroParts,
-  link: ChosenLink,
+  connection: ChosenConnection,
   work: (books: Books) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await work(new Books(xeroUser(parts, link.xero_user_id), link.tenant_id));
+    return await work(new Books(xeroUser(parts, connection.xero_user_id), connection.tenant_id));
   } catch (error) {
     if (error instanceof XeroUnavailable) {
-      await pauseOrganisation(parts, link.tenant_id, error.waitMs);
+      await pauseOrganisation(parts, connection.tenant_id, error.waitMs);
     } else if (error instanceof XeroConnectionLost) {
       await parts.db
         .updateTable('xero_links')
         .set({ status: 'expired', problem: error.message })
-        .where('farm_id', '=', link.farm_id)
+        .where('farm_id', '=', connection.farm_id)
         // The user may have reconnected while this call was failing.
-        .where('connected_at', '=', link.connected_at)
+        .where('connected_at', '=', connection.connected_at)
         .execute();
     }
     throw error;
@@ -68,7 +69,7 @@ export async function withBooks<Result>(
 }
 
 /** Words Xero's failures for a user who is waiting on the answer. */
-export function tellUser(error: unknown): never {
+export function throwForUser(error: unknown): never {
   if (error instanceof XeroUnavailable) {
     const message = 'Xero is busy or not answering. Try again in a few minutes.';
     throw new ApiError('unavailable', message, { cause: error });

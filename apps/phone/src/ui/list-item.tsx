@@ -7,7 +7,7 @@ import { EDGE, MAIN_TARGET, themedStyles, useColours } from './theme';
 import { type PressHandler, usePress } from './use-press';
 
 /** Children go under the title and the figure, across the row: badges, a bar. */
-export interface RowProps extends PropsWithChildren {
+export interface ListItemProps extends PropsWithChildren {
   title: string;
   detail?: string;
   figure?: string;
@@ -42,7 +42,7 @@ function Words({
   minor,
   colour,
   children,
-}: RowProps): ReactElement {
+}: ListItemProps): ReactElement {
   const styles = useStyles();
   const long = title.length * PixelRatio.getFontScale() > LONG_TITLE;
   return (
@@ -77,7 +77,7 @@ function Words({
 }
 
 /** One ruled line of the book: the name on the left and the figure on the right. */
-export function Row(props: RowProps): ReactElement {
+export function ListItem(props: ListItemProps): ReactElement {
   const { icon, colour, leading, trailing, selected, onPress } = props;
   const styles = useStyles();
   const colours = useColours();
