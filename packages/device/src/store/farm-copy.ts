@@ -1,6 +1,16 @@
 import { refuse } from '@stockbook/domain/values/refusal';
-import { COPY_TABLES } from './migrations';
 import { selectValue, type Sqlite } from './sqlite';
+
+/** Every table whose rows belong to a copy of a farm. */
+const COPY_TABLES = [
+  'records',
+  'farm_rows',
+  'outbox',
+  'holdings',
+  'month_contents',
+  'checkpoints',
+  'farm_copies',
+];
 
 /** One farm's rows in SQLite. It is good only for the turn of the store that it was made in. */
 export interface FarmCopy {

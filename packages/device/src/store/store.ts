@@ -1,6 +1,5 @@
-import { Refusal } from '@stockbook/domain/values/refusal';
-import { MIGRATIONS } from './migrations';
-import type { Sqlite } from './sqlite';
+import { migrate } from './migrations/migrate';
+import type { Sqlite, SqlValue } from './sqlite';
 
 /** A write that did not happen. Its message is for the user. */
 export class StorageError extends Error {
@@ -13,6 +12,19 @@ export class StorageError extends Error {
     );
     this.name = 'StorageError';
   }
+}
+
+/** Only what SQLite itself reports is blamed on storage. */
+function withStorageErrors(sql: Sqlite): Sqlite {
+  const fail = (error: unknown): never => {
+    throw new StorageError(error);
+  };
+  return {
+    exec: (script) => sql.exec(script).catch(fail),
+    run: (statement, params) => sql.run(statement, params).catch(fail),
+    all: <Result>(query: string, params?: SqlValue[]) => sql.all<Result>(query, params).catch(fail),
+    close: () => sql.close(),
+  };
 }
 
 /**
@@ -28,15 +40,7 @@ export class Store {
   static async open(sql: Sqlite): Promise<Store> {
     await sql.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
     const store = new Store(sql);
-    const [stored] = await sql.all<{ user_version: number }>('PRAGMA user_version');
-    const version = stored?.user_version ?? 0;
-    if (version > MIGRATIONS.length) {
-      throw new Error('These records were saved by a newer version. Update the app to open them.');
-    }
-    for (const [index, script] of MIGRATIONS.entries()) {
-      if (index < version) continue;
-      await store.write(() => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`));
-    }
+    await migrate(sql, (work) => store.write(work));
     return store;
   }
 
@@ -47,7 +51,7 @@ export class Store {
   }
 
   /**
-   * One transaction. It rejects with a Refusal or a StorageError, and then nothing was written.
+   * One transaction. It rejects with a StorageError or what `work` threw, and then nothing was written.
    * `committed` runs before any other work gets its turn.
    */
   write<Result>(
@@ -75,7 +79,8 @@ export class Store {
     work: (sql: Sqlite) => Promise<Result>,
     committed?: (result: Result) => void,
   ): Promise<Result> {
-    return this.read(async (sql) => {
+    return this.read(async () => {
+      const sql = withStorageErrors(this.sql);
       let result: Result;
       try {
         await sql.exec(`PRAGMA synchronous = ${synchronous}; BEGIN IMMEDIATE`);
@@ -84,7 +89,7 @@ export class Store {
       } catch (error) {
         // After some failures SQLite has rolled back by itself, and objects to being asked.
         await sql.exec('ROLLBACK').catch(() => undefined);
-        throw error instanceof Refusal ? error : new StorageError(error);
+        throw error;
       }
       committed?.(result);
       return result;

@@ -1,11 +1,10 @@
 /**
- * Each script takes the database one version on. A released script is never edited.
+ * Released, so never edited.
  *
  * A row is kept as its JSON, so fields that only a newer app knows survive, and backup sends it
  * without parsing it. Generated columns lift out what queries need.
  */
-export const MIGRATIONS: readonly string[] = [
-  `
+export const FORMAT_1 = `
   CREATE TABLE settings (key TEXT PRIMARY KEY, body TEXT NOT NULL) WITHOUT ROWID;
 
   -- Rows belong to a copy of a farm. A restore fills a second copy, then makes it the live one.
@@ -111,16 +110,4 @@ export const MIGRATIONS: readonly string[] = [
     stocked TEXT NOT NULL,
     UNIQUE (copy, month, stock_type_id)
   );
-  `,
-];
-
-/** Every table whose rows belong to a copy of a farm. */
-export const COPY_TABLES = [
-  'records',
-  'farm_rows',
-  'outbox',
-  'holdings',
-  'month_contents',
-  'checkpoints',
-  'farm_copies',
-] as const;
+`;
