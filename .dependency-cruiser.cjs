@@ -13,6 +13,19 @@ const MAY_IMPORT = {
   'apps/server': ['domain', 'protocol', 'files', 'monitoring'],
 };
 
+/** The server's layers, from the bottom. Whatever is not named here is a feature. */
+const SERVER = '^apps/server/src/';
+const PLUMBING = `${SERVER}(db|http|log|mail|services)/`;
+const SHARED = String.raw`${SERVER}((access|farms|migrations)/|(feature|parts)\.ts)`;
+const ENTRY = String.raw`${SERVER}(config/|(?!(feature|parts)\.ts)[^/]+$)`;
+
+const serverRule = (name, from, to) => ({
+  name,
+  severity: 'error',
+  from,
+  to: { path: SERVER, pathNot: to },
+});
+
 module.exports = {
   forbidden: [
     ...Object.entries(MAY_IMPORT).map(([workspace, packages]) => ({
@@ -26,6 +39,14 @@ module.exports = {
         ),
       },
     })),
+    serverRule('plumbing-imports-only-plumbing', { path: PLUMBING, pathNot: TESTS }, [PLUMBING]),
+    serverRule('shared-imports-no-feature', { path: SHARED, pathNot: TESTS }, [PLUMBING, SHARED]),
+    // Exports are what the views show, as files, so any feature may read through `view`.
+    serverRule('features-stand-apart', { path: `${SERVER}([^/]+)/`, pathNot: [TESTS, ENTRY] }, [
+      PLUMBING,
+      SHARED,
+      `${SERVER}($1|view)/`,
+    ]),
     {
       name: 'packages-run-anywhere',
       comment: 'Packages run on phones, in browsers and on the server, without Node or React.',
@@ -37,7 +58,7 @@ module.exports = {
       name: 'no-cycles',
       severity: 'error',
       from: {},
-      to: { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+      to: { circular: true },
     },
   ],
   options: {

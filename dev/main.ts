@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
-import { migrate } from '@stockbook/server/db/migrate';
+import { migrate } from '@stockbook/server/migrations/migrate';
 import { shutDownOnSignal } from '@stockbook/server/shutdown';
 import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
 import { DEMO_ACCOUNT, ensureDemoAccount } from './demo/demo-account';

@@ -1,5 +1,5 @@
 import { ApiError } from '@stockbook/protocol/api-error';
-import type { Standing } from '@stockbook/server/billing/provider';
+import type { Standing } from '@stockbook/server/services/billing';
 import { noticePage } from '@stockbook/server/http/notice-page';
 import type { FastifyInstance } from 'fastify';
 import type { StandInBilling } from './billing';

@@ -2,7 +2,7 @@ import { createHmac, randomUUID } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { billingWebhook, type Plan } from '@stockbook/protocol/billing';
-import type { BillingProvider, Standing } from '@stockbook/server/billing/provider';
+import type { BillingProvider, Standing } from '@stockbook/server/services/billing';
 
 const YEAR_MS = 365 * 86_400_000;
 const SIGNATURE_HEADER = 'x-stand-in-signature';

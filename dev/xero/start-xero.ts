@@ -1,5 +1,5 @@
 import { xeroCallback } from '@stockbook/protocol/xero';
-import type { XeroApp } from '@stockbook/server/xero/api/identity';
+import type { XeroApp } from '@stockbook/server/services/xero';
 import Fastify from 'fastify';
 import { serveAccounting } from './accounting';
 import { serveIdentity } from './identity';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { openDatabase } from '@stockbook/server/db/database';
-import { migrate } from '@stockbook/server/db/migrate';
+import { migrate } from '@stockbook/server/migrations/migrate';
 import {
   configuredDatabaseUrl,
   createDatabaseIfMissing,

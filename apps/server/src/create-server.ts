@@ -1,5 +1,6 @@
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyInstance } from 'fastify';
+import { admit } from './auth/admit';
 import { serveAuth } from './auth/routes';
 import { serveBilling } from './billing/routes';
 import { serveExports } from './exports/routes';
@@ -24,7 +25,7 @@ export interface Server {
 export async function createServer(parts: ServerParts): Promise<Server> {
   const app = await createApp(parts);
   const routes: Route[] = [];
-  const serve = routeServer(app, parts, routes);
+  const serve = routeServer(app, (route, request) => admit(parts, route, request), routes);
   const feature: FeatureParts = {
     ...parts,
     app,

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { ConfigError, readConfig } from './config/config';
 import { realParts } from './config/real-parts';
 import { createServer } from './create-server';
-import { migrate } from './db/migrate';
+import { migrate } from './migrations/migrate';
 import { shutDownOnSignal } from './shutdown';
 
 try {

@@ -6,8 +6,8 @@ import { LIMITS } from '@stockbook/protocol/limits';
 import { sql } from 'kysely';
 import type { Mail } from '../mail/mailer';
 import type { ServerParts } from '../parts';
-import { keyedHash } from './keys';
-import { refund, spend } from './rate-limit';
+import { keyedHash } from '../access/keys';
+import { refund, spend } from '../access/rate-limit';
 
 type Purpose = 'signIn' | Confirmation;
 

@@ -1,8 +1,8 @@
 import { hash, verify } from '@node-rs/argon2';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { ServerParts } from '../parts';
-import { refund, spend } from './rate-limit';
-import type { Caller } from './sessions';
+import { refund, spend } from '../access/rate-limit';
+import type { Caller } from '../http/serve';
 
 /** Keyboards differ in how they encode a macron or an accent. */
 const normalised = (password: string): string => password.normalize('NFKC');

@@ -6,7 +6,7 @@ import { emailCode, redeemCode } from './codes';
 import { clearSessionCookie, requireSameOrigin, setSessionCookie } from './cookie';
 import { eraseAccount } from './delete-account';
 import { checkPassword, storePassword } from './passwords';
-import { addressOf, spend } from './rate-limit';
+import { addressOf, spend } from '../access/rate-limit';
 import { rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
 import { scheduleSweeps } from './sweep';
 import { findOrCreateUser, readProfile } from './users';

@@ -1,56 +1,26 @@
-import { type Generated, type Migration, sql } from 'kysely';
+import type { Generated } from 'kysely';
 
-export interface AuthTables {
-  users: {
-    id: Generated<string>;
-    email: string;
-    password_hash: string | null;
-    created_at: Date;
-  };
-  sessions: {
-    id: Generated<string>;
-    user_id: string;
-    /** The number of the newest refresh token that has been used. */
-    generation: Generated<number>;
-    expires_at: Date;
-  };
-  sign_in_codes: {
-    email: string;
-    code_hash: string;
-    attempts: Generated<number>;
-    expires_at: Date;
-  };
-  rate_limits: { key: string; uses: number; expires_at: Date };
+declare module '../db/tables' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      email: string;
+      password_hash: string | null;
+      created_at: Date;
+    };
+    sessions: {
+      id: Generated<string>;
+      user_id: string;
+      /** The number of the newest refresh token that has been used. */
+      generation: Generated<number>;
+      expires_at: Date;
+    };
+    sign_in_codes: {
+      email: string;
+      code_hash: string;
+      attempts: Generated<number>;
+      expires_at: Date;
+    };
+    rate_limits: { key: string; uses: number; expires_at: Date };
+  }
 }
-
-export const authMigration: Migration = {
-  async up(db) {
-    await sql`
-      CREATE TABLE users (
-        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        email text NOT NULL UNIQUE,
-        password_hash text,
-        created_at timestamptz NOT NULL
-      );
-      CREATE TABLE sessions (
-        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-        user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-        generation integer NOT NULL DEFAULT 0,
-        expires_at timestamptz NOT NULL
-      );
-      CREATE INDEX ON sessions (user_id);
-      CREATE TABLE sign_in_codes (
-        email text NOT NULL,
-        code_hash text NOT NULL,
-        attempts integer NOT NULL DEFAULT 0,
-        expires_at timestamptz NOT NULL
-      );
-      CREATE INDEX ON sign_in_codes (email);
-      CREATE TABLE rate_limits (
-        key text PRIMARY KEY,
-        uses integer NOT NULL,
-        expires_at timestamptz NOT NULL
-      );
-    `.execute(db);
-  },
-};

@@ -1,7 +1,7 @@
 import { LIMITS } from '@stockbook/protocol/limits';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { ServerParts } from '../parts';
-import { deriveKey } from './keys';
+import { deriveKey } from '../access/keys';
 
 export type TokenKind = 'access' | 'refresh' | 'cookie';
 

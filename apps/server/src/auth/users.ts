@@ -1,5 +1,5 @@
 import type { Profile } from '@stockbook/protocol/auth';
-import { readSubscription } from '../billing/gate';
+import { readSubscription } from '../access/subscription';
 import type { ServerParts } from '../parts';
 import { notSignedIn } from './sessions';
 

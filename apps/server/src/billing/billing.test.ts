@@ -5,7 +5,7 @@ import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startStripeStandIn } from '../../../../test/support/stripe-stand-in';
 import { createAccount, startTestServer } from '../../../../test/support/test-server';
 import { createLogger } from '../log/logger';
-import { isSubscribed } from './gate';
+import { isSubscribed } from '../access/subscription';
 import { stripeProvider } from './stripe-provider';
 
 const SETTINGS = { secretKey: 'sk_test_fake', webhookSecret: 'whsec_fake', priceId: 'price_1' };

@@ -1,10 +1,10 @@
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as routes from '@stockbook/protocol/billing';
-import { spend } from '../auth/rate-limit';
+import { spend } from '../access/rate-limit';
 import type { FeatureParts } from '../feature';
 import { noticePage } from '../http/notice-page';
-import { readSubscription } from './gate';
-import type { BillingProvider } from './provider';
+import { readSubscription } from '../access/subscription';
+import type { BillingProvider } from '../services/billing';
 import {
   findCustomer,
   findOrCreateCustomer,

@@ -2,7 +2,7 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import type { Plan } from '@stockbook/protocol/billing';
 import type { FastifyBaseLogger } from 'fastify';
 import Stripe from 'stripe';
-import type { BillingProvider, Standing } from './provider';
+import type { BillingProvider, Standing } from '../services/billing';
 
 export interface StripeSettings {
   secretKey: string;

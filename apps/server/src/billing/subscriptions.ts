@@ -1,6 +1,6 @@
 import { ApiError } from '@stockbook/protocol/api-error';
 import type { Database } from '../db/database';
-import type { BillingProvider } from './provider';
+import type { BillingProvider } from '../services/billing';
 
 export function providerFailed(cause: unknown): never {
   const message = 'The payment service cannot be reached. Try again soon.';

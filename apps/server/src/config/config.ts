@@ -6,7 +6,8 @@ import type { StripeSettings } from '../billing/stripe-provider';
 import type { LogSettings } from '../log/logger';
 import type { SmtpSettings } from '../mail/smtp-mailer';
 import type { ServerParts } from '../parts';
-import { XERO_ADDRESSES, type XeroApp } from '../xero/api/identity';
+import type { XeroApp } from '../services/xero';
+import { XERO_ADDRESSES } from '../xero/api/identity';
 import { Environment, type Rule } from './environment';
 
 export interface Config {

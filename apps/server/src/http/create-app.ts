@@ -4,13 +4,20 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { ApiError } from '@stockbook/protocol/api-error';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { RequestLog } from '../log/request-log';
-import type { ServerParts } from '../parts';
 import { sendError } from './errors';
 
+export interface AppSettings {
+  log: FastifyBaseLogger;
+  /** Origins that serve the phone app to browsers, and so may call the API. */
+  appOrigins: (string | RegExp)[];
+  /** How many proxies stand in front, so that rate limits see the caller's own address. */
+  trustedProxies?: number;
+}
+
 /** Fastify with what every request shares, and no routes yet. */
-export async function createApp(parts: ServerParts): Promise<FastifyInstance> {
+export async function createApp(parts: AppSettings): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: parts.log,
     logController: new RequestLog(),

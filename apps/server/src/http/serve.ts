@@ -2,10 +2,15 @@ import { Readable } from 'node:stream';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Checked, Route } from '@stockbook/protocol/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { Caller } from '../auth/sessions';
-import type { ServerParts } from '../parts';
-import { admit, type Admitted } from './admit';
 import { checkInput } from './check-input';
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+export type Admitted = Partial<Caller & { farmId: string }>;
+type Admit = (route: Route, request: FastifyRequest) => Promise<Admitted>;
 
 interface Who {
   public: unknown;
@@ -44,7 +49,7 @@ declare module 'fastify' {
 }
 
 /** Makes the function through which every route is served, and which lists each in `routes`. */
-export function routeServer(app: FastifyInstance, parts: ServerParts, routes: Route[]): Serve {
+export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[]): Serve {
   app.decorateRequest('admitted', null);
   return (route, handle) => {
     if (route.path.includes(':farmId') && route.access !== 'farm') {
@@ -61,7 +66,7 @@ export function routeServer(app: FastifyInstance, parts: ServerParts, routes: Ro
         // This runs before the body is read, so a stranger cannot make the server hold one.
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store');
-          request.admitted = await admit(parts, route, request);
+          request.admitted = await admit(route, request);
         },
         async handler(request, reply) {
           const call = { ...request.admitted, ...checkedParts(route, request), request, reply };

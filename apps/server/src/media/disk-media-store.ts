@@ -7,7 +7,7 @@ import { id } from '@stockbook/domain/model/fields';
 import { type MediaKey, PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
-import type { IncomingMedia, MediaStore, StoredMedia } from './media-store';
+import type { IncomingMedia, MediaStore, StoredMedia } from '../services/media-store';
 
 const THUMBNAIL_PIXELS = 400;
 const ABANDONED_AFTER_MS = 24 * 3_600_000;

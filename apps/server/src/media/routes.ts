@@ -12,7 +12,7 @@ import {
 } from '@stockbook/protocol/media';
 import type { FastifyReply } from 'fastify';
 import type { FeatureParts } from '../feature';
-import type { StoredMedia } from './media-store';
+import type { StoredMedia } from '../services/media-store';
 import { usedBytes } from './quota';
 import { receiveUpload } from './upload';
 

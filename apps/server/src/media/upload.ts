@@ -12,7 +12,7 @@ import { sql } from 'kysely';
 import { farmNotFound } from '../farms/read-rows';
 import type { Call } from '../http/serve';
 import type { ServerParts } from '../parts';
-import type { IncomingMedia } from './media-store';
+import type { IncomingMedia } from '../services/media-store';
 import { holdToQuota } from './quota';
 
 const tooLarge = (kind: MediaKind): ApiError => new ApiError('tooLarge', tooLargeMessage(kind));

@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { Sender } from '@stockbook/protocol/sync/routes';
-import { keyedHash } from '../auth/keys';
-import { requireSubscription } from '../billing/gate';
+import { keyedHash } from '../access/keys';
+import { requireSubscription } from '../access/subscription';
 import type { Database } from '../db/database';
 import type { ServerParts } from '../parts';
 

@@ -15,10 +15,10 @@ import {
 } from '@stockbook/domain/values/day';
 import type { Expression } from 'kysely';
 import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
 import { farmNotFound } from '../farms/read-rows';
 import { ledgerSource } from './ledger-source';
 import { inSnapshot } from './snapshot';
-import type { ViewTables } from './tables';
 
 /** Checkpoints are built and saved this many at a time, so that memory stays flat. */
 const MONTHS_AT_ONCE = 6;
@@ -26,7 +26,7 @@ const MONTHS_AT_ONCE = 6;
 interface Built {
   /** The farm's change number in the snapshot that they were built from. */
   changeNumber: number;
-  checkpoints: ViewTables['ledger_checkpoints'][];
+  checkpoints: Tables['ledger_checkpoints'][];
 }
 
 /** Runs inside a backup's transaction. A month's own checkpoint is from before any of its days. */

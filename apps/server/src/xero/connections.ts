@@ -4,7 +4,8 @@ import type { Database } from '../db/database';
 import { Books } from './api/books';
 import { XeroConnectionLost, XeroRejection, XeroUnavailable } from './api/errors';
 import type { XeroParts } from './service';
-import type { XeroConnection, XeroTables } from './tables';
+import type { Tables } from '../db/tables';
+import type { XeroConnection } from './tables';
 import { xeroUser } from './tokens';
 
 export type ChosenConnection = XeroConnection & { tenant_id: string };
@@ -16,7 +17,7 @@ export function readConnection(db: Database, farmId: string): Promise<XeroConnec
 export async function updateConnection(
   db: Database,
   farmId: string,
-  fields: Updateable<XeroTables['xero_links']>,
+  fields: Updateable<Tables['xero_links']>,
 ): Promise<void> {
   await db.updateTable('xero_links').set(fields).where('farm_id', '=', farmId).execute();
 }

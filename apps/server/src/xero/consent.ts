@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { xeroCallback } from '@stockbook/protocol/xero';
-import { keyedHash } from '../auth/keys';
+import { keyedHash } from '../access/keys';
 import { type Consent, consentUrl, exchangeCode, type TokenSet } from './api/identity';
 import type { XeroParts } from './service';
 

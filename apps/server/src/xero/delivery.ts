@@ -5,7 +5,8 @@ import type { Updateable } from 'kysely';
 import type { Database } from '../db/database';
 import type { Books } from './api/books';
 import type { XeroParts } from './service';
-import type { Send, XeroTables } from './tables';
+import type { Tables } from '../db/tables';
+import type { Send } from './tables';
 
 /** One record on its way. */
 export interface Delivery {
@@ -22,7 +23,7 @@ export interface Delivery {
 export async function updateSend(
   db: Database,
   { farm_id, record_id }: Send,
-  fields: Updateable<XeroTables['xero_sends']>,
+  fields: Updateable<Tables['xero_sends']>,
 ): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('xero_sends')

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import { readRows } from '../farms/read-rows';
-import type { StoredMedia } from '../media/media-store';
+import type { StoredMedia } from '../services/media-store';
 import { XeroRejection } from './api/errors';
 import type { Invoice } from './api/shapes';
 import type { Delivery } from './delivery';

@@ -1,6 +1,6 @@
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as routes from '@stockbook/protocol/xero';
-import { isSubscribed } from '../billing/gate';
+import { isSubscribed } from '../access/subscription';
 import type { FeatureParts } from '../feature';
 import { noticePage } from '../http/notice-page';
 import { chooseOrganisation, disconnect, finishConnecting } from './connect';

@@ -1,7 +1,7 @@
 import { RECORDS } from '@stockbook/domain/model/tables';
 import type { XeroSettings } from '@stockbook/protocol/xero';
 import { type RawBuilder, sql } from 'kysely';
-import { isSubscribed } from '../billing/gate';
+import { isSubscribed } from '../access/subscription';
 import { readRowsById, readSetup } from '../farms/read-rows';
 import type { Books } from './api/books';
 import { XeroConnectionLost, XeroUnavailable } from './api/errors';

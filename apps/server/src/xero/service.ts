@@ -1,13 +1,5 @@
 import type { ServerParts } from '../parts';
-import type { XeroApp } from './api/identity';
-
-export interface XeroService {
-  app: XeroApp;
-  /** pg-boss keeps a small pool of its own. */
-  databaseUrl: string;
-  /** How often each process looks for work that has come due. */
-  pollSeconds?: number;
-}
+import type { XeroService } from '../services/xero';
 
 /** The parts of a server on which Xero is set up. */
 export type XeroParts = ServerParts & { xero: XeroService };

@@ -1,5 +1,5 @@
 import { EncryptJWT, jwtDecrypt } from 'jose';
-import { deriveKey } from '../auth/keys';
+import { deriveKey } from '../access/keys';
 import { SIGN_IN_AGAIN, XeroConnectionLost } from './api/errors';
 import { refreshTokens, type TokenSet } from './api/identity';
 import type { XeroUser } from './api/user';

@@ -11,7 +11,8 @@ import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
 import { type KindMeanings, kindQuestions, readKindMeanings, readRecord } from './read-record';
 import { type ReadRows, readRows, splitOffTotals } from './read-rows';
 import { readReading, toWeighings } from './read-scale-file';
-import { findTable, type Table } from './table';
+import { findTable } from './find-table';
+import type { Table } from './table';
 
 export interface ImportContext {
   setup: Setup;

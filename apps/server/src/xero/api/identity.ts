@@ -1,14 +1,8 @@
 import { createHash } from 'node:crypto';
 import { type } from 'arktype';
 import { decodeJwt } from 'jose';
+import type { XeroApp } from '../../services/xero';
 import { bodyOf, callXero, unexpected, type XeroReply } from './http';
-
-/** This product as it is registered with Xero. */
-export interface XeroApp {
-  clientId: string;
-  clientSecret: string;
-  addresses: { login: string; identity: string; api: string };
-}
 
 export const XERO_ADDRESSES: XeroApp['addresses'] = {
   login: 'https://login.xero.com',

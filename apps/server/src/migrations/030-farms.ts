@@ -1,5 +1,3 @@
-import { type Migration, sql } from 'kysely';
-
 const EVERY_ROW = `
   updated_at bigint NOT NULL,
   updated_by text NOT NULL,
@@ -17,7 +15,7 @@ const EVERY_ROW = `
 // Every other index has a condition, even one that is always true, which only its own queries state.
 // PostgreSQL takes a farm that it has no statistics on to be empty, and would otherwise read all of
 // it through the smallest index to find one id.
-const farmTable = (name: string, columns: string): string => `
+export const farmTable = (name: string, columns: string): string => `
   CREATE TABLE ${name} (
     farm_id uuid NOT NULL,
     id uuid NOT NULL,
@@ -29,7 +27,7 @@ const farmTable = (name: string, columns: string): string => `
   CREATE TRIGGER delete_${name} AFTER DELETE ON farms
     FOR EACH ROW EXECUTE FUNCTION delete_farm_rows('${name}');`;
 
-const SCRIPT = `
+export default `
   CREATE TABLE farms (
     id uuid PRIMARY KEY,
     farm_id uuid NOT NULL GENERATED ALWAYS AS (id) STORED,
@@ -127,9 +125,3 @@ const SCRIPT = `
      settled_at bigint`,
   )}
 `;
-
-export const farmsMigration: Migration = {
-  async up(db) {
-    await sql.raw(SCRIPT).execute(db);
-  },
-};

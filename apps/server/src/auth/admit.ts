@@ -2,13 +2,12 @@ import { id } from '@stockbook/domain/model/fields';
 import { ApiError } from '@stockbook/protocol/api-error';
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
-import { readSessionCookie, requireSameOrigin } from '../auth/cookie';
-import { type Caller, findCaller, notSignedIn } from '../auth/sessions';
-import { requireSubscription } from '../billing/gate';
+import { requireSubscription } from '../access/subscription';
+import { farmNotFound } from '../farms/read-rows';
+import type { Admitted, Caller } from '../http/serve';
 import type { ServerParts } from '../parts';
-
-export type Admitted = Partial<Caller & { farmId: string }>;
+import { readSessionCookie, requireSameOrigin } from './cookie';
+import { findCaller, notSignedIn } from './sessions';
 
 /** The one gate of every route: who is calling, whose farm it is, and whether they subscribe. */
 export async function admit(
@@ -39,17 +38,14 @@ async function ownFarmId(
   request: FastifyRequest,
   { userId }: Caller,
 ): Promise<string> {
-  const notFound = (): ApiError => new ApiError('notFound', 'This farm is not on the server.');
   const holder = route.path.includes(':farmId') ? request.params : request.query;
   const { farmId } = holder as { farmId?: unknown };
-  if (!id.allows(farmId)) throw notFound();
+  if (!id.allows(farmId)) throw farmNotFound();
 
-  const { rows } = await sql<{ owner_id: string; deleted: boolean }>`
-    SELECT owner_id, deleted_at IS NOT NULL AS deleted FROM farms WHERE id = ${farmId}
-  `.execute(db);
-  const [farm] = rows;
+  const farms = db.selectFrom('farms').select(['owner_id', 'deleted_at']);
+  const farm = await farms.where('id', '=', farmId).executeTakeFirst();
   if (!farm && route.farmMayBeNew) return farmId;
-  if (farm?.owner_id !== userId) throw notFound();
-  if (farm.deleted) throw new ApiError('farmDeleted', 'This farm has been deleted.');
+  if (farm?.owner_id !== userId) throw farmNotFound();
+  if (farm.deleted_at !== null) throw new ApiError('farmDeleted', 'This farm has been deleted.');
   return farmId;
 }

@@ -1,0 +1,35 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Database } from '../db/database';
+import auth from './010-auth';
+import billing from './020-billing';
+import farms from './030-farms';
+import media from './040-media';
+import xero from './050-xero';
+import view from './060-view';
+import farmRows from './070-farm-rows';
+import accountsAndMedia from './080-accounts-and-media';
+import moreXero from './090-xero';
+
+const script = (text: string): Migration => ({
+  up: async (db) => void (await sql.raw(text).execute(db)),
+});
+
+/** Applied in the order of their names, in one transaction. A released one is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '010-auth': script(auth),
+  '020-billing': script(billing),
+  '030-farms': script(farms),
+  '040-media': script(media),
+  '050-xero': script(xero),
+  '060-view': script(view),
+  '070-farm-rows': script(farmRows),
+  '080-accounts-and-media': script(accountsAndMedia),
+  '090-xero': script(moreXero),
+};
+
+/** Safe to run from several processes at once: the migrator takes a lock. */
+export async function migrate(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
+}

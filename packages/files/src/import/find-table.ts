@@ -1,0 +1,62 @@
+import { type Cell, FORMULA_ERROR, NOTHING, type Sheet, wordsOf } from '../sheet/sheet';
+import { meaningOf, recognise } from './columns';
+import type { Table } from './table';
+import { unitsIn } from './units';
+
+const MOST_TITLE_ROWS = 50;
+
+const filled = (cells: readonly Cell[]): Cell[] => cells.filter((cell) => cell !== '');
+
+function countRecognised(cells: readonly Cell[]): number {
+  return new Set(filled(cells).flatMap((cell) => recognise(String(cell))?.field ?? [])).size;
+}
+
+/** A line such as "kg", "$/hd" below the header belongs to it. */
+function isUnitsRow(cells: readonly Cell[]): boolean {
+  const isUnit = (cell: Cell): boolean =>
+    /^(per ?)?(head|months)?$/.test(unitsIn(wordsOf(cell)).rest);
+  return filled(cells).length > 0 && filled(cells).every(isUnit);
+}
+
+/** "Weight" or "Price" merged over "Total" and "Per head" belongs to each. Others are undefined. */
+function underGroups(upper: readonly Cell[], lower: readonly Cell[]): (string | undefined)[] {
+  let group = '';
+  return lower.map((cell, at) => {
+    group = String(upper[at] ?? '') || group;
+    const isGroup = /^(weight|price)$/.test(meaningOf(unitsIn(wordsOf(group))));
+    return cell && isGroup && recognise(`${group} ${cell}`) ? `${group} ${cell}` : undefined;
+  });
+}
+
+/** Formulas filled down past the last record leave zeros and errors. */
+function isBlank(cell: Cell): boolean {
+  const text = String(cell);
+  return /^[$€£]?\s*0([.,]0+)?$/.test(text) || NOTHING.test(text) || FORMULA_ERROR.test(text);
+}
+
+export function findTable(sheet: Sheet): Table {
+  const top = sheet.rows.slice(0, MOST_TITLE_ROWS);
+  // A title such as "Date:, 3 May" has a known word too, but is narrower than the header.
+  const scores = top.map((cells) => countRecognised(cells) * 2 + filled(cells).length);
+  const headerAt = scores.indexOf(Math.max(...scores));
+  const header = top[headerAt] ?? [];
+  const below = sheet.rows[headerAt + 1] ?? [];
+  const units = isUnitsRow(below) ? below : [];
+  const withAbove = underGroups(top[headerAt - 1] ?? [], header);
+  const withBelow = below.some((cell) => /^\d/.test(String(cell)))
+    ? []
+    : underGroups(header, below);
+  const headerRows = units === below || withBelow.some(Boolean) ? 2 : 1;
+
+  const isHeader = (cells: Cell[]): boolean => header.every((cell, at) => cell === cells[at]);
+  const rows = sheet.rows
+    .map((cells, index) => ({ row: index + 1, cells }))
+    .slice(headerAt + headerRows)
+    .filter(({ cells }) => !cells.every(isBlank) && !isHeader(cells));
+  const headers = header.map((written, at) => {
+    const cell = withBelow[at] ?? withAbove[at] ?? written;
+    const withUnit = `${cell} (${units[at] ?? ''})`;
+    return units[at] && recognise(withUnit) ? withUnit : String(cell);
+  });
+  return { sheet, headers, rows, recognised: countRecognised(header) };
+}
