@@ -6,12 +6,13 @@ import { reconciliationReport } from './reconciliation';
 import { stockReport } from './stock';
 import { tradingReport } from './trading';
 import { treatmentRegister } from './treatments';
-import { reconciliationView } from './view/reconciliation-view';
+import { reconciliationLine, reconciliationView } from './view/reconciliation-view';
+import type { ReportLine, RowReader } from './view/report-line';
 import type { ReportBody, ReportView } from './view/report-view';
-import { stockView } from './view/stock-view';
-import { tradingView } from './view/trading-view';
-import { treatmentsView } from './view/treatments-view';
-import { NOT_ENOUGH_WEIGHINGS, weightGainView } from './view/weight-gain-view';
+import { stockLine, stockView } from './view/stock-view';
+import { tradingLine, tradingView } from './view/trading-view';
+import { treatmentLine, treatmentsView } from './view/treatments-view';
+import { NOT_ENOUGH_WEIGHINGS, weightGainLine, weightGainView } from './view/weight-gain-view';
 import { weightGainReport } from './weight-gain';
 
 type Compute<Figures> = (source: LedgerSource, range: DayRange, setup: Setup) => Promise<Figures>;
@@ -23,38 +24,66 @@ function presented<Figures>(
   return async (source, range, setup) => present(await compute(source, range, setup), setup, range);
 }
 
+interface Report {
+  title: string;
+  purpose: string;
+  /** Its name in Material Community Icons. */
+  icon: string;
+  whenEmpty: string;
+  /** What to do when it is empty. */
+  advice: string;
+  build: Compute<ReportBody>;
+  line: (row: RowReader) => ReportLine;
+}
+
+/** The app, the website, the API, the PDF and the CSV all follow from these entries. */
 export const REPORTS = {
   stock: {
     title: 'Stock on hand',
     purpose: 'Each type with its locations, ages and weights',
+    icon: 'sheep',
     whenEmpty: 'No stock on hand',
+    advice: 'Choose other dates, or record your opening stock.',
     build: presented(stockReport, stockView),
+    line: stockLine,
   },
   trading: {
     title: 'Sales and purchases',
     purpose: 'Gross, fees, net and averages, by type or contact',
+    icon: 'cash-multiple',
     whenEmpty: 'No sales or purchases',
+    advice: 'Choose other dates, or record a sale or a purchase.',
     build: presented(tradingReport, tradingView),
+    line: tradingLine,
   },
   'weight-gain': {
     title: 'Weight gain',
     purpose: 'How fast each type is growing',
+    icon: 'chart-line',
     whenEmpty: NOT_ENOUGH_WEIGHINGS,
+    advice: 'A gain needs live weights on two days. Choose a longer range, or record a weighing.',
     build: presented(weightGainReport, weightGainView),
+    line: weightGainLine,
   },
   reconciliation: {
     title: 'Stock reconciliation',
     purpose: 'Opening to closing, for the accountant',
+    icon: 'scale-balance',
     whenEmpty: 'No stock to reconcile',
+    advice: 'Choose other dates, or record your opening stock.',
     build: presented(reconciliationReport, reconciliationView),
+    line: reconciliationLine,
   },
   treatments: {
     title: 'Treatment register',
     purpose: 'Products, doses, batches and clear dates',
+    icon: 'needle',
     whenEmpty: 'No treatments',
+    advice: 'Choose other dates, or add a treatment under Health.',
     build: presented(treatmentRegister, treatmentsView),
+    line: treatmentLine,
   },
-} as const;
+} as const satisfies Record<string, Report>;
 
 export type ReportName = keyof typeof REPORTS;
 

@@ -1,10 +1,10 @@
-import type { Cell } from '@stockbook/domain/reports/view/report-view';
+import type { RecordFilter } from '@stockbook/domain/records/filter';
 import { router } from 'expo-router';
 
 /** Opens the records behind a figure. Undefined when it has none to show. */
-export function recordsOpener(cell: Cell | undefined): (() => void) | undefined {
-  if (!cell?.records) return undefined;
-  const { reconciled, ...filter } = cell.records;
+export function recordsOpener(figure?: { records?: RecordFilter }): (() => void) | undefined {
+  if (!figure?.records) return undefined;
+  const { reconciled, ...filter } = figure.records;
   const params = { ...filter, reconciled: reconciled?.toString() };
   return () => router.navigate({ pathname: '/records', params });
 }

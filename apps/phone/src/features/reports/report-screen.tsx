@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { RowReader } from '@stockbook/domain/reports/view/report-line';
 import type {
   ReportView,
   ReportRow,
@@ -23,10 +24,9 @@ import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ReportCharts } from './chart/report-chart';
 import { ExportButtons } from './export-buttons';
-import { LAYOUTS } from './layouts';
 import { recordsOpener } from './open-records';
+import { ReportItem } from './report-item';
 import { RangeFields, useReportRange } from './report-range';
-import { RowReader } from './rows/row-reader';
 
 /** Without a row, it is the table's heading. */
 interface Line {
@@ -36,7 +36,8 @@ interface Line {
 
 function linesOf(section: Section | undefined): Line[] {
   return (section?.tables ?? []).flatMap((table) => [
-    { table },
+    // Each row of a statement has its own heading.
+    ...(table.columns.some(({ sign }) => sign) ? [] : [{ table }]),
     // The total of one row would only repeat it.
     ...table.rows
       .concat(table.total && table.rows.length > 1 ? table.total : [])
@@ -82,7 +83,7 @@ function Notes({ notes }: Pick<ReportView, 'notes'>): ReactElement {
 }
 
 export function ReportScreen({ name }: { name: ReportName }): ReactElement {
-  const { icon, advice, Item } = LAYOUTS[name];
+  const { title, icon, advice, line } = REPORTS[name];
   const format = useFormat();
   const range = useReportRange();
   const show = valueShower(format, useFarm().setup.farm);
@@ -115,7 +116,7 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
 
   return (
     <Screen
-      title={REPORTS[name].title}
+      title={title}
       subtitle={showRange(format, range)}
       scroll={false}
       footer={<ExportButtons of={{ report: name, ...range }} />}
@@ -126,9 +127,9 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
         getItemType={({ table, row }) => (row ? table.key : 'heading')}
         renderItem={({ item: { table, row } }) =>
           row ? (
-            <Item row={new RowReader(table, row, show)} />
-          ) : name === 'reconciliation' ? null : (
-            <RuledSection title={name === 'trading' ? table.title : undefined} />
+            <ReportItem line={line(new RowReader(table, row, show))} total={row === table.total} />
+          ) : (
+            <RuledSection title={table.title === section?.label ? undefined : table.title} />
           )
         }
         maintainVisibleContentPosition={{ disabled: true }}

@@ -8,7 +8,6 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { ExportButtons } from './export-buttons';
-import { LAYOUTS } from './layouts';
 import { RangeFields, useReportRange } from './report-range';
 
 export function ReportsScreen(): ReactElement {
@@ -19,7 +18,7 @@ export function ReportsScreen(): ReactElement {
         {REPORT_NAMES.map((name) => (
           <ListItem
             key={name}
-            icon={LAYOUTS[name].icon}
+            icon={REPORTS[name].icon}
             title={REPORTS[name].title}
             detail={REPORTS[name].purpose}
             onPress={() => router.navigate(`/reports/${name}`)}

@@ -9,6 +9,7 @@ import {
   type ReconciliationLine,
   type ReconciliationOfType,
 } from '../reconciliation';
+import type { ReportLine, RowReader } from './report-line';
 import {
   cell,
   type Column,
@@ -108,4 +109,10 @@ export function reconciliationView(
       'Opening is the stock as the first day began, with any opening stock recorded inside the range. Found and missing are what counts showed against the book.',
     ],
   };
+}
+
+export function reconciliationLine(row: RowReader): ReportLine {
+  const unit = row.table.key === 'other' ? row.text('unit') : undefined;
+  const movements = row.statement('quantity').slice(0, -1);
+  return { title: row.name, statement: [...movements, { ...row.fact('closing'), unit }] };
 }

@@ -5,6 +5,7 @@ import { unitOf } from '../../model/stock-type';
 import { NONE, type RecordFilter } from '../../records/filter';
 import { ONE_MILLI, sumOf } from '../../values/decimal';
 import type { StockReport } from '../stock';
+import type { ReportLine, RowReader } from './report-line';
 import {
   cell,
   type Chart,
@@ -16,7 +17,7 @@ import {
   withoutBlankColumns,
 } from './report-view';
 
-export const AGE_BAND_KEYS = AGE_BANDS.map((_, band) => `band${band}`);
+const AGE_BAND_KEYS = AGE_BANDS.map((_, band) => `band${band}`);
 const KNOWN_AGE_KEYS = AGE_BAND_KEYS.slice(0, -1);
 
 const COLUMNS: Column[] = [
@@ -98,5 +99,16 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
     notes: [
       'Stock, ages and withholding are as at the end of the last day. Average weight is over the head that have been weighed, at their latest weight.',
     ],
+  };
+}
+
+export function stockLine(row: RowReader): ReportLine {
+  const [weight, clearOn] = [row.text('weight'), row.text('clearOn')];
+  return {
+    title: [row.name, row.text('location')].filter(Boolean).join(' · '),
+    detail: weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
+    figure: { ...row.fact('quantity'), unit: row.text('unit') },
+    ages: AGE_BAND_KEYS.map((key) => row.number(key)),
+    warning: clearOn && `${row.text('withheld') ?? ''} withheld, clear on ${clearOn}`,
   };
 }

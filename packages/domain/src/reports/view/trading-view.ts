@@ -5,6 +5,7 @@ import { type DayRange, startOfMonth } from '../../values/day';
 import { plural } from '../../values/format';
 import { QUOTED_WEIGHT, type TradeFigures } from '../trade-tally';
 import type { TradeKind, TradingMonth, TradingReport } from '../trading';
+import type { ReportLine, RowReader } from './report-line';
 import {
   cell,
   type Chart,
@@ -170,5 +171,21 @@ export function tradingView(report: TradingReport, setup: Setup, range: DayRange
     ],
     warnings: unpricedWarnings(report),
     notes: NOTES,
+  };
+}
+
+export function tradingLine(row: RowReader): ReportLine {
+  const [quantity, each, unpriced] = ['quantity', 'perHead', 'unpriced'].map((key) =>
+    row.text(key),
+  );
+  const ofMonth = row.number('sale') || row.number('purchase') ? TRADE_KINDS : [];
+  // With no fees, gross is the net that the row already shows.
+  const money = row.number('fees') ? ['gross', 'fees'] : [];
+  return {
+    title: row.name,
+    detail: quantity && `${quantity} ${row.text('unit') ?? 'head'}${each ? ` at ${each}` : ''}`,
+    figure: row.fact('net'),
+    facts: row.facts(...ofMonth, ...money, 'live', 'perLive', 'carcass', 'perCarcass'),
+    warning: unpriced && `${unpriced} with no price yet`,
   };
 }

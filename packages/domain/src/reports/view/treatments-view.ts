@@ -1,5 +1,6 @@
 import type { Setup } from '../../model/setup';
 import { describeTreated, type RegisterEntry } from '../treatments';
+import type { ReportLine, RowReader } from './report-line';
 import { cell, type Column, NOTHING, type ReportBody, type ReportRow } from './report-view';
 
 const COLUMNS: Column[] = [
@@ -42,5 +43,14 @@ export function treatmentsView(register: RegisterEntry[], setup: Setup): ReportB
     notes: [
       'Head is the livestock on hand that each entry covered. Stock is clear on the day after its withholding days have passed.',
     ],
+  };
+}
+
+export function treatmentLine(row: RowReader): ReportLine {
+  return {
+    title: row.name,
+    detail: [row.text('day'), row.text('treatment')].filter(Boolean).join(' · '),
+    figure: { ...row.fact('head'), unit: 'head' },
+    facts: row.facts('stock', 'location', 'withholdDays', 'clearOn', 'dose', 'batch'),
   };
 }

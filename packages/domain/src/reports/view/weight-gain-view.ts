@@ -1,6 +1,7 @@
 import type { Setup } from '../../model/setup';
 import type { DayRange } from '../../values/day';
 import type { WeightGainOfType, WeightOnDay } from '../weight-gain';
+import type { ReportLine, RowReader } from './report-line';
 import {
   type Cell,
   cell,
@@ -113,4 +114,19 @@ export function weightGainView(
     ],
     notes: NOTES,
   };
+}
+
+export function weightGainLine(row: RowReader): ReportLine {
+  const [title, day] = [row.name, row.text('day')];
+  if (day) {
+    return { title, detail: `${day} · ${row.text('head') ?? ''} head`, figure: row.fact('weight') };
+  }
+  // Gain per head leads when there is one.
+  const [figure, ...other] = row.facts('gain', 'change').filter(({ text }) => text);
+  if (!figure) return { title, remark: row.text('remark') };
+  const ends = ['first', 'last'].map((end) => ({
+    label: row.text(`${end}On`) ?? '',
+    text: row.text(end),
+  }));
+  return { title, detail: figure.label, figure, facts: [...ends, ...other] };
 }
