@@ -11,6 +11,7 @@ async function farmOfEwes() {
   await record('2026-01-01', 'opening', 50, { locationId: south });
   const asRow = ([date, kind, location, toLocation], at) => ({
     ...{ row: at + 2, stockType: 'Ewes', location, toLocation },
+    names: {},
     fields: { date, kind, quantityMilli: 5000 },
   });
   return {

@@ -1,4 +1,5 @@
 import type { Setup } from '@stockbook/domain/model/setup';
+import { SMALL_TABLES } from '@stockbook/domain/model/tables';
 import { type Day, localDay } from '@stockbook/domain/values/day';
 import { createFormat, type Format } from '@stockbook/domain/values/format';
 import { v7 as uuidV7 } from 'uuid';
@@ -10,7 +11,7 @@ import { readFarmSummary } from './store/farm-summary';
 import { readSetup, readTable } from './store/rows';
 import type { Sqlite } from './store/sqlite';
 import { Store } from './store/store';
-import { type FarmUpdate, HELD_TABLES, type HeldList, WorkingSet } from './store/working-set';
+import { type FarmUpdate, type HeldList, WorkingSet } from './store/working-set';
 
 export interface DeviceParts {
   /** One account's database. Each account has its own, so none can reach another's farms. */
@@ -68,7 +69,7 @@ export async function openDevice({
 
 export async function readFarmUpdate(
   farm: FarmCopy,
-  changed: Iterable<HeldList> = [...HELD_TABLES, 'balances'],
+  changed: Iterable<HeldList> = [...SMALL_TABLES, 'balances'],
 ): Promise<FarmUpdate> {
   const lists: [HeldList, unknown][] = [];
   for (const list of changed) {

@@ -1,6 +1,12 @@
 import { type Fields, nextStamp, type Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { RECORDS, type RowOf, type TableName, TABLES } from '@stockbook/domain/model/tables';
+import {
+  RECORDS,
+  type RowOf,
+  SMALL_TABLES,
+  type TableName,
+  TABLES,
+} from '@stockbook/domain/model/tables';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
@@ -9,7 +15,7 @@ import { forgetMonthContents } from './records/month-contents';
 import { addCopy, type FarmCopy, liveCopy } from './store/farm-copy';
 import { putRows, queueForBackup, readSetup, requireRow } from './store/rows';
 import type { Sqlite } from './store/sqlite';
-import { type FarmUpdate, HELD_TABLES, type HeldList } from './store/working-set';
+import { type FarmUpdate, type HeldList } from './store/working-set';
 
 /** Fields to set. An undefined one is cleared, and one that is left out is kept. */
 export type Patch<Table extends TableName> = Partial<Fields<RowOf<Table>> & Pick<Row, 'deletedAt'>>;
@@ -45,7 +51,7 @@ export class FarmChange implements FarmCopy {
 
   /** The setup with this change's own writes in it. */
   async setup(): Promise<Setup> {
-    const stale = HELD_TABLES.some((table) => this.written.has(table));
+    const stale = SMALL_TABLES.some((table) => this.written.has(table));
     return (stale ? undefined : this.device.workingSet.setup(this.farmId)) ?? readSetup(this);
   }
 
@@ -58,7 +64,7 @@ export class FarmChange implements FarmCopy {
   ): RowOf<Table> {
     const stamp = nextStamp(before, this.device.writerId, this.device.now());
     const row = withoutUndefined({ ...before, ...patch, id, ...stamp });
-    refuseAny(schemaProblems(TABLES[table], row));
+    refuseAny(schemaProblems(TABLES[table].schema, row));
     return row as RowOf<Table>;
   }
 
@@ -134,7 +140,7 @@ export class FarmChange implements FarmCopy {
   async finish(): Promise<FarmUpdate> {
     const balances = await this.ledger.settle();
     if (!this.device.workingSet.isOpen(this.farmId)) return readFarmUpdate(this, []);
-    const lists: HeldList[] = HELD_TABLES.filter((table) => this.written.has(table));
+    const lists: HeldList[] = SMALL_TABLES.filter((table) => this.written.has(table));
     if (balances === 'all') return readFarmUpdate(this, [...lists, 'balances']);
     return { ...(await readFarmUpdate(this, lists)), balances };
   }

@@ -36,7 +36,7 @@ const LEDGER_MS = 120_000;
 const stockOnHand = type('object').as<StockOnHand>();
 
 const farmListing = type({
-  farm: TABLES.farms,
+  farm: TABLES.farms.schema,
   unreconciled: 'number',
   /** Milliseconds since 1970. Absent until a backup has run to its end. */
   'lastBackupAt?': 'number',
@@ -67,10 +67,10 @@ export const viewSetup = route({
   path: '/view/farms/:farmId/setup',
   summary: "The rows that name a farm's records, deleted ones included",
   reply: type({
-    farm: TABLES.farms,
-    stockTypes: TABLES.stockTypes.array().readonly(),
-    locations: TABLES.locations.array().readonly(),
-    contacts: TABLES.contacts.array().readonly(),
+    farm: TABLES.farms.schema,
+    stockTypes: TABLES.stockTypes.schema.array().readonly(),
+    locations: TABLES.locations.schema.array().readonly(),
+    contacts: TABLES.contacts.schema.array().readonly(),
   }),
 });
 
@@ -85,7 +85,7 @@ export const viewDashboard = route({
     headOverTime: type({ day, head: 'number' }).array(),
     netCentsThisYear: { sale: 'number', purchase: 'number' },
     latestRecords: recordSchema.array(),
-    alarms: TABLES.alarms.array(),
+    alarms: TABLES.alarms.schema.array(),
   }),
   timeoutMs: LEDGER_MS,
 });
@@ -105,8 +105,8 @@ export const viewMap = route({
   summary: 'The pins, the farm image and what is at each place as a day ends',
   query: onDay,
   reply: type({
-    mapPins: TABLES.mapPins.array(),
-    farmImages: TABLES.farmImages.array(),
+    mapPins: TABLES.mapPins.schema.array(),
+    farmImages: TABLES.farmImages.schema.array(),
     balances: type('object').as<Balance>().array(),
   }),
   timeoutMs: LEDGER_MS,
@@ -140,9 +140,9 @@ export const viewRecord = route({
   reply: type({
     record: recordSchema,
     /** Oldest first. */
-    attachments: TABLES.attachments.array(),
+    attachments: TABLES.attachments.schema.array(),
     /** Newest first. */
-    history: TABLES.revisions.array(),
+    history: TABLES.revisions.schema.array(),
     /** For a count: what it found, against the book. */
     'differenceMilli?': 'number',
   }),
@@ -153,7 +153,7 @@ export const viewAttachments = route({
   path: '/view/farms/:farmId/attachments/:parentId',
   summary: 'What is attached to a stock type, a location or a record, oldest first',
   params: type({ farmId: id, parentId: id }),
-  reply: TABLES.attachments.array(),
+  reply: TABLES.attachments.schema.array(),
 });
 
 export const viewReport = route({

@@ -30,7 +30,7 @@ function columnType(value: Type): Column['type'] {
 }
 
 function layoutOf(table: TableName): Layout {
-  const columns = TABLES[table].props.map(({ key, kind, value }) => ({
+  const columns = TABLES[table].schema.props.map(({ key, kind, value }) => ({
     field: key,
     name: snakeCase(key),
     type: columnType(value as Type),

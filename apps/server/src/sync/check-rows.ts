@@ -49,7 +49,8 @@ function limitProblem(table: TableName, row: Row): string | undefined {
 
 /** Why the server will not store this row, if it will not. */
 export function rowProblem(farmId: string, table: TableName, row: unknown): string | undefined {
-  if (!TABLES[table].allows(row)) return describeProblems(schemaProblems(TABLES[table], row));
+  if (!TABLES[table].schema.allows(row))
+    return describeProblems(schemaProblems(TABLES[table].schema, row));
   if (table === 'farms' && (row.id !== farmId || row.deletedAt !== undefined)) {
     return 'A backup cannot delete a farm, or change another.';
   }

@@ -4,11 +4,11 @@ import { REPEAT_LABELS } from '@stockbook/domain/alarms/occurrences';
 import type { Alarm } from '@stockbook/domain/model/alarm';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { describeRecord } from '@stockbook/domain/records/describe';
+import { KINDS } from '@stockbook/domain/records/kinds';
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
-import { KIND_ICONS } from '../records/kind-icons';
 import { farmPath } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Section } from '../ui/page';
@@ -56,7 +56,7 @@ export function LatestRecords({ records }: { records: StockRecord[] }): ReactEle
           const { title, detail, amount } = describeRecord(record, setup, format);
           return (
             <li key={record.id}>
-              <Icon path={KIND_ICONS[record.kind]} />
+              <Icon path={ICON_PATHS[KINDS[record.kind].icon]} />
               <p>
                 <Link className="row-link" to={`${path}/${record.id}`}>
                   {title}

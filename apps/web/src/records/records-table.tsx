@@ -13,7 +13,6 @@ import { useSetup } from '../farms/farm-context';
 import { Icon } from '../ui/art';
 import { Badge } from '../ui/states';
 import { type Order, SortHeader, Table } from '../ui/table';
-import { KIND_ICONS } from './kind-icons';
 
 export interface Sorting {
   sort: RecordSort;
@@ -50,7 +49,7 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
       </th>
       <td className="whole">
         <span className="from-small">
-          <Icon path={KIND_ICONS[kind]} />
+          <Icon path={ICON_PATHS[KINDS[kind].icon]} />
         </span>
         {kindLabel(kind, stockType)}
       </td>

@@ -57,7 +57,7 @@ export function keepCurrent(device: Device, farmId: string, conflict: Conflict):
 
 /** Every field as the lost version had it, but for the server's own. */
 function patchTo({ table, lost }: Conflict): Patch<TableName> {
-  const cleared = Object.fromEntries(TABLES[table].props.map(({ key }) => [key, undefined]));
+  const cleared = Object.fromEntries(TABLES[table].schema.props.map(({ key }) => [key, undefined]));
   const serverOwned: readonly string[] = SERVER_OWNED_FIELDS;
   return Object.fromEntries(
     Object.entries({ ...cleared, ...lost }).filter(([field]) => !serverOwned.includes(field)),

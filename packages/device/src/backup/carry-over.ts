@@ -1,5 +1,5 @@
 import type { Row } from '@stockbook/domain/model/row';
-import { RECORDS, isTableName } from '@stockbook/domain/model/tables';
+import { isTableName, TABLE_NAMES } from '@stockbook/domain/model/tables';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { readWaitingMedia } from '../media/waiting-media';
 import type { FarmCopy } from '../store/farm-copy';
@@ -24,14 +24,14 @@ export async function discardUnsent(farm: FarmCopy, lastEntry: number): Promise<
        SELECT parent.entry, parent.copy, parent.table_name, parent.row_id
        FROM spared AS queued CROSS JOIN json_each(${QUEUED_BODY}) AS field
        CROSS JOIN outbox AS parent ON parent.copy = ?1 AND parent.row_id = field.value
-         AND parent.table_name IN ('stockTypes', 'locations', 'contacts', '${RECORDS}')
+         AND parent.table_name IN (SELECT value FROM json_each(?4))
        WHERE field.key GLOB '*Id'
      )
      DELETE FROM outbox AS queued
      WHERE copy = ?1 AND entry NOT IN (SELECT entry FROM spared) AND NOT (
        table_name = 'revisions' AND ${QUEUED_BODY} ->> '$.rowId' IN (SELECT row_id FROM spared)
      )`,
-    [farm.copy, lastEntry, JSON.stringify(withMedia)],
+    [farm.copy, lastEntry, JSON.stringify(withMedia), JSON.stringify(TABLE_NAMES)],
   );
 }
 

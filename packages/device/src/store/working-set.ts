@@ -1,22 +1,10 @@
 import { compareNames, createSetup, type Setup } from '@stockbook/domain/model/setup';
-import type { RowOf } from '@stockbook/domain/model/tables';
+import { type RowOf, SMALL_TABLES, type SmallTable } from '@stockbook/domain/model/tables';
 import { createStore } from 'tinybase/store';
 import type { Balance } from '../ledger/holdings';
 import type { FarmSummary } from './farm-summary';
 
-/** The small tables, which are held in memory for an open farm. */
-export const HELD_TABLES = [
-  'farms',
-  'stockTypes',
-  'locations',
-  'contacts',
-  'mapPins',
-  'farmImages',
-  'alarms',
-] as const;
-
-export type HeldTable = (typeof HELD_TABLES)[number];
-export type HeldRows = { [Table in HeldTable]: RowOf<Table> } & { balances: Balance };
+export type HeldRows = { [Table in SmallTable]: RowOf<Table> } & { balances: Balance };
 export type HeldList = keyof HeldRows;
 
 /** What one commit changed, read inside its transaction and shown once it has committed. */
@@ -104,7 +92,7 @@ export class WorkingSet {
   forget(farmId: string): void {
     this.store.transaction(() => {
       this.store.delRow(SUMMARIES, farmId);
-      for (const list of [...HELD_TABLES, 'balances']) this.store.delTable(`${farmId}/${list}`);
+      for (const list of [...SMALL_TABLES, 'balances']) this.store.delTable(`${farmId}/${list}`);
     });
   }
 

@@ -1,20 +1,36 @@
 import { id as idSchema } from '../model/fields';
-import type { RecordInput, StockRecord } from '../model/record';
+import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
 import { nameKey } from '../model/setup';
 import { totalWeightMicro, tradeAmounts } from '../pricing/price';
 import { MapOf } from '../values/map-of';
 import { mapInSteps } from '../values/steps';
 
+/** One record can be written with these in several ways, or gain them after its import. */
+const NOT_COMPARED: readonly RecordField[] = [
+  ...([
+    'totalWeightMilli',
+    'averageWeightMilli',
+    'weightBasis',
+    'priceMode',
+    'totalCents',
+  ] as const),
+  ...(['pricePerHeadE4', 'pricePerWeightE4', 'perHundredweight', 'fees'] as const),
+  ...(['reconciledAt', 'customValues'] as const),
+];
+
+const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own' })].filter(
+  (field) => !NOT_COMPARED.includes(field),
+);
+
 /** Equal for a record and its row, however the price, weight and fees were written. */
-function contentOf(record: RecordInput): string {
+function contentOf(record: StockRecord): string {
   const { grossCents, feesCents } = tradeAmounts(record);
   const weightMicro = totalWeightMicro(record);
-  return [
-    ...[record.date, record.kind, record.stockTypeId, record.quantityMilli, record.locationId],
-    ...[record.toLocationId, record.toStockTypeId, record.ageMonths, record.contactId],
+  const values = COMPARED.map((field) => record[field]);
+  return JSON.stringify([
+    ...values.map((value) => (typeof value === 'string' ? nameKey(value) || undefined : value)),
     ...[weightMicro, weightMicro && record.weightBasis === 'carcass', grossCents, feesCents],
-    ...[record.reference, record.cause, record.notes].map((text = '') => text && nameKey(text)),
-  ].join('\n');
+  ]);
 }
 
 /**

@@ -1,7 +1,7 @@
-import type { RecordInput } from '../model/record';
+import type { FieldWith, RecordInput } from '../model/record';
 import { Refusal } from '../values/refusal';
 
-type Linked = 'stockTypeId' | 'toStockTypeId' | 'locationId' | 'toLocationId' | 'contactId';
+type Reference = FieldWith<{ holds: 'reference' }>;
 
 /** A record as a file gives it: with names, which may be new to the farm, in place of ids. */
 export interface ImportedRow {
@@ -12,15 +12,15 @@ export interface ImportedRow {
   stockType: string;
   /** Absent for livestock. */
   unit?: string;
-  toStockType?: string;
   location?: string;
   toLocation?: string;
-  contact?: string;
+  /** For the other fields that refer to a row. */
+  names: Partial<Record<Reference, string>>;
   reconciled?: boolean;
   /** The farm that it was exported from kept it, though it took more than there was. */
   leftShortfall?: boolean;
   custom?: [label: string, value: string][];
-  fields: Omit<RecordInput, Linked | 'customValues' | 'reconciledAt' | 'importId'>;
+  fields: Omit<RecordInput, Reference | 'customValues' | 'reconciledAt' | 'importId'>;
 }
 
 /** Something to tell the user about a row of the file. */

@@ -1,6 +1,6 @@
 import type { Contact } from '../model/contact';
 import { IMPLICIT_PLACE, type Location } from '../model/location';
-import type { RecordInput } from '../model/record';
+import { fieldsReferringTo, fieldsWith, type RecordInput } from '../model/record';
 import type { Row } from '../model/row';
 import { createSetup, nameKey, type Setup } from '../model/setup';
 import { type StockType, unitOf } from '../model/stock-type';
@@ -16,6 +16,12 @@ interface Named {
   locations: Location;
   contacts: Contact;
 }
+
+const REFERRING = {
+  stockTypes: fieldsReferringTo('stockTypes'),
+  locations: fieldsReferringTo('locations'),
+  contacts: fieldsReferringTo('contacts'),
+};
 
 type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]> };
 
@@ -55,13 +61,21 @@ export class NameBook {
       locations: index(locations),
       contacts: index(contacts),
     };
+    const spellings = (
+      table: keyof Named,
+      own: (row: ImportedRow) => (string | undefined)[] = () => [],
+    ): Map<string, string> =>
+      usualSpellings(
+        rows.flatMap((row) => own(row).concat(REFERRING[table].map((field) => row.names[field]))),
+      );
     this.spellings = {
-      stockTypes: usualSpellings(rows.flatMap((row) => [row.stockType, row.toStockType])),
-      locations: usualSpellings(rows.flatMap((row) => [row.location, row.toLocation])),
-      contacts: usualSpellings(rows.map((row) => row.contact)),
+      stockTypes: spellings('stockTypes', (row) => [row.stockType]),
+      locations: spellings('locations', (row) => [row.location, row.toLocation]),
+      contacts: spellings('contacts'),
     };
     // One row that names the unit is enough, wherever in the file it is.
-    for (const { stockType, toStockType = stockType, unit } of [...rows].reverse()) {
+    for (const { stockType, names, unit } of [...rows].reverse()) {
+      const toStockType = names.toStockTypeId ?? stockType;
       if (unit) this.units.set(looseKey(stockType), unit).set(looseKey(toStockType), unit);
     }
   }
@@ -69,8 +83,8 @@ export class NameBook {
   /** The changes that these records need, and the farm's setup with them. Skipped rows need none. */
   neededBy(records: readonly RecordInput[]): { setup: Setup; setupChanges: SetupChanges } {
     const used = new Set<string | undefined>();
-    for (const { stockTypeId, toStockTypeId, locationId, toLocationId, contactId } of records) {
-      used.add(stockTypeId).add(toStockTypeId).add(locationId).add(toLocationId).add(contactId);
+    for (const field of fieldsWith({ holds: 'reference' })) {
+      for (const record of records) used.add(record[field]);
     }
     const needed = <Table extends keyof Named>(table: Table): Named[Table][] =>
       [...this.changed[table].values()].filter(({ id }) => used.has(id));
@@ -91,7 +105,7 @@ export class NameBook {
 
   /** Refuses a row whose names cannot be used. */
   resolve(row: ImportedRow): RecordInput {
-    const { fields, unit, contact, toStockType } = row;
+    const { fields, unit, names } = row;
     const stockType = this.stockType(row.stockType);
     if (unit && unitKey(unit) !== unitKey(unitOf(stockType))) {
       refuse('', `${stockType.name} is counted in ${unitOf(stockType)}, not ${unit}.`);
@@ -102,15 +116,22 @@ export class NameBook {
     const custom = row.custom?.map(
       ([label, value]) => [this.customKey(stockType, label), value] as const,
     );
-    return {
+    const input: RecordInput = {
       ...fields,
       stockTypeId: stockType.id,
       locationId,
       toLocationId: staysPut ? locationId : this.locationId(row.toLocation),
-      toStockTypeId: toStockType && this.stockType(toStockType).id,
-      contactId: contact && this.find('contacts', contact, (named) => ({ ...named, role })).id,
       customValues: custom?.length ? Object.fromEntries(custom) : undefined,
     };
+    const refer = (table: keyof Named, idOf: (name: string) => string | undefined): void => {
+      for (const field of REFERRING[table]) {
+        if (names[field]) Object.assign(input, { [field]: idOf(names[field]) });
+      }
+    };
+    refer('stockTypes', (name) => this.stockType(name).id);
+    refer('locations', (name) => this.locationId(name));
+    refer('contacts', (name) => this.find('contacts', name, (named) => ({ ...named, role })).id);
+    return input;
   }
 
   private stockType(name: string): StockType {
@@ -156,7 +177,7 @@ export class NameBook {
   }
 
   private check(table: keyof Named, row: Named[keyof Named], name: string): void {
-    const [problem] = schemaProblems(TABLES[table], row);
+    const [problem] = schemaProblems(TABLES[table].schema, row);
     if (problem) refuse('', `“${name.slice(0, 40)}”: ${problem.message}`);
   }
 }

@@ -1,94 +1,78 @@
-import { type } from 'arktype';
-import { day, id, moment, NOTE_LENGTH, requiredText, text, wholeNumber } from './fields';
-import { type Fields, rowSchema } from './row';
-import { MOST_CUSTOM_FIELDS } from './stock-type';
+import { type Type, type } from 'arktype';
+import type { FieldDescription, NamedTable } from './record-fields/description';
+import { REMARK_FIELDS } from './record-fields/remarks';
+import { STOCK_FIELDS } from './record-fields/stock';
+import { TRADE_FIELDS } from './record-fields/trade';
+import { WEIGHT_FIELDS } from './record-fields/weight';
+import { XERO_FIELDS } from './record-fields/xero';
+import { type Fields, type Row, rowSchema } from './row';
 
-export const RECORD_KINDS = [
-  'purchase',
-  'sale',
-  'birth',
-  'death',
-  'transfer',
-  'weighing',
-  'opening',
-  'reclass',
-  'count',
-  'produced',
-  'used',
-] as const;
+export { RECORD_KINDS, type RecordKind } from '../records/kinds';
+export { type Fee, MOST_CENTS, MOST_FEES } from './record-fields/trade';
 
-/** The largest line that Xero accepts. */
-export const MOST_CENTS = 999_999_999_999;
-export const MOST_FEES = 20;
+const DESCRIBED = {
+  ...STOCK_FIELDS,
+  ...WEIGHT_FIELDS,
+  ...TRADE_FIELDS,
+  ...REMARK_FIELDS,
+  ...XERO_FIELDS,
+};
 
-const rateE4 = wholeNumber(0, 1e12, 'Enter a price from 0 to 100,000,000.');
-const customValue = text(500);
+type Described = typeof DESCRIBED;
 
-const feeSchema = type({
-  label: requiredText(60, 'Say what the fee is for.'),
-  basis: "'amount' | 'perHead' | 'percent'",
-  valueE4: wholeNumber(0, 1e12, 'Enter a fee from 0 to 100,000,000.'),
-});
+export type RecordField = keyof Described;
 
-export const recordSchema = rowSchema.merge({
-  kind: type.enumerated(...RECORD_KINDS),
-  date: day,
-  /** The record's place among those of its date. */
-  dayOrder: 'number.integer & number.safe',
-  stockTypeId: id,
-  /** Head or units. For a count, the number counted; for a weighing, the sample weighed. */
-  quantityMilli: wholeNumber(0, 1e11, 'Enter a quantity from 0 to 100,000,000.'),
-  /** Where it happened, or where the stock came from. Absent is the implicit place. */
-  'locationId?': id,
-  /** Where a transfer or reclass leaves the stock. Absent is the implicit place. */
-  'toLocationId?': id,
-  'toStockTypeId?': id,
-  'ageMonths?': wholeNumber(0, 600, 'Enter an age in whole months, from 0 to 600.'),
+/** The fields whose descriptions say this. */
+export type FieldWith<Part> = {
+  [Field in RecordField]: Described[Field] extends Part ? Field : never;
+}[RecordField];
 
-  'totalWeightMilli?': wholeNumber(1, 1e11, 'Enter a weight above 0, up to 100,000,000.'),
-  'averageWeightMilli?': wholeNumber(1, 1e7, 'Enter a weight above 0, up to 10,000.'),
-  /** Absent is live. */
-  'weightBasis?': "'live' | 'carcass'",
+export type FormName<Field extends RecordField> = Described[Field] extends {
+  formName: infer Name extends string;
+}
+  ? Name
+  : Field;
 
-  'priceMode?': "'total' | 'perHead' | 'perKg' | 'weightPerKg'",
-  'totalCents?': wholeNumber(0, MOST_CENTS, 'Enter a total from 0 to 9,999,999,999.99.'),
-  'pricePerHeadE4?': rateE4,
-  /** Per kg or lb, or per 100 of them when `perHundredweight` is set. */
-  'pricePerWeightE4?': rateE4,
-  'perHundredweight?': 'boolean',
-  'fees?': feeSchema.array().atMostLength(MOST_FEES),
+type ValueOf<Field extends RecordField> = Described[Field]['schema']['infer'];
+type RequiredField = FieldWith<{ required: true }>;
+type RequiredValues = { [Field in RequiredField]: ValueOf<Field> };
+type OptionalValues = { [Field in Exclude<RecordField, RequiredField>]?: ValueOf<Field> };
+type Flat<Parts> = { [Key in keyof Parts]: Parts[Key] };
 
-  'contactId?': id,
-  'reference?': text(120),
-  'cause?': text(120),
-  'notes?': text(NOTE_LENGTH),
-  /** By custom field key. Numbers are plain decimals with a point, and dates YYYY-MM-DD. */
-  'customValues?': type({ '[string]': customValue }).narrow((values) => {
-    const keys = Object.keys(values);
-    return keys.length <= MOST_CUSTOM_FIELDS && keys.every((key) => id.allows(key));
-  }),
-  /** Set while the record is reconciled, and so locked. */
-  'reconciledAt?': moment,
-  /** The import that made this record. */
-  'importId?': id,
+/** A record. TypeScript has taken the plain word. */
+export type StockRecord = Flat<Row & RequiredValues & OptionalValues>;
 
-  'xeroStatus?': "'pending' | 'sent' | 'failed'",
-  'xeroId?': text(64),
-  'xeroError?': text(1000),
-  /** The net that Xero holds, to show when the record has since come to differ. */
-  'xeroNetCents?': 'number.integer & number.safe',
-});
-
-/** Only the server sets these. A device's values for them are ignored. */
-export const SERVER_OWNED_FIELDS = ['xeroStatus', 'xeroId', 'xeroError', 'xeroNetCents'] as const;
-
-export type StockRecord = typeof recordSchema.infer;
-export type RecordKind = StockRecord['kind'];
 export type PriceMode = NonNullable<StockRecord['priceMode']>;
-export type Fee = typeof feeSchema.infer;
 
 /** A record as a form or an import gives it. */
-export type RecordInput = Omit<
-  Fields<StockRecord>,
-  'dayOrder' | (typeof SERVER_OWNED_FIELDS)[number]
->;
+export type RecordInput = Omit<Fields<StockRecord>, 'dayOrder' | keyof typeof XERO_FIELDS>;
+
+/** Every field of a record, in the order that they are shown and exported. */
+export const RECORD_FIELDS: Record<RecordField, FieldDescription> = DESCRIBED;
+
+export const RECORD_FIELD_NAMES = Object.keys(DESCRIBED) as RecordField[];
+
+export function fieldsWith<const Part extends Partial<FieldDescription>>(
+  part: Part,
+): FieldWith<Part>[] {
+  return RECORD_FIELD_NAMES.filter((field) =>
+    Object.entries(part).every(([key, value]) => Reflect.get(DESCRIBED[field], key) === value),
+  ) as FieldWith<Part>[];
+}
+
+export function fieldsReferringTo(table: NamedTable): FieldWith<{ holds: 'reference' }>[] {
+  return fieldsWith({ holds: 'reference' }).filter((field) => DESCRIBED[field].table === table);
+}
+
+export const SERVER_OWNED_FIELDS = Object.keys(XERO_FIELDS) as (keyof typeof XERO_FIELDS)[];
+
+const definition = Object.fromEntries(
+  RECORD_FIELD_NAMES.map((field) => {
+    const { required, schema } = RECORD_FIELDS[field];
+    return [required ? field : `${field}?`, schema];
+  }),
+);
+
+export const recordSchema = rowSchema.merge(
+  type.raw(definition) as Type<object>,
+) as Type<StockRecord>;

@@ -1,6 +1,7 @@
 import type { Contact } from './contact';
 import type { Farm } from './farm';
 import { IMPLICIT_PLACE, type Location } from './location';
+import type { NamedTable } from './record-fields/description';
 import type { StockType } from './stock-type';
 
 /** The rows that give names and units to a farm's records. Deleted ones are included. */
@@ -21,6 +22,11 @@ export interface Setup extends SetupRows {
   contact(id: string | undefined): Contact | undefined;
   stockTypeName(id: string | undefined): string;
   locationName(id: string | undefined): string;
+}
+
+export function nameIn(setup: Setup, table: NamedTable, id: string): string | undefined {
+  if (table === 'contacts') return setup.contact(id)?.name;
+  return table === 'stockTypes' ? setup.stockTypeName(id) : setup.locationName(id);
 }
 
 const nameOrder = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' });

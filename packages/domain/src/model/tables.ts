@@ -1,3 +1,7 @@
+import { areaUnitOf, describeArea } from '../map/area';
+import { recordTitle } from '../records/describe';
+import { everyFact, type Facts } from '../records/facts';
+import type { Format } from '../values/format';
 import { alarmSchema } from './alarm';
 import { attachmentSchema } from './attachment';
 import { contactSchema } from './contact';
@@ -6,31 +10,176 @@ import { locationSchema } from './location';
 import { farmImageSchema, mapPinSchema } from './map';
 import { recordSchema } from './record';
 import { revisionSchema } from './revision';
+import type { Row } from './row';
+import type { Setup } from './setup';
 import { stockTypeSchema } from './stock-type';
+
+/** Any backed-up row, as the user knows it. */
+export interface RowWords {
+  title: string;
+  /** What sort of thing it is, or a record's date. */
+  detail: string;
+  facts: Facts;
+  /** Where in the app it can be corrected. */
+  path?: string;
+}
+
+type Describe<Of> = (row: Of, setup: Setup, format: Format) => RowWords;
+
+/** A `small` table is held in memory while its farm is open. One that `grows` does so with the records. */
+function table<Schema extends { infer: Row }, const Size extends 'small' | 'grows'>(
+  schema: Schema,
+  size: Size,
+  describe: Describe<Schema['infer']>,
+): { schema: Schema; size: Size; describe: Describe<Row> } {
+  return { schema, size, describe };
+}
+
+const PARENT_PATHS = {
+  transaction: '/records',
+  stockType: '/setup/stock-types',
+  location: '/setup/locations',
+} as const;
+
+const ATTACHMENT_KINDS = {
+  photo: 'Photo',
+  note: 'Note',
+  health: 'Treatment',
+  contact: 'Contact',
+  file: 'File',
+};
 
 /** The records' table. Stored data and the API know it by this name. */
 export const RECORDS = 'transactions' as const;
 
 /** Everything that is stored and backed up for a farm. Parents come before their children. */
 export const TABLES = {
-  farms: farmSchema,
-  stockTypes: stockTypeSchema,
-  locations: locationSchema,
-  contacts: contactSchema,
-  [RECORDS]: recordSchema,
-  attachments: attachmentSchema,
-  mapPins: mapPinSchema,
-  farmImages: farmImageSchema,
-  alarms: alarmSchema,
-  revisions: revisionSchema,
+  farms: table(farmSchema, 'small', ({ name, currency, weightUnit, areaUnit, yearStartMonth }) => ({
+    title: name,
+    detail: 'Farm settings',
+    facts: {
+      Name: name,
+      Currency: currency,
+      'Weight unit': weightUnit,
+      'Area unit': areaUnit,
+      'Year starts in month': yearStartMonth?.toString(),
+    },
+    path: '/setup/farm',
+  })),
+  stockTypes: table(stockTypeSchema, 'small', (stockType) => ({
+    title: stockType.name,
+    detail: 'Stock type',
+    facts: {
+      Name: stockType.name,
+      Unit: stockType.unit,
+      Archived: stockType.archived ? 'Yes' : 'No',
+      'Custom fields': stockType.customFields
+        ?.flatMap(({ label, archived }) => (archived ? [] : label))
+        .join(', '),
+      'Xero sales account': stockType.xeroSalesAccount,
+      'Xero purchases account': stockType.xeroPurchasesAccount,
+    },
+    path: `/setup/stock-types/${stockType.id}`,
+  })),
+  locations: table(
+    locationSchema,
+    'small',
+    ({ id, name, archived, areaSquareMetres, boundary }, { farm }, format) => ({
+      title: name,
+      detail: 'Location',
+      facts: {
+        Name: name,
+        Archived: archived ? 'Yes' : 'No',
+        Area:
+          areaSquareMetres !== undefined &&
+          describeArea(areaSquareMetres, areaUnitOf(farm), format),
+        Boundary: boundary && `${format.count(boundary.flat(2).length)} points`,
+      },
+      path: `/setup/locations/${id}`,
+    }),
+  ),
+  contacts: table(contactSchema, 'small', ({ id, name, role, phone, notes }) => ({
+    title: name,
+    detail: 'Contact',
+    facts: { Name: name, Role: role, Phone: phone, Notes: notes },
+    path: `/contacts/${id}`,
+  })),
+  [RECORDS]: table(recordSchema, 'grows', (record, setup, format) => ({
+    title: recordTitle(record, setup, format),
+    detail: format.day(record.date),
+    facts: everyFact(record, setup, format),
+    path: `/records/${record.id}`,
+  })),
+  attachments: table(
+    attachmentSchema,
+    'grows',
+    ({ kind, text, health, parentType, parentId }, _, format) => ({
+      title: health?.product ?? ATTACHMENT_KINDS[kind],
+      detail: health ? ATTACHMENT_KINDS[kind] : 'Attachment',
+      facts: {
+        Text: text,
+        Date: health && format.day(health.date),
+        Product: health?.product,
+        Treatment: health?.treatment,
+        Dose: health?.dose,
+        Batch: health?.batch,
+        'Withholding days': health?.withholdDays.toString(),
+      },
+      path: `${PARENT_PATHS[parentType]}/${parentId}`,
+    }),
+  ),
+  mapPins: table(mapPinSchema, 'small', ({ linkType, linkId }, setup) => {
+    const title =
+      linkType === 'location' ? setup.locationName(linkId) : setup.stockTypeName(linkId);
+    return { title, detail: 'Map pin', facts: { 'Linked to': title }, path: '/map' };
+  }),
+  farmImages: table(farmImageSchema, 'small', () => ({
+    title: 'Farm image',
+    detail: 'Map',
+    facts: {},
+    path: '/map',
+  })),
+  alarms: table(alarmSchema, 'small', ({ title, dueOn, dueTime, repeat, doneOn }, _, format) => ({
+    title,
+    detail: 'Alarm',
+    facts: {
+      Title: title,
+      Due: `${format.day(dueOn)} ${dueTime}`,
+      Repeats: repeat,
+      Done: doneOn && format.day(doneOn),
+    },
+    path: '/alarms',
+  })),
+  revisions: table(revisionSchema, 'grows', () => ({
+    title: 'An earlier version',
+    detail: 'History',
+    facts: {},
+  })),
 } as const;
 
 export type TableName = keyof typeof TABLES;
-export type RowOf<Table extends TableName> = (typeof TABLES)[Table]['infer'];
+export type RowOf<Table extends TableName> = (typeof TABLES)[Table]['schema']['infer'];
+
+export type SmallTable = {
+  [Table in TableName]: (typeof TABLES)[Table]['size'] extends 'small' ? Table : never;
+}[TableName];
 
 export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+export const SMALL_TABLES = TABLE_NAMES.filter(
+  (name): name is SmallTable => TABLES[name].size === 'small',
+);
 
 /** False for a table that only a newer release knows. */
 export function isTableName(name: string): name is TableName {
   return (TABLE_NAMES as string[]).includes(name);
+}
+
+export function rowWords<Table extends TableName>(
+  name: Table,
+  row: RowOf<Table>,
+  setup: Setup,
+  format: Format,
+): RowWords {
+  const words = TABLES[name].describe(row, setup, format);
+  return { ...words, facts: { Deleted: row.deletedAt ? 'Yes' : 'No', ...words.facts } };
 }

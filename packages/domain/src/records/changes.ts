@@ -1,12 +1,8 @@
 import type { StockRecord } from '../model/record';
 import type { HistoryStep } from '../model/revision';
 import type { Setup } from '../model/setup';
-import { tradeAmounts } from '../pricing/price';
 import type { Format } from '../values/format';
-import { kindLabel } from './describe';
-import { recordFacts } from './facts';
-
-export type Facts = Record<string, string | false | undefined>;
+import { everyFact, type Facts } from './facts';
 
 export interface Difference {
   label: string;
@@ -17,23 +13,6 @@ export interface Difference {
 type Step = HistoryStep<StockRecord>;
 
 export const LOST_CONFLICT = 'Another phone’s change won';
-
-/** All that a user can change about a record, by label. */
-export function everyFact(record: StockRecord, setup: Setup, format: Format): Facts {
-  const money = (cents: number): string => format.money(cents, setup.farm.currency);
-  const { grossCents, fees } = tradeAmounts(record);
-  const shared = recordFacts(record, setup, format).map(
-    ({ label, value }) => [label, value] as const,
-  );
-  return {
-    Kind: kindLabel(record.kind, setup.stockType(record.stockTypeId)),
-    ...Object.fromEntries(shared),
-    Total: record.priceMode && money(grossCents),
-    Fees: fees.map(({ label, cents }) => `${label} ${money(cents)}`).join(', '),
-    Contact: setup.contact(record.contactId)?.name,
-    Notes: record.notes,
-  };
-}
 
 export function differences(
   { facts: from }: { facts: Facts },

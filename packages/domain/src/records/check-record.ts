@@ -1,4 +1,5 @@
-import { MOST_CENTS, type RecordInput } from '../model/record';
+import { MOST_CENTS, RECORD_FIELDS, type RecordInput } from '../model/record';
+import type { FieldDescriptions } from '../model/record-fields/description';
 import type { Setup } from '../model/setup';
 import { isLivestock, type StockType, unitOf } from '../model/stock-type';
 import { tradeAmounts } from '../pricing/price';
@@ -30,10 +31,18 @@ export function shapeProblems(record: RecordInput): Problem[] {
     checkDestination(record, report);
     checkWeight(record, report);
     if (isTrade(record.kind)) checkPrice(record, report);
-    else if (record.priceMode ?? record.fees ?? record.reconciledAt) {
-      report('priceMode', 'Only a purchase or a sale has a price.');
-    }
+    checkFieldsSuitKind(record, report);
   });
+}
+
+function checkFieldsSuitKind(record: RecordInput, report: Report): void {
+  const described: Partial<FieldDescriptions> = RECORD_FIELDS;
+  for (const field in record) {
+    const { kinds, label } = described[field] ?? {};
+    if (kinds && !kinds.includes(record.kind) && Reflect.get(record, field) !== undefined) {
+      report(field, `“${KINDS[record.kind].label}” has no “${label ?? field}”.`);
+    }
+  }
 }
 
 /** The rules that need the farm's setup and the user's own today, so only a device applies them. */
@@ -83,12 +92,7 @@ function checkDestination(record: RecordInput, report: Report): void {
   if (kind === 'transfer' && toLocationId === record.locationId) {
     report('toLocationId', 'A transfer needs two different locations.');
   }
-  if (toLocationId && KINDS[kind].effect !== 'move') {
-    report('toLocationId', 'Only a transfer or a reclass goes to another location.');
-  }
-  if (kind !== 'reclass') {
-    if (toStockTypeId) report('toStockTypeId', 'Only a reclass changes the stock type.');
-  } else if (!toStockTypeId || toStockTypeId === record.stockTypeId) {
+  if (kind === 'reclass' && (!toStockTypeId || toStockTypeId === record.stockTypeId)) {
     report('toStockTypeId', 'Choose a different stock type for them to become.');
   }
 }

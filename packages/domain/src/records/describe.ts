@@ -16,20 +16,6 @@ export interface RecordWords {
   amount?: string;
 }
 
-const TITLES: Record<RecordKind, (stock: string) => string> = {
-  purchase: (stock) => `Bought ${stock}`,
-  sale: (stock) => `Sold ${stock}`,
-  birth: (stock) => `${stock} born`,
-  death: (stock) => `${stock} died`,
-  transfer: (stock) => `Moved ${stock}`,
-  weighing: (stock) => `Weighed ${stock}`,
-  opening: (stock) => `Started with ${stock}`,
-  reclass: (stock) => `Reclassed ${stock}`,
-  count: (stock) => `Counted ${stock}`,
-  produced: (stock) => `Produced ${stock}`,
-  used: (stock) => `Used ${stock}`,
-};
-
 /** Livestock that is "used" has been killed for the house or the dogs. */
 export function isHomeKill(kind: RecordKind, stockType: StockType | undefined): boolean {
   return kind === 'used' && isLivestock(stockType);
@@ -98,7 +84,9 @@ export function describeStock(
 export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
   const stockType = setup.stockType(record.stockTypeId);
   const stock = describeStock(record, setup, format);
-  return isHomeKill(record.kind, stockType) ? `Home kill of ${stock}` : TITLES[record.kind](stock);
+  return isHomeKill(record.kind, stockType)
+    ? `Home kill of ${stock}`
+    : KINDS[record.kind].title.replace('#', () => stock);
 }
 
 export function describePlaces(

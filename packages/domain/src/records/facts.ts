@@ -1,55 +1,129 @@
-import type { StockRecord } from '../model/record';
-import type { Setup } from '../model/setup';
-import { priceFigures } from '../pricing/price';
-import { describeQuantity } from './describe';
-import { KINDS } from './kinds';
+import {
+  type FieldWith,
+  RECORD_FIELD_NAMES,
+  RECORD_FIELDS,
+  type RecordField,
+  type StockRecord,
+} from '../model/record';
+import type { FigureUnit } from '../model/record-fields/description';
+import { nameIn, type Setup } from '../model/setup';
+import { priceFigures, tradeAmounts } from '../pricing/price';
 import { isDay, localDay } from '../values/day';
-import { type Format, plural } from '../values/format';
+import { MILLI, toNumber } from '../values/decimal';
+import type { Format } from '../values/format';
 import { asTyped } from '../values/typed-number';
+import { describeQuantity, kindLabel } from './describe';
+import { KINDS } from './kinds';
 
-type Fact = [label: string, value: string | false | undefined];
+/** By label. One with no value is not shown. */
+export type Facts = Record<string, string | false | undefined>;
 
-function customFacts({ customValues }: StockRecord, setup: Setup, format: Format): Fact[] {
+type Describe = (record: StockRecord, setup: Setup, format: Format) => Facts;
+
+function customFacts({ customValues }: StockRecord, setup: Setup, format: Format): Facts {
   // A record whose stock type was changed keeps the values of the type that it had.
   const fields = customValues ? setup.stockTypes.flatMap((each) => each.customFields ?? []) : [];
-  return fields.map(({ key, label, type }) => {
+  const facts = fields.map(({ key, label, type }): [string, string] => {
     const value = customValues?.[key] ?? '';
     if (type === 'date' && isDay(value)) return [label, format.day(value)];
     return [label, type === 'number' ? asTyped(value, format) : value];
   });
+  return Object.fromEntries(facts.filter(([, value]) => value));
 }
 
-/** Each field that has a value, but for the price, the contact and the notes, which have their own places. */
-export function recordFacts(
-  record: StockRecord,
-  setup: Setup,
-  format: Format,
-): { label: string; value: string }[] {
-  const { kind, locationId, toLocationId, toStockTypeId, ageMonths, reconciledAt } = record;
-  const moved = KINDS[kind].effect === 'move' && toLocationId !== locationId;
-  const { totalWeight, averageWeight } = priceFigures(record);
-  const weight = record.weightBasis === 'carcass' ? 'carcass weight' : 'weight';
-  const weighing = (figure?: number): string | false =>
-    figure !== undefined && format.weight(figure, setup.farm.weightUnit);
-  const facts: Fact[] = [
-    ['Date', format.day(record.date)],
-    ['Stock type', setup.stockTypeName(record.stockTypeId)],
-    ['Became', toStockTypeId && setup.stockTypeName(toStockTypeId)],
-    [
-      'Quantity',
-      describeQuantity(record.quantityMilli, setup.stockType(record.stockTypeId), format),
-    ],
-    [moved ? 'From' : 'Location', setup.locationName(locationId)],
-    ['To', moved && setup.locationName(toLocationId)],
-    ['Age then', ageMonths !== undefined && `${ageMonths} ${plural(ageMonths, 'month')}`],
-    [`Total ${weight}`, weighing(totalWeight)],
-    [`Average ${weight}`, weighing(averageWeight)],
-    ['Cause', record.cause],
-    ['Reference', record.reference],
-    ...customFacts(record, setup, format),
-    ['Reconciled on', reconciledAt !== undefined && format.day(localDay(reconciledAt))],
-  ];
-  return facts.flatMap(([label, value]) => (value ? { label, value } : []));
+function weightFact(figure: 'totalWeight' | 'averageWeight', sort: string): Describe {
+  return (record, { farm }, format) => {
+    const weight = priceFigures(record)[figure];
+    const label = `${sort} ${record.weightBasis === 'carcass' ? 'carcass weight' : 'weight'}`;
+    return { [label]: weight !== undefined && format.weight(weight, farm.weightUnit) };
+  };
+}
+
+function changesPlace({ kind, locationId, toLocationId }: StockRecord): boolean {
+  return KINDS[kind].effect === 'move' && toLocationId !== locationId;
+}
+
+/** For fields that cannot be shown by what they hold, or that read better with another. */
+const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }>, Describe> &
+  Partial<Record<RecordField, Describe>> = {
+  kind: ({ kind, stockTypeId }, setup) => ({ Kind: kindLabel(kind, setup.stockType(stockTypeId)) }),
+  locationId: (record, setup) => ({
+    [changesPlace(record) ? 'From' : 'Location']: setup.locationName(record.locationId),
+  }),
+  toLocationId: (record, setup) => ({
+    To: changesPlace(record) && setup.locationName(record.toLocationId),
+  }),
+  toStockTypeId: ({ toStockTypeId: id }, setup) => ({ Became: id && setup.stockTypeName(id) }),
+  totalWeightMilli: weightFact('totalWeight', 'Total'),
+  averageWeightMilli: weightFact('averageWeight', 'Average'),
+  totalCents: (record, { farm }, format) => ({
+    Total: record.priceMode && format.money(tradeAmounts(record).grossCents, farm.currency),
+  }),
+  fees: (record, { farm }, format) => ({
+    Fees: tradeAmounts(record)
+      .fees.map(({ label, cents }) => `${label} ${format.money(cents, farm.currency)}`)
+      .join(', '),
+  }),
+  reconciledAt: ({ reconciledAt }, _, format) => ({
+    'Reconciled on': reconciledAt !== undefined && format.day(localDay(reconciledAt)),
+  }),
+  customValues: customFacts,
+};
+
+function showFigure(
+  figure: number,
+  unit: FigureUnit,
+  ...[record, setup, format]: Parameters<Describe>
+): string {
+  const { currency, weightUnit } = setup.farm;
+  switch (unit) {
+    case 'quantity':
+      return describeQuantity(figure, setup.stockType(record.stockTypeId), format);
+    case 'weight':
+      return format.weight(toNumber(figure, MILLI), weightUnit);
+    case 'money':
+    case 'rate':
+      return format[unit](figure, currency);
+    case 'count':
+      return format.count(figure);
+    case 'day':
+    case 'month':
+      return format.counted(figure, unit);
+  }
+}
+
+function showValue(field: RecordField, ...about: Parameters<Describe>): string | undefined {
+  const [record, setup, format] = about;
+  const [described, value] = [RECORD_FIELDS[field], record[field]];
+  if (typeof value === 'boolean') return value ? 'Yes' : undefined;
+  if (typeof value === 'number' && described.holds === 'figure') {
+    return showFigure(value, described.unit, ...about);
+  }
+  if (typeof value !== 'string') return undefined;
+  if (described.holds === 'reference') return nameIn(setup, described.table, value);
+  if (described.holds === 'choice') return described.choices[value];
+  return described.holds === 'day' ? format.day(value) : value;
+}
+
+function factsOf(field: RecordField, ...about: Parameters<Describe>): Facts {
+  return (
+    OWN_FACTS[field]?.(...about) ?? { [RECORD_FIELDS[field].label]: showValue(field, ...about) }
+  );
+}
+
+/** What a record's page lists. */
+export function recordFacts(...about: Parameters<Describe>): { label: string; value: string }[] {
+  return RECORD_FIELD_NAMES.filter((field) => RECORD_FIELDS[field].detail === 'listed')
+    .flatMap((field) => Object.entries(factsOf(field, ...about)))
+    .flatMap(([label, value]) => (value ? { label, value } : []));
+}
+
+/** All that a user can change about a record. */
+export function everyFact(...about: Parameters<Describe>): Facts {
+  const shown = RECORD_FIELD_NAMES.filter((field) => RECORD_FIELDS[field].detail !== 'none');
+  return Object.fromEntries(
+    shown.flatMap((field) => Object.entries(factsOf(field, ...about))).filter(([, value]) => value),
+  );
 }
 
 export function contactLabel({ kind }: StockRecord): string {

@@ -1,27 +1,11 @@
 import type { LedgerSource } from '../ledger/source';
-import type { RecordKind } from '../model/record';
 import type { Setup } from '../model/setup';
+import { KINDS, RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
 import type { DayRange } from '../values/day';
 import { MapOf } from '../values/map-of';
 import { inStockOrder, replayRange } from './replay-range';
 
-/** In the accountant's order: what there was, what came, what went, and what is left. */
-export const RECONCILIATION_LINES = [
-  'opening',
-  'born',
-  'purchased',
-  'produced',
-  'reclassedIn',
-  'found',
-  'sold',
-  'died',
-  'used',
-  'reclassedOut',
-  'missing',
-  'closing',
-] as const;
-
-export type ReconciliationLine = (typeof RECONCILIATION_LINES)[number];
+export { RECONCILIATION_LINES, type ReconciliationLine };
 
 export interface ReconciliationOfType {
   stockTypeId: string;
@@ -29,17 +13,6 @@ export interface ReconciliationOfType {
   /** The part of the opening figure that comes from before the range. */
   broughtForwardMilli: number;
 }
-
-const LINE_OF_KIND: Partial<Record<RecordKind, ReconciliationLine>> = {
-  opening: 'opening',
-  birth: 'born',
-  purchase: 'purchased',
-  produced: 'produced',
-  sale: 'sold',
-  death: 'died',
-  used: 'used',
-  reclass: 'reclassedOut',
-};
 
 function nothingOf(stockTypeId: string): ReconciliationOfType {
   const zeros = Object.fromEntries(RECONCILIATION_LINES.map((line) => [line, 0]));
@@ -68,8 +41,8 @@ export async function reconciliationReport(
     },
     applied(entry) {
       if (entry.kind === 'treatment') return;
-      const line = LINE_OF_KIND[entry.kind];
-      if (line) add(entry.stockTypeId, line, entry.quantityMilli);
+      const { line } = KINDS[entry.kind];
+      if (line !== 'none') add(entry.stockTypeId, line, entry.quantityMilli);
       if (entry.toStockTypeId) add(entry.toStockTypeId, 'reclassedIn', entry.quantityMilli);
     },
   });

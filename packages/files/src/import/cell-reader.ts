@@ -8,7 +8,7 @@ import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/
 import { type Cell, FORMULA_ERROR, NOTHING } from '../sheet/sheet';
 import { TwoWays } from '../sheet/two-ways';
 import type { Column } from './columns';
-import { type Field, labelOf, NUMBER_FIELDS } from './fields';
+import { DATE_FIELDS, type Field, labelOf, NUMBER_FIELDS } from './fields';
 import { answerKey, type Answers, type Question } from './questions';
 import type { Table, TableRow } from './table';
 import { type Units, unitsIn } from './units';
@@ -38,7 +38,9 @@ export class CellReader {
     private readonly answers: Answers,
   ) {
     this.byField = groupBy(columns, ({ field }) => field);
-    this.dateColumns = columns.filter(({ field, custom }) => (field ?? custom?.type) === 'date');
+    this.dateColumns = columns.filter(
+      ({ field, custom }) => custom?.type === 'date' || DATE_FIELDS.some((each) => each === field),
+    );
     this.numberColumns = columns.filter(
       ({ field, custom }) =>
         custom?.type === 'number' || NUMBER_FIELDS.some((each) => each === field),

@@ -1,8 +1,9 @@
-/**
- * What a column can hold: its name on screen, and the headers that farmers give it. When two
- * columns claim one field, the header that comes earlier in its list wins.
- */
-export const FIELDS = {
+import { type FieldWith, fieldsWith, RECORD_FIELDS } from '@stockbook/domain/model/record';
+
+type Heading = readonly [label: string, headers: string];
+
+/** The columns that are not simply one field of a record. */
+const OWN_COLUMNS = {
   date: [
     'Date',
     'date|transaction date|event date|sale date|kill date|weigh date|date weighed|session date|date time|date per time|timestamp|when',
@@ -23,10 +24,6 @@ export const FIELDS = {
   location: ['Location', 'location|paddock|field|pasture|pen|place'],
   fromLocation: ['From location', 'from location|from paddock|moved from|from'],
   toLocation: ['To location', 'to location|to paddock|moved to|new paddock|destination|to'],
-  toStockType: [
-    'To stock type',
-    'to stock type|to stock class|to class|new class|to mob|to type|becomes',
-  ],
   ageMonths: ['Age in months', 'age in months|age months|age mths|age mo|months old'],
   totalWeight: ['Total weight', 'total weight|weight total'],
   averageWeight: ['Average weight', 'average weight|weight per head|weight average|weight each'],
@@ -38,16 +35,6 @@ export const FIELDS = {
     'Fees',
     'fees|total fees|total charges|total deductions|fee|charges|deductions|commission|comm|freight|cartage|transport|trucking|haulage|levies|levy|checkoff|yard fees|yard dues|yardage|insurance',
   ],
-  contact: [
-    'Contact',
-    'contact|buyer per seller|seller per buyer|buyer|seller|vendor|purchaser|supplier|customer|sold to|bought from',
-  ],
-  reference: [
-    'Reference',
-    'reference|ref|ref no|waybill|waybill no|docket|docket no|invoice|invoice no|receipt|nvd',
-  ],
-  cause: ['Cause', 'cause|cause of death'],
-  notes: ['Notes', 'notes|note|comments|comment|remarks|memo|details|description'],
   reconciled: ['Reconciled', 'reconciled'],
   shortfall: ['Left a shortfall', 'left a shortfall'],
   id: ['Id', 'id|record id'],
@@ -59,9 +46,28 @@ export const FIELDS = {
     'Visual tag',
     'vid|visual id|visual tag|tag|tag no|tag number|tag id|tag #|ear tag|animal|animal id|animal no|animal tag',
   ],
-} as const;
+} satisfies Record<string, Heading>;
 
-export type Field = keyof typeof FIELDS;
+type PlainField = FieldWith<{ sheet: 'plain' }>;
+type ColumnOf<Name> = Name extends `${infer Stem}Id` ? Stem : Name;
+
+export type Field = keyof typeof OWN_COLUMNS | ColumnOf<PlainField>;
+
+/** Each record field that is one column. A column has a name where the field has an id. */
+export const PLAIN_COLUMNS = fieldsWith({ sheet: 'plain' }).map((field) => ({
+  ...RECORD_FIELDS[field],
+  field,
+  column: field.replace(/Id$/, '') as Field,
+}));
+
+/**
+ * What a column can hold: its name on screen, and the headers that farmers give it. When two
+ * columns claim one field, the header that comes earlier in its list wins.
+ */
+export const FIELDS = { ...OWN_COLUMNS } as unknown as Record<Field, Heading>;
+for (const { column, label, headers } of PLAIN_COLUMNS) {
+  FIELDS[column] = [label, [label.toLowerCase(), headers].filter(Boolean).join('|')];
+}
 
 export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 
@@ -79,7 +85,7 @@ export const SHARED_FIELDS: readonly Field[] = [
   'notes',
 ];
 
-export const NUMBER_FIELDS = [
+export const NUMBER_FIELDS: readonly Field[] = [
   'quantity',
   'ageMonths',
   'totalWeight',
@@ -88,7 +94,13 @@ export const NUMBER_FIELDS = [
   'pricePerHead',
   'pricePerWeight',
   'fees',
-] as const satisfies Field[];
+  ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'figure' ? column : [])),
+];
+
+export const DATE_FIELDS: readonly Field[] = [
+  'date',
+  ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'day' ? column : [])),
+];
 
 export function labelOf(field: Field): string {
   return FIELDS[field][0];

@@ -1,6 +1,6 @@
 import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import type { Farm } from '@stockbook/domain/model/farm';
-import type { RecordKind } from '@stockbook/domain/model/record';
+import type { FieldWith, RecordKind } from '@stockbook/domain/model/record';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -10,13 +10,15 @@ import { type CellReader, onlyWith } from './cell-reader';
 import { KIND_CHOICES, kindOf } from './kind-words';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
 import { readFees } from './read-fees';
+import { readPlainColumns, YES } from './read-plain';
 import { readPrice } from './read-price';
 import { readQuantity } from './read-quantity';
 import { readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
 import { unitsIn } from './units';
 
-const YES = /^(yes|y|true|1|x|✓)$/i;
+/** The fields with columns of their own, but for those that `ImportedRow` gives in another form. */
+type ReadAsValue = FieldWith<{ sheet: 'own' }> & keyof ImportedRow['fields'];
 
 const MOST_WORDS_ASKED = 10;
 
@@ -117,28 +119,35 @@ export function readRecord(
   if (hasPrice && !isTrade(kind)) drop('The price');
   if (ageMonths && !takesAge) drop('The age');
   if (weight && kind === 'count') drop('The weight');
+  const plain = readPlainColumns(reader, row, kind, drop);
+  const weightFields = kind === 'count' ? undefined : weight?.fields;
+  const priced = isTrade(kind) ? { ...price, fees } : undefined;
 
   return {
     row: row.row,
     id: reader.text(row, 'id')?.toLowerCase(),
     stockType: reader.name(row, 'stockType') ?? refuse('', 'The stock type is missing.'),
     unit,
-    toStockType: reader.name(row, 'toStockType'),
     ...readPlaces(reader, row, kind),
-    contact: reader.name(row, 'contact'),
+    names: plain.names,
     reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
     leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
     custom: readCustomValues(reader, row),
     fields: {
+      ...plain.fields,
       kind,
       date,
       quantityMilli,
       ageMonths: takesAge && ageMonths,
-      reference: reader.texts(row, 'reference').join(', ') || undefined,
-      cause: reader.text(row, 'cause'),
-      notes: reader.texts(row, 'notes').join('\n') || undefined,
-      ...(kind !== 'count' && weight?.fields),
-      ...(isTrade(kind) && { ...price, fees }),
-    },
+      totalWeightMilli: weightFields?.totalWeightMilli,
+      averageWeightMilli: weightFields?.averageWeightMilli,
+      weightBasis: weightFields?.weightBasis,
+      priceMode: priced?.priceMode,
+      totalCents: priced?.totalCents,
+      pricePerHeadE4: priced?.pricePerHeadE4,
+      pricePerWeightE4: priced?.pricePerWeightE4,
+      perHundredweight: priced?.perHundredweight,
+      fees: priced?.fees,
+    } satisfies Record<ReadAsValue, unknown>,
   };
 }

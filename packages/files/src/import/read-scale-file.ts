@@ -100,6 +100,6 @@ export function toWeighings(
     const quantityMilli = counted.length * ONE_MILLI;
     const totalWeightMilli = cutToMilli(sumOf(counted, ({ weightMicro }) => weightMicro));
     const fields = { kind: 'weighing', date, quantityMilli, totalWeightMilli } as const;
-    return counted[0] ? [{ row: counted[0].row, ...mob, fields }] : [];
+    return counted[0] ? [{ row: counted[0].row, ...mob, names: {}, fields }] : [];
   });
 }

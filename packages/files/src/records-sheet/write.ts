@@ -1,7 +1,14 @@
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { Balances } from '@stockbook/domain/ledger/balance-check';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
-import type { StockRecord } from '@stockbook/domain/model/record';
+import {
+  type FieldWith,
+  RECORD_FIELD_NAMES,
+  RECORD_FIELDS,
+  type RecordField,
+  type StockRecord,
+} from '@stockbook/domain/model/record';
+import { DECIMALS, type NamedTable } from '@stockbook/domain/model/record-fields/description';
 import { nameKey, type Setup } from '@stockbook/domain/model/setup';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
@@ -18,26 +25,25 @@ export interface SheetColumn {
   value: (record: StockRecord) => SheetValue;
 }
 
+type Column = [header: string, value: SheetColumn['value']];
+type Names = Record<NamedTable, (id: string | undefined) => string | undefined>;
+
 function figure(scaled: number | undefined, decimals: number): SheetValue {
   return scaled === undefined ? undefined : toNumber(scaled, decimals);
 }
 
-function priceColumns({ farm }: Setup): [string, SheetColumn['value']][] {
+function perWeightColumns({ farm }: Setup): Column[] {
   const perWeight =
     (hundredweight: boolean) =>
     ({ pricePerWeightE4, perHundredweight = false }: StockRecord): SheetValue =>
       perHundredweight === hundredweight ? figure(pricePerWeightE4, E4) : undefined;
-  const columns: [string, SheetColumn['value']][] = [
-    ['Total price', (record) => figure(record.priceMode && tradeAmounts(record).grossCents, CENTS)],
-    ['Price per head', (record) => figure(record.pricePerHeadE4, E4)],
-    [`Price per ${farm.weightUnit}`, perWeight(false)],
-  ];
+  const columns: Column[] = [[`Price per ${farm.weightUnit}`, perWeight(false)]];
   if (farm.weightUnit === 'lb') columns.push(['Price per 100 lb', perWeight(true)]);
   return columns;
 }
 
 /** Stock types that each have a field of one name share its column. */
-function customColumns({ stockTypes }: Setup): [string, SheetColumn['value']][] {
+function customColumns({ stockTypes }: Setup): Column[] {
   const fields = stockTypes.flatMap((stockType) => stockType.customFields ?? []);
   return [...groupBy(fields, ({ label }) => nameKey(label)).values()].map((alike) => [
     `${alike[0]?.label ?? ''} (custom)`,
@@ -74,43 +80,75 @@ function shortfallMarks(): SheetColumn['value'] {
   };
 }
 
+function plainColumn(field: RecordField, names: Names): Column {
+  const described = RECORD_FIELDS[field];
+  const value = (record: StockRecord): SheetValue => {
+    const held = record[field];
+    if (described.holds === 'figure') return figure(held as number, DECIMALS[described.unit]);
+    if (typeof held !== 'string') return held ? 'yes' : undefined;
+    if (described.holds === 'reference') return names[described.table](held);
+    return described.holds === 'choice' ? described.choices[held] : held;
+  };
+  return [described.label, value];
+}
+
+function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own' }>, Column[]> {
+  const { weightUnit } = setup.farm;
+  const destination = ({ kind, locationId, toLocationId }: StockRecord): SheetValue =>
+    KINDS[kind].effect === 'move' && toLocationId !== locationId
+      ? (names.locations(toLocationId) ?? IMPLICIT_PLACE)
+      : undefined;
+  const weight = (field: 'totalWeightMilli' | 'averageWeightMilli'): Column[] => [
+    [`${RECORD_FIELDS[field].label} (${weightUnit})`, (record) => figure(record[field], MILLI)],
+  ];
+  const basis = (record: StockRecord): SheetValue =>
+    (record.totalWeightMilli ?? record.averageWeightMilli) && (record.weightBasis ?? 'live');
+  const total = (record: StockRecord): SheetValue =>
+    figure(record.priceMode && tradeAmounts(record).grossCents, CENTS);
+  const reconciled = ({ kind, reconciledAt }: StockRecord): SheetValue =>
+    KINDS[kind].priced && (reconciledAt ? 'yes' : 'no');
+  return {
+    date: [plainColumn('date', names)],
+    kind: [plainColumn('kind', names)],
+    stockTypeId: [plainColumn('stockTypeId', names)],
+    quantityMilli: [
+      plainColumn('quantityMilli', names),
+      ['Unit', (record) => unitOf(setup.stockType(record.stockTypeId))],
+    ],
+    locationId: [plainColumn('locationId', names)],
+    toLocationId: [['To location', destination]],
+    ageMonths: [['Age in months', (record) => record.ageMonths]],
+    totalWeightMilli: weight('totalWeightMilli'),
+    averageWeightMilli: weight('averageWeightMilli'),
+    weightBasis: [['Weight basis', basis]],
+    // These two are told by which price column is filled.
+    priceMode: [],
+    perHundredweight: [],
+    totalCents: [['Total price', total]],
+    pricePerHeadE4: [plainColumn('pricePerHeadE4', names)],
+    pricePerWeightE4: perWeightColumns(setup),
+    fees: [['Fees', (record) => figure(record.fees && tradeAmounts(record).feesCents, CENTS)]],
+    reconciledAt: [['Reconciled', reconciled]],
+    customValues: customColumns(setup),
+  };
+}
+
 /**
  * The records sheet's columns. Rows must be written in the order that the records apply. Balances
  * are known only in a sheet that starts at the farm's first record.
  */
 export function recordsSheetColumns(setup: Setup, { fromFirstRecord = true } = {}): SheetColumn[] {
-  const { weightUnit } = setup.farm;
-  const stockTypeName = namesApart((id) => setup.stockTypeName(id));
-  const locationName = namesApart((id) => setup.locationName(id), [IMPLICIT_PLACE]);
-  const destination = ({ kind, locationId, toLocationId }: StockRecord): SheetValue =>
-    KINDS[kind].effect === 'move' && toLocationId !== locationId
-      ? (locationName(toLocationId) ?? IMPLICIT_PLACE)
-      : undefined;
-  const weighed = (record: StockRecord): boolean =>
-    Boolean(record.totalWeightMilli ?? record.averageWeightMilli);
-
-  const columns: [string, SheetColumn['value']][] = [
-    ['Date', (record) => record.date],
-    ['Kind', (record) => record.kind],
-    ['Stock type', (record) => stockTypeName(record.stockTypeId)],
-    ['Quantity', (record) => figure(record.quantityMilli, MILLI)],
-    ['Unit', (record) => unitOf(setup.stockType(record.stockTypeId))],
-    ['Location', (record) => locationName(record.locationId)],
-    ['To location', destination],
-    ['To stock type', (record) => stockTypeName(record.toStockTypeId)],
-    ['Age in months', (record) => record.ageMonths],
-    [`Total weight (${weightUnit})`, (record) => figure(record.totalWeightMilli, MILLI)],
-    [`Average weight (${weightUnit})`, (record) => figure(record.averageWeightMilli, MILLI)],
-    ['Weight basis', (record) => (weighed(record) ? (record.weightBasis ?? 'live') : undefined)],
-    ...priceColumns(setup),
-    ['Fees', (record) => figure(record.fees && tradeAmounts(record).feesCents, CENTS)],
-    ['Contact', (record) => setup.contact(record.contactId)?.name],
-    ['Reference', (record) => record.reference],
-    ['Cause', (record) => record.cause],
-    ['Notes', (record) => record.notes],
-    ['Reconciled', ({ kind, reconciledAt }) => KINDS[kind].priced && (reconciledAt ? 'yes' : 'no')],
+  const names: Names = {
+    stockTypes: namesApart((id) => setup.stockTypeName(id)),
+    locations: namesApart((id) => setup.locationName(id), [IMPLICIT_PLACE]),
+    contacts: (id) => setup.contact(id)?.name,
+  };
+  const own: Partial<Record<RecordField, Column[]>> = ownColumns(setup, names);
+  const columns: Column[] = [
+    ...RECORD_FIELD_NAMES.flatMap((field) =>
+      RECORD_FIELDS[field].sheet === 'plain' ? [plainColumn(field, names)] : (own[field] ?? []),
+    ),
     ['Left a shortfall', fromFirstRecord ? shortfallMarks() : () => undefined],
-    ...customColumns(setup),
     ['Id', (record) => record.id],
   ];
   return columns.map(([header, value]) => ({ header, value }));

@@ -1,6 +1,7 @@
 import { listRecords } from '@stockbook/device/records/list-records';
 import { findRecord } from '@stockbook/device/records/recent-records';
 import { describeRecord, recordTitle } from '@stockbook/domain/records/describe';
+import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
@@ -14,7 +15,6 @@ import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { SearchField } from '@/ui/text-field';
-import { KIND_ICONS } from '../records/kind-icons';
 
 interface RecordLinkProps {
   /** A record's id, or '' for none. */
@@ -61,7 +61,7 @@ function RecordSheet({
               return (
                 <ListItem
                   key={id}
-                  icon={KIND_ICONS[kind]}
+                  icon={KINDS[kind].icon}
                   title={title}
                   detail={[format.day(date), detail].filter(Boolean).join(' · ')}
                   selected={id === value}

@@ -1,4 +1,5 @@
 import { bringBack, type Conflict, keepCurrent } from '@stockbook/device/attention/conflicts';
+import { rowWords } from '@stockbook/domain/model/tables';
 import { differences } from '@stockbook/domain/records/changes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,7 +12,6 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { writeAskingIfWithheld } from '../records/withholding-question';
-import { rowWords } from './row-words';
 
 const UNLOCK = {
   title: 'Unreconcile this record?',
@@ -26,7 +26,7 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
   const { farmId, setup } = useFarm();
   const { table, current, lost } = conflict;
   const words = rowWords(table, current, setup, format);
-  const { title, href } = words;
+  const { title, path } = words;
   const differing = differences(words, rowWords(table, lost, setup, format));
   const side = (which: 'from' | 'to'): ReactElement | false =>
     differing.length > 0 && (
@@ -50,7 +50,7 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
         colour="amber"
         title={title}
         detail={words.detail}
-        onPress={href ? () => router.navigate(href) : undefined}
+        onPress={path ? () => router.navigate(path) : undefined}
       />
       <ListItem title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
         {side('from')}

@@ -1,4 +1,5 @@
 import { discardRefused, type RefusedChange } from '@stockbook/device/attention/refused-rows';
+import { rowWords } from '@stockbook/domain/model/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
@@ -9,13 +10,12 @@ import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { useApi } from '../account/session-context';
-import { rowWords } from './row-words';
 
 function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
   const device = useDevice();
   const client = useApi();
   const { farmId, setup } = useFarm();
-  const { title, detail, href } = rowWords(refused.table, refused.row, setup, device.format);
+  const { title, detail, path } = rowWords(refused.table, refused.row, setup, device.format);
   const discard = async (): Promise<void> => {
     const question = {
       title: 'Discard this change?',
@@ -29,12 +29,12 @@ function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
     <ListItem colour="amber" title={title} detail={detail}>
       <Text>{refused.reason}</Text>
       <ButtonRow>
-        {href && (
+        {path && (
           <Button
             label="Correct"
             spokenLabel={`Correct ${title}`}
             variant="secondary"
-            onPress={() => router.navigate(href)}
+            onPress={() => router.navigate(path)}
           />
         )}
         <Button

@@ -11,7 +11,6 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
-import { KIND_ICONS } from '../records/kind-icons';
 
 const NEW_NAMES = [
   ['stockTypes', 'Stock types'],
@@ -49,7 +48,7 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
             records && (
               <ListItem
                 key={kind}
-                icon={KIND_ICONS[kind]}
+                icon={KINDS[kind].icon}
                 title={KINDS[kind].label}
                 detail={describe(records, setup.farm.currency, format)}
                 figure={format.count(records.length)}

@@ -6,7 +6,6 @@ import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
-import { KIND_ICONS } from '../records/kind-icons';
 import { placeParams } from './task';
 
 const COMMONEST_FIRST = [
@@ -41,7 +40,7 @@ export function RecordHere({
         {kinds.map((kind) => (
           <ListItem
             key={kind}
-            icon={KIND_ICONS[kind]}
+            icon={KINDS[kind].icon}
             title={KINDS[kind].label}
             onPress={() => {
               onClose();

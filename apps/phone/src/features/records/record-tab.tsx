@@ -1,4 +1,4 @@
-import type { RecordKind } from '@stockbook/domain/model/record';
+import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,16 +12,9 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
 import { useDraftKinds } from './form/use-draft';
-import { KIND_ICONS } from './kind-icons';
 
-const EVERYDAY = ['birth', 'death', 'transfer', 'weighing', 'purchase', 'sale'] as const;
-const RARER = [
-  ['count', 'A muster or a stocktake'],
-  ['reclass', 'Lambs become hoggets'],
-  ['used', 'Hay fed out, diesel, home kill'],
-  ['produced', 'Hay made, wool shorn'],
-  ['opening', 'What you had on the first day'],
-] as const;
+const EVERYDAY: RecordKind[] = ['birth', 'death', 'transfer', 'weighing', 'purchase', 'sale'];
+const RARER = RECORD_KINDS.filter((kind) => !EVERYDAY.includes(kind));
 
 const DRAFT = <Badge label="Draft" status="attention" />;
 
@@ -41,7 +34,7 @@ function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): 
       style={({ pressed }) => [styles.tile, { minWidth }, pressed && styles.pressed]}
     >
       <View style={styles.top}>
-        <Icon name={KIND_ICONS[kind]} size={36} />
+        <Icon name={KINDS[kind].icon} size={36} />
         {hasDraft && DRAFT}
       </View>
       <Text variant="heading" colour="green">
@@ -74,12 +67,12 @@ export function RecordTab(): ReactElement {
           detail="A drench, a dip or an injection"
           onPress={() => router.navigate('/health/new?then=home')}
         />
-        {RARER.map(([kind, hint]) => (
+        {RARER.map((kind) => (
           <ListItem
             key={kind}
-            icon={KIND_ICONS[kind]}
+            icon={KINDS[kind].icon}
             title={KINDS[kind].label}
-            detail={hint}
+            detail={KINDS[kind].hint}
             trailing={drafts.includes(kind) && DRAFT}
             onPress={() => start(kind)}
           />

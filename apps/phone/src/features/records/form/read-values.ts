@@ -1,4 +1,10 @@
-import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import type {
+  FieldWith,
+  RecordInput,
+  RecordKind,
+  StockRecord,
+} from '@stockbook/domain/model/record';
+import { DECIMALS } from '@stockbook/domain/model/record-fields/description';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { NONE } from '@stockbook/domain/records/filter';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
@@ -6,7 +12,7 @@ import { E4 } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Problem } from '@stockbook/domain/values/refusal';
 import { asTyped, plainDecimal, readTyped } from '@stockbook/domain/values/typed-number';
-import { type FigureName, FIGURES, PRICE_OF_MODE, type RecordValues } from './record-values';
+import { PLAIN_FIELDS, type PlainField, PRICE_OF_MODE, type RecordValues } from './record-values';
 
 export interface FormSubject {
   kind: RecordKind;
@@ -49,46 +55,35 @@ function readNumber(
   return undefined;
 }
 
-function readFigure(reader: Reader, name: FigureName): number | undefined {
-  return readNumber(reader, name, reader.values[name], FIGURES[name][1]);
+type PlainInput = Partial<Pick<RecordInput, PlainField>>;
+
+/** What is typed into a field that the form no longer shows stays there, and is not read. */
+function hiddenNames({ values, setup }: Reader): (keyof RecordValues)[] {
+  const prices = Object.values(PRICE_OF_MODE);
+  const hidden = prices.filter((name) => name !== PRICE_OF_MODE[values.priceMode]);
+  return setup.stockType(values.stockTypeId)?.category === 'other' ? [...hidden, 'age'] : hidden;
 }
 
-function readDestination({ kind, values, report }: Reader): Partial<RecordInput> {
-  if (kind === 'transfer' && !values.toLocationId) report('toLocationId', 'Choose where to.');
-  if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
-  return {
-    toStockTypeId: tidy(values.toStockTypeId),
-    toLocationId: locationIdOf(values.toLocationId || values.locationId),
-  };
+/** Each is given, if only as undefined, so that an edit clears what was emptied. */
+function readPlainFields(reader: Reader): PlainInput {
+  const hidden = hiddenNames(reader);
+  const read = PLAIN_FIELDS.map((plain): [string, unknown] => {
+    const { field, name, kinds } = plain;
+    const text = kinds.includes(reader.kind) && !hidden.includes(name) ? reader.values[name] : '';
+    if (plain.holds === 'figure')
+      return [field, readNumber(reader, name, text, DECIMALS[plain.unit])];
+    return [field, plain.holds === 'flag' ? text !== '' || undefined : tidy(text)];
+  });
+  return Object.fromEntries(read);
 }
 
-function readWeight(reader: Reader): Partial<RecordInput> {
-  const totalWeightMilli = readFigure(reader, 'totalWeight');
-  const averageWeightMilli = readFigure(reader, 'averageWeight');
-  const carcass =
-    reader.values.weightBasis === 'carcass' &&
-    (totalWeightMilli ?? averageWeightMilli) !== undefined;
-  return { totalWeightMilli, averageWeightMilli, weightBasis: carcass ? 'carcass' : undefined };
-}
-
-function readTrade(reader: Reader): Partial<RecordInput> {
-  const { priceMode, pricedPer, fees } = reader.values;
-  const typedIn = PRICE_OF_MODE[priceMode];
-  const price = readFigure(reader, typedIn);
-  const pricePerWeightE4 = typedIn === 'pricePerWeight' ? price : undefined;
-  const readFees = fees.map(({ label, basis, value }, index) => {
+function readFees(reader: Reader): RecordInput['fees'] {
+  const fees = reader.values.fees.map(({ label, basis, value }, index) => {
     const field = `fees.${index}.value`;
     if (!value.trim()) reader.report(field, 'Enter the fee, or remove it.');
     return { label: label.trim(), basis, valueE4: readNumber(reader, field, value, E4) ?? 0 };
   });
-  return {
-    priceMode: price === undefined ? undefined : priceMode,
-    totalCents: typedIn === 'totalPrice' ? price : undefined,
-    pricePerHeadE4: typedIn === 'pricePerHead' ? price : undefined,
-    pricePerWeightE4,
-    perHundredweight: (pricePerWeightE4 !== undefined && pricedPer === 'hundred') || undefined,
-    fees: readFees.length > 0 ? readFees : undefined,
-  };
+  return fees.length > 0 ? fees : undefined;
 }
 
 /** A value that the form does not show, such as an archived field's, is kept as it is. */
@@ -123,21 +118,27 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
   if (!values.stockTypeId) report('stockTypeId', 'Choose a stock type.');
   if (!values.locationId) report('locationId', 'Choose a location.');
   if (!values.quantity.trim()) report('quantity', inUnits ? 'Enter how much.' : 'Enter how many.');
-  const input: RecordInput = {
+  if (kind === 'transfer' && !values.toLocationId) report('toLocationId', 'Choose where to.');
+  if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
+
+  const plain = readPlainFields(reader);
+  const weighed = (plain.totalWeightMilli ?? plain.averageWeightMilli) !== undefined;
+  const byWeight = plain.pricePerWeightE4 !== undefined;
+  const priced = byWeight || (plain.totalCents ?? plain.pricePerHeadE4) !== undefined;
+  const moves = KINDS[kind].effect === 'move';
+  const input = {
+    ...plain,
     kind,
     date: values.date,
     stockTypeId: values.stockTypeId,
+    quantityMilli: plain.quantityMilli ?? 0,
     locationId: locationIdOf(values.locationId),
-    quantityMilli: readFigure(reader, 'quantity') ?? 0,
-    ageMonths: KINDS[kind].takesAge && !inUnits ? readFigure(reader, 'age') : undefined,
-    ...(KINDS[kind].effect === 'move' && readDestination(reader)),
-    ...(isTrade(kind) && readTrade(reader)),
-    ...readWeight(reader),
-    contactId: tidy(values.contactId),
-    reference: tidy(values.reference),
-    cause: tidy(values.cause),
-    notes: tidy(values.notes),
+    toLocationId: moves ? locationIdOf(values.toLocationId || values.locationId) : undefined,
+    weightBasis: weighed && values.weightBasis === 'carcass' ? 'carcass' : undefined,
+    priceMode: priced ? values.priceMode : undefined,
+    perHundredweight: (byWeight && values.pricedPer === 'hundred') || undefined,
+    fees: isTrade(kind) ? readFees(reader) : undefined,
     customValues: readCustomValues(reader),
-  };
+  } satisfies RecordInput & Record<FieldWith<{ form: 'own' }>, unknown>;
   return { input, problems };
 }

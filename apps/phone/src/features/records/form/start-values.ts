@@ -1,4 +1,5 @@
-import type { RecordKind } from '@stockbook/domain/model/record';
+import { id } from '@stockbook/domain/model/fields';
+import { fieldsReferringTo, type RecordKind } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { defaultPlace, type DefaultSources } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
@@ -45,15 +46,12 @@ export function startValues(
 /** A draft's values, without the choices that have been deleted since it was typed. */
 export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
   const values = { ...BLANK_VALUES, ...draft };
-  const choices = [
-    ['stockTypeId', 'stockType'],
-    ['toStockTypeId', 'stockType'],
-    ['locationId', 'location'],
-    ['toLocationId', 'location'],
-    ['contactId', 'contact'],
-  ] as const;
-  for (const [field, lookUp] of choices) {
-    if (setup[lookUp](values[field])?.deletedAt) values[field] = '';
+  for (const table of ['stockTypes', 'locations', 'contacts'] as const) {
+    for (const field of fieldsReferringTo(table)) {
+      const chosen: unknown = Reflect.get(values, field);
+      const gone = id.allows(chosen) && !setup[table].some((row) => row.id === chosen);
+      if (gone) Reflect.set(values, field, '');
+    }
   }
   return values;
 }

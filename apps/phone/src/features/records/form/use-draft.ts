@@ -4,14 +4,17 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarmQuery } from '@/services/farm-query';
-import { FIGURE_NAMES, type RecordValues } from './record-values';
+import { PLAIN_FIELDS, type RecordValues } from './record-values';
 import type { RecordForm } from './use-record-form';
 
 /** A choice from a picker is one tap to make again, so it takes typing to make a draft. */
 export function hasTyping(values: RecordValues): boolean {
-  const { reference, cause, notes, fees, customValues } = values;
-  const figures = [...FIGURE_NAMES.map((name) => values[name]), ...fees.map(({ value }) => value)];
-  return [...figures, reference, cause, notes, ...Object.values(customValues)].some(Boolean);
+  const typed = PLAIN_FIELDS.filter(({ holds }) => holds === 'text' || holds === 'figure');
+  return [
+    ...typed.map(({ name }) => values[name]),
+    ...values.fees.map(({ value }) => value),
+    ...Object.values(values.customValues),
+  ].some(Boolean);
 }
 
 /** Stores the form at each change, so that it outlasts a phone call or a flat battery. */

@@ -10,7 +10,6 @@ import { useFarm } from '@/services/farm';
 import { Chip, ChipRow } from '@/ui/chips';
 import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
-import { KIND_ICONS } from '../kind-icons';
 import { DatesSheet, describeDates } from './dates-filter';
 
 interface Choice {
@@ -31,7 +30,7 @@ function choicesOf({ stockTypes, locations, contacts }: Setup): Choice[] {
   const kinds = RECORD_KINDS.map((kind) => ({
     value: kind,
     label: KINDS[kind].label,
-    icon: KIND_ICONS[kind],
+    icon: KINDS[kind].icon,
   }));
   const states = [
     { value: 'false', label: 'Not reconciled' },

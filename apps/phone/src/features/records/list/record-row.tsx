@@ -1,6 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { describeRecord } from '@stockbook/domain/records/describe';
-import { isTrade } from '@stockbook/domain/records/kinds';
+import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +8,6 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
-import { KIND_ICONS } from '../kind-icons';
 import { TradeBadge } from '../trade-badge';
 
 interface RecordRowProps {
@@ -30,7 +29,7 @@ export function RecordRow({
   const { title, detail, amount } = describeRecord(described, useFarm().setup, format);
   return (
     <ListItem
-      icon={KIND_ICONS[record.kind]}
+      icon={KINDS[record.kind].icon}
       title={title}
       value={amount}
       onPress={() => router.navigate(`/records/${record.id}`)}

@@ -1,6 +1,7 @@
 import type { UnreconciledTrade } from '@stockbook/device/records/unreconciled';
 import { COUNT_CAP, type FarmSummary } from '@stockbook/device/store/farm-summary';
 import { describeRecord } from '@stockbook/domain/records/describe';
+import { KINDS } from '@stockbook/domain/records/kinds';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -15,7 +16,6 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Empty } from '@/ui/states';
-import { KIND_ICONS } from '../kind-icons';
 import { SecondLine } from '../list/record-row';
 import { useUnreconciled } from './use-unreconciled';
 
@@ -28,7 +28,7 @@ function TradeRow({
   const { title, amount = 'No price yet' } = describeRecord(record, setup, format);
   const open = (): void => router.navigate(`/reconcile/${record.id}?farmId=${setup.farm.id}`);
   return (
-    <ListItem icon={KIND_ICONS[record.kind]} title={title} value={amount} onPress={open}>
+    <ListItem icon={KINDS[record.kind].icon} title={title} value={amount} onPress={open}>
       <SecondLine
         parts={[format.day(record.date), setup.contact(record.contactId)?.name, record.reference]}
       />
