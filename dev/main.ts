@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
 import { migrate } from '@stockbook/server/migrations/migrate';
-import { shutDownOnSignal } from '@stockbook/server/shutdown';
+import { watchForShutdown } from '@stockbook/server/shutdown';
 import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
 import { DEMO_ACCOUNT, ensureDemoAccount } from './demo/demo-account';
 import { createDevServer } from './dev-server';
@@ -55,7 +55,7 @@ const website = {
 };
 const server = await createDevServer({ db, publicUrl, appOrigins, website }, databaseUrl);
 await server.app.listen({ host, port });
-shutDownOnSignal(server.app, db);
+watchForShutdown(server.app, db);
 
 startPhoneApp(appPort, publicUrl, tiles).on('exit', (code) => {
   if (code) stop('The app’s bundler stopped. Its reason is above.');

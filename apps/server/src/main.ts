@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { ConfigError, readConfig } from './config/config';
 import { realParts } from './config/real-parts';
 import { createServer } from './create-server';
-import { migrate } from './migrations/migrate';
-import { shutDownOnSignal } from './shutdown';
+import { migrate, TooOldError } from './migrations/migrate';
+import { watchForShutdown } from './shutdown';
 
 try {
   const config = readConfig(process.env);
@@ -16,14 +16,14 @@ try {
   await app.listen({ host, port }).catch(() => {
     throw new ConfigError(`Cannot listen on ${host}:${port}. Free it, or set HOST and PORT.`);
   });
-  shutDownOnSignal(app, parts.db);
+  watchForShutdown(app, parts.db);
   // Node would print the error's message, which may quote what a user sent.
   process.on('uncaughtException', (error) => {
     parts.log.fatal({ error }, 'The server crashed');
     process.exit(1);
   });
 } catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
+  if (!(error instanceof ConfigError || error instanceof TooOldError)) throw error;
   console.error(`The server cannot start.\n${error.message}`);
   process.exit(1);
 }

@@ -1,4 +1,5 @@
 import { userInfo } from 'node:os';
+import { FORMAT } from '@stockbook/domain/model/format';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { withCopy } from './copy';
@@ -29,6 +30,8 @@ export function openDatabase(databaseUrl: string, mostConnections = 10): Databas
     connectionTimeoutMillis: 20_000,
     keepAlive: true,
     types,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, though its types say void.
+    onConnect: (client) => client.query(`SET stockbook.format = ${FORMAT}`),
   });
   // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
   const carryOn = (): void => undefined;

@@ -1,6 +1,6 @@
 import { ApiError } from '@stockbook/protocol/api-error';
 import { health, readiness } from '@stockbook/protocol/health';
-import { sql } from 'kysely';
+import { requireFormat } from '../db/format';
 import type { FeatureParts } from '../feature';
 
 const OK = { status: 'ok' } as const;
@@ -9,8 +9,8 @@ export function serveHealth({ serve, db }: FeatureParts): void {
   serve(health, () => OK);
 
   serve(readiness, async () => {
-    await sql`SELECT 1`.execute(db).catch((cause: unknown) => {
-      throw new ApiError('unavailable', 'The database cannot be reached.', { cause });
+    await requireFormat(db).catch((cause: unknown) => {
+      throw new ApiError('unavailable', 'The database cannot be used.', { cause });
     });
     return OK;
   });

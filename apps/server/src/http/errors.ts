@@ -1,6 +1,7 @@
 import { Refusal } from '@stockbook/domain/values/refusal';
 import { ApiError } from '@stockbook/protocol/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { refusedAsTooOld } from '../db/format';
 
 /** Gives every failure the one shape, and keeps a fault's details for the log alone. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
@@ -20,6 +21,9 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
 function asApiError(error: Error, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof Refusal) return new ApiError('invalid', error.message, error);
+  if (refusedAsTooOld(error)) {
+    return new ApiError('unavailable', 'The server is being updated. Try again soon.');
+  }
 
   const { statusCode = 500, code } = error as Partial<FastifyError>;
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
