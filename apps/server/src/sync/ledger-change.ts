@@ -1,8 +1,6 @@
-import { changesLedger } from '@stockbook/domain/ledger/entry';
-import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
-import type { Attachment } from '@stockbook/domain/model/attachment';
-import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
-import { type Day, earlierDay } from '@stockbook/domain/values/day';
+import { Outdated } from '@stockbook/domain/ledger/outdated';
+import type { TableName } from '@stockbook/domain/model/tables';
+import type { Day } from '@stockbook/domain/values/day';
 import { type Expression, sql } from 'kysely';
 import type { FarmHooks } from '../farms/hooks';
 import { spanning } from '../farms/read-rows';
@@ -18,31 +16,16 @@ function firstTreatmentOf(farmId: string, recordIds: string[]): Expression<Day |
     AND parent_type = 'transaction' AND ${spanning('parent_id', recordIds)})`;
 }
 
-/** A day before which these changes alter no stock. Undefined if they alter none at all. */
-function firstChangedDay(farmId: string, changes: Written): Expression<Day> | undefined {
-  let first: Day | undefined;
-  const note = (day: Day | undefined): void => {
-    if (day) first = earlierDay(first ?? day, day);
-  };
-  const recordIds: string[] = [];
-  for (const { before, after } of (changes.get(RECORDS) ?? []) as RecordChange[]) {
-    if (!changesLedger(before, after)) continue;
-    recordIds.push(after.id);
-    note(before?.date);
-    note(after.date);
-  }
-  for (const { before, after } of changes.get('attachments') ?? []) {
-    for (const version of [before, after]) note((version as Attachment | undefined)?.health?.date);
-  }
-  return first ? sql`least(${first}::date, ${firstTreatmentOf(farmId, recordIds)})` : undefined;
-}
-
 /** Call it with the farm's row locked, so that listeners see all that came before. */
 export async function announceLedgerChange(
   { db, farmId }: Target,
   written: Written,
   hooks: FarmHooks,
 ): Promise<void> {
-  const from = firstChangedDay(farmId, written);
-  if (from) for (const tell of hooks.ledgerChanged) await tell(db, farmId, from);
+  const outdated = new Outdated();
+  for (const [table, changes] of written) outdated.note(table, changes);
+  if (!outdated.from) return;
+  const recordIds = outdated.records.map(({ after }) => after.id);
+  const from = sql<Day>`least(${outdated.from}::date, ${firstTreatmentOf(farmId, recordIds)})`;
+  for (const tell of hooks.ledgerChanged) await tell(db, farmId, from);
 }

@@ -1,16 +1,14 @@
 import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
-import { Ledger } from '@stockbook/domain/ledger/ledger';
-import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import type { Holding } from '@stockbook/domain/ledger/holding';
+import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
 import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
-import { replayOnto } from '@stockbook/domain/reports/replay-range';
 import type { KnownChanges } from '@stockbook/domain/reports/stock';
 import {
-  addDays,
+  addMonths,
   type Day,
   type DayRange,
   earlierDay,
   laterDay,
-  monthsOf,
   startOfMonth,
 } from '@stockbook/domain/values/day';
 import type { Expression } from 'kysely';
@@ -83,21 +81,22 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
   if (farm.month) return undefined;
 
   const start = await source.checkpoint(wanted, 'everHeld');
-  const ledger = new Ledger(start.holdings);
-  const missing = monthsOf({ from: laterDay(start.day, span.from), to: addDays(wanted, -1) });
+  const first = startOfMonth(laterDay(start.day, span.from));
+  const next = { from: first, to: earlierDay(addMonths(first, MONTHS_AT_ONCE), wanted) };
   const checkpoints: Built['checkpoints'] = [];
-  for (const month of missing.slice(0, MONTHS_AT_ONCE)) {
-    const changes: StockChanges = {};
-    await replayOnto(ledger, source, month, noteChanges(changes));
-    const nextMonth = addDays(month.to, 1);
-    checkpoints.push({
-      farm_id: farmId,
-      month: nextMonth,
-      ledger_version: LEDGER_VERSION,
-      ...encodeCheckpoint(ledger.everHeld(), nextMonth),
-      changes: JSON.stringify(changes),
-    });
-  }
+  let changes: StockChanges = {};
+  const keep = (month: Day, held: Holding[]): void => {
+    const parts = { ...encodeCheckpoint(held, month), changes: JSON.stringify(changes) };
+    checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
+    changes = {};
+  };
+  await buildCheckpoints(
+    start,
+    next,
+    source.entries,
+    keep,
+    noteChanges(() => changes),
+  );
   return { changeNumber: farm.last_change, checkpoints };
 }
 

@@ -1,4 +1,4 @@
-import { decodeCheckpoint, januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import { LEDGER_VERSION, loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
 import {
   compareEntries,
   type Entry,
@@ -51,15 +51,13 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
         .where('ledger_version', '=', LEDGER_VERSION)
         .where('month', '<=', day);
       const latest = await upToDay
-        .select(['month', 'stocked'])
+        .select('month')
         .orderBy('month', 'desc')
         .limit(1)
         .executeTakeFirst();
-      if (!latest) return { day: FIRST_DAY, holdings: [] };
-      const ofYear = upToDay.where('month', '>=', januaryOf(latest.month)).orderBy('month');
-      const rows = extent === 'everHeld' ? await ofYear.select('emptied').execute() : [];
-      const emptied = rows.map((row) => row.emptied);
-      return { day: latest.month, holdings: decodeCheckpoint([latest.stocked], emptied) };
+      return loadCheckpoint(latest?.month ?? FIRST_DAY, extent, (part, from) =>
+        upToDay.where('month', '>=', from).orderBy('month').select(`${part} as text`).execute(),
+      );
     },
 
     async entries(range) {

@@ -1,9 +1,8 @@
 import {
-  decodeCheckpoint,
+  type Checkpoint,
   encodeCheckpoint,
-  type EncodedCheckpoint,
   type Extent,
-  januaryOf,
+  loadCheckpoint,
 } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { type Day, earlierDay, FIRST_DAY, startOfMonth } from '@stockbook/domain/values/day';
@@ -33,19 +32,16 @@ export async function readCheckpoint(
   farm: FarmCopy,
   day: Day,
   stockTypeIds?: readonly string[],
-  extent: Extent = 'stocked',
-): Promise<{ day: Day; holdings: Holding[] }> {
+  extent?: Extent,
+): Promise<Checkpoint> {
   const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
-  const read = async (column: keyof EncodedCheckpoint, from: Day): Promise<string[]> => {
-    const rows = await farm.sql.all<{ text: string }>(
-      `SELECT ${column} AS text FROM checkpoints
+  return loadCheckpoint(month, extent, (part, from) =>
+    farm.sql.all(
+      `SELECT ${part} AS text FROM checkpoints
        WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month BETWEEN ?3 AND ?4 ORDER BY month`,
       [farm.copy, stockTypeFilter(stockTypeIds), from, month],
-    );
-    return rows.map(({ text }) => text);
-  };
-  const emptied = extent === 'everHeld' ? await read('emptied', januaryOf(month)) : [];
-  return { day: month, holdings: decodeCheckpoint(await read('stocked', month), emptied) };
+    ),
+  );
 }
 
 export async function writeCheckpoint(

@@ -1,11 +1,12 @@
 import { LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
-import { Ledger } from '@stockbook/domain/ledger/ledger';
+import type { Entry } from '@stockbook/domain/ledger/entry';
+import { buildCheckpoints } from '@stockbook/domain/ledger/source';
 import {
   type Day,
-  endOfMonth,
+  type DayRange,
+  daysBetween,
   FIRST_DAY,
   laterDay,
-  monthsOf,
   startOfMonth,
 } from '@stockbook/domain/values/day';
 import { type FarmCopy, liveCopies } from '../store/farm-copy';
@@ -64,16 +65,17 @@ export async function rebuildLedger(
     start.day,
   ]);
 
-  const ledger = new Ledger(start.holdings);
-  const months = monthsOf({
-    from: laterDay(start.day, startOfMonth(span.from)),
-    to: endOfMonth(lastMonth),
-  });
-  for (const [done, month] of months.entries()) {
-    onProgress?.(done / months.length);
-    if (month.from > start.day) await writeCheckpoint(farm, month.from, ledger.everHeld());
-    for (const entry of await readEntries(farm, month, typeIds)) ledger.apply(entry);
-  }
+  const entries = (range: DayRange): Promise<Entry[]> => readEntries(farm, range, typeIds);
+  const ledger = await buildCheckpoints(
+    start,
+    { from: span.from, to: lastMonth },
+    entries,
+    (month, held) => {
+      onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
+      return writeCheckpoint(farm, month, held);
+    },
+  );
+  for (const entry of await entries({ from: lastMonth, to: span.to })) ledger.apply(entry);
   await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
 }

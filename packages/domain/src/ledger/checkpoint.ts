@@ -18,7 +18,13 @@ export interface EncodedCheckpoint {
 /** `stocked` gives the right stock, but stays are right only with the emptied places too. */
 export type Extent = 'stocked' | 'everHeld';
 
-export function januaryOf(day: Day): Day {
+/** The holdings as `day` began. */
+export interface Checkpoint {
+  day: Day;
+  holdings: Holding[];
+}
+
+function januaryOf(day: Day): Day {
   return `${day.slice(0, 4)}-01-01`;
 }
 
@@ -35,10 +41,14 @@ export function encodeCheckpoint(everHeld: readonly Holding[], month: Day): Enco
   };
 }
 
-/** `emptied` runs from January on. Of two holdings of one place, a `Ledger` takes the later. */
-export function decodeCheckpoint(
-  stocked: readonly string[],
-  emptied: readonly string[],
-): Holding[] {
-  return [...emptied, ...stocked].flatMap(decodeHoldings);
+/** `read` gives one part of each stored checkpoint from a month up to `month`, oldest first. */
+export async function loadCheckpoint(
+  month: Day,
+  extent: Extent | undefined,
+  read: (part: keyof EncodedCheckpoint, from: Day) => Promise<{ text: string }[]>,
+): Promise<Checkpoint> {
+  const emptied = extent === 'everHeld' ? await read('emptied', januaryOf(month)) : [];
+  // Of two holdings of one place, a `Ledger` takes the later.
+  const parts = [...emptied, ...(await read('stocked', month))];
+  return { day: month, holdings: parts.flatMap(({ text }) => decodeHoldings(text)) };
 }

@@ -25,6 +25,7 @@ export interface LedgerObserver {
   counted?(record: StockRecord, differenceMilli: number): void;
   /** Once for each holding that the treatment covers. */
   treated?(treatment: Treatment, holding: Holding): void;
+  applied?(entry: Entry): void;
 }
 
 /** What is where, how old and how heavy, after the entries applied so far. */
@@ -69,10 +70,12 @@ export class Ledger {
 
   /** Entries must come in order. It never refuses one: a shortfall is a fact to be shown. */
   apply(entry: Entry, observer?: LedgerObserver): void {
-    if (entry.kind === 'treatment') {
-      this.treat(entry, observer);
-      return;
-    }
+    if (entry.kind === 'treatment') this.treat(entry, observer);
+    else this.applyRecord(entry, observer);
+    observer?.applied?.(entry);
+  }
+
+  private applyRecord(entry: StockRecord, observer?: LedgerObserver): void {
     const holding = this.holding(entry);
     const { quantityMilli } = entry;
     const weight = liveWeightOf(entry);

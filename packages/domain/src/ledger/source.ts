@@ -1,17 +1,17 @@
 import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
-import type { Extent } from './checkpoint';
+import type { Checkpoint, Extent } from './checkpoint';
 import type { Entry } from './entry';
 import type { Holding } from './holding';
-import { Ledger } from './ledger';
+import { Ledger, type LedgerObserver } from './ledger';
 
 /** A farm's stored entries and checkpoints: SQLite on a device, PostgreSQL on the server. */
 export interface LedgerSource {
   /** The dates of the first and last entries. Undefined when there are none. */
   span(): Promise<DayRange | undefined>;
-  /** The latest checkpoint on or before `day`: the holdings as its own day began. */
-  checkpoint(day: Day, extent?: Extent): Promise<{ day: Day; holdings: Holding[] }>;
+  /** The latest checkpoint on or before `day`. */
+  checkpoint(day: Day, extent?: Extent): Promise<Checkpoint>;
   /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
-  entries(range: DayRange): Promise<Entry[]>;
+  entries: (range: DayRange) => Promise<Entry[]>;
 }
 
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */
@@ -35,5 +35,24 @@ export async function ledgerAsAt(source: LedgerSource, day: Day, extent?: Extent
   await forEachEntry(source, { from: checkpoint.day, to: day }, (entry) => {
     ledger.apply(entry);
   });
+  return ledger;
+}
+
+/** Replays up to the start of `span.to`, a month's first day, and has each checkpoint kept. */
+export async function buildCheckpoints(
+  start: Checkpoint,
+  span: DayRange,
+  entries: LedgerSource['entries'],
+  keep: (month: Day, everHeld: Holding[]) => unknown,
+  observer?: LedgerObserver,
+): Promise<Ledger> {
+  const ledger = new Ledger(start.holdings);
+  for (const month of monthsOf({
+    from: laterDay(start.day, span.from),
+    to: addDays(span.to, -1),
+  })) {
+    for (const entry of await entries(month)) ledger.apply(entry, observer);
+    await keep(addDays(month.to, 1), ledger.everHeld());
+  }
   return ledger;
 }

@@ -17,9 +17,9 @@ export type StockChanges = Record<string, Record<Day, number>>;
 const MOST_STEPS = 366;
 
 /** Adds what it is shown to `changes`. */
-export function noteChanges(changes: StockChanges): RangeObserver {
+export function noteChanges(changes: () => StockChanges): RangeObserver {
   const add = ({ stockTypeId, date }: StockRecord, quantityMilli: number): void => {
-    const byDay = (changes[stockTypeId] ??= {});
+    const byDay = (changes()[stockTypeId] ??= {});
     byDay[date] = (byDay[date] ?? 0) + quantityMilli;
   };
   return {

@@ -1,4 +1,3 @@
-import type { Entry } from '../ledger/entry';
 import type { Ledger, LedgerObserver } from '../ledger/ledger';
 import { forEachEntry, ledgerAsAt, type LedgerSource } from '../ledger/source';
 import { compareNames, type Setup } from '../model/setup';
@@ -8,19 +7,6 @@ import { addDays, type DayRange } from '../values/day';
 export interface RangeObserver extends LedgerObserver {
   /** The ledger as the range begins. */
   opened?(ledger: Ledger): void;
-  applied?(entry: Entry): void;
-}
-
-export function replayOnto(
-  ledger: Ledger,
-  source: LedgerSource,
-  range: DayRange,
-  observer: RangeObserver,
-): Promise<void> {
-  return forEachEntry(source, range, (entry) => {
-    ledger.apply(entry, observer);
-    observer.applied?.(entry);
-  });
 }
 
 /** Shows the observer everything that happens in the range, and gives the ledger as it ends. */
@@ -31,7 +17,9 @@ export async function replayRange(
 ): Promise<Ledger> {
   const ledger = await ledgerAsAt(source, addDays(range.from, -1));
   observer.opened?.(ledger);
-  await replayOnto(ledger, source, range, observer);
+  await forEachEntry(source, range, (entry) => {
+    ledger.apply(entry, observer);
+  });
   return ledger;
 }
 

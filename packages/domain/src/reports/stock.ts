@@ -24,7 +24,8 @@ export async function stockReport(
   known: KnownChanges = { day: range.from, changes: [] },
 ): Promise<StockReport> {
   const since: StockChanges = {};
-  const closing = await replayRange(source, { from: known.day, to: range.to }, noteChanges(since));
+  const observer = noteChanges(() => since);
+  const closing = await replayRange(source, { from: known.day, to: range.to }, observer);
   const onHand = stockOnHand(closing.holdings(), range.to, setup);
   const history = {
     head: onHand.head,
