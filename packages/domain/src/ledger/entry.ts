@@ -1,5 +1,5 @@
 import type { Attachment, Health } from '../model/attachment';
-import type { StockRecord } from '../model/record';
+import { fieldsWith, type StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
 import { addDays, type Day } from '../values/day';
 
@@ -80,21 +80,7 @@ export function treatmentOf(attachment: Attachment, parent?: Movement): Treatmen
   return parent && { ...entry, covers: 'place', recordId: parentId, ...destinationOf(parent) };
 }
 
-const LEDGER_FIELDS = [
-  'kind',
-  'date',
-  'dayOrder',
-  'stockTypeId',
-  'quantityMilli',
-  'locationId',
-  'toLocationId',
-  'toStockTypeId',
-  'ageMonths',
-  'totalWeightMilli',
-  'averageWeightMilli',
-  'weightBasis',
-  'deletedAt',
-] as const;
+const LEDGER_FIELDS = [...fieldsWith({ ledger: true }), 'deletedAt'] as const;
 
 /** False for an edit that leaves stock alone, such as a new price or a reconciliation. */
 export function changesLedger(before: StockRecord | undefined, after: StockRecord): boolean {
