@@ -1,5 +1,5 @@
 import type { Type } from 'arktype';
-import type { RecordKind } from '../../records/kinds';
+import { RECORD_KINDS, type RecordKind } from '../../records/kinds';
 import { CENTS, E4, MILLI } from '../../values/decimal';
 import { day, id, text, wholeNumber } from '../fields';
 
@@ -69,11 +69,20 @@ export function oneOf(table: NamedTable): Held<'reference', string> & { table: N
   return { holds: 'reference', table, schema: id };
 }
 
-/** For a field that the product keeps for itself. */
-export const UNSEEN = {
+export function other<Schema>(schema: Schema): { holds: 'other'; schema: Schema } {
+  return { holds: 'other', schema };
+}
+
+/* A description takes one of these parts, and then says only where it differs. */
+
+export const NOTED = {
+  kinds: RECORD_KINDS,
   ledger: false,
   searched: false,
-  detail: 'none',
-  form: 'none',
-  sheet: 'none',
+  detail: 'listed',
+  form: 'plain',
+  sheet: 'plain',
 } as const;
+export const SEARCHED = { ...NOTED, searched: true } as const;
+export const IN_LEDGER = { ...NOTED, ledger: true } as const;
+export const UNSEEN = { ...NOTED, detail: 'none', form: 'none', sheet: 'none' } as const;

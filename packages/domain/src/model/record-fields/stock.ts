@@ -1,108 +1,49 @@
 import { type } from 'arktype';
 import { KINDS, RECORD_KINDS } from '../../records/kinds';
-import { A_DAY, aFigure, type FieldDescriptions, oneOf, UNSEEN } from './description';
+import {
+  A_DAY,
+  aFigure,
+  type FieldDescriptions,
+  IN_LEDGER,
+  oneOf,
+  other,
+  UNSEEN,
+} from './description';
+
+const STOCK = { ...IN_LEDGER, sheet: 'own' } as const;
+const ALWAYS = { ...STOCK, required: true } as const;
+const PLACE = { ...STOCK, ...oneOf('locations'), form: 'own' } as const;
+const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');
+
+const A_KIND = other(type.enumerated(...RECORD_KINDS));
+const AN_ORDER = other(type('number.integer & number.safe'));
+const A_QUANTITY = aFigure('quantity', 0, 1e11, 'Enter a quantity from 0 to 100,000,000.');
 
 /** What happened to which stock, where and when. */
 export const STOCK_FIELDS = {
-  date: {
-    ...A_DAY,
-    required: true,
-    label: 'Date',
-    kinds: RECORD_KINDS,
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'plain',
-    sheet: 'own',
-  },
-  kind: {
-    holds: 'other',
-    schema: type.enumerated(...RECORD_KINDS),
-    required: true,
-    label: 'Kind',
-    kinds: RECORD_KINDS,
-    ledger: true,
-    searched: false,
-    detail: 'apart',
-    form: 'own',
-    sheet: 'own',
-  },
+  date: { label: 'Date', ...A_DAY, ...ALWAYS },
+  kind: { label: 'Kind', ...A_KIND, ...ALWAYS, detail: 'apart', form: 'own' },
   /** The record's place among those of its date. */
-  dayOrder: {
-    holds: 'other',
-    schema: type('number.integer & number.safe'),
-    required: true,
-    label: 'Order in the day',
-    kinds: RECORD_KINDS,
-    ...UNSEEN,
-    ledger: true,
-  },
-  stockTypeId: {
-    ...oneOf('stockTypes'),
-    required: true,
-    label: 'Stock type',
-    kinds: RECORD_KINDS,
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'plain',
-    sheet: 'own',
-  },
+  dayOrder: { label: 'Order in the day', ...AN_ORDER, ...UNSEEN, ledger: true, required: true },
+  stockTypeId: { label: 'Stock type', ...oneOf('stockTypes'), ...ALWAYS },
   /** Head or units. For a count, the number counted; for a weighing, the sample weighed. */
-  quantityMilli: {
-    ...aFigure('quantity', 0, 1e11, 'Enter a quantity from 0 to 100,000,000.'),
-    required: true,
-    label: 'Quantity',
-    kinds: RECORD_KINDS,
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'plain',
-    sheet: 'own',
-    formName: 'quantity',
-  },
+  quantityMilli: { label: 'Quantity', ...A_QUANTITY, ...ALWAYS, formName: 'quantity' },
   /** Where it happened, or where the stock came from. Absent is the implicit place. */
-  locationId: {
-    ...oneOf('locations'),
-    label: 'Location',
-    kinds: RECORD_KINDS,
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'own',
-    sheet: 'own',
-  },
+  locationId: { label: 'Location', ...PLACE },
   /** Where a transfer or reclass leaves the stock. Absent is the implicit place. */
-  toLocationId: {
-    ...oneOf('locations'),
-    label: 'To location',
-    kinds: RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move'),
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'own',
-    sheet: 'own',
-  },
+  toLocationId: { label: 'To location', ...PLACE, kinds: MOVES },
   toStockTypeId: {
-    ...oneOf('stockTypes'),
     label: 'To stock type',
+    ...oneOf('stockTypes'),
+    ...IN_LEDGER,
     kinds: ['reclass'],
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'plain',
-    sheet: 'plain',
     headers: 'to stock class|to class|new class|to mob|to type|becomes',
   },
   ageMonths: {
-    ...aFigure('month', 0, 600, 'Enter an age in whole months, from 0 to 600.'),
     label: 'Age then',
+    ...aFigure('month', 0, 600, 'Enter an age in whole months, from 0 to 600.'),
+    ...STOCK,
     kinds: RECORD_KINDS.filter((kind) => KINDS[kind].takesAge),
-    ledger: true,
-    searched: false,
-    detail: 'listed',
-    form: 'plain',
-    sheet: 'own',
     formName: 'age',
   },
 } as const satisfies FieldDescriptions;

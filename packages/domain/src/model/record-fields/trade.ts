@@ -1,13 +1,19 @@
 import { type } from 'arktype';
 import { isTrade, RECORD_KINDS } from '../../records/kinds';
 import { moment, requiredText, wholeNumber } from '../fields';
-import { aFigure, type FieldDescriptions } from './description';
+import { aFigure, type FieldDescriptions, NOTED, other } from './description';
 
 /** The largest line that Xero accepts. */
 export const MOST_CENTS = 999_999_999_999;
 export const MOST_FEES = 20;
 
 const TRADES = RECORD_KINDS.filter(isTrade);
+const TRADE = { ...NOTED, kinds: TRADES, sheet: 'own' } as const;
+/** History shows the total that these come to. */
+const PRICE = { ...TRADE, detail: 'none' } as const;
+
+const A_MODE = other(type("'total' | 'perHead' | 'perKg' | 'weightPerKg'"));
+const A_TOTAL = aFigure('money', 0, MOST_CENTS, 'Enter a total from 0 to 9,999,999,999.99.');
 const A_RATE = aFigure('rate', 0, 1e12, 'Enter a price from 0 to 100,000,000.');
 
 const feeSchema = type({
@@ -18,84 +24,16 @@ const feeSchema = type({
 
 export type Fee = typeof feeSchema.infer;
 
+const SOME_FEES = other(feeSchema.array().atMostLength(MOST_FEES));
+
 export const TRADE_FIELDS = {
-  priceMode: {
-    holds: 'other',
-    schema: type("'total' | 'perHead' | 'perKg' | 'weightPerKg'"),
-    label: 'Priced by',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'none',
-    form: 'own',
-    sheet: 'own',
-  },
-  totalCents: {
-    ...aFigure('money', 0, MOST_CENTS, 'Enter a total from 0 to 9,999,999,999.99.'),
-    label: 'Total',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'apart',
-    form: 'plain',
-    sheet: 'own',
-    formName: 'totalPrice',
-  },
-  pricePerHeadE4: {
-    ...A_RATE,
-    label: 'Price per head',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'none',
-    form: 'plain',
-    sheet: 'own',
-    formName: 'pricePerHead',
-  },
+  priceMode: { label: 'Priced by', ...A_MODE, ...PRICE, form: 'own' },
+  totalCents: { label: 'Total', ...A_TOTAL, ...TRADE, detail: 'apart', formName: 'totalPrice' },
+  pricePerHeadE4: { label: 'Price per head', ...A_RATE, ...PRICE, formName: 'pricePerHead' },
   /** Per kg or lb, or per 100 of them when `perHundredweight` is set. */
-  pricePerWeightE4: {
-    ...A_RATE,
-    label: 'Price per weight',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'none',
-    form: 'plain',
-    sheet: 'own',
-    formName: 'pricePerWeight',
-  },
-  perHundredweight: {
-    holds: 'flag',
-    schema: type('boolean'),
-    label: 'Priced per 100 lb',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'none',
-    form: 'own',
-    sheet: 'own',
-  },
-  fees: {
-    holds: 'other',
-    schema: feeSchema.array().atMostLength(MOST_FEES),
-    label: 'Fees',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'apart',
-    form: 'own',
-    sheet: 'own',
-  },
+  pricePerWeightE4: { label: 'Price per weight', ...A_RATE, ...PRICE, formName: 'pricePerWeight' },
+  perHundredweight: { label: 'Per 100 lb', ...other(type('boolean')), ...PRICE, form: 'own' },
+  fees: { label: 'Fees', ...SOME_FEES, ...TRADE, detail: 'apart', form: 'own' },
   /** Set while the record is reconciled, and so locked. */
-  reconciledAt: {
-    holds: 'other',
-    schema: moment,
-    label: 'Reconciled on',
-    kinds: TRADES,
-    ledger: false,
-    searched: false,
-    detail: 'listed',
-    form: 'none',
-    sheet: 'own',
-  },
+  reconciledAt: { label: 'Reconciled on', ...other(moment), ...TRADE, form: 'none' },
 } as const satisfies FieldDescriptions;
