@@ -1,7 +1,8 @@
 import * as mdi from '@mdi/js';
 import { KINDS } from '../../packages/domain/src/records/kinds.ts';
+import { REPORTS } from '../../packages/domain/src/reports/catalogue.ts';
 
-const NAMES = Object.values(KINDS).map(({ icon }) => icon);
+const NAMES = [...Object.values(KINDS), ...Object.values(REPORTS)].map(({ icon }) => icon);
 
 declare global {
   /** The icons that the domain names. The build writes in these alone, out of thousands. */

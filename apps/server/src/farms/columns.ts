@@ -16,7 +16,7 @@ export interface Layout {
   fields: ReadonlySet<string>;
 }
 
-function snakeCase(name: string): string {
+export function snakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (capital) => `_${capital.toLowerCase()}`);
 }
 

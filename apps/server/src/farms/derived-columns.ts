@@ -2,7 +2,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
 import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
-import { ownWords } from '@stockbook/domain/records/filter';
+import { ownWords } from '@stockbook/domain/records/conditions';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import type { Column } from './columns';
 

@@ -9,7 +9,6 @@ import { DOWNLOADS_ARE_PAID } from '../account/subscription-page';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { RangeTools, useRange } from '../reports/range';
-import { REPORT_ICONS } from '../reports/report-icons';
 import { SUBSCRIPTION_PATH } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Page, Section } from '../ui/page';
@@ -60,7 +59,7 @@ export function DownloadsPage(): ReactElement {
             <FileRow
               key={report}
               report={report}
-              icon={REPORT_ICONS[report]}
+              icon={ICON_PATHS[REPORTS[report].icon]}
               title={REPORTS[report].title}
               purpose={REPORTS[report].purpose}
               {...range}

@@ -19,7 +19,6 @@ import { type ReactElement, useState } from 'react';
 import { Link, NavLink, type NavLinkProps, useLocation, useParams } from 'react-router';
 import { endSession, useProfile } from '../account/session';
 import { useRead } from '../api/client';
-import { REPORT_ICONS } from '../reports/report-icons';
 import { EarTag, Hills, Icon } from '../ui/art';
 import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH } from './paths';
 import { useAddress } from './use-address';
@@ -52,7 +51,7 @@ function FarmItems({ farmId }: { farmId: string }): ReactElement {
         <Item
           key={name}
           to={farmPath(farmId, `reports/${name}`, range)}
-          icon={REPORT_ICONS[name]}
+          icon={ICON_PATHS[REPORTS[name].icon]}
           label={REPORTS[name].title}
         />
       ))}

@@ -10,10 +10,9 @@ export function clause(text: string, ...params: SqlValue[]): Clause {
   return { text, params };
 }
 
-export function join(word: 'AND' | 'OR', parts: (Clause | false | '' | undefined)[]): Clause {
-  const given = parts.filter((part) => typeof part === 'object');
+export function join(word: 'AND' | 'OR', parts: Clause[]): Clause {
   return {
-    text: `(${given.map(({ text }) => text).join(` ${word} `) || 'TRUE'})`,
-    params: given.flatMap(({ params }) => params),
+    text: `(${parts.map(({ text }) => text).join(` ${word} `)})`,
+    params: parts.flatMap(({ params }) => params),
   };
 }

@@ -1,6 +1,11 @@
 import type { Position } from '@stockbook/domain/ledger/entry';
 import type { StockRecord } from '@stockbook/domain/model/record';
-import { type RecordFilter, recordMatcher, SEARCH_LENGTH } from '@stockbook/domain/records/filter';
+import {
+  conditionsOf,
+  type RecordFilter,
+  recordMatcher,
+  SEARCH_LENGTH,
+} from '@stockbook/domain/records/filter';
 import { endOfMonth, FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type Device, farmSetup, readFarm } from '../device';
@@ -8,7 +13,7 @@ import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, type SqlValue } from '../store/sqlite';
 import { endOfDay } from './balances-before';
 import type { Clause } from './clause';
-import { indexFor, narrowing } from './list-sql';
+import { indexFor, narrowing, recordMayPass } from './list-sql';
 import { nextMonthToSearch } from './search-ahead';
 
 export interface RecordPage {
@@ -78,14 +83,16 @@ export async function listRecords(
   const setup = await farmSetup(device, farmId);
   const matches = recordMatcher(filter, setup);
   const { from = FIRST_DAY, to = LAST_DAY } = filter;
-  const query = { index: indexFor(filter), narrowed: narrowing(filter, setup), from };
+  const conditions = conditionsOf(filter, setup);
+  const query = { index: indexFor(filter), narrowed: narrowing(conditions, recordMayPass), from };
 
   let start = after ?? endOfDay(to);
   for (;;) {
     const stretch = await readFarm(device, farmId, (farm) => readStretch(farm, query, start, size));
     const records = stretch.records.filter(matches);
     if (records.length > 0 || !stretch.next || signal?.aborted) return { ...stretch, records };
-    const month = await nextMonthToSearch(device, farmId, filter, { from, to: stretch.next.date });
+    const left = { from, to: stretch.next.date };
+    const month = await nextMonthToSearch(device, farmId, conditions, left);
     if (!month) return { records };
     const monthEnd = endOfMonth(month);
     start = monthEnd < stretch.next.date ? endOfDay(monthEnd) : stretch.next;

@@ -1,11 +1,10 @@
-import type { StockRecord } from '@stockbook/domain/model/record';
-import type { Setup } from '@stockbook/domain/model/setup';
 import {
-  NONE,
-  type RecordFilter,
-  type SearchTerm,
-  searchTerms,
-} from '@stockbook/domain/records/filter';
+  type Condition,
+  SEARCHED_FIELDS,
+  type Test,
+  type TestedField,
+} from '@stockbook/domain/records/conditions';
+import type { RecordFilter } from '@stockbook/domain/records/filter';
 import { UNRECONCILED } from '../store/farm-summary';
 import { type Clause, clause, join } from './clause';
 
@@ -15,34 +14,46 @@ export function indexFor({ reconciled }: RecordFilter): string {
     : 'records INDEXED BY records_by_date WHERE deleted_at IS NULL';
 }
 
-export function bodyField(name: keyof StockRecord): string {
-  return `(body ->> '$.${name}')`;
+/** The generated columns, which are quicker to read than the JSON. */
+const COLUMNS: Partial<Record<TestedField, string>> = {
+  kind: 'kind',
+  stockTypeId: 'stock_type_id',
+  toStockTypeId: 'to_stock_type_id',
+  reconciledAt: 'reconciled_at',
+  deletedAt: 'deleted_at',
+};
+
+export function fieldSql(field: TestedField): string {
+  return COLUMNS[field] ?? `(body ->> '$.${field}')`;
 }
 
 /** What the user wrote in a record, still as JSON text. */
-export const OWN_WORDS = (['reference', 'notes', 'cause', 'customValues'] as const)
-  .map((name) => `ifnull(body -> '$.${name}', '')`)
-  .join(' || ');
+export const OWN_WORDS = SEARCHED_FIELDS.map((name) => `ifnull(body -> '$.${name}', '')`).join(
+  ' || ',
+);
 
 /** A word as it stands in JSON text. */
-export function asStored(word: string): string {
-  return JSON.stringify(word).slice(1, -1);
+function asStored(word: string | number): string {
+  return JSON.stringify(String(word)).slice(1, -1);
 }
 
-function among(values: readonly string[], ...columns: string[]): Clause[] {
-  if (values.length === 0) return [];
-  return columns.map((column) =>
-    clause(`${column} IN (SELECT value FROM json_each(?))`, JSON.stringify(values)),
-  );
+export function contains(column: string, word: string | number): Clause {
+  return clause(`${column} GLOB ?`, `*${asStored(word).replace(/[*?[]/g, '[$&]')}*`);
 }
 
-function mayHave(term: SearchTerm): Clause {
-  const pattern = `%${asStored(term.word).replace(/[%_!]/g, '!$&')}%`;
+export function recordMayPass(test: Test): Clause {
+  if ('given' in test) return clause(`${fieldSql(test.field)} IS ${test.given ? 'NOT' : ''} NULL`);
+  if ('among' in test) {
+    const [only, second] = test.among;
+    return only && !second && !COLUMNS[test.field]
+      ? contains('body', only)
+      : clause(
+          `${fieldSql(test.field)} IN (SELECT value FROM json_each(?))`,
+          JSON.stringify(test.among),
+        );
+  }
+  const pattern = `%${asStored(test.word).replace(/[%_!]/g, '!$&')}%`;
   return join('OR', [
-    ...among(term.kinds, 'kind'),
-    ...among(term.stockTypeIds, 'stock_type_id', 'to_stock_type_id'),
-    ...among(term.locationIds, bodyField('locationId'), bodyField('toLocationId')),
-    ...among(term.contactIds, bodyField('contactId')),
     // The first test spares most records the parsing that the second needs.
     clause(`(body LIKE ? ESCAPE '!' AND ${OWN_WORDS} LIKE ? ESCAPE '!')`, pattern, pattern),
     // SQLite folds only ASCII, so a record with any other character is left to the matcher.
@@ -50,14 +61,8 @@ function mayHave(term: SearchTerm): Clause {
   ]);
 }
 
-/** Lets through every record that `recordMatcher` would accept, and few others. */
-export function narrowing(filter: RecordFilter, setup: Setup): Clause {
-  const { kind, stockTypeId, locationId, contactId, reconciled, search } = filter;
-  return join('AND', [
-    kind && clause('kind = ?', kind),
-    stockTypeId && clause('? IN (stock_type_id, to_stock_type_id)', stockTypeId),
-    reconciled && clause('reconciled_at IS NOT NULL'),
-    ...[locationId, contactId].map((id) => id && id !== NONE && clause('body GLOB ?', `*${id}*`)),
-    ...searchTerms(search, setup).map(mayHave),
-  ]);
+/** Lets through all that `recordMatcher` would accept, and little else. */
+export function narrowing(conditions: Condition[], mayPass: (test: Test) => Clause): Clause {
+  const clauses = conditions.map((tests) => join('OR', tests.map(mayPass)));
+  return join('AND', clauses);
 }

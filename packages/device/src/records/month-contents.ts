@@ -1,10 +1,10 @@
-import type { Setup } from '@stockbook/domain/model/setup';
-import { NONE, type RecordFilter, searchTerms } from '@stockbook/domain/records/filter';
+import type { Condition, Test } from '@stockbook/domain/records/conditions';
+import { FILTERED_FIELDS } from '@stockbook/domain/records/filter';
 import { type Day, type DayRange, endOfMonth, startOfMonth } from '@stockbook/domain/values/day';
 import { searchKey } from '@stockbook/domain/values/search';
 import type { FarmCopy } from '../store/farm-copy';
-import { type Clause, clause, join } from './clause';
-import { asStored, bodyField, OWN_WORDS } from './list-sql';
+import { type Clause, clause } from './clause';
+import { contains, fieldSql, narrowing, OWN_WORDS } from './list-sql';
 
 /*
  * A month's contents are the kinds, ids and words that occur in its records, so that a search can
@@ -12,23 +12,14 @@ import { asStored, bodyField, OWN_WORDS } from './list-sql';
  * would slow every restore.
  */
 
-const RECONCILED = 'reconciled';
-
-const TAGS = [
-  ...[
-    'kind',
-    'stock_type_id',
-    'to_stock_type_id',
-    `iif(reconciled_at IS NULL, NULL, '${RECONCILED}')`,
-  ],
-  ...(['locationId', 'toLocationId', 'contactId'] as const).map(bodyField),
-];
-
 const allOf = (column: string): string => `group_concat(DISTINCT ${column})`;
+
+/** Each field that occurs, and its values, with a comma after each. */
+const TAGS = FILTERED_FIELDS.map((field) => `'${field},' || ${allOf(fieldSql(field))} || ','`);
 
 export async function writeMonthContents({ sql, copy }: FarmCopy, month: Day): Promise<void> {
   const [found] = await sql.all<{ tags: string; words: string | null }>(
-    `SELECT concat_ws(',', ${TAGS.map(allOf).join()}) AS tags, ${allOf(OWN_WORDS)} AS words
+    `SELECT concat(',', ${TAGS.join()}) AS tags, ${allOf(OWN_WORDS)} AS words
      FROM records INDEXED BY records_by_date
      WHERE copy = ? AND deleted_at IS NULL AND date BETWEEN ? AND ?`,
     [copy, month, endOfMonth(month)],
@@ -45,33 +36,21 @@ export function forgetMonthContents({ sql, copy }: FarmCopy, days: readonly Day[
   );
 }
 
-function mayMatch(filter: RecordFilter, setup: Setup): Clause {
-  const { kind, stockTypeId, locationId, contactId, reconciled } = filter;
-  const tagged = (tag: string): Clause => clause('instr(tags, ?)', tag);
-  return join('AND', [
-    ...[kind, stockTypeId, locationId, contactId, reconciled && RECONCILED].map(
-      (tag) => tag && tag !== NONE && tagged(tag),
-    ),
-    ...searchTerms(filter.search, setup).map(({ word, ...named }) =>
-      join('OR', [
-        clause('words GLOB ?', `*${asStored(word).replace(/[*?[]/g, '[$&]')}*`),
-        clause(
-          'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(tags, value))',
-          JSON.stringify(Object.values(named).flat()),
-        ),
-      ]),
-    ),
-  ]);
+function monthMayPass(test: Test): Clause {
+  if ('word' in test) return contains('words', test.word);
+  if (!FILTERED_FIELDS.includes(test.field) || ('given' in test && !test.given))
+    return clause('TRUE');
+  const tags = JSON.stringify('among' in test ? test.among : [test.field]);
+  return clause(`EXISTS (SELECT 1 FROM json_each(?) WHERE instr(tags, ',' || value || ','))`, tags);
 }
 
 /** Whether each month may hold a match. One whose contents are not worked out is left out. */
 export async function readMonthsThatMayMatch(
   { sql, copy }: FarmCopy,
   { from, to }: DayRange,
-  filter: RecordFilter,
-  setup: Setup,
+  conditions: Condition[],
 ): Promise<Map<Day, boolean>> {
-  const { text, params } = mayMatch(filter, setup);
+  const { text, params } = narrowing(conditions, monthMayPass);
   const months = await sql.all<{ month: Day; may: number }>(
     `SELECT month, ${text} AS may FROM month_contents WHERE copy = ? AND month BETWEEN ? AND ?`,
     [...params, copy, startOfMonth(from), to],

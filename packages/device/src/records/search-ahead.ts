@@ -1,4 +1,4 @@
-import type { RecordFilter } from '@stockbook/domain/records/filter';
+import type { Condition } from '@stockbook/domain/records/conditions';
 import {
   addMonths,
   type Day,
@@ -7,7 +7,7 @@ import {
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
-import { type Device, farmSetup, readFarm } from '../device';
+import { type Device, readFarm } from '../device';
 import { readSpan } from '../ledger/entries';
 import { liveCopy } from '../store/farm-copy';
 import { StorageError } from '../store/store';
@@ -33,16 +33,15 @@ async function learnContents(device: Device, farmId: string, months: Day[]): Pro
 export async function nextMonthToSearch(
   device: Device,
   farmId: string,
-  filter: RecordFilter,
+  conditions: Condition[],
   range: DayRange,
 ): Promise<Day | undefined> {
   const span = await readFarm(device, farmId, readSpan);
   if (!span) return undefined;
-  const setup = await farmSetup(device, farmId);
   const first = startOfMonth(laterDay(range.from, span.from));
   const verdictsUpTo = (to: Day): Promise<Map<Day, boolean>> =>
     readFarm(device, farmId, (farm) =>
-      readMonthsThatMayMatch(farm, { from: first, to }, filter, setup),
+      readMonthsThatMayMatch(farm, { from: first, to }, conditions),
     );
 
   let mayMatch = await verdictsUpTo(range.to);

@@ -24,6 +24,8 @@ export interface Setup extends SetupRows {
   locationName(id: string | undefined): string;
 }
 
+export const NAMED_TABLES: readonly NamedTable[] = ['stockTypes', 'locations', 'contacts'];
+
 export function nameIn(setup: Setup, table: NamedTable, id: string): string | undefined {
   if (table === 'contacts') return setup.contact(id)?.name;
   return table === 'stockTypes' ? setup.stockTypeName(id) : setup.locationName(id);

@@ -1,89 +1,98 @@
-import { type } from 'arktype';
-import { destinationOf } from '../ledger/entry';
+import { type Type, type } from 'arktype';
 import { day, id, text } from '../model/fields';
-import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
+import { fieldsReferringTo, type StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
-import { searchKey, searchWords } from '../values/search';
-import { isTrade, KINDS } from './kinds';
+import { FIRST_DAY, LAST_DAY } from '../values/day';
+import { anyAmong, type Condition, passes, type TestedField } from './conditions';
+import { isTrade, KINDS, RECORD_KINDS } from './kinds';
+import { FIELDS_FOUND_BY_VALUE, searchConditions } from './search';
 
 export const SEARCH_LENGTH = 100;
 
 /** In place of an id: records at the implicit place, or with no contact. */
 export const NONE = 'none';
 
-/** Every part that is given must hold. A type or location matches at either end of a move. */
-export const recordFilterSchema = type({
-  'kind?': type.enumerated(...RECORD_KINDS),
-  'stockTypeId?': id,
-  'locationId?': id.or(type.unit(NONE)),
-  'contactId?': id.or(type.unit(NONE)),
-  'from?': day,
-  'to?': day,
+interface Filter<Value> {
+  schema: { infer: Value };
+  /** Those that its conditions test. */
+  fields: TestedField[];
+  conditions(value: Value, setup: Setup): Condition[];
+}
+
+/** With no conditions of its own, a filter finds its value in any of its fields. */
+function filterOn<Value extends string | boolean>(
+  fields: TestedField[],
+  schema: { infer: Value },
+  own?: (value: Value, setup: Setup) => Condition[] | false,
+): Filter<Value> {
+  const conditions = (value: Value, setup: Setup): Condition[] => {
+    const special = own?.(value, setup);
+    return Array.isArray(special) ? special : [anyAmong(fields, [String(value)])];
+  };
+  return { schema, fields, conditions };
+}
+
+const idOrNone = id.or(type.unit(NONE));
+const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');
+const FROM_NO_PLACE = { field: 'locationId', given: false } as const;
+const AT_NO_PLACE: Condition[] = [
+  [FROM_NO_PLACE, { field: 'toLocationId', given: false }],
+  [FROM_NO_PLACE, { field: 'kind', among: MOVES }],
+];
+
+/** A type or location matches at either end of a move. */
+const FILTERS = {
+  kind: filterOn(['kind'], type.enumerated(...RECORD_KINDS)),
+  stockTypeId: filterOn(fieldsReferringTo('stockTypes'), id),
+  locationId: filterOn(
+    fieldsReferringTo('locations'),
+    idOrNone,
+    (at) => at === NONE && AT_NO_PLACE,
+  ),
+  contactId: filterOn(
+    fieldsReferringTo('contacts'),
+    idOrNone,
+    (contact) => contact === NONE && [[{ field: 'contactId', given: false }]],
+  ),
   /** Only purchases and sales are one or the other. */
-  'reconciled?': 'boolean',
-  'search?': text(SEARCH_LENGTH),
-});
+  reconciled: filterOn(['kind', 'reconciledAt'], type('boolean'), (given) => [
+    [{ field: 'kind', among: RECORD_KINDS.filter(isTrade) }],
+    [{ field: 'reconciledAt', given }],
+  ]),
+  search: filterOn(FIELDS_FOUND_BY_VALUE, text(SEARCH_LENGTH), searchConditions),
+};
+
+const ENTRIES = Object.entries(FILTERS) as [keyof typeof FILTERS, Filter<string | boolean>][];
+
+export const FILTERED_FIELDS = [...new Set(ENTRIES.flatMap(([, { fields }]) => fields))];
+
+type FilterValues = { [Name in keyof typeof FILTERS]?: (typeof FILTERS)[Name]['schema']['infer'] };
+
+const valuesSchema = type.raw(
+  Object.fromEntries(ENTRIES.map(([name, { schema }]) => [`${name}?`, schema])),
+) as Type<FilterValues>;
+
+/** Every part that is given must hold. The dates are no condition, since stores index them. */
+export const recordFilterSchema = valuesSchema.merge({ 'from?': day, 'to?': day });
 
 export type RecordFilter = typeof recordFilterSchema.infer;
 
-/** One word of a search, with everything whose name has it. */
-export interface SearchTerm {
-  word: string;
-  kinds: RecordKind[];
-  stockTypeIds: string[];
-  locationIds: string[];
-  contactIds: string[];
-}
-
-export function searchTerms(search: string | undefined, setup: Setup): SearchTerm[] {
-  return searchWords(search ?? '').map((word) => {
-    const named = (rows: readonly { id: string; name: string }[]): string[] =>
-      rows.filter(({ name }) => searchKey(name).includes(word)).map((row) => row.id);
-    return {
-      word,
-      kinds: RECORD_KINDS.filter((kind) => searchKey(`${KINDS[kind].label}s`).startsWith(word)),
-      stockTypeIds: named(setup.stockTypes),
-      locationIds: named(setup.locations),
-      contactIds: named(setup.contacts),
-    };
+export function conditionsOf(filter: RecordFilter, setup: Setup): Condition[] {
+  const asked = ENTRIES.flatMap(([name, entry]) => {
+    const value = filter[name];
+    return value === undefined ? [] : entry.conditions(value, setup);
   });
+  return [[{ field: 'deletedAt', given: false }], ...asked];
 }
 
-/** What a search finds in the record itself, apart from the names that it refers to. */
-export function ownWords({ reference, notes, cause, customValues = {} }: StockRecord): string {
-  const words = [reference, notes, cause, ...Object.values(customValues)].filter(Boolean);
-  return words.length > 0 ? searchKey(words.join(' ')) : '';
-}
-
-function hasTerm(record: StockRecord, term: SearchTerm): boolean {
-  const among = (ids: string[], ...own: (string | undefined)[]): boolean =>
-    ids.some((each) => own.includes(each));
-  return (
-    term.kinds.includes(record.kind) ||
-    among(term.stockTypeIds, record.stockTypeId, record.toStockTypeId) ||
-    among(term.locationIds, record.locationId, record.toLocationId) ||
-    among(term.contactIds, record.contactId) ||
-    ownWords(record).includes(term.word)
-  );
-}
-
-/** The definition of a filter. A query may narrow the candidates first, but this has the last word. */
+/** A query may narrow the candidates first, but this has the last word. */
 export function recordMatcher(
-  filter: RecordFilter,
+  { from = FIRST_DAY, to = LAST_DAY, ...filter }: RecordFilter,
   setup: Setup,
 ): (record: StockRecord) => boolean {
-  const { kind, stockTypeId, locationId, contactId, from, to, reconciled } = filter;
-  const terms = searchTerms(filter.search, setup);
+  const conditions = conditionsOf(filter, setup);
   return (record) =>
-    !record.deletedAt &&
-    (!kind || record.kind === kind) &&
-    (!stockTypeId || record.stockTypeId === stockTypeId || record.toStockTypeId === stockTypeId) &&
-    (!locationId ||
-      [record, destinationOf(record)].some((end) => (end.locationId ?? NONE) === locationId)) &&
-    (!contactId || (record.contactId ?? NONE) === contactId) &&
-    (!from || record.date >= from) &&
-    (!to || record.date <= to) &&
-    (reconciled === undefined ||
-      (isTrade(record.kind) && Boolean(record.reconciledAt) === reconciled)) &&
-    terms.every((term) => hasTerm(record, term));
+    record.date >= from &&
+    record.date <= to &&
+    conditions.every((tests) => tests.some((test) => passes(record, test)));
 }

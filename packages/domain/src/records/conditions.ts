@@ -1,0 +1,37 @@
+import { fieldsWith, type StockRecord } from '../model/record';
+import { searchKey } from '../values/search';
+
+export type TestedField = keyof StockRecord;
+
+export type Test =
+  | { field: TestedField; among: readonly (string | number)[] }
+  | { field: TestedField; given: boolean }
+  | { word: string };
+
+/** A record meets a condition by passing any of its tests. Each store turns tests into its own SQL. */
+export type Condition = Test[];
+
+export const SEARCHED_FIELDS = fieldsWith({ searched: true });
+
+export function anyAmong(fields: TestedField[], among: readonly (string | number)[]): Condition {
+  return among.length > 0 ? fields.map((field) => ({ field, among })) : [];
+}
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
+}
+
+/** What a search finds in the record itself, apart from the names that it refers to. */
+export function ownWords(record: StockRecord): string {
+  const given = SEARCHED_FIELDS.map((field) => record[field]).filter(Boolean);
+  return given.length > 0 ? searchKey(textsIn(given).join(' ')) : '';
+}
+
+export function passes(record: StockRecord, test: Test): boolean {
+  if ('word' in test) return ownWords(record).includes(test.word);
+  const value = record[test.field];
+  return 'among' in test
+    ? test.among.some((each) => each === value)
+    : (value !== undefined) === test.given;
+}
