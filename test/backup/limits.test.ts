@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
+import { ROWS_CONTENT_TYPE } from '@stockbook/protocol/format';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import { sendBatch } from '@stockbook/protocol/sync/routes';
 import { beforeAll, expect, test } from 'vitest';
@@ -57,7 +58,7 @@ test('a batch over the limits is refused whole, however well it compresses', asy
     method: 'POST',
     headers: {
       authorization: `Bearer ${farm.account.accessToken}`,
-      'content-type': 'application/json',
+      'content-type': ROWS_CONTENT_TYPE,
       'content-encoding': 'gzip',
     },
     body: gzipSync(JSON.stringify(bodyOf({})) + ' '.repeat(SYNC_LIMITS.batchBytes)),

@@ -12,10 +12,13 @@ export const ERROR_STATUS = {
   tooLarge: 413,
   quotaFull: 413,
   unsupportedType: 415,
+  appTooOld: 426,
   rateLimited: 429,
+  busy: 429,
   serverFault: 500,
   notConfigured: 501,
   unavailable: 503,
+  serverTooOld: 503,
   // These two never cross the wire: the client raises them when no reply comes.
   offline: 0,
   timeout: 0,
@@ -57,4 +60,13 @@ export class ApiError extends Error {
 /** Whether this is an API error with one of these codes. */
 export function hasCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** A `notFound` may as well be of a route that this server lacks, or of something in the farm. */
+export function isFarmMissing(error: unknown): boolean {
+  return hasCode(error, 'notFound') && error.problems.some(({ field }) => field === 'farmId');
+}
+
+export function isLostSignal(error: unknown): boolean {
+  return hasCode(error, 'offline', 'timeout');
 }

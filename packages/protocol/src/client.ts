@@ -1,5 +1,9 @@
-import { ApiError, ERROR_STATUS, type ErrorCode, errorReplySchema, hasCode } from './api-error';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import { hasCode, isLostSignal } from './api-error';
+import { ROWS_CONTENT_TYPE } from './format';
+import { readReply } from './read-reply';
 import type { Checked, Route, Sent } from './route';
+import { unlessStalled } from './stall-timer';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
@@ -56,18 +60,25 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
   const urlOf = (route: Route, input: AnyInput): string =>
     serverUrl.replace(/\/$/, '') + pathOf(route, input);
 
-  async function send<Result>(
-    route: Route,
-    input: AnyInput,
-    read: (response: Response) => Promise<Result>,
-  ): Promise<Result> {
-    const attempt = (token?: string): Promise<Result> =>
-      withinTime(input.timeoutMs ?? route.timeoutMs, input.signal, async (signal) => {
-        const request = { ...requestOf(route, input, token), signal };
-        const response = await fetch(urlOf(route, input), request);
-        if (!response.ok) throw await refusalOf(response);
-        return read(response);
-      });
+  async function send(route: Route, input: AnyInput, read = readReply): Promise<unknown> {
+    const timeoutMs = input.timeoutMs ?? route.timeoutMs ?? DEFAULT_TIMEOUT_MS;
+    const chunks: Uint8Array[] = [];
+    const arrived = (): number => sumOf(chunks, ({ length }) => length);
+
+    async function attempt(token?: string): Promise<unknown> {
+      const from = arrived();
+      try {
+        return await unlessStalled(timeoutMs, input.signal, async (timer) => {
+          const request = { ...requestOf(route, input, token, from), signal: timer.signal };
+          const response = await fetch(urlOf(route, input), request);
+          timer.reset();
+          return read(route, response, timer, chunks);
+        });
+      } catch (error) {
+        if (route.resumes && arrived() > from && isLostSignal(error)) return attempt(token);
+        throw error;
+      }
+    }
 
     if (!tokens || route.access === 'public') return attempt();
     const token = await tokens.token();
@@ -80,9 +91,11 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
   }
 
   return {
-    call: (route, input) =>
-      send(route, input as AnyInput, (response) => readReply(route, response) as Promise<never>),
-    text: (route, input) => send(route, input as AnyInput, (response) => response.text()),
+    call: (route, input) => send(route, input as AnyInput) as Promise<never>,
+    text: (route, input) =>
+      send(route, input as AnyInput, (...reply) =>
+        reply[1].ok ? reply[1].text() : readReply(...reply),
+      ) as Promise<string>,
     url: (route, address) => urlOf(route, address as AnyInput),
   };
 }
@@ -97,56 +110,21 @@ function pathOf(route: Route, { params = {}, query = {} }: AnyInput): string {
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-function requestOf(route: Route, input: AnyInput, token: string | undefined): RequestInit {
+function requestOf(
+  route: Route,
+  input: AnyInput,
+  token: string | undefined,
+  fromByte: number,
+): RequestInit {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+  if (fromByte > 0) headers.range = `bytes=${fromByte}-`;
   let body: BodyInit | undefined;
   if (route.body === 'bytes') {
     headers['content-type'] = 'application/octet-stream';
     body = input.body as BodyInit;
   } else if (route.body) {
-    headers['content-type'] = 'application/json';
+    headers['content-type'] = route.needsFormat ? ROWS_CONTENT_TYPE : 'application/json';
     body = input.jsonText ?? JSON.stringify(input.body);
   }
   return { method: route.method, headers: { ...headers, ...input.headers }, body };
-}
-
-async function readReply(route: Route, response: Response): Promise<unknown> {
-  if (route.reply === 'bytes') return new Uint8Array(await response.arrayBuffer());
-  return route.reply ? response.json() : undefined;
-}
-
-async function refusalOf(response: Response): Promise<ApiError> {
-  const body: unknown = await response.json().catch(() => undefined);
-  // A proxy or a Wi-Fi sign-in page may answer in the server's place, with any status.
-  if (!errorReplySchema.allows(body)) {
-    return new ApiError('unavailable', 'The server is not answering properly. Try again soon.');
-  }
-  const code = body.code in ERROR_STATUS ? (body.code as ErrorCode) : 'serverFault';
-  return new ApiError(code, body.message, body);
-}
-
-/** The time covers reading the reply too, since signal can drop halfway through it. */
-async function withinTime<Result>(
-  timeoutMs: number | undefined,
-  cancel: AbortSignal | undefined,
-  work: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, timeoutMs ?? DEFAULT_TIMEOUT_MS);
-  if (cancel?.aborted) abort();
-  cancel?.addEventListener('abort', abort);
-  try {
-    return await work(controller.signal);
-  } catch (cause) {
-    if (cause instanceof ApiError || cancel?.aborted) throw cause;
-    throw controller.signal.aborted
-      ? new ApiError('timeout', 'The server took too long to answer. Try again.', { cause })
-      : new ApiError('offline', 'Cannot reach the server. Check your signal and try again.', {
-          cause,
-        });
-  } finally {
-    clearTimeout(timer);
-    cancel?.removeEventListener('abort', abort);
-  }
 }

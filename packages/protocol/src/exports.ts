@@ -45,6 +45,7 @@ export const exportFile = route({
   params: type({ format: "'pdf' | 'csv'" }),
   query: exportQuery,
   reply: 'bytes',
+  replyTypes: Object.values(EXPORT_TYPES),
   timeoutMs: 15 * 60_000,
 });
 

@@ -1,5 +1,11 @@
 import { id } from '@stockbook/domain/model/fields';
-import { describeSize, MEGABYTE, MOST_MEDIA_BYTES } from '@stockbook/domain/model/media';
+import {
+  describeSize,
+  MEGABYTE,
+  MOST_MEDIA_BYTES,
+  PHOTO_TYPES,
+  UNKNOWN_TYPE,
+} from '@stockbook/domain/model/media';
 import { type } from 'arktype';
 import { ApiError } from './api-error';
 import { route } from './route';
@@ -45,7 +51,8 @@ const download = {
   access: 'farm',
   params: type({ farmId: id, mediaId: id }),
   reply: 'bytes',
-  timeoutMs: TRANSFER_MS,
+  replyTypes: [...PHOTO_TYPES, UNKNOWN_TYPE],
+  resumes: true,
 } as const;
 
 export const getMedia = route({

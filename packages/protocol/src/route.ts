@@ -10,6 +10,8 @@ export interface Route {
   /** Also admits a farm id that nobody has yet, for the call that creates it. */
   farmMayBeNew?: boolean;
   needsSubscription?: boolean;
+  /** It deals in a farm's stored rows, so both ends must be of one format. */
+  needsFormat?: boolean;
   params?: Schema;
   /** Values arrive as text, so a number needs a parsing schema. */
   query?: Schema;
@@ -20,6 +22,11 @@ export interface Route {
   bodyLimitBytes?: number;
   /** Without one, the reply is empty. */
   reply?: Schema | 'bytes';
+  /** The content types that a reply of bytes may have. */
+  replyTypes?: readonly string[];
+  /** Its bytes never change, so a download that is cut goes on from where it stopped. */
+  resumes?: boolean;
+  /** How long to wait with nothing arriving. */
   timeoutMs?: number;
 }
 

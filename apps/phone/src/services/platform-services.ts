@@ -1,7 +1,6 @@
 import { openSession } from '@stockbook/device/account/session';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { fetchWhole } from '@/platform/fetch';
 import { hostedSetting } from '@/platform/hosted-setting';
 import { openMediaFiles } from '@/platform/media-files';
 import { startMonitor } from '@/platform/monitor';
@@ -15,7 +14,7 @@ if (!serverUrl) throw new Error('This build has no server address. Set EXPO_PUBL
 
 /** One set for the whole process, so that the screens and background tasks share a session. */
 export const platformServices: Services = {
-  session: openSession({ secrets, serverUrl, fetch: fetchWhole }),
+  session: openSession({ secrets, serverUrl, fetch }),
   openSqlite,
   openMediaFiles,
   network: watchNetwork(),

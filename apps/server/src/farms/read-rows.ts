@@ -79,7 +79,8 @@ export async function holdsAny(
 }
 
 export function farmNotFound(): ApiError {
-  return new ApiError('notFound', 'This farm is not on the server.');
+  const message = 'This farm is not on the server.';
+  return new ApiError('notFound', message, { problems: [{ field: 'farmId', message }] });
 }
 
 export async function readSetupRows(db: Database, farmId: string): Promise<SetupRows> {

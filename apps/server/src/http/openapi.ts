@@ -1,4 +1,5 @@
 import { errorReplySchema } from '@stockbook/protocol/api-error';
+import { ROWS_CONTENT_TYPE } from '@stockbook/protocol/format';
 import { type Route, route } from '@stockbook/protocol/route';
 import { type Type, type } from 'arktype';
 import type { Serve } from './serve';
@@ -24,10 +25,8 @@ export function jsonSchemaOf(schema: object): JsonSchema {
   }) as object;
 }
 
-function contentOf(schema: object | 'bytes'): object {
-  return schema === 'bytes'
-    ? { '*/*': {} }
-    : { 'application/json': { schema: jsonSchemaOf(schema) } };
+function contentOf(schema: object | 'bytes', contentType = 'application/json'): object {
+  return schema === 'bytes' ? { '*/*': {} } : { [contentType]: { schema: jsonSchemaOf(schema) } };
 }
 
 function parametersOf(schema: object | undefined, place: 'path' | 'query'): object[] {
@@ -44,6 +43,7 @@ function operationOf({
   summary,
   access,
   needsSubscription,
+  needsFormat,
   params,
   query,
   body,
@@ -53,7 +53,10 @@ function operationOf({
     summary: needsSubscription ? `${summary} (needs a subscription)` : summary,
     security: access === 'public' ? [] : [{ bearer: [] }, { cookie: [] }],
     parameters: [...parametersOf(params, 'path'), ...parametersOf(query, 'query')],
-    requestBody: body && { required: true, content: contentOf(body) },
+    requestBody: body && {
+      required: true,
+      content: contentOf(body, needsFormat ? ROWS_CONTENT_TYPE : undefined),
+    },
     responses: {
       [reply ? 200 : 204]: { description: 'Done', content: reply && contentOf(reply) },
       default: { $ref: '#/components/responses/Refusal' },

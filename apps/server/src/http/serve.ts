@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { requireFormat, ROWS_TYPE } from '@stockbook/protocol/format';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Checked, Route } from '@stockbook/protocol/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
@@ -59,6 +60,7 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
     void app.register((scope, _options, done) => {
       if (route.streamsBody) takeBodiesAsStreams(scope);
       else if (route.body === 'bytes') takeBodiesAsBytes(scope);
+      else if (route.needsFormat) takeBodiesOfRows(scope);
       scope.route({
         method: route.method,
         url: route.path,
@@ -66,6 +68,7 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
         // This runs before the body is read, so a stranger cannot make the server hold one.
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store');
+          if (route.needsFormat) requireFormat(request.headers['content-type']);
           request.admitted = await admit(route, request);
         },
         async handler(request, reply) {
@@ -89,6 +92,11 @@ function checkedParts(route: Route, { params, query, body }: FastifyRequest): ob
     query: checkInput(route.query, query),
     body: route.body === 'bytes' ? (body ?? noBytes()) : checkInput(route.body, body),
   };
+}
+
+function takeBodiesOfRows(scope: FastifyInstance): void {
+  const parseJson = scope.getDefaultJsonParser('error', 'error');
+  scope.addContentTypeParser(ROWS_TYPE, { parseAs: 'string' }, parseJson);
 }
 
 function takeBodiesAsBytes(scope: FastifyInstance): void {

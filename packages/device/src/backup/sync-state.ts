@@ -1,4 +1,4 @@
-import { hasCode } from '@stockbook/protocol/api-error';
+import { hasCode, isFarmMissing } from '@stockbook/protocol/api-error';
 import type { Sender } from '@stockbook/protocol/sync/routes';
 import { readFarm } from '../device';
 import type { FarmCopy } from '../store/farm-copy';
@@ -71,7 +71,7 @@ export async function retryIfServerIsBehind<Result>(
   try {
     return await work();
   } catch (error) {
-    if (!hasCode(error, 'conflict', 'notFound')) throw error;
+    if (!isFarmMissing(error) && !hasCode(error, 'conflict')) throw error;
     await syncTransaction(target, sendEverythingAgain);
     return work();
   }

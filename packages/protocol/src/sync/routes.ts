@@ -9,6 +9,7 @@ import { SYNC_LIMITS } from './limits';
 const SLOW_LINK_MS = 120_000;
 
 const ofFarm = { method: 'POST', access: 'farm', params: type({ farmId: id }) } as const;
+const ofRows = { ...ofFarm, needsFormat: true } as const;
 
 const senderSchema = type({
   deviceId: id,
@@ -37,7 +38,7 @@ const refusedRowSchema = type({ table: 'string', id: 'string', message: 'string'
 export type RefusedRow = typeof refusedRowSchema.infer;
 
 export const sendBatch = route({
-  ...ofFarm,
+  ...ofRows,
   path: '/farms/:farmId/backup',
   summary: 'Store a batch of rows. Repeating one changes nothing',
   farmMayBeNew: true,
@@ -68,7 +69,7 @@ export const finishBackup = route({
 });
 
 export const fetchChanges = route({
-  ...ofFarm,
+  ...ofRows,
   path: '/farms/:farmId/changes',
   summary: 'A page of the rows written after a change number, as lines of JSON',
   body: senderSchema.merge({ after: changeNumber, 'until?': changeNumber }),
@@ -77,7 +78,7 @@ export const fetchChanges = route({
 });
 
 export const fetchRow = route({
-  ...ofFarm,
+  ...ofRows,
   path: '/farms/:farmId/changes/row',
   summary: 'The backed-up version of one row, to take the place of a refused one',
   body: senderSchema.merge({ table: type.enumerated(...TABLE_NAMES), id }),
@@ -85,7 +86,7 @@ export const fetchRow = route({
 });
 
 export const startRestore = route({
-  ...ofFarm,
+  ...ofRows,
   path: '/farms/:farmId/restore',
   summary: 'Let a device download the farm',
   needsSubscription: true,
