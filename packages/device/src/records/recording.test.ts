@@ -3,6 +3,7 @@ import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { describe, expect, test } from 'vitest';
 import { testFarm } from '../../../../test/support/test-farm';
 import { addTreatment } from '../attachments/save-treatment';
+import { changeFarm } from '../farm-change';
 import { balancesForForm } from './balances-before';
 import { keepDraft, readDraft } from './draft';
 import { moveWholePaddock } from './move-all';
@@ -147,6 +148,14 @@ test('a new record starts where the last one entered left its stock, if that sui
   expect(await placeFor('purchase')).toEqual(at('diesel', 'north'));
   await record('2025-07-03', 'death', 1);
   expect(await placeFor('used')).toEqual(at('diesel', 'north'));
+
+  expect(await placeFor('birth')).toEqual(at('lambs', 'north'));
+  expect(await placeFor('birth', { stockTypeId: ids.ewes })).toEqual(at('lambs', 'north'));
+  expect(await placeFor('birth', { stockTypeId: ids.steers })).toEqual(at('no calves', 'north'));
+  await changeFarm(device, farmId, (change) =>
+    change.edit('locations', ids.north, { archived: true }),
+  );
+  expect(await placeFor('death')).toEqual(at('ewes', 'south'));
 });
 
 test('a draft lasts until its record is saved, and saving it twice makes one record', async () => {

@@ -3,6 +3,7 @@ import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock, type StockType } from '../model/stock-type';
 import { KINDS } from './kinds';
+import { bornAs } from './young';
 
 export function suitsKind(stockType: StockType, kind: RecordKind): boolean {
   return (KINDS[kind].onlyFor ?? stockType.category) === stockType.category;
@@ -29,9 +30,25 @@ function likeliestFirst(kind: RecordKind, { setup, recent, balances }: DefaultSo
   return [...run.map(destinationOf), ...usual, ...places];
 }
 
+/** Of several types of young, the one last born comes first, and then the plainest name. */
+function youngOf(
+  stockTypeId: string | undefined,
+  stockTypes: readonly StockType[],
+  recent: readonly StockRecord[],
+): string | undefined {
+  const find = (wanted?: string): StockType[] => stockTypes.filter(({ id }) => id === wanted);
+  const born = recent.flatMap((record) =>
+    record.kind === 'birth' ? find(record.stockTypeId) : [],
+  );
+  const plainest = [...stockTypes].sort((a, b) => a.name.length - b.name.length);
+  const [stock] = find(stockTypeId);
+  return stock && bornAs(stock, [...born, ...plainest])?.id;
+}
+
 /**
  * Where a new record most likely happens: where the last one left its stock, or else where most
  * is held. Whatever `given` names is kept, and only an arrival is pointed at an empty place.
+ * A birth is of that stock's young.
  */
 export function defaultPlace(
   kind: RecordKind,
@@ -48,15 +65,16 @@ export function defaultPlace(
     stockTypes.some(({ id }) => id === place.stockTypeId) &&
     (given.stockTypeId ?? place.stockTypeId) === place.stockTypeId &&
     (given.locationId ?? place.locationId) === place.locationId &&
+    !setup.location(place.locationId)?.archived &&
     (heldKeys.has(placeKey(place)) ||
       (KINDS[kind].effect === 'in' && locations.some(({ id }) => id === place.locationId)));
 
   const best = likeliestFirst(kind, { setup, recent, balances: held }).find(fits);
-  if (best) return { stockTypeId: best.stockTypeId, locationId: best.locationId };
   const onlyOne = (rows: { id: string }[]): string | undefined =>
     rows.length === 1 ? rows[0]?.id : undefined;
+  const stockTypeId = best?.stockTypeId ?? given.stockTypeId ?? onlyOne(stockTypes);
   return {
-    stockTypeId: given.stockTypeId ?? onlyOne(stockTypes),
-    locationId: given.locationId ?? onlyOne(locations),
+    stockTypeId: kind === 'birth' ? youngOf(stockTypeId, stockTypes, recent) : stockTypeId,
+    locationId: best ? best.locationId : (given.locationId ?? onlyOne(locations)),
   };
 }

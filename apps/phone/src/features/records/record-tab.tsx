@@ -1,9 +1,10 @@
-import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import type { RecordKind } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useFarm } from '@/services/farm';
+import { useFeatures } from '@/services/features';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { ListItem } from '@/ui/list-item';
@@ -12,15 +13,9 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
 import { useDraftKinds } from './form/use-draft';
-
-const EVERYDAY: RecordKind[] = ['birth', 'death', 'transfer', 'weighing', 'purchase', 'sale'];
-const RARER = RECORD_KINDS.filter((kind) => !EVERYDAY.includes(kind));
+import { EVERYDAY, formFor, type Job, JOBS } from './jobs';
 
 const DRAFT = <Badge label="Draft" status="attention" />;
-
-function start(kind: RecordKind): void {
-  router.navigate({ pathname: '/records/new', params: { kind } });
-}
 
 function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): ReactElement {
   const styles = useStyles();
@@ -30,7 +25,7 @@ function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): 
     <Pressable
       role="button"
       aria-label={hasDraft ? `${label}, draft` : label}
-      onPress={() => start(kind)}
+      onPress={() => router.navigate(formFor(kind))}
       style={({ pressed }) => [styles.tile, { minWidth }, pressed && styles.pressed]}
     >
       <View style={styles.top}>
@@ -47,6 +42,12 @@ function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): 
 export function RecordTab(): ReactElement {
   const styles = useStyles();
   const drafts = useDraftKinds();
+  const uses = useFeatures();
+  const [showAll, setShowAll] = useState(false);
+  const hasDraft = ({ kind }: Job): boolean => kind !== undefined && drafts.includes(kind);
+  const unused = JOBS.filter((job) => job.feature && !uses(job.feature) && !hasDraft(job));
+  const folded = !showAll && unused.length > 1;
+  const listed = [...JOBS.filter((job) => !unused.includes(job)), ...(folded ? [] : unused)];
   return (
     <Screen title="What happened?" subtitle={useFarm().setup.farm.name}>
       <View style={styles.tiles}>
@@ -55,28 +56,24 @@ export function RecordTab(): ReactElement {
         ))}
       </View>
       <Section>
-        <ListItem
-          icon="gate-arrow-right"
-          title="Move a whole paddock"
-          detail="Every mob in it, in one go"
-          onPress={() => router.navigate('/records/move-all')}
-        />
-        <ListItem
-          icon="needle"
-          title="Treatment"
-          detail="A drench, a dip or an injection"
-          onPress={() => router.navigate('/health/new?then=home')}
-        />
-        {RARER.map((kind) => (
+        {listed.map((job) => (
           <ListItem
-            key={kind}
-            icon={KINDS[kind].icon}
-            title={KINDS[kind].label}
-            detail={KINDS[kind].hint}
-            trailing={drafts.includes(kind) && DRAFT}
-            onPress={() => start(kind)}
+            key={job.label}
+            icon={job.icon}
+            title={job.label}
+            detail={job.hint}
+            trailing={hasDraft(job) && DRAFT}
+            onPress={() => router.navigate(job.href)}
           />
         ))}
+        {folded && (
+          <ListItem
+            icon="dots-horizontal"
+            title="Something else"
+            detail={unused.map(({ label }) => label).join(', ')}
+            onPress={() => setShowAll(true)}
+          />
+        )}
       </Section>
     </Screen>
   );

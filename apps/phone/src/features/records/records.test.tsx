@@ -37,7 +37,6 @@ test('from Home, a birth or death takes 4 taps at most, a transfer 6 and a sale 
   });
   const app = await renderApp({ device: farm.device });
 
-  expect(await tapThrough('Record', 'Birth', ['Head', '3'], 'Save')).toBeLessThanOrEqual(4);
   expect(await tapThrough('Record', 'Death', ['Head', '1'], 'Weather', 'Save')).toBeLessThanOrEqual(
     4,
   );
@@ -48,15 +47,16 @@ test('from Home, a birth or death takes 4 taps at most, a transfer 6 and a sale 
   expect(await tapThrough('Record', 'Sale', ['Head', '10'], ...docket, 'Save')).toBeLessThanOrEqual(
     8,
   );
+  expect(await tapThrough('Record', 'Birth', ['Head', '3'], 'Save')).toBeLessThanOrEqual(4);
 
   expect(await screen.findByLabelText('92 head on hand')).toBeVisible();
   expect(app.pathname()).toBe('/');
-  expect(toasts().at(-1)).toBe('Saved: Sold 10 Ewes');
+  expect(toasts().at(-1)).toBe('Saved: 3 Lambs born');
   expect(await farm.records()).toMatchObject([
+    { kind: 'birth', date: farm.device.today(), stockTypeId: farm.lambs, locationId: farm.south },
     { kind: 'sale', locationId: farm.south, pricePerHeadE4: 1_425_000, contactId: works.id },
     { kind: 'transfer', locationId: farm.north, toLocationId: farm.south },
     { kind: 'death', cause: 'Weather' },
-    { kind: 'birth', date: farm.device.today() },
     { kind: 'opening' },
   ]);
 });
@@ -82,7 +82,7 @@ test('a full disk says so and keeps the form, and a double tap then saves once',
   await limitPages(100_000);
   const save = screen.getByRole('button', { name: 'Save and add another' });
   await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
-  expect(toasts()).toEqual(['Saved: 7 Ewes born']);
+  expect(toasts()).toEqual(['Saved: 7 Lambs born']);
   expect(await farm.records()).toHaveLength(2);
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
 });
@@ -101,6 +101,32 @@ test('a late second tap on Save and add another reports no failure, and Save the
   await press('Save');
   expect(await screen.findByLabelText('107 head on hand')).toBeVisible();
   expect(app.pathname()).toBe('/');
+});
+
+test('Save on the fresh form after a purchase with a reference ends the run', async () => {
+  const farm = await farmWithEwes();
+  await renderApp({ device: farm.device, path: '/records/new?kind=purchase' });
+  await tapThrough(['Head', '7'], ['Reference', 'WB-9'], 'Save and add another');
+  expect(screen.getByLabelText('Reference')).toHaveDisplayValue('WB-9');
+  await press('Save');
+  expect(await screen.findByLabelText('107 head on hand')).toBeVisible();
+  expect(await farm.records()).toHaveLength(2);
+});
+
+test('changing Priced by carries the price over, and rounding never alters the total', async () => {
+  const farm = await farmWithEwes();
+  await renderApp({ device: farm.device, path: '/records/new?kind=purchase' });
+  await tapThrough(['Head', '20'], ['Price per head', '275'], ['Total weight', '1000'], 'Per kg');
+  expect(screen.getByLabelText('Price per kg')).toHaveDisplayValue('5.50');
+  await press('Total price');
+  expect(screen.getByDisplayValue('5500')).toBeVisible();
+
+  await fill('Head', '347');
+  await act(async () => fireEvent.changeText(screen.getByDisplayValue('5500'), '50000'));
+  await press('Per head');
+  expect(screen.getByLabelText('Price per head')).toHaveDisplayValue('144.09');
+  await press('Save');
+  expect((await farm.records())[0]).toMatchObject({ priceMode: 'total', totalCents: 5_000_000 });
 });
 
 test('a double tap on Save does not press the Delete that appears beneath it', async () => {

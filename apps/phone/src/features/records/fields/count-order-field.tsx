@@ -8,11 +8,7 @@ import { Segmented } from '@/ui/segmented';
 import { COUNT_ORDERS } from '../form/questions';
 import type { FormProps } from '../form/use-record-form';
 
-/** An edit is not asked again which came first, so this is where a wrong answer is put right. */
-export function CountOrderField({
-  form,
-  edited,
-}: FormProps & { edited: StockRecord }): ReactElement | null {
+function SideOfCount({ form, edited }: FormProps & { edited: StockRecord }): ReactElement | null {
   const { data: count } = useFarmQuery(['same-day-count', edited], (device, farmId) =>
     readFarm(device, farmId, async (farm) => (await findSameDayCount(farm, edited)) ?? null),
   );
@@ -28,4 +24,9 @@ export function CountOrderField({
       }
     />
   );
+}
+
+/** An edit is not asked again which came first, so this is where a wrong answer is put right. */
+export function CountOrderField({ form }: FormProps): ReactElement | undefined {
+  return form.edited && <SideOfCount form={form} edited={form.edited} />;
 }

@@ -1,26 +1,14 @@
 import { isTrade } from '@stockbook/domain/records/kinds';
+import { MILLI } from '@stockbook/domain/values/decimal';
+import { readTyped } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { useToday } from '@/services/today';
-import { FormDate, FormNumber, FormText } from '@/ui/form';
+import { FormDate, FormText } from '@/ui/form';
+import { CountResult } from '../count-result';
 import type { FormProps } from '../form/use-record-form';
 
 export function DayField({ form }: FormProps): ReactElement {
   return <FormDate control={form.fields.control} name="date" label="Date" max={useToday()} />;
-}
-
-export function AgeField({ form }: FormProps): ReactElement {
-  return (
-    <FormNumber
-      whole
-      control={form.fields.control}
-      name="age"
-      label="Age"
-      unit="months"
-      hint={
-        form.kind === 'birth' ? 'For young stock first counted later, as at tailing.' : undefined
-      }
-    />
-  );
 }
 
 export function ReferenceField({ form }: FormProps): ReactElement {
@@ -36,6 +24,15 @@ export function ReferenceField({ form }: FormProps): ReactElement {
   );
 }
 
-export function NotesField({ form }: FormProps): ReactElement {
-  return <FormText multiline control={form.fields.control} name="notes" label="Notes" />;
+export function CountSoFar({
+  form: { values, format, onHandMilli },
+}: FormProps): ReactElement | null {
+  if (onHandMilli === undefined) return null;
+  return (
+    <CountResult
+      stockTypeId={values.stockTypeId}
+      bookMilli={onHandMilli}
+      countedMilli={readTyped(values.quantity, MILLI, format)}
+    />
+  );
 }

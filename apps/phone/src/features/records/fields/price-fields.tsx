@@ -1,9 +1,13 @@
 import type { PriceMode } from '@stockbook/domain/model/record';
+import { priceFigures } from '@stockbook/domain/pricing/price';
 import { singleUnit } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
-import { FormNumber, FormSegmented } from '@/ui/form';
+import { FormSegmented, useField } from '@/ui/form';
+import { NumberField } from '@/ui/number-field';
 import type { Option } from '@/ui/option';
-import { PRICE_OF_MODE } from '../form/record-values';
+import { Segmented } from '@/ui/segmented';
+import { carryPrice, priceShown } from '../form/carry-price';
+import { PRICE_OF_MODE, type RecordValues } from '../form/record-values';
 import type { FormProps, RecordForm } from '../form/use-record-form';
 import { WeightFields } from './weight-fields';
 
@@ -22,23 +26,48 @@ function priceModes({ stockType, inUnits, setup, values }: RecordForm): Option<P
   return modes.filter(({ value, suits }) => suits || value === values.priceMode);
 }
 
-export function PriceFields({ form }: FormProps): ReactElement {
-  const { fields, values, stockType, inUnits, setup, format } = form;
+function PriceField({ form }: FormProps): ReactElement {
+  const { fields, values, input, stockType, setup, format } = form;
   const { currency, weightUnit } = setup.farm;
   const name = PRICE_OF_MODE[values.priceMode];
-  const byWeight = name === 'pricePerWeight';
+  const field = useField<string, RecordValues>({ control: fields.control, name });
   const labels = {
     totalPrice: 'Total price',
     pricePerHead: `Price per ${singleUnit(stockType)}`,
     pricePerWeight: `Price per ${values.pricedPer === 'hundred' ? '100 ' : ''}${weightUnit}`,
   };
+  const keptCents = values.priceTypedAs ? priceFigures(input).totalCents : undefined;
+  return (
+    <NumberField
+      {...field}
+      label={labels[name]}
+      prefix={format.currencySign(currency)}
+      value={values.priceTypedAs ? priceShown(values, input, format) : field.value}
+      hint={
+        keptCents === undefined
+          ? undefined
+          : `The total stays ${format.money(keptCents, currency)} unless you type a price here.`
+      }
+      onChange={(text) => {
+        form.set({ priceTypedAs: '' });
+        field.onChange(text);
+      }}
+    />
+  );
+}
+
+export function PriceFields({ form }: FormProps): ReactElement {
+  const { fields, values, inUnits } = form;
+  const { weightUnit } = form.setup.farm;
+  const name = PRICE_OF_MODE[values.priceMode];
+  const byWeight = name === 'pricePerWeight';
   return (
     <>
-      <FormSegmented
-        control={fields.control}
-        name="priceMode"
+      <Segmented
         label="Priced by"
         options={priceModes(form)}
+        value={values.priceMode}
+        onChange={(mode) => form.set(carryPrice(fields.getValues(), mode, form))}
       />
       {byWeight && weightUnit === 'lb' && (
         <FormSegmented
@@ -52,13 +81,7 @@ export function PriceFields({ form }: FormProps): ReactElement {
           ]}
         />
       )}
-      <FormNumber
-        key={name}
-        control={fields.control}
-        name={name}
-        label={labels[name]}
-        prefix={format.currencySign(currency)}
-      />
+      <PriceField key={name} form={form} />
       {(!inUnits || byWeight || Boolean(values.totalWeight || values.averageWeight)) && (
         <WeightFields form={form} />
       )}

@@ -35,7 +35,8 @@ export function NewRecordForm({
   const device = useDevice();
   const { farmId, setup } = useFarm();
   const form = useRecordForm(kind, start.values, { placeSettled: start.openedFor !== '' });
-  useKeepDraft(form, start);
+  const carried = followsSave ? start.values : undefined;
+  useKeepDraft(form, start, carried);
 
   const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
     const saved = await addRecord(device, farmId, input, { ...options, id: start.recordId });
@@ -47,7 +48,8 @@ export function NewRecordForm({
   const save = useSave(form, { write, onSaved: leave });
   const saveAndAdd = useSave(form, { write, onSaved: onAddAnother });
   // "Not saved" here would be taken to mean the last record, which would then be entered twice.
-  const nothingMore = (): boolean => followsSave === true && !hasTyping(form.fields.getValues());
+  const nothingMore = (): boolean =>
+    carried !== undefined && !hasTyping(form.fields.getValues(), carried);
 
   return (
     <Screen

@@ -12,7 +12,13 @@ import { E4 } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Problem } from '@stockbook/domain/values/refusal';
 import { asTyped, plainDecimal, readTyped } from '@stockbook/domain/values/typed-number';
-import { PLAIN_FIELDS, type PlainField, PRICE_OF_MODE, type RecordValues } from './record-values';
+import {
+  PLAIN_FIELDS,
+  type PlainField,
+  PRICE_OF_MODE,
+  type RecordValues,
+  typedMode,
+} from './record-values';
 
 export interface FormSubject {
   kind: RecordKind;
@@ -60,7 +66,7 @@ type PlainInput = Partial<Pick<RecordInput, PlainField>>;
 /** What is typed into a field that the form no longer shows stays there, and is not read. */
 function hiddenNames({ values, setup }: Reader): (keyof RecordValues)[] {
   const prices = Object.values(PRICE_OF_MODE);
-  const hidden = prices.filter((name) => name !== PRICE_OF_MODE[values.priceMode]);
+  const hidden = prices.filter((name) => name !== PRICE_OF_MODE[typedMode(values)]);
   return setup.stockType(values.stockTypeId)?.category === 'other' ? [...hidden, 'age'] : hidden;
 }
 
@@ -135,7 +141,7 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
     locationId: locationIdOf(values.locationId),
     toLocationId: moves ? locationIdOf(values.toLocationId || values.locationId) : undefined,
     weightBasis: weighed && values.weightBasis === 'carcass' ? 'carcass' : undefined,
-    priceMode: priced ? values.priceMode : undefined,
+    priceMode: priced ? typedMode(values) : undefined,
     perHundredweight: (byWeight && values.pricedPer === 'hundred') || undefined,
     fees: isTrade(kind) ? readFees(reader) : undefined,
     customValues: readCustomValues(reader),

@@ -1,63 +1,56 @@
-import { isTrade } from '@stockbook/domain/records/kinds';
-import { MILLI } from '@stockbook/domain/values/decimal';
-import { readTyped } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { Columns } from '@/ui/block';
-import { CountResult } from '../count-result';
-import { CauseField } from '../fields/cause-field';
-import { CountOrderField } from '../fields/count-order-field';
-import { CustomFields } from '../fields/custom-fields';
-import { DocketFields } from '../fields/docket-fields';
 import { Fold } from '../fields/fold';
-import { PlaceFields } from '../fields/place-fields';
-import { AgeField, DayField, NotesField, ReferenceField } from '../fields/plain-fields';
-import { QuantityField } from '../fields/quantity-field';
-import { TreatmentNotice } from '../fields/treatment-notice';
-import { WeightFields } from '../fields/weight-fields';
-import type { FormProps } from './use-record-form';
+import { PlainInput } from '../fields/plain-input';
+import { type FormPart, isFilled, isFolded, isShown } from './form-part';
+import { FORM_PARTS } from './layout';
+import type { FormProps, RecordForm } from './use-record-form';
+
+const MOST_NAMED = 3;
+
+function foldLabel(parts: readonly FormPart[]): string {
+  const words = [...new Set(parts.map(({ folded }) => folded))];
+  return words.length > MOST_NAMED
+    ? `Add ${words.slice(0, MOST_NAMED - 1).join(', ')}, ${words.at(-1) ?? ''} and more`
+    : `Add ${words.join(', ')}`;
+}
+
+function drawPart(part: FormPart, form: RecordForm): ReactElement {
+  const key = FORM_PARTS.indexOf(part);
+  if ('Input' in part) return <part.Input key={key} form={form} />;
+  return <PlainInput key={key} form={form} {...part} />;
+}
+
+function drawLines(parts: readonly FormPart[], form: RecordForm): ReactElement[] {
+  const sharesLine = (part: FormPart): boolean =>
+    FORM_PARTS[FORM_PARTS.indexOf(part) + 1]?.beside === true;
+  const lines: [FormPart, ...FormPart[]][] = [];
+  for (const part of parts) {
+    const line = lines.at(-1);
+    if (part.beside && line && sharesLine(line[0])) line.push(part);
+    else lines.push([part]);
+  }
+  return lines.map((line) =>
+    sharesLine(line[0]) ? (
+      <Columns key={FORM_PARTS.indexOf(line[0])} least={156}>
+        {line.map((part) => drawPart(part, form))}
+      </Columns>
+    ) : (
+      drawPart(line[0], form)
+    ),
+  );
+}
 
 /** Each kind's own fields, with the rarer ones folded away. */
 export function RecordFields({ form }: FormProps): ReactElement {
-  const { kind, inUnits, values } = form;
-  const trade = isTrade(kind);
-  const weighed = Boolean(values.totalWeight || values.averageWeight);
-  const takesWeight = !trade && kind !== 'count' && (!inUnits || weighed);
-  const weightInView = kind === 'weighing' || kind === 'opening';
-  const folded = [
-    kind === 'birth' && { name: 'age', filled: values.age, Field: AgeField },
-    takesWeight && !weightInView && { name: 'weight', filled: weighed, Field: WeightFields },
-    !trade && { name: 'reference', filled: values.reference, Field: ReferenceField },
-    { name: 'notes', filled: values.notes, Field: NotesField },
-  ].filter((part) => part !== false);
-
+  const shown = FORM_PARTS.filter((part) => isShown(part, form));
+  const folded = shown.filter((part) => isFolded(part, form));
+  const inView = shown.filter((part) => !folded.includes(part));
   return (
     <>
-      <PlaceFields form={form} />
-      {form.edited && <TreatmentNotice form={form} edited={form.edited} />}
-      <QuantityField form={form} />
-      {kind === 'count' && form.onHandMilli !== undefined && (
-        <CountResult
-          stockTypeId={values.stockTypeId}
-          bookMilli={form.onHandMilli}
-          countedMilli={readTyped(values.quantity, MILLI, form.format)}
-        />
-      )}
-      {takesWeight && weightInView && <WeightFields form={form} />}
-      <Columns least={156}>
-        <DayField form={form} />
-        {(kind === 'purchase' || kind === 'opening') && !inUnits && <AgeField form={form} />}
-      </Columns>
-      {form.edited && <CountOrderField form={form} edited={form.edited} />}
-      {kind === 'death' && <CauseField form={form} />}
-      {trade && <DocketFields form={form} />}
-      <CustomFields form={form} />
-      <Fold
-        label={`Add ${folded.map(({ name }) => name).join(', ')}`}
-        needed={folded.some(({ filled }) => filled)}
-      >
-        {folded.map(({ name, Field }) => (
-          <Field key={name} form={form} />
-        ))}
+      {drawLines(inView, form)}
+      <Fold label={foldLabel(folded)} needed={folded.some((part) => isFilled(part, form))}>
+        {drawLines(folded, form)}
       </Fold>
     </>
   );

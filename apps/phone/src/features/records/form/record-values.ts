@@ -25,11 +25,16 @@ export type PlainField = FieldWith<{ form: 'plain' }>;
 
 type PlainValues = { [Field in PlainField as FormName<Field>]: string };
 
+export function formNameOf(field: PlainField): keyof PlainValues {
+  return (RECORD_FIELDS[field].formName ?? field) as keyof PlainValues;
+}
+
 /** The fields that the form holds as one piece of text each. */
-export const PLAIN_FIELDS = fieldsWith({ form: 'plain' }).map((field) => {
-  const described = RECORD_FIELDS[field];
-  return { ...described, field, name: (described.formName ?? field) as keyof PlainValues };
-});
+export const PLAIN_FIELDS = fieldsWith({ form: 'plain' }).map((field) => ({
+  ...RECORD_FIELDS[field],
+  field,
+  name: formNameOf(field),
+}));
 
 /** A form as typed. '' is not filled in, and a location of NONE is the implicit place. */
 export const BLANK_VALUES = {
@@ -40,6 +45,8 @@ export const BLANK_VALUES = {
   toLocationId: '',
   weightBasis: 'live' as 'live' | 'carcass',
   priceMode: 'perHead' as PriceMode,
+  /** Set while the price stands as it was typed, in another mode than the one on show. */
+  priceTypedAs: '' as PriceMode | '',
   pricedPer: 'one' as 'one' | 'hundred',
   fees: [] as FeeValues[],
   customValues: {} as Record<string, string | undefined>,
@@ -53,6 +60,10 @@ export const PRICE_OF_MODE = {
   perKg: 'pricePerWeight',
   weightPerKg: 'pricePerWeight',
 } as const satisfies Record<PriceMode, keyof PlainValues>;
+
+export function typedMode({ priceTypedAs, priceMode }: RecordValues): PriceMode {
+  return priceTypedAs || priceMode;
+}
 
 /** The form's field that shows a problem with one of the record's. */
 export function formFieldFor(recordField: string, priceMode: PriceMode): string {

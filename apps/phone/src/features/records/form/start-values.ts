@@ -13,6 +13,10 @@ export interface Given {
   toLocationId?: string;
 }
 
+function inUse(setup: Setup, locationId: string | undefined): string | undefined {
+  return setup.locations.find((each) => each.id === locationId && !each.archived)?.id;
+}
+
 export function startValues(
   kind: RecordKind,
   given: Given,
@@ -22,7 +26,7 @@ export function startValues(
   const { setup, recent, balances } = sources;
   const known = {
     stockTypeId: setup.stockType(given.stockTypeId)?.id,
-    locationId: setup.location(given.locationId)?.id,
+    locationId: inUse(setup, given.locationId),
   };
   const { stockTypeId = '', locationId } = defaultPlace(kind, known, sources);
   const unplaced =
@@ -37,19 +41,20 @@ export function startValues(
     date: today,
     stockTypeId,
     locationId: given.locationId === NONE ? NONE : (locationId ?? (unplaced ? NONE : '')),
-    toLocationId: setup.location(given.toLocationId)?.id ?? '',
+    toLocationId: inUse(setup, given.toLocationId) ?? '',
     priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
     pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
   };
 }
 
-/** A draft's values, without the choices that have been deleted since it was typed. */
+/** A draft's values, without the choices that have been deleted or archived since it was typed. */
 export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
   const values = { ...BLANK_VALUES, ...draft };
   for (const table of ['stockTypes', 'locations', 'contacts'] as const) {
     for (const field of fieldsReferringTo(table)) {
       const chosen: unknown = Reflect.get(values, field);
-      const gone = id.allows(chosen) && !setup[table].some((row) => row.id === chosen);
+      const rows: readonly { id: string; archived?: boolean }[] = setup[table];
+      const gone = id.allows(chosen) && !rows.some((row) => row.id === chosen && !row.archived);
       if (gone) Reflect.set(values, field, '');
     }
   }

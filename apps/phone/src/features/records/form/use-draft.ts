@@ -4,14 +4,17 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarmQuery } from '@/services/farm-query';
-import { PLAIN_FIELDS, type RecordValues } from './record-values';
+import { BLANK_VALUES, PLAIN_FIELDS, type RecordValues } from './record-values';
 import type { RecordForm } from './use-record-form';
 
-/** A choice from a picker is one tap to make again, so it takes typing to make a draft. */
-export function hasTyping(values: RecordValues): boolean {
+/**
+ * A choice from a picker is one tap to make again, so it takes typing to make a draft. What was
+ * `carried` from the record before was not typed here.
+ */
+export function hasTyping(values: RecordValues, carried = BLANK_VALUES): boolean {
   const typed = PLAIN_FIELDS.filter(({ holds }) => holds === 'text' || holds === 'figure');
   return [
-    ...typed.map(({ name }) => values[name]),
+    ...typed.map(({ name }) => values[name] !== carried[name] && values[name]),
     ...values.fees.map(({ value }) => value),
     ...Object.values(values.customValues),
   ].some(Boolean);
@@ -21,6 +24,7 @@ export function hasTyping(values: RecordValues): boolean {
 export function useKeepDraft(
   { fields, kind, setup }: RecordForm,
   start: Draft<RecordValues>,
+  carried: RecordValues | undefined,
 ): void {
   const device = useDevice();
   const farmId = setup.farm.id;
@@ -28,17 +32,17 @@ export function useKeepDraft(
   useEffect(() => {
     const { recordId, openedFor } = start;
     // Until something is typed here, the stored draft may be another form's.
-    let owned = hasTyping(start.values);
+    let owned = hasTyping(start.values, carried);
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        const draft = hasTyping(values) ? { recordId, openedFor, values } : undefined;
+        const draft = hasTyping(values, carried) ? { recordId, openedFor, values } : undefined;
         owned ||= draft !== undefined;
         // Save reports a full disk, and until then the form still holds what was typed.
         if (owned) keepDraft(device, farmId, kind, draft).catch(() => undefined);
       },
     });
-  }, [device, farmId, kind, start, subscribe]);
+  }, [device, farmId, kind, start, carried, subscribe]);
 }
 
 export function useDraftKinds(): readonly RecordKind[] {

@@ -7,6 +7,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
+import { useFeatures, type Uses } from '@/services/features';
 import { type FormSubject, readValues } from './read-values';
 import type { RecordValues } from './record-values';
 
@@ -14,6 +15,9 @@ import type { RecordValues } from './record-values';
 export interface RecordForm extends FormSubject {
   fields: UseFormReturn<RecordValues>;
   values: RecordValues;
+  /** Changes some values, as if the user had. */
+  set: (changes: Partial<RecordValues>) => void;
+  uses: Uses;
   /** The record as far as it has been typed. */
   input: RecordInput;
   stockType: StockType | undefined;
@@ -53,10 +57,20 @@ export function useRecordForm(
   const onHandMilli =
     balances && stockType && values.locationId ? quantityAt(balances, input) : undefined;
   const inUnits = stockType ? stockType.category === 'other' : kind === 'produced';
+  const set = (changes: Partial<RecordValues>): void => {
+    for (const name of Object.keys(changes) as (keyof RecordValues)[]) {
+      const value = changes[name];
+      if (value === undefined || value === fields.getValues(name)) continue;
+      fields.setValue(name, value, { shouldDirty: true });
+      fields.clearErrors(name);
+    }
+  };
   return {
     ...subject,
     fields,
     values,
+    set,
+    uses: useFeatures(),
     input,
     stockType,
     inUnits,

@@ -1,0 +1,62 @@
+import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import type { Feature } from '@stockbook/domain/records/features';
+import { KINDS } from '@stockbook/domain/records/kinds';
+import type { Href } from 'expo-router';
+import type { IconName } from '@/ui/icon';
+
+/** A row of the Record tab. */
+export interface Job {
+  label: string;
+  hint: string;
+  icon: IconName;
+  href: Href;
+  kind?: RecordKind;
+  /** On a farm that does not use this, the row waits behind "Something else". */
+  feature?: Feature;
+}
+
+/** These have tiles, above the rows. */
+export const EVERYDAY: RecordKind[] = [
+  'birth',
+  'death',
+  'transfer',
+  'weighing',
+  'purchase',
+  'sale',
+];
+
+export function formFor(kind: RecordKind): Href {
+  return { pathname: '/records/new', params: { kind } };
+}
+
+function kindJob(kind: RecordKind, feature?: Feature): Job {
+  return { ...KINDS[kind], kind, feature, href: formFor(kind) };
+}
+
+const PLACED: Job[] = [
+  {
+    label: 'Move a whole paddock',
+    hint: 'Every mob in it, in one go',
+    icon: 'gate-arrow-right',
+    href: '/records/move-all',
+  },
+  {
+    label: 'Treatment',
+    hint: 'A drench, a dip or an injection',
+    icon: 'needle',
+    href: '/health/new?then=home',
+  },
+  kindJob('count'),
+  kindJob('reclass'),
+  kindJob('used'),
+  kindJob('produced', 'supplies'),
+];
+
+const isPlaced = (kind: RecordKind): boolean =>
+  EVERYDAY.includes(kind) || PLACED.some((job) => job.kind === kind);
+
+/** A kind that is given no place above comes last. */
+export const JOBS: readonly Job[] = [
+  ...PLACED,
+  ...RECORD_KINDS.filter((kind) => !isPlaced(kind)).map((kind) => kindJob(kind)),
+];
