@@ -4,6 +4,8 @@ import type { StandardSchemaV1 } from '@standard-schema/spec';
 export interface Problem {
   field: string;
   message: string;
+  /** Which of a save's records it is about, by index. */
+  line?: number;
 }
 
 /** Thrown when the rules turn an input down. Nothing was changed. */

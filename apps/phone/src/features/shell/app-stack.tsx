@@ -8,6 +8,7 @@ import { AccountData } from '@/services/account-data';
 import { COLUMN, themedStyles, useColours, useScheme } from '@/ui/theme';
 import { withdrawUndo } from '@/ui/undo-bar';
 import { useSession } from '../account/session-context';
+import { QuestionSheet } from '../corrections/question-sheet';
 import { BackgroundWork } from './background-work';
 import { LaunchGate, ScreenGate } from './screen-gate';
 
@@ -41,6 +42,7 @@ export function AppStack(): ReactElement {
       </ThemeProvider>
       <BackgroundWork />
       <DialogHost />
+      <QuestionSheet key={accountId} />
       <ToastHost />
     </AccountData>
   );

@@ -1,0 +1,19 @@
+import type { RecordChange } from '../ledger/balance-check';
+import type { Setup } from '../model/setup';
+import type { Format } from '../values/format';
+
+/** Says why a record may not be written at all, whatever the user answers. */
+type Guard = (change: RecordChange, setup: Setup, format: Format) => string | undefined;
+
+const reconciled: Guard = ({ before }) =>
+  before?.reconciledAt ? 'This record is reconciled. Unreconcile it to change it.' : undefined;
+
+const GUARDS: readonly Guard[] = [reconciled];
+
+export const whyLocked: Guard = (change, setup, format) => {
+  for (const guard of GUARDS) {
+    const reason = guard(change, setup, format);
+    if (reason) return reason;
+  }
+  return undefined;
+};

@@ -1,0 +1,51 @@
+import { Refusal } from '../values/refusal';
+
+/** One thing that a change would do. */
+export interface Note {
+  text: string;
+  /** The record that it is about. */
+  recordId: string;
+}
+
+export interface Choice {
+  value: string;
+  label: string;
+  /** What follows from it. */
+  detail?: string;
+  /** The one that is most often right. */
+  likely?: boolean;
+  /** It saves what was entered, in spite of the warning. */
+  goesAhead?: boolean;
+  /** It could put a residue into meat. */
+  risky?: boolean;
+  /** Why it cannot be chosen. */
+  blocked?: string;
+}
+
+export interface Question {
+  title: string;
+  notes: readonly Note[];
+  choices: readonly Choice[];
+}
+
+/** Gives the value of a choice, or undefined to leave the question open. */
+export type Answer = (question: Question) => string | undefined;
+
+export interface Asking {
+  answer?: Answer;
+}
+
+/** Nothing was written. The same command, run again with the answer, goes further. */
+export class Unanswered extends Refusal {
+  constructor(readonly question: Question) {
+    super(question.notes.map(({ text }) => ({ field: '', message: text })));
+  }
+}
+
+/** Confirms every warning. A question that is not just a warning stays open. */
+export const goAhead: Answer = ({ choices }) => choices.find((each) => each.goesAhead)?.value;
+
+/** Picks the first of these values that a question offers. */
+export function choosing(...values: string[]): Answer {
+  return ({ choices }) => values.find((value) => choices.some((each) => each.value === value));
+}
