@@ -1,10 +1,5 @@
 import { LEDGER_VERSION, loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
-import {
-  compareEntries,
-  type Entry,
-  type Treatment,
-  treatmentOf,
-} from '@stockbook/domain/ledger/entry';
+import { compareEntries, type Entry, treatmentOf } from '@stockbook/domain/ledger/entry';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
@@ -27,7 +22,7 @@ async function readSpan(db: Database, farmId: string): Promise<DayRange | undefi
   return span?.from ? span : undefined;
 }
 
-async function readTreatments(db: Database, farmId: string, range: DayRange): Promise<Treatment[]> {
+async function readTreatments(db: Database, farmId: string, range: DayRange): Promise<Entry[]> {
   const inRange = sql`AND ${TREATMENTS} AND health ->> 'date' BETWEEN ${range.from} AND ${range.to}`;
   const attachments = await readRows(db, farmId, 'attachments', inRange);
   const recordIds = attachments

@@ -2,11 +2,11 @@ import {
   compareEntries,
   type Entry,
   type Position,
-  type Treatment,
   treatmentOf,
 } from '@stockbook/domain/ledger/entry';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import type { Day, DayRange } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, selectValue } from '../store/sqlite';
@@ -32,14 +32,14 @@ export function readRecords(
     sql,
     `SELECT body FROM ${RECORDS} AND ${inRange}
        AND (stock_type_id IN ${types} OR to_stock_type_id IN ${types})`,
-    [copy, from, to, JSON.stringify(stockTypeIds)],
+    [copy, from, to, JSON.stringify([...stockTypeIds, ALL_LIVESTOCK])],
   );
 }
 
 async function readTreatments(
   { sql, copy }: FarmCopy,
   { from, to }: DayRange,
-): Promise<Treatment[]> {
+): Promise<StockRecord[]> {
   const pairs = await selectBodies<[Attachment, StockRecord?]>(
     sql,
     `SELECT '[' || body || coalesce(

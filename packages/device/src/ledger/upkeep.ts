@@ -5,6 +5,7 @@ import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
+import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { startOfMonth } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
@@ -37,13 +38,13 @@ export class LedgerUpkeep extends Outdated {
     const only = versions.length === 1 && !this.treatments ? versions[0] : undefined;
     if (only && (await this.endsLedger(only))) return this.append(only);
     const typeIds = versions.flatMap((each) => [each.stockTypeId, destinationOf(each).stockTypeId]);
-    const changedTypeIds = this.treatments ? undefined : typeIds;
+    const changedTypeIds = this.treatments || typeIds.includes(ALL_LIVESTOCK) ? undefined : typeIds;
     await rebuildLedger(this.farm, { from: this.from, changedTypeIds });
     return 'all';
   }
 
   private async endsLedger(record: StockRecord): Promise<boolean> {
-    if (record.deletedAt) return false;
+    if (record.deletedAt ?? record.everywhere ?? record.stockTypeId === ALL_LIVESTOCK) return false;
     const inLastMonth = startOfMonth(record.date) === (await readLedgerMonth(this.farm));
     return inLastMonth && (await countEntriesFrom(this.farm, record)) === 1;
   }

@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { clearDayOf, compareEntries } from '../ledger/entry';
 import { Ledger } from '../ledger/ledger';
 import { nameRecord } from '../ledger/shortage-message';
 import { withheldOn, withheldParts } from '../ledger/withheld-stock';
@@ -13,7 +13,7 @@ import type { RowNote } from './imported-row';
 
 function allClearOn({ opening, entries }: HeldStock): Day {
   const carried = opening.flatMap(withheldParts).flatMap(({ withheld }) => withheld);
-  const given = entries.filter((entry) => entry.kind === 'treatment');
+  const given = entries.map((entry) => ({ clearOn: clearDayOf(entry) ?? FIRST_DAY }));
   return [...carried, ...given].reduce((day, { clearOn }) => laterDay(day, clearOn), FIRST_DAY);
 }
 

@@ -1,5 +1,6 @@
-import type { Attachment, Health } from '../model/attachment';
+import type { Attachment } from '../model/attachment';
 import { fieldsWith, type StockRecord } from '../model/record';
+import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
 import { addDays, type Day } from '../values/day';
 
@@ -16,20 +17,7 @@ export interface Position {
   id: string;
 }
 
-/** A health entry, with its parent resolved to the stock that it covers. */
-export interface Treatment extends Position {
-  kind: 'treatment';
-  covers: 'place' | 'stockType' | 'location';
-  stockTypeId?: string;
-  locationId?: string;
-  product: string;
-  clearOn: Day;
-  health: Health;
-  /** The record that it is attached to, if it is. */
-  recordId?: string;
-}
-
-export type Entry = StockRecord | Treatment;
+export type Entry = StockRecord;
 
 export function compareEntries(a: Position, b: Position): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
@@ -68,16 +56,38 @@ export function clearDay(treatedOn: Day, withholdDays: number): Day {
   return addDays(treatedOn, withholdDays + 1);
 }
 
+export const PERIODS = ['meat', 'esi', 'milk'] as const;
+
+export type Period = (typeof PERIODS)[number];
+
+/** Undefined for a period of 0 days or none, which never withholds. */
+export function clearDayOf(
+  treatment: Pick<StockRecord, 'date' | 'lastDoseOn' | `${Period}Days`>,
+  period: Period = 'meat',
+): Day | undefined {
+  const days = treatment[`${period}Days`];
+  return days ? clearDay(treatment.lastDoseOn ?? treatment.date, days) : undefined;
+}
+
 /** `parent` is the attachment's record, if it has one. Deleting that does not undo a treatment. */
-export function treatmentOf(attachment: Attachment, parent?: Movement): Treatment | undefined {
-  const { id, health, parentType, parentId } = attachment;
+export function treatmentOf(attachment: Attachment, parent?: Movement): StockRecord | undefined {
+  const { id, updatedAt, updatedBy, health, parentType, parentId } = attachment;
   if (!health || attachment.deletedAt) return undefined;
-  const { date, dayOrder, product } = health;
-  const clearOn = clearDay(date, health.withholdDays);
-  const entry = { kind: 'treatment', id, date, dayOrder, product, clearOn, health } as const;
-  if (parentType === 'stockType') return { ...entry, covers: 'stockType', stockTypeId: parentId };
-  if (parentType === 'location') return { ...entry, covers: 'location', locationId: parentId };
-  return parent && { ...entry, covers: 'place', recordId: parentId, ...destinationOf(parent) };
+  const { treatment: reason, withholdDays: meatDays, ...same } = health;
+  const entry = {
+    ...same,
+    id,
+    updatedAt,
+    updatedBy,
+    kind: 'treatment',
+    quantityMilli: 0,
+    reason,
+    meatDays,
+  } as const;
+  if (parentType === 'stockType') return { ...entry, stockTypeId: parentId, everywhere: true };
+  if (parentType === 'location')
+    return { ...entry, stockTypeId: ALL_LIVESTOCK, locationId: parentId };
+  return parent && { ...entry, startedFromId: parentId, ...destinationOf(parent) };
 }
 
 const LEDGER_FIELDS = [...fieldsWith({ ledger: true }), 'deletedAt'] as const;

@@ -1,8 +1,9 @@
 import type { StockRecord } from '../model/record';
+import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
 import { sumOf } from '../values/decimal';
 import { type Cohort, newCohort } from './cohort';
-import { compareEntries, destinationOf, type Entry, type Place, type Treatment } from './entry';
+import { clearDayOf, compareEntries, destinationOf, type Entry, type Place } from './entry';
 import {
   draw,
   emptyHolding,
@@ -24,7 +25,7 @@ export interface LedgerObserver {
   /** Above zero is found, and below is missing. */
   counted?(record: StockRecord, differenceMilli: number): void;
   /** Once for each holding that the treatment covers. */
-  treated?(treatment: Treatment, holding: Holding): void;
+  treated?(treatment: StockRecord, holding: Holding): void;
   applied?(entry: Entry): void;
 }
 
@@ -119,12 +120,12 @@ export class Ledger {
     noteStay(to.stays, to.quantityMilli > 0, record.date);
   }
 
-  private treat(treatment: Treatment, observer?: LedgerObserver): void {
-    const { covers, stockTypeId, locationId, product, clearOn, date } = treatment;
-    const added = [{ product, clearOn }];
+  private treat(treatment: StockRecord, observer?: LedgerObserver): void {
+    const { everywhere, stockTypeId, locationId, product = '', date } = treatment;
+    const added = [{ product, clearOn: clearDayOf(treatment) ?? date }];
     this.byStockType.forEach((locations, heldTypeId) => {
-      if (covers !== 'location' && heldTypeId !== stockTypeId) return;
-      const covered = covers === 'stockType' ? locations.values() : [locations.get(locationId)];
+      if (stockTypeId !== ALL_LIVESTOCK && heldTypeId !== stockTypeId) return;
+      const covered = everywhere ? locations.values() : [locations.get(locationId)];
       for (const holding of covered) {
         if (!holding) continue;
         withhold(holding, added, date);

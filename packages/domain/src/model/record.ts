@@ -3,7 +3,9 @@ import type { FieldDescription, NamedTable } from './record-fields/description';
 import { REMARK_FIELDS } from './record-fields/remarks';
 import { STOCK_FIELDS } from './record-fields/stock';
 import { TRADE_FIELDS } from './record-fields/trade';
+import { TREATMENT_FIELDS } from './record-fields/treatment';
 import { WEIGHT_FIELDS } from './record-fields/weight';
+import { WHICH_ANIMALS_FIELDS } from './record-fields/which-animals';
 import { XERO_FIELDS } from './record-fields/xero';
 import { type Fields, type Row, rowSchema } from './row';
 
@@ -14,6 +16,8 @@ const DESCRIBED = {
   ...STOCK_FIELDS,
   ...WEIGHT_FIELDS,
   ...TRADE_FIELDS,
+  ...WHICH_ANIMALS_FIELDS,
+  ...TREATMENT_FIELDS,
   ...REMARK_FIELDS,
   ...XERO_FIELDS,
 };

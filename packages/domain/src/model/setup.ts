@@ -2,7 +2,7 @@ import type { Contact } from './contact';
 import type { Farm } from './farm';
 import { IMPLICIT_PLACE, type Location } from './location';
 import type { NamedTable } from './record-fields/description';
-import type { StockType } from './stock-type';
+import { ALL_LIVESTOCK, type StockType } from './stock-type';
 
 /** The rows that give names and units to a farm's records. Deleted ones are included. */
 export interface SetupRows {
@@ -56,8 +56,16 @@ function finder<Named extends NamedRow>(
   return (id) => byId.get(id);
 }
 
+const EVERY_TYPE: StockType = {
+  id: ALL_LIVESTOCK,
+  name: 'All livestock',
+  category: 'livestock',
+  updatedAt: 0,
+  updatedBy: '0',
+};
+
 export function createSetup(rows: SetupRows): Setup {
-  const stockType = finder(rows.stockTypes);
+  const stockType = finder([...rows.stockTypes, EVERY_TYPE]);
   const location = finder(rows.locations);
   return {
     farm: rows.farm,

@@ -26,6 +26,9 @@ export const stockTypeSchema = rowSchema.merge({
 export type StockType = typeof stockTypeSchema.infer;
 export type CustomField = typeof customFieldSchema.infer;
 
+/** In place of a treatment's stock type, when it was of every kind of livestock there. */
+export const ALL_LIVESTOCK = '00000000-0000-0000-0000-000000000000';
+
 export function isLivestock(stockType: Pick<StockType, 'category'> | undefined): boolean {
   return stockType?.category === 'livestock';
 }

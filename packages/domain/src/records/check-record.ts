@@ -1,7 +1,8 @@
 import { MOST_CENTS, RECORD_FIELDS, type RecordInput } from '../model/record';
 import type { FieldDescriptions } from '../model/record-fields/description';
+import { ENTER_DAYS } from '../model/record-fields/treatment';
 import type { Setup } from '../model/setup';
-import { isLivestock, type StockType, unitOf } from '../model/stock-type';
+import { ALL_LIVESTOCK, isLivestock, type StockType, unitOf } from '../model/stock-type';
 import { tradeAmounts } from '../pricing/price';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
@@ -25,12 +26,15 @@ function collect(check: (report: Report) => void): Problem[] {
 /** The rules that need only the record. The server holds every backed-up record to them too. */
 export function shapeProblems(record: RecordInput): Problem[] {
   return collect((report) => {
-    if (record.quantityMilli === 0 && record.kind !== 'count') {
+    if (record.quantityMilli === 0 && record.kind !== 'count' && record.kind !== 'treatment') {
       report('quantityMilli', 'Enter a number above zero.');
     }
     checkDestination(record, report);
     checkWeight(record, report);
     if (isTrade(record.kind)) checkPrice(record, report);
+    if (record.kind === 'treatment') checkTreatment(record, report);
+    else if (record.stockTypeId === ALL_LIVESTOCK) report('stockTypeId', 'Choose a stock type.');
+    if (record.mob && record.groupId) report('mob', 'Choose a mob or a group, not both.');
     checkFieldsSuitKind(record, report);
   });
 }
@@ -79,6 +83,9 @@ function checkStockType(
   if (!isLivestock(type) && record.ageMonths !== undefined) {
     report('ageMonths', 'Only livestock has an age.');
   }
+  if (!isLivestock(type) && (record.mob ?? record.toMob ?? record.groupId ?? record.evenMix)) {
+    report('mob', 'Only livestock runs in mobs.');
+  }
   if (!record.toStockTypeId) return;
   const becomes = setup.stockType(record.toStockTypeId);
   if (!becomes) report('toStockTypeId', 'Choose what they become.');
@@ -89,11 +96,23 @@ function checkStockType(
 
 function checkDestination(record: RecordInput, report: Report): void {
   const { kind, toLocationId, toStockTypeId } = record;
-  if (kind === 'transfer' && toLocationId === record.locationId) {
+  if (kind === 'transfer' && toLocationId === record.locationId && !record.toMob) {
     report('toLocationId', 'A transfer needs two different locations.');
   }
   if (kind === 'reclass' && (!toStockTypeId || toStockTypeId === record.stockTypeId)) {
     report('toStockTypeId', 'Choose a different stock type for them to become.');
+  }
+}
+
+function checkTreatment(record: RecordInput, report: Report): void {
+  if (!record.product?.trim()) report('product', 'Enter the product.');
+  // A blank is never taken as 0, which would clear the stock for sale.
+  if (record.meatDays === undefined) report('meatDays', ENTER_DAYS);
+  if (record.lastDoseOn && record.lastDoseOn < record.date) {
+    report('lastDoseOn', 'The last dose cannot be before the first.');
+  }
+  if (record.everywhere && record.locationId) {
+    report('locationId', 'Choose one location or everywhere, not both.');
   }
 }
 
@@ -104,8 +123,8 @@ function checkWeight(record: RecordInput, report: Report): void {
     report('totalWeightMilli', 'Give a total or an average weight, not both.');
   } else if ((averageWeightMilli ?? 0) * record.quantityMilli > MOST_WEIGHT_MICRO) {
     report('averageWeightMilli', 'That comes to more than 100,000,000 in all.');
-  } else if (kind === 'count' && weighed) {
-    report('totalWeightMilli', 'A count has no weight. Record a weighing as well.');
+  } else if ((kind === 'count' || kind === 'treatment') && weighed) {
+    report('totalWeightMilli', `A ${kind} has no weight. Record a weighing as well.`);
   } else if (!weighed && (kind === 'weighing' || record.pricePerWeightE4 !== undefined)) {
     report('totalWeightMilli', 'Enter the weight.');
   }

@@ -1,6 +1,6 @@
 import type { RecordInput, RecordKind } from '../model/record';
 import type { Setup } from '../model/setup';
-import { isLivestock, type StockType, unitOf } from '../model/stock-type';
+import { ALL_LIVESTOCK, isLivestock, type StockType, unitOf } from '../model/stock-type';
 import { priceFigures, tradeAmounts } from '../pricing/price';
 import { ONE_MILLI } from '../values/decimal';
 import type { Format } from '../values/format';
@@ -81,18 +81,33 @@ export function describeStock(
     : counted(quantityMilli, name, format);
 }
 
+/** "all Ewes", "3 Ewes", "all livestock" */
+function describeTreatedStock(record: RecordInput, setup: Setup, format: Format): string {
+  const { stockTypeId, quantityMilli, mob, groupId } = record;
+  if (stockTypeId === ALL_LIVESTOCK) {
+    return quantityMilli ? `${format.quantity(quantityMilli)} head` : 'all livestock';
+  }
+  if (quantityMilli) return describeStock(record, setup, format);
+  return `${(mob ?? groupId) ? '' : 'all '}${setup.stockTypeName(stockTypeId)}`;
+}
+
 export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
   const stockType = setup.stockType(record.stockTypeId);
-  const stock = describeStock(record, setup, format);
+  const stock = (record.kind === 'treatment' ? describeTreatedStock : describeStock)(
+    record,
+    setup,
+    format,
+  );
   return isHomeKill(record.kind, stockType)
     ? `Home kill of ${stock}`
     : KINDS[record.kind].title.replace('#', () => stock);
 }
 
 export function describePlaces(
-  { kind, locationId, toLocationId }: RecordInput,
+  { kind, locationId, toLocationId, everywhere }: RecordInput,
   setup: Setup,
 ): string {
+  if (everywhere && setup.locations.length > 0) return 'Everywhere';
   if (KINDS[kind].effect === 'move' && toLocationId !== locationId) {
     return `${setup.locationName(locationId)} to ${setup.locationName(toLocationId)}`;
   }
@@ -105,6 +120,8 @@ export function describeRecord(record: RecordInput, setup: Setup, format: Format
   const parts = [
     record.toStockTypeId && `Now ${setup.stockTypeName(record.toStockTypeId)}`,
     averageWeight && `${format.weight(averageWeight, weightUnit)} average`,
+    record.product,
+    record.toMob ?? record.mob,
     describePlaces(record, setup),
     record.cause,
     setup.contact(record.contactId)?.name,

@@ -48,7 +48,9 @@ const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }
   Partial<Record<RecordField, Describe>> = {
   kind: ({ kind, stockTypeId }, setup) => ({ Kind: kindLabel(kind, setup.stockType(stockTypeId)) }),
   locationId: (record, setup) => ({
-    [changesPlace(record) ? 'From' : 'Location']: setup.locationName(record.locationId),
+    [changesPlace(record) ? 'From' : 'Location']: record.everywhere
+      ? 'Everywhere'
+      : setup.locationName(record.locationId),
   }),
   toLocationId: (record, setup) => ({
     To: changesPlace(record) && setup.locationName(record.toLocationId),

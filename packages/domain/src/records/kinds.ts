@@ -144,6 +144,16 @@ const DESCRIBED = {
     effect: 'out',
     line: 'used',
   },
+  treatment: {
+    label: 'Treatment',
+    hint: 'A drench, a dip or an injection',
+    icon: 'needle',
+    title: 'Treated #',
+    words: 'treatments|treated|drenched|dipped|vaccinated|injected',
+    effect: 'none',
+    line: 'none',
+    onlyFor: 'livestock',
+  },
 } as const satisfies Record<string, Kind>;
 
 export type RecordKind = keyof typeof DESCRIBED;

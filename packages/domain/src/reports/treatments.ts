@@ -1,5 +1,5 @@
-import type { Treatment } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import type { DayRange } from '../values/day';
@@ -12,7 +12,7 @@ export interface TreatedStock {
   head: number;
 }
 
-export interface RegisterEntry extends Treatment {
+export interface RegisterEntry extends StockRecord {
   /** The livestock that it covered at its place in the day's order. */
   treated: TreatedStock[];
 }
@@ -45,11 +45,11 @@ function listOf(names: string[]): string | undefined {
 
 /** An entry that found no stock on hand still says what it was meant for. */
 export function describeTreated(
-  { treated, covers, stockTypeId, locationId }: RegisterEntry,
+  { treated, everywhere, stockTypeId, locationId }: RegisterEntry,
   setup: Setup,
 ): { stock: string; location: string; head: number } {
-  const meantStock = covers === 'location' ? 'All livestock' : setup.stockTypeName(stockTypeId);
-  const meantPlace = covers === 'stockType' ? 'Everywhere' : setup.locationName(locationId);
+  const meantStock = setup.stockTypeName(stockTypeId);
+  const meantPlace = everywhere ? 'Everywhere' : setup.locationName(locationId);
   return {
     stock: listOf(treated.map((at) => setup.stockTypeName(at.stockTypeId))) ?? meantStock,
     location: listOf(treated.map((at) => setup.locationName(at.locationId))) ?? meantPlace,

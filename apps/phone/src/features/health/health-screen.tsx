@@ -22,7 +22,13 @@ function RegisterRow({ entry }: { entry: RegisterEntry }): ReactElement {
   const { head, stock, location } = describeTreated(entry, setup);
   const mob = setup.locations.length > 0 ? `${stock} · ${location}` : stock;
   const words = head > 0 ? `${format.count(head)} ${mob}` : `${mob} · none on hand`;
-  return <TreatmentRow id={entry.id} health={entry.health} stock={words} />;
+  const health = {
+    product: '',
+    ...entry,
+    treatment: entry.reason,
+    withholdDays: entry.meatDays ?? 0,
+  };
+  return <TreatmentRow id={entry.id} health={health} stock={words} />;
 }
 
 function Heading(): ReactElement {

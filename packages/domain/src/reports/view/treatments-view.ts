@@ -1,3 +1,4 @@
+import { clearDayOf } from '../../ledger/entry';
 import type { Setup } from '../../model/setup';
 import { describeTreated, type RegisterEntry } from '../treatments';
 import type { ReportLine, RowReader } from './report-line';
@@ -17,19 +18,18 @@ const COLUMNS: Column[] = [
 ];
 
 function registerRow(entry: RegisterEntry, setup: Setup): ReportRow {
-  const { health } = entry;
   const { stock, location, head } = describeTreated(entry, setup);
   return {
     day: cell(entry.date),
     stock: cell(stock),
     location: cell(location),
     head: cell(head),
-    treatment: cell(health.treatment),
-    name: cell(health.product),
-    dose: cell(health.dose),
-    batch: cell(health.batch),
-    withholdDays: cell(health.withholdDays),
-    clearOn: cell(entry.clearOn),
+    treatment: cell(entry.reason),
+    name: cell(entry.product),
+    dose: cell(entry.dose),
+    batch: cell(entry.batch),
+    withholdDays: cell(entry.meatDays),
+    clearOn: cell(clearDayOf(entry)),
   };
 }
 
