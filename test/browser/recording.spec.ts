@@ -65,7 +65,7 @@ test('acceptance 3: a sale of 25 from 20 is blocked', async ({ app, page }) => {
 
   await app.restart();
   await expect(app.field('20 head on hand')).toBeVisible();
-  await openForm(app, 'Sale, draft');
+  await openForm(app, 'Sale, unfinished');
   await expect(app.field('Head')).toHaveValue('25');
 });
 
@@ -191,7 +191,7 @@ test('20 ewes are treated and 5 moved, and selling those 5 that day is stopped',
   await app.restart();
   await expect(app.field('20 head on hand')).toBeVisible();
 
-  await openForm(app, 'Sale, draft');
+  await openForm(app, 'Sale, unfinished');
   await saveButton(app).click();
   await app.answer('Sell anyway');
   await expect(app.field('15 head on hand')).toBeVisible();

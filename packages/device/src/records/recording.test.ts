@@ -5,7 +5,7 @@ import { testFarm } from '../../../../test/support/test-farm';
 import { addTreatment } from '../attachments/save-treatment';
 import { changeFarm } from '../farm-change';
 import { balancesForForm } from './balances-before';
-import { keepDraft, readDraft } from './draft';
+import { keepUnfinished, readUnfinished } from './unfinished';
 import { moveWholePaddock } from './move-all';
 import { recentRecords } from './recent-records';
 import { deleteRecord, editRecord, reconcileRecord, undoDeleteRecord } from './save-record';
@@ -158,16 +158,16 @@ test('a new record starts where the last one entered left its stock, if that sui
   expect(await placeFor('death')).toEqual(at('ewes', 'south'));
 });
 
-test('a draft lasts until its record is saved, and saving it twice makes one record', async () => {
+test('an unfinished form lasts until its record is saved, and saving it twice makes one record', async () => {
   const farm = await testFarm();
   const { device, farmId } = farm;
-  const draft = { recordId: device.newId(), values: { quantity: '12' } };
-  await keepDraft(device, farmId, 'birth', draft);
-  expect(await readDraft(device, farmId, 'birth')).toEqual(draft);
-  expect(await readDraft(device, farmId, 'sale')).toBeUndefined();
+  const unfinished = { recordId: device.newId(), values: { quantity: '12' } };
+  await keepUnfinished(device, farmId, 'birth', unfinished);
+  expect(await readUnfinished(device, farmId, 'birth')).toEqual(unfinished);
+  expect(await readUnfinished(device, farmId, 'sale')).toBeUndefined();
 
-  const save = () => farm.record('2025-03-01', 'birth', 12, {}, { id: draft.recordId });
+  const save = () => farm.record('2025-03-01', 'birth', 12, {}, { id: unfinished.recordId });
   await Promise.all([save(), save()]);
-  expect(await readDraft(device, farmId, 'birth')).toBeUndefined();
+  expect(await readUnfinished(device, farmId, 'birth')).toBeUndefined();
   expect(await heldOn(farm, '2025-03-01')).toEqual(['12 Ewes North']);
 });

@@ -10,7 +10,8 @@ export interface Job {
   hint: string;
   icon: IconName;
   href: Href;
-  kind?: RecordKind;
+  /** The name that its form is kept under while it is unfinished. */
+  form?: string;
   /** On a farm that does not use this, the row waits behind "Something else". */
   feature?: Feature;
 }
@@ -30,7 +31,7 @@ export function formFor(kind: RecordKind): Href {
 }
 
 function kindJob(kind: RecordKind, feature?: Feature): Job {
-  return { ...KINDS[kind], kind, feature, href: formFor(kind) };
+  return { ...KINDS[kind], form: kind, feature, href: formFor(kind) };
 }
 
 const PLACED: Job[] = [
@@ -53,7 +54,7 @@ const PLACED: Job[] = [
 ];
 
 const isPlaced = (kind: RecordKind): boolean =>
-  EVERYDAY.includes(kind) || PLACED.some((job) => job.kind === kind);
+  EVERYDAY.includes(kind) || PLACED.some((job) => job.form === kind);
 
 /** A kind that is given no place above comes last. */
 export const JOBS: readonly Job[] = [

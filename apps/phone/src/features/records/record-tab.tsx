@@ -12,25 +12,32 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
-import { useDraftKinds } from './form/use-draft';
+import { useUnfinished } from './form/use-unfinished';
 import { EVERYDAY, formFor, type Job, JOBS } from './jobs';
 
-const DRAFT = <Badge label="Draft" status="attention" />;
+const FORMS = [...EVERYDAY, ...JOBS.flatMap(({ form }) => form ?? [])];
+const UNFINISHED = <Badge label="Unfinished" status="attention" />;
 
-function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): ReactElement {
+function KindTile({
+  kind,
+  isUnfinished,
+}: {
+  kind: RecordKind;
+  isUnfinished: boolean;
+}): ReactElement {
   const styles = useStyles();
   const minWidth = 120 * useWindowDimensions().fontScale;
   const { label } = KINDS[kind];
   return (
     <Pressable
       role="button"
-      aria-label={hasDraft ? `${label}, draft` : label}
+      aria-label={isUnfinished ? `${label}, unfinished` : label}
       onPress={() => router.navigate(formFor(kind))}
       style={({ pressed }) => [styles.tile, { minWidth }, pressed && styles.pressed]}
     >
       <View style={styles.top}>
         <Icon name={KINDS[kind].icon} size={36} />
-        {hasDraft && DRAFT}
+        {isUnfinished && UNFINISHED}
       </View>
       <Text variant="heading" colour="green">
         {label}
@@ -41,18 +48,18 @@ function KindTile({ kind, hasDraft }: { kind: RecordKind; hasDraft: boolean }): 
 
 export function RecordTab(): ReactElement {
   const styles = useStyles();
-  const drafts = useDraftKinds();
+  const unfinished = useUnfinished(FORMS);
   const uses = useFeatures();
   const [showAll, setShowAll] = useState(false);
-  const hasDraft = ({ kind }: Job): boolean => kind !== undefined && drafts.includes(kind);
-  const unused = JOBS.filter((job) => job.feature && !uses(job.feature) && !hasDraft(job));
+  const isUnfinished = ({ form = '' }: Job): boolean => unfinished.includes(form);
+  const unused = JOBS.filter((job) => job.feature && !uses(job.feature) && !isUnfinished(job));
   const folded = !showAll && unused.length > 1;
   const listed = [...JOBS.filter((job) => !unused.includes(job)), ...(folded ? [] : unused)];
   return (
     <Screen title="What happened?" subtitle={useFarm().setup.farm.name}>
       <View style={styles.tiles}>
         {EVERYDAY.map((kind) => (
-          <KindTile key={kind} kind={kind} hasDraft={drafts.includes(kind)} />
+          <KindTile key={kind} kind={kind} isUnfinished={unfinished.includes(kind)} />
         ))}
       </View>
       <Section>
@@ -62,7 +69,7 @@ export function RecordTab(): ReactElement {
             icon={job.icon}
             title={job.label}
             detail={job.hint}
-            trailing={hasDraft(job) && DRAFT}
+            trailing={isUnfinished(job) && UNFINISHED}
             onPress={() => router.navigate(job.href)}
           />
         ))}

@@ -193,7 +193,7 @@ test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', as
   app.close();
 
   await renderApp({ device, path: '/record' });
-  await tapThrough('Purchase, draft', ['Average weight', '845']);
+  await tapThrough('Purchase, unfinished', ['Average weight', '845']);
   expect(screen.getByLabelText('Total: $302,374.80')).toBeVisible();
   await tapThrough('Add a fee', 'Freight', ['Freight', '625.20']);
   expect(screen.getByLabelText('Net: $303,000.00')).toBeVisible();
@@ -201,7 +201,7 @@ test('a half-filled docket in lb outlasts the app, and is priced per 100 lb', as
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('');
 });
 
-test('a draft is not saved into a location that has since been deleted', async () => {
+test('an unfinished form is not saved into a location that has since been deleted', async () => {
   const { device, farmId, south, records } = await farmWithEwes();
   const app = await renderApp({ device, path: '/records/new?kind=birth' });
   await tapThrough(/^Location:/, /^South/, ['Head', '3']);
@@ -209,7 +209,7 @@ test('a draft is not saved into a location that has since been deleted', async (
   await deleteNamed(device, farmId, 'locations', south);
 
   await renderApp({ device, path: '/record' });
-  await tapThrough('Birth, draft', 'Save');
+  await tapThrough('Birth, unfinished', 'Save');
   expect(await screen.findByText('Choose a location.')).toBeVisible();
   expect(await records()).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import type { Draft } from '@stockbook/device/records/draft';
+import type { Unfinished } from '@stockbook/device/records/unfinished';
 import { addRecord, type SaveOptions } from '@stockbook/device/records/save-record';
 import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
@@ -11,13 +11,13 @@ import { toast } from '@/ui/toast';
 import { RecordFields } from './record-fields';
 import type { RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
-import { hasTyping, useKeepDraft } from './use-draft';
+import { hasTyping, useKeepUnfinished } from './use-unfinished';
 import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
 
 interface NewRecordFormProps {
   kind: RecordKind;
-  start: Draft<RecordValues>;
+  start: Unfinished<RecordValues>;
   notice: ReactNode;
   /** It was opened by "Save and add another". */
   followsSave?: boolean;
@@ -36,7 +36,7 @@ export function NewRecordForm({
   const { farmId, setup } = useFarm();
   const form = useRecordForm(kind, start.values, { placeSettled: start.openedFor !== '' });
   const carried = followsSave ? start.values : undefined;
-  useKeepDraft(form, start, carried);
+  useKeepUnfinished(kind, form.fields, start, (values) => hasTyping(values, carried));
 
   const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
     const saved = await addRecord(device, farmId, input, { ...options, id: start.recordId });

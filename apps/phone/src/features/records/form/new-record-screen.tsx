@@ -1,4 +1,8 @@
-import { type Draft, keepDraft, readDraft } from '@stockbook/device/records/draft';
+import {
+  type Unfinished,
+  keepUnfinished,
+  readUnfinished,
+} from '@stockbook/device/records/unfinished';
 import { recentRecords } from '@stockbook/device/records/recent-records';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
@@ -20,17 +24,17 @@ interface NewRecordProps {
 
 interface Stored {
   recent: StockRecord[];
-  draft?: Draft<RecordValues>;
+  unfinished?: Unfinished<RecordValues>;
 }
 
-interface Start extends Draft<RecordValues> {
-  /** The draft that was waiting when the screen opened: this one, or one about other stock. */
-  earlier?: Draft<RecordValues>;
+interface Start extends Unfinished<RecordValues> {
+  /** The form that was waiting when the screen opened: this one, or one about other stock. */
+  earlier?: Unfinished<RecordValues>;
   followsSave?: true;
 }
 
-/** Decides what the form starts from: a draft, the defaults, or the record just saved. */
-function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): ReactElement {
+/** Decides what the form starts from: an unfinished one, the defaults, or the record just saved. */
+function FormStarter({ kind, given, recent, unfinished }: NewRecordProps & Stored): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
   const sources = { setup, balances: useHeld('balances'), recent };
@@ -40,33 +44,33 @@ function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): R
     openedFor,
     values,
   });
-  const resumed = (earlier: Draft<RecordValues>): Start => ({
+  const resumed = (earlier: Unfinished<RecordValues>): Start => ({
     recordId: earlier.recordId,
     openedFor,
     values: resumedValues(earlier.values, setup),
     earlier,
   });
   const [start, setStart] = useState<Start>(() =>
-    draft && ['', draft.openedFor].includes(openedFor)
-      ? resumed(draft)
-      : { ...fresh(), earlier: draft },
+    unfinished && ['', unfinished.openedFor].includes(openedFor)
+      ? resumed(unfinished)
+      : { ...fresh(), earlier: unfinished },
   );
 
   const { earlier } = start;
   const discard = (): Promise<void> =>
-    keepDraft(device, farmId, kind, undefined).then(() => setStart(fresh()));
+    keepUnfinished(device, farmId, kind, undefined).then(() => setStart(fresh()));
   const notice = earlier && (
     <Banner
       status="attention"
       icon="pencil-outline"
       {...(earlier.recordId === start.recordId
         ? {
-            message: `A draft for ${device.format.day(earlier.values.date)}, not saved yet.`,
+            message: `Begun for ${device.format.day(earlier.values.date)}, and not saved yet.`,
             action: { label: 'Start again', onPress: discard },
           }
         : {
-            message: 'Typing here replaces a draft that you have not saved.',
-            action: { label: 'Open the draft', onPress: () => setStart(resumed(earlier)) },
+            message: 'Typing here replaces one that you have not finished.',
+            action: { label: 'Open that one', onPress: () => setStart(resumed(earlier)) },
           })}
     />
   );
@@ -82,7 +86,7 @@ function FormStarter({ kind, given, recent, draft }: NewRecordProps & Stored): R
 
 export function NewRecordScreen({ kind, given }: NewRecordProps): ReactElement {
   const start = useFarmQuery(['new-record', kind], async (device, farmId) => ({
-    draft: await readDraft<RecordValues>(device, farmId, kind),
+    unfinished: await readUnfinished<RecordValues>(device, farmId, kind),
     recent: await recentRecords(device, farmId),
   }));
   if (start.data) return <FormStarter kind={kind} given={given} {...start.data} />;

@@ -47,7 +47,7 @@ export function startValues(
   };
 }
 
-/** A draft's values, without the choices that have been deleted or archived since it was typed. */
+/** An unfinished form, without the choices that have since been deleted or archived. */
 export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
   const values = { ...BLANK_VALUES, ...draft };
   for (const table of ['stockTypes', 'locations', 'contacts'] as const) {
