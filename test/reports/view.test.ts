@@ -129,6 +129,7 @@ describe('ten years of records', () => {
 
   test('are filtered as the phone filters them', async () => {
     const moved = records.find(({ toLocationId }) => toLocationId);
+    const sold = records.find(({ kind, priceMode }) => kind === 'sale' && priceMode);
     const filters = [
       { kind: 'sale', from: records[100].date, to: records[300].date },
       { stockTypeId: moved.stockTypeId },
@@ -137,6 +138,9 @@ describe('ten years of records', () => {
       { contactId: 'none' },
       { reconciled: true },
       { search: 'ANGUS  purch' },
+      { search: `sold ${tradeAmounts(sold).grossCents / 100}` },
+      { search: `$${tradeAmounts(sold).netCents / 100}` },
+      { search: `moved ${moved.quantityMilli / 1000}` },
     ];
     for (const filter of filters) {
       const ids = records.filter(recordMatcher(filter, setup)).map(({ id }) => id);

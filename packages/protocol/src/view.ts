@@ -112,8 +112,11 @@ export const viewMap = route({
   timeoutMs: LEDGER_MS,
 });
 
+const flag = type("'true' | 'false'").pipe((text) => text === 'true');
+
 const recordsQuery = recordFilterSchema.merge({
-  'reconciled?': type("'true' | 'false'").pipe((text) => text === 'true'),
+  'reconciled?': flag,
+  'deleted?': flag,
   /** By date when absent. Sorting by `net` lists only purchases and sales. */
   'sort?': type.enumerated(...RECORD_SORTS),
   /** Descending when absent. */

@@ -6,6 +6,10 @@ import { snakeCase } from '../farms/columns';
 
 function sqlOf(test: Test): RawBuilder<unknown> {
   if ('word' in test) return sql`strpos(words, ${test.word}) > 0`;
+  if ('fromCents' in test) {
+    const inRange = sql`BETWEEN ${test.fromCents} AND ${test.toCents}`;
+    return sql`gross_cents ${inRange} OR net_cents ${inRange}`;
+  }
   const column = sql.ref(snakeCase(test.field));
   if ('among' in test) return sql`${column} = ANY(${test.among})`;
   return test.given ? sql`${column} IS NOT NULL` : sql`${column} IS NULL`;

@@ -1,74 +1,16 @@
-import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
-import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { NONE, type RecordFilter } from '@stockbook/domain/records/filter';
-import { KINDS } from '@stockbook/domain/records/kinds';
+import type { RecordFilter } from '@stockbook/domain/records/filter';
+import { filterChoices } from '@stockbook/domain/records/filter-choices';
 import type { ReactElement } from 'react';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import type { Params } from '../shell/paths';
-import { DateField, type Option, SearchField, Select } from '../ui/controls';
-
-interface Choice {
-  name: keyof RecordFilter;
-  label: string;
-  options: Option[];
-}
-
-interface Named {
-  id: string;
-  name: string;
-}
-
-/** A link may filter by something that has since been deleted, which must still show as chosen. */
-function optionsOf(rows: readonly Named[], chosen: Named | undefined): Option[] {
-  const all = chosen && !rows.includes(chosen) ? [...rows, chosen] : rows;
-  return all.map(({ id, name }) => ({ value: id, label: name }));
-}
-
-function choicesOf(setup: Setup, filter: RecordFilter): Choice[] {
-  return [
-    {
-      name: 'kind',
-      label: 'Kind',
-      options: RECORD_KINDS.map((value) => ({ value, label: KINDS[value].label })),
-    },
-    {
-      name: 'stockTypeId',
-      label: 'Stock type',
-      options: optionsOf(setup.stockTypes, setup.stockType(filter.stockTypeId)),
-    },
-    {
-      name: 'locationId',
-      label: 'Location',
-      options: [
-        ...optionsOf(setup.locations, setup.location(filter.locationId)),
-        { value: NONE, label: IMPLICIT_PLACE },
-      ],
-    },
-    {
-      name: 'contactId',
-      label: 'Contact',
-      options: [
-        ...optionsOf(setup.contacts, setup.contact(filter.contactId)),
-        { value: NONE, label: 'No contact' },
-      ],
-    },
-    {
-      name: 'reconciled',
-      label: 'Status',
-      options: [
-        { value: 'false', label: 'Not reconciled' },
-        { value: 'true', label: 'Reconciled' },
-      ],
-    },
-  ];
-}
+import { DateField, SearchField, Select } from '../ui/controls';
 
 /** The filter in words, which is all that a printed page has of it. */
 export function describeFilter(filter: RecordFilter, setup: Setup): string[] {
   const { from, to, search } = filter;
-  const chosen = choicesOf(setup, filter).map(
+  const chosen = filterChoices(setup, filter).map(
     ({ name, options }) => options.find(({ value }) => value === String(filter[name]))?.label,
   );
   const dates = [from && `from ${format.day(from)}`, to && `to ${format.day(to)}`].join(' ').trim();
@@ -104,11 +46,11 @@ export function FilterTools({
         )}
       </div>
       <div className="tools">
-        {choicesOf(setup, filter).map(({ name, label, options }) => (
+        {filterChoices(setup, filter).map(({ name, label, unset = 'Any', options }) => (
           <Select
             key={name}
             label={label}
-            options={[{ value: '', label: 'Any' }, ...options]}
+            options={[{ value: '', label: unset }, ...options]}
             value={filter[name]?.toString()}
             onChange={(value) => change({ [name]: value })}
           />

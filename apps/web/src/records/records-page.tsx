@@ -1,4 +1,4 @@
-import { filterFromParams } from '@stockbook/domain/records/filter-params';
+import { filterFromParams, filterParams } from '@stockbook/domain/records/filter-params';
 import { RECORD_SORTS, viewRecords } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { Link, Outlet } from 'react-router';
@@ -40,11 +40,9 @@ export function RecordsPage(): ReactElement {
     order: address.order === 'asc' ? 'asc' : 'desc',
   };
   const { after } = address;
-  const reconciled =
-    filter.reconciled === undefined ? undefined : filter.reconciled ? 'true' : 'false';
   const page = useRead(viewRecords, {
     params: { farmId: setup.farm.id },
-    query: { ...filter, ...sorting, reconciled, after },
+    query: { ...filterParams(filter), ...sorting, after },
   });
 
   const tradesOnly = sorting.sort === 'net';

@@ -10,7 +10,8 @@ export function clause(text: string, ...params: SqlValue[]): Clause {
   return { text, params };
 }
 
-export function join(word: 'AND' | 'OR', parts: Clause[]): Clause {
+export function join(word: 'AND' | 'OR', clauses: Clause[]): Clause {
+  const parts = [...new Map(clauses.map((part) => [JSON.stringify(part), part])).values()];
   return {
     text: `(${parts.map(({ text }) => text).join(` ${word} `)})`,
     params: parts.flatMap(({ params }) => params),

@@ -47,14 +47,17 @@ describe('a small farm', async () => {
       toStockTypeId: farm.lambs,
       customValues: { [tag]: 'Purple' },
     }),
-    sold: await record('2025-05-01', 'sale', 5, { notes: 'Neighbour’s truck' }),
+    sold: await record('2025-05-01', 'sale', 5, {
+      notes: 'Neighbour’s truck',
+      priceMode: 'perHead',
+      pricePerHeadE4: 11_005_000,
+      averageWeightMilli: 62_500,
+      fees: [{ label: 'Cartage', basis: 'amount', valueE4: 2_200_000 }],
+    }),
+    deleted: await record('2025-05-02', 'death', 1, { cause: 'Bloat' }),
   };
   await reconcileRecord(device, farmId, records.bought.id);
-  await deleteRecord(
-    device,
-    farmId,
-    (await record('2025-05-02', 'death', 1, { cause: 'Bloat' })).id,
-  );
+  await deleteRecord(device, farmId, records.deleted.id);
   const namesOf = async (filter) =>
     (await everyPage(farm, filter, 2))
       .map(({ id }) => Object.keys(records).find((name) => records[name].id === id))
@@ -82,6 +85,22 @@ describe('a small farm', async () => {
     [{ search: '%' }, 'died'],
     [{ search: '"sure" _b\\c' }, 'died'],
     [{ search: "' OR 1=1 --" }, 'died'],
+    [{ search: 'sold ewes' }, 'sold'],
+    [{ search: 'died' }, 'died'],
+    [{ search: 'shifted' }, 'moved'],
+    [{ search: 'bought 100' }, 'bought'],
+    [{ search: '$5,502.50' }, 'sold'],
+    [{ search: '5.502,50' }, 'sold'],
+    [{ search: '5502' }, 'sold'],
+    [{ search: '5282.5' }, 'sold'],
+    [{ search: '1100.50' }, 'sold'],
+    [{ search: '62.5kg' }, 'sold'],
+    [{ search: '5502.00' }, ''],
+    [{ search: '550' }, ''],
+    [{ search: '9'.repeat(30) }, ''],
+    [{ deleted: true }, 'deleted'],
+    [{ deleted: true, search: 'bloat' }, 'deleted'],
+    [{ deleted: true, reconciled: false }, ''],
     [{ search: 'quantityMilli' }, ''],
     [{ search: 'bloat', kind: 'sale' }, ''],
   ])('%j finds "%s"', async (filter, expected) => {
@@ -136,10 +155,16 @@ test('pages of a long history hold each match once, in order, even where places 
     { search: 'kowhai' },
     { search: 'north' },
     { locationId: farm.north },
-    { kind: 'birth' },
+    { kind: 'purchase' },
+    { search: '37' },
+    { search: '4,070' },
   ];
   for (const filter of filters) expect(await everyPage(farm, filter)).toEqual([]);
-  const late = await farm.record('2024-02-29', 'birth', 1, { notes: 'Under the kōwhai' });
+  const late = await farm.record('2024-02-29', 'purchase', 37, {
+    notes: 'Under the kōwhai',
+    priceMode: 'perHead',
+    pricePerHeadE4: 1_100_000,
+  });
   await farm.device.store.read((sql) => sql.exec('PRAGMA query_only = ON'));
   expect(await everyPage(farm, filters[0])).toEqual([late]);
   await farm.device.store.read((sql) => sql.exec('PRAGMA query_only = OFF'));

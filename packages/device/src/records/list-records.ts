@@ -91,10 +91,13 @@ export async function listRecords(
     const stretch = await readFarm(device, farmId, (farm) => readStretch(farm, query, start, size));
     const records = stretch.records.filter(matches);
     if (records.length > 0 || !stretch.next || signal?.aborted) return { ...stretch, records };
-    const left = { from, to: stretch.next.date };
+    start = stretch.next;
+    // The months' contents leave deleted records out.
+    if (filter.deleted) continue;
+    const left = { from, to: start.date };
     const month = await nextMonthToSearch(device, farmId, conditions, left);
     if (!month) return { records };
     const monthEnd = endOfMonth(month);
-    start = monthEnd < stretch.next.date ? endOfDay(monthEnd) : stretch.next;
+    if (monthEnd < start.date) start = endOfDay(monthEnd);
   }
 }

@@ -8,7 +8,8 @@ import type { RecordFilter } from '@stockbook/domain/records/filter';
 import { UNRECONCILED } from '../store/farm-summary';
 import { type Clause, clause, join } from './clause';
 
-export function indexFor({ reconciled }: RecordFilter): string {
+export function indexFor({ reconciled, deleted }: RecordFilter): string {
+  if (deleted) return 'records INDEXED BY deleted_records WHERE deleted_at IS NOT NULL';
   return reconciled === false
     ? `records INDEXED BY unreconciled WHERE ${UNRECONCILED}`
     : 'records INDEXED BY records_by_date WHERE deleted_at IS NULL';
@@ -43,9 +44,11 @@ export function contains(column: string, word: string | number): Clause {
 
 export function recordMayPass(test: Test): Clause {
   if ('given' in test) return clause(`${fieldSql(test.field)} IS ${test.given ? 'NOT' : ''} NULL`);
+  if ('fromCents' in test) return contains('body', 'priceMode');
   if ('among' in test) {
     const [only, second] = test.among;
-    return only && !second && !COLUMNS[test.field]
+    // An id is found sooner in the text than by parsing it.
+    return typeof only === 'string' && !second && !COLUMNS[test.field]
       ? contains('body', only)
       : clause(
           `${fieldSql(test.field)} IN (SELECT value FROM json_each(?))`,

@@ -16,11 +16,16 @@ import { readMonthsThatMayMatch, writeMonthContents } from './month-contents';
 const MONTHS_PER_TURN = 6;
 
 /** Gives false on a full disk, where a search must still work, by reading every record. */
-async function learnContents(device: Device, farmId: string, months: Day[]): Promise<boolean> {
+async function learnContents(
+  device: Device,
+  farmId: string,
+  months: Day[],
+  conditions: Condition[],
+): Promise<boolean> {
   try {
     await device.store.writeRepeatable(async (sql) => {
       const farm = await liveCopy(sql, farmId);
-      for (const month of months) await writeMonthContents(farm, month);
+      for (const month of months) await writeMonthContents(farm, month, conditions);
     });
     return true;
   } catch (error) {
@@ -53,7 +58,7 @@ export async function nextMonthToSearch(
     if (!mayMatch.has(month)) {
       const coming = Array.from({ length: MONTHS_PER_TURN }, (_, back) => addMonths(month, -back));
       const unknown = coming.filter((each) => each >= first && !mayMatch.has(each));
-      if (!(await learnContents(device, farmId, unknown))) return month;
+      if (!(await learnContents(device, farmId, unknown, conditions))) return month;
       mayMatch = await verdictsUpTo(month);
     }
     if (mayMatch.get(month) !== false) return month;

@@ -1,4 +1,5 @@
 import { fieldsWith, type StockRecord } from '../model/record';
+import { tradeAmounts } from '../pricing/price';
 import { searchKey } from '../values/search';
 
 export type TestedField = keyof StockRecord;
@@ -6,7 +7,9 @@ export type TestedField = keyof StockRecord;
 export type Test =
   | { field: TestedField; among: readonly (string | number)[] }
   | { field: TestedField; given: boolean }
-  | { word: string };
+  | { word: string }
+  /** A priced trade whose gross or net is in this range. */
+  | { fromCents: number; toCents: number };
 
 /** A record meets a condition by passing any of its tests. Each store turns tests into its own SQL. */
 export type Condition = Test[];
@@ -28,8 +31,17 @@ export function ownWords(record: StockRecord): string {
   return given.length > 0 ? searchKey(textsIn(given).join(' ')) : '';
 }
 
+export function searchedTotals(record: StockRecord): number[] {
+  if (!record.priceMode) return [];
+  const { grossCents, netCents } = tradeAmounts(record);
+  return [grossCents, netCents];
+}
+
 export function passes(record: StockRecord, test: Test): boolean {
   if ('word' in test) return ownWords(record).includes(test.word);
+  if ('fromCents' in test) {
+    return searchedTotals(record).some((cents) => cents >= test.fromCents && cents <= test.toCents);
+  }
   const value = record[test.field];
   return 'among' in test
     ? test.among.some((each) => each === value)

@@ -11,3 +11,13 @@ export function filterFromParams(params: Partial<Record<string, string | string[
     .filter((part) => recordFilterSchema.allows(part))
     .reduce((filter, part) => ({ ...filter, ...part }), {});
 }
+
+type AsText<Value> = Value extends boolean ? `${Value}` : Value;
+
+/** The filter as a link or a request has it. */
+export function filterParams(filter: RecordFilter): {
+  [Name in keyof RecordFilter]: AsText<RecordFilter[Name]>;
+} {
+  const parts = Object.entries<string | boolean | undefined>(filter);
+  return Object.fromEntries(parts.map(([name, value]) => [name, value?.toString()]));
+}

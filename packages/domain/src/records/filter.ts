@@ -5,7 +5,7 @@ import type { Setup } from '../model/setup';
 import { FIRST_DAY, LAST_DAY } from '../values/day';
 import { anyAmong, type Condition, passes, type TestedField } from './conditions';
 import { isTrade, KINDS, RECORD_KINDS } from './kinds';
-import { FIELDS_FOUND_BY_VALUE, searchConditions } from './search';
+import { FIELDS_FOUND_BY_NAME, searchConditions } from './search';
 
 export const SEARCH_LENGTH = 100;
 
@@ -14,7 +14,7 @@ export const NONE = 'none';
 
 interface Filter<Value> {
   schema: { infer: Value };
-  /** Those that its conditions test. */
+  /** Those that it tests, which a phone notes for each month so that it can pass over years. */
   fields: TestedField[];
   conditions(value: Value, setup: Setup): Condition[];
 }
@@ -59,7 +59,9 @@ const FILTERS = {
     [{ field: 'kind', among: RECORD_KINDS.filter(isTrade) }],
     [{ field: 'reconciledAt', given }],
   ]),
-  search: filterOn(FIELDS_FOUND_BY_VALUE, text(SEARCH_LENGTH), searchConditions),
+  /** False when it is not given. */
+  deleted: filterOn([], type('boolean'), (given) => [[{ field: 'deletedAt', given }]]),
+  search: filterOn(FIELDS_FOUND_BY_NAME, text(SEARCH_LENGTH), searchConditions),
 };
 
 const ENTRIES = Object.entries(FILTERS) as [keyof typeof FILTERS, Filter<string | boolean>][];
@@ -78,11 +80,11 @@ export const recordFilterSchema = valuesSchema.merge({ 'from?': day, 'to?': day 
 export type RecordFilter = typeof recordFilterSchema.infer;
 
 export function conditionsOf(filter: RecordFilter, setup: Setup): Condition[] {
-  const asked = ENTRIES.flatMap(([name, entry]) => {
-    const value = filter[name];
+  const values = { ...filter, deleted: filter.deleted ?? false };
+  return ENTRIES.flatMap(([name, entry]) => {
+    const value = values[name];
     return value === undefined ? [] : entry.conditions(value, setup);
   });
-  return [[{ field: 'deletedAt', given: false }], ...asked];
 }
 
 /** A query may narrow the candidates first, but this has the last word. */

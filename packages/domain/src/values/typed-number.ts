@@ -10,15 +10,24 @@ function decimalMark(format: Format): '.' | ',' {
   return format.quantity(500).includes(',') ? ',' : '.';
 }
 
+function withMark(typed: string, mark: '.' | ','): string {
+  return typed
+    .trim()
+    .replace(GROUPED[mark], (whole) => whole.replace(/\D/g, ''))
+    .replace(',', '.');
+}
+
 /**
  * Typed text with a decimal point and no grouping. Either mark may be the decimal one, except
  * where the user's locale would group that way: in English "5,50" is 5.5, and "6,786" is 6786.
  */
 export function plainDecimal(typed: string, format: Format): string {
-  return typed
-    .trim()
-    .replace(GROUPED[decimalMark(format)], (whole) => whole.replace(/\D/g, ''))
-    .replace(',', '.');
+  return withMark(typed, decimalMark(format));
+}
+
+/** What typed text may mean, when the locale that it was typed in is not known. */
+export function possibleDecimals(typed: string): string[] {
+  return [...new Set([withMark(typed, '.'), withMark(typed, ',')])];
 }
 
 export function readTyped(typed: string, decimals: number, format: Format): number | undefined {

@@ -1,22 +1,12 @@
-import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
-import { RECORD_KINDS } from '@stockbook/domain/model/record';
-import type { Setup } from '@stockbook/domain/model/setup';
-import { NONE, type RecordFilter } from '@stockbook/domain/records/filter';
+import type { RecordFilter } from '@stockbook/domain/records/filter';
+import { type FilterChoice, filterChoices } from '@stockbook/domain/records/filter-choices';
 import { filterFromParams } from '@stockbook/domain/records/filter-params';
-import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Chip, ChipRow } from '@/ui/chips';
-import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { DatesSheet, describeDates } from './dates-filter';
-
-interface Choice {
-  part: keyof RecordFilter;
-  title: string;
-  options: Option[];
-}
 
 interface FilterProps {
   filter: RecordFilter;
@@ -24,56 +14,33 @@ interface FilterProps {
   onChange: (parts: RecordFilter) => void;
 }
 
-function choicesOf({ stockTypes, locations, contacts }: Setup): Choice[] {
-  const named = (rows: readonly { id: string; name: string }[]): Option[] =>
-    rows.map(({ id, name }) => ({ value: id, label: name }));
-  const kinds = RECORD_KINDS.map((kind) => ({
-    value: kind,
-    label: KINDS[kind].label,
-    icon: KINDS[kind].icon,
-  }));
-  const states = [
-    { value: 'false', label: 'Not reconciled' },
-    { value: 'true', label: 'Reconciled' },
-  ];
-  return [
-    { part: 'kind', title: 'Kind', options: kinds },
-    { part: 'stockTypeId', title: 'Stock type', options: named(stockTypes) },
-    {
-      part: 'locationId',
-      title: 'Location',
-      options: named([...locations, { id: NONE, name: IMPLICIT_PLACE }]),
-    },
-    {
-      part: 'contactId',
-      title: 'Contact',
-      options: named([...contacts, { id: NONE, name: 'No contact' }]),
-    },
-    { part: 'reconciled', title: 'Status', options: states },
-  ];
-}
-
 function ChoiceFilter({
-  part,
-  title,
+  name,
+  label,
   options,
   filter,
   onChange,
-}: Choice & FilterProps): ReactElement {
+}: FilterChoice & FilterProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const value = String(filter[part] ?? '');
+  const value = String(filter[name] ?? '');
+  const selected = value !== '';
+  const pick = (picked: string): void =>
+    onChange({ [name]: undefined, ...filterFromParams({ [name]: picked }) });
+  const [only, second] = options;
+  if (only?.value === 'true' && !second) {
+    const toggle = (): void => pick(selected ? '' : only.value);
+    return <Chip role="checkbox" label={only.label} selected={selected} onPress={toggle} />;
+  }
   const chosen = options.find((option) => option.value === value);
   return (
     <>
-      <Chip label={chosen?.label ?? title} selected={value !== ''} onPress={() => setOpen(true)} />
+      <Chip label={chosen?.label ?? label} selected={selected} onPress={() => setOpen(true)} />
       {open && (
         <PickerSheet
-          title={title}
-          options={[{ value: '', label: `Any ${title.toLowerCase()}` }, ...options]}
+          title={label}
+          options={[{ value: '', label: `Any ${label.toLowerCase()}` }, ...options]}
           value={value}
-          onChange={(picked) =>
-            onChange({ [part]: undefined, ...filterFromParams({ [part]: picked }) })
-          }
+          onChange={pick}
           onClose={() => setOpen(false)}
         />
       )}
@@ -94,9 +61,9 @@ export function FilterBar({ filter, onChange }: FilterProps): ReactElement {
         <Chip key="dates" label={dates} selected={dated} onPress={() => setChoosingDates(true)} />
       ),
     },
-    ...choicesOf(useFarm().setup).map((choice) => ({
-      on: filter[choice.part] !== undefined,
-      chip: <ChoiceFilter key={choice.part} {...choice} {...{ filter, onChange }} />,
+    ...filterChoices(useFarm().setup, filter).map((choice) => ({
+      on: filter[choice.name] !== undefined,
+      chip: <ChoiceFilter key={choice.name} {...choice} {...{ filter, onChange }} />,
     })),
   ];
   return (

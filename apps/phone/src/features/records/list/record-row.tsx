@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
+import { Badge } from '@/ui/badge';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import { TradeBadge } from '../trade-badge';
@@ -35,7 +36,11 @@ export function RecordRow({
       onPress={() => router.navigate(`/records/${record.id}`)}
     >
       <SecondLine parts={[dated && format.day(record.date), detail]} />
-      {isTrade(record.kind) && !record.reconciledAt && <TradeBadge record={record} />}
+      {record.deletedAt ? (
+        <Badge status="error" label="Deleted" />
+      ) : (
+        isTrade(record.kind) && !record.reconciledAt && <TradeBadge record={record} />
+      )}
     </ListItem>
   );
 }

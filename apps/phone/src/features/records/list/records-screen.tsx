@@ -72,10 +72,15 @@ export function RecordsScreen({ opening }: { opening: RecordFilter }): ReactElem
   };
   const filtered = Object.values(filter).some((part) => part || part === false);
   const showAll = { label: 'Show all', onPress: () => show({}) };
+  const showDeleted = {
+    label: 'Look in deleted records',
+    onPress: () => show({ ...filter, deleted: true }),
+  };
 
   return (
     <Screen
       title="Records"
+      subtitle={filter.deleted ? 'Open one to bring it back' : undefined}
       scroll={false}
       actions={
         filtered && (
@@ -114,8 +119,9 @@ export function RecordsScreen({ opening }: { opening: RecordFilter }): ReactElem
           filtered ? (
             <Empty
               icon="magnify"
-              title="No records match"
+              title={filter.deleted ? 'No deleted records match' : 'No records match'}
               message="Try fewer words, or take a filter off."
+              action={filter.deleted ? undefined : showDeleted}
             />
           ) : (
             NO_RECORDS

@@ -1,0 +1,75 @@
+import { IMPLICIT_PLACE } from '../model/location';
+import type { Setup } from '../model/setup';
+import { NONE, type RecordFilter } from './filter';
+import { KINDS, RECORD_KINDS, type RecordKind } from './kinds';
+
+interface Option {
+  value: string;
+  label: string;
+  icon?: (typeof KINDS)[RecordKind]['icon'];
+}
+
+/** A filter that is picked from a list, in the app and on the website. */
+export interface FilterChoice {
+  name: keyof RecordFilter;
+  label: string;
+  /** What having no such filter is called, where "Any" would be wrong. */
+  unset?: string;
+  options: Option[];
+}
+
+interface Named {
+  id: string;
+  name: string;
+}
+
+/** A link may filter by something that has since been deleted, which must still show as chosen. */
+function optionsOf(rows: readonly Named[], chosen: Named | undefined): Option[] {
+  const all = chosen && !rows.includes(chosen) ? [...rows, chosen] : rows;
+  return all.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+export function filterChoices(setup: Setup, filter: RecordFilter): FilterChoice[] {
+  const locations = [...setup.locations, { id: NONE, name: IMPLICIT_PLACE }];
+  const contacts = [...setup.contacts, { id: NONE, name: 'No contact' }];
+  return [
+    {
+      name: 'kind',
+      label: 'Kind',
+      options: RECORD_KINDS.map((value) => ({
+        value,
+        label: KINDS[value].label,
+        icon: KINDS[value].icon,
+      })),
+    },
+    {
+      name: 'stockTypeId',
+      label: 'Stock type',
+      options: optionsOf(setup.stockTypes, setup.stockType(filter.stockTypeId)),
+    },
+    {
+      name: 'locationId',
+      label: 'Location',
+      options: optionsOf(locations, setup.location(filter.locationId)),
+    },
+    {
+      name: 'contactId',
+      label: 'Contact',
+      options: optionsOf(contacts, setup.contact(filter.contactId)),
+    },
+    {
+      name: 'reconciled',
+      label: 'Status',
+      options: [
+        { value: 'false', label: 'Not reconciled' },
+        { value: 'true', label: 'Reconciled' },
+      ],
+    },
+    {
+      name: 'deleted',
+      label: 'Show',
+      unset: 'In the book',
+      options: [{ value: 'true', label: 'Deleted' }],
+    },
+  ];
+}
