@@ -2,7 +2,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
 import { RECORDS, type TableName } from '@stockbook/domain/model/tables';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
-import { ownWords } from '@stockbook/domain/records/conditions';
+import { ownWords, searchedTotals } from '@stockbook/domain/records/conditions';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import type { Column } from './columns';
 
@@ -17,6 +17,13 @@ const OF_RECORDS: DerivedColumn[] = [
     type: 'bigint',
     required: false,
     of: (record: StockRecord) => (isTrade(record.kind) ? tradeAmounts(record).netCents : undefined),
+  },
+  {
+    field: 'grossCents',
+    name: 'gross_cents',
+    type: 'bigint',
+    required: false,
+    of: (record: StockRecord) => searchedTotals(record)[0],
   },
   { field: 'words', name: 'words', type: 'text', required: true, of: ownWords },
 ];

@@ -1,3 +1,5 @@
+import { farmTable } from './030-farms';
+
 // Format 2: the columns and tables of farms' rows, and what is derived from them.
 export default `
   ALTER TABLE transactions
@@ -9,4 +11,15 @@ export default `
     ADD started_from_id uuid, ADD product_use_id uuid;
   CREATE INDEX treatments_of_record ON transactions (farm_id, started_from_id)
     WHERE started_from_id IS NOT NULL;
+
+  ALTER TABLE transactions ADD currency text, ADD weight_unit text, ADD gross_cents bigint;
+  CREATE INDEX deleted_transactions ON transactions (farm_id, date) WHERE deleted_at IS NOT NULL;
+  ALTER TABLE stock_types ADD merged_into_id uuid;
+  ALTER TABLE locations ADD merged_into_id uuid;
+  ALTER TABLE contacts ADD merged_into_id uuid;
+  ${farmTable(
+    'notices',
+    `topic text NOT NULL, row_id uuid NOT NULL, other_id uuid, detail text, accepted_milli bigint,
+     settled boolean`,
+  )}
 `;

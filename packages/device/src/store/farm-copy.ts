@@ -9,6 +9,8 @@ const COPY_TABLES = [
   'holdings',
   'month_contents',
   'checkpoints',
+  'findings',
+  'unshared_records',
   'farm_copies',
 ];
 

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { NOTE_LENGTH, requiredText, text } from './fields';
+import { id, NOTE_LENGTH, requiredText, text } from './fields';
 import { rowSchema } from './row';
 
 export const CONTACT_ROLES = ['buyer', 'seller', 'agent', 'vet', 'other'] as const;
@@ -7,6 +7,7 @@ export const CONTACT_ROLES = ['buyer', 'seller', 'agent', 'vet', 'other'] as con
 export const contactSchema = rowSchema.merge({
   name: requiredText(120),
   role: type.enumerated(...CONTACT_ROLES),
+  'mergedIntoId?': id,
   'phone?': text(40),
   'notes?': text(NOTE_LENGTH),
 });

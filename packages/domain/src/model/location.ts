@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { requiredText, wholeNumber } from './fields';
+import { id, requiredText, wholeNumber } from './fields';
 import { rowSchema } from './row';
 
 export const MOST_BOUNDARY_POINTS = 5000;
@@ -21,6 +21,7 @@ const boundarySchema = type([longitude, latitude])
 export const locationSchema = rowSchema.merge({
   name: requiredText(60),
   'archived?': 'boolean',
+  'mergedIntoId?': id,
   'areaSquareMetres?': wholeNumber(1, 1e11, 'Enter an area above zero.'),
   'boundary?': boundarySchema,
 });

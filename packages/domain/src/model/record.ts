@@ -4,6 +4,7 @@ import { REMARK_FIELDS } from './record-fields/remarks';
 import { STOCK_FIELDS } from './record-fields/stock';
 import { TRADE_FIELDS } from './record-fields/trade';
 import { TREATMENT_FIELDS } from './record-fields/treatment';
+import { UNIT_FIELDS } from './record-fields/units';
 import { WEIGHT_FIELDS } from './record-fields/weight';
 import { WHICH_ANIMALS_FIELDS } from './record-fields/which-animals';
 import { XERO_FIELDS } from './record-fields/xero';
@@ -19,6 +20,7 @@ const DESCRIBED = {
   ...WHICH_ANIMALS_FIELDS,
   ...TREATMENT_FIELDS,
   ...REMARK_FIELDS,
+  ...UNIT_FIELDS,
   ...XERO_FIELDS,
 };
 

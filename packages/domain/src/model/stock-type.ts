@@ -19,6 +19,8 @@ export const stockTypeSchema = rowSchema.merge({
   'unit?': requiredText(20, 'Enter a unit, such as bales or L.'),
   'archived?': 'boolean',
   'customFields?': customFieldSchema.array().atMostLength(MOST_CUSTOM_FIELDS),
+  /** On a deleted row: the one that took its records. */
+  'mergedIntoId?': id,
   'xeroSalesAccount?': text(10),
   'xeroPurchasesAccount?': text(10),
 });

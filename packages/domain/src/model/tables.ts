@@ -8,6 +8,7 @@ import { contactSchema } from './contact';
 import { farmSchema } from './farm';
 import { locationSchema } from './location';
 import { farmImageSchema, mapPinSchema } from './map';
+import { noticeSchema } from './notice';
 import { recordSchema } from './record';
 import { revisionSchema } from './revision';
 import type { Row } from './row';
@@ -149,6 +150,11 @@ export const TABLES = {
       Done: doneOn && format.day(doneOn),
     },
     path: '/alarms',
+  })),
+  notices: table(noticeSchema, 'grows', ({ settled }) => ({
+    title: 'A notice',
+    detail: 'Needs attention',
+    facts: { Settled: settled ? 'Yes' : 'No' },
   })),
   revisions: table(revisionSchema, 'grows', () => ({
     title: 'An earlier version',

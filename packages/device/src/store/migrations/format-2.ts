@@ -8,4 +8,28 @@ export const FORMAT_2 = `
   ) WHERE kind = 'treatment' AND deleted_at IS NULL;
   CREATE INDEX treatments_of_record ON records (copy, body ->> '$.startedFromId')
     WHERE kind = 'treatment' AND deleted_at IS NULL;
+
+  ALTER TABLE month_contents ADD amounts TEXT;
+  CREATE INDEX deleted_records ON records (copy, date, day_order) WHERE deleted_at IS NOT NULL;
+
+  CREATE INDEX open_notices ON farm_rows (copy, body ->> '$.topic')
+    WHERE table_name = 'notices' AND body ->> '$.settled' IS NULL;
+  -- What the ledger found amiss. Derived from the records, and never backed up.
+  CREATE TABLE findings (
+    copy INTEGER NOT NULL,
+    topic TEXT NOT NULL,
+    date TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    stock_type_id TEXT NOT NULL,
+    quantity_milli INTEGER NOT NULL,
+    PRIMARY KEY (copy, topic, date, record_id)
+  ) WITHOUT ROWID;
+  -- Records made here since a backup last caught up. What is fetched was made without them.
+  CREATE TABLE unshared_records (
+    copy INTEGER NOT NULL,
+    id TEXT NOT NULL,
+    PRIMARY KEY (copy, id)
+  ) WITHOUT ROWID;
+  INSERT INTO unshared_records SELECT outbox.copy, id FROM outbox
+    JOIN records ON records.copy = outbox.copy AND id = row_id WHERE body ->> '$.seen' IS NULL;
 `;
