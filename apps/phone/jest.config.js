@@ -8,6 +8,7 @@ const TO_TRANSFORM = [
   '@?ark',
   'tinybase',
   'uuid',
+  '@noble',
   'burnt',
   'polylabel',
   'tinyqueue',

@@ -1,6 +1,7 @@
 import { type Migration, Migrator, sql } from 'kysely';
 import type { Database } from '../db/database';
 import { isTooOld, TOO_OLD } from '../db/format';
+import { deriveRecords } from '../farms/derive-records';
 import auth from './010-auth';
 import billing from './020-billing';
 import farms from './030-farms';
@@ -11,6 +12,7 @@ import format from './065-format';
 import farmRows from './070-farm-rows';
 import accountsAndMedia from './080-accounts-and-media';
 import moreXero from './090-xero';
+import reshapeRows from './100-reshaped-rows';
 
 const script = (text: string): Migration => ({
   up: async (db) => void (await sql.raw(text).execute(db)),
@@ -28,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '070-farm-rows': script(farmRows),
   '080-accounts-and-media': script(accountsAndMedia),
   '090-xero': script(moreXero),
+  '100-reshaped-rows': { up: reshapeRows },
 };
 
 const DEADLOCK = '40P01';
@@ -42,4 +45,5 @@ export async function migrate(db: Database): Promise<void> {
   if ((error as { code?: string } | undefined)?.code === DEADLOCK) return migrate(db);
   if (await isTooOld(db)) throw new TooOldError(TOO_OLD);
   if (error) throw new Error('The database could not be migrated.', { cause: error });
+  await deriveRecords(db);
 }

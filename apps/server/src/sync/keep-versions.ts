@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Revision } from '@stockbook/domain/model/revision';
 import type { Row } from '@stockbook/domain/model/row';
+import { keptVersionId } from '@stockbook/protocol/reshape/kept-version-id';
 import { sql } from 'kysely';
 import type { FarmWrite } from '../farms/farm-write';
 import { readRows } from '../farms/read-rows';
@@ -13,12 +13,9 @@ function nameOf({ rowTable, version }: PastVersion): string {
 
 /** Its id and stamp follow from the version, so keeping that again adds nothing. */
 export function revisionOf(past: PastVersion): Revision {
-  const hash = createHash('sha256')
-    .update(`${nameOf(past)}/${past.outcome}`)
-    .digest('hex');
   return {
     ...past,
-    id: hash.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5'),
+    id: keptVersionId(past.rowTable, past.version, past.outcome),
     updatedAt: past.version.updatedAt,
     updatedBy: 'server',
     rowId: past.version.id,

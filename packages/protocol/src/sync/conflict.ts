@@ -2,7 +2,10 @@ import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import { type Row, seenWith, type Stamp } from '@stockbook/domain/model/row';
 import equal from 'fast-deep-equal';
 
-type Version = Row & { reconciledAt?: number };
+type Claim = Stamp & { reconciledAt?: number };
+
+/** `reshapedWith` is the version of a parent from which a migration took part of the row. */
+type Version = Row & Claim & { reshapedWith?: Claim };
 
 export interface Resolution<Of extends Version> {
   /** The very object that was passed in, unless its `seen` had to grow. */
@@ -25,11 +28,18 @@ export function accountsFor(version: Stamp, other: Stamp): boolean {
 }
 
 /** Between versions made apart: a reconciled record is locked, and otherwise the latest wins. */
-function beats(incoming: Version, stored: Version): boolean {
+function beats(incoming: Claim, stored: Claim): boolean {
   if (stored.reconciledAt !== undefined) return false;
   if (incoming.reconciledAt !== undefined) return true;
   if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt;
   return incoming.updatedBy > stored.updatedBy;
+}
+
+/** Two sides may have reshaped one version with different parents. The parent that wins decides. */
+function isBetterCopy(incoming: Version, stored: Version): boolean {
+  const [sent, held] = [incoming.reshapedWith, stored.reshapedWith];
+  if (!sent || !isSameVersion(incoming, stored)) return false;
+  return !held || (!accountsFor(held, sent) && (accountsFor(sent, held) || beats(sent, held)));
 }
 
 /** The winner remembers all that it displaced, so that a repeated batch cannot reopen the matter. */
@@ -43,6 +53,7 @@ function absorb<Of extends Version>(winner: Of, other: Of): Of {
 /** Decides, for the whole row, between the server's version and one that a device sends. */
 export function resolve<Of extends Version>(stored: Of | undefined, incoming: Of): Resolution<Of> {
   if (!stored) return { current: incoming };
+  if (isBetterCopy(incoming, stored)) return { current: absorb(incoming, stored) };
   if (accountsFor(stored, incoming)) return { current: absorb(stored, incoming) };
   if (accountsFor(incoming, stored)) return { current: absorb(incoming, stored) };
   const [winner, loser] = beats(incoming, stored) ? [incoming, stored] : [stored, incoming];
@@ -50,7 +61,10 @@ export function resolve<Of extends Version>(stored: Of | undefined, incoming: Of
 }
 
 const NOT_THE_USERS = Object.fromEntries(
-  ['updatedAt', 'updatedBy', 'seen', ...SERVER_OWNED_FIELDS].map((field) => [field, undefined]),
+  ['updatedAt', 'updatedBy', 'seen', 'reshapedWith', ...SERVER_OWNED_FIELDS].map((field) => [
+    field,
+    undefined,
+  ]),
 );
 
 /** Two devices that made the same change leave the user nothing to decide. */

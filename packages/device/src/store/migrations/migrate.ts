@@ -1,11 +1,16 @@
 import { FORMAT } from '@stockbook/domain/model/format';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { FORMAT_2_RESHAPINGS } from '@stockbook/protocol/reshape/format-2';
 import { selectValue, type Sqlite } from '../sqlite';
 import { FORMAT_1 } from './format-1';
 import { FORMAT_2 } from './format-2';
+import { reshapeFarms } from './reshape-farms';
 
 /** Each takes the store one format on. SQLite's `user_version` holds the number. */
-const MIGRATIONS = [FORMAT_1, FORMAT_2] as const satisfies { length: typeof FORMAT };
+const MIGRATIONS = [
+  { script: FORMAT_1, reshapings: [] },
+  { script: FORMAT_2, reshapings: FORMAT_2_RESHAPINGS },
+] as const satisfies { length: typeof FORMAT };
 
 type Transact = (work: (sql: Sqlite) => Promise<void>) => Promise<void>;
 
@@ -21,7 +26,10 @@ export async function migrate(stored: Sqlite, transact: Transact): Promise<void>
     );
   }
   await transact(async (sql) => {
-    for (const script of MIGRATIONS.slice(format)) await sql.exec(script);
+    for (const { script, reshapings } of MIGRATIONS.slice(format)) {
+      await sql.exec(script);
+      await reshapeFarms(sql, reshapings);
+    }
     await sql.exec(`PRAGMA user_version = ${FORMAT}`);
   });
 }
