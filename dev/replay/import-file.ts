@@ -7,12 +7,13 @@ import type { Answers } from '@stockbook/files/import/questions';
 import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
 
-/** The Import screen's steps with nobody to ask: an open question is a refusal. */
+/** The Import screen's steps with nobody to ask: an open question is a refusal, as is a warning without `yes`. */
 export async function importFile(
   device: Device,
   farmId: string,
   bytes: Uint8Array,
   answers: Answers = {},
+  { yes = false } = {},
 ): Promise<PastImport & { leftOut: RowNote[] }> {
   const context = { setup: await farmSetup(device, farmId), format: device.format, answers };
   const { read, questions, missing = [] } = await readImport(await readSheets(bytes), context);
@@ -20,5 +21,8 @@ export async function importFile(
   if (!read) refuse('', [missing, open].flat().join('\n'));
   const plan = await planImport(device, farmId, read.rows, { unread: read.problems });
   if (plan.problems.length > 0) refuse('', plan.problems.map(describeRowNote).join('\n'));
-  return { ...(await applyImport(device, plan, 'A file')), leftOut: read.leftOut };
+  return {
+    ...(await applyImport(device, plan, 'A file', { withholdingConfirmed: yes })),
+    leftOut: read.leftOut,
+  };
 }

@@ -1,0 +1,65 @@
+import type { Device } from '@stockbook/device/device';
+import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { Setup } from '@stockbook/domain/model/setup';
+import {
+  RECONCILIATION_LINES,
+  reconciliationReport,
+} from '@stockbook/domain/reports/reconciliation';
+import { tradingReport } from '@stockbook/domain/reports/trading';
+import { weightGainReport } from '@stockbook/domain/reports/weight-gain';
+import type { DayRange } from '@stockbook/domain/values/day';
+import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+
+export interface ReplayedFarm {
+  device: Device;
+  setup: Setup;
+  source: LedgerSource;
+  range: DayRange;
+  /** As at the range's end. */
+  stock: StockOnHand;
+}
+
+export type List = (farm: ReplayedFarm) => object[] | Promise<object[]>;
+
+/** What `replay` prints: the app's own reports, with names for ids and null for what is unknown. */
+export const LISTS: Record<string, List> = {
+  onHand: ({ stock, setup }) =>
+    stock.stockTypes.flatMap(({ stockTypeId, locations }) =>
+      locations.map((held) => ({
+        stockType: setup.stockTypeName(stockTypeId),
+        location: setup.location(held.locationId)?.name ?? null,
+        quantity: toNumber(held.quantityMilli, MILLI),
+        averageWeight: held.averageWeight?.weight ?? null,
+        ageBands: held.ageBands ?? null,
+      })),
+    ),
+
+  async trading({ source, range, setup }) {
+    const trading = await tradingReport(source, range, setup);
+    return (['purchase', 'sale'] as const).flatMap((kind) =>
+      trading[kind].byStockType.map((trades) => ({
+        stockType: setup.stockTypeName(trades.stockTypeId),
+        kind,
+        quantity: toNumber(trades.quantityMilli, MILLI),
+        total: toNumber(trades.grossCents, CENTS),
+        fees: toNumber(trades.feesCents, CENTS),
+      })),
+    );
+  },
+
+  weightGain: async ({ source, range, setup }) =>
+    (await weightGainReport(source, range, setup)).map((gain) => ({
+      stockType: setup.stockTypeName(gain.stockTypeId),
+      gainPerDay: gain.gainPerDay ?? null,
+      averageChangePerDay: gain.averageChangePerDay ?? null,
+    })),
+
+  reconciliation: async ({ source, range, setup }) =>
+    (await reconciliationReport(source, range, setup)).map(({ stockTypeId, milli }) => ({
+      stockType: setup.stockTypeName(stockTypeId),
+      ...Object.fromEntries(
+        RECONCILIATION_LINES.map((line) => [line, toNumber(milli[line], MILLI)]),
+      ),
+    })),
+};
