@@ -20,8 +20,8 @@ export function paperSetup(weightUnit = 'kg') {
 }
 
 /** Each line is [day, kind, quantity, fields]: Steers at North, unless `fields` says otherwise. */
-export function paperSource(lines) {
-  const entries = lines
+export function paperRecords(lines) {
+  return lines
     .map(([number, kind, quantity, { average, total, ...fields } = {}], index) => ({
       id: String(index),
       date: day(number),
@@ -35,6 +35,10 @@ export function paperSource(lines) {
       ...fields,
     }))
     .sort(compareEntries);
+}
+
+export function paperSource(lines) {
+  const entries = paperRecords(lines);
   return {
     span: async () => entries[0] && { from: entries[0].date, to: entries.at(-1).date },
     checkpoint: async () => ({ day: FIRST_DAY, holdings: [] }),

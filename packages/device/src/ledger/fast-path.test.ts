@@ -1,3 +1,4 @@
+import { encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import { placeKey, treatmentOf } from '@stockbook/domain/ledger/entry';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
@@ -114,7 +115,7 @@ async function allEntries({ device, farmId }) {
   ];
 }
 
-const byPlace = (holdings, view = (holding) => holding) =>
+const byPlace = (holdings, view = (holding) => JSON.parse(encodeHoldings([holding]))) =>
   Object.fromEntries(holdings.map((holding) => [placeKey(holding), view(holding)]));
 
 const steps = fc.array(step, { minLength: 30, maxLength: 70 });
@@ -131,15 +132,15 @@ test('checkpoints and current holdings equal a plain replay after any mix of cha
       const fast = await ledgerAsAt(ledgerSource(device, farmId), day, 'everHeld');
       const plain = Ledger.replay(entries.filter(({ date }) => date <= day));
       expect(byPlace(fast.everHeld())).toEqual(byPlace(plain.everHeld()));
-      const stock = (ledger) => byPlace(ledger.holdings(), (held) => ({ ...held, stays: [] }));
+      const stock = (ledger) =>
+        byPlace(ledger.holdings(), (held) => JSON.parse(encodeHoldings([{ ...held, stays: [] }])));
       expect(stock(await ledgerAsAt(ledgerSource(device, farmId), day))).toEqual(stock(plain));
     }
 
     const holdings = Ledger.replay(entries).holdings();
     for (const holding of Ledger.replay(entries).everHeld()) {
-      expect(await readFarm(device, farmId, (copy) => readHolding(copy, holding))).toEqual([
-        holding,
-      ]);
+      const stored = await readFarm(device, farmId, (copy) => readHolding(copy, holding));
+      expect(byPlace(stored)).toEqual(byPlace([holding]));
     }
     const shown = (balance, parts) => [balance.quantityMilli, withheldOn(parts, START)];
     expect(

@@ -19,30 +19,41 @@ export function endOfDay(date: Day): Position {
   return { date, dayOrder: Number.MAX_SAFE_INTEGER, id: '' };
 }
 
-/** Every balance just before a point in the order, as if `edited` had never been recorded. */
+/** The ledger just before a point in the order, as if `edited` had never been recorded. */
+export async function readLedgerBefore(
+  farm: FarmCopy,
+  point: Position,
+  edited?: StockRecord,
+): Promise<Ledger> {
+  const start = await readCheckpoint(farm, earlierDay(point.date, edited?.date ?? point.date));
+  const ledger = new Ledger(start.holdings);
+  for (const entry of await readEntries(farm, { from: start.day, to: point.date })) {
+    if (entry.id !== edited?.id && compareEntries(entry, point) < 0) ledger.apply(entry);
+  }
+  return ledger;
+}
+
 export async function readBalancesBefore(
   farm: FarmCopy,
   point: Position,
   edited?: StockRecord,
 ): Promise<Balance[]> {
   if (!edited && (await countEntriesFrom(farm, point)) === 0) return readBalances(farm);
-
-  const start = await readCheckpoint(farm, earlierDay(point.date, edited?.date ?? point.date));
-  const ledger = new Ledger(start.holdings);
-  for (const entry of await readEntries(farm, { from: start.day, to: point.date })) {
-    if (entry.id !== edited?.id && compareEntries(entry, point) < 0) ledger.apply(entry);
-  }
-  return ledger.holdings().map(balanceOf);
+  return (await readLedgerBefore(farm, point, edited)).holdings().map(balanceOf);
 }
 
-/** What a form has to work with: the end of its day, or its own place there if it is an edit. */
+/** Where a form's record stands: at the end of its day, or in its own place there if it is an edit. */
+export function formPosition(date: Day, edited?: StockRecord): Position {
+  return edited?.date === date ? edited : endOfDay(date);
+}
+
 export function balancesForForm(
   device: Device,
   farmId: string,
   date: Day,
   edited?: StockRecord,
 ): Promise<Balance[]> {
-  const point = edited?.date === date ? edited : endOfDay(date);
+  const point = formPosition(date, edited);
   return readFarm(device, farmId, (farm) => readBalancesBefore(farm, point, edited));
 }
 

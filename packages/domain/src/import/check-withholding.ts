@@ -12,7 +12,7 @@ import type { HeldStock } from './check-stock';
 import type { RowNote } from './imported-row';
 
 function allClearOn({ opening, entries }: HeldStock): Day {
-  const carried = opening.flatMap(withheldParts).flatMap(({ withheld }) => withheld);
+  const carried = withheldOn(opening.flatMap(withheldParts), FIRST_DAY)?.products ?? [];
   const given = entries.map((entry) => ({ clearOn: clearDayOf(entry) ?? FIRST_DAY }));
   return [...carried, ...given].reduce((day, { clearOn }) => laterDay(day, clearOn), FIRST_DAY);
 }

@@ -1,7 +1,8 @@
 import { type Place, placeKey } from './entry';
 import type { Holding } from './holding';
 import type { Stays } from './stays';
-import { type WithheldPart, withheldParts } from './withheld-stock';
+import type { Withheld } from './withheld';
+import { withheldParts } from './withheld-stock';
 
 /** A holding without its cohorts: all that Home, pickers and the map need. */
 export interface Balance extends Place {
@@ -9,7 +10,9 @@ export interface Balance extends Place {
   id: string;
   quantityMilli: number;
   /** For `withheldOn`. */
-  withheldParts: WithheldPart[];
+  withheldParts: Withheld[];
+  /** In name order. Absent when none is named. */
+  mobs?: { mob: string; quantityMilli: number }[];
   /** For `grazingOn`. */
   stays: Stays;
 }
@@ -17,12 +20,16 @@ export interface Balance extends Place {
 export function balanceOf(holding: Holding): Balance {
   const { stockTypeId, locationId, quantityMilli, stays } = holding;
   const id = placeKey(holding);
+  const mobs = holding.cohorts
+    .named()
+    .map(({ mob, group }) => ({ mob, quantityMilli: holding.cohorts.sizeOf(group) }));
   return {
     id,
     stockTypeId,
     locationId,
     quantityMilli,
     withheldParts: withheldParts(holding),
+    ...(mobs.length > 0 && { mobs }),
     stays,
   };
 }

@@ -1,8 +1,31 @@
 import type { StockRecord } from '../model/record';
+import { nameKey } from '../model/setup';
 import { KINDS } from '../records/kinds';
 import { shiftMonths, toDayNumber } from '../values/day';
 import { sameWeight, type Weight } from './weight';
-import { sameWithholdings, type Withholdings } from './withholding';
+
+/** What a record can single out at a place: a mob, or the animals of one arrival that are in none. */
+export type GroupKey = string;
+
+export type Which = Pick<StockRecord, 'mob' | 'groupId'>;
+
+const MOB = '#';
+
+/** A mob with no name: whatever could be left of the unnamed groups that the book no longer lists. */
+export const UNLISTED: GroupKey = MOB;
+
+export function mobKey(mob: string): GroupKey {
+  return MOB + nameKey(mob);
+}
+
+export function isMob(group: GroupKey): boolean {
+  return group.startsWith(MOB);
+}
+
+/** Undefined for a record that could mean any of the animals at its place. */
+export function groupMeant({ mob, groupId }: Which): GroupKey | undefined {
+  return mob === undefined ? groupId : mobKey(mob);
+}
 
 /** Animals that arrived together, or the part of them that is at one place. */
 export interface Cohort {
@@ -14,7 +37,9 @@ export interface Cohort {
   madeOrder: number;
   quantityMilli: number;
   weight: Weight | undefined;
-  withheld: Withholdings;
+  group: GroupKey;
+  /** As it was typed. */
+  mob: string | undefined;
 }
 
 /** Stock that `record` brings in. Only an arrival can give it an age. */
@@ -28,7 +53,8 @@ export function newCohort(record: StockRecord, quantityMilli: number, weight?: W
     madeOrder: record.dayOrder,
     quantityMilli,
     weight,
-    withheld: undefined,
+    group: groupMeant(record) ?? record.id,
+    mob: record.mob,
   };
 }
 
@@ -42,7 +68,7 @@ export function isSamePart(a: Cohort, b: Cohort): boolean {
   return (
     compareDrawOrder(a, b) === 0 &&
     a.ageKnown === b.ageKnown &&
-    sameWeight(a.weight, b.weight) &&
-    sameWithholdings(a.withheld, b.withheld)
+    a.group === b.group &&
+    sameWeight(a.weight, b.weight)
   );
 }

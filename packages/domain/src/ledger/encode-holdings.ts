@@ -1,54 +1,108 @@
-import type { Cohort } from './cohort';
+import { type Cohort, type GroupKey, isMob, mobKey } from './cohort';
+import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
 import type { Stays } from './stays';
 import type { Weight } from './weight';
-import type { Withholding } from './withholding';
+import { NONE_WITHHELD, type Withheld } from './withheld';
+import { Withholding, type WithholdingState } from './withholding';
 
-/** Cohorts are a flat list of numbers, which is a third of the size of objects and parses faster. */
+/** Cohorts are a flat list, which is a third of the size of objects and parses faster. */
 type EncodedHolding = [
   stockTypeId: string,
   locationId: string,
   quantityMilli: number,
-  openWeighing: number,
-  weights: Weight[],
-  withholdings: (readonly Withholding[])[],
-  cohorts: number[],
   stays: Stays,
+  weights: number[],
+  cohorts: (number | string)[],
+  unsure: [GroupKey, number][],
+  openWeighings: Holding['openWeighings'],
+  withholding: EncodedWithholding | null,
 ];
+
+type EncodedWithholding = Omit<WithholdingState, 'apart'> & { apart: [GroupKey, Withheld][] };
 
 const NONE = -1;
 
-function indexIn<Shared>(indexes: Map<Shared, number>, item: Shared | undefined): number {
-  if (item === undefined) return NONE;
-  return indexes.get(item) ?? indexes.set(item, indexes.size).size - 1;
+/** In a set order, so that equal holdings are equal text. */
+function entriesOf<Value>(map: Map<GroupKey, Value>): [GroupKey, Value][] {
+  return [...map].sort(([a], [b]) => (a < b ? -1 : 1));
 }
 
 function encode(holding: Holding): EncodedHolding {
-  const weights = new Map<Weight, number>();
-  const withholdings = new Map<readonly Withholding[], number>();
-  const cohorts: number[] = [];
-  for (const cohort of holding.cohorts) {
+  const indexes = new Map<Weight | undefined, number>([[undefined, NONE]]);
+  const weights: number[] = [];
+  const cohorts: (number | string)[] = [];
+  for (const cohort of holding.cohorts.list()) {
+    const { weight, mob } = cohort;
+    if (weight && !indexes.has(weight)) {
+      indexes.set(weight, indexes.size - 1);
+      weights.push(weight.totalMilli, weight.head, weight.dayNumber);
+    }
     cohorts.push(
       cohort.madeOn,
       cohort.ageKnown ? cohort.madeOn - cohort.bornOn : NONE,
       cohort.madeOrder,
       cohort.quantityMilli,
-      indexIn(weights, cohort.weight),
-      indexIn(withholdings, cohort.withheld),
+      indexes.get(weight) ?? NONE,
+      mob === undefined ? cohort.group : mobKey('') + mob,
     );
   }
-  const { stockTypeId, locationId = '', quantityMilli, stays } = holding;
-  const openWeighing = indexIn(weights, holding.openWeighing);
+  const state = holding.withholding?.state;
   return [
-    stockTypeId,
-    locationId,
-    quantityMilli,
-    openWeighing,
-    [...weights.keys()],
-    [...withholdings.keys()],
+    holding.stockTypeId,
+    holding.locationId ?? '',
+    holding.quantityMilli,
+    holding.stays,
+    weights,
     cohorts,
-    stays,
+    entriesOf(holding.cohorts.unsure),
+    holding.openWeighings,
+    state ? { ...state, apart: entriesOf(state.apart) } : null,
   ];
+}
+
+function decodeCohorts(figures: readonly number[], flat: readonly (number | string)[]): Cohort[] {
+  const weights: Weight[] = [];
+  for (let at = 0; at < figures.length; at += 3) {
+    weights.push({
+      totalMilli: figures[at] ?? 0,
+      head: figures[at + 1] ?? 0,
+      dayNumber: figures[at + 2] ?? 0,
+    });
+  }
+  const cohorts: Cohort[] = [];
+  for (let at = 0; at < flat.length; at += 6) {
+    const madeOn = flat[at] as number;
+    const ageDays = flat[at + 1] as number;
+    const weight = flat[at + 4] as number;
+    const group = flat[at + 5] as string;
+    const mob = isMob(group) ? group.slice(1) : undefined;
+    cohorts.push({
+      bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
+      ageKnown: ageDays !== NONE,
+      madeOn,
+      madeOrder: flat[at + 2] as number,
+      quantityMilli: flat[at + 3] as number,
+      weight: weight === NONE ? undefined : weights[weight],
+      group: mob === undefined ? group : mobKey(mob),
+      mob,
+    });
+  }
+  return cohorts;
+}
+
+function decodeWithholding(cohorts: Cohorts, encoded: EncodedWithholding): Withholding {
+  // None is told by identity.
+  const read = (withheld: Withheld): Withheld =>
+    Object.keys(withheld).length ? withheld : NONE_WITHHELD;
+  return new Withholding(cohorts, {
+    ...encoded,
+    all: read(encoded.all),
+    apart: new Map(encoded.apart.map(([group, withheld]) => [group, read(withheld)])),
+    apartSum: read(encoded.apartSum),
+    rest: read(encoded.rest),
+    strays: read(encoded.strays),
+  });
 }
 
 function decode(encoded: EncodedHolding): Holding {
@@ -56,40 +110,23 @@ function decode(encoded: EncodedHolding): Holding {
     stockTypeId,
     locationId,
     quantityMilli,
-    openWeighing,
-    weights,
-    withholdings,
-    numbers,
     stays,
+    weights,
+    flat,
+    unsure,
+    openWeighings,
+    withholding,
   ] = encoded;
-  const cohorts: Cohort[] = [];
-  let at = 0;
-  const next = (): number => numbers[at++] ?? NONE;
-  while (at < numbers.length) {
-    const madeOn = next();
-    const ageDays = next();
-    cohorts.push({
-      bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
-      ageKnown: ageDays !== NONE,
-      madeOn,
-      madeOrder: next(),
-      quantityMilli: next(),
-      weight: itemAt(weights, next()),
-      withheld: itemAt(withholdings, next()),
-    });
-  }
+  const cohorts = new Cohorts(decodeCohorts(weights, flat), new Map(unsure));
   return {
     stockTypeId,
     locationId: locationId || undefined,
     quantityMilli,
     cohorts,
-    openWeighing: itemAt(weights, openWeighing),
+    withholding: withholding ? decodeWithholding(cohorts, withholding) : undefined,
+    openWeighings,
     stays,
   };
-}
-
-function itemAt<Shared>(list: Shared[], index: number): Shared | undefined {
-  return index === NONE ? undefined : list[index];
 }
 
 export function encodeHoldings(holdings: readonly Holding[]): string {

@@ -1,18 +1,22 @@
-import type { Day } from '../values/day';
-import { type Cohort, compareDrawOrder, isSamePart } from './cohort';
+import type { StockRecord } from '../model/record';
+import { type Cohort, type GroupKey, groupMeant, UNLISTED } from './cohort';
+import { Cohorts } from './cohorts';
 import type { Place } from './entry';
 import type { Stays } from './stays';
 import type { Weight } from './weight';
-import { combineWithholdings, type Withholdings } from './withholding';
+import { NONE_WITHHELD, plus, type Withheld, withheldBy } from './withheld';
+import { Withholding } from './withholding';
 
 /** What there is of one stock type at one location. */
 export interface Holding extends Place {
   /** Below zero when devices that were apart took more than there was. */
   quantityMilli: number;
-  /** In the order that they are drawn. They add up to the quantity, or to none in a shortfall. */
-  cohorts: Cohort[];
-  /** The latest weighing, until stock comes or goes. Another on the same day joins it. */
-  openWeighing: Weight | undefined;
+  /** They add up to the quantity, or to none in a shortfall. */
+  cohorts: Cohorts;
+  /** Absent while nothing here is withheld. */
+  withholding: Withholding | undefined;
+  /** The latest weighing of all here or of each group, until stock comes or goes. Another that day joins it. */
+  openWeighings: { group?: GroupKey; weight: Weight }[];
   stays: Stays;
 }
 
@@ -21,95 +25,68 @@ export function emptyHolding(stockTypeId: string, locationId: string | undefined
     stockTypeId,
     locationId,
     quantityMilli: 0,
-    cohorts: [],
-    openWeighing: undefined,
+    cohorts: new Cohorts(),
+    withholding: undefined,
+    openWeighings: [],
     stays: [],
   };
 }
 
-/** Takes from the front of the list, splitting the last cohort that it reaches. */
-function takeOldest(cohorts: Cohort[], quantityMilli: number): Cohort[] {
-  let wanted = quantityMilli;
-  let whole = 0;
-  let next = cohorts[0];
-  while (next && next.quantityMilli <= wanted) {
-    wanted -= next.quantityMilli;
-    next = cohorts[++whole];
-  }
-  const taken = cohorts.splice(0, whole);
-  if (next && wanted > 0) {
-    next.quantityMilli -= wanted;
-    taken.push({ ...next, quantityMilli: wanted });
-  }
-  return taken;
+/** What is known of one group among animals that are on their way. */
+export interface TravellingGroup {
+  group: GroupKey;
+  quantityMilli: number;
+  mostMilli: number;
+  withheld: Withheld;
 }
 
-function joinSameParts(cohorts: readonly Cohort[]): Cohort[] {
-  const joined: Cohort[] = [];
-  let last: Cohort | undefined;
-  for (const cohort of cohorts) {
-    if (last?.madeOrder === cohort.madeOrder && isSamePart(last, cohort)) {
-      last.quantityMilli += cohort.quantityMilli;
-    } else {
-      joined.push((last = cohort));
-    }
+/** Animals on their way to a place. */
+export interface Travelling {
+  /** In draw order. */
+  cohorts: Cohort[];
+  groups: TravellingGroup[];
+  withheld: Withheld;
+  strays: Withheld;
+}
+
+/** For cohorts that are all of one group. */
+export function asOneGroup(
+  cohorts: Cohort[],
+  quantityMilli: number,
+  withheld = NONE_WITHHELD,
+): Travelling {
+  const groups = [
+    { group: cohorts[0]?.group ?? UNLISTED, quantityMilli, mostMilli: quantityMilli, withheld },
+  ];
+  return { cohorts, groups, withheld, strays: NONE_WITHHELD };
+}
+
+/** The cohorts add up to the quantity. They fill any shortfall first. */
+export function receive(holding: Holding, arriving: Travelling, quantityMilli: number): void {
+  const { cohorts } = holding;
+  if (arriving.withheld !== NONE_WITHHELD) holding.withholding ??= new Withholding(cohorts);
+  const { withholding } = holding;
+  for (const each of arriving.groups)
+    withholding?.arrive(each.group, each.withheld, each.mostMilli);
+  for (const { group, mostMilli, quantityMilli: milli } of arriving.groups) {
+    if (mostMilli > milli) cohorts.doubt(group, mostMilli - milli);
   }
-  return joined;
-}
-
-/** Of two parts of one cohort, the one here longest stays first. */
-function insert(cohorts: Cohort[], part: Cohort): void {
-  let at = 0;
-  let end = cohorts.length;
-  // The search starts at the youngest, since most arrivals go last.
-  for (let probe = end - 1; at < end; probe = (at + end) >> 1) {
-    if (compareDrawOrder(cohorts[probe] ?? part, part) <= 0) at = probe + 1;
-    else end = probe;
-  }
-  const before = at > 0 ? cohorts[at - 1] : undefined;
-  if (before && isSamePart(before, part)) before.quantityMilli += part.quantityMilli;
-  else if (at === cohorts.length) cohorts.push(part);
-  else cohorts.splice(at, 0, part);
-}
-
-/** Gives the cohorts drawn, which come to less than the quantity in a shortfall. */
-export function draw(holding: Holding, quantityMilli: number): Cohort[] {
-  holding.quantityMilli -= quantityMilli;
-  holding.openWeighing = undefined;
-  return takeOldest(holding.cohorts, quantityMilli);
-}
-
-/** `arriving` is in draw order and adds up to the quantity. It fills any shortfall first. */
-export function receive(holding: Holding, arriving: Cohort[], quantityMilli: number): void {
-  if (holding.quantityMilli < 0) takeOldest(arriving, -holding.quantityMilli);
+  for (const part of arriving.cohorts) cohorts.add(part);
+  if (holding.quantityMilli < 0) cohorts.take(cohorts.sharesOf(-holding.quantityMilli));
   holding.quantityMilli += quantityMilli;
-  holding.openWeighing = undefined;
-  for (const part of arriving) insert(holding.cohorts, part);
+  holding.openWeighings.length = 0;
+  if (!withholding) return;
+  withholding.state.all = plus(withholding.all, arriving.withheld);
+  withholding.state.strays = plus(withholding.state.strays, arriving.strays);
+  if (arriving.withheld !== NONE_WITHHELD) withholding.tighten();
 }
 
-export function weigh(holding: Holding, weight: Weight): void {
-  for (const cohort of holding.cohorts) cohort.weight = weight;
-  holding.cohorts = joinSameParts(holding.cohorts);
-  holding.openWeighing = holding.cohorts.length > 0 ? weight : undefined;
-}
-
-export function withhold(holding: Holding, added: Withholdings, day: Day): void {
-  const combined = new Map<Withholdings, Withholdings>();
-  for (const cohort of holding.cohorts) {
-    const before = cohort.withheld;
-    if (!combined.has(before)) combined.set(before, combineWithholdings(before, added, day));
-    cohort.withheld = combined.get(before);
-  }
-}
-
-/** Nobody knows which animals of a mixed mob are about to be moved, so all are marked alike. */
-export function shareWithholdings(holding: Holding, day: Day): void {
-  let shared: Withholdings;
-  let previous: Withholdings;
-  for (const { withheld } of holding.cohorts) {
-    if (!withheld || withheld === previous) continue;
-    shared = combineWithholdings(shared, withheld, day);
-    previous = withheld;
-  }
-  if (previous) for (const cohort of holding.cohorts) cohort.withheld = shared;
+/** A treatment of a group that the book does not have here could have been of any that it has. */
+export function treat(holding: Holding, treatment: StockRecord, groupIsLost: boolean): void {
+  const { cohorts } = holding;
+  const group = groupIsLost ? undefined : groupMeant(treatment);
+  const mostMilli = Math.min(treatment.quantityMilli || Infinity, cohorts.mostOf(group));
+  const added = withheldBy(treatment, mostMilli);
+  if (added !== NONE_WITHHELD)
+    (holding.withholding ??= new Withholding(cohorts)).treat(added, group);
 }

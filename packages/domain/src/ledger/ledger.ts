@@ -1,32 +1,27 @@
 import type { StockRecord } from '../model/record';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
+import type { Day } from '../values/day';
 import { sumOf } from '../values/decimal';
-import { type Cohort, newCohort } from './cohort';
-import { clearDayOf, compareEntries, destinationOf, type Entry, type Place } from './entry';
-import {
-  draw,
-  emptyHolding,
-  type Holding,
-  receive,
-  shareWithholdings,
-  weigh,
-  withhold,
-} from './holding';
+import { type Cohort, groupMeant, mobKey, newCohort } from './cohort';
+import { draw, type WithheldFrom, withheldFrom } from './draw';
+import { compareEntries, destinationOf, type Place } from './entry';
+import { asOneGroup, emptyHolding, type Holding, receive, treat } from './holding';
 import { noteStay } from './stays';
 import { combineWeights, liveWeightOf, type Weight } from './weight';
+import { sharedByAll, type Withheld } from './withheld';
 
 /** Lets a report see what each record does. Cohorts are shown with their previous weights. */
 export interface LedgerObserver {
-  /** `joinsLast`: this weighing and the one before count as one, and `weight` is their mean. */
-  weighed?(record: StockRecord, holding: Holding, weight: Weight, joinsLast: boolean): void;
-  /** `holding` is what was left behind. `weight` is the record's live weight, if it has one. */
-  drawn?(record: StockRecord, holding: Holding, drawn: readonly Cohort[], weight?: Weight): void;
+  /** `joined`: the weighing before, with which this one counts as one. `weight` is then their mean. */
+  weighed?(record: StockRecord, holding: Holding, weight: Weight, joined?: Weight): void;
+  /** `holding` is what was left behind. `withheld` is the most of those drawn that could be. */
+  drawn?(record: StockRecord, holding: Holding, drawn: readonly Cohort[], withheld: Withheld): void;
   /** Above zero is found, and below is missing. */
   counted?(record: StockRecord, differenceMilli: number): void;
-  /** Once for each holding that the treatment covers. */
-  treated?(treatment: StockRecord, holding: Holding): void;
-  applied?(entry: Entry): void;
+  /** Once for each holding where the treatment found any of the animals that it means. */
+  treated?(treatment: StockRecord, holding: Holding, meantMilli: number): void;
+  applied?(record: StockRecord): void;
 }
 
 /** What is where, how old and how heavy, after the entries applied so far. */
@@ -40,9 +35,9 @@ export class Ledger {
   }
 
   /** The plain definition that every faster path is tested against. */
-  static replay(entries: readonly Entry[], observer?: LedgerObserver): Ledger {
+  static replay(records: readonly StockRecord[], observer?: LedgerObserver): Ledger {
     const ledger = new Ledger();
-    for (const entry of [...entries].sort(compareEntries)) ledger.apply(entry, observer);
+    for (const record of [...records].sort(compareEntries)) ledger.apply(record, observer);
     return ledger;
   }
 
@@ -69,36 +64,67 @@ export class Ledger {
     return holdings;
   }
 
-  /** Entries must come in order. It never refuses one: a shortfall is a fact to be shown. */
-  apply(entry: Entry, observer?: LedgerObserver): void {
-    if (entry.kind === 'treatment') this.treat(entry, observer);
-    else this.applyRecord(entry, observer);
-    observer?.applied?.(entry);
+  /** The holdings that a record acts on, which only for a treatment can be several. A move's other end is not one. */
+  placesOf(record: StockRecord): Holding[] {
+    const { stockTypeId, locationId, everywhere } = record;
+    if (stockTypeId !== ALL_LIVESTOCK && !everywhere) return [this.holding(record)];
+    const types =
+      stockTypeId === ALL_LIVESTOCK
+        ? [...this.byStockType.values()]
+        : [this.locationsOf(stockTypeId)];
+    return types.flatMap((locations) =>
+      everywhere ? [...locations.values()] : (locations.get(locationId) ?? []),
+    );
   }
 
-  private applyRecord(entry: StockRecord, observer?: LedgerObserver): void {
-    const holding = this.holding(entry);
-    const { quantityMilli } = entry;
-    const weight = liveWeightOf(entry);
-    switch (KINDS[entry.kind].effect) {
-      case 'in':
-        receive(holding, [newCohort(entry, quantityMilli, weight)], quantityMilli);
-        break;
-      case 'out': {
-        const drawn = draw(holding, quantityMilli);
-        observer?.drawn?.(entry, holding, drawn, weight);
+  /**
+   * How many there are of the animals that a record means. The ledger does not know which types
+   * are livestock, so `counts` says, for a treatment of them all.
+   */
+  meantBy(record: StockRecord, counts: (holding: Holding) => boolean = () => true): number {
+    if (record.kind !== 'treatment') return meantAt(this.holding(record), record);
+    return sumOf(this.placesOf(record).filter(counts), (held) =>
+      Math.max(0, meantAt(held, record)),
+    );
+  }
+
+  /** Ask before applying a record that takes stock. */
+  withheldFrom(record: StockRecord): WithheldFrom {
+    const { kind, quantityMilli } = record;
+    const leavingMilli =
+      kind === 'count' ? Math.max(0, this.meantBy(record) - quantityMilli) : quantityMilli;
+    return withheldFrom(this.holding(record), record, leavingMilli);
+  }
+
+  /** Records must come in order. It never refuses one: a shortfall is a fact to be shown. */
+  apply(record: StockRecord, observer?: LedgerObserver): void {
+    if (record.kind === 'treatment') this.treat(record, observer);
+    else this.applyAt(upToDate(this.holding(record), record.date), record, observer);
+    observer?.applied?.(record);
+  }
+
+  private applyAt(holding: Holding, record: StockRecord, observer?: LedgerObserver): void {
+    const { quantityMilli } = record;
+    const weight = liveWeightOf(record);
+    switch (KINDS[record.kind].effect) {
+      case 'in': {
+        const arriving = asOneGroup([newCohort(record, quantityMilli, weight)], quantityMilli);
+        receive(holding, arriving, quantityMilli);
         break;
       }
+      case 'out':
+        remove(record, holding, quantityMilli, observer);
+        break;
       case 'move':
-        this.move(entry, holding, weight, observer);
+        this.move(record, holding, weight, observer);
         break;
       case 'set':
-        count(entry, holding, observer);
+        count(record, holding, observer);
         break;
       case 'none':
-        if (weight) applyWeighing(entry, holding, weight, observer);
+        if (weight) weigh(record, holding, weight, observer);
     }
-    noteStay(holding.stays, holding.quantityMilli > 0, entry.date);
+    noteStay(holding.stays, holding.quantityMilli > 0, record.date);
   }
 
   private move(
@@ -107,31 +133,35 @@ export class Ledger {
     weight?: Weight,
     observer?: LedgerObserver,
   ): void {
-    const { quantityMilli } = record;
-    if (quantityMilli < from.quantityMilli) shareWithholdings(from, record.date);
-    const moved = draw(from, quantityMilli);
-    observer?.drawn?.(record, from, moved, weight);
+    const { quantityMilli, toMob, date } = record;
+    const to = upToDate(this.holding(destinationOf(record)), date);
+    let moved = draw(from, record, quantityMilli, to);
+    const { cohorts, withheld } = moved;
+    observer?.drawn?.(record, from, cohorts, withheld);
     if (from.quantityMilli < 0) {
-      moved.push(newCohort(record, quantityMilli - sumOf(moved, (part) => part.quantityMilli)));
+      const milli = quantityMilli - sumOf(cohorts, (part) => part.quantityMilli);
+      const lacking = asOneGroup([newCohort(record, milli)], milli);
+      cohorts.push(...lacking.cohorts);
+      moved.groups.push(...lacking.groups);
     }
-    if (weight) for (const part of moved) part.weight = weight;
-    const to = this.holding(destinationOf(record));
+    if (weight) for (const part of cohorts) part.weight = weight;
+    if (toMob !== undefined) {
+      const named = { mob: toMob, group: mobKey(toMob) };
+      for (const part of cohorts) Object.assign(part, named);
+      moved = asOneGroup(cohorts, quantityMilli, withheld);
+    }
     receive(to, moved, quantityMilli);
-    noteStay(to.stays, to.quantityMilli > 0, record.date);
+    noteStay(to.stays, to.quantityMilli > 0, date);
   }
 
   private treat(treatment: StockRecord, observer?: LedgerObserver): void {
-    const { everywhere, stockTypeId, locationId, product = '', date } = treatment;
-    const added = [{ product, clearOn: clearDayOf(treatment) ?? date }];
-    this.byStockType.forEach((locations, heldTypeId) => {
-      if (stockTypeId !== ALL_LIVESTOCK && heldTypeId !== stockTypeId) return;
-      const covered = everywhere ? locations.values() : [locations.get(locationId)];
-      for (const holding of covered) {
-        if (!holding) continue;
-        withhold(holding, added, date);
-        observer?.treated?.(treatment, holding);
-      }
-    });
+    const groupIsLost = this.meantBy(treatment) === 0;
+    for (const holding of this.placesOf(treatment)) {
+      if (holding.quantityMilli <= 0) continue;
+      treat(upToDate(holding, treatment.date), treatment, groupIsLost);
+      const meantMilli = meantAt(holding, treatment);
+      if (meantMilli > 0) observer?.treated?.(treatment, holding, meantMilli);
+    }
   }
 
   private locationsOf(stockTypeId: string): Map<string | undefined, Holding> {
@@ -144,27 +174,54 @@ export class Ledger {
   }
 }
 
-function count(record: StockRecord, holding: Holding, observer?: LedgerObserver): void {
-  const differenceMilli = record.quantityMilli - holding.quantityMilli;
-  observer?.counted?.(record, differenceMilli);
-  if (differenceMilli < 0) {
-    const missing = draw(holding, -differenceMilli);
-    observer?.drawn?.(record, holding, missing);
-  } else if (differenceMilli > 0) {
-    const joined = holding.cohorts[0] ?? newCohort(record, differenceMilli);
-    receive(holding, [{ ...joined, quantityMilli: differenceMilli }], differenceMilli);
-  }
+function upToDate(holding: Holding, day: Day): Holding {
+  if (holding.withholding?.holdsOn(day) === false) holding.withholding = undefined;
+  return holding;
 }
 
-function applyWeighing(
+function meantAt(holding: Holding, record: StockRecord): number {
+  const group = groupMeant(record);
+  return group === undefined ? holding.quantityMilli : holding.cohorts.sizeOf(group);
+}
+
+function remove(
   record: StockRecord,
   holding: Holding,
-  weight: Weight,
+  quantityMilli: number,
   observer?: LedgerObserver,
 ): void {
-  const { openWeighing } = holding;
-  const joinsLast = openWeighing?.dayNumber === weight.dayNumber;
-  const mean = joinsLast ? combineWeights(openWeighing, weight) : weight;
-  observer?.weighed?.(record, holding, mean, joinsLast);
-  weigh(holding, mean);
+  const { cohorts, withheld } = draw(holding, record, quantityMilli);
+  observer?.drawn?.(record, holding, cohorts, withheld);
+}
+
+function count(record: StockRecord, holding: Holding, observer?: LedgerObserver): void {
+  const foundMilli = record.quantityMilli - meantAt(holding, record);
+  observer?.counted?.(record, foundMilli);
+  if (foundMilli < 0) remove(record, holding, -foundMilli, observer);
+  if (foundMilli <= 0) return;
+  const { cohorts, withholding } = holding;
+  const oldest = cohorts.oldest(groupMeant(record));
+  const withheld =
+    oldest &&
+    withholding &&
+    sharedByAll(withholding.of(oldest.group), cohorts.sizeOf(oldest.group), foundMilli);
+  const found = { ...(oldest ?? newCohort(record, foundMilli)), quantityMilli: foundMilli };
+  receive(holding, asOneGroup([found], foundMilli, withheld), foundMilli);
+}
+
+function weigh(
+  record: StockRecord,
+  holding: Holding,
+  own: Weight,
+  observer?: LedgerObserver,
+): void {
+  const group = groupMeant(record);
+  const sameDay = holding.openWeighings.filter(({ weight }) => weight.dayNumber === own.dayNumber);
+  const joined = sameDay.find((open) => open.group === group)?.weight;
+  const weight = joined ? combineWeights(joined, own) : own;
+  observer?.weighed?.(record, holding, weight, joined);
+  if (holding.cohorts.sizeOf(group) === 0) return;
+  holding.cohorts.weigh(weight, group);
+  const ofOthers = sameDay.filter((open) => open.group && group && open.group !== group);
+  holding.openWeighings = [...ofOthers, { group, weight }];
 }

@@ -5,8 +5,9 @@ import { ONE_MILLI, sumOf } from '../values/decimal';
 import { FractionSum } from '../values/fraction-sum';
 import { groupBy } from '../values/group-by';
 import { AGE_BANDS, ageBandFinder, ageInMonths } from './age';
-import type { Cohort } from './cohort';
+import type { Cohort, GroupKey } from './cohort';
 import type { Holding } from './holding';
+import { atMost, type Withheld } from './withheld';
 import { type WithheldStock, withheldOn, withheldParts } from './withheld-stock';
 
 export interface AverageWeight {
@@ -25,11 +26,20 @@ export interface StockFigures {
   ageMonths?: { youngest: number; oldest: number };
   averageWeight?: AverageWeight;
   withheld?: WithheldStock;
+  /** Inside the export slaughter interval. */
+  notForExport?: WithheldStock;
+  milkWithheld?: WithheldStock;
+}
+
+export interface StockAtLocation extends StockFigures {
+  locationId?: string;
+  /** In name order. Absent when none is named. */
+  mobs?: (StockFigures & { mob: string })[];
 }
 
 export interface StockOfType extends StockFigures {
   stockTypeId: string;
-  locations: (StockFigures & { locationId?: string })[];
+  locations: StockAtLocation[];
 }
 
 export interface StockOnHand {
@@ -94,10 +104,32 @@ class Tally {
   }
 }
 
+function withheldFigures(parts: readonly Withheld[], day: Day): Partial<StockFigures> {
+  if (parts.length === 0) return {};
+  return {
+    withheld: withheldOn(parts, day),
+    notForExport: withheldOn(parts, day, 'esi'),
+    milkWithheld: withheldOn(parts, day, 'milk'),
+  };
+}
+
+/** Gives the figures of any one mob or unnamed group on `day`. */
+export function groupFigures(day: Day): (holding: Holding, group: GroupKey) => StockFigures {
+  const bandOf = ageBandFinder(day);
+  return ({ cohorts, withholding }, group) => {
+    const tally = new Tally();
+    for (const cohort of cohorts.list(group)) tally.addCohort(cohort, bandOf(cohort));
+    const quantityMilli = cohorts.sizeOf(group);
+    const withheld = withholding ? [atMost(withholding.among(group), quantityMilli)] : [];
+    return { quantityMilli, ...tally.figures(toDayNumber(day)), ...withheldFigures(withheld, day) };
+  };
+}
+
 /** Summarises the holdings of a ledger that stands at the end of `day`. */
 export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup): StockOnHand {
   const bandOf = ageBandFinder(day);
   const viewedOn = toDayNumber(day);
+  const figuresOf = groupFigures(day);
   const alive = ({ stockTypeId }: { stockTypeId: string }): boolean =>
     isLivestock(setup.stockType(stockTypeId));
 
@@ -106,15 +138,19 @@ export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup
       quantityMilli: sumOf(within, (holding) => holding.quantityMilli),
       ...(alive({ stockTypeId }) && {
         ...tally.figures(viewedOn),
-        withheld: withheldOn(within.flatMap(withheldParts), day),
+        ...withheldFigures(within.flatMap(withheldParts), day),
       }),
     });
     const total = new Tally();
     const locations = held.map((holding) => {
       const tally = new Tally();
-      for (const cohort of holding.cohorts) tally.addCohort(cohort, bandOf(cohort));
+      for (const cohort of holding.cohorts.list()) tally.addCohort(cohort, bandOf(cohort));
       total.addTally(tally);
-      return { locationId: holding.locationId, ...figures(tally, [holding]) };
+      const mobs = holding.cohorts
+        .named()
+        .map(({ mob, group }) => ({ mob, ...figuresOf(holding, group) }));
+      const here = { locationId: holding.locationId, ...figures(tally, [holding]) };
+      return mobs.length > 0 ? { ...here, mobs } : here;
     });
     locations.sort((a, b) =>
       compareNames(setup.locationName(a.locationId), setup.locationName(b.locationId)),

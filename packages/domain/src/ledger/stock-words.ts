@@ -6,10 +6,26 @@ import type { WithheldStock } from './withheld-stock';
 
 export const BELOW_ZERO = 'More went out than came in';
 
-export function describeAges({ ageMonths }: StockFigures): string | undefined {
+const MONTHS_TOLD_AS_YEARS = 36;
+
+/** "7 months", "7–14 months", "2 to 8 years" */
+export function describeAgeRange({
+  youngest,
+  oldest,
+}: NonNullable<StockFigures['ageMonths']>): string {
+  const years = (months: number): number => Math.floor(months / 12);
+  if (oldest < MONTHS_TOLD_AS_YEARS) {
+    return `${youngest === oldest ? oldest : `${youngest}–${oldest}`} ${plural(oldest, 'month')}`;
+  }
+  const from = youngest < 12 ? `${youngest} ${plural(youngest, 'month')}` : years(youngest);
+  return `${from === years(oldest) ? '' : `${from} to `}${years(oldest)} years`;
+}
+
+/** "7 months old, and 40 of unknown age". Undefined when no age is known. */
+export function describeAges({ ageMonths, ageBands }: StockFigures): string | undefined {
   if (!ageMonths) return undefined;
-  const { youngest, oldest } = ageMonths;
-  return `${youngest === oldest ? oldest : `${youngest}–${oldest}`} ${plural(oldest, 'month')} old`;
+  const unknown = ageBands?.[ageBands.length - 1];
+  return `${describeAgeRange(ageMonths)} old${unknown ? `, and ${unknown} of unknown age` : ''}`;
 }
 
 /** "weighed 3 days ago", saying so when that is true of only some of them. */

@@ -1,42 +1,43 @@
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
+import type { Period } from './entry';
 import type { Holding } from './holding';
-import { combineWithholdings, type Withholding, type Withholdings } from './withholding';
+import { NONE_WITHHELD, plus, type Withheld, withheldMilli } from './withheld';
 
-/** Stock that carries the same withholdings, whether or not they have cleared. */
-export interface WithheldPart {
-  quantityMilli: number;
-  withheld: readonly Withholding[];
+export interface WithheldProduct {
+  product: string;
+  clearOn: Day;
+  /** The treatment with it that clears last. */
+  treatmentId: string;
 }
 
 export interface WithheldStock {
+  /** The most that could be. */
   head: number;
   /** The product that clears last comes first. */
-  products: [Withholding, ...Withholding[]];
+  products: [WithheldProduct, ...WithheldProduct[]];
 }
 
-export function withheldParts({ cohorts }: Holding): WithheldPart[] {
-  const parts: WithheldPart[] = [];
-  for (const { quantityMilli, withheld } of cohorts) {
-    if (!withheld) continue;
-    const same = parts.find((part) => part.withheld === withheld);
-    if (same) same.quantityMilli += quantityMilli;
-    else parts.push({ quantityMilli, withheld });
-  }
-  return parts;
+/** As a list of one or none, to be joined with other holdings'. */
+export function withheldParts({ withholding }: Holding): Withheld[] {
+  return withholding ? [withholding.all] : [];
 }
 
 /** Undefined when everything is clear on `day`. */
-export function withheldOn(parts: readonly WithheldPart[], day: Day): WithheldStock | undefined {
-  let quantityMilli = 0;
-  let products: Withholdings;
-  for (const part of parts) {
-    if (!part.withheld.some(({ clearOn }) => clearOn > day)) continue;
-    quantityMilli += part.quantityMilli;
-    products = combineWithholdings(products, part.withheld, day);
-  }
-  const [last, ...others] = [...(products ?? [])].sort((a, b) =>
+export function withheldOn(
+  parts: readonly Withheld[],
+  day: Day,
+  period: Period = 'meat',
+): WithheldStock | undefined {
+  const withheld = parts.reduce(plus, NONE_WITHHELD);
+  const products = Object.entries(withheld).flatMap(([key, steps]) => {
+    const [clearOn = day, , treatmentId = ''] = steps[steps.length - 1] ?? [];
+    const product = key.slice(period.length + 1);
+    return key.startsWith(`${period}:`) && clearOn > day ? { product, clearOn, treatmentId } : [];
+  });
+  const [last, ...others] = products.sort((a, b) =>
     `${a.clearOn}${b.product}` < `${b.clearOn}${a.product}` ? 1 : -1,
   );
-  return last && { head: quantityMilli / ONE_MILLI, products: [last, ...others] };
+  const head = withheldMilli(withheld, day, period) / ONE_MILLI;
+  return last && { head, products: [last, ...others] };
 }

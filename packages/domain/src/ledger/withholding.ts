@@ -1,24 +1,165 @@
-import type { Day } from '../values/day';
+import { type Day, startOfMonth } from '../values/day';
+import { sumOf } from '../values/decimal';
+import { type GroupKey, isMob, UNLISTED } from './cohort';
+import type { Cohorts } from './cohorts';
+import {
+  atMost,
+  lesser,
+  minus,
+  NONE_WITHHELD,
+  plus,
+  same,
+  stillOn,
+  type Withheld,
+} from './withheld';
 
-export interface Withholding {
-  product: string;
-  clearOn: Day;
+/** Past this, treating the whole place stops telling its unnamed groups apart, to stay quick. */
+const MOST_APART = 24;
+
+export interface WithholdingState {
+  all: Withheld;
+  /** Each group that has been singled out, or came with another history than the rest. */
+  apart: Map<GroupKey, Withheld>;
+  apartSum: Withheld;
+  /** The other groups as one, and the most head that they could be. */
+  rest: Withheld;
+  restMilli: number;
+  /** Those that a guess may have left in the book under another unnamed group than their own. */
+  strays: Withheld;
+  sweptMonth: Day;
 }
 
-/** Lists are shared between cohorts, so they are replaced and never changed. */
-export type Withholdings = readonly Withholding[] | undefined;
+/**
+ * The most at one place that could be withheld, in all and in each group. Every figure is a limit
+ * that holds whichever animals a record left open, so the least of them holds too. Groups that
+ * share a history share one figure, and no record visits more groups than it names.
+ */
+export class Withholding {
+  readonly state: WithholdingState;
 
-/** What still holds on `day` from both lists, with each product's latest clear date. */
-export function combineWithholdings(a: Withholdings, b: Withholdings, day: Day): Withholdings {
-  const latest = new Map<string, Withholding>();
-  for (const each of [...(a ?? []), ...(b ?? [])]) {
-    if (each.clearOn > (latest.get(each.product)?.clearOn ?? day)) latest.set(each.product, each);
+  constructor(
+    private readonly cohorts: Cohorts,
+    state?: WithholdingState,
+  ) {
+    this.state = state ?? {
+      all: NONE_WITHHELD,
+      apart: new Map(),
+      apartSum: NONE_WITHHELD,
+      rest: NONE_WITHHELD,
+      restMilli: cohorts.sizeOf(),
+      strays: NONE_WITHHELD,
+      sweptMonth: '',
+    };
   }
-  return latest.size > 0 ? [...latest.values()] : undefined;
-}
 
-export function sameWithholdings(a: Withholdings, b: Withholdings): boolean {
-  if (a === b) return true;
-  if (!a || a.length !== b?.length) return false;
-  return a.every((each, at) => each.product === b[at]?.product && each.clearOn === b[at].clearOn);
+  get all(): Withheld {
+    return this.state.all;
+  }
+
+  /** Of the animals that truly belong to a group. */
+  of(group: GroupKey | undefined): Withheld {
+    const { all, apart, rest } = this.state;
+    if (group === undefined) return all;
+    return lesser(apart.get(group) ?? atMost(rest, this.cohorts.mostOf(group)), all);
+  }
+
+  /** Of those that a user who chose the group could mean. They know a mob, but only the book lists the others. */
+  among(group: GroupKey | undefined): Withheld {
+    if (group === undefined || this.cohorts.sizeOf(group) === this.cohorts.sizeOf())
+      return this.all;
+    if (isMob(group)) return this.of(group);
+    return lesser(plus(this.state.strays, this.of(group)), this.all);
+  }
+
+  treat(added: Withheld, group: GroupKey | undefined): void {
+    const { state } = this;
+    if (group !== undefined) this.setApart(group);
+    else state.rest = atMost(plus(state.rest, added), state.restMilli);
+    for (const each of group === undefined ? [...state.apart.keys()].sort() : [group]) {
+      const mostMilli = this.cohorts.mostOf(each);
+      if (mostMilli > 0) this.change(each, (before) => atMost(plus(before, added), mostMilli));
+    }
+    state.all = plus(state.all, added);
+    this.tighten();
+    if (group === undefined) this.rejoin(state.apart.size > MOST_APART);
+  }
+
+  /** Call it before the group changes size. `certainMilli` are known to be of it. */
+  setApart(group: GroupKey, certainMilli = 0): void {
+    const { state, cohorts } = this;
+    if (state.apart.has(group)) return;
+    const own = this.of(group);
+    this.change(group, () => own);
+    if (cohorts.sizeOf(group) === 0) return;
+    const others = sumOf(cohorts.unsure, ([each, milli]) => (each === group ? 0 : milli));
+    state.restMilli -= Math.max(certainMilli, cohorts.sizeOf(group) - others);
+    state.rest = atMost(state.rest, state.restMilli);
+  }
+
+  /** For a group that has been set apart. */
+  change(group: GroupKey, next: (before: Withheld) => Withheld | undefined): void {
+    const { state } = this;
+    const before = state.apart.get(group) ?? NONE_WITHHELD;
+    const after = next(before);
+    state.apartSum = plus(minus(state.apartSum, before), after ?? NONE_WITHHELD);
+    if (after) state.apart.set(group, after);
+    else state.apart.delete(group);
+  }
+
+  /** Call it before the cohorts forget the group. */
+  unlist(group: GroupKey): void {
+    const { apart } = this.state;
+    if (!apart.has(group) && !apart.has(UNLISTED)) return;
+    const left = atMost(this.of(group), this.cohorts.mostOf(group));
+    this.change(group, () => undefined);
+    if (this.cohorts.mostOf(group) === 0) return;
+    this.setApart(UNLISTED);
+    this.change(UNLISTED, (before) => plus(before, left));
+  }
+
+  /** Call it before they are added to the cohorts. */
+  arrive(group: GroupKey, withheld: Withheld, mostMilli: number): void {
+    const { state } = this;
+    if (withheld === NONE_WITHHELD && state.rest === NONE_WITHHELD && !state.apart.has(group)) {
+      state.restMilli += mostMilli;
+      return;
+    }
+    this.setApart(group);
+    this.change(group, (before) => plus(before, withheld));
+  }
+
+  /** Brings each limit down to what the others allow. */
+  tighten(): void {
+    const { state } = this;
+    const hereMilli = this.cohorts.sizeOf();
+    state.restMilli = Math.min(state.restMilli, hereMilli);
+    state.all = lesser(atMost(state.all, hereMilli), plus(state.rest, state.apartSum));
+    state.rest = lesser(state.rest, state.all);
+    state.strays = lesser(state.strays, state.all);
+  }
+
+  /** False once nothing is withheld. Groups that have cleared are looked for once a month. */
+  holdsOn(day: Day): boolean {
+    const { state } = this;
+    state.all = stillOn(state.all, day);
+    if (state.all === NONE_WITHHELD) return false;
+    if (state.sweptMonth === startOfMonth(day)) return true;
+    state.sweptMonth = startOfMonth(day);
+    this.tighten();
+    this.rejoin(false);
+    return true;
+  }
+
+  /** Puts groups back with the rest: those of which that says the same, or every unnamed one. */
+  private rejoin(unnamed: boolean): void {
+    const { state, cohorts } = this;
+    for (const group of [...state.apart.keys()].sort()) {
+      const [own, mostMilli] = [this.of(group), cohorts.mostOf(group)];
+      const asRest = atMost(state.rest, mostMilli);
+      if (!(unnamed && !isMob(group)) && !same(own, asRest)) continue;
+      this.change(group, () => undefined);
+      state.restMilli = Math.min(state.restMilli + mostMilli, cohorts.sizeOf());
+      if (own !== NONE_WITHHELD) state.rest = lesser(state.all, plus(state.rest, own));
+    }
+  }
 }

@@ -1,7 +1,7 @@
 import type { Cohort } from '../ledger/cohort';
 import type { Holding } from '../ledger/holding';
 import type { LedgerObserver } from '../ledger/ledger';
-import type { Weight } from '../ledger/weight';
+import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
 import { ONE_MILLI } from '../values/decimal';
 import { FractionSum } from '../values/fraction-sum';
@@ -35,16 +35,17 @@ export class GainPerHead implements LedgerObserver {
   /** Weights from before `firstDayNumber` are not compared with. */
   constructor(private readonly firstDayNumber: number) {}
 
-  weighed(record: StockRecord, holding: Holding, weight: Weight, joinsLast: boolean): void {
+  weighed(record: StockRecord, holding: Holding, weight: Weight, joinsLast?: Weight): void {
     const sums = this.byStockType.at(record.stockTypeId);
     const joined = joinsLast ? this.lastWeighing.get(holding) : undefined;
     if (joined) sums.addGain(joined.headMilli, joined.weight, weight);
-    const headMilli = joined?.headMilli ?? this.compare(holding.cohorts, weight, sums);
+    const headMilli = joined?.headMilli ?? this.compare(holding.cohorts.list(), weight, sums);
     this.lastWeighing.set(holding, { headMilli, weight });
     this.release(holding);
   }
 
-  drawn(_record: StockRecord, holding: Holding, drawn: readonly Cohort[], weight?: Weight): void {
+  drawn(record: StockRecord, holding: Holding, drawn: readonly Cohort[]): void {
+    const weight = liveWeightOf(record);
     if (weight) this.compare(drawn, weight, this.heldBack.at(holding));
     if (holding.quantityMilli <= 0) this.release(holding);
   }
