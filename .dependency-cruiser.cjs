@@ -15,7 +15,7 @@ const MAY_IMPORT = {
 
 /** The server's layers, from the bottom. Whatever is not named here is a feature. */
 const SERVER = '^apps/server/src/';
-const PLUMBING = `${SERVER}(db|http|log|mail|services)/`;
+const PLUMBING = `${SERVER}(db|http|log|mail|services|workers)/`;
 const SHARED = String.raw`${SERVER}((access|farms|migrations)/|(feature|parts)\.ts)`;
 const ENTRY = String.raw`${SERVER}(config/|(?!(feature|parts)\.ts)[^/]+$)`;
 

@@ -12,6 +12,7 @@ import { StandInBilling } from './stand-ins/billing';
 import { serveBillingPages } from './stand-ins/billing-pages';
 import { serveInboxPage } from './stand-ins/inbox-page';
 import { StandInMailer } from './stand-ins/mailer';
+import { sourceWorkers } from './workers';
 import { startLastingXero } from './xero/lasting-xero';
 import type { XeroStandIn } from './xero/start-xero';
 
@@ -52,6 +53,7 @@ export async function createDevServer(
   const xero = await startLastingXero(join(DATA_FOLDER, 'xero'));
   const parts: ServerParts = {
     ...given,
+    workers: sourceWorkers(databaseUrl),
     mailer,
     billing,
     xero: { app: xero.register(given.publicUrl), databaseUrl },

@@ -18,6 +18,7 @@ import { addDays, startOfMonth } from '@stockbook/domain/values/day';
 import * as view from '@stockbook/protocol/view';
 import { writeFarm } from '@stockbook/server/farms/farm-write';
 import { readLedger } from '@stockbook/server/view/checkpoints';
+import { readStock } from '@stockbook/server/view/read-stock';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { generateFarm } from '../../bench/farm/generate';
 import { rowsOnDevice, syncAll } from '../support/backed-up-farm';
@@ -267,7 +268,9 @@ describe('checkpoints', () => {
     const { farmId, stock, saved } = await halfYear();
     expect((await writeFarm(server.db, farmId, () => stock())).head).toBe(89);
     expect(await saved()).toEqual([]);
-    const together = await Promise.all(Array.from({ length: 15 }, () => stock()));
+    const together = await Promise.all(
+      Array.from({ length: 15 }, () => readStock(server.db, farmId, '2025-06-30')),
+    );
     expect(new Set(together.map(({ head }) => head))).toEqual(new Set([89]));
     expect(await saved()).toEqual([2, 3, 4, 5, 6]);
   });

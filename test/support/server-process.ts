@@ -4,6 +4,7 @@ import { openDatabase } from '@stockbook/server/db/database';
 import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
 import { pino } from 'pino';
 import { StandInMailer } from '../../dev/stand-ins/mailer';
+import { sourceWorkers } from '../../dev/workers';
 import { sharedClock } from './shared-clock';
 
 const { port, databaseUrl, mediaFolder, xeroApp, clockFile, ...values } = JSON.parse(
@@ -18,6 +19,7 @@ process.on('disconnect', () => process.exit());
 const { app } = await createServer({
   ...values,
   db: openDatabase(databaseUrl, 6),
+  workers: sourceWorkers(databaseUrl),
   mailer: new StandInMailer(),
   billing: 'none',
   media: diskMediaStore(mediaFolder),

@@ -13,6 +13,7 @@ import { createDevLogger } from '../../dev/logger';
 import { StandInBilling } from '../../dev/stand-ins/billing';
 import { serveBillingPages } from '../../dev/stand-ins/billing-pages';
 import { StandInMailer } from '../../dev/stand-ins/mailer';
+import { sourceWorkers } from '../../dev/workers';
 import { freePort } from './free-port';
 import { createScratchDatabase } from './scratch-database';
 
@@ -33,6 +34,7 @@ export async function startTestServer(
   const mediaFolder = await mkdtemp(join(tmpdir(), 'stockbook-media-'));
   const parts: ServerParts = {
     db,
+    workers: sourceWorkers(databaseUrl),
     mailer,
     billing,
     media: diskMediaStore(mediaFolder),

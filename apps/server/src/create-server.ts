@@ -3,18 +3,19 @@ import type { FastifyInstance } from 'fastify';
 import { admit } from './auth/admit';
 import { serveAuth } from './auth/routes';
 import { serveBilling } from './billing/routes';
-import { serveExports } from './exports/routes';
 import type { FeatureParts } from './feature';
 import { serveHealth } from './health/routes';
 import { createApp } from './http/create-app';
 import { serveOpenApi } from './http/openapi';
 import { routeServer } from './http/serve';
+import { JOBS } from './jobs';
 import { serveMedia } from './media/routes';
 import type { ServerParts } from './parts';
 import { serveSync } from './sync/routes';
 import { serveXero } from './xero/routes';
 import { serveView } from './view/routes';
 import { serveWebsite } from './website/routes';
+import { serveJobs } from './workers/serve-jobs';
 
 export interface Server {
   app: FastifyInstance;
@@ -41,7 +42,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveAuth(feature);
   serveBilling(feature);
   serveView(feature);
-  serveExports(feature);
+  serveJobs(feature, JOBS);
   serveXero(feature);
   serveWebsite(feature);
 

@@ -6,10 +6,12 @@ import type { Mailer } from './mail/mailer';
 import type { BillingProvider } from './services/billing';
 import type { MediaStore } from './services/media-store';
 import type { XeroService } from './services/xero';
+import type { WorkerSettings } from './workers/serve-jobs';
 
 /** What a server is made from. It keeps no state of its own. */
 export interface ServerParts extends AppSettings {
   db: Database;
+  workers: WorkerSettings;
   mailer: Mailer;
   /** With 'none', nothing is gated. */
   billing: BillingProvider | 'none';

@@ -4,6 +4,9 @@ export const LIMITS = {
   bodyBytes: 64 * 1024,
   /** Levels of arrays and objects in a JSON body. */
   nesting: 16,
+  /** An account's reports and pages, and its files, that are waiting, being made or being sent. */
+  readsAtOnce: 10,
+  filesAtOnce: 5,
   emailLength: 254,
   leastPasswordLength: 10,
   mostPasswordLength: 200,

@@ -26,6 +26,12 @@ export async function realParts(config: Config): Promise<ServerParts> {
   return {
     ...config.values,
     db,
+    // The bundle puts the worker's file beside the main one.
+    workers: {
+      file: new URL('worker.js', import.meta.url),
+      databaseUrl: config.databaseUrl,
+      keptReady: 1,
+    },
     log,
     clock: Date.now,
     mailer: smtpMailer(config.smtp),

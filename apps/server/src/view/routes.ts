@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
 import type { FeatureParts } from '../feature';
+import { job } from '../workers/job';
 import { dropCheckpoints, readLedger } from './checkpoints';
 import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
@@ -42,32 +43,30 @@ async function readDifference(
   return found.get(id);
 }
 
-function serveStock({ serve, db }: FeatureParts): void {
-  serve(view.viewDashboard, ({ farmId, query: { day } }) => readDashboard(db, farmId, day));
-  serve(view.viewStock, ({ farmId, query: { day } }) => readStock(db, farmId, day));
-  serve(view.viewHeadCounts, ({ userId, query: { day } }) => readHeadCounts(db, userId, day));
+export const VIEW_JOBS = [
+  job(view.viewDashboard, ({ db, farmId, query: { day } }) => readDashboard(db, farmId, day)),
+  job(view.viewStock, ({ db, farmId, query: { day } }) => readStock(db, farmId, day)),
+  job(view.viewHeadCounts, ({ db, userId, query: { day } }) => readHeadCounts(db, userId, day)),
 
-  serve(view.viewMap, ({ farmId, query: { day } }) =>
+  job(view.viewMap, ({ db, farmId, query: { day } }) =>
     readLedger(db, farmId, day, async (source, snapshot) => ({
       mapPins: await readRows(snapshot, farmId, 'mapPins', NOT_DELETED),
       farmImages: await readRows(snapshot, farmId, 'farmImages', NOT_DELETED),
       balances: (await ledgerAsAt(source, day, 'everHeld')).everHeld().map(balanceOf),
     })),
-  );
+  ),
 
-  serve(view.viewReport, ({ farmId, params, query }) =>
+  job(view.viewReport, ({ db, farmId, params, query }) =>
     readReport(db, farmId, params.report, query),
-  );
-}
+  ),
 
-function serveRecords({ serve, db }: FeatureParts): void {
-  serve(view.viewRecords, ({ farmId, query }) =>
+  job(view.viewRecords, ({ db, farmId, query }) =>
     inSnapshot(db, async (snapshot) =>
       readRecordsPage(snapshot, await readSetup(snapshot, farmId), query),
     ),
-  );
+  ),
 
-  serve(view.viewRecord, async ({ farmId, params: { recordId } }) => {
+  job(view.viewRecord, async ({ db, farmId, params: { recordId } }) => {
     const [record] = await readRowsById(db, farmId, RECORDS, [recordId]);
     if (!record) throw new ApiError('notFound', 'This record has not been backed up.');
     const versions = sql`AND row_id = ${recordId} ${NOT_DELETED}
@@ -78,18 +77,14 @@ function serveRecords({ serve, db }: FeatureParts): void {
       history: await readRows(db, farmId, 'revisions', versions),
       differenceMilli: await readDifference(db, farmId, record),
     };
-  });
+  }),
+];
 
-  serve(view.viewAttachments, ({ farmId, params }) => readAttachments(db, farmId, params.parentId));
-}
-
-export function serveView(feature: FeatureParts): void {
-  const { serve, db, clock, farmHooks } = feature;
+export function serveView({ serve, db, clock, farmHooks }: FeatureParts): void {
   farmHooks.ledgerChanged.push(dropCheckpoints);
   farmHooks.backupFinished.push((farmId) => noteBackup(db, farmId, clock()));
 
   serve(view.viewFarms, ({ userId }) => readListings(db, 'owner_id', userId));
   serve(view.viewSetup, ({ farmId }) => readSetupRows(db, farmId));
-  serveStock(feature);
-  serveRecords(feature);
+  serve(view.viewAttachments, ({ farmId, params }) => readAttachments(db, farmId, params.parentId));
 }

@@ -20,13 +20,24 @@ function checkSession(error: Error): void {
   }
 }
 
+const MOST_TRIES_WHILE_BUSY = 3;
+
+/** Other tabs may be holding the account's places, and they soon finish. */
+const whileBusy = (failures: number, error: Error): boolean =>
+  hasCode(error, 'busy') && failures < MOST_TRIES_WHILE_BUSY;
+
 /** The only place that the website holds farm data, and it is in memory alone. */
 export const queries = new QueryClient({
   queryCache: new QueryCache({ onError: checkSession }),
   mutationCache: new MutationCache({ onError: checkSession }),
   defaultOptions: {
     // With no connection, a call fails and says so, where it would otherwise wait in silence.
-    queries: { staleTime: 15_000, retry: false, networkMode: 'always', refetchOnReconnect: true },
+    queries: {
+      staleTime: 15_000,
+      retry: whileBusy,
+      networkMode: 'always',
+      refetchOnReconnect: true,
+    },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

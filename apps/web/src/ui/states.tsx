@@ -4,6 +4,7 @@ import {
   mdiCheckCircleOutline,
   mdiInformationOutline,
 } from '@mdi/js';
+import { hasCode } from '@stockbook/protocol/api-error';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { EarTag, Icon } from './art';
@@ -46,7 +47,7 @@ export function Loading(): ReactElement {
 export function Failure({ error, retry }: { error: Error; retry?: () => unknown }): ReactElement {
   return (
     <Banner
-      status="error"
+      status={hasCode(error, 'busy') ? 'attention' : 'error'}
       action={
         retry && (
           <button className="button" onClick={() => retry()}>

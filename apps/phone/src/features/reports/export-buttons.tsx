@@ -1,3 +1,4 @@
+import { hasCode } from '@stockbook/protocol/api-error';
 import {
   downloadExport,
   EXPORT_TYPES,
@@ -54,7 +55,12 @@ export function ExportButtons({ of, variant }: ExportButtonsProps): ReactElement
 
   return (
     <>
-      {error && <Banner status={online ? 'error' : 'attention'} message={errorMessage(error)} />}
+      {error && (
+        <Banner
+          status={online && !hasCode(error, 'busy') ? 'error' : 'attention'}
+          message={errorMessage(error)}
+        />
+      )}
       <ButtonRow>
         {FORMATS.map((format) => (
           <Button

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIGHT } from '@stockbook/domain/look/colours';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { type Block, MARGIN, type Sheet, type TextStyle } from './sheet';
@@ -25,8 +24,6 @@ export async function* paginate(sheet: Sheet, blocks: Sequence<Block>): AsyncGen
     if (block.keepWithNext && heightOf(together) < room / 3) continue;
     if (page.length > 0 && heightOf(page) + heightOf(together) > room) {
       yield page;
-      // Other requests get a turn between pages.
-      await nextTurn();
       page = [...(together[0]?.header ?? [])];
     }
     page.push(...together);
@@ -62,7 +59,6 @@ export async function* printPages(
     drawPage(sheet, page, footer, `Page ${++number}${ofAll}`);
     const written = document.read() as Buffer | null;
     if (written) yield written;
-    await nextTurn();
   }
   document.end();
   yield* document as AsyncIterable<Buffer>;

@@ -1,0 +1,88 @@
+import type { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ApiError } from '@stockbook/protocol/api-error';
+import { LIMITS } from '@stockbook/protocol/limits';
+import type { Route } from '@stockbook/protocol/route';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import { Piscina } from 'piscina';
+import type { Serve } from '../http/serve';
+import { type Job, makesFile, type Outcome, type Task } from './job';
+import { Turns } from './turns';
+
+export interface WorkerSettings {
+  /** The address of worker.ts, or of what was built from it. */
+  file: URL;
+  execArgv?: string[];
+  /** Each thread opens its own connection. */
+  databaseUrl: string;
+  /** Threads that start with the server and stay. The others come and go as they are needed. */
+  keptReady: number;
+}
+
+const THREADS = 4;
+/** Files can take minutes, so they leave threads free for the website's pages. */
+const THREADS_FOR_FILES = 2;
+const IDLE_THREAD_MS = 60_000;
+/** A reply of which the client takes nothing for this long gives its place up. */
+const STALLED_MS = 60_000;
+
+function bodyOf(outcome: Outcome, reply: FastifyReply, ended: Promise<unknown>): Buffer | Readable {
+  if ('error' in outcome) {
+    const error = Object.assign(outcome.error, outcome.fields) as ApiError;
+    throw error.name === 'ApiError' ? new ApiError(error.code, error.message, error) : error;
+  }
+  reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
+  if ('json' in outcome) return Buffer.from(outcome.json.buffer);
+
+  const name = encodeURIComponent(outcome.name).replaceAll("'", '%27');
+  reply.type(outcome.type).header('content-disposition', `attachment; filename*=UTF-8''${name}`);
+  const stream = outcome.file.createReadStream({ start: 0 });
+  void ended.then(() => stream.destroy());
+  return stream;
+}
+
+/** A reply is made whole before it is sent, so a slow download holds no thread and no connection. */
+export function serveJobs(
+  { app, serve, workers }: { app: FastifyInstance; serve: Serve; workers: WorkerSettings },
+  jobs: readonly Job[],
+): void {
+  const pool = new Piscina<Task, Outcome>({
+    filename: workers.file.href,
+    execArgv: workers.execArgv,
+    workerData: workers.databaseUrl,
+    minThreads: workers.keptReady,
+    maxThreads: THREADS,
+    idleTimeout: IDLE_THREAD_MS,
+    // By default an idle thread blocks, and would not hear of its connection being cut.
+    atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: 16 },
+  });
+  pool.on('error', (error) => app.log.error({ error }, 'A worker thread failed'));
+  app.addHook('onClose', () => pool.destroy());
+
+  const reads = new Turns({
+    threads: THREADS,
+    places: LIMITS.readsAtOnce,
+    whenFull: 'The server is busy with your other reports. Try again in a moment.',
+  });
+  const files = new Turns({
+    threads: THREADS_FOR_FILES,
+    places: LIMITS.filesAtOnce,
+    whenFull: 'The server is busy with your other files. Try again when they have arrived.',
+  });
+
+  jobs.forEach(({ route }, index) => {
+    serve(
+      route as Route & { access: 'user' },
+      async ({ request, reply, userId, params, query, body }) => {
+        const call = { ...request.admitted, params, query, body };
+        const place = (makesFile(route) ? files : reads).join(userId);
+        const gone = new Int32Array(new SharedArrayBuffer(4));
+        const ended = finished(reply.raw).catch(() => Atomics.store(gone, 0, 1));
+        const outcome = place.inTurn(() => pool.run({ index, call, gone }));
+        void Promise.allSettled([outcome, ended]).then(() => place.leave());
+        return bodyOf(await outcome, reply, ended);
+      },
+    );
+  });
+}
