@@ -58,6 +58,7 @@ export async function createDevServer(
     billing,
     xero: { app: xero.register(given.publicUrl), databaseUrl },
     media: diskMediaStore(join(DATA_FOLDER, 'media')),
+    deletionLog: join(DATA_FOLDER, 'deletions.log'),
     clock: Date.now,
     log: createDevLogger(),
     secret: lastingSecret(),

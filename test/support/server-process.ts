@@ -23,6 +23,7 @@ const { app } = await createServer({
   mailer: new StandInMailer(),
   billing: 'none',
   media: diskMediaStore(mediaFolder),
+  deletionLog: `${mediaFolder}/deletions.log`,
   xero: xeroApp && { app: xeroApp, databaseUrl, pollSeconds: 0.2 },
   clock: clockFile ? sharedClock(clockFile).now : Date.now,
   log: pino({ level: 'silent' }),

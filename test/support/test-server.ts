@@ -38,6 +38,7 @@ export async function startTestServer(
     mailer,
     billing,
     media: diskMediaStore(mediaFolder),
+    deletionLog: `${mediaFolder}.deletions`,
     clock: Date.now,
     log: createDevLogger(),
     secret: randomUUID(),
@@ -54,6 +55,7 @@ export async function startTestServer(
     await app.close();
     await drop();
     await rm(mediaFolder, { recursive: true, force: true });
+    await rm(`${mediaFolder}.deletions`, { force: true });
   }
   const anonymous = createClient({ serverUrl: url, fetch });
   return {

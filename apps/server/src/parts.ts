@@ -20,6 +20,8 @@ export interface ServerParts extends AppSettings {
   /** The folder holds the built website. Without this part, only the API is served. */
   website?: { folder: string; settings: WebsiteSettings };
   media: MediaStore;
+  /** The file in which deletions are noted, so that they outlast a database that is put back. */
+  deletionLog: string;
   /** For each account's photos and files. The default is `MEDIA_QUOTA_BYTES`. */
   mediaQuotaBytes?: number;
   /** Milliseconds since 1970. */

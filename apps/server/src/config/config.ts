@@ -15,6 +15,7 @@ export interface Config {
   databaseUrl: string;
   databaseConnections: number | undefined;
   mediaFolder: string;
+  deletionLog: string;
   smtp: SmtpSettings;
   billing: StripeSettings | 'none';
   xero: XeroApp | undefined;
@@ -127,6 +128,12 @@ function readValues(env: Environment): Config['values'] {
   };
 }
 
+function readPaths(env: Environment): Pick<Config, 'mediaFolder' | 'deletionLog'> {
+  const mediaFolder = env.required('MEDIA_DIR', text('the folder that keeps photos and files'));
+  const named = env.optional('DELETION_LOG', text('a file'));
+  return { mediaFolder, deletionLog: named ?? `${mediaFolder}/deletions.log` };
+}
+
 export function readConfig(variables: Record<string, string | undefined>): Config {
   const env = new Environment(variables);
   const level = type("'debug' | 'info' | 'warn' | 'error'").message('debug, info, warn or error');
@@ -144,7 +151,7 @@ export function readConfig(variables: Record<string, string | undefined>): Confi
     databaseUrl: env.required('DATABASE_URL', database),
     databaseConnections: env.optional('DATABASE_CONNECTIONS', connections),
     values: readValues(env),
-    mediaFolder: env.required('MEDIA_DIR', text('the folder that keeps photos and files')),
+    ...readPaths(env),
     smtp: readSmtp(env),
     billing: readBilling(env),
     xero,

@@ -32,6 +32,7 @@ export async function realParts(config: Config): Promise<ServerParts> {
       databaseUrl: config.databaseUrl,
       keptReady: 1,
     },
+    deletionLog: config.deletionLog,
     log,
     clock: Date.now,
     mailer: smtpMailer(config.smtp),
