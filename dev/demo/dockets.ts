@@ -35,7 +35,7 @@ export function sellToWorks(
     series: 'KS',
     priceMode: 'weightPerKg',
     pricePerWeightE4: diary.priceE4(perKg, 0.05),
-    totalWeightMilli: Math.round(head * diary.about(carcassKg) * 10) * 100,
+    carcassWeightMilli: Math.round(head * diary.about(carcassKg) * 10) * 100,
     weightBasis: 'carcass',
     fees: [{ label: 'Levy', basis: 'perHead', valueE4: Math.round(levy * 10_000) }],
   });

@@ -17,8 +17,6 @@ async function enterDocket(app, row) {
     await app.page.getByRole('radio', { name: mode }).click();
     await app.field(column).fill(row[column]);
   }
-  if (row['Weight basis'] === 'carcass')
-    await app.page.getByRole('radio', { name: 'Carcass weight' }).click();
   if (row.Fees) {
     await app.button('Add a fee').click();
     await app.answer('Freight');
@@ -40,8 +38,11 @@ async function enterRow(app, row) {
     .getByRole('textbox', { name: row.Unit ? /^Quantity/ : /^Head/ })
     .fill(row.Quantity);
   if (row['Age in months']) await app.field('Age').fill(row['Age in months']);
+  const killed = row['Weight basis'] === 'carcass';
+  if (killed) await app.page.getByRole('radio', { name: 'Carcass weight' }).click();
   for (const weight of ['Total weight', 'Average weight']) {
-    if (row[weight]) await app.field(weight).fill(row[weight]);
+    if (row[weight])
+      await app.field(killed ? weight.replace('weight', 'carcass') : weight).fill(row[weight]);
   }
   if (KINDS[row.Kind].priced) await enterDocket(app, row);
   await saveForm(app);

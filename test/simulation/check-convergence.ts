@@ -1,6 +1,6 @@
+import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
-import { withoutUndefined } from '@stockbook/device/farm-change';
 import { stockAsAt } from '@stockbook/device/ledger/source';
 import { listMedia } from '@stockbook/protocol/media';
 import { viewStock } from '@stockbook/protocol/view';

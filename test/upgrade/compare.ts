@@ -26,10 +26,12 @@ function gist(row) {
       said: [date, dayOrder, product, dose, batch, reason, days],
     };
   }
-  const { weightBasis, totalWeightMilli: total, averageWeightMilli: average, ...rest } = row;
-  return weightBasis === 'carcass'
-    ? { ...rest, carcassWeightMilli: total, averageCarcassWeightMilli: average }
-    : { ...rest, totalWeightMilli: total, averageWeightMilli: average };
+  const { weightBasis, totalWeightMilli, averageWeightMilli, ...rest } = row;
+  const { carcassWeightMilli, averageCarcassWeightMilli, ...unweighed } = rest;
+  const live = [totalWeightMilli, averageWeightMilli];
+  const carcass = [carcassWeightMilli, averageCarcassWeightMilli];
+  const inOldShape = weightBasis === 'carcass' && !carcass.some(Boolean);
+  return { ...unweighed, weights: inOldShape ? [carcass, live] : [live, carcass] };
 }
 
 const nameOf = ({ table, id, version, outcome, updatedAt }) =>

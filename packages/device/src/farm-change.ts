@@ -8,6 +8,7 @@ import {
   TABLES,
 } from '@stockbook/domain/model/tables';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
+import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
 import { LedgerUpkeep, type RowChange } from './ledger/upkeep';
@@ -20,13 +21,9 @@ import { type FarmUpdate, type HeldList } from './store/working-set';
 /** Fields to set. An undefined one is cleared, and one that is left out is kept. */
 export type Patch<Table extends TableName> = Partial<Fields<RowOf<Table>> & Pick<Row, 'deletedAt'>>;
 
-interface Edit<Edited extends Row> extends RowChange<Edited> {
+export interface Edit<Edited extends Row> extends RowChange<Edited> {
   /** The version that the user's form was filled from. */
   opened?: Row;
-}
-
-export function withoutUndefined<Value>(value: Value): Value {
-  return JSON.parse(JSON.stringify(value)) as Value;
 }
 
 /**
@@ -148,16 +145,22 @@ export class FarmChange implements FarmCopy {
 
 async function commit<Result>(
   device: Device,
-  findCopy: (sql: Sqlite) => Promise<FarmCopy>,
-  work: (change: FarmChange) => Promise<Result>,
+  work: (open: (find: typeof liveCopy, farmId: string) => Promise<FarmChange>) => Promise<Result>,
 ): Promise<Result> {
   const { result } = await device.store.write(
     async (sql) => {
-      const change = new FarmChange(device, await findCopy(sql));
-      return { result: await work(change), update: await change.finish() };
+      const changes: FarmChange[] = [];
+      const result = await work(async (find, farmId) => {
+        const change = new FarmChange(device, await find(sql, farmId));
+        changes.push(change);
+        return change;
+      });
+      const updates: FarmUpdate[] = [];
+      for (const change of changes) updates.push(await change.finish());
+      return { result, updates };
     },
-    ({ update }) => {
-      device.workingSet.show(update);
+    ({ updates }) => {
+      for (const update of updates) device.workingSet.show(update);
     },
   );
   return result;
@@ -169,7 +172,18 @@ export function changeFarm<Result>(
   farmId: string,
   work: (change: FarmChange) => Promise<Result>,
 ): Promise<Result> {
-  return commit(device, (sql) => liveCopy(sql, farmId), work);
+  return commit(device, async (open) => work(await open(liveCopy, farmId)));
+}
+
+/** Both farms change, or neither does. */
+export function changeTwoFarms<Result>(
+  device: Device,
+  [oneId, otherId]: readonly [string, string],
+  work: (one: FarmChange, other: FarmChange) => Promise<Result>,
+): Promise<Result> {
+  return commit(device, async (open) =>
+    work(await open(liveCopy, oneId), await open(liveCopy, otherId)),
+  );
 }
 
 /** The first change of a new farm, which must add its `farms` row under `change.farmId`. */
@@ -177,5 +191,6 @@ export function startFarm<Result>(
   device: Device,
   work: (change: FarmChange) => Promise<Result>,
 ): Promise<Result> {
-  return commit(device, (sql) => addCopy(sql, device.newId(), true), work);
+  const addLive: typeof liveCopy = (sql, farmId) => addCopy(sql, farmId, true);
+  return commit(device, async (open) => work(await open(addLive, device.newId())));
 }

@@ -12,6 +12,7 @@ function headerOf({ label, type }: Column, { currency, weightUnit }: ReportView[
     money: currency,
     weight: weightUnit,
     gain: `${weightUnit}/day`,
+    percent: '%',
   };
   const unit = units[type];
   return unit ? `${label} (${unit})` : label;

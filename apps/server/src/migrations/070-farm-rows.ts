@@ -22,4 +22,16 @@ export default `
     `topic text NOT NULL, row_id uuid NOT NULL, other_id uuid, detail text, accepted_milli bigint,
      settled boolean`,
   )}
+
+  ALTER TABLE farms ADD tax_rate_e4 bigint, ADD tax_name text;
+  ALTER TABLE transactions
+    ADD carcass_weight_milli bigint, ADD average_carcass_weight_milli bigint,
+    ADD grade text, ADD untaxed boolean, ADD split_from_id uuid,
+    ADD docket_id uuid, ADD docket_part jsonb, ADD docket_share jsonb,
+    ADD docket_name text, ADD docket_fees jsonb, ADD tax_rate_e4 bigint,
+    ADD prices_include_tax boolean, ADD amount_paid_cents bigint, ADD unpaid boolean,
+    ADD paid_on date;
+  CREATE INDEX docket_lines ON transactions (farm_id, docket_id) WHERE docket_id IS NOT NULL;
+  CREATE INDEX payments ON transactions (farm_id, coalesce(paid_on, 'infinity'))
+    WHERE (unpaid OR paid_on IS NOT NULL) AND deleted_at IS NULL;
 `;

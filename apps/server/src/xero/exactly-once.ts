@@ -71,7 +71,8 @@ export async function placeInvoice(delivery: Delivery): Promise<Placing> {
   const invoice = await findByMarker(delivery, wanted);
   if (invoice) return { invoice };
 
-  const isWanted = record.reconciledAt && !record.deletedAt && isTrade(record.kind);
+  const isWanted =
+    record.reconciledAt && !record.deletedAt && !record.docketId && isTrade(record.kind);
   const { attempt } = delivery.send;
   if (attempt && parts.clock() < attempt.startedAt + SETTLED_MS) {
     return isWanted && parts.clock() < attempt.startedAt + REPEATABLE_MS

@@ -46,10 +46,9 @@ function describeStock(record: StockRecord, setup: Setup): string {
   const name = setup.stockTypeName(record.stockTypeId);
   const parts = [`${format.quantity(record.quantityMilli)}${unit} ${name}`];
   const { weightUnit, currency } = setup.farm;
-  const { totalWeight } = priceFigures(record);
-  if (totalWeight) {
-    parts.push(`${format.weight(totalWeight, weightUnit)} ${record.weightBasis ?? 'live'} weight`);
-  }
+  const { totalWeight, carcassWeight } = priceFigures(record);
+  if (totalWeight) parts.push(`${format.weight(totalWeight, weightUnit)} live weight`);
+  if (carcassWeight) parts.push(`${format.weight(carcassWeight, weightUnit)} carcass weight`);
   if (record.pricePerWeightE4 !== undefined) {
     const per = record.perHundredweight ? `100 ${weightUnit}` : weightUnit;
     parts.push(`at ${format.rate(record.pricePerWeightE4, currency)} per ${per}`);
@@ -90,7 +89,7 @@ export function buildInvoice(
     Date: record.date,
     DueDate: record.date,
     CurrencyCode: setup.farm.currency,
-    LineAmountTypes: LINE_AMOUNT_TYPES[settings.tax],
+    LineAmountTypes: LINE_AMOUNT_TYPES[record.taxRateE4 ? 'exclusive' : settings.tax],
     [Type === 'ACCREC' ? 'Reference' : 'InvoiceNumber']: referenceOf(record),
     LineItems: [
       line(

@@ -8,8 +8,10 @@ import { readConnection, updateConnection } from './connections';
 import type { XeroParts } from './service';
 import type { XeroConnection } from './tables';
 
+/** An invoice is made from one record, so a docket of several lines is not sent. */
 export const RECONCILED_TRADE = sql`
-  reconciled_at IS NOT NULL AND deleted_at IS NULL AND kind IN ('sale', 'purchase')`;
+  reconciled_at IS NOT NULL AND deleted_at IS NULL AND kind IN ('sale', 'purchase')
+  AND docket_id IS NULL`;
 
 /** Backups can come every minute, and each retry spends some of the day's allowance of calls. */
 const failedLately = (now: number): RawBuilder<unknown> => sql`

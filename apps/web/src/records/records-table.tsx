@@ -32,7 +32,8 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
   const { kind, date, stockTypeId, toStockTypeId } = record;
   const stockType = setup.stockType(stockTypeId);
   const { title, amount } = describeRecord(record, setup, format);
-  const { averageWeight } = priceFigures(record);
+  const { averageWeight, averageCarcassWeight } = priceFigures(record);
+  const weight = averageCarcassWeight ?? averageWeight;
   return (
     <tr>
       <th scope="row" className="whole">
@@ -62,10 +63,10 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
       <td className="from-medium">{describePlaces(record, setup)}</td>
       <td className="from-large">{setup.contact(record.contactId)?.name}</td>
       <td className="figure from-large">
-        {averageWeight !== undefined && (
+        {weight !== undefined && (
           <>
-            {record.weightBasis === 'carcass' && <span className="muted">carcass </span>}
-            {format.weight(averageWeight, setup.farm.weightUnit)}
+            {averageCarcassWeight !== undefined && <span className="muted">carcass </span>}
+            {format.weight(weight, setup.farm.weightUnit)}
           </>
         )}
       </td>

@@ -1,5 +1,5 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
-import { docketOf } from '@stockbook/domain/pricing/docket';
+import { footOf, ratesOf } from '@stockbook/domain/pricing/foot';
 import { tradeStanding } from '@stockbook/domain/records/facts';
 import { xeroDifference } from '@stockbook/domain/records/xero-copy';
 import type { ReactElement } from 'react';
@@ -10,7 +10,7 @@ import { Badge, Banner } from '../ui/states';
 
 export function TradeDetails({ record }: { record: StockRecord }): ReactElement {
   const setup = useSetup();
-  const { lines, total, rates } = docketOf(record, setup, format);
+  const { steps, total } = footOf([record], setup, format);
   const { status, label } = tradeStanding(record);
   const differs = xeroDifference(record);
   return (
@@ -32,8 +32,8 @@ export function TradeDetails({ record }: { record: StockRecord }): ReactElement 
       )}
       {(record.priceMode ?? record.fees) && (
         <div className="docket">
-          <Facts className="amounts" facts={[...lines, total]} />
-          <Facts className="rates" facts={rates} />
+          <Facts className="amounts" facts={[...steps, total]} />
+          <Facts className="rates" facts={ratesOf(record, setup, format)} />
         </div>
       )}
     </>

@@ -1,4 +1,5 @@
 import { type Candidate, localIdOf, notYetHeld } from '@stockbook/domain/import/already-held';
+import { bindDockets } from '@stockbook/domain/import/bind-dockets';
 import {
   checkImportedStock,
   type HeldStock,
@@ -18,8 +19,8 @@ import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-re
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { type Device, farmSetup, readFarm } from '../device';
-import { withoutUndefined } from '../farm-change';
 import { ledgerSource } from '../ledger/source';
 import { readRows } from '../store/rows';
 
@@ -134,6 +135,7 @@ export async function planImport(
     candidates,
     recordsOf(held).concat(others.filter((each) => !each.deletedAt)),
   );
+  await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
   const { setup, setupChanges } = names.neededBy(records);
   const stock = await checkImportedStock(added, held, { setup, format: device.format, nowMs });

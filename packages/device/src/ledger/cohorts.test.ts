@@ -39,7 +39,7 @@ test('weighings of one day count as one, until stock comes or goes', async () =>
   await record('2025-01-10', 'weighing', 10, { averageWeightMilli: 40_000 });
   await record('2025-01-10', 'weighing', 30, { averageWeightMilli: 60_000 });
   expect((await stockOf(ewes)).averageWeight.weight).toBe(55);
-  await record('2025-01-10', 'sale', 1, { averageWeightMilli: 20_000, weightBasis: 'carcass' });
+  await record('2025-01-10', 'sale', 1, { averageCarcassWeightMilli: 20_000 });
   await record('2025-01-10', 'weighing', 10, { averageWeightMilli: 50_000 });
   expect((await stockOf(ewes)).averageWeight.weight).toBe(50);
 });

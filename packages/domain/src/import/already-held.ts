@@ -1,21 +1,22 @@
 import { id as idSchema } from '../model/fields';
-import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
+import { fieldsWith, type StockRecord } from '../model/record';
+import { DOCKET_FIELDS, LINE_FIELDS } from '../model/record-fields/docket';
+import { TRADE_FIELDS } from '../model/record-fields/trade';
+import { WEIGHT_FIELDS } from '../model/record-fields/weight';
 import { nameKey } from '../model/setup';
-import { totalWeightMicro, tradeAmounts } from '../pricing/price';
+import {
+  carcassWeightMicro,
+  totalWeightMicro,
+  typedFeesCents,
+  typedTotalCents,
+} from '../pricing/price';
 import { MapOf } from '../values/map-of';
 import { mapInSteps } from '../values/steps';
 
 /** One record can be written with these in several ways, or gain them after its import. */
-const NOT_COMPARED: readonly RecordField[] = [
-  ...([
-    'totalWeightMilli',
-    'averageWeightMilli',
-    'weightBasis',
-    'priceMode',
-    'totalCents',
-  ] as const),
-  ...(['pricePerHeadE4', 'pricePerWeightE4', 'perHundredweight', 'fees'] as const),
-  ...(['reconciledAt', 'customValues'] as const),
+const NOT_COMPARED: readonly string[] = [
+  ...Object.keys({ ...WEIGHT_FIELDS, ...TRADE_FIELDS, ...DOCKET_FIELDS, ...LINE_FIELDS }),
+  'customValues',
 ];
 
 const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own' })].filter(
@@ -24,12 +25,11 @@ const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own
 
 /** Equal for a record and its row, however the price, weight and fees were written. */
 function contentOf(record: StockRecord): string {
-  const { grossCents, feesCents } = tradeAmounts(record);
-  const weightMicro = totalWeightMicro(record);
+  const weight = totalWeightMicro(record) ?? [carcassWeightMicro(record)];
   const values = COMPARED.map((field) => record[field]);
   return JSON.stringify([
     ...values.map((value) => (typeof value === 'string' ? nameKey(value) || undefined : value)),
-    ...[weightMicro, weightMicro && record.weightBasis === 'carcass', grossCents, feesCents],
+    ...[weight, typedTotalCents(record) ?? 0, typedFeesCents(record)],
   ]);
 }
 

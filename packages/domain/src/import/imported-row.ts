@@ -1,7 +1,8 @@
-import type { FieldWith, RecordInput } from '../model/record';
+import type { Fee, FieldWith, RecordInput } from '../model/record';
 import { Refusal } from '../values/refusal';
 
 type Reference = FieldWith<{ holds: 'reference' }>;
+type OfDocket = 'docketId' | 'docketPart' | 'docketFees' | 'amountPaidCents';
 
 /** A record as a file gives it: with names, which may be new to the farm, in place of ids. */
 export interface ImportedRow {
@@ -20,7 +21,9 @@ export interface ImportedRow {
   /** The farm that it was exported from kept it, though it took more than there was. */
   leftShortfall?: boolean;
   custom?: [label: string, value: string][];
-  fields: Omit<RecordInput, Reference | 'customValues' | 'reconciledAt' | 'importId'>;
+  /** Rows with one `key` are one docket, in the order of their `line`. */
+  docket?: { key: string; name?: string; line: number; fees: Fee[]; amountPaidCents?: number };
+  fields: Omit<RecordInput, Reference | OfDocket | 'customValues' | 'reconciledAt' | 'importId'>;
 }
 
 /** Something to tell the user about a row of the file. */

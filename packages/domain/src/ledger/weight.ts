@@ -9,13 +9,11 @@ export interface Weight {
   dayNumber: number;
 }
 
-/** A carcass weight only prices a sale, and a decimal quantity is never livestock. */
+/** A decimal quantity is never livestock. */
 export function liveWeightOf(record: StockRecord): Weight | undefined {
   const head = record.quantityMilli / ONE_MILLI;
   const totalMilli = record.totalWeightMilli ?? (record.averageWeightMilli ?? 0) * head;
-  if (!totalMilli || !head || record.weightBasis === 'carcass' || !Number.isInteger(head)) {
-    return undefined;
-  }
+  if (!totalMilli || !head || !Number.isInteger(head)) return undefined;
   return { totalMilli, head, dayNumber: toDayNumber(record.date) };
 }
 

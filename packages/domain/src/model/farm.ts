@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { requiredText, wholeNumber } from './fields';
+import { A_TAX_RATE } from './record-fields/docket';
 import { rowSchema } from './row';
 
 export const farmSchema = rowSchema.merge({
@@ -9,6 +10,9 @@ export const farmSchema = rowSchema.merge({
   'areaUnit?': "'ha' | 'acres'",
   /** The month that the financial year starts in, from 1 to 12. */
   'yearStartMonth?': wholeNumber(1, 12, 'Choose a month.'),
+  /** Set while the farm is registered for tax. Each new trade takes it. */
+  'taxRateE4?': A_TAX_RATE.schema,
+  'taxName?': requiredText(20),
 });
 
 export type Farm = typeof farmSchema.infer;

@@ -1,5 +1,6 @@
 import { type Type, type } from 'arktype';
 import type { FieldDescription, NamedTable } from './record-fields/description';
+import { DOCKET_FIELDS, LINE_FIELDS } from './record-fields/docket';
 import { REMARK_FIELDS } from './record-fields/remarks';
 import { STOCK_FIELDS } from './record-fields/stock';
 import { TRADE_FIELDS } from './record-fields/trade';
@@ -17,6 +18,8 @@ const DESCRIBED = {
   ...STOCK_FIELDS,
   ...WEIGHT_FIELDS,
   ...TRADE_FIELDS,
+  ...LINE_FIELDS,
+  ...DOCKET_FIELDS,
   ...WHICH_ANIMALS_FIELDS,
   ...TREATMENT_FIELDS,
   ...REMARK_FIELDS,

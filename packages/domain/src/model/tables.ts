@@ -55,18 +55,23 @@ export const RECORDS = 'transactions' as const;
 
 /** Everything that is stored and backed up for a farm. Parents come before their children. */
 export const TABLES = {
-  farms: table(farmSchema, 'small', ({ name, currency, weightUnit, areaUnit, yearStartMonth }) => ({
-    title: name,
-    detail: 'Farm settings',
-    facts: {
-      Name: name,
-      Currency: currency,
-      'Weight unit': weightUnit,
-      'Area unit': areaUnit,
-      'Year starts in month': yearStartMonth?.toString(),
-    },
-    path: '/setup/farm',
-  })),
+  farms: table(
+    farmSchema,
+    'small',
+    ({ name, currency, weightUnit, areaUnit, yearStartMonth, taxName, taxRateE4 }, _, format) => ({
+      title: name,
+      detail: 'Farm settings',
+      facts: {
+        Name: name,
+        Currency: currency,
+        'Weight unit': weightUnit,
+        'Area unit': areaUnit,
+        'Year starts in month': yearStartMonth?.toString(),
+        Tax: taxRateE4 !== undefined && `${taxName ?? 'Tax'} at ${format.percent(taxRateE4)}`,
+      },
+      path: '/setup/farm',
+    }),
+  ),
   stockTypes: table(stockTypeSchema, 'small', (stockType) => ({
     title: stockType.name,
     detail: 'Stock type',

@@ -1,9 +1,10 @@
-import { MOST_CENTS, RECORD_FIELDS, type RecordInput } from '../model/record';
+import { priceProblems } from '../dockets/check-docket';
+import { RECORD_FIELDS, type RecordInput } from '../model/record';
 import type { FieldDescriptions } from '../model/record-fields/description';
 import { ENTER_DAYS } from '../model/record-fields/treatment';
 import type { Setup } from '../model/setup';
 import { ALL_LIVESTOCK, isLivestock, type StockType, unitOf } from '../model/stock-type';
-import { tradeAmounts } from '../pricing/price';
+import { carcassWeightMicro, totalWeightMicro } from '../pricing/price';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 import type { Problem } from '../values/refusal';
@@ -11,7 +12,7 @@ import { isTrade, KINDS } from './kinds';
 
 const MOST_HEAD = 100_000;
 const MOST_WEIGHT_MICRO = 1e14;
-const WHOLE_PERCENT_E4 = 1_000_000;
+const NOT_BOTH = 'Give a total or an average weight, not both.';
 
 export type LookUps = Pick<Setup, 'stockType' | 'location' | 'contact'>;
 
@@ -31,7 +32,9 @@ export function shapeProblems(record: RecordInput): Problem[] {
     }
     checkDestination(record, report);
     checkWeight(record, report);
-    if (isTrade(record.kind)) checkPrice(record, report);
+    if (isTrade(record.kind)) {
+      for (const { field, message } of priceProblems(record)) report(field, message);
+    }
     if (record.kind === 'treatment') checkTreatment(record, report);
     else if (record.stockTypeId === ALL_LIVESTOCK) report('stockTypeId', 'Choose a stock type.');
     if (record.mob && record.groupId) report('mob', 'Choose a mob or a group, not both.');
@@ -118,41 +121,20 @@ function checkTreatment(record: RecordInput, report: Report): void {
 
 function checkWeight(record: RecordInput, report: Report): void {
   const { kind, totalWeightMilli, averageWeightMilli } = record;
-  const weighed = (totalWeightMilli ?? averageWeightMilli) !== undefined;
+  const liveMicro = totalWeightMicro(record) ?? 0;
+  const carcassMicro = carcassWeightMicro(record) ?? 0;
+  const weighed = liveMicro + carcassMicro > 0 || averageWeightMilli !== undefined;
   if (totalWeightMilli && averageWeightMilli) {
-    report('totalWeightMilli', 'Give a total or an average weight, not both.');
-  } else if ((averageWeightMilli ?? 0) * record.quantityMilli > MOST_WEIGHT_MICRO) {
+    report('totalWeightMilli', NOT_BOTH);
+  } else if (record.carcassWeightMilli && record.averageCarcassWeightMilli) {
+    report('carcassWeightMilli', NOT_BOTH);
+  } else if (Math.max(liveMicro, carcassMicro) > MOST_WEIGHT_MICRO) {
     report('averageWeightMilli', 'That comes to more than 100,000,000 in all.');
+  } else if (liveMicro > 0 && carcassMicro > liveMicro) {
+    report('carcassWeightMilli', 'The carcass weight cannot be more than the live weight.');
   } else if ((kind === 'count' || kind === 'treatment') && weighed) {
     report('totalWeightMilli', `A ${kind} has no weight. Record a weighing as well.`);
-  } else if (!weighed && (kind === 'weighing' || record.pricePerWeightE4 !== undefined)) {
+  } else if (!weighed && kind === 'weighing') {
     report('totalWeightMilli', 'Enter the weight.');
-  }
-}
-
-const PRICE_FIELDS = {
-  total: 'totalCents',
-  perHead: 'pricePerHeadE4',
-  perKg: 'pricePerWeightE4',
-  weightPerKg: 'pricePerWeightE4',
-} as const;
-
-/** A trade may wait for its price, since the docket often comes later, but not past Reconcile. */
-function checkPrice(record: RecordInput, report: Report): void {
-  const typedField = record.priceMode && PRICE_FIELDS[record.priceMode];
-  for (const field of ['totalCents', 'pricePerHeadE4', 'pricePerWeightE4'] as const) {
-    const given = record[field] !== undefined;
-    if (field === typedField && !given) report(field, 'Enter the price.');
-    if (field !== typedField && given) report(field, 'Give the price in one way only.');
-  }
-  if (!typedField && record.reconciledAt) report('totalCents', 'Enter the price to reconcile.');
-  record.fees?.forEach((fee, index) => {
-    if (fee.basis === 'percent' && fee.valueE4 > WHOLE_PERCENT_E4) {
-      report(`fees.${index}.valueE4`, 'Enter a percentage up to 100.');
-    }
-  });
-  const { grossCents, feesCents } = tradeAmounts(record);
-  if (grossCents + feesCents > MOST_CENTS) {
-    report(typedField ?? 'fees', 'That comes to more than 9,999,999,999.99.');
   }
 }

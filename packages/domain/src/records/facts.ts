@@ -7,7 +7,7 @@ import {
 } from '../model/record';
 import type { FigureUnit } from '../model/record-fields/description';
 import { nameIn, type Setup } from '../model/setup';
-import { priceFigures, tradeAmounts } from '../pricing/price';
+import { type PriceFigures, priceFigures, tradeAmounts } from '../pricing/price';
 import { isDay, localDay } from '../values/day';
 import { MILLI, toNumber } from '../values/decimal';
 import type { Format } from '../values/format';
@@ -31,10 +31,9 @@ function customFacts({ customValues }: StockRecord, setup: Setup, format: Format
   return Object.fromEntries(facts.filter(([, value]) => value));
 }
 
-function weightFact(figure: 'totalWeight' | 'averageWeight', sort: string): Describe {
+function weightFact(figure: keyof PriceFigures, label: string): Describe {
   return (record, { farm }, format) => {
     const weight = priceFigures(record)[figure];
-    const label = `${sort} ${record.weightBasis === 'carcass' ? 'carcass weight' : 'weight'}`;
     return { [label]: weight !== undefined && format.weight(weight, farm.weightUnit) };
   };
 }
@@ -56,8 +55,13 @@ const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }
     To: changesPlace(record) && setup.locationName(record.toLocationId),
   }),
   toStockTypeId: ({ toStockTypeId: id }, setup) => ({ Became: id && setup.stockTypeName(id) }),
-  totalWeightMilli: weightFact('totalWeight', 'Total'),
-  averageWeightMilli: weightFact('averageWeight', 'Average'),
+  totalWeightMilli: weightFact('totalWeight', 'Total weight'),
+  averageWeightMilli: weightFact('averageWeight', 'Average weight'),
+  carcassWeightMilli: weightFact('carcassWeight', 'Total carcass weight'),
+  averageCarcassWeightMilli: weightFact('averageCarcassWeight', 'Average carcass weight'),
+  docketPart: ({ docketPart: part }) => ({
+    'Docket line': part && `${part.line} of ${part.lines}`,
+  }),
   totalCents: (record, { farm }, format) => ({
     Total: record.priceMode && format.money(tradeAmounts(record).grossCents, farm.currency),
   }),
@@ -87,7 +91,8 @@ function showFigure(
     case 'rate':
       return format[unit](figure, currency);
     case 'count':
-      return format.count(figure);
+    case 'percent':
+      return format[unit](figure);
     case 'day':
     case 'month':
       return format.counted(figure, unit);

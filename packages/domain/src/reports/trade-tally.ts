@@ -1,8 +1,17 @@
 import type { WeightUnit } from '../model/farm';
 import type { StockRecord } from '../model/record';
-import { totalWeightMicro, tradeAmounts } from '../pricing/price';
-import { divideBig, multiplyDivide, ONE_MILLI } from '../values/decimal';
+import { compareNames, nameKey } from '../model/setup';
+import {
+  carcassWeightMicro,
+  type FeeAmount,
+  totalWeightMicro,
+  tradeAmounts,
+  yieldE4Of,
+} from '../pricing/price';
+import { divideBig, multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
 import { FractionSum } from '../values/fraction-sum';
+import { groupBy } from '../values/group-by';
+import { MapOf } from '../values/map-of';
 
 export interface TradedWeight {
   /** In the farm's unit, to 1 decimal. */
@@ -13,16 +22,22 @@ export interface TradedWeight {
 
 export interface TradeFigures {
   records: number;
-  /** Records that still wait for a price. They are in the quantity and weights, but in no average. */
+  /** Records that still wait for a price. They are in the quantity and weights, but in no money. */
   unpriced: number;
   quantityMilli: number;
   grossCents: number;
   feesCents: number;
+  /** In name order. */
+  fees: FeeAmount[];
   netCents: number;
+  taxCents: number;
+  payableCents: number;
   /** Gross per head, or per unit of other stock. */
   perHeadCents?: number;
   live?: TradedWeight;
   carcass?: TradedWeight;
+  /** Over the records that have both weights. */
+  yieldE4?: number;
 }
 
 /** How much weight an average price is quoted for, as each unit's markets do. */
@@ -65,6 +80,34 @@ class WeightTally {
   }
 }
 
+class FeeTally {
+  private readonly byLabel = new MapOf<string, FeeAmount>((label) => ({
+    label,
+    cents: 0,
+    taxCents: 0,
+  }));
+
+  add(fees: Iterable<FeeAmount>): void {
+    for (const { label, cents, taxCents } of fees) {
+      const sum = this.byLabel.at(label);
+      sum.cents += cents;
+      sum.taxCents += taxCents;
+    }
+  }
+
+  /** "Freight" and "freight" are one fee. */
+  figures(): FeeAmount[] {
+    const sums = [...this.byLabel.made.values()]
+      .filter(({ cents }) => cents !== 0)
+      .sort((a, b) => compareNames(a.label, b.label) || (a.label < b.label ? -1 : 1));
+    return [...groupBy(sums, ({ label }) => nameKey(label)).values()].map((alike) => ({
+      label: alike[0]?.label ?? '',
+      cents: sumOf(alike, ({ cents }) => cents),
+      taxCents: sumOf(alike, ({ taxCents }) => taxCents),
+    }));
+  }
+}
+
 /** Adds up purchases, or sales. */
 export class TradeTally {
   private records = 0;
@@ -72,29 +115,43 @@ export class TradeTally {
   private grossCents = 0;
   private feesCents = 0;
   private netCents = 0;
+  private taxCents = 0;
+  private payableCents = 0;
+  private readonly fees = new FeeTally();
   private quantityMilli = 0;
   /** The two sides of the average per head. */
   private pricedMilli = 0;
   private pricedCents = 0;
   private readonly live = new WeightTally();
   private readonly carcass = new WeightTally();
+  /** The two sides of the yield. */
+  private killedLiveMilli = 0;
+  private killedCarcassMilli = 0;
 
   /** Gives the record's net. */
   add(record: StockRecord): number {
-    const { grossCents, feesCents, netCents } = tradeAmounts(record);
+    const { grossCents, fees, feesCents, netCents, taxCents, payableCents } = tradeAmounts(record);
     const priced = record.priceMode !== undefined;
     this.records += 1;
     this.grossCents += grossCents;
     this.feesCents += feesCents;
+    this.fees.add(fees);
     this.netCents += netCents;
+    this.taxCents += taxCents;
+    this.payableCents += payableCents;
     this.quantityMilli += record.quantityMilli;
     this.pricedCents += grossCents;
     if (priced) this.pricedMilli += record.quantityMilli;
     else this.unpriced += 1;
 
-    const weightMicro = totalWeightMicro(record);
-    const weights = this[record.weightBasis ?? 'live'];
-    if (weightMicro) weights.add(weightMicro, priced ? grossCents : undefined);
+    const liveMicro = totalWeightMicro(record);
+    const carcassMicro = carcassWeightMicro(record);
+    if (liveMicro) this.live.add(liveMicro, priced ? grossCents : undefined);
+    if (carcassMicro) this.carcass.add(carcassMicro, priced ? grossCents : undefined);
+    if (liveMicro && carcassMicro) {
+      this.killedLiveMilli += multiplyDivide(liveMicro, 1, ONE_MILLI);
+      this.killedCarcassMilli += multiplyDivide(carcassMicro, 1, ONE_MILLI);
+    }
     return netCents;
   }
 
@@ -104,7 +161,10 @@ export class TradeTally {
     this.unpriced += other.unpriced;
     this.grossCents += other.grossCents;
     this.feesCents += other.feesCents;
+    this.fees.add(other.fees.figures());
     this.netCents += other.netCents;
+    this.taxCents += other.taxCents;
+    this.payableCents += other.payableCents;
   }
 
   addTally(other: TradeTally): void {
@@ -114,6 +174,8 @@ export class TradeTally {
     this.pricedCents += other.pricedCents;
     this.live.addTally(other.live);
     this.carcass.addTally(other.carcass);
+    this.killedLiveMilli += other.killedLiveMilli;
+    this.killedCarcassMilli += other.killedCarcassMilli;
   }
 
   figures(unit: WeightUnit): TradeFigures {
@@ -124,12 +186,18 @@ export class TradeTally {
       quantityMilli,
       grossCents,
       feesCents,
+      fees: this.fees.figures(),
       netCents,
+      taxCents: this.taxCents,
+      payableCents: this.payableCents,
       perHeadCents: pricedMilli
         ? multiplyDivide(this.pricedCents, ONE_MILLI, pricedMilli)
         : undefined,
       live: this.live.figures(unit),
       carcass: this.carcass.figures(unit),
+      yieldE4: this.killedLiveMilli
+        ? yieldE4Of(this.killedCarcassMilli, this.killedLiveMilli)
+        : undefined,
     };
   }
 }

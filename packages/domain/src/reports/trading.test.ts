@@ -15,7 +15,7 @@ const source = paperSource([
   [0, 'opening', 500],
   [1, 'purchase', 10, forTotal(9000, { fees: commission })],
   [2, 'sale', 10, forTotal(12_000, { average: 400, contactId: 'Saleyards', fees: commission })],
-  [3, 'sale', 10, forTotal(15_000, { total: 2500, weightBasis: 'carcass', contactId: 'Works' })],
+  [3, 'sale', 10, forTotal(15_000, { carcassWeightMilli: 2_500_000, contactId: 'Works' })],
   [65, 'sale', 10, forTotal(10_000, { contactId: 'Saleyards' })],
   [66, 'sale', 20, { average: 450 }],
   [67, 'sale', 2.5, forTotal(1000, { stockTypeId: 'Wool', total: 400, contactId: 'Saleyards' })],
@@ -31,13 +31,16 @@ test('averages leave out the records that lack a price or that weight', async ()
     quantityMilli: 50_000,
     grossCents: 3_700_000,
     feesCents: 60_000,
+    fees: [{ label: 'Commission', cents: 60_000, taxCents: 0 }],
     netCents: 3_640_000,
+    taxCents: 0,
+    payableCents: 3_640_000,
     perHeadCents: 123_333,
     live: { weight: 13_000, perWeightCents: 300 },
     carcass: { weight: 2500, perWeightCents: 600 },
   });
   expect((await buildReport('trading', source, range, paperSetup())).warnings).toEqual([
-    '1 sale has no price yet, so it is left out of the averages.',
+    '1 sale has no price yet, so it is in no money total or average.',
   ]);
 });
 

@@ -37,7 +37,7 @@ test.each([
   ],
   [
     'a sale by carcass weight',
-    [buy(0, 10, 30), weigh(30, 10, 36), sell(60, 10, 18.9, { weightBasis: 'carcass' })],
+    [buy(0, 10, 30), weigh(30, 10, 36), sell(60, 10, none, { averageCarcassWeightMilli: 18_900 })],
     0.2,
     0.2,
   ],

@@ -13,6 +13,7 @@ export interface Format {
   currencySign(currency: string): string;
   /** A typed price, with as many of its 4 decimals as it uses. */
   rate(rateE4: number, currency: string): string;
+  percent(percentE4: number): string;
   weight(weight: number, unit: string): string;
   gain(perDay: number, unit: string): string;
   day(day: Day): string;
@@ -70,6 +71,7 @@ export function createFormat(locale: string): Format {
         .replace(number(0, 0, 0), '')
         .trim(),
     rate: (rateE4, currency) => number(toNumber(rateE4, E4), CENTS, E4, currency),
+    percent: (percentE4) => `${number(toNumber(percentE4, E4), 0, E4)}%`,
     weight: (weight, unit) => `${number(weight, 1, 1)} ${unit}`,
     gain: (perDay, unit) => `${number(perDay, 1, 3)} ${unit}/day`,
     day: (day) => days.format(Date.parse(day)),

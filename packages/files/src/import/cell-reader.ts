@@ -8,7 +8,7 @@ import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/
 import { type Cell, FORMULA_ERROR, NOTHING } from '../sheet/sheet';
 import { TwoWays } from '../sheet/two-ways';
 import type { Column } from './columns';
-import { DATE_FIELDS, type Field, labelOf, NUMBER_FIELDS } from './fields';
+import { DATE_FIELDS, FEE_FIELDS, type Field, labelOf, NUMBER_FIELDS } from './fields';
 import { answerKey, type Answers, type Question } from './questions';
 import type { Table, TableRow } from './table';
 import { type Units, unitsIn } from './units';
@@ -150,7 +150,7 @@ export class CellReader {
     for (const column of this.byField.get(field) ?? []) {
       const figure = this.figureIn(row, column);
       if (!figure) continue;
-      if (figure.value < 0) refuse('', `${column.header} cannot be below zero.`);
+      if (!FEE_FIELDS.includes(field)) refuseBelowZero(figure);
       figures.push(figure);
     }
     return figures;
@@ -159,6 +159,10 @@ export class CellReader {
   figure(row: TableRow, field: Field): Figure | undefined {
     return this.figures(row, field)[0];
   }
+}
+
+export function refuseBelowZero({ value, column }: Figure): void {
+  if (value < 0) refuse('', `${column.header} cannot be below zero.`);
 }
 
 /** Refuses a figure with words beside it that would change its meaning, as in "5k" or "2 years". */

@@ -1,7 +1,7 @@
 import { nameKey } from '@stockbook/domain/model/setup';
 import type { CustomField } from '@stockbook/domain/model/stock-type';
 import { type Cell, NOTHING, wordsOf } from '../sheet/sheet';
-import { type Field, FIELD_NAMES, FIELDS, PRICE_FIELDS, SHARED_FIELDS } from './fields';
+import { FEE_FIELDS, type Field, FIELD_NAMES, FIELDS, PRICE_FIELDS, SHARED_FIELDS } from './fields';
 import { kindOf } from './kind-words';
 import { answerKey, type Answers } from './questions';
 import type { Table } from './table';
@@ -46,7 +46,9 @@ export function recognise(header: string): Recognised | undefined {
   const units = unitsIn(wordsOf(header));
   const meaning = meaningOf(units).replace(/ /g, '');
   const fee = BY_HEADER.get(meaning.replace(/(price|amount)?(%|perhead)?$/, ''));
-  if (fee?.field === 'fees') return fee;
+  if (fee && FEE_FIELDS.includes(fee.field)) return fee;
+  if (meaning === 'weight' && /^carcas[se] ?weight/i.test(header))
+    return BY_HEADER.get('totalweight');
   const known = BY_HEADER.get(meaning);
   // "Stock $" is money, whatever "Stock" alone would be.
   return known && units.money && !PRICE_FIELDS.includes(known.field) ? undefined : known;

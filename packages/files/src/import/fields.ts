@@ -28,6 +28,7 @@ const OWN_COLUMNS = {
   totalWeight: ['Total weight', 'total weight|weight total'],
   averageWeight: ['Average weight', 'average weight|weight per head|weight average|weight each'],
   weightBasis: ['Weight basis', 'weight basis|basis|weight type'],
+  pricedOn: ['Priced on', 'priced on'],
   totalPrice: ['Total price', 'total price|price total|gross price|gross|total'],
   pricePerHead: ['Price per head', 'price per head|price per unit|unit price|price each|per head'],
   pricePerWeight: ['Price per weight', 'price per weight'],
@@ -35,6 +36,15 @@ const OWN_COLUMNS = {
     'Fees',
     'fees|total fees|total charges|total deductions|fee|charges|deductions|commission|comm|freight|cartage|transport|trucking|haulage|levies|levy|checkoff|yard fees|yard dues|yardage|insurance',
   ],
+  namedFees: ['Fees by name', 'fees by name'],
+  docket: ['Docket', 'docket|docket no|docket number'],
+  docketId: ['Docket id', 'docket id'],
+  docketLine: ['Docket line', 'docket line'],
+  docketFees: ['Docket fees', 'docket fees|docket fee'],
+  untaxedDocketFees: ['Untaxed docket fees', 'untaxed docket fees|untaxed docket fee'],
+  namedDocketFees: ['Docket fees by name', 'docket fees by name'],
+  taxRate: ['Tax rate', 'tax rate|tax rate %|tax %|gst rate|gst %|vat rate|vat %'],
+  amountPaid: ['Docket amount paid', 'docket amount paid'],
   reconciled: ['Reconciled', 'reconciled'],
   shortfall: ['Left a shortfall', 'left a shortfall'],
   id: ['Id', 'id|record id'],
@@ -72,6 +82,7 @@ for (const { column, label, headers } of PLAIN_COLUMNS) {
 export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 
 export const PRICE_FIELDS: readonly Field[] = ['totalPrice', 'pricePerHead', 'pricePerWeight'];
+export const FEE_FIELDS: readonly Field[] = ['fees', 'docketFees', 'untaxedDocketFees'];
 export const WEIGHT_FIELDS: readonly Field[] = ['totalWeight', 'averageWeight'];
 
 /** Several columns may each hold a part: commission and freight, or a price per lb and per 100 lb. */
@@ -79,7 +90,7 @@ export const SHARED_FIELDS: readonly Field[] = [
   ...WEIGHT_FIELDS,
   'pricePerHead',
   'pricePerWeight',
-  'fees',
+  ...FEE_FIELDS,
   'contact',
   'reference',
   'notes',
@@ -93,7 +104,10 @@ export const NUMBER_FIELDS: readonly Field[] = [
   'totalPrice',
   'pricePerHead',
   'pricePerWeight',
-  'fees',
+  ...FEE_FIELDS,
+  'docketLine',
+  'taxRate',
+  'amountPaid',
   ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'figure' ? column : [])),
 ];
 

@@ -1,13 +1,15 @@
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { Fee } from '@stockbook/domain/model/record';
-import { type PriceInput, tradeAmounts } from '@stockbook/domain/pricing/price';
+import { type PriceInput, typedFeesCents } from '@stockbook/domain/pricing/price';
 import { E4 } from '@stockbook/domain/values/decimal';
-import { type CellReader, type Figure, onlyWith } from './cell-reader';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { readNamedFees } from '../records-sheet/named-fees';
+import { type CellReader, type Figure, onlyWith, refuseBelowZero } from './cell-reader';
 import { moneyIn, readMoney } from './read-money';
 import type { TableRow } from './table';
 
 /** The cell's own words, as in "5.5%" or "$2/hd", count before its column's. */
-function feeOf(figure: Figure): Fee {
+export function feeOf(figure: Figure): Fee {
   const { rest, column, money } = onlyWith(figure, /^(%|per head|each)$/);
   const words = rest || column.units.rest;
   const label = column.header.slice(0, 60);
@@ -16,7 +18,7 @@ function feeOf(figure: Figure): Fee {
   }
   if (/per head|each/.test(words)) return { label, basis: 'perHead', valueE4: moneyIn(figure, E4) };
   // Cut and not rounded, since 10.00496 kept as 10.0050 would come to 10.01.
-  return { label, basis: 'amount', valueE4: Math.floor(moneyIn(figure, E4 + 3) / 1000) };
+  return { label, basis: 'amount', valueE4: Math.trunc(moneyIn(figure, E4 + 3) / 1000) };
 }
 
 /** Equal for "Comm %" and "Commission", and for "Levy/hd" and "Levies". */
@@ -40,8 +42,17 @@ export function readFees(
   farm: Farm,
 ): Fee[] | undefined {
   const figures = withoutRatesOfAmounts(
-    readMoney(reader, row, 'fees', farm).filter(({ value }) => value > 0),
+    readMoney(reader, row, 'fees', farm).filter(({ value }) => value !== 0),
   );
+  const centsOf = (fees: Fee[]): number => typedFeesCents({ ...trade, fees });
+  const list = reader.text(row, 'namedFees');
+  if (list) {
+    const named = readNamedFees(list);
+    if (figures.length === 0 || centsOf(named) === centsOf(figures.map(feeOf))) return named;
+    refuse('', 'Fees and Fees by name do not agree. Correct or clear one.');
+  }
+  // Some sheets put a minus before every deduction, so here it cannot be taken for a premium.
+  figures.forEach(refuseBelowZero);
   if (figures.length === 0) return undefined;
   const sum = figures.find(({ column }) => column.units.rest.startsWith('total'));
   const whole =
@@ -49,7 +60,6 @@ export function readFees(
   if (!whole || figures.length === 1) return figures.map(feeOf);
 
   const parts = figures.filter((figure) => figure !== whole).map(feeOf);
-  const centsOf = (fees: Fee[]): number => tradeAmounts({ ...trade, fees }).feesCents;
   const gapCents = Math.abs(centsOf(parts) - centsOf([feeOf(whole)]));
   if (gapCents === 0) return parts;
   return sum || gapCents < parts.length ? [feeOf(whole)] : figures.map(feeOf);

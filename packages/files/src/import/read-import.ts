@@ -8,6 +8,7 @@ import { CellReader } from './cell-reader';
 import { type Column, isScaleFile, mapColumns, unclearColumns } from './columns';
 import { type Field, FIELD_NAMES, labelOf } from './fields';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
+import { gatherDockets } from './read-docket';
 import { type KindMeanings, kindQuestions, readKindMeanings, readRecord } from './read-record';
 import { type ReadRows, readRows, splitOffTotals } from './read-rows';
 import { readReading, toWeighings } from './read-scale-file';
@@ -159,6 +160,7 @@ export async function readImport(
   const read = await (scaleFile
     ? readWeighings(table, reader, context)
     : readRecords(table, reader, kinds, context));
+  gatherDockets(read);
   const leftOut = body.leftOut.concat(read.leftOut).sort((a, b) => a.row - b.row);
   return { columns, questions, read: { ...read, leftOut } };
 }

@@ -12,7 +12,12 @@ import { unitsIn, WEIGHT_SIZES } from './units';
 
 type PriceFields = Pick<
   RecordInput,
-  'priceMode' | 'totalCents' | 'pricePerHeadE4' | 'pricePerWeightE4' | 'perHundredweight'
+  | 'priceMode'
+  | 'totalCents'
+  | 'pricePerHeadE4'
+  | 'pricePerWeightE4'
+  | 'perHundredweight'
+  | 'weightBasis'
 >;
 
 /** One of the ways that a row gives its price. */
@@ -53,6 +58,7 @@ function quoteByWeight(rate: Figure, weight: SheetWeight, { weightUnit }: Farm):
     priceMode: 'perKg',
     pricePerWeightE4,
     perHundredweight: per === 'cwt' || undefined,
+    weightBasis: weight.basis,
   });
   const amounts: [number, number][] = [
     [weight.value, 1],
@@ -91,10 +97,11 @@ export function readPrice(
   );
   if (figures.length === 0) return {};
   const money = (field: Field): Figure[] => figures.filter((figure) => fieldOf(figure) === field);
-  const weightFor = (rate: Figure): SheetWeight | undefined =>
-    !rate.basis && weights.length === 1
-      ? weights[0]
-      : weights.find(({ basis }) => basis === (rate.basis ?? readBasis(reader, row)));
+  // Where nothing says which, a carcass weight prices the sale.
+  const weightFor = ({
+    basis = readBasis(reader, row, 'pricedOn'),
+  }: Figure): SheetWeight | undefined =>
+    basis ? weights.find((weight) => weight.basis === basis) : weights.at(-1);
 
   const byWeight = money('pricePerWeight');
   const given: Quote[] = [
@@ -115,9 +122,7 @@ export function readPrice(
   const unweighed = byWeight.find((rate) => rate.value > 0 && !weightFor(rate));
   if (unweighed && priced.length === 0) {
     const { column, basis } = unweighed;
-    const need =
-      weights.length > 1 ? 'to say live or carcass' : `a ${basis ? `${basis} ` : ''}weight`;
-    refuse('', `${column.header} needs ${need}.`);
+    refuse('', `${column.header} needs a ${basis ? `${basis} ` : ''}weight.`);
   }
 
   const [best = given[0], ...others] = priced;

@@ -9,11 +9,12 @@ import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
 import { KIND_CHOICES, kindOf } from './kind-words';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
+import { readDocket, readTaxRateE4 } from './read-docket';
 import { readFees } from './read-fees';
 import { readPlainColumns, YES } from './read-plain';
 import { readPrice } from './read-price';
 import { readQuantity } from './read-quantity';
-import { readWeights, type SheetWeight } from './read-weight';
+import { readBasis, readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
 import { unitsIn } from './units';
 
@@ -106,9 +107,11 @@ export function readRecord(
   const quantityMilli = toScaled(quantity, MILLI);
   const weighed = readWeights(reader, row, quantity, farm.weightUnit);
   const [weight] = weighed;
+  const bothWeights = { ...weight?.fields, ...weighed[1]?.fields };
   const weights = weight ? weighed : ownWeight(quantity, unit);
   const price = readPrice(reader, row, { quantity, weights, farm });
-  const fees = readFees(reader, row, { kind, quantityMilli, ...weight?.fields, ...price }, farm);
+  const fees = readFees(reader, row, { kind, quantityMilli, ...bothWeights, ...price }, farm);
+  const basis = price.weightBasis ?? readBasis(reader, row, 'pricedOn') ?? weighed.at(-1)?.basis;
   const ageMonths = readAgeMonths(reader, row);
 
   const { takesAge, label } = KINDS[kind];
@@ -120,7 +123,7 @@ export function readRecord(
   if (ageMonths && !takesAge) drop('The age');
   if (weight && kind === 'count') drop('The weight');
   const plain = readPlainColumns(reader, row, kind, drop);
-  const weightFields = kind === 'count' ? undefined : weight?.fields;
+  const weightFields = kind === 'count' ? undefined : bothWeights;
   const priced = isTrade(kind) ? { ...price, fees } : undefined;
 
   return {
@@ -133,6 +136,7 @@ export function readRecord(
     reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
     leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
     custom: readCustomValues(reader, row),
+    docket: priced && readDocket(reader, row, farm),
     fields: {
       ...plain.fields,
       kind,
@@ -141,13 +145,17 @@ export function readRecord(
       ageMonths: takesAge && ageMonths,
       totalWeightMilli: weightFields?.totalWeightMilli,
       averageWeightMilli: weightFields?.averageWeightMilli,
-      weightBasis: weightFields?.weightBasis,
+      carcassWeightMilli: weightFields?.carcassWeightMilli,
+      averageCarcassWeightMilli: weightFields?.averageCarcassWeightMilli,
+      weightBasis: priced && basis === 'carcass' ? basis : undefined,
       priceMode: priced?.priceMode,
       totalCents: priced?.totalCents,
       pricePerHeadE4: priced?.pricePerHeadE4,
       pricePerWeightE4: priced?.pricePerWeightE4,
       perHundredweight: priced?.perHundredweight,
       fees: priced?.fees,
+      taxRateE4: priced && readTaxRateE4(reader, row),
+      docketName: undefined,
     } satisfies Record<ReadAsValue, unknown>,
   };
 }

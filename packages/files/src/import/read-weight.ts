@@ -4,7 +4,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, type Figure, onlyWith } from './cell-reader';
-import { WEIGHT_FIELDS } from './fields';
+import { labelOf, WEIGHT_FIELDS } from './fields';
 import type { TableRow } from './table';
 import { type SheetWeightUnit, unitsIn, WEIGHT_SIZES, type WeightBasis } from './units';
 
@@ -15,9 +15,16 @@ export interface SheetWeight {
   /** The quantity for an average weight, and 1 for a total. */
   times: number;
   basis: WeightBasis;
-  /** Present on the one weight that the record keeps. */
-  fields?: Pick<RecordInput, 'totalWeightMilli' | 'averageWeightMilli' | 'weightBasis'>;
+  /** Absent where the quantity itself is the weight. */
+  fields?: WeightFields;
 }
+
+const FIELDS_OF = {
+  live: ['totalWeightMilli', 'averageWeightMilli'],
+  carcass: ['carcassWeightMilli', 'averageCarcassWeightMilli'],
+} as const;
+
+type WeightFields = Pick<RecordInput, (typeof FIELDS_OF)[WeightBasis][number]>;
 
 /** The figure × `times`, in millionths of the farm's unit. */
 export function toWeightMicro(figure: Figure, farmUnit: WeightUnit, times = 1): number {
@@ -36,15 +43,19 @@ export function cutToMilli(micro: number): number {
   return Math.floor(micro / 1000);
 }
 
-export function readBasis(reader: CellReader, row: TableRow): WeightBasis | undefined {
-  const written = reader.name(row, 'weightBasis');
+export function readBasis(
+  reader: CellReader,
+  row: TableRow,
+  field: 'weightBasis' | 'pricedOn',
+): WeightBasis | undefined {
+  const written = reader.name(row, field);
   if (!written) return undefined;
   const words = wordsOf(written);
   const { basis, rest } = unitsIn(words);
   if (basis === 'carcass' || ['cwt', 'dead'].includes(words)) return 'carcass';
   return /^(weight)?$/.test(rest)
     ? 'live'
-    : refuse('', `Weight basis “${written}” must be live or carcass.`);
+    : refuse('', `${labelOf(field)} “${written}” must be live or carcass.`);
 }
 
 /** The cell's own words, as in "330 kg avg", count before its column's. */
@@ -77,19 +88,17 @@ function agreedWeight(
   // An average with more decimals than a record holds loses least as a total.
   const averageMilli = toWeightMicro(figure, farmUnit) / 1000;
   const asTotal = isTotal(figure) || !Number.isInteger(averageMilli);
+  const [total, average] = FIELDS_OF[basis];
   return {
     value: figure.value,
     unit: figure.weight ?? farmUnit,
     times: timesOf(figure),
     basis,
-    fields: {
-      ...(asTotal ? { totalWeightMilli: cutToMilli(micro) } : { averageWeightMilli: averageMilli }),
-      weightBasis: basis === 'carcass' ? basis : undefined,
-    },
+    fields: asTotal ? { [total]: cutToMilli(micro) } : { [average]: averageMilli },
   };
 }
 
-/** A kill sheet has a live and a carcass weight. The record keeps the live one, which comes first. */
+/** A kill sheet has a live and a carcass weight, in that order. */
 export function readWeights(
   reader: CellReader,
   row: TableRow,
@@ -100,15 +109,12 @@ export function readWeights(
     ({ value }) => value > 0,
   );
   if (figures.length === 0) return [];
-  const dressed = figures.filter(({ basis }) => basis === 'carcass');
-  const others = figures.filter(({ basis }) => basis !== 'carcass');
-  if (dressed.length === 0 || others.length === 0) {
-    const rates = reader.figures(row, 'pricePerWeight').filter(({ value }) => value > 0);
-    const named = [...figures, ...rates].find(({ basis }) => basis)?.basis;
-    const basis = readBasis(reader, row) ?? named ?? 'live';
-    return [agreedWeight(figures, basis, quantity, farmUnit) ?? []].flat();
-  }
-  const live = agreedWeight(others, 'live', quantity, farmUnit);
-  const carcass = agreedWeight(dressed, 'carcass', quantity, farmUnit);
-  return live && carcass ? [live, { ...carcass, fields: undefined }] : [];
+  const rates = reader.figures(row, 'pricePerWeight').filter(({ value }) => value > 0);
+  const besideNamed = figures.some(({ basis }) => basis);
+  const ofRate = besideNamed ? undefined : rates.find(({ basis }) => basis)?.basis;
+  const unnamed = readBasis(reader, row, 'weightBasis') ?? ofRate ?? 'live';
+  return (['live', 'carcass'] as const).flatMap((basis) => {
+    const ofBasis = figures.filter((figure) => (figure.basis ?? unnamed) === basis);
+    return agreedWeight(ofBasis, basis, quantity, farmUnit) ?? [];
+  });
 }

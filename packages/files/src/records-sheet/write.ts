@@ -1,3 +1,4 @@
+import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { Balances } from '@stockbook/domain/ledger/balance-check';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
@@ -11,11 +12,17 @@ import {
 import { DECIMALS, type NamedTable } from '@stockbook/domain/model/record-fields/description';
 import { nameKey, type Setup } from '@stockbook/domain/model/setup';
 import { unitOf } from '@stockbook/domain/model/stock-type';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import {
+  carcassWeightMicro,
+  tradeAmounts,
+  typedFeesCents,
+  typedTotalCents,
+} from '@stockbook/domain/pricing/price';
 import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
-import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import { CENTS, E4, MILLI, sumOf, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
+import { writeNamedFees } from './named-fees';
 
 /** Whoever writes the file must keep a string as text, even one that starts like a formula. */
 export type SheetValue = string | number | undefined;
@@ -30,6 +37,12 @@ type Names = Record<NamedTable, (id: string | undefined) => string | undefined>;
 
 function figure(scaled: number | undefined, decimals: number): SheetValue {
   return scaled === undefined ? undefined : toNumber(scaled, decimals);
+}
+
+/** Import would take a bare 0.5 for a spreadsheet's way of holding 50%. */
+function taxRate(rateE4: number | undefined): SheetValue {
+  const rate = figure(rateE4, E4);
+  return rate && Number(rate) < 1 ? `${rate}%` : rate;
 }
 
 function perWeightColumns({ farm }: Setup): Column[] {
@@ -92,19 +105,59 @@ function plainColumn(field: RecordField, names: Names): Column {
   return [described.label, value];
 }
 
+const money =
+  (cents: (record: StockRecord) => number | undefined): SheetColumn['value'] =>
+  (record) =>
+    figure(cents(record), CENTS);
+
+const onFirstLine =
+  (value: SheetColumn['value']): SheetColumn['value'] =>
+  (record) =>
+    docketIdOf(record) === record.id ? value(record) : undefined;
+
+/** Docket share, Tax and Payable are for adding up. Import works them out afresh. */
+const DOCKET_COLUMNS = {
+  fees: [
+    ['Fees', money((record) => record.fees && typedFeesCents(record))],
+    ['Fees by name', ({ fees }) => writeNamedFees(fees)],
+  ],
+  docketName: [['Docket', (record) => record.docketName ?? (record.docketId && record.reference)]],
+  docketFees: [
+    ['Docket fees by name', onFirstLine(({ docketFees }) => writeNamedFees(docketFees))],
+    [
+      'Docket share',
+      money(({ docketShare }) => docketShare && sumOf(docketShare.fees, ({ cents }) => cents)),
+    ],
+  ],
+  taxRateE4: [
+    ['Tax rate', ({ taxRateE4 }) => taxRate(taxRateE4)],
+    [
+      'Tax',
+      money((record) => record.priceMode && record.taxRateE4 && tradeAmounts(record).taxCents),
+    ],
+  ],
+  amountPaidCents: [
+    ['Payable', money((record) => record.priceMode && tradeAmounts(record).payableCents)],
+    ['Docket amount paid', onFirstLine(money((record) => record.amountPaidCents))],
+  ],
+  docketId: [['Docket id', (record) => record.docketId ?? (record.docketName && record.id)]],
+  docketPart: [['Docket line', (record) => record.docketPart?.line]],
+} satisfies Partial<Record<RecordField, Column[]>>;
+
 function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own' }>, Column[]> {
   const { weightUnit } = setup.farm;
   const destination = ({ kind, locationId, toLocationId }: StockRecord): SheetValue =>
     KINDS[kind].effect === 'move' && toLocationId !== locationId
       ? (names.locations(toLocationId) ?? IMPLICIT_PLACE)
       : undefined;
-  const weight = (field: 'totalWeightMilli' | 'averageWeightMilli'): Column[] => [
+  const weight = (field: RecordField & `${string}WeightMilli`): Column[] => [
     [`${RECORD_FIELDS[field].label} (${weightUnit})`, (record) => figure(record[field], MILLI)],
   ];
   const basis = (record: StockRecord): SheetValue =>
-    (record.totalWeightMilli ?? record.averageWeightMilli) && (record.weightBasis ?? 'live');
-  const total = (record: StockRecord): SheetValue =>
-    figure(record.priceMode && tradeAmounts(record).grossCents, CENTS);
+    (record.totalWeightMilli ?? record.averageWeightMilli) && 'live';
+  const pricedOn = (record: StockRecord): SheetValue =>
+    KINDS[record.kind].priced && carcassWeightMicro(record) && (record.weightBasis ?? 'live');
+  const total = (record: StockRecord): SheetValue => figure(typedTotalCents(record), CENTS);
   const reconciled = ({ kind, reconciledAt }: StockRecord): SheetValue =>
     KINDS[kind].priced && (reconciledAt ? 'yes' : 'no');
   return {
@@ -119,15 +172,17 @@ function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own'
     toLocationId: [['To location', destination]],
     ageMonths: [['Age in months', (record) => record.ageMonths]],
     totalWeightMilli: weight('totalWeightMilli'),
-    averageWeightMilli: weight('averageWeightMilli'),
-    weightBasis: [['Weight basis', basis]],
+    averageWeightMilli: [...weight('averageWeightMilli'), ['Weight basis', basis]],
+    carcassWeightMilli: weight('carcassWeightMilli'),
+    averageCarcassWeightMilli: weight('averageCarcassWeightMilli'),
+    weightBasis: [['Priced on', pricedOn]],
     // These two are told by which price column is filled.
     priceMode: [],
     perHundredweight: [],
     totalCents: [['Total price', total]],
     pricePerHeadE4: [plainColumn('pricePerHeadE4', names)],
     pricePerWeightE4: perWeightColumns(setup),
-    fees: [['Fees', (record) => figure(record.fees && tradeAmounts(record).feesCents, CENTS)]],
+    ...DOCKET_COLUMNS,
     reconciledAt: [['Reconciled', reconciled]],
     customValues: customColumns(setup),
   };

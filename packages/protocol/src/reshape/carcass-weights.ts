@@ -8,6 +8,9 @@ export const carcassWeights: Reshaping = {
   reshape({ weightBasis, ...record }) {
     if (weightBasis !== 'carcass') return record;
     const { totalWeightMilli: total, averageWeightMilli: average, ...rest } = record;
-    return { ...rest, carcassWeightMilli: total, averageCarcassWeightMilli: average };
+    const killed = { ...rest, carcassWeightMilli: total, averageCarcassWeightMilli: average };
+    // The basis is left to say which weight a trade's price is on.
+    const traded = record.kind === 'sale' || record.kind === 'purchase';
+    return traded && (total ?? average) ? { ...killed, weightBasis } : killed;
   },
 };

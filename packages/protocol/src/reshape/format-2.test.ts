@@ -44,6 +44,10 @@ test('a treatment reshaped without its record gives way to one reshaped with it'
 test.each([
   [{ weightBasis: 'carcass', totalWeightMilli: 5 }, { carcassWeightMilli: 5 }],
   [{ weightBasis: 'carcass', averageWeightMilli: 5 }, { averageCarcassWeightMilli: 5 }],
+  [
+    { kind: 'sale', weightBasis: 'carcass', totalWeightMilli: 5 },
+    { kind: 'sale', weightBasis: 'carcass', carcassWeightMilli: 5 },
+  ],
   [{ weightBasis: 'live', totalWeightMilli: 5 }, { totalWeightMilli: 5 }],
 ])('%o becomes %o', (before, after) => {
   expect(carcassWeights.reshape({ ...stamp, ...before })).toEqual({ ...stamp, ...after });

@@ -1,5 +1,5 @@
 import type { RecordInput } from '@stockbook/domain/model/record';
-import { type DocketFigure, docketOf } from '@stockbook/domain/pricing/docket';
+import { type DocketFigure, footOf, ratesOf } from '@stockbook/domain/pricing/foot';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/services/device';
@@ -34,20 +34,30 @@ function Rate(figure: DocketFigure): ReactElement {
   );
 }
 
-export function PricePanel({ record }: { record: RecordInput }): ReactElement {
+/** A docket's foot, with the rates of the one line that is being looked at. */
+export function PricePanel({
+  record,
+  lines = record ? [record] : [],
+}: {
+  record?: RecordInput;
+  lines?: readonly RecordInput[];
+}): ReactElement {
   const styles = useStyles();
-  const { lines, total, rates } = docketOf(record, useFarm().setup, useFormat());
+  const [{ setup }, format] = [useFarm(), useFormat()];
+  const { steps, total } = footOf(lines, setup, format);
   return (
     <View style={styles.panel}>
-      {lines.map((line, index) => (
-        <Line key={index} {...line} />
+      {steps.map((step, index) => (
+        <Line key={index} {...step} />
       ))}
       <Line leading {...total} />
-      <View style={styles.rates}>
-        {rates.map((rate, index) => (
-          <Rate key={index} {...rate} />
-        ))}
-      </View>
+      {record && (
+        <View style={styles.rates}>
+          {ratesOf(record, setup, format).map((rate, index) => (
+            <Rate key={index} {...rate} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

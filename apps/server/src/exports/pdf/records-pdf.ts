@@ -1,6 +1,11 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { roundWeight, totalWeightMicro, tradeAmounts } from '@stockbook/domain/pricing/price';
+import {
+  carcassWeightMicro,
+  roundWeight,
+  totalWeightMicro,
+  tradeAmounts,
+} from '@stockbook/domain/pricing/price';
 import { describePlaces, describeQuantity, kindLabel } from '@stockbook/domain/records/describe';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { TradeTally } from '@stockbook/domain/reports/trade-tally';
@@ -39,15 +44,15 @@ function priceCells(record: StockRecord, currency: string, format: Format): stri
   const { grossCents, feesCents, netCents } = tradeAmounts(record);
   const money = (cents: number): string => format.money(cents, currency);
   const fees = feesCents ? money(feesCents) : '';
-  if (!record.priceMode) return ['No price yet', fees, fees && money(netCents)];
+  if (!record.priceMode) return ['No price yet', '', ''];
   return [money(grossCents), fees, money(netCents)];
 }
 
 function cellsOf(record: StockRecord, setup: Setup, format: Format): string[] {
   const { kind, stockTypeId, toStockTypeId } = record;
   const stockType = setup.stockType(stockTypeId);
-  const weightMicro = totalWeightMicro(record);
-  const basis = record.weightBasis === 'carcass' ? ' carcass' : '';
+  const weight = (micro: number | undefined, basis = ''): string[] =>
+    micro ? [format.weight(roundWeight(micro), setup.farm.weightUnit) + basis] : [];
   const reconciled = record.reconciledAt ? 'Yes' : 'No';
   return [
     format.day(record.date),
@@ -56,7 +61,9 @@ function cellsOf(record: StockRecord, setup: Setup, format: Format): string[] {
       (toStockTypeId ? ` to ${setup.stockTypeName(toStockTypeId)}` : ''),
     describeQuantity(record.quantityMilli, stockType, format),
     describePlaces(record, setup),
-    weightMicro ? format.weight(roundWeight(weightMicro), setup.farm.weightUnit) + basis : '',
+    [...weight(totalWeightMicro(record)), ...weight(carcassWeightMicro(record), ' carcass')].join(
+      ', ',
+    ),
     ...priceCells(record, setup.farm.currency, format),
     setup.contact(record.contactId)?.name ?? '',
     record.reference ?? '',

@@ -32,4 +32,16 @@ export const FORMAT_2 = `
   ) WITHOUT ROWID;
   INSERT INTO unshared_records SELECT outbox.copy, id FROM outbox
     JOIN records ON records.copy = outbox.copy AND id = row_id WHERE body ->> '$.seen' IS NULL;
+
+  CREATE INDEX docket_lines ON records (copy, body ->> '$.docketId')
+    WHERE kind IN ('purchase', 'sale') AND body ->> '$.docketId' IS NOT NULL;
+  CREATE INDEX payments ON records (copy, coalesce(body ->> '$.paidOn', 'unpaid'))
+    WHERE kind IN ('purchase', 'sale') AND coalesce(body ->> '$.paidOn', body ->> '$.unpaid')
+      AND deleted_at IS NULL;
+
+  -- A half-filled form's carcass weight was in the fields that are now for the live weight.
+  UPDATE settings SET body = json_set(body,
+    '$.values.carcassWeight', body ->> '$.values.totalWeight', '$.values.totalWeight', '',
+    '$.values.averageCarcassWeight', body ->> '$.values.averageWeight', '$.values.averageWeight', ''
+  ) WHERE key LIKE '%/draft/%' AND body ->> '$.values.weightBasis' = 'carcass';
 `;

@@ -1,4 +1,4 @@
-import type { Type } from 'arktype';
+import { type Type, type } from 'arktype';
 import { RECORD_KINDS, type RecordKind } from '../../records/kinds';
 import { CENTS, E4, MILLI } from '../../values/decimal';
 import { day, id, text, wholeNumber } from '../fields';
@@ -11,6 +11,7 @@ export const DECIMALS = {
   weight: MILLI,
   money: CENTS,
   rate: E4,
+  percent: E4,
   count: 0,
   day: 0,
   month: 0,
@@ -53,6 +54,7 @@ export type FieldDescriptions = Record<string, FieldDescription>;
 type Held<Kind extends Holds['holds'], Value> = { holds: Kind; schema: Type<Value> };
 
 export const A_DAY: Held<'day', string> = { holds: 'day', schema: day };
+export const A_FLAG: Held<'flag', boolean> = { holds: 'flag', schema: type('boolean') };
 
 export function someText(most: number): Held<'text', string> {
   return { holds: 'text', schema: text(most) };

@@ -7,7 +7,7 @@ import { aFigure, type FieldDescriptions, NOTED, other } from './description';
 export const MOST_CENTS = 999_999_999_999;
 export const MOST_FEES = 20;
 
-const TRADES = RECORD_KINDS.filter(isTrade);
+export const TRADES = RECORD_KINDS.filter(isTrade);
 const TRADE = { ...NOTED, kinds: TRADES, sheet: 'own' } as const;
 /** History shows the total that these come to. */
 const PRICE = { ...TRADE, detail: 'none' } as const;
@@ -19,12 +19,14 @@ const A_RATE = aFigure('rate', 0, 1e12, 'Enter a price from 0 to 100,000,000.');
 const feeSchema = type({
   label: requiredText(60, 'Say what the fee is for.'),
   basis: "'amount' | 'perHead' | 'percent'",
-  valueE4: wholeNumber(0, 1e12, 'Enter a fee from 0 to 100,000,000.'),
+  /** Below zero, it is a premium. */
+  valueE4: wholeNumber(-1e12, 1e12, 'Enter a fee of up to 100,000,000.'),
+  'untaxed?': 'boolean',
 });
 
 export type Fee = typeof feeSchema.infer;
 
-const SOME_FEES = other(feeSchema.array().atMostLength(MOST_FEES));
+export const SOME_FEES = other(feeSchema.array().atMostLength(MOST_FEES));
 
 export const TRADE_FIELDS = {
   priceMode: { label: 'Priced by', ...A_MODE, ...PRICE, form: 'own' },

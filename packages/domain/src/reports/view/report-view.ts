@@ -4,10 +4,10 @@ import type { Day, DayRange } from '../../values/day';
 
 /**
  * What a value is. `day` and `month` are a Day, `quantity` is in thousandths and `money` in cents;
- * `weight` and `gain` are in the farm's unit, already rounded.
+ * `weight` and `gain` are in the farm's unit, already rounded, and a `percent` of 43.3 is 43.3%.
  */
 export type ValueType =
-  'text' | 'day' | 'month' | 'count' | 'quantity' | 'money' | 'weight' | 'gain';
+  'text' | 'day' | 'month' | 'count' | 'quantity' | 'money' | 'weight' | 'gain' | 'percent';
 
 export interface Column {
   key: string;

@@ -1,4 +1,5 @@
 import type { DayRange } from '../../values/day';
+import { E4 } from '../../values/decimal';
 import type { Format } from '../../values/format';
 import type { Cell, Chart, ReportView, ValueType } from './report-view';
 
@@ -11,6 +12,7 @@ export function valueShower(format: Format, farm: ReportView['farm']): ShowValue
       return type === 'day' || type === 'month' ? format[type](value) : value;
     }
     if (type === 'money') return format.money(value, farm.currency);
+    if (type === 'percent') return format.percent(Math.round(value * 10 ** E4));
     if (type === 'weight' || type === 'gain') return format[type](value, farm.weightUnit);
     return type === 'quantity' ? format.quantity(value) : format.count(value);
   };

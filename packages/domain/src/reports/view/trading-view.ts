@@ -1,7 +1,10 @@
 import type { Setup } from '../../model/setup';
 import { unitOf } from '../../model/stock-type';
+import type { FeeAmount } from '../../pricing/price';
+import { farmTax } from '../../pricing/tax';
 import { NONE, type RecordFilter } from '../../records/filter';
 import { type DayRange, startOfMonth } from '../../values/day';
+import { E4, sumOf, toNumber } from '../../values/decimal';
 import { plural } from '../../values/format';
 import { QUOTED_WEIGHT, type TradeFigures } from '../trade-tally';
 import type { TradeKind, TradingMonth, TradingReport } from '../trading';
@@ -18,8 +21,8 @@ import {
   withoutBlankColumns,
 } from './report-view';
 
-const TRADE_KINDS: TradeKind[] = ['sale', 'purchase'];
-const TITLES = { sale: 'Sales', purchase: 'Purchases' };
+export const TRADE_KINDS: TradeKind[] = ['sale', 'purchase'];
+export const TITLES = { sale: 'Sales', purchase: 'Purchases' };
 const DIFFERENCE = 'Sales less purchases';
 
 const NOTES = [
@@ -35,9 +38,11 @@ function tradeColumns(by: 'type' | 'contact', setup: Setup): Column[] {
     { key: 'unit', label: 'Unit', type: 'text' },
     { key: 'live', label: 'Live weight', type: 'weight' },
     { key: 'carcass', label: 'Carcass weight', type: 'weight' },
+    { key: 'yield', label: 'Yield', type: 'percent' },
     { key: 'gross', label: 'Gross', type: 'money' },
     { key: 'fees', label: 'Fees', type: 'money' },
     { key: 'net', label: 'Net', type: 'money' },
+    { key: 'tax', label: farmTax(setup.farm).taxName, type: 'money' },
     { key: 'perHead', label: by === 'type' ? 'Per head or unit' : 'Per head', type: 'money' },
     { key: 'perLive', label: `Per ${quoted} live`, type: 'money' },
     { key: 'perCarcass', label: `Per ${quoted} carcass`, type: 'money' },
@@ -51,9 +56,11 @@ function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): R
     quantity: cell(figures.quantityMilli || undefined, records),
     live: cell(figures.live?.weight),
     carcass: cell(figures.carcass?.weight),
+    yield: cell(figures.yieldE4 && toNumber(figures.yieldE4, E4)),
     gross: cell(figures.grossCents, records),
     fees: cell(figures.feesCents, records),
     net: cell(figures.netCents, records),
+    tax: cell(figures.taxCents || undefined),
     perHead: cell(figures.perHeadCents),
     perLive: cell(figures.live?.perWeightCents),
     perCarcass: cell(figures.carcass?.perWeightCents),
@@ -89,6 +96,29 @@ function tradeTables(
         ...tradeRow('Total', total, records),
         unit: total.quantityMilli ? cell('head') : undefined,
       },
+    });
+  });
+}
+
+function feeTables(report: TradingReport, { farm }: Setup): Table[] {
+  const feeRow = ({ label, cents, taxCents }: FeeAmount): ReportRow => ({
+    name: cell(label),
+    net: cell(cents),
+    tax: cell(taxCents || undefined),
+  });
+  return TRADE_KINDS.filter((kind) => report[kind].total.fees.length > 0).map((kind) => {
+    const { fees, feesCents } = report[kind].total;
+    const taxCents = sumOf(fees, (fee) => fee.taxCents);
+    return withoutBlankColumns({
+      key: `${kind}-fee`,
+      title: `Fees on ${TITLES[kind].toLowerCase()}`,
+      columns: [
+        { key: 'name', label: 'Fee', type: 'text' },
+        { key: 'net', label: 'Amount', type: 'money' },
+        { key: 'tax', label: farmTax(farm).taxName, type: 'money' },
+      ],
+      rows: fees.map(feeRow),
+      total: feeRow({ label: 'Total', cents: feesCents, taxCents }),
     });
   });
 }
@@ -138,7 +168,7 @@ function unpricedWarnings(report: TradingReport): string[] {
     const { unpriced } = report[kind].total;
     const subject = `${unpriced} ${plural(unpriced, `${kind} has`, `${kind}s have`)}`;
     return unpriced
-      ? `${subject} no price yet, so ${plural(unpriced, 'it is', 'they are')} left out of the averages.`
+      ? `${subject} no price yet, so ${plural(unpriced, 'it is', 'they are')} in no money total or average.`
       : [];
   });
 }
@@ -153,6 +183,9 @@ export function tradingView(report: TradingReport, setup: Setup, range: DayRange
     value: netCents[kind],
     records: { ...range, kind },
   });
+  const fees = feeTables(report, setup);
+  const taxed = sale.total.taxCents !== 0 || purchase.total.taxCents !== 0;
+  const { taxName } = farmTax(setup.farm);
   return {
     headlines: [
       ...TRADE_KINDS.map(headline),
@@ -168,9 +201,10 @@ export function tradingView(report: TradingReport, setup: Setup, range: DayRange
       { key: 'type', label: 'By type', tables: tradeTables('type', report, setup, range) },
       { key: 'contact', label: 'By contact', tables: tradeTables('contact', report, setup, range) },
       { key: 'month', label: 'By month', tables: [monthTable(months, { range, netCents })] },
+      ...(fees.length > 0 ? [{ key: 'fee', label: 'Fees', tables: fees }] : []),
     ],
     warnings: unpricedWarnings(report),
-    notes: NOTES,
+    notes: taxed ? [`Figures are before ${taxName}, which is shown by itself.`, ...NOTES] : NOTES,
   };
 }
 
@@ -185,7 +219,16 @@ export function tradingLine(row: RowReader): ReportLine {
     title: row.name,
     detail: quantity && `${quantity} ${row.text('unit') ?? 'head'}${each ? ` at ${each}` : ''}`,
     figure: row.fact('net'),
-    facts: row.facts(...ofMonth, ...money, 'live', 'perLive', 'carcass', 'perCarcass'),
+    facts: row.facts(
+      ...ofMonth,
+      ...money,
+      'tax',
+      'live',
+      'perLive',
+      'carcass',
+      'perCarcass',
+      'yield',
+    ),
     warning: unpriced && `${unpriced} with no price yet`,
   };
 }

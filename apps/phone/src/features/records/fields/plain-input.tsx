@@ -26,6 +26,7 @@ function keypadFor(
   if (unit === 'quantity') return { unit: unitOf(stockType), whole: !inUnits };
   const words: Partial<Record<FigureUnit, string>> = {
     weight: farm.weightUnit,
+    percent: '%',
     day: 'days',
     month: 'months',
   };

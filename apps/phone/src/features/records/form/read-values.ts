@@ -128,9 +128,10 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
   if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
 
   const plain = readPlainFields(reader);
-  const weighed = (plain.totalWeightMilli ?? plain.averageWeightMilli) !== undefined;
+  const killed = (plain.carcassWeightMilli ?? plain.averageCarcassWeightMilli) !== undefined;
   const byWeight = plain.pricePerWeightE4 !== undefined;
   const priced = byWeight || (plain.totalCents ?? plain.pricePerHeadE4) !== undefined;
+  const onCarcass = isTrade(kind) && values.weightBasis === 'carcass';
   const moves = KINDS[kind].effect === 'move';
   const input = {
     ...plain,
@@ -140,7 +141,7 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
     quantityMilli: plain.quantityMilli ?? 0,
     locationId: locationIdOf(values.locationId),
     toLocationId: moves ? locationIdOf(values.toLocationId || values.locationId) : undefined,
-    weightBasis: weighed && values.weightBasis === 'carcass' ? 'carcass' : undefined,
+    weightBasis: onCarcass && (killed || byWeight) ? 'carcass' : undefined,
     priceMode: priced ? typedMode(values) : undefined,
     perHundredweight: (byWeight && values.pricedPer === 'hundred') || undefined,
     fees: isTrade(kind) ? readFees(reader) : undefined,

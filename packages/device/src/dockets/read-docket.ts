@@ -1,0 +1,35 @@
+import { docketIdOf } from '@stockbook/domain/dockets/docket';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { refuse } from '@stockbook/domain/values/refusal';
+import { type Docket, loadDocket, NOT_WHOLE } from '@stockbook/protocol/sync/docket';
+import { type Device, readFarm } from '../device';
+import type { FarmCopy } from '../store/farm-copy';
+import { selectBodies } from '../store/sqlite';
+
+/** Deleted ones too. */
+export function readLines(
+  { sql, copy }: FarmCopy,
+  docketId: string,
+  ids: string[] = [],
+): Promise<StockRecord[]> {
+  return selectBodies(
+    sql,
+    `SELECT body FROM records INDEXED BY docket_lines
+     WHERE copy = ?1 AND kind IN ('purchase', 'sale') AND body ->> '$.docketId' = ?2
+     UNION SELECT body FROM records WHERE copy = ?1 AND id IN (SELECT value FROM json_each(?3))`,
+    [copy, docketId, JSON.stringify(ids)],
+  );
+}
+
+export function readDocket(farm: FarmCopy, docketId: string): Promise<Docket> {
+  return loadDocket(docketId, (id, ids) => readLines(farm, id, ids));
+}
+
+export async function requireWhole(farm: FarmCopy, docketId: string): Promise<StockRecord[]> {
+  const { lines, state } = await readDocket(farm, docketId);
+  return state === 'whole' || lines.length === 0 ? lines : refuse('', NOT_WHOLE[state]);
+}
+
+export function findDocket(device: Device, farmId: string, line: StockRecord): Promise<Docket> {
+  return readFarm(device, farmId, (farm) => readDocket(farm, docketIdOf(line)));
+}

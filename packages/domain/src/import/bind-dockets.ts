@@ -1,0 +1,43 @@
+import { docketProblems } from '../dockets/check-docket';
+import { bindLines, type Lines } from '../dockets/docket';
+import { recordSchema } from '../model/record';
+import { groupBy } from '../values/group-by';
+import { refuse, refuseAny, schemaProblems } from '../values/refusal';
+import { mapInSteps } from '../values/steps';
+import type { Candidate } from './already-held';
+import { type ImportedRow, noteRefusal, type RowNote } from './imported-row';
+
+/** Makes the records that an import adds into the dockets that their rows name. */
+export async function bindDockets(
+  rows: readonly ImportedRow[],
+  added: readonly Candidate[],
+  problems: RowNote[],
+): Promise<void> {
+  const docketed = rows.flatMap(({ row, docket }) => (docket ? { row, ...docket } : []));
+  if (docketed.length === 0 || problems.length > 0) return;
+  const addedAt = new Map(added.map((candidate) => [candidate.row, candidate]));
+
+  const bind = (lines: typeof docketed): void => {
+    const candidates = lines
+      .sort((a, b) => a.line - b.line)
+      .flatMap(({ row }) => addedAt.get(row) ?? []);
+    const [first, ...others] = candidates.map(({ record }) => record);
+    if (!first) return;
+    if (candidates.length < lines.length) {
+      refuse(
+        '',
+        'Part of this docket is in the book already. Leave its rows out, and change it in Reconcile.',
+      );
+    }
+    const { fees = [], amountPaidCents } = lines[0] ?? {};
+    const docketFees = fees.length > 0 ? fees : undefined;
+    const records: Lines = [{ ...first, docketFees, amountPaidCents }, ...others];
+    const bound = bindLines(records, first.updatedAt);
+    refuseAny(docketProblems(bound));
+    refuseAny(schemaProblems(recordSchema, bound[0]));
+    candidates.forEach((candidate, at) => (candidate.record = bound[at] ?? candidate.record));
+  };
+  await mapInSteps([...groupBy(docketed, ({ key }) => key).values()], (lines) =>
+    noteRefusal(problems, lines[0]?.row ?? 0, () => bind(lines)),
+  );
+}
