@@ -116,11 +116,11 @@ test('it serves a farm, logs nothing private, and finishes its work before stopp
   expect((await backUpFarm(device, api, farmId)).status).toBe('ok');
   await api.call(viewRecords, { params: { farmId }, query: { search: 'Ewes' } });
 
-  const pdf = await api.text(exportFile, {
+  const pdf = await api.call(exportFile, {
     params: { format: 'pdf' },
     query: { farmId, report: 'records' },
   });
-  expect(pdf).toMatch(/^%PDF/);
+  expect(Buffer.from(pdf).toString()).toMatch(/^%PDF/);
   expect(await api.call(getXeroStatus, { query: { farmId } })).toEqual({ state: 'off' });
   const inbox = await fetch(`${env.PUBLIC_URL}/dev/mail?to=${email}`);
   expect(inbox.status).toBe(404);

@@ -104,6 +104,7 @@ async function fillFirstAccount() {
   return {
     ...{ farmId, deviceId, pass, state, recordId, mediaId, parentId, farm, ...references },
     id: [recordId, farmId, deletedFarmId],
+    ...{ finishIds: [[farmId]], afterId: recordId, offset: '0', size: ['8', 1] },
     table: 'transactions',
     rows: {
       farms: [farm],
@@ -161,7 +162,9 @@ async function walk(routes, signIn, given = values) {
       },
     });
     for (const request of requestsFor(route, given))
-      await client.text(route, { ...request, headers: await signIn() });
+      await client.call(route, { ...request, headers: await signIn() }).catch((error) => {
+        expect(error.code).toBe('unavailable');
+      });
   }
   return replies;
 }
@@ -245,7 +248,9 @@ test('deleting an account leaves nothing of it, and all of the other', async () 
     .toEqual(
       before.filter(
         (line) =>
-          line.includes(second.id) || line.includes(second.email) || line.startsWith('kysely_'),
+          line.includes(second.id) ||
+          line.includes(second.email) ||
+          /^(kysely_|format )/.test(line),
       ),
     );
   expect(xero.world.connections).toEqual([]);

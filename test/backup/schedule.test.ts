@@ -3,22 +3,10 @@ import { isDue, USUAL_SCHEDULE } from '@stockbook/device/backup/schedule';
 import { expect, onTestFinished, test } from 'vitest';
 import { rowsOnServer } from '../support/backed-up-farm';
 import { testFarm } from '../support/test-farm';
-import { backedUpFarm, serverForFile, writeRecords } from './support';
+import { backedUpFarm, network, serverForFile, writeRecords } from './support';
 
 const server = serverForFile();
 const HOUR_MS = 3_600_000;
-
-function network(connection) {
-  const listeners = new Set();
-  return {
-    get: () => connection,
-    subscribe: (listener) => listeners.add(listener) && (() => listeners.delete(listener)),
-    become(next) {
-      connection = next;
-      for (const listener of listeners) listener();
-    },
-  };
-}
 
 const recordsOnServer = async ({ farmId }) =>
   (await rowsOnServer(server, farmId)).transactions.length;
@@ -55,7 +43,7 @@ test('a backup asked for as another is ending sends what that one missed', async
   const farm = await backedUpFarm(server);
   let second;
   const client = farm.account.clientWith(async (url, init) => {
-    if (url.endsWith('/changes') && !second) {
+    if (url.endsWith('/check') && !second) {
       await writeRecords(farm, 2);
       second = backups.backUpNow();
     }

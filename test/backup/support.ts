@@ -52,3 +52,15 @@ export function writeRecords({ device, farmId, ewes }, count, fields = {}) {
     return records;
   });
 }
+
+export function network(connection) {
+  const listeners = new Set();
+  return {
+    get: () => connection,
+    subscribe: (listener) => listeners.add(listener) && (() => listeners.delete(listener)),
+    become(next) {
+      connection = next;
+      for (const listener of listeners) listener();
+    },
+  };
+}

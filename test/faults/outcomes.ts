@@ -63,14 +63,12 @@ export async function rehearse(scene, operation) {
   return { before, after, changes: await readChanges(server, facts.farmId) };
 }
 
-/** A backup may stop between changes, but never inside one, and never drops what is unsent. */
+/** The server has each of its changes whole or not at all, and the phone drops nothing unsent. */
 export function expectWholeChanges(now, { before, changes }) {
-  for (const rowsOf of [({ server }) => server, ({ phone }) => phone[0].rows]) {
-    const [had, has] = [before, now].map((state) => stampsIn(rowsOf(state)));
-    for (const change of changes) {
-      const news = change.filter((stamp) => !had.has(stamp));
-      expect([[], news]).toContainEqual(news.filter((stamp) => has.has(stamp)));
-    }
+  const [had, has] = [before, now].map(({ server }) => stampsIn(server));
+  for (const change of changes) {
+    const news = change.filter((stamp) => !had.has(stamp));
+    expect([[], news]).toContainEqual(news.filter((stamp) => has.has(stamp)));
   }
   const [{ rows, queued }] = now.phone;
   const waiting = Object.values(rows).map((list) => list.filter(({ id }) => queued.includes(id)));

@@ -31,28 +31,26 @@ export type Address<Of extends Route> = Given<'params', Sent<Of, 'params'>> &
   Given<'query', Sent<Of, 'query'>>;
 
 export type CallInput<Of extends Route> = Address<Of> &
-  // `jsonText` sends a body that is already JSON, without parsing and writing it again.
-  (Given<'body', Sent<Of, 'body'>> | { jsonText: string }) & {
-    headers?: Record<string, string>;
-    signal?: AbortSignal;
-    timeoutMs?: number;
-  };
+  Given<'body', Sent<Of, 'body'>> &
+  CallOptions;
 
-interface AnyInput {
-  params?: Record<string, string | number>;
-  query?: Record<string, string | number | boolean | undefined>;
-  body?: unknown;
-  jsonText?: string;
+interface CallOptions {
   headers?: Record<string, string>;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Compresses a JSON body. */
+  gzip?: (json: string) => Uint8Array;
+}
+
+interface AnyInput extends CallOptions {
+  params?: Record<string, string | number>;
+  query?: Record<string, string | number | boolean | undefined>;
+  body?: unknown;
 }
 
 /** Calls the API. Every failure is an `ApiError`. */
 export interface Client {
   call<Of extends Route>(route: Of, input: CallInput<Of>): Promise<Checked<Of, 'reply'>>;
-  /** Like `call`, but leaves the reply as text. */
-  text<Of extends Route>(route: Of, input: CallInput<Of>): Promise<string>;
   url<Of extends Route>(route: Of, address: Address<Of>): string;
 }
 
@@ -60,7 +58,7 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
   const urlOf = (route: Route, input: AnyInput): string =>
     serverUrl.replace(/\/$/, '') + pathOf(route, input);
 
-  async function send(route: Route, input: AnyInput, read = readReply): Promise<unknown> {
+  async function send(route: Route, input: AnyInput): Promise<unknown> {
     const timeoutMs = input.timeoutMs ?? route.timeoutMs ?? DEFAULT_TIMEOUT_MS;
     const chunks: Uint8Array[] = [];
     const arrived = (): number => sumOf(chunks, ({ length }) => length);
@@ -72,7 +70,7 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
           const request = { ...requestOf(route, input, token, from), signal: timer.signal };
           const response = await fetch(urlOf(route, input), request);
           timer.reset();
-          return read(route, response, timer, chunks);
+          return readReply(route, response, timer, chunks);
         });
       } catch (error) {
         if (route.resumes && arrived() > from && isLostSignal(error)) return attempt(token);
@@ -92,10 +90,6 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
 
   return {
     call: (route, input) => send(route, input as AnyInput) as Promise<never>,
-    text: (route, input) =>
-      send(route, input as AnyInput, (...reply) =>
-        reply[1].ok ? reply[1].text() : readReply(...reply),
-      ) as Promise<string>,
     url: (route, address) => urlOf(route, address as AnyInput),
   };
 }
@@ -124,7 +118,11 @@ function requestOf(
     body = input.body as BodyInit;
   } else if (route.body) {
     headers['content-type'] = route.needsFormat ? ROWS_CONTENT_TYPE : 'application/json';
-    body = input.jsonText ?? JSON.stringify(input.body);
+    body = JSON.stringify(input.body);
+    if (input.gzip) {
+      headers['content-encoding'] = 'gzip';
+      body = input.gzip(body) as BodyInit;
+    }
   }
   return { method: route.method, headers: { ...headers, ...input.headers }, body };
 }

@@ -20,20 +20,34 @@ export function quotaFull(quotaBytes: number): ApiError {
   );
 }
 
-/** Enough for a 10 MB photo on one bar of signal. */
-const TRANSFER_MS = 10 * 60_000;
+const uploadQuery = type({ farmId: id, mediaId: id, kind: "'photo' | 'file'" });
 
 export const upload = route({
   method: 'POST',
   path: '/upload',
   summary: 'Store the bytes of a photo or file. Sending the same bytes again changes nothing',
   access: 'farm',
-  query: type({ farmId: id, mediaId: id, kind: "'photo' | 'file'" }),
+  query: uploadQuery,
   body: 'bytes',
   streamsBody: true,
   bodyLimitBytes: MOST_MEDIA_BYTES.file,
   reply: type({ url: 'string' }),
-  timeoutMs: TRANSFER_MS,
+  // Nothing arrives until the whole file has gone.
+  timeoutMs: 10 * 60_000,
+});
+
+const byteCount = type(/^\d{1,15}$/).pipe(Number);
+
+export const uploadPiece = route({
+  method: 'PUT',
+  path: '/upload',
+  summary: 'Store the piece at `offset` of a photo or file of `size` bytes. Go on from `received`',
+  access: 'farm',
+  query: uploadQuery.merge({ size: byteCount, offset: byteCount }),
+  body: 'bytes',
+  bodyLimitBytes: 1024 * 1024,
+  /** Once it equals `size`, the whole is stored. */
+  reply: type({ received: 'number.integer >= 0' }),
 });
 
 export const listMedia = route({

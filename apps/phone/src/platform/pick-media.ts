@@ -9,16 +9,16 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { type Photo, preparePhoto } from './prepare-photo';
+import { type Detail, type Photo, preparePhoto } from './prepare-photo';
 import { readPicked } from './read-picked';
 
 /** Read one at a time, so that twenty photos are never in memory together. */
 export interface Picked<Media extends PickedMedia = PickedMedia> {
-  load(): Promise<Media>;
+  load(detail?: Detail): Promise<Media>;
 }
 
 function photosOf({ assets }: ImagePickerResult): Picked<Photo>[] {
-  return (assets ?? []).map((asset) => ({ load: () => preparePhoto(asset) }));
+  return (assets ?? []).map((asset) => ({ load: (detail) => preparePhoto(asset, detail) }));
 }
 
 /** Each picker gives an empty list when the user backs out. */

@@ -16,6 +16,8 @@ test('a small file is shrunk only if it has more pixels than Android can draw', 
     .mockReturnValue({ resize, release, renderAsync: async () => ({ saveAsync, release }) });
 
   expect((await preparePhoto({ uri: '24.jpg', width: 5712, height: 4284 })).width).toBe(5712);
-  expect((await preparePhoto({ uri: '50.jpg', width: 8160, height: 6120 })).width).toBe(4096);
+  expect((await preparePhoto({ uri: '50.jpg', width: 8160, height: 6120 }, 'fine')).width).toBe(
+    4096,
+  );
   expect(resize.mock.calls).toEqual([[{ width: 4096 }]]);
 });

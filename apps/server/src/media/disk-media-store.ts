@@ -8,13 +8,10 @@ import { type MediaKey, PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/mode
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import type { IncomingMedia, MediaStore, StoredMedia } from '../services/media-store';
+import { diskPieces, filesByAge, ifMissing, removeFiles } from './disk-pieces';
 
 const THUMBNAIL_PIXELS = 400;
-const ABANDONED_AFTER_MS = 24 * 3_600_000;
-
-function ifMissing(error: unknown): undefined {
-  if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-}
+const ABANDONED_AFTER_MS = 7 * 24 * 3_600_000;
 
 async function describe(path: string): Promise<StoredMedia> {
   const [{ size }, found] = await Promise.all([stat(path), fileTypeFromFile(path)]);
@@ -22,7 +19,7 @@ async function describe(path: string): Promise<StoredMedia> {
     type: found?.mime ?? UNKNOWN_TYPE,
     extension: found?.ext ?? 'bin',
     byteCount: size,
-    stream: () => createReadStream(path),
+    stream: (start) => createReadStream(path, { start }),
   };
 }
 
@@ -99,14 +96,12 @@ export function diskMediaStore(root: string): MediaStore {
   }
 
   async function removeAbandoned(): Promise<void> {
-    for (const name of (await readdir(aside).catch(ifMissing)) ?? []) {
-      const path = join(aside, name);
-      const { mtimeMs = Infinity } = (await stat(path).catch(ifMissing)) ?? {};
-      if (Date.now() - mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
-    }
+    const files = await filesByAge(aside);
+    await removeFiles(files.filter(({ mtimeMs }) => Date.now() - mtimeMs > ABANDONED_AFTER_MS));
   }
 
   return {
+    pieces: diskPieces(aside),
     removeAbandoned,
     receive,
     open,
@@ -117,6 +112,9 @@ export function diskMediaStore(root: string): MediaStore {
       await rm(thumbnailOf(key), { force: true });
       await rm(pathOf(key), { force: true });
     },
-    removeFarm: (farmId) => rm(folderOf(farmId), { recursive: true, force: true }),
+    async removeFarm(farmId) {
+      await rm(folderOf(farmId), { recursive: true, force: true });
+      await removeFiles(await filesByAge(aside, farmId));
+    },
   };
 }

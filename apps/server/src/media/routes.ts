@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
 import { ApiError } from '@stockbook/protocol/api-error';
@@ -9,20 +8,28 @@ import {
   listMedia,
   MEDIA_QUOTA_BYTES,
   upload,
+  uploadPiece,
 } from '@stockbook/protocol/media';
 import type { FastifyReply } from 'fastify';
+import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
 import type { StoredMedia } from '../services/media-store';
 import { usedBytes } from './quota';
-import { receiveUpload } from './upload';
+import { receivePiece, receiveUpload } from './upload';
 
 /** Only a real photo is shown in place. Anything else is a download that no browser will run. */
 function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {
   if (!stored) throw new ApiError('notFound', 'This has not been backed up yet.');
   const isPhoto = PHOTO_TYPES.includes(stored.type);
+  const { byteCount } = stored;
+  // Only the range that resumes a download is heeded. Any other gets the whole file.
+  const asked = Number(/^bytes=(\d+)-$/.exec(reply.request.headers.range ?? '')?.[1] ?? 0);
+  const from = asked < byteCount ? asked : 0;
+  if (from > 0)
+    reply.code(206).header('content-range', `bytes ${from}-${byteCount - 1}/${byteCount}`);
   reply.headers({
     'content-type': isPhoto ? stored.type : UNKNOWN_TYPE,
-    'content-length': stored.byteCount,
+    'content-length': byteCount - from,
     'content-disposition': isPhoto ? 'inline' : 'attachment',
     'content-security-policy': "default-src 'none'; sandbox",
     'x-content-type-options': 'nosniff',
@@ -30,7 +37,7 @@ function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {
     'cache-control': 'private, max-age=86400, immutable',
     vary: 'origin, cookie, authorization',
   });
-  return stored.stream();
+  return stored.stream(from);
 }
 
 export function serveMedia(parts: FeatureParts): void {
@@ -41,21 +48,14 @@ export function serveMedia(parts: FeatureParts): void {
     return { url: `${parts.publicUrl}/farms/${call.farmId}/media/${call.query.mediaId}` };
   });
 
+  serve(uploadPiece, async (call) => ({ received: await receivePiece(parts, call) }));
+
   serve(getMedia, async ({ params, reply }) => send(reply, await media.open(params)));
 
   serve(getThumbnail, async ({ params, reply }) => send(reply, await media.thumbnail(params)));
 
-  // The database and the disk can each be put back without the other, so a file must be in both.
   serve(listMedia, async ({ farmId, query }) => {
-    const rows = await db
-      .selectFrom('media')
-      .select('id')
-      .where('farm_id', '=', farmId)
-      .orderBy('id')
-      .execute();
-    const onDisk = new Set(await media.mediaIds(farmId));
-    const mediaIds = rows.map(({ id }) => id).filter((id) => onDisk.has(id));
-    const digest = createHash('sha256').update(mediaIds.join()).digest('base64url');
+    const { digest, mediaIds } = await readStoredMedia(parts, farmId);
     return digest === query.known ? { digest } : { digest, mediaIds };
   });
 

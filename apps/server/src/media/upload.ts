@@ -7,13 +7,18 @@ import {
   tooLargeMessage,
 } from '@stockbook/domain/model/media';
 import { ApiError } from '@stockbook/protocol/api-error';
-import { MEDIA_QUOTA_BYTES, type upload } from '@stockbook/protocol/media';
+import {
+  MEDIA_QUOTA_BYTES,
+  quotaFull,
+  type upload,
+  type uploadPiece,
+} from '@stockbook/protocol/media';
 import { sql } from 'kysely';
 import { farmNotFound } from '../farms/read-rows';
 import type { Call } from '../http/serve';
 import type { ServerParts } from '../parts';
 import type { IncomingMedia } from '../services/media-store';
-import { holdToQuota } from './quota';
+import { holdToQuota, usedBytes } from './quota';
 
 const tooLarge = (kind: MediaKind): ApiError => new ApiError('tooLarge', tooLargeMessage(kind));
 
@@ -74,6 +79,22 @@ function keep(
   });
 }
 
+async function checkAndKeep(
+  parts: ServerParts,
+  userId: string,
+  { kind, farmId, mediaId }: MediaKey & { kind: MediaKind },
+  incoming: IncomingMedia,
+): Promise<void> {
+  try {
+    if (kind === 'photo' && !PHOTO_TYPES.includes(incoming.type)) {
+      throw new ApiError('unsupportedType', 'A photo must be a JPEG, PNG, WebP or GIF.');
+    }
+    await keep(parts, userId, { farmId, mediaId }, incoming);
+  } finally {
+    await incoming.discard();
+  }
+}
+
 export async function receiveUpload(
   parts: ServerParts,
   { userId, query: { kind, ...key }, body, request, reply }: Call<typeof upload>,
@@ -84,12 +105,39 @@ export async function receiveUpload(
     reply.header('connection', 'close');
     throw error;
   });
-  try {
-    if (kind === 'photo' && !PHOTO_TYPES.includes(incoming.type)) {
-      throw new ApiError('unsupportedType', 'A photo must be a JPEG, PNG, WebP or GIF.');
-    }
-    await keep(parts, userId, key, incoming);
-  } finally {
-    await incoming.discard();
+  await checkAndKeep(parts, userId, { ...key, kind }, incoming);
+}
+
+async function isStored({ db, media }: ServerParts, key: MediaKey, size: number): Promise<boolean> {
+  const ofFarm = db.selectFrom('media').select('id').where('farm_id', '=', key.farmId);
+  const row = await ofFarm.where('id', '=', key.mediaId).executeTakeFirst();
+  return row !== undefined && (await media.open(key))?.byteCount === size;
+}
+
+/** Gives how many of the bytes the server has. With the last of them, the file is kept. */
+export async function receivePiece(
+  parts: ServerParts,
+  { userId, query: { offset, ...file }, body }: Call<typeof uploadPiece>,
+): Promise<number> {
+  const { db, media, mediaQuotaBytes = MEDIA_QUOTA_BYTES } = parts;
+  const { kind, size } = file;
+  if (size > MOST_MEDIA_BYTES[kind]) throw tooLarge(kind);
+  if (body.length === 0 || offset + body.length > size) {
+    throw new ApiError('invalid', `That piece is empty, or runs past the end of the ${kind}.`);
   }
+  if (await isStored(parts, file, size)) return size;
+  // Saves sending a whole photo, over and over, only to hear that there is no room for it.
+  if (offset === 0 && (await usedBytes(db, userId)) + size > mediaQuotaBytes) {
+    throw quotaFull(mediaQuotaBytes);
+  }
+
+  const unfinished = { ...file, userId };
+  const received = await media.pieces.add(unfinished, offset, body);
+  if (received < size) return received;
+  const incoming = await media.receive(media.pieces.stream(unfinished));
+  // A repeat of the last piece may have finished it first.
+  if (incoming.byteCount < size) return incoming.discard().then(() => 0);
+  await checkAndKeep(parts, userId, file, incoming);
+  await media.pieces.remove(unfinished);
+  return size;
 }

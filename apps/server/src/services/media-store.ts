@@ -17,11 +17,25 @@ export interface StoredMedia {
   type: string;
   extension: string;
   byteCount: number;
-  stream(): Readable;
+  stream(fromByte?: number): Readable;
+}
+
+/** A photo or file that is arriving in pieces. */
+export interface Upload extends MediaKey {
+  userId: string;
+  size: number;
+}
+
+export interface PieceStore {
+  /** Gives how many bytes it now holds. It passes over a piece that does not carry on from those. */
+  add(upload: Upload, offset: number, bytes: Uint8Array): Promise<number>;
+  stream(upload: Upload): Readable;
+  remove(upload: Upload): Promise<void>;
 }
 
 /** The bytes of photos, files and farm images. Callers check who owns the farm. */
 export interface MediaStore {
+  pieces: PieceStore;
   receive(body: AsyncIterable<Uint8Array>): Promise<IncomingMedia>;
   /** Undefined until the device that holds it has uploaded it. */
   open(key: MediaKey): Promise<StoredMedia | undefined>;
@@ -30,6 +44,6 @@ export interface MediaStore {
   mediaIds(farmId: string): Promise<string[]>;
   remove(key: MediaKey): Promise<void>;
   removeFarm(farmId: string): Promise<void>;
-  /** Clears uploads that a killed process left half written. */
+  /** Clears uploads that were left unfinished long ago. */
   removeAbandoned(): Promise<void>;
 }

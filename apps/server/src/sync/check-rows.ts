@@ -3,9 +3,11 @@ import type { Row } from '@stockbook/domain/model/row';
 import { RECORDS, isTableName, type TableName, TABLES } from '@stockbook/domain/model/tables';
 import { storableText } from '@stockbook/domain/model/fields';
 import { shapeProblems } from '@stockbook/domain/records/check-record';
+import { sumOf } from '@stockbook/domain/values/decimal';
 import { schemaProblems } from '@stockbook/domain/values/refusal';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
+import { unpackRows } from '@stockbook/protocol/sync/packed-rows';
 import type { Batch, RefusedRow } from '@stockbook/protocol/sync/routes';
 import { LAYOUTS } from '../farms/columns';
 import { describeProblems, nestsDeeperThan } from '../http/check-input';
@@ -60,12 +62,15 @@ export function rowProblem(farmId: string, table: TableName, row: unknown): stri
 }
 
 export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRows {
-  const count = Object.values(rowsByTable).reduce((sum, rows) => sum + rows.length, 0);
+  const tables = Object.entries(rowsByTable);
+  const count = sumOf(tables, ([, sent]) => (Array.isArray(sent) ? sent : sent.rows).length);
   if (count > SYNC_LIMITS.batchRows) {
     throw new ApiError('tooLarge', `A batch can have at most ${SYNC_LIMITS.batchRows} rows.`);
   }
   const checked: CheckedRows = { accepted: new Map(), refused: [] };
-  for (const [table, rows] of Object.entries(rowsByTable)) {
+  const room = { characters: SYNC_LIMITS.batchBytes };
+  for (const [table, sent] of tables) {
+    const rows = Array.isArray(sent) ? sent : unpackRows(sent, room);
     const known = isTableName(table);
     const good = rows.filter((row): row is Row => {
       const message = known

@@ -1,7 +1,8 @@
+import type { Row } from '@stockbook/domain/model/row';
 import { TABLE_NAMES } from '@stockbook/domain/model/tables';
-import type { Cursor } from '@stockbook/protocol/sync/cursor';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
-import type { Page } from '@stockbook/protocol/sync/page';
+import { packRows } from '@stockbook/protocol/sync/packed-rows';
+import type { Page, PageRequest } from '@stockbook/protocol/sync/routes';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { LAYOUTS } from '../farms/columns';
@@ -20,28 +21,40 @@ interface Range {
   until: number;
 }
 
-/** The change numbers at which the range's pages end. */
-export async function readPageEnds(
+interface TableRows {
+  table: string;
+  rows: Row[];
+}
+
+/** Runs of whole changes, each of at most `mostSize` unless it is a single change. */
+export async function planPages(
   db: Database,
   farmId: string,
   { after, until }: Range,
-): Promise<number[]> {
-  const { rows } = await sql<{ last: number }>`
-    SELECT max(change_number) AS last FROM (
-      SELECT change_number,
-        (sum(size) OVER (ORDER BY change_number) - size) / ${SYNC_LIMITS.pageSize} AS page
-      FROM farm_changes
-      WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
-    ) AS changes GROUP BY page ORDER BY page
-  `.execute(db);
-  return rows.map(({ last }) => last);
+  mostSize: number = SYNC_LIMITS.pageSize,
+): Promise<{ last: number; size: number }[]> {
+  const changes = await db
+    .selectFrom('farm_changes')
+    .select(['change_number as last', 'size'])
+    .where('farm_id', '=', farmId)
+    .where('change_number', '>', after)
+    .where('change_number', '<=', until)
+    .orderBy('change_number')
+    .execute();
+  const pages: typeof changes = [];
+  for (const { last, size } of changes) {
+    const page = pages.at(-1);
+    if (page && page.size + size <= mostSize) Object.assign(page, { last, size: page.size + size });
+    else pages.push({ last, size });
+  }
+  return pages;
 }
 
 async function readTables(
   db: Database,
   farmId: string,
   { after, until }: Range,
-): Promise<Page['tables']> {
+): Promise<TableRows[]> {
   const perTable = TABLE_NAMES.map(
     (table) => sql`
       SELECT ${sql.lit(table)} AS "table", '[' || string_agg(${rowJson(table)}, ',') || ']' AS json
@@ -49,30 +62,61 @@ async function readTables(
       WHERE farm_id = ${farmId} AND ${OF_WRITES}
       HAVING count(*) > 0`,
   );
-  const query = sql<Page['tables'][number]>`
+  const query = sql<{ table: string; json: string }>`
     WITH writes AS (
       SELECT write_id FROM farm_changes
       WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
     ) ${sql.join(perTable, sql` UNION ALL `)}`;
-  return (await query.execute(db)).rows;
+  const found = await query.execute(db);
+  return found.rows.map(({ table, json }) => ({ table, rows: JSON.parse(json) as Row[] }));
+}
+
+/** The part of one change that fits, in order of id. With no `lastId`, it is the last part. */
+function partOf(
+  tables: readonly TableRows[],
+  afterId: string,
+  mostSize: number,
+): { lastId?: string; size: number } {
+  const rest = tables.flatMap(({ rows }) => rows.filter(({ id }) => id > afterId));
+  let size = 0;
+  let lastId = afterId;
+  for (const row of rest.sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    const { length } = JSON.stringify(row);
+    // Rows of two tables may share an id.
+    if (size > 0 && size + length > mostSize && row.id !== lastId) return { lastId, size };
+    size += length;
+    lastId = row.id;
+  }
+  return { size };
 }
 
 /** From one snapshot, so that a row rewritten meanwhile is in this page or after its cursor. */
-export function readChanges(
+export async function readChanges(
   db: Database,
   farmId: string,
-  { cursors, after, until = Infinity }: { cursors: Cursor[]; after: number; until?: number },
+  { cursors, after, afterId = '', until = Infinity, size = Infinity }: PageRequest,
 ): Promise<Page> {
-  return db
+  const mostSize = Math.min(size, SYNC_LIMITS.pageSize);
+  const { cursor, whole, tables } = await db
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async (snapshot) => {
       await requireCursors(snapshot, farmId, cursors);
       const cursor = await latestCursor(snapshot, farmId);
       const last = Math.min(until, cursor.changeNumber, after + MOST_CHANGES_IN_PAGE);
-      if (last <= after) return { cursor, fetchedTo: after, tables: [] };
-      const [fetchedTo = last] = await readPageEnds(snapshot, farmId, { after, until: last });
-      const tables = await readTables(snapshot, farmId, { after, until: fetchedTo });
-      return { cursor, fetchedTo, tables };
+      const range = { after, until: afterId ? Math.min(last, after + 1) : last };
+      const [whole] = await planPages(snapshot, farmId, range, mostSize);
+      const tables = whole ? await readTables(snapshot, farmId, { after, until: whole.last }) : [];
+      return { cursor, whole: whole ?? { last: after, size: 0 }, tables };
     });
+
+  const part = afterId || whole.size > mostSize ? partOf(tables, afterId, mostSize) : undefined;
+  const lastId = part?.lastId;
+  const rows: Page['rows'] = {};
+  for (const each of tables) {
+    const inPage = each.rows.filter(({ id }) => id > afterId && (!lastId || id <= lastId));
+    if (inPage.length > 0) rows[each.table] = packRows(inPage);
+  }
+  const next = lastId ? { after, afterId: lastId } : { after: whole.last };
+  return { cursor, next, size: (part ?? whole).size, rows };
 }

@@ -1,42 +1,62 @@
-import { PAGE_TYPE, writePage } from '@stockbook/protocol/sync/page';
+import type { Cursor } from '@stockbook/protocol/sync/cursor';
 import * as routes from '@stockbook/protocol/sync/routes';
 import type { Database } from '../db/database';
 import { readRowsById } from '../farms/read-rows';
+import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
 import { latestCursor, requireCursors } from './cursors';
 import { deleteFarm } from './delete-farm';
 import { enrolDevice, passFor, requireFetchRight } from './devices';
-import { readChanges, readPageEnds } from './read-changes';
+import { planPages, readChanges } from './read-changes';
 import { storeBatch } from './store-batch';
 
-async function readBackedUpFarms(db: Database, userId: string): Promise<routes.BackedUpFarm[]> {
+async function readBackedUpFarms(
+  db: Database,
+  userId: string,
+): Promise<{ farm: routes.BackedUpFarm; cursor: Cursor }[]> {
   const farms = await db
     .selectFrom('farms')
     .innerJoin('farm_changes as last', (join) =>
       join.onRef('last.farm_id', '=', 'id').onRef('last.change_number', '=', 'last_change'),
     )
-    .select(['id', 'name', 'made_at'])
+    .select(['id', 'name', 'made_at', 'change_number as changeNumber', 'token'])
     .where('owner_id', '=', userId)
     .where('deleted_at', 'is', null)
     .orderBy('name')
     .execute();
-  return farms.map(({ id, name, made_at }) => ({ id, name, backedUpAt: made_at.getTime() }));
+  return farms.map(({ id, name, made_at, ...cursor }) => ({
+    farm: { id, name, backedUpAt: made_at.getTime() },
+    cursor,
+  }));
 }
 
 export function serveSync(parts: FeatureParts): void {
   const { serve, db, secret } = parts;
 
-  serve(routes.listBackups, async ({ userId }) => ({ farms: await readBackedUpFarms(db, userId) }));
-  serve(routes.sendBatch, (call) => storeBatch(parts, call));
-  serve(routes.finishBackup, async ({ farmId, userId }) => {
+  async function finish(farmId: string, userId: string): Promise<void> {
     for (const tell of parts.farmHooks.backupFinished) await tell(farmId, userId);
+  }
+
+  serve(routes.listBackups, async ({ userId }) => ({
+    farms: (await readBackedUpFarms(db, userId)).map(({ farm }) => farm),
+  }));
+  serve(routes.checkBackups, async ({ userId, body: { finishIds } }) => {
+    for (const { farm } of finishIds.length > 0 ? await readBackedUpFarms(db, userId) : []) {
+      if (finishIds.includes(farm.id)) await finish(farm.id, userId);
+    }
+    const farms: routes.LatestOnServer[] = [];
+    for (const { farm, cursor } of await readBackedUpFarms(db, userId)) {
+      const { digest } = await readStoredMedia(parts, farm.id);
+      farms.push({ id: farm.id, cursor, mediaDigest: digest });
+    }
+    return { farms };
   });
+  serve(routes.sendBatch, (call) => storeBatch(parts, call));
+  serve(routes.finishBackup, ({ farmId, userId }) => finish(farmId, userId));
 
   serve(routes.fetchChanges, async (call) => {
     await requireFetchRight(parts, call, call.body);
-    const page = await readChanges(db, call.farmId, call.body);
-    call.reply.type(PAGE_TYPE);
-    return writePage(page);
+    return readChanges(db, call.farmId, call.body);
   });
   serve(routes.fetchRow, async (call) => {
     const { farmId, body } = call;
@@ -47,7 +67,8 @@ export function serveSync(parts: FeatureParts): void {
   serve(routes.startRestore, async ({ farmId, body: { deviceId } }) => {
     await enrolDevice(db, farmId, deviceId);
     const cursor = await latestCursor(db, farmId);
-    const pageEnds = await readPageEnds(db, farmId, { after: 0, until: cursor.changeNumber });
+    const pages = await planPages(db, farmId, { after: 0, until: cursor.changeNumber });
+    const pageEnds = pages.map(({ last }) => last);
     return { pass: passFor(secret, farmId, deviceId), cursor, pageEnds };
   });
 

@@ -1,12 +1,8 @@
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { sumOf } from '@stockbook/domain/values/decimal';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import type { RefusedRow } from '@stockbook/protocol/sync/routes';
 import type { FarmCopy } from '../store/farm-copy';
-import { selectValue, type Sqlite } from '../store/sqlite';
-
-/** A character is at most 3 bytes, and the rest of the request needs a little room. */
-const MOST_BATCH_SIZE = SYNC_LIMITS.batchBytes / 4;
+import { selectBodies, selectValue, type Sqlite } from '../store/sqlite';
 
 /** Rows as the user counts them. History travels too, but is not counted. */
 export interface RowCounts {
@@ -24,6 +20,7 @@ export interface TableCount {
 export interface OutboxBatch {
   after: number;
   last: number;
+  size: number;
   tables: (TableCount & { rows: string })[];
 }
 
@@ -57,31 +54,42 @@ export async function readLastEntry(sql: Sqlite): Promise<number> {
   return (await selectValue<number>(sql, query)) ?? 0;
 }
 
-/** The JSON of the row that the outbox entry `queued` stands for. */
-export const QUEUED_BODY = `iif(queued.table_name = '${RECORDS}',
-  (SELECT body FROM records WHERE copy = queued.copy AND id = queued.row_id),
-  (SELECT body FROM farm_rows
+const ofQueuedRow = (value: string): string => `iif(queued.table_name = '${RECORDS}',
+  (SELECT ${value} FROM records WHERE copy = queued.copy AND id = queued.row_id),
+  (SELECT ${value} FROM farm_rows
    WHERE copy = queued.copy AND table_name = queued.table_name AND id = queued.row_id))`;
+
+/** The JSON of the row that the outbox entry `queued` stands for. */
+export const QUEUED_BODY = ofQueuedRow('body');
+
+const NEXT_ENTRIES = `(
+  SELECT * FROM outbox NOT INDEXED
+  WHERE copy = ? AND entry > ? AND refusal IS NULL ORDER BY entry LIMIT ?
+) AS queued`;
+
+const NEXT_SIZES = `SELECT ${ofQueuedRow('octet_length(body)')} AS body FROM ${NEXT_ENTRIES}`;
 
 const NEXT_BATCH = `
   SELECT table_name AS "table", count(*) AS count, max(entry) AS last,
     group_concat(${QUEUED_BODY}) AS rows
-  FROM (
-    SELECT * FROM outbox NOT INDEXED
-    WHERE copy = ? AND entry > ? AND refusal IS NULL ORDER BY entry LIMIT ?
-  ) AS queued GROUP BY table_name`;
+  FROM ${NEXT_ENTRIES} GROUP BY table_name`;
 
+/** As many rows as fit in `mostSize`, and at least one. */
 export async function readBatch(
-  farm: FarmCopy,
+  { sql, copy }: FarmCopy,
   after: number,
-  mostRows: number = SYNC_LIMITS.batchRows,
+  mostSize: number,
 ): Promise<OutboxBatch> {
-  type Part = OutboxBatch['tables'][number] & { last: number };
-  const tables = await farm.sql.all<Part>(NEXT_BATCH, [farm.copy, after, mostRows]);
-  if (mostRows > 1 && sumOf(tables, ({ rows }) => rows.length) > MOST_BATCH_SIZE) {
-    return readBatch(farm, after, Math.ceil(mostRows / 4));
+  let [count, size] = [0, 0];
+  const sizes = await selectBodies<number>(sql, NEXT_SIZES, [copy, after, SYNC_LIMITS.batchRows]);
+  for (const next of sizes) {
+    if (count > 0 && size + next > mostSize) break;
+    count++;
+    size += next;
   }
-  return { after, last: Math.max(after, ...tables.map(({ last }) => last)), tables };
+  type Part = OutboxBatch['tables'][number] & { last: number };
+  const tables = count > 0 ? await sql.all<Part>(NEXT_BATCH, [copy, after, count]) : [];
+  return { after, last: Math.max(after, ...tables.map(({ last }) => last)), size, tables };
 }
 
 /** A row that was written again meanwhile has a later entry, which this leaves alone. */

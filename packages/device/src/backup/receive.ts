@@ -2,24 +2,37 @@ import type { Row } from '@stockbook/domain/model/row';
 import { isTableName, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { accountsFor, resolve } from '@stockbook/protocol/sync/conflict';
 import { cursorsAfter } from '@stockbook/protocol/sync/cursor';
-import { type Page, readPage } from '@stockbook/protocol/sync/page';
-import { fetchChanges, type Sender } from '@stockbook/protocol/sync/routes';
+import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
+import { unpackRows } from '@stockbook/protocol/sync/packed-rows';
+import {
+  fetchChanges,
+  type Page,
+  type Position,
+  type Sender,
+} from '@stockbook/protocol/sync/routes';
 import equal from 'fast-deep-equal';
-import { readFarm } from '../device';
+import { type Device, readFarm } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
 import { putRows, readRows } from '../store/rows';
 import { syncTransaction, type SyncTarget } from './sync-target';
 import type { TableCount } from './outbox';
 import { readSyncState, senderOf, type SyncState, updateSyncState } from './sync-state';
+import { type Allowance, CHARACTERS_PER_BYTE, Transfer } from './transfer';
 
-export async function fetchPage(
+export function pageTransfer({ now }: Device, mostAtOnce: number): Transfer {
+  const sizes = { mostSize: SYNC_LIMITS.pageSize, fullSize: SYNC_LIMITS.pageSize / 4 };
+  return new Transfer(now, { ...sizes, unitsPerByte: CHARACTERS_PER_BYTE, mostAtOnce });
+}
+
+export function fetchPage(
   { client, farmId }: SyncTarget,
   sender: Sender,
-  range: { after: number; until?: number },
+  range: Position & { until?: number },
+  { size, timeoutMs }: Allowance,
 ): Promise<Page> {
-  const body = { ...senderOf(sender), ...range };
-  return readPage(await client.text(fetchChanges, { params: { farmId }, body }));
+  const body = { ...senderOf(sender), ...range, size };
+  return client.call(fetchChanges, { params: { farmId }, body, timeoutMs });
 }
 
 /**
@@ -44,8 +57,11 @@ async function queuedAmong(
 }
 
 /** Gives the number of rows that it changed. */
-async function acceptRows(change: FarmChange, table: TableName, json: string): Promise<number> {
-  const fetched = JSON.parse(json) as RowOf<TableName>[];
+async function acceptRows(
+  change: FarmChange,
+  table: TableName,
+  fetched: RowOf<TableName>[],
+): Promise<number> {
   const ids = fetched.map(({ id }) => id);
   const held = new Map((await readRows(change, table, ids)).map((row) => [row.id, row]));
   const unsent = await queuedAmong(change, table, ids);
@@ -60,9 +76,10 @@ async function acceptRows(change: FarmChange, table: TableName, json: string): P
 
 async function acceptPage(change: FarmChange, page: Page): Promise<TableCount[]> {
   const counts: TableCount[] = [];
-  for (const { table, json } of page.tables) {
-    if (isTableName(table)) counts.push({ table, count: await acceptRows(change, table, json) });
-    else await putRows(change, table, json);
+  for (const [table, packed] of Object.entries(page.rows)) {
+    const rows = unpackRows(packed) as RowOf<TableName>[];
+    if (isTableName(table)) counts.push({ table, count: await acceptRows(change, table, rows) });
+    else await putRows(change, table, JSON.stringify(rows));
   }
   return counts;
 }
@@ -70,30 +87,36 @@ async function acceptPage(change: FarmChange, page: Page): Promise<TableCount[]>
 function notePage(farm: FarmCopy, sender: Sender, page: Page): Promise<SyncState> {
   return updateSyncState(farm, ({ cursors }) => ({
     cursors: cursorsAfter(cursors, sender.cursors, page.cursor),
-    fetchedTo: page.fetchedTo,
+    fetchedTo: page.next.after,
+    fetchedToId: page.next.afterId,
   }));
 }
 
 /** Fetches what other devices and the server have written. Each page commits with its cursor. */
-export async function receiveChanges(
+export function receiveChanges(
   target: SyncTarget,
   onReceived: (counts: TableCount[]) => void,
 ): Promise<void> {
   const { device, farmId } = target;
-  for (let more = true; more;) {
+  let more = true;
+  return pageTransfer(device, 1).run(async (allowance) => {
+    if (!more) return undefined;
     const asked = await readFarm(device, farmId, readSyncState);
     const [nextOwn] = asked.ownChanges;
-    const page = await fetchPage(target, asked, {
+    const range = {
       after: asked.fetchedTo,
+      afterId: asked.fetchedToId,
       until: nextOwn && nextOwn - 1,
-    });
+    };
+    const page = await fetchPage(target, asked, range, allowance);
     const [counts, state] =
-      page.tables.length === 0
+      Object.keys(page.rows).length === 0
         ? [[], await syncTransaction(target, (farm) => notePage(farm, asked, page))]
         : await changeFarm(device, farmId, async (change) => {
             return [await acceptPage(change, page), await notePage(change, asked, page)] as const;
           });
     onReceived(counts);
     more = state.fetchedTo < page.cursor.changeNumber;
-  }
+    return page.size;
+  });
 }

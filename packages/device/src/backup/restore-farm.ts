@@ -1,25 +1,27 @@
+import { ApiError, hasCode } from '@stockbook/protocol/api-error';
 import type { Client } from '@stockbook/protocol/client';
 import { countRefused } from '../attention/refused-rows';
 import { type Device, newWriterId, readFarm, readFarmUpdate } from '../device';
 import { rebuildLedger } from '../ledger/rebuild';
 import { compareMedia } from '../media/media-state';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
-import { addCopy, type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
+import { type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
+import type { Sqlite } from '../store/sqlite';
 import { carryOutbox, discardUnsent } from './carry-over';
-import { downloadFarm } from './download';
+import {
+  type Download,
+  DOWNLOAD_SHARE,
+  downloadRanges,
+  readyDownload,
+  requireDownload,
+  storedDownload,
+} from './download';
 import { withFarmLock, type SyncTarget, refreshOutboxCounts } from './sync-target';
 import { countWaiting, readLastEntry, type RowCounts, rowCounts } from './outbox';
 import { updateBackupHistory } from './runs';
+import { mayPass } from './schedule';
 import { checkServer } from './send';
-import {
-  retryIfServerIsBehind,
-  readSyncState,
-  storedSyncState,
-  type SyncState,
-} from './sync-state';
-
-/** The download's share of the progress bar. Working out the stock takes the rest. */
-const DOWNLOAD_SHARE = 0.7;
+import { retryIfServerIsBehind, readSyncState, senderOf, storedSyncState } from './sync-state';
 
 /** What this device has of a farm and the server lacks. */
 export interface Unsent {
@@ -33,7 +35,7 @@ export interface Unsent {
 
 export interface RestoreOptions {
   /** What the user was shown and chose to give up. Any other unsent change survives. */
-  discard?: Unsent;
+  discard?: Pick<Unsent, 'lastEntry'>;
   onProgress?: (fraction: number) => void;
 }
 
@@ -61,16 +63,15 @@ export function findUnsent(device: Device, client: Client, farmId: string): Prom
 /** The one transaction in which the downloaded copy becomes the farm. */
 async function swapIn(
   { device, farmId }: SyncTarget,
-  copy: number,
-  state: SyncState,
-  { discard, onProgress }: RestoreOptions,
+  { onProgress }: RestoreOptions,
 ): Promise<void> {
   await device.store.write(
     async (sql) => {
+      const { copy, ranges, discardTo, ...sender } = await requireDownload(sql, farmId);
       const restored = { sql, farmId, copy };
       const replaced = await findLiveCopy(sql, farmId);
       if (replaced) {
-        if (discard) await discardUnsent(replaced, discard.lastEntry);
+        if (discardTo) await discardUnsent(replaced, discardTo);
         await carryOutbox(replaced, restored);
       }
       await sql.run('UPDATE farm_copies SET live = 0 WHERE farm_id = ?', [farmId]);
@@ -78,8 +79,14 @@ async function swapIn(
       await rebuildLedger(restored, {
         onProgress: (done) => onProgress?.(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
       });
-      await storedSyncState(farmId).write(sql, state);
-      await updateBackupHistory(restored, { syncedAt: device.now(), deletedOnServer: false });
+      const fetchedTo = ranges.at(-1)?.next.after ?? 0;
+      await storedSyncState(farmId).write(sql, { ...senderOf(sender), fetchedTo, ownChanges: [] });
+      await storedDownload(farmId).write(sql, undefined);
+      await updateBackupHistory(restored, {
+        syncedAt: device.now(),
+        deletedOnServer: false,
+        failure: undefined,
+      });
       return readFarmUpdate(restored, device.workingSet.isOpen(farmId) ? undefined : []);
     },
     (update) => {
@@ -91,47 +98,78 @@ async function swapIn(
   );
 }
 
-const SPARE_COPIES = 'SELECT copy, farm_id AS farmId FROM farm_copies WHERE NOT live';
+function readSpareCopies(sql: Sqlite): Promise<{ copy: number; farmId: string }[]> {
+  return sql.all('SELECT copy, farm_id AS farmId FROM farm_copies WHERE NOT live');
+}
 
-function removeSpareCopiesOf({ device, farmId }: SyncTarget): Promise<void> {
-  return device.store.write(async (sql) => {
-    const spare = await sql.all<{ copy: number }>(`${SPARE_COPIES} AND farm_id = ?`, [farmId]);
-    for (const { copy } of spare) await removeCopy({ sql, farmId, copy });
+/** The restores that have begun and not ended, by farm. */
+export function readDownloads({ store }: Device): Promise<Map<string, Download>> {
+  return store.read(async (sql) => {
+    const downloads = new Map<string, Download>();
+    for (const { farmId } of await readSpareCopies(sql)) {
+      const download = await storedDownload(farmId).read(sql);
+      if (download) downloads.set(farmId, download);
+    }
+    return downloads;
   });
 }
 
-/** Frees the space of any restore that the app's closing cut short. */
-export async function removeSpareCopies(device: Device, client: Client): Promise<void> {
-  const spare = await device.store.read((sql) => sql.all<{ farmId: string }>(SPARE_COPIES));
-  for (const { farmId } of spare) {
-    const target = { device, client, farmId };
-    await withFarmLock(target, () => removeSpareCopiesOf(target));
-  }
+/** Frees the space of the copies that a restore has replaced or given up. */
+export function removeSpareCopies({ store }: Device): Promise<void> {
+  return store.writeRepeatable(async (sql) => {
+    for (const spare of await readSpareCopies(sql)) {
+      const download = await storedDownload(spare.farmId).read(sql);
+      if (download?.copy !== spare.copy) await removeCopy({ sql, ...spare });
+    }
+  });
 }
 
-/** Downloads a farm, onto a new phone or over the one here. If it rejects, nothing has changed. */
-export function restoreFarm(
+export async function stopRestore(device: Device, farmId: string): Promise<void> {
+  await device.store.write((sql) => storedDownload(farmId).write(sql, undefined));
+  await removeSpareCopies(device);
+}
+
+async function downloadAndSwap(target: SyncTarget, options: RestoreOptions): Promise<void> {
+  const { device, farmId } = target;
+  await readyDownload(target, options.discard?.lastEntry);
+  await downloadRanges(target, 'planned', options.onProgress);
+  // Until here the farm's backups go on, and what they have sent is in the open range.
+  await withFarmLock(target, async () => {
+    await downloadRanges(target, 'open');
+    // What the server has lost since it was last asked counts as unsent, and so survives.
+    if (await device.store.read((sql) => findLiveCopy(sql, farmId))) {
+      await retryIfServerIsBehind(target, () => checkServer(target));
+    }
+    await swapIn(target, options);
+  });
+}
+
+/**
+ * Downloads a farm, onto a new phone or over the one here, one call at a time. If it rejects, no
+ * farm has changed. After a failure that may pass, the next call goes on from where it stopped.
+ */
+export async function restoreFarm(
   device: Device,
   client: Client,
   farmId: string,
-  { discard, onProgress }: RestoreOptions = {},
+  options: RestoreOptions = {},
 ): Promise<void> {
   const target = { device, client, farmId };
-  return withFarmLock(target, async () => {
-    try {
-      const { copy } = await device.store.write((sql) => addCopy(sql, farmId, false));
-      const state = await downloadFarm(target, copy, (done) => onProgress?.(done * DOWNLOAD_SHARE));
-      // What the server has lost since it was last asked counts as unsent, and so survives.
-      if (await device.store.read((sql) => findLiveCopy(sql, farmId))) {
-        await retryIfServerIsBehind(target, () => checkServer(target));
-      }
-      await swapIn(target, copy, state, { discard, onProgress });
-      // This starts the photos on their way. If it fails, the next backup does the same.
-      await compareMedia(device, client, farmId).catch(() => undefined);
-      onProgress?.(1);
-    } finally {
-      // Failing to free the space must not change the outcome. The next start tries again.
-      await removeSpareCopiesOf(target).catch(() => undefined);
-    }
-  });
+  try {
+    await downloadAndSwap(target, options).catch(async (error: unknown) => {
+      // The server was put back, so what has been downloaded is of a history that it has lost.
+      if (!hasCode(error, 'conflict')) throw error;
+      await stopRestore(device, farmId);
+      await downloadAndSwap(target, options);
+    });
+  } catch (error) {
+    // Above all on a full phone, where half a download would leave no room for a record.
+    const goesOn = error instanceof ApiError && mayPass(error);
+    if (!goesOn) await stopRestore(device, farmId).catch(() => undefined);
+    throw error;
+  }
+  // Neither must change the outcome: the next start frees the space, and the next backup compares.
+  await removeSpareCopies(device).catch(() => undefined);
+  await compareMedia(device, client, farmId).catch(() => undefined);
+  options.onProgress?.(1);
 }

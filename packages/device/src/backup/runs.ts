@@ -6,6 +6,12 @@ import type { RowCounts } from './outbox';
 
 const RUNS_KEPT = 30;
 
+/** With no code, it happened on the phone. */
+export interface Failure {
+  code?: ErrorCode;
+  message: string;
+}
+
 export interface BackupRun {
   id: string;
   startedAt: number;
@@ -19,7 +25,7 @@ export interface BackupRun {
   refused: number;
   /** "1 photo waiting". */
   waitingMedia?: string;
-  error?: { code?: ErrorCode; message: string };
+  error?: Failure;
 }
 
 export interface BackupHistory {
@@ -27,6 +33,8 @@ export interface BackupHistory {
   runs: BackupRun[];
   /** When the device and the server last agreed, by this device's clock. */
   syncedAt?: number;
+  /** Why the latest try failed, even if it had nothing to send and so is not among the runs. */
+  failure?: Failure;
   /** Another device deleted the farm, so this copy has nowhere to go. */
   deletedOnServer?: boolean;
 }

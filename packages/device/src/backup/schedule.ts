@@ -1,8 +1,13 @@
 import { setting } from '../store/settings';
-import type { BackupHistory, BackupRun } from './runs';
+import type { BackupHistory, BackupRun, Failure } from './runs';
 
 /** `wifi` is any connection but mobile data. */
 export type Connection = 'offline' | 'cellular' | 'wifi';
+
+export interface Network {
+  get: () => Connection;
+  subscribe: (listener: () => void) => () => void;
+}
 
 export interface BackupSchedule {
   automatic: boolean;
@@ -26,7 +31,7 @@ export const SETTLE_MS = 3000;
 const FIRST_RETRY_MS = 5000;
 const LONGEST_CHECK_DELAY_MS = 5 * 60_000;
 
-export interface Circumstances {
+interface Occasion {
   nowMs: number;
   connection: Connection;
   /** No backup has got through since the app was last opened. */
@@ -35,23 +40,27 @@ export interface Circumstances {
 
 export function isDue(
   { automatic, interval, requested }: BackupSchedule,
-  { syncedAt, deletedOnServer, runs: [last] }: BackupHistory,
-  { nowMs, connection, newlyOpened }: Circumstances,
+  { syncedAt, deletedOnServer, failure, runs: [last] }: BackupHistory,
+  { nowMs, connection, newlyOpened }: Occasion,
 ): boolean {
   if (connection === 'offline') return false;
   if (requested) return true;
   if (!automatic || (deletedOnServer && !newlyOpened)) return false;
   if (interval === 'onOpenWifi') return newlyOpened && connection === 'wifi';
-  if (last?.waitingMedia) return true;
+  if (last?.waitingMedia || (failure && mayPass(failure))) return true;
   // Either way round, since the clock may have been put back.
   if (interval === 'daily') return Math.abs(nowMs - (syncedAt ?? -Infinity)) >= DAY_MS;
   return true;
 }
 
 /** Whether trying again later could help. */
-export function wasCutShort({ error }: BackupRun): boolean {
+export function mayPass({ code }: Failure): boolean {
   const lasting = ['farmDeleted', 'subscriptionRequired', 'notFound', 'invalid', 'tooLarge'];
-  return error !== undefined && !lasting.includes(error.code ?? '');
+  return !lasting.includes(code ?? '');
+}
+
+export function wasCutShort({ error }: BackupRun): boolean {
+  return error !== undefined && mayPass(error);
 }
 
 /**
@@ -60,4 +69,9 @@ export function wasCutShort({ error }: BackupRun): boolean {
  */
 export function delayBeforeCheck(checksSinceChange: number): number {
   return Math.min(FIRST_RETRY_MS * 3 ** checksSinceChange, LONGEST_CHECK_DELAY_MS);
+}
+
+/** If storage fails here, the work still shows as not done, and the next check tries again. */
+export function runInBackground(work: Promise<unknown>): void {
+  work.catch(() => undefined);
 }

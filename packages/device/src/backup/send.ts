@@ -1,16 +1,22 @@
 import { cursorsAfter } from '@stockbook/protocol/sync/cursor';
-import { type BatchReply, sendBatch, type Sender } from '@stockbook/protocol/sync/routes';
+import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
+import { packRows } from '@stockbook/protocol/sync/packed-rows';
+import {
+  type Batch,
+  type BatchReply,
+  sendBatch,
+  type Sender,
+} from '@stockbook/protocol/sync/routes';
+import { gzipSync, strToU8 } from 'fflate';
 import { readFarm } from '../device';
-import { type FarmCopy, liveCopy } from '../store/farm-copy';
+import type { FarmCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
-import { keepInFlight } from './in-flight';
-import type { SyncTarget } from './sync-target';
 import { acknowledge, type OutboxBatch, readBatch, type TableCount } from './outbox';
 import { readSyncState, senderOf, updateSyncState } from './sync-state';
+import { repeatableTransaction, type SyncTarget } from './sync-target';
+import { type Allowance, CHARACTERS_PER_BYTE, retryIfCut, Transfer } from './transfer';
 
-const MOST_IN_FLIGHT = 6;
-/** Batches in flight share the signal, and must all arrive well before they time out. */
-const ALL_ARRIVE_IN_MS = 30_000;
+const USUAL_ROW_SIZE = 400;
 
 type Heading = Sender & { farm?: object };
 
@@ -24,14 +30,13 @@ async function readHeading(farm: FarmCopy): Promise<Heading> {
   return { ...sender, farm: await requireRow(farm, 'farms', farm.farmId) };
 }
 
-function post(
-  { client, farmId }: SyncTarget,
-  heading: Heading,
-  batch: OutboxBatch,
-): Promise<BatchReply> {
-  const tables = batch.tables.map(({ table, rows }) => `${JSON.stringify(table)}:[${rows}]`);
-  const jsonText = `${JSON.stringify(heading).slice(0, -1)},"rows":{${tables.join()}}}`;
-  return client.call(sendBatch, { params: { farmId }, jsonText });
+/** The quickest level, since phones have no JIT. The slowest would save only a byte a record. */
+const gzip = (json: string): Uint8Array => gzipSync(strToU8(json), { level: 1, mtime: 0 });
+
+function packBatch({ tables }: OutboxBatch): Batch['rows'] {
+  return Object.fromEntries(
+    tables.map(({ table, rows }) => [table, packRows(JSON.parse(`[${rows}]`) as object[])]),
+  );
 }
 
 async function noteReply(farm: FarmCopy, heading: Heading, reply: BatchReply): Promise<void> {
@@ -51,38 +56,43 @@ function storedCounts({ tables }: OutboxBatch, { refused }: BatchReply): TableCo
 }
 
 /** Sends the outbox until it is empty. An entry clears only once the server has stored its row. */
-export async function sendOutbox(target: SyncTarget, onStored: OnStored): Promise<void> {
-  const { device, farmId } = target;
+export function sendOutbox(target: SyncTarget, onStored: OnStored): Promise<void> {
+  const { device, client, farmId } = target;
   let taken = 0;
 
-  async function sendNext(): Promise<boolean> {
-    const { batch, heading } = await readFarm(device, farmId, async (farm) => {
-      const next = { batch: await readBatch(farm, taken), heading: await readHeading(farm) };
-      taken = next.batch.last;
-      return next;
+  async function sendNext({ size, timeoutMs }: Allowance): Promise<number | undefined> {
+    const next = await readFarm(device, farmId, async (farm) => {
+      const batch = await readBatch(farm, taken, size);
+      taken = batch.last;
+      return batch.tables.length > 0 ? { batch, heading: await readHeading(farm) } : undefined;
     });
-    if (batch.tables.length === 0) return false;
-    const reply = await post(target, heading, batch);
+    if (!next) return undefined;
+    const { batch, heading } = next;
+    const body = { ...heading, rows: packBatch(batch) };
+    const reply = await client.call(sendBatch, { params: { farmId }, body, gzip, timeoutMs });
     // Losing this is the same as losing the reply.
-    await device.store.writeRepeatable(async (sql) => {
-      const farm = await liveCopy(sql, farmId);
+    await repeatableTransaction(target, async (farm) => {
       await acknowledge(farm, batch, reply.refused);
       await noteReply(farm, heading, reply);
       await onStored(farm, storedCounts(batch, reply));
     });
-    return true;
+    return batch.size;
   }
 
-  // The first batch goes alone: it is usually the only one, and it shows how good the signal is.
-  const startedAt = device.now();
-  if (!(await sendNext())) return;
-  const batchMs = Math.max(1, device.now() - startedAt);
-  await keepInFlight(Math.min(MOST_IN_FLIGHT, Math.ceil(ALL_ARRIVE_IN_MS / batchMs)), sendNext);
+  const batches = new Transfer(device.now, {
+    unitsPerByte: CHARACTERS_PER_BYTE,
+    // Compressing any more at once would hold up the screen.
+    mostSize: 300_000,
+    fullSize: SYNC_LIMITS.batchRows * USUAL_ROW_SIZE,
+    mostAtOnce: 6,
+  });
+  return batches.run(sendNext, () => (taken = 0));
 }
 
 /** Rejects if the server has less than this device was told that it had. It sends no rows. */
 export async function checkServer({ device, client, farmId }: SyncTarget): Promise<void> {
   const sender = senderOf(await readFarm(device, farmId, readSyncState));
   if (sender.cursors.length === 0) return;
-  await client.call(sendBatch, { params: { farmId }, body: { ...sender, rows: {} } });
+  const body = { ...sender, rows: {} };
+  await retryIfCut(() => client.call(sendBatch, { params: { farmId }, body }));
 }

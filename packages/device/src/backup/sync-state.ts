@@ -10,6 +10,8 @@ import { queueEverything } from './outbox';
 export interface SyncState extends Sender {
   /** The device holds every change up to this number. */
   fetchedTo: number;
+  /** It also holds the rows of the next change up to this id. */
+  fetchedToId?: string;
   /** Later changes that are its own batches, which it need not fetch. */
   ownChanges: number[];
   /** Rows have gone up since the server was last told that a backup had finished. */
@@ -35,7 +37,7 @@ export async function updateSyncState(
   const before = await readSyncState(farm);
   const state = { ...before, ...update(before) };
   const own = new Set(state.ownChanges);
-  while (own.has(state.fetchedTo + 1)) state.fetchedTo++;
+  for (; own.has(state.fetchedTo + 1); state.fetchedTo++) state.fetchedToId = undefined;
   state.ownChanges = [...own].filter((change) => change > state.fetchedTo).sort((a, b) => a - b);
   await storedSyncState(farm.farmId).write(farm.sql, state);
   return state;
@@ -45,7 +47,7 @@ export function senderOf({ deviceId, pass, cursors }: Sender): Sender {
   return { deviceId, pass, cursors };
 }
 
-const FROM_THE_START = { cursors: [], fetchedTo: 0, ownChanges: [] };
+const FROM_THE_START = { cursors: [], fetchedTo: 0, fetchedToId: undefined, ownChanges: [] };
 
 /** The device's id is on disk before the server first hears it, in case the reply is lost. */
 async function readyForBackup(target: SyncTarget): Promise<void> {

@@ -31,6 +31,14 @@ export function syncTransaction<Result>(
   return device.store.write(async (sql) => work(await liveCopy(sql, farmId)));
 }
 
+/** The same, without waiting for the disk, for what would simply be found out again. */
+export function repeatableTransaction<Result>(
+  { device, farmId }: SyncTarget,
+  work: (farm: FarmCopy) => Promise<Result>,
+): Promise<Result> {
+  return device.store.writeRepeatable(async (sql) => work(await liveCopy(sql, farmId)));
+}
+
 /** Tells screens what the bookkeeping has come to. */
 export function refreshOutboxCounts({ device, farmId }: SyncTarget): Promise<void> {
   return readFarm(device, farmId, async (farm) => {

@@ -8,7 +8,7 @@ import type { Sqlite } from '../store/sqlite';
 import type { MediaState } from './waiting-media';
 
 /** The digest of the server's list, while the states here are known to agree with it. */
-const agreedDigest = (farmId: string): Setting<string> => farmSetting(farmId, 'mediaDigest');
+export const agreedDigest = (farmId: string): Setting<string> => farmSetting(farmId, 'mediaDigest');
 
 export async function writeMediaState(
   sql: Sqlite,

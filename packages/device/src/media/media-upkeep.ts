@@ -1,5 +1,5 @@
 import type { Client } from '@stockbook/protocol/client';
-import type { Connection } from '../backup/schedule';
+import type { Network } from '../backup/schedule';
 import { type Device, readFarm } from '../device';
 import { downloadMedia } from './download-media';
 import { writeMediaState } from './media-state';
@@ -21,11 +21,6 @@ export async function removeDeletedMedia(device: Device, farmId: string): Promis
     await device.mediaFiles.remove({ farmId, mediaId });
     await device.store.write((sql) => writeMediaState(sql, { farmId, mediaId }, 'remote'));
   }
-}
-
-interface Network {
-  get: () => Connection;
-  subscribe: (listener: () => void) => () => void;
 }
 
 /**

@@ -1,46 +1,65 @@
+import type { MediaKind } from '@stockbook/domain/model/media';
 import { ApiError, hasCode } from '@stockbook/protocol/api-error';
-import type { Client } from '@stockbook/protocol/client';
-import { getMediaUsage, quotaFull, upload } from '@stockbook/protocol/media';
-import { type Device, readFarm } from '../device';
+import { uploadPiece } from '@stockbook/protocol/media';
+import type { SyncTarget } from '../backup/sync-target';
+import { Transfer } from '../backup/transfer';
+import { readFarm } from '../device';
 import { changeFarm } from '../farm-change';
-import { compareMedia, writeMediaState } from './media-state';
+import { writeMediaState } from './media-state';
 import { type MediaState, readWaitingMedia } from './waiting-media';
 
-/** Saves sending a whole photo, over and over, only to hear that there is no room for it. */
-async function requireRoom(api: Client, byteCount: number): Promise<void> {
-  const { usedBytes, quotaBytes } = await api.call(getMediaUsage, {});
-  if (usedBytes + byteCount > quotaBytes) throw quotaFull(quotaBytes);
-}
+const PIECES = {
+  unitsPerByte: 1,
+  mostSize: uploadPiece.bodyLimitBytes,
+  fullSize: uploadPiece.bodyLimitBytes,
+  mostAtOnce: 1,
+};
 
 /**
- * Sends what the server lacks. It passes over a file that the server turns down, and stops at a
- * failure that the rest would share. Each file keeps its reason, and is tried again next time.
+ * Sends what the server lacks, in pieces. It passes over a file that the server turns down, and
+ * rejects at a failure that the rest would share. Each file keeps its reason, and is tried again
+ * next time from where it stopped.
  */
 export async function uploadMedia(
-  device: Device,
-  api: Client,
-  farmId: string,
-  giveWay: () => boolean = () => false,
+  { device, client, farmId }: SyncTarget,
+  signal: AbortSignal | undefined,
+  onProgress: (done: number, total: number) => void,
 ): Promise<void> {
-  await compareMedia(device, api, farmId);
-  for (const { mediaId, kind, problem } of await readFarm(device, farmId, readWaitingMedia)) {
-    if (giveWay()) return;
+  const waiting = await readFarm(device, farmId, readWaitingMedia);
+  const transfer = new Transfer(device.now, PIECES);
+  let done = 0;
+
+  function send(mediaId: string, kind: MediaKind, bytes: Uint8Array): Promise<void> {
+    let offset = 0;
+    return transfer.run(async ({ size, timeoutMs }) => {
+      if (offset >= bytes.length) return undefined;
+      const query = { farmId, mediaId, kind, size: String(bytes.length), offset: String(offset) };
+      const body = bytes.slice(offset, offset + size);
+      offset = (await client.call(uploadPiece, { query, body, signal, timeoutMs })).received;
+      onProgress(done + offset / bytes.length, waiting.length);
+      return body.length;
+    });
+  }
+
+  onProgress(done, waiting.length);
+  for (const { mediaId, kind } of waiting) {
     const key = { farmId, mediaId };
     const mark = (state: MediaState, reason?: string): Promise<void> =>
       changeFarm(device, farmId, ({ sql }) => writeMediaState(sql, key, state, reason));
-    const body = await device.mediaFiles.read(key);
-    if (!body) {
+    const bytes = await device.mediaFiles.read(key);
+    if (!bytes?.length) {
       await mark('failed', `This ${kind} is no longer on this phone.`);
       continue;
     }
     try {
-      if (problem) await requireRoom(api, body.length);
-      await api.call(upload, { query: { ...key, kind }, body });
+      await send(mediaId, kind, bytes);
       await mark('done');
+      done++;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       await mark('failed', error.message);
-      if (!hasCode(error, 'invalid', 'conflict', 'tooLarge', 'unsupportedType')) return;
+      if (error.code === 'quotaFull') return;
+      if (!hasCode(error, 'invalid', 'conflict', 'tooLarge', 'unsupportedType')) throw error;
     }
   }
 }

@@ -1,9 +1,15 @@
 import type { Farm } from '@stockbook/domain/model/farm';
+import type { Format } from '@stockbook/domain/values/format';
 import type { FarmCopy } from './farm-copy';
 import { requireRow } from './rows';
 
-/** Counting stops here, so that a save is no slower with years unsent. Screens show "999+". */
+/** Counting stops here, so that a save is no slower with years unsent. */
 export const COUNT_CAP = 1000;
+
+/** One of a farm summary's counts, which stop at "999+". */
+export function cappedCount(count: number, format: Format): string {
+  return count < COUNT_CAP ? format.count(count) : `${format.count(COUNT_CAP - 1)}+`;
+}
 
 export const UNRECONCILED = `kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL`;
 
@@ -14,7 +20,7 @@ export interface FarmSummary {
   farm: Farm;
   head: number;
   unreconciled: number;
-  /** Changes that are saved on this phone and not yet backed up. */
+  /** Changes that are saved on this phone and that the next backup will send. */
   unsent: number;
 }
 
@@ -27,7 +33,7 @@ const COUNTS = `SELECT
     WHERE copy = ?1 AND table_name = 'stockTypes' AND body ->> '$.category' = 'livestock'
   )) AS head,
   ${capped(`records INDEXED BY unreconciled WHERE copy = ?1 AND ${UNRECONCILED}`)} AS unreconciled,
-  ${capped(`outbox WHERE copy = ?1 AND table_name <> 'revisions'`)} AS unsent`;
+  ${capped(`outbox WHERE copy = ?1 AND table_name <> 'revisions' AND refusal IS NULL`)} AS unsent`;
 
 export async function readFarmSummary(farm: FarmCopy): Promise<FarmSummary> {
   const [counts] = await farm.sql.all<Omit<FarmSummary, 'farm'>>(COUNTS, [farm.copy]);

@@ -4,9 +4,7 @@ import { type } from 'arktype';
 import { route } from '../route';
 import { changeNumber, cursorSchema } from './cursor';
 import { SYNC_LIMITS } from './limits';
-
-/** Long enough for a full batch or page on one bar of signal. */
-const SLOW_LINK_MS = 120_000;
+import { packedRowsSchema } from './packed-rows';
 
 const ofFarm = { method: 'POST', access: 'farm', params: type({ farmId: id }) } as const;
 const ofRows = { ...ofFarm, needsFormat: true } as const;
@@ -33,6 +31,19 @@ export const listBackups = route({
   reply: type({ farms: backedUpFarmSchema.array() }),
 });
 
+export const checkBackups = route({
+  method: 'POST',
+  path: '/backups/check',
+  summary: "Where each of the account's farms stands, so that only changed ones need be fetched",
+  access: 'user',
+  needsFormat: true,
+  /** Farms whose backups to finish first. */
+  body: type({ finishIds: id.array() }),
+  reply: type({ farms: type({ id, cursor: cursorSchema, mediaDigest: 'string' }).array() }),
+});
+
+export type LatestOnServer = (typeof checkBackups.reply.infer)['farms'][number];
+
 const refusedRowSchema = type({ table: 'string', id: 'string', message: 'string' });
 
 export type RefusedRow = typeof refusedRowSchema.infer;
@@ -46,7 +57,7 @@ export const sendBatch = route({
     /** The farm's own row, from which the server creates a farm that it does not have. */
     'farm?': 'object',
     /** By table. Each row is checked by itself, so that a bad one blocks no other. */
-    rows: { '[string]': 'unknown[]' },
+    rows: { '[string]': packedRowsSchema.or('unknown[]') },
   }),
   bodyLimitBytes: SYNC_LIMITS.batchBytes,
   reply: type({
@@ -56,7 +67,6 @@ export const sendBatch = route({
     refused: refusedRowSchema.array(),
     'pass?': 'string',
   }),
-  timeoutMs: SLOW_LINK_MS,
 });
 
 export type Batch = typeof sendBatch.body.infer;
@@ -68,14 +78,32 @@ export const finishBackup = route({
   summary: 'Say that every batch is sent, which starts whatever follows a backup',
 });
 
+/** Every change up to `after`, and with `afterId` the next one's rows up to that id. */
+const positionSchema = type({ after: changeNumber, 'afterId?': id });
+
+export type Position = typeof positionSchema.infer;
+
 export const fetchChanges = route({
   ...ofRows,
   path: '/farms/:farmId/changes',
-  summary: 'A page of the rows written after a change number, as lines of JSON',
-  body: senderSchema.merge({ after: changeNumber, 'until?': changeNumber }),
-  reply: 'bytes',
-  timeoutMs: SLOW_LINK_MS,
+  summary: 'A page of the rows written after a change number',
+  body: senderSchema.merge(positionSchema).merge({
+    'until?': changeNumber,
+    /** About how many characters of rows' JSON to give. A page has at least one row. */
+    'size?': 'number > 0',
+  }),
+  reply: type({
+    /** The farm's latest change. */
+    cursor: cursorSchema,
+    /** Where the next page starts. */
+    next: positionSchema,
+    size: 'number',
+    rows: { '[string]': packedRowsSchema },
+  }),
 });
+
+export type PageRequest = typeof fetchChanges.body.infer;
+export type Page = typeof fetchChanges.reply.infer;
 
 export const fetchRow = route({
   ...ofRows,

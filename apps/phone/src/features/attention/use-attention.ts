@@ -42,7 +42,7 @@ export function useShortfalls(): Balance[] {
 }
 
 export function useDeletedOnServer(): boolean {
-  return useBackupState().histories[useFarm().farmId]?.deletedOnServer === true;
+  return useBackupState().farms[useFarm().farmId]?.deletedOnServer === true;
 }
 
 /** "−10 Ewes at North" */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarms } from '@/services/device';
-import { useFarm, useFarmSummary } from '@/services/farm';
+import { useFarm } from '@/services/farm';
 import { useOnline } from '@/services/online';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -14,29 +14,31 @@ import { toast } from '@/ui/toast';
 import { useAccount } from '../account/session-context';
 import { useSyncAttention } from '../attention/use-attention';
 import { XeroSection } from '../xero/xero-section';
-import { useBackupStatus, WILL_BACK_UP } from './backup-status';
+import { useBackupStatus } from './backup-status';
 import { useBackups, useBackupState } from './backups-context';
 import { RestoreSection } from './restore-section';
 import { RunHistory } from './run-history';
 import { ScheduleSection } from './schedule-section';
 
+const WILL_BACK_UP = 'Offline, will back up when connected';
+
 function Standing(): ReactElement {
-  const summary = useFarmSummary();
-  const { detail, ...status } = useBackupStatus()(summary);
-  const { schedule, progress, histories } = useBackupState();
-  const underWay = progress[summary.farm.id];
+  const { farmId } = useFarm();
+  const { tone, icon, title, detail } = useBackupStatus()(farmId);
+  const { schedule, progress, farms } = useBackupState();
+  const underWay = progress[farmId];
   // One bar of signal can be a connection to the phone and none to the server.
-  const unreachable = !underWay && histories[summary.farm.id]?.runs[0]?.error?.code === 'offline';
+  const unreachable = !underWay && farms[farmId]?.failure?.code === 'offline';
   const offline = !useOnline() || unreachable;
   return (
     <Block>
       {schedule.requested && offline && (
         <Banner status="attention" icon="cloud-off-outline" message={WILL_BACK_UP} />
       )}
-      {underWay?.step === 'sending' ? (
+      {underWay && underWay.step !== 'receiving' ? (
         <ProgressBar label={detail} fraction={underWay.done / underWay.total} />
       ) : (
-        <Banner {...status} message={detail} />
+        <Banner status={tone} icon={icon} title={title} message={detail} />
       )}
     </Block>
   );
@@ -49,10 +51,9 @@ function OtherFarms(): ReactElement | null {
   if (others.length === 0) return null;
   return (
     <Section title="Other farms" note="Each backup covers every farm on this phone.">
-      {others.map((summary) => {
-        const { icon, status, title, detail } = statusOf(summary);
-        const { id, name } = summary.farm;
-        const colour = status === 'attention' ? 'amber' : undefined;
+      {others.map(({ farm: { id, name } }) => {
+        const { icon, tone, title, detail } = statusOf(id);
+        const colour = tone === 'attention' ? 'amber' : undefined;
         return (
           <ListItem
             key={id}
@@ -71,9 +72,9 @@ export function BackupScreen(): ReactElement {
   const { farmId, setup } = useFarm();
   const { expired } = useAccount();
   const backups = useBackups();
-  const { histories, progress } = useBackupState();
+  const { farms, progress } = useBackupState();
   const attention = useSyncAttention();
-  const runs = histories[farmId]?.runs ?? [];
+  const runs = farms[farmId]?.runs ?? [];
   const stillRunning = progress[farmId] !== undefined && !runs[0]?.finishedAt;
 
   const backUp = async (): Promise<void> => {

@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFarmSummary } from '@/services/farm';
+import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useBackupStatus } from './backup-status';
 
 /** Home's line on whether the open farm is backed up. */
 export function BackupSection(): ReactElement {
-  const { status, ...words } = useBackupStatus()(useFarmSummary());
+  const { tone, icon, title, detail } = useBackupStatus()(useFarm().farmId);
   return (
     <Section title="Backup">
       <ListItem
-        {...words}
-        colour={status === 'attention' ? 'amber' : undefined}
+        icon={icon}
+        title={title}
+        detail={detail}
+        colour={tone === 'attention' ? 'amber' : undefined}
         onPress={() => router.navigate('/backup')}
       />
     </Section>

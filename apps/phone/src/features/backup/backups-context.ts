@@ -1,4 +1,5 @@
 import { Backups, type BackupState } from '@stockbook/device/backup/backups';
+import { Restores } from '@stockbook/device/backup/restores';
 import type { Device } from '@stockbook/device/device';
 import type { Client } from '@stockbook/protocol/client';
 import { useDevice } from '@/services/device';
@@ -7,6 +8,7 @@ import { useWatched } from '@/services/signal';
 import { useApi } from '../account/session-context';
 
 const byDevice = new WeakMap<Device, Backups>();
+const restoresByDevice = new WeakMap<Device, Restores>();
 
 /** One for each open account, which the screens and the background task share. */
 export function backupsOf(device: Device, client: Client, { network }: Services): Backups {
@@ -21,4 +23,11 @@ export function useBackups(): Backups {
 
 export function useBackupState(): BackupState {
   return useWatched(useBackups());
+}
+
+export function useRestores(): Restores {
+  const [device, client, { network }] = [useDevice(), useApi(), useServices()];
+  const restores = restoresByDevice.get(device) ?? new Restores(device, client, network);
+  restoresByDevice.set(device, restores);
+  return restores;
 }

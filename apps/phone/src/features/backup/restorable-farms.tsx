@@ -55,7 +55,7 @@ function RestorableRow({
   return (
     <ListItem title={farm.name} detail={`Backed up ${format.moment(farm.backedUpAt)}`}>
       <RestoreState {...state} />
-      {state.fraction === undefined && (
+      {!state.progress && (
         <Button
           label="Restore"
           spokenLabel={`Restore ${farm.name}`}

@@ -55,7 +55,7 @@ export function RestoreSection(): ReactElement {
   const { restore, ...state } = useRestore(useFarm().setup.farm);
   const confirmRestore = useConfirmRestore();
   const { unlocked } = useSubscriptionGate();
-  const begun = state.problem !== undefined || state.fraction !== undefined;
+  const begun = state.problem !== undefined || state.progress !== undefined;
   return (
     <Section
       title="Restore"
@@ -65,7 +65,7 @@ export function RestoreSection(): ReactElement {
         icon={unlocked ? 'cloud-download-outline' : 'lock-outline'}
         title="Restore this farm"
         detail="Replace what is on this phone with the backup"
-        onPress={() => restore(confirmRestore)}
+        onPress={state.progress ? undefined : () => restore(confirmRestore)}
       >
         {begun && <RestoreState {...state} />}
       </ListItem>

@@ -1,34 +1,33 @@
-import { restoreFarm, type Unsent } from '@stockbook/device/backup/restore-farm';
+import type { Unsent } from '@stockbook/device/backup/restore-farm';
+import type { RestoreProgress } from '@stockbook/device/backup/restores';
 import { useState } from 'react';
-import { useDevice } from '@/services/device';
+import { useWatched } from '@/services/signal';
 import { errorMessage } from '@/ui/error-message';
 import { toast } from '@/ui/toast';
-import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
+import { useRestores } from './backups-context';
 
 /** Gives undefined if the user thinks better of it. */
 export type ConfirmRestore = () => Promise<{ discard?: Unsent } | undefined>;
 
-interface Restoring {
-  /** Set while it is under way. */
-  fraction?: number;
+export interface Restoring {
+  /** Set while it is under way or paused. */
+  progress?: RestoreProgress;
   problem?: string;
   /** Gives true once the farm is restored. */
   restore: (confirm?: ConfirmRestore) => Promise<boolean>;
+  stop: () => Promise<void>;
 }
 
 export function useRestore({ id, name }: { id: string; name: string }): Restoring {
-  const device = useDevice();
-  const client = useApi();
+  const restores = useRestores();
+  const progress = useWatched(restores)[id];
   const { whenSubscribed } = useSubscriptionGate();
-  const [fraction, setFraction] = useState<number>();
   const [problem, setProblem] = useState<string>();
 
   async function confirmAndRestore(confirm?: ConfirmRestore): Promise<boolean> {
     const choice = confirm ? await confirm() : {};
-    if (!choice) return false;
-    setFraction(0);
-    await restoreFarm(device, client, id, { ...choice, onProgress: setFraction });
+    if (!choice || !(await restores.restore(id, choice.discard))) return false;
     toast(`${name} restored`);
     return true;
   }
@@ -40,9 +39,7 @@ export function useRestore({ id, name }: { id: string; name: string }): Restorin
     } catch (error) {
       setProblem(`${errorMessage(error)} Nothing on this phone was changed.`);
       return false;
-    } finally {
-      setFraction(undefined);
     }
   }
-  return { fraction, problem, restore };
+  return { progress, problem, restore, stop: () => restores.stop(id) };
 }

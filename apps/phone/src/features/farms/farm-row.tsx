@@ -1,8 +1,7 @@
-import type { FarmSummary } from '@stockbook/device/store/farm-summary';
+import { cappedCount, type FarmSummary } from '@stockbook/device/store/farm-summary';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { Badge, Badges } from '@/ui/badge';
-import { cappedCount } from '@/ui/capped-count';
 import { EarTag } from '@/ui/ear-tag';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';

@@ -1,3 +1,4 @@
+import { cappedCount } from '@stockbook/device/store/farm-summary';
 import { totalsByType } from '@stockbook/domain/ledger/type-totals';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import { describeStock } from '@stockbook/domain/records/describe';
@@ -7,7 +8,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm, useFarmSummary, useHeld } from '@/services/farm';
 import { useToday } from '@/services/today';
-import { cappedCount } from '@/ui/capped-count';
 import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useSyncAttention } from '../attention/use-attention';

@@ -12,7 +12,7 @@ export function useAddImage(
   return async (pick = choosePhotos) => {
     const [picked] = await pick();
     if (!picked) return;
-    await setFarmImage(device, farmId, await picked.load());
+    await setFarmImage(device, farmId, await picked.load('fine'));
     onAdded();
   };
 }
