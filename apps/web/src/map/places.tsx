@@ -6,6 +6,7 @@ import {
   describeWithheld,
   mainAmount,
   placeFacts,
+  stockNames,
 } from '@stockbook/domain/map/place-words';
 import type { MapPlace } from '@stockbook/domain/map/places';
 import { viewAttachments } from '@stockbook/protocol/view';
@@ -44,8 +45,8 @@ export function PlaceList({
               <button className="row-link" onClick={() => choose(id)}>
                 {name}
               </button>
-              <small>{stock.map((line) => line.name).join(', ') || rested}</small>
-              {withheld && <Badge status="attention">Withheld</Badge>}
+              <small>{stockNames(place).join(', ') || rested}</small>
+              {withheld && <Badge status="attention">{format.count(withheld.head)} withheld</Badge>}
             </p>
             {stock.length > 0 && (
               <strong className="figure">{describeAmount(mainAmount(place), format)}</strong>
@@ -78,7 +79,17 @@ export function PlaceCard({ place, choose }: { place: MapPlace; choose: Choose }
       <Facts className="rates" facts={placeFacts(place, areaUnitOf(farm), format)} />
       {withheld && <Banner status="attention">{describeWithheld(withheld, format)}</Banner>}
       <Facts
-        facts={stock.map((line) => ({ label: line.name, value: describeAmount(line, format) }))}
+        facts={stock.flatMap(({ mobs = [], ...line }) => [
+          { label: line.name, value: describeAmount(line, format) },
+          ...mobs.map(({ mob, quantityMilli }) => ({
+            label: `${line.name}: ${mob}`,
+            value: (
+              <Link to={recordsPath(farm.id, { mob })}>
+                {describeAmount({ ...line, quantityMilli }, format)}
+              </Link>
+            ),
+          })),
+        ])}
       />
       <Link className="button" to={recordsPath(farm.id, { [`${type}Id`]: id })}>
         See its records

@@ -1,10 +1,16 @@
-import { linesByLocation, linesByType, type StockLine } from '@stockbook/domain/ledger/stock-lines';
+import { describeMobs } from '@stockbook/domain/ledger/mobs';
+import {
+  type Grouping,
+  groupingsOf,
+  lineKey,
+  type StockLine,
+} from '@stockbook/domain/ledger/stock-lines';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import {
   BELOW_ZERO,
   describeAges,
   describeWeighing,
-  withheldLabel,
+  withheldLabels,
 } from '@stockbook/domain/ledger/stock-words';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import { presetRange } from '@stockbook/domain/reports/ranges';
@@ -24,11 +30,6 @@ import { Badge, Empty, Loaded } from '../ui/states';
 import { Table } from '../ui/table';
 import { AgeBar, AgeKey } from './age-bar';
 
-const GROUPINGS = [
-  { value: 'type', label: 'By type' },
-  { value: 'location', label: 'By location' },
-];
-
 function StockRow({
   line,
   day,
@@ -39,19 +40,26 @@ function StockRow({
   byType: boolean;
 }): ReactElement {
   const setup = useSetup();
-  const { role, title, onlyAt, stockTypeId, locationId, figures } = line;
-  const { quantityMilli = 0, averageWeight, ageBands, withheld } = figures ?? {};
+  const { role, title, onlyAt, stockTypeId, locationId, mob, figures } = line;
+  const { quantityMilli = 0, averageWeight, ageBands } = figures ?? {};
+  const mobs = figures && describeMobs(figures, format);
   return (
     <tr className={role}>
       <th scope="row">
         <Link
           className="row-link"
-          to={recordsPath(setup.farm.id, { stockTypeId, locationId, to: day })}
+          to={recordsPath(setup.farm.id, { stockTypeId, locationId, mob, to: day })}
         >
           {title}
         </Link>
         {onlyAt && <span className="muted"> · {onlyAt}</span>}
-        {withheld && <Badge status="attention">{withheldLabel(withheld, format)}</Badge>}
+        {mobs && <span className="muted"> · {mobs}</span>}
+        {figures &&
+          withheldLabels(figures, format).map((label) => (
+            <Badge key={label} status="attention">
+              {label}
+            </Badge>
+          ))}
         {quantityMilli < 0 && <Badge status="attention">{BELOW_ZERO}</Badge>}
       </th>
       <td className={role === 'total' ? 'figure lead' : 'figure'}>
@@ -72,8 +80,8 @@ function StockRow({
   );
 }
 
-function StockTable({ stock, byType }: { stock: StockOnHand; byType: boolean }): ReactElement {
-  const lines = (byType ? linesByType : linesByLocation)(stock, useSetup());
+function StockTable({ stock, by }: { stock: StockOnHand; by: Grouping }): ReactElement {
+  const lines = by.lines(stock, useSetup());
   if (lines.length === 0) {
     return (
       <Empty
@@ -94,7 +102,7 @@ function StockTable({ stock, byType }: { stock: StockOnHand; byType: boolean }):
       <Table label="Stock on hand">
         <thead>
           <tr>
-            <th scope="col">{byType ? 'Stock type and location' : 'Location and stock type'}</th>
+            <th scope="col">{by.heading}</th>
             <th scope="col" className="figure">
               On hand
             </th>
@@ -118,10 +126,10 @@ function StockTable({ stock, byType }: { stock: StockOnHand; byType: boolean }):
         <tbody>
           {lines.map((line) => (
             <StockRow
-              key={[line.stockTypeId, line.locationId].join()}
+              key={lineKey(line)}
               line={line}
               day={stock.day}
-              byType={byType}
+              byType={by.value !== 'location'}
             />
           ))}
         </tbody>
@@ -134,8 +142,8 @@ export function StockPage(): ReactElement {
   const { farm } = useSetup();
   const [address, change] = useAddress();
   const day = address.day && isDay(address.day) ? address.day : today();
-  const byType = address.by !== 'location';
   const stock = useRead(viewStock, { params: { farmId: farm.id }, query: { day } });
+  const { offered, chosen: grouping } = groupingsOf(stock.data, address.by);
   const shortcuts = [
     { label: 'Today', day: undefined },
     { label: 'Last month end', day: presetRange('lastMonth', today(), farm).to },
@@ -172,12 +180,12 @@ export function StockPage(): ReactElement {
         </div>
         <Segmented
           label="Group stock"
-          options={GROUPINGS}
-          value={byType ? 'type' : 'location'}
+          options={offered.map(({ value }) => ({ value, label: `By ${value}` }))}
+          value={grouping.value}
           onChange={(by) => change({ by })}
         />
       </div>
-      <Loaded query={stock}>{(onHand) => <StockTable stock={onHand} byType={byType} />}</Loaded>
+      <Loaded query={stock}>{(onHand) => <StockTable stock={onHand} by={grouping} />}</Loaded>
     </Page>
   );
 }

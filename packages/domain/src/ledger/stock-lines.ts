@@ -1,6 +1,7 @@
-import type { StockFigures, StockOnHand } from './stock-on-hand';
-import { compareNames, type Setup } from '../model/setup';
+import type { StockAtLocation, StockOnHand } from './stock-on-hand';
+import { compareNames, nameKey, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
+import { describePlace } from '../records/describe';
 import { NONE } from '../records/filter';
 import { sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
@@ -14,10 +15,11 @@ export interface StockLine {
   stockTypeId?: string;
   /** As the list of records is filtered by it. */
   locationId?: string;
-  figures?: StockFigures;
+  mob?: string;
+  figures?: StockAtLocation;
 }
 
-export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
+function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
   return stockTypes.flatMap(({ stockTypeId, locations, ...figures }): StockLine[] => {
     const total = {
       role: 'total',
@@ -25,8 +27,9 @@ export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLin
       stockTypeId,
       figures,
     } as const;
-    if (locations.length === 1)
-      return [{ ...total, onlyAt: setup.location(locations[0]?.locationId)?.name }];
+    const [only, other] = locations;
+    if (!other)
+      return [{ ...total, figures: only, onlyAt: setup.location(only?.locationId)?.name }];
     const parts = locations.map(({ locationId, ...here }): StockLine => ({
       role: 'part',
       title: setup.locationName(locationId),
@@ -38,16 +41,19 @@ export function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLin
   });
 }
 
-export function linesByLocation({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
-  const mobs = stockTypes.flatMap(({ stockTypeId, locations }) =>
+function placesOf({ stockTypes }: StockOnHand): (StockAtLocation & { stockTypeId: string })[] {
+  return stockTypes.flatMap(({ stockTypeId, locations }) =>
     locations.map((here) => ({ stockTypeId, ...here })),
   );
-  return [...groupBy(mobs, (mob) => mob.locationId)]
+}
+
+function linesByLocation(stock: StockOnHand, setup: Setup): StockLine[] {
+  return [...groupBy(placesOf(stock), (place) => place.locationId)]
     .map(([id, held]) => ({ title: setup.locationName(id), locationId: id ?? NONE, held }))
     .sort((a, b) => compareNames(a.title, b.title))
     .flatMap(({ title, locationId, held }): StockLine[] => {
       const livestock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
-      const head = { quantityMilli: sumOf(livestock, (mob) => mob.quantityMilli) };
+      const head = { quantityMilli: sumOf(livestock, (place) => place.quantityMilli) };
       const parts = held.map(({ stockTypeId, ...figures }): StockLine => ({
         role: 'part',
         title: setup.stockTypeName(stockTypeId),
@@ -60,4 +66,63 @@ export function linesByLocation({ stockTypes }: StockOnHand, setup: Setup): Stoc
         ...parts,
       ];
     });
+}
+
+/** Livestock alone, ending with what is in no mob. */
+function linesByMob(stock: StockOnHand, setup: Setup): StockLine[] {
+  const parts = placesOf(stock)
+    .filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)))
+    .flatMap(({ mobs, unnamed, ...place }) =>
+      [...(mobs ?? []), mobs ? unnamed : place].flatMap((figures) =>
+        figures
+          ? {
+              role: 'part' as const,
+              title: describePlace(place, setup),
+              stockTypeId: place.stockTypeId,
+              locationId: place.locationId ?? NONE,
+              mob: 'mob' in figures ? String(figures.mob) : undefined,
+              figures,
+            }
+          : [],
+      ),
+    )
+    .sort((a, b) => Number(!a.mob) - Number(!b.mob) || compareNames(a.mob ?? '', b.mob ?? ''));
+  return [...groupBy(parts, ({ mob = '' }) => nameKey(mob)).values()].flatMap(
+    (same): StockLine[] => {
+      const [first, other] = same;
+      const total = { role: 'total', title: first?.mob ?? 'In no mob', mob: first?.mob } as const;
+      if (!other) return [{ ...total, onlyAt: first?.title, figures: first?.figures }];
+      const quantityMilli = sumOf(same, ({ figures }) => figures.quantityMilli);
+      return [{ ...total, figures: { quantityMilli } }, ...same];
+    },
+  );
+}
+
+const GROUPINGS = [
+  { value: 'type', label: 'Type', heading: 'Stock type and location', lines: linesByType },
+  {
+    value: 'location',
+    label: 'Location',
+    heading: 'Location and stock type',
+    lines: linesByLocation,
+  },
+  { value: 'mob', label: 'Mob', heading: 'Mob and where it is', lines: linesByMob },
+] as const;
+
+export type Grouping = (typeof GROUPINGS)[number];
+
+/** The ways to group this stock, and the one that was asked for. Mobs are offered once there are any. */
+export function groupingsOf(
+  stock: StockOnHand | undefined,
+  asked: string | undefined,
+): { offered: Grouping[]; chosen: Grouping } {
+  const byMob = asked === 'mob' || (stock && placesOf(stock).some(({ mobs }) => mobs));
+  return {
+    offered: GROUPINGS.filter(({ value }) => value !== 'mob' || byMob),
+    chosen: GROUPINGS.find(({ value }) => value === asked) ?? GROUPINGS[0],
+  };
+}
+
+export function lineKey({ role, title, stockTypeId, locationId, mob }: StockLine): string {
+  return [role, title, stockTypeId, locationId, mob].join();
 }

@@ -7,7 +7,7 @@ import { groupBy } from '../values/group-by';
 import { AGE_BANDS, ageBandFinder, ageInMonths } from './age';
 import type { Cohort, GroupKey } from './cohort';
 import type { Holding } from './holding';
-import { atMost, type Withheld } from './withheld';
+import { atMost, lesser, plus, type Withheld } from './withheld';
 import { type WithheldStock, withheldOn, withheldParts } from './withheld-stock';
 
 export interface AverageWeight {
@@ -35,6 +35,8 @@ export interface StockAtLocation extends StockFigures {
   locationId?: string;
   /** In name order. Absent when none is named. */
   mobs?: (StockFigures & { mob: string })[];
+  /** Those beside the mobs that are in none. */
+  unnamed?: StockFigures;
 }
 
 export interface StockOfType extends StockFigures {
@@ -125,6 +127,21 @@ export function groupFigures(day: Day): (holding: Holding, group: GroupKey) => S
   };
 }
 
+function unnamedFigures({ cohorts, withholding }: Holding, day: Day): StockFigures | undefined {
+  const unnamed = cohorts.list().filter(({ mob }) => mob === undefined);
+  if (unnamed.length === 0) return undefined;
+  const [tally, bandOf] = [new Tally(), ageBandFinder(day)];
+  for (const cohort of unnamed) tally.addCohort(cohort, bandOf(cohort));
+  const groups = [...new Set(unnamed.map(({ group }) => group))];
+  const each =
+    withholding && groups.map((group) => atMost(withholding.among(group), cohorts.sizeOf(group)));
+  return {
+    quantityMilli: sumOf(unnamed, (cohort) => cohort.quantityMilli),
+    ...tally.figures(toDayNumber(day)),
+    ...withheldFigures(each ? [lesser(each.reduce(plus), withholding.all)] : [], day),
+  };
+}
+
 /** Summarises the holdings of a ledger that stands at the end of `day`. */
 export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup): StockOnHand {
   const bandOf = ageBandFinder(day);
@@ -150,7 +167,7 @@ export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup
         .named()
         .map(({ mob, group }) => ({ mob, ...figuresOf(holding, group) }));
       const here = { locationId: holding.locationId, ...figures(tally, [holding]) };
-      return mobs.length > 0 ? { ...here, mobs } : here;
+      return mobs.length > 0 ? { ...here, mobs, unnamed: unnamedFigures(holding, day) } : here;
     });
     locations.sort((a, b) =>
       compareNames(setup.locationName(a.locationId), setup.locationName(b.locationId)),

@@ -41,6 +41,17 @@ export function describeWeighing(
   return `${some ? `${format.count(average.head)} ` : ''}weighed ${when}`;
 }
 
-export function withheldLabel({ head, products }: WithheldStock, format: Format): string {
-  return `${format.count(head)} withheld · clear on ${format.day(products[0].clearOn)}`;
+export function withheldLabels(
+  { withheld, notForExport, milkWithheld }: StockFigures,
+  format: Format,
+): string[] {
+  const label = (stock: WithheldStock | undefined, words: string): string[] =>
+    stock
+      ? [`${format.count(stock.head)} ${words} · clear on ${format.day(stock.products[0].clearOn)}`]
+      : [];
+  return [
+    ...label(withheld, 'withheld'),
+    ...label(notForExport, 'not for export'),
+    ...label(milkWithheld, 'with milk withheld'),
+  ];
 }

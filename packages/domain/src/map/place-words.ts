@@ -20,6 +20,16 @@ export function describeAmount({ quantityMilli, unit }: Amount, format: Format):
   return `${format.quantity(quantityMilli)} ${unit}`;
 }
 
+/** What is at a place, by its mobs' names where it has them. */
+export function stockNames({ type, stock }: MapPlace): string[] {
+  const names = stock.flatMap(({ name, quantityMilli, mobs = [] }) => {
+    if (type === 'stockType') return name;
+    const allNamed = mobs.length > 0 && sumOf(mobs, (each) => each.quantityMilli) >= quantityMilli;
+    return [...mobs.map(({ mob }) => mob), ...(allNamed ? [] : [name])];
+  });
+  return [...new Set(names)];
+}
+
 /** What a pin counts: head, or where there are no animals, the bales or litres. */
 export function mainAmount({ type, head, stock }: MapPlace): Amount {
   const [first] = stock;

@@ -10,8 +10,7 @@ import { ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { areaUnitOf, toArea } from './area';
 
-export interface StockLine {
-  id: string;
+export interface StockLine extends Pick<Balance, 'id' | 'stockTypeId' | 'locationId' | 'mobs'> {
   /** At a location, the stock type. For a stock type, the location. */
   name: string;
   quantityMilli: number;
@@ -97,10 +96,10 @@ function stockIn(
   const stock = balances
     .filter((balance) => balance.quantityMilli !== 0)
     .map((balance) => {
-      const { id, quantityMilli } = balance;
+      const { id, stockTypeId, locationId, mobs, quantityMilli } = balance;
       const stockType = setup.stockType(balance.stockTypeId);
       return {
-        id,
+        ...{ id, stockTypeId, locationId, mobs },
         name: nameOf(balance),
         quantityMilli,
         unit: unitOf(stockType),

@@ -3,7 +3,7 @@ import type { MapPin } from '../model/map';
 import { type Box, boxOf, centreOf, labelPoint, type Point } from './geometry';
 import type { MapPalette } from '../look/map-colours';
 import { type Layer, pinPoint } from './pins';
-import { describeAmount, describeDays, mainAmount } from './place-words';
+import { describeAmount, describeDays, mainAmount, stockNames } from './place-words';
 import type { MapPlace } from './places';
 import { type Shade, shading, type ShadingOptions } from './shading';
 
@@ -118,14 +118,13 @@ function tagOf(place: MapPlace, { format, palette: { tags } }: ShadingOptions): 
   return { figure: format.count(place.head), ...tags[place.withheld ? 'withheld' : place.type] };
 }
 
-function noteOf(
-  { type, stock, withheld, grazing }: MapPlace,
-  { shadeBy, format }: ShadingOptions,
-): string {
-  const [first, ...others] = stock;
-  if (withheld) return 'Withheld';
+function noteOf(place: MapPlace, { shadeBy, format }: ShadingOptions): string {
+  const { type, head, withheld, grazing } = place;
+  const [first, ...others] = stockNames(place);
+  if (withheld)
+    return withheld.head < head ? `${format.count(withheld.head)} withheld` : 'Withheld';
   if (shadeBy === 'rest' && grazing?.state === 'rested') return describeDays(grazing, format);
   if (!first) return '';
   if (type === 'stockType') return 'Whole farm';
-  return others.length > 0 ? `${first.name} +${others.length}` : first.name;
+  return others.length > 0 ? `${first} +${others.length}` : first;
 }

@@ -103,6 +103,16 @@ export function recordTitle(record: RecordInput, setup: Setup, format: Format): 
     : KINDS[record.kind].title.replace('#', () => stock);
 }
 
+/** "Ewes at North" */
+export function describePlace(
+  { stockTypeId, locationId }: Pick<RecordInput, 'stockTypeId' | 'locationId'>,
+  setup: Setup,
+): string {
+  return (
+    setup.stockTypeName(stockTypeId) + (locationId ? ` at ${setup.locationName(locationId)}` : '')
+  );
+}
+
 export function describePlaces(
   { kind, locationId, toLocationId, everywhere }: RecordInput,
   setup: Setup,

@@ -10,6 +10,7 @@ export interface FarmNow {
 
 /** What only some farms use, each with how to tell that this one does. */
 const FEATURES = {
+  mobs: ({ balances }) => balances.some(({ mobs }) => mobs),
   supplies: ({ setup }) => !setup.stockTypes.every(isLivestock),
 } satisfies Record<string, (farm: FarmNow) => boolean>;
 

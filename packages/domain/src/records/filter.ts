@@ -54,6 +54,8 @@ const FILTERS = {
     idOrNone,
     (contact) => contact === NONE && [[{ field: 'contactId', given: false }]],
   ),
+  mob: filterOn(['mob', 'toMob'], text(60)),
+  startedFromId: filterOn(['startedFromId'], id),
   /** Only purchases and sales are one or the other. */
   reconciled: filterOn(['kind', 'reconciledAt'], type('boolean'), (given) => [
     [{ field: 'kind', among: RECORD_KINDS.filter(isTrade) }],

@@ -1,5 +1,5 @@
 import { paddockAt } from '@stockbook/domain/map/display';
-import { describeDays, mainAmount } from '@stockbook/domain/map/place-words';
+import { describeDays, mainAmount, stockNames } from '@stockbook/domain/map/place-words';
 import type { MapPlace } from '@stockbook/domain/map/places';
 import type { MapScene } from '@stockbook/domain/map/scene';
 import type { Format } from '@stockbook/domain/values/format';
@@ -11,8 +11,8 @@ import { useNewLocation } from '../records/fields/use-creations';
 import { LOOKING, type TaskState, type TaskSteps } from './task';
 
 function optionOf(place: MapPlace, format: Format): Option {
-  const { id, type, name, stock, grazing } = place;
-  const held = stock.map((line) => line.name).join(', ');
+  const { id, type, name, grazing } = place;
+  const held = stockNames(place).join(', ');
   const rest = grazing?.state === 'rested' ? `Rested ${describeDays(grazing, format)}` : undefined;
   return {
     value: id,

@@ -1,9 +1,10 @@
+import { describeMobs } from '@stockbook/domain/ledger/mobs';
 import type { StockLine } from '@stockbook/domain/ledger/stock-lines';
 import {
   BELOW_ZERO,
   describeAges,
   describeWeighing,
-  withheldLabel,
+  withheldLabels,
 } from '@stockbook/domain/ledger/stock-words';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import type { Day } from '@stockbook/domain/values/day';
@@ -22,8 +23,8 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const styles = useStyles();
   const { setup } = useFarm();
   const format = useFormat();
-  const { role, title, onlyAt, stockTypeId, locationId, figures } = line;
-  const { quantityMilli = 0, averageWeight, ageBands, withheld } = figures ?? {};
+  const { role, title, onlyAt, stockTypeId, locationId, mob, figures } = line;
+  const { quantityMilli = 0, averageWeight, ageBands } = figures ?? {};
   const total = role === 'total';
   const unit = unitOf(setup.stockType(stockTypeId));
   return (
@@ -32,11 +33,13 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         title={title}
         minor={!total}
         leading={total ? undefined : <View style={styles.indent} />}
-        detail={[onlyAt, figures && describeAges(figures)].filter(Boolean).join(' · ')}
+        detail={[onlyAt, figures && describeMobs(figures, format), figures && describeAges(figures)]
+          .filter(Boolean)
+          .join(' · ')}
         figure={figures && format.quantity(quantityMilli)}
         unit={total || unit !== 'head' ? unit : undefined}
         onPress={() =>
-          router.navigate({ pathname: '/records', params: { stockTypeId, locationId } })
+          router.navigate({ pathname: '/records', params: { stockTypeId, locationId, mob } })
         }
       >
         {averageWeight && (
@@ -48,9 +51,10 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
           </Text>
         )}
         {total && ageBands && <AgeBar bands={ageBands} />}
-        {withheld && (
-          <Badge status="attention" icon="needle" label={withheldLabel(withheld, format)} />
-        )}
+        {figures &&
+          withheldLabels(figures, format).map((label) => (
+            <Badge key={label} status="attention" icon="needle" label={label} />
+          ))}
         {quantityMilli < 0 && <Badge status="attention" icon="alert-outline" label={BELOW_ZERO} />}
       </ListItem>
     </View>

@@ -1,4 +1,4 @@
-import { linesByLocation, linesByType } from '@stockbook/domain/ledger/stock-lines';
+import { groupingsOf, lineKey } from '@stockbook/domain/ledger/stock-lines';
 import { FlashList } from '@shopify/flash-list';
 import { stockAsAt } from '@stockbook/device/ledger/source';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
@@ -17,11 +17,6 @@ import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Empty, Loaded } from '@/ui/states';
 import { StockRow } from './stock-row';
-
-const GROUPINGS = [
-  { value: 'type', label: 'Type' },
-  { value: 'location', label: 'Location' },
-] as const;
 
 function NoStock({ stock }: { stock: StockOnHand }): ReactElement {
   const format = useFormat();
@@ -49,16 +44,14 @@ export function StockScreen(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const [chosenDay, setChosenDay] = useState<Day>();
-  const [grouping, setGrouping] = useState<'type' | 'location'>('type');
+  const [grouping, setGrouping] = useState<string>();
   const day = chosenDay ?? today;
   const query = useFarmQuery(['stock', day], (device, farmId) => stockAsAt(device, farmId, day), {
     keepPrevious: true,
   });
   const stock = query.data;
-  const lines = useMemo(
-    () => stock && (grouping === 'type' ? linesByType : linesByLocation)(stock, setup),
-    [stock, grouping, setup],
-  );
+  const { offered, chosen } = useMemo(() => groupingsOf(stock, grouping), [stock, grouping]);
+  const lines = useMemo(() => stock && chosen.lines(stock, setup), [stock, chosen, setup]);
   const shownDay = stock?.day ?? day;
 
   return (
@@ -74,19 +67,19 @@ export function StockScreen(): ReactElement {
     >
       <FlashList
         data={lines}
-        keyExtractor={({ stockTypeId = '', locationId = '' }) => `${stockTypeId}/${locationId}`}
+        keyExtractor={lineKey}
         getItemType={(line) => line.role}
         renderItem={({ item }) => <StockRow line={item} day={shownDay} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Block>
-            <Columns least={150}>
+            <Columns least={75 * offered.length}>
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
               <Segmented
                 label="Group by"
-                options={GROUPINGS}
-                value={grouping}
+                options={offered}
+                value={chosen.value}
                 onChange={setGrouping}
               />
             </Columns>
