@@ -1,6 +1,7 @@
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { nameRecord } from '@stockbook/domain/ledger/shortage-message';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import type { NamedTable } from '@stockbook/domain/model/record-fields/description';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -10,7 +11,7 @@ import { changeFarm, type FarmChange } from '../farm-change';
 import type { RowChange } from '../ledger/upkeep';
 import { shortagesAfter } from '../records/check-stock';
 import type { WithholdingAnswer } from '../records/save-record';
-import { type NamedTable, reasonToKeep } from '../setup/named-rows';
+import { findUse } from '../setup/usage';
 import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
 import { selectBodies } from '../store/sqlite';
@@ -131,7 +132,7 @@ export function undoImport(
     const listed = (await pastImports(farmId).read(change.sql)) ?? [];
     for (const [table, id] of listed.find((each) => each.id === importId)?.created ?? []) {
       const untouched = !(await readRow(change, table, id))?.seen;
-      if (untouched && !(await reasonToKeep(change, table, id))) await change.remove(table, id);
+      if (untouched && !(await findUse(change, id))) await change.remove(table, id);
     }
     await pastImports(farmId).write(
       change.sql,

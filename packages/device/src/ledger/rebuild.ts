@@ -1,5 +1,6 @@
 import { LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import type { Entry } from '@stockbook/domain/ledger/entry';
+import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
 import { buildCheckpoints } from '@stockbook/domain/ledger/source';
 import {
   type Day,
@@ -20,10 +21,11 @@ import {
   writeCheckpoint,
 } from './checkpoints';
 import { readEntries, readReclassPairs, readSpan } from './entries';
+import { writeFindings } from './findings';
 import { writeHoldings } from './holdings';
 
 /** Cohorts cross between stock types only by reclass, so no other type can be affected. */
-async function withRelatedTypes(
+export async function withRelatedTypes(
   farm: FarmCopy,
   from: Day,
   ids: Iterable<string>,
@@ -64,7 +66,13 @@ export async function rebuildLedger(
     ...ofTypes,
     start.day,
   ]);
+  await sql.run(`DELETE FROM findings WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND date >= ?3`, [
+    ...ofTypes,
+    start.day,
+  ]);
 
+  const findings: Finding[] = [];
+  const observer = findingsObserver(findings);
   const entries = (range: DayRange): Promise<Entry[]> => readEntries(farm, range, typeIds);
   const ledger = await buildCheckpoints(
     start,
@@ -74,8 +82,11 @@ export async function rebuildLedger(
       onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
       return writeCheckpoint(farm, month, held);
     },
+    observer,
   );
-  for (const entry of await entries({ from: lastMonth, to: span.to })) ledger.apply(entry);
+  for (const entry of await entries({ from: lastMonth, to: span.to }))
+    ledger.apply(entry, observer);
+  await writeFindings(farm, findings);
   await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
 }

@@ -1,5 +1,6 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { destinationOf } from '@stockbook/domain/ledger/entry';
+import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
@@ -11,6 +12,7 @@ import { startOfMonth } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
 import { countEntriesFrom, readFirstTreatmentOf } from './entries';
+import { writeFindings } from './findings';
 import { readHolding, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
 
@@ -56,7 +58,9 @@ export class LedgerUpkeep extends Outdated {
     const held: Holding[] = [];
     for (const place of places) held.push(...(await readHolding(this.farm, place)));
     const ledger = new Ledger(held);
-    ledger.apply(record);
+    const findings: Finding[] = [];
+    ledger.apply(record, findingsObserver(findings));
+    await writeFindings(this.farm, findings);
     const changed = places.map((place) => ledger.holding(place));
     await writeHoldings(this.farm, changed);
     return changed.map(balanceOf);

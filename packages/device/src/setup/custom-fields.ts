@@ -10,12 +10,13 @@ import { changeFarm } from '../farm-change';
 import { requireRow } from '../store/rows';
 import { hasCustomValues } from './usage';
 
-/** Adds the field, or changes the one with its key. */
+/** Adds the field, last or at `place`, or changes the one with its key. */
 export function saveCustomField(
   device: Device,
   farmId: string,
   stockTypeId: string,
   typed: CustomField,
+  place = MOST_CUSTOM_FIELDS,
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const { customFields = [] } = await requireRow(change, 'stockTypes', stockTypeId);
@@ -44,17 +45,18 @@ export function saveCustomField(
     await change.edit('stockTypes', stockTypeId, {
       customFields: before
         ? customFields.map((field) => (field === before ? after : field))
-        : [...customFields, after],
+        : [...customFields.slice(0, place), after, ...customFields.slice(place)],
     });
   });
 }
 
+/** Gives the place that it had among the type's fields. */
 export function deleteCustomField(
   device: Device,
   farmId: string,
   stockTypeId: string,
   key: string,
-): Promise<void> {
+): Promise<number> {
   return changeFarm(device, farmId, async (change) => {
     if (await hasCustomValues(change, stockTypeId, key))
       refuse('', 'Records have values in this field, so it can only be archived.');
@@ -62,5 +64,6 @@ export function deleteCustomField(
     await change.edit('stockTypes', stockTypeId, {
       customFields: customFields.filter((field) => field.key !== key),
     });
+    return customFields.findIndex((field) => field.key === key);
   });
 }

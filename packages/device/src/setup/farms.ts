@@ -1,9 +1,10 @@
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { Fields } from '@stockbook/domain/model/row';
+import { FARM_UNITS, type FarmUnit, FIELDS_IN } from '@stockbook/domain/setup/farm-units';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, startFarm } from '../farm-change';
-import { findLiveCopy, removeCopy } from '../store/farm-copy';
+import { type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { removeFarmSettings } from '../store/settings';
 import { hasRecordWith } from './usage';
@@ -22,14 +23,18 @@ export function createFarm(
   });
 }
 
-const FIXED_ONCE_USED = [
-  ['currency', ['priceMode', 'fees'], 'The currency is fixed, since records have prices in it.'],
-  [
-    'weightUnit',
-    ['totalWeightMilli', 'averageWeightMilli'],
-    'The weight unit is fixed, since records have weights in it.',
-  ],
-] as const;
+const FIXED_ONCE_USED: Record<FarmUnit, string> = {
+  currency: 'The currency is fixed, since records have prices in it.',
+  weightUnit: 'The weight unit is fixed, since records have weights in it.',
+};
+
+export async function checkFarmUnits(farm: FarmCopy, before: Farm, after: Farm): Promise<void> {
+  for (const unit of FARM_UNITS) {
+    const changed = after[unit] !== before[unit];
+    if (changed && (await hasRecordWith(farm, FIELDS_IN[unit])))
+      refuse(unit, FIXED_ONCE_USED[unit]);
+  }
+}
 
 export function editFarm(
   device: Device,
@@ -41,10 +46,7 @@ export function editFarm(
     const before = await requireRow(change, 'farms', farmId);
     const name = (patch.name ?? before.name).trim();
     const after = await change.edit('farms', farmId, { ...patch, name }, opened);
-    for (const [field, usedBy, message] of FIXED_ONCE_USED) {
-      const changed = after[field] !== before[field];
-      if (changed && (await hasRecordWith(change, usedBy))) refuse(field, message);
-    }
+    await checkFarmUnits(change, before, after);
     return after;
   });
 }

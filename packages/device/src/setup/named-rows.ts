@@ -1,39 +1,64 @@
+import type { NamedTable } from '@stockbook/domain/model/record-fields/description';
 import type { Fields } from '@stockbook/domain/model/row';
 import { nameKey } from '@stockbook/domain/model/setup';
-import { meansHead, type StockType } from '@stockbook/domain/model/stock-type';
-import type { RowOf } from '@stockbook/domain/model/tables';
-import { refuse } from '@stockbook/domain/values/refusal';
+import { meansHead, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
+import { RECORDS, type RowOf } from '@stockbook/domain/model/tables';
+import type { Named } from '@stockbook/domain/setup/merge';
+import { countedAlike } from '@stockbook/domain/setup/unit-spelling';
+import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
-import { hasAttachments, hasRecordWith } from './usage';
+import { repointRows } from './merge';
+import { findUse, readReferringRows } from './usage';
 
-const REFERRED_TO_BY = {
-  stockTypes: ['stockTypeId', 'toStockTypeId'],
-  locations: ['locationId', 'toLocationId'],
-  contacts: ['contactId'],
-} as const;
-
-/** Stock types, locations and contacts: what records refer to, and people pick by name. */
-export type NamedTable = keyof typeof REFERRED_TO_BY;
-
-async function checkStockType(
-  change: FarmChange,
-  after: StockType,
-  before?: StockType,
-): Promise<void> {
-  if (after.category === 'other' && !after.unit)
-    refuse('unit', 'Enter a unit, such as bales or L.');
-  if (after.category === 'other' && meansHead(after.unit ?? ''))
-    refuse('unit', 'Stock that is counted in head is livestock. Choose that, or another unit.');
-  if (!before || before.category === after.category) return;
-  if (await hasRecordWith(change, REFERRED_TO_BY.stockTypes, after.id)) {
-    refuse('category', `${after.name} has records, so what kind of stock it is cannot change.`);
+/** The name belongs to a row that is hidden, and that the user may want back. */
+export class NameArchived extends Refusal {
+  constructor(readonly archived: Named) {
+    super([
+      {
+        field: 'name',
+        message: `There is already one called ${archived.name}, which is archived.`,
+      },
+    ]);
   }
 }
 
-async function writeNamed<Table extends NamedTable>(
+function checkUnit({ category, unit }: StockType): void {
+  if (category !== 'other') return;
+  if (!unit) refuse('unit', 'Enter a unit, such as bales or L.');
+  if (meansHead(unit))
+    refuse('unit', 'Stock that is counted in head is livestock. Choose that, or another unit.');
+}
+
+/**
+ * A new type takes the place of one whose unit changes. If another device has recorded against the
+ * old one meanwhile, that comes back with its own unit, and so no figure changes its meaning.
+ */
+async function replaceStockType(
+  change: FarmChange,
+  before: StockType,
+  after: StockType,
+): Promise<StockType> {
+  if ((await findUse(change, before.id)) === RECORDS) {
+    if (before.category !== after.category) {
+      refuse('category', `${after.name} has records, so what kind of stock it is cannot change.`);
+    }
+    refuse(
+      'unit',
+      `${before.name} has records in ${unitOf(before)}, so its unit is fixed. Add another stock type for ${unitOf(after)}.`,
+    );
+  }
+  const into = await change.add('stockTypes', { ...after, seen: undefined } as Fields<StockType>);
+  const rows = await readReferringRows(change, before.id);
+  const withoutFigures = rows.filter(({ table }) => table !== RECORDS);
+  await repointRows(change, { table: 'stockTypes', from: before, into }, withoutFigures);
+  await change.remove('stockTypes', before.id);
+  return into;
+}
+
+export async function writeNamed<Table extends NamedTable>(
   change: FarmChange,
   table: Table,
   before: RowOf<Table> | undefined,
@@ -44,14 +69,30 @@ async function writeNamed<Table extends NamedTable>(
   after.name = after.name.trim();
   // Two devices may each have added the same name, and either row can still be edited.
   if (after.name !== before?.name) {
-    const others: readonly RowOf<NamedTable>[] = (await change.setup())[table];
+    const others: readonly Named[] = (await change.setup())[table];
     const twin = others.find(
       ({ id, name }) => id !== after.id && nameKey(name) === nameKey(after.name),
     );
+    if (twin && 'archived' in twin && twin.archived) throw new NameArchived(twin);
     if (twin) refuse('name', `There is already one called ${twin.name}.`);
   }
-  if (table === 'stockTypes') {
-    await checkStockType(change, after as StockType, before as StockType | undefined);
+  const use = after.deletedAt && (await findUse(change, after.id));
+  if (use) {
+    const reason =
+      use === 'attachments'
+        ? table === 'contacts'
+          ? 'is attached to something'
+          : 'has attachments'
+        : 'is used in records';
+    refuse(
+      '',
+      `${after.name} ${reason}, so it ${table === 'contacts' ? 'stays' : 'can only be archived'}.`,
+    );
+  }
+  if (table === 'stockTypes' && !after.deletedAt) {
+    const [was, now] = [before ?? after, after] as [StockType, StockType];
+    checkUnit(now);
+    if (!countedAlike(was, now)) return (await replaceStockType(change, was, now)) as RowOf<Table>;
   }
   await change.write(table, [{ before, after, opened }]);
   return after;
@@ -81,27 +122,11 @@ export function editNamed<Table extends NamedTable>(
   );
 }
 
-/** Why the row cannot be deleted, if it cannot. */
-export async function reasonToKeep(
-  farm: FarmCopy,
-  table: NamedTable,
-  id: string,
-): Promise<string | undefined> {
-  if (await hasRecordWith(farm, REFERRED_TO_BY[table], id)) return 'is used in records';
-  return (await hasAttachments(farm, id)) ? 'has attachments' : undefined;
-}
-
-export function deleteNamed(
+export async function deleteNamed(
   device: Device,
   farmId: string,
   table: NamedTable,
   id: string,
 ): Promise<void> {
-  return changeFarm(device, farmId, async (change) => {
-    const { name } = await requireRow(change, table, id);
-    const reason = await reasonToKeep(change, table, id);
-    const instead = table === 'contacts' ? 'stays' : 'can only be archived';
-    if (reason) refuse('', `${name} ${reason}, so it ${instead}.`);
-    await change.remove(table, id);
-  });
+  await editNamed(device, farmId, table, id, { deletedAt: device.now() });
 }

@@ -1,30 +1,54 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { RECORDS, TABLE_NAMES, type TableName, TABLES } from '@stockbook/domain/model/tables';
 import type { FarmCopy } from '../store/farm-copy';
 
-/** Whether any record has one of these fields set, or set to `id`. */
+/*
+ * These read every record when the answer is no, so they are for commands and not for screens. A
+ * search of the text is several times faster than parsing it. Quotes in a user's own words are
+ * escaped there, so those cannot match.
+ */
+
+/** Whether any record has one of these fields set. */
 export async function hasRecordWith(
   { sql, copy }: FarmCopy,
   fields: readonly (keyof StockRecord)[],
-  id?: string,
+  only = 'TRUE',
 ): Promise<boolean> {
-  // A search of the text is several times faster than parsing it. Quotes in a user's own words
-  // are escaped there, so those cannot match.
-  const patterns = fields.map((field) => `"${field}":${id ? `"${id}"` : ''}`);
   const found = await sql.all(
     `SELECT 1 FROM records WHERE copy = ? AND deleted_at IS NULL
-       AND (${patterns.map(() => 'instr(body, ?)').join(' OR ')}) LIMIT 1`,
-    [copy, ...patterns],
+       AND (${fields.map((field) => `body GLOB '*${field}":*'`).join(' OR ')}) AND ${only} LIMIT 1`,
+    [copy],
   );
   return found.length > 0;
 }
 
-export async function hasAttachments({ sql, copy }: FarmCopy, parentId: string): Promise<boolean> {
-  const found = await sql.all(
-    `SELECT 1 FROM farm_rows INDEXED BY rows_by_parent
-     WHERE copy = ? AND parent_id = ? AND table_name = 'attachments' AND deleted_at IS NULL LIMIT 1`,
-    [copy, parentId],
+/** History and notices tell of what was, and so hold nothing in use. */
+const REFERRING_TABLES = TABLE_NAMES.filter((name) => name !== 'revisions' && name !== 'notices');
+const GROWING_TABLES = REFERRING_TABLES.filter((name) => TABLES[name].size === 'grows');
+
+const REFERRING_ROWS = `
+  SELECT '${RECORDS}' AS "table", id, deleted_at FROM records WHERE copy = ?1 AND body GLOB ?2
+  UNION ALL SELECT table_name, id, deleted_at FROM farm_rows
+  WHERE copy = ?1 AND table_name IN (SELECT value FROM json_each(?3)) AND body GLOB ?2`;
+
+export interface RowName {
+  table: TableName;
+  id: string;
+}
+
+/** Every row that has the id anywhere in it, deleted ones too. */
+export function readReferringRows({ sql, copy }: FarmCopy, id: string): Promise<RowName[]> {
+  const params = [copy, `*${id}*`, JSON.stringify(REFERRING_TABLES), id];
+  return sql.all(`SELECT "table", id FROM (${REFERRING_ROWS}) WHERE id <> ?4`, params);
+}
+
+/** A table that has a use for it. Being named in the farm's setup, as by a map pin, is no use. */
+export async function findUse({ sql, copy }: FarmCopy, id: string): Promise<TableName | undefined> {
+  const [use] = await sql.all<RowName>(
+    `SELECT "table" FROM (${REFERRING_ROWS}) WHERE deleted_at IS NULL LIMIT 1`,
+    [copy, `*${id}*`, JSON.stringify(GROWING_TABLES)],
   );
-  return found.length > 0;
+  return use?.table;
 }
 
 export async function hasCustomValues(

@@ -1,4 +1,5 @@
 import type { Farm } from '../model/farm';
+import { E4 } from '../values/decimal';
 import type { Format } from '../values/format';
 
 export type AreaUnit = NonNullable<Farm['areaUnit']>;
@@ -19,6 +20,14 @@ export function toArea(squareMetres: number, unit: AreaUnit): number {
 
 export function toSquareMetres(area: number, unit: AreaUnit): number {
   return Math.round(area * SQUARE_METRES[unit]);
+}
+
+/** The shortest figure that gives this area, which is how it was typed: 40 acres, and not 39.9999. */
+export function areaAsTyped(squareMetres: number, unit: AreaUnit): number {
+  for (let decimals = 0; ; decimals += 1) {
+    const area = Number(toArea(squareMetres, unit).toFixed(decimals));
+    if (decimals === E4 || toSquareMetres(area, unit) === squareMetres) return area;
+  }
 }
 
 export function describeArea(squareMetres: number, unit: AreaUnit, format: Format): string {

@@ -60,7 +60,7 @@ export function resolve<Of extends Version>(stored: Of | undefined, incoming: Of
   return { current: absorb(winner, loser), loser };
 }
 
-const NOT_THE_USERS = Object.fromEntries(
+export const NOT_THE_USERS = Object.fromEntries(
   ['updatedAt', 'updatedBy', 'seen', 'reshapedWith', ...SERVER_OWNED_FIELDS].map((field) => [
     field,
     undefined,

@@ -6,11 +6,14 @@ import { useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
-import { Button } from '@/ui/button';
+import { Block } from '@/ui/block';
 import { FormChips, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
+import { MergeItem } from '../setup/merge';
 import { ROLES } from './roles';
 
 const ROLE_OPTIONS = CONTACT_ROLES.map((value) => ({ value, label: ROLES[value].label }));
@@ -47,18 +50,29 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
 
   const footer = <SaveButton control={control} onPress={save} />;
   return (
-    <Screen title={contact ? 'Edit contact' : 'New contact'} padded footer={footer}>
-      <FormText
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        autoFocus={!contact}
-      />
-      <FormChips control={control} name="role" label="Role" options={ROLE_OPTIONS} />
-      <FormText control={control} name="phone" label="Phone" inputMode="tel" />
-      <FormText control={control} name="notes" label="Notes" multiline />
-      {contact && <Button label="Delete contact" variant="danger" onPress={remove} />}
+    <Screen title={contact ? 'Edit contact' : 'New contact'} footer={footer}>
+      <Block>
+        <FormText
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoFocus={!contact}
+        />
+        <FormChips control={control} name="role" label="Role" options={ROLE_OPTIONS} />
+        <FormText control={control} name="phone" label="Phone" inputMode="tel" />
+        <FormText control={control} name="notes" label="Notes" multiline />
+      </Block>
+      {contact && (
+        <Section>
+          <MergeItem
+            table="contacts"
+            row={contact}
+            onMerged={() => router.dismissTo('/contacts')}
+          />
+          <ListItem icon="trash-can-outline" colour="red" title="Delete contact" onPress={remove} />
+        </Section>
+      )}
     </Screen>
   );
 }

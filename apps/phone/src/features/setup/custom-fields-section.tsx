@@ -9,6 +9,7 @@ import { FormSegmented, FormText, FormToggle, SaveButton, useSubmit } from '@/ui
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
+import { offerUndo } from '@/ui/undo-bar';
 
 const TYPE_LABELS: Record<CustomField['type'], string> = {
   text: 'Text',
@@ -32,9 +33,13 @@ function CustomFieldSheet({ stockTypeId, field, onClose }: CustomFieldSheetProps
   const save = useSubmit(form, (values) =>
     saveCustomField(device, farmId, stockTypeId, values).then(onClose),
   );
-  const remove = useSubmit(form, () =>
-    deleteCustomField(device, farmId, stockTypeId, field.key).then(onClose),
-  );
+  const remove = useSubmit(form, async () => {
+    const place = await deleteCustomField(device, farmId, stockTypeId, field.key);
+    offerUndo(`${field.label} deleted`, () =>
+      saveCustomField(device, farmId, stockTypeId, field, place),
+    );
+    onClose();
+  });
   return (
     <Sheet
       title={isNew ? 'New custom field' : field.label}

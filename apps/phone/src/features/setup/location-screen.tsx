@@ -1,9 +1,9 @@
-import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
-import { areaUnitOf, toArea, toSquareMetres } from '@stockbook/domain/map/area';
+import { editNamed } from '@stockbook/device/setup/named-rows';
+import { areaAsTyped, areaUnitOf, toSquareMetres } from '@stockbook/domain/map/area';
 import type { Location } from '@stockbook/domain/model/location';
 import { E4, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { readTyped } from '@stockbook/domain/values/typed-number';
+import { asTyped, readTyped } from '@stockbook/domain/values/typed-number';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { BoundarySection } from '../map/boundaries/boundary-section';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { addOrBringBack } from './add-or-bring-back';
 import { RetireSection } from './retire-section';
 
 function LocationForm({ location }: { location: Location | undefined }): ReactElement {
@@ -26,7 +27,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
   const unit = areaUnitOf(setup.farm);
   const stored = location?.areaSquareMetres;
   const areaText = (squareMetres: number): string =>
-    String(Number(toArea(squareMetres, unit).toFixed(E4)));
+    asTyped(String(areaAsTyped(squareMetres, unit)), device.format);
   const initial = {
     name: location?.name ?? '',
     areaSquareMetres: stored ? areaText(stored) : '',
@@ -54,7 +55,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
     const fields = { name: values.name, areaSquareMetres: readArea(values.areaSquareMetres) };
     const saved = await (location
       ? editNamed(device, farmId, 'locations', location.id, fields, opened)
-      : addNamed(device, farmId, 'locations', fields));
+      : addOrBringBack(device, farmId, 'locations', fields));
     toast(`${saved.name} saved`);
   };
   const save = useSubmit(form, (values) => write(values).then(goBack));

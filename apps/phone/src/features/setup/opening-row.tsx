@@ -1,4 +1,3 @@
-import { addNamed } from '@stockbook/device/setup/named-rows';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Columns } from '@/ui/block';
 import { FormNumber, FormPicker } from '@/ui/form';
 import { Text } from '@/ui/text';
 import { EDGE, themedStyles } from '@/ui/theme';
+import { addOrBringBack } from './add-or-bring-back';
 
 export const BLANK_LINE = { quantityMilli: '', ageMonths: '', locationId: '' };
 
@@ -33,7 +33,7 @@ export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElemen
     .filter(({ archived }) => !archived)
     .map((place) => ({ value: place.id, label: place.name }));
   const addPlace = async (placeName: string): Promise<string> =>
-    (await addNamed(device, farmId, 'locations', { name: placeName })).id;
+    (await addOrBringBack(device, farmId, 'locations', { name: placeName })).id;
   return (
     <View style={styles.row}>
       <Columns>

@@ -10,17 +10,13 @@ import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
+import { MergeItem } from './merge';
 
 type Table = 'stockTypes' | 'locations';
 
 /** Archive and Delete, for a stock type or a location. */
-export function RetireSection({
-  table,
-  row: { id, name, archived },
-}: {
-  table: Table;
-  row: RowOf<Table>;
-}): ReactElement {
+export function RetireSection({ table, row }: { table: Table; row: RowOf<Table> }): ReactElement {
+  const { id, name, archived } = row;
   const device = useDevice();
   const { farmId } = useFarm();
   const stocked = useHeld('balances').some(
@@ -76,6 +72,7 @@ export function RetireSection({
           onPress={archive}
         />
       )}
+      <MergeItem table={table} row={row} onMerged={goBack} />
       <ListItem
         icon="trash-can-outline"
         colour="red"

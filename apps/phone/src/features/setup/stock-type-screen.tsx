@@ -1,5 +1,7 @@
-import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
-import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
+import { editNamed } from '@stockbook/device/setup/named-rows';
+import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
+import { countedAlike } from '@stockbook/domain/setup/unit-spelling';
+import { refuse } from '@stockbook/domain/values/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -9,10 +11,12 @@ import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Block } from '@/ui/block';
 import { Chips } from '@/ui/chips';
+import { confirm } from '@/ui/confirm';
 import { FormSegmented, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { addOrBringBack } from './add-or-bring-back';
 import { CustomFieldsSection } from './custom-fields-section';
 import { RetireSection } from './retire-section';
 
@@ -25,6 +29,15 @@ const CATEGORY_HINTS = {
   other: 'Hay, diesel, wool or drench, in its own unit.',
 };
 const COMMON_UNITS = ['bales', 'L', 'gal', 'kg', 't'].map((unit) => ({ value: unit, label: unit }));
+
+async function confirmSpelling(from: string, to: string): Promise<void> {
+  const question = {
+    title: `Spell it “${to}”?`,
+    message: `No figure is converted: 10 ${from} will read 10 ${to}.`,
+    action: 'Correct the spelling',
+  };
+  if (!(await confirm(question))) refuse('unit', `Not saved. It is still “${from}”.`);
+}
 
 function StockTypeForm({ stockType }: { stockType: StockType | undefined }): ReactElement {
   const device = useDevice();
@@ -46,9 +59,12 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
       ...values,
       unit: values.category === 'other' ? values.unit.trim() : undefined,
     };
+    const respelled =
+      stockType && fields.unit !== stockType.unit && countedAlike(stockType, fields);
+    if (respelled) await confirmSpelling(unitOf(stockType), unitOf(fields));
     const saved = await (stockType
       ? editNamed(device, farmId, 'stockTypes', stockType.id, fields, opened)
-      : addNamed(device, farmId, 'stockTypes', fields));
+      : addOrBringBack(device, farmId, 'stockTypes', fields));
     toast(`${saved.name} saved`);
     goBack();
   });
@@ -70,7 +86,13 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
         />
         {category === 'other' && (
           <>
-            <FormText control={control} name="unit" label="Unit" autoCapitalize="none" />
+            <FormText
+              control={control}
+              name="unit"
+              label="Unit"
+              hint="Fixed once it has records, but for its spelling."
+              autoCapitalize="none"
+            />
             <Chips
               label="Common measures"
               hideLabel

@@ -60,10 +60,10 @@ export function someText(most: number): Held<'text', string> {
   return { holds: 'text', schema: text(most) };
 }
 
-export function aFigure(
-  unit: FigureUnit,
+export function aFigure<Unit extends FigureUnit>(
+  unit: Unit,
   ...range: Parameters<typeof wholeNumber>
-): Held<'figure', number> & { unit: FigureUnit } {
+): Held<'figure', number> & { unit: Unit } {
   return { holds: 'figure', unit, schema: wholeNumber(...range) };
 }
 

@@ -1,6 +1,6 @@
-import { addNamed } from '@stockbook/device/setup/named-rows';
 import type { StockType } from '@stockbook/domain/model/stock-type';
 import { useState } from 'react';
+import { addOrBringBack } from '@/features/setup/add-or-bring-back';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { Creation } from '@/ui/picker-sheet';
@@ -17,7 +17,7 @@ export function useNewLocation(): Creation<string> {
   const { farmId } = useFarm();
   return {
     noun: 'location',
-    save: async (name) => (await addNamed(device, farmId, 'locations', { name })).id,
+    save: async (name) => (await addOrBringBack(device, farmId, 'locations', { name })).id,
   };
 }
 
@@ -53,7 +53,7 @@ export function useNewStockType(settled: StockType['category'] | undefined): Cre
     ),
     save: async (name) => {
       const fields = { name, category, unit: (category === 'other' && unit.trim()) || undefined };
-      return (await addNamed(device, farmId, 'stockTypes', fields)).id;
+      return (await addOrBringBack(device, farmId, 'stockTypes', fields)).id;
     },
   };
 }

@@ -1,0 +1,73 @@
+import type { Farm } from '../model/farm';
+import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
+import { NOTE_LENGTH } from '../model/fields';
+import { tradeAmounts } from '../pricing/price';
+import { CENTS, multiplyDivide, toNumber } from '../values/decimal';
+
+const WEIGHTS = fieldsWith({ unit: 'weight' });
+
+/** The record fields whose figures are in each of a farm's units. */
+export const FIELDS_IN = {
+  currency: [...fieldsWith({ unit: 'money' }), ...fieldsWith({ unit: 'rate' }), 'fees'],
+  weightUnit: WEIGHTS,
+} satisfies Partial<Record<keyof Farm, RecordField[]>>;
+
+export type FarmUnit = keyof typeof FIELDS_IN;
+
+export const FARM_UNITS = Object.keys(FIELDS_IN) as FarmUnit[];
+
+/** In hundred-millionths of a kilogram. */
+const SIZE_OF = { kg: 100_000_000, lb: 45_359_237 };
+
+export function isInOtherUnit(record: StockRecord, farm: Farm, unit: FarmUnit): boolean {
+  return !record.deletedAt && (record[unit] ?? farm[unit]) !== farm[unit];
+}
+
+/** A price by weight becomes its total, since no rate in the other unit gives the same cents. */
+function convertedWeights(record: StockRecord, { weightUnit }: Farm): Partial<StockRecord> {
+  const patch: Partial<StockRecord> = {};
+  for (const field of WEIGHTS) {
+    const [weight, from] = [record[field], record.weightUnit ?? weightUnit];
+    if (weight)
+      patch[field] = Math.max(1, multiplyDivide(weight, SIZE_OF[from], SIZE_OF[weightUnit]));
+  }
+  if (record.pricePerWeightE4 === undefined) return patch;
+  const totalCents = tradeAmounts(record).grossCents;
+  return {
+    ...patch,
+    priceMode: 'total',
+    totalCents,
+    pricePerWeightE4: undefined,
+    perHundredweight: undefined,
+  };
+}
+
+/** No rate of exchange is known, so the trade waits for a price, with the old one in its notes. */
+function withoutPrice(record: StockRecord): Partial<StockRecord> {
+  const { grossCents, feesCents } = tradeAmounts(record);
+  const money = (cents: number): string =>
+    `${record.currency ?? ''} ${toNumber(cents, CENTS).toFixed(CENTS)}`;
+  const note = `Was priced at ${money(grossCents)}${feesCents ? `, with fees of ${money(feesCents)}` : ''}.`;
+  return {
+    ...Object.fromEntries(FIELDS_IN.currency.map((field) => [field, undefined])),
+    priceMode: undefined,
+    reconciledAt: undefined,
+    notes: [record.notes, note].filter(Boolean).join('\n').slice(0, NOTE_LENGTH),
+  };
+}
+
+/** What makes a record's figures true in the farm's units, and has it say which those are. */
+export function inFarmUnits(record: StockRecord, farm: Farm): Partial<StockRecord> {
+  let patch: Partial<StockRecord> = {};
+  if (isInOtherUnit(record, farm, 'weightUnit')) patch = convertedWeights(record, farm);
+  if (isInOtherUnit(record, farm, 'currency')) patch = { ...patch, ...withoutPrice(record) };
+  for (const unit of FARM_UNITS) {
+    const used = FIELDS_IN[unit].some(
+      (field) => (field in patch ? patch : record)[field] !== undefined,
+    );
+    const value = used ? farm[unit] : undefined;
+    const keepsItsOwn = record.deletedAt && record[unit];
+    if (value !== record[unit] && !keepsItsOwn) Object.assign(patch, { [unit]: value });
+  }
+  return patch;
+}
