@@ -2,6 +2,7 @@ import { bringBack, readConflicts } from '@stockbook/device/attention/conflicts'
 import { discardRefused, readRefused } from '@stockbook/device/attention/refused-rows';
 import { readFarm } from '@stockbook/device/device';
 import { readWaitingMedia } from '@stockbook/device/media/waiting-media';
+import { editRecord } from '@stockbook/device/records/save-record';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { expect, test } from 'vitest';
 import { farmFigures } from '../../dev/replay/figures';
@@ -43,6 +44,19 @@ test.each([
     }
   },
 );
+
+test('a server put back to format 1 after the phones have worked in format 2 gets it all again', async () => {
+  const server = await updatedServer();
+  const phones = [await updatedPhone('first-phone'), await updatedPhone('second-phone')];
+  await syncAll(server.client, farmId, ...phones);
+  const { id } = allSent.rows.attachments.find(({ health }) => health?.product === 'Bull drench');
+  await editRecord(phones[1], farmId, id, { batch: 'B12' });
+  await syncAll(server.client, farmId, ...phones);
+
+  const putBack = await updatedServer();
+  await syncAll(putBack.client, farmId, ...phones);
+  expect(await rowsOnServer(putBack, farmId)).toEqual(await rowsOnServer(server, farmId));
+});
 
 test('versions that lost a conflict in format 1 can be brought back', async () => {
   const phone = await updatedPhone('first-phone');

@@ -1,5 +1,6 @@
 import { createSetup, type Setup } from '@stockbook/domain/model/setup';
 import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
+import { RECORD_KINDS } from '@stockbook/domain/records/kinds';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { FarmCopy } from './farm-copy';
 import { selectBodies } from './sqlite';
@@ -53,19 +54,31 @@ export async function readSetup(farm: FarmCopy): Promise<Setup> {
   });
 }
 
+/** Looks at the records that the last statement stored, which are the last in the table. */
+const UNKNOWN_KIND = `SELECT 1 FROM records
+  WHERE rowid > (SELECT max(rowid) FROM records) - changes()
+    AND kind NOT IN ('${RECORD_KINDS.join(`', '`)}') LIMIT 1`;
+
+/** No stock figure could be trusted beside a record whose effect this app does not know. */
+async function putRecords({ sql, copy }: FarmCopy, json: string): Promise<void> {
+  await sql.run('REPLACE INTO records (copy, body) SELECT ?, value FROM json_each(?)', [
+    copy,
+    json,
+  ]);
+  if ((await sql.all(UNKNOWN_KIND)).length === 0) return;
+  refuse('', 'Update the app: this farm has a newer kind of record. Nothing is lost.');
+}
+
 /**
  * Stores a JSON array of rows as they are, over any with the same ids. The table may be one that
  * only a newer app knows.
  */
-export function putRows({ sql, copy }: FarmCopy, table: string, json: string): Promise<void> {
-  const rows = 'value FROM json_each(?)';
-  return table === RECORDS
-    ? sql.run(`REPLACE INTO records (copy, body) SELECT ?, ${rows}`, [copy, json])
-    : sql.run(`REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, ?, ${rows}`, [
-        copy,
-        table,
-        json,
-      ]);
+export function putRows(farm: FarmCopy, table: string, json: string): Promise<void> {
+  if (table === RECORDS) return putRecords(farm, json);
+  return farm.sql.run(
+    'REPLACE INTO farm_rows (copy, table_name, body) SELECT ?, ?, value FROM json_each(?)',
+    [farm.copy, table, json],
+  );
 }
 
 export function queueForBackup(
