@@ -1,4 +1,5 @@
 const TESTS = String.raw`\.test\.tsx?$|(^|/)test/`;
+const MIGRATIONS = '^(apps|packages)/.*/(migrations|reshape)/';
 
 /** What each workspace may import from the rest of the repository. */
 const MAY_IMPORT = {
@@ -53,6 +54,16 @@ module.exports = {
       severity: 'error',
       from: { path: '^packages/', pathNot: TESTS },
       to: { dependencyTypes: ['core'] },
+    },
+    {
+      name: 'migrations-are-frozen',
+      comment: 'A migration must do the same in every release, whatever the rules have become.',
+      severity: 'error',
+      from: { path: MIGRATIONS, pathNot: [TESTS, String.raw`/migrate\.ts$`] },
+      to: {
+        path: '^(apps|packages)/[^/]+/src/',
+        pathNot: [MIGRATIONS, String.raw`/(db/database|store/sqlite)\.ts$`],
+      },
     },
     {
       name: 'no-cycles',
