@@ -81,8 +81,8 @@ const attachments: Work = ({ invoices }, { params, headers, body }) => {
 
 export function serveAccounting(app: FastifyInstance, world: World): void {
   const gate = new Gate(world);
-  const route = (method: 'GET' | 'PUT', path: string, scope: string, work: Work): void => {
-    const handler = gate.guard(`accounting.${scope}`, work);
+  const route = (method: 'GET' | 'PUT', path: string, scopes: string, work: Work): void => {
+    const handler = gate.guard(scopes.split(' '), work);
     app.route({ method, url: `/api.xro/2.0/${path}`, handler });
   };
   route('GET', 'Accounts', 'settings.read', ({ accounts }) => ok({ Accounts: accounts }));
@@ -90,7 +90,7 @@ export function serveAccounting(app: FastifyInstance, world: World): void {
     ok({ Currencies: currencies.map((Code) => ({ Code })) }),
   );
   route('GET', 'Invoices', 'invoices', getInvoices(world));
-  route('PUT', 'Invoices', 'invoices', putInvoices(world));
+  route('PUT', 'Invoices', 'invoices contacts', putInvoices(world));
   route('GET', 'Invoices/:invoiceId/Attachments', 'attachments', attachments);
   route('PUT', 'Invoices/:invoiceId/Attachments/:fileName', 'attachments', attachments);
 }

@@ -6,7 +6,6 @@ import { CLIENT, type Grant, MINUTE_MS, type World } from './world';
 
 export interface Code extends Grant {
   redirectUri: string;
-  challenge: string;
 }
 
 const PATH = '/identity/connect/authorize';
@@ -18,7 +17,8 @@ function refusal(world: World, query: Query): string | undefined {
   if (query.client_id !== CLIENT.clientId) return 'unauthorized_client';
   if (!world.redirectUris.includes(query.redirect_uri ?? '')) return 'Invalid redirect_uri';
   if (query.response_type !== 'code' || !query.state) return 'invalid_request';
-  if (query.code_challenge_method !== 'S256' || !query.code_challenge) return 'invalid_request';
+  // Xero's reference has PKCE only for apps with no secret.
+  if (query.code_challenge) return 'invalid_request';
   const scopes = (query.scope ?? '').split(' ');
   return scopes.every((scope) => GRANULAR_SCOPE.test(scope)) ? undefined : 'invalid_scope';
 }
@@ -36,7 +36,6 @@ function allow(world: World, query: Query, tenantIds: string[]): Code {
     scopes: (query.scope ?? '').split(' '),
     expiresAtMs: world.now() + CODE_LASTS_MS,
     redirectUri: query.redirect_uri ?? '',
-    challenge: query.code_challenge ?? '',
   };
 }
 

@@ -26,13 +26,13 @@ export class Gate {
 
   constructor(private readonly world: World) {}
 
-  guard(scope: string, work: Work): Handler {
+  guard(scopes: string[], work: Work): Handler {
     return async (request, reply) => {
       const { method, url, headers } = request;
       const { 'xero-tenant-id': tenantId, 'idempotency-key': idempotencyKey } = headers;
       const call: Call = { method, url, tenantId, idempotencyKey, atMs: this.world.now() };
       this.world.calls.push(call);
-      const answer = await this.answer(scope, work, request, call);
+      const answer = await this.answer(scopes, work, request, call);
       if (!answer) return void reply.hijack().raw.destroy();
       call.status = answer.status;
       return reply
@@ -43,7 +43,7 @@ export class Gate {
   }
 
   private async answer(
-    scope: string,
+    scopes: string[],
     work: Work,
     request: ApiRequest,
     call: Call,
@@ -51,8 +51,9 @@ export class Gate {
     const { world } = this;
     const grant = liveGrant(world, world.accessTokens, request.headers.authorization);
     if (!grant) return problem(401, 'TokenExpired');
-    if (!grant.scopes.includes(scope)) {
-      const headers = { 'www-authenticate': 'insufficient_scope' };
+    if (!scopes.every((scope) => grant.scopes.includes(`accounting.${scope}`))) {
+      // As Xero's documents spell it.
+      const headers = { 'www-authenticate': 'insufficent_scope' };
       return { ...problem(401, 'AuthorizationUnsuccessful'), headers };
     }
     const organisation = world.connections

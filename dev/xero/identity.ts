@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { UnsecuredJWT } from 'jose';
 import { type Code, serveConsent } from './consent';
@@ -32,11 +32,7 @@ function spendCode(
   const name = form.get('code') ?? '';
   const code = codes.get(name);
   codes.delete(name);
-  const verifier = form.get('code_verifier') ?? '';
-  const matches =
-    code?.redirectUri === form.get('redirect_uri') &&
-    /^[\w.~-]{43,128}$/.test(verifier) &&
-    code.challenge === createHash('sha256').update(verifier).digest('base64url');
+  const matches = code?.redirectUri === form.get('redirect_uri') && !form.has('code_verifier');
   return matches && code.expiresAtMs > world.now() ? code : undefined;
 }
 

@@ -11,10 +11,11 @@ const storedUsers = () => rig.server.db.selectFrom('xero_users').selectAll().exe
 const connectedNames = () => rig.world.connections.map(({ organisation }) => organisation.name);
 
 describe('connecting', () => {
-  test('one organisation is chosen at once, with accounts proposed from its own chart', async () => {
+  test('even the only organisation is the user’s to choose, and its chart proposes the accounts', async () => {
     const farm = await rig.farm();
     expect(await farm.xero.status()).toEqual({ state: 'disconnected' });
-    expect(await farm.xero.consent(rig.books.tenantId)).toEqual({
+    expect((await farm.xero.consent(rig.books.tenantId)).state).toBe('choosing');
+    expect(await farm.xero.choose(rig.books.tenantId)).toEqual({
       state: 'connected',
       organisationName: 'Hill Country Farming Ltd',
     });
@@ -47,13 +48,35 @@ describe('connecting', () => {
     expect((await farm.xero.choose(rig.books.tenantId)).state).toBe('connected');
   });
 
+  test('the choice says which farms use an organisation, naming only the account’s own', async () => {
+    const first = await rig.connectedFarm();
+    await rig.connectedFarm();
+    const farm = await rig.farm(first.account);
+    const { organisations } = await farm.xero.consent(rig.world.organisations[1].tenantId);
+    expect(organisations.map(({ name, usedBy }) => [name, usedBy])).toEqual([
+      ['River Flats Partnership', []],
+      [
+        'Hill Country Farming Ltd',
+        [first.device.workingSet.farms()[0].farm.name, 'a farm of another account'],
+      ],
+    ]);
+  });
+
+  test('a code that was overheard on its way to the app connects nobody else', async () => {
+    const [farm, other] = [await rig.farm(), await rig.farm()];
+    const { state } = await allowAccess(await other.xero.begin(), [], 'deny');
+    const answer = await allowAccess(await farm.xero.begin(), [rig.books.tenantId]);
+    await expect(other.xero.finish({ state, code: answer.code })).rejects.toThrow(/already used/);
+    expect((await farm.xero.finish(answer)).state).toBe('choosing');
+  });
+
   test('a state works once, for its own user and farm, and for half an hour', async () => {
     const farm = await rig.farm();
     const answer = await allowAccess(await farm.xero.begin(), [rig.books.tenantId]);
     const spent = /expired or was already used/;
     await expect((await rig.farm()).xero.finish(answer)).rejects.toThrow(spent);
     await expect((await rig.farm(farm.account)).xero.finish(answer)).rejects.toThrow(spent);
-    expect((await farm.xero.finish(answer)).state).toBe('connected');
+    expect((await farm.xero.finish(answer)).state).toBe('choosing');
     await expect(farm.xero.finish(answer)).rejects.toThrow(spent);
 
     const consentUrl = await farm.xero.begin();
@@ -122,7 +145,32 @@ describe('staying connected', () => {
     expect((await other.xero.status()).state).toBe('connected');
   });
 
+  test('reconnecting never moves a farm to other books', async () => {
+    const farm = await rig.connectedFarm();
+    const [, others] = rig.world.organisations;
+    rig.world.connections = [];
+    await farm.trade('sale', 20, 220_000);
+    await rig.sync(farm);
+    await expect(farm.xero.consent(others.tenantId)).rejects.toThrow(
+      /books are in Hill Country Farming Ltd, which was not allowed/,
+    );
+    await rig.sync(farm);
+    expect(await farm.xero.status()).toMatchObject({
+      state: 'expired',
+      organisationName: rig.books.name,
+    });
+
+    await farm.xero.consent(rig.books.tenantId);
+    await rig.sync(farm);
+    expect([rig.books.invoices.length, others.invoices.length]).toEqual([1, 0]);
+  });
+
   test.each([
+    [
+      'lacks a scope, by the standard’s spelling',
+      (world) => (world.fault = () => ({ instead: { status: 403, body: 'insufficient_scope' } })),
+      /allow access again/,
+    ],
     ['is removed in Xero', (world) => (world.connections = []), /disconnected in Xero/],
     [
       'answers 401 twice',

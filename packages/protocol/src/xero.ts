@@ -18,7 +18,12 @@ export const xeroSettingsSchema = type({
   feesAccount: accountCode,
 });
 
-const organisationSchema = type({ tenantId: 'string', name: 'string' });
+const organisationSchema = type({
+  tenantId: 'string',
+  name: 'string',
+  /** The other farms that send their trades to it. */
+  'usedBy?': 'string[]',
+});
 
 const accountSchema = type({
   code: 'string',
@@ -31,7 +36,7 @@ const statusSchema = type({
   state: "'off' | 'disconnected' | 'choosing' | 'connected' | 'expired'",
   'organisations?': organisationSchema.array(),
   'organisationName?': 'string',
-  /** Why the connection expired, or why the only organisation would not do. */
+  /** Why the connection expired. */
   'problem?': 'string',
   /** Absent until the questions are answered. Nothing is sent before then. */
   'settings?': xeroSettingsSchema,
@@ -104,7 +109,7 @@ export const finishConnectingXero = route({
   method: 'POST',
   path: '/xero/connect/finish',
   summary: 'Complete the connection, as the user who began it',
-  body: type({ state: text(200), code: text(2000) }),
+  body: type({ state: text(200), code: text(4000) }),
 });
 
 export const chooseXeroOrganisation = route({

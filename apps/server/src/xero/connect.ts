@@ -27,7 +27,7 @@ async function organisationsOf(
 }
 
 /** One sign-in mends all of an agent's farms that expired with this Xero user. */
-async function reviveLinks(
+async function reviveConnections(
   { db, clock }: XeroParts,
   userId: string,
   xeroUserId: string,
@@ -49,9 +49,9 @@ async function offerChoice(
   farmId: string,
   xeroUserId: string,
   offered: readonly XeroOrganisation[],
-): Promise<XeroConnection> {
+): Promise<void> {
   await removeConnection(parts.db, farmId);
-  return parts.db
+  await parts.db
     .insertInto('xero_links')
     .values({
       farm_id: farmId,
@@ -61,26 +61,7 @@ async function offerChoice(
       connected_at: parts.clock(),
       seen_write: NEXT_WRITE_ID,
     })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-/** Links the farm to the organisation, or gives the reason why that would not work. */
-async function settleOn(
-  parts: XeroParts,
-  connection: XeroConnection,
-  { tenantId, name }: XeroOrganisation,
-): Promise<string | undefined> {
-  const { currency } = (await readSetup(parts.db, connection.farm_id)).farm;
-  const chosen = { tenant_id: tenantId, organisation_name: name, offered: null, problem: null };
-  const currencies = await withBooks(parts, { ...connection, ...chosen }, (books) =>
-    books.currencies(),
-  );
-  if (!currencies.includes(currency)) {
-    return `This farm's prices are in ${currency}, which ${name} does not use. Add ${currency} in Xero's currency settings, or choose another organisation.`;
-  }
-  await updateConnection(parts.db, connection.farm_id, { ...chosen, status: 'connected' });
-  return undefined;
+    .execute();
 }
 
 export async function finishConnecting(
@@ -93,21 +74,26 @@ export async function finishConnecting(
   const tokens = await spendConsent(outer, connector, answer);
   const xeroUserId = claimsOf(tokens.accessToken).xero_userid;
   const offered = await organisationsOf(outer, tokens);
-  const [first, second] = offered;
-  if (!first) refuse('', 'No organisation was chosen in Xero. Connect again and choose one.');
+  if (offered.length === 0) {
+    refuse('', 'No organisation was chosen in Xero. Connect again and choose one.');
+  }
 
   const before = await readConnection(outer.db, farmId);
-  const isReconnecting = offered.some(({ tenantId }) => tenantId === before?.tenant_id);
-  const choice = await outer.db.transaction().execute(async (db) => {
+  const isAllowed = offered.some(({ tenantId }) => tenantId === before?.tenant_id);
+  await outer.db.transaction().execute(async (db) => {
     const parts = { ...outer, db };
     await saveTokens(parts, xeroUserId, tokens);
-    if (isReconnecting) await updateConnection(db, farmId, { xero_user_id: xeroUserId });
-    await reviveLinks(parts, userId, xeroUserId, offered);
-    return isReconnecting ? undefined : offerChoice(parts, farmId, xeroUserId, offered);
+    if (isAllowed) await updateConnection(db, farmId, { xero_user_id: xeroUserId });
+    await reviveConnections(parts, userId, xeroUserId, offered);
+    if (!before?.tenant_id) await offerChoice(parts, farmId, xeroUserId, offered);
   });
   if (before) await jobs.release(before.xero_user_id, before.tenant_id);
-  const problem = choice && !second && (await settleOn(outer, choice, first));
-  if (problem) await updateConnection(outer.db, farmId, { problem });
+  if (!before?.organisation_name || isAllowed) return;
+  await jobs.release(xeroUserId, null);
+  refuse(
+    '',
+    `This farm's books are in ${before.organisation_name}, which was not allowed just now. Reconnect and choose it in Xero. To use other books, disconnect first.`,
+  );
 }
 
 export async function chooseOrganisation(
@@ -119,8 +105,20 @@ export async function chooseOrganisation(
   if (connection?.tenant_id === tenantId) return;
   const organisation = connection?.offered?.find((each) => each.tenantId === tenantId);
   if (!connection || !organisation) refuse('tenantId', 'Choose one of the organisations listed.');
-  const problem = await settleOn(parts, connection, organisation);
-  if (problem) refuse('tenantId', problem);
+
+  const { name } = organisation;
+  const { currency } = (await readSetup(parts.db, farmId)).farm;
+  const chosen = { tenant_id: tenantId, organisation_name: name, offered: null, problem: null };
+  const currencies = await withBooks(parts, { ...connection, ...chosen }, (books) =>
+    books.currencies(),
+  );
+  if (!currencies.includes(currency)) {
+    refuse(
+      'tenantId',
+      `This farm's prices are in ${currency}, which ${name} does not use. Add ${currency} in Xero's currency settings, or choose another organisation.`,
+    );
+  }
+  await updateConnection(parts.db, farmId, { ...chosen, status: 'connected' });
 }
 
 export async function disconnect({ db }: XeroParts, jobs: XeroJobs, farmId: string): Promise<void> {

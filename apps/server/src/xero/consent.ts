@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { xeroCallback } from '@stockbook/protocol/xero';
-import { keyedHash } from '../access/keys';
-import { type Consent, consentUrl, exchangeCode, type TokenSet } from './api/identity';
+import { EncryptJWT, jwtDecrypt } from 'jose';
+import { deriveKey, keyedHash } from '../access/keys';
+import { consentUrl, exchangeCode, type TokenSet } from './api/identity';
 import type { XeroParts } from './service';
 
 const CONSENT_LASTS_MS = 30 * 60_000;
@@ -19,11 +20,11 @@ export interface Connector {
 const hashOf = ({ secret }: XeroParts, state: string): string =>
   keyedHash(secret, 'xero state', state);
 
-/** The verifier is derived from the state with the server's secret, so it is never stored. */
-function consentOf({ secret, publicUrl }: XeroParts, state: string): Consent {
-  const codeVerifier = keyedHash(secret, 'xero verifier', state);
-  return { redirectUri: publicUrl + xeroCallback.path, codeVerifier };
-}
+const redirectUri = ({ publicUrl }: XeroParts): string => publicUrl + xeroCallback.path;
+
+/** The app gets Xero's code sealed to its state, so another app that overhears it cannot spend it. */
+const codeKey = ({ secret }: XeroParts, state: string): Uint8Array =>
+  deriveKey(secret, `xero code ${state}`);
 
 function leadsToApp({ appOrigins }: XeroParts, returnUrl: string): boolean {
   if (!URL.canParse(returnUrl)) return false;
@@ -54,7 +55,7 @@ export async function beginConsent(
     .values({ farm_id: farmId, ...consent })
     .onConflict((conflict) => conflict.column('farm_id').doUpdateSet(consent))
     .execute();
-  return consentUrl(parts.xero.app, state, consentOf(parts, state));
+  return consentUrl(parts.xero.app, state, redirectUri(parts));
 }
 
 /**
@@ -72,7 +73,9 @@ export async function addressInApp(
     .executeTakeFirst();
   if (!consent) return undefined;
   const url = new URL(consent.return_url);
-  url.search = new URLSearchParams(code ? { state, code } : { state, error }).toString();
+  const sealing = new EncryptJWT({ code }).setProtectedHeader({ alg: 'dir', enc: 'A256GCM' });
+  const answer = code ? ['code', await sealing.encrypt(codeKey(parts, state))] : ['error', error];
+  url.search = new URLSearchParams([['state', state], answer]).toString();
   return url.href;
 }
 
@@ -89,7 +92,11 @@ export async function spendConsent(
     .where('expires_at', '>', parts.clock())
     .returning('farm_id')
     .executeTakeFirst();
-  const tokens = consent && (await exchangeCode(parts.xero.app, code, consentOf(parts, state)));
+  const opened =
+    consent &&
+    (await jwtDecrypt<{ code: string }>(code, codeKey(parts, state)).catch(() => undefined));
+  const tokens =
+    opened && (await exchangeCode(parts.xero.app, opened.payload.code, redirectUri(parts)));
   if (!tokens) throw new ApiError('invalid', CONSENT_SPENT);
   return tokens;
 }

@@ -1,6 +1,6 @@
 import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
-import type { XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
+import type { XeroOrganisation, XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
 import { sql } from 'kysely';
 import { readRows } from '../farms/read-rows';
 import { readConnection } from './connections';
@@ -40,13 +40,35 @@ async function readProgress(
   };
 }
 
+/** Each with the other farms that send to it. Those of other accounts are not named. */
+async function withTheirFarms(
+  { db }: XeroParts,
+  farmId: string,
+  offered: readonly XeroOrganisation[],
+): Promise<XeroOrganisation[]> {
+  const { rows } = await sql<{ tenant_id: string; name: string | null }>`
+    SELECT DISTINCT tenant_id, CASE WHEN other.owner_id = own.owner_id THEN other.name END AS name
+    FROM xero_links JOIN farms AS other ON other.id = xero_links.farm_id, farms AS own
+    WHERE own.id = ${farmId} AND tenant_id = ANY(${offered.map(({ tenantId }) => tenantId)})
+    ORDER BY name
+  `.execute(db);
+  return offered.map((organisation) => ({
+    ...organisation,
+    usedBy: rows
+      .filter(({ tenant_id }) => tenant_id === organisation.tenantId)
+      .map(({ name }) => name ?? 'a farm of another account'),
+  }));
+}
+
 export async function readStatus(parts: XeroParts, farmId: string): Promise<XeroStatus> {
   const connection = await readConnection(parts.db, farmId);
   if (!connection) return { state: 'disconnected' };
   const settings = connection.settings ?? undefined;
   return {
     state: connection.status,
-    organisations: connection.offered ?? undefined,
+    organisations: connection.offered
+      ? await withTheirFarms(parts, farmId, connection.offered)
+      : undefined,
     organisationName: connection.organisation_name ?? undefined,
     problem: connection.problem ?? undefined,
     settings,

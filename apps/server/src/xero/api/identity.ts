@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { type } from 'arktype';
 import { decodeJwt } from 'jose';
 import type { XeroApp } from '../../services/xero';
@@ -15,6 +14,8 @@ const SCOPES = [
   'profile',
   'offline_access',
   'accounting.invoices',
+  // Xero does not say whether an invoice that names a new contact needs this.
+  'accounting.contacts',
   'accounting.settings.read',
   'accounting.attachments',
 ];
@@ -25,24 +26,18 @@ export interface TokenSet {
   lastsMs: number;
 }
 
-export interface Consent {
-  redirectUri: string;
-  codeVerifier: string;
-}
-
 const tokenSchema = type({ access_token: 'string', refresh_token: 'string', expires_in: 'number' });
 const deadGrantSchema = type({ error: "'invalid_grant'" });
 const claimsSchema = type({ xero_userid: 'string', 'authentication_event_id?': 'string' });
 
-export function consentUrl(app: XeroApp, state: string, consent: Consent): string {
+/** Without PKCE, which Xero's reference promises only to apps that have no secret. */
+export function consentUrl(app: XeroApp, state: string, redirectUri: string): string {
   const query = new URLSearchParams({
     response_type: 'code',
     client_id: app.clientId,
-    redirect_uri: consent.redirectUri,
+    redirect_uri: redirectUri,
     scope: SCOPES.join(' '),
     state,
-    code_challenge: createHash('sha256').update(consent.codeVerifier).digest('base64url'),
-    code_challenge_method: 'S256',
   });
   return `${app.addresses.login}/identity/connect/authorize?${query.toString()}`;
 }
@@ -73,14 +68,9 @@ async function requestTokens(
 export function exchangeCode(
   app: XeroApp,
   code: string,
-  consent: Consent,
+  redirectUri: string,
 ): Promise<TokenSet | undefined> {
-  return requestTokens(app, {
-    grant_type: 'authorization_code',
-    code,
-    redirect_uri: consent.redirectUri,
-    code_verifier: consent.codeVerifier,
-  });
+  return requestTokens(app, { grant_type: 'authorization_code', code, redirect_uri: redirectUri });
 }
 
 export function refreshTokens(app: XeroApp, refreshToken: string): Promise<TokenSet | undefined> {

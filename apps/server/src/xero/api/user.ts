@@ -24,9 +24,10 @@ const connectionsSchema = connectionSchema.array();
 
 export type Connection = typeof connectionSchema.infer;
 
+/** Xero's documents have the word both as the standard spells it and with an i missing. */
 function lacksScope({ status, headers, body }: XeroReply): boolean {
   const said = `${headers.get('www-authenticate') ?? ''} ${JSON.stringify(body)}`;
-  return (status === 401 || status === 403) && said.includes('insufficient_scope');
+  return (status === 401 || status === 403) && /insuffici?ent_scope/.test(said);
 }
 
 /** Access tokens last 30 minutes, so one 401 is routine and only a second is a lost connection. */
