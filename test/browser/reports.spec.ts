@@ -77,13 +77,14 @@ test('the sample year is reported with no signal, and exported once there is som
     );
   }
 
+  const perDay = (kg) => (kg < 0.5 ? `${kg * 1000} g/day` : `${grouped(kg, 1)} kg/day`);
   await turnTo('Weight gain');
   const chips = page.getByRole('radiogroup', { name: 'Chart' }).getByRole('radio');
   await expect(chips.first()).toBeChecked();
   for (const { stockType, gainPerDay, averageChangePerDay } of expected.weightGain) {
     if (!gainPerDay) continue;
-    const row = app.button(`${stockType} Gain per head ${grouped(gainPerDay, 1)} kg/day`);
-    await expect(row).toContainText(`Change in average${averageChangePerDay} kg/day`);
+    const row = app.button(`${stockType} Gain per head ${perDay(gainPerDay)}`);
+    await expect(row).toContainText(`Change in average${perDay(averageChangePerDay)}`);
   }
 
   await turnTo('Stock reconciliation');

@@ -117,10 +117,10 @@ describe('the sample year', () => {
       expect(trading).toMatch(new RegExp(`^${stockType} ${grouped(quantity)} .*${money}`, 'm'));
     }
 
+    const perDay = (kg) => (kg < 0.5 ? `${kg * 1000} g/day` : `${grouped(kg, 1)} kg/day`);
     const gain = await pdfText(year, 'weight-gain', 'pdf');
     for (const { stockType, gainPerDay, averageChangePerDay } of expected.weightGain) {
-      const figures =
-        gainPerDay && `${grouped(gainPerDay, 1)} kg/day ${averageChangePerDay} kg/day`;
+      const figures = gainPerDay && `${perDay(gainPerDay)} ${perDay(averageChangePerDay)}`;
       expect(gain).toMatch(new RegExp(`^${stockType} ${figures ?? '.*Not enough weighings'}`, 'm'));
     }
 

@@ -23,5 +23,6 @@ test('a count of 962.5 L out of 1,000 leaves 37.5 missing', async () => {
 
 test('a gain shows one to three decimals', async () => {
   const { format } = (await testFarm()).device;
-  expect([format.gain(1, 'kg'), format.gain(0.215, 'kg')]).toEqual(['1.0 kg/day', '0.215 kg/day']);
+  expect([format.gain(1, 'kg'), format.gain(0.215, 'kg')]).toEqual(['1.0 kg/day', '215 g/day']);
+  expect(format.gain(0.215, 'lb')).toBe('0.215 lb/day');
 });

@@ -51,14 +51,14 @@ async function replaceSchedule(rings: readonly Ring[]): Promise<void> {
   }
   if (rings.length === 0 || (await permission()) !== 'granted') return;
   await register();
-  for (const { id, at, title, farmName, farmId, alarmId } of rings) {
+  for (const { id, at, title, detail, farmId, alarmId } of rings) {
     // iOS refuses a time that has passed while the others were being scheduled.
     if (at <= Date.now() + 1000) continue;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
-        body: farmName,
+        body: detail,
         data: { farmId, alarmId, at },
         sound: true,
         categoryIdentifier: CATEGORY,

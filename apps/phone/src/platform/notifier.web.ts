@@ -14,11 +14,11 @@ export const notifier: Notifier = {
     if (available) await Notification.requestPermission();
   },
   schedule: () => Promise.resolve(),
-  announce({ id, title, farmName, farmId, alarmId }) {
+  announce({ id, title, detail, farmId, alarmId }) {
     if (!available || Notification.permission !== 'granted') return;
     let notification: Notification;
     try {
-      notification = new Notification(title, { body: farmName, tag: id, requireInteraction: true });
+      notification = new Notification(title, { body: detail, tag: id, requireInteraction: true });
     } catch {
       // Chrome on Android refuses a page's own notifications. The alarm rings inside the app anyway.
       return;

@@ -1,6 +1,8 @@
 import { type Ring, soonestRings } from '@stockbook/domain/alarms/rings';
+import { groupBy } from '@stockbook/domain/values/group-by';
 import type { Device } from '../device';
 import { readAllAlarms } from './alarms';
+import { stillWithheldNotes } from './still-withheld';
 
 export interface AlarmOutlets {
   /** Hands the system the rings to sound while the app is closed, in place of all that it had. */
@@ -63,17 +65,30 @@ export class AlarmClock {
     return this.work;
   }
 
+  private async withWarnings(rings: Ring[]): Promise<Ring[]> {
+    for (const [farmId, ofFarm] of groupBy(rings, (ring) => ring.farmId)) {
+      const notes = await stillWithheldNotes(
+        this.device,
+        farmId,
+        ofFarm.map(({ alarmId }) => alarmId),
+      );
+      for (const ring of ofFarm)
+        ring.detail = [notes.get(ring.alarmId), ring.detail].filter(Boolean).join(' · ');
+    }
+    return rings;
+  }
+
   /** Gives the time of the next ring. */
   private async ringAndSchedule(): Promise<number> {
     const farms = await readAllAlarms(this.device);
     if (this.stopped) return Infinity;
     const now = this.device.now();
-    let rings = soonestRings(farms, Math.min(this.rungUpTo, now));
+    let rings = await this.withWarnings(soonestRings(farms, Math.min(this.rungUpTo, now)));
     const due = new Map(rings.filter(({ at }) => at <= now).map((ring) => [ring.alarmId, ring]));
     this.rungUpTo = now;
     for (const ring of due.values()) this.outlets.ring(ring);
 
-    if (due.size > 0) rings = soonestRings(farms, now);
+    if (due.size > 0) rings = await this.withWarnings(soonestRings(farms, now));
     const wanted = JSON.stringify(rings);
     if (wanted !== this.scheduled) {
       this.scheduled = wanted;

@@ -55,7 +55,9 @@ export async function registerPage(
   let next = await latestUpTo(upTo);
   for (let months = 0; next && months < PAGE_MONTHS && entries.length < PAGE_ENTRIES; months++) {
     const from = startOfMonth(next);
-    entries.push(...(await treatmentRegister(source, { from, to: next }, setup)).reverse());
+    entries.push(
+      ...(await treatmentRegister(source, { from, to: next }, setup)).treatments.reverse(),
+    );
     next = await latestUpTo(addDays(from, -1));
   }
   return { entries, next };

@@ -22,7 +22,8 @@ export interface Ring extends AlarmAddress {
   id: string;
   at: number;
   title: string;
-  farmName: string;
+  /** The farm's name, after any warning. */
+  detail: string;
 }
 
 /** The next rings after `afterMs`, across every farm. */
@@ -34,7 +35,7 @@ export function soonestRings(farms: readonly FarmAlarms[], afterMs: number): Rin
       const [first] = deletedAt ? [] : ringTimes(alarm, afterMs, 1);
       if (first === undefined || first >= (rings[MOST_SCHEDULED - 1]?.at ?? Infinity)) continue;
       for (const at of ringTimes(alarm, afterMs, MOST_SCHEDULED)) {
-        rings.push({ id: `${alarmId}@${at}`, at, title, farmId, farmName, alarmId });
+        rings.push({ id: `${alarmId}@${at}`, at, title, farmId, detail: farmName, alarmId });
       }
       rings = rings.sort((a, b) => a.at - b.at).slice(0, MOST_SCHEDULED);
     }

@@ -1,6 +1,7 @@
+import type { StockRecord } from '../model/record';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
-import type { Period } from './entry';
+import { clearDayOf, type Period } from './entry';
 import type { Holding } from './holding';
 import { NONE_WITHHELD, plus, type Withheld, withheldMilli } from './withheld';
 
@@ -40,4 +41,17 @@ export function withheldOn(
   );
   const head = withheldMilli(withheld, day, period) / ONE_MILLI;
   return last && { head, products: [last, ...others] };
+}
+
+/** What holds longest past a treatment's clear day, wherever its stock could be. */
+export function stillWithheldAfter(
+  treatment: StockRecord,
+  parts: readonly Withheld[],
+  period: Period,
+): WithheldProduct | undefined {
+  const clearOn = clearDayOf(treatment) ?? treatment.date;
+  const reached = parts.filter((part) =>
+    part[`meat:${treatment.product ?? ''}`]?.some(([day]) => day >= clearOn),
+  );
+  return withheldOn(reached, clearOn, period)?.products[0];
 }

@@ -1,76 +1,146 @@
-import type { Cohort } from '../ledger/cohort';
+import { type Cohort, type GroupKey, groupMeant, mobKey } from '../ledger/cohort';
 import type { Holding } from '../ledger/holding';
 import type { LedgerObserver } from '../ledger/ledger';
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
-import { ONE_MILLI } from '../values/decimal';
-import { FractionSum } from '../values/fraction-sum';
+import { KINDS } from '../records/kinds';
+import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
+import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
+import { GainSums, type WeightOf, WeightSeries } from './weight-series';
 
-/** Σ head × (new − previous), and Σ head × days. Head is in thousandths in both. */
-class GainSums {
-  readonly gainMilli = new FractionSum();
-  headDays = 0;
+/** One stock type's weights, and those of each of its mobs. */
+class TypeWeights extends WeightSeries {
+  readonly mobs = new Map<GroupKey, { mob: string; series: WeightSeries }>();
 
-  addGain(headMilli: number, from: Weight, to: Weight): void {
-    this.gainMilli.add(headMilli, to.totalMilli, to.head);
-    this.gainMilli.add(-headMilli, from.totalMilli, from.head);
-    this.headDays += headMilli * (to.dayNumber - from.dayNumber);
+  ofMob(mob: string): WeightSeries {
+    const named = this.mobs.get(mobKey(mob)) ?? { mob, series: new WeightSeries() };
+    this.mobs.set(mobKey(mob), named);
+    return named.series;
   }
+}
 
-  addSums(other: GainSums): void {
-    this.gainMilli.addSum(other.gainMilli);
-    this.headDays += other.headDays;
-  }
+/** The gains of drafts from all of a place or from one group, and how many weights came before the first. */
+interface HeldBack {
+  since: number;
+  sums: MapOf<WeightSeries, GainSums>;
 }
 
 /** Watches a ledger, and compares each cohort with its own previous weight. */
 export class GainPerHead implements LedgerObserver {
-  private readonly byStockType = new MapOf<string, GainSums>(() => new GainSums());
+  readonly byStockType = new MapOf<string, TypeWeights>(() => new TypeWeights());
   /** Drafts are usually the heaviest, so they wait for the stock that they left behind. */
-  private readonly heldBack = new MapOf<Holding, GainSums>(() => new GainSums());
-  /** Each holding's latest weighing, whose mean another on the same day may yet change. */
-  private readonly lastWeighing = new Map<Holding, { headMilli: number; weight: Weight }>();
+  private readonly heldBack = new MapOf<Holding, Map<GroupKey | undefined, HeldBack>>(
+    () => new Map(),
+  );
+  /** The head that each weighing compared, since another on the same day may yet change its mean. */
+  private readonly compared = new Map<Weight, Map<WeightSeries, number>>();
+  private readonly turns = new Map<Weight | undefined, number>();
+  private actedOn: { holding: Holding; drawn: readonly Cohort[] } | undefined;
 
   /** Weights from before `firstDayNumber` are not compared with. */
   constructor(private readonly firstDayNumber: number) {}
 
-  weighed(record: StockRecord, holding: Holding, weight: Weight, joinsLast?: Weight): void {
-    const sums = this.byStockType.at(record.stockTypeId);
-    const joined = joinsLast ? this.lastWeighing.get(holding) : undefined;
-    if (joined) sums.addGain(joined.headMilli, joined.weight, weight);
-    const headMilli = joined?.headMilli ?? this.compare(holding.cohorts.list(), weight, sums);
-    this.lastWeighing.set(holding, { headMilli, weight });
-    this.release(holding);
+  weighed(record: StockRecord, holding: Holding, weight: Weight, joined?: Weight): void {
+    const cohorts = holding.cohorts.list(groupMeant(record));
+    this.note(record, cohorts, cohorts.length > 0 ? 'stock' : 'unknown');
+    const heads = joined && this.compared.get(joined);
+    if (joined) heads?.forEach((milli, { sums }) => sums.addGain(milli, joined, weight));
+    this.compared.set(weight, heads ?? this.compare(record, cohorts, weight, ({ sums }) => sums));
+    this.turns.set(weight, this.turns.size);
+    this.actedOn = { holding, drawn: [] };
   }
 
   drawn(record: StockRecord, holding: Holding, drawn: readonly Cohort[]): void {
+    this.actedOn = { holding, drawn };
     const weight = liveWeightOf(record);
-    if (weight) this.compare(drawn, weight, this.heldBack.at(holding));
-    if (holding.quantityMilli <= 0) this.release(holding);
+    if (!weight) return;
+    const group = groupMeant(record);
+    const isDraft = holding.cohorts.sizeOf(group) > 0;
+    this.note(record, drawn, isDraft ? 'draft' : 'stock');
+    const waiting = this.heldBack.at(holding);
+    const held = waiting.get(group) ?? {
+      since: this.turns.size,
+      sums: new MapOf(() => new GainSums()),
+    };
+    waiting.set(group, held);
+    this.compare(record, drawn, weight, (series) => held.sums.at(series));
   }
 
-  /** In the farm's unit, to 3 decimals. */
-  perDay(stockTypeId: string): number | undefined {
-    const { gainMilli, headDays } = this.byStockType.at(stockTypeId);
-    return headDays ? gainMilli.dividedBy(headDays) / ONE_MILLI : undefined;
-  }
-
-  /** Gives the head that had a weight to compare with. */
-  private compare(cohorts: readonly Cohort[], weight: Weight, sums: GainSums): number {
-    let headMilli = 0;
-    for (const { quantityMilli, weight: previous } of cohorts) {
-      if (!previous || previous.dayNumber < this.firstDayNumber) continue;
-      sums.addGain(quantityMilli, previous, weight);
-      headMilli += quantityMilli;
+  applied(record: StockRecord): void {
+    if (record.kind === 'treatment') return;
+    const ofType = this.byStockType.at(record.stockTypeId);
+    const becomes = record.toStockTypeId ? this.byStockType.at(record.toStockTypeId) : ofType;
+    const weight = liveWeightOf(record);
+    if (weight && KINDS[record.kind].effect === 'in') {
+      ofType.add(weight, 'stock');
+      if (record.mob) ofType.ofMob(record.mob).add(weight, 'stock');
     }
-    return headMilli;
+    const renamed =
+      record.toMob && mobKey(record.toMob) !== groupMeant(record) ? record.toMob : undefined;
+    if (weight && renamed) becomes.ofMob(renamed).add(weight, 'stock');
+    if (!this.actedOn) return;
+    const { holding, drawn } = this.actedOn;
+    // A part that is weighed and named where it stands is no longer among the unweighed rest.
+    if (weight && renamed) this.turns.set(drawn[0]?.weight, this.turns.size);
+    this.release(holding);
+    this.actedOn = undefined;
+  }
+
+  /** Adds a record's own weight to its type's, and each mob's share of it to that mob's. */
+  private note(record: StockRecord, cohorts: readonly Cohort[], of: WeightOf): void {
+    const weight = liveWeightOf(record);
+    if (!weight) return;
+    const ofType = this.byStockType.at(record.stockTypeId);
+    ofType.add(weight, of);
+    for (const [mob, parts] of groupBy(
+      cohorts.filter((each) => each.mob),
+      (each) => each.mob ?? '',
+    )) {
+      const head = Math.min(
+        weight.head,
+        Math.ceil(sumOf(parts, (part) => part.quantityMilli) / ONE_MILLI),
+      );
+      ofType
+        .ofMob(mob)
+        .add(
+          { ...weight, head, totalMilli: multiplyDivide(weight.totalMilli, head, weight.head) },
+          of,
+        );
+    }
+  }
+
+  /** Gives the head that had a weight to compare with, for the type and for each mob. */
+  private compare(
+    record: StockRecord,
+    cohorts: readonly Cohort[],
+    weight: Weight,
+    sumsFor: (series: WeightSeries) => GainSums,
+  ): Map<WeightSeries, number> {
+    const ofType = this.byStockType.at(record.stockTypeId);
+    const heads = new Map<WeightSeries, number>();
+    for (const { quantityMilli, weight: previous, mob } of cohorts) {
+      if (!previous || previous.dayNumber < this.firstDayNumber) continue;
+      for (const series of mob ? [ofType, ofType.ofMob(mob)] : [ofType]) {
+        sumsFor(series).addGain(quantityMilli, previous, weight);
+        heads.set(series, (heads.get(series) ?? 0) + quantityMilli);
+      }
+    }
+    return heads;
   }
 
   private release(holding: Holding): void {
     const waiting = this.heldBack.made.get(holding);
-    if (!waiting) return;
-    this.byStockType.at(holding.stockTypeId).addSums(waiting);
-    this.heldBack.made.delete(holding);
+    waiting?.forEach(({ since, sums }, group) => {
+      const weighedSince = (cohort?: Cohort): boolean =>
+        !cohort || (this.turns.get(cohort.weight) ?? -1) >= since;
+      if (
+        !weighedSince(holding.cohorts.oldest(group)) ||
+        !holding.cohorts.list(group).every(weighedSince)
+      )
+        return;
+      sums.made.forEach((held, series) => series.sums.addSums(held));
+      waiting.delete(group);
+    });
   }
 }

@@ -1,8 +1,10 @@
+import { clearDayOf } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
+import { type WithheldStock, withheldOn, withheldParts } from '../ledger/withheld-stock';
 import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
-import type { DayRange } from '../values/day';
+import { type Day, type DayRange, laterDay } from '../values/day';
 import { ONE_MILLI, sumOf } from '../values/decimal';
 import { replayRange } from './replay-range';
 
@@ -13,46 +15,90 @@ export interface TreatedStock {
 }
 
 export interface RegisterEntry extends StockRecord {
-  /** The livestock that it covered at its place in the day's order. */
+  /** The livestock that it meant, at its place in the day's order. It may have been of only some of them. */
   treated: TreatedStock[];
 }
 
-/** Every health entry of the range, oldest first. */
+/** A sale or home kill from among withheld stock. */
+export interface MarkedSale extends StockRecord {
+  /** The most that could have gone or, when none could, those that stayed. */
+  withheld: WithheldStock;
+  period: 'meat' | 'esi';
+  stayed: boolean;
+}
+
+/** Each list is oldest first. */
+export interface Register {
+  treatments: RegisterEntry[];
+  sales: MarkedSale[];
+}
+
 export async function treatmentRegister(
   source: LedgerSource,
   range: DayRange,
   setup: Setup,
-): Promise<RegisterEntry[]> {
-  const register: RegisterEntry[] = [];
+): Promise<Register> {
+  const register: Register = { treatments: [], sales: [] };
   let treated: TreatedStock[] = [];
   await replayRange(source, range, {
-    treated(_treatment, { stockTypeId, locationId, quantityMilli }) {
-      if (quantityMilli <= 0 || !isLivestock(setup.stockType(stockTypeId))) return;
-      treated.push({ stockTypeId, locationId, head: quantityMilli / ONE_MILLI });
+    treated(_treatment, { stockTypeId, locationId }, meantMilli) {
+      if (!isLivestock(setup.stockType(stockTypeId))) return;
+      treated.push({ stockTypeId, locationId, head: meantMilli / ONE_MILLI });
     },
-    applied(entry) {
-      if (entry.kind !== 'treatment') return;
-      register.push({ ...entry, treated });
+    drawn(record, holding, _drawn, gone) {
+      const { kind, stockTypeId, date, treatedOnes } = record;
+      if ((kind !== 'sale' && kind !== 'used') || !isLivestock(setup.stockType(stockTypeId)))
+        return;
+      for (const stayed of treatedOnes === 'stayed' ? [false, true] : [false]) {
+        for (const period of kind === 'sale' ? (['meat', 'esi'] as const) : (['meat'] as const)) {
+          const withheld = withheldOn(stayed ? withheldParts(holding) : [gone], date, period);
+          if (!withheld) continue;
+          register.sales.push({ ...record, withheld, period, stayed });
+          return;
+        }
+      }
+    },
+    applied(record) {
+      if (record.kind !== 'treatment') return;
+      register.treatments.push({ ...record, treated });
       treated = [];
     },
   });
   return register;
 }
 
+/** No sale after this day is marked on account of the treatment. */
+export function lastMarkedDay(treatment: StockRecord): Day {
+  return laterDay(
+    clearDayOf(treatment) ?? treatment.date,
+    clearDayOf(treatment, 'esi') ?? treatment.date,
+  );
+}
+
 function listOf(names: string[]): string | undefined {
   return [...new Set(names)].sort(compareNames).join(', ') || undefined;
 }
 
-/** An entry that found no stock on hand still says what it was meant for. */
+/** A treatment that found no stock on hand still says what it was meant for. */
 export function describeTreated(
-  { treated, everywhere, stockTypeId, locationId }: RegisterEntry,
+  { treated, everywhere, stockTypeId, locationId, quantityMilli }: RegisterEntry,
   setup: Setup,
 ): { stock: string; location: string; head: number } {
-  const meantStock = setup.stockTypeName(stockTypeId);
   const meantPlace = everywhere ? 'Everywhere' : setup.locationName(locationId);
   return {
-    stock: listOf(treated.map((at) => setup.stockTypeName(at.stockTypeId))) ?? meantStock,
+    stock:
+      listOf(treated.map((at) => setup.stockTypeName(at.stockTypeId))) ??
+      setup.stockTypeName(stockTypeId),
     location: listOf(treated.map((at) => setup.locationName(at.locationId))) ?? meantPlace,
-    head: sumOf(treated, (at) => at.head),
+    head: quantityMilli / ONE_MILLI || sumOf(treated, (at) => at.head),
   };
+}
+
+/** The answer that the sale was given, or that it has none since the treatment was entered later. */
+export function describeMark({ stayed, period, treatedOnes, kind }: MarkedSale): string {
+  if (stayed) return 'The treated ones stayed';
+  if (period === 'esi') return 'Not for export';
+  if (treatedOnes === 'went') return 'The treated ones went';
+  if (treatedOnes === 'anyway') return kind === 'sale' ? 'Sold anyway' : 'Killed anyway';
+  return 'Inside a withholding period';
 }

@@ -91,6 +91,49 @@ test('a gain belongs to the stock type on the later record', async () => {
   expect(await gainsOf(lines, 0, 40, 'Lambs')).toEqual([none, none]);
 });
 
+const reportOf = async (lines) =>
+  (await weightGainReport(paperSource(lines), { from: day(0), to: day(400) }, paperSetup()))[0];
+
+test('light steers moved away from heavy ones are compared with their own weight', async () => {
+  const bought = [buy(0, 100, 520, { ageMonths: 22 }), buy(0, 50, 230, { ageMonths: 7 })];
+  const moved = [0, 'transfer', 50, { groupId: '1', toLocationId: 'South', toMob: 'Weaners' }];
+  expect(await reportOf([...bought, moved, weigh(60, 50, 278, south)])).toMatchObject({
+    gainPerDay: 0.8,
+    mobs: [{ mob: 'Weaners', gainPerDay: 0.8 }],
+  });
+});
+
+test('mobs in one paddock are weighed apart, and each has its own gain', async () => {
+  const [tops, tail] = [{ mob: 'Tops' }, { mob: 'Tail' }];
+  const lines = [
+    ...[buy(0, 60, 400, tops), buy(0, 40, 200, tail)],
+    ...[weigh(50, 30, 440, tops), weigh(50, 40, 225, { mob: ' TAIL' }), weigh(50, 30, 460, tops)],
+  ];
+  expect(await reportOf(lines)).toMatchObject({
+    gainPerDay: 0.8,
+    mobs: [
+      { mob: 'Tail', gainPerDay: 0.5, averageChangePerDay: 0.5 },
+      { mob: 'Tops', gainPerDay: 1, averageChangePerDay: 1 },
+    ],
+  });
+});
+
+test('a draft counts once the rest are weighed, even as a mob named where it stands', async () => {
+  const tops = [30, 'transfer', 20, { average: 370, toLocationId: 'South', toMob: 'Tops' }];
+  const rest = [30, 'transfer', 80, { average: 320, toLocationId: 'North', toMob: 'Rest' }];
+  expect(await gainsOf([buy(0, 100, 300), tops, rest])).toEqual([1, 1]);
+  expect(await gainsOf([buy(0, 100, 300), rest, tops])).toEqual([1, 1]);
+});
+
+test.each([
+  ['two purchases', [buy(0, 100, 300), buy(30, 50, 200)], true],
+  ['a draft alone', drafted, true],
+  ['weighings with no stock on hand', [weigh(1, 20, 50), weigh(11, 20, 60)], false],
+  ['a mob weighed twice', grown, false],
+])('whether no animals were weighed twice, for %s', async (_, lines, noneWeighedTwice) => {
+  expect(await reportOf(lines)).toMatchObject({ noneWeighedTwice });
+});
+
 // Two groups of 30 calves, in kg: Kenward 1987, doi:10.2307/2347788.
 describe("Kenward's calves", () => {
   const days = [0, 14, 28, 42, 56, 70, 84, 98, 112, 126, 133];

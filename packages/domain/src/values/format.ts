@@ -73,7 +73,10 @@ export function createFormat(locale: string): Format {
     rate: (rateE4, currency) => number(toNumber(rateE4, E4), CENTS, E4, currency),
     percent: (percentE4) => `${number(toNumber(percentE4, E4), 0, E4)}%`,
     weight: (weight, unit) => `${number(weight, 1, 1)} ${unit}`,
-    gain: (perDay, unit) => `${number(perDay, 1, 3)} ${unit}/day`,
+    gain: (perDay, unit) =>
+      unit === 'kg' && Math.abs(perDay) < 0.5
+        ? `${number(perDay * 1000, 0, 0)} g/day`
+        : `${number(perDay, 1, 3)} ${unit}/day`,
     day: (day) => days.format(Date.parse(day)),
     dayOfYear: (day) => daysOfYear.format(Date.parse(day)),
     month: (day) => months.format(Date.parse(day)),

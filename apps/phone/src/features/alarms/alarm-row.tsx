@@ -1,4 +1,5 @@
 import { markAlarmDone, snoozeAlarm, undoAlarmChange } from '@stockbook/device/alarms/alarms';
+import { stillWithheldNotes } from '@stockbook/device/alarms/still-withheld';
 import { agendaItem, type AgendaItem, describeWhen } from '@stockbook/domain/alarms/agenda';
 import { REPEAT_LABELS } from '@stockbook/domain/alarms/occurrences';
 import type { Alarm } from '@stockbook/domain/model/alarm';
@@ -7,6 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { QUICK_SNOOZE_MINUTES } from '@/platform/notifier-types';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { ListItem } from '@/ui/list-item';
@@ -48,6 +50,14 @@ function SnoozeSheet({ alarm, onClose }: { alarm: Alarm; onClose: () => void }):
   );
 }
 
+function StillWithheld({ id }: { id: string }): ReactElement | null {
+  const { data } = useFarmQuery(['still-withheld', id], (device, farmId) =>
+    stillWithheldNotes(device, farmId, [id]),
+  );
+  const note = data?.get(id);
+  return note ? <Badge label={note} status="attention" icon="needle" /> : null;
+}
+
 export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
@@ -84,6 +94,7 @@ export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
       trailing={buttons}
       onPress={() => router.navigate(`/alarms/${alarm.id}`)}
     >
+      {state !== 'done' && <StillWithheld id={alarm.id} />}
       {state === 'overdue' && <Badge label="Overdue" status="attention" icon="bell-ring-outline" />}
       {state === 'snoozed' && <Badge label="Snoozed" icon="alarm-snooze" />}
       {state === 'done' && <Badge label="Done" status="good" icon="check" />}

@@ -33,11 +33,7 @@ export function RingingCard({
   }, [ring]);
   if (!ring) return null;
 
-  const details = [
-    format.time(ring.at),
-    ring.farmName,
-    others.length > 0 && `${others.length} more`,
-  ];
+  const details = [format.time(ring.at), ring.detail, others.length > 0 && `${others.length} more`];
   return (
     <View
       role="alert"

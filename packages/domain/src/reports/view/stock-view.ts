@@ -22,6 +22,7 @@ const KNOWN_AGE_KEYS = AGE_BAND_KEYS.slice(0, -1);
 
 const COLUMNS: Column[] = [
   { key: 'name', label: 'Stock type', type: 'text' },
+  { key: 'mob', label: 'Mob', type: 'text' },
   { key: 'location', label: 'Location', type: 'text' },
   { key: 'quantity', label: 'On hand', type: 'quantity' },
   { key: 'unit', label: 'Unit', type: 'text' },
@@ -30,6 +31,7 @@ const COLUMNS: Column[] = [
   ...AGE_BANDS.map((label, band): Column => ({ key: `band${band}`, label, type: 'count' })),
   { key: 'withheld', label: 'Head withheld', type: 'count' },
   { key: 'clearOn', label: 'Clear on', type: 'day' },
+  { key: 'exportOn', label: 'Export from', type: 'day' },
 ];
 
 function ageCells(headIn: (band: number) => number | undefined): ReportRow {
@@ -48,6 +50,7 @@ function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): Rep
     ...ageCells((band) => stock.ageBands?.[band]),
     withheld: cell(stock.withheld?.head),
     clearOn: cell(stock.withheld?.products[0].clearOn),
+    exportOn: cell(stock.notForExport?.products[0].clearOn),
   };
 }
 
@@ -81,18 +84,28 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
   const byType = stockTypes.map((stock) =>
     stockRow(stock, { stockTypeId: stock.stockTypeId, to }, setup),
   );
+  const rowAt = (stock: StockFigures, stockTypeId: string, locationId?: string): ReportRow => ({
+    ...stockRow(stock, { stockTypeId, locationId: locationId ?? NONE, to }, setup),
+    location: cell(setup.locationName(locationId)),
+  });
   const byLocation = stockTypes.flatMap(({ stockTypeId, locations }) =>
-    locations.map((stock) => ({
-      ...stockRow(stock, { stockTypeId, locationId: stock.locationId ?? NONE, to }, setup),
-      location: cell(setup.locationName(stock.locationId)),
-    })),
+    locations.map((stock) => rowAt(stock, stockTypeId, stock.locationId)),
+  );
+  const byMob = stockTypes.flatMap(({ stockTypeId, locations }) =>
+    locations.flatMap(({ locationId, mobs = [] }) =>
+      mobs.map((stock) => ({ ...rowAt(stock, stockTypeId, locationId), mob: cell(stock.mob) })),
+    ),
   );
   const short = stockTypes.some(({ locations }) => locations.some((at) => at.quantityMilli < 0));
 
   return {
     headlines: [{ label: 'Head on hand', type: 'count', value: head, records: { to } }],
     charts,
-    sections: [section('type', 'By type', byType), section('location', 'By location', byLocation)],
+    sections: [
+      section('type', 'By type', byType),
+      section('location', 'By location', byLocation),
+      ...(byMob.length > 0 ? [section('mob', 'By mob', byMob)] : []),
+    ],
     warnings: short
       ? ['A balance is below zero: more stock was recorded going out than there was.']
       : [],
@@ -105,7 +118,7 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
 export function stockLine(row: RowReader): ReportLine {
   const [weight, clearOn] = [row.text('weight'), row.text('clearOn')];
   return {
-    title: [row.name, row.text('location')].filter(Boolean).join(' · '),
+    title: [row.text('mob'), row.name, row.text('location')].filter(Boolean).join(' · '),
     detail: weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
     figure: { ...row.fact('quantity'), unit: row.text('unit') },
     ages: AGE_BAND_KEYS.map((key) => row.number(key)),

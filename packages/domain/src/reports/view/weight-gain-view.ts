@@ -1,6 +1,7 @@
 import type { Setup } from '../../model/setup';
 import type { DayRange } from '../../values/day';
-import type { WeightGainOfType, WeightOnDay } from '../weight-gain';
+import type { WeightGainOfType } from '../weight-gain';
+import type { WeightGain, WeightOnDay } from '../weight-series';
 import type { ReportLine, RowReader } from './report-line';
 import {
   type Cell,
@@ -15,9 +16,11 @@ import {
 } from './report-view';
 
 export const NOT_ENOUGH_WEIGHINGS = 'Not enough weighings';
+const NONE_WEIGHED_TWICE = 'No animals weighed twice';
 
 const GAIN_COLUMNS: Column[] = [
   { key: 'name', label: 'Stock type', type: 'text' },
+  { key: 'mob', label: 'Mob', type: 'text' },
   { key: 'gain', label: 'Gain per head', type: 'gain' },
   { key: 'change', label: 'Change in average', type: 'gain' },
   { key: 'first', label: 'First average', type: 'weight' },
@@ -43,21 +46,27 @@ function weightCell(stockTypeId: string, on: WeightOnDay | undefined): Cell | un
   return on && cell(on.weight, { stockTypeId, from: on.day, to: on.day });
 }
 
-function gainRow(gain: WeightGainOfType, setup: Setup, range: DayRange): ReportRow {
+function gainRow(
+  gain: WeightGain & { stockTypeId: string; mob?: string },
+  setup: Setup,
+  range: DayRange,
+): ReportRow {
   const { stockTypeId, gainPerDay, averageChangePerDay, weights } = gain;
   const first = weights[0];
   const last = weights.length > 1 ? weights[weights.length - 1] : undefined;
   const records = { ...range, stockTypeId };
-  const known = (gainPerDay ?? averageChangePerDay) !== undefined;
+  const remark =
+    (gainPerDay ?? averageChangePerDay) === undefined ? NOT_ENOUGH_WEIGHINGS : undefined;
   return {
     name: cell(setup.stockTypeName(stockTypeId)),
+    mob: cell(gain.mob),
     gain: cell(gainPerDay, records),
     change: cell(averageChangePerDay, records),
     first: weightCell(stockTypeId, first),
     firstOn: cell(first?.day),
     last: weightCell(stockTypeId, last),
     lastOn: cell(last?.day),
-    remark: known ? undefined : cell(NOT_ENOUGH_WEIGHINGS),
+    remark: cell(gain.noneWeighedTwice ? NONE_WEIGHED_TWICE : remark),
   };
 }
 
@@ -97,6 +106,14 @@ export function weightGainView(
     columns: GAIN_COLUMNS,
     rows: [...rows.filter((row) => !row.remark), ...rows.filter((row) => row.remark)],
   });
+  const mobs = withoutBlankColumns({
+    key: 'mobs',
+    title: 'Gain by mob',
+    columns: GAIN_COLUMNS,
+    rows: report.flatMap(({ stockTypeId, mobs }) =>
+      mobs.map((gain) => gainRow({ ...gain, stockTypeId }, setup, range)),
+    ),
+  });
   const weights: Table = {
     key: 'weights',
     title: 'Weights by date',
@@ -110,6 +127,7 @@ export function weightGainView(
       .map((gain) => weightChart(gain, setup)),
     sections: [
       { key: 'type', label: 'By type', tables: [gains] },
+      ...(mobs.rows.length > 0 ? [{ key: 'mob', label: 'By mob', tables: [mobs] }] : []),
       { key: 'date', label: 'By date', tables: [weights] },
     ],
     notes: NOTES,
@@ -117,7 +135,8 @@ export function weightGainView(
 }
 
 export function weightGainLine(row: RowReader): ReportLine {
-  const [title, day] = [row.name, row.text('day')];
+  const title = [row.text('mob'), row.name].filter(Boolean).join(' · ');
+  const day = row.text('day');
   if (day) {
     return { title, detail: `${day} · ${row.text('head') ?? ''} head`, figure: row.fact('weight') };
   }
@@ -128,5 +147,6 @@ export function weightGainLine(row: RowReader): ReportLine {
     label: row.text(`${end}On`) ?? '',
     text: row.text(end),
   }));
+  if (row.text('remark')) return { title, remark: row.text('remark'), facts: [...ends, figure] };
   return { title, detail: figure.label, figure, facts: [...ends, ...other] };
 }
