@@ -1,6 +1,9 @@
 import type { Device } from '@stockbook/device/device';
-import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import { docketAmounts } from '@stockbook/domain/dockets/amounts';
+import { docketDate, groupByDocket } from '@stockbook/domain/dockets/docket';
+import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import {
   RECONCILIATION_LINES,
@@ -8,7 +11,7 @@ import {
 } from '@stockbook/domain/reports/reconciliation';
 import { tradingReport } from '@stockbook/domain/reports/trading';
 import { weightGainReport } from '@stockbook/domain/reports/weight-gain';
-import type { DayRange } from '@stockbook/domain/values/day';
+import { type DayRange, FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
 import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 
 export interface ReplayedFarm {
@@ -62,4 +65,22 @@ export const LISTS: Record<string, List> = {
         RECONCILIATION_LINES.map((line) => [line, toNumber(milli[line], MILLI)]),
       ),
     })),
+
+  /** Whole, by the date of the last line. A plain trade is listed if a sheet named its docket. */
+  async dockets({ source, range }) {
+    const trades: StockRecord[] = [];
+    await forEachEntry(source, { from: FIRST_DAY, to: LAST_DAY }, (entry) => {
+      if (entry.kind === 'sale' || entry.kind === 'purchase') trades.push(entry);
+    });
+    return groupByDocket(trades).flatMap((lines) => {
+      const { docketId, docketName, reference, kind } = lines[0];
+      const date = docketDate(lines);
+      if (!(docketId ?? docketName) || date < range.from || date > range.to) return [];
+      const amounts = docketAmounts(lines);
+      const money = (['gross', 'fees', 'tax', 'payable'] as const).map(
+        (figure) => [figure, toNumber(amounts[`${figure}Cents`], CENTS)] as const,
+      );
+      return { docket: docketName ?? reference ?? null, kind, ...Object.fromEntries(money) };
+    });
+  },
 };

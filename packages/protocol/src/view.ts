@@ -142,6 +142,8 @@ export const viewRecord = route({
   params: type({ farmId: id, recordId: id }),
   reply: type({
     record: recordSchema,
+    /** For a line of a docket that has several. The attachments are then those of every line. */
+    'docket?': { lines: recordSchema.array(), state: "'whole' | 'arriving' | 'clashed'" },
     /** Oldest first. */
     attachments: TABLES.attachments.schema.array(),
     /** Newest first. */
@@ -166,5 +168,15 @@ export const viewReport = route({
   params: type({ farmId: id, report: type.enumerated(...REPORT_NAMES) }),
   query: type({ from: day, to: day }),
   reply: type('object').as<ReportView>(),
+  timeoutMs: LEDGER_MS,
+});
+
+export const viewAllFarms = route({
+  method: 'GET',
+  path: '/view/trading',
+  summary: "Each of the account's farms' sales and purchases, as one report for each currency",
+  access: 'user',
+  query: type({ from: day, to: day }),
+  reply: type('object').as<ReportView>().array(),
   timeoutMs: LEDGER_MS,
 });

@@ -39,6 +39,12 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
   return {
     span: () => (span ??= readSpan(snapshot, farmId)),
 
+    owedOn(day) {
+      const owed = sql`AND (unpaid OR paid_on IS NOT NULL) AND deleted_at IS NULL
+        AND coalesce(paid_on, 'infinity') > ${day}`;
+      return readRows(snapshot, farmId, RECORDS, owed);
+    },
+
     async checkpoint(day, extent) {
       const upToDay = snapshot
         .selectFrom('ledger_checkpoints')

@@ -8,6 +8,7 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { readDocket } from '../farms/read-docket';
 import { readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
 import type { FeatureParts } from '../feature';
 import { job } from '../workers/job';
@@ -15,14 +16,18 @@ import { dropCheckpoints, readLedger } from './checkpoints';
 import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
 import { readRecordsPage } from './read-records';
-import { readReport } from './read-report';
+import { readAllFarms, readReport } from './read-report';
 import { readHeadCounts, readStock } from './read-stock';
 import { inSnapshot } from './snapshot';
 
 const NOT_DELETED = sql`AND deleted_at IS NULL`;
 
-function readAttachments(db: Database, farmId: string, parentId: string): Promise<Attachment[]> {
-  const attached = sql`AND parent_id = ${parentId} ${NOT_DELETED} ORDER BY created_at, id`;
+function readAttachments(
+  db: Database,
+  farmId: string,
+  ...parentIds: string[]
+): Promise<Attachment[]> {
+  const attached = sql`AND parent_id = ANY(${parentIds}::uuid[]) ${NOT_DELETED} ORDER BY created_at, id`;
   return readRows(db, farmId, 'attachments', attached);
 }
 
@@ -60,6 +65,8 @@ export const VIEW_JOBS = [
     readReport(db, farmId, params.report, query),
   ),
 
+  job(view.viewAllFarms, ({ db, userId, query }) => readAllFarms(db, userId, query)),
+
   job(view.viewRecords, ({ db, farmId, query }) =>
     inSnapshot(db, async (snapshot) =>
       readRecordsPage(snapshot, await readSetup(snapshot, farmId), query),
@@ -71,9 +78,15 @@ export const VIEW_JOBS = [
     if (!record) throw new ApiError('notFound', 'This record has not been backed up.');
     const versions = sql`AND row_id = ${recordId} ${NOT_DELETED}
       ORDER BY version -> 'updatedAt' DESC`;
+    const docket =
+      record.docketId && !record.deletedAt
+        ? await readDocket(db, farmId, record.docketId)
+        : undefined;
+    const lineIds = docket?.lines.map(({ id }) => id) ?? [];
     return {
       record,
-      attachments: await readAttachments(db, farmId, recordId),
+      docket: docket && { lines: docket.lines, state: docket.state },
+      attachments: await readAttachments(db, farmId, recordId, ...lineIds),
       history: await readRows(db, farmId, 'revisions', versions),
       differenceMilli: await readDifference(db, farmId, record),
     };

@@ -1,4 +1,5 @@
 import { mdiLoading, mdiLockOutline, mdiTrayArrowDown } from '@mdi/js';
+import { rangeProblem } from '@stockbook/domain/reports/ranges';
 import { hasCode } from '@stockbook/protocol/api-error';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
 import {
@@ -63,7 +64,7 @@ export function DownloadButtons({ title = 'Download', ...wanted }: WantedFile): 
             className="button"
             aria-label={`${title} as ${format.toUpperCase()}`}
             aria-busy={busy}
-            disabled={isPending}
+            disabled={isPending || rangeProblem(wanted) !== undefined}
             onClick={() => mutate(format)}
           >
             <Icon path={busy ? mdiLoading : unlocked ? mdiTrayArrowDown : mdiLockOutline} />

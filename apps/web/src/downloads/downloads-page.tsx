@@ -36,7 +36,7 @@ function FileRow({
 
 export function DownloadsPage(): ReactElement {
   const { farm } = useSetup();
-  const { range } = useRange();
+  const { range } = useRange(farm);
   const unlocked = unlocksFeatures(useProfile().subscription);
   return (
     <Page title="Downloads" subtitle={`${farm.name} · a PDF for the bank, a CSV for a spreadsheet`}>
@@ -52,7 +52,7 @@ export function DownloadsPage(): ReactElement {
           {DOWNLOADS_ARE_PAID}
         </Banner>
       )}
-      <RangeTools />
+      <RangeTools farm={farm} />
       <Section title={showRange(format, range)}>
         <ul className="ruled">
           {REPORT_NAMES.map((report) => (

@@ -26,6 +26,7 @@ import { TradeDetails } from './trade-details';
 
 function RecordDetails({
   record,
+  docket,
   attachments,
   history,
   differenceMilli,
@@ -56,7 +57,7 @@ function RecordDetails({
           <strong>Deleted.</strong> This record no longer counts in stock or reports.
         </Banner>
       )}
-      {isTrade(record.kind) && <TradeDetails record={record} />}
+      {isTrade(record.kind) && <TradeDetails record={record} docket={docket} />}
       {differenceMilli !== undefined && (
         <Banner status={differenceMilli === 0 ? 'good' : 'attention'}>
           {describeCountDifference(differenceMilli, stockType, format)}

@@ -1,29 +1,29 @@
 import {
+  type FarmYear,
   presetRange,
   RANGE_PRESET_NAMES,
   RANGE_PRESETS,
   type RangePreset,
+  rangeProblem,
 } from '@stockbook/domain/reports/ranges';
 import { type DayRange, isDay } from '@stockbook/domain/values/day';
 import type { ReactElement } from 'react';
 import { today } from '../api/locale';
-import { useSetup } from '../farms/farm-context';
 import { useAddress } from '../shell/use-address';
 import { DateField, Segmented } from '../ui/controls';
 
 const PRESETS = RANGE_PRESET_NAMES.map((value) => ({ value, label: RANGE_PRESETS[value] }));
 
 /** The address holds two dates, or a preset by name, so that a bookmark of it stays current. */
-export function useRange(): { range: DayRange; preset?: RangePreset } {
-  const { farm } = useSetup();
+export function useRange(farm: FarmYear): { range: DayRange; preset?: RangePreset } {
   const [{ dates, from = '', to = '' }] = useAddress();
   if (isDay(from) && isDay(to)) return { range: { from, to } };
   const preset = RANGE_PRESET_NAMES.find((name) => name === dates) ?? 'thisYear';
   return { range: presetRange(preset, today(), farm), preset };
 }
 
-export function RangeTools(): ReactElement {
-  const { range, preset } = useRange();
+export function RangeTools({ farm }: { farm: FarmYear }): ReactElement {
+  const { range, preset } = useRange(farm);
   const [, change] = useAddress();
   return (
     <div className="tools">
@@ -37,6 +37,7 @@ export function RangeTools(): ReactElement {
         required
         label="To"
         value={range.to}
+        error={rangeProblem(range)}
         onChange={(to) => change({ ...range, to, dates: undefined })}
       />
       <Segmented

@@ -11,6 +11,9 @@ import { Banner, Empty } from '../ui/states';
 import { ReportChart } from './report-chart';
 import { ReportTable } from './report-table';
 
+export const WHEN_BACKED_UP =
+  'Choose other dates. Whatever is recorded in the app shows here after its next backup.';
+
 function headlinesOf({ headlines, farm }: ReportView, farmId: string): Headline[] {
   const show = valueShower(format, farm);
   return headlines.map(({ label, type, value, records }) => ({
@@ -46,12 +49,11 @@ export function ReportBody({ view }: { view: ReportView }): ReactElement {
         </div>
       )}
       {section ? (
-        section.tables.map((table) => <ReportTable key={table.key} table={table} />)
+        section.tables.map((table) => (
+          <ReportTable key={table.key} table={table} farm={farm} farmId={farm.id} />
+        ))
       ) : (
-        <Empty
-          title={view.whenEmpty}
-          advice="Choose other dates. Whatever is recorded in the app shows here after its next backup."
-        />
+        <Empty title={view.whenEmpty} advice={WHEN_BACKED_UP} />
       )}
       {charts.length > 1 && <div className="charts">{charts}</div>}
       <div className="notes">

@@ -1,4 +1,5 @@
 import { REPORT_NAMES, type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { rangeProblem } from '@stockbook/domain/reports/ranges';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { viewReport } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
@@ -15,8 +16,13 @@ import { ReportBody } from './report-body';
 
 function Report({ report }: { report: ReportName }): ReactElement {
   const { farm } = useSetup();
-  const { range } = useRange();
-  const query = useRead(viewReport, { params: { farmId: farm.id, report }, query: range });
+  const { range } = useRange(farm);
+  const enabled = !rangeProblem(range);
+  const query = useRead(
+    viewReport,
+    { params: { farmId: farm.id, report }, query: range },
+    { enabled },
+  );
   return (
     <Page
       title={REPORTS[report].title}
@@ -28,8 +34,8 @@ function Report({ report }: { report: ReportName }): ReactElement {
         </>
       }
     >
-      <RangeTools />
-      <Loaded query={query}>{(view) => <ReportBody view={view} />}</Loaded>
+      <RangeTools farm={farm} />
+      {enabled && <Loaded query={query}>{(view) => <ReportBody view={view} />}</Loaded>}
     </Page>
   );
 }

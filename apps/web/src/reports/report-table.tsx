@@ -3,6 +3,7 @@ import type {
   Cell,
   Column,
   ReportRow,
+  ReportView,
   Table as TableView,
 } from '@stockbook/domain/reports/view/report-view';
 import { isFigure, typeInTotal, valueShower } from '@stockbook/domain/reports/view/show-value';
@@ -10,8 +11,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { Link } from 'react-router';
 import { format } from '../api/locale';
-import { useSetup } from '../farms/farm-context';
-import { recordsPath } from '../shell/paths';
+import { farmPath, recordsPath } from '../shell/paths';
 import { Section } from '../ui/page';
 import { type Order, SortHeader, Table } from '../ui/table';
 
@@ -39,22 +39,36 @@ function sorted(rows: ReportRow[], { key, order }: Sort): ReportRow[] {
   );
 }
 
+interface OfFarm {
+  farm: ReportView['farm'];
+  /** Whose records the figures lead to. */
+  farmId?: string;
+}
+
+function pathOf({ records, recordId }: Cell, farmId: string): string | undefined {
+  return recordId
+    ? farmPath(farmId, `records/${recordId}`)
+    : records && recordsPath(farmId, records);
+}
+
 function Cells({
   row,
   columns,
   total,
-}: {
+  farm,
+  farmId,
+}: OfFarm & {
   row: ReportRow;
   columns: Column[];
   total?: boolean;
 }): ReactElement {
-  const { farm } = useSetup();
   const show = valueShower(format, farm);
   return (
     <tr>
       {columns.map((column, index) => {
         const cell = row[column.key];
         const text = cell && show(total ? typeInTotal(column.type) : column.type, cell.value);
+        const path = cell && farmId && pathOf(cell, farmId);
         const Tag = index === 0 ? 'th' : 'td';
         return (
           <Tag
@@ -63,7 +77,7 @@ function Cells({
             className={classOf(column)}
             data-column={column.key}
           >
-            {cell?.records ? <Link to={recordsPath(farm.id, cell.records)}>{text}</Link> : text}
+            {path ? <Link to={path}>{text}</Link> : text}
           </Tag>
         );
       })}
@@ -73,7 +87,8 @@ function Cells({
 
 export function ReportTable({
   table: { title, columns, rows, total },
-}: {
+  ...ofFarm
+}: OfFarm & {
   table: TableView;
 }): ReactElement {
   const [sort, setSort] = useState<Sort>();
@@ -104,12 +119,12 @@ export function ReportTable({
         </thead>
         <tbody>
           {(sort ? sorted(rows, sort) : rows).slice(0, most).map((row, index) => (
-            <Cells key={index} row={row} columns={columns} />
+            <Cells key={index} row={row} columns={columns} {...ofFarm} />
           ))}
         </tbody>
         {total && (
           <tfoot>
-            <Cells total row={total} columns={columns} />
+            <Cells total row={total} columns={columns} {...ofFarm} />
           </tfoot>
         )}
       </Table>

@@ -3,6 +3,7 @@ import type { RecordFilter } from '@stockbook/domain/records/filter';
 export type Params = Record<string, string | boolean | undefined>;
 
 export const FARMS_PATH = '/app/farms';
+export const TRADING_PATH = '/app/trading';
 export const SUBSCRIPTION_PATH = '/app/subscription';
 
 /** A part with no value is left out. */

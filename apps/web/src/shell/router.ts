@@ -6,6 +6,7 @@ import { FarmOutlet } from '../farms/farm-context';
 import { FarmsPage, FirstPage } from '../farms/farms-page';
 import { RecordPanel } from '../records/record-panel';
 import { RecordsPage } from '../records/records-page';
+import { AllFarmsPage } from '../reports/all-farms-page';
 import { ReportPage } from '../reports/report-page';
 import { StockPage } from '../stock/stock-page';
 import { Loading } from '../ui/states';
@@ -39,6 +40,7 @@ export const router = createBrowserRouter([
           { path: 'app', Component: FirstPage },
           { path: 'app/farms', Component: FarmsPage },
           { path: 'app/farms/:farmId', Component: FarmOutlet, children: FARM_PAGES },
+          { path: 'app/trading', Component: AllFarmsPage },
           { path: 'app/subscription', Component: SubscriptionPage },
           { path: '*', Component: NotFoundPage },
         ],

@@ -3,6 +3,7 @@ import {
   mdiClose,
   mdiCow,
   mdiFormatListBulleted,
+  mdiGavel,
   mdiLogout,
   mdiMapOutline,
   mdiMenu,
@@ -13,6 +14,7 @@ import {
 } from '@mdi/js';
 import type { Farm } from '@stockbook/domain/model/farm';
 import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { viewFarms } from '@stockbook/protocol/view';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -20,7 +22,7 @@ import { Link, NavLink, type NavLinkProps, useLocation, useParams } from 'react-
 import { endSession, useProfile } from '../account/session';
 import { useRead } from '../api/client';
 import { EarTag, Hills, Icon } from '../ui/art';
-import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH } from './paths';
+import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
 import { useAddress } from './use-address';
 
 function Item({
@@ -72,6 +74,7 @@ function useOpenFarm(): Farm | undefined {
 export function SideBar(): ReactElement {
   const { email } = useProfile();
   const farm = useOpenFarm();
+  const { data: listings = [] } = useRead(viewFarms, {});
   const signOut = useMutation({ mutationFn: endSession });
   // On a narrow screen the bar is a menu, which going anywhere closes.
   const { key } = useLocation();
@@ -103,6 +106,9 @@ export function SideBar(): ReactElement {
         )}
         <div className="account">
           <p className="group">{email}</p>
+          {listings.length > 1 && (
+            <Item to={TRADING_PATH} icon={mdiGavel} label={ALL_FARMS.title} />
+          )}
           <Item to={SUBSCRIPTION_PATH} icon={mdiStarOutline} label="Subscription" />
           <button disabled={signOut.isPending} onClick={() => signOut.mutate()}>
             <Icon path={mdiLogout} />

@@ -73,6 +73,15 @@ select {
     font-size: 0.875rem;
     font-weight: 600;
   }
+  [aria-invalid='true'] {
+    border-color: var(--red);
+  }
+  /* It hangs below, so that the row of tools keeps its line. */
+  &.date .problem {
+    width: 0;
+    height: 0;
+    white-space: nowrap;
+  }
 }
 .problem {
   color: var(--red);

@@ -70,6 +70,23 @@
     font-weight: 600;
   }
 }
+.docket-lines {
+  margin: 0;
+  padding: 0;
+  border-top: 1px solid var(--rule);
+  li {
+    display: grid;
+    grid-template-columns: 1fr auto;
+    gap: 0 12px;
+    padding: 6px 16px;
+    border-bottom: 1px solid var(--rule);
+  }
+  [aria-current] {
+    color: inherit;
+    font-weight: 600;
+    text-decoration: none;
+  }
+}
 .docket {
   padding: 12px 16px;
   border-radius: var(--radius);

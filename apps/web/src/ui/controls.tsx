@@ -55,7 +55,8 @@ export function DateField({
   value,
   onChange,
   required,
-}: Control & { required?: boolean }): ReactElement {
+  error,
+}: Control & { required?: boolean; error?: string }): ReactElement {
   const id = useId();
   const [typed, setTyped] = useDraft(value);
   return (
@@ -67,6 +68,8 @@ export function DateField({
         min={FIRST_DAY}
         max={LAST_DAY}
         required={required}
+        aria-invalid={Boolean(error)}
+        aria-errormessage={error && `${id}-error`}
         value={typed}
         data-set={typed !== ''}
         onChange={({ target }) => {
@@ -76,6 +79,11 @@ export function DateField({
         }}
         onBlur={() => setTyped(value ?? '')}
       />
+      {error && (
+        <span id={`${id}-error`} role="alert" className="problem">
+          {error}
+        </span>
+      )}
     </div>
   );
 }

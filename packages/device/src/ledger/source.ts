@@ -2,6 +2,7 @@ import { ledgerAsAt, type LedgerSource } from '@stockbook/domain/ledger/source';
 import { type StockOnHand, stockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { Day } from '@stockbook/domain/values/day';
 import { type Device, farmSetup, readFarm } from '../device';
+import { readOwedOn } from '../dockets/owed';
 import { readCheckpoint } from './checkpoints';
 import { readEntries, readSpan } from './entries';
 
@@ -12,6 +13,7 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
     checkpoint: (day, extent) =>
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
     entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
+    owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),
   };
 }
 

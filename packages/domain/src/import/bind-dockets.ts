@@ -1,4 +1,4 @@
-import { docketProblems } from '../dockets/check-docket';
+import { docketProblems, priceProblems } from '../dockets/check-docket';
 import { bindLines, type Lines } from '../dockets/docket';
 import { recordSchema } from '../model/record';
 import { groupBy } from '../values/group-by';
@@ -34,7 +34,9 @@ export async function bindDockets(
     const records: Lines = [{ ...first, docketFees, amountPaidCents }, ...others];
     const bound = bindLines(records, first.updatedAt);
     refuseAny(docketProblems(bound));
-    refuseAny(schemaProblems(recordSchema, bound[0]));
+    // The others hold the same terms.
+    for (const line of bound.slice(0, 1))
+      refuseAny([...schemaProblems(recordSchema, line), ...priceProblems(line)]);
     candidates.forEach((candidate, at) => (candidate.record = bound[at] ?? candidate.record));
   };
   await mapInSteps([...groupBy(docketed, ({ key }) => key).values()], (lines) =>

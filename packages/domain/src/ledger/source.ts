@@ -1,3 +1,4 @@
+import type { StockRecord } from '../model/record';
 import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
 import type { Checkpoint, Extent } from './checkpoint';
 import type { Entry } from './entry';
@@ -12,6 +13,8 @@ export interface LedgerSource {
   checkpoint(day: Day, extent?: Extent): Promise<Checkpoint>;
   /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
   entries: (range: DayRange) => Promise<Entry[]>;
+  /** The trades that are unpaid, or were paid after that day. */
+  owedOn(day: Day): Promise<StockRecord[]>;
 }
 
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */

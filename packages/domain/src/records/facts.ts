@@ -59,6 +59,7 @@ const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }
   averageWeightMilli: weightFact('averageWeight', 'Average weight'),
   carcassWeightMilli: weightFact('carcassWeight', 'Total carcass weight'),
   averageCarcassWeightMilli: weightFact('averageCarcassWeight', 'Average carcass weight'),
+  docketName: ({ docketName, reference }) => ({ Docket: docketName !== reference && docketName }),
   docketPart: ({ docketPart: part }) => ({
     'Docket line': part && `${part.line} of ${part.lines}`,
   }),

@@ -6,12 +6,14 @@ import { reconciliationReport } from './reconciliation';
 import { stockReport } from './stock';
 import { tradingReport } from './trading';
 import { treatmentRegister } from './treatments';
+import { unpaidReport } from './unpaid';
 import { reconciliationLine, reconciliationView } from './view/reconciliation-view';
 import type { ReportLine, RowReader } from './view/report-line';
 import type { ReportBody, ReportView } from './view/report-view';
 import { stockLine, stockView } from './view/stock-view';
 import { tradingLine, tradingView } from './view/trading-view';
 import { treatmentLine, treatmentsView } from './view/treatments-view';
+import { unpaidLine, unpaidView } from './view/unpaid-view';
 import { NOT_ENOUGH_WEIGHINGS, weightGainLine, weightGainView } from './view/weight-gain-view';
 import { weightGainReport } from './weight-gain';
 
@@ -55,6 +57,16 @@ export const REPORTS = {
     advice: 'Choose other dates, or record a sale or a purchase.',
     build: presented(tradingReport, tradingView),
     line: tradingLine,
+  },
+  unpaid: {
+    title: 'Unpaid',
+    purpose: 'What is owed to you and by you, and for how long',
+    icon: 'cash-clock',
+    whenEmpty: 'Nothing is unpaid',
+    advice:
+      'Mark a docket as still to be paid when you reconcile it, and it is listed here until it is.',
+    build: presented(unpaidReport, unpaidView),
+    line: unpaidLine,
   },
   'weight-gain': {
     title: 'Weight gain',

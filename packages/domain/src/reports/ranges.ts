@@ -3,6 +3,7 @@ import { addDays, addMonths, type Day, type DayRange, startOfMonth } from '../va
 import { refuse } from '../values/refusal';
 
 export const RANGE_PRESETS = {
+  today: 'Today',
   thisMonth: 'This month',
   lastMonth: 'Last month',
   thisYear: 'This financial year',
@@ -17,7 +18,7 @@ export const RANGE_PRESET_NAMES = Object.keys(RANGE_PRESETS) as RangePreset[];
 /** For a farm that has not said when its year starts. */
 export const USUAL_YEAR_START_MONTH = 7;
 
-type FarmYear = Pick<Farm, 'yearStartMonth'>;
+export type FarmYear = Pick<Farm, 'yearStartMonth'>;
 
 function startOfFinancialYear(day: Day, farm: FarmYear): Day {
   const month = Number(day.slice(5, 7));
@@ -32,6 +33,8 @@ function monthsBefore(start: Day, months: number): DayRange {
 /** A period that is still running ends today, so that ages are never given for a day to come. */
 export function presetRange(preset: RangePreset, today: Day, farm: FarmYear): DayRange {
   switch (preset) {
+    case 'today':
+      return { from: today, to: today };
     case 'thisMonth':
       return { from: startOfMonth(today), to: today };
     case 'lastMonth':
@@ -45,6 +48,11 @@ export function presetRange(preset: RangePreset, today: Day, farm: FarmYear): Da
   }
 }
 
-export function requireForwards({ from, to }: DayRange): void {
-  if (from > to) refuse('to', 'The last day cannot be before the first.');
+export function rangeProblem({ from, to }: Partial<DayRange>): string | undefined {
+  return from && to && from > to ? 'The last day cannot be before the first.' : undefined;
+}
+
+export function requireForwards(range: DayRange): void {
+  const problem = rangeProblem(range);
+  if (problem) refuse('to', problem);
 }

@@ -92,7 +92,6 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
   const name = rows.find(({ docket }) => docket?.name)?.docket?.name;
   const references = new Set(rows.flatMap(({ fields }) => fields.reference ?? []));
   const reference = references.size > 0 ? [...references].join(', ') : name;
-  const docketName = name === reference ? undefined : name;
   const fees = feesOfAll(rows);
   const amountPaidCents = agreed(
     'Docket amount paid',
@@ -101,7 +100,7 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
   const contactId = rows.find(({ names }) => names.contactId)?.names.contactId;
   const reconciled = rows.some((row) => row.reconciled);
   for (const row of rows) {
-    Object.assign(row.fields, Object.fromEntries(terms), { reference, docketName });
+    Object.assign(row.fields, Object.fromEntries(terms), { reference, docketName: name });
     Object.assign(row, { reconciled, docket: { ...row.docket, key, fees, amountPaidCents } });
     if (contactId) row.names.contactId = contactId;
   }

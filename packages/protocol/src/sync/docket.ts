@@ -21,7 +21,7 @@ export interface Docket {
 
 export const NOT_WHOLE = {
   arriving:
-    'Part of this docket has not arrived yet. Back up the phone that changed it, and then this one.',
+    'Part of this docket has not arrived yet. It will once the phone that changed it has backed up.',
   clashed:
     'Two phones changed this docket at once, and its lines are a mix of both. Check it in Reconcile.',
 };

@@ -3,6 +3,7 @@ import {
   RANGE_PRESET_NAMES,
   RANGE_PRESETS,
   type RangePreset,
+  rangeProblem,
 } from '@stockbook/domain/reports/ranges';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { type DayRange, isDay } from '@stockbook/domain/values/day';
@@ -57,7 +58,13 @@ export function RangeFields(): ReactElement {
       {typeof chosen !== 'string' && (
         <Columns least={150}>
           <DateField label="From" value={range.from} max={today} onChange={setEnd('from')} />
-          <DateField label="To" value={range.to} max={today} onChange={setEnd('to')} />
+          <DateField
+            label="To"
+            value={range.to}
+            max={today}
+            error={rangeProblem(range)}
+            onChange={setEnd('to')}
+          />
         </Columns>
       )}
     </Block>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { rangeProblem } from '@stockbook/domain/reports/ranges';
 import { RowReader } from '@stockbook/domain/reports/view/report-line';
 import type {
   ReportView,
@@ -34,14 +35,16 @@ interface Line {
   row?: ReportRow;
 }
 
+/** The total of one row would only repeat it. */
+export function rowsOf({ rows, total }: Table): ReportRow[] {
+  return rows.concat(total && rows.length > 1 ? total : []);
+}
+
 function linesOf(section: Section | undefined): Line[] {
   return (section?.tables ?? []).flatMap((table) => [
     // Each row of a statement has its own heading.
     ...(table.columns.some(({ sign }) => sign) ? [] : [{ table }]),
-    // The total of one row would only repeat it.
-    ...table.rows
-      .concat(table.total && table.rows.length > 1 ? table.total : [])
-      .map((row) => ({ table, row })),
+    ...rowsOf(table).map((row) => ({ table, row })),
   ]);
 }
 
@@ -87,8 +90,11 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
   const format = useFormat();
   const range = useReportRange();
   const show = valueShower(format, useFarm().setup.farm);
-  const query = useFarmQuery(['report', name, range], (device, farmId) =>
-    farmReport(device, farmId, name, range),
+  const enabled = !rangeProblem(range);
+  const query = useFarmQuery(
+    ['report', name, range],
+    (device, farmId) => farmReport(device, farmId, name, range),
+    { enabled },
   );
   const report = query.data;
   const [sectionKey, setSectionKey] = useState<string>();
@@ -119,7 +125,7 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
       title={title}
       subtitle={showRange(format, range)}
       scroll={false}
-      footer={<ExportButtons of={{ report: name, ...range }} />}
+      footer={enabled && <ExportButtons of={{ report: name, ...range }} />}
     >
       <FlashList
         data={lines}
@@ -135,9 +141,11 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <Loaded query={query}>
-            {({ whenEmpty }) => <Empty icon={icon} title={whenEmpty} message={advice} />}
-          </Loaded>
+          enabled ? (
+            <Loaded query={query}>
+              {({ whenEmpty }) => <Empty icon={icon} title={whenEmpty} message={advice} />}
+            </Loaded>
+          ) : null
         }
         ListFooterComponent={report && <Notes notes={report.notes} />}
       />

@@ -1,8 +1,9 @@
 import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
+import { useFarms, useFormat } from '@/services/device';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -11,6 +12,7 @@ import { ExportButtons } from './export-buttons';
 import { RangeFields, useReportRange } from './report-range';
 
 export function ReportsScreen(): ReactElement {
+  const severalFarms = useFarms().length > 1;
   return (
     <Screen title="Reports" subtitle={showRange(useFormat(), useReportRange())}>
       <RangeFields />
@@ -24,6 +26,14 @@ export function ReportsScreen(): ReactElement {
             onPress={() => router.navigate(`/reports/${name}`)}
           />
         ))}
+        {severalFarms && (
+          <ListItem
+            icon="barn"
+            title={ALL_FARMS.title}
+            detail={ALL_FARMS.purpose}
+            onPress={() => router.navigate('/reports/all-farms')}
+          />
+        )}
       </Section>
       <Section title="All records" padded>
         <Text variant="detail">

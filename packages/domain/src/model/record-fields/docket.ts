@@ -42,7 +42,7 @@ const KEPT = { ...UNSEEN, kinds: TRADES } as const;
 
 /** What belongs to the whole docket. Each of its lines holds a copy. */
 export const DOCKET_FIELDS = {
-  /** What a sheet called the docket, where that was not its reference. */
+  /** What a sheet called the docket. */
   docketName: {
     label: 'Docket',
     ...someText(120),

@@ -8,6 +8,7 @@ export interface Fact {
   text: string | undefined;
   unit?: string;
   records?: RecordFilter;
+  recordId?: string;
 }
 
 /** A table's row as a phone shows it, where there is no room for columns. */
@@ -54,7 +55,7 @@ export class RowReader {
     const cell = this.cells[key];
     const { label = '', type } = this.table.columns.find((column) => column.key === key) ?? {};
     const text = cell && type && this.show(this.isTotal ? typeInTotal(type) : type, cell.value);
-    return { label, text, records: cell?.records };
+    return { label, text, records: cell?.records, recordId: cell?.recordId };
   }
 
   facts(...keys: string[]): Fact[] {

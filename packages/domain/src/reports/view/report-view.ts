@@ -21,6 +21,8 @@ export interface Cell {
   value: string | number;
   /** The records behind the figure. */
   records?: RecordFilter;
+  /** Or the one record. */
+  recordId?: string;
 }
 
 /** By column key. A cell with nothing to say is absent. */

@@ -1,0 +1,1 @@
+export { AllFarmsScreen as default } from '@/features/reports/all-farms-screen';
