@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { ROWS_CONTENT_TYPE } from '@stockbook/protocol/format';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
+import { packRows } from '@stockbook/protocol/sync/packed-rows';
 import { sendBatch } from '@stockbook/protocol/sync/routes';
 import { beforeAll, expect, test } from 'vitest';
 import { rowsOnServer } from '../support/backed-up-farm';
@@ -67,6 +68,17 @@ test('a batch over the limits is refused whole, however well it compresses', asy
     413,
     'This is larger than the limit of 4 MB.',
   ]);
+});
+
+test('packed rows are held to the same limits, once unpacked', async () => {
+  const tag = 'x'.repeat(100_000);
+  const packed = (count, fields) => packRows(Array.from({ length: count }, () => record(fields)));
+  await expect(send({ transactions: packed(501) })).rejects.toThrow('at most 500 rows');
+  const half = packed(30, { tag });
+  await expect(send({ transactions: half, alarms: half })).rejects.toThrow('unpack to more');
+  await expect(send({ transactions: packed(1, { ['__proto__']: {} }) })).rejects.toMatchObject({
+    code: 'invalid',
+  });
 });
 
 test('another account’s row ids and references reach nothing of that account’s', async () => {

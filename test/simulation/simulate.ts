@@ -7,6 +7,7 @@ import { shrinkBatches } from '../support/small-batches';
 import { testFarm } from '../support/test-farm';
 import { createAccount } from '../support/test-server';
 import { checkConvergence } from './check-convergence';
+import { checkStatus, statusOn } from './check-status';
 import { checkVersions } from './check-versions';
 import { Phone } from './phone';
 import { dumpServer, makeChange, startBackup, startRestore, takeStep } from './steps';
@@ -60,9 +61,9 @@ async function calmDown(world) {
   while (network.strays.length > 0) await network.deliverStray();
   for (const phone of phones) {
     await backUp(world, phone);
-    // A fetch may undelete an attachment whose file only this phone has.
-    if (phone.lastRun.waitingMedia) await backUp(world, phone);
     assert.equal(phone.lastRun.status, 'ok', `The last backup: ${JSON.stringify(phone.lastRun)}`);
+    assert.equal((await statusOn(world, phone)).tone, 'good');
+    await checkStatus(world, phone);
   }
 }
 

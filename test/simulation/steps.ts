@@ -9,6 +9,7 @@ import { writeServerFields } from '@stockbook/server/farms/server-fields';
 import { memoryMediaFiles } from '../../dev/node-device/memory-media-files';
 import { dumpFarm } from '../support/backed-up-farm';
 import { diskImage } from '../support/disk-image';
+import { checkStatus } from './check-status';
 import { Phone } from './phone';
 import { USER_CHANGES } from './user-changes';
 import { namesIn } from './witness';
@@ -69,9 +70,12 @@ async function changeSomething(world, phone) {
 
 export function startBackup(world, phone, automatic = false) {
   world.note('backup', phone.name);
+  const { putBacks } = world;
+  phone.lastRun = undefined;
   phone.begin(async () => {
     phone.lastRun = await backUpFarm(phone.device, phone.client, world.farmId, { automatic });
     const { error } = phone.lastRun;
+    if (!error) phone.putBacksKnown = putBacks;
     if (error && !error.code) throw new Error(`A backup broke on the phone: ${error.message}`);
   });
 }
@@ -90,6 +94,7 @@ async function unsentNames(world, phone) {
 
 export function startRestore(world, phone, { discard, names } = {}) {
   const { device, client } = phone;
+  phone.lastRun = undefined;
   phone.begin(async () => {
     await restoreFarm(device, client, world.farmId, { discard });
     world.note(discard ? 'restore, giving up unsent changes' : 'restore', phone.name);
@@ -129,6 +134,7 @@ async function moveMessages(world) {
 async function putServerBack(world) {
   const index = world.random.between(0, world.dumps.length - 1);
   await world.dumps[index]();
+  world.putBacks++;
   world.note('server put back', `to dump ${index}`);
   await world.noteSurvivors();
 }
@@ -208,4 +214,5 @@ export async function takeStep(world) {
   const [, , step] = pickWeighted(random, STEPS);
   await step(world, random.pick(world.phones));
   await world.settle();
+  await checkStatus(world, random.pick(world.phones));
 }

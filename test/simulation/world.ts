@@ -11,6 +11,7 @@ export class World {
   witness = new Witness();
   /** Each puts the server back to an earlier state. */
   dumps = [];
+  putBacks = 0;
   /** Errors that a phone's background work should never have met. */
   faults = [];
   /** `[event, detail]`, in order. */

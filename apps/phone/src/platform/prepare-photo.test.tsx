@@ -1,23 +1,34 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 import { preparePhoto } from './prepare-photo';
 
-jest.mock('./read-picked', () => ({ readPicked: async () => Uint8Array.of(0xff, 0xd8) }));
+// Each picture's address is its size in bytes.
+jest.mock('./read-picked', () => ({
+  readPicked: async (uri) => Object.assign(new Uint8Array(Number(uri)), [0xff, 0xd8]),
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-test('a small file is shrunk only if it has more pixels than Android can draw', async () => {
-  const resize = jest.fn();
+test.each([
+  ['a camera photo is shrunk', 4e6, 4032, 'usual', 0.3, [2560, 1.1]],
+  ['a photo of grass is shrunk further', 9e6, 4032, 'usual', 0.7, [2048, 1.1]],
+  ['a small file is kept', 1e6, 5712, 'usual', 0.3, [5712, 1]],
+  ['a picture of the farm is kept', 4e6, 4032, 'fine', 0.3, [4032, 4]],
+  ['more pixels than Android can draw are shrunk', 1e6, 8160, 'fine', 0.3, [4096, 3]],
+])('%s', async (_, size, width, detail, bytesPerPixel, expected) => {
   const release = () => undefined;
-  const saveAsync = async () => ({ uri: 'shrunk.jpg', width: 4096, height: 3072 });
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue({ resize, release, renderAsync: async () => ({ saveAsync, release }) });
+  let side;
+  const saveAsync = async ({ compress }) => {
+    const height = side * 0.75;
+    return { uri: `${Math.round(side * height * bytesPerPixel * compress)}`, width: side, height };
+  };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({
+    resize: (to) => (side = to.width),
+    release,
+    renderAsync: async () => ({ saveAsync, release }),
+  });
 
-  expect((await preparePhoto({ uri: '24.jpg', width: 5712, height: 4284 })).width).toBe(5712);
-  expect((await preparePhoto({ uri: '50.jpg', width: 8160, height: 6120 }, 'fine')).width).toBe(
-    4096,
-  );
-  expect(resize.mock.calls).toEqual([[{ width: 4096 }]]);
+  const photo = await preparePhoto({ uri: `${size}`, width, height: width * 0.75 }, detail);
+  expect([photo.width, Math.round(photo.bytes.length / 1e5) / 10]).toEqual(expected);
 });
