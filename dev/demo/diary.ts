@@ -1,6 +1,7 @@
 import { addTreatment, type HealthInput } from '@stockbook/device/attachments/save-treatment';
 import type { Device } from '@stockbook/device/device';
 import { addRecord } from '@stockbook/device/records/save-record';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import type { RecordInput, RecordKind } from '@stockbook/domain/model/record';
 import { addDays, type Day, daysBetween } from '@stockbook/domain/values/day';
 import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
@@ -61,14 +62,19 @@ export class Diary {
     stock: StockName,
     { at = this.mobs(stock)[0]?.at, ...extras }: Extras & { at?: LocationName } = {},
   ): Promise<void> {
-    await addRecord(this.device, this.farm.farmId, {
-      kind,
-      date: this.date,
-      stockTypeId: this.farm.stockTypes[stock],
-      locationId: at && this.farm.locations[at],
-      quantityMilli: Math.round(quantity * ONE_MILLI),
-      ...extras,
-    });
+    await addRecord(
+      this.device,
+      this.farm.farmId,
+      {
+        kind,
+        date: this.date,
+        stockTypeId: this.farm.stockTypes[stock],
+        locationId: at && this.farm.locations[at],
+        quantityMilli: Math.round(quantity * ONE_MILLI),
+        ...extras,
+      },
+      { answer: goAhead },
+    );
   }
 
   trade(

@@ -12,6 +12,7 @@ import {
 } from '@stockbook/device/records/save-record';
 import { requireRow } from '@stockbook/device/store/rows';
 import { writeServerFields } from '@stockbook/server/farms/server-fields';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { backedUpFarm, serverForFile, writeRecords, YEAR_MS } from './support';
 
@@ -94,7 +95,7 @@ test('bringing back a version that sells withheld stock needs the confirmation',
   await addTreatment(first, farmId, { parentType: 'stockType', parentId: ewes }, drench);
   const sale = await record('2026-04-01', 'sale', 5);
   await sync(first, second);
-  const confirmed = { withholdingConfirmed: true };
+  const confirmed = { answer: goAhead };
   await editRecord(first, farmId, sale.id, { date: '2026-03-10' }, confirmed);
   await editRecord(second, farmId, sale.id, { notes: 'Later' });
   await sync(first, second);

@@ -10,11 +10,12 @@ import { changeFarm } from '@stockbook/device/farm-change';
 import * as records from '@stockbook/device/records/save-record';
 import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { addDays } from '@stockbook/domain/values/day';
 
 const KINDS = ['purchase', 'purchase', 'sale', 'birth', 'death', 'transfer', 'reclass', 'count'];
-const CONFIRMED = { withholdingConfirmed: true, countOrder: 'after' };
+const CONFIRMED = { answer: goAhead };
 const NEW_SETUP = {
   stockTypes: { category: 'livestock' },
   locations: {},

@@ -3,7 +3,10 @@ import { stockAsAt } from '@stockbook/device/ledger/source';
 import { addRecord } from '@stockbook/device/records/save-record';
 import { createFarm } from '@stockbook/device/setup/farms';
 import { addNamed } from '@stockbook/device/setup/named-rows';
+import { choosing, goAhead } from '@stockbook/domain/corrections/question';
 import { openNodeDevice } from '../../dev/node-device/node-device';
+
+const asEntered = (question) => goAhead(question) ?? choosing('extra')(question);
 
 /** A small farm on the real device code and SQLite, with ids under everyday names. */
 export async function testFarm(existingDevice?) {
@@ -25,7 +28,7 @@ export async function testFarm(existingDevice?) {
     device,
     farmId,
     ...ids,
-    /** Ewes at North, unless `fields` says otherwise. */
+    /** Ewes at North, unless `fields` says otherwise. Every warning is confirmed. */
     record: (date, kind, quantity, fields = {}, options = {}) =>
       addRecord(
         device,
@@ -38,7 +41,7 @@ export async function testFarm(existingDevice?) {
           locationId: ids.north,
           ...fields,
         },
-        options,
+        { answer: asEntered, ...options },
       ),
     stockOf: async (stockTypeId, day = device.today()) =>
       (await stockAsAt(device, farmId, day)).stockTypes.find(

@@ -83,8 +83,9 @@ export function phoneOn(page: Page, host: AppHost, server: TestServer) {
       await (await chooser).setFiles(file);
     },
     /** Presses a button of the open dialog or sheet. */
+    // By key, since a click so soon after Save would be taken for half of a double tap.
     answer: (name: string) =>
-      page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
+      page.getByRole('dialog').getByRole('button', { name, exact: true }).press('Enter'),
   };
 }
 

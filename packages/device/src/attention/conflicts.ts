@@ -1,5 +1,5 @@
-import type { RecordChange } from '@stockbook/domain/ledger/balance-check';
-import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
+import type { Asking } from '@stockbook/domain/corrections/question';
+import { SERVER_OWNED_FIELDS, type StockRecord } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
 import {
   RECORDS,
@@ -12,7 +12,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
-import { checkAgainstLedger, type WithholdingAnswer } from '../records/save-record';
+import { writeRecords } from '../records/write-records';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRow, requireRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
@@ -69,17 +69,17 @@ export function bringBack(
   device: Device,
   farmId: string,
   conflict: Conflict,
-  { unreconcile, ...answer }: WithholdingAnswer & { unreconcile?: boolean } = {},
+  { unreconcile, answer }: Asking & { unreconcile?: boolean } = {},
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const { table, lost } = conflict;
     const before = await requireRow(change, table, lost.id);
-    if ('reconciledAt' in before && !unreconcile) {
-      refuse('', 'This record is reconciled. Unreconcile it to change it.');
-    }
-    const edit = { before, after: change.version(table, before, patchTo(conflict)) };
-    if (table === RECORDS) await checkAgainstLedger(change, edit as RecordChange, answer);
-    await change.write(table, [edit]);
+    const patch = patchTo(conflict);
+    if (table === RECORDS) {
+      await writeRecords(change, [{ before: before as StockRecord, patch, unreconcile }], {
+        answer,
+      });
+    } else await change.edit(table, lost.id, patch);
     await settle(change, conflict);
   });
 }

@@ -36,7 +36,7 @@ const step = fc.record({
   location: fc.nat(2),
   weight: fc.option(fc.integer({ min: 20_000, max: 900_000 }), { nil: undefined, freq: 2 }),
   ageMonths: fc.option(fc.nat(30), { nil: undefined }),
-  countOrder: fc.constantFrom(undefined, 'before', 'after'),
+  choice: fc.nat(5),
   target: fc.nat(1000),
 });
 
@@ -68,7 +68,7 @@ async function play(farm, steps) {
     const input = inputOf(farm, each, date);
     const recordId = records[each.target % records.length]?.id;
     const treatmentId = treatments[each.target % treatments.length]?.id;
-    const options = { countOrder: each.countOrder };
+    const options = { answer: ({ choices }) => choices[each.choice % choices.length].value };
     const inChange = (work) => changeFarm(device, farmId, work);
     const add = async () => records.push(await addRecord(device, farmId, input, options));
     const [parentType, parentId] = [

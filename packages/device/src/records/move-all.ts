@@ -1,14 +1,14 @@
+import type { Asking } from '@stockbook/domain/corrections/question';
 import type { Balance } from '@stockbook/domain/ledger/balance';
-import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import { compareNames, type Setup } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import type { Day } from '@stockbook/domain/values/day';
-import { Refusal, refuse } from '@stockbook/domain/values/refusal';
+import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
 import { endOfDay, readBalancesBefore } from './balances-before';
-import type { CountOrder } from './day-order';
-import { writeRecord } from './save-record';
+import { writeRecords } from './write-records';
 
 export interface PaddockMove {
   date: Day;
@@ -16,7 +16,6 @@ export interface PaddockMove {
   toLocationId?: string;
   /** Stock types to leave behind. */
   stayingTypeIds?: readonly string[];
-  countOrder?: CountOrder;
 }
 
 /** The livestock at a location, in name order. Hay and diesel do not walk through the gate. */
@@ -37,7 +36,8 @@ export function mobsAt(
 export function moveWholePaddock(
   device: Device,
   farmId: string,
-  { stayingTypeIds = [], countOrder, ...move }: PaddockMove,
+  { stayingTypeIds = [], ...move }: PaddockMove,
+  asking?: Asking,
 ): Promise<StockRecord[]> {
   return changeFarm(device, farmId, async (change) => {
     const setup = await change.setup();
@@ -47,17 +47,9 @@ export function moveWholePaddock(
     );
     if (mobs.length === 0) refuse('locationId', 'There is no livestock to move from here.');
 
-    const moved: StockRecord[] = [];
-    for (const { stockTypeId, quantityMilli } of mobs) {
-      const transfer: RecordInput = { ...move, kind: 'transfer', stockTypeId, quantityMilli };
-      try {
-        moved.push(await writeRecord(change, undefined, transfer, { countOrder }));
-      } catch (error) {
-        if (!(error instanceof Refusal) || error.problems[0]?.field !== 'quantityMilli')
-          throw error;
-        refuse('', `${setup.stockTypeName(stockTypeId)} cannot all move. ${error.message}`);
-      }
-    }
-    return moved;
+    const lines = mobs.map(({ stockTypeId, quantityMilli }) => ({
+      patch: { ...move, kind: 'transfer' as const, stockTypeId, quantityMilli },
+    }));
+    return writeRecords(change, lines, asking);
   });
 }

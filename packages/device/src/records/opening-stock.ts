@@ -1,8 +1,8 @@
 import type { RecordInput } from '@stockbook/domain/model/record';
-import { type Problem, Refusal, refuse, refuseAny } from '@stockbook/domain/values/refusal';
+import { Refusal, refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
-import { writeRecord } from './save-record';
+import { writeRecords } from './write-records';
 
 export type OpeningLine = Pick<
   RecordInput,
@@ -17,16 +17,20 @@ export function addOpeningStock(
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     if (lines.length === 0) refuse('', 'Enter a number for at least one, or skip this for now.');
-    const problems: Problem[] = [];
-    for (const line of lines) {
-      try {
-        await writeRecord(change, undefined, { ...line, kind: 'opening', date: device.today() });
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        for (const { field, message } of error.problems)
-          problems.push({ field: `${line.stockTypeId}.${field}`, message });
-      }
+    const opening = { kind: 'opening', date: device.today() } as const;
+    try {
+      await writeRecords(
+        change,
+        lines.map((line) => ({ patch: { ...line, ...opening } })),
+      );
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refuseAny(
+        error.problems.map(({ field, message, line = 0 }) => ({
+          field: [lines[line]?.stockTypeId, field].join('.'),
+          message,
+        })),
+      );
     }
-    refuseAny(problems);
   });
 }

@@ -1,3 +1,4 @@
+import { choosing } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { openNodeDevice } from '../../../../dev/node-device/node-device';
 import { testFarm } from '../../../../test/support/test-farm';
@@ -37,9 +38,9 @@ test('a count holds its balance when earlier records are added', async () => {
   await record('2025-06-01', 'opening', 100);
   await record('2025-06-30', 'count', 93);
   await record('2025-06-20', 'death', 4);
-  await record('2025-06-30', 'death', 1, {}, { countOrder: 'before' });
+  await record('2025-06-30', 'death', 1, {}, { answer: choosing('before') });
   expect((await stockOf(ewes)).quantityMilli).toBe(93_000);
-  await record('2025-06-30', 'death', 1, {}, { countOrder: 'after' });
+  await record('2025-06-30', 'death', 1, {}, { answer: choosing('after') });
   expect((await stockOf(ewes)).quantityMilli).toBe(92_000);
 });
 
@@ -48,7 +49,13 @@ test('a move before the count is before the counts of both its places', async ()
   await record('2025-06-01', 'opening', 100);
   await record('2025-06-30', 'count', 70);
   await record('2025-06-30', 'count', 30, { locationId: south });
-  await record('2025-06-30', 'transfer', 30, { toLocationId: south }, { countOrder: 'before' });
+  await record(
+    '2025-06-30',
+    'transfer',
+    30,
+    { toLocationId: south },
+    { answer: choosing('before') },
+  );
   expect((await stockOf(ewes)).locations.map((held) => held.quantityMilli)).toEqual([
     70_000, 30_000,
   ]);

@@ -1,32 +1,72 @@
-import type { Asking } from '@stockbook/domain/corrections/question';
+import { checkChanges } from '@stockbook/domain/corrections/check-changes';
+import type { CheckOptions } from '@stockbook/domain/corrections/check';
+import { orderAfter, orderFirst } from '@stockbook/domain/ledger/day-order';
+import type { RecordChange } from '@stockbook/domain/ledger/record-change';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
+import type { Day } from '@stockbook/domain/values/day';
+import { type Problem, Refusal, refuseAny } from '@stockbook/domain/values/refusal';
 import type { FarmChange, Patch } from '../farm-change';
-import { checkAgainstLedger, writeRecord } from './save-record';
+import { readLastOrder } from '../ledger/entries';
+import { openBook, readFirstOrder } from './book';
 
-/** One record of a save: a new one, or a patch to `before`. */
+/** One record of a save: a new one, or a patch to `before`. A `dayOrder` in the patch stands. */
 export interface Line {
   before?: StockRecord;
   patch: Patch<typeof RECORDS>;
   id?: string;
   /** The version that an edit's form was filled from. */
   opened?: StockRecord;
+  unreconcile?: RecordChange['unreconcile'];
 }
 
+type Edit = RecordChange & Pick<Line, 'opened'>;
+
+/**
+ * A new record goes last in its day. One moved to a later date goes first in that day, and to an
+ * earlier date last, so that it keeps its order with that day's records.
+ */
+async function versionsOf(change: FarmChange, lines: readonly Line[]): Promise<Edit[]> {
+  const lastOrders = new Map<Day | undefined, number>();
+  const orderFor = async ({
+    before,
+    patch: { date = before?.date ?? '' },
+  }: Line): Promise<number> => {
+    if (before?.date === date) return before.dayOrder;
+    if (before && before.date < date)
+      return orderFirst(await readFirstOrder(change, date), before.dayOrder);
+    const last = lastOrders.get(date) ?? (await readLastOrder(change, date));
+    const order = orderAfter(last, change.device.now());
+    lastOrders.set(date, order);
+    return order;
+  };
+
+  const edits: Edit[] = [];
+  const problems: Problem[] = [];
+  for (const [index, line] of lines.entries()) {
+    const { before, patch, id, opened, unreconcile } = line;
+    const given = patch.dayOrder === before?.dayOrder ? undefined : patch.dayOrder;
+    const dayOrder = given ?? (await orderFor(line));
+    try {
+      const after = change.version(RECORDS, before, { ...patch, dayOrder }, id);
+      edits.push({ before, after, opened, unreconcile, placed: given !== undefined });
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      problems.push(...error.problems.map((problem) => ({ ...problem, line: index })));
+    }
+  }
+  refuseAny(problems);
+  return edits;
+}
+
+/** Checks a save's records together, and writes them with any mend. It gives them in their own order. */
 export async function writeRecords(
   change: FarmChange,
   lines: readonly Line[],
-  asking: Asking = {},
+  options: CheckOptions = {},
 ): Promise<StockRecord[]> {
-  const saved: StockRecord[] = [];
-  for (const { before, patch, id, opened } of lines) {
-    const input = { ...before, ...patch } as StockRecord;
-    if (input.deletedAt) {
-      const edit = { before, after: change.version(RECORDS, before, patch) };
-      await checkAgainstLedger(change, edit);
-      await change.write(RECORDS, [edit]);
-      saved.push(edit.after);
-    } else saved.push(await writeRecord(change, before, input, { ...asking, id, opened }));
-  }
-  return saved;
+  const edits = await versionsOf(change, lines);
+  const { changes } = await checkChanges(openBook(change, await change.setup()), edits, options);
+  await change.write(RECORDS, changes);
+  return changes.slice(0, lines.length).map(({ after }) => after);
 }

@@ -1,12 +1,14 @@
-import type { RecordChange } from '../ledger/balance-check';
+import type { RecordChange } from '../ledger/record-change';
 import type { Setup } from '../model/setup';
 import type { Format } from '../values/format';
 
 /** Says why a record may not be written at all, whatever the user answers. */
 type Guard = (change: RecordChange, setup: Setup, format: Format) => string | undefined;
 
-const reconciled: Guard = ({ before }) =>
-  before?.reconciledAt ? 'This record is reconciled. Unreconcile it to change it.' : undefined;
+const reconciled: Guard = ({ before, unreconcile }) =>
+  before?.reconciledAt && !unreconcile
+    ? 'This record is reconciled. Unreconcile it to change it.'
+    : undefined;
 
 const GUARDS: readonly Guard[] = [reconciled];
 

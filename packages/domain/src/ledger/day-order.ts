@@ -13,3 +13,14 @@ export function orderAfter(lastOrder: number | undefined, nowMs: number): number
 export function orderBefore(countOrder: number, precedingOrder: number | undefined): number {
   return Math.min(Math.max((precedingOrder ?? -Infinity) + 1, countOrder - GAP), countOrder - 1);
 }
+
+/** Before every entry of the day. Its own order, if that does, also puts it before those not yet fetched. */
+export function orderFirst(firstOrder: number | undefined, ownOrder: number): number {
+  return Math.min(ownOrder, (firstOrder ?? Infinity) - GAP);
+}
+
+/** Leaves room on both sides where there is any. It is always after `last`. */
+export function orderBetween(last: number | undefined, next: number | undefined): number {
+  if (last === undefined) return (next ?? 0) - GAP;
+  return last + Math.max(1, Math.min(GAP, Math.floor(((next ?? Infinity) - last) / 2)));
+}

@@ -2,7 +2,7 @@ import type { Attachment } from '../model/attachment';
 import type { Row } from '../model/row';
 import { RECORDS, type TableName } from '../model/tables';
 import { type Day, earlierDay } from '../values/day';
-import type { RecordChange } from './balance-check';
+import type { RecordChange } from './record-change';
 import { changesLedger } from './entry';
 
 /** What a set of changes outdates: every checkpoint after `from`. */

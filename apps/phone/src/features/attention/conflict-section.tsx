@@ -11,7 +11,7 @@ import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { writeAskingIfWithheld } from '../records/withholding-question';
+import { withQuestions } from '../corrections/with-questions';
 
 const UNLOCK = {
   title: 'Unreconcile this record?',
@@ -37,8 +37,8 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
     const unreconcile = 'reconciledAt' in current;
     const inXero = 'xeroId' in current ? ' The copy in Xero will not change.' : '';
     if (unreconcile && !(await confirm({ ...UNLOCK, message: UNLOCK.message + inXero }))) return;
-    const done = await writeAskingIfWithheld('Bring back anyway', (answer) =>
-      bringBack(device, farmId, conflict, { ...answer, unreconcile }),
+    const done = await withQuestions((asking) =>
+      bringBack(device, farmId, conflict, { ...asking, unreconcile }),
     );
     if (done) toast('Brought back');
   };

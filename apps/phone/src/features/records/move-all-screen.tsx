@@ -1,11 +1,11 @@
 import type { Device } from '@stockbook/device/device';
 import { mobsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
-import type { Balance } from '@stockbook/domain/ledger/balance';
 import { describeStock } from '@stockbook/domain/records/describe';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { withQuestions } from '@/features/corrections/with-questions';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack, goHome } from '@/services/navigation';
@@ -19,7 +19,6 @@ import { toast } from '@/ui/toast';
 import { Toggle } from '@/ui/toggle';
 import { locationOptions } from './fields/place-options';
 import { useNewLocation } from './fields/use-creations';
-import { askCountOrder } from './form/questions';
 import { locationIdOf } from './form/read-values';
 import type { Given } from './form/start-values';
 import { useBalancesOn } from './form/use-record-form';
@@ -32,36 +31,18 @@ interface MoveValues {
 }
 
 /** Gives whether the stock was moved. */
-async function move(
-  device: Device,
-  farmId: string,
-  values: MoveValues,
-  moving: Balance[],
-): Promise<boolean> {
+async function move(device: Device, farmId: string, values: MoveValues): Promise<boolean> {
   if (!values.locationId) refuse('locationId', 'Choose where from.');
   if (!values.toLocationId) refuse('toLocationId', 'Choose where to.');
   const locationId = locationIdOf(values.locationId);
   const toLocationId = locationIdOf(values.toLocationId);
-  // All that is there at the day's end moves, so only a count where they arrive is in question.
-  const arrivals = moving.map(
-    (mob) =>
-      ({
-        ...mob,
-        kind: 'transfer',
-        date: values.date,
-        locationId: toLocationId,
-        toLocationId,
-      }) as const,
+  const moved = await withQuestions((asking) =>
+    moveWholePaddock(device, farmId, { ...values, locationId, toLocationId }, asking),
   );
-  const answer = await askCountOrder(device, farmId, arrivals);
-  if (!answer) return false;
-  const moved = await moveWholePaddock(device, farmId, {
-    ...values,
-    ...answer,
-    locationId,
-    toLocationId,
-  });
-  toast(`Saved: moved ${device.format.quantity(sumOf(moved, (each) => each.quantityMilli))} head`);
+  if (!moved) return false;
+  toast(
+    `Saved: moved ${device.format.quantity(sumOf(moved.result, (each) => each.quantityMilli))} head`,
+  );
   return true;
 }
 
@@ -84,7 +65,7 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
   const moving = mobs.filter(({ stockTypeId }) => !staying.includes(stockTypeId));
   const headMilli = sumOf(moving, (mob) => mob.quantityMilli);
   const save = useSubmit(form, async (values) => {
-    if (await move(device, farmId, values, moving)) (locationId ? goBack : goHome)();
+    if (await move(device, farmId, values)) (locationId ? goBack : goHome)();
   });
   const setMoving = (id: string, moves: boolean): void =>
     form.setValue(

@@ -161,12 +161,11 @@ test('a count shows what is missing, and a sale that day is asked about the coun
   expect(await screen.findByText('7 missing')).toBeVisible();
   await tapThrough('Save', 'Record', 'Sale', ['Head', '4'], 'Save');
 
-  await answer('Before the count');
-  expect((await answer('Go back')).message).toMatch('Long drench: clear on 28 Feb 2035');
+  await press('Before the count');
+  expect(await screen.findByText(/Long drench: clear on 28 Feb 2035/)).toBeVisible();
+  await press('Go back');
   expect(await farm.records()).toHaveLength(2);
-  await press('Save');
-  await answer('Before the count');
-  await answer('Sell anyway');
+  await tapThrough('Save', 'Before the count', 'Sell anyway');
   expect(await screen.findByLabelText('93 head on hand')).toBeVisible();
   expect((await farm.records()).map(({ kind }) => kind)).toEqual(['count', 'sale', 'opening']);
 });
@@ -181,7 +180,8 @@ test.each([
   await addTreatment(device, farmId, { parentType: 'location', parentId: north }, drench);
   await renderApp({ device, path: `/records/${id}` });
   await tapThrough('Delete', 'Undo');
-  expect((await answer(choice)).message).toMatch('Drench: clear on 16 Mar 2025');
+  expect(await screen.findByText(/Drench: clear on 16 Mar 2025/)).toBeVisible();
+  await press(choice);
   expect(await screen.findByLabelText(`${head} head on hand`)).toBeVisible();
 });
 
@@ -259,14 +259,15 @@ test('an edit keeps its side of that day’s count, and is asked again only at a
   const kinds = async () => (await records()).map(({ kind }) => kind);
   await renderApp({ device, path: `/records/${id}` });
 
-  await tapThrough('Edit', ['Head', '5'], 'Save', 'Edit');
+  await tapThrough('Edit', ['Head', '5'], 'Save');
   expect((await records())[2]).toMatchObject({ id, quantityMilli: 5000 });
-  expect(await screen.findByRole('radio', { name: 'Before the count' })).toBeChecked();
-  await tapThrough('After the count', 'Save', 'Edit');
+  expect(await screen.findByText('This came before the count')).toBeVisible();
+  await tapThrough('Change the order', 'After the count', 'Edit');
   expect(await kinds()).toEqual(['birth', 'count', 'count', 'opening']);
 
   await tapThrough(/^Location:/, /^South/, 'Save');
-  expect((await answer('Before the count')).message).toMatch('at South');
+  expect(await screen.findByText('Which came first at South?')).toBeVisible();
+  await press('Before the count');
   await screen.findByRole('button', { name: 'Edit' });
   expect(await kinds()).toEqual(['count', 'birth', 'count', 'opening']);
 });

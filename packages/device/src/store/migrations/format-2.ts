@@ -44,4 +44,7 @@ export const FORMAT_2 = `
     '$.values.carcassWeight', body ->> '$.values.totalWeight', '$.values.totalWeight', '',
     '$.values.averageCarcassWeight', body ->> '$.values.averageWeight', '$.values.averageWeight', ''
   ) WHERE key LIKE '%/draft/%' AND body ->> '$.values.weightBasis' = 'carcass';
+
+  CREATE INDEX openings ON records (copy, date, day_order)
+    WHERE kind = 'opening' AND deleted_at IS NULL;
 `;

@@ -4,6 +4,7 @@ import { recordTitle } from '@stockbook/domain/records/describe';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { withQuestions } from '@/features/corrections/with-questions';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
@@ -11,7 +12,6 @@ import { Banner } from '@/ui/banner';
 import { Button, ButtonRow } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { offerUndo } from '@/ui/undo-bar';
-import { writeAskingIfWithheld } from '../withholding-question';
 import { useLock } from './lock';
 
 export function RecordActions({ record }: { record: StockRecord }): ReactElement {
@@ -22,10 +22,8 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
   const [failure, setFailure] = useState<{ title: string; message: string }>();
   const explain = (title: string) => (error: unknown) =>
     setFailure({ title, message: errorMessage(error) });
-  const restore = (): Promise<boolean> =>
-    writeAskingIfWithheld('Bring back anyway', (answer) =>
-      undoDeleteRecord(device, farmId, record.id, answer),
-    );
+  const restore = (): Promise<unknown> =>
+    withQuestions((asking) => undoDeleteRecord(device, farmId, record.id, asking));
 
   const edit = async (): Promise<void> => {
     setFailure(undefined);
@@ -33,7 +31,7 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
   };
   const remove = async (): Promise<void> => {
     if (!(await passLock())) return;
-    await deleteRecord(device, farmId, record.id);
+    if (!(await withQuestions((asking) => deleteRecord(device, farmId, record.id, asking)))) return;
     offerUndo(`Deleted: ${recordTitle(record, setup, device.format)}`, restore);
     goBack();
   };

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { RecordAlarms } from '@/features/alarms/alarm-sections';
 import { Attachments } from '@/features/attachments/attachments';
 import { RecordHistory } from '@/features/attention/record-history';
+import { DayOrderRow } from '@/features/corrections/day-order-row';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
@@ -24,6 +25,7 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
       footer={<RecordActions record={record} />}
     >
       <RecordSummary record={record} />
+      <DayOrderRow record={record} />
       {!record.deletedAt && (
         <Attachments
           parentType="transaction"

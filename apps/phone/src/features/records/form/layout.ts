@@ -1,6 +1,5 @@
 import { isTrade, RECORD_KINDS } from '@stockbook/domain/records/kinds';
 import { CauseField } from '../fields/cause-field';
-import { CountOrderField } from '../fields/count-order-field';
 import { CustomFields } from '../fields/custom-fields';
 import { DocketFields } from '../fields/docket-fields';
 import { PlaceFields } from '../fields/place-fields';
@@ -41,7 +40,6 @@ export const FORM_PARTS: readonly FormPart[] = [
     when: ofLivestock,
     beside: true,
   },
-  { Input: CountOrderField },
   { Input: CauseField, kinds: ['death'] },
   { Input: DocketFields, kinds: RECORD_KINDS.filter(isTrade) },
   { Input: CustomFields },

@@ -1,4 +1,3 @@
-import type { CountOrder } from '@stockbook/device/records/day-order';
 import {
   type Fee,
   type FieldWith,
@@ -39,8 +38,6 @@ export const PLAIN_FIELDS = fieldsWith({ form: 'plain' }).map((field) => ({
 /** A form as typed. '' is not filled in, and a location of NONE is the implicit place. */
 export const BLANK_VALUES = {
   ...(Object.fromEntries(PLAIN_FIELDS.map(({ name }) => [name, ''])) as PlainValues),
-  /** Set when an edit moves the record across that day's count. */
-  countOrder: '' as CountOrder | '',
   locationId: '',
   toLocationId: '',
   weightBasis: 'live' as 'live' | 'carcass',

@@ -1,0 +1,120 @@
+import type { Book, History } from '@stockbook/domain/corrections/book';
+import { placesOf } from '@stockbook/domain/corrections/reach';
+import { compareEntries, placeKey, type Position } from '@stockbook/domain/ledger/entry';
+import type { Holding } from '@stockbook/domain/ledger/holding';
+import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
+import { RECORDS } from '@stockbook/domain/model/tables';
+import { addMonths, type Day, LAST_DAY, startOfMonth } from '@stockbook/domain/values/day';
+import type { FarmChange } from '../farm-change';
+import { readCheckpoint } from '../ledger/checkpoints';
+import { countEntriesFrom, readEntries, readReclassPairs } from '../ledger/entries';
+import { readHolding } from '../ledger/holdings';
+import type { FarmCopy } from '../store/farm-copy';
+import { readRow } from '../store/rows';
+import { selectBodies, selectValue } from '../store/sqlite';
+
+const BY_DATE = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
+const OPENINGS = `records INDEXED BY openings
+  WHERE copy = ?1 AND kind = 'opening' AND deleted_at IS NULL`;
+/** An older price or weight is no guide. */
+const GUIDE_MONTHS = 24;
+const MOST_UNCOVERED = 20;
+const HAS_FIGURE = {
+  price: `kind IN ('purchase', 'sale') AND body ->> '$.priceMode' IS NOT NULL`,
+  weight: `kind <> 'birth'
+    AND coalesce(body ->> '$.averageWeightMilli', body ->> '$.totalWeightMilli') IS NOT NULL`,
+};
+
+export async function readRecordsOn(
+  { sql, copy }: FarmCopy,
+  day: Day,
+  kinds: readonly RecordKind[],
+): Promise<StockRecord[]> {
+  const query = `SELECT body FROM ${BY_DATE}
+    AND date = ?2 AND kind IN (SELECT value FROM json_each(?3))`;
+  const records = await selectBodies<StockRecord>(sql, query, [copy, day, JSON.stringify(kinds)]);
+  return records.sort(compareEntries);
+}
+
+export function readFirstOrder({ sql, copy }: FarmCopy, day: Day): Promise<number | undefined> {
+  const query = `SELECT min(day_order) AS value FROM ${BY_DATE} AND date = ?2`;
+  return selectValue<number>(sql, query, [copy, day]);
+}
+
+async function readOpenings({ sql, copy }: FarmCopy, point?: Position): Promise<StockRecord[]> {
+  const later = `SELECT 1 FROM ${OPENINGS} AND (date, day_order) >= (?2, ?3) LIMIT 1`;
+  if (point && (await sql.all(later, [copy, point.date, point.dayOrder])).length === 0) return [];
+  const openings = await selectBodies<StockRecord>(sql, `SELECT body FROM ${OPENINGS}`, [copy]);
+  return openings.sort(compareEntries);
+}
+
+/** The everyday save comes after every other record, and needs only its own holdings. */
+async function readIfLatest(
+  farm: FarmCopy,
+  first: StockRecord,
+  versions: readonly StockRecord[],
+): Promise<History | undefined> {
+  const reachesFar = versions.some((each) => each.everywhere ?? each.stockTypeId === ALL_LIVESTOCK);
+  if (reachesFar || (await countEntriesFrom(farm, first)) > 0) return undefined;
+  const places = new Map(versions.flatMap(placesOf).map((place) => [placeKey(place), place]));
+  const holdings: Holding[] = [];
+  for (const place of places.values()) holdings.push(...(await readHolding(farm, place)));
+  return { holdings, records: [] };
+}
+
+async function readSince(farm: FarmCopy, month: Day, typeIds: readonly string[]): Promise<History> {
+  const related = typeIds.includes(ALL_LIVESTOCK)
+    ? undefined
+    : [...typeIds, ...(await readReclassPairs(farm, month)).flat()];
+  const { day, holdings } = await readCheckpoint(farm, month, related);
+  return { holdings, records: await readEntries(farm, { from: day, to: LAST_DAY }, related) };
+}
+
+/** For one check. No record may be written while it is in use. */
+export function openBook(farm: FarmChange, setup: Setup): Book {
+  const { device, sql, copy } = farm;
+  // Each mend that is tried needs the same history again.
+  let kept: { key: string; history: History } | undefined;
+  const history = async (versions: readonly StockRecord[]): Promise<History> => {
+    if (versions.length === 0) return { holdings: [], records: [] };
+    const first = versions.reduce((a, b) => (compareEntries(a, b) <= 0 ? a : b));
+    const latest = await readIfLatest(farm, first, versions);
+    if (latest) return latest;
+    const month = startOfMonth(first.date);
+    const typeIds = [...new Set(versions.flatMap(placesOf).map((each) => each.stockTypeId))].sort();
+    const key = [month, typeIds].join();
+    if (kept?.key !== key) kept = { key, history: await readSince(farm, month, typeIds) };
+    return kept.history;
+  };
+
+  return {
+    setup,
+    format: device.format,
+    today: device.today(),
+    nowMs: device.now(),
+    history,
+    record: (id) => readRow(farm, RECORDS, id),
+    recordsOn: (day, kinds) => readRecordsOn(farm, day, kinds),
+    openings: (point) => readOpenings(farm, point),
+    uncoveredTreatments: () =>
+      selectBodies(
+        sql,
+        `SELECT body FROM findings JOIN records ON records.copy = findings.copy AND id = record_id
+         WHERE findings.copy = ? AND topic = 'uncovered' AND kind = 'treatment'
+         ORDER BY findings.date DESC LIMIT ${MOST_UNCOVERED}`,
+        [copy],
+      ),
+    async lastWith(figure, { id, stockTypeId, date }) {
+      const [last] = await selectBodies<StockRecord>(
+        sql,
+        `SELECT body FROM ${BY_DATE} AND date BETWEEN ?2 AND ?3 AND stock_type_id = ?4
+           AND id <> ?5 AND ${HAS_FIGURE[figure]} ORDER BY date DESC, day_order DESC LIMIT 1`,
+        [copy, addMonths(date, -GUIDE_MONTHS), date, stockTypeId, id],
+      );
+      return last;
+    },
+    version: (before, patch, id) => farm.version(RECORDS, before, patch, id),
+  };
+}

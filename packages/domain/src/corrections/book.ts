@@ -1,0 +1,35 @@
+import type { Position } from '../ledger/entry';
+import type { Holding } from '../ledger/holding';
+import type { RecordKind, StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import type { Day } from '../values/day';
+import type { Format } from '../values/format';
+
+export type RecordPatch = Partial<Omit<StockRecord, 'id'>>;
+
+/** Holdings at some point, and the stored records of that stock since, in order. */
+export interface History {
+  holdings: readonly Holding[];
+  records: readonly StockRecord[];
+}
+
+/** The stored farm, as the check reads it. No list has deleted records in it. */
+export interface Book {
+  setup: Setup;
+  format: Format;
+  today: Day;
+  nowMs: number;
+  /** From before the first of these versions, for all the stock that they can affect. */
+  history(versions: readonly StockRecord[]): Promise<History>;
+  record(id: string): Promise<StockRecord | undefined>;
+  /** In order. */
+  recordsOn(day: Day, kinds: readonly RecordKind[]): Promise<StockRecord[]>;
+  /** Every opening record in order, or none if none comes after `point`. */
+  openings(point?: Position): Promise<StockRecord[]>;
+  /** Those that cover nothing, or fewer head than they name. */
+  uncoveredTreatments(): Promise<StockRecord[]>;
+  /** The latest other record of its type with a price or a live weight, up to its date. */
+  lastWith(figure: 'price' | 'weight', record: StockRecord): Promise<StockRecord | undefined>;
+  /** A stamped version of a record, not yet written. */
+  version(before: StockRecord | undefined, patch: RecordPatch, id?: string): StockRecord;
+}

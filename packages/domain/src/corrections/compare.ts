@@ -1,0 +1,154 @@
+import { balanceEffects } from '../ledger/balance-check';
+import { groupMeant } from '../ledger/cohort';
+import { decodeHoldings, encodeHoldings } from '../ledger/encode-holdings';
+import { changesLedger, compareEntries, placeKey } from '../ledger/entry';
+import { Ledger } from '../ledger/ledger';
+import type { RecordChange } from '../ledger/record-change';
+import type { StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import { KINDS, takesStock } from '../records/kinds';
+import { mapInSteps } from '../values/steps';
+import type { History } from './book';
+import { type Outcome, outcomeOf } from './outcome';
+import { placesOf } from './reach';
+
+/** A point at which the changes take a balance below zero, or further below. */
+export interface Shortage {
+  /** The `placeKey` of that balance. */
+  place: string;
+  at: StockRecord;
+  /** How much more there would have to be there by then. */
+  shortMilli: number;
+  /** The part of that which is new at this point. */
+  riseMilli: number;
+  /** The last change to reach that place. */
+  cause: RecordChange;
+}
+
+/** What one record meets, with and without the changes. A side that lacks the record is absent. */
+export interface Difference {
+  before?: Outcome;
+  after?: Outcome;
+}
+
+export interface Comparison {
+  /** By record id: the changed records, and every other that takes, counts, weighs or treats. */
+  outcomes: Map<string, Difference>;
+  shortages: Shortage[];
+  /** The stock concerned, after its last record. */
+  before: Ledger;
+  after: Ledger;
+}
+
+type Side = keyof Difference;
+
+interface Step {
+  record: StockRecord;
+  sides: readonly Side[];
+  change?: RecordChange;
+}
+
+const BOTH: readonly Side[] = ['before', 'after'];
+
+function stepsOf(changes: readonly RecordChange[]): Step[] {
+  const steps: Step[] = [];
+  for (const change of changes) {
+    if (!changesLedger(change.before, change.after)) continue;
+    for (const side of BOTH) {
+      const record = change[side];
+      if (record && !record.deletedAt) steps.push({ record, sides: [side], change });
+    }
+  }
+  return steps;
+}
+
+/** The versions that the ledger gains or loses. */
+export function versionsOf(changes: readonly RecordChange[]): StockRecord[] {
+  return stepsOf(changes).map(({ record }) => record);
+}
+
+/** How many more a record takes than there are of the mob or group that it names. */
+function lacking(outcome: Outcome | undefined): number {
+  if (!outcome || !takesStock(outcome.record.kind)) return 0;
+  const { record, meantMilli } = outcome;
+  return groupMeant(record) ? Math.max(0, record.quantityMilli - meantMilli) : 0;
+}
+
+/** Runs the ledger with and without the changes, side by side. */
+export async function compareLedgers(
+  history: History,
+  changes: readonly RecordChange[],
+  setup: Setup,
+): Promise<Comparison> {
+  const start = encodeHoldings(history.holdings);
+  const comparison: Comparison = {
+    outcomes: new Map(),
+    shortages: [],
+    before: new Ledger(decodeHoldings(start)),
+    after: new Ledger(decodeHoldings(start)),
+  };
+  const steps = stepsOf(changes);
+  const changedIds = new Set(steps.map(({ record }) => record.id));
+  for (const record of history.records) {
+    if (!changedIds.has(record.id)) steps.push({ record, sides: BOTH });
+  }
+  steps.sort((a, b) => compareEntries(a.record, b.record));
+
+  const watch = new ShortageWatch(comparison);
+  await mapInSteps(steps, (step, index) => {
+    const { record, sides, change } = step;
+    const noted = change ?? KINDS[record.kind].effect !== 'in';
+    const difference = comparison.outcomes.get(record.id) ?? {};
+    for (const side of sides) {
+      if (noted) difference[side] = outcomeOf(comparison[side], record, setup, !!change);
+      comparison[side].apply(record);
+    }
+    if (noted) comparison.outcomes.set(record.id, difference);
+    watch.note(step);
+    // Both versions of a record that kept its place apply before the balances are compared.
+    const next = steps[index + 1];
+    if (!next || compareEntries(record, next.record) !== 0) watch.look(record, difference);
+  });
+  return comparison;
+}
+
+class ShortageWatch {
+  private readonly shortAt = new Map<string, number>();
+  private readonly causeAt = new Map<string, RecordChange>();
+  private lastChange: RecordChange | undefined;
+  private applied: StockRecord[] = [];
+
+  constructor(private readonly comparison: Comparison) {}
+
+  note({ record, change }: Step): void {
+    if (change) {
+      this.lastChange = change;
+      for (const [place] of balanceEffects(record)) this.causeAt.set(place, change);
+    }
+    if (this.lastChange && KINDS[record.kind].effect !== 'none') this.applied.push(record);
+  }
+
+  look(at: StockRecord, difference: Difference): void {
+    const { before, after } = this.comparison;
+    const reported = this.comparison.shortages.length;
+    for (const record of this.applied.splice(0)) {
+      for (const place of placesOf(record)) {
+        const nowMilli = after.holding(place).quantityMilli;
+        if (nowMilli >= 0 && this.shortAt.size === 0) continue;
+        const key = placeKey(place);
+        const shortMilli = Math.max(0, Math.min(0, before.holding(place).quantityMilli) - nowMilli);
+        this.report(key, at, shortMilli, shortMilli - (this.shortAt.get(key) ?? 0));
+        this.shortAt.set(key, shortMilli);
+      }
+    }
+    const ofMob = lacking(difference.after) - lacking(difference.before);
+    const ofPlace = this.comparison.shortages[reported]?.riseMilli ?? 0;
+    if (ofMob > ofPlace) this.report(placeKey(at), at, ofMob, ofMob);
+  }
+
+  private report(place: string, at: StockRecord, shortMilli: number, riseMilli: number): void {
+    const cause = this.causeAt.get(place) ?? this.lastChange;
+    if (cause && riseMilli > 0)
+      this.comparison.shortages.push({ place, at, shortMilli, riseMilli, cause });
+  }
+}

@@ -1,0 +1,51 @@
+import { ageInMonths } from '../ledger/age';
+import { orderBetween } from '../ledger/day-order';
+import { RECORD_FIELD_NAMES, RECORD_FIELDS, type StockRecord } from '../model/record';
+import { toDayNumber } from '../values/day';
+import { multiplyDivide, sumOf } from '../values/decimal';
+import type { RecordPatch } from './book';
+import type { Mend } from './check';
+
+/** The average weight stays as it was. */
+export function withQuantity(record: StockRecord, quantityMilli: number): RecordPatch {
+  const { totalWeightMilli: total } = record;
+  return {
+    quantityMilli,
+    totalWeightMilli: total && multiplyDivide(total, quantityMilli, record.quantityMilli),
+  };
+}
+
+export function justAfter(record: StockRecord, { date, dayOrder }: StockRecord): RecordPatch {
+  const { lastDoseOn } = record;
+  return {
+    date,
+    dayOrder: dayOrder + 1,
+    lastDoseOn: lastDoseOn && lastDoseOn > date ? lastDoseOn : undefined,
+  };
+}
+
+/** The animals were younger then. */
+export function aheadOf(record: StockRecord, { date, dayOrder }: StockRecord): RecordPatch {
+  const { ageMonths } = record;
+  const months = ageInMonths(toDayNumber(date), toDayNumber(record.date));
+  return {
+    date,
+    dayOrder: orderBetween(undefined, dayOrder),
+    ageMonths: ageMonths && Math.max(0, ageMonths - months),
+  };
+}
+
+const NOT_OF_A_COUNT = [
+  ...RECORD_FIELD_NAMES.filter((field) => !RECORD_FIELDS[field].kinds.includes('count')),
+  ...['totalWeightMilli', 'averageWeightMilli', 'mob'],
+];
+
+/** Makes one count of a place's opening records. */
+export function asCount(openings: readonly StockRecord[], nowMs: number): Mend {
+  const count: RecordPatch = {
+    ...Object.fromEntries(NOT_OF_A_COUNT.map((field) => [field, undefined])),
+    kind: 'count',
+    quantityMilli: sumOf(openings, (each) => each.quantityMilli),
+  };
+  return openings.map((record, index) => ({ record, patch: index ? { deletedAt: nowMs } : count }));
+}

@@ -1,0 +1,24 @@
+import { destinationOf, type Place } from '../ledger/entry';
+import type { StockRecord } from '../model/record';
+import { ALL_LIVESTOCK } from '../model/stock-type';
+import { KINDS } from '../records/kinds';
+
+/** A place, or all those that a treatment reaches. */
+export type Reach = Place & { everywhere?: boolean };
+
+/** A move has two. */
+export function placesOf(record: StockRecord): Reach[] {
+  return KINDS[record.kind].effect === 'move' ? [record, destinationOf(record)] : [record];
+}
+
+export function meets(a: Reach, b: Reach): boolean {
+  const types = [a.stockTypeId, b.stockTypeId];
+  return (
+    (a.stockTypeId === b.stockTypeId || types.includes(ALL_LIVESTOCK)) &&
+    (a.locationId === b.locationId || a.everywhere === true || b.everywhere === true)
+  );
+}
+
+export function touches(record: StockRecord, reach: Reach): boolean {
+  return placesOf(record).some((place) => meets(place, reach));
+}
