@@ -33,8 +33,8 @@ beforeAll(async () => {
 });
 afterAll(() => rm(folder, { recursive: true }));
 
-function run(env) {
-  const child = spawn(process.execPath, [`${folder}/main.js`], { env });
+function run(env, command = 'main') {
+  const child = spawn(process.execPath, [`${folder}/${command}.js`], { env });
   const running = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (text) => (running.output += text));
@@ -93,6 +93,21 @@ test('it names a port that is taken', async () => {
   const server = run(settings(port, port, database.url));
   expect(await server.exitCode).toBe(1);
   expect(server.output).toContain(`Cannot listen on 127.0.0.1:${port}.`);
+});
+
+test('it stops when a later release migrates its database, and will not start again', async () => {
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  const env = settings(await freePort(), await freePort(), database.url);
+  const running = run(env);
+  await vi.waitFor(() => fetch(`${env.PUBLIC_URL}/ready`), PATIENCE);
+  expect(await run(env, 'after-restore').exitCode).toBe(0);
+
+  await sql`UPDATE format SET number = number + 1`.execute(database.db);
+  for (const server of [running, run({ ...env, PORT: await freePort() })]) {
+    expect(await server.exitCode).toBe(1);
+    expect(server.output).toContain('Update the server.');
+  }
 });
 
 test('it serves a farm, logs nothing private, and finishes its work before stopping', async () => {

@@ -6,7 +6,7 @@ import manifest from './package.json' with { type: 'json' };
 export async function bundleServer(outdir = 'dist'): Promise<Metafile> {
   const { metafile } = await build({
     absWorkingDir: fileURLToPath(new URL('.', import.meta.url)),
-    entryPoints: ['src/main.ts', 'src/worker.ts'],
+    entryPoints: ['src/main.ts', 'src/worker.ts', 'src/after-restore.ts'],
     outdir,
     bundle: true,
     platform: 'node',

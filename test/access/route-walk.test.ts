@@ -236,15 +236,18 @@ test('the same requests show the owner its data, and a lapsed subscription locks
   );
 });
 
-test('deleting an account leaves nothing of it, and all of the other', async () => {
+test('deleting an account leaves nothing of it but its farms’ ids, and all of the other', async () => {
   const before = await everythingStored(server);
   await first.client.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
   await first.client.call(deleteAccount, { body: { code: server.mailer.lastCode(first.email) } });
 
   expect(before.some((line) => line.startsWith('file '))).toBe(true);
+  const markers = await server.db.selectFrom('farms').select(['owner_id', 'name']).execute();
+  expect(markers).toEqual(markers.map(() => ({ owner_id: null, name: '' })));
+  const isNoMarker = (line) => !line.startsWith('farms ');
   // Xero's tokens go once a job has given them back, which is retried while Xero is away.
   await expect
-    .poll(() => everythingStored(server))
+    .poll(async () => (await everythingStored(server)).filter(isNoMarker))
     .toEqual(
       before.filter(
         (line) =>

@@ -1,3 +1,4 @@
+import { appendFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { ConfigError, readConfig } from './config/config';
 import { realParts } from './config/real-parts';
@@ -8,6 +9,9 @@ import { watchForShutdown } from './shutdown';
 try {
   const config = readConfig(process.env);
   const parts = await realParts(config);
+  await appendFile(parts.deletionLog, '', { mode: 0o600 }).catch(() => {
+    throw new ConfigError('DELETION_LOG must be a file that the server can write to.');
+  });
   await migrate(parts.db);
   const folder = fileURLToPath(new URL('website', import.meta.url));
   const { app } = await createServer({ ...parts, website: { folder, settings: config.website } });

@@ -1,3 +1,4 @@
+import { checked } from '@stockbook/domain/values/checked';
 import { type } from 'arktype';
 import { subscriptionSchema } from './billing';
 import { LIMITS } from './limits';
@@ -34,10 +35,21 @@ const credentialsSchema = type({
   email: emailField,
   'code?': codeField,
   'password?': passwordField,
+  /** With a code that was sent for the purpose `password`. */
+  'newPassword?': newPasswordField,
 });
 
 /** An email with the code that was sent to it, or with its password. */
 export type Credentials = typeof credentialsSchema.infer;
+
+/** What a sign-in form sends at each of its steps. */
+export function credentialsOf(
+  step: 'code' | 'password' | 'reset',
+  { email, code, password, newPassword }: Required<Credentials>,
+): Credentials {
+  const proofs = { code: { code }, password: { password }, reset: { code, newPassword } };
+  return checked(credentialsSchema, { email, ...proofs[step] });
+}
 
 const profileSchema = type({
   email: 'string',
@@ -56,7 +68,7 @@ export const sendCode = route({
   path: '/auth/code',
   summary: 'Email a code, whether or not the address has an account',
   access: 'public',
-  body: type({ email: emailField }),
+  body: type({ email: emailField, 'purpose?': "'signIn' | 'password'" }),
 });
 
 export const signIn = route({

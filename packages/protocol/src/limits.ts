@@ -25,6 +25,8 @@ export const RATES = {
   codesPerEmail: { most: 6, minutes: 15 },
   /** A saleyard's Wi-Fi or a mobile carrier puts many people behind one address. */
   codesPerAddress: { most: 100, minutes: 15 },
+  /** This one also counts codes that could not be sent. */
+  codeRequestsPerAddress: { most: 120, minutes: 1 },
   signInsPerAddress: { most: 300, minutes: 15 },
   /** Without this, asking for new codes would give thousands of guesses a day. */
   wrongCodesPerEmail: { most: 20, minutes: 12 * 60 },

@@ -1,5 +1,4 @@
 import { appendFile, readFile } from 'node:fs/promises';
-import { ApiError } from '@stockbook/protocol/api-error';
 
 /** A user can keep a farm that was deleted, from a phone that still has it. */
 type Happening = 'account-deleted' | 'farm-deleted' | 'farm-kept';
@@ -8,7 +7,7 @@ export interface LoggedDeletion {
   at: number;
   what: Happening;
   userId: string;
-  farmId: string | undefined;
+  farmId?: string;
 }
 
 const ID = String.raw`[\da-f-]{36}`;
@@ -30,11 +29,7 @@ export async function logDeletions(
     ({ at, what, userId, farmId }) =>
       `${[new Date(at).toISOString(), what, userId, farmId].join(' ').trim()}\n`,
   );
-  await appendFile(file, lines.join(''), { flush: true, mode: 0o600 }).catch((cause: unknown) => {
-    throw new ApiError('unavailable', 'The server could not make a note of this. Try again soon.', {
-      cause,
-    });
-  });
+  await appendFile(file, lines.join(''), { flush: true, mode: 0o600 });
 }
 
 /** The last word on each account and farm. */

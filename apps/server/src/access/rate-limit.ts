@@ -27,6 +27,7 @@ export async function spend(parts: RateParts, rate: keyof Rates, who: string): P
     .executeTakeFirstOrThrow();
   if (uses <= most) return;
 
+  await refund(parts, rate, who);
   const retryAfterSeconds = Math.ceil((expires_at.getTime() - now.getTime()) / 1000);
   const message = `Too many tries. Try again in ${waitInWords(retryAfterSeconds)}.`;
   throw new ApiError('rateLimited', message, { retryAfterSeconds });
@@ -39,6 +40,20 @@ export async function refund(parts: RateParts, rate: keyof Rates, who: string): 
     .set({ uses: sql`greatest(uses - 1, 0)` })
     .where('key', '=', keyedHash(parts.secret, rate, who))
     .execute();
+}
+
+/** Counts one use for `work`, unless it fails. */
+export async function spendOn(
+  parts: RateParts,
+  rate: keyof Rates,
+  who: string,
+  work: () => Promise<void>,
+): Promise<void> {
+  await spend(parts, rate, who);
+  await work().catch(async (error: unknown) => {
+    await refund(parts, rate, who);
+    throw error;
+  });
 }
 
 /** One IPv6 customer holds a whole /64, so that is what counts as an address. */

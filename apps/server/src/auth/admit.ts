@@ -1,8 +1,8 @@
 import { id } from '@stockbook/domain/model/fields';
-import { ApiError } from '@stockbook/protocol/api-error';
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyRequest } from 'fastify';
 import { requireSubscription } from '../access/subscription';
+import { farmDeleted } from '../farms/deleted-farms';
 import { farmNotFound } from '../farms/read-rows';
 import type { Admitted, Caller } from '../http/serve';
 import type { ServerParts } from '../parts';
@@ -45,7 +45,7 @@ async function ownFarmId(
   const farms = db.selectFrom('farms').select(['owner_id', 'deleted_at']);
   const farm = await farms.where('id', '=', farmId).executeTakeFirst();
   if (!farm && route.farmMayBeNew) return farmId;
-  if (farm?.owner_id !== userId) throw farmNotFound();
-  if (farm.deleted_at !== null) throw new ApiError('farmDeleted', 'This farm has been deleted.');
+  if (!farm || (farm.owner_id ?? userId) !== userId) throw farmNotFound();
+  if (farm.deleted_at !== null) throw farmDeleted();
   return farmId;
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as auth from '@stockbook/protocol/auth';
 import { createClient } from '@stockbook/protocol/client';
 import { LIMITS, RATES } from '@stockbook/protocol/limits';
+import { pino } from 'pino';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createAccount, startTestServer } from '../../../../test/support/test-server';
 import { createServer } from '../create-server';
@@ -149,6 +150,22 @@ describe('a password', () => {
     expect(await outcome(signIn({ password: 'the right password' }))).toBe('rateLimited');
     expect(await outcome(signIn({ code: await newCode() }))).toBe('ok');
   });
+
+  test('that is forgotten is replaced while signing in, with a code for that purpose', async () => {
+    const resetTo = async (newPassword) => {
+      await server.anonymous.call(auth.sendCode, { body: { email, purpose: 'password' } });
+      return signIn({ code: server.mailer.lastCode(email), newPassword });
+    };
+    const { tokens } = await resetTo('the old password');
+    const newPassword = 'the new password';
+    expect(await outcome(signIn({ code: await newCode(), newPassword }))).toBe('invalid');
+    expect(await outcome(signIn({ password: 'the old password', newPassword }))).toBe('invalid');
+
+    expect((await resetTo(newPassword)).profile.hasPassword).toBe(true);
+    expect(await outcome(profileWith(tokens.accessToken))).toBe('unauthorized');
+    expect(await outcome(signIn({ password: 'the old password' }))).toBe('invalid');
+    expect(await outcome(signIn({ password: newPassword }))).toBe('ok');
+  });
 });
 
 describe('rate limits', () => {
@@ -166,6 +183,18 @@ describe('rate limits', () => {
     expect([refused.statusCode, refused.headers['retry-after']]).toEqual([429, '900']);
     now += 15 * MINUTE;
     expect((await askOther(email)).statusCode).toBe(204);
+  });
+
+  test('do not count codes that could not be sent', async () => {
+    const mailer = { send: () => Promise.reject(new Error('Mail is down.')) };
+    const rates = { codesPerAddress: { most: 2, minutes: 15 } };
+    const askInVain = await secondServer({ mailer, rates, log: pino({ level: 'silent' }) });
+    for (let tries = 0; tries < 8; tries++) expect((await askInVain(email)).statusCode).toBe(503);
+    await Promise.all(Array.from({ length: 20 }, () => askInVain(email)));
+
+    const codes = server.db.selectFrom('sign_in_codes').selectAll().where('email', '=', email);
+    expect(await codes.execute()).toEqual([]);
+    expect((await (await secondServer({ rates }))(email)).statusCode).toBe(204);
   });
 
   test('go by the address that the trusted proxy saw, with an IPv6 /64 as one', async () => {

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Mail } from '../mail/mailer';
 import type { ServerParts } from '../parts';
 import { keyedHash } from '../access/keys';
-import { refund, spend } from '../access/rate-limit';
+import { refund, spend, spendOn } from '../access/rate-limit';
 
 type Purpose = 'signIn' | Confirmation;
 
@@ -33,56 +33,69 @@ function codeMail(to: string, purpose: Purpose, code: string): Mail {
 const hashOf = (parts: ServerParts, email: string, purpose: Purpose, code: string): string =>
   keyedHash(parts.secret, `${purpose} code`, `${email} ${code}`);
 
-/** Earlier codes stay good for their own time, since mail is slow where signal is poor. */
-export async function emailCode(
-  parts: ServerParts,
-  email: string,
-  purpose: Purpose,
-): Promise<void> {
-  await spend(parts, 'codesPerEmail', email);
+async function sendNewCode(parts: ServerParts, email: string, purpose: Purpose): Promise<void> {
+  const { db, clock, mailer } = parts;
   const code = String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
-  await parts.db
+  const stored = { email, code_hash: hashOf(parts, email, purpose, code) };
+  const expires_at = new Date(clock() + LIMITS.codeMinutes * 60_000);
+  await db
     .insertInto('sign_in_codes')
-    .values({
-      email,
-      code_hash: hashOf(parts, email, purpose, code),
-      expires_at: new Date(parts.clock() + LIMITS.codeMinutes * 60_000),
-    })
+    .values({ ...stored, expires_at })
     .execute();
-  await parts.mailer.send(codeMail(email, purpose, code)).catch((cause: unknown) => {
+  await mailer.send(codeMail(email, purpose, code)).catch(async (cause: unknown) => {
+    // No limit counts it, so it must not stay to be guessed at.
+    await db
+      .deleteFrom('sign_in_codes')
+      .where((where) => where.and(stored))
+      .execute();
     const message = 'The email could not be sent. Check the address and try again.';
     throw new ApiError('unavailable', message, { cause });
   });
 }
 
-/** Refuses unless the code is right, and uses it up. Each guess counts against every live code. */
-export async function redeemCode(
+/** Earlier codes stay good for their own time, since mail is slow where signal is poor. */
+export function emailCode(parts: ServerParts, email: string, purpose: Purpose): Promise<void> {
+  return spendOn(parts, 'codesPerEmail', email, () => sendNewCode(parts, email, purpose));
+}
+
+function refuseCode(): never {
+  refuse('code', 'That code is wrong or out of date. Check it, or send a new one.');
+}
+
+/** Refuses unless the code is right. A wrong guess counts against every live code. */
+export async function checkCode(
   parts: ServerParts,
   email: string,
   purpose: Purpose,
   code: string,
 ): Promise<void> {
   await spend(parts, 'wrongCodesPerEmail', email);
-  const hash = hashOf(parts, email, purpose, code);
-  const matches = (row: { code_hash: string }): boolean => row.code_hash === hash;
-  const live = await parts.db
-    .updateTable('sign_in_codes')
+  const codes = parts.db.updateTable('sign_in_codes').where('email', '=', email);
+  const live = await codes
     .set({ attempts: sql`attempts + 1` })
-    .where('email', '=', email)
     .where('attempts', '<', LIMITS.codeAttempts)
     .where('expires_at', '>', new Date(parts.clock()))
     .returning('code_hash')
     .execute();
-  // Of two requests that race with the right code, only one deletes it.
-  const spent = live.some(matches)
-    ? await parts.db
-        .deleteFrom('sign_in_codes')
-        .where('email', '=', email)
-        .returning('code_hash')
-        .execute()
-    : [];
-  if (!spent.some(matches)) {
-    refuse('code', 'That code is wrong or out of date. Check it, or send a new one.');
-  }
+  const hash = hashOf(parts, email, purpose, code);
+  if (!live.some(({ code_hash }) => code_hash === hash)) refuseCode();
+  await codes
+    .set({ attempts: sql`attempts - 1` })
+    .where('code_hash', '=', hash)
+    .execute();
   await refund(parts, 'wrongCodesPerEmail', email);
+}
+
+/** Checks the code and uses it up. Of two requests that race with it, only one does. */
+export async function redeemCode(
+  parts: ServerParts,
+  email: string,
+  purpose: Purpose,
+  code: string,
+): Promise<void> {
+  await checkCode(parts, email, purpose, code);
+  const codes = parts.db.deleteFrom('sign_in_codes').where('email', '=', email);
+  const spent = await codes.returning('code_hash').execute();
+  const hash = hashOf(parts, email, purpose, code);
+  if (!spent.some(({ code_hash }) => code_hash === hash)) refuseCode();
 }

@@ -1,20 +1,30 @@
-import { sql } from 'kysely';
+import { logDeletions } from '../access/deletion-log';
+import { eraseUser, farmIdsOf } from '../farms/deleted-farms';
 import type { FeatureParts } from '../feature';
+import { checkCode } from './codes';
 
-/** Every table of the account's data hangs from its user by cascading keys. */
+/** The code is used up only with the account, so a deletion that fails can be tried again. */
 export async function eraseAccount(
-  { db, cleanUps, media }: FeatureParts,
-  userId: string,
+  parts: FeatureParts,
+  { userId, email, code }: { userId: string; email: string; code: string },
 ): Promise<void> {
+  const { db, cleanUps, media, deletionLog, clock } = parts;
+  await checkCode(parts, email, 'deletion', code);
   // Outside services go first: they are the likeliest to fail, and then nothing has been lost.
   for (const cleanUp of cleanUps.account) await cleanUp(userId);
-  const farms = await sql<{ id: string }>`SELECT id FROM farms WHERE owner_id = ${userId}`.execute(
-    db,
-  );
-  for (const farm of farms.rows) {
-    for (const cleanUp of cleanUps.farm) await cleanUp(farm.id);
+  for (const farmId of await farmIdsOf(db, userId)) {
+    for (const cleanUp of cleanUps.farm) await cleanUp(farmId);
   }
-  await db.deleteFrom('users').where('id', '=', userId).execute();
+  const erased = await db.transaction().execute(async (open) => {
+    const at = clock();
+    await open.deleteFrom('sign_in_codes').where('email', '=', email).execute();
+    const farmIds = await eraseUser(open, userId, at);
+    await logDeletions(deletionLog, [
+      { at, what: 'account-deleted', userId },
+      ...farmIds.map((farmId) => ({ at, what: 'farm-deleted' as const, userId, farmId })),
+    ]);
+    return farmIds;
+  });
   // An upload may have finished since the clean-up. None can now.
-  for (const farm of farms.rows) await media.removeFarm(farm.id);
+  for (const farmId of erased) await media.removeFarm(farmId);
 }

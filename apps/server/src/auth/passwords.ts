@@ -2,7 +2,6 @@ import { hash, verify } from '@node-rs/argon2';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { ServerParts } from '../parts';
 import { refund, spend } from '../access/rate-limit';
-import type { Caller } from '../http/serve';
 
 /** Keyboards differ in how they encode a macron or an accent. */
 const normalised = (password: string): string => password.normalize('NFKC');
@@ -31,7 +30,7 @@ export async function checkPassword(
 /** Replacing a password signs out whoever else may have known the old one. */
 export async function storePassword(
   { db }: ServerParts,
-  { userId, sessionId }: Caller,
+  { userId, sessionId }: { userId: string; sessionId?: string },
   password: string,
 ): Promise<void> {
   const password_hash = await hash(normalised(password));
@@ -42,7 +41,7 @@ export async function storePassword(
       .whereRef('users.id', '=', 'sessions.user_id')
       .where('users.id', '=', userId)
       .where('users.password_hash', 'is not', null)
-      .where('sessions.id', '!=', sessionId)
+      .where('sessions.id', 'is distinct from', sessionId ?? null)
       .execute();
     await transaction
       .updateTable('users')

@@ -6,7 +6,7 @@ import { emailCode, redeemCode } from './codes';
 import { clearSessionCookie, requireSameOrigin, setSessionCookie } from './cookie';
 import { eraseAccount } from './delete-account';
 import { checkPassword, storePassword } from './passwords';
-import { addressOf, spend } from '../access/rate-limit';
+import { addressOf, spend, spendOn } from '../access/rate-limit';
 import { rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
 import { scheduleSweeps } from './sweep';
 import { findOrCreateUser, readProfile } from './users';
@@ -21,8 +21,11 @@ function serveSigningIn(parts: FeatureParts): void {
   const { serve, publicUrl } = parts;
 
   serve(auth.sendCode, async ({ body, request }) => {
-    await spend(parts, 'codesPerAddress', addressOf(request));
-    await emailCode(parts, body.email, 'signIn');
+    const address = addressOf(request);
+    await spend(parts, 'codeRequestsPerAddress', address);
+    await spendOn(parts, 'codesPerAddress', address, () =>
+      emailCode(parts, body.email, body.purpose ?? 'signIn'),
+    );
   });
 
   serve(auth.signIn, async ({ body, request }) => {
@@ -65,8 +68,7 @@ function serveAccount(parts: FeatureParts): void {
   });
 
   serve(auth.deleteAccount, async ({ userId, body, reply }) => {
-    await redeemCode(parts, await emailOf(userId), 'deletion', body.code);
-    await eraseAccount(parts, userId);
+    await eraseAccount(parts, { userId, email: await emailOf(userId), code: body.code });
     clearSessionCookie(reply, publicUrl);
   });
 }
@@ -74,11 +76,14 @@ function serveAccount(parts: FeatureParts): void {
 async function provenUser(
   parts: FeatureParts,
   request: FastifyRequest,
-  { email, code, password }: auth.Credentials,
+  { email, code, password, newPassword }: auth.Credentials,
 ): Promise<string> {
   await spend(parts, 'signInsPerAddress', addressOf(request));
-  if (code) await redeemCode(parts, email, 'signIn', code);
+  if (code) await redeemCode(parts, email, newPassword ? 'password' : 'signIn', code);
+  else if (newPassword) refuse('code', 'A new password needs the emailed code.');
   else if (password) await checkPassword(parts, email, password);
   else refuse('code', 'Enter the emailed code or your password.');
-  return (await findOrCreateUser(parts, email)).id;
+  const { id: userId } = await findOrCreateUser(parts, email);
+  if (newPassword) await storePassword(parts, { userId }, newPassword);
+  return userId;
 }

@@ -138,16 +138,15 @@ test('a subscriber whom a database put back has forgotten is found, and not char
   expect((await stored()).status).toBe('active');
 });
 
-test('an account is deleted only once its subscription is cancelled', async () => {
-  async function remove() {
-    await account.client.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
-    await account.client.call(deleteAccount, {
-      body: { code: server.mailer.lastCode(account.email) },
-    });
-  }
+test('an account is deleted only once its subscription is cancelled, and its code lasts until then', async () => {
+  await account.client.call(sendConfirmationCode, { body: { purpose: 'deletion' } });
+  const code = server.mailer.lastCode(account.email);
+  const remove = () => account.client.call(deleteAccount, { body: { code } });
   stripe.state.down = true;
   expect(await sendEvent('updated', 'active')).toBe(503);
-  await expect(remove()).rejects.toThrow('The payment service cannot be reached.');
+  for (let tries = 0; tries < 6; tries++) {
+    await expect(remove()).rejects.toThrow('The payment service cannot be reached.');
+  }
 
   stripe.state.down = false;
   await remove();

@@ -16,7 +16,11 @@ type RowTables = { [Table in TableName as SnakeCase<Table>]: ColumnsOf<RowOf<Tab
 
 /** Each feature adds its own tables to this, in its tables.ts. */
 export interface Tables extends RowTables {
-  farms: RowTables['farms'] & { owner_id: string; last_change: Generated<number> };
+  farms: RowTables['farms'] & {
+    /** Null for a deleted farm whose account has gone too. */
+    owner_id: string | null;
+    last_change: Generated<number>;
+  };
   farm_changes: {
     farm_id: string;
     change_number: number;

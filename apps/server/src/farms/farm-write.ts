@@ -1,9 +1,9 @@
 import type { Row } from '@stockbook/domain/model/row';
 import type { TableName } from '@stockbook/domain/model/tables';
-import { ApiError } from '@stockbook/protocol/api-error';
 import type { Cursor } from '@stockbook/protocol/sync/cursor';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
+import { farmDeleted } from './deleted-farms';
 import { farmNotFound } from './read-rows';
 import { type Target, upsertRows } from './write-rows';
 
@@ -69,7 +69,7 @@ export async function writeFarm<Result>(
     .where('id', '=', farmId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(farmNotFound);
-  if (farm.deleted_at !== null) throw new ApiError('farmDeleted', 'This farm has been deleted.');
+  if (farm.deleted_at !== null || !farm.owner_id) throw farmDeleted();
 
   const target = { db, farmId, ownerId: farm.owner_id, writeId: farm.writeId };
   let size = 0;

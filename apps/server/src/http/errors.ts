@@ -3,6 +3,9 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { refusedAsTooOld } from '../db/format';
 
+/** As the system says it, and as PostgreSQL does. */
+const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
+
 /** Gives every failure the one shape, and keeps a fault's details for the log alone. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, problems, retryAfterSeconds } = asApiError(error, request);
@@ -30,6 +33,9 @@ function asApiError(error: Error, request: FastifyRequest): ApiError {
     const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024);
     const limit = kilobytes < 1024 ? `${kilobytes} KB` : `${Math.floor(kilobytes / 1024)} MB`;
     return new ApiError('tooLarge', `This is larger than the limit of ${limit}.`);
+  }
+  if (DISK_FULL.includes(code ?? '')) {
+    return new ApiError('unavailable', 'The server’s disk is full. Try again later.');
   }
   if (statusCode === 415) {
     return new ApiError('unsupportedType', 'The server does not take this type of content.');

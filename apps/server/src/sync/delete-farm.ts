@@ -1,30 +1,27 @@
-import { insertFarm } from '../farms/write-rows';
+import { logDeletions } from '../access/deletion-log';
+import { eraseFarm, removeMarker } from '../farms/deleted-farms';
 import type { FeatureParts } from '../feature';
 
-/**
- * Leaves a marker with no content in the farm's place. Without it, the next device to back up
- * would take the farm for one that the server had lost, and send it all again.
- */
 export async function deleteFarm(
-  { db, clock, cleanUps, media }: FeatureParts,
+  { db, clock, cleanUps, media, deletionLog }: FeatureParts,
   { userId, farmId }: { userId: string; farmId: string },
 ): Promise<void> {
   for (const cleanUp of cleanUps.farm) await cleanUp(farmId);
   await db.transaction().execute(async (open) => {
-    await open
-      .deleteFrom('farms')
-      .where('id', '=', farmId)
-      .where('owner_id', '=', userId)
-      .execute();
-    const stamp = { updatedAt: clock(), updatedBy: 'server', deletedAt: clock() };
-    await insertFarm(open, userId, {
-      id: farmId,
-      name: '',
-      currency: '',
-      weightUnit: 'kg',
-      ...stamp,
-    });
+    await eraseFarm(open, userId, farmId, clock());
+    await logDeletions(deletionLog, [{ at: clock(), what: 'farm-deleted', userId, farmId }]);
   });
   // An upload may have finished since the clean-up. None can now.
   await media.removeFarm(farmId);
+}
+
+export function forgetDeletion(
+  { db, clock, deletionLog }: FeatureParts,
+  userId: string,
+  farmId: string,
+): Promise<void> {
+  return db.transaction().execute(async (open) => {
+    if (!(await removeMarker(open, userId, farmId))) return;
+    await logDeletions(deletionLog, [{ at: clock(), what: 'farm-kept', userId, farmId }]);
+  });
 }

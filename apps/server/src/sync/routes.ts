@@ -5,7 +5,7 @@ import { readRowsById } from '../farms/read-rows';
 import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
 import { latestCursor, requireCursors } from './cursors';
-import { deleteFarm } from './delete-farm';
+import { deleteFarm, forgetDeletion } from './delete-farm';
 import { enrolDevice, passFor, requireFetchRight } from './devices';
 import { planPages, readChanges } from './read-changes';
 import { storeBatch } from './store-batch';
@@ -73,12 +73,5 @@ export function serveSync(parts: FeatureParts): void {
   });
 
   serve(routes.deleteBackup, (call) => deleteFarm(parts, call));
-  serve(routes.forgetDeletion, ({ userId, params }) =>
-    db
-      .deleteFrom('farms')
-      .where('id', '=', params.id)
-      .where('owner_id', '=', userId)
-      .where('deleted_at', 'is not', null)
-      .execute(),
-  );
+  serve(routes.forgetDeletion, ({ userId, params }) => forgetDeletion(parts, userId, params.id));
 }

@@ -1,16 +1,15 @@
-import { checked } from '@stockbook/domain/values/checked';
-import { Refusal } from '@stockbook/domain/values/refusal';
-import { ApiError, hasCode } from '@stockbook/protocol/api-error';
-import { sendCode, signInToWebsite } from '@stockbook/protocol/auth';
-import { useMutation } from '@tanstack/react-query';
-import { type ComponentProps, type ReactElement, useId, useState } from 'react';
-import { api } from '../api/client';
+import { LIMITS } from '@stockbook/protocol/limits';
+import { type ReactElement, useId } from 'react';
 import { EarTag, Pasture } from '../ui/art';
 import { Failure } from '../ui/states';
-import { startSession } from './session';
+import { type FieldProps, type SigningIn, useSignIn } from './use-sign-in';
 
-type Step = 'email' | 'code' | 'password';
-type FieldProps = ComponentProps<'input'> & { problem?: string };
+const ACTIONS = {
+  email: 'Email me a code',
+  password: 'Sign in',
+  code: 'Sign in',
+  reset: 'Save and sign in',
+};
 
 function Field({ label, problem, ...input }: FieldProps & { label: string }): ReactElement {
   const id = useId();
@@ -32,88 +31,12 @@ function Field({ label, problem, ...input }: FieldProps & { label: string }): Re
   );
 }
 
-function SignInForm(): ReactElement {
-  const [step, setStep] = useState<Step>('email');
-  const [typed, setTyped] = useState({ email: '', code: '', password: '' });
-  const [resent, setResent] = useState(false);
-  const { email } = typed;
-
-  async function emailCode(): Promise<void> {
-    await api
-      .call(sendCode, { body: checked(sendCode.body, { email }) })
-      .catch((error: unknown) => {
-        // The codes that used up the allowance are still good.
-        if (hasCode(error, 'rateLimited')) setStep('code');
-        throw error;
-      });
-    setTyped({ ...typed, code: '' });
-    setResent(step === 'code');
-    setStep('code');
-  }
-  const { mutate, error, isPending, reset } = useMutation({
-    mutationFn: (sent: Step) =>
-      sent === 'email'
-        ? emailCode()
-        : startSession(checked(signInToWebsite.body, { email, [sent]: typed[sent] })),
-  });
-
-  const problems = error instanceof Refusal || error instanceof ApiError ? error.problems : [];
-  const field = (name: Step): FieldProps => ({
-    name,
-    value: typed[name],
-    problem: problems.find((problem) => problem.field === name)?.message,
-    onChange: ({ target }) => setTyped((before) => ({ ...before, [name]: target.value })),
-  });
-  const wayTo = (next: Step, label: string): ReactElement => (
-    <button
-      type="button"
-      className="button quiet"
-      onClick={() => {
-        reset();
-        setStep(next);
-      }}
-    >
-      {label}
-    </button>
-  );
-
+function EmailFields({ step, email, field }: SigningIn): ReactElement {
   return (
-    <form
-      noValidate
-      className="stack"
-      onSubmit={(event) => {
-        event.preventDefault();
-        mutate(step);
-      }}
-    >
-      <h1>{step === 'code' ? 'Check your email' : 'Sign in'}</h1>
-      {step === 'code' ? (
-        <>
-          <p role="status">
-            Enter the {resent && 'new '}code that we emailed to <strong>{email}</strong>.
-          </p>
-          <Field
-            key="code"
-            label="Code"
-            autoFocus
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            {...field('code')}
-          />
-        </>
-      ) : (
-        <>
-          <p>Use the same email as in the Stock Book app.</p>
-          <Field
-            key="email"
-            label="Email"
-            autoFocus
-            type="email"
-            autoComplete="username"
-            {...field('email')}
-          />
-        </>
-      )}
+    <>
+      <h1>Sign in</h1>
+      <p>Use the same email as in the Stock Book app.</p>
+      <Field label="Email" autoFocus type="email" autoComplete="username" {...field('email')} />
       {step === 'password' && (
         <Field
           label="Password"
@@ -123,27 +46,82 @@ function SignInForm(): ReactElement {
           {...field('password')}
         />
       )}
-      {error && !field('email').problem && !field(step).problem && <Failure error={error} />}
-      <button className="button primary" disabled={isPending}>
-        {step === 'email' ? 'Email me a code' : 'Sign in'}
+    </>
+  );
+}
+
+function CodeFields({ step, email, resent, field }: SigningIn): ReactElement {
+  return (
+    <>
+      <h1>Check your email</h1>
+      <p role="status">
+        Enter the {resent && 'new '}code that we emailed to <strong>{email}</strong>.
+      </p>
+      <Field
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...field('code')}
+      />
+      {step === 'reset' && (
+        <>
+          <Field
+            label="New password"
+            type="password"
+            autoComplete="new-password"
+            {...field('newPassword')}
+          />
+          <p className="muted">
+            Use {LIMITS.leastPasswordLength} or more characters. Your phones and other browsers will
+            need to sign in again.
+          </p>
+        </>
+      )}
+    </>
+  );
+}
+
+function OtherWays({ step, busy, goTo, emailCode }: SigningIn): ReactElement {
+  const way = (label: string, onClick: () => void): ReactElement => (
+    <button type="button" className="button quiet" disabled={busy} onClick={onClick}>
+      {label}
+    </button>
+  );
+  const awaitsCode = step === 'code' || step === 'reset';
+  return (
+    <div className="actions">
+      {step === 'email' && way('Use a password', () => goTo('password'))}
+      {step === 'password' && way('Forgot it? Set a new password', () => emailCode('reset'))}
+      {step === 'password' && way('Use an emailed code', () => goTo('email'))}
+      {awaitsCode && way('Send a new code', () => emailCode(step))}
+      {awaitsCode && way('Change email', () => goTo(step === 'reset' ? 'password' : 'email'))}
+    </div>
+  );
+}
+
+function SignInForm(): ReactElement {
+  const signingIn = useSignIn();
+  const { step, busy, failure, submit } = signingIn;
+  return (
+    <form
+      noValidate
+      className="stack"
+      onSubmit={(event) => {
+        event.preventDefault();
+        submit();
+      }}
+    >
+      {step === 'code' || step === 'reset' ? (
+        <CodeFields {...signingIn} />
+      ) : (
+        <EmailFields {...signingIn} />
+      )}
+      {failure && <Failure error={failure} />}
+      <button className="button primary" disabled={busy}>
+        {ACTIONS[step]}
       </button>
-      <div className="actions">
-        {step === 'email' && wayTo('password', 'Use a password')}
-        {step === 'password' && wayTo('email', 'Forgot it? Use an emailed code')}
-        {step === 'code' && (
-          <>
-            <button
-              type="button"
-              className="button quiet"
-              disabled={isPending}
-              onClick={() => mutate('email')}
-            >
-              Send a new code
-            </button>
-            {wayTo('email', 'Change email')}
-          </>
-        )}
-      </div>
+      <OtherWays {...signingIn} />
     </form>
   );
 }

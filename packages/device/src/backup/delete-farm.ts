@@ -7,14 +7,18 @@ import { withFarmLock, syncTransaction, refreshOutboxCounts } from './sync-targe
 import { updateBackupHistory } from './runs';
 import { sendEverythingAgain, storedSyncState } from './sync-state';
 
+export async function deleteFromServer(client: Client, farmId: string): Promise<void> {
+  await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
+    if (!hasCode(error, 'farmDeleted')) throw error;
+  });
+}
+
 /** Deletes the farm from the server, and only then from this device. */
 export function deleteFarm(device: Device, client: Client, farmId: string): Promise<void> {
   return withFarmLock({ device, client, farmId }, async () => {
     // With no sync state, the server has never heard of it.
     if (await device.store.read((sql) => storedSyncState(farmId).read(sql))) {
-      await client.call(deleteBackup, { params: { farmId } }).catch((error: unknown) => {
-        if (!hasCode(error, 'farmDeleted')) throw error;
-      });
+      await deleteFromServer(client, farmId);
     }
     await removeFarm(device, farmId);
   });

@@ -21,7 +21,7 @@ function WhatGoes(): ReactElement {
   return (
     <Section
       title="This cannot be undone"
-      note="Export any records that you must keep first. Invoices already in Xero stay there, and your other phones keep their own copies."
+      note="Export any records that you must keep first. Invoices already in Xero stay there. Your other phones keep their copies, and stop backing them up."
     >
       <ListItem
         icon="barn"

@@ -60,3 +60,14 @@ export function PasswordField<Values extends FieldValues>({
     />
   );
 }
+
+export function NewPasswordField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
+  return (
+    <PasswordField
+      label="New password"
+      hint={`${LIMITS.leastPasswordLength} or more characters.`}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}

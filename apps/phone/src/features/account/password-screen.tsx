@@ -1,7 +1,6 @@
 import { setPassword } from '@stockbook/device/account/session';
 import { checked } from '@stockbook/domain/values/checked';
 import * as auth from '@stockbook/protocol/auth';
-import { LIMITS } from '@stockbook/protocol/limits';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { goBack } from '@/services/navigation';
@@ -10,7 +9,7 @@ import { FormError, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { CodeField, PasswordField } from './fields';
+import { CodeField, NewPasswordField } from './fields';
 import { useAccount, useSession } from './session-context';
 import { useConfirmation, WhereCodeGoes } from './confirmation';
 
@@ -44,12 +43,9 @@ export function PasswordScreen(): ReactElement {
             name="code"
             onComplete={() => form.setFocus('password')}
           />
-          <PasswordField
+          <NewPasswordField
             control={form.control}
             name="password"
-            label="New password"
-            hint={`${LIMITS.leastPasswordLength} or more characters.`}
-            autoComplete="new-password"
             onSubmitEditing={() => void save()}
           />
         </>

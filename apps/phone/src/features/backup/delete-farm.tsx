@@ -12,14 +12,19 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useApi } from '../account/session-context';
 
-function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const device = useDevice();
-  const client = useApi();
-  const { id, name } = useFarm().setup.farm;
+interface DeleteSheetProps {
+  name: string;
+  /** Where the farm goes from. */
+  from: string;
+  onDelete: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function DeleteFarmSheet({ name, from, onDelete, onClose }: DeleteSheetProps): ReactElement {
   const form = useForm({ defaultValues: { word: '' } });
   const remove = useSubmit(form, async ({ word }) => {
     if (nameKey(word) !== 'delete') refuse('word', 'Type the word “delete” to go ahead.');
-    await deleteFarm(device, client, id);
+    await onDelete();
     toast(`${name} deleted`);
   });
   return (
@@ -34,10 +39,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
         </>
       }
     >
-      <Text>
-        Every record and photo of this farm goes from this phone, from the backup and from the
-        website. This cannot be undone.
-      </Text>
+      <Text>Every record and photo of this farm goes from {from}. This cannot be undone.</Text>
       <FormText
         control={form.control}
         name="word"
@@ -49,6 +51,9 @@ function DeleteSheet({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 export function DeleteFarm(): ReactElement {
+  const device = useDevice();
+  const client = useApi();
+  const { id, name } = useFarm().setup.farm;
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -58,7 +63,14 @@ export function DeleteFarm(): ReactElement {
         variant="danger"
         onPress={() => setOpen(true)}
       />
-      {open && <DeleteSheet onClose={() => setOpen(false)} />}
+      {open && (
+        <DeleteFarmSheet
+          name={name}
+          from="this phone, the backup and the website"
+          onDelete={() => deleteFarm(device, client, id)}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,16 +1,18 @@
+import { deleteFromServer } from '@stockbook/device/backup/delete-farm';
 import { type BackedUpFarm, listBackups } from '@stockbook/protocol/sync/routes';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFarms, useFormat } from '@/services/device';
 import { useOnline } from '@/services/online';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
+import { DeleteFarmSheet } from './delete-farm';
 import { RestoreState } from './restore-state';
 import { useRestore } from './use-restore';
 
@@ -40,12 +42,44 @@ export function useRestorableFarms(): Restorable {
 
 type OnRestored = (farmId: string) => Promise<void>;
 
+function DeleteBackup({
+  farm,
+  onDeleted,
+}: {
+  farm: BackedUpFarm;
+  onDeleted: () => Promise<unknown>;
+}): ReactElement {
+  const client = useApi();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button
+        label="Delete"
+        spokenLabel={`Delete ${farm.name}`}
+        icon="trash-can-outline"
+        variant="quiet"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <DeleteFarmSheet
+          name={farm.name}
+          from="the backup and the website"
+          onDelete={() => deleteFromServer(client, farm.id).then(onDeleted)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 function RestorableRow({
   farm,
   onRestored,
+  onDeleted,
 }: {
   farm: BackedUpFarm;
   onRestored?: OnRestored;
+  onDeleted: () => Promise<unknown>;
 }): ReactElement {
   const format = useFormat();
   const { restore, ...state } = useRestore(farm);
@@ -56,13 +90,16 @@ function RestorableRow({
     <ListItem title={farm.name} detail={`Backed up ${format.moment(farm.backedUpAt)}`}>
       <RestoreState {...state} />
       {!state.progress && (
-        <Button
-          label="Restore"
-          spokenLabel={`Restore ${farm.name}`}
-          icon="cloud-download-outline"
-          variant="secondary"
-          onPress={restoreAndOpen}
-        />
+        <ButtonRow>
+          <Button
+            label="Restore"
+            spokenLabel={`Restore ${farm.name}`}
+            icon="cloud-download-outline"
+            variant="secondary"
+            onPress={restoreAndOpen}
+          />
+          <DeleteBackup farm={farm} onDeleted={onDeleted} />
+        </ButtonRow>
       )}
     </ListItem>
   );
@@ -98,6 +135,7 @@ export function RestorableFarms({
         <RestorableRow
           key={farm.id}
           farm={farm}
+          onDeleted={retry}
           onRestored={farms.length === 1 ? onRestored : undefined}
         />
       ))}

@@ -5,12 +5,12 @@ import { Banner } from '@/ui/banner';
 import { Button, ButtonRow } from '@/ui/button';
 import { FormError, FormText } from '@/ui/form';
 import { Text } from '@/ui/text';
-import { CodeField, PasswordField } from '../fields';
+import { CodeField, NewPasswordField, PasswordField } from '../fields';
 import { useSession } from '../session-context';
 import { CoverPage } from './cover-page';
 import { type SigningIn, useSignIn } from './use-sign-in';
 
-function EmailStep({ control, step, goTo, submit, busy }: SigningIn): ReactElement {
+function EmailStep({ control, step, goTo, submit, forgot, busy }: SigningIn): ReactElement {
   const { account } = useSession();
   const byPassword = step === 'password';
   return (
@@ -37,27 +37,45 @@ function EmailStep({ control, step, goTo, submit, busy }: SigningIn): ReactEleme
       )}
       <FormError control={control} />
       <Button label={byPassword ? 'Sign in' : 'Email me a code'} busy={busy} onPress={submit} />
+      {byPassword && (
+        <Button variant="quiet" label="Forgot it? Set a new password" onPress={forgot} />
+      )}
       <Button
         variant="quiet"
-        label={byPassword ? 'Forgot it? Use an emailed code' : 'Use a password'}
+        label={byPassword ? 'Use an emailed code' : 'Use a password'}
         onPress={() => goTo(byPassword ? 'email' : 'password')}
       />
     </>
   );
 }
 
-function CodeStep({ control, sentTo, goTo, submit, resend, busy }: SigningIn): ReactElement {
+function CodeStep({ control, step, sentTo, goTo, submit, resend, busy }: SigningIn): ReactElement {
+  const resets = step === 'reset';
   return (
     <>
       <Text>
         Enter the code that we emailed to <Text variant="label">{sentTo}</Text>.
       </Text>
-      <CodeField control={control} name="code" onComplete={submit} />
+      <CodeField control={control} name="code" onComplete={resets ? undefined : submit} />
+      {resets && (
+        <NewPasswordField
+          control={control}
+          name="newPassword"
+          onSubmitEditing={() => void submit()}
+        />
+      )}
+      {resets && (
+        <Text colour="muted">Your other phones and browsers will need to sign in again.</Text>
+      )}
       <FormError control={control} />
-      <Button label="Sign in" busy={busy} onPress={submit} />
+      <Button label={resets ? 'Save and sign in' : 'Sign in'} busy={busy} onPress={submit} />
       <ButtonRow>
         <Button variant="quiet" label="Send a new code" onPress={resend} />
-        <Button variant="quiet" label="Change email" onPress={() => goTo('email')} />
+        <Button
+          variant="quiet"
+          label="Change email"
+          onPress={() => goTo(resets ? 'password' : 'email')}
+        />
       </ButtonRow>
     </>
   );
@@ -92,7 +110,11 @@ export function SignInScreen(): ReactElement {
           <Banner status="attention" icon="wifi-off" message="Connect to sign in the first time" />
         )
       )}
-      {signingIn.step === 'code' ? <CodeStep {...signingIn} /> : <EmailStep {...signingIn} />}
+      {signingIn.step === 'code' || signingIn.step === 'reset' ? (
+        <CodeStep {...signingIn} />
+      ) : (
+        <EmailStep {...signingIn} />
+      )}
     </CoverPage>
   );
 }

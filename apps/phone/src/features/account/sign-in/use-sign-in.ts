@@ -8,10 +8,11 @@ import { useSubmit } from '@/ui/form';
 import { toast } from '@/ui/toast';
 import { useSession } from '../session-context';
 
-export type Step = 'email' | 'code' | 'password';
+/** `reset` takes a code with a new password. */
+export type Step = 'email' | 'code' | 'password' | 'reset';
 
 export interface SigningIn {
-  control: Control<{ email: string; code: string; password: string }>;
+  control: Control<{ email: string; code: string; password: string; newPassword: string }>;
   step: Step;
   /** Where the code went. */
   sentTo: string;
@@ -19,38 +20,42 @@ export interface SigningIn {
   goTo: (step: Step) => void;
   submit: () => Promise<void>;
   resend: () => Promise<void>;
+  forgot: () => Promise<void>;
 }
 
 export function useSignIn(): SigningIn {
   const { session, account } = useSession();
-  const form = useForm({ defaultValues: { email: account?.email ?? '', code: '', password: '' } });
+  const form = useForm({
+    defaultValues: { email: account?.email ?? '', code: '', password: '', newPassword: '' },
+  });
   const [step, setStep] = useState<Step>('email');
   const [sentTo, setSentTo] = useState('');
 
-  async function emailCode(email: string): Promise<void> {
-    const body = checked(auth.sendCode.body, { email });
+  async function emailCode(email: string, next: 'code' | 'reset'): Promise<void> {
+    const purpose = next === 'reset' ? 'password' : 'signIn';
+    const body = checked(auth.sendCode.body, { email, purpose });
+    const awaitCode = (): void => {
+      form.setValue('code', '');
+      setSentTo(body.email);
+      setStep(next);
+    };
     await session.anonymous.call(auth.sendCode, { body }).catch((error: unknown) => {
       // The codes that used up the allowance are still good, so the way to enter one stays open.
-      if (hasCode(error, 'rateLimited')) awaitCode(body.email);
+      if (hasCode(error, 'rateLimited')) awaitCode();
       throw error;
     });
-    awaitCode(body.email);
+    awaitCode();
   }
 
-  function awaitCode(email: string): void {
-    form.setValue('code', '');
-    setSentTo(email);
-    setStep('code');
-  }
-
-  const submit = useSubmit(form, ({ email, ...proofs }) =>
+  const submit = useSubmit(form, (typed) =>
     step === 'email'
-      ? emailCode(email)
-      : signIn(session, checked(auth.signIn.body, { email, [step]: proofs[step] })),
+      ? emailCode(typed.email, 'code')
+      : signIn(session, auth.credentialsOf(step, typed)),
   );
   const resend = useSubmit(form, ({ email }) =>
-    emailCode(email).then(() => toast('New code sent')),
+    emailCode(email, step === 'reset' ? step : 'code').then(() => toast('New code sent')),
   );
+  const forgot = useSubmit(form, ({ email }) => emailCode(email, 'reset'));
 
   function goTo(next: Step): void {
     form.clearErrors();
@@ -64,5 +69,6 @@ export function useSignIn(): SigningIn {
     goTo,
     submit,
     resend,
+    forgot,
   };
 }
