@@ -1,5 +1,5 @@
 import { type ColourName, type Colours, DARK, LIGHT } from '@stockbook/domain/look/colours';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 export const EDGE = 16;
 export const RADIUS = 8;
@@ -25,6 +25,11 @@ export const STATUS_COLOURS = {
 } as const satisfies Record<string, { text: ColourName; ground: ColourName }>;
 
 export type Status = keyof typeof STATUS_COLOURS;
+
+/** There is room for things side by side, as at a desk. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= 900;
+}
 
 export function useScheme(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -21,8 +21,8 @@ export async function readListings(
 ): Promise<FarmListing[]> {
   const { rows } = await sql<{ body: string; unreconciled: number; finished_at: number | null }>`
     SELECT ${rowJson('farms')} AS body,
-      (SELECT count(*) FROM transactions WHERE farm_id = farms.id AND ${UNRECONCILED})
-        AS unreconciled,
+      (SELECT count(*) FROM transactions WHERE farm_id = farms.id AND ${UNRECONCILED}
+        AND coalesce(docket_id, id) = id) AS unreconciled,
       (SELECT finished_at FROM farm_backups WHERE farm_id = farms.id)
     FROM farms WHERE ${sql.ref(by)} = ${id} AND deleted_at IS NULL
   `.execute(db);

@@ -13,12 +13,15 @@ export function cappedCount(count: number, format: Format): string {
 
 export const UNRECONCILED = `kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL`;
 
+const FIRST_LINES = `${UNRECONCILED} AND coalesce(body ->> '$.docketId', id) = id`;
+
 export const STOCKED = 'holdings INDEXED BY stocked WHERE copy = ?1 AND quantity_milli != 0';
 
 /** What the farm list shows. It is kept for every farm, open or not. */
 export interface FarmSummary {
   farm: Farm;
   head: number;
+  /** In dockets. */
   unreconciled: number;
   /** Changes that are saved on this phone and that the next backup will send. */
   unsent: number;
@@ -32,7 +35,7 @@ const COUNTS = `SELECT
     SELECT id FROM farm_rows
     WHERE copy = ?1 AND table_name = 'stockTypes' AND body ->> '$.category' = 'livestock'
   )) AS head,
-  ${capped(`records INDEXED BY unreconciled WHERE copy = ?1 AND ${UNRECONCILED}`)} AS unreconciled,
+  ${capped(`records INDEXED BY unreconciled_dockets WHERE copy = ?1 AND ${FIRST_LINES}`)} AS unreconciled,
   ${capped(`outbox WHERE copy = ?1 AND table_name <> 'revisions' AND refusal IS NULL`)} AS unsent`;
 
 export async function readFarmSummary(farm: FarmCopy): Promise<FarmSummary> {

@@ -61,10 +61,9 @@ export function resolve<Of extends Version>(stored: Of | undefined, incoming: Of
 }
 
 export const NOT_THE_USERS = Object.fromEntries(
-  ['updatedAt', 'updatedBy', 'seen', 'reshapedWith', ...SERVER_OWNED_FIELDS].map((field) => [
-    field,
-    undefined,
-  ]),
+  ['updatedAt', 'updatedBy', 'seen', 'reshapedWith', 'docketPart', ...SERVER_OWNED_FIELDS].map(
+    (field) => [field, undefined],
+  ),
 );
 
 /** Two devices that made the same change leave the user nothing to decide. */

@@ -2,7 +2,7 @@ import { editFarm } from '@stockbook/device/setup/farms';
 import { areaUnitOf } from '@stockbook/domain/map/area';
 import { USUAL_YEAR_START_MONTH } from '@stockbook/domain/reports/ranges';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
@@ -19,6 +19,7 @@ import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { DeleteFarm } from '../backup/delete-farm';
 import { currencyOptions, WEIGHT_UNITS } from '../farms/farm-units';
+import { readTax, TaxFields, taxValues } from './tax-fields';
 
 const AREA_UNITS = [
   { value: 'ha', label: 'Hectares' },
@@ -46,14 +47,16 @@ export function FarmSettingsScreen(): ReactElement {
       weightUnit: farm.weightUnit,
       areaUnit: areaUnitOf(farm),
       yearStartMonth: String(farm.yearStartMonth ?? USUAL_YEAR_START_MONTH),
+      ...taxValues(farm, device.format),
     },
   });
   const { control } = form;
   useLeaveGuard(control);
 
-  const save = useSubmit(form, async (values) => {
+  const save = useSubmit(form, async ({ registered, taxName, taxRateE4, ...values }) => {
+    const tax = readTax({ registered, taxName, taxRateE4 }, device.format);
     const yearStartMonth = Number(values.yearStartMonth);
-    await editFarm(device, farm.id, { ...values, yearStartMonth }, opened);
+    await editFarm(device, farm.id, { ...values, ...tax, yearStartMonth }, opened);
     toast('Farm saved');
     goBack();
   });
@@ -82,6 +85,9 @@ export function FarmSettingsScreen(): ReactElement {
         label="Financial year starts in"
         options={months}
       />
+      <FormProvider {...form}>
+        <TaxFields farm={opened} />
+      </FormProvider>
       <DeleteFarm />
     </Screen>
   );

@@ -1,16 +1,27 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { DialogHost } from '@/platform/dialog';
 import { ToastHost } from '@/platform/toast-host';
 import { AccountData } from '@/services/account-data';
-import { COLUMN, themedStyles, useColours, useScheme } from '@/ui/theme';
+import { COLUMN, themedStyles, useColours, useIsWide, useScheme } from '@/ui/theme';
 import { withdrawUndo } from '@/ui/undo-bar';
 import { useSession } from '../account/session-context';
 import { QuestionSheet } from '../corrections/question-sheet';
 import { BackgroundWork } from './background-work';
 import { LaunchGate, ScreenGate } from './screen-gate';
+
+/** A column, except where a docket's lines need the room. */
+function Book({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const [wide, path] = [useIsWide(), usePathname()];
+  return (
+    <View style={[styles.book, wide && path.startsWith('/reconcile/') && styles.open]}>
+      {children}
+    </View>
+  );
+}
 
 export function AppStack(): ReactElement {
   const styles = useStyles();
@@ -28,7 +39,7 @@ export function AppStack(): ReactElement {
       <ThemeProvider value={theme}>
         <StatusBar style="auto" />
         <View style={styles.desk}>
-          <View style={styles.book}>
+          <Book>
             <LaunchGate>
               <Stack
                 screenOptions={{ headerShown: false }}
@@ -37,7 +48,7 @@ export function AppStack(): ReactElement {
                 )}
               />
             </LaunchGate>
-          </View>
+          </Book>
         </View>
       </ThemeProvider>
       <BackgroundWork />
@@ -51,4 +62,5 @@ export function AppStack(): ReactElement {
 const useStyles = themedStyles((colours) => ({
   desk: { flex: 1, backgroundColor: colours.sunken },
   book: { ...COLUMN, flex: 1, backgroundColor: colours.ground },
+  open: { maxWidth: 1600 },
 }));

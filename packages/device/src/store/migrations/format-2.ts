@@ -35,6 +35,9 @@ export const FORMAT_2 = `
 
   CREATE INDEX docket_lines ON records (copy, body ->> '$.docketId')
     WHERE kind IN ('purchase', 'sale') AND body ->> '$.docketId' IS NOT NULL;
+  CREATE INDEX unreconciled_dockets ON records (copy)
+    WHERE kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL
+      AND coalesce(body ->> '$.docketId', id) = id;
   CREATE INDEX payments ON records (copy, coalesce(body ->> '$.paidOn', 'unpaid'))
     WHERE kind IN ('purchase', 'sale') AND coalesce(body ->> '$.paidOn', body ->> '$.unpaid')
       AND deleted_at IS NULL;
