@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { type Database, openDatabase, withDefaultUser } from '@stockbook/server/db/database';
+import { type Database, openDatabase, asPsqlReads } from '@stockbook/server/db/database';
 import { sql } from 'kysely';
 
 const DEBIAN_SOCKETS = '/var/run/postgresql';
@@ -10,7 +10,7 @@ export function configuredDatabaseUrl(): string {
   const local = existsSync(`${DEBIAN_SOCKETS}/.s.PGSQL.5432`)
     ? `postgres://localhost/stockbook?host=${DEBIAN_SOCKETS}`
     : 'postgres://localhost/stockbook';
-  return withDefaultUser(process.env.DATABASE_URL || local);
+  return asPsqlReads(process.env.DATABASE_URL || local);
 }
 
 /** Another database on the same server. */

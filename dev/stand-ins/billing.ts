@@ -23,6 +23,7 @@ export class StandInBilling implements BillingProvider {
     return Promise.resolve({
       name: 'Stock Book Plus',
       amountMinor: 14_900,
+      decimals: 2,
       currency: 'NZD',
       interval: 'year',
       intervalCount: 1,

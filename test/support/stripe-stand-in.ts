@@ -14,6 +14,7 @@ export async function startStripeStandIn() {
         return {
           currency: 'nzd',
           unit_amount: 1500,
+          ...state.price,
           recurring: { interval: 'month', interval_count: 1 },
           product: fields['expand[0]'] === 'product' ? { name: 'Stock Book Plus' } : 'prod_1',
         };

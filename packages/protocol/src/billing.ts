@@ -22,6 +22,8 @@ const planSchema = type({
   name: 'string',
   /** In the currency's smallest unit. */
   amountMinor: 'number',
+  /** How many of its digits come after the point. This is not always what `Intl` says. */
+  decimals: 'number',
   currency: 'string',
   interval: "'day' | 'week' | 'month' | 'year'",
   intervalCount: 'number',

@@ -66,12 +66,16 @@ export function describeSubscription(subscription: Subscription, format: Format)
 
 /** "$149.00" and "a year". */
 export function describePlan(plan: Plan, { locale }: Format): { price: string; period: string } {
-  const { amountMinor, currency, interval, intervalCount } = plan;
+  const { amountMinor, decimals, currency, interval, intervalCount } = plan;
+  const amount = amountMinor / 10 ** decimals;
   // Unlike a farm's money, this may be foreign to the reader, and may have no cents.
-  const money = new Intl.NumberFormat(locale, { style: 'currency', currency });
-  const decimals = money.resolvedOptions().maximumFractionDigits ?? 2;
+  const money = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    ...(!Number.isInteger(amount) && { minimumFractionDigits: decimals }),
+  });
   return {
-    price: money.format(amountMinor / 10 ** decimals),
+    price: money.format(amount),
     period: intervalCount === 1 ? `a ${interval}` : `every ${intervalCount} ${interval}s`,
   };
 }

@@ -1,5 +1,6 @@
 import { deleteAccount, getProfile, sendConfirmationCode } from '@stockbook/protocol/auth';
 import * as billing from '@stockbook/protocol/billing';
+import { describePlan } from '@stockbook/protocol/subscription-words';
 import Stripe from 'stripe';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startStripeStandIn } from '../../../../test/support/stripe-stand-in';
@@ -22,7 +23,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close().then(stripe.close));
 beforeEach(async () => {
-  stripe.state.down = false;
+  Object.assign(stripe.state, { down: false, price: undefined });
   account = await createAccount(server);
   await checkOut();
   customer = stripe.state.sessions.at(-1).customer;
@@ -70,6 +71,7 @@ test('checkout sells the configured price to one customer, one page at a time', 
   expect(await account.client.call(billing.getPlan, {})).toEqual({
     name: 'Stock Book Plus',
     amountMinor: 1500,
+    decimals: 2,
     currency: 'NZD',
     interval: 'month',
     intervalCount: 1,
@@ -153,4 +155,21 @@ test('an account is deleted only once its subscription is cancelled, and its cod
   expect(stripe.state.customers.has(customer)).toBe(false);
   await expect(stored()).rejects.toMatchObject({ code: 'unauthorized' });
   expect(await sendEvent('deleted', 'canceled')).toBe(204);
+});
+
+test.each([
+  ['nzd', 14_900, '$149.00'],
+  ['huf', 499_000, 'HUF 4,990'],
+  ['huf', 499_050, 'HUF 4,990.50'],
+  ['idr', 15_000_000, 'IDR 150,000'],
+  ['isk', 150_000, 'ISK 1,500'],
+  ['ugx', 5_000_000, 'UGX 50,000'],
+  ['jpy', 1500, 'JP¥1,500'],
+  ['kwd', 4500, 'KWD 4.500'],
+])('a price in %s of %i is shown as %s', async (currency, unit_amount, shown) => {
+  stripe.state.price = { currency, unit_amount };
+  const plan = await stripeProvider({ ...SETTINGS, address: stripe.address }).plan();
+  // Releases of ICU differ over which currencies are written with cents.
+  const plain = (price) => price.replace(/\s/, ' ').replace(/\.00$/, '');
+  expect(plain(describePlan(plan, { locale: 'en-NZ' }).price)).toBe(plain(shown));
 });

@@ -65,6 +65,15 @@ export function stripeProvider(settings: StripeSettings, log: FastifyBaseLogger)
   };
 }
 
+// From docs.stripe.com/currencies. It charges HUF, IDR, ISK, TWD and UGX in hundredths.
+const NO_DECIMALS = 'bif clp djf gnf jpy kmf krw mga pyg rwf vnd vuv xaf xof xpf'.split(' ');
+const THREE_DECIMALS = 'bhd jod kwd omr tnd'.split(' ');
+
+function decimalsOf(currency: string): number {
+  if (NO_DECIMALS.includes(currency)) return 0;
+  return THREE_DECIMALS.includes(currency) ? 3 : 2;
+}
+
 async function readPlan(stripe: Stripe, priceId: string): Promise<Plan> {
   const price = await stripe.prices.retrieve(priceId, { expand: ['product'] });
   if (!price.recurring || price.unit_amount === null) {
@@ -73,6 +82,7 @@ async function readPlan(stripe: Stripe, priceId: string): Promise<Plan> {
   return {
     name: (price.product as Stripe.Product).name,
     amountMinor: price.unit_amount,
+    decimals: decimalsOf(price.currency),
     currency: price.currency.toUpperCase(),
     interval: price.recurring.interval as Plan['interval'],
     intervalCount: price.recurring.interval_count,

@@ -14,18 +14,24 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 // Every stored figure is a safe integer.
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Names the system user as psql would. By itself pg reads only USER, which may be unset. */
-export function withDefaultUser(databaseUrl: string): string {
+/** The address that means to pg what this one means to psql. */
+export function asPsqlReads(databaseUrl: string): string {
   const url = new URL(databaseUrl);
+  // By itself pg reads only USER, which may be unset.
   if (!url.username && !url.searchParams.has('user')) {
     url.searchParams.set('user', process.env.PGUSER ?? userInfo().username);
+  }
+  // pg would look for a file of that name. With none named, it trusts the roots that Node does.
+  if (url.searchParams.get('sslrootcert') === 'system') {
+    url.searchParams.delete('sslrootcert');
+    url.searchParams.set('sslmode', 'verify-full');
   }
   return url.href;
 }
 
 export function openDatabase(databaseUrl: string, mostConnections = 10): Database {
   const pool = new pg.Pool({
-    connectionString: withDefaultUser(databaseUrl),
+    connectionString: asPsqlReads(databaseUrl),
     max: mostConnections,
     connectionTimeoutMillis: 20_000,
     keepAlive: true,

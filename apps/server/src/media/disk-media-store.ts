@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { id } from '@stockbook/domain/model/fields';
 import { type MediaKey, PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
@@ -91,8 +92,12 @@ export function diskMediaStore(root: string): MediaStore {
     const isPhoto = PHOTO_TYPES.includes((await open(key))?.type ?? UNKNOWN_TYPE);
     const small = isPhoto ? await shrink(pathOf(key)) : undefined;
     if (!small) return undefined;
-    await rename(await writeAside([small]), thumbnailOf(key));
-    return describe(thumbnailOf(key));
+    // Keeping it only saves making it again, so a full disk need not stop it being shown.
+    await writeAside([small])
+      .then((path) => rename(path, thumbnailOf(key)))
+      .catch(() => undefined);
+    const stream = (start?: number): Readable => Readable.from(small.subarray(start));
+    return { type: 'image/jpeg', extension: 'jpg', byteCount: small.length, stream };
   }
 
   async function removeAbandoned(): Promise<void> {

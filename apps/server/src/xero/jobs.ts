@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
-import { withDefaultUser } from '../db/database';
+import { asPsqlReads } from '../db/database';
 import { dueOrganisations, sendDue } from './send-due';
 import type { XeroJobs, XeroParts } from './service';
 import { idleUsers, refreshIdleUser } from './upkeep';
@@ -31,7 +31,7 @@ export class XeroWorkers implements XeroJobs {
   private sweeping?: Promise<void>;
 
   constructor(private readonly parts: XeroParts) {
-    const connectionString = withDefaultUser(parts.xero.databaseUrl);
+    const connectionString = asPsqlReads(parts.xero.databaseUrl);
     this.boss = new PgBoss({ connectionString, max: 2, schedule: false });
     this.boss.on('error', this.report);
   }
