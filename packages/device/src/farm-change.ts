@@ -1,3 +1,6 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { NamedTable } from '@stockbook/domain/model/record-fields/description';
+import type { Revision } from '@stockbook/domain/model/revision';
 import { type Fields, nextStamp, type Row } from '@stockbook/domain/model/row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import {
@@ -7,12 +10,15 @@ import {
   type TableName,
   TABLES,
 } from '@stockbook/domain/model/tables';
+import { deletedRowsTakenUp } from '@stockbook/domain/setup/deleted-rows';
+import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
 import { LedgerUpkeep, type RowChange } from './ledger/upkeep';
 import { forgetMonthContents } from './records/month-contents';
+import { noteUnshared } from './records/unshared';
 import { addCopy, type FarmCopy, liveCopy } from './store/farm-copy';
 import { putRows, queueForBackup, readSetup, requireRow } from './store/rows';
 import type { Sqlite } from './store/sqlite';
@@ -91,18 +97,31 @@ export class FarmChange implements FarmCopy {
     await this.edit(table, id, { deletedAt: this.device.now() });
   }
 
+  async undelete(table: NamedTable, id: string): Promise<void> {
+    await this.edit(table, id, { deletedAt: undefined, mergedIntoId: undefined });
+  }
+
   /** Writes versions made here, and keeps each one that they replace in the row's history. */
   async write<Table extends TableName>(
     table: Table,
     changes: readonly Edit<RowOf<Table>>[],
   ): Promise<void> {
     if (changes.length === 0) return;
+    if (table === RECORDS) await this.prepareRecords(changes as readonly Edit<StockRecord>[]);
     const revisions = changes.flatMap((edit) => {
-      const { before } = edit;
+      const { before, opened } = edit;
       if (!before || table === 'revisions') return [];
-      const outcome = this.overwritesUnseen(edit) ? 'conflict' : 'replaced';
-      const fields = { rowTable: table, rowId: before.id, version: before, outcome } as const;
-      return { after: this.version('revisions', undefined, fields) };
+      const keep = (version: Row, outcome: Revision['outcome']): Edit<Revision> => ({
+        after: this.version('revisions', undefined, {
+          rowTable: table,
+          rowId: before.id,
+          version,
+          outcome,
+        }),
+      });
+      return opened && this.overwritesUnseen(edit)
+        ? [keep(before, 'conflict'), keep(opened, 'replaced')]
+        : keep(before, 'replaced');
     });
     await this.write('revisions', revisions);
     await this.accept(table, changes);
@@ -110,6 +129,17 @@ export class FarmChange implements FarmCopy {
       this,
       table,
       changes.map(({ after }) => after.id),
+    );
+  }
+
+  /** A version that is brought back may be in a unit, or name a row, that the farm no longer has. */
+  private async prepareRecords(changes: readonly Edit<StockRecord>[]): Promise<void> {
+    const setup = await this.setup();
+    for (const { after } of changes) Object.assign(after, inFarmUnits(after, setup.farm));
+    for (const [id, table] of deletedRowsTakenUp(changes, setup)) await this.undelete(table, id);
+    await noteUnshared(
+      this,
+      changes.flatMap(({ before, after }) => (before ? [] : after.id)),
     );
   }
 

@@ -1,8 +1,11 @@
+import { mobsOf } from '@stockbook/domain/ledger/mobs';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { RecordFilter } from '@stockbook/domain/records/filter';
 import { filterChoices } from '@stockbook/domain/records/filter-choices';
+import { viewStock } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
-import { format } from '../api/locale';
+import { useRead } from '../api/client';
+import { format, today } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import type { Params } from '../shell/paths';
 import { DateField, SearchField, Select } from '../ui/controls';
@@ -27,6 +30,8 @@ export function FilterTools({
   change: (changed: Params) => void;
 }): ReactElement {
   const setup = useSetup();
+  const stock = useRead(viewStock, { params: { farmId: setup.farm.id }, query: { day: today() } });
+  const mobs = mobsOf(stock.data?.stockTypes.flatMap(({ locations }) => locations) ?? []);
   const clear = (): void =>
     change(Object.fromEntries(Object.keys(filter).map((name) => [name, undefined])));
   return (
@@ -46,7 +51,7 @@ export function FilterTools({
         )}
       </div>
       <div className="tools">
-        {filterChoices(setup, filter).map(({ name, label, unset = 'Any', options }) => (
+        {filterChoices(setup, filter, mobs).map(({ name, label, unset = 'Any', options }) => (
           <Select
             key={name}
             label={label}

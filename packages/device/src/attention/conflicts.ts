@@ -1,6 +1,8 @@
 import type { Asking } from '@stockbook/domain/corrections/question';
 import { SERVER_OWNED_FIELDS, type StockRecord } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
+import type { Row } from '@stockbook/domain/model/row';
+import { NAMED_TABLES, type Setup } from '@stockbook/domain/model/setup';
 import {
   RECORDS,
   isTableName,
@@ -8,14 +10,21 @@ import {
   type TableName,
   TABLES,
 } from '@stockbook/domain/model/tables';
+import { afterMerges } from '@stockbook/domain/setup/deleted-rows';
+import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
+import { commonVersion, withBothChanges } from '@stockbook/protocol/sync/keep-both';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import { writeRecords } from '../records/write-records';
+import { checkFarmUnits } from '../setup/farms';
+import { writeNamed } from '../setup/named-rows';
 import type { FarmCopy } from '../store/farm-copy';
-import { readRow, requireRow } from '../store/rows';
+import { readRow, readSetup, requireRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
+import { readRevisions } from './history';
 
 /** Two devices changed one row while apart. */
 export interface Conflict {
@@ -23,6 +32,19 @@ export interface Conflict {
   table: TableName;
   lost: RowOf<TableName>;
   current: RowOf<TableName>;
+  /** The row with both changes, when they were to different fields. */
+  both?: RowOf<TableName>;
+}
+
+async function withBoth(farm: FarmCopy, setup: Setup, conflict: Conflict): Promise<Conflict> {
+  const { table, current } = conflict;
+  const asOfNow = (version: Row): RowOf<TableName> => {
+    const units = table === RECORDS && inFarmUnits(version as StockRecord, setup.farm);
+    return withoutUndefined({ ...afterMerges(version, setup), ...units }) as RowOf<TableName>;
+  };
+  const lost = asOfNow(conflict.lost);
+  const base = commonVersion(current, conflict.lost, await readRevisions(farm, current.id));
+  return { ...conflict, lost, both: base && withBothChanges(table, asOfNow(base), current, lost) };
 }
 
 /** Newest first. */
@@ -35,13 +57,16 @@ export async function readConflicts(farm: FarmCopy, most: number): Promise<Confl
      ORDER BY rowid DESC LIMIT ?`,
     [farm.copy, most],
   );
+  if (revisions.length === 0) return [];
+  const setup = await readSetup(farm);
   const conflicts: Conflict[] = [];
   for (const { id, rowTable: table, rowId, version } of revisions) {
     if (!isTableName(table)) continue;
     const current = await readRow(farm, table, rowId);
     // A server that was put back may have ruled the other way the second time.
     if (!current || isSameVersion(current, version)) continue;
-    conflicts.push({ id, table, lost: version as RowOf<TableName>, current });
+    const lost = version as RowOf<TableName>;
+    conflicts.push(await withBoth(farm, setup, { id, table, lost, current }));
   }
   return conflicts;
 }
@@ -55,31 +80,62 @@ export function keepCurrent(device: Device, farmId: string, conflict: Conflict):
   return changeFarm(device, farmId, (change) => settle(change, conflict));
 }
 
-/** Every field as the lost version had it, but for the server's own. */
-function patchTo({ table, lost }: Conflict): Patch<TableName> {
+/** Every field as the version has it, but for the server's own. */
+function patchTo(table: TableName, version: Row): Patch<TableName> {
   const cleared = Object.fromEntries(TABLES[table].schema.props.map(({ key }) => [key, undefined]));
   const serverOwned: readonly string[] = SERVER_OWNED_FIELDS;
   return Object.fromEntries(
-    Object.entries({ ...cleared, ...lost }).filter(([field]) => !serverOwned.includes(field)),
+    Object.entries({ ...cleared, ...version }).filter(([field]) => !serverOwned.includes(field)),
   );
 }
 
-/** Makes the lost version current, as a new edit. A reconciled record must be unlocked on purpose. */
+/** A reconciled record must be unlocked on purpose. */
+type Unlocking = Asking & { unreconcile?: boolean };
+
+/** As a new edit, under the same rules as any other. */
+async function makeCurrent(
+  change: FarmChange,
+  table: TableName,
+  version: Row,
+  { unreconcile, answer }: Unlocking,
+): Promise<void> {
+  const patch = patchTo(table, version);
+  const named = NAMED_TABLES.find((name) => name === table);
+  if (table === RECORDS) {
+    const before = await requireRow(change, table, version.id);
+    await writeRecords(change, [{ before, patch, unreconcile }], { answer });
+  } else if (table === 'farms') {
+    const before = await requireRow(change, table, version.id);
+    await checkFarmUnits(change, before, await change.edit(table, version.id, patch));
+  } else if (named) {
+    await writeNamed(change, named, await requireRow(change, named, version.id), patch);
+  } else await change.edit(table, version.id, patch);
+}
+
 export function bringBack(
   device: Device,
   farmId: string,
   conflict: Conflict,
-  { unreconcile, answer }: Asking & { unreconcile?: boolean } = {},
+  options: Unlocking = {},
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
-    const { table, lost } = conflict;
-    const before = await requireRow(change, table, lost.id);
-    const patch = patchTo(conflict);
-    if (table === RECORDS) {
-      await writeRecords(change, [{ before: before as StockRecord, patch, unreconcile }], {
-        answer,
-      });
-    } else await change.edit(table, lost.id, patch);
+    await makeCurrent(change, conflict.table, conflict.lost, options);
+    await settle(change, conflict);
+  });
+}
+
+export function keepBoth(
+  device: Device,
+  farmId: string,
+  conflict: Conflict,
+  options: Unlocking = {},
+): Promise<void> {
+  return changeFarm(device, farmId, async (change) => {
+    const current = await requireRow(change, conflict.table, conflict.lost.id);
+    const { both } = await withBoth(change, await change.setup(), { ...conflict, current });
+    if (!both) refuse('', 'These changes cannot both be kept. Choose one.');
+    const unreconcile = 'reconciledAt' in both || options.unreconcile;
+    await makeCurrent(change, conflict.table, both, { ...options, unreconcile });
     await settle(change, conflict);
   });
 }

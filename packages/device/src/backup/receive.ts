@@ -11,6 +11,7 @@ import {
   type Sender,
 } from '@stockbook/protocol/sync/routes';
 import equal from 'fast-deep-equal';
+import { noteArrivals, putRightAfterFetch } from '../attention/arrivals';
 import { type Device, readFarm } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
@@ -71,6 +72,7 @@ async function acceptRows(
     return equal(before, after) ? [] : { before, after };
   });
   if (changes.length > 0) await change.accept(table, changes);
+  await noteArrivals(change, table, changes);
   return changes.length;
 }
 
@@ -93,13 +95,13 @@ function notePage(farm: FarmCopy, sender: Sender, page: Page): Promise<SyncState
 }
 
 /** Fetches what other devices and the server have written. Each page commits with its cursor. */
-export function receiveChanges(
+export async function receiveChanges(
   target: SyncTarget,
   onReceived: (counts: TableCount[]) => void,
 ): Promise<void> {
   const { device, farmId } = target;
   let more = true;
-  return pageTransfer(device, 1).run(async (allowance) => {
+  await pageTransfer(device, 1).run(async (allowance) => {
     if (!more) return undefined;
     const asked = await readFarm(device, farmId, readSyncState);
     const [nextOwn] = asked.ownChanges;
@@ -119,4 +121,5 @@ export function receiveChanges(
     more = state.fetchedTo < page.cursor.changeNumber;
     return page.size;
   });
+  await putRightAfterFetch(device, farmId);
 }

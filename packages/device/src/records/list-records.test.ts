@@ -117,6 +117,18 @@ describe('a small farm', async () => {
   });
 });
 
+test('a mob is filtered by its whole name in any case, and treatments are searched', async () => {
+  const farm = await testFarm();
+  const bought = await farm.record('2025-03-01', 'purchase', 20, { mob: 'Tōp ewes' });
+  await farm.record('2025-03-01', 'purchase', 20, { mob: 'Tōp ewes 2' });
+  const drench = { mob: 'TŌP  EWES', product: 'Matrix', batch: 'B-771', meatDays: 7 };
+  const treated = await farm.record('2025-03-02', 'treatment', 20, drench);
+  expect(await everyPage(farm, { mob: 'tōp ewes' })).toEqual([treated, bought]);
+  for (const search of ['matrix', 'b-771', 'treated top']) {
+    expect(await everyPage(farm, { search })).toEqual([treated]);
+  }
+});
+
 test('pages of a long history hold each match once, in order, even where places in the day tie', async () => {
   const farm = await testFarm();
   const random = seededRandom(7);

@@ -60,13 +60,13 @@ async function readUncounted(farm: FarmCopy, { from, into }: Merge): Promise<Map
     for (const record of await readEntries(farm, month)) {
       ledger.apply(record);
       if (KINDS[record.kind].effect !== 'set') continue;
-      const { stockTypeId, locationId } = record as StockRecord;
+      const { stockTypeId, locationId } = record;
       if (!otherOf.has(stockTypeId) && !otherOf.has(locationId)) continue;
-      const other = ledger.holding({
+      const quantityMilli = ledger.meantBy({
+        ...record,
         stockTypeId: otherOf.get(stockTypeId) ?? stockTypeId,
         locationId: otherOf.get(locationId) ?? locationId,
       });
-      const quantityMilli = other.quantityMilli;
       if (quantityMilli !== 0) uncounted.set(record.id, quantityMilli);
     }
   }

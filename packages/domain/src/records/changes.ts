@@ -43,9 +43,11 @@ export function describeStep(
   setup: Setup,
   format: Format,
 ): { title: string; changes: string[] } {
-  const [from, to] = [step.madeFrom, step.version].map(
-    (version) => version && { facts: everyFact(version, setup, format) },
-  );
+  const [from, to] = [step.madeFrom, step.version].map((version) => {
+    const { currency = setup.farm.currency, weightUnit = setup.farm.weightUnit } = version ?? {};
+    const farm = { ...setup.farm, currency, weightUnit };
+    return version && { facts: everyFact(version, { ...setup, farm }, format) };
+  });
   const changes = (from && to ? differences(from, to) : [])
     // The title already says this one.
     .filter(({ label }) => label !== 'Reconciled on');

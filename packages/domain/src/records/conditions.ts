@@ -1,4 +1,5 @@
 import { fieldsWith, type StockRecord } from '../model/record';
+import { nameKey } from '../model/setup';
 import { tradeAmounts } from '../pricing/price';
 import { searchKey } from '../values/search';
 
@@ -6,7 +7,8 @@ export type TestedField = keyof StockRecord;
 
 export type Test =
   | { field: TestedField; among: readonly (string | number)[] }
-  | { field: TestedField; given: boolean }
+  /** Only the matcher tests `named`, since SQL cannot tell which names are the same. */
+  | { field: TestedField; given: boolean; named?: string }
   | { word: string }
   /** A priced trade whose gross or net is in this range. */
   | { fromCents: number; toCents: number };
@@ -43,7 +45,8 @@ export function passes(record: StockRecord, test: Test): boolean {
     return searchedTotals(record).some((cents) => cents >= test.fromCents && cents <= test.toCents);
   }
   const value = record[test.field];
-  return 'among' in test
-    ? test.among.some((each) => each === value)
-    : (value !== undefined) === test.given;
+  if ('among' in test) return test.among.some((each) => each === value);
+  if (test.named !== undefined)
+    return typeof value === 'string' && nameKey(value) === nameKey(test.named);
+  return (value !== undefined) === test.given;
 }

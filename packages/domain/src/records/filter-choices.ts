@@ -1,5 +1,6 @@
+import type { Mob } from '../ledger/mobs';
 import { IMPLICIT_PLACE } from '../model/location';
-import type { Setup } from '../model/setup';
+import { nameKey, type Setup } from '../model/setup';
 import { NONE, type RecordFilter } from './filter';
 import { KINDS, RECORD_KINDS, type RecordKind } from './kinds';
 
@@ -29,7 +30,20 @@ function optionsOf(rows: readonly Named[], chosen: Named | undefined): Option[] 
   return all.map(({ id, name }) => ({ value: id, label: name }));
 }
 
-export function filterChoices(setup: Setup, filter: RecordFilter): FilterChoice[] {
+/** Only on a farm that has mobs. One that has all gone is still found by a search or a link. */
+function mobChoice(onHand: readonly Mob[], chosen: string | undefined): FilterChoice[] {
+  const names = [...onHand.map(({ mob }) => mob), ...(chosen ? [chosen] : [])];
+  const options = [
+    ...new Map(names.map((name) => [nameKey(name), { value: name, label: name }])).values(),
+  ];
+  return options.length > 0 ? [{ name: 'mob', label: 'Mob', options }] : [];
+}
+
+export function filterChoices(
+  setup: Setup,
+  filter: RecordFilter,
+  mobs: readonly Mob[] = [],
+): FilterChoice[] {
   const locations = [...setup.locations, { id: NONE, name: IMPLICIT_PLACE }];
   const contacts = [...setup.contacts, { id: NONE, name: 'No contact' }];
   return [
@@ -47,6 +61,7 @@ export function filterChoices(setup: Setup, filter: RecordFilter): FilterChoice[
       label: 'Stock type',
       options: optionsOf(setup.stockTypes, setup.stockType(filter.stockTypeId)),
     },
+    ...mobChoice(mobs, filter.mob),
     {
       name: 'locationId',
       label: 'Location',

@@ -1,8 +1,9 @@
 import { type Type, type } from 'arktype';
-import { day, id, text } from '../model/fields';
+import { day, id, requiredText, text } from '../model/fields';
 import { fieldsReferringTo, type StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { FIRST_DAY, LAST_DAY } from '../values/day';
+import { searchWords } from '../values/search';
 import { anyAmong, type Condition, passes, type TestedField } from './conditions';
 import { isTrade, KINDS, RECORD_KINDS } from './kinds';
 import { FIELDS_FOUND_BY_NAME, searchConditions } from './search';
@@ -54,7 +55,10 @@ const FILTERS = {
     idOrNone,
     (contact) => contact === NONE && [[{ field: 'contactId', given: false }]],
   ),
-  mob: filterOn(['mob', 'toMob'], text(60)),
+  mob: filterOn([], requiredText(60), (named) => [
+    (['mob', 'toMob'] as const).map((field) => ({ field, given: true, named })),
+    ...searchWords(named).map((word) => [{ word }]),
+  ]),
   startedFromId: filterOn(['startedFromId'], id),
   /** Only purchases and sales are one or the other. */
   reconciled: filterOn(['kind', 'reconciledAt'], type('boolean'), (given) => [

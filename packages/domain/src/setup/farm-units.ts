@@ -8,7 +8,13 @@ const WEIGHTS = fieldsWith({ unit: 'weight' });
 
 /** The record fields whose figures are in each of a farm's units. */
 export const FIELDS_IN = {
-  currency: [...fieldsWith({ unit: 'money' }), ...fieldsWith({ unit: 'rate' }), 'fees'],
+  currency: [
+    ...fieldsWith({ unit: 'money' }),
+    ...fieldsWith({ unit: 'rate' }),
+    'fees',
+    'docketFees',
+    'docketShare',
+  ],
   weightUnit: WEIGHTS,
 } satisfies Partial<Record<keyof Farm, RecordField[]>>;
 

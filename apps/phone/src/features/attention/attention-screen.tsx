@@ -2,17 +2,15 @@ import { retryRefused } from '@stockbook/device/attention/refused-rows';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '@/services/device';
-import { useFarm, useFarmSummary } from '@/services/farm';
+import { useFarm } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty, Loaded } from '@/ui/states';
-import { useBackups } from '../backup/backups-context';
-import { ConflictSection } from './conflict-section';
+import { useBackups, useBackupState } from '../backup/backups-context';
 import { DeletedFarmSection } from './deleted-farm-section';
 import { RefusedSection } from './refused-section';
-import { ShortfallSection } from './shortfall-section';
-import { type Disputes, useDeletedOnServer, useDisputes, useShortfalls } from './use-attention';
+import { type Attention, useDeletedOnServer, useAttention } from './use-attention';
 
 function Topic({
   children,
@@ -28,7 +26,7 @@ function Topic({
 
 /** A change that was corrected or tried again is not settled until the server has taken it. */
 function NothingToSettle(): ReactElement {
-  return useFarmSummary().unsent > 0 ? (
+  return useBackupState().farms[useFarm().farmId]?.unsent ? (
     <Empty
       status="neutral"
       icon="cloud-clock-outline"
@@ -44,15 +42,14 @@ function NothingToSettle(): ReactElement {
   );
 }
 
-function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
+function Topics({ listings, ...attention }: Attention): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
   const backups = useBackups();
-  const shortfalls = useShortfalls();
   const deleted = useDeletedOnServer();
   // Rows that are back in line no longer count as refused, but stay listed until the server answers.
-  const [beingRetried, setBeingRetried] = useState<Disputes['refused']>();
-  const refused = beingRetried ?? disputes.refused;
+  const [beingRetried, setBeingRetried] = useState<Attention['refused']>();
+  const refused = beingRetried ?? attention.refused;
   const retry = (): Promise<unknown> => {
     setBeingRetried(refused);
     return retryRefused(device, farmId)
@@ -60,7 +57,7 @@ function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
       .finally(() => setBeingRetried(undefined));
   };
 
-  if (!deleted && shortfalls.length + conflicts.length + refused.length === 0) {
+  if (!deleted && listings.length + refused.length === 0) {
     return <NothingToSettle />;
   }
   return (
@@ -73,26 +70,11 @@ function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
           <DeletedFarmSection />
         </Topic>
       )}
-      {shortfalls.length > 0 && (
-        <Topic
-          title="Below zero"
-          note="Two phones recorded the same stock going out. Correct or delete a record, or count what is there."
-        >
-          {shortfalls.map((balance) => (
-            <ShortfallSection key={balance.id} balance={balance} />
-          ))}
+      {listings.map(({ title, note, draw }) => (
+        <Topic key={title} title={title} note={note}>
+          {draw()}
         </Topic>
-      )}
-      {conflicts.length > 0 && (
-        <Topic
-          title="Changed on two phones"
-          note="Whichever you choose, the other stays in the history."
-        >
-          {conflicts.map((conflict) => (
-            <ConflictSection key={conflict.id} conflict={conflict} />
-          ))}
-        </Topic>
-      )}
+      ))}
       {refused.length > 0 && (
         <Topic
           title="Not backed up"
@@ -109,7 +91,7 @@ function Topics({ conflicts, ...disputes }: Disputes): ReactElement {
 export function AttentionScreen(): ReactElement {
   return (
     <Screen title="Needs attention">
-      <Loaded query={useDisputes()}>{(disputes) => <Topics {...disputes} />}</Loaded>
+      <Loaded query={useAttention()}>{(attention) => <Topics {...attention} />}</Loaded>
     </Screen>
   );
 }

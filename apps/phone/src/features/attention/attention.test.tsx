@@ -20,6 +20,20 @@ test('saving a form over another phone’s change, which came while it was open,
   ]);
 });
 
+test('a change to another field that came while the form was open can be kept as well', async () => {
+  const { device, farmId, record } = await testFarm();
+  const { id } = await record('2025-03-01', 'birth', 100);
+  await renderApp({ device, path: `/records/${id}/edit` });
+  await fill('Head', '101');
+  await act(() => editRecord({ ...device, writerId: 'other' }, farmId, id, { notes: 'Twins' }));
+  await press('Save');
+
+  await waitFor(() => expect(toasts()).toContain('Saved'));
+  expect(await readFarm(device, farmId, (farm) => readConflicts(farm, 5))).toMatchObject([
+    { both: { quantityMilli: 101_000, notes: 'Twins' } },
+  ]);
+});
+
 test('refused rows that are tried again are not called settled before the server takes them', async () => {
   const { device, record } = await testFarm();
   const { id } = await record('2025-03-01', 'birth', 100);

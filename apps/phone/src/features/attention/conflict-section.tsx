@@ -1,5 +1,10 @@
-import { bringBack, type Conflict, keepCurrent } from '@stockbook/device/attention/conflicts';
-import { rowWords } from '@stockbook/domain/model/tables';
+import {
+  bringBack,
+  type Conflict,
+  keepBoth,
+  keepCurrent,
+} from '@stockbook/device/attention/conflicts';
+import { type RowWords, rowWords } from '@stockbook/domain/model/tables';
 import { differences } from '@stockbook/domain/records/changes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -13,34 +18,38 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { withQuestions } from '../corrections/with-questions';
 
-const UNLOCK = {
-  title: 'Unreconcile this record?',
-  message: 'It was reconciled on one phone while it was changed on another.',
-  action: 'Unreconcile and bring back',
-};
-
 /** Both versions, by what differs between them, each with the tap that chooses it. */
-export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElement {
+export function ConflictSection({ item: conflict }: { item: Conflict }): ReactElement {
   const device = useDevice();
   const { format } = device;
   const { farmId, setup } = useFarm();
-  const { table, current, lost } = conflict;
-  const words = rowWords(table, current, setup, format);
+  const { table, current, lost, both } = conflict;
+  const wordsOf = (version: typeof current): RowWords => rowWords(table, version, setup, format);
+  const words = wordsOf(current);
   const { title, path } = words;
-  const differing = differences(words, rowWords(table, lost, setup, format));
-  const side = (which: 'from' | 'to'): ReactElement | false =>
-    differing.length > 0 && (
-      <Text>{differing.map((each) => `${each.label}: ${each[which] ?? 'none'}`).join('\n')}</Text>
-    );
+  const differing = differences(words, wordsOf(lost));
+  const side = (version: typeof current): ReactElement | false => {
+    const { facts } = wordsOf(version);
+    const lines = differing.map(({ label }) => `${label}: ${facts[label] ? facts[label] : 'none'}`);
+    return lines.length > 0 && <Text>{lines.join('\n')}</Text>;
+  };
+  const isNew = (version: typeof current): boolean =>
+    [current, lost].every((each) => differences(wordsOf(each), wordsOf(version)).length > 0);
 
-  const restoreLost = async (): Promise<void> => {
-    const unreconcile = 'reconciledAt' in current;
+  const choose = async (command: typeof bringBack, verb: string, done: string): Promise<void> => {
+    const staysReconciled = command === keepBoth && both && 'reconciledAt' in both;
+    const unreconcile = 'reconciledAt' in current && !staysReconciled;
     const inXero = 'xeroId' in current ? ' The copy in Xero will not change.' : '';
-    if (unreconcile && !(await confirm({ ...UNLOCK, message: UNLOCK.message + inXero }))) return;
-    const done = await withQuestions((asking) =>
-      bringBack(device, farmId, conflict, { ...asking, unreconcile }),
+    const unlock = {
+      title: 'Unreconcile this record?',
+      message: `It was reconciled on one phone while it was changed on another.${inXero}`,
+      action: `Unreconcile and ${verb}`,
+    };
+    if (unreconcile && !(await confirm(unlock))) return;
+    const chosen = await withQuestions((asking) =>
+      command(device, farmId, conflict, { ...asking, unreconcile }),
     );
-    if (done) toast('Brought back');
+    if (chosen) toast(done);
   };
 
   return (
@@ -52,8 +61,18 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
         detail={words.detail}
         onPress={path ? () => router.navigate(path) : undefined}
       />
+      {both && isNew(both) && (
+        <ListItem title="Both changes" detail="They are to different things">
+          {side(both)}
+          <Button
+            label="Keep both changes"
+            spokenLabel={`Keep both changes to ${title}`}
+            onPress={() => choose(keepBoth, 'keep both', 'Both changes kept')}
+          />
+        </ListItem>
+      )}
       <ListItem title="In the book now" detail={`Saved ${format.moment(current.updatedAt)}`}>
-        {side('from')}
+        {side(current)}
         <Button
           label="Keep this"
           spokenLabel={`Keep this version of ${title}`}
@@ -62,12 +81,12 @@ export function ConflictSection({ conflict }: { conflict: Conflict }): ReactElem
         />
       </ListItem>
       <ListItem title="The other version" detail={`Saved ${format.moment(lost.updatedAt)}`}>
-        {side('to')}
+        {side(lost)}
         <Button
           label="Bring this back"
           spokenLabel={`Bring this back for ${title}`}
           variant="secondary"
-          onPress={restoreLost}
+          onPress={() => choose(bringBack, 'bring back', 'Brought back')}
         />
       </ListItem>
     </Section>

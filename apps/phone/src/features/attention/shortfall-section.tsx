@@ -1,21 +1,32 @@
-import { recordsBehind } from '@stockbook/device/attention/shortfalls';
-import { readFarm } from '@stockbook/device/device';
-import type { Balance } from '@stockbook/domain/ledger/balance';
+import { acceptFindings } from '@stockbook/device/attention/findings';
+import { recordsBehind, type Shortfall } from '@stockbook/device/attention/shortfalls';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { describeStock } from '@stockbook/domain/records/describe';
+import type { Format } from '@stockbook/domain/values/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
-import { useFarm } from '@/services/farm';
+import { useDevice } from '@/services/device';
+import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { RecordRow } from '../records/list/record-row';
-import { shortfallTitle } from './use-attention';
 
-export function ShortfallSection({ balance }: { balance: Balance }): ReactElement {
-  const { stockTypeId, locationId } = balance;
-  const behind = useFarmQuery(['shortfall', balance.id], (device, farmId) =>
-    readFarm(device, farmId, (farm) => recordsBehind(farm, balance)),
+/** "−10 Ewes at North" */
+export function shortfallTitle(shortfall: Shortfall, setup: Setup, format: Format): string {
+  const where = shortfall.locationId ? ` at ${setup.locationName(shortfall.locationId)}` : '';
+  return `−${describeStock(shortfall, setup, format)}${where}`;
+}
+
+export function ShortfallSection({ item }: { item: Shortfall }): ReactElement {
+  const device = useDevice();
+  const { farmId, setup } = useFarm();
+  const { id, stockTypeId, locationId, findings } = item;
+  const behind = useFarmQuery(['shortfall', findings.map(({ record }) => record.id)], () =>
+    recordsBehind(device, farmId, item),
   );
+  const stillShort = useHeld('balances').some((held) => held.id === id && held.quantityMilli < 0);
+  const day = device.format.day(findings[0].record.date);
   const count = (): void =>
     router.navigate({
       pathname: '/records/new',
@@ -26,7 +37,8 @@ export function ShortfallSection({ balance }: { balance: Balance }): ReactElemen
       <ListItem
         icon="scale-unbalanced"
         colour="amber"
-        title={shortfallTitle(balance, useFarm().setup, useFormat())}
+        title={shortfallTitle(item, setup, device.format)}
+        detail={stillShort ? `Since ${day}` : `On ${day}. Other stock has covered it.`}
       />
       {behind.data?.map((record) => (
         <RecordRow key={record.id} record={record} />
@@ -36,6 +48,12 @@ export function ShortfallSection({ balance }: { balance: Balance }): ReactElemen
         title="Record a count"
         detail="Set the book to what is there"
         onPress={count}
+      />
+      <ListItem
+        icon="check"
+        title="Accept it"
+        detail="These records stay as they are"
+        onPress={() => acceptFindings(device, farmId, findings)}
       />
     </Section>
   );

@@ -1,9 +1,10 @@
+import { mobsOf } from '@stockbook/domain/ledger/mobs';
 import type { RecordFilter } from '@stockbook/domain/records/filter';
 import { type FilterChoice, filterChoices } from '@stockbook/domain/records/filter-choices';
 import { filterFromParams } from '@stockbook/domain/records/filter-params';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
-import { useFarm } from '@/services/farm';
+import { useFarm, useHeld } from '@/services/farm';
 import { Chip, ChipRow } from '@/ui/chips';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { DatesSheet, describeDates } from './dates-filter';
@@ -17,6 +18,7 @@ interface FilterProps {
 function ChoiceFilter({
   name,
   label,
+  unset,
   options,
   filter,
   onChange,
@@ -26,8 +28,8 @@ function ChoiceFilter({
   const selected = value !== '';
   const pick = (picked: string): void =>
     onChange({ [name]: undefined, ...filterFromParams({ [name]: picked }) });
-  const [only, second] = options;
-  if (only?.value === 'true' && !second) {
+  const [only] = options;
+  if (unset && only) {
     const toggle = (): void => pick(selected ? '' : only.value);
     return <Chip role="checkbox" label={only.label} selected={selected} onPress={toggle} />;
   }
@@ -61,7 +63,7 @@ export function FilterBar({ filter, onChange }: FilterProps): ReactElement {
         <Chip key="dates" label={dates} selected={dated} onPress={() => setChoosingDates(true)} />
       ),
     },
-    ...filterChoices(useFarm().setup, filter).map((choice) => ({
+    ...filterChoices(useFarm().setup, filter, mobsOf(useHeld('balances'))).map((choice) => ({
       on: filter[choice.name] !== undefined,
       chip: <ChoiceFilter key={choice.name} {...choice} {...{ filter, onChange }} />,
     })),

@@ -1,0 +1,20 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListItem } from '@/ui/list-item';
+import { Section } from '@/ui/section';
+import { useLock } from '../records/detail/lock';
+import { RecordRow } from '../records/list/record-row';
+
+export function DatedAheadSection({ item }: { item: StockRecord }): ReactElement {
+  const { passLock } = useLock(item);
+  const edit = async (): Promise<void> => {
+    if (await passLock()) router.navigate(`/records/${item.id}/edit`);
+  };
+  return (
+    <Section>
+      <RecordRow record={item} />
+      <ListItem icon="calendar-edit" title="Correct its date" onPress={edit} />
+    </Section>
+  );
+}

@@ -1,0 +1,89 @@
+import { readConflicts } from '@stockbook/device/attention/conflicts';
+import { readDatedAhead } from '@stockbook/device/attention/dated-ahead';
+import { readDoubles } from '@stockbook/device/attention/doubles';
+import { readPutRight } from '@stockbook/device/attention/notices';
+import { readShortfalls } from '@stockbook/device/attention/shortfalls';
+import { rowWords } from '@stockbook/domain/model/tables';
+import { recordTitle } from '@stockbook/domain/records/describe';
+import { type Merge, namesakes } from '@stockbook/domain/setup/merge';
+import { ConflictSection } from './conflict-section';
+import { DatedAheadSection } from './dated-ahead-section';
+import { DoubleSection } from './double-section';
+import { NamesakeSection } from './namesake-section';
+import { PutRightSection } from './put-right-section';
+import { ShortfallSection, shortfallTitle } from './shortfall-section';
+import { type Topic, topic } from './topic';
+
+/** What Needs attention lists. Doubles come first, since removing one often mends the rest. */
+export const TOPICS: Topic[] = [
+  topic({
+    icon: 'content-duplicate',
+    title: 'Recorded twice?',
+    note: 'Two phones each recorded this before seeing the other’s.',
+    read: readDoubles,
+    summary: ({ first, more, counted, setup, format }) => ({
+      title: counted('likely double'),
+      detail: more
+        ? 'Each was recorded on two phones'
+        : `${recordTitle(first.kept, setup, format)}, on two phones`,
+    }),
+    Item: DoubleSection,
+  }),
+  topic({
+    icon: 'scale-unbalanced',
+    title: 'Below zero',
+    note: 'Between them, two phones took out more than was there. Correct or delete a record, or accept it.',
+    read: readShortfalls,
+    summary: ({ first, more, counted, setup, format }) => ({
+      title: shortfallTitle(first, setup, format),
+      detail: more
+        ? `One of ${counted('place')} that went below zero`
+        : 'More went out than was there',
+    }),
+    Item: ShortfallSection,
+  }),
+  topic({
+    icon: 'compare-horizontal',
+    title: 'Changed on two phones',
+    note: 'Whatever you choose, both versions stay in the history.',
+    read: readConflicts,
+    summary: ({ count }) => ({
+      title: `${count} changed on two phones`,
+      detail: 'Choose what to keep',
+    }),
+    Item: ConflictSection,
+  }),
+  topic({
+    icon: 'calendar-alert',
+    title: 'Dated after today',
+    note: 'A phone’s clock is wrong, perhaps this one’s. Today’s figures leave these out.',
+    read: (farm, most, { device }) => readDatedAhead(farm, most, device.today()),
+    summary: ({ counted }) => ({
+      title: `${counted('record')} dated after today`,
+      detail: 'Left out of today’s figures',
+    }),
+    Item: DatedAheadSection,
+  }),
+  topic<Merge & { id: string }>({
+    icon: 'call-merge',
+    title: 'Two of one name',
+    note: 'Merge them if they are the same. If not, rename one.',
+    read: (_farm, _most, { setup }) => namesakes(setup),
+    summary: ({ first, more, counted }) => ({
+      title: more ? `${counted('name')} used twice` : `Two called ${first.into.name}`,
+      detail: 'Merge them, or rename one',
+    }),
+    Item: NamesakeSection,
+  }),
+  topic({
+    icon: 'auto-fix',
+    title: 'Put right for you',
+    note: 'Two phones made changes that could not both stand.',
+    read: readPutRight,
+    summary: ({ first, counted, setup, format }) => ({
+      title: `${counted('change')} to check`,
+      detail: rowWords(first.table, first.row, setup, format).title,
+    }),
+    Item: PutRightSection,
+  }),
+];

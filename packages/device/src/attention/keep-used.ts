@@ -1,0 +1,45 @@
+import { NAMED_TABLES } from '@stockbook/domain/model/setup';
+import { RECORDS } from '@stockbook/domain/model/tables';
+import { mergedInto } from '@stockbook/domain/setup/deleted-rows';
+import type { Merge } from '@stockbook/domain/setup/merge';
+import type { FarmChange } from '../farm-change';
+import { repointRows } from '../setup/merge';
+import { findUse, readReferringRows } from '../setup/usage';
+import { readRows } from '../store/rows';
+import { tellPutRight } from './notices';
+
+async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
+  const rows = await readReferringRows(change, merge.from.id);
+  await repointRows(change, merge, rows);
+  const records = await readRows(
+    change,
+    RECORDS,
+    rows.map(({ id }) => id),
+  );
+  await tellPutRight(
+    change,
+    records.flatMap(({ id, kind, deletedAt }) => (kind === 'count' && !deletedAt ? id : [])),
+    `It was a count of ${merge.from.name}, which another phone merged. It now stands for all of ${merge.into.name}.`,
+  );
+}
+
+/** One device deleted a type, location or contact while another used it. */
+export async function keepUsed(change: FarmChange, ids: readonly string[]): Promise<void> {
+  for (const table of NAMED_TABLES) {
+    const rows = await readRows(change, table, ids);
+    // In one order on every device, so that all bring back the same one of such a pair.
+    for (const from of rows.sort((a, b) => (a.id < b.id ? -1 : 1))) {
+      if (!from.deletedAt || !(await findUse(change, from.id))) continue;
+      const into = mergedInto(from, await change.setup());
+      if (into) await followMerge(change, { table, from, into });
+      else {
+        await change.undelete(table, from.id);
+        await tellPutRight(
+          change,
+          [from.id],
+          'One phone deleted it while another used it, so it is back.',
+        );
+      }
+    }
+  }
+}
