@@ -1,8 +1,7 @@
 import { multiplyDivide, ONE_MILLI } from '../values/decimal';
 import { type Cohort, compareDrawOrder, isSamePart } from './cohort';
 
-/** How many of one cohort are to leave. */
-export type Share = [cohort: Cohort, quantityMilli: number];
+type Take = (cohort: Cohort, quantityMilli: number) => void;
 
 /**
  * Cohorts in the order that they are drawn. One that is emptied stays until the whole list is next
@@ -10,11 +9,8 @@ export type Share = [cohort: Cohort, quantityMilli: number];
  */
 export class CohortQueue {
   quantityMilli = 0;
+  private cohorts: Cohort[] = [];
   private first = 0;
-
-  constructor(private cohorts: Cohort[] = []) {
-    for (const cohort of cohorts) this.quantityMilli += cohort.quantityMilli;
-  }
 
   list(): readonly Cohort[] {
     this.first = 0;
@@ -26,51 +22,56 @@ export class CohortQueue {
     return this.cohorts[this.first];
   }
 
-  oldestShares(quantityMilli: number): Share[] {
-    const shares: Share[] = [];
+  takeOldest(quantityMilli: number, take: Take): void {
     let wanted = quantityMilli;
     let cohort = this.oldest();
     for (let at = this.first; cohort && wanted > 0; cohort = this.cohorts[++at]) {
-      const milli = Math.min(wanted, cohort.quantityMilli);
-      if (milli > 0) shares.push([cohort, milli]);
+      const milli = wanted < cohort.quantityMilli ? wanted : cohort.quantityMilli;
+      if (milli > 0) take(cohort, milli);
       wanted -= milli;
     }
-    return shares;
+    if (this.quantityMilli === 0) this.cohorts.length = this.first = 0;
   }
 
   /** In whole head. Rounding the running total spreads the odd ones evenly over the ages. */
-  evenShares(quantityMilli: number): Share[] {
-    const whole = quantityMilli % ONE_MILLI === 0 && this.quantityMilli % ONE_MILLI === 0;
-    if (!whole || quantityMilli >= this.quantityMilli) return this.oldestShares(quantityMilli);
+  takeEvenly(quantityMilli: number, take: Take): void {
+    const sizeMilli = this.quantityMilli;
     let [passedMilli, takenMilli] = [0, 0];
-    return this.list().flatMap((cohort): Share[] => {
+    for (const cohort of quantityMilli < sizeMilli ? this.list() : []) {
       passedMilli += cohort.quantityMilli;
-      const due = multiplyDivide(passedMilli, quantityMilli / ONE_MILLI, this.quantityMilli);
+      const due = multiplyDivide(passedMilli, Math.floor(quantityMilli / ONE_MILLI), sizeMilli);
       const milli = Math.min(due * ONE_MILLI - takenMilli, cohort.quantityMilli);
+      if (milli > 0) take(cohort, milli);
       takenMilli += milli;
-      return milli > 0 ? [[cohort, milli]] : [];
-    });
+    }
+    this.takeOldest(quantityMilli - takenMilli, take);
   }
 
-  /** The part already here that `part` would stand behind, if nothing tells them apart. */
-  twinOf(part: Cohort): Cohort | undefined {
-    const before = this.cohorts[this.placeFor(part) - 1];
-    return before && before.quantityMilli > 0 && isSamePart(before, part) ? before : undefined;
-  }
-
-  insert(part: Cohort): void {
-    this.cohorts.splice(this.placeFor(part), 0, part);
-  }
-
-  /** Of two parts of one cohort, the one here longest stays first. */
-  private placeFor(part: Cohort): number {
+  /** Of two parts of one cohort, the one here longest stays first. False if it joined one just like it. */
+  add(part: Cohort, mayJoin = false): boolean {
+    const { cohorts } = this;
+    this.quantityMilli += part.quantityMilli;
     let at = this.first;
-    let end = this.cohorts.length;
+    let end = cohorts.length;
     // The search starts at the youngest, since most arrivals go last.
     for (let probe = end - 1; at < end; probe = (at + end) >> 1) {
-      if (compareDrawOrder(this.cohorts[probe] ?? part, part) <= 0) at = probe + 1;
+      if (compareDrawOrder(cohorts[probe] ?? part, part) <= 0) at = probe + 1;
       else end = probe;
     }
-    return at;
+    while (
+      at > this.first &&
+      cohorts[at - 1]?.quantityMilli === 0 &&
+      cohorts[at - 1]?.madeOrder === part.madeOrder
+    )
+      at--;
+    const before = at > 0 ? cohorts[at - 1] : undefined;
+    if (mayJoin && before?.quantityMilli && isSamePart(before, part)) {
+      before.quantityMilli += part.quantityMilli;
+      before.arrivedMilli = Math.max(before.arrivedMilli, part.arrivedMilli);
+      return false;
+    }
+    if (at === cohorts.length) cohorts.push(part);
+    else cohorts.splice(at, 0, part);
+    return true;
   }
 }

@@ -36,6 +36,8 @@ export interface Cohort {
   madeOn: number;
   madeOrder: number;
   quantityMilli: number;
+  /** How many came, and so the most that there can be of an unnamed group. */
+  arrivedMilli: number;
   weight: Weight | undefined;
   group: GroupKey;
   /** As it was typed. */
@@ -52,6 +54,7 @@ export function newCohort(record: StockRecord, quantityMilli: number, weight?: W
     madeOn,
     madeOrder: record.dayOrder,
     quantityMilli,
+    arrivedMilli: quantityMilli,
     weight,
     group: groupMeant(record) ?? record.id,
     mob: record.mob,
@@ -66,6 +69,7 @@ export function compareDrawOrder(a: Cohort, b: Cohort): number {
 /** Parts that nothing tells apart are kept as one, so that mobs do not splinter over the years. */
 export function isSamePart(a: Cohort, b: Cohort): boolean {
   return (
+    a.madeOrder === b.madeOrder &&
     compareDrawOrder(a, b) === 0 &&
     a.ageKnown === b.ageKnown &&
     a.group === b.group &&

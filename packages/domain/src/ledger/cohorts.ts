@@ -1,32 +1,47 @@
 import { compareNames } from '../model/setup';
-import { type Cohort, compareDrawOrder, type GroupKey, isMob, isSamePart } from './cohort';
-import { CohortQueue, type Share } from './cohort-queue';
+import {
+  type Cohort,
+  compareDrawOrder,
+  type GroupKey,
+  isMob,
+  isSamePart,
+  UNLISTED,
+} from './cohort';
+import { CohortQueue } from './cohort-queue';
 import type { Weight } from './weight';
 
-interface Index {
-  groups: Map<GroupKey, CohortQueue>;
-  mobs: Set<GroupKey>;
+/** How far the book's groups could be from the truth, since it guessed which animals records took. */
+export interface Doubt {
+  /** The most that could be listed under another group than their own. */
+  guessedMilli: number;
+  /** For each mob, how many more there could be than are listed. */
+  unsure?: Map<GroupKey, number>;
 }
+
+/** Animals on their way from or to a place, in draw order. */
+export interface Taken extends Doubt {
+  cohorts: Cohort[];
+}
+
+type Queues = Map<GroupKey, CohortQueue>;
 
 const NOBODY = new CohortQueue();
 const MOST_COMPARED = 100;
 
-/** The cohorts at one place, as a whole and by group. A method given no group means them all. */
-export class Cohorts {
-  private readonly whole: CohortQueue;
-  /** Made when first needed, since most places are read without one group being singled out. */
-  private index: Index | undefined;
+function enter(queues: Queues, cohort: Cohort): void {
+  const queue = queues.get(cohort.group) ?? new CohortQueue();
+  queues.set(cohort.group, queue);
+  queue.add(cohort);
+}
 
-  /**
-   * `unsure`: how many more of a group could be here than the book shows, since the book only
-   * guessed that they were the ones that left.
-   */
-  constructor(
-    inDrawOrder: Cohort[] = [],
-    readonly unsure = new Map<GroupKey, number>(),
-  ) {
-    this.whole = new CohortQueue(inDrawOrder);
-  }
+/** The cohorts at one place, as a whole and by group. A method given no group means them all. */
+export class Cohorts implements Doubt {
+  guessedMilli = 0;
+  unsure: Doubt['unsure'];
+  private readonly whole = new CohortQueue();
+  private byMob: Queues | undefined;
+  /** Made only when needed, since most places never have an unnamed group singled out. */
+  private byArrival: Queues | undefined;
 
   list(group?: GroupKey): readonly Cohort[] {
     return this.queue(group).list();
@@ -42,112 +57,139 @@ export class Cohorts {
 
   /** The most that could truly be here. */
   mostOf(group?: GroupKey): number {
-    if (group === undefined) return this.sizeOf();
-    return Math.min(this.sizeOf(), this.sizeOf(group) + (this.unsure.get(group) ?? 0));
+    const hereMilli = this.whole.quantityMilli;
+    if (group === undefined) return hereMilli;
+    if (group === UNLISTED) return this.guessedMilli;
+    const queue = this.queue(group);
+    if (isMob(group))
+      return Math.min(hereMilli, queue.quantityMilli + (this.unsure?.get(group) ?? 0));
+    const arrivedMilli = Math.max(queue.oldest()?.arrivedMilli ?? 0, queue.quantityMilli);
+    return Math.min(hereMilli, queue.quantityMilli + this.guessedMilli, arrivedMilli);
   }
 
   /** The mobs that the book has here, in name order. */
   named(): { mob: string; group: GroupKey }[] {
-    const names = new Map<GroupKey, string>();
-    for (const { group, mob } of this.list()) if (mob !== undefined) names.set(group, mob);
-    return [...names]
-      .map(([group, mob]) => ({ mob, group }))
+    return [...(this.byMob ?? [])]
+      .map(([group, queue]) => ({ mob: queue.oldest()?.mob ?? '', group }))
       .sort((a, b) => compareNames(a.mob, b.mob));
   }
 
-  /** Every mob that could be here. */
-  mobs(): GroupKey[] {
-    const mobs = new Set([...this.indexed().mobs, ...this.unsure.keys()]);
-    return [...mobs].filter((group) => isMob(group) && this.mostOf(group) > 0).sort();
-  }
-
-  /** The groups that both places have. Undefined when both have too many to compare for each move. */
+  /** The unnamed groups that both places have. Undefined when both have too many to compare for each move. */
   sharedWith(other: Cohorts): GroupKey[] | undefined {
-    const [ours, theirs] = [this.indexed().groups, other.indexed().groups];
+    const [ours, theirs] = [this.arrivals(), other.arrivals()];
     const [fewer, more] = ours.size < theirs.size ? [ours, theirs] : [theirs, ours];
     return fewer.size > MOST_COMPARED
       ? undefined
-      : [...fewer.keys()].filter((group) => more.has(group)).sort();
+      : [...fewer.keys()].filter((group) => more.has(group));
   }
 
-  doubt(group: GroupKey, quantityMilli: number): void {
-    this.unsure.set(group, (this.unsure.get(group) ?? 0) + quantityMilli);
+  /** Stops keeping up the list of unnamed groups, where it is short enough to make again. */
+  relax(): void {
+    if ((this.byArrival?.size ?? 0) <= MOST_COMPARED) this.byArrival = undefined;
   }
 
-  /** No more of a group can be hidden among the others than there are others. */
-  narrowDoubts(): void {
-    this.unsure.forEach((_, group) => {
-      const milli = this.mostOf(group) - this.sizeOf(group);
-      if (milli > 0) this.unsure.set(group, milli);
-      else this.unsure.delete(group);
-    });
-  }
-
-  add(part: Cohort): void {
-    const twin = this.whole.twinOf(part);
-    if (twin) twin.quantityMilli += part.quantityMilli;
-    else {
-      this.whole.insert(part);
-      if (this.index) enter(this.index, part);
+  add({ cohorts, guessedMilli, unsure }: Taken, mayJoin = true): void {
+    for (const part of cohorts) {
+      const queues = part.mob === undefined ? this.byArrival : (this.byMob ??= new Map() as Queues);
+      if (this.whole.add(part, mayJoin)) {
+        if (queues) enter(queues, part);
+      } else if (queues) this.queue(part.group).quantityMilli += part.quantityMilli;
     }
-    this.count(part, part.quantityMilli);
-  }
-
-  /** In draw order. A group that has too few is made up from the oldest of the others. */
-  sharesOf(quantityMilli: number, group?: GroupKey, evenMix = false): Share[] {
-    const shares = this.queue(group)[evenMix ? 'evenShares' : 'oldestShares'](quantityMilli);
-    const shortMilli = quantityMilli - this.sizeOf(group);
-    if (group === undefined || shortMilli <= 0) return shares;
-    const others = new CohortQueue(this.list().filter((cohort) => cohort.group !== group));
-    return shares
-      .concat(others.oldestShares(shortMilli))
-      .sort(([a], [b]) => compareDrawOrder(a, b));
-  }
-
-  take(shares: readonly Share[]): Cohort[] {
-    return shares.map(([cohort, milli]) => {
-      cohort.quantityMilli -= milli;
-      this.count(cohort, -milli);
-      return { ...cohort, quantityMilli: milli };
+    this.guessedMilli += guessedMilli;
+    unsure?.forEach((milli, mob) => {
+      this.unsure ??= new Map();
+      this.unsure.set(mob, (this.unsure.get(mob) ?? 0) + milli);
     });
+  }
+
+  /** A group that has too few is made up from the oldest of the others, as far as they go. */
+  take(quantityMilli: number, group?: GroupKey, evenMix?: boolean): Taken {
+    const { whole } = this;
+    const queue = this.queue(group);
+    const leavingMilli = Math.min(quantityMilli, whole.quantityMilli);
+    const stayingMilli = whole.quantityMilli - leavingMilli;
+    const certain = queue !== whole && quantityMilli <= queue.quantityMilli && stayingMilli > 0;
+    const guessing = !certain && stayingMilli > 0 && !this.isOneGroup();
+    const mostOfMobs = (this.byMob ?? this.unsure) && this.mostOfMobs();
+
+    const cohorts: Cohort[] = [];
+    const take = (cohort: Cohort, milli: number): void => {
+      cohorts.push({ ...cohort, quantityMilli: milli });
+      cohort.quantityMilli -= milli;
+      whole.quantityMilli -= milli;
+      const queues = cohort.mob === undefined ? this.byArrival : this.byMob;
+      if (queues && (this.queue(cohort.group).quantityMilli -= milli) === 0)
+        queues.delete(cohort.group);
+    };
+    if (evenMix) queue.takeEvenly(quantityMilli, take);
+    else queue.takeOldest(quantityMilli, take);
+    if (whole.quantityMilli > stayingMilli) {
+      whole.takeOldest(whole.quantityMilli - stayingMilli, take);
+      cohorts.sort(compareDrawOrder);
+    }
+
+    const guessedMilli = this.guessedMilli + (guessing ? Math.min(leavingMilli, stayingMilli) : 0);
+    this.guessedMilli = Math.min(guessedMilli, stayingMilli);
+    const taken: Taken = {
+      cohorts,
+      guessedMilli: certain ? 0 : Math.min(guessedMilli, leavingMilli),
+      unsure: undefined,
+    };
+    if (mostOfMobs) this.doubtMobs(mostOfMobs, taken, certain ? 0 : leavingMilli);
+    return taken;
   }
 
   weigh(weight: Weight, group?: GroupKey): void {
     let last: Cohort | undefined;
     for (const cohort of this.list(group)) {
       cohort.weight = weight;
-      if (last?.madeOrder === cohort.madeOrder && isSamePart(last, cohort)) {
+      if (last && isSamePart(last, cohort)) {
         last.quantityMilli += cohort.quantityMilli;
         cohort.quantityMilli = 0;
       } else last = cohort;
     }
   }
 
-  private count({ group }: Cohort, changeMilli: number): void {
-    this.whole.quantityMilli += changeMilli;
-    const queue = this.index?.groups.get(group);
-    if (!queue || (queue.quantityMilli += changeMilli) > 0) return;
-    this.index?.groups.delete(group);
-    this.index?.mobs.delete(group);
+  private isOneGroup(): boolean {
+    const oldest = this.whole.oldest();
+    return (
+      (oldest?.mob ? this.sizeOf(oldest.group) : oldest?.quantityMilli) === this.whole.quantityMilli
+    );
+  }
+
+  private mostOfMobs(): Map<GroupKey, number> {
+    const most = new Map<GroupKey, number>();
+    const note = (_: unknown, mob: GroupKey): unknown => most.set(mob, this.mostOf(mob));
+    this.byMob?.forEach(note);
+    this.unsure?.forEach(note);
+    return most;
+  }
+
+  /** As many of a mob as there could have been could have stayed, or be among the `openMilli` that left unnamed. */
+  private doubtMobs(mostBefore: Map<GroupKey, number>, taken: Taken, openMilli: number): void {
+    const gone = new Map<GroupKey, number>();
+    for (const { group, quantityMilli } of taken.cohorts)
+      gone.set(group, (gone.get(group) ?? 0) + quantityMilli);
+    this.unsure = undefined;
+    mostBefore.forEach((mostMilli, mob) => {
+      const goneMilli = gone.get(mob) ?? 0;
+      const here =
+        Math.min(mostMilli - (openMilli ? 0 : goneMilli), this.sizeOf()) - this.sizeOf(mob);
+      const there = Math.min(mostMilli, openMilli) - goneMilli;
+      if (here > 0) (this.unsure ??= new Map()).set(mob, here);
+      if (there > 0) (taken.unsure ??= new Map()).set(mob, there);
+    });
   }
 
   private queue(group: GroupKey | undefined): CohortQueue {
-    return group === undefined ? this.whole : (this.indexed().groups.get(group) ?? NOBODY);
+    if (group === undefined) return this.whole;
+    return (isMob(group) ? this.byMob : this.arrivals())?.get(group) ?? NOBODY;
   }
 
-  private indexed(): Index {
-    if (this.index) return this.index;
-    this.index = { groups: new Map(), mobs: new Set() };
-    for (const cohort of this.whole.list())
-      enter(this.index, cohort).quantityMilli += cohort.quantityMilli;
-    return this.index;
+  private arrivals(): Queues {
+    if (this.byArrival) return this.byArrival;
+    this.byArrival = new Map();
+    for (const cohort of this.list()) if (cohort.mob === undefined) enter(this.byArrival, cohort);
+    return this.byArrival;
   }
-}
-
-function enter({ groups, mobs }: Index, cohort: Cohort): CohortQueue {
-  const queue = groups.get(cohort.group) ?? new CohortQueue();
-  groups.set(cohort.group, queue);
-  if (cohort.mob !== undefined) mobs.add(cohort.group);
-  queue.insert(cohort);
-  return queue;
 }

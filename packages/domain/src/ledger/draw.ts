@@ -1,8 +1,9 @@
 import type { StockRecord } from '../model/record';
-import { ONE_MILLI, sumOf } from '../values/decimal';
+import { ONE_MILLI } from '../values/decimal';
 import { type GroupKey, groupMeant, isMob, UNLISTED } from './cohort';
+import type { Cohorts, Taken } from './cohorts';
 import { PERIODS } from './entry';
-import { asOneGroup, type Holding, type Travelling, type TravellingGroup } from './holding';
+import { type Carried, carriedBy, endWithholding, type Holding, NO_WEIGHINGS } from './holding';
 import {
   atMost,
   lesser,
@@ -12,6 +13,7 @@ import {
   type Withheld,
   withheldMilli,
 } from './withheld';
+import type { Withholding } from './withholding';
 
 type Settling = 'stayed' | 'went';
 
@@ -69,85 +71,99 @@ export function withheldFrom(
   return { among, going, answers, treatedHead, settled };
 }
 
-/**
- * Each group that could be among those leaving, as things stand before they do. Where the book
- * guesses, any that it takes could be any of the withheld, and so could any group that can be asked
- * for where they are going.
- */
-function groupsLeaving(
-  { cohorts, withholding }: Holding,
-  to: Holding,
-  taken: Map<GroupKey, number>,
-  going: Withheld,
-): Pick<Travelling, 'groups' | 'strays'> {
-  const quantityMilli = sumOf(taken.values(), Number);
-  const guessed = quantityMilli < cohorts.sizeOf();
-  const shared = guessed ? cohorts.sharedWith(to.cohorts) : [];
-  const groups: TravellingGroup[] = [];
-  for (const group of new Set([...taken.keys(), ...cohorts.mobs(), ...(shared ?? [])])) {
-    const milli = taken.get(group) ?? 0;
-    const mostMilli = Math.min(quantityMilli, cohorts.mostOf(group));
-    const withheld =
-      guessed && milli > 0
-        ? atMost(going, mostMilli)
-        : lesser(withholding?.of(group) ?? going, going);
-    if (mostMilli > 0 || withheld !== NONE_WITHHELD)
-      groups.push({ group, quantityMilli: milli, mostMilli, withheld });
+/** How many of each group the book took, and the most that came with it. */
+function groupsIn({ cohorts }: Taken): Map<GroupKey, { milli: number; arrivedMilli: number }> {
+  const groups = new Map<GroupKey, { milli: number; arrivedMilli: number }>();
+  for (const { group, quantityMilli, arrivedMilli } of cohorts) {
+    groups.set(group, { milli: (groups.get(group)?.milli ?? 0) + quantityMilli, arrivedMilli });
   }
-  const strays = guessed ? NONE_WITHHELD : (withholding?.state.strays ?? NONE_WITHHELD);
-  return { groups, strays: shared ? strays : going };
-}
-
-/** An unnamed group is known only while the book has some of it here. */
-function forgetEmptied({ cohorts, withholding }: Holding, group: GroupKey): void {
-  if (cohorts.sizeOf(group) > 0 || (isMob(group) && cohorts.mostOf(group) > 0)) return;
-  withholding?.unlist(group);
-  cohorts.doubt(UNLISTED, cohorts.mostOf(group));
-  cohorts.unsure.delete(group);
+  return groups;
 }
 
 /**
- * Takes the animals that a record means. The cohorts come to less than the quantity in a shortfall.
- * What is known of each group is worked out only for those that go to another place.
+ * For a move that names no group. Where the book guesses, any that it takes could be any of the
+ * withheld, and so could any group that can be asked for where they are going.
  */
+function carriedOpenly(
+  from: Holding,
+  to: Holding,
+  taken: Taken,
+  all: Withheld,
+): Carried | undefined {
+  const { withholding, cohorts } = from;
+  if (!withholding || all === NONE_WITHHELD) return undefined;
+  const guessed = cohorts.sizeOf() > 0;
+  const listed = groupsIn(taken);
+  const shared = guessed ? cohorts.sharedWith(to.cohorts) : [];
+  const groups = [...listed.keys(), ...(taken.unsure?.keys() ?? []), ...(shared ?? []), UNLISTED];
+  const byGroup = new Map<GroupKey, Withheld>();
+  for (const group of new Set(groups.sort())) {
+    const { milli = 0, arrivedMilli = Infinity } = listed.get(group) ?? {};
+    const mostMilli =
+      isMob(group) && group !== UNLISTED
+        ? milli + (taken.unsure?.get(group) ?? 0)
+        : Math.min(milli + taken.guessedMilli, Math.max(milli, arrivedMilli));
+    const withheld = atMost(
+      guessed && milli > 0 ? all : lesser(withholding.limitOf(group), all),
+      mostMilli,
+    );
+    if (withheld !== NONE_WITHHELD) byGroup.set(group, withheld);
+  }
+  const strays = guessed ? NONE_WITHHELD : withholding.state.strays;
+  return { all, byGroup, strays: shared ? strays : all };
+}
+
+export interface Drawn extends Taken {
+  /** The most of them that could be withheld. */
+  withheld?: Withheld;
+  carried?: Carried;
+}
+
+/** Takes the animals that a record means. They come to less than the quantity in a shortfall. */
 export function draw(
   holding: Holding,
   record: StockRecord,
   quantityMilli: number,
   to?: Holding,
-): Travelling {
+): Drawn {
+  holding.quantityMilli -= quantityMilli;
+  holding.openWeighings = NO_WEIGHINGS;
   const { cohorts, withholding } = holding;
+  if (!withholding) return cohorts.take(quantityMilli, groupMeant(record), record.evenMix);
+
   const named = groupTaken(holding, record, quantityMilli);
   const { going, settled } = withheldFrom(holding, record, quantityMilli);
-  const shares = cohorts.sharesOf(quantityMilli, groupMeant(record), record.evenMix);
-  const taken = new Map<GroupKey, number>();
-  for (const [{ group }, milli] of shares) taken.set(group, (taken.get(group) ?? 0) + milli);
+  if (named !== undefined) withholding.setApart(named, quantityMilli);
+  const mayStayMilli = cohorts.mostOf(named) - quantityMilli;
+  const taken = cohorts.take(quantityMilli, groupMeant(record), record.evenMix);
+  const carried =
+    to &&
+    (named === undefined ? carriedOpenly(holding, to, taken, going) : carriedBy(named, going));
 
-  const known = to && named === undefined ? groupsLeaving(holding, to, taken, going) : undefined;
-  if (named !== undefined) withholding?.setApart(named, quantityMilli);
-
-  const drawn = cohorts.take(shares);
-  holding.quantityMilli -= quantityMilli;
-  holding.openWeighings.length = 0;
-  if (named === undefined) taken.forEach((milli, group) => noteGuess(holding, group, milli));
+  if (cohorts.sizeOf() === 0 || (named === undefined && settled === 'went'))
+    endWithholding(holding);
   else {
-    const stayMilli = settled === 'went' ? 0 : cohorts.mostOf(named);
-    withholding?.change(named, (before) => atMost(before, stayMilli));
+    if (named !== undefined)
+      withholding.change(named, (before) => atMost(before, settled === 'went' ? 0 : mayStayMilli));
+    noteLeaving(withholding, cohorts, taken, named === undefined);
   }
-  for (const group of taken.keys()) forgetEmptied(holding, group);
-  cohorts.narrowDoubts();
-  withholding?.tighten();
-  if (withholding?.all === NONE_WITHHELD || (named === undefined && settled === 'went')) {
-    holding.withholding = undefined;
-  }
-  return { ...asOneGroup(drawn, quantityMilli, going), ...known };
+  return { ...taken, withheld: going, carried };
 }
 
-/** Those that the book took from a group may truly have stayed, while others went. */
-function noteGuess({ cohorts, withholding }: Holding, group: GroupKey, takenMilli: number): void {
-  const milli = Math.min(takenMilli, cohorts.sizeOf() - cohorts.sizeOf(group));
-  if (milli === 0) return;
-  cohorts.doubt(group, milli);
-  if (!withholding) return;
-  withholding.state.strays = plus(withholding.state.strays, atMost(withholding.of(group), milli));
+function noteLeaving(
+  withholding: Withholding,
+  cohorts: Cohorts,
+  taken: Taken,
+  guessed: boolean,
+): void {
+  const { state } = withholding;
+  groupsIn(taken).forEach(({ milli, arrivedMilli }, group) => {
+    const listedMilli = cohorts.sizeOf(group);
+    // Those that the book took may truly have stayed, while others went.
+    const strayMilli = guessed ? Math.min(milli, cohorts.sizeOf() - listedMilli) : 0;
+    state.strays = plus(state.strays, atMost(withholding.limitOf(group), strayMilli));
+    if (listedMilli === 0 && !isMob(group))
+      withholding.unlist(group, Math.min(arrivedMilli, cohorts.guessedMilli));
+  });
+  withholding.tighten();
 }

@@ -14,6 +14,7 @@ type EncodedHolding = [
   stays: Stays,
   weights: number[],
   cohorts: (number | string)[],
+  guessedMilli: number,
   unsure: [GroupKey, number][],
   openWeighings: Holding['openWeighings'],
   withholding: EncodedWithholding | null,
@@ -24,8 +25,8 @@ type EncodedWithholding = Omit<WithholdingState, 'apart'> & { apart: [GroupKey, 
 const NONE = -1;
 
 /** In a set order, so that equal holdings are equal text. */
-function entriesOf<Value>(map: Map<GroupKey, Value>): [GroupKey, Value][] {
-  return [...map].sort(([a], [b]) => (a < b ? -1 : 1));
+function entriesOf<Value>(map?: Map<GroupKey, Value>): [GroupKey, Value][] {
+  return map ? [...map].sort(([a], [b]) => (a < b ? -1 : 1)) : [];
 }
 
 function encode(holding: Holding): EncodedHolding {
@@ -43,6 +44,7 @@ function encode(holding: Holding): EncodedHolding {
       cohort.ageKnown ? cohort.madeOn - cohort.bornOn : NONE,
       cohort.madeOrder,
       cohort.quantityMilli,
+      cohort.arrivedMilli - cohort.quantityMilli,
       indexes.get(weight) ?? NONE,
       mob === undefined ? cohort.group : mobKey('') + mob,
     );
@@ -55,6 +57,7 @@ function encode(holding: Holding): EncodedHolding {
     holding.stays,
     weights,
     cohorts,
+    holding.cohorts.guessedMilli,
     entriesOf(holding.cohorts.unsure),
     holding.openWeighings,
     state ? { ...state, apart: entriesOf(state.apart) } : null,
@@ -71,18 +74,20 @@ function decodeCohorts(figures: readonly number[], flat: readonly (number | stri
     });
   }
   const cohorts: Cohort[] = [];
-  for (let at = 0; at < flat.length; at += 6) {
+  for (let at = 0; at < flat.length; at += 7) {
     const madeOn = flat[at] as number;
     const ageDays = flat[at + 1] as number;
-    const weight = flat[at + 4] as number;
-    const group = flat[at + 5] as string;
+    const quantityMilli = flat[at + 3] as number;
+    const weight = flat[at + 5] as number;
+    const group = flat[at + 6] as string;
     const mob = isMob(group) ? group.slice(1) : undefined;
     cohorts.push({
       bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
       ageKnown: ageDays !== NONE,
       madeOn,
       madeOrder: flat[at + 2] as number,
-      quantityMilli: flat[at + 3] as number,
+      quantityMilli,
+      arrivedMilli: quantityMilli + (flat[at + 4] as number),
       weight: weight === NONE ? undefined : weights[weight],
       group: mob === undefined ? group : mobKey(mob),
       mob,
@@ -113,11 +118,20 @@ function decode(encoded: EncodedHolding): Holding {
     stays,
     weights,
     flat,
+    guessedMilli,
     unsure,
     openWeighings,
     withholding,
   ] = encoded;
-  const cohorts = new Cohorts(decodeCohorts(weights, flat), new Map(unsure));
+  const cohorts = new Cohorts();
+  cohorts.add(
+    {
+      cohorts: decodeCohorts(weights, flat),
+      guessedMilli,
+      unsure: unsure.length ? new Map(unsure) : undefined,
+    },
+    false,
+  );
   return {
     stockTypeId,
     locationId: locationId || undefined,

@@ -1,6 +1,6 @@
 import type { StockRecord } from '../model/record';
-import { type Cohort, type GroupKey, groupMeant, UNLISTED } from './cohort';
-import { Cohorts } from './cohorts';
+import { type GroupKey, groupMeant } from './cohort';
+import { Cohorts, type Taken } from './cohorts';
 import type { Place } from './entry';
 import type { Stays } from './stays';
 import type { Weight } from './weight';
@@ -16,9 +16,11 @@ export interface Holding extends Place {
   /** Absent while nothing here is withheld. */
   withholding: Withholding | undefined;
   /** The latest weighing of all here or of each group, until stock comes or goes. Another that day joins it. */
-  openWeighings: { group?: GroupKey; weight: Weight }[];
+  openWeighings: readonly { group?: GroupKey; weight: Weight }[];
   stays: Stays;
 }
+
+export const NO_WEIGHINGS: Holding['openWeighings'] = [];
 
 export function emptyHolding(stockTypeId: string, locationId: string | undefined): Holding {
   return {
@@ -27,58 +29,50 @@ export function emptyHolding(stockTypeId: string, locationId: string | undefined
     quantityMilli: 0,
     cohorts: new Cohorts(),
     withholding: undefined,
-    openWeighings: [],
+    openWeighings: NO_WEIGHINGS,
     stays: [],
   };
 }
 
-/** What is known of one group among animals that are on their way. */
-export interface TravellingGroup {
-  group: GroupKey;
-  quantityMilli: number;
-  mostMilli: number;
-  withheld: Withheld;
-}
-
-/** Animals on their way to a place. */
-export interface Travelling {
-  /** In draw order. */
-  cohorts: Cohort[];
-  groups: TravellingGroup[];
-  withheld: Withheld;
+/** The most that could be withheld among animals on their way to a place. */
+export interface Carried {
+  all: Withheld;
+  /** A group that is not here has none. */
+  byGroup: Map<GroupKey, Withheld>;
   strays: Withheld;
 }
 
-/** For cohorts that are all of one group. */
-export function asOneGroup(
-  cohorts: Cohort[],
-  quantityMilli: number,
-  withheld = NONE_WITHHELD,
-): Travelling {
-  const groups = [
-    { group: cohorts[0]?.group ?? UNLISTED, quantityMilli, mostMilli: quantityMilli, withheld },
-  ];
-  return { cohorts, groups, withheld, strays: NONE_WITHHELD };
+export function carriedBy(group: GroupKey, all: Withheld): Carried | undefined {
+  return all === NONE_WITHHELD
+    ? undefined
+    : { all, byGroup: new Map([[group, all]]), strays: NONE_WITHHELD };
 }
 
 /** The cohorts add up to the quantity. They fill any shortfall first. */
-export function receive(holding: Holding, arriving: Travelling, quantityMilli: number): void {
+export function receive(
+  holding: Holding,
+  arriving: Taken,
+  quantityMilli: number,
+  carried?: Carried,
+): void {
   const { cohorts } = holding;
-  if (arriving.withheld !== NONE_WITHHELD) holding.withholding ??= new Withholding(cohorts);
-  const { withholding } = holding;
-  for (const each of arriving.groups)
-    withholding?.arrive(each.group, each.withheld, each.mostMilli);
-  for (const { group, mostMilli, quantityMilli: milli } of arriving.groups) {
-    if (mostMilli > milli) cohorts.doubt(group, mostMilli - milli);
-  }
-  for (const part of arriving.cohorts) cohorts.add(part);
-  if (holding.quantityMilli < 0) cohorts.take(cohorts.sharesOf(-holding.quantityMilli));
+  const withholding = carried
+    ? (holding.withholding ??= new Withholding(cohorts))
+    : holding.withholding;
+  withholding?.arrive(arriving, quantityMilli, carried?.byGroup);
+  cohorts.add(arriving);
+  if (holding.quantityMilli < 0) cohorts.take(-holding.quantityMilli);
   holding.quantityMilli += quantityMilli;
-  holding.openWeighings.length = 0;
-  if (!withholding) return;
-  withholding.state.all = plus(withholding.all, arriving.withheld);
-  withholding.state.strays = plus(withholding.state.strays, arriving.strays);
-  if (arriving.withheld !== NONE_WITHHELD) withholding.tighten();
+  holding.openWeighings = NO_WEIGHINGS;
+  if (!withholding || !carried) return;
+  withholding.state.all = plus(withholding.all, carried.all);
+  withholding.state.strays = plus(withholding.state.strays, carried.strays);
+  withholding.tighten();
+}
+
+export function endWithholding(holding: Holding): void {
+  holding.withholding = undefined;
+  holding.cohorts.relax();
 }
 
 /** A treatment of a group that the book does not have here could have been of any that it has. */

@@ -6,10 +6,10 @@ import { sumOf } from '../values/decimal';
 import { type Cohort, groupMeant, mobKey, newCohort } from './cohort';
 import { draw, type WithheldFrom, withheldFrom } from './draw';
 import { compareEntries, destinationOf, type Place } from './entry';
-import { asOneGroup, emptyHolding, type Holding, receive, treat } from './holding';
+import { carriedBy, emptyHolding, endWithholding, type Holding, receive, treat } from './holding';
 import { noteStay } from './stays';
 import { combineWeights, liveWeightOf, type Weight } from './weight';
-import { sharedByAll, type Withheld } from './withheld';
+import { NONE_WITHHELD, sharedByAll, type Withheld } from './withheld';
 
 /** Lets a report see what each record does. Cohorts are shown with their previous weights. */
 export interface LedgerObserver {
@@ -107,11 +107,13 @@ export class Ledger {
     const { quantityMilli } = record;
     const weight = liveWeightOf(record);
     switch (KINDS[record.kind].effect) {
-      case 'in': {
-        const arriving = asOneGroup([newCohort(record, quantityMilli, weight)], quantityMilli);
-        receive(holding, arriving, quantityMilli);
+      case 'in':
+        receive(
+          holding,
+          { cohorts: [newCohort(record, quantityMilli, weight)], guessedMilli: 0 },
+          quantityMilli,
+        );
         break;
-      }
       case 'out':
         remove(record, holding, quantityMilli, observer);
         break;
@@ -135,22 +137,19 @@ export class Ledger {
   ): void {
     const { quantityMilli, toMob, date } = record;
     const to = upToDate(this.holding(destinationOf(record)), date);
-    let moved = draw(from, record, quantityMilli, to);
-    const { cohorts, withheld } = moved;
+    const moved = draw(from, record, quantityMilli, to);
+    const { cohorts, withheld = NONE_WITHHELD } = moved;
     observer?.drawn?.(record, from, cohorts, withheld);
     if (from.quantityMilli < 0) {
-      const milli = quantityMilli - sumOf(cohorts, (part) => part.quantityMilli);
-      const lacking = asOneGroup([newCohort(record, milli)], milli);
-      cohorts.push(...lacking.cohorts);
-      moved.groups.push(...lacking.groups);
+      cohorts.push(newCohort(record, quantityMilli - sumOf(cohorts, (part) => part.quantityMilli)));
     }
     if (weight) for (const part of cohorts) part.weight = weight;
-    if (toMob !== undefined) {
+    if (toMob === undefined) receive(to, moved, quantityMilli, moved.carried);
+    else {
       const named = { mob: toMob, group: mobKey(toMob) };
       for (const part of cohorts) Object.assign(part, named);
-      moved = asOneGroup(cohorts, quantityMilli, withheld);
+      receive(to, { cohorts, guessedMilli: 0 }, quantityMilli, carriedBy(named.group, withheld));
     }
-    receive(to, moved, quantityMilli);
     noteStay(to.stays, to.quantityMilli > 0, date);
   }
 
@@ -175,7 +174,7 @@ export class Ledger {
 }
 
 function upToDate(holding: Holding, day: Day): Holding {
-  if (holding.withholding?.holdsOn(day) === false) holding.withholding = undefined;
+  if (holding.withholding?.holdsOn(day) === false) endWithholding(holding);
   return holding;
 }
 
@@ -190,7 +189,7 @@ function remove(
   quantityMilli: number,
   observer?: LedgerObserver,
 ): void {
-  const { cohorts, withheld } = draw(holding, record, quantityMilli);
+  const { cohorts, withheld = NONE_WITHHELD } = draw(holding, record, quantityMilli);
   observer?.drawn?.(record, holding, cohorts, withheld);
 }
 
@@ -200,13 +199,20 @@ function count(record: StockRecord, holding: Holding, observer?: LedgerObserver)
   if (foundMilli < 0) remove(record, holding, -foundMilli, observer);
   if (foundMilli <= 0) return;
   const { cohorts, withholding } = holding;
-  const oldest = cohorts.oldest(groupMeant(record));
+  const like = cohorts.oldest(groupMeant(record)) ?? newCohort(record, 0);
+  const found = {
+    ...like,
+    quantityMilli: foundMilli,
+    arrivedMilli: like.arrivedMilli + foundMilli,
+  };
   const withheld =
-    oldest &&
-    withholding &&
-    sharedByAll(withholding.of(oldest.group), cohorts.sizeOf(oldest.group), foundMilli);
-  const found = { ...(oldest ?? newCohort(record, foundMilli)), quantityMilli: foundMilli };
-  receive(holding, asOneGroup([found], foundMilli, withheld), foundMilli);
+    withholding && sharedByAll(withholding.of(like.group), cohorts.sizeOf(like.group), foundMilli);
+  receive(
+    holding,
+    { cohorts: [found], guessedMilli: 0 },
+    foundMilli,
+    withheld && carriedBy(like.group, withheld),
+  );
 }
 
 function weigh(

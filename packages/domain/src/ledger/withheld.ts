@@ -21,7 +21,8 @@ type Operation = (aMilli: number, bMilli: number) => number;
 /** Where both have a step on one day, it names the treatment of `a`. */
 function combineSteps(a: Steps, b: Steps, operation: Operation): Steps {
   const steps: Step[] = [];
-  let [inA, inB] = [0, 0];
+  let inA = 0;
+  let inB = 0;
   for (;;) {
     const ofA = a[inA];
     const ofB = b[inB];
@@ -35,13 +36,16 @@ function combineSteps(a: Steps, b: Steps, operation: Operation): Steps {
   }
 }
 
+/** Gives `withheld` itself where nothing changed, which lets later work on it be skipped. */
 function mapSteps(withheld: Withheld, change: (steps: Steps, key: string) => Steps): Withheld {
   let changed: Record<string, Steps> | undefined;
+  let differs = false;
   for (const key in withheld) {
     const steps = change(withheld[key] ?? [], key);
+    differs ||= steps !== withheld[key];
     if (steps.length > 0) (changed ??= {})[key] = steps;
   }
-  return changed ?? NONE_WITHHELD;
+  return differs ? (changed ?? NONE_WITHHELD) : withheld;
 }
 
 /** For two sets of animals together, or for two treatments that may have been of different ones. */
@@ -62,10 +66,12 @@ export function minus(a: Withheld, b: Withheld): Withheld {
 
 /** For two limits on the same animals. */
 export function lesser(a: Withheld, b: Withheld): Withheld {
+  if (a === b) return a;
   return mapSteps(a, (steps, key) => combineSteps(steps, b[key] ?? [], Math.min));
 }
 
 export function atMost(withheld: Withheld, quantityMilli: number): Withheld {
+  if (quantityMilli <= 0 || withheld === NONE_WITHHELD) return NONE_WITHHELD;
   // Past any clear day, however late a course's last dose is dated.
   const limit: Steps = [[`9${LAST_DAY}`, quantityMilli, '']];
   return mapSteps(withheld, (steps) =>

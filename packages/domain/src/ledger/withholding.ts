@@ -1,7 +1,6 @@
 import { type Day, startOfMonth } from '../values/day';
-import { sumOf } from '../values/decimal';
 import { type GroupKey, isMob, UNLISTED } from './cohort';
-import type { Cohorts } from './cohorts';
+import type { Cohorts, Taken } from './cohorts';
 import {
   atMost,
   lesser,
@@ -88,11 +87,10 @@ export class Withholding {
   setApart(group: GroupKey, certainMilli = 0): void {
     const { state, cohorts } = this;
     if (state.apart.has(group)) return;
-    const own = this.of(group);
+    const own = cohorts.mostOf(group) > 0 ? this.of(group) : NONE_WITHHELD;
     this.change(group, () => own);
     if (cohorts.sizeOf(group) === 0) return;
-    const others = sumOf(cohorts.unsure, ([each, milli]) => (each === group ? 0 : milli));
-    state.restMilli -= Math.max(certainMilli, cohorts.sizeOf(group) - others);
+    state.restMilli -= Math.max(certainMilli, cohorts.sizeOf(group) - cohorts.guessedMilli);
     state.rest = atMost(state.rest, state.restMilli);
   }
 
@@ -106,26 +104,39 @@ export class Withholding {
     else state.apart.delete(group);
   }
 
-  /** Call it before the cohorts forget the group. */
-  unlist(group: GroupKey): void {
+  /** As `of`, for a group whose size has changed since. */
+  limitOf(group: GroupKey): Withheld {
+    return this.state.apart.get(group) ?? this.state.rest;
+  }
+
+  /** An unnamed group is known only while the book has some of it here. `mostMilli` of it could be left. */
+  unlist(group: GroupKey, mostMilli: number): void {
     const { apart } = this.state;
     if (!apart.has(group) && !apart.has(UNLISTED)) return;
-    const left = atMost(this.of(group), this.cohorts.mostOf(group));
+    const left = atMost(this.limitOf(group), mostMilli);
     this.change(group, () => undefined);
-    if (this.cohorts.mostOf(group) === 0) return;
+    if (mostMilli === 0) return;
     this.setApart(UNLISTED);
     this.change(UNLISTED, (before) => plus(before, left));
   }
 
   /** Call it before they are added to the cohorts. */
-  arrive(group: GroupKey, withheld: Withheld, mostMilli: number): void {
+  arrive(
+    { cohorts, guessedMilli }: Taken,
+    quantityMilli: number,
+    byGroup?: Map<GroupKey, Withheld>,
+  ): void {
     const { state } = this;
-    if (withheld === NONE_WITHHELD && state.rest === NONE_WITHHELD && !state.apart.has(group)) {
-      state.restMilli += mostMilli;
-      return;
+    byGroup?.forEach((withheld, group) => {
+      this.setApart(group);
+      this.change(group, (before) => plus(before, withheld));
+    });
+    let joiningMilli = guessedMilli;
+    for (const { group, quantityMilli: milli } of cohorts) {
+      if (state.rest !== NONE_WITHHELD) this.setApart(group);
+      else if (!state.apart.has(group)) joiningMilli += milli;
     }
-    this.setApart(group);
-    this.change(group, (before) => plus(before, withheld));
+    state.restMilli += Math.min(joiningMilli, quantityMilli);
   }
 
   /** Brings each limit down to what the others allow. */
