@@ -11,6 +11,15 @@ export interface HeldAccount {
   SystemAccount?: string;
 }
 
+export interface HeldTaxRate {
+  TaxType: string;
+  Name: string;
+  EffectiveRate: number;
+  Status: 'ACTIVE' | 'DELETED';
+  CanApplyToRevenue: boolean;
+  CanApplyToExpenses: boolean;
+}
+
 export interface HeldContact {
   ContactID: string;
   Name: string;
@@ -23,6 +32,7 @@ export interface HeldLine {
   UnitAmount: number;
   LineAmount: number;
   TaxAmount: number;
+  TaxType?: string;
   AccountCode?: string;
 }
 
@@ -42,6 +52,8 @@ export interface HeldInvoice {
   SubTotal: number;
   TotalTax: number;
   Total: number;
+  AmountDue: number;
+  FullyPaidOnDate?: string;
   HasAttachments: boolean;
   Attachments: { FileName: string; MimeType: string; ContentLength: number }[];
   UpdatedDateUTCString: string;
@@ -55,11 +67,27 @@ export interface Organisation {
   /** Nothing can be dated on or before this day. */
   lockedUntil?: string;
   accounts: HeldAccount[];
+  taxRates: HeldTaxRate[];
   contacts: HeldContact[];
   invoices: HeldInvoice[];
 }
 
-export const TAX_PERCENT: Record<string, number> = { OUTPUT2: 15, INPUT2: 15, NONE: 0 };
+function taxRate(TaxType: string, Name: string, EffectiveRate: number): HeldTaxRate {
+  const CanApplyToRevenue = !TaxType.includes('INPUT');
+  const CanApplyToExpenses = !/OUTPUT|ZERO/.test(TaxType);
+  return { TaxType, Name, EffectiveRate, Status: 'ACTIVE', CanApplyToRevenue, CanApplyToExpenses };
+}
+
+/** New Zealand's, where the plain codes belong to an old rate. */
+const taxRates = (): HeldTaxRate[] => [
+  { ...taxRate('OUTPUT', '12.5% GST on Income', 12.5), Status: 'DELETED' },
+  taxRate('ZERORATED', 'Zero Rated', 0),
+  taxRate('INPUT2', '15% GST on Expenses', 15),
+  taxRate('OUTPUT2', '15% GST on Income', 15),
+  taxRate('NONE', 'No GST', 0),
+  taxRate('TAX001', 'Australian GST', 10),
+  taxRate('TAX002', 'British VAT', 20),
+];
 
 /** The same on every start, so that a farm in the dev database can reconnect after a restart. */
 export function steadyId(name: string): string {
@@ -98,6 +126,6 @@ export function createOrganisation(
   name: string,
   currencies: Organisation['currencies'],
 ): Organisation {
-  const accounts = chartOfAccounts();
-  return { tenantId: steadyId(name), name, currencies, accounts, contacts: [], invoices: [] };
+  const chart = { accounts: chartOfAccounts(), taxRates: taxRates() };
+  return { tenantId: steadyId(name), name, currencies, ...chart, contacts: [], invoices: [] };
 }

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { STEPS } from './bookkeeper';
 import type { HeldInvoice, Organisation } from './organisation';
 import type { World } from './world';
 
@@ -51,15 +52,22 @@ const COLUMNS: Record<string, (invoice: HeldInvoice) => string[]> = {
   Total: (invoice) => [`${amount(invoice.Total)} ${invoice.CurrencyCode}`],
 };
 
+function stepButtons({ InvoiceID, Status }: HeldInvoice): string {
+  const buttons = Object.entries(STEPS)
+    .filter(([, { from }]) => from.includes(Status))
+    .map(([step]) => `<button formaction="/invoices/${InvoiceID}/${step}">${step}</button>`);
+  return `<form method="post">${buttons.join('')}</form>`;
+}
+
 function invoiceTable({ name, invoices }: Organisation): string {
   const heading = `<h2>${escapeHtml(name)}</h2>`;
   if (invoices.length === 0) return `${heading}<p>No invoices yet.</p>`;
   const head = Object.keys(COLUMNS).map((column) => `<th>${column}</th>`);
   const rows = invoices.map((invoice) => {
     const cells = Object.values(COLUMNS).map((read) => read(invoice).map(escapeHtml).join('<br>'));
-    return `<tr><td>${cells.join('</td><td>')}</td></tr>`;
+    return `<tr><td>${stepButtons(invoice)}</td><td>${cells.join('</td><td>')}</td></tr>`;
   });
-  return `${heading}<table><tr>${head.join('')}</tr>${rows.reverse().join('')}</table>`;
+  return `${heading}<table><tr><td></td>${head.join('')}</tr>${rows.reverse().join('')}</table>`;
 }
 
 export function invoicesPage({ organisations }: World): string {

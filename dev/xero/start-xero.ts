@@ -2,6 +2,7 @@ import { xeroCallback } from '@stockbook/protocol/xero';
 import type { XeroApp } from '@stockbook/server/services/xero';
 import Fastify from 'fastify';
 import { serveAccounting } from './accounting';
+import { type Step, takeStep } from './bookkeeper';
 import { serveIdentity } from './identity';
 import { invoicesPage } from './pages';
 import { CLIENT, createWorld, type World } from './world';
@@ -33,6 +34,15 @@ export async function startXero({ now = Date.now, port = 0 } = {}): Promise<Xero
   serveAccounting(server, world);
   server.get('/', (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(invoicesPage(world)),
+  );
+  server.post<{ Params: { id: string; step: Step } }>(
+    '/invoices/:id/:step',
+    ({ params }, reply) => {
+      const invoices = world.organisations.flatMap((organisation) => organisation.invoices);
+      const invoice = invoices.find(({ InvoiceID }) => InvoiceID === params.id);
+      if (invoice) takeStep(invoice, params.step, now());
+      return reply.redirect('/', 303);
+    },
   );
 
   const url = await server.listen({ host: '127.0.0.1', port });

@@ -10,6 +10,7 @@ import { buildDemoFarm } from '../../dev/demo/demo-farm';
 import { startXero } from '../../dev/xero/start-xero';
 import { rowsOnServer, syncAll } from '../support/backed-up-farm';
 import { deviceOnSetDay } from '../support/set-day';
+import { allowAccess } from '../support/test-xero';
 import { testFarm } from '../support/test-farm';
 import { createAccount, setSubscription, startTestServer } from '../support/test-server';
 import { everythingStored } from './everything-stored';
@@ -30,6 +31,7 @@ const OPEN_TO_ALL = [
 const GATED = [
   'GET /export/:format',
   'POST /farms/:farmId/restore',
+  'POST /xero/check',
   'POST /xero/connect',
   'POST /xero/send',
 ];
@@ -58,12 +60,7 @@ async function consentToXero({ client }, farmId) {
     query: { farmId },
     body: { returnUrl: 'stockbook://xero' },
   });
-  const body = new URLSearchParams({
-    decision: 'allow',
-    tenantId: xero.world.organisations[0].tenantId,
-  });
-  const { headers } = await fetch(url, { method: 'POST', body, redirect: 'manual' });
-  return Object.fromEntries(new URL(headers.get('location')).searchParams);
+  return allowAccess(url, [xero.world.organisations[0].tenantId]);
 }
 
 async function connectToXero(account, farmId) {
@@ -117,6 +114,7 @@ async function fillFirstAccount() {
     },
     code: [code, '123456'],
     tenantId: xero.world.organisations[0].tenantId,
+    which: 'early',
     ...{ day: device.today(), from: '2020-01-01', to: device.today(), after: 0, cursors: [[]] },
     ...{ sendFrom: '2020-01-01', salesAccount: '200', purchasesAccount: '300', feesAccount: '400' },
     ...{

@@ -36,7 +36,7 @@ test('acceptance 9: a backup sends the reconciled sale to Xero', async ({ app, p
     await app.pick('Do your prices include tax?', 'Prices are before tax');
     await app.field('Send trades dated from').fill('2025-01-01');
     await app.button('Finish connecting').click();
-    await app.button('Stock accounts').click();
+    await app.button('Stock and fee accounts').click();
     await app.pick('Sales of Ewes', '210');
     await expect(app.button('Sales of Ewes: 210')).toBeVisible();
   });

@@ -30,6 +30,8 @@ export function xeroCalls(client: Client, farmId: string) {
     ...{ begin, finish, consent, choose, chart, configure },
     status: () => call(routes.getXeroStatus),
     sendNow: (request = {}) => call(routes.sendToXero, request),
+    check: () => call(routes.checkXero),
+    leaveOut: (which) => call(routes.leaveOutOfXero, { which }),
     disconnect: () => call(routes.disconnectXero),
     async connect({ tenantId }: { tenantId: string }, settings = {}) {
       await consent(tenantId);

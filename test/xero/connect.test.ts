@@ -18,6 +18,7 @@ describe('connecting', () => {
     expect(await farm.xero.choose(rig.books.tenantId)).toEqual({
       state: 'connected',
       organisationName: 'Hill Country Farming Ltd',
+      tenantId: rig.books.tenantId,
     });
     await expect(farm.xero.sendNow()).rejects.toThrow('Finish setting up Xero first.');
 

@@ -87,7 +87,14 @@ test('an archived account or contact fails plainly, and the next try gets past i
 
 test('a draft that comes back at another total fails, and is never made again', async () => {
   const farm = await rig.connectedFarm();
-  const draft = { InvoiceID: 'a', Type: 'ACCREC', LineAmountTypes: 'Exclusive' };
+  const draft = {
+    InvoiceID: 'a',
+    Type: 'ACCREC',
+    LineAmountTypes: 'Exclusive',
+    Status: 'DRAFT',
+    DateString: '2025-05-02T00:00:00',
+    LineItems: [],
+  };
   const body = { Invoices: [{ ...draft, SubTotal: '999.99', Total: '1149.99' }] };
   spoilCreates(rig.world, { after: { status: 200, body } });
   const sale = await farm.trade('sale', 3, 100_000);

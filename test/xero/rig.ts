@@ -1,7 +1,12 @@
 import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { readFarm } from '@stockbook/device/device';
+import { findDocket } from '@stockbook/device/dockets/read-docket';
+import { saveDocket } from '@stockbook/device/dockets/save-docket';
+import { unreconcileRecord } from '@stockbook/device/records/save-record';
 import { requireRow } from '@stockbook/device/store/rows';
 import { fetchXeroOutcomes } from '@stockbook/device/xero/outcomes';
+import { goAhead } from '@stockbook/domain/corrections/question';
+import { termsOf } from '@stockbook/domain/dockets/docket';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
 import { createOrganisation } from '../../dev/xero/organisation';
@@ -12,15 +17,41 @@ import { testFarm } from '../support/test-farm';
 import { createAccount, startTestServer } from '../support/test-server';
 import { xeroCalls } from '../support/test-xero';
 
+const GO_AHEAD = { answer: goAhead };
 const UNFINISHED_JOBS = sql`SELECT name FROM pgboss.job WHERE state IN ('created', 'active')`;
 
 /** A backed-up farm with stock to sell, on the real device code. */
-export async function tradingFarm(account, device?) {
-  const farm = await testFarm(device);
+export async function tradingFarm(account, existingDevice?) {
+  const farm = await testFarm(existingDevice);
   const backUp = (client = account.client) => backUpFarm(farm.device, client, farm.farmId);
   await farm.record('2019-01-01', 'opening', 100_000);
   await backUp();
+  const { device, farmId } = farm;
+  const join = (opened, terms = {}, changes = []) => {
+    const lines = opened.map(({ id, quantityMilli }, at) => ({
+      id,
+      fields: { quantityMilli, ...changes[at] },
+    }));
+    return saveDocket(device, farmId, { opened, lines, terms, reconcile: true }, GO_AHEAD);
+  };
   return {
+    join,
+    /** Records each line as a trade, and reconciles them as one docket. */
+    async docket(kind, lines, terms) {
+      const opened = [];
+      for (const [head, fields] of lines)
+        opened.push(await farm.record('2025-05-02', kind, head, fields));
+      return join(opened, terms);
+    },
+    /** Unlocks a docket, changes its first line or its terms, and locks it again. */
+    async correct({ id }, fields, terms = {}) {
+      const { lines } = await findDocket(
+        device,
+        farmId,
+        await unreconcileRecord(device, farmId, id),
+      );
+      return join(lines, { ...termsOf(lines[0]), ...terms }, [fields]);
+    },
     ...farm,
     account,
     backUp,

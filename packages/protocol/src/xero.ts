@@ -7,7 +7,7 @@ const accountCode = requiredText(10, 'Choose an account.');
 
 export const xeroSettingsSchema = type({
   '+': 'delete',
-  /** Whether the farm's prices leave tax out, include it, or carry none. */
+  /** Whether a trade with no tax rate of its own leaves tax out, includes it, or carries none. */
   tax: type("'exclusive' | 'inclusive' | 'none'").configure({ message: 'Choose one.' }),
   /** Earlier records are taken to be in the books already. */
   sendFrom: day,
@@ -16,6 +16,10 @@ export const xeroSettingsSchema = type({
   salesAccount: accountCode,
   purchasesAccount: accountCode,
   feesAccount: accountCode,
+  /** For the fees of one name, whatever its letter case. */
+  'feeAccounts?': type({ name: requiredText(60), account: accountCode })
+    .array()
+    .atMostLength(200),
 });
 
 const organisationSchema = type({
@@ -36,6 +40,7 @@ const statusSchema = type({
   state: "'off' | 'disconnected' | 'choosing' | 'connected' | 'expired'",
   'organisations?': organisationSchema.array(),
   'organisationName?': 'string',
+  'tenantId?': 'string',
   /** Why the connection expired. */
   'problem?': 'string',
   /** Absent until the questions are answered. Nothing is sent before then. */
@@ -45,10 +50,19 @@ const statusSchema = type({
     unsent: 'number',
     /** The same, but imported, and so sent only on request. */
     imported: 'number',
+    /** The same, but dated before `sendFrom`. Neither counts those that the user has left out. */
+    early: 'number',
     pending: 'number',
     failed: 'number',
     /** The latest of the failed records. */
     failures: recordSchema.array(),
+    /** Sent, and since changed or deleted on either side, or sent to another organisation. */
+    mismatched: 'number',
+    /** The latest of the mismatched, and of each sort of unsent. */
+    outstanding: type({ record: recordSchema, why: 'string' }).array(),
+    /** When Xero was last asked what has changed there. Absent until it has been. */
+    'checkedAt?': 'number',
+    checking: 'boolean',
     /** How long until the server next tries. Absent when nothing is waiting. */
     'nextTryInMs?': 'number',
   },
@@ -63,6 +77,8 @@ export type XeroProgress = NonNullable<XeroStatus['progress']>;
 const chartSchema = type({
   accounts: accountSchema.array(),
   proposed: { 'salesAccount?': 'string', 'purchasesAccount?': 'string', 'feesAccount?': 'string' },
+  /** Those of the farm's latest trades. */
+  feeNames: 'string[]',
 });
 
 export type XeroChart = typeof chartSchema.infer;
@@ -71,6 +87,8 @@ const sendRequestSchema = type({
   'includeImported?': 'boolean',
   /** Just this record, whatever its date or origin. One that Xero has is checked against it. */
   'recordId?': id,
+  /** With `recordId`: update its draft, or send again one that these books no longer have. */
+  'mend?': "'update' | 'again'",
 });
 
 export type XeroSendRequest = typeof sendRequestSchema.infer;
@@ -143,6 +161,22 @@ export const sendToXero = route({
   summary: 'Queue the reconciled sales and purchases that Xero lacks',
   needsSubscription: true,
   body: sendRequestSchema,
+});
+
+export const checkXero = route({
+  ...ofFarm,
+  method: 'POST',
+  path: '/xero/check',
+  summary: 'Ask Xero what has been paid, changed or deleted there. This sends nothing',
+  needsSubscription: true,
+});
+
+export const leaveOutOfXero = route({
+  ...ofFarm,
+  method: 'POST',
+  path: '/xero/leave-out',
+  summary: 'Say that one trade, or all the early or imported ones, need not be in Xero',
+  body: type({ which: id.or("'early' | 'imported'") }),
 });
 
 export const disconnectXero = route({

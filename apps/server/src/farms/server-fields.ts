@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { SERVER_OWNED_FIELDS, type StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Database } from '../db/database';
@@ -18,7 +19,9 @@ export async function putServerFields(
   const stored = await readRowsById(write.db, write.farmId, RECORDS, [...byId.keys()]);
   const changed = stored.flatMap((before) => {
     const after = { ...before, ...byId.get(before.id) };
-    return SERVER_OWNED_FIELDS.some((field) => after[field] !== before[field]) ? after : [];
+    return SERVER_OWNED_FIELDS.some((field) => !isDeepStrictEqual(after[field], before[field]))
+      ? after
+      : [];
   });
   await write.put(RECORDS, changed);
 }

@@ -31,7 +31,9 @@ export default `
     ADD docket_name text, ADD docket_fees jsonb, ADD tax_rate_e4 bigint,
     ADD prices_include_tax boolean, ADD amount_paid_cents bigint, ADD unpaid boolean,
     ADD paid_on date;
+  ALTER TABLE transactions ADD xero_copy jsonb, ADD xero_unpaid boolean, ADD xero_paid_on date;
   CREATE INDEX docket_lines ON transactions (farm_id, docket_id) WHERE docket_id IS NOT NULL;
-  CREATE INDEX payments ON transactions (farm_id, coalesce(paid_on, 'infinity'))
-    WHERE (unpaid OR paid_on IS NOT NULL) AND deleted_at IS NULL;
+  CREATE INDEX payments ON transactions (farm_id, coalesce(paid_on, xero_paid_on, 'infinity'))
+    WHERE (unpaid OR xero_unpaid OR coalesce(paid_on, xero_paid_on) IS NOT NULL)
+      AND deleted_at IS NULL;
 `;

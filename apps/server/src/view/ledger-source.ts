@@ -40,8 +40,8 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
     span: () => (span ??= readSpan(snapshot, farmId)),
 
     owedOn(day) {
-      const owed = sql`AND (unpaid OR paid_on IS NOT NULL) AND deleted_at IS NULL
-        AND coalesce(paid_on, 'infinity') > ${day}`;
+      const owed = sql`AND (unpaid OR xero_unpaid OR coalesce(paid_on, xero_paid_on) IS NOT NULL)
+        AND deleted_at IS NULL AND coalesce(paid_on, xero_paid_on, 'infinity') > ${day}`;
       return readRows(snapshot, farmId, RECORDS, owed);
     },
 

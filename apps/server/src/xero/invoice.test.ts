@@ -1,12 +1,16 @@
+import { docketAmounts } from '@stockbook/domain/dockets/amounts';
+import { bindLines } from '@stockbook/domain/dockets/docket';
 import { createSetup } from '@stockbook/domain/model/setup';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
+import { createFormat } from '@stockbook/domain/values/format';
+import { xeroMismatch } from '@stockbook/domain/xero/mismatch';
 import fc from 'fast-check';
 import { v7 } from 'uuid';
 import { expect, test } from 'vitest';
-import { createInvoice } from '../../../../dev/xero/create-invoice';
 import { findInvoices } from '../../../../dev/xero/find-invoices';
 import { createOrganisation } from '../../../../dev/xero/organisation';
-import { buildInvoice, exactFilter, markerOf, netCentsInXero } from './invoice';
+import { saveInvoice } from '../../../../dev/xero/save-invoice';
+import { heldCopy } from './held-copy';
+import { buildInvoice, exactFilter, markerOf } from './invoice';
 
 const accounts = { salesAccount: '200', purchasesAccount: '300', feesAccount: '430' };
 const setup = createSetup({
@@ -33,24 +37,63 @@ const price = fc.oneof(
   fc.record({ pricePerHeadE4: upTo(90_000_000) }),
   fc.record({ pricePerWeightE4: upTo(99_999), totalWeightMilli: upTo(999_999_999) }),
 );
-const docket = fc.record({
-  id: fc.uuid(),
+const fees = fc.array(
+  fc.tuple(fee, fc.boolean(), fc.constantFrom(1, 1, -1)).map(([each, untaxed, sign]) => ({
+    ...each,
+    valueE4: sign * each.valueE4,
+    label: 'Fee',
+    untaxed,
+  })),
+  { maxLength: 3 },
+);
+const line = fc
+  .tuple(stock, price, fc.record({ id: fc.uuid(), fees, untaxed: fc.boolean() }))
+  .map((parts) => Object.assign({ date: '2025-07-01' }, ...parts));
+const terms = fc.record({
   kind: fc.constantFrom('sale', 'purchase'),
   reference: fc.string({ unit: 'binary', maxLength: 60 }),
-  fees: fc.array(fee.map((each) => ({ ...each, label: 'Fee' }))),
+  docketFees: fees,
+  taxRateE4: fc.constantFrom(undefined, 0, 100_000, 150_000),
+  pricesIncludeTax: fc.boolean(),
 });
 
-test('any trade comes back from Xero at its net to the cent, and can be found again', () => {
+test('any docket comes back from Xero at its payable to the cent, and can be found again', () => {
   const taxes = fc.constantFrom('exclusive', 'inclusive', 'none');
-  const arrivesExactly = fc.property(docket, stock, price, taxes, (docket, stock, price, tax) => {
-    const record = { ...docket, ...stock, ...price, date: '2025-07-01' };
-    const books = createOrganisation('Ranch', ['USD']);
-    const request = buildInvoice(record, setup, { ...accounts, tax });
-    const { invoice, errors } = createInvoice(books, request, { nowMs: 0, unitPlaces: 2 });
-    expect(errors).toBeUndefined();
-    expect(netCentsInXero(invoice, record)).toBe(tradeAmounts(record).netCents);
-    expect(findInvoices(books.invoices, { where: exactFilter(request) }, false)).toEqual([invoice]);
-  });
+  const lines = fc.array(line, { minLength: 1, maxLength: 4 });
+  const roundings = fc.constantFrom(undefined, 0, 3);
+  const arrivesExactly = fc.property(
+    lines,
+    terms,
+    taxes,
+    roundings,
+    (typed, terms, tax, rounding) => {
+      const bound = (more) =>
+        bindLines(
+          typed.map((each) => ({ ...each, ...terms, ...more })),
+          1,
+        );
+      const worked = Math.abs(docketAmounts(bound({})).payableCents);
+      const docket = bound({
+        amountPaidCents: rounding === undefined ? undefined : worked + rounding,
+      });
+      const chart = createOrganisation('Ranch', ['USD']);
+      const request = buildInvoice(docket, { setup, settings: { ...accounts, tax }, chart });
+      const { invoice, errors } = saveInvoice(chart, request, { nowMs: 0, unitPlaces: 2 });
+      expect(errors).toBeUndefined();
+      const xeroAddsTax = tax === 'exclusive' && (terms.taxRateE4 ?? rounding) === undefined;
+      expect(xeroAddsTax ? invoice.SubTotal : invoice.Total).toBe(
+        Math.abs(docketAmounts(docket).payableCents) / 100,
+      );
+      expect(findInvoices(chart.invoices, { where: exactFilter(request) }, false)).toEqual([
+        invoice,
+      ]);
+
+      Object.assign(docket[0], heldCopy(invoice, docket[0], { tenant_id: chart.tenantId }));
+      expect(
+        xeroMismatch(docket[0], docket, { setup, format: createFormat('en') }),
+      ).toBeUndefined();
+    },
+  );
   fc.assert(arrivesExactly, { seed: 6, numRuns: 500 });
 });
 
@@ -58,7 +101,7 @@ test('a price per head that is rounded would drift, which is why a lot goes as o
   const LineItems = [{ Description: '347 Steers', Quantity: 347, UnitAmount: 50_000 / 347 }];
   const request = { Type: 'ACCREC', Contact: { Name: 'Plains Meats' }, LineItems };
   const books = createOrganisation('Ranch', ['USD']);
-  const { invoice } = createInvoice(books, request, { nowMs: 0, unitPlaces: 2 });
+  const { invoice } = saveInvoice(books, request, { nowMs: 0, unitPlaces: 2 });
   expect(invoice.SubTotal).toBe(49_999.23);
 });
 
@@ -66,7 +109,8 @@ test('the line says what was traded, at what weight and rate', () => {
   const weighed = { averageWeightMilli: 845_000, pricePerWeightE4: 2_485_000 };
   const sale = { id: v7(), kind: 'sale', stockTypeId: 'steers', quantityMilli: 144_000 };
   const record = { ...sale, ...weighed, perHundredweight: true };
-  expect(buildInvoice(record, setup, accounts).LineItems).toEqual([
+  const coding = { setup, settings: accounts, chart: createOrganisation('Ranch', ['USD']) };
+  expect(buildInvoice([record], coding).LineItems).toEqual([
     {
       Description: '144 Steers, 121,680.0 lb live weight, at $248.50 per 100 lb',
       Quantity: 1,

@@ -1,14 +1,24 @@
+import type { Lines } from '@stockbook/domain/dockets/docket';
 import type { StockRecord } from '@stockbook/domain/model/record';
-import type { Setup } from '@stockbook/domain/model/setup';
-import { isLivestock, unitOf } from '@stockbook/domain/model/stock-type';
-import { priceFigures, tradeAmounts } from '@stockbook/domain/pricing/price';
-import { xeroDocument } from '@stockbook/domain/records/xero-copy';
-import { CENTS, ONE_MILLI, toNumber } from '@stockbook/domain/values/decimal';
-import { createFormat } from '@stockbook/domain/values/format';
+import { nameKey, type Setup } from '@stockbook/domain/model/setup';
+import { CENTS, ONE_MILLI, sumOf, toNumber } from '@stockbook/domain/values/decimal';
+import { refuse } from '@stockbook/domain/values/refusal';
+import {
+  type ContentLine,
+  invoiceContent,
+  settlesItsTax,
+} from '@stockbook/domain/xero/invoice-content';
+import { contactNameFor } from '@stockbook/domain/xero/mismatch';
 import type { XeroSettings } from '@stockbook/protocol/xero';
 import type { Invoice, InvoiceLine, NewInvoice } from './api/shapes';
+import { type Chart, taxTypeFor, usableAccounts } from './chart';
+import { toCents } from './held-copy';
 
-const format = createFormat('en');
+interface Coding {
+  setup: Setup;
+  settings: XeroSettings;
+  chart: Chart;
+}
 
 const LINE_AMOUNT_TYPES = {
   exclusive: 'Exclusive',
@@ -16,7 +26,7 @@ const LINE_AMOUNT_TYPES = {
   none: 'NoTax',
 } as const;
 
-/** Names the record inside Xero. An id begins with a time, so this takes its random end. */
+/** Names the docket inside Xero. An id begins with a time, so this takes its random end. */
 export function markerOf(recordId: string): string {
   return `SB-${recordId.slice(-12)}`;
 }
@@ -35,82 +45,85 @@ function singleSpaced(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-function contactName(record: StockRecord, setup: Setup): string {
-  const fallback = record.kind === 'sale' ? 'Unnamed stock buyer' : 'Unnamed stock seller';
-  return singleSpaced(setup.contact(record.contactId)?.name ?? fallback);
-}
-
-function describeStock(record: StockRecord, setup: Setup): string {
-  const stockType = setup.stockType(record.stockTypeId);
-  const unit = isLivestock(stockType) ? '' : ` ${unitOf(stockType)}`;
-  const name = setup.stockTypeName(record.stockTypeId);
-  const parts = [`${format.quantity(record.quantityMilli)}${unit} ${name}`];
-  const { weightUnit, currency } = setup.farm;
-  const { totalWeight, carcassWeight } = priceFigures(record);
-  if (totalWeight) parts.push(`${format.weight(totalWeight, weightUnit)} live weight`);
-  if (carcassWeight) parts.push(`${format.weight(carcassWeight, weightUnit)} carcass weight`);
-  if (record.pricePerWeightE4 !== undefined) {
-    const per = record.perHundredweight ? `100 ${weightUnit}` : weightUnit;
-    parts.push(`at ${format.rate(record.pricePerWeightE4, currency)} per ${per}`);
+function accountFor({ stock, description }: ContentLine, { setup, settings }: Coding): string {
+  if (!stock) {
+    const own = settings.feeAccounts?.find(({ name }) => nameKey(name) === nameKey(description));
+    return own?.account ?? settings.feesAccount;
   }
-  return parts.join(', ');
-}
-
-/** Xero rounds a unit price, so a total that does not divide by the quantity goes as one lot. */
-function line(Description: string, AccountCode: string, cents: number, units = 1): InvoiceLine {
-  const Quantity = Number.isInteger(units) && cents % units === 0 ? units : 1;
-  return { Description, Quantity, UnitAmount: toNumber(cents / Quantity, CENTS), AccountCode };
-}
-
-/** A sale that goes as a bill has its signs turned, so that the bill is what the farm owes. */
-function signOf(record: Pick<StockRecord, 'kind'>, invoiceType: string): number {
-  return (record.kind === 'sale') === (invoiceType === 'ACCREC') ? 1 : -1;
-}
-
-export function buildInvoice(
-  record: StockRecord,
-  setup: Setup,
-  settings: XeroSettings,
-  xeroContactId?: string,
-): NewInvoice {
-  const isSale = record.kind === 'sale';
-  const Type = xeroDocument(record) === 'invoice' ? 'ACCREC' : 'ACCPAY';
-  const stockType = setup.stockType(record.stockTypeId);
-  const stockAccount = isSale
+  const stockType = setup.stockType(stock.stockTypeId);
+  return stock.kind === 'sale'
     ? stockType?.xeroSalesAccount || settings.salesAccount
     : stockType?.xeroPurchasesAccount || settings.purchasesAccount;
-  const { grossCents, fees } = tradeAmounts(record);
-  const stockCents = signOf(record, Type) * grossCents;
-  const feeSign = Type === 'ACCREC' ? -1 : 1;
+}
+
+function invoiceLine(line: ContentLine, { taxRateE4 }: StockRecord, coding: Coding): InvoiceLine {
+  const AccountCode = accountFor(line, coding);
+  // Xero may take a draft with an unknown code and quietly drop the code.
+  if (!usableAccounts(coding.chart.accounts).some(({ code }) => code === AccountCode)) {
+    refuse('', `Xero has no account ${AccountCode} in use. Choose another in Xero settings.`);
+  }
+  // Xero rounds a unit price, so a total that does not divide by the quantity goes as one lot.
+  const units = (line.stock?.quantityMilli ?? ONE_MILLI) / ONE_MILLI;
+  const Quantity = Number.isInteger(units) && line.cents % units === 0 ? units : 1;
   return {
-    Type,
-    Status: 'DRAFT',
-    Contact: xeroContactId ? { ContactID: xeroContactId } : { Name: contactName(record, setup) },
-    Date: record.date,
-    DueDate: record.date,
-    CurrencyCode: setup.farm.currency,
-    LineAmountTypes: LINE_AMOUNT_TYPES[record.taxRateE4 ? 'exclusive' : settings.tax],
-    [Type === 'ACCREC' ? 'Reference' : 'InvoiceNumber']: referenceOf(record),
-    LineItems: [
-      line(
-        describeStock(record, setup),
-        stockAccount,
-        stockCents,
-        record.quantityMilli / ONE_MILLI,
-      ),
-      ...fees.map((fee) => line(fee.label, settings.feesAccount, feeSign * fee.cents)),
-    ],
+    Description: line.description,
+    Quantity,
+    UnitAmount: toNumber(line.cents / Quantity, CENTS),
+    AccountCode,
+    ...(taxRateE4 !== undefined && {
+      TaxType: taxTypeFor(coding.chart, AccountCode, line.untaxed ? 0 : taxRateE4),
+      TaxAmount: toNumber(line.taxCents, CENTS),
+    }),
   };
 }
 
-/** What Xero holds, in the terms of the record's own net. */
-export function netCentsInXero(invoice: Invoice, record: Pick<StockRecord, 'kind'>): number {
-  const amount = invoice.LineAmountTypes === 'Inclusive' ? invoice.Total : invoice.SubTotal;
-  return signOf(record, invoice.Type) * Math.round(Number(amount) * 10 ** CENTS);
+function taxTreatment(first: StockRecord, { tax }: XeroSettings): XeroSettings['tax'] {
+  if (first.taxRateE4 !== undefined) return first.pricesIncludeTax ? 'inclusive' : 'exclusive';
+  return tax === 'exclusive' && settlesItsTax(first) ? 'none' : tax;
+}
+
+export function buildInvoice(docket: Lines, coding: Coding, xeroContactId?: string): NewInvoice {
+  const [first] = docket;
+  const { setup, settings } = coding;
+  const { document, date, lines } = invoiceContent(docket, setup);
+  return {
+    ...namingOf(first, document),
+    Status: 'DRAFT',
+    Contact: xeroContactId ? { ContactID: xeroContactId } : { Name: contactNameFor(first, setup) },
+    Date: date,
+    DueDate: date,
+    CurrencyCode: setup.farm.currency,
+    LineAmountTypes: LINE_AMOUNT_TYPES[taxTreatment(first, settings)],
+    LineItems: lines.map((line) => invoiceLine(line, first, coding)),
+  };
+}
+
+type Naming = Pick<NewInvoice, 'Type' | 'Reference' | 'InvoiceNumber'>;
+
+export function namingOf(record: StockRecord, document: 'invoice' | 'bill'): Naming {
+  return document === 'invoice'
+    ? { Type: 'ACCREC', Reference: referenceOf(record) }
+    : { Type: 'ACCPAY', InvoiceNumber: referenceOf(record) };
 }
 
 /** The `where` filter that finds exactly this invoice. */
-export function exactFilter({ Type, Reference, InvoiceNumber = '' }: NewInvoice): string {
+export function exactFilter({ Type, Reference, InvoiceNumber = '' }: Naming): string {
   const match = Reference ? `Reference=="${Reference}"` : `InvoiceNumber=="${InvoiceNumber}"`;
   return `Type=="${Type}" AND ${match}`;
+}
+
+/** What a request came to and what Xero made of it, with the tax where the request stated that. */
+export function totalsOf(
+  sent: NewInvoice,
+  made: Invoice,
+): { sentCents: number; madeCents: number } {
+  const addsTax = sent.LineAmountTypes === 'Exclusive';
+  const leftToXero = addsTax && sent.LineItems.every(({ TaxAmount }) => TaxAmount === undefined);
+  return {
+    sentCents: sumOf(
+      sent.LineItems,
+      (line) => line.Quantity * toCents(line.UnitAmount) + (addsTax ? toCents(line.TaxAmount) : 0),
+    ),
+    madeCents: toCents(leftToXero ? made.SubTotal : made.Total),
+  };
 }

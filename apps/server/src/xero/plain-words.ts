@@ -4,8 +4,10 @@ const format = createFormat('en');
 
 const ADVICE: [reason: RegExp, advice: string][] = [
   [/lock date/i, 'Xero’s books are locked for this date. Ask your accountant to unlock them.'],
+  [/valid status/i, 'It is no longer a draft, so change it in Xero.'],
   [/currency/i, 'Xero does not use this farm’s currency. Add it in Xero’s currency settings.'],
   [/contact/i, 'Xero could not use the contact. Check it in Xero, then try again.'],
+  [/taxtype/i, 'Xero could not use a tax rate with that account. Choose another in Xero settings.'],
   [/account code/i, 'Xero could not use an account. Choose another in Xero settings.'],
 ];
 

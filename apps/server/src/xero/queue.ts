@@ -5,13 +5,9 @@ import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
 import { putServerFields } from '../farms/server-fields';
 import { readConnection, updateConnection } from './connections';
+import { RECONCILED_DOCKET } from './outstanding';
 import type { XeroParts } from './service';
 import type { XeroConnection } from './tables';
-
-/** An invoice is made from one record, so a docket of several lines is not sent. */
-export const RECONCILED_TRADE = sql`
-  reconciled_at IS NOT NULL AND deleted_at IS NULL AND kind IN ('sale', 'purchase')
-  AND docket_id IS NULL`;
 
 /** Backups can come every minute, and each retry spends some of the day's allowance of calls. */
 const failedLately = (now: number): RawBuilder<unknown> => sql`
@@ -32,16 +28,18 @@ async function wantedRecords(
 ): Promise<string[]> {
   const { recordId, includeImported = false } = request === 'backup' ? {} : request;
   const trades = sql`
-    SELECT id FROM transactions AS record WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
+    SELECT id FROM transactions AS record WHERE farm_id = ${farmId} AND ${RECONCILED_DOCKET}`;
   const toRetry =
     request === 'backup'
-      ? sql`xero_status = 'failed' AND NOT ${failedLately(now)}`
+      ? // One that is pending with a reason was waiting for the rest of its lines.
+        sql`xero_status IN ('failed', 'pending') AND xero_error IS NOT NULL AND NOT ${failedLately(now)}`
       : sql`xero_status IN ('failed', 'pending')`;
   const query = recordId
     ? sql<{ id: string }>`${trades} AND id = ${recordId}`
     : sql<{ id: string }>`
         ${trades} AND xero_status IS NULL AND date >= ${sendFrom}
           AND (import_id IS NULL OR ${includeImported})
+          AND id NOT IN (SELECT record_id FROM xero_left_out WHERE farm_id = ${farmId})
         UNION ALL
         ${trades} AND ${toRetry}`;
   return (await query.execute(db)).rows.map(({ id }) => id);
@@ -52,10 +50,13 @@ async function recordsWithNewFiles(
   connection: XeroConnection,
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
-    SELECT parent_id AS id FROM attachments AS file
+    SELECT first.id FROM attachments AS file, LATERAL (
+      SELECT id, xero_id FROM transactions WHERE farm_id = ${farmId} AND id = (
+        SELECT coalesce(docket_id, id) FROM transactions WHERE farm_id = ${farmId} AND id = file.parent_id
+      ) LIMIT 1
+    ) AS first
     WHERE farm_id = ${farmId} AND write_id > ${connection.seen_write}
-      AND media_id IS NOT NULL AND deleted_at IS NULL
-      AND (SELECT xero_id FROM transactions WHERE farm_id = ${farmId} AND id = file.parent_id) > ''
+      AND media_id IS NOT NULL AND deleted_at IS NULL AND first.xero_id IS NOT NULL
   `.execute(db);
   await updateConnection(db, farmId, { seen_write: writeId });
   return rows.map(({ id }) => id);
@@ -79,6 +80,12 @@ export function queueRecords(
       SELECT ${farmId}, unnest(${[...ids]}::uuid[]), ${clock()}
       ON CONFLICT (farm_id, record_id) DO UPDATE SET queued = true, due_at = excluded.due_at
     `.execute(db);
+    if (request !== 'backup' && request.recordId && wanted.length > 0) {
+      const asked = sql<boolean>`farm_id = ${farmId} AND record_id = ${request.recordId}`;
+      if (request.mend)
+        await db.updateTable('xero_sends').set({ mend: request.mend }).where(asked).execute();
+      await db.deleteFrom('xero_left_out').where(asked).execute();
+    }
     const pending = { xeroStatus: 'pending', xeroError: undefined } as const;
     await putServerFields(
       write,

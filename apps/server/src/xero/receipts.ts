@@ -33,15 +33,15 @@ async function attach(
   }
 }
 
-/** Adds the record's photos and PDFs that the invoice lacks. Each is known by its file name. */
+/** Adds the docket's photos and PDFs that the invoice lacks. Each is known by its file name. */
 export async function attachReceipts(delivery: Delivery, invoice: Invoice): Promise<Receipts> {
-  const { parts, books, send } = delivery;
+  const { parts, books, send, docket } = delivery;
   const attachments = await readRows(
     parts.db,
     send.farm_id,
     'attachments',
-    sql`AND parent_id = ${send.record_id} AND deleted_at IS NULL AND media_id IS NOT NULL
-      AND (kind = 'photo' OR media_type = 'application/pdf')
+    sql`AND parent_id = ANY(${docket.lines.map(({ id }) => id)}::uuid[]) AND parent_id IS NOT NULL
+      AND deleted_at IS NULL AND media_id IS NOT NULL AND (kind = 'photo' OR media_type = 'application/pdf')
       ORDER BY created_at DESC LIMIT ${MOST_FILES}`,
   );
   const mayHoldSome = attachments.length > 0 && invoice.HasAttachments !== false;

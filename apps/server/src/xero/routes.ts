@@ -3,14 +3,20 @@ import * as routes from '@stockbook/protocol/xero';
 import { isSubscribed } from '../access/subscription';
 import type { FeatureParts } from '../feature';
 import { noticePage } from '../http/notice-page';
+import { askForCheck } from './check-for-changes';
+import { compareSent } from './compare-sent';
 import { chooseOrganisation, disconnect, finishConnecting } from './connect';
 import { addressInApp, beginConsent, CONSENT_SPENT } from './consent';
 import { XeroWorkers } from './jobs';
 import { readConnection, requireConnected, throwForUser } from './connections';
+import { leaveOut } from './outstanding';
 import { queueRecords } from './queue';
 import type { XeroJobs, XeroParts } from './service';
 import { readChart, saveSettings } from './settings';
 import { readStatus } from './status';
+
+/** Each check spends a call of the day's allowance. */
+const CHECK_FRESH_MS = 5 * 60_000;
 
 interface Running {
   parts: XeroParts;
@@ -26,12 +32,18 @@ async function send(
   if (tenantId) await jobs.send(tenantId);
 }
 
+async function check({ parts, jobs }: Running, farmId: string, unlessWithinMs = 0): Promise<void> {
+  const tenantId = await askForCheck(parts, farmId, unlessWithinMs);
+  if (tenantId) await jobs.send(tenantId);
+}
+
 function start(parts: FeatureParts & XeroParts): Running {
   const { app, db, farmHooks, cleanUps } = parts;
   const jobs = new XeroWorkers(parts);
   app.addHook('onReady', () => jobs.start());
   app.addHook('onClose', () => jobs.stop());
   farmHooks.backupFinished.push(async (farmId, userId) => {
+    await compareSent(db, farmId);
     const isOn = (await readConnection(db, farmId))?.settings?.sendOnBackup;
     if (isOn && (await isSubscribed(parts, userId))) await send({ parts, jobs }, farmId, 'backup');
   });
@@ -80,7 +92,14 @@ export function serveXero(feature: FeatureParts): void {
       const { settings } = await requireConnected(on.parts.db, farmId);
       if (!settings) throw new ApiError('conflict', 'Finish setting up Xero first.');
       await send(on, farmId, body);
+      if (!body.recordId) await check(on, farmId);
     }),
+  );
+  serve(routes.checkXero, ({ farmId }) =>
+    change(farmId, (on) => check(on, farmId, CHECK_FRESH_MS)),
+  );
+  serve(routes.leaveOutOfXero, ({ farmId, body }) =>
+    change(farmId, ({ parts }) => leaveOut(parts.db, farmId, body.which)),
   );
   serve(routes.disconnectXero, ({ farmId }) =>
     change(farmId, ({ parts, jobs }) => disconnect(parts, jobs, farmId)),

@@ -5,34 +5,52 @@ import { isSubscribed } from '../access/subscription';
 import { readRowsById, readSetup } from '../farms/read-rows';
 import type { Books } from './api/books';
 import { XeroConnectionLost, XeroUnavailable } from './api/errors';
-import { readAccounts } from './chart';
-import { type ChosenConnection, pauseOrganisation, withBooks } from './connections';
-import { sendRecord } from './send-record';
+import type { Chart } from './chart';
+import { checkForChanges } from './check-for-changes';
+import { compareSent } from './compare-sent';
+import {
+  type ChosenConnection,
+  pauseOrganisation,
+  updateConnection,
+  withBooks,
+} from './connections';
+import { readDocket } from './read-docket';
+import { sendDocket } from './send-docket';
 import type { XeroParts } from './service';
 import type { Send } from './tables';
 
 /** Then other farms get their turn, and settings are read afresh. */
-const RECORDS_PER_ROUND = 25;
+const DOCKETS_PER_ROUND = 25;
 const REST_AFTER_FAULT_MS = 10_000;
 const SUBSCRIPTION_CHECK_MS = 15 * 60_000;
 
-type DueLink = ChosenConnection & { settings: XeroSettings; owner_id: string };
+type DueConnection = ChosenConnection & { settings: XeroSettings; owner_id: string };
 
-const dueLinks = (now: number): RawBuilder<DueLink> => sql`
+const dueConnections = (now: number): RawBuilder<DueConnection> => sql`
   SELECT connection.*, farms.owner_id FROM xero_links AS connection JOIN farms ON farms.id = connection.farm_id
   WHERE status = 'connected' AND settings IS NOT NULL AND paused_until <= ${now}
-    AND connection.farm_id IN (SELECT farm_id FROM xero_sends WHERE queued AND due_at <= ${now})`;
+    AND (check_due_at <= ${now}
+      OR connection.farm_id IN (SELECT farm_id FROM xero_sends WHERE queued AND due_at <= ${now}))`;
 
 export async function dueOrganisations({ db, clock }: XeroParts): Promise<Set<string>> {
-  const { rows } = await dueLinks(clock()).execute(db);
+  const { rows } = await dueConnections(clock()).execute(db);
   return new Set(rows.map((connection) => connection.tenant_id));
 }
 
-function nextSend({ db, clock }: XeroParts, farmId: string): Promise<Send | undefined> {
+/** Nothing once the farm has been moved to other books, which can happen during a round. */
+function nextSend(
+  { db, clock }: XeroParts,
+  { farm_id, tenant_id }: DueConnection,
+): Promise<Send | undefined> {
+  const farm = db
+    .selectFrom('xero_links')
+    .select('farm_id')
+    .where('farm_id', '=', farm_id)
+    .where('tenant_id', '=', tenant_id);
   return db
     .selectFrom('xero_sends')
     .selectAll()
-    .where('farm_id', '=', farmId)
+    .where('farm_id', '=', farm)
     .where(sql<boolean>`queued`)
     .where('due_at', '<=', clock())
     .orderBy('due_at')
@@ -43,20 +61,29 @@ function nextSend({ db, clock }: XeroParts, farmId: string): Promise<Send | unde
 
 async function sendRound(
   parts: XeroParts,
-  { farm_id: farmId, settings }: DueLink,
+  connection: DueConnection,
   books: Books,
   stop: AbortSignal,
 ): Promise<void> {
-  let accounts: ReturnType<typeof readAccounts> | undefined;
-  const round = { parts, books, settings, accounts: () => (accounts ??= readAccounts(books)) };
-  for (let sent = 0; sent < RECORDS_PER_ROUND && !stop.aborted; sent++) {
-    const send = await nextSend(parts, farmId);
-    if (!send) return;
-    const [record] = await readRowsById(parts.db, farmId, RECORDS, [send.record_id]);
+  const { db, clock } = parts;
+  const farmId = connection.farm_id;
+  const readChart = async (): Promise<Chart> => ({
+    accounts: await books.accounts(),
+    taxRates: await books.taxRates(),
+  });
+  let chart: Promise<Chart> | undefined;
+  const round = { parts, books, connection, chart: () => (chart ??= readChart()) };
+  if (connection.check_due_at <= clock()) await checkForChanges(round);
+  for (let sent = 0; sent < DOCKETS_PER_ROUND && !stop.aborted && !books.restMs; sent++) {
+    const send = await nextSend(parts, connection);
+    if (!send) break;
+    const [record] = await readRowsById(db, farmId, RECORDS, [send.record_id]);
     if (!record) throw new Error('A record queued for Xero is missing.');
-    await sendRecord({ ...round, send, record, setup: await readSetup(parts.db, farmId) });
-    if (books.restMs > 0) return pauseOrganisation(parts, books.tenantId, books.restMs);
+    const docket = await readDocket(db, farmId, record.id);
+    await sendDocket({ ...round, send, record, docket, setup: await readSetup(db, farmId) });
   }
+  await compareSent(db, farmId);
+  if (books.restMs > 0) await pauseOrganisation(parts, books.tenantId, books.restMs);
 }
 
 async function sendForOneFarm(
@@ -65,7 +92,7 @@ async function sendForOneFarm(
   stop: AbortSignal,
 ): Promise<boolean> {
   const { db, clock, log } = parts;
-  const query = sql<DueLink>`${dueLinks(clock())} AND tenant_id = ${tenantId} ORDER BY random()`;
+  const query = sql<DueConnection>`${dueConnections(clock())} AND tenant_id = ${tenantId} ORDER BY random()`;
   const [connection] = (await query.execute(db)).rows;
   if (!connection) return false;
   if (!(await isSubscribed(parts, connection.owner_id))) {
@@ -75,6 +102,7 @@ async function sendForOneFarm(
       .set(wait)
       .where('farm_id', '=', connection.farm_id)
       .execute();
+    await updateConnection(db, connection.farm_id, { check_due_at: wait.due_at });
     return true;
   }
   try {

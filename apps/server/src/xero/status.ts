@@ -3,40 +3,44 @@ import type { Day } from '@stockbook/domain/values/day';
 import type { XeroOrganisation, XeroProgress, XeroStatus } from '@stockbook/protocol/xero';
 import { sql } from 'kysely';
 import { readRows } from '../farms/read-rows';
+import { compareSent } from './compare-sent';
 import { readConnection } from './connections';
-import { RECONCILED_TRADE } from './queue';
+import { MOST_LISTED, readOutstanding, RECONCILED_DOCKET } from './outstanding';
 import type { XeroParts } from './service';
 import type { XeroConnection } from './tables';
 
-const MOST_FAILURES_LISTED = 30;
-
-type Counts = Pick<XeroProgress, 'unsent' | 'imported' | 'pending' | 'failed'>;
+type Counts = Pick<XeroProgress, 'pending' | 'failed'> & { due_at: number | null };
 
 async function readProgress(
   { db, clock }: XeroParts,
-  { farm_id: farmId, paused_until }: XeroConnection,
+  { farm_id: farmId, paused_until, check_due_at, checked_at }: XeroConnection,
   sendFrom: Day,
 ): Promise<XeroProgress> {
-  const count = sql`SELECT count(*) FROM transactions WHERE farm_id = ${farmId} AND ${RECONCILED_TRADE}`;
-  const unsent = sql`${count} AND xero_status IS NULL AND date >= ${sendFrom}`;
-  const figures = sql<Counts & { due_at: number | null }>`(
-    SELECT (${unsent} AND import_id IS NULL) AS unsent,
-      (${unsent} AND import_id IS NOT NULL) AS imported,
-      (${count} AND xero_status = 'pending') AS pending,
+  await compareSent(db, farmId);
+  const count = sql`SELECT count(*) FROM transactions WHERE farm_id = ${farmId} AND ${RECONCILED_DOCKET}`;
+  const figures = sql<Counts>`(
+    SELECT (${count} AND xero_status = 'pending') AS pending,
       (${count} AND xero_status = 'failed') AS failed,
       (SELECT min(due_at) FROM xero_sends WHERE farm_id = ${farmId} AND queued) AS due_at
   )`;
+  // In this order, a trade that is queued between the two reads is counted twice, and never missed.
+  const outstanding = await readOutstanding(db, farmId, sendFrom);
   const { due_at, ...counts } = await db
     .selectFrom(figures.as('figures'))
     .selectAll()
     .executeTakeFirstOrThrow();
-  const latestFailed = sql`AND ${RECONCILED_TRADE} AND xero_status = 'failed'
-    ORDER BY date DESC, id LIMIT ${MOST_FAILURES_LISTED}`;
+  const latestFailed = sql`AND ${RECONCILED_DOCKET} AND xero_status = 'failed'
+    ORDER BY date DESC, id LIMIT ${MOST_LISTED}`;
+  const checking = check_due_at <= clock();
+  const nextAt = checking ? check_due_at : due_at;
   return {
+    ...outstanding,
     ...counts,
     failures: await readRows(db, farmId, RECORDS, latestFailed),
+    checking,
+    checkedAt: checked_at ?? undefined,
     nextTryInMs:
-      due_at === null ? undefined : Math.max(0, Math.max(due_at, paused_until) - clock()),
+      nextAt === null ? undefined : Math.max(0, Math.max(nextAt, paused_until) - clock()),
   };
 }
 
@@ -70,6 +74,7 @@ export async function readStatus(parts: XeroParts, farmId: string): Promise<Xero
       ? await withTheirFarms(parts, farmId, connection.offered)
       : undefined,
     organisationName: connection.organisation_name ?? undefined,
+    tenantId: connection.tenant_id ?? undefined,
     problem: connection.problem ?? undefined,
     settings,
     progress: settings && (await readProgress(parts, connection, settings.sendFrom)),

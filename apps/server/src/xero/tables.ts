@@ -1,15 +1,15 @@
-import type { XeroOrganisation, XeroSettings } from '@stockbook/protocol/xero';
+import type { XeroOrganisation, XeroSendRequest, XeroSettings } from '@stockbook/protocol/xero';
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { Tables } from '../db/tables';
 import type { NewInvoice } from './api/shapes';
 
+type Mend = NonNullable<XeroSendRequest['mend']>;
 type OptionalJson<Value> = ColumnType<Value | null, string | null | undefined, string | null>;
 
 /** A create whose outcome is not known. It is stored before it is sent. */
 export interface Attempt {
   key: string;
   invoice: NewInvoice;
-  netCents: number;
   startedAt: number;
 }
 
@@ -42,6 +42,13 @@ declare module '../db/tables' {
       paused_until: Generated<number>;
       /** The write in which the farm's attachments were last looked through. */
       seen_write: Generated<number>;
+      /** The write in which sent dockets were last compared with their copies. */
+      compared_write: Generated<number>;
+      check_due_at: Generated<number>;
+      /** When the last finished check for changes in Xero began. */
+      checked_at: number | null;
+      /** How far an unfinished one has got. */
+      checking: OptionalJson<{ startedAt: number; page: number }>;
     };
     /** Records with work left. One that is not `queued` waits for the next backup or "Send now". */
     xero_sends: {
@@ -54,7 +61,12 @@ declare module '../db/tables' {
       failed_write: number | null;
       keys_used: Generated<number>;
       attempt: OptionalJson<Attempt>;
+      /** Only the user asks for one, and it is cleared once tried. */
+      mend: Mend | null;
     };
+    xero_mismatches: { farm_id: string; record_id: string; title: string; mend: Mend | null };
+    /** Dockets that these books lack, with the user's leave. */
+    xero_left_out: { farm_id: string; record_id: string };
     xero_contacts: { farm_id: string; contact_id: string; xero_contact_id: string };
   }
 }

@@ -3,7 +3,7 @@ import { paymentStanding } from '@stockbook/domain/dockets/payment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { footOf, ratesOf } from '@stockbook/domain/pricing/foot';
 import { tradeStanding } from '@stockbook/domain/records/facts';
-import { xeroDifference } from '@stockbook/domain/records/xero-copy';
+import { xeroMismatch } from '@stockbook/domain/xero/mismatch';
 import type { Checked } from '@stockbook/protocol/route';
 import { NOT_WHOLE } from '@stockbook/protocol/sync/docket';
 import type { viewRecord } from '@stockbook/protocol/view';
@@ -48,23 +48,25 @@ export function TradeDetails({
   const payment = paymentStanding(lines, today(), format);
   const { steps, total } = footOf(lines, setup, format);
   const { status, label } = tradeStanding(record);
-  const differs = xeroDifference(record);
+  const [first = record] = lines;
+  const mismatch =
+    state === 'whole' && xeroMismatch(first, first.deletedAt ? [] : lines, { setup, format });
   return (
     <>
       <div className="badges">
         {!record.deletedAt && <Badge status={status}>{label}</Badge>}
         {payment && <Badge status={payment.status}>{payment.label}</Badge>}
-        {record.xeroStatus === 'sent' && <Badge status="good">In Xero</Badge>}
-        {record.xeroStatus === 'pending' && <Badge status="neutral">Waiting for Xero</Badge>}
-        {differs && (
-          <Badge status="attention">
-            Xero has {format.money(differs.xeroNetCents, setup.farm.currency)}
-          </Badge>
-        )}
+        {first.xeroStatus === 'sent' && !mismatch && <Badge status="good">In Xero</Badge>}
+        {first.xeroStatus === 'pending' && <Badge status="neutral">Waiting for Xero</Badge>}
       </div>
-      {record.xeroStatus === 'failed' && (
+      {first.xeroStatus === 'failed' && (
         <Banner status="error">
-          <strong>Not sent to Xero.</strong> {record.xeroError}
+          <strong>Not sent to Xero.</strong> {first.xeroError}
+        </Banner>
+      )}
+      {mismatch && (
+        <Banner status="attention">
+          <strong>{mismatch.title}.</strong> {mismatch.message}
         </Banner>
       )}
       {state !== 'whole' && <Banner status="attention">{NOT_WHOLE[state]}</Banner>}

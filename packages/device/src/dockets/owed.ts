@@ -8,8 +8,9 @@ export function readOwedOn({ sql, copy }: FarmCopy, day: Day): Promise<StockReco
   return selectBodies(
     sql,
     `SELECT body FROM records INDEXED BY payments
-     WHERE kind IN ('purchase', 'sale') AND coalesce(body ->> '$.paidOn', body ->> '$.unpaid')
-       AND deleted_at IS NULL AND copy = ? AND coalesce(body ->> '$.paidOn', 'unpaid') > ?`,
+     WHERE kind IN ('purchase', 'sale') AND deleted_at IS NULL AND copy = ?
+       AND coalesce(body ->> '$.paidOn', body ->> '$.xeroPaidOn',
+         iif(body ->> '$.unpaid' OR body ->> '$.xeroUnpaid', 'unpaid', NULL)) > ?`,
     [copy, day],
   );
 }

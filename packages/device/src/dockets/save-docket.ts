@@ -9,6 +9,7 @@ import {
 } from '@stockbook/domain/dockets/split';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { isLiveInXero } from '@stockbook/domain/xero/mismatch';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { type Line, writeRecords } from '../records/write-records';
@@ -48,7 +49,7 @@ async function readAgain(
 /** Joined trades take the id of the one that Xero knows, so that it is never sent twice. */
 function chooseId(lines: readonly StockRecord[]): string {
   const [sent, other] = new Set(
-    lines.filter((line) => line.xeroId ?? line.xeroStatus === 'pending').map(docketIdOf),
+    lines.filter((line) => isLiveInXero(line) || line.xeroStatus === 'pending').map(docketIdOf),
   );
   if (other)
     refuse('', 'Two of these are in Xero already, each by itself, so they cannot be joined.');

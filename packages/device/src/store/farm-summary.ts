@@ -13,7 +13,7 @@ export function cappedCount(count: number, format: Format): string {
 
 export const UNRECONCILED = `kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL`;
 
-const FIRST_LINES = `${UNRECONCILED} AND coalesce(body ->> '$.docketId', id) = id`;
+const FIRST_LINES = `${UNRECONCILED} AND coalesce(body ->> '$.docketPart.line', 1) = 1`;
 
 export const STOCKED = 'holdings INDEXED BY stocked WHERE copy = ?1 AND quantity_milli != 0';
 

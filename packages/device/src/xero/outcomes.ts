@@ -30,16 +30,30 @@ export function fetchXeroOutcomes(target: SyncTarget): Promise<void> {
   return withFarmLock(target, () => receiveChanges(target, () => undefined));
 }
 
-/** Trades that are due in Xero, and that the server cannot count until the next backup. */
-export function countTradesInOutbox(device: Device, farmId: string, from: Day): Promise<number> {
+/** What the server cannot count until the next backup. */
+export interface TradesInOutbox {
+  /** Dockets that are due in Xero. */
+  due: number;
+  /** Lines of any docket that is reconciled, or has been sent. */
+  changed: number;
+}
+
+export function countTradesInOutbox(
+  device: Device,
+  farmId: string,
+  from: Day,
+): Promise<TradesInOutbox> {
   return readFarm(device, farmId, async ({ sql, copy }) => {
-    const [found] = await sql.all<{ trades: number }>(
-      `SELECT count(*) AS trades FROM outbox CROSS JOIN records ON records.copy = outbox.copy AND id = row_id
-       WHERE outbox.copy = ? AND table_name = '${RECORDS}' AND date >= ?
-         AND reconciled_at IS NOT NULL AND deleted_at IS NULL
-         AND coalesce(body ->> '$.xeroStatus', body ->> '$.importId') IS NULL`,
+    const [found] = await sql.all<TradesInOutbox>(
+      `SELECT count(*) AS changed, count(*) FILTER (
+         WHERE date >= ?2 AND deleted_at IS NULL AND coalesce(body ->> '$.docketId', id) = id
+           AND coalesce(body ->> '$.xeroStatus', body ->> '$.importId') IS NULL
+       ) AS due
+       FROM outbox CROSS JOIN records ON records.copy = outbox.copy AND id = row_id
+       WHERE outbox.copy = ?1 AND table_name = '${RECORDS}'
+         AND coalesce(reconciled_at, body ->> '$.xeroId') IS NOT NULL`,
       [copy, from],
     );
-    return found?.trades ?? 0;
+    return found ?? { due: 0, changed: 0 };
   });
 }

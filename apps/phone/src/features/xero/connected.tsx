@@ -1,4 +1,5 @@
 import type { XeroSettings, XeroStatus } from '@stockbook/protocol/xero';
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormat } from '@/services/device';
@@ -8,29 +9,14 @@ import { confirm } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
-import { FailureRows } from './failure-rows';
+import { useSubscriptionGate } from '../account/subscription-gate';
+import { HeldBack } from './held-back';
 import { SendOnBackup } from './send-on-backup';
 import { SendingBanner } from './sending-banner';
-import { countTrades } from './sending-state';
+import { FailureRows, TradeRows } from './trade-rows';
 import { useXeroActions } from './use-xero-actions';
-import { TAX_OPTIONS } from './words';
 
-function ImportedRow({ count }: { count: number }): ReactElement {
-  const { send } = useXeroActions();
-  const trades = countTrades(count, useFormat());
-  const offer = async (): Promise<void> => {
-    const title = `Send ${trades} from a spreadsheet?`;
-    const message = 'Any that were already entered in Xero another way would be there twice.';
-    if (await confirm({ title, message, action: 'Send' })) await send({ includeImported: true });
-  };
-  return (
-    <ListItem
-      title={`${trades} from a spreadsheet`}
-      detail="Sent only when you ask"
-      onPress={offer}
-    />
-  );
-}
+const MOST_UNSENT_SHOWN = 8;
 
 function DisconnectButton(): ReactElement {
   const { disconnect } = useXeroActions();
@@ -52,9 +38,16 @@ interface ConnectedProps {
 
 export function Connected({ status, settings, notice }: ConnectedProps): ReactElement {
   const format = useFormat();
-  const { send } = useXeroActions();
+  const { send, check } = useXeroActions();
   const { state, organisationName, progress } = status;
-  const tax = TAX_OPTIONS.find(({ value }) => value === settings.tax)?.label ?? '';
+  useQuery({
+    queryKey: ['xero', status.tenantId, 'check on opening'],
+    queryFn: () => check().then(() => null),
+    enabled: useSubscriptionGate().unlocked && state === 'connected',
+    gcTime: 0,
+  });
+  const { failed = 0, mismatched = 0, unsent = 0, early = 0, imported = 0 } = progress ?? {};
+  const outstanding = mismatched + unsent + early + imported;
   const sendNow = <Button label="Send now" icon="send-outline" onPress={() => send()} />;
   return (
     <Screen title="Xero" subtitle={organisationName} footer={state === 'connected' && sendNow}>
@@ -62,24 +55,29 @@ export function Connected({ status, settings, notice }: ConnectedProps): ReactEl
       <Block>
         <SendingBanner status={status} />
       </Block>
-      {progress?.failed ? (
+      {progress && failed + outstanding > 0 && (
         <Section>
+          <HeldBack {...{ progress, settings }} />
           <FailureRows progress={progress} />
+          <TradeRows
+            trades={progress.outstanding.slice(0, Math.max(mismatched, MOST_UNSENT_SHOWN))}
+            total={outstanding}
+            colour="amber"
+          />
         </Section>
-      ) : null}
+      )}
       <Section title="What is sent">
         <SendOnBackup settings={settings} />
         <ListItem
           title="Xero settings"
-          detail={`From ${format.day(settings.sendFrom)} · ${tax}`}
+          detail={`Trades from ${format.day(settings.sendFrom)}`}
           onPress={() => router.push('/xero/settings')}
         />
         <ListItem
-          title="Stock accounts"
-          detail="Sales and purchases, by stock type"
+          title="Stock and fee accounts"
+          detail="By stock type, and by a fee’s name"
           onPress={() => router.push('/xero/accounts')}
         />
-        {progress?.imported ? <ImportedRow count={progress.imported} /> : null}
       </Section>
       <Block>
         <DisconnectButton />

@@ -18,10 +18,21 @@ export const countTrades = (count: number, format: Format): string =>
   `${format.count(count)} ${plural(count, 'trade')}`;
 
 function sendingState(
-  { pending, failed, unsent, nextTryInMs = 0 }: XeroProgress,
+  progress: XeroProgress,
+  hasUnsentChanges: boolean,
   format: Format,
   nowMs: number,
 ): SendingState {
+  const {
+    pending,
+    failed,
+    unsent,
+    mismatched,
+    early,
+    imported,
+    checkedAt,
+    nextTryInMs = 0,
+  } = progress;
   if (pending > 0 && nextTryInMs > SHORT_WAIT_MS) {
     return {
       status: 'neutral',
@@ -37,11 +48,31 @@ function sendingState(
     const message = 'Put right what is listed below, then press Send now.';
     return { status: 'error', title: `${countTrades(failed, format)} failed`, message };
   }
+  if (mismatched > 0) {
+    const title = `${countTrades(mismatched, format)} ${plural(mismatched, 'does', 'do')} not match Xero`;
+    return { status: 'attention', title, message: 'Open each one to put it right.' };
+  }
   if (unsent > 0) {
     const message = 'Reconciled here, and not yet in Xero.';
     return { status: 'neutral', title: `${countTrades(unsent, format)} ready to send`, message };
   }
-  const message = 'Trades arrive as drafts, for you to approve in Xero.';
+  if (early + imported > 0) {
+    const message = 'Send them, or say that they are in the books already.';
+    return {
+      status: 'attention',
+      title: `${countTrades(early + imported, format)} not sent`,
+      message,
+    };
+  }
+  if (hasUnsentChanges) {
+    const message = 'They are compared with Xero after the next backup.';
+    return { status: 'neutral', title: 'Trades have changed here', message };
+  }
+  if (progress.checking || !checkedAt) {
+    const message = 'For what has been paid, changed or deleted there.';
+    return { status: 'neutral', title: 'Checking Xero', message };
+  }
+  const message = `Last checked ${format.moment(checkedAt)}.`;
   return { status: 'good', title: 'Xero is up to date', message };
 }
 
@@ -52,8 +83,13 @@ export function useSendingState(status: XeroStatus | undefined): SendingState | 
   const { data: inOutbox } = useFarmQuery(
     ['xero-outbox', settings?.sendFrom],
     async (device, farmId) =>
-      settings ? countTradesInOutbox(device, farmId, settings.sendFrom) : 0,
+      settings ? countTradesInOutbox(device, farmId, settings.sendFrom) : null,
   );
-  if (!progress || inOutbox === undefined) return undefined;
-  return sendingState({ ...progress, unsent: progress.unsent + inOutbox }, format, now());
+  if (!progress || !inOutbox) return undefined;
+  return sendingState(
+    { ...progress, unsent: progress.unsent + inOutbox.due },
+    inOutbox.changed > 0,
+    format,
+    now(),
+  );
 }

@@ -7,6 +7,7 @@ import {
 } from '@stockbook/protocol/xero';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { useToday } from '@/services/today';
 import { Block } from '@/ui/block';
@@ -27,8 +28,15 @@ interface SettingsFormProps {
 export function SettingsForm({ title, status, chart }: SettingsFormProps): ReactElement {
   const { saveSettings, disconnect } = useXeroActions();
   const isFirst = !status.settings;
-  // Tax has no default, since a wrong guess would put every invoice out by the tax.
-  const proposal = { ...chart.proposed, sendFrom: useToday(), sendOnBackup: true };
+  const isRegistered = useFarm().setup.farm.taxRateE4 !== undefined;
+  // A registered farm's dockets carry their tax. For another, a wrong guess would put every invoice out.
+  const asksTax = !isRegistered || (status.settings?.tax ?? 'none') !== 'none';
+  const proposal = {
+    ...chart.proposed,
+    sendFrom: useToday(),
+    sendOnBackup: true,
+    tax: asksTax ? undefined : ('none' as const),
+  };
   const form = useForm<XeroSettings>({ defaultValues: status.settings ?? proposal });
   const { control } = form;
   useLeaveGuard(control);
@@ -50,17 +58,20 @@ export function SettingsForm({ title, status, chart }: SettingsFormProps): React
       actions={isFirst && <Button label="Cancel" variant="quiet" onPress={disconnect} />}
     >
       <Block>
-        <FormPicker
-          control={control}
-          name="tax"
-          label="Do your prices include tax?"
-          options={TAX_OPTIONS}
-        />
+        {asksTax && (
+          <FormPicker
+            control={control}
+            name="tax"
+            label="Do your prices include tax?"
+            hint="For trades with no tax rate of their own. Turn tax on in Farm settings, and each docket carries its own."
+            options={TAX_OPTIONS}
+          />
+        )}
         <FormDate
           control={control}
           name="sendFrom"
           label="Send trades dated from"
-          hint="Earlier ones are left out, so that what is already in the books is not entered twice."
+          hint="Earlier ones go only if you ask, so that what is already in the books is not entered twice."
         />
       </Block>
       <Section padded title="Accounts" note="Any stock type can be given its own accounts too.">

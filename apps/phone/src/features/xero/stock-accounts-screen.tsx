@@ -10,8 +10,9 @@ import { Picker } from '@/ui/picker';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
+import { FeeAccounts } from './fee-accounts';
 import { WithChart } from './with-chart';
-import { accountOptions } from './words';
+import { ownAccountOptions } from './words';
 
 const SIDES = {
   Sales: { field: 'xeroSalesAccount', usual: 'salesAccount', likely: 'income' },
@@ -33,9 +34,7 @@ function AccountPicker({ stockType, side, status, chart }: AccountPickerProps): 
     mutationFn: (chosen: string) =>
       editNamed(device, farmId, 'stockTypes', stockType.id, { [field]: chosen || undefined }),
   });
-  const accounts = accountOptions(chart.accounts, likely);
-  const usualName = accounts.find(({ value }) => value === status.settings?.[usual])?.label;
-  const options = [{ value: '', label: usualName ? `Usual (${usualName})` : 'Usual' }, ...accounts];
+  const options = ownAccountOptions(chart.accounts, likely, status.settings?.[usual]);
   const code = stockType[field] ?? '';
   const gone = options.some(({ value }) => value === code)
     ? undefined
@@ -55,7 +54,7 @@ export function StockAccountsScreen(): ReactElement {
   const { stockTypes } = useFarm().setup;
   // An archived type may still have trades to send.
   const inOrder = [...stockTypes].sort((a, b) => Number(!b.archived) - Number(!a.archived));
-  const title = 'Stock accounts';
+  const title = 'Accounts';
   return (
     <WithChart title={title}>
       {(status, chart) => (
@@ -69,6 +68,7 @@ export function StockAccountsScreen(): ReactElement {
               <AccountPicker side="Purchases" {...{ stockType, status, chart }} />
             </Section>
           ))}
+          {status.settings && <FeeAccounts settings={status.settings} chart={chart} />}
         </Screen>
       )}
     </WithChart>

@@ -17,6 +17,8 @@ interface XeroActions {
   chooseOrganisation: (tenantId: string) => Promise<void>;
   saveSettings: (settings: routes.XeroSettings) => Promise<void>;
   send: (request?: routes.XeroSendRequest) => Promise<void>;
+  check: () => Promise<void>;
+  leaveOut: (which: string) => Promise<void>;
   disconnect: () => Promise<void>;
 }
 
@@ -50,6 +52,8 @@ export function useXeroActions(): XeroActions {
       show(api.call(routes.chooseXeroOrganisation, { query, body: { tenantId } })),
     saveSettings: (body) => show(api.call(routes.saveXeroSettings, { query, body })),
     send: (body = {}) => afterBackup(() => show(api.call(routes.sendToXero, { query, body }))),
+    check: () => show(api.call(routes.checkXero, { query })),
+    leaveOut: (which) => show(api.call(routes.leaveOutOfXero, { query, body: { which } })),
     disconnect: () => show(api.call(routes.disconnectXero, { query })),
   };
 }

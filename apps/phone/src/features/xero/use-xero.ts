@@ -23,8 +23,9 @@ const CHART_FRESH_MS = 60_000;
 export const statusKey = (farmId: string): QueryKey => ['xero', farmId, 'status'];
 
 function nextLookMs(status: XeroStatus | undefined): number | false {
-  if (status?.state !== 'connected' || !status.progress?.pending) return false;
-  return Math.min((status.progress.nextTryInMs ?? 0) + SOONEST_LOOK_MS, LATEST_LOOK_MS);
+  const { pending = 0, checking, nextTryInMs = 0 } = status?.progress ?? {};
+  if (status?.state !== 'connected' || !(pending || checking)) return false;
+  return Math.min(nextTryInMs + SOONEST_LOOK_MS, LATEST_LOOK_MS);
 }
 
 /** Keeps itself current while the server is sending. */

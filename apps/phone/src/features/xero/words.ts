@@ -22,3 +22,14 @@ export function accountOptions(
       detail: ACCOUNT_KINDS[kind],
     }));
 }
+
+/** For something that may have an account of its own. The value '' is the usual one. */
+export function ownAccountOptions(
+  accounts: readonly XeroAccount[],
+  likely: XeroAccount['kind'],
+  usualCode?: string,
+): Option[] {
+  const options = accountOptions(accounts, likely);
+  const usual = options.find(({ value }) => value === usualCode)?.label;
+  return [{ value: '', label: usual ? `Usual (${usual})` : 'Usual' }, ...options];
+}

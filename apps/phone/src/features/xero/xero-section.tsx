@@ -5,10 +5,10 @@ import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
-import { FailureRows } from './failure-rows';
 import { SendOnBackup } from './send-on-backup';
 import { SendingBanner } from './sending-banner';
 import { useSendingState } from './sending-state';
+import { FailureRows } from './trade-rows';
 import { useXeroStatus } from './use-xero';
 
 const STATES: Record<XeroStatus['state'], string> = {

@@ -8,6 +8,8 @@ import {
   type Invoice,
   invoicesSchema,
   type NewInvoice,
+  type TaxRate,
+  taxRatesSchema,
   verdictsSchema,
 } from './shapes';
 import { callAs, listOrganisations, type UserRequest, type XeroUser } from './user';
@@ -18,6 +20,8 @@ const ALLOWANCES = [
   { header: 'x-minlimit-remaining', reserve: 8, restMs: 60_000 },
   { header: 'x-appminlimit-remaining', reserve: 100, restMs: 60_000 },
 ];
+
+export const INVOICES_PER_PAGE = 100;
 
 /** One organisation's Accounting API. */
 export class Books {
@@ -33,6 +37,10 @@ export class Books {
     return bodyOf(await this.call('Accounts'), accountsSchema).Accounts;
   }
 
+  async taxRates(): Promise<TaxRate[]> {
+    return bodyOf(await this.call('TaxRates'), taxRatesSchema).TaxRates;
+  }
+
   async currencies(): Promise<string[]> {
     const { Currencies } = bodyOf(await this.call('Currencies'), currenciesSchema);
     return Currencies.map(({ Code }) => Code);
@@ -45,21 +53,23 @@ export class Books {
     return bodyOf(await this.call(`Invoices?${query.toString()}`), invoicesSchema).Invoices;
   }
 
-  /** PUT, because POST would overwrite an invoice that has the same number. */
-  async createInvoice(invoice: NewInvoice, idempotencyKey: string): Promise<Invoice> {
-    const reply = await this.call('Invoices?summarizeErrors=false', {
-      method: 'PUT',
-      headers: { 'content-type': 'application/json', 'idempotency-key': idempotencyKey },
-      body: JSON.stringify({ Invoices: [invoice] }),
+  /** A page of the invoices that this app made. In id order, a change meanwhile hides none. */
+  async ownInvoices(page: number, changedSinceMs?: number): Promise<Invoice[]> {
+    const since = changedSinceMs && new Date(changedSinceMs).toISOString().slice(0, 19);
+    const reply = await this.call(`Invoices?createdByMyApp=true&order=InvoiceID&page=${page}`, {
+      headers: since ? { 'if-modified-since': since } : {},
     });
-    const [verdict] = bodyOf(reply, verdictsSchema).Invoices;
-    const errors = verdict?.ValidationErrors ?? [];
-    if (verdict?.StatusAttributeString === 'ERROR' || verdict?.HasErrors || errors.length > 0) {
-      throw new XeroRejection(joinMessages(errors));
-    }
-    const [created] = bodyOf(reply, invoicesSchema).Invoices;
-    if (!created) throw unexpected(reply);
-    return created;
+    return reply.status === 304 ? [] : bodyOf(reply, invoicesSchema).Invoices;
+  }
+
+  /** PUT, because POST would overwrite an invoice that has the same number. */
+  createInvoice(invoice: NewInvoice, idempotencyKey: string): Promise<Invoice> {
+    return this.saveInvoice('PUT', 'Invoices', invoice, { 'idempotency-key': idempotencyKey });
+  }
+
+  /** Replaces every line. It says DRAFT, which Xero refuses for one that has just been approved. */
+  updateDraft(invoiceId: string, invoice: NewInvoice): Promise<Invoice> {
+    return this.saveInvoice('POST', `Invoices/${invoiceId}`, invoice);
   }
 
   async attachmentNames(invoiceId: string): Promise<string[]> {
@@ -70,6 +80,27 @@ export class Books {
   async attach(invoiceId: string, fileName: string, file: Blob): Promise<void> {
     const path = `Invoices/${invoiceId}/Attachments/${encodeURIComponent(fileName)}`;
     await this.call(path, { method: 'PUT', body: file });
+  }
+
+  private async saveInvoice(
+    method: string,
+    path: string,
+    invoice: NewInvoice,
+    headers: Record<string, string> = {},
+  ): Promise<Invoice> {
+    const reply = await this.call(`${path}?summarizeErrors=false`, {
+      method,
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: JSON.stringify({ Invoices: [invoice] }),
+    });
+    const [verdict] = bodyOf(reply, verdictsSchema).Invoices;
+    const errors = verdict?.ValidationErrors ?? [];
+    if (verdict?.StatusAttributeString === 'ERROR' || verdict?.HasErrors || errors.length > 0) {
+      throw new XeroRejection(joinMessages(errors));
+    }
+    const [saved] = bodyOf(reply, invoicesSchema).Invoices;
+    if (!saved) throw unexpected(reply);
+    return saved;
   }
 
   private async call(path: string, request: UserRequest = {}): Promise<XeroReply> {

@@ -6,6 +6,8 @@ export interface InvoiceLine {
   Quantity: number;
   UnitAmount: number;
   AccountCode: string;
+  TaxType?: string;
+  TaxAmount?: number;
 }
 
 export interface NewInvoice {
@@ -32,10 +34,15 @@ export const invoiceSchema = type({
   LineAmountTypes: 'string',
   SubTotal: amount,
   Total: amount,
-  'Status?': 'string',
+  Status: 'string',
+  DateString: 'string',
+  LineItems: type({ 'Description?': 'string', 'LineAmount?': amount }).array(),
+  'AmountDue?': amount,
+  /** As /Date(1552262400000+0000)/. */
+  'FullyPaidOnDate?': 'string | null',
   'Reference?': 'string | null',
   'InvoiceNumber?': 'string | null',
-  'Contact?': { 'ContactID?': 'string' },
+  'Contact?': { 'ContactID?': 'string', 'Name?': 'string' },
   'HasAttachments?': 'boolean',
 });
 
@@ -57,11 +64,27 @@ const accountSchema = type({
   'Class?': 'string',
   'Status?': 'string',
   'SystemAccount?': 'string | null',
+  'TaxType?': 'string | null',
 });
 
+const flag = type("boolean | 'true' | 'false'");
+
+const taxRateSchema = type({
+  TaxType: 'string',
+  Status: 'string',
+  EffectiveRate: amount,
+  'CanApplyToRevenue?': flag,
+  'CanApplyToExpenses?': flag,
+  'CanApplyToAssets?': flag,
+  'CanApplyToLiabilities?': flag,
+  'CanApplyToEquity?': flag,
+});
+
+export const taxRatesSchema = type({ TaxRates: taxRateSchema.array() });
 export const accountsSchema = type({ Accounts: accountSchema.array() });
 export const currenciesSchema = type({ Currencies: type({ Code: 'string' }).array() });
 export const attachmentsSchema = type({ Attachments: type({ FileName: 'string' }).array() });
 
 export type Invoice = typeof invoiceSchema.infer;
+export type TaxRate = typeof taxRateSchema.infer;
 export type Account = typeof accountSchema.infer;

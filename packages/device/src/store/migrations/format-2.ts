@@ -37,10 +37,10 @@ export const FORMAT_2 = `
     WHERE kind IN ('purchase', 'sale') AND body ->> '$.docketId' IS NOT NULL;
   CREATE INDEX unreconciled_dockets ON records (copy)
     WHERE kind IN ('purchase', 'sale') AND reconciled_at IS NULL AND deleted_at IS NULL
-      AND coalesce(body ->> '$.docketId', id) = id;
-  CREATE INDEX payments ON records (copy, coalesce(body ->> '$.paidOn', 'unpaid'))
-    WHERE kind IN ('purchase', 'sale') AND coalesce(body ->> '$.paidOn', body ->> '$.unpaid')
-      AND deleted_at IS NULL;
+      AND coalesce(body ->> '$.docketPart.line', 1) = 1;
+  CREATE INDEX payments ON records (copy, coalesce(body ->> '$.paidOn', body ->> '$.xeroPaidOn',
+    iif(body ->> '$.unpaid' OR body ->> '$.xeroUnpaid', 'unpaid', NULL)))
+    WHERE kind IN ('purchase', 'sale') AND deleted_at IS NULL;
 
   -- A half-filled form's carcass weight was in the fields that are now for the live weight.
   UPDATE settings SET body = json_set(body,

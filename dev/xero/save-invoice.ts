@@ -6,7 +6,6 @@ import {
   type HeldInvoice,
   type HeldLine,
   type Organisation,
-  TAX_PERCENT,
 } from './organisation';
 
 const day = type(/^\d{4}-\d\d-\d\d$/);
@@ -17,6 +16,8 @@ const lineSchema = type({
   UnitAmount: 'number',
   'LineAmount?': 'number',
   'AccountCode?': 'string <= 10',
+  'TaxType?': 'string',
+  'TaxAmount?': 'number',
 });
 
 const requestSchema = type({
@@ -47,7 +48,7 @@ const MOST_LINE_AMOUNT = 9_999_999_999.99;
 const toCents = (amount: number): number => Math.round(amount * 100);
 
 function priceLines(organisation: Organisation, request: Request, unitPlaces: number): HeldLine[] {
-  return request.LineItems.map(({ Description, Quantity, UnitAmount, AccountCode }) => {
+  return request.LineItems.map(({ Description, Quantity, UnitAmount, AccountCode, ...given }) => {
     const scale = 10 ** unitPlaces;
     const unit = Math.round(UnitAmount * scale);
     const cents = multiplyDivide(unit, Math.round(Quantity * 10_000), scale * 100);
@@ -55,14 +56,18 @@ function priceLines(organisation: Organisation, request: Request, unitPlaces: nu
       ({ Code, Status }) => Code === AccountCode && Status === 'ACTIVE',
     );
     const taxed = request.LineAmountTypes !== 'NoTax';
-    const percent = (taxed && account && TAX_PERCENT[account.TaxType]) || 0;
+    const TaxType = taxed ? (given.TaxType ?? account?.TaxType) : undefined;
+    const percent =
+      organisation.taxRates.find((rate) => rate.TaxType === TaxType)?.EffectiveRate ?? 0;
     const base = request.LineAmountTypes === 'Inclusive' ? 100 + percent : 100;
     return {
       Description,
       Quantity,
       UnitAmount: unit / scale,
       LineAmount: cents / 100,
-      TaxAmount: multiplyDivide(cents, percent, base) / 100,
+      TaxType,
+      TaxAmount:
+        (percent ? given.TaxAmount : 0) ?? multiplyDivide(cents, percent * 10, base * 10) / 100,
       AccountCode: account?.Code,
     };
   });
@@ -105,28 +110,54 @@ function draft(
     SubTotal: (totalCents - taxCents) / 100,
     TotalTax: taxCents / 100,
     Total: totalCents / 100,
+    AmountDue: totalCents / 100,
     HasAttachments: false,
     Attachments: [],
     UpdatedDateUTCString: now,
   };
 }
 
+function* taxProblems({ accounts, taxRates }: Organisation, line: HeldLine): Generator<string> {
+  const { TaxType, AccountCode = '' } = line;
+  const rate = taxRates.find((each) => each.TaxType === TaxType && each.Status === 'ACTIVE');
+  const { Class } = accounts.find(({ Code }) => Code === AccountCode) ?? {};
+  if (TaxType && !rate) yield `The TaxType code '${TaxType}' does not exist`;
+  if (
+    rate &&
+    ((Class === 'REVENUE' && !rate.CanApplyToRevenue) ||
+      (Class === 'EXPENSE' && !rate.CanApplyToExpenses))
+  ) {
+    yield `The TaxType code '${rate.TaxType}' cannot be used with account code '${AccountCode}'`;
+  }
+}
+
 function* problems(
-  { currencies, lockedUntil, invoices }: Organisation,
+  organisation: Organisation,
   request: Request,
   invoice: HeldInvoice,
+  before: HeldInvoice = invoice,
 ): Generator<string> {
+  const { currencies, lockedUntil, invoices } = organisation;
+  for (const line of invoice.LineItems) yield* taxProblems(organisation, line);
+  const isUnapproved = before.Status === 'AUTHORISED' && invoice.Status !== 'AUTHORISED';
+  if (isUnapproved || ['PAID', 'VOIDED', 'DELETED'].includes(before.Status)) {
+    yield 'Invoice not of valid status for modification';
+  }
+  if (before.Type !== invoice.Type) yield 'The type of an invoice cannot be changed';
   if (invoice.Contact.ContactStatus === 'ARCHIVED') {
     yield 'The contact with the specified contact details has been archived';
   }
   if (!currencies.includes(invoice.CurrencyCode)) {
     yield `Organisation is not subscribed to currency ${invoice.CurrencyCode}`;
   }
-  if (lockedUntil && invoice.DateString.slice(0, 10) <= lockedUntil) {
+  if (
+    lockedUntil &&
+    [before, invoice].some(({ DateString }) => DateString.slice(0, 10) <= lockedUntil)
+  ) {
     yield `The document date cannot be before the period lock date, currently set at ${lockedUntil}`;
   }
-  const sameNumber = ({ Type, InvoiceNumber }: HeldInvoice): boolean =>
-    Type === 'ACCREC' && InvoiceNumber === invoice.InvoiceNumber;
+  const sameNumber = ({ Type, InvoiceNumber, InvoiceID }: HeldInvoice): boolean =>
+    Type === 'ACCREC' && InvoiceID !== invoice.InvoiceID && InvoiceNumber === invoice.InvoiceNumber;
   if (invoice.Type === 'ACCREC' && invoices.some(sameNumber)) yield 'Invoice # must be unique';
   if (invoice.Total < 0) yield 'The Total for this document must be greater than or equal to zero';
   for (const [index, { LineAmount }] of invoice.LineItems.entries()) {
@@ -138,22 +169,29 @@ function* problems(
   }
 }
 
-/** Checks and prices one invoice by Xero's rules, and keeps it if it passes. */
-export function createInvoice(
+/** Checks and prices one invoice by Xero's rules, and keeps it if it passes, in place of `before`. */
+export function saveInvoice(
   organisation: Organisation,
   sent: unknown,
   circumstances: Circumstances,
+  before?: HeldInvoice,
 ): Outcome {
-  const request = requestSchema(sent);
+  const kept = before && { Status: before.Status, InvoiceNumber: before.InvoiceNumber };
+  const request = requestSchema({ ...kept, ...(sent as object) });
   if (request instanceof type.errors) return { errors: [request.summary] };
   const contact = findContact(organisation, request);
   if (!contact) return { errors: ['A Contact must be specified for this type of transaction'] };
   const invoice = draft(organisation, request, contact, circumstances);
-  const errors = [...problems(organisation, request, invoice)];
+  if (before) {
+    const { InvoiceID, Attachments, HasAttachments } = before;
+    Object.assign(invoice, { InvoiceID, Attachments, HasAttachments });
+  }
+  const errors = [...problems(organisation, request, invoice, before)];
   if (errors.length > 0) return { errors };
 
   if (!organisation.contacts.includes(contact)) organisation.contacts.push(contact);
-  organisation.invoices.push(invoice);
+  if (before) Object.assign(before, invoice);
+  else organisation.invoices.push(invoice);
   const warnings = request.LineItems.flatMap(({ AccountCode }, index) =>
     AccountCode && !invoice.LineItems[index]?.AccountCode
       ? `Account code '${AccountCode}' has been removed as it does not match a recognised account.`

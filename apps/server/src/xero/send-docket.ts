@@ -1,13 +1,14 @@
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { Refusal } from '@stockbook/domain/values/refusal';
+import { NOT_WHOLE } from '@stockbook/protocol/sync/docket';
 import { writeFarm } from '../farms/farm-write';
 import { putServerFields, type ServerFields, writeServerFields } from '../farms/server-fields';
 import { XeroBusy, XeroConnectionLost, XeroRejection } from './api/errors';
-import type { Invoice } from './api/shapes';
-import { forgetContact } from './contacts';
+import type { Invoice, NewInvoice } from './api/shapes';
+import { forgetContact, readContactIds } from './contacts';
 import { type Delivery, updateSend } from './delivery';
 import { placeInvoice } from './exactly-once';
-import { netCentsInXero } from './invoice';
+import { heldCopy } from './held-copy';
+import { totalsOf } from './invoice';
 import { explainMismatch, explainRejection } from './plain-words';
 import { attachReceipts } from './receipts';
 
@@ -36,13 +37,21 @@ function later({ parts, send }: Delivery): { tries: number; due_at: number } {
 
 /** One write, since a later one would look like a change that is worth another try. */
 function fail(delivery: Delivery, fields: Mark): Promise<void> {
-  const { parts, send } = delivery;
+  const { parts, send, record } = delivery;
+  // A mend that fails leaves the docket as it was, and only the user asks for it again.
+  const xeroStatus = send.mend && record.xeroId ? 'sent' : 'failed';
   return writeFarm(parts.db, send.farm_id, async (write) => {
     const { db, writeId } = write;
-    const rest = { ...later(delivery), queued: false, attempt: null, failed_write: writeId };
+    const rest = {
+      ...later(delivery),
+      queued: false,
+      attempt: null,
+      mend: null,
+      failed_write: writeId,
+    };
     const stillWanted = await updateSend(db, send, rest);
     if (stillWanted) {
-      await putServerFields(write, [patchOf(delivery, { ...fields, xeroStatus: 'failed' })]);
+      await putServerFields(write, [patchOf(delivery, { ...fields, xeroStatus })]);
     }
   });
 }
@@ -57,37 +66,50 @@ async function finish({ parts, send }: Delivery): Promise<void> {
     .execute();
 }
 
-async function accept(delivery: Delivery, invoice: Invoice): Promise<void> {
-  const { parts, record, send, setup } = delivery;
-  const { netCents } = tradeAmounts(record);
-  const held = { xeroId: invoice.InvoiceID, xeroNetCents: netCentsInXero(invoice, record) };
-  // Otherwise a difference is an edit since, on one side or the other, which the record shows.
-  if (netCents === send.attempt?.netCents && netCents !== held.xeroNetCents) {
-    const xeroError = explainMismatch(held.xeroNetCents, netCents, setup.farm.currency);
-    return fail(delivery, { ...held, xeroError });
+async function accept(delivery: Delivery, invoice: Invoice, sent?: NewInvoice): Promise<void> {
+  const { parts, record, send, setup, connection } = delivery;
+  const contactIds = await readContactIds(parts.db, send.farm_id);
+  const held = heldCopy(invoice, record, connection, contactIds(invoice));
+  const { sentCents = 0, madeCents = 0 } = sent ? totalsOf(sent, invoice) : {};
+  if (sentCents !== madeCents) {
+    return fail(delivery, {
+      ...held,
+      xeroError: explainMismatch(madeCents, sentCents, setup.farm.currency),
+    });
   }
-  await mark(delivery, { ...held, xeroStatus: 'sent' });
+  await writeFarm(parts.db, send.farm_id, async (write) => {
+    await putServerFields(write, [patchOf(delivery, { ...held, xeroStatus: 'sent' })]);
+    await updateSend(write.db, send, { attempt: null, ...(send.mend && { mend: null }) });
+  });
   const { waiting, problem } = await attachReceipts(delivery, invoice);
   if (problem) await mark(delivery, { xeroError: problem });
   if (!waiting) return finish(delivery);
   const queued = send.tries < LOOKS_FOR_PHOTO;
-  await updateSend(parts.db, send, { ...later(delivery), queued, attempt: null });
+  await updateSend(parts.db, send, { ...later(delivery), queued });
 }
 
 async function deliver(delivery: Delivery): Promise<void> {
+  const { state } = delivery.docket;
+  if (state === 'clashed' && !delivery.send.attempt)
+    return fail(delivery, { xeroError: NOT_WHOLE.clashed });
+  if (state !== 'whole') {
+    await mark(delivery, { xeroError: NOT_WHOLE[state] });
+    await updateSend(delivery.parts.db, delivery.send, later(delivery));
+    return;
+  }
   const placing = await placeInvoice(delivery);
   if (placing === 'not wanted') {
     await mark(delivery, { xeroStatus: delivery.record.xeroId ? 'sent' : undefined });
     await finish(delivery);
   } else if ('invoice' in placing) {
-    await accept(delivery, placing.invoice);
+    await accept(delivery, placing.invoice, placing.sent);
   } else {
     await updateSend(delivery.parts.db, delivery.send, { due_at: placing.undecidedUntil });
   }
 }
 
-/** Takes one record as far as it can go. It throws when the record is still pending. */
-export async function sendRecord(delivery: Delivery): Promise<void> {
+/** Takes one docket as far as it can go. It throws when the docket is still pending. */
+export async function sendDocket(delivery: Delivery): Promise<void> {
   try {
     await deliver(delivery);
   } catch (error) {
@@ -96,7 +118,7 @@ export async function sendRecord(delivery: Delivery): Promise<void> {
       if (/contact/i.test(error.message)) await forgetContact(delivery);
       return fail(delivery, { xeroError: explainRejection(error.message) });
     }
-    // This record may be the cause, so it goes behind the others.
+    // This docket may be the cause, so it goes behind the others.
     if (!(error instanceof XeroBusy || error instanceof XeroConnectionLost)) {
       await updateSend(delivery.parts.db, delivery.send, later(delivery));
     }
