@@ -170,10 +170,8 @@ test('20 ewes are treated and 5 moved, and selling those 5 that day is stopped',
   await page.clock.install({ time: new Date('2026-03-01T09:00') });
   await app.start(await twentyEwes());
   await openForm(app, 'Treatment');
-  await app.pick('Stock treated', 'Ewes');
-  await app.pick('Where', 'North');
   await app.field('Product').fill('Triple oral');
-  await app.field('Withholding').fill('14');
+  await app.field('Meat withholding').fill('14');
   await saveForm(app);
   await expect(app.button('20 Ewes withheld')).toContainText('clear on 16 Mar 2026');
 

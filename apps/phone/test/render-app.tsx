@@ -114,3 +114,18 @@ export async function answer(label: string) {
 export function toasts() {
   return jest.mocked(toast).mock.calls.map(([{ title }]) => title);
 }
+
+/** Gives the number of taps. Typing in a field takes one, unless the form opens in that field. */
+export async function tapThrough(...steps) {
+  let taps = 0;
+  for (const step of steps) {
+    if (Array.isArray(step)) {
+      if (!(await screen.findByLabelText(step[0])).props.autoFocus) taps += 1;
+      await fill(...step);
+    } else {
+      taps += 1;
+      await press(step);
+    }
+  }
+  return taps;
+}

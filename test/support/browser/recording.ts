@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { Phone } from './phone';
 
 export async function openForm(app: Phone, kind: string) {
@@ -32,4 +32,21 @@ export async function pickOrAdd(app: Phone, label: string, name: string, unit?: 
   }
   await sheet.getByRole('button', { name: /^Add / }).click();
   await expect(sheet).toBeHidden();
+}
+
+/** How often the screen is pressed while the steps run, as the page itself sees it. */
+export async function countTaps({ page }: Phone, steps: () => Promise<void>) {
+  const seen = await page.evaluateHandle(() => {
+    const count = { taps: 0 };
+    addEventListener('pointerdown', () => (count.taps += 1), true);
+    return count;
+  });
+  await steps();
+  return seen.evaluate(({ taps }) => taps);
+}
+
+/** With the tap that a finger needs, which `fill` leaves out. */
+export async function typeIn(field: Locator, text: string) {
+  await field.click();
+  await field.page().keyboard.type(text);
 }

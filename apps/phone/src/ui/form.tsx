@@ -1,3 +1,4 @@
+import type { Problem } from '@stockbook/domain/values/refusal';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactElement, useEffect, useRef } from 'react';
@@ -79,14 +80,15 @@ export const FormToggle = bound<ToggleProps>(Toggle);
 export function useSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   save: (values: Values) => unknown,
-  fieldFor: (problemField: string) => string | undefined = () => undefined,
+  fieldFor: (problemField: string, problem: Problem) => string | undefined = () => undefined,
 ): () => Promise<void> {
   const saving = useRef<Promise<void>>(undefined);
   const showFailure = (error: unknown): void => {
     const unplaced: string[] = [];
     const placed = new Set<string>();
-    for (const { field, message } of problemsOf(error)) {
-      const name = fieldFor(field) ?? field;
+    for (const problem of problemsOf(error)) {
+      const { field, message } = problem;
+      const name = fieldFor(field, problem) ?? field;
       if (!shownFields.get(form.control)?.has(name)) unplaced.push(message);
       else if (!placed.has(name)) {
         form.setError(name as FieldPath<Values>, { message }, { shouldFocus: placed.size === 0 });

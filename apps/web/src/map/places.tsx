@@ -16,6 +16,7 @@ import { useRead } from '../api/client';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { Attachments } from '../records/attachments';
+import { Treatments } from '../records/treatments';
 import { recordsPath } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Facts } from '../ui/facts';
@@ -94,6 +95,7 @@ export function PlaceCard({ place, choose }: { place: MapPlace; choose: Choose }
       <Link className="button" to={recordsPath(farm.id, { [`${type}Id`]: id })}>
         See its records
       </Link>
+      <Treatments key={id} parentType={type} parentId={id} />
       {error && <Failure error={error} retry={refetch} />}
       <Attachments attachments={attachments} />
     </section>

@@ -1,11 +1,4 @@
-import {
-  mdiAccountOutline,
-  mdiImageOffOutline,
-  mdiNeedle,
-  mdiNoteTextOutline,
-  mdiPaperclip,
-} from '@mdi/js';
-import { clearDay } from '@stockbook/domain/ledger/entry';
+import { mdiAccountOutline, mdiImageOffOutline, mdiNoteTextOutline, mdiPaperclip } from '@mdi/js';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import { describeSize } from '@stockbook/domain/model/media';
 import { localDay } from '@stockbook/domain/values/day';
@@ -49,7 +42,7 @@ function Photo({ mediaId = '', name }: { mediaId?: string; name: string }): Reac
 
 function Attached({ attachment }: { attachment: Attachment }): ReactElement | null {
   const setup = useSetup();
-  const { kind, text, health, mediaId, mediaBytes = 0, createdAt } = attachment;
+  const { kind, text, mediaId, mediaBytes = 0, createdAt } = attachment;
   const added = format.day(localDay(createdAt));
   const row = (
     icon: string,
@@ -64,18 +57,6 @@ function Attached({ attachment }: { attachment: Attachment }): ReactElement | nu
       </p>
     </li>
   );
-  if (health) {
-    const { date, product, treatment, dose, batch, withholdDays } = health;
-    return row(
-      mdiNeedle,
-      product,
-      format.day(date),
-      treatment,
-      dose,
-      batch && `Batch ${batch}`,
-      `Clear on ${format.day(clearDay(date, withholdDays))}`,
-    );
-  }
   if (mediaId) {
     const href = api.url(getMedia, { params: { farmId: setup.farm.id, mediaId } });
     return row(

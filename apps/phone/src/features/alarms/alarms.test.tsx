@@ -93,9 +93,9 @@ test('a treatment offers an alarm for its clear day, which rings inside the app 
   const { device, ewes, record } = await newFarm();
   await record(device.today(), 'purchase', 20);
   system.allows = false;
-  await renderApp({ device, path: `/health/new?parentType=stockType&parentId=${ewes}` });
+  await renderApp({ device, path: `/records/new?kind=treatment&stockTypeId=${ewes}` });
   await fill('Product', 'Pour-on');
-  await fill(/^Withholding/, '14');
+  await fill('Meat withholding', '14');
   fireEvent(await screen.findByLabelText('Alarm on the day it clears'), 'valueChange', true);
   await press('Save');
   await press('See all alarms');

@@ -4,7 +4,6 @@ import {
   type Parent,
 } from '@stockbook/device/attachments/save-attachment';
 import { addNamed } from '@stockbook/device/setup/named-rows';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 import { ROLES } from '@/features/contacts/roles';
@@ -19,6 +18,7 @@ import { Text } from '@/ui/text';
 import { RADIUS, themedStyles, useColours } from '@/ui/theme';
 import { usePress } from '@/ui/use-press';
 import { toastError } from '@/ui/toast';
+import { startTreatment } from '../health/start-treatment';
 import { TextSheet } from './text-sheet';
 import { MOST_PHOTOS_AT_ONCE, useAddMedia } from './use-attachment-actions';
 
@@ -97,11 +97,13 @@ interface AddAttachmentProps {
 
 export function AddAttachment({ parent, treatable }: AddAttachmentProps): ReactElement {
   const styles = useStyles();
+  const device = useDevice();
+  const { farmId } = useFarm();
   const { addFrom, failure } = useAddMedia(parent);
   const [sheet, setSheet] = useState<'note' | 'contact'>();
   const close = (): void => setSheet(undefined);
   const fromLibrary = (): Promise<void> => addFrom(() => choosePhotos(MOST_PHOTOS_AT_ONCE));
-  const treat = (): void => router.navigate({ pathname: '/health/new', params: { ...parent } });
+  const treat = (): Promise<void> => startTreatment(device, farmId, parent);
   return (
     <>
       {failure && <Banner status="error" {...failure} />}

@@ -4,7 +4,6 @@ import { localDay } from '@stockbook/domain/values/day';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { ContactRow } from '@/features/contacts/contact-row';
-import { TreatmentRow } from '@/features/health/treatment-row';
 import { openFile } from '@/platform/share-file';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -90,8 +89,7 @@ function AttachedContact({ attachment }: ListItemProps): ReactElement | null {
 
 /** Any attachment but a photo. */
 export function AttachmentRow({ attachment }: ListItemProps): ReactElement {
-  const { id, health, kind } = attachment;
-  if (health) return <TreatmentRow id={id} health={health} icon="needle" />;
+  const { kind } = attachment;
   if (hasMedia(attachment)) return <FileRow attachment={attachment} />;
   if (kind === 'contact') return <AttachedContact attachment={attachment} />;
   return <NoteRow attachment={attachment} />;

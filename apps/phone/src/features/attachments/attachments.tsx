@@ -4,6 +4,7 @@ import { Banner } from '@/ui/banner';
 import { errorMessage } from '@/ui/error-message';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
+import { TreatmentsSection } from '../health/treatments-section';
 import { AddAttachment } from './add-attachment';
 import { AttachmentRow } from './attachment-row';
 import { PhotoGrid } from './photo-grid';
@@ -22,6 +23,7 @@ export function Attachments({ treatable = true, ...parent }: AttachmentsProps): 
   const others = shown.filter(({ kind }) => kind !== 'photo');
   return (
     <>
+      {treatable && <TreatmentsSection {...parent} />}
       <Section title="Attachments" padded>
         {error && <Banner status="error" message={errorMessage(error)} />}
         {photos.length > 0 && <PhotoGrid photos={photos} />}

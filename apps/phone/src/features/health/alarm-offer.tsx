@@ -1,28 +1,20 @@
 import { momentOn } from '@stockbook/domain/alarms/occurrences';
 import { MORNING } from '@stockbook/domain/model/alarm';
+import { clearDays } from '@stockbook/domain/records/treatment-words';
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
-import { useFormat } from '@/services/device';
 import { useToday } from '@/services/today';
 import { FormToggle } from '@/ui/form';
-import { type TreatmentValues, typedClearDay } from './treatment-values';
+import type { FormProps } from '../records/form/use-record-form';
 
 export function AlarmOffer({
-  control,
-}: {
-  control: Control<TreatmentValues>;
-}): ReactElement | null {
-  const format = useFormat();
+  form: { fields, values, input, format },
+}: FormProps): ReactElement | null {
   const today = useToday();
-  const [date, withholdDays, alarm] = useWatch({
-    control,
-    name: ['date', 'withholdDays', 'alarm'],
-  });
-  const clearOn = typedClearDay(date, withholdDays, format);
-  if (!clearOn || (clearOn <= today && !alarm)) return null;
+  const clearOn = clearDays(input).find(({ period }) => period === 'meat')?.clearOn;
+  if (!clearOn || (clearOn <= today && !values.alarm)) return null;
   return (
     <FormToggle
-      control={control}
+      control={fields.control}
       name="alarm"
       label="Alarm on the day it clears"
       hint={format.moment(momentOn({ dueTime: MORNING }, clearOn))}

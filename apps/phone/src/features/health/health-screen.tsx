@@ -1,5 +1,11 @@
-import { registerPage } from '@stockbook/device/attachments/read-treatments';
-import { describeTreated, type RegisterEntry } from '@stockbook/domain/reports/treatments';
+import { registerPage } from '@stockbook/device/records/read-treatments';
+import { recordTitle } from '@stockbook/domain/records/describe';
+import {
+  describeMark,
+  describeTreated,
+  type MarkedSale,
+  type RegisterEntry,
+} from '@stockbook/domain/reports/treatments';
 import type { Day } from '@stockbook/domain/values/day';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,11 +14,14 @@ import { useDevice, useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmRevision } from '@/services/farm-query';
 import { usePages } from '@/services/paged-query';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ListItem } from '@/ui/list-item';
 import { PagedList } from '@/ui/paged-list';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
+import { formFor } from '../records/jobs';
 import { TreatmentRow } from './treatment-row';
 import { WithheldNow } from './withheld-now';
 
@@ -20,15 +29,27 @@ function RegisterRow({ entry }: { entry: RegisterEntry }): ReactElement {
   const { setup } = useFarm();
   const format = useFormat();
   const { head, stock, location } = describeTreated(entry, setup);
-  const mob = setup.locations.length > 0 ? `${stock} · ${location}` : stock;
-  const words = head > 0 ? `${format.count(head)} ${mob}` : `${mob} · none on hand`;
-  const health = {
-    product: '',
-    ...entry,
-    treatment: entry.reason,
-    withholdDays: entry.meatDays ?? 0,
-  };
-  return <TreatmentRow id={entry.id} health={health} stock={words} />;
+  const words = [
+    head > 0 ? `${format.count(head)} ${stock}` : stock,
+    entry.mob,
+    setup.locations.length > 0 && location,
+    entry.treated.length === 0 && 'none on hand',
+  ];
+  return <TreatmentRow treatment={entry} stock={words} />;
+}
+
+function SaleRow({ sale }: { sale: MarkedSale }): ReactElement {
+  const format = useFormat();
+  return (
+    <ListItem
+      title={recordTitle(sale, useFarm().setup, format)}
+      detail={sale.withheld.products.map(({ product }) => product).join(', ')}
+      value={format.day(sale.date)}
+      onPress={() => router.push(`/records/${sale.id}`)}
+    >
+      <Badge status={sale.stayed ? 'neutral' : 'attention'} label={describeMark(sale)} />
+    </ListItem>
+  );
 }
 
 function Heading(): ReactElement {
@@ -59,7 +80,7 @@ export function HealthScreen(): ReactElement {
         <Button
           label="Record a treatment"
           icon="needle"
-          onPress={() => router.navigate('/health/new')}
+          onPress={() => router.navigate(formFor('treatment', { then: 'back' }))}
         />
       }
     >
@@ -67,7 +88,9 @@ export function HealthScreen(): ReactElement {
         pages={pages}
         data={entries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <RegisterRow entry={item} />}
+        renderItem={({ item }) =>
+          'stayed' in item ? <SaleRow sale={item} /> : <RegisterRow entry={item} />
+        }
         ListHeaderComponent={Heading}
         empty={
           <Empty

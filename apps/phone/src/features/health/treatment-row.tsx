@@ -1,36 +1,36 @@
-import { clearDay } from '@stockbook/domain/ledger/entry';
-import type { Health } from '@stockbook/domain/model/attachment';
+import type { StockRecord } from '@stockbook/domain/model/record';
+import { PERIOD_WORDS, stillWithheld } from '@stockbook/domain/records/treatment-words';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SecondLine } from '@/features/records/list/record-row';
 import { useFormat } from '@/services/device';
 import { useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
-import { ListItem, type ListItemProps } from '@/ui/list-item';
+import { ListItem } from '@/ui/list-item';
 
-interface TreatmentRowProps extends Pick<ListItemProps, 'icon'> {
-  id: string;
-  health: Health;
-  /** What was treated, where the screen does not already say. */
-  stock?: string;
+interface TreatmentRowProps {
+  treatment: StockRecord;
+  /** What was treated. */
+  stock: (string | false | undefined)[];
 }
 
-export function TreatmentRow({ id, health, stock, icon }: TreatmentRowProps): ReactElement {
+export function TreatmentRow({ treatment, stock }: TreatmentRowProps): ReactElement {
   const format = useFormat();
-  const today = useToday();
-  const { date, product, treatment, dose, batch } = health;
-  const clearOn = clearDay(date, health.withholdDays);
+  const { id, date, product = '', reason, dose, batch } = treatment;
+  const [held] = stillWithheld(treatment, useToday());
   return (
     <ListItem
-      icon={icon}
       title={product}
       value={format.day(date)}
-      onPress={() => router.navigate(`/health/${id}`)}
+      onPress={() => router.push(`/records/${id}`)}
     >
-      <SecondLine parts={[stock]} />
-      <SecondLine parts={[treatment, dose, batch && `Batch\u00a0${batch}`]} />
-      {clearOn > today && (
-        <Badge status="attention" label={`Withheld · clear on ${format.day(clearOn)}`} />
+      <SecondLine parts={stock} />
+      <SecondLine parts={[reason, dose, batch && `Batch\u00a0${batch}`]} />
+      {held && (
+        <Badge
+          status="attention"
+          label={`${PERIOD_WORDS[held.period].withheld} · clear on ${format.day(held.clearOn)}`}
+        />
       )}
     </ListItem>
   );

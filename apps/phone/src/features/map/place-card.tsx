@@ -6,7 +6,8 @@ import {
   mainAmount,
   placeFacts,
 } from '@stockbook/domain/map/place-words';
-import type { MapPlace } from '@stockbook/domain/map/places';
+import type { MapPlace, StockLine } from '@stockbook/domain/map/places';
+import { NONE } from '@stockbook/domain/records/filter';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { EDGE, MAIN_TARGET } from '@/ui/theme';
 import { offerUndo } from '@/ui/undo-bar';
-import { RecordHere } from './record-here';
+import { RecordHere, type Subject } from './record-here';
 import { LOOKING, placeParams, type Task } from './task';
 
 interface PlaceCardProps {
@@ -95,12 +96,48 @@ function Links({ place, pinId, onMap, setTask }: PlaceCardProps): ReactElement {
   );
 }
 
+/** A tap on a mob starts a record of it. */
+function StockRows({
+  line,
+  onChoose,
+}: {
+  line: StockLine;
+  onChoose: (mob: Subject) => void;
+}): ReactElement {
+  const format = useFormat();
+  const { stockTypeId, locationId } = line;
+  return (
+    <>
+      <ListItem
+        title={line.name}
+        figure={format.quantity(line.quantityMilli)}
+        unit={line.livestock ? undefined : line.unit}
+      />
+      {line.mobs?.map(({ mob, quantityMilli }) => (
+        <ListItem
+          minor
+          key={mob}
+          icon="subdirectory-arrow-right"
+          title={mob}
+          figure={format.quantity(quantityMilli)}
+          onPress={() =>
+            onChoose({
+              title: `Record for ${mob}`,
+              given: { stockTypeId, locationId: locationId ?? NONE, mob },
+            })
+          }
+        />
+      ))}
+    </>
+  );
+}
+
 /** What is in the paddock that was tapped, and what can be done there. */
 export function PlaceCard(props: PlaceCardProps): ReactElement {
   const { place, setTask } = props;
   const { id, name, stock, withheld } = place;
   const format = useFormat();
-  const [recording, setRecording] = useState(false);
+  const [recording, setRecording] = useState<Subject>();
   const stocked = stock.some(({ quantityMilli }) => quantityMilli > 0);
   return (
     <View role="region" aria-label={name} aria-live="polite" style={styles.card}>
@@ -122,12 +159,7 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
         )}
         <Section>
           {stock.map((line) => (
-            <ListItem
-              key={line.id}
-              title={line.name}
-              figure={format.quantity(line.quantityMilli)}
-              unit={line.livestock ? undefined : line.unit}
-            />
+            <StockRows key={line.id} line={line} onChoose={setRecording} />
           ))}
         </Section>
         <Links {...props} />
@@ -138,7 +170,12 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
             label="Record here"
             variant={stocked ? 'secondary' : 'primary'}
             style={styles.main}
-            onPress={() => setRecording(true)}
+            onPress={() =>
+              setRecording({
+                title: `Record ${place.type === 'location' ? 'at' : 'for'} ${name}`,
+                given: placeParams(place),
+              })
+            }
           />
           {stocked && (
             <Button
@@ -148,7 +185,7 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
           )}
         </ButtonRow>
       </Block>
-      {recording && <RecordHere place={place} onClose={() => setRecording(false)} />}
+      {recording && <RecordHere {...recording} onClose={() => setRecording(undefined)} />}
     </View>
   );
 }

@@ -1,56 +1,67 @@
-import type { MapPlace } from '@stockbook/domain/map/places';
-import { KINDS } from '@stockbook/domain/records/kinds';
-import { router } from 'expo-router';
+import { KINDS, type RecordKind } from '@stockbook/domain/records/kinds';
+import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
-import { placeParams } from './task';
+import type { Given } from '../records/form/start-values';
+import { DRAFT_JOB, formFor } from '../records/jobs';
 
-const COMMONEST_FIRST = [
+const COMMONEST_FIRST: RecordKind[] = [
   'birth',
   'death',
   'weighing',
+  'treatment',
   'count',
   'sale',
   'purchase',
   'reclass',
   'used',
   'produced',
-] as const;
+];
+const OF_A_MOB: RecordKind[] = [
+  'transfer',
+  ...COMMONEST_FIRST.filter((kind) => KINDS[kind].effect !== 'in'),
+];
+
+/** A paddock, a stock type or a mob. */
+export interface Subject {
+  title: string;
+  given: Given;
+}
 
 export function RecordHere({
-  place,
+  title,
+  given,
   onClose,
-}: {
-  place: MapPlace;
-  onClose: () => void;
-}): ReactElement {
-  const category = useFarm().setup.stockType(place.id)?.category;
-  const kinds = COMMONEST_FIRST.filter(
+}: Subject & { onClose: () => void }): ReactElement {
+  const category = useFarm().setup.stockType(given.stockTypeId)?.category;
+  const kinds = (given.mob ? OF_A_MOB : COMMONEST_FIRST).filter(
     (kind) => !category || (KINDS[kind].onlyFor ?? category) === category,
   );
+  const open = (href: Href): void => {
+    onClose();
+    router.navigate(href);
+  };
   return (
-    <Sheet
-      title={`Record ${place.type === 'location' ? 'at' : 'for'} ${place.name}`}
-      onClose={onClose}
-    >
+    <Sheet title={title} onClose={onClose}>
       <Section>
         {kinds.map((kind) => (
           <ListItem
             key={kind}
             icon={KINDS[kind].icon}
             title={KINDS[kind].label}
-            onPress={() => {
-              onClose();
-              router.navigate({
-                pathname: '/records/new',
-                params: { kind, ...placeParams(place) },
-              });
-            }}
+            onPress={() => open(formFor(kind, given))}
           />
         ))}
+        {category !== 'other' && (
+          <ListItem
+            icon={DRAFT_JOB.icon}
+            title={DRAFT_JOB.label}
+            onPress={() => open({ pathname: '/records/draft', params: { ...given } })}
+          />
+        )}
       </Section>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import type { Feature } from '@stockbook/domain/records/features';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/ui/icon';
+import type { Given } from './form/start-values';
 
 /** A row of the Record tab. */
 export interface Job {
@@ -26,13 +27,21 @@ export const EVERYDAY: RecordKind[] = [
   'sale',
 ];
 
-export function formFor(kind: RecordKind): Href {
-  return { pathname: '/records/new', params: { kind } };
+export function formFor(kind: RecordKind, given?: Given): Href {
+  return { pathname: '/records/new', params: { kind, ...given } };
 }
 
 function kindJob(kind: RecordKind, feature?: Feature): Job {
   return { ...KINDS[kind], form: kind, feature, href: formFor(kind) };
 }
+
+export const DRAFT_JOB: Job = {
+  label: 'Draft',
+  hint: 'Split a mob several ways',
+  icon: 'call-split',
+  href: '/records/draft',
+  form: 'draft',
+};
 
 const PLACED: Job[] = [
   {
@@ -41,12 +50,8 @@ const PLACED: Job[] = [
     icon: 'gate-arrow-right',
     href: '/records/move-all',
   },
-  {
-    label: 'Treatment',
-    hint: 'A drench, a dip or an injection',
-    icon: 'needle',
-    href: '/health/new?then=home',
-  },
+  kindJob('treatment'),
+  DRAFT_JOB,
   kindJob('count'),
   kindJob('reclass'),
   kindJob('used'),

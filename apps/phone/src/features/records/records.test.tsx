@@ -5,28 +5,21 @@ import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed, deleteNamed } from '@stockbook/device/setup/named-rows';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
-import { answer, chooseWhen, fill, press, renderApp, toasts } from '../../../test/render-app';
+import {
+  answer,
+  chooseWhen,
+  fill,
+  press,
+  renderApp,
+  tapThrough,
+  toasts,
+} from '../../../test/render-app';
 
 async function farmWithEwes() {
   const farm = await testFarm();
   await farm.record('2025-03-01', 'opening', 100);
   const records = async () => (await listRecords(farm.device, farm.farmId)).records;
   return { ...farm, records };
-}
-
-/** Gives the number of taps. Typing in a field takes one, unless the form opens in that field. */
-async function tapThrough(...steps) {
-  let taps = 0;
-  for (const step of steps) {
-    if (Array.isArray(step)) {
-      if (!(await screen.findByLabelText(step[0])).props.autoFocus) taps += 1;
-      await fill(...step);
-    } else {
-      taps += 1;
-      await press(step);
-    }
-  }
-  return taps;
 }
 
 test('from Home, a birth or death takes 4 taps at most, a transfer 6 and a sale 8', async () => {

@@ -1,4 +1,3 @@
-import { quantityAt } from '@stockbook/device/records/balances-before';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { contactLabel, recordFacts } from '@stockbook/domain/records/facts';
 import { isTrade } from '@stockbook/domain/records/kinds';
@@ -11,24 +10,29 @@ import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { TreatmentLinks, TreatmentStanding } from '../../health/treatment-standing';
 import { RecordInXero } from '../../xero/record-in-xero';
 import { CountResult } from '../count-result';
 import { useBalancesOn } from '../form/use-record-form';
+import { useStockMeant } from '../form/use-stock-meant';
 import { PricePanel } from '../price-panel';
 import { TradeBadge } from '../trade-badge';
 
 function CountFinding({ record }: { record: StockRecord }): ReactElement | undefined {
   const balances = useBalancesOn(record.date, record);
-  return (
-    balances && (
-      <Block>
-        <CountResult
-          stockTypeId={record.stockTypeId}
-          bookMilli={quantityAt(balances, record)}
-          countedMilli={record.quantityMilli}
-        />
-      </Block>
-    )
+  const { onHandMilli } = useStockMeant(
+    record,
+    { setup: useFarm().setup, edited: record },
+    balances,
+  );
+  return onHandMilli === undefined ? undefined : (
+    <Block>
+      <CountResult
+        stockTypeId={record.stockTypeId}
+        bookMilli={onHandMilli}
+        countedMilli={record.quantityMilli}
+      />
+    </Block>
   );
 }
 
@@ -57,6 +61,7 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
       )}
       <RecordInXero record={record} />
       {record.kind === 'count' && !deleted && <CountFinding record={record} />}
+      {record.kind === 'treatment' && !deleted && <TreatmentStanding record={record} />}
       <Section>
         {facts.map(({ label, value }, index) => (
           <ListItem key={index} title={label} value={value} />
@@ -74,6 +79,7 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
           <Text selectable>{record.notes}</Text>
         </Section>
       ) : null}
+      {record.kind === 'treatment' && <TreatmentLinks record={record} />}
     </>
   );
 }

@@ -1,12 +1,13 @@
 import { quantityAt } from '@stockbook/device/records/balances-before';
-import { unitOf } from '@stockbook/domain/model/stock-type';
+import { ALL_LIVESTOCK, unitOf } from '@stockbook/domain/model/stock-type';
 import { suitsKind } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { FormPicker, useField } from '@/ui/form';
+import type { Option } from '@/ui/option';
 import { Picker } from '@/ui/picker';
-import type { RecordValues } from '../form/record-values';
+import { type RecordValues, whichValues } from '../form/record-values';
 import type { FormProps, RecordForm } from '../form/use-record-form';
 import { locationOptions, stockTypeOptions } from './place-options';
 import { useNewLocation, useNewStockType } from './use-creations';
@@ -23,20 +24,42 @@ function followStock(
   if (most) fields.setValue('locationId', most.locationId ?? NONE, { shouldValidate: true });
 }
 
+const EVERYWHERE = { value: 'everywhere', label: 'Everywhere' };
+
+/** A treatment can also be of all the livestock at a place, or of some everywhere. */
+function useSourceOptions(form: RecordForm): [types: Option[], locations: Option[]] {
+  const { kind, setup, format, balances, stockType } = form;
+  const { stockTypeId, locationId, everywhere } = form.values;
+  return useMemo(() => {
+    const stocked = { setup, format, balances };
+    const heldFirst = KINDS[kind].effect !== 'in';
+    const chosenId = everywhere ? '' : locationId;
+    const types = stockTypeOptions(stocked, stockTypeId, (each) => suitsKind(each, kind));
+    const locations = locationOptions(stocked, {
+      chosenId,
+      stockType: stockTypeId === ALL_LIVESTOCK ? undefined : stockType,
+      heldFirst,
+    });
+    if (kind !== 'treatment') return [types, locations];
+    const everyType = { value: ALL_LIVESTOCK, label: setup.stockTypeName(ALL_LIVESTOCK) };
+    return [
+      stockTypeId === ALL_LIVESTOCK ? types : [...types, everyType],
+      setup.locations.length > 0 || everywhere ? [EVERYWHERE, ...locations] : locations,
+    ];
+  }, [setup, format, balances, kind, stockTypeId, locationId, everywhere, stockType]);
+}
+
 function SourceFields({ form }: FormProps): ReactElement {
-  const { kind, fields, setup, format, balances, stockType } = form;
-  const { stockTypeId, locationId } = form.values;
+  const { kind, fields, format, values } = form;
   const type = useField<string, RecordValues>({ control: fields.control, name: 'stockTypeId' });
   const location = useField<string, RecordValues>({ control: fields.control, name: 'locationId' });
   const locationPicked = useRef(form.placeSettled);
-  const heldFirst = KINDS[kind].effect !== 'in';
-  const [types, locations] = useMemo(() => {
-    const stocked = { setup, format, balances };
-    return [
-      stockTypeOptions(stocked, stockTypeId, (each) => suitsKind(each, kind)),
-      locationOptions(stocked, { chosenId: locationId, stockType, heldFirst }),
-    ];
-  }, [setup, format, balances, kind, stockTypeId, locationId, stockType, heldFirst]);
+  const arrives = KINDS[kind].effect === 'in';
+  const [types, locations] = useSourceOptions(form);
+  const forgetWhichOnes = (): void => {
+    fields.clearErrors('quantity');
+    if (!arrives && !form.edited) form.set({ ...whichValues({}), whichChosen: false });
+  };
 
   return (
     <>
@@ -46,24 +69,27 @@ function SourceFields({ form }: FormProps): ReactElement {
         options={types}
         create={useNewStockType(KINDS[kind].onlyFor)}
         onChange={(id) => {
+          if (id !== type.value) forgetWhichOnes();
           type.onChange(id);
-          fields.clearErrors('quantity');
-          if (!locationPicked.current) followStock(form, id);
+          if (!locationPicked.current && !values.everywhere) followStock(form, id);
         }}
       />
       <Picker
         {...location}
         label={kind === 'transfer' ? 'From' : 'Location'}
         hint={
-          heldFirst && form.onHandMilli === 0
-            ? `None here on ${format.day(form.values.date)}.`
+          !arrives && form.atPlaceMilli === 0
+            ? `None here on ${format.day(values.date)}.`
             : undefined
         }
         options={locations}
+        value={values.everywhere ? EVERYWHERE.value : location.value}
         create={useNewLocation()}
         onChange={(id) => {
-          location.onChange(id);
-          fields.clearErrors('quantity');
+          const everywhere = id === EVERYWHERE.value;
+          if (!everywhere && id !== location.value) forgetWhichOnes();
+          form.set({ everywhere: everywhere ? 'true' : '' });
+          location.onChange(everywhere ? NONE : id);
           locationPicked.current = true;
         }}
       />
@@ -74,6 +100,7 @@ function SourceFields({ form }: FormProps): ReactElement {
 function DestinationFields({ form }: FormProps): ReactElement {
   const { kind, fields, setup, format, balances, stockType } = form;
   const { toStockTypeId, locationId, toLocationId } = form.values;
+  const mayStay = kind === 'transfer' && form.values.toMob !== '';
   const newStockType = useNewStockType(stockType?.category);
   const [types, locations] = useMemo(() => {
     const stocked = { setup, format, balances };
@@ -81,7 +108,7 @@ function DestinationFields({ form }: FormProps): ReactElement {
     const elsewhere = locationOptions(stocked, {
       chosenId: toLocationId,
       stockType: arriving,
-    }).filter(({ value }) => value !== locationId || value === toLocationId);
+    }).filter(({ value }) => mayStay || value !== locationId || value === toLocationId);
     return [
       stockTypeOptions(
         stocked,
@@ -90,7 +117,7 @@ function DestinationFields({ form }: FormProps): ReactElement {
       ),
       kind === 'reclass' ? [{ value: '', label: 'Same place' }, ...elsewhere] : elsewhere,
     ];
-  }, [setup, format, balances, kind, stockType, toStockTypeId, locationId, toLocationId]);
+  }, [setup, format, balances, kind, stockType, toStockTypeId, locationId, toLocationId, mayStay]);
 
   return (
     <>

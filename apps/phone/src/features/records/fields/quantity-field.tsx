@@ -6,13 +6,19 @@ import { Button } from '@/ui/button';
 import { FormNumber } from '@/ui/form';
 import type { FormProps } from '../form/use-record-form';
 
-const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing'];
-const QUALIFIERS: Partial<Record<RecordKind, string>> = { count: ' counted', weighing: ' weighed' };
+export const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing'];
+const QUALIFIERS: Partial<Record<RecordKind, string>> = {
+  count: ' counted',
+  weighing: ' weighed',
+  treatment: ' treated',
+};
 
 export function QuantityField({ form }: FormProps): ReactElement {
   const { kind, fields, format, stockType, inUnits, edited, onHandMilli = 0 } = form;
   const takeAll = (): void =>
     fields.setValue('quantity', typedFigure(onHandMilli, MILLI, format), { shouldValidate: true });
+  const blankIsAll = kind === 'treatment';
+  const all = `All ${onHandMilli > 0 ? format.quantity(onHandMilli) : 'of them'}`;
   return (
     <FormNumber
       control={fields.control}
@@ -20,13 +26,12 @@ export function QuantityField({ form }: FormProps): ReactElement {
       label={`${inUnits ? 'Quantity' : 'Head'}${QUALIFIERS[kind] ?? ''}`}
       whole={!inUnits}
       unit={inUnits ? stockType?.unit : undefined}
-      autoFocus={!edited && stockType !== undefined}
+      placeholder={blankIsAll ? all : undefined}
+      autoFocus={!edited && !blankIsAll && stockType !== undefined}
       trailing={
         !edited &&
         onHandMilli > 0 &&
-        OFTEN_WHOLE_MOB.includes(kind) && (
-          <Button variant="quiet" label={`All ${format.quantity(onHandMilli)}`} onPress={takeAll} />
-        )
+        OFTEN_WHOLE_MOB.includes(kind) && <Button variant="quiet" label={all} onPress={takeAll} />
       }
     />
   );

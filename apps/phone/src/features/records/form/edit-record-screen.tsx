@@ -4,21 +4,34 @@ import { kindLabel } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
 import { goBack } from '@/services/navigation';
 import { Screen } from '@/ui/screen';
+import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { readLinkedValues, writeTreatment } from '../../health/write-treatment';
 import { LockNotice } from '../detail/lock';
 import { RecordFields } from './record-fields';
+import type { RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
 import { useEditForm } from './use-edit-form';
 import { useSave } from './use-save';
 
-export function EditRecordScreen({ record }: { record: StockRecord }): ReactElement {
+function EditForm({
+  record,
+  linked,
+}: {
+  record: StockRecord;
+  linked?: Partial<RecordValues>;
+}): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
-  const form = useEditForm(record);
+  const form = useEditForm(record, linked);
   const save = useSave(form, {
-    write: (input, options) => editRecord(device, farmId, record.id, input, options),
+    write: (input, options) =>
+      record.kind === 'treatment'
+        ? writeTreatment(device, farmId, input, form.fields.getValues(), options)
+        : editRecord(device, farmId, record.id, input, options),
     onSaved: () => {
       toast('Saved');
       goBack();
@@ -33,5 +46,25 @@ export function EditRecordScreen({ record }: { record: StockRecord }): ReactElem
     >
       {locked ? <LockNotice record={record} /> : <RecordFields form={form} />}
     </Screen>
+  );
+}
+
+function EditTreatment({ record }: { record: StockRecord }): ReactElement {
+  const linked = useFarmQuery(['treatment', record.id], (device, farmId) =>
+    readLinkedValues(device, farmId, record),
+  );
+  if (linked.data) return <EditForm record={record} linked={linked.data} />;
+  return (
+    <Screen title="Edit treatment">
+      <Loaded query={linked}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+export function EditRecordScreen({ record }: { record: StockRecord }): ReactElement {
+  return record.kind === 'treatment' ? (
+    <EditTreatment record={record} />
+  ) : (
+    <EditForm record={record} />
   );
 }

@@ -1,4 +1,16 @@
-import { isTrade, RECORD_KINDS } from '@stockbook/domain/records/kinds';
+import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
+import { AlarmOffer } from '../../health/alarm-offer';
+import {
+  BatchFields,
+  ExpiryField,
+  GivenByField,
+  PeriodFields,
+  ProductField,
+} from '../../health/product-fields';
+import { ShedFields } from '../../health/shed-fields';
+import { MobNameField } from '../../mobs/mob-name-field';
+import { asksAboutTreated, TreatedOnesField } from '../../mobs/treated-ones-field';
+import { asksWhichOnes, hasSeveralGroups, WhichOnesField } from '../../mobs/which-ones-field';
 import { CauseField } from '../fields/cause-field';
 import { CustomFields } from '../fields/custom-fields';
 import { DocketFields } from '../fields/docket-fields';
@@ -11,11 +23,38 @@ import type { RecordForm } from './use-record-form';
 
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
+const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
+const MOB_NAME = {
+  Input: MobNameField,
+  when: ofLivestock,
+  folded: 'mob',
+  inView: ({ kind, uses }: RecordForm) => kind !== 'transfer' && uses('mobs'),
+};
 
 /** Every kind's form, from the top. */
 export const FORM_PARTS: readonly FormPart[] = [
   { Input: PlaceFields },
   { Input: QuantityField },
+  {
+    Input: WhichOnesField,
+    fields: ['groupId', 'mob', 'evenMix'],
+    when: hasSeveralGroups,
+    folded: 'which ones',
+    inView: asksWhichOnes,
+  },
+  { Input: TreatedOnesField, fields: ['treatedOnes'], when: asksAboutTreated },
+  { ...MOB_NAME, fields: ['mob'], kinds: ARRIVALS },
+  { ...MOB_NAME, fields: ['toMob'] },
+  { Input: ProductField, fields: ['product'] },
+  { Input: PeriodFields, fields: ['meatDays'] },
+  { Input: BatchFields, fields: ['batch'] },
+  { Input: ExpiryField, fields: ['expiresOn'], folded: 'expiry' },
+  { Input: GivenByField, fields: ['givenBy'], folded: 'who gave it' },
+  {
+    field: 'lastDoseOn',
+    hint: 'For a course. Withholding runs from this day.',
+    folded: 'last dose',
+  },
   { Input: CountSoFar, kinds: ['count'] },
   {
     field: 'ageMonths',
@@ -42,6 +81,8 @@ export const FORM_PARTS: readonly FormPart[] = [
   },
   { Input: CauseField, kinds: ['death'] },
   { Input: DocketFields, kinds: RECORD_KINDS.filter(isTrade) },
+  { Input: AlarmOffer, kinds: ['treatment'] },
+  { Input: ShedFields, kinds: ['treatment'], feature: 'supplies' },
   { Input: CustomFields },
   { Input: ReferenceField, fields: ['reference'], kinds: UNPRICED, folded: 'reference' },
   { field: 'notes', multiline: true, folded: 'notes' },

@@ -5,13 +5,13 @@ import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
 import type { ReactElement, ReactNode } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { goBack, goHome } from '@/services/navigation';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { writeTreatment } from '../../health/write-treatment';
 import { RecordFields } from './record-fields';
 import type { RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
-import { hasTyping, useKeepUnfinished } from './use-unfinished';
+import { hasTyping, isAnother, useKeepUnfinished } from './use-unfinished';
 import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
 
@@ -21,6 +21,7 @@ interface NewRecordFormProps {
   notice: ReactNode;
   /** It was opened by "Save and add another". */
   followsSave?: boolean;
+  leave: () => void;
   onAddAnother: (saved: RecordValues) => void;
 }
 
@@ -30,6 +31,7 @@ export function NewRecordForm({
   start,
   notice,
   followsSave,
+  leave,
   onAddAnother,
 }: NewRecordFormProps): ReactElement {
   const device = useDevice();
@@ -39,17 +41,18 @@ export function NewRecordForm({
   useKeepUnfinished(kind, form.fields, start, (values) => hasTyping(values, carried));
 
   const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
-    const saved = await addRecord(device, farmId, input, { ...options, id: start.recordId });
+    const withId = { ...options, id: start.recordId };
+    const saved = await (kind === 'treatment'
+      ? writeTreatment(device, farmId, input, form.fields.getValues(), withId)
+      : addRecord(device, farmId, input, withId));
     toast(`Saved: ${recordTitle(saved, setup, device.format)}`);
     return saved;
   };
-  // Someone who came from a paddock on the map is taken back there.
-  const leave = start.openedFor ? goBack : goHome;
   const save = useSave(form, { write, onSaved: leave });
   const saveAndAdd = useSave(form, { write, onSaved: onAddAnother });
   // "Not saved" here would be taken to mean the last record, which would then be entered twice.
   const nothingMore = (): boolean =>
-    carried !== undefined && !hasTyping(form.fields.getValues(), carried);
+    carried !== undefined && !isAnother(form.fields.getValues(), carried);
 
   return (
     <Screen

@@ -67,7 +67,9 @@ type PlainInput = Partial<Pick<RecordInput, PlainField>>;
 function hiddenNames({ values, setup }: Reader): (keyof RecordValues)[] {
   const prices = Object.values(PRICE_OF_MODE);
   const hidden = prices.filter((name) => name !== PRICE_OF_MODE[typedMode(values)]);
-  return setup.stockType(values.stockTypeId)?.category === 'other' ? [...hidden, 'age'] : hidden;
+  return setup.stockType(values.stockTypeId)?.category === 'other'
+    ? [...hidden, 'age', 'mob', 'toMob']
+    : hidden;
 }
 
 /** Each is given, if only as undefined, so that an edit clears what was emptied. */
@@ -123,11 +125,14 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
 
   if (!values.stockTypeId) report('stockTypeId', 'Choose a stock type.');
   if (!values.locationId) report('locationId', 'Choose a location.');
-  if (!values.quantity.trim()) report('quantity', inUnits ? 'Enter how much.' : 'Enter how many.');
+  if (kind !== 'treatment' && !values.quantity.trim())
+    report('quantity', inUnits ? 'Enter how much.' : 'Enter how many.');
   if (kind === 'transfer' && !values.toLocationId) report('toLocationId', 'Choose where to.');
   if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
 
   const plain = readPlainFields(reader);
+  if (kind === 'treatment' && plain.quantityMilli === 0)
+    report('quantity', 'Enter how many, or leave it empty for all.');
   const killed = (plain.carcassWeightMilli ?? plain.averageCarcassWeightMilli) !== undefined;
   const byWeight = plain.pricePerWeightE4 !== undefined;
   const priced = byWeight || (plain.totalCents ?? plain.pricePerHeadE4) !== undefined;

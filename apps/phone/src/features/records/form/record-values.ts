@@ -1,3 +1,4 @@
+import type { Place } from '@stockbook/domain/ledger/entry';
 import {
   type Fee,
   type FieldWith,
@@ -45,6 +46,12 @@ export const BLANK_VALUES = {
   /** Set while the price stands as it was typed, in another mode than the one on show. */
   priceTypedAs: '' as PriceMode | '',
   pricedPer: 'one' as 'one' | 'hundred',
+  /** The user has said which ones, so that no longer follows the head typed. */
+  whichChosen: false,
+  alarm: false,
+  /** The supply that a treatment's product came out of. */
+  shedStock: null as Place | null,
+  shedQuantity: '',
   fees: [] as FeeValues[],
   customValues: {} as Record<string, string | undefined>,
 };
@@ -58,6 +65,14 @@ export const PRICE_OF_MODE = {
   weightPerKg: 'pricePerWeight',
 } as const satisfies Record<PriceMode, keyof PlainValues>;
 
+export function whichValues({
+  mob = '',
+  groupId = '',
+  evenMix,
+}: Pick<StockRecord, 'mob' | 'groupId' | 'evenMix'>): Partial<RecordValues> {
+  return { mob, groupId, evenMix: evenMix ? 'true' : '', treatedOnes: '' };
+}
+
 export function typedMode({ priceTypedAs, priceMode }: RecordValues): PriceMode {
   return priceTypedAs || priceMode;
 }
@@ -65,6 +80,7 @@ export function typedMode({ priceTypedAs, priceMode }: RecordValues): PriceMode 
 /** The form's field that shows a problem with one of the record's. */
 export function formFieldFor(recordField: string, priceMode: PriceMode): string {
   if (recordField === 'totalCents') return PRICE_OF_MODE[priceMode];
+  if (recordField === 'productUse.quantityMilli') return 'shedQuantity';
   const plain = PLAIN_FIELDS.find(({ field }) => field === recordField);
   return plain?.name ?? recordField.replace(/\.valueE4$/, '.value');
 }
@@ -93,6 +109,7 @@ export function valuesOf(record: StockRecord, setup: Setup, format: Format): Rec
       values[plain.name] = typed(value, DECIMALS[plain.unit], format);
     } else if (value) values[plain.name] = String(value);
   }
+  if (record.kind === 'treatment' && !record.quantityMilli) values.quantity = '';
   for (const { key, type } of setup.stockType(record.stockTypeId)?.customFields ?? []) {
     const value = record.customValues?.[key] ?? '';
     values.customValues[key] = type === 'number' ? asTyped(value, format) : value;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { FormError } from '@/ui/form';
 import { Text } from '@/ui/text';
+import { ClearDates } from '../../health/clear-dates';
 import type { FormProps } from './use-record-form';
 
 interface SaveBarProps extends FormProps {
@@ -50,6 +51,7 @@ export function SaveBar({
         </Text>
       )}
       <RunningTotal form={form} />
+      <ClearDates form={form} />
       <View style={styles.buttons}>
         {onSaveAndAdd && (
           <Button

@@ -1,6 +1,7 @@
 import { id } from '@stockbook/domain/model/fields';
 import { fieldsReferringTo, type RecordKind } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { defaultPlace, type DefaultSources } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import type { Day } from '@stockbook/domain/values/day';
@@ -11,10 +12,25 @@ export interface Given {
   stockTypeId?: string;
   locationId?: string;
   toLocationId?: string;
+  mob?: string;
+  /** The record that a treatment is started from. */
+  startedFromId?: string;
+  /** Saving returns to the screen that opened the form, as it does when stock is given. */
+  then?: string;
 }
 
 function inUse(setup: Setup, locationId: string | undefined): string | undefined {
   return setup.locations.find((each) => each.id === locationId && !each.archived)?.id;
+}
+
+/** Started from a stock type it is of all that stock, and from a paddock of all that is there. */
+function treatedStock(
+  { stockTypeId, locationId, startedFromId = '' }: Given,
+  { setup }: DefaultSources,
+): Partial<RecordValues> {
+  if (locationId && !stockTypeId) return { stockTypeId: ALL_LIVESTOCK };
+  const everywhere = stockTypeId && !locationId && setup.locations.length > 0;
+  return everywhere ? { everywhere: 'true', locationId: NONE } : { startedFromId };
 }
 
 export function startValues(
@@ -44,6 +60,8 @@ export function startValues(
     toLocationId: inUse(setup, given.toLocationId) ?? '',
     priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
     pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
+    ...(given.mob && { mob: given.mob, whichChosen: true }),
+    ...(kind === 'treatment' && treatedStock(given, sources)),
   };
 }
 
@@ -55,19 +73,23 @@ export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
       const chosen: unknown = Reflect.get(values, field);
       const rows: readonly { id: string; archived?: boolean }[] = setup[table];
       const gone = id.allows(chosen) && !rows.some((row) => row.id === chosen && !row.archived);
-      if (gone) Reflect.set(values, field, '');
+      if (gone && chosen !== ALL_LIVESTOCK) Reflect.set(values, field, '');
     }
   }
   return values;
 }
 
-/** The next record of a run keeps its day, its places and its docket, and none of its figures. */
+const KEPT_IN_A_RUN = [
+  ...(['date', 'stockTypeId', 'locationId', 'toLocationId', 'everywhere'] as const),
+  ...(['priceMode', 'pricedPer', 'weightBasis', 'contactId', 'reference'] as const),
+  ...(['product', 'reason', 'dose', 'batch', 'expiresOn', 'givenBy', 'alarm'] as const),
+  ...(['meatDays', 'esiDays', 'milkDays', 'lastDoseOn'] as const),
+];
+
+/** The next record of a run keeps its day, its places and its docket or product, and no head or price. */
 export function valuesAfter(saved: RecordValues): RecordValues {
-  const { date, stockTypeId, locationId, toLocationId, priceMode, pricedPer, weightBasis } = saved;
-  const { contactId, reference } = saved;
   return {
     ...BLANK_VALUES,
-    ...{ date, stockTypeId, locationId, toLocationId },
-    ...{ priceMode, pricedPer, weightBasis, contactId, reference },
+    ...Object.fromEntries(KEPT_IN_A_RUN.map((name) => [name, saved[name]])),
   };
 }

@@ -1,4 +1,4 @@
-import { balancesForForm, quantityAt } from '@stockbook/device/records/balances-before';
+import { balancesForForm } from '@stockbook/device/records/balances-before';
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { StockType } from '@stockbook/domain/model/stock-type';
@@ -10,9 +10,10 @@ import { useFarmQuery } from '@/services/farm-query';
 import { useFeatures, type Uses } from '@/services/features';
 import { type FormSubject, readValues } from './read-values';
 import type { RecordValues } from './record-values';
+import { type StockMeant, useStockMeant } from './use-stock-meant';
 
 /** A record's form, with what its groups of fields need to know. */
-export interface RecordForm extends FormSubject {
+export interface RecordForm extends FormSubject, StockMeant {
   fields: UseFormReturn<RecordValues>;
   values: RecordValues;
   /** Changes some values, as if the user had. */
@@ -27,8 +28,6 @@ export interface RecordForm extends FormSubject {
   placeSettled: boolean;
   /** As at the form's date. Undefined until they have been read. */
   balances: readonly Balance[] | undefined;
-  /** Of the chosen stock at the chosen place. */
-  onHandMilli: number | undefined;
 }
 
 export interface FormProps {
@@ -54,8 +53,11 @@ export function useRecordForm(
   const balances = useBalancesOn(values.date, edited);
   const { input } = readValues(values, subject);
   const stockType = subject.setup.stockType(values.stockTypeId);
-  const onHandMilli =
-    balances && stockType && values.locationId ? quantityAt(balances, input) : undefined;
+  const meant = useStockMeant(
+    input,
+    subject,
+    stockType && values.locationId ? balances : undefined,
+  );
   const inUnits = stockType ? stockType.category === 'other' : kind === 'produced';
   const set = (changes: Partial<RecordValues>): void => {
     for (const name of Object.keys(changes) as (keyof RecordValues)[]) {
@@ -76,6 +78,6 @@ export function useRecordForm(
     inUnits,
     placeSettled,
     balances,
-    onHandMilli,
+    ...meant,
   };
 }

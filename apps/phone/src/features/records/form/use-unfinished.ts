@@ -28,6 +28,13 @@ export function hasTyping(values: RecordValues, carried = BLANK_VALUES): boolean
   ].some(Boolean);
 }
 
+/** In a run, the same product given to other stock is a whole record with nothing typed. */
+export function isAnother(values: RecordValues, carried: RecordValues): boolean {
+  const chosen = ['date', 'stockTypeId', 'locationId', 'everywhere', 'mob', 'groupId'] as const;
+  const otherStock = chosen.some((name) => values[name] !== carried[name]);
+  return hasTyping(values, carried) || (values.product !== '' && otherStock);
+}
+
 /** Stores a form at each change, so that it outlasts a phone call or a flat battery. */
 export function useKeepUnfinished<Values extends FieldValues>(
   form: string,

@@ -1,1 +1,0 @@
-export { NewTreatmentScreen as default } from '@/features/health/treatment-screens';

@@ -1,0 +1,60 @@
+import type { Balance } from '@stockbook/domain/ledger/balance';
+import { groupMeant } from '@stockbook/domain/ledger/cohort';
+import { placeKey } from '@stockbook/domain/ledger/entry';
+import { compareNames } from '@stockbook/domain/model/setup';
+import { isLivestock } from '@stockbook/domain/model/stock-type';
+import { describePlace } from '@stockbook/domain/records/describe';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { Picker } from '@/ui/picker';
+import type { Source } from './draft-values';
+
+interface SourcePickerProps {
+  balances: readonly Balance[];
+  source: Source | null;
+  onChange: (source: Source) => void;
+}
+
+const keyOf = (source: Source): string => placeKey(source) + (groupMeant(source) ?? '');
+
+/** Each place's livestock, followed by its mobs. */
+export function SourcePicker({ balances, source, onChange }: SourcePickerProps): ReactElement {
+  const { setup } = useFarm();
+  const format = useFormat();
+  const held = balances
+    .filter((each) => each.quantityMilli > 0 && isLivestock(setup.stockType(each.stockTypeId)))
+    .sort((a, b) => compareNames(describePlace(a, setup), describePlace(b, setup)))
+    .flatMap(({ stockTypeId, locationId, quantityMilli, mobs = [] }) => {
+      const whole = mobs.find((each) => each.quantityMilli === quantityMilli);
+      const place: Source = { stockTypeId, locationId };
+      return [
+        { source: place, name: whole?.mob, quantityMilli },
+        ...(whole ? [] : mobs).map(({ mob, quantityMilli }) => ({
+          source: { ...place, mob },
+          name: mob,
+          quantityMilli,
+        })),
+      ];
+    });
+  if (source && !held.some((each) => keyOf(each.source) === keyOf(source))) {
+    held.push({ source, name: source.mob, quantityMilli: 0 });
+  }
+  const options = held.map((each) => ({
+    value: keyOf(each.source),
+    label: [each.name, describePlace(each.source, setup)].filter(Boolean).join(' · '),
+    figure: `${format.quantity(each.quantityMilli)} head`,
+  }));
+  const choose = (key: string): void => {
+    const chosen = held.find((each) => keyOf(each.source) === key);
+    if (chosen) onChange(chosen.source);
+  };
+  return (
+    <Picker
+      label="Drafting"
+      options={options}
+      value={source ? keyOf(source) : ''}
+      onChange={choose}
+    />
+  );
+}

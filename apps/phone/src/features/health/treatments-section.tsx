@@ -1,0 +1,40 @@
+import type { Parent } from '@stockbook/device/attachments/save-attachment';
+import { treatmentsOn } from '@stockbook/device/records/read-treatments';
+import { describePlaces, recordTitle } from '@stockbook/domain/records/describe';
+import { treatmentsFilter } from '@stockbook/domain/records/treatment-words';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFormat } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { Section } from '@/ui/section';
+import { TreatmentRow } from './treatment-row';
+
+const MOST_SHOWN = 3;
+
+/** The latest treatments of a record, a stock type or a location. */
+export function TreatmentsSection(parent: Parent): ReactElement | null {
+  const { setup } = useFarm();
+  const format = useFormat();
+  const { data: treatments = [] } = useFarmQuery(
+    ['treatments', parent.parentId],
+    (device, farmId) => treatmentsOn(device, farmId, parent, MOST_SHOWN + 1),
+  );
+  if (treatments.length === 0) return null;
+  const showAll = {
+    label: 'Show all',
+    spokenLabel: 'Show all treatments',
+    onPress: () => router.push({ pathname: '/records', params: treatmentsFilter(parent) }),
+  };
+  return (
+    <Section title="Treatments" action={treatments.length > MOST_SHOWN ? showAll : undefined}>
+      {treatments.slice(0, MOST_SHOWN).map((each) => (
+        <TreatmentRow
+          key={each.id}
+          treatment={each}
+          stock={[recordTitle(each, setup, format), each.mob, describePlaces(each, setup)]}
+        />
+      ))}
+    </Section>
+  );
+}
