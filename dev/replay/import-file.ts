@@ -1,6 +1,7 @@
 import { type Device, farmSetup } from '@stockbook/device/device';
 import { applyImport, type PastImport } from '@stockbook/device/import/apply-import';
 import { planImport } from '@stockbook/device/import/plan-import';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { describeRowNote, type RowNote } from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Answers } from '@stockbook/files/import/questions';
@@ -22,7 +23,7 @@ export async function importFile(
   const plan = await planImport(device, farmId, read.rows, { unread: read.problems });
   if (plan.problems.length > 0) refuse('', plan.problems.map(describeRowNote).join('\n'));
   return {
-    ...(await applyImport(device, plan, 'A file', { withholdingConfirmed: yes })),
+    ...(await applyImport(device, plan, 'A file', { answer: yes ? goAhead : undefined })),
     leftOut: read.leftOut,
   };
 }

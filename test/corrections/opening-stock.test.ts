@@ -85,3 +85,46 @@ test('opening stock entered after the history offers to be a count', async () =>
   await add(TODAY, 'opening', 398, {}, 'count');
   expect(head()).toEqual({ North: 398 });
 });
+
+describe('last year, imported after today’s opening stock', () => {
+  const LAST_YEAR = [
+    ['2025-03-01', 'purchase', 500],
+    ['2025-09-01', 'sale', 100],
+  ];
+
+  test('offers to make the opening a count, and today stays 400', async () => {
+    const { plan, bringIn, head, records } = await openedToday(400);
+    expect((await plan(LAST_YEAR)).onHand).toMatchObject([{ quantityMilli: 400_000 }]);
+    expect(await asked(bringIn(LAST_YEAR, goAhead))).toMatchInlineSnapshot(`
+      {
+        "choices": [
+          "Yes, make the opening a count: Today stays 400 Ewes.",
+          "No, open earlier with 400: Today becomes 800 Ewes.",
+        ],
+        "text": "Row 2: 2 records here are dated before the opening stock of 400 Ewes on 20 Jan 2026. Does your opening stock already allow for them?",
+        "title": "Before your opening stock",
+      }
+    `);
+    await bringIn(LAST_YEAR, choosing('count'));
+    expect(inShort(await records()).at(-1)).toBe(`${TODAY} count 400`);
+    expect(head()).toEqual({ North: 400 });
+  });
+
+  test('stays 400 when the file has them in another paddock', async () => {
+    const { bringIn, head } = await openedToday(400);
+    await bringIn(
+      LAST_YEAR.map((row) => [...row, 'Old block']),
+      choosing('count'),
+    );
+    expect(head()).toEqual({ North: 400 });
+  });
+
+  test.each([
+    ['count', LAST_YEAR.map((row) => [...row, 'Old block'])],
+    ['open-earlier', LAST_YEAR.slice(1)],
+  ])('undoing it also undoes its mend: %s', async (value, rows) => {
+    const { device, farmId, bringIn, records } = await openedToday(400);
+    await undoImport(device, farmId, (await bringIn(rows, choosing(value))).id);
+    expect(inShort(await records())).toEqual([`${TODAY} opening 400`]);
+  });
+});

@@ -88,3 +88,19 @@ test('a loss of 100 kg a day is questioned, and growth or a heavy draft is not',
   await add('2025-12-31', 'weighing', 50, each(520));
   await add('2026-01-01', 'sale', 5, each(640));
 });
+
+test('an import questions the same figures, by row, unless told yes', async () => {
+  const { device, farmId } = await correctedFarm();
+  const file = Buffer.from(
+    [
+      'Date,Kind,Stock type,Quantity,Price per head',
+      '2025-11-01,purchase,Ewes,10,150',
+      '2025-11-02,purchase,Ewes,10,15500',
+      '2025-11-03,purchase,Ewes,10,160',
+    ].join('\n'),
+  );
+  await expect(importFile(device, farmId, file)).rejects.toThrowErrorMatchingInlineSnapshot(
+    `[Refusal: Row 3: The purchase of 10 Ewes on 2 Nov 2025: This is $15,500.00 per head. Your last price for Ewes was $150.00 per head, on 1 Nov 2025.]`,
+  );
+  expect((await importFile(device, farmId, file, {}, { yes: true })).recordCount).toBe(3);
+});

@@ -74,7 +74,7 @@ test('an import may not take stock that a later record needs', async () => {
   const farm = await importingFarm();
   await farm.add(`${HEAD}\n2026-01-05,purchase,Ewes,100\n2026-06-01,sale,Ewes,90`);
   await expect(farm.add(`${HEAD}\n2026-04-01,death,Ewes,20`)).rejects.toThrow(
-    'Row 2: This leaves 10 too few for the sale of 90 Ewes on 1 Jun 2026.',
+    'Row 2: Only 10 on hand for the death of 20 Ewes on 1 Apr 2026: the sale of 90 Ewes',
   );
 });
 

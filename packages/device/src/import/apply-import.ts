@@ -1,20 +1,22 @@
+import { checkChanges } from '@stockbook/domain/corrections/check-changes';
+import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
-import { nameRecord } from '@stockbook/domain/ledger/shortage-message';
+import { type RecordChange, replacing } from '@stockbook/domain/ledger/record-change';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { NamedTable } from '@stockbook/domain/model/record-fields/description';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { WithholdingStop } from '@stockbook/domain/records/withholding-stop';
-import { refuse } from '@stockbook/domain/values/refusal';
+import { nameRecord } from '@stockbook/domain/records/name-record';
+import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
-import type { RowChange } from '../ledger/upkeep';
-import { shortagesAfter } from '../records/check-stock';
-import type { WithholdingAnswer } from '../records/save-record';
+import { openBook } from '../records/book';
+import { writeChecked } from '../records/write-records';
 import { findUse } from '../setup/usage';
 import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
 import { selectBodies } from '../store/sqlite';
+import { checkImport } from './check-import';
 import { type ImportPlan, planImport } from './plan-import';
 
 /** An import made on this device that can still be undone. */
@@ -24,9 +26,10 @@ export interface PastImport {
   at: number;
   recordCount: number;
   created: [NamedTable, string][];
+  /** The farm's own records that it changed, as they were and as it left them. */
+  mended?: RecordChange[];
 }
 
-const RECORDS_PER_WRITE = 1000;
 const IMPORTS_LISTED = 20;
 
 const pastImports = (farmId: string): Setting<PastImport[]> => farmSetting(farmId, 'imports');
@@ -34,17 +37,6 @@ const pastImports = (farmId: string): Setting<PastImport[]> => farmSetting(farmI
 /** Newest first. */
 export async function readPastImports(device: Device, farmId: string): Promise<PastImport[]> {
   return (await device.store.read((sql) => pastImports(farmId).read(sql))) ?? [];
-}
-
-async function writeRecords(
-  change: FarmChange,
-  edits: readonly RowChange<StockRecord>[],
-  onProgress?: OnProgress,
-): Promise<void> {
-  for (let start = 0; start < edits.length; start += RECORDS_PER_WRITE) {
-    onProgress?.(start / edits.length);
-    await change.write(RECORDS, edits.slice(start, start + RECORDS_PER_WRITE));
-  }
 }
 
 /** Gives the rows that are new. */
@@ -63,34 +55,21 @@ async function writeSetup(
   return created;
 }
 
-function stopForWithholding(
-  { format }: Device,
-  { withheld: [first, ...others] }: ImportPlan,
-): void {
-  if (!first) return;
-  const more = ` Withheld stock is also in ${format.counted(others.length, 'other row')}.`;
-  throw new WithholdingStop(describeRowNote(first) + (others.length > 0 ? more : ''));
-}
-
 /** Whole or not at all. A plan that the farm has changed under is made again first. */
 export async function applyImport(
   device: Device,
   plan: ImportPlan,
   fileName: string,
-  options: WithholdingAnswer & { onProgress?: OnProgress } = {},
+  options: Asking & { onProgress?: OnProgress } = {},
 ): Promise<PastImport> {
   const { farmId, importId: id, records, problems } = plan;
   if (problems[0]) refuse('', describeRowNote(problems[0]));
-  if (!options.withholdingConfirmed) stopForWithholding(device, plan);
   const done = await changeFarm(device, farmId, async (change) => {
     if (device.workingSet.revision(farmId) !== plan.revision) return undefined;
+    const checked = plan.checked ?? (await checkImport(change, plan, options.answer));
     const created = await writeSetup(change, plan);
-    await writeRecords(
-      change,
-      records.map((after) => ({ after })),
-      options.onProgress,
-    );
-    const made = { id, fileName, at: device.now(), recordCount: records.length, created };
+    const mended = (await writeChecked(change, checked, options.onProgress)).slice(records.length);
+    const made = { id, fileName, at: device.now(), recordCount: records.length, created, mended };
     const listed = [made, ...((await pastImports(farmId).read(change.sql)) ?? [])];
     if (records.length > 0)
       await pastImports(farmId).write(change.sql, listed.slice(0, IMPORTS_LISTED));
@@ -101,36 +80,55 @@ export async function applyImport(
   );
 }
 
+/** What puts back each record that an import's mends changed or added, unless it has changed since. */
+async function undoMends(
+  change: FarmChange,
+  mended: readonly RecordChange[],
+): Promise<RecordChange[]> {
+  const edits: RecordChange[] = [];
+  for (const { before: original, after: left } of mended) {
+    const before = await readRow(change, RECORDS, left.id);
+    if (before?.updatedAt !== left.updatedAt) continue;
+    const patch = original ? replacing(before, original) : { deletedAt: change.device.now() };
+    edits.push({ before, after: change.version(RECORDS, before, patch), placed: true });
+  }
+  return edits;
+}
+
 /** Deletes an import's records, and the names that it created where nothing else now uses them. */
 export function undoImport(
   device: Device,
   farmId: string,
   importId: string,
-  onProgress?: OnProgress,
+  { answer, onProgress }: Asking & { onProgress?: OnProgress } = {},
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     const setup = await change.setup();
-    const refuseFor = (record: StockRecord, reason: string): never =>
-      refuse(
-        '',
-        `This cannot be undone: the ${nameRecord(record, setup, device.format)} ${reason}.`,
-      );
+    const listed = (await pastImports(farmId).read(change.sql)) ?? [];
+    const { created = [], mended = [] } = listed.find((each) => each.id === importId) ?? {};
     const records = await selectBodies<StockRecord>(
       change.sql,
       `SELECT body FROM records WHERE copy = ? AND deleted_at IS NULL AND body ->> '$.importId' = ?`,
       [change.copy, importId],
     );
-    const edits = await mapInSteps(records, (before) => {
-      if (before.reconciledAt && (before.seen ?? before.xeroId))
-        refuseFor(before, 'must be unreconciled first');
-      return { before, after: change.version(RECORDS, before, { deletedAt: device.now() }) };
-    });
-    const [shortage] = await shortagesAfter(change, edits);
-    if (shortage) refuseFor(shortage.at, 'needs stock that it brought');
-    await writeRecords(change, edits, onProgress);
+    const deletions = await mapInSteps(records, (before): RecordChange => ({
+      before,
+      after: change.version(RECORDS, before, { deletedAt: device.now() }),
+      // It was the file that marked it reconciled, and nothing has been done with it since.
+      unreconcile: !before.seen && !before.xeroId,
+    }));
+    const edits = deletions.concat(await undoMends(change, mended));
+    const explain = (error: unknown): never => {
+      if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
+      const { line = 0, field, message = '' } = error.problems[0] ?? {};
+      const locked = !field && edits[line]?.after;
+      const which = locked ? `, because of the ${nameRecord(locked, setup, device.format)}` : '';
+      return refuse('', `This cannot be undone${which}. ${message}`);
+    };
+    const checked = await checkChanges(openBook(change, setup), edits, { answer }).catch(explain);
+    await writeChecked(change, checked, onProgress);
 
-    const listed = (await pastImports(farmId).read(change.sql)) ?? [];
-    for (const [table, id] of listed.find((each) => each.id === importId)?.created ?? []) {
+    for (const [table, id] of created) {
       const untouched = !(await readRow(change, table, id))?.seen;
       if (untouched && !(await findUse(change, id))) await change.remove(table, id);
     }

@@ -1,19 +1,13 @@
 import { type Candidate, localIdOf, notYetHeld } from '@stockbook/domain/import/already-held';
 import { bindDockets } from '@stockbook/domain/import/bind-dockets';
-import {
-  checkImportedStock,
-  type HeldStock,
-  recordsOf,
-} from '@stockbook/domain/import/check-stock';
-import { findWithheldRows } from '@stockbook/domain/import/check-withholding';
-import { runsNewestFirst } from '@stockbook/domain/import/import-order';
+import { placeInOrder, runsNewestFirst } from '@stockbook/domain/import/import-order';
 import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
+import { Balances } from '@stockbook/domain/ledger/balance-check';
+import type { Holding } from '@stockbook/domain/ledger/holding';
 import { forEachEntry } from '@stockbook/domain/ledger/source';
 import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
 import { nextStamp, type Row } from '@stockbook/domain/model/row';
-import type { Setup } from '@stockbook/domain/model/setup';
-import type { StockType } from '@stockbook/domain/model/stock-type';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
@@ -21,11 +15,13 @@ import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { type Device, farmSetup, readFarm } from '../device';
+import { FarmChange } from '../farm-change';
 import { ledgerSource } from '../ledger/source';
 import { readRows } from '../store/rows';
+import { type Additions, forecastImport, type ImportForecast } from './check-import';
 
 /** What an import would do. Nothing is written until it is applied. */
-export interface ImportPlan {
+export interface ImportPlan extends Additions, ImportForecast {
   importId: string;
   farmId: string;
   /** The farm's revision when it was planned. */
@@ -33,15 +29,14 @@ export interface ImportPlan {
   rows: readonly ImportedRow[];
   records: StockRecord[];
   setupChanges: SetupChanges;
-  /** The setup with those changes. */
-  setup: Setup;
   /** How many rows the farm has already. */
   skipped: number;
-  /** What there will be of each stock type that the new records touch. */
-  onHand: { stockType: StockType; quantityMilli: number }[];
-  problems: RowNote[];
-  /** Sales and home kills of withheld stock, which the user must confirm. */
-  withheld: RowNote[];
+}
+
+/** What the farm holds from a checkpoint before the file's first date on. */
+interface HeldStock {
+  opening: Holding[];
+  entries: StockRecord[];
 }
 
 async function readHeldStock(
@@ -133,21 +128,22 @@ export async function planImport(
 
   const added = await notYetHeld(
     candidates,
-    recordsOf(held).concat(others.filter((each) => !each.deletedAt)),
+    held.entries.concat(others.filter((each) => !each.deletedAt)),
   );
   await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
   const { setup, setupChanges } = names.neededBy(records);
-  const stock = await checkImportedStock(added, held, { setup, format: device.format, nowMs });
-  const touched = new Set(records.flatMap((record) => [record.stockTypeId, record.toStockTypeId]));
+  await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);
+  // A row that could not be used would make later ones seem to oversell.
+  const forecast =
+    problems.length > 0
+      ? { onHand: [], problems, questions: [] }
+      : await readFarm(device, farmId, (farm) =>
+          forecastImport(new FarmChange(device, farm), { added, setup }),
+        );
+  forecast.problems.sort((a, b) => a.row - b.row);
   return {
-    ...{ importId, farmId, revision, rows, records, setupChanges, setup },
+    ...{ importId, farmId, revision, rows, added, records, setupChanges, setup, ...forecast },
     skipped: candidates.length - added.length,
-    onHand: setup.stockTypes
-      .filter(({ id }) => touched.has(id))
-      .map((stockType) => ({ stockType, quantityMilli: stock.balances.ofStockType(stockType.id) })),
-    // A row that could not be used would make later ones seem to oversell.
-    problems: (problems.length > 0 ? problems : stock.problems).sort((a, b) => a.row - b.row),
-    withheld: await findWithheldRows(added, held, { setup, format: device.format }),
   };
 }

@@ -8,10 +8,6 @@ import { readRow, requireRow } from '../store/rows';
 import { lastEnteredId } from './recent-records';
 import { writeRecords } from './write-records';
 
-export interface WithholdingAnswer {
-  withholdingConfirmed?: boolean;
-}
-
 export interface SaveOptions extends Asking {
   /** The version that an edit's form was filled from. */
   opened?: StockRecord;

@@ -1,4 +1,4 @@
-import { checkChanges } from '@stockbook/domain/corrections/check-changes';
+import { checkChanges, type Checked } from '@stockbook/domain/corrections/check-changes';
 import type { CheckOptions } from '@stockbook/domain/corrections/check';
 import { orderAfter, orderFirst } from '@stockbook/domain/ledger/day-order';
 import type { RecordChange } from '@stockbook/domain/ledger/record-change';
@@ -6,6 +6,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
 import { type Problem, Refusal, refuseAny } from '@stockbook/domain/values/refusal';
+import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
 import { openBook, readFirstOrder } from './book';
@@ -59,6 +60,21 @@ async function versionsOf(change: FarmChange, lines: readonly Line[]): Promise<E
   return edits;
 }
 
+const RECORDS_PER_WRITE = 1000;
+
+/** Gives what it wrote, in the check's order. */
+export async function writeChecked(
+  change: FarmChange,
+  { changes }: Checked,
+  onProgress?: OnProgress,
+): Promise<readonly RecordChange[]> {
+  for (let start = 0; start < changes.length; start += RECORDS_PER_WRITE) {
+    onProgress?.(start / changes.length);
+    await change.write(RECORDS, changes.slice(start, start + RECORDS_PER_WRITE));
+  }
+  return changes;
+}
+
 /** Checks a save's records together, and writes them with any mend. It gives them in their own order. */
 export async function writeRecords(
   change: FarmChange,
@@ -66,7 +82,7 @@ export async function writeRecords(
   options: CheckOptions = {},
 ): Promise<StockRecord[]> {
   const edits = await versionsOf(change, lines);
-  const { changes } = await checkChanges(openBook(change, await change.setup()), edits, options);
-  await change.write(RECORDS, changes);
+  const checked = await checkChanges(openBook(change, await change.setup()), edits, options);
+  const changes = await writeChecked(change, checked);
   return changes.slice(0, lines.length).map(({ after }) => after);
 }

@@ -1,12 +1,11 @@
 import { changesLedger, compareEntries, placeKey } from '../ledger/entry';
-import type { Ledger } from '../ledger/ledger';
 import type { StockRecord } from '../model/record';
 import { describeStock } from '../records/describe';
 import { KINDS } from '../records/kinds';
 import { atPlace } from '../records/name-record';
-import { sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import type { Check, Mend, Offer } from './check';
+import { totalOf } from './compare';
 import { countInstead, type EarlyRecords, openEarlier, openEarlierAsIs } from './opening-mends';
 import { asCount } from './patches';
 import { meets, placesOf } from './reach';
@@ -43,7 +42,7 @@ async function findEarlyRecords(check: Check): Promise<EarlyRecords | undefined>
         !(before && compareEntries(before, opening) < 0 && openingsFor(before).includes(opening)),
     );
     // A form's second opening record is asked about by itself.
-    if (after.kind === 'opening' && !check.options.fromFile) return [];
+    if (after.kind === 'opening' && !check.options.rows) return [];
     for (const opening of newlyAfter) passed.add(opening);
     return newlyAfter.length > 0 ? after : [];
   });
@@ -59,12 +58,6 @@ async function findEarlyRecords(check: Check): Promise<EarlyRecords | undefined>
   );
 }
 
-function totalOf(ledger: Ledger, stockTypeId: string): number {
-  return sumOf(ledger.holdings(), (held) =>
-    held.stockTypeId === stockTypeId ? held.quantityMilli : 0,
-  );
-}
-
 /** Adds what today's stock would be. Undefined if there would be too little for some record. */
 async function withResult(
   check: Check,
@@ -76,10 +69,12 @@ async function withResult(
   // What is short further on may have a mend of its own.
   if (shortages.some(({ at }) => check.isEntered(at) || changedIds.has(at.id))) return undefined;
   const typeIds = [...new Set(passed.map(({ stockTypeId }) => stockTypeId))];
-  const stays = typeIds.every((id) => totalOf(before, id) === totalOf(after, id));
+  const stays = typeIds.every(
+    (id) => totalOf(before.holdings(), id) === totalOf(after.holdings(), id),
+  );
   const stock = typeIds.map((stockTypeId) =>
     describeStock(
-      { stockTypeId, quantityMilli: totalOf(after, stockTypeId) },
+      { stockTypeId, quantityMilli: totalOf(after.holdings(), stockTypeId) },
       check.book.setup,
       check.book.format,
     ),
@@ -121,7 +116,7 @@ function offersFor(check: Check, early: EarlyRecords): (Offer & { mend: Mend })[
     mend: asIs,
   };
   if (earlier.every(({ record, patch }) => !record || patch.kind === 'count')) return [count, no];
-  return check.options.fromFile ? [count, open, no] : [open, no];
+  return check.options.rows ? [count, open, no] : [open, no];
 }
 
 /** An opening record says what there was on its day, so earlier records would be counted twice. */

@@ -1,8 +1,10 @@
 import type { RecordChange } from '../ledger/record-change';
 import { refuseAny } from '../values/refusal';
+import { mapInSteps } from '../values/steps';
 import { askIfBeforeOpening, askIfOpenedTwice } from './before-opening';
 import type { Book } from './book';
 import { Check, type CheckOptions } from './check';
+import { totalOf } from './compare';
 import { askIfCountsRise } from './counts';
 import { askIfCoverIsLost } from './cover';
 import { askIfWithholdingLifts } from './lifted-withholding';
@@ -29,25 +31,30 @@ const RULES: readonly ((check: Check) => Promise<void>)[] = [
   stopWithheldSales,
 ];
 
-/**
- * The one check of every write of records. It gives what to write: the changes in their own order,
- * then any that a chosen mend adds. It throws a Refusal, which may be an `Unanswered` question.
- */
+export interface Checked {
+  /** What to write: what was entered, in its own order, then whatever a mend adds. */
+  changes: readonly RecordChange[];
+  /** What that adds to today's stock of a type. */
+  gainOf: (stockTypeId: string) => number;
+}
+
+/** The one check of every write of records. It throws a Refusal, which may be an `Unanswered` question. */
 export async function checkChanges(
   book: Book,
   entered: readonly RecordChange[],
   options: CheckOptions,
-): Promise<Check> {
+): Promise<Checked> {
   const check = new Check(book, entered, options);
   for (let checked; checked !== check.changes;) {
     checked = check.changes;
-    refuseAny(
-      checked.flatMap((change) =>
-        check.problemsOf(change).map((each) => ({ ...each, line: check.lineOf(change.after) })),
-      ),
+    const problems = await mapInSteps(checked, (change) =>
+      check.problemsOf(change).map((each) => ({ ...each, line: check.lineOf(change.after) })),
     );
+    refuseAny(problems.flat());
     // A mend is a change like any other, so the rules start again after one.
     for (const rule of RULES) if (checked === check.changes) await rule(check);
   }
-  return check;
+  const { before, after } = await check.compare();
+  const [was, now] = [before.holdings(), after.holdings()];
+  return { changes: check.changes, gainOf: (id) => totalOf(now, id) - totalOf(was, id) };
 }

@@ -1,4 +1,4 @@
-import type { RecordChange } from '../ledger/record-change';
+import { type RecordChange, replacing } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
 import { entryProblems, shapeProblems } from '../records/check-record';
 import { nameRecord } from '../records/name-record';
@@ -15,13 +15,17 @@ export interface Offer extends Choice {
   mend?: Mend;
 }
 
+interface FileRow {
+  row: number;
+  /** An exported record's figures were questioned when they were first typed. */
+  exportedId?: string;
+  /** The farm that it was exported from kept it, though it took more than there was. */
+  leftShortfall?: boolean;
+}
+
 export interface CheckOptions extends Asking {
-  /** An import's rows: their order is the file's, and a figure is corrected there. */
-  fromFile?: boolean;
-  /** Records that the farm they were exported from kept, though they took more than there was. */
-  keptShort?: ReadonlySet<string>;
-  /** Exported records, whose figures were questioned when they were first typed. */
-  keptFigures?: ReadonlySet<string>;
+  /** For an import, the row of each change. */
+  rows?: readonly FileRow[];
   /** The user wants to be asked again which came first. */
   reorder?: true;
 }
@@ -50,11 +54,15 @@ export class Check {
 
   /** What was entered, if that is one record from a form. */
   only(): RecordChange | undefined {
-    return this.lines.size === 1 && !this.options.fromFile ? this.changes[0] : undefined;
+    return this.lines.size === 1 && !this.options.rows ? this.changes[0] : undefined;
   }
 
-  lineOf({ id }: StockRecord): number | undefined {
+  lineOf({ id }: Pick<StockRecord, 'id'>): number | undefined {
     return this.lines.get(id);
+  }
+
+  rowOf(record: Pick<StockRecord, 'id'>): FileRow | undefined {
+    return this.options.rows?.[this.lineOf(record) ?? -1];
   }
 
   isEntered({ id }: StockRecord): boolean {
@@ -96,8 +104,8 @@ export class Check {
 
   /** The choice that changes nothing. */
   anyway(detail?: string): Offer {
-    const deleting = this.entered().every(({ after }) => after.deletedAt);
-    const verb = deleting ? 'Delete' : this.options.fromFile ? 'Import' : 'Save';
+    const deleting = this.entered().some(({ after }) => after.deletedAt);
+    const verb = deleting ? 'Delete' : this.options.rows ? 'Import' : 'Save';
     return { value: 'keep', label: `${verb} anyway`, detail, goesAhead: true };
   }
 
@@ -109,7 +117,11 @@ export class Check {
         mend,
         choice: { ...choice, blocked: this.whyBlocked(mend) },
       }));
-    const question = { ...words, choices: options.map(({ choice }) => choice) };
+    const notes = words.notes.map((note) => ({
+      ...note,
+      row: this.rowOf({ id: note.recordId })?.row,
+    }));
+    const question = { ...words, notes, choices: options.map(({ choice }) => choice) };
     const value = this.options.answer?.(question);
     const chosen = options.find(({ choice }) => choice.value === value);
     if (!chosen) throw new Unanswered(question);
@@ -150,8 +162,7 @@ export class Check {
     const byId = new Map(this.changes.map((change) => [change.after.id, change]));
     for (const { record, patch } of mend) {
       const change = record && (byId.get(record.id) ?? { before: record, after: record });
-      const cleared = Object.keys(change?.before ?? {}).map((field) => [field, undefined] as const);
-      const fields = { ...Object.fromEntries(cleared), ...change?.after, ...patch };
+      const fields = { ...replacing(change?.before, change?.after), ...patch };
       const after = this.book.version(change?.before, fields, record?.id);
       byId.set(after.id, { ...change, after });
     }

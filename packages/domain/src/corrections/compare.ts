@@ -2,11 +2,13 @@ import { balanceEffects } from '../ledger/balance-check';
 import { groupMeant } from '../ledger/cohort';
 import { decodeHoldings, encodeHoldings } from '../ledger/encode-holdings';
 import { changesLedger, compareEntries, placeKey } from '../ledger/entry';
+import type { Holding } from '../ledger/holding';
 import { Ledger } from '../ledger/ledger';
 import type { RecordChange } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { KINDS, takesStock } from '../records/kinds';
+import { sumOf } from '../values/decimal';
 import { mapInSteps } from '../values/steps';
 import type { History } from './book';
 import { type Outcome, outcomeOf } from './outcome';
@@ -65,6 +67,14 @@ function stepsOf(changes: readonly RecordChange[]): Step[] {
 /** The versions that the ledger gains or loses. */
 export function versionsOf(changes: readonly RecordChange[]): StockRecord[] {
   return stepsOf(changes).map(({ record }) => record);
+}
+
+/** Of one stock type, over all its places. */
+export function totalOf(
+  held: readonly Pick<Holding, 'stockTypeId' | 'quantityMilli'>[],
+  id: string,
+): number {
+  return sumOf(held, (each) => (each.stockTypeId === id ? each.quantityMilli : 0));
 }
 
 /** How many more a record takes than there are of the mob or group that it names. */

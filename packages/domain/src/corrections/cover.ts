@@ -8,7 +8,7 @@ import { sumOf } from '../values/decimal';
 import type { RecordPatch } from './book';
 import type { Check, Mend, Offer } from './check';
 import type { Comparison, Difference } from './compare';
-import { meets } from './reach';
+import { meets, touches } from './reach';
 import { type Outcome, uncoveredBy, withholds } from './outcome';
 import { justAfter, withQuantity } from './patches';
 
@@ -32,14 +32,20 @@ function displacedBy({ before, after }: RecordChange): number {
 }
 
 function findLosses(check: Check, { outcomes }: Comparison): Loss[] {
-  const displacedMilli = sumOf(check.entered(), displacedBy);
+  const displacing = check.entered().filter(displacedBy);
+  const displacedFrom = (treatment: StockRecord): number =>
+    sumOf(displacing, (change) => {
+      const reaches = (each?: StockRecord): boolean =>
+        !!each && compareEntries(each, treatment) < 0 && touches(each, treatment);
+      return reaches(change.before) || reaches(change.after) ? displacedBy(change) : 0;
+    });
   const lossOf = ({ before, after }: Difference): Loss | undefined => {
     const kind = after?.record.kind;
     if (!after || (kind !== 'treatment' && kind !== 'weighing')) return undefined;
     // Weights can be kept for stock that is not in the book.
     if (kind === 'weighing' && !before && after.meantMilli <= 0) return undefined;
     const missed = before && withholds(after.record) ? before.meantMilli - after.meantMilli : 0;
-    const liftedMilli = Math.min(missed, displacedMilli);
+    const liftedMilli = missed > 0 ? Math.min(missed, displacedFrom(after.record)) : 0;
     const lessCovered = uncoveredBy(after) > (before ? uncoveredBy(before) : 0);
     return lessCovered || liftedMilli > 0 ? { after, liftedMilli } : undefined;
   };
@@ -143,7 +149,7 @@ function lowerHead(check: Check, losses: readonly Loss[]): Offer | undefined {
   const [first, second] = losses;
   const canLower = ({ after, liftedMilli }: Loss): boolean =>
     after.meantMilli > 0 && liftedMilli <= 0;
-  if (!first || !losses.every(canLower) || check.options.fromFile) return undefined;
+  if (!first || !losses.every(canLower) || check.options.rows) return undefined;
   const head = second
     ? 'the head there'
     : `${check.book.format.quantity(first.after.meantMilli)} head`;

@@ -5,6 +5,12 @@ export interface Note {
   text: string;
   /** The record that it is about. */
   recordId: string;
+  /** That record's row, if it is being imported. */
+  row?: number;
+}
+
+export function describeNote({ row, text }: Note): string {
+  return row ? `Row ${row}: ${text}` : text;
 }
 
 export interface Choice {
@@ -38,7 +44,7 @@ export interface Asking {
 /** Nothing was written. The same command, run again with the answer, goes further. */
 export class Unanswered extends Refusal {
   constructor(readonly question: Question) {
-    super(question.notes.map(({ text }) => ({ field: '', message: text })));
+    super(question.notes.map((note) => ({ field: '', message: describeNote(note) })));
   }
 }
 

@@ -76,7 +76,7 @@ function lowerWholeMoves(check: Check, { outcomes }: Comparison): Mend {
 export async function refuseShortages(check: Check): Promise<void> {
   const comparison = await check.compare();
   const shortages = worstByCause(comparison.shortages).filter(
-    ({ cause }) => !check.options.keptShort?.has(cause.after.id),
+    ({ cause }) => !check.rowOf(cause.after)?.leftShortfall,
   );
   if (shortages.length === 0) return;
   const mend = lowerWholeMoves(check, comparison);

@@ -36,7 +36,7 @@ async function findDoubts(
 async function askAbout(check: Check, figure: Figure): Promise<void> {
   const isNew = ({ before, after }: RecordChange): boolean =>
     !after.deletedAt &&
-    !check.options.keptFigures?.has(after.id) &&
+    !check.rowOf(after)?.exportedId &&
     figure.fields.some((field) => after[field] !== undefined && after[field] !== before?.[field]);
   const typed = check
     .entered()
@@ -53,7 +53,7 @@ async function askAbout(check: Check, figure: Figure): Promise<void> {
     recordId: record.id,
     text: check.only() ? text : `The ${check.name(record)}: ${text}`,
   });
-  if (check.options.fromFile) {
+  if (check.options.rows) {
     if (doubts.length > 0) check.ask({ title, notes: doubts.map(note) }, [check.anyway()]);
     return;
   }

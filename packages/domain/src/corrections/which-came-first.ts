@@ -192,7 +192,6 @@ function ask(check: Check, { place, block, rivals }: End, slots: Slot[]): void {
 
 /** Asks, for each end of a move, wherever the order within the day changes the result. */
 export async function askWhichCameFirst(check: Check): Promise<void> {
-  if (check.options.fromFile) return;
   const { changes } = check;
   for (const end of await findEnds(check)) {
     if (check.changes !== changes) return;

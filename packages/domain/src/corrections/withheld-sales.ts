@@ -53,7 +53,7 @@ function describeStock({ book: { setup, format } }: Check, sale: Outcome): strin
 /** Where the treatment was that same day, the animals may have left before it. */
 async function leftFirst(check: Check, sales: readonly Outcome[]): Promise<Offer | undefined> {
   const [first, ...others] = sales.map(({ record }) => record).sort(compareEntries);
-  if (!first || check.options.fromFile) return undefined;
+  if (!first || check.options.rows) return undefined;
   const ids = sales
     .flatMap((sale) => Object.values(riskOf(sale, 'going')))
     .flatMap((stock) => stock?.products.map(({ treatmentId }) => treatmentId) ?? []);
@@ -85,7 +85,7 @@ export async function stopWithheldSales(check: Check): Promise<void> {
     text: check.only() ? describeStock(check, sale) : describeSale(check, sale),
   }));
   const verbs = [
-    check.options.fromFile && 'Import',
+    check.options.rows && 'Import',
     check.only()?.before?.deletedAt && 'Bring back',
     first.record.kind === 'sale' && 'Sell',
   ];
@@ -138,7 +138,7 @@ export async function askIfSoldEarlier(check: Check): Promise<void> {
 
 /** An answer speaks only of the animals that were withheld when it was given. */
 export async function limitAnswers(check: Check): Promise<void> {
-  if (check.options.fromFile) return;
+  if (check.options.rows) return;
   const { outcomes } = await check.compare();
   const mend = check.entered().flatMap(({ before, after: record }): Mend => {
     const withheld = record.treatedOnes && outcomes.get(record.id)?.after?.withheld;

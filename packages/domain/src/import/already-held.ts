@@ -16,7 +16,7 @@ import { mapInSteps } from '../values/steps';
 /** One record can be written with these in several ways, or gain them after its import. */
 const NOT_COMPARED: readonly string[] = [
   ...Object.keys({ ...WEIGHT_FIELDS, ...TRADE_FIELDS, ...DOCKET_FIELDS, ...LINE_FIELDS }),
-  'customValues',
+  ...['customValues', 'treatedOnes', 'treatedHead'],
 ];
 
 const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own' })].filter(

@@ -15,18 +15,11 @@ export function runsNewestFirst(dates: readonly Day[]): boolean {
   return steps((date, next) => next < date) > 3 * steps((date, next) => next > date);
 }
 
-/** Told of a record that takes more than there is, and of how much there is. */
-type OnOversell = (record: StockRecord, onHandMilli: number) => void;
-
 /**
  * Keeps a day's order, but for a record that would oversell. The day's arrivals at its place go
  * before it, whether by purchase, birth or a move from elsewhere.
  */
-function applyDay(
-  candidates: readonly Candidate[],
-  balances: Balances,
-  onOversell: OnOversell,
-): StockRecord[] {
+function applyDay(candidates: readonly Candidate[], balances: Balances): StockRecord[] {
   const started = new Set<Candidate>();
   const ordered: StockRecord[] = [];
   const arrivalsAt = groupBy(
@@ -39,14 +32,8 @@ function applyDay(
     started.add(candidate);
     const { record, leftShortfall } = candidate;
     const place = placeKey(record);
-    const oversells = (): boolean =>
-      !leftShortfall && takesStock(record.kind) && balances.at(place) < record.quantityMilli;
-    if (oversells()) arrivalsAt.get(place)?.splice(0).forEach(apply);
-    if (oversells()) {
-      onOversell(record, Math.max(0, balances.at(place)));
-      // Made good, so that one wrong row does not put the blame on all those after it.
-      balances.apply({ ...record, kind: 'count' });
-    }
+    if (!leftShortfall && takesStock(record.kind) && balances.at(place) < record.quantityMilli)
+      arrivalsAt.get(place)?.splice(0).forEach(apply);
     balances.apply(record);
     ordered.push(record);
   };
@@ -61,7 +48,8 @@ function applyDay(
 export async function placeInOrder(
   added: readonly Candidate[],
   held: readonly Entry[],
-  { balances, nowMs, onOversell }: { balances: Balances; nowMs: number; onOversell: OnOversell },
+  balances: Balances,
+  nowMs: number,
 ): Promise<void> {
   const addedOn = groupBy(added, ({ record }) => record.date);
   const heldOn = groupBy(held, ({ date }) => date);
@@ -69,7 +57,7 @@ export async function placeInOrder(
     let lastOrder: number | undefined;
     const byCount = groupBy(addedOn.get(date) ?? [], ({ beforeCount }) => beforeCount);
     const placeBefore = (count?: Entry): void => {
-      for (const record of applyDay(byCount.get(count?.id) ?? [], balances, onOversell)) {
+      for (const record of applyDay(byCount.get(count?.id) ?? [], balances)) {
         lastOrder = count ? orderBefore(count.dayOrder, lastOrder) : orderAfter(lastOrder, nowMs);
         record.dayOrder = lastOrder;
       }

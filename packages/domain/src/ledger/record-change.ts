@@ -9,3 +9,12 @@ export interface RecordChange {
   /** The user has agreed to unlock `before`. */
   unreconcile?: boolean;
 }
+
+/** The patch that leaves `current` with the fields of `version`, and no others. */
+export function replacing(
+  current: StockRecord | undefined,
+  version: StockRecord | undefined,
+): Partial<StockRecord> {
+  const cleared = Object.keys(current ?? {}).map((field) => [field, undefined] as const);
+  return { ...Object.fromEntries(cleared), ...version };
+}

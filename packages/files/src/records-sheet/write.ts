@@ -1,6 +1,6 @@
 import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import { looseKey } from '@stockbook/domain/import/name-keys';
-import { Balances } from '@stockbook/domain/ledger/balance-check';
+import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import {
   type FieldWith,
@@ -86,10 +86,11 @@ function namesApart(
 
 /** Phones that were apart can take more than there was. Import refuses such a row unless it says so. */
 function shortfallMarks(): SheetColumn['value'] {
-  const balances = new Balances();
+  const ledger = new Ledger();
   return (record) => {
-    const [from = ''] = balances.apply(record);
-    return takesStock(record.kind) && balances.at(from) < 0 ? 'yes' : undefined;
+    const isShort = takesStock(record.kind) && ledger.meantBy(record) < record.quantityMilli;
+    ledger.apply(record);
+    return isShort ? 'yes' : undefined;
   };
 }
 

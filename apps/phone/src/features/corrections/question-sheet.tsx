@@ -1,4 +1,4 @@
-import type { Question } from '@stockbook/domain/corrections/question';
+import { describeNote, type Question } from '@stockbook/domain/corrections/question';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { createSignal, useWatched } from '@/services/signal';
@@ -38,8 +38,8 @@ export function QuestionSheet(): ReactElement | null {
       footer={<Button label="Go back" variant="quiet" ignoresSecondTap onPress={() => close()} />}
     >
       <View style={styles.stack}>
-        {notes.slice(0, NOTES_SHOWN).map(({ text }, index) => (
-          <Text key={index}>{text}</Text>
+        {notes.slice(0, NOTES_SHOWN).map((note, index) => (
+          <Text key={index}>{describeNote(note)}</Text>
         ))}
         {notes.length > NOTES_SHOWN && (
           <Text variant="detail">And {notes.length - NOTES_SHOWN} more.</Text>

@@ -12,7 +12,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
-import { writeAskingIfWithheld } from '../records/withholding-question';
+import { withQuestions } from '../corrections/with-questions';
 import { type ChosenFile, rememberAnswers } from './chosen-file';
 import { ColumnList } from './column-list';
 import { PlanSummary } from './plan-summary';
@@ -35,8 +35,8 @@ export function ImportReview({
   const importing = useMutation({
     async mutationFn(plan: ImportPlan) {
       await rememberAnswers(device, plan.farmId, file, answers);
-      return writeAskingIfWithheld('Import anyway', async (confirmed) => {
-        const options = { ...confirmed, onProgress: setProgress };
+      return withQuestions(async (asking) => {
+        const options = { ...asking, onProgress: setProgress };
         const { recordCount } = await applyImport(device, plan, file.name, options);
         toast(`Imported ${device.format.counted(recordCount, 'record')}`);
       });
@@ -52,7 +52,7 @@ export function ImportReview({
       return <Button variant="secondary" label="Choose another file" onPress={onClose} />;
     }
     const label = `Import ${device.format.counted(plan.records.length, 'record')}`;
-    const onSuccess = (imported: boolean): void => {
+    const onSuccess = (imported: unknown): void => {
       if (imported) goHome();
     };
     return <Button label={label} onPress={() => importing.mutate(plan, { onSuccess })} />;
@@ -90,7 +90,13 @@ export function ImportReview({
           <RowNotes title="Problems" notes={preview.plan?.problems ?? []} />
           {preview.plan?.problems.length === 0 && (
             <>
-              <RowNotes title="Under withholding" notes={preview.plan.withheld} />
+              {preview.plan.questions.map(({ title, notes }) => (
+                <RowNotes
+                  key={title}
+                  title={title}
+                  notes={notes.map(({ row, text }) => ({ row, message: text }))}
+                />
+              ))}
               <PlanSummary plan={preview.plan} />
             </>
           )}

@@ -17,6 +17,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
+import { withQuestions } from '../corrections/with-questions';
 
 export function PastImports(): ReactNode {
   const device = useDevice();
@@ -25,8 +26,11 @@ export function PastImports(): ReactNode {
   const { data: imports = [] } = useFarmQuery(['imports'], readPastImports);
   const [progress, setProgress] = useState(0);
   const undoing = useMutation({
-    mutationFn: (id: string) => undoImport(device, farmId, id, setProgress),
-    onSuccess: () => toast('Import undone'),
+    mutationFn: (id: string) =>
+      withQuestions((asking) =>
+        undoImport(device, farmId, id, { ...asking, onProgress: setProgress }),
+      ),
+    onSuccess: (undone) => undone && toast('Import undone'),
   });
   if (imports.length === 0) return null;
 

@@ -1,4 +1,3 @@
-import type { RowNote } from '@stockbook/domain/import/imported-row';
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { ListItem } from '@/ui/list-item';
@@ -12,7 +11,7 @@ export function RowNotes({
   notes,
 }: {
   title: string;
-  notes: readonly RowNote[];
+  notes: readonly { row?: number; message: string }[];
 }): ReactNode {
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_SHOWN);
@@ -20,7 +19,11 @@ export function RowNotes({
   return (
     <Section title={title}>
       {notes.slice(0, shown).map(({ row, message }) => (
-        <ListItem key={`${row} ${message}`} title={`Row ${row}`} detail={message} />
+        <ListItem
+          key={[row, message].join()}
+          title={row ? `Row ${row}` : 'Already in the book'}
+          detail={message}
+        />
       ))}
       {notes.length > shown && (
         <ListItem

@@ -42,9 +42,10 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
       <Banner title="Nothing to add" message={remarks.join(' ') || 'No row holds a record.'} />
     );
   }
-  if (plan.withheld.length > 0) {
-    const title = `Withheld stock in ${format.counted(plan.withheld.length, 'row')}`;
-    const message = ['Check the list below before you import.', ...remarks].join(' ');
+  const notes = plan.questions.flatMap((question) => question.notes);
+  if (notes.length > 0) {
+    const title = `${format.counted(notes.length, 'thing')} to check`;
+    const message = ['Read the list below. Importing will ask you.', ...remarks].join(' ');
     return <Banner status="attention" title={title} message={message} />;
   }
   const message = [...remarks, 'You can undo it afterwards.'].join(' ');

@@ -1,0 +1,69 @@
+import { checkChanges, type Checked } from '@stockbook/domain/corrections/check-changes';
+import { totalOf } from '@stockbook/domain/corrections/compare';
+import { type Answer, goAhead, type Question } from '@stockbook/domain/corrections/question';
+import type { Candidate } from '@stockbook/domain/import/already-held';
+import type { RowNote } from '@stockbook/domain/import/imported-row';
+import type { Setup } from '@stockbook/domain/model/setup';
+import type { StockType } from '@stockbook/domain/model/stock-type';
+import { Refusal } from '@stockbook/domain/values/refusal';
+import type { FarmChange } from '../farm-change';
+import { readBalances } from '../ledger/holdings';
+import { openBook } from '../records/book';
+
+/** A file's new records, each in its place in its day, with the names that they need. */
+export interface Additions {
+  added: readonly Candidate[];
+  setup: Setup;
+}
+
+export interface ImportForecast {
+  /** What there will be of each stock type that the new records touch. */
+  onHand: { stockType: StockType; quantityMilli: number }[];
+  problems: RowNote[];
+  /** What importing will ask. */
+  questions: Question[];
+  /** The check's result, where that depends on no answer. */
+  checked?: Checked;
+}
+
+export function checkImport(
+  change: FarmChange,
+  { added, setup }: Additions,
+  answer: Answer | undefined,
+): Promise<Checked> {
+  const changes = added.map(({ record }) => ({ after: record, placed: true }));
+  return checkChanges(openBook(change, setup), changes, { answer, rows: added });
+}
+
+/** Runs the check with each warning confirmed, and any other question given its likely answer. */
+export async function forecastImport(
+  change: FarmChange,
+  additions: Additions,
+): Promise<ImportForecast> {
+  const { added, setup } = additions;
+  const questions: Question[] = [];
+  try {
+    const checked = await checkImport(change, additions, (question) => {
+      questions.push(question);
+      return goAhead(question) ?? question.choices.find(({ blocked }) => !blocked)?.value;
+    });
+    const held = await readBalances(change);
+    const touched = new Set(
+      added.flatMap(({ record }) => [record.stockTypeId, record.toStockTypeId]),
+    );
+    const onHand = setup.stockTypes
+      .filter(({ id }) => touched.has(id))
+      .map((stockType) => {
+        const { id } = stockType;
+        return { stockType, quantityMilli: totalOf(held, id) + checked.gainOf(id) };
+      });
+    return { onHand, problems: [], questions, checked: questions.length > 0 ? undefined : checked };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const problems = error.problems.map(({ line = 0, message }) => ({
+      row: added[line]?.row ?? 1,
+      message,
+    }));
+    return { onHand: [], problems, questions: [] };
+  }
+}
