@@ -115,6 +115,7 @@ async function fillFirstAccount() {
     code: [code, '123456'],
     tenantId: xero.world.organisations[0].tenantId,
     which: 'early',
+    startedFromId: parentId,
     ...{ day: device.today(), from: '2020-01-01', to: device.today(), after: 0, cursors: [[]] },
     ...{ sendFrom: '2020-01-01', salesAccount: '200', purchasesAccount: '300', feesAccount: '400' },
     ...{
