@@ -6,7 +6,7 @@ import { signInAs, subscribe } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { openForm, saveForm } from '../support/browser/recording';
 import { expectToast } from '../support/browser/toasts';
-import { picture } from '../support/photos';
+import { cameraPhotoOfDocket } from '../support/photos';
 import { testFarm } from '../support/test-farm';
 import { createAccount } from '../support/test-server';
 
@@ -58,7 +58,7 @@ test('a lost phone’s records, and a photo taken offline, come back on another'
   await saveForm(app);
   await app.button('Reconcile').click();
   await app.button('Bought 20 Ewes').click();
-  const buffer = await picture('teal', 640, 480).jpeg().toBuffer();
+  const buffer = await cameraPhotoOfDocket();
   await app.chooseFile('Take photo', { name: 'docket.jpg', mimeType: 'image/jpeg', buffer });
   await expect(app.button('Photo 1 of 1')).toContainText('Waiting');
   await app.button('Mark reconciled').click();
@@ -80,7 +80,26 @@ test('a lost phone’s records, and a photo taken offline, come back on another'
   await next.button('Bought 20 Ewes').click();
   await expect(next.field('Total: $2,850.00')).toBeVisible();
   await expect(next.text('Reconciled and locked')).toBeVisible();
-  await expect(next.button('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 640);
+  await expect(next.button('Photo 1 of 1').locator('img')).toHaveJSProperty('naturalHeight', 2560);
+  const [{ byte_count }] = await server.db.selectFrom('media').select('byte_count').execute();
+  expect([buffer.length > 3e6, byte_count < 1.2e6]).toEqual([true, true]);
+});
+
+test('a restore that loses signal says so, and goes on by itself after a restart', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { email } = await backedUpFarm(server, { subscribed: true });
+  await app.start({ email });
+  await page.context().route('**/changes', (route) => route.abort());
+  await app.button('Restore Test Hills').click();
+  await expect(app.text('Paused. It will go on by itself')).toBeVisible();
+  await page.goto('about:blank');
+  await page.context().unroute('**/changes');
+  await app.restart();
+  await expectToast(app, 'Restore finished');
+  await expect(app.button('Test Hills 20 head')).toBeVisible();
 });
 
 test('a restore counts what the backup lacks, and offers to send it first', async ({
