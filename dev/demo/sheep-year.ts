@@ -24,7 +24,13 @@ async function tail(diary: Diary): Promise<void> {
 async function wean(diary: Diary): Promise<void> {
   await diary.muster('Lambs', 'Kōwhai Flat');
   await diary.weigh('Lambs', 29.5, { notes: 'Weaning' });
-  await diary.move(REPLACEMENTS, 'Lambs', 'Kōwhai Flat', 'Lucerne');
+  for (const [head, to, toMob] of [
+    [REPLACEMENTS, 'Lucerne', 'Replacements'],
+    [diary.total('Lambs') - REPLACEMENTS, 'Kōwhai Flat', 'Works lambs'],
+  ] as const) {
+    const way = { toLocationId: diary.farm.locations[to], toMob, evenMix: true };
+    await diary.record('transfer', head, 'Lambs', { at: 'Kōwhai Flat', ...way });
+  }
   await diary.muster('Ewes', 'Top Hill');
 }
 
@@ -33,6 +39,7 @@ async function sellLastLambs(diary: Diary): Promise<void> {
   await sellAtYards(diary, diary.total('Lambs') - REPLACEMENTS, 'Lambs', {
     ...diary.perHead(118),
     ...averaging(diary.about(43, 0.01)),
+    mob: 'Works lambs',
     notes: 'The last of the lambs, sold store',
   });
 }
@@ -79,6 +86,7 @@ async function replaceRams(diary: Diary): Promise<void> {
 function joinFlock(diary: Diary): Promise<void> {
   const colour = TAG_COLOURS[diary.season % TAG_COLOURS.length] ?? '';
   return diary.reclass(diary.total('Hoggets'), 'Hoggets', 'Ewes', 'Tōtara Ridge', {
+    toMob: `${colour} tags`,
     notes: 'Two-tooths into the flock',
     customValues: { [diary.farm.customFields['Tag colour']]: colour },
   });
@@ -136,6 +144,8 @@ export const SHEEP_YEAR: Job[] = [
   ),
   on('05-12', (diary) => diary.muster('Rams', 'House Paddock')),
   on('04-09', sellLastLambs),
-  on('05-01', (diary) => diary.reclass(diary.total('Lambs'), 'Lambs', 'Hoggets', 'Airstrip')),
+  on('05-01', (diary) =>
+    diary.reclass(diary.total('Lambs'), 'Lambs', 'Hoggets', 'Airstrip', { toMob: 'Replacements' }),
+  ),
   on('06-30', countAtBalanceDate),
 ];

@@ -47,10 +47,11 @@ function LeadingFigures({ stock, unreconciled, netCentsThisYear }: Dashboard): R
 
 function Warnings({ stock }: { stock: StockOnHand }): ReactElement[] {
   const setup = useSetup();
-  return stock.stockTypes.flatMap(({ stockTypeId, withheld, locations }) => {
+  return stock.stockTypes.flatMap(({ stockTypeId, withheld, milkWithheld, locations }) => {
     const short = locations.filter(({ quantityMilli }) => quantityMilli < 0);
     const sentences = [
       ...(withheld ? [describeWithheld(withheld, format)] : []),
+      ...(milkWithheld ? [`Milk of ${describeWithheld(milkWithheld, format)}`] : []),
       ...short.map(({ locationId }) => `${BELOW_ZERO} (${setup.locationName(locationId)}).`),
     ];
     if (sentences.length === 0) return [];

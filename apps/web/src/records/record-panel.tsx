@@ -23,6 +23,7 @@ import { useKey } from '../ui/use-key';
 import { Attachments } from './attachments';
 import { RecordHistory } from './record-history';
 import { TradeDetails } from './trade-details';
+import { Treatments, TreatmentStanding } from './treatments';
 
 function RecordDetails({
   record,
@@ -58,6 +59,7 @@ function RecordDetails({
         </Banner>
       )}
       {isTrade(record.kind) && <TradeDetails record={record} docket={docket} />}
+      {record.kind === 'treatment' && !record.deletedAt && <TreatmentStanding record={record} />}
       {differenceMilli !== undefined && (
         <Banner status={differenceMilli === 0 ? 'good' : 'attention'}>
           {describeCountDifference(differenceMilli, stockType, format)}
@@ -69,6 +71,7 @@ function RecordDetails({
           <p className="written">{record.notes}</p>
         </Section>
       )}
+      <Treatments parentType="transaction" parentId={record.id} />
       <Attachments attachments={attachments} />
       <RecordHistory record={record} history={history} />
     </>

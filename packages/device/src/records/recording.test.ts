@@ -4,7 +4,7 @@ import { testFarm } from '../../../../test/support/test-farm';
 import { changeFarm } from '../farm-change';
 import { balancesForForm } from './balances-before';
 import { keepUnfinished, readUnfinished } from './unfinished';
-import { moveWholePaddock } from './move-all';
+import { lotKey, moveWholePaddock } from './move-all';
 import { recentRecords } from './recent-records';
 
 async function heldOn({ device, farmId }, date, edited?) {
@@ -57,6 +57,19 @@ test('a whole paddock moves together or not at all, and leaves the diesel', asyn
     '9.5 Diesel North',
   ]);
   await expect(move('2025-04-02')).rejects.toThrow('no livestock to move');
+});
+
+test('a whole paddock moves with its mobs’ names, and one mob can stay behind', async () => {
+  const { device, farmId, record, stockOf, ewes, north, south } = await testFarm();
+  const tail = await record('2025-03-01', 'purchase', 30, { mob: 'Tail' });
+  await record('2025-03-02', 'purchase', 20, { mob: 'Tops' });
+  await record('2025-03-03', 'purchase', 5);
+  const move = { date: '2025-04-01', locationId: north, toLocationId: south };
+  await moveWholePaddock(device, farmId, { ...move, staying: [lotKey(tail)] });
+  expect((await stockOf(ewes)).locations).toMatchObject([
+    { quantityMilli: 30_000, mobs: [{ mob: 'Tail', quantityMilli: 30_000 }] },
+    { mobs: [{ mob: 'Tops', quantityMilli: 20_000 }], unnamed: { quantityMilli: 5000 } },
+  ]);
 });
 
 test('a new record starts where the last one entered left its stock, if that suits its kind', async () => {

@@ -1,5 +1,5 @@
 import type { Device } from '@stockbook/device/device';
-import { mobsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
+import { lotKey, lotsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
 import { describeStock } from '@stockbook/domain/records/describe';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -27,7 +27,7 @@ interface MoveValues {
   date: string;
   locationId: string;
   toLocationId: string;
-  stayingTypeIds: string[];
+  staying: string[];
 }
 
 /** Gives whether the stock was moved. */
@@ -52,26 +52,23 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
   const { farmId, setup } = useFarm();
   const today = useToday();
   const form = useForm<MoveValues>({
-    defaultValues: { date: today, locationId, toLocationId, stayingTypeIds: [] },
+    defaultValues: { date: today, locationId, toLocationId, staying: [] },
   });
   const { control } = form;
   const [date, from, staying] = useWatch({
     control,
-    name: ['date', 'locationId', 'stayingTypeIds'],
+    name: ['date', 'locationId', 'staying'],
   });
   const balances = useBalancesOn(date) ?? [];
   const places = locationOptions({ setup, format, balances }, { chosenId: from });
-  const mobs = from ? mobsAt(balances, locationIdOf(from), setup) : [];
-  const moving = mobs.filter(({ stockTypeId }) => !staying.includes(stockTypeId));
-  const headMilli = sumOf(moving, (mob) => mob.quantityMilli);
+  const lots = from ? lotsAt(balances, locationIdOf(from), setup) : [];
+  const moving = lots.filter((lot) => !staying.includes(lotKey(lot)));
+  const headMilli = sumOf(moving, (lot) => lot.quantityMilli);
   const save = useSubmit(form, async (values) => {
     if (await move(device, farmId, values)) (locationId ? goBack : goHome)();
   });
   const setMoving = (id: string, moves: boolean): void =>
-    form.setValue(
-      'stayingTypeIds',
-      moves ? staying.filter((each) => each !== id) : [...staying, id],
-    );
+    form.setValue('staying', moves ? staying.filter((each) => each !== id) : [...staying, id]);
 
   return (
     <Screen
@@ -103,18 +100,18 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
         />
         <FormDate control={control} name="date" label="Date" max={today} />
       </Block>
-      {mobs.length > 0 && (
+      {lots.length > 0 && (
         <Section
           title="Moving"
-          note={mobs.length > 1 ? 'Switch off any that stay behind.' : undefined}
+          note={lots.length > 1 ? 'Switch off any that stay behind.' : undefined}
         >
-          {mobs.map(({ stockTypeId, quantityMilli }) => (
+          {lots.map((lot) => (
             <Toggle
               ruled
-              key={stockTypeId}
-              label={describeStock({ stockTypeId, quantityMilli }, setup, format)}
-              value={!staying.includes(stockTypeId)}
-              onChange={(moves) => setMoving(stockTypeId, moves)}
+              key={lotKey(lot)}
+              label={[describeStock(lot, setup, format), lot.mob].filter(Boolean).join(' · ')}
+              value={!staying.includes(lotKey(lot))}
+              onChange={(moves) => setMoving(lotKey(lot), moves)}
             />
           ))}
         </Section>
