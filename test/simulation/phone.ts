@@ -5,6 +5,7 @@ import { openNodeSqlite } from '../../dev/node-device/node-sqlite';
 import { seededRandom } from '../../dev/seeded-random';
 import { rowsOnDevice } from '../support/backed-up-farm';
 import { faultySqlite } from '../support/faulty-sqlite';
+import { watchingOwnChanges } from './own-changes';
 
 /** A phone's storage and clock, which outlast the app that runs on them. */
 export class Phone {
@@ -32,7 +33,7 @@ export class Phone {
   async startApp() {
     this.diesAt = Infinity;
     this.device = await openNodeDevice({
-      sqlite: faultySqlite(this.disk, () => {
+      sqlite: faultySqlite(watchingOwnChanges(this.disk, this), () => {
         this.statements++;
         if (this.isDead) throw new Error('The app has died');
       }),
