@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { openSession, signIn } from '@stockbook/device/account/session';
 import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
@@ -18,7 +18,7 @@ import { buildWebsite } from '../dev/website';
 import { freePort } from './support/free-port';
 import { PATIENCE } from './support/patience';
 import { createScratchDatabase } from './support/scratch-database';
-import { startSmtpServer } from './support/smtp-server';
+import { loopbackCertificate, startSmtpServer } from './support/smtp-server';
 import { testFarm } from './support/test-farm';
 
 // Inside the server's folder, where the bundle finds its dependencies.
@@ -54,7 +54,6 @@ const settings = (port, smtpPort, DATABASE_URL) => ({
   MAIL_FROM: 'codes@example.com',
   SMTP_HOST: '127.0.0.1',
   SMTP_PORT: smtpPort,
-  SMTP_SECURITY: 'none',
   SMTP_USER: 'stockbook',
   SMTP_PASSWORD: 'right',
 });
@@ -114,14 +113,17 @@ test('it serves a farm, logs nothing private, and finishes its work before stopp
   const database = await createScratchDatabase();
   onTestFinished(database.drop);
   let whileMailing = async () => {};
-  const smtp = await startSmtpServer(() => whileMailing());
+  const certificate = await loopbackCertificate();
+  await writeFile(`${folder}/mail.pem`, certificate.cert);
+  const smtp = await startSmtpServer(() => whileMailing(), certificate);
   const env = settings(await freePort(), smtp.port, database.url);
-  const server = run(env);
+  const server = run({ ...env, NODE_EXTRA_CA_CERTS: `${folder}/mail.pem` });
   const session = await openSession({ secrets: memorySecrets(), serverUrl: env.PUBLIC_URL, fetch });
   await vi.waitFor(() => session.anonymous.call(readiness, {}), PATIENCE);
 
   const email = 'jo@example.com';
   await session.anonymous.call(sendCode, { body: { email } });
+  expect(smtp.received).toMatchObject([{ user: 'stockbook', secure: true }]);
   const [code] = smtp.received[0].message.match(/^\d{6}/m);
   await signIn(session, { email, code });
   const { accountId, tokens } = session.stored.current();

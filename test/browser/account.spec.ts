@@ -1,8 +1,11 @@
-import { signOut } from '@stockbook/protocol/auth';
+import { signIn, signOut } from '@stockbook/protocol/auth';
+import { listBackups } from '@stockbook/protocol/sync/routes';
+import { syncAll } from '../support/backed-up-farm';
 import { enterEmailedCode, signInAs, subscribe } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import type { Phone } from '../support/browser/phone';
 import { testFarm } from '../support/test-farm';
+import { createAccount } from '../support/test-server';
 
 const pressSignOut = (app: Phone) =>
   app.page.getByRole('button', { name: 'Sign out', exact: true }).click();
@@ -44,6 +47,20 @@ test('an account signs in by code, sets a password, subscribes and is deleted', 
     await app.field('Password').fill('shearing in the rain');
     await app.field('Password').press('Enter');
     await app.button('Account').click();
+  });
+
+  await test.step('a forgotten password is replaced while signing in', async () => {
+    await pressSignOut(app);
+    await app.answer('Sign out');
+    await app.button('Use a password').click();
+    await app.field('Email').fill(email);
+    await app.button('Forgot it?').click();
+    const password = 'crutching in the sun';
+    await app.field('New password').fill(password);
+    await app.field('Code').fill(server.mailer.lastCode(email));
+    await app.button('Save and sign in').click();
+    await app.button('Account').click();
+    await server.anonymous.call(signIn, { body: { email, password } });
   });
 
   await test.step('the status follows checkout', async () => {
@@ -98,4 +115,20 @@ test('an ended sign-in hides nothing, and a second account on the phone sees not
   await app.open('/stock');
   await enterEmailedCode(app, server, first.email);
   await expect(app.page).toHaveURL(/\/stock$/);
+});
+
+test('a farm is deleted without restoring it, and with no subscription', async ({
+  app,
+  server,
+}) => {
+  const { client, email } = await createAccount(server);
+  const { device, farmId } = await testFarm();
+  await syncAll(client, farmId, device);
+  await app.start({ email });
+
+  await app.button('Delete Test Hills').click();
+  await app.field('Type “delete” to confirm').fill('delete');
+  await app.answer('Delete for good');
+  await expect(app.button('Create your first farm')).toBeVisible();
+  expect((await client.call(listBackups, {})).farms).toEqual([]);
 });

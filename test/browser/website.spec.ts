@@ -4,6 +4,7 @@ import { setFarmImage } from '@stockbook/device/map/farm-image';
 import { addPin } from '@stockbook/device/map/pins';
 import { editFarm } from '@stockbook/device/setup/farms';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
+import { signIn } from '@stockbook/protocol/auth';
 import { openNodeDevice } from '../../dev/node-device/node-device';
 import { backedUp, expect, settled, test } from '../support/browser/website-fixtures';
 import { pdfPages } from '../support/exported-files';
@@ -234,4 +235,31 @@ test('axe finds no serious fault on any page, light or dark', async ({ page, dem
   await page.locator('.row-link').nth(1).click();
   await page.getByRole('heading', { name: 'History' }).waitFor();
   await check('a record');
+});
+
+test('a forgotten password is replaced while signing in', async ({ page, site }) => {
+  const { account, url } = await backedUp(site, await testFarm());
+  const body = { email: account.email, password: 'crutching in the sun' };
+  await page.goto(url);
+  await page.getByLabel('Email').fill(body.email);
+  await page.getByRole('button', { name: 'Use a password' }).click();
+  await page.getByRole('button', { name: 'Forgot it?' }).click();
+  await page.getByLabel('New password').fill(body.password);
+  await page.getByLabel('Code').fill(site.mailer.lastCode(body.email));
+  await page.getByRole('button', { name: 'Save and sign in' }).click();
+  await expect(page).toHaveTitle(/Test Hills/);
+  await site.anonymous.call(signIn, { body });
+});
+
+test('a page that finds the server busy asks again by itself', async ({ page, demo }) => {
+  const json = { code: 'busy', message: 'The server is busy with your other reports.' };
+  let refusals = 0;
+  await page.route(
+    '**/view/**/reports/**',
+    (route) => (refusals++, route.fulfill({ status: 429, json })),
+    { times: 1 },
+  );
+  await demo.open(page, '/reports/stock');
+  await expect(page.getByRole('table').first()).toBeVisible();
+  expect(refusals).toBe(1);
 });

@@ -2,10 +2,10 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { type Subscription, unlocksFeatures } from '@stockbook/protocol/billing';
 import type { ServerParts } from '../parts';
 
-type GateParts = Pick<ServerParts, 'db' | 'billing'>;
+type GateParts = Pick<ServerParts, 'db' | 'billing' | 'clock'>;
 
 export async function readSubscription(
-  { db, billing }: GateParts,
+  { db, billing, clock }: GateParts,
   userId: string,
 ): Promise<Subscription> {
   if (billing === 'none') return { status: 'none', billing: false };
@@ -14,8 +14,11 @@ export async function readSubscription(
     .selectAll()
     .where('user_id', '=', userId)
     .executeTakeFirst();
+  // The provider's last event may never come. One that was to renew is given the benefit of the doubt.
+  const hasEnded =
+    row?.ends_at_period_end && (row.current_period_end?.getTime() ?? Infinity) <= clock();
   return {
-    status: row?.status ?? 'none',
+    status: hasEnded ? 'canceled' : (row?.status ?? 'none'),
     billing: true,
     ...(row?.current_period_end && { currentPeriodEnd: row.current_period_end.getTime() }),
     ...(row?.ends_at_period_end && { endsAtPeriodEnd: true }),

@@ -17,7 +17,7 @@ export function findOrCreateUser(
 }
 
 export async function readProfile(
-  parts: Pick<ServerParts, 'db' | 'billing'>,
+  parts: Pick<ServerParts, 'db' | 'billing' | 'clock'>,
   userId: string,
 ): Promise<Profile> {
   const { email, password_hash } = await parts.db

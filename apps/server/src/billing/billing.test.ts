@@ -1,6 +1,6 @@
 import { deleteAccount, getProfile, sendConfirmationCode } from '@stockbook/protocol/auth';
 import * as billing from '@stockbook/protocol/billing';
-import { describePlan } from '@stockbook/protocol/subscription-words';
+import { describePlan, describeSubscription } from '@stockbook/protocol/subscription-words';
 import Stripe from 'stripe';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { startStripeStandIn } from '../../../../test/support/stripe-stand-in';
@@ -11,18 +11,20 @@ import { stripeProvider } from './stripe-provider';
 
 const SETTINGS = { secretKey: 'sk_test_fake', webhookSecret: 'whsec_fake', priceId: 'price_1' };
 const PERIOD_END = 1_900_000_000;
-let stripe, server, account, customer;
+let stripe, server, account, customer, now;
 
 beforeAll(async () => {
   stripe = await startStripeStandIn();
   const log = createLogger({ level: 'silent' });
   server = await startTestServer({
     log,
+    clock: () => now,
     billing: stripeProvider({ ...SETTINGS, address: stripe.address }, log),
   });
 });
 afterAll(() => server.close().then(stripe.close));
 beforeEach(async () => {
+  now = PERIOD_END * 1000 - 20 * 86_400_000;
   Object.assign(stripe.state, { down: false, price: undefined });
   account = await createAccount(server);
   await checkOut();
@@ -110,6 +112,33 @@ test('events that repeat or come out of order leave the true status', async () =
     endsAtPeriodEnd: true,
   });
 });
+
+test.each([{ cancel_at_period_end: true }, { cancel_at: PERIOD_END }])(
+  'one cancelled by %o is open until then, can be resumed, and locks with or without the last event',
+  async (cancelled) => {
+    const standing = async () => [
+      await isSubscribed(server.parts, account.id),
+      describeSubscription(await stored(), { day: () => 'that day' }).sentence,
+    ];
+    const becomes = (fields) => {
+      stripeHolds(fields);
+      return sendEvent('updated', fields.status).then(standing);
+    };
+    const ending = [true, 'It ends on that day, and will not renew.'];
+    const ended = [false, 'Your records are all still here, and still backed up.'];
+
+    expect(await becomes({ status: 'active', ...cancelled })).toEqual(ending);
+    expect(await becomes({ status: 'active' })).toEqual([true, 'It renews on that day.']);
+    now = PERIOD_END * 1000 - 1;
+    expect(await becomes({ status: 'active', ...cancelled })).toEqual(ending);
+    now++;
+    expect(await standing()).toEqual(ended);
+    expect(await becomes({ status: 'canceled', ended_at: PERIOD_END, ...cancelled })).toEqual(
+      ended,
+    );
+    await expect(checkOut()).resolves.toHaveProperty('url');
+  },
+);
 
 test.each([
   ['another secret', { secret: 'whsec_other' }],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startSmtpServer } from '../../../../test/support/smtp-server';
+import { loopbackCertificate, startSmtpServer } from '../../../../test/support/smtp-server';
 import { smtpMailer } from './smtp-mailer';
 
 const MAIL = { to: "o'neill@example.com", subject: 'Hello\r\nBcc: b@example.com', text: '123456' };
@@ -27,4 +27,11 @@ test.each([
     code,
   });
   expect(received).toEqual([]);
+});
+
+test('a server whose certificate is not trusted is sent no password', async () => {
+  const { port, passwords } = await startSmtpServer(undefined, await loopbackCertificate());
+  const mailer = smtpMailer({ ...SETTINGS, port, security: 'starttls' });
+  await expect(mailer.send(MAIL)).rejects.toThrow(/self.signed certificate/);
+  expect(passwords).toEqual([]);
 });
