@@ -7,6 +7,7 @@ import {
 import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { type Device, farmSetup } from '@stockbook/device/device';
 import { listRecords } from '@stockbook/device/records/list-records';
+import { groupByDocket } from '@stockbook/domain/dockets/docket';
 import { addDays } from '@stockbook/domain/values/day';
 import type { DemoFarm, LocationName, StockName } from './demo-setup';
 import { drawDocket } from './docket-photo';
@@ -16,10 +17,11 @@ const SOIL_TEST = 'Test,Result,Target\npH,6.2,6.0-6.4\nOlsen P,19,20-30\nPotassi
 
 async function photographDockets(device: Device, farmId: string): Promise<void> {
   const setup = await farmSetup(device, farmId);
-  const { records } = await listRecords(device, farmId, { kind: 'sale' }, { size: 4 });
+  const { records } = await listRecords(device, farmId, { kind: 'sale' }, { size: 15 });
   // The latest sale is left for Reconcile to photograph.
-  for (const sale of records.slice(1)) {
-    const bytes = await drawDocket(sale, setup, device.format);
+  for (const lines of groupByDocket(records).slice(1, 4)) {
+    const [sale] = lines;
+    const bytes = await drawDocket(lines, setup, device.format);
     const photo = { kind: 'photo', bytes, mediaType: 'image/jpeg', text: sale.reference } as const;
     await attachMedia(device, farmId, { parentType: 'transaction', parentId: sale.id }, photo);
   }

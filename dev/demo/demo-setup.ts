@@ -5,6 +5,8 @@ import type { Contact } from '@stockbook/domain/model/contact';
 import type { Fields } from '@stockbook/domain/model/row';
 import type { CustomField } from '@stockbook/domain/model/stock-type';
 
+export const GST_E4 = 150_000;
+
 /** Each stock type's unit. */
 const STOCK_TYPES = {
   Ewes: 'head',
@@ -87,6 +89,8 @@ export async function setUpDemoFarm(device: Device): Promise<DemoFarm> {
     weightUnit: 'kg',
     areaUnit: 'ha',
     yearStartMonth: 7,
+    taxName: 'GST',
+    taxRateE4: GST_E4,
   });
   await openFarm(device, farmId);
 

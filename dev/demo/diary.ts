@@ -1,17 +1,27 @@
 import { addTreatment, type HealthInput } from '@stockbook/device/attachments/save-treatment';
 import type { Device } from '@stockbook/device/device';
+import { changeFarm } from '@stockbook/device/farm-change';
 import { addRecord } from '@stockbook/device/records/save-record';
+import { writeRecords } from '@stockbook/device/records/write-records';
 import { goAhead } from '@stockbook/domain/corrections/question';
 import type { RecordInput, RecordKind } from '@stockbook/domain/model/record';
 import { addDays, type Day, daysBetween } from '@stockbook/domain/values/day';
 import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
 import { seededRandom } from '../seeded-random';
-import type { ContactName, DemoFarm, LocationName, StockName } from './demo-setup';
+import {
+  type ContactName,
+  type DemoFarm,
+  GST_E4,
+  type LocationName,
+  type StockName,
+} from './demo-setup';
 
 /** Trades newer than this still wait for their dockets. */
 const DOCKET_DAYS = 40;
+const UNPAID_DAYS = 85;
 
 export type Extras = Partial<RecordInput>;
+type Placed = Extras & { at?: LocationName };
 
 export function averaging(kg: number): Extras {
   return { averageWeightMilli: Math.round(kg * 10) * 100 };
@@ -56,45 +66,66 @@ export class Diary {
   }
 
   /** It happens where the largest mob is, unless `at` says otherwise. */
+  private input(
+    kind: RecordKind,
+    quantity: number,
+    stock: StockName,
+    { at = this.mobs(stock)[0]?.at, ...extras }: Placed,
+  ): RecordInput {
+    return {
+      kind,
+      date: this.date,
+      stockTypeId: this.farm.stockTypes[stock],
+      locationId: at && this.farm.locations[at],
+      quantityMilli: Math.round(quantity * ONE_MILLI),
+      ...extras,
+    };
+  }
+
   async record(
     kind: RecordKind,
     quantity: number,
     stock: StockName,
-    { at = this.mobs(stock)[0]?.at, ...extras }: Extras & { at?: LocationName } = {},
+    extras: Placed = {},
   ): Promise<void> {
-    await addRecord(
-      this.device,
-      this.farm.farmId,
-      {
-        kind,
-        date: this.date,
-        stockTypeId: this.farm.stockTypes[stock],
-        locationId: at && this.farm.locations[at],
-        quantityMilli: Math.round(quantity * ONE_MILLI),
-        ...extras,
-      },
-      { answer: goAhead },
-    );
+    await addRecord(this.device, this.farm.farmId, this.input(kind, quantity, stock, extras), {
+      answer: goAhead,
+    });
   }
 
-  trade(
+  /** With `lines`, the quantity is split among them. */
+  async trade(
     kind: 'purchase' | 'sale',
     quantity: number,
     stock: StockName,
     {
       contact,
       series,
+      lines = [{}],
       ...extras
-    }: Extras & { contact: ContactName; series: string; at?: LocationName },
+    }: Placed & { contact: ContactName; series: string; lines?: Extras[] },
   ): Promise<void> {
     this.docket += this.roughly(23, 0.8);
-    const settled = daysBetween(this.date, this.device.today()) > DOCKET_DAYS;
-    return this.record(kind, quantity, stock, {
+    const age = daysBetween(this.date, this.device.today());
+    const docketId = this.device.newId();
+    const trade = this.input(kind, quantity, stock, {
+      docketId,
       contactId: this.farm.contacts[contact],
       reference: `${series}-${this.docket}`,
-      reconciledAt: settled ? Date.parse(addDays(this.date, 9)) : undefined,
+      taxRateE4: GST_E4,
+      ...(age > DOCKET_DAYS && {
+        reconciledAt: Date.parse(addDays(this.date, 9)),
+        ...(age > UNPAID_DAYS ? { paidOn: addDays(this.date, 14) } : { unpaid: true }),
+      }),
       ...extras,
     });
+    const written = lines.map((line, at) => ({
+      id: at === 0 ? docketId : undefined,
+      patch: { ...trade, ...line, splitFromId: at === 0 ? undefined : docketId },
+    }));
+    await changeFarm(this.device, this.farm.farmId, (change) =>
+      writeRecords(change, written, { answer: goAhead }),
+    );
   }
 
   move(head: number, stock: StockName, at: LocationName, to: LocationName): Promise<void> {

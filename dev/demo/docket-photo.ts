@@ -1,11 +1,11 @@
-import type { StockRecord } from '@stockbook/domain/model/record';
+import { describeLine } from '@stockbook/domain/dockets/describe-line';
+import type { Lines } from '@stockbook/domain/dockets/docket';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
-import { describeQuantity } from '@stockbook/domain/records/describe';
+import { footOf } from '@stockbook/domain/pricing/foot';
 import type { Format } from '@stockbook/domain/values/format';
 import sharp from 'sharp';
 
-const LINE_HEIGHT = 54;
+const LINE_HEIGHT = 50;
 
 function line(row: number, left: string, right: string, weight = 'normal'): string {
   const y = 300 + row * LINE_HEIGHT;
@@ -19,17 +19,18 @@ function rule(row: number): string {
 
 /** A trade's docket, drawn as if photographed on the seat of the ute. */
 export function drawDocket(
-  record: StockRecord,
+  lines: Lines,
   setup: Setup,
   format: Format,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const { grossCents, fees, netCents } = tradeAmounts(record);
-  const money = (cents: number): string => format.money(cents, setup.farm.currency);
-  const quantity = describeQuantity(
-    record.quantityMilli,
-    setup.stockType(record.stockTypeId),
-    format,
-  );
+  const [record] = lines;
+  const { steps, total } = footOf(lines, setup, format);
+  const rows = [
+    ...lines
+      .map((each) => describeLine(each, setup, format))
+      .map(({ title, amount }) => [title, amount]),
+    ...steps.map(({ label, value }) => [label, value]),
+  ];
   const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1080">
     <rect width="900" height="1080" fill="#5b4c3b"/>
     <g transform="rotate(-2 450 540)" font-family="monospace" font-size="30" fill="#26262b">
@@ -42,10 +43,9 @@ export function drawDocket(
       ${line(0, record.reference ?? '', format.day(record.date))}
       ${line(1, 'Vendor', setup.farm.name)}
       ${rule(2)}
-      ${line(3, `${setup.stockTypeName(record.stockTypeId)}, ${quantity}`, money(grossCents))}
-      ${fees.map(({ label, cents }, at) => line(4 + at, label, money(-cents))).join('')}
-      ${rule(9)}
-      ${line(10, 'NET PROCEEDS', money(netCents), 'bold')}
+      ${rows.map(([left = '', right = ''], at) => line(3 + at, left, right)).join('')}
+      ${rule(11)}
+      ${line(12, 'NET PROCEEDS', total.value ?? '', 'bold')}
     </g>
   </svg>`;
   return sharp(Buffer.from(picture))

@@ -139,18 +139,24 @@ export function SaveButton<Values extends FieldValues>({
 }
 
 /** Asks before the screen is left with changes that are not saved. */
-export function useLeaveGuard<Values extends FieldValues>(control: Control<Values>): void {
+export function useLeaveGuard<Values extends FieldValues>(
+  control: Control<Values>,
+  changedElsewhere = false,
+): void {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      destructive: true,
-    };
-    void confirm(question).then((discard) => {
-      if (discard) navigation.dispatch(data.action);
-    });
-  });
+  usePreventRemove(
+    (isDirty || changedElsewhere) && !isSubmitting && !isSubmitSuccessful,
+    ({ data }) => {
+      const question = {
+        title: 'Discard your changes?',
+        action: 'Discard',
+        cancel: 'Keep editing',
+        destructive: true,
+      };
+      void confirm(question).then((discard) => {
+        if (discard) navigation.dispatch(data.action);
+      });
+    },
+  );
 }

@@ -1,22 +1,28 @@
 import type { Attachment } from '@stockbook/domain/model/attachment';
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Device, readFarm } from '../device';
+import { readLines } from '../dockets/read-docket';
 import type { FarmCopy } from '../store/farm-copy';
+import { readRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
 
 const NO_LIMIT = -1;
 
-/** Newest first. */
-export function readAttachments(
-  { sql, copy }: FarmCopy,
+/** Newest first. The lines of a docket share theirs. */
+export async function readAttachments(
+  farm: FarmCopy,
   parentId: string,
   most = NO_LIMIT,
 ): Promise<Attachment[]> {
+  const docketId = (await readRow(farm, RECORDS, parentId))?.docketId;
+  const parentIds = docketId ? (await readLines(farm, docketId)).map(({ id }) => id) : [parentId];
   return selectBodies(
-    sql,
+    farm.sql,
     `SELECT body FROM farm_rows INDEXED BY rows_by_parent
-     WHERE copy = ? AND parent_id = ? AND table_name = 'attachments' AND deleted_at IS NULL
+     WHERE copy = ? AND parent_id IN (SELECT value FROM json_each(?)) AND parent_id IS NOT NULL
+       AND table_name = 'attachments' AND deleted_at IS NULL
      ORDER BY body ->> '$.createdAt' DESC, id DESC LIMIT ?`,
-    [copy, parentId, most],
+    [farm.copy, JSON.stringify(parentIds), most],
   );
 }
 

@@ -4,6 +4,7 @@ import { NAMED_TABLES } from '@stockbook/domain/model/setup';
 import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { FARM_UNITS, isInOtherUnit } from '@stockbook/domain/setup/farm-units';
 import { type Device, readFarm } from '../device';
+import { docketsInDoubt, mendDockets } from '../dockets/mend-docket';
 import { changeFarm, type FarmChange } from '../farm-change';
 import type { RowChange } from '../ledger/upkeep';
 import { hasUnshared, markSentAsShared } from '../records/unshared';
@@ -63,6 +64,7 @@ export async function noteArrivals(
     changes.map(({ after }) => after),
   );
   if (await unitsMayDiffer(change, table, changes)) ids.push(change.farmId);
+  if (table === RECORDS) ids.push(...docketsInDoubt(changes as RowChange<StockRecord>[]));
   if (ids.length === 0) return;
   const setting = inDoubt(change.farmId);
   await setting.write(change.sql, [
@@ -86,6 +88,7 @@ export async function putRightAfterFetch(device: Device, farmId: string): Promis
   await changeFarm(device, farmId, async (change) => {
     if (ids.includes(farmId)) await keepUnits(change);
     await keepUsed(change, ids);
+    await mendDockets(change, ids);
     await inDoubt(farmId).write(change.sql, undefined);
   });
 }

@@ -17,8 +17,10 @@ import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import { commonVersion, withBothChanges } from '@stockbook/protocol/sync/keep-both';
 import type { Device } from '../device';
+import { type DocketVersions, readDocketVersions } from '../dockets/lost-docket';
+import { leavingPatch } from '../dockets/mend-docket';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
-import { writeRecords } from '../records/write-records';
+import { type Line, writeRecords } from '../records/write-records';
 import { checkFarmUnits } from '../setup/farms';
 import { writeNamed } from '../setup/named-rows';
 import type { FarmCopy } from '../store/farm-copy';
@@ -34,6 +36,8 @@ export interface Conflict {
   current: RowOf<TableName>;
   /** The row with both changes, when they were to different fields. */
   both?: RowOf<TableName>;
+  /** When either version is a line of a docket, which is kept or brought back whole. */
+  docket?: DocketVersions;
 }
 
 async function withBoth(farm: FarmCopy, setup: Setup, conflict: Conflict): Promise<Conflict> {
@@ -43,6 +47,16 @@ async function withBoth(farm: FarmCopy, setup: Setup, conflict: Conflict): Promi
     return withoutUndefined({ ...afterMerges(version, setup), ...units }) as RowOf<TableName>;
   };
   const lost = asOfNow(conflict.lost);
+  const [docketId] = [lost, current].flatMap((version) => (version as StockRecord).docketId ?? []);
+  if (docketId) {
+    const docket = await readDocketVersions(farm, docketId, lost as StockRecord);
+    return {
+      ...conflict,
+      lost,
+      both: undefined,
+      docket: { ...docket, lost: docket.lost.map(asOfNow) as StockRecord[] },
+    };
+  }
   const base = commonVersion(current, conflict.lost, await readRevisions(farm, current.id));
   return { ...conflict, lost, both: base && withBothChanges(table, asOfNow(base), current, lost) };
 }
@@ -61,7 +75,8 @@ export async function readConflicts(farm: FarmCopy, most: number): Promise<Confl
   const setup = await readSetup(farm);
   const conflicts: Conflict[] = [];
   for (const { id, rowTable: table, rowId, version } of revisions) {
-    if (!isTableName(table)) continue;
+    if (!isTableName(table) || conflicts.some(({ docket }) => docket?.conflictIds.includes(id)))
+      continue;
     const current = await readRow(farm, table, rowId);
     // A server that was put back may have ruled the other way the second time.
     if (!current || isSameVersion(current, version)) continue;
@@ -71,8 +86,10 @@ export async function readConflicts(farm: FarmCopy, most: number): Promise<Confl
   return conflicts;
 }
 
-async function settle(change: FarmChange, { id }: Conflict): Promise<void> {
-  await change.edit('revisions', id, { settledAt: change.device.now() });
+async function settle(change: FarmChange, conflict: Conflict): Promise<void> {
+  for (const id of conflict.docket?.conflictIds ?? [conflict.id]) {
+    await change.edit('revisions', id, { settledAt: change.device.now() });
+  }
 }
 
 /** The version that lost stays in the row's history. */
@@ -112,6 +129,21 @@ async function makeCurrent(
   } else await change.edit(table, version.id, patch);
 }
 
+async function makeDocketCurrent(
+  change: FarmChange,
+  { lost, leaving }: DocketVersions,
+  { unreconcile, answer }: Unlocking,
+): Promise<void> {
+  const lines: Line[] = [];
+  for (const version of [...lost, ...leaving]) {
+    const patch = lost.includes(version)
+      ? patchTo(RECORDS, version)
+      : leavingPatch(version, leaving, change.device.now());
+    lines.push({ before: await requireRow(change, RECORDS, version.id), patch, unreconcile });
+  }
+  await writeRecords(change, lines, { answer });
+}
+
 export function bringBack(
   device: Device,
   farmId: string,
@@ -119,7 +151,10 @@ export function bringBack(
   options: Unlocking = {},
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
-    await makeCurrent(change, conflict.table, conflict.lost, options);
+    const current = await requireRow(change, conflict.table, conflict.lost.id);
+    const { docket } = await withBoth(change, await change.setup(), { ...conflict, current });
+    if (docket) await makeDocketCurrent(change, docket, options);
+    else await makeCurrent(change, conflict.table, conflict.lost, options);
     await settle(change, conflict);
   });
 }

@@ -6,6 +6,9 @@ import { type Device, readFarm } from '../device';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies } from '../store/sqlite';
 
+const LINES = `records INDEXED BY docket_lines WHERE copy = ?1 AND kind IN ('purchase', 'sale')
+  AND body ->> '$.docketId' IS NOT NULL AND body ->> '$.docketId'`;
+
 /** Deleted ones too. */
 export function readLines(
   { sql, copy }: FarmCopy,
@@ -14,11 +17,20 @@ export function readLines(
 ): Promise<StockRecord[]> {
   return selectBodies(
     sql,
-    `SELECT body FROM records INDEXED BY docket_lines
-     WHERE copy = ?1 AND kind IN ('purchase', 'sale') AND body ->> '$.docketId' = ?2
+    `SELECT body FROM ${LINES} = ?2
      UNION SELECT body FROM records WHERE copy = ?1 AND id IN (SELECT value FROM json_each(?3))`,
     [copy, docketId, JSON.stringify(ids)],
   );
+}
+
+/** Those of these ids that some record gives as its docket's. */
+export async function idsWithLines({ sql, copy }: FarmCopy, ids: string[]): Promise<Set<string>> {
+  if (ids.length === 0) return new Set();
+  const found = await sql.all<{ id: string }>(
+    `SELECT body ->> '$.docketId' AS id FROM ${LINES} IN (SELECT value FROM json_each(?2))`,
+    [copy, JSON.stringify(ids)],
+  );
+  return new Set(found.map(({ id }) => id));
 }
 
 export function readDocket(farm: FarmCopy, docketId: string): Promise<Docket> {

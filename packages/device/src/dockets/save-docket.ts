@@ -81,7 +81,10 @@ export function saveDocket(
       const origin =
         held.find((line) => line.id === splitFromId) ??
         refuse('', 'A new line must be split from one of the docket’s.');
-      return { id, patch: { ...stockOf(origin), ...fields, ...shared, splitFromId } };
+      return {
+        id,
+        patch: { ...stockOf(origin), ...fields, ...shared, splitFromId, importId: origin.importId },
+      };
     });
     for (const before of dropped) {
       written.push({

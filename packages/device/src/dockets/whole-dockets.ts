@@ -1,13 +1,20 @@
 import { docketProblems } from '@stockbook/domain/dockets/check-docket';
-import { bindLines, docketIdOf, OFF_THE_DOCKET, termsOf } from '@stockbook/domain/dockets/docket';
+import {
+  bindLines,
+  docketIdOf,
+  inLineOrder,
+  OFF_THE_DOCKET,
+  termsOf,
+} from '@stockbook/domain/dockets/docket';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { isTrade } from '@stockbook/domain/records/kinds';
+import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import equal from 'fast-deep-equal';
 import type { Edit, FarmChange } from '../farm-change';
-import { requireWhole } from './read-docket';
+import { idsWithLines, requireWhole } from './read-docket';
 
 export type LineEdit = Edit<StockRecord>;
 
@@ -45,13 +52,18 @@ export async function withWholeDockets(
   edits: readonly LineEdit[],
 ): Promise<LineEdit[]> {
   const byId = new Map(edits.map((edit) => [edit.after.id, edit]));
-  const docketIds = [
-    ...edits.flatMap(({ before }) => (before && isTrade(before.kind) ? docketIdOf(before) : [])),
-    ...edits.flatMap(({ after }) => after.docketId ?? []),
-  ];
-  for (const docketId of new Set(docketIds)) {
-    const held = await requireWhole(change, docketId);
-    const own = [...byId.values()].filter(({ after }) => docketIdOf(after) === docketId);
+  const byDocket = groupBy(edits, ({ after }) => docketIdOf(after));
+  const stored = edits.flatMap(({ before }) => (before && isTrade(before.kind) ? before : []));
+  const bound = edits.flatMap(({ after }) => after.docketId ?? []);
+  // A trade that looks plain may have lines that arrived ahead of it.
+  const withLines = await idsWithLines(change, [...stored.map(docketIdOf), ...bound]);
+  for (const docketId of new Set([...withLines, ...bound])) {
+    const held = withLines.has(docketId) ? await requireWhole(change, docketId) : [];
+    const versions = (byDocket.get(docketId) ?? []).map(({ after }) => after);
+    const ordered = versions.every(({ docketPart }) => docketPart)
+      ? inLineOrder(versions)
+      : versions;
+    const own = ordered.flatMap(({ id }) => byId.get(id) ?? []);
     const terms = Object.fromEntries(own.flatMap(changedTerms));
     const kept = held.map(
       (before) => byId.get(before.id) ?? { before, after: change.version(RECORDS, before, terms) },

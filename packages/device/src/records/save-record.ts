@@ -3,6 +3,8 @@ import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
+import { readLines } from '../dockets/read-docket';
+import { changeTerms } from '../dockets/whole-dockets';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import { readRow, requireRow } from '../store/rows';
 import { lastEnteredId } from './recent-records';
@@ -25,19 +27,27 @@ export async function writeRecord(
 }
 
 /** A form passes the same `id` each time it tries, so that a double tap saves once. */
+export async function saveOnce(
+  change: FarmChange,
+  id: string | undefined,
+  write: () => Promise<StockRecord>,
+): Promise<StockRecord> {
+  const saved = id ? await readRow(change, RECORDS, id) : undefined;
+  if (saved) return saved;
+  const record = await write();
+  await lastEnteredId(change.farmId).write(change.sql, record.id);
+  return record;
+}
+
 export function addRecord(
   device: Device,
   farmId: string,
   input: RecordInput,
   options: SaveOptions & { id?: string } = {},
 ): Promise<StockRecord> {
-  return changeFarm(device, farmId, async (change) => {
-    const saved = options.id ? await readRow(change, RECORDS, options.id) : undefined;
-    if (saved) return saved;
-    const record = await writeRecord(change, undefined, input, options);
-    await lastEnteredId(farmId).write(change.sql, record.id);
-    return record;
-  });
+  return changeFarm(device, farmId, (change) =>
+    saveOnce(change, options.id, () => writeRecord(change, undefined, input, options)),
+  );
 }
 
 /** A field given as undefined is cleared, and one that is left out is kept. */
@@ -71,21 +81,9 @@ export function unreconcileRecord(
   farmId: string,
   id: string,
 ): Promise<StockRecord> {
-  return changeFarm(device, farmId, (change) =>
-    change.edit(RECORDS, id, { reconciledAt: undefined }),
+  return changeFarm(device, farmId, async (change) =>
+    changeTerms(change, await requireRow(change, RECORDS, id), { reconciledAt: undefined }),
   );
-}
-
-function setDeletedAt(
-  device: Device,
-  farmId: string,
-  id: string,
-  deletedAt: number | undefined,
-  asking?: Asking,
-): Promise<void> {
-  return changeFarm(device, farmId, async (change) => {
-    await writeRecord(change, await requireRow(change, RECORDS, id), { deletedAt }, asking);
-  });
 }
 
 export function deleteRecord(
@@ -94,14 +92,30 @@ export function deleteRecord(
   id: string,
   asking?: Asking,
 ): Promise<void> {
-  return setDeletedAt(device, farmId, id, device.now(), asking);
+  return changeFarm(device, farmId, async (change) => {
+    await writeRecord(
+      change,
+      await requireRow(change, RECORDS, id),
+      { deletedAt: device.now() },
+      asking,
+    );
+  });
 }
 
+/** A docket that was deleted whole comes back whole. */
 export function undoDeleteRecord(
   device: Device,
   farmId: string,
   id: string,
   asking?: Asking,
 ): Promise<void> {
-  return setDeletedAt(device, farmId, id, undefined, asking);
+  return changeFarm(device, farmId, async (change) => {
+    const record = await requireRow(change, RECORDS, id);
+    const records = record.docketId ? await readLines(change, record.docketId) : [record];
+    await writeRecords(
+      change,
+      records.map((before) => ({ before, patch: { deletedAt: undefined } })),
+      asking,
+    );
+  });
 }

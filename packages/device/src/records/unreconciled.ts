@@ -1,17 +1,18 @@
+import { docketIdOf, type Lines } from '@stockbook/domain/dockets/docket';
 import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
-import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { type Device, farmSetup } from '../device';
+import { type Device, farmSetup, readFarm } from '../device';
+import { readDocket } from '../dockets/read-docket';
 import { listRecords } from './list-records';
 
-export interface UnreconciledTrade {
-  record: StockRecord;
+export interface UnreconciledDocket {
+  lines: Lines;
   /** Its own farm's names, currency and weight unit. */
   setup: Setup;
 }
 
 export interface UnreconciledPage {
-  trades: UnreconciledTrade[];
+  dockets: UnreconciledDocket[];
   next?: Position;
 }
 
@@ -39,5 +40,15 @@ export async function listUnreconciled(
     .flat()
     .sort((a, b) => compareEntries(b.record, a.record))
     .slice(0, PAGE_SIZE);
-  return { trades, next: trades[PAGE_SIZE - 1]?.record };
+  const firstLines = trades.filter(({ record }) => docketIdOf(record) === record.id);
+  const dockets = firstLines.map(async ({ record, setup }): Promise<UnreconciledDocket> => {
+    const docket =
+      record.docketId &&
+      (await readFarm(device, setup.farm.id, (farm) => readDocket(farm, record.id)));
+    return {
+      lines: [record, ...(docket ? docket.lines.filter(({ id }) => id !== record.id) : [])],
+      setup,
+    };
+  });
+  return { dockets: await Promise.all(dockets), next: trades[PAGE_SIZE - 1]?.record };
 }

@@ -7,6 +7,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
 import { type Problem, Refusal, refuseAny } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
+import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
 import { openBook, readFirstOrder } from './book';
@@ -65,9 +66,10 @@ const RECORDS_PER_WRITE = 1000;
 /** Gives what it wrote, in the check's order. */
 export async function writeChecked(
   change: FarmChange,
-  { changes }: Checked,
+  checked: Checked,
   onProgress?: OnProgress,
 ): Promise<readonly RecordChange[]> {
+  const changes = await withWholeDockets(change, checked.changes);
   for (let start = 0; start < changes.length; start += RECORDS_PER_WRITE) {
     onProgress?.(start / changes.length);
     await change.write(RECORDS, changes.slice(start, start + RECORDS_PER_WRITE));

@@ -108,3 +108,26 @@ export function restOf(
     return { ...rest, contactId: trade.contactId, taxRateE4: trade.taxRateE4 };
   return answer === 'died' ? { ...rest, kind: 'death', cause: 'Died in transit' } : undefined;
 }
+
+/** What the lines as typed would do to the stock. Undefined when they would do nothing. */
+export function describeHeadChange(
+  had: readonly RecordInput[],
+  typed: readonly RecordInput[],
+  setup: Setup,
+  format: Format,
+): string | undefined {
+  const changes = [...groupBy([...had, ...typed], (line) => line.stockTypeId)].flatMap(
+    ([stockTypeId, lines]) => {
+      const moreMilli = sumOf(lines, (line) => (had.includes(line) ? -1 : 1) * line.quantityMilli);
+      const stock = describeStock(
+        { stockTypeId, quantityMilli: Math.abs(moreMilli) },
+        setup,
+        format,
+      );
+      return moreMilli === 0 ? [] : `${stock} ${moreMilli > 0 ? 'more' : 'fewer'}`;
+    },
+  );
+  return changes.length > 0
+    ? `These lines have ${changes.join(' and ')} than you recorded.`
+    : undefined;
+}

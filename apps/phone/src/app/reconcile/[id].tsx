@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { InFarm } from '@/features/records/reconcile/in-farm';
-import { ReconcileScreen } from '@/features/records/reconcile/reconcile-screen';
+import { InFarm } from '@/features/dockets/in-farm';
+import { ReconcileScreen } from '@/features/dockets/reconcile-screen';
 import { WithRecord } from '@/features/records/with-record';
 import { useFarm } from '@/services/farm';
 

@@ -7,15 +7,25 @@ import { Button, ButtonRow } from '@/ui/button';
 import { Field } from '@/ui/field';
 import { PhotoGrid } from './photo-grid';
 import { MOST_PHOTOS_AT_ONCE, useAddMedia } from './use-attachment-actions';
-import { isPhoto } from './use-media';
+import { isPhoto, type MediaAttachment } from './use-media';
 
-/** Reconcile's field for the receipt. A photo is saved as it is taken, whatever becomes of the form. */
-export function ReceiptPhotos({ recordId }: { recordId: string }): ReactElement {
-  const { addFrom, failure } = useAddMedia({ parentType: 'transaction', parentId: recordId });
+export function usePhotos(recordId: string): MediaAttachment[] {
   const { data = [] } = useFarmQuery(['attachments', recordId], (device, farmId) =>
     attachmentsOf(device, farmId, recordId),
   );
-  const photos = data.filter(isPhoto);
+  return data.filter(isPhoto);
+}
+
+interface ReceiptPhotosProps {
+  recordId: string;
+  /** How many photos it takes for their thumbnails to be shown. */
+  thumbnailsFrom?: number;
+}
+
+/** Reconcile's field for the receipt. A photo is saved as it is taken, whatever becomes of the form. */
+export function ReceiptPhotos({ recordId, thumbnailsFrom = 1 }: ReceiptPhotosProps): ReactElement {
+  const { addFrom, failure } = useAddMedia({ parentType: 'transaction', parentId: recordId });
+  const photos = usePhotos(recordId);
   return (
     <>
       <Field label="Photo of the receipt">
@@ -36,7 +46,7 @@ export function ReceiptPhotos({ recordId }: { recordId: string }): ReactElement 
         </ButtonRow>
       </Field>
       {failure && <Banner status="error" {...failure} />}
-      {photos.length > 0 && <PhotoGrid photos={photos} />}
+      {photos.length >= thumbnailsFrom && <PhotoGrid photos={photos} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   keepBoth,
   keepCurrent,
 } from '@stockbook/device/attention/conflicts';
+import { docketFacts } from '@stockbook/domain/dockets/describe-line';
 import { type RowWords, rowWords } from '@stockbook/domain/model/tables';
 import { differences } from '@stockbook/domain/records/changes';
 import { router } from 'expo-router';
@@ -24,7 +25,11 @@ export function ConflictSection({ item: conflict }: { item: Conflict }): ReactEl
   const { format } = device;
   const { farmId, setup } = useFarm();
   const { table, current, lost, both } = conflict;
-  const wordsOf = (version: typeof current): RowWords => rowWords(table, version, setup, format);
+  const wordsOf = (version: typeof current): RowWords => {
+    const own = rowWords(table, version, setup, format);
+    const lines = conflict.docket?.[version === current ? 'current' : 'lost'];
+    return lines ? { ...own, facts: { ...docketFacts(lines, setup, format), ...own.facts } } : own;
+  };
   const words = wordsOf(current);
   const { title, path } = words;
   const differing = differences(words, wordsOf(lost));

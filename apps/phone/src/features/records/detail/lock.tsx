@@ -34,7 +34,10 @@ export function useLock(record: StockRecord): Lock {
   };
   return {
     unreconcile: () =>
-      lift('Unreconcile this record?', 'It goes back on the Reconcile list, and can be changed.'),
+      lift(
+        `Unreconcile this ${record.docketId ? 'whole docket' : 'record'}?`,
+        'It goes back on the Reconcile list, and can be changed.',
+      ),
     passLock: async () => !record.reconciledAt || lift(LOCKED, WHY),
   };
 }

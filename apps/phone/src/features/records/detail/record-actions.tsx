@@ -1,4 +1,6 @@
+import { deleteDocket } from '@stockbook/device/dockets/save-docket';
 import { deleteRecord, undoDeleteRecord } from '@stockbook/device/records/save-record';
+import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import { isTrade } from '@stockbook/domain/records/kinds';
@@ -10,9 +12,19 @@ import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Banner } from '@/ui/banner';
 import { Button, ButtonRow } from '@/ui/button';
+import { ask } from '@/ui/confirm';
 import { errorMessage } from '@/ui/error-message';
 import { offerUndo } from '@/ui/undo-bar';
 import { useLock } from './lock';
+
+function askWhatToDelete({ id, docketId, docketPart }: StockRecord): Promise<string | undefined> {
+  const docket = { label: 'Delete the whole docket', value: 'docket', destructive: true };
+  const line = { label: 'Delete only this line', value: 'record', destructive: true };
+  return ask({
+    title: `This is one of a docket’s ${docketPart?.lines ?? 'several'} lines`,
+    choices: id === docketId ? [docket] : [line, docket],
+  });
+}
 
 export function RecordActions({ record }: { record: StockRecord }): ReactElement {
   const device = useDevice();
@@ -31,8 +43,18 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
   };
   const remove = async (): Promise<void> => {
     if (!(await passLock())) return;
-    if (!(await withQuestions((asking) => deleteRecord(device, farmId, record.id, asking)))) return;
-    offerUndo(`Deleted: ${recordTitle(record, setup, device.format)}`, restore);
+    const what = record.docketId ? await askWhatToDelete(record) : 'record';
+    if (!what) return;
+    const deleted = await withQuestions<unknown>((asking) =>
+      what === 'docket'
+        ? deleteDocket(device, farmId, docketIdOf(record), asking)
+        : deleteRecord(device, farmId, record.id, asking),
+    );
+    if (!deleted) return;
+    offerUndo(
+      `Deleted: ${what === 'docket' ? 'the whole docket' : recordTitle(record, setup, device.format)}`,
+      restore,
+    );
     goBack();
   };
 

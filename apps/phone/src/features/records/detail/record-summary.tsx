@@ -10,13 +10,12 @@ import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { DocketSummary } from '../../dockets/docket-summary';
 import { TreatmentLinks, TreatmentStanding } from '../../health/treatment-standing';
 import { RecordInXero } from '../../xero/record-in-xero';
 import { CountResult } from '../count-result';
 import { useBalancesOn } from '../form/use-record-form';
 import { useStockMeant } from '../form/use-stock-meant';
-import { PricePanel } from '../price-panel';
-import { TradeBadge } from '../trade-badge';
 
 function CountFinding({ record }: { record: StockRecord }): ReactElement | undefined {
   const balances = useBalancesOn(record.date, record);
@@ -53,12 +52,7 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
           />
         </Block>
       )}
-      {isTrade(record.kind) && (
-        <Block>
-          {!deleted && <TradeBadge record={record} />}
-          {(record.priceMode ?? record.fees) && <PricePanel record={record} />}
-        </Block>
-      )}
+      {isTrade(record.kind) && <DocketSummary record={record} />}
       <RecordInXero record={record} />
       {record.kind === 'count' && !deleted && <CountFinding record={record} />}
       {record.kind === 'treatment' && !deleted && <TreatmentStanding record={record} />}

@@ -1,37 +1,31 @@
 import { MOST_FEES } from '@stockbook/domain/model/record';
+import { farmTax } from '@stockbook/domain/pricing/tax';
 import { singleUnit } from '@stockbook/domain/records/describe';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chips';
 import { FormNumber, FormSegmented, FormText } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
-import { ListItem } from '@/ui/list-item';
-import { Section } from '@/ui/section';
-import { Sheet } from '@/ui/sheet';
-import { type FeeValues, feeValues } from '../form/record-values';
-import { useLatest } from '../form/use-latest';
+import type { FeeValues } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
+import { FeeChoices } from './fee-choices';
 import { foldStyles } from './fold';
-
-const USUAL_FEES: FeeValues[] = [
-  { label: 'Commission', basis: 'percent', value: '' },
-  { label: 'Freight', basis: 'amount', value: '' },
-  { label: 'Yard fees', basis: 'perHead', value: '' },
-  { label: 'Levy', basis: 'perHead', value: '' },
-  { label: '', basis: 'amount', value: '' },
-];
 
 interface FeeLineProps extends FormProps {
   index: number;
   /** The label that the fee came with. Without one, the line asks for it. */
   name: string;
+  taxed: boolean;
   onRemove: () => void;
 }
 
-function FeeLine({ form, index, name, onRemove }: FeeLineProps): ReactElement {
+function FeeLine({ form, index, name, taxed, onRemove }: FeeLineProps): ReactElement {
   const { control } = form.fields;
-  const label = name || 'Other fee';
+  const { basis, premium, untaxed } = form.values.fees[index] ?? {};
+  const label = name || (premium ? 'Other premium' : 'Other fee');
+  const { taxName } = farmTax(form.setup.farm);
   const sign = form.format.currencySign(form.setup.farm.currency);
   return (
     <>
@@ -44,7 +38,7 @@ function FeeLine({ form, index, name, onRemove }: FeeLineProps): ReactElement {
             control={control}
             name={`fees.${index}.value`}
             label={label}
-            {...(form.values.fees[index]?.basis === 'percent' ? { unit: '%' } : { prefix: sign })}
+            {...(basis === 'percent' ? { unit: '%' } : { prefix: sign })}
             trailing={
               <IconButton
                 label={`Remove ${label}`}
@@ -59,7 +53,7 @@ function FeeLine({ form, index, name, onRemove }: FeeLineProps): ReactElement {
           <FormSegmented
             control={control}
             name={`fees.${index}.basis`}
-            label="Charged"
+            label={premium ? 'Paid' : 'Charged'}
             options={[
               { value: 'amount', label: 'Flat' },
               { value: 'perHead', label: `Per ${singleUnit(form.stockType)}` },
@@ -67,61 +61,63 @@ function FeeLine({ form, index, name, onRemove }: FeeLineProps): ReactElement {
             ]}
           />
         </View>
+        {taxed && (
+          <View style={styles.tax}>
+            <Chip
+              role="checkbox"
+              label={`No ${taxName}`}
+              selected={untaxed}
+              onPress={() =>
+                form.fields.setValue(`fees.${index}.untaxed`, !untaxed, { shouldDirty: true })
+              }
+            />
+          </View>
+        )}
       </View>
     </>
   );
 }
 
-interface FeeChoicesProps extends FormProps {
-  onChoose: (fees: FeeValues[]) => void;
-  onClose: () => void;
+interface FeeFieldsProps extends FormProps {
+  /** Whether the docket has tax, where this form is only one of its lines. */
+  taxed?: boolean;
+  label?: string;
 }
 
-function FeeChoices({ form, onChoose, onClose }: FeeChoicesProps): ReactElement {
-  const { kind, values, setup, format } = form;
-  const charged = useLatest(kind)?.filter(({ fees }) => fees?.length) ?? [];
-  const last = charged.find(({ contactId }) => contactId === values.contactId) ?? charged[0];
-  const lastFees = values.fees.length === 0 ? last?.fees : undefined;
-  return (
-    <Sheet title="Add a fee" onClose={onClose}>
-      <Section>
-        {lastFees && (
-          <ListItem
-            icon="history"
-            title={`As last time${last?.contactId ? ` with ${setup.contact(last.contactId)?.name ?? 'them'}` : ''}`}
-            detail={lastFees.map(({ label }) => label).join(', ')}
-            onPress={() => onChoose(lastFees.map((fee) => feeValues(fee, format)))}
-          />
-        )}
-        {USUAL_FEES.map((fee) => (
-          <ListItem
-            key={fee.label}
-            title={fee.label || 'Something else'}
-            onPress={() => onChoose([fee])}
-          />
-        ))}
-      </Section>
-    </Sheet>
-  );
-}
-
-export function FeeFields({ form }: FormProps): ReactElement {
+export function FeeFields({
+  form,
+  taxed = form.values.taxRate !== '',
+  label: addLabel = 'Add a fee',
+}: FeeFieldsProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.fields.control, name: 'fees' });
   const [choosing, setChoosing] = useState(false);
   const add = (fees: FeeValues[]): void => {
     setChoosing(false);
-    append(fees, { focusName: `fees.${fields.length}.${fees[0]?.label ? 'value' : 'label'}` });
+    const at =
+      fields.length +
+      Math.max(
+        0,
+        fees.findIndex(({ value }) => !value),
+      );
+    append(fees, { focusName: `fees.${at}.${fees[0]?.label ? 'value' : 'label'}` });
   };
   return (
     <>
       {fields.map(({ id, label }, index) => (
-        <FeeLine key={id} form={form} index={index} name={label} onRemove={() => remove(index)} />
+        <FeeLine
+          key={id}
+          form={form}
+          index={index}
+          name={label}
+          taxed={taxed}
+          onRemove={() => remove(index)}
+        />
       ))}
       {fields.length < MOST_FEES && (
         <Button
           variant="quiet"
           icon="plus"
-          label="Add a fee"
+          label={addLabel}
           onPress={() => setChoosing(true)}
           style={foldStyles.opener}
         />
@@ -135,4 +131,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   value: { flexGrow: 8, flexBasis: 160 },
   basis: { flexGrow: 1, maxWidth: '100%' },
+  tax: { justifyContent: 'flex-end' },
 });

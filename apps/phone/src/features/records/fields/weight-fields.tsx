@@ -14,7 +14,7 @@ export const OTHER_WEIGHT = {
   averageCarcassWeight: 'carcassWeight',
 } as const;
 
-export const BASES = [
+const BASES = [
   { value: 'live', label: 'Live weight' },
   { value: 'carcass', label: 'Carcass weight' },
 ] as const;

@@ -1,4 +1,5 @@
 import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
+import { OpeningOffer } from '../../dockets/opening-offer';
 import { AlarmOffer } from '../../health/alarm-offer';
 import {
   BatchFields,
@@ -35,6 +36,7 @@ const MOB_NAME = {
 export const FORM_PARTS: readonly FormPart[] = [
   { Input: PlaceFields },
   { Input: QuantityField },
+  { Input: OpeningOffer, kinds: ['sale'], when: ({ edited }) => !edited },
   {
     Input: WhichOnesField,
     fields: ['groupId', 'mob', 'evenMix'],

@@ -7,6 +7,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { writeSale } from '../../dockets/write-sale';
 import { writeTreatment } from '../../health/write-treatment';
 import { RecordFields } from './record-fields';
 import type { RecordValues } from './record-values';
@@ -14,6 +15,12 @@ import { SaveBar } from './save-bar';
 import { hasTyping, isAnother, useKeepUnfinished } from './use-unfinished';
 import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
+
+/** The kinds whose forms can make more than their one record. */
+const OWN_WRITES: Partial<Record<RecordKind, typeof writeSale>> = {
+  sale: writeSale,
+  treatment: writeTreatment,
+};
 
 interface NewRecordFormProps {
   kind: RecordKind;
@@ -42,8 +49,9 @@ export function NewRecordForm({
 
   const write = async (input: RecordInput, options: SaveOptions): Promise<StockRecord> => {
     const withId = { ...options, id: start.recordId };
-    const saved = await (kind === 'treatment'
-      ? writeTreatment(device, farmId, input, form.fields.getValues(), withId)
+    const writeOwn = OWN_WRITES[kind];
+    const saved = await (writeOwn
+      ? writeOwn(device, farmId, input, form.fields.getValues(), withId)
       : addRecord(device, farmId, input, withId));
     toast(`Saved: ${recordTitle(saved, setup, device.format)}`);
     return saved;

@@ -26,7 +26,7 @@ function FormStarter({
   const { start, notice, startNext } = useStart(kind, {
     given,
     unfinished,
-    fresh: () => startValues(kind, given, device.today(), sources),
+    fresh: () => startValues(kind, given, device.today(), sources, device.format),
     resume: (values) => resumedValues(values, setup),
   });
   return (

@@ -86,10 +86,16 @@ function readPlainFields(reader: Reader): PlainInput {
 }
 
 function readFees(reader: Reader): RecordInput['fees'] {
-  const fees = reader.values.fees.map(({ label, basis, value }, index) => {
+  const fees = reader.values.fees.map(({ label, basis, value, premium, untaxed }, index) => {
     const field = `fees.${index}.value`;
     if (!value.trim()) reader.report(field, 'Enter the fee, or remove it.');
-    return { label: label.trim(), basis, valueE4: readNumber(reader, field, value, E4) ?? 0 };
+    const sizeE4 = readNumber(reader, field, value, E4) ?? 0;
+    return {
+      label: label.trim(),
+      basis,
+      valueE4: premium ? -sizeE4 : sizeE4,
+      ...(untaxed && { untaxed }),
+    };
   });
   return fees.length > 0 ? fees : undefined;
 }

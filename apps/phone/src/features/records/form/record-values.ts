@@ -19,6 +19,9 @@ export interface FeeValues {
   label: string;
   basis: Fee['basis'];
   value: string;
+  /** A keypad has no minus. */
+  premium?: boolean;
+  untaxed?: boolean;
 }
 
 export type PlainField = FieldWith<{ form: 'plain' }>;
@@ -52,6 +55,11 @@ export const BLANK_VALUES = {
   /** The supply that a treatment's product came out of. */
   shedStock: null as Place | null,
   shedQuantity: '',
+  /** What there was before a first sale. */
+  openingQuantity: '',
+  /** Another of the account's farms, and the place there, that a sale is to. */
+  buyerFarmId: '',
+  buyerLocationId: '',
   fees: [] as FeeValues[],
   customValues: {} as Record<string, string | undefined>,
 };
@@ -85,9 +93,15 @@ export function formFieldFor(recordField: string, priceMode: PriceMode): string 
   return plain?.name ?? recordField.replace(/\.valueE4$/, '.value');
 }
 
-export function feeValues({ label, basis, valueE4 }: Fee, format: Format): FeeValues {
+export function feeValues({ label, basis, valueE4, untaxed }: Fee, format: Format): FeeValues {
   const typed = basis === 'percent' ? typedFigure : typedMoney;
-  return { label, basis, value: typed(valueE4, E4, format) };
+  return {
+    label,
+    basis,
+    value: typed(Math.abs(valueE4), E4, format),
+    premium: valueE4 < 0 || undefined,
+    untaxed,
+  };
 }
 
 export function valuesOf(record: StockRecord, setup: Setup, format: Format): RecordValues {

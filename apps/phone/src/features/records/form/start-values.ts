@@ -5,6 +5,9 @@ import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { defaultPlace, type DefaultSources } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import type { Day } from '@stockbook/domain/values/day';
+import { E4 } from '@stockbook/domain/values/decimal';
+import type { Format } from '@stockbook/domain/values/format';
+import { typedFigure } from '@stockbook/domain/values/typed-number';
 import { BLANK_VALUES, type RecordValues } from './record-values';
 
 /** What the screen that opened the form already knows. */
@@ -38,6 +41,7 @@ export function startValues(
   given: Given,
   today: Day,
   sources: DefaultSources,
+  format: Format,
 ): RecordValues {
   const { setup, recent, balances } = sources;
   const known = {
@@ -60,6 +64,7 @@ export function startValues(
     toLocationId: inUse(setup, given.toLocationId) ?? '',
     priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
     pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
+    taxRate: typedFigure(setup.farm.taxRateE4, E4, format),
     ...(given.mob && { mob: given.mob, whichChosen: true }),
     ...(kind === 'treatment' && treatedStock(given, sources)),
   };
@@ -82,6 +87,7 @@ export function resumedValues(draft: RecordValues, setup: Setup): RecordValues {
 const KEPT_IN_A_RUN = [
   ...(['date', 'stockTypeId', 'locationId', 'toLocationId', 'everywhere'] as const),
   ...(['priceMode', 'pricedPer', 'weightBasis', 'contactId', 'reference'] as const),
+  ...(['taxRate', 'pricesIncludeTax', 'buyerFarmId', 'buyerLocationId'] as const),
   ...(['product', 'reason', 'dose', 'batch', 'expiresOn', 'givenBy', 'alarm'] as const),
   ...(['meatDays', 'esiDays', 'milkDays', 'lastDoseOn'] as const),
 ];

@@ -13,7 +13,8 @@ import { BLANK_VALUES, PLAIN_FIELDS, type RecordValues } from './record-values';
 
 const TYPED = PLAIN_FIELDS.filter(
   ({ holds, field, detail }) =>
-    holds === 'figure' || (holds === 'text' && detail !== 'none' && field !== 'mob'),
+    (holds === 'figure' && field !== 'taxRateE4') ||
+    (holds === 'text' && detail !== 'none' && field !== 'mob'),
 );
 
 /**

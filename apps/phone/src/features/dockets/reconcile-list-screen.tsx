@@ -1,7 +1,5 @@
-import type { UnreconciledTrade } from '@stockbook/device/records/unreconciled';
+import type { UnreconciledDocket } from '@stockbook/device/records/unreconciled';
 import { COUNT_CAP, type FarmSummary } from '@stockbook/device/store/farm-summary';
-import { describeRecord } from '@stockbook/domain/records/describe';
-import { KINDS } from '@stockbook/domain/records/kinds';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
@@ -11,29 +9,23 @@ import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { Block } from '@/ui/block';
 import { PagedList } from '@/ui/paged-list';
-import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Segmented } from '@/ui/segmented';
 import { Empty } from '@/ui/states';
-import { SecondLine } from '../list/record-row';
+import { DocketRow } from './docket-row';
 import { useUnreconciled } from './use-unreconciled';
 
-function TradeRow({
-  record,
-  setup,
+function WaitingRow({
   namesFarm,
-}: UnreconciledTrade & { namesFarm: boolean }): ReactElement {
-  const format = useFormat();
-  const { title, amount = 'No price yet' } = describeRecord(record, setup, format);
-  const open = (): void => router.navigate(`/reconcile/${record.id}?farmId=${setup.farm.id}`);
+  ...docket
+}: UnreconciledDocket & { namesFarm: boolean }): ReactElement {
+  const { farm } = docket.setup;
+  const open = (): void => router.navigate(`/reconcile/${docket.lines[0].id}?farmId=${farm.id}`);
   return (
-    <ListItem icon={KINDS[record.kind].icon} title={title} value={amount} onPress={open}>
-      <SecondLine
-        parts={[format.day(record.date), setup.contact(record.contactId)?.name, record.reference]}
-      />
-      {namesFarm && <Badge icon="barn" label={setup.farm.name} />}
-    </ListItem>
+    <DocketRow {...docket} onPress={open}>
+      {namesFarm && <Badge icon="barn" label={farm.name} />}
+    </DocketRow>
   );
 }
 
@@ -69,9 +61,9 @@ export function ReconcileListScreen({ allFarms }: { allFarms: boolean }): ReactE
       <PagedList
         key={scope}
         pages={pages}
-        data={pages.data?.pages.flatMap((page) => page.trades)}
-        keyExtractor={({ record, setup }) => `${setup.farm.id}/${record.id}`}
-        renderItem={({ item }) => <TradeRow {...item} namesFarm={farmIds.length > 1} />}
+        data={pages.data?.pages.flatMap((page) => page.dockets)}
+        keyExtractor={({ lines, setup }) => `${setup.farm.id}/${lines[0].id}`}
+        renderItem={({ item }) => <WaitingRow {...item} namesFarm={farmIds.length > 1} />}
         ListHeaderComponent={<Section />}
         empty={
           <Empty

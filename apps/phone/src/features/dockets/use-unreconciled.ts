@@ -16,12 +16,12 @@ export function useUnreconciled(farmIds: string[]): Pages<UnreconciledPage> {
 }
 
 /** Takes a trade off the list at once, since reading many farms again can wait behind a backup. */
-export function useTakeOffList(): (recordId: string) => void {
+export function useTakeOffList(): (lineIds: string[]) => void {
   const queries = useQueryClient();
-  return (recordId) => {
+  return (lineIds) => {
     const without = (page: UnreconciledPage): UnreconciledPage => ({
       ...page,
-      trades: page.trades.filter(({ record }) => record.id !== recordId),
+      dockets: page.dockets.filter(({ lines }) => !lineIds.includes(lines[0].id)),
     });
     // A read that began before the save would put the trade back.
     void queries.cancelQueries({ queryKey });

@@ -1,0 +1,79 @@
+import { describeLine } from '@stockbook/domain/dockets/describe-line';
+import { Fragment, type ReactElement, useState } from 'react';
+import { Block } from '@/ui/block';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { ListItem } from '@/ui/list-item';
+import { Section } from '@/ui/section';
+import { themedStyles } from '@/ui/theme';
+import { foldStyles } from '../records/fields/fold';
+import { LineButtons } from './line-buttons';
+import { LineFields, type LinesProps } from './line-fields';
+import { isRemovable } from './line-values';
+
+/** On a phone the lines are ruled rows, and one at a time is open. A plain trade is just its fields. */
+export function LineList({ docket, problems }: LinesProps): ReactElement {
+  const styles = useStyles();
+  const { lines, terms } = docket;
+  const [openId, setOpenId] = useState(() => lines.find(({ input }) => !input.priceMode)?.id);
+  const [shown, setShown] = useState(problems);
+  if (problems !== shown) {
+    setShown(problems);
+    setOpenId(lines[problems[0]?.line ?? -1]?.id ?? openId);
+  }
+
+  const [only] = lines.length === 1 ? lines : [];
+  const splitFrom = lines.find(({ id }) => id === openId) ?? lines.at(-1);
+  return (
+    <>
+      {only ? (
+        <Block>
+          <LineFields key={only.id} {...{ docket, problems }} line={only} />
+        </Block>
+      ) : (
+        <Section>
+          {lines.map((line) => {
+            const { title, detail, amount } = describeLine(line.input, terms.setup, terms.format);
+            const open = line.id === openId;
+            return (
+              <Fragment key={line.id}>
+                <ListItem
+                  title={title}
+                  detail={detail}
+                  value={amount ?? 'No price yet'}
+                  trailing={open && <Icon name="chevron-down" colour="outline" />}
+                  onPress={() => setOpenId(open ? undefined : line.id)}
+                />
+                {open && (
+                  <Block style={styles.open}>
+                    <LineFields {...{ docket, line, problems }} />
+                    {isRemovable(lines, line) && (
+                      <Button
+                        variant="quiet"
+                        icon="close"
+                        label={line.splitFromId ? 'Remove this line' : 'Take it off this docket'}
+                        onPress={() => docket.remove(line)}
+                        style={foldStyles.opener}
+                      />
+                    )}
+                  </Block>
+                )}
+              </Fragment>
+            );
+          })}
+        </Section>
+      )}
+      <Block>
+        <LineButtons
+          docket={docket}
+          onAdd={() => setOpenId(splitFrom && docket.split(splitFrom))}
+          onJoined={setOpenId}
+        />
+      </Block>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  open: { paddingVertical: 16, borderBottomWidth: 1, borderColor: colours.rule },
+}));
