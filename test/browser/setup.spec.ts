@@ -1,4 +1,6 @@
-import { createFarm } from '@stockbook/device/setup/farms';
+import { deleteRecord } from '@stockbook/device/records/save-record';
+import { createFarm, editFarm } from '@stockbook/device/setup/farms';
+import { editNamed } from '@stockbook/device/setup/named-rows';
 import { signInAs } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { testFarm } from '../support/test-farm';
@@ -120,4 +122,66 @@ test('an agent finds one of 30 farms, and changes its setup', async ({ app, page
 
   await app.restart();
   await expect(app.button('Mixed-age ewes 20')).toBeVisible();
+});
+
+test('slips in the setup can be taken back, and a deleted record found again', async ({
+  app,
+  page,
+}) => {
+  const { device, farmId, record, diesel, north, south } = await testFarm();
+  await editFarm(device, farmId, { areaUnit: 'acres' });
+  await editNamed(device, farmId, 'locations', south, { archived: true });
+  await record('2025-03-01', 'opening', 50);
+  await record('2025-03-02', 'count', 49);
+  await record('2025-03-01', 'opening', 900, { stockTypeId: diesel });
+  const sale = await record('2025-04-01', 'sale', 20, {
+    priceMode: 'perHead',
+    pricePerHeadE4: 1_425_000,
+  });
+  await deleteRecord(device, farmId, sale.id);
+
+  await app.start({ device, path: '/records' });
+  await app.field('Search records').fill('sold 2,850');
+  await expect(app.text('No records match')).toBeVisible();
+  await app.button('Look in deleted records').click();
+  await app.button('Sold 20 Ewes').click();
+  await app.button('Bring it back').click();
+  await expect(app.button('Edit')).toBeVisible();
+
+  await app.open('/setup/locations');
+  await app.button('New location').click();
+  await app.field('Name').fill('south');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await app.answer('Bring it back');
+  await app.button('South').click();
+  await expect(app.button('Archive')).toBeVisible();
+  await app.field('Area').fill('40');
+  await app.button('Save').click();
+  await app.button('South 40 acres').click();
+  await expect(app.field('Area')).toHaveValue('40');
+
+  await app.open(`/setup/stock-types/${diesel}`);
+  await app.button('Add a field').click();
+  await app.field('Field name').fill('Tank');
+  await app.answer('Save field');
+  await app.button('Tank').click();
+  await app.answer('Delete field');
+  await app.button('Undo').click();
+  await expect(app.button('Tank')).toBeVisible();
+  await app.field('Unit').fill('t');
+  await app.button('Save').click();
+  await expect(app.text(/^Diesel has records in L, so its unit is fixed/)).toBeVisible();
+  await app.field('Unit').fill('litres');
+  await app.button('Save').click();
+  await expect(app.text('No figure is converted: 10 L will read 10 litres.')).toBeVisible();
+  await app.answer('Correct the spelling');
+  await expect(app.field('Unit')).toBeHidden();
+
+  await app.open(`/setup/locations/${north}`);
+  await app.button('Merge into another').click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'South' }).click();
+  await app.answer('Merge: one alone');
+  await expect(app.field('Area')).toBeHidden();
+  await app.open('/stock');
+  await expect(app.button('Ewes South 29 head')).toBeVisible();
 });
