@@ -4,6 +4,7 @@ import { readFarm } from '@stockbook/device/device';
 import { readWaitingMedia } from '@stockbook/device/media/waiting-media';
 import { editRecord } from '@stockbook/device/records/save-record';
 import { farmReport } from '@stockbook/device/reports/farm-report';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { farmFigures } from '../../dev/replay/figures';
 import { rowsOnDevice, rowsOnServer, syncAll } from '../support/backed-up-farm';
@@ -74,7 +75,8 @@ test('versions that lost a conflict in format 1 can be brought back', async () =
   const before = await lambsSold();
   expect(await report('treatments')).not.toContain('2026-07-05');
 
-  for (const conflict of await conflictsOn(phone)) await bringBack(phone, farmId, conflict);
+  for (const conflict of await conflictsOn(phone))
+    await bringBack(phone, farmId, conflict, { answer: goAhead });
   // 111 lambs at 8.005 a kg, of 18.7 kg in place of 19.15.
   expect((await lambsSold()) - before).toBeCloseTo(16_615.98 - 17_015.83);
   // Penicillin on 20 June, for 14 days in place of 28.
