@@ -48,7 +48,7 @@ test('a restore that is cut shows nothing, and goes on by itself after a restart
   const restores = restoresOn(phone);
   expect(await restores.restore(farmId)).toBe(false);
   const { fraction, pausedBy } = restores.get()[farmId];
-  expect([fraction > 0, pausedBy]).toEqual([true, expect.stringMatching('Cannot reach')]);
+  expect([fraction > 0, pausedBy]).toEqual([true, 'Waiting for signal.']);
   expect(phone.workingSet.farms()).toEqual([]);
 
   const restarted = await openNodeDevice({

@@ -8,6 +8,7 @@ import { testFarm } from '../support/test-farm';
 import { createAccount } from '../support/test-server';
 import { checkConvergence } from './check-convergence';
 import { checkStatus, statusOn } from './check-status';
+import { checkStock } from './check-stock';
 import { checkVersions } from './check-versions';
 import { Phone } from './phone';
 import { dumpServer, makeChange, startBackup, startRestore, takeStep } from './steps';
@@ -71,6 +72,7 @@ async function check(world) {
   const { server, farmId, phones, witness } = world;
   const rows = await rowsOnServer(server, farmId);
   await checkConvergence(world, rows);
+  await checkStock(world, rows);
   const shown = await readFarm(phones[0].device, farmId, (farm) => readConflicts(farm, ALL));
   checkVersions(
     witness,

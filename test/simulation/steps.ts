@@ -11,9 +11,11 @@ import { dumpFarm } from '../support/backed-up-farm';
 import { diskImage } from '../support/disk-image';
 import { checkStatus } from './check-status';
 import { Phone } from './phone';
+import { STOCK_CHANGES } from './stock-changes';
 import { USER_CHANGES } from './user-changes';
 import { namesIn } from './witness';
 
+const CHANGES = [...USER_CHANGES, ...STOCK_CHANGES];
 const YEAR_MS = 365 * 86_400_000;
 
 /** Each choice is `[name, how often, …]`. */
@@ -64,7 +66,7 @@ export async function makeChange(world, phone, [name, , command]) {
 
 async function changeSomething(world, phone) {
   for (let tries = 3; tries > 0 && phone.hasFarm; tries--) {
-    if (await makeChange(world, phone, pickWeighted(world.random, USER_CHANGES))) return;
+    if (await makeChange(world, phone, pickWeighted(world.random, CHANGES))) return;
   }
 }
 

@@ -1,3 +1,4 @@
+import { isLostSignal } from '@stockbook/protocol/api-error';
 import type { Client } from '@stockbook/protocol/client';
 import type { Device } from '../device';
 import { downloadedShare } from './download';
@@ -67,7 +68,8 @@ export class Restores extends Watched<Partial<Record<string, RestoreProgress>>> 
       const goesOn = (await readDownloads(this.device)).has(farmId);
       const progress = shown();
       if (progress && !goesOn) throw error;
-      paused = progress && { ...progress, pausedBy: (error as Error).message };
+      const pausedBy = isLostSignal(error) ? 'Waiting for signal.' : (error as Error).message;
+      paused = progress && { ...progress, pausedBy };
       if (paused) this.scheduleRetry();
       return false;
     } finally {

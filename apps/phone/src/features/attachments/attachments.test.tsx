@@ -41,7 +41,7 @@ test('the camera needs permission, and a HEIC receipt is kept as a JPEG in the a
 
   const resize = jest.fn();
   const release = () => undefined;
-  const saveAsync = async () => picture('converted.jpg', JPEG, 3072, 4096);
+  const saveAsync = async () => picture('converted.jpg', JPEG, 1920, 2560);
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ resize, release, renderAsync: async () => ({ saveAsync, release }) });
@@ -54,7 +54,7 @@ test('the camera needs permission, and a HEIC receipt is kept as a JPEG in the a
 
   const [{ mediaId, mediaType }] = await attachmentsOf(device, farmId, id);
   expect(mediaType).toBe('image/jpeg');
-  expect(resize).toHaveBeenCalledWith({ height: 4096 });
+  expect(resize).toHaveBeenCalledWith({ height: 2560 });
   const kept = new File(Paths.document, 'media', 'account', farmId, mediaId);
   expect([...(await kept.bytes())]).toEqual(JPEG);
 });
