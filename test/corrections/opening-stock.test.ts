@@ -101,7 +101,7 @@ describe('last year, imported after today’s opening stock', () => {
           "Yes, make the opening a count: Today stays 400 Ewes.",
           "No, open earlier with 400: Today becomes 800 Ewes.",
         ],
-        "text": "Row 2: 2 records here are dated before the opening stock of 400 Ewes on 20 Jan 2026. Does your opening stock already allow for them?",
+        "text": "2 records here are dated before the opening stock of 400 Ewes on 20 Jan 2026. Does your opening stock already allow for them?",
         "title": "Before your opening stock",
       }
     `);

@@ -54,7 +54,7 @@ describe('correcting the purchase of treated stock', () => {
     expect(withheld()).toEqual({ North: 19 });
   });
 
-  test.each([TODAY])(
+  test.each([TODAY, '2026-01-15'])(
     'by deleting it and entering it again asks whether these are the ones treated on %s',
     async (date) => {
       const { add, treat, remove, withheld } = await correctedFarm();
@@ -67,6 +67,34 @@ describe('correcting the purchase of treated stock', () => {
       expect(withheld()).toEqual({ North: 10 });
     },
   );
+
+  test('entered again on a later day, beside others that were treated, asks too', async () => {
+    const { add, remove, purchase, withheld } = await boughtAndTreated(50);
+    await remove(purchase);
+    expect(await asked(add(TODAY, 'purchase', 25))).toMatchInlineSnapshot(`
+      {
+        "choices": [
+          "Yes, these were treated: Dates the purchase 8 Jan 2026.",
+          "Yes, and move the treatment: Dates the treatment 20 Jan 2026.",
+          "No, these are others",
+        ],
+        "text": "The treatment with Drench on 8 Jan 2026 at North is missing stock that it was of.",
+        "title": "Are these the ones treated?",
+      }
+    `);
+    await add(TODAY, 'purchase', 25, {}, 'before');
+    expect(withheld()).toEqual({ North: 75 });
+  });
+
+  test('entered again, it becomes the group that a treatment was of', async () => {
+    const { add, treat, remove, withheld } = await correctedFarm();
+    await add('2026-01-01', 'opening', 50);
+    const purchase = await add('2026-01-07', 'purchase', 10);
+    await treat('2026-01-08', 0, { groupId: purchase.id });
+    await remove(purchase, 'keep');
+    await add('2026-01-07', 'purchase', 10, {}, 'before', 'keep');
+    expect(withheld()).toEqual({ North: 10 });
+  });
 });
 
 describe('a move and a treatment', () => {

@@ -14,6 +14,7 @@ import { farmSetting, type Setting } from '../store/settings';
 import { noteDoubles } from './doubles';
 import { keepUnits } from './keep-units';
 import { keepUsed } from './keep-used';
+import { noteLifted } from './lifted';
 
 /** Rows to look at once the fetch has caught up, since a later page may yet explain them. */
 const inDoubt = (farmId: string): Setting<string[]> => farmSetting(farmId, 'inDoubt');
@@ -58,6 +59,7 @@ export async function noteArrivals(
       (before ?? after.deletedAt) ? [] : after,
     );
     await noteDoubles(change, added as StockRecord[]);
+    await noteLifted(change, changes as RowChange<StockRecord>[]);
   }
   const ids = await deletedAmong(
     change,

@@ -1,4 +1,5 @@
 import type { Book, History } from '@stockbook/domain/corrections/book';
+import { mayBeEnteredAgain, mayHaveCovered } from '@stockbook/domain/corrections/ones-treated';
 import { placesOf } from '@stockbook/domain/corrections/reach';
 import { compareEntries, placeKey, type Position } from '@stockbook/domain/ledger/entry';
 import type { Holding } from '@stockbook/domain/ledger/holding';
@@ -6,11 +7,19 @@ import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { addMonths, type Day, LAST_DAY, startOfMonth } from '@stockbook/domain/values/day';
+import {
+  addDays,
+  addMonths,
+  type Day,
+  type DayRange,
+  LAST_DAY,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
 import type { FarmChange } from '../farm-change';
 import { readCheckpoint } from '../ledger/checkpoints';
-import { countEntriesFrom, readEntries, readReclassPairs } from '../ledger/entries';
+import { countEntriesFrom, readEntries } from '../ledger/entries';
 import { readHolding } from '../ledger/holdings';
+import { withRelatedTypes } from '../ledger/rebuild';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRow } from '../store/rows';
 import { selectBodies, selectValue } from '../store/sqlite';
@@ -20,7 +29,7 @@ const OPENINGS = `records INDEXED BY openings
   WHERE copy = ?1 AND kind = 'opening' AND deleted_at IS NULL`;
 /** An older price or weight is no guide. */
 const GUIDE_MONTHS = 24;
-const MOST_UNCOVERED = 20;
+const ENTERED_AGAIN_DAYS = 120;
 const HAS_FIGURE = {
   price: `kind IN ('purchase', 'sale') AND body ->> '$.priceMode' IS NOT NULL`,
   weight: `kind <> 'birth'
@@ -50,6 +59,35 @@ async function readOpenings({ sql, copy }: FarmCopy, point?: Position): Promise<
   return openings.sort(compareEntries);
 }
 
+export function readTreatmentsFrom({ sql, copy }: FarmCopy, day: Day): Promise<StockRecord[]> {
+  const query = `SELECT body FROM records INDEXED BY treatment_records
+    WHERE copy = ? AND kind = 'treatment' AND deleted_at IS NULL AND date >= ?`;
+  return selectBodies(sql, query, [copy, day]);
+}
+
+async function readTreatmentsMissingStock(
+  farm: FarmCopy,
+  arrival: StockRecord,
+): Promise<StockRecord[]> {
+  const uncovered = await selectBodies<StockRecord>(
+    farm.sql,
+    `SELECT body FROM findings CROSS JOIN records ON records.copy = findings.copy AND id = record_id
+     WHERE findings.copy = ? AND topic = 'uncovered' AND findings.date >= ? AND kind = 'treatment'`,
+    [farm.copy, addDays(arrival.date, -ENTERED_AGAIN_DAYS)],
+  );
+  const deleted = await selectBodies<StockRecord>(
+    farm.sql,
+    `SELECT body FROM records INDEXED BY deleted_records
+     WHERE copy = ? AND deleted_at IS NOT NULL AND date >= ? AND kind = ? AND stock_type_id = ?
+     ORDER BY date, day_order`,
+    [farm.copy, addDays(arrival.date, -ENTERED_AGAIN_DAYS), arrival.kind, arrival.stockTypeId],
+  );
+  const original = deleted.find((each) => mayBeEnteredAgain(each, arrival));
+  if (!original) return uncovered;
+  const later = await readTreatmentsFrom(farm, original.date);
+  return uncovered.concat(later.filter((each) => mayHaveCovered(each, original)));
+}
+
 /** The everyday save comes after every other record, and needs only its own holdings. */
 async function readIfLatest(
   farm: FarmCopy,
@@ -64,16 +102,20 @@ async function readIfLatest(
   return { holdings, records: [] };
 }
 
-async function readSince(farm: FarmCopy, month: Day, typeIds: readonly string[]): Promise<History> {
+async function readSince(
+  farm: FarmCopy,
+  { from: month, to }: DayRange,
+  typeIds: readonly string[],
+): Promise<History> {
   const related = typeIds.includes(ALL_LIVESTOCK)
     ? undefined
-    : [...typeIds, ...(await readReclassPairs(farm, month)).flat()];
+    : await withRelatedTypes(farm, month, typeIds);
   const { day, holdings } = await readCheckpoint(farm, month, related);
-  return { holdings, records: await readEntries(farm, { from: day, to: LAST_DAY }, related) };
+  return { holdings, records: await readEntries(farm, { from: day, to }, related) };
 }
 
-/** For one check. No record may be written while it is in use. */
-export function openBook(farm: FarmChange, setup: Setup): Book {
+/** For one check, which looks no further than `until`. No record may be written while it is in use. */
+export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book {
   const { device, sql, copy } = farm;
   // Each mend that is tried needs the same history again.
   let kept: { key: string; history: History } | undefined;
@@ -85,7 +127,8 @@ export function openBook(farm: FarmChange, setup: Setup): Book {
     const month = startOfMonth(first.date);
     const typeIds = [...new Set(versions.flatMap(placesOf).map((each) => each.stockTypeId))].sort();
     const key = [month, typeIds].join();
-    if (kept?.key !== key) kept = { key, history: await readSince(farm, month, typeIds) };
+    if (kept?.key !== key)
+      kept = { key, history: await readSince(farm, { from: month, to: until }, typeIds) };
     return kept.history;
   };
 
@@ -98,14 +141,7 @@ export function openBook(farm: FarmChange, setup: Setup): Book {
     record: (id) => readRow(farm, RECORDS, id),
     recordsOn: (day, kinds) => readRecordsOn(farm, day, kinds),
     openings: (point) => readOpenings(farm, point),
-    uncoveredTreatments: () =>
-      selectBodies(
-        sql,
-        `SELECT body FROM findings JOIN records ON records.copy = findings.copy AND id = record_id
-         WHERE findings.copy = ? AND topic = 'uncovered' AND kind = 'treatment'
-         ORDER BY findings.date DESC LIMIT ${MOST_UNCOVERED}`,
-        [copy],
-      ),
+    treatmentsMissingStock: (arrival) => readTreatmentsMissingStock(farm, arrival),
     async lastWith(figure, { id, stockTypeId, date }) {
       const [last] = await selectBodies<StockRecord>(
         sql,

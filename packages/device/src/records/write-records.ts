@@ -74,6 +74,10 @@ export async function writeChecked(
     onProgress?.(start / changes.length);
     await change.write(RECORDS, changes.slice(start, start + RECORDS_PER_WRITE));
   }
+  const notices = checked.accepted.map((each) => ({
+    after: change.version('notices', undefined, { ...each, settled: true }),
+  }));
+  await change.write('notices', notices);
   return changes;
 }
 

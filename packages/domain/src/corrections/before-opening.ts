@@ -148,7 +148,13 @@ export async function askIfBeforeOpening(check: Check): Promise<void> {
   };
   const question = second ? ' Does your opening stock already allow for them?' : asks[effect];
   const text = `${what} the ${opening ?? 'opening stock'}${more}.${question}`;
-  check.ask({ title: 'Before your opening stock', notes: [{ text, recordId: first.id }] }, offers);
+  check.ask(
+    {
+      title: 'Before your opening stock',
+      notes: [{ text, recordId: (early.passed[0] ?? first).id }],
+    },
+    offers,
+  );
 }
 
 /** The other way round: a type's first opening record, entered on top of its history. */

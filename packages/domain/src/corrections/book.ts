@@ -26,8 +26,8 @@ export interface Book {
   recordsOn(day: Day, kinds: readonly RecordKind[]): Promise<StockRecord[]>;
   /** Every opening record in order, or none if none comes after `point`. */
   openings(point?: Position): Promise<StockRecord[]>;
-  /** Those that cover nothing, or fewer head than they name. */
-  uncoveredTreatments(): Promise<StockRecord[]>;
+  /** Those that cover fewer than they name, or that came after a deleted record like `arrival`. */
+  treatmentsMissingStock(arrival: StockRecord): Promise<StockRecord[]>;
   /** The latest other record of its type with a price or a live weight, up to its date. */
   lastWith(figure: 'price' | 'weight', record: StockRecord): Promise<StockRecord | undefined>;
   /** A stamped version of a record, not yet written. */

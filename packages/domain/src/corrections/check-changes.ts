@@ -1,6 +1,7 @@
 import type { RecordChange } from '../ledger/record-change';
 import { refuseAny } from '../values/refusal';
 import { mapInSteps } from '../values/steps';
+import { type Acceptance, acceptedBy } from './accepted';
 import { askIfBeforeOpening, askIfOpenedTwice } from './before-opening';
 import type { Book } from './book';
 import { Check, type CheckOptions } from './check';
@@ -34,6 +35,7 @@ const RULES: readonly ((check: Check) => Promise<void>)[] = [
 export interface Checked {
   /** What to write: what was entered, in its own order, then whatever a mend adds. */
   changes: readonly RecordChange[];
+  accepted: Acceptance[];
   /** What that adds to today's stock of a type. */
   gainOf: (stockTypeId: string) => number;
 }
@@ -56,5 +58,9 @@ export async function checkChanges(
   }
   const { before, after } = await check.compare();
   const [was, now] = [before.holdings(), after.holdings()];
-  return { changes: check.changes, gainOf: (id) => totalOf(now, id) - totalOf(was, id) };
+  return {
+    changes: check.changes,
+    accepted: await acceptedBy(check),
+    gainOf: (id) => totalOf(now, id) - totalOf(was, id),
+  };
 }

@@ -16,23 +16,37 @@ function pointAt(treatment: StockRecord, { id, mob }: StockRecord): Mend {
   return meansOthers ? [{ record: treatment, patch: { mob, groupId: mob ? undefined : id } }] : [];
 }
 
+const HOUR_MS = 3_600_000;
+
+/** It is at the same place, and is of as many head or follows closely on the deleting. */
+export function mayBeEnteredAgain(deleted: StockRecord, arrival: StockRecord): boolean {
+  const followsClosely = arrival.updatedAt - (deleted.deletedAt ?? 0) < HOUR_MS;
+  return (
+    meets(deleted, arrival) && (followsClosely || deleted.quantityMilli === arrival.quantityMilli)
+  );
+}
+
+export function mayHaveCovered(treatment: StockRecord, arrival: StockRecord): boolean {
+  return compareEntries(arrival, treatment) < 0 && pointAt(treatment, arrival).length === 0;
+}
+
 /** Stock that is entered again may be what a treatment was left without. */
 export async function askIfTheOnesTreated(check: Check): Promise<void> {
   const { book } = check;
   const arrivals = check
     .entered()
     .filter(({ before, after }) => !before && KINDS[after.kind].effect === 'in');
-  if (arrivals.length === 0) return;
+  if (!arrivals[0]) return;
 
-  for (const treatment of await book.uncoveredTreatments()) {
+  for (const treatment of await book.treatmentsMissingStock(arrivals[0].after)) {
     const arrival = arrivals.find(
       ({ after }) =>
         meets(treatment, after) &&
-        (compareEntries(treatment, after) < 0 || pointAt(treatment, after).length > 0) &&
+        !mayHaveCovered(treatment, after) &&
         after.date < lastClearDay(treatment),
     )?.after;
     if (!arrival || !check.raise('cover', treatment)) continue;
-    const text = `The ${check.name(treatment)}${atPlace(treatment, book.setup)} was of stock that the book does not have.`;
+    const text = `The ${check.name(treatment)}${atPlace(treatment, book.setup)} is missing stock that it was of.`;
     const rename = pointAt(treatment, arrival);
     const cameLater = compareEntries(treatment, arrival) < 0;
     const noun = kindNoun(arrival, book.setup);

@@ -3,6 +3,7 @@ import type { WithheldFrom } from '../ledger/draw';
 import { clearDayOf, PERIODS } from '../ledger/entry';
 import type { Ledger } from '../ledger/ledger';
 import { liveWeightOf, type Weight } from '../ledger/weight';
+import { type Withheld, withheldMilli } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
@@ -46,6 +47,13 @@ export function outcomeOf(
 /** A sale or a home kill, where the stock is livestock. */
 export function goesForMeat({ kind }: StockRecord): boolean {
   return kind === 'sale' || kind === 'used';
+}
+
+/** The withheld stock going for meat that the record's own answer does not own to. */
+export function unansweredMilli(record: StockRecord, going: Withheld): number {
+  const { treatedOnes = 'stayed', date } = record;
+  if (!goesForMeat(record) || treatedOnes !== 'stayed') return 0;
+  return Math.max(withheldMilli(going, date), withheldMilli(going, date, 'esi'));
 }
 
 /** By a treatment or weighing. A treatment with no head is of all that are there. */

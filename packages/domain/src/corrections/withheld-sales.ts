@@ -2,6 +2,7 @@ import { compareEntries } from '../ledger/entry';
 import { NONE_WITHHELD } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
 import { atPlace, kindNoun } from '../records/name-record';
+import type { Book } from './book';
 import type { Check, Mend, Offer } from './check';
 import { goesForMeat, type Outcome, uncoveredBy } from './outcome';
 import { othersOn, placeBefore } from './reorder';
@@ -108,6 +109,19 @@ export async function stopWithheldSales(check: Check): Promise<void> {
   ]);
 }
 
+/** The mend for sales that are already in the book, where the numbers allow it. */
+export function theyStayed(sales: readonly Outcome[], { setup }: Book): Offer | undefined {
+  const [first, second] = sales;
+  if (!first || !canStay(sales)) return undefined;
+  const detail = `Notes that on ${second ? 'each' : `the ${kindNoun(first.record, setup)}`}.`;
+  return {
+    value: 'stayed',
+    label: 'The treated ones stayed',
+    detail,
+    mend: answering(sales, 'stayed'),
+  };
+}
+
 /** A late treatment, or any other change that puts a sale already in the book inside a withholding. */
 export async function askIfSoldEarlier(check: Check): Promise<void> {
   const sales = (await riskierSales(check)).filter(
@@ -123,12 +137,7 @@ export async function askIfSoldEarlier(check: Check): Promise<void> {
   const period = isForMeat(sales) ? 'withholding' : 'export interval';
   const it = second ? 'each' : `the ${noun}`;
   check.ask({ title: `A ${noun} falls inside the ${period}`, notes }, [
-    canStay(sales) && {
-      value: 'stayed',
-      label: 'The treated ones stayed',
-      detail: `Notes that on ${it}.`,
-      mend: answering(sales, 'stayed'),
-    },
+    theyStayed(sales, check.book),
     {
       ...check.anyway(`Marks ${it} in the treatment register. Tell whoever has the meat.`),
       risky: true,

@@ -1,11 +1,13 @@
 import { readConflicts } from '@stockbook/device/attention/conflicts';
 import { readDatedAhead } from '@stockbook/device/attention/dated-ahead';
 import { readDoubles } from '@stockbook/device/attention/doubles';
+import { readMisses, readWithheldSales } from '@stockbook/device/attention/misses';
 import { readPutRight } from '@stockbook/device/attention/notices';
 import { readShortfalls } from '@stockbook/device/attention/shortfalls';
 import { rowWords } from '@stockbook/domain/model/tables';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import { type Merge, namesakes } from '@stockbook/domain/setup/merge';
+import { AmissSection } from '../corrections/amiss-section';
 import { ConflictSection } from './conflict-section';
 import { DatedAheadSection } from './dated-ahead-section';
 import { DoubleSection } from './double-section';
@@ -28,6 +30,30 @@ export const TOPICS: Topic[] = [
         : `${recordTitle(first.kept, setup, format)}, on two phones`,
     }),
     Item: DoubleSection,
+  }),
+  topic({
+    icon: 'alert-octagon-outline',
+    title: 'Gone inside a withholding',
+    note: 'These were recorded without knowing of the treatment. If treated stock went, tell whoever has the meat.',
+    read: readWithheldSales,
+    summary: ({ first, more, count, setup, format }) => ({
+      title: more
+        ? `${count} sales inside a withholding`
+        : recordTitle(first.record, setup, format),
+      detail: 'Treated stock may have gone',
+    }),
+    Item: AmissSection,
+  }),
+  topic({
+    icon: 'needle',
+    title: 'Treated or weighed, but not there',
+    note: 'The book has this stock somewhere else at the time. A withholding may be missing until that is put right.',
+    read: readMisses,
+    summary: ({ first, more, count, setup, format }) => ({
+      title: more ? `${count} records miss their stock` : `A ${first.record.kind} misses its stock`,
+      detail: recordTitle(first.record, setup, format),
+    }),
+    Item: AmissSection,
   }),
   topic({
     icon: 'scale-unbalanced',

@@ -1,0 +1,40 @@
+import { advise, type Amiss, applyMend, leaveAsItIs } from '@stockbook/device/attention/misses';
+import type { ReactElement } from 'react';
+import { useDevice } from '@/services/device';
+import { useFarm } from '@/services/farm';
+import { useFarmQuery } from '@/services/farm-query';
+import { ListItem } from '@/ui/list-item';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+import { RecordRow } from '../records/list/record-row';
+import { withQuestions } from './with-questions';
+
+/** What a save would have asked, had one phone made both records. */
+export function AmissSection({ item }: { item: Amiss }): ReactElement {
+  const device = useDevice();
+  const { farmId } = useFarm();
+  const { data: advice } = useFarmQuery(['advice', item], () => advise(device, farmId, item));
+  const { label, detail, mend = [] } = advice?.offer ?? {};
+  const putRight = async (): Promise<void> => {
+    if (await withQuestions((asking) => applyMend(device, farmId, item, mend, asking)))
+      toast('Saved');
+  };
+  return (
+    <Section>
+      <RecordRow record={item.record} />
+      {item.liftedBy && <RecordRow record={item.liftedBy} />}
+      {advice && <ListItem minor icon="alert-outline" colour="amber" title={advice.text} />}
+      {label && (
+        <ListItem icon="auto-fix" colour="green" title={label} detail={detail} onPress={putRight} />
+      )}
+      {advice && (
+        <ListItem
+          icon="check"
+          title="Accept it"
+          detail="These records stay as they are"
+          onPress={() => leaveAsItIs(device, farmId, item)}
+        />
+      )}
+    </Section>
+  );
+}
