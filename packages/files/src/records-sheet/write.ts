@@ -1,4 +1,5 @@
 import { docketIdOf } from '@stockbook/domain/dockets/docket';
+import { paymentOf } from '@stockbook/domain/dockets/payment';
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
@@ -97,7 +98,8 @@ function shortfallMarks(): SheetColumn['value'] {
 function plainColumn(field: RecordField, names: Names): Column {
   const described = RECORD_FIELDS[field];
   const value = (record: StockRecord): SheetValue => {
-    const held = record[field];
+    // A payment that only Xero has told of must outlast the link to it.
+    const held = field === 'unpaid' || field === 'paidOn' ? paymentOf(record)[field] : record[field];
     if (described.holds === 'figure') return figure(held as number, DECIMALS[described.unit]);
     if (typeof held !== 'string') return held ? 'yes' : undefined;
     if (described.holds === 'reference') return names[described.table](held);
