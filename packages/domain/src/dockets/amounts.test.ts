@@ -79,7 +79,7 @@ test.each([
   ],
   [
     'lines that were all condemned',
-    sale([head(2, 0), head(1, 0)], { docketFees: [fee('Freight', 'amount', 90)] }),
+    sale([head(2, 0), byKg(1, 0, 0)], { docketFees: [fee('Freight', 'amount', 90)] }),
     [0, 90, 0, -90],
   ],
   ['a purchase', lambs({ kind: 'purchase' }), [50_425, 4070.88, 8174.39, 62_670.27]],

@@ -22,9 +22,9 @@ export function priceProblems(line: RecordInput): Problem[] {
     if (field !== typedField && given) report(field, 'Give the price in one way only.');
   }
   if (!typedField && line.reconciledAt) report('totalCents', 'Enter the price to reconcile.');
-  if (line.weightBasis === 'carcass') {
+  if (line.weightBasis === 'carcass' && line.pricePerWeightE4 !== 0) {
     if (!carcassWeightMicro(line)) report('carcassWeightMilli', 'Enter the carcass weight.');
-  } else if (line.pricePerWeightE4 !== undefined && !totalWeightMicro(line)) {
+  } else if (line.pricePerWeightE4 && !totalWeightMicro(line)) {
     report('totalWeightMilli', 'Enter the weight.');
   }
   for (const list of ['fees', 'docketFees'] as const) {

@@ -107,6 +107,8 @@ function exactTotal(
   if (pricePerHeadE4 !== undefined && quantityMilli) {
     return [pricePerHeadE4, quantityMilli, ONE_MILLI * E4_PER_CENT];
   }
+  // A condemned line is worth nothing, and is often given no weight.
+  if (pricePerWeightE4 === 0) return [0, 1, 1];
   const weightMicro = pricedWeightMicro(record);
   if (pricePerWeightE4 !== undefined && weightMicro) {
     return [pricePerWeightE4, weightMicro, quotedWeightMicro(record) * E4_PER_CENT];

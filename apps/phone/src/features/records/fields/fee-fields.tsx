@@ -3,11 +3,13 @@ import { farmTax } from '@stockbook/domain/pricing/tax';
 import { singleUnit } from '@stockbook/domain/records/describe';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chips';
 import { FormNumber, FormSegmented, FormText } from '@/ui/form';
+import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { Text } from '@/ui/text';
+import { TARGET } from '@/ui/theme';
 import type { FeeValues } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
 import { FeeChoices } from './fee-choices';
@@ -62,16 +64,18 @@ function FeeLine({ form, index, name, taxed, onRemove }: FeeLineProps): ReactEle
           />
         </View>
         {taxed && (
-          <View style={styles.tax}>
-            <Chip
-              role="checkbox"
-              label={`No ${taxName}`}
-              selected={untaxed}
-              onPress={() =>
-                form.fields.setValue(`fees.${index}.untaxed`, !untaxed, { shouldDirty: true })
-              }
-            />
-          </View>
+          <Pressable
+            role="checkbox"
+            aria-label={`${taxName} on ${label}`}
+            aria-checked={!untaxed}
+            onPress={() =>
+              form.fields.setValue(`fees.${index}.untaxed`, !untaxed, { shouldDirty: true })
+            }
+            style={({ pressed }) => [styles.tax, pressed && styles.pressed]}
+          >
+            <Icon name={untaxed ? 'checkbox-blank-outline' : 'checkbox-marked'} colour="green" />
+            <Text variant="detail">{taxName}</Text>
+          </Pressable>
         )}
       </View>
     </>
@@ -131,5 +135,17 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   value: { flexGrow: 8, flexBasis: 160 },
   basis: { flexGrow: 1, maxWidth: '100%' },
-  tax: { justifyContent: 'flex-end' },
+  // At the end of the labels' line, reaching up into the gap above to be large enough to tap.
+  tax: {
+    position: 'absolute',
+    top: -22,
+    right: 0,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingTop: 20,
+    paddingLeft: 12,
+  },
+  pressed: { opacity: 0.6 },
 });
