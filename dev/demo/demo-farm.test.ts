@@ -15,7 +15,7 @@ test.each(['2027-06-30', '2027-07-01'])('the demo farm is whole on %s', async (t
   const { records } = await listRecords(device, farmId, {}, { size: 3000 });
   const [summary] = device.workingSet.farms();
 
-  expect(new Set(records.map(({ kind }) => kind)).add('treatment')).toEqual(new Set(RECORD_KINDS));
+  expect(new Set(records.map(({ kind }) => kind))).toEqual(new Set(RECORD_KINDS));
   expect(daysBetween(records[0].date, today)).toBeLessThan(7);
   expect(daysBetween(records.at(-1).date, today)).toBeGreaterThanOrEqual(3 * 365);
   expect(summary.head).toBeGreaterThan(2300);

@@ -1,11 +1,16 @@
 import { type Job, on } from './calendar';
 
 /** The products and their withholding days are invented. */
-export const ORAL_DRENCH = { treatment: 'Drench', product: 'Triple oral', withholdDays: 14 };
-export const POUR_ON = { treatment: 'Worms and lice', product: 'Cattle pour-on', withholdDays: 35 };
-const VACCINE = { treatment: 'Vaccination', product: '5-in-1', withholdDays: 0 };
-const FLY_SPRAY = { treatment: 'Flystrike', product: 'Fly spray-on', withholdDays: 28 };
-const COPPER = { treatment: 'Trace elements', product: 'Copper injection', withholdDays: 7 };
+export const ORAL_DRENCH = { reason: 'Drench', product: 'Triple oral', meatDays: 14 };
+export const POUR_ON = {
+  reason: 'Worms and lice',
+  product: 'Cattle pour-on',
+  meatDays: 35,
+  esiDays: 42,
+};
+const VACCINE = { reason: 'Vaccination', product: '5-in-1', meatDays: 0 };
+const FLY_SPRAY = { reason: 'Flystrike', product: 'Fly spray-on', meatDays: 28 };
+const COPPER = { reason: 'Trace elements', product: 'Copper injection', meatDays: 7 };
 
 export const HEALTH_YEAR: Job[] = [
   on('08-05', (diary) => diary.treat('Ewes', { ...VACCINE, dose: '2 mL' })),

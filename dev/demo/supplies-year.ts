@@ -24,8 +24,13 @@ async function drench(diary: Diary, stock: 'Lambs' | 'Hoggets', doseMl: number):
       totalCents: diary.priceE4(1480, 0.1) / 100,
     });
   }
-  await diary.record('used', litres, 'Drench', { notes: `${stock}, ${doseMl} mL each` });
-  await diary.treat(stock, { ...ORAL_DRENCH, dose: `${doseMl} mL` });
+  const { stockTypes, locations } = diary.farm;
+  const fromShed = {
+    stockTypeId: stockTypes.Drench,
+    locationId: locations.Woolshed,
+    quantityMilli: Math.round(litres * 1000),
+  };
+  await diary.treat(stock, { ...ORAL_DRENCH, dose: `${doseMl} mL` }, fromShed);
 }
 
 export const SUPPLIES_YEAR: Job[] = [

@@ -1,4 +1,3 @@
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { bringBack, keepCurrent, readConflicts } from '@stockbook/device/attention/conflicts';
 import { readHistory } from '@stockbook/device/attention/history';
 import { readFarm } from '@stockbook/device/device';
@@ -88,9 +87,8 @@ test('the latest edit wins whole, and one tap brings the other back', async () =
 });
 
 test('bringing back a version that sells withheld stock needs the confirmation', async () => {
-  const { first, second, farmId, ewes, record, sync, conflicts } = await twoPhones();
-  const drench = { date: '2026-03-02', product: 'Drench', withholdDays: 14 };
-  await addTreatment(first, farmId, { parentType: 'stockType', parentId: ewes }, drench);
+  const { first, second, farmId, record, sync, conflicts } = await twoPhones();
+  await record('2026-03-02', 'treatment', 0, { product: 'Drench', meatDays: 14 });
   const sale = await record('2026-04-01', 'sale', 5);
   await sync(first, second);
   const confirmed = { answer: goAhead };

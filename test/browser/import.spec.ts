@@ -1,4 +1,3 @@
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import writeXlsxFile from 'write-excel-file/node';
 import { expect, test } from '../support/browser/fixtures';
 import { expectToast } from '../support/browser/toasts';
@@ -61,10 +60,9 @@ test('sales of withheld stock are named, and imported only once that is confirme
   app,
   page,
 }) => {
-  const { device, farmId, ewes, record } = await testFarm();
+  const { device, record } = await testFarm();
   await record('2026-01-01', 'opening', 100);
-  const drench = { date: '2026-03-01', product: 'Triple oral', withholdDays: 14 };
-  await addTreatment(device, farmId, { parentType: 'stockType', parentId: ewes }, drench);
+  await record('2026-03-01', 'treatment', 0, { product: 'Triple oral', meatDays: 14 });
   await app.start({ device, path: '/import' });
   const sales = ['05', '15', '16'].map((day) => `2026-03-${day},sold,Ewes,10,North`);
   const buffer = Buffer.from(['Date,Kind,Class,Head,Paddock', ...sales].join('\n'));

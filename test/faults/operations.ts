@@ -1,5 +1,5 @@
 import { attachMedia } from '@stockbook/device/attachments/save-attachment';
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { saveTreatment } from '@stockbook/device/records/treatments';
 import { bringBack } from '@stockbook/device/attention/conflicts';
 import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { restoreFarm } from '@stockbook/device/backup/restore-farm';
@@ -16,8 +16,9 @@ export const SAVES = {
   'an edit of last month’s record': ({ device, farmId, purchase }) =>
     editRecord(device, farmId, purchase.id, { quantityMilli: 25_000 }),
   'a treatment with its alarm': ({ device, farmId, purchase }) => {
-    const drench = { date: '2026-04-10', product: 'Drench', withholdDays: 14, alarm: true };
-    return addTreatment(device, farmId, on(purchase), drench);
+    const { stockTypeId, locationId } = purchase;
+    const drench = { date: '2026-04-10', product: 'Drench', meatDays: 14, quantityMilli: 0 };
+    return saveTreatment(device, farmId, { ...drench, stockTypeId, locationId }, { alarm: true });
   },
   'a file': ({ device, farmId, purchase }) =>
     attachMedia(device, farmId, on(purchase), { kind: 'file', bytes: new Uint8Array(9) }),

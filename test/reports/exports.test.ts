@@ -1,4 +1,3 @@
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { farmReport } from '@stockbook/device/reports/farm-report';
 import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { AGE_BANDS } from '@stockbook/domain/ledger/age';
@@ -207,9 +206,9 @@ describe('a long PDF', () => {
     });
     for (let at = 1; at <= 70; at++) {
       const date = addDays('2025-07-01', at);
-      const health = { date, product: `Drench ${at}`, batch: 'B-7', withholdDays: 14 };
+      const drench = { product: `Drench ${at}`, batch: 'B-7', meatDays: 14 };
       await farm.record(date, 'death', 1);
-      await addTreatment(device, farmId, { parentType: 'stockType', parentId: farm.ewes }, health);
+      await farm.record(date, 'treatment', 0, drench);
     }
     await backUp(farm);
   });

@@ -1,5 +1,4 @@
 import { attachNote } from '@stockbook/device/attachments/save-attachment';
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { readFarm } from '@stockbook/device/device';
 import { readBalancesEverHeld } from '@stockbook/device/ledger/holdings';
 import { ledgerSource, stockAsAt } from '@stockbook/device/ledger/source';
@@ -237,12 +236,7 @@ describe('checkpoints', () => {
     await backUp(farm);
     expect((await stock()).head).toBe(99);
 
-    const mob = { stockTypeId: farm.ewes, locationId: farm.north };
-    await addTreatment(device, farmId, mob, {
-      date: '2025-02-02',
-      product: 'Capsule',
-      withholdDays: 200,
-    });
+    await farm.record('2025-02-02', 'treatment', 0, { product: 'Capsule', meatDays: 200 });
     await backUp(farm);
     expect((await stock()).stockTypes[0].withheld.head).toBe(99);
   });

@@ -4,7 +4,8 @@ import {
   deleteAttachment,
   editAttachmentText,
 } from '@stockbook/device/attachments/save-attachment';
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { saveTreatment } from '@stockbook/device/records/treatments';
+import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { bringBack, keepCurrent } from '@stockbook/device/attention/conflicts';
 import { changeFarm } from '@stockbook/device/farm-change';
 import * as records from '@stockbook/device/records/save-record';
@@ -63,11 +64,18 @@ function changeSetup({ device, farmId, random, pick, words: name }) {
 function attach(at) {
   const { device, farmId, random, words: text } = at;
   const date = addDays(device.today(), -random.between(0, 40));
-  const treatment = { date, product: text, withholdDays: 28, alarm: true };
+  const treatment = {
+    date,
+    product: text,
+    meatDays: 28,
+    quantityMilli: 0,
+    stockTypeId: ALL_LIVESTOCK,
+    everywhere: true,
+  };
   const file = { kind: 'file', text, bytes: new TextEncoder().encode(text) };
   return random.pick([
     () => attachNote(device, farmId, parent(at), text),
-    () => addTreatment(device, farmId, parent(at), treatment),
+    () => saveTreatment(device, farmId, treatment, { ...CONFIRMED, alarm: true }),
     () => attachMedia(device, farmId, parent(at), file),
   ])();
 }

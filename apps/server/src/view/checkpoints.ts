@@ -11,7 +11,6 @@ import {
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
-import type { Expression } from 'kysely';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { farmNotFound } from '../farms/read-rows';
@@ -28,11 +27,7 @@ interface Built {
 }
 
 /** Runs inside a backup's transaction. A month's own checkpoint is from before any of its days. */
-export async function dropCheckpoints(
-  db: Database,
-  farmId: string,
-  changed: Expression<Day>,
-): Promise<void> {
+export async function dropCheckpoints(db: Database, farmId: string, changed: Day): Promise<void> {
   await db
     .deleteFrom('ledger_checkpoints')
     .where('farm_id', '=', farmId)

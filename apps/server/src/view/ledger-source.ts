@@ -1,36 +1,21 @@
 import { LEDGER_VERSION, loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
-import { compareEntries, type Entry, treatmentOf } from '@stockbook/domain/ledger/entry';
+import { compareEntries } from '@stockbook/domain/ledger/entry';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
-import { readRows, readRowsById } from '../farms/read-rows';
-
-const TREATMENTS = sql`health IS NOT NULL AND deleted_at IS NULL`;
+import { readRows } from '../farms/read-rows';
 
 async function readSpan(db: Database, farmId: string): Promise<DayRange | undefined> {
   // Asked for min or max, PostgreSQL scans a farm that it has no statistics on yet.
-  const ends = (order: 'ASC' | 'DESC'): RawBuilder<unknown> => sql`
+  const end = (order: 'ASC' | 'DESC'): RawBuilder<unknown> => sql`
     (SELECT date FROM transactions WHERE farm_id = ${farmId} AND deleted_at IS NULL
-     ORDER BY 1 ${sql.raw(order)} LIMIT 1),
-    (SELECT health ->> 'date' FROM attachments WHERE farm_id = ${farmId} AND ${TREATMENTS}
-     ORDER BY 1 ${sql.raw(order)} LIMIT 1)::date`;
+     ORDER BY 1 ${sql.raw(order)} LIMIT 1)`;
   const { rows } = await sql<DayRange | { from: null }>`
-    SELECT least(${ends('ASC')}) AS "from", greatest(${ends('DESC')}) AS "to"`.execute(db);
+    SELECT ${end('ASC')} AS "from", ${end('DESC')} AS "to"`.execute(db);
   const [span] = rows;
   return span?.from ? span : undefined;
-}
-
-async function readTreatments(db: Database, farmId: string, range: DayRange): Promise<Entry[]> {
-  const inRange = sql`AND ${TREATMENTS} AND health ->> 'date' BETWEEN ${range.from} AND ${range.to}`;
-  const attachments = await readRows(db, farmId, 'attachments', inRange);
-  const recordIds = attachments
-    .filter(({ parentType }) => parentType === 'transaction')
-    .map(({ parentId }) => parentId);
-  const records = recordIds.length ? await readRowsById(db, farmId, RECORDS, recordIds) : [];
-  const parents = new Map(records.map((record) => [record.id, record]));
-  return attachments.flatMap((each) => treatmentOf(each, parents.get(each.parentId)) ?? []);
 }
 
 /** `snapshot` must not change between reads, as `inSnapshot` ensures. */
@@ -64,8 +49,7 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
     async entries(range) {
       const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
         ORDER BY date`;
-      const records: Entry[] = await readRows(snapshot, farmId, RECORDS, inRange);
-      return records.concat(await readTreatments(snapshot, farmId, range)).sort(compareEntries);
+      return (await readRows(snapshot, farmId, RECORDS, inRange)).sort(compareEntries);
     },
   };
 }

@@ -2,7 +2,6 @@ import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { Fields } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { keepClearanceAlarm, restoreClearanceAlarm } from '../alarms/clearance-alarm';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { keepMedia, type NewMedia } from '../media/keep-media';
@@ -99,9 +98,7 @@ export function editAttachmentText(
 
 /** The bytes stay, so that it can be undone. */
 export function deleteAttachment(device: Device, farmId: string, id: string): Promise<void> {
-  return changeFarm(device, farmId, async (change) =>
-    keepClearanceAlarm(change, await change.edit('attachments', id, { deletedAt: device.now() })),
-  );
+  return changeFarm(device, farmId, (change) => change.remove('attachments', id));
 }
 
 export function undoDeleteAttachment(
@@ -109,8 +106,7 @@ export function undoDeleteAttachment(
   farmId: string,
   id: string,
 ): Promise<Attachment> {
-  return changeFarm(device, farmId, async (change) => {
-    await restoreClearanceAlarm(change, await requireRow(change, 'attachments', id));
-    return change.edit('attachments', id, { deletedAt: undefined });
-  });
+  return changeFarm(device, farmId, (change) =>
+    change.edit('attachments', id, { deletedAt: undefined }),
+  );
 }

@@ -1,10 +1,4 @@
-import {
-  compareEntries,
-  type Entry,
-  type Position,
-  treatmentOf,
-} from '@stockbook/domain/ledger/entry';
-import type { Attachment } from '@stockbook/domain/model/attachment';
+import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import type { Day, DayRange } from '@stockbook/domain/values/day';
@@ -12,8 +6,6 @@ import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, selectValue } from '../store/sqlite';
 
 const RECORDS = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
-export const TREATMENTS = `farm_rows INDEXED BY treatments
-  WHERE copy = ?1 AND treated_on IS NOT NULL AND deleted_at IS NULL`;
 const RECLASSES = `records INDEXED BY reclasses
   WHERE copy = ?1 AND to_stock_type_id IS NOT NULL AND deleted_at IS NULL`;
 
@@ -36,38 +28,19 @@ export function readRecords(
   );
 }
 
-async function readTreatments(
-  { sql, copy }: FarmCopy,
-  { from, to }: DayRange,
-): Promise<StockRecord[]> {
-  const pairs = await selectBodies<[Attachment, StockRecord?]>(
-    sql,
-    `SELECT '[' || body || coalesce(
-       (SELECT ',' || body FROM records WHERE copy = ?1 AND id = farm_rows.parent_id), ''
-     ) || ']' AS body
-     FROM ${TREATMENTS} AND treated_on BETWEEN ?2 AND ?3`,
-    [copy, from, to],
-  );
-  return pairs.flatMap((pair) => treatmentOf(...pair) ?? []);
-}
-
-/** Records and treatments, in the order that they apply. */
+/** In the order that they apply. */
 export async function readEntries(
   farm: FarmCopy,
   range: DayRange,
   stockTypeIds?: readonly string[],
-): Promise<Entry[]> {
-  const records: Entry[] = await readRecords(farm, range, stockTypeIds);
-  return records.concat(await readTreatments(farm, range)).sort(compareEntries);
+): Promise<StockRecord[]> {
+  return (await readRecords(farm, range, stockTypeIds)).sort(compareEntries);
 }
 
-/** The dates of the first and last entries. */
+/** The dates of the first and last records. */
 export async function readSpan({ sql, copy }: FarmCopy): Promise<DayRange | undefined> {
-  const end = (pick: 'min' | 'max'): string => `(SELECT ${pick}(day) FROM (
-    SELECT ${pick}(date) AS day FROM ${RECORDS}
-    UNION ALL SELECT ${pick}(treated_on) FROM ${TREATMENTS}))`;
   const [span] = await sql.all<DayRange | { from: null }>(
-    `SELECT ${end('min')} AS "from", ${end('max')} AS "to"`,
+    `SELECT (SELECT min(date) FROM ${RECORDS}) AS "from", (SELECT max(date) FROM ${RECORDS}) AS "to"`,
     [copy],
   );
   return span?.from ? span : undefined;
@@ -81,9 +54,7 @@ export function readLastOrder(
 ): Promise<number | undefined> {
   return selectValue<number>(
     sql,
-    `SELECT max(last) AS value FROM (
-       SELECT max(day_order) AS last FROM ${RECORDS} AND date = ?2 AND day_order < ?3
-       UNION ALL SELECT max(day_order) FROM ${TREATMENTS} AND treated_on = ?2 AND day_order < ?3)`,
+    `SELECT max(day_order) AS value FROM ${RECORDS} AND date = ?2 AND day_order < ?3`,
     [copy, day, below],
   );
 }
@@ -98,26 +69,12 @@ export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[s
   );
 }
 
-/** How many stored entries stand at or after a record's place in the order. It stops at 2. */
-export async function countEntriesFrom({ sql, copy }: FarmCopy, record: Position): Promise<number> {
-  const fromThereOn = await sql.all(
-    `SELECT 1 FROM ${RECORDS} AND (date, day_order) >= (?2, ?3)
-     UNION ALL SELECT 1 FROM ${TREATMENTS} AND (treated_on, day_order) >= (?2, ?3)
-     LIMIT 2`,
-    [copy, record.date, record.dayOrder],
-  );
-  return fromThereOn.length;
-}
-
-/** The date of the earliest treatment attached to any of these records. */
-export function readFirstTreatmentOf(
+/** How many records stand at or after a place in the order. It stops at `most`. */
+export async function countEntriesFrom(
   { sql, copy }: FarmCopy,
-  recordIds: readonly string[],
-): Promise<Day | undefined> {
-  return selectValue<Day>(
-    sql,
-    `SELECT min(treated_on) AS value FROM farm_rows INDEXED BY rows_by_parent
-     WHERE copy = ? AND parent_id IS NOT NULL AND parent_id IN (SELECT value FROM json_each(?))`,
-    [copy, JSON.stringify(recordIds)],
-  );
+  point: Position,
+  most = 2,
+): Promise<number> {
+  const query = `SELECT 1 FROM ${RECORDS} AND (date, day_order) >= (?2, ?3) LIMIT ?4`;
+  return (await sql.all(query, [copy, point.date, point.dayOrder, most])).length;
 }

@@ -1,17 +1,15 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { destinationOf } from '@stockbook/domain/ledger/entry';
+import { compareEntries, destinationOf, placeKey } from '@stockbook/domain/ledger/entry';
 import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
-import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Row } from '@stockbook/domain/model/row';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
-import { KINDS } from '@stockbook/domain/records/kinds';
 import { startOfMonth } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
-import { countEntriesFrom, readFirstTreatmentOf } from './entries';
+import { countEntriesFrom } from './entries';
 import { writeFindings } from './findings';
 import { readHolding, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
@@ -21,7 +19,10 @@ export interface RowChange<Changed extends Row> {
   after: Changed;
 }
 
-/** Collects what one transaction does to the entries, then does the least that it calls for. */
+/** Past this, replaying the month is quicker than reading each one's holdings. */
+const MOST_APPENDED = 50;
+
+/** Collects what one transaction does to the records, then does the least that it calls for. */
 export class LedgerUpkeep extends Outdated {
   constructor(private readonly farm: FarmCopy) {
     super();
@@ -30,36 +31,41 @@ export class LedgerUpkeep extends Outdated {
   /** Gives the balances that changed, or 'all' when it does not know which. */
   async settle(): Promise<Balance[] | 'all'> {
     if (!this.from) return [];
-    // A treatment covers what its record covers, so it changes when the record does.
-    const recordIds = this.records.map(({ after }) => after.id);
-    this.noteTreatment(await readFirstTreatmentOf(this.farm, recordIds));
-
-    const versions = this.records.flatMap(({ before, after }) =>
-      before ? [before, after] : after,
-    );
-    const only = versions.length === 1 && !this.treatments ? versions[0] : undefined;
-    if (only && (await this.endsLedger(only))) return this.append(only);
+    const { versions } = this;
+    if (await this.endsLedger()) return this.append();
     const typeIds = versions.flatMap((each) => [each.stockTypeId, destinationOf(each).stockTypeId]);
-    const changedTypeIds = this.treatments || typeIds.includes(ALL_LIVESTOCK) ? undefined : typeIds;
+    const changedTypeIds = typeIds.includes(ALL_LIVESTOCK) ? undefined : typeIds;
     await rebuildLedger(this.farm, { from: this.from, changedTypeIds });
     return 'all';
   }
 
-  private async endsLedger(record: StockRecord): Promise<boolean> {
-    if (record.deletedAt ?? record.everywhere ?? record.stockTypeId === ALL_LIVESTOCK) return false;
-    const inLastMonth = startOfMonth(record.date) === (await readLedgerMonth(this.farm));
-    return inLastMonth && (await countEntriesFrom(this.farm, record)) === 1;
+  /** Whether they are all new, at places that they name, and come after every other record. */
+  private async endsLedger(): Promise<boolean> {
+    const { farm, versions } = this;
+    const { length } = versions;
+    const [first] = length <= MOST_APPENDED ? versions.sort(compareEntries) : [];
+    if (!first || new Set(versions.map(({ id }) => id)).size < length) return false;
+    if (
+      versions.some(
+        (each) => each.deletedAt || each.everywhere || each.stockTypeId === ALL_LIVESTOCK,
+      )
+    )
+      return false;
+    const month = await readLedgerMonth(farm);
+    if (versions.some(({ date }) => startOfMonth(date) !== month)) return false;
+    return (await countEntriesFrom(farm, first, length + 1)) === length;
   }
 
-  /** The everyday save, which touches only the record's own one or two holdings. */
-  private async append(record: StockRecord): Promise<Balance[]> {
-    const places =
-      KINDS[record.kind].effect === 'move' ? [record, destinationOf(record)] : [record];
+  /** The everyday save, which touches only its own few holdings. */
+  private async append(): Promise<Balance[]> {
+    const ends = this.versions.flatMap((record) => [record, destinationOf(record)]);
+    const places = [...new Map(ends.map((place) => [placeKey(place), place])).values()];
     const held: Holding[] = [];
     for (const place of places) held.push(...(await readHolding(this.farm, place)));
     const ledger = new Ledger(held);
     const findings: Finding[] = [];
-    ledger.apply(record, findingsObserver(findings));
+    const observer = findingsObserver(findings);
+    for (const record of this.versions) ledger.apply(record, observer);
     await writeFindings(this.farm, findings);
     const changed = places.map((place) => ledger.holding(place));
     await writeHoldings(this.farm, changed);

@@ -71,16 +71,11 @@ test('paddocks are shaded by stocking or by rest, and withheld stock is marked i
   const { device, farmId, south, record, scene } = await mappedFarm();
   await record('2026-01-01', 'purchase', 50);
   await record('2026-03-01', 'transfer', 50, { toLocationId: south });
-  const health = { date: '2026-03-30', dayOrder: 1, product: 'Drench', withholdDays: 14 };
-  await changeFarm(device, farmId, (change) =>
-    change.add('attachments', {
-      kind: 'health',
-      parentType: 'location',
-      parentId: south,
-      createdAt: 1,
-      health,
-    }),
-  );
+  await record('2026-03-30', 'treatment', 0, {
+    locationId: south,
+    product: 'Drench',
+    meatDays: 14,
+  });
   const shades = ({ paddocks, legend }) =>
     paddocks.map(({ fill }) => legend.shades.find((shade) => shade.fill === fill).label);
 

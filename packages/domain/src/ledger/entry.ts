@@ -1,6 +1,4 @@
-import type { Attachment } from '../model/attachment';
 import { fieldsWith, type StockRecord } from '../model/record';
-import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
 import { addDays, type Day } from '../values/day';
 
@@ -51,43 +49,17 @@ export function keepsItsPlace(before: DatedMovement, after: DatedMovement): bool
   return before.date === after.date && places(before) === places(after);
 }
 
-/** Treated on 1 March for 14 days, stock is clear on 16 March. */
-export function clearDay(treatedOn: Day, withholdDays: number): Day {
-  return addDays(treatedOn, withholdDays + 1);
-}
-
 export const PERIODS = ['meat', 'esi', 'milk'] as const;
 
 export type Period = (typeof PERIODS)[number];
 
-/** Undefined for a period of 0 days or none, which never withholds. */
+/** Treated on 1 March for 14 days, stock is clear on 16 March. A period of 0 days has no clear day. */
 export function clearDayOf(
   treatment: Pick<StockRecord, 'date' | 'lastDoseOn' | `${Period}Days`>,
   period: Period = 'meat',
 ): Day | undefined {
   const days = treatment[`${period}Days`];
-  return days ? clearDay(treatment.lastDoseOn ?? treatment.date, days) : undefined;
-}
-
-/** `parent` is the attachment's record, if it has one. Deleting that does not undo a treatment. */
-export function treatmentOf(attachment: Attachment, parent?: Movement): StockRecord | undefined {
-  const { id, updatedAt, updatedBy, health, parentType, parentId } = attachment;
-  if (!health || attachment.deletedAt) return undefined;
-  const { treatment: reason, withholdDays: meatDays, ...same } = health;
-  const entry = {
-    ...same,
-    id,
-    updatedAt,
-    updatedBy,
-    kind: 'treatment',
-    quantityMilli: 0,
-    reason,
-    meatDays,
-  } as const;
-  if (parentType === 'stockType') return { ...entry, stockTypeId: parentId, everywhere: true };
-  if (parentType === 'location')
-    return { ...entry, stockTypeId: ALL_LIVESTOCK, locationId: parentId };
-  return parent && { ...entry, startedFromId: parentId, ...destinationOf(parent) };
+  return days ? addDays(treatment.lastDoseOn ?? treatment.date, days + 1) : undefined;
 }
 
 const LEDGER_FIELDS = [...fieldsWith({ ledger: true }), 'deletedAt'] as const;

@@ -1,4 +1,4 @@
-import type { Attachment } from '../model/attachment';
+import type { StockRecord } from '../model/record';
 import type { Row } from '../model/row';
 import { RECORDS, type TableName } from '../model/tables';
 import { type Day, earlierDay } from '../values/day';
@@ -8,27 +8,16 @@ import { changesLedger } from './entry';
 /** What a set of changes outdates: every checkpoint after `from`. */
 export class Outdated {
   from: Day | undefined;
-  readonly records: RecordChange[] = [];
-  treatments = false;
+  /** The records that changed the ledger, as they were and as they are. */
+  readonly versions: StockRecord[] = [];
 
   note(table: TableName, changes: readonly { before?: Row; after: Row }[]): void {
-    for (const change of table === RECORDS ? (changes as RecordChange[]) : []) {
-      if (!changesLedger(change.before, change.after)) continue;
-      this.records.push(change);
-      for (const version of [change.before, change.after]) this.noteDay(version?.date);
+    for (const { before, after } of table === RECORDS ? (changes as RecordChange[]) : []) {
+      if (!changesLedger(before, after)) continue;
+      for (const version of before ? [before, after] : [after]) {
+        this.versions.push(version);
+        this.from = earlierDay(this.from ?? version.date, version.date);
+      }
     }
-    for (const { before, after } of table === 'attachments' ? changes : []) {
-      for (const each of [before, after])
-        this.noteTreatment((each as Attachment | undefined)?.health?.date);
-    }
-  }
-
-  noteTreatment(day: Day | undefined): void {
-    this.noteDay(day);
-    if (day) this.treatments = true;
-  }
-
-  private noteDay(day: Day | undefined): void {
-    if (day) this.from = earlierDay(this.from ?? day, day);
   }
 }

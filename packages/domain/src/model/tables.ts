@@ -45,7 +45,6 @@ const PARENT_PATHS = {
 const ATTACHMENT_KINDS = {
   photo: 'Photo',
   note: 'Note',
-  health: 'Treatment',
   contact: 'Contact',
   file: 'File',
 };
@@ -116,24 +115,12 @@ export const TABLES = {
     facts: everyFact(record, setup, format),
     path: `/records/${record.id}`,
   })),
-  attachments: table(
-    attachmentSchema,
-    'grows',
-    ({ kind, text, health, parentType, parentId }, _, format) => ({
-      title: health?.product ?? ATTACHMENT_KINDS[kind],
-      detail: health ? ATTACHMENT_KINDS[kind] : 'Attachment',
-      facts: {
-        Text: text,
-        Date: health && format.day(health.date),
-        Product: health?.product,
-        Treatment: health?.treatment,
-        Dose: health?.dose,
-        Batch: health?.batch,
-        'Withholding days': health?.withholdDays.toString(),
-      },
-      path: `${PARENT_PATHS[parentType]}/${parentId}`,
-    }),
-  ),
+  attachments: table(attachmentSchema, 'grows', ({ kind, text, parentType, parentId }) => ({
+    title: ATTACHMENT_KINDS[kind],
+    detail: 'Attachment',
+    facts: { Text: text },
+    path: `${PARENT_PATHS[parentType]}/${parentId}`,
+  })),
   mapPins: table(mapPinSchema, 'small', ({ linkType, linkId }, setup) => {
     const title =
       linkType === 'location' ? setup.locationName(linkId) : setup.stockTypeName(linkId);

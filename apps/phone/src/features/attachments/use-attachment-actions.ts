@@ -62,7 +62,6 @@ const DELETED: Record<Attachment['kind'], string> = {
   photo: 'Photo deleted',
   file: 'File deleted',
   note: 'Note deleted',
-  health: 'Treatment deleted',
   contact: 'Contact removed',
 };
 

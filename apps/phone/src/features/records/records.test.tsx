@@ -1,4 +1,3 @@
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { changeFarm } from '@stockbook/device/farm-change';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { editFarm } from '@stockbook/device/setup/farms';
@@ -142,13 +141,7 @@ test('a double tap on Save does not press the Delete that appears beneath it', a
 
 test('a count shows what is missing, and a sale that day is asked about the count and the withholding', async () => {
   const farm = await farmWithEwes();
-  const treatment = { date: '2025-03-01', product: 'Long drench', withholdDays: 3650 };
-  await addTreatment(
-    farm.device,
-    farm.farmId,
-    { parentType: 'location', parentId: farm.north },
-    treatment,
-  );
+  await farm.record('2025-03-01', 'treatment', 0, { product: 'Long drench', meatDays: 3650 });
   await renderApp({ device: farm.device, path: '/records/new?kind=count' });
   await fill('Head counted', '93');
   expect(await screen.findByText('7 missing')).toBeVisible();
@@ -167,10 +160,9 @@ test.each([
   ['Go back', 100],
   ['Bring back anyway', 96],
 ])('undoing the delete of a withheld sale asks, and %s leaves %i', async (choice, head) => {
-  const { device, farmId, north, record } = await farmWithEwes();
+  const { device, record } = await farmWithEwes();
   const { id } = await record('2025-03-10', 'sale', 4);
-  const drench = { date: '2025-03-01', product: 'Drench', withholdDays: 14 };
-  await addTreatment(device, farmId, { parentType: 'location', parentId: north }, drench);
+  await record('2025-03-01', 'treatment', 0, { product: 'Drench', meatDays: 14 });
   await renderApp({ device, path: `/records/${id}` });
   await tapThrough('Delete', 'Undo');
   expect(await screen.findByText(/Drench: clear on 16 Mar 2025/)).toBeVisible();

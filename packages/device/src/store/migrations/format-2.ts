@@ -3,6 +3,9 @@ export const FORMAT_2 = `
   -- Search reads each month's words again when it next needs them.
   DELETE FROM month_contents;
 
+  DROP INDEX treatments;
+  ALTER TABLE farm_rows DROP COLUMN treated_on;
+  ALTER TABLE farm_rows DROP COLUMN day_order;
   CREATE INDEX treatment_records ON records (
     copy, date, day_order, stock_type_id, body ->> '$.locationId'
   ) WHERE kind = 'treatment' AND deleted_at IS NULL;
