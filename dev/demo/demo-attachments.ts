@@ -4,7 +4,7 @@ import {
   attachNote,
   type Parent,
 } from '@stockbook/device/attachments/save-attachment';
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
+import { saveTreatment } from '@stockbook/device/records/treatments';
 import { type Device, farmSetup } from '@stockbook/device/device';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { groupByDocket } from '@stockbook/domain/dockets/docket';
@@ -54,7 +54,11 @@ export async function addDemoAttachments(device: Device, farm: DemoFarm): Promis
   await photographDockets(device, farmId);
 
   const date = addDays(device.today(), -4);
-  await addTreatment(device, farmId, of('Heifers'), {
+  await saveTreatment(device, farmId, {
+    stockTypeId: stockTypes.Heifers,
+    everywhere: true,
+    quantityMilli: 0,
+    givenBy: 'Three Rivers Vets',
     ...POUR_ON,
     date,
     dose: '35 mL',

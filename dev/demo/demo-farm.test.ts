@@ -24,7 +24,7 @@ test.each(['2027-06-30', '2027-07-01'])('the demo farm is whole on %s', async (t
   expect(summary.unreconciled).toBeLessThan(10);
 
   const attachments = await readFarm(device, farmId, (farm) => readTable(farm, 'attachments'));
-  expect(new Set(attachments.map(({ kind }) => kind)).size).toBe(5);
+  expect(new Set(attachments.map(({ kind }) => kind)).size).toBe(4);
   const { stockTypes } = await stockAsAt(device, farmId, today);
   expect(stockTypes.filter(({ withheld }) => withheld)).toHaveLength(1);
 });

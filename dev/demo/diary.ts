@@ -1,7 +1,7 @@
-import { addTreatment, type HealthInput } from '@stockbook/device/attachments/save-treatment';
 import type { Device } from '@stockbook/device/device';
 import { changeFarm } from '@stockbook/device/farm-change';
 import { addRecord } from '@stockbook/device/records/save-record';
+import { type ProductUse, saveTreatment } from '@stockbook/device/records/treatments';
 import { writeRecords } from '@stockbook/device/records/write-records';
 import { goAhead } from '@stockbook/domain/corrections/question';
 import type { RecordInput, RecordKind } from '@stockbook/domain/model/record';
@@ -167,11 +167,20 @@ export class Diary {
     }
   }
 
-  async treat(stock: StockName, health: Omit<HealthInput, 'date'>): Promise<void> {
+  async treat(
+    stock: StockName,
+    given: Extras & { product: string },
+    productUse?: ProductUse,
+  ): Promise<void> {
     const { device, farm, date } = this;
-    const parent = { parentType: 'stockType', parentId: farm.stockTypes[stock] } as const;
-    const batch = `B${date.slice(2, 4)}${health.product.length * 17}`;
-    await addTreatment(device, farm.farmId, parent, { ...health, date, batch });
+    const all = { stockTypeId: farm.stockTypes[stock], everywhere: true, quantityMilli: 0 };
+    const batch = `B${date.slice(2, 4)}${given.product.length * 17}`;
+    await saveTreatment(
+      device,
+      farm.farmId,
+      { ...all, ...given, date, batch },
+      { productUse, answer: goAhead },
+    );
   }
 
   lose(head: number, stock: StockName, cause: string): Promise<void> {

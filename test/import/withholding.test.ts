@@ -1,4 +1,3 @@
-import { addTreatment } from '@stockbook/device/attachments/save-treatment';
 import { applyImport } from '@stockbook/device/import/apply-import';
 import { planImport } from '@stockbook/device/import/plan-import';
 import { goAhead, Unanswered } from '@stockbook/domain/corrections/question';
@@ -17,13 +16,7 @@ async function farmOfEwes() {
   return {
     device,
     plan: (...rows) => planImport(device, farmId, rows.map(asRow)),
-    drenchNorth: (date) =>
-      addTreatment(
-        device,
-        farmId,
-        { parentType: 'location', parentId: north },
-        { date, product: 'Drench', withholdDays: 14 },
-      ),
+    drenchNorth: (date) => record(date, 'treatment', 0, { product: 'Drench', meatDays: 14 }),
     head: () => device.workingSet.farms()[0].head,
   };
 }

@@ -143,7 +143,7 @@ test('checkpoints and current holdings equal a plain replay after any mix of cha
       ),
     ).toEqual(byPlace(holdings, (each) => shown(each, withheldParts(each))));
   });
-  await fc.assert(property, { seed: 1, numRuns: 60 });
+  await fc.assert(property, { seed: 1, numRuns: 60, endOnFailure: true });
 });
 
 test('no mix of changes made on one device takes a balance below zero', async () => {

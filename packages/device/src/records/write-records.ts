@@ -11,6 +11,7 @@ import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
 import { openBook, readFirstOrder } from './book';
+import { followClearingAlarms, productUseEdits } from './treatment-links';
 
 /** One record of a save: a new one, or a patch to `before`. A `dayOrder` in the patch stands. */
 export interface Line {
@@ -78,6 +79,7 @@ export async function writeChecked(
     after: change.version('notices', undefined, { ...each, settled: true }),
   }));
   await change.write('notices', notices);
+  await followClearingAlarms(change, changes);
   return changes;
 }
 
@@ -87,7 +89,7 @@ export async function writeRecords(
   lines: readonly Line[],
   options: CheckOptions = {},
 ): Promise<StockRecord[]> {
-  const edits = await versionsOf(change, lines);
+  const edits = await versionsOf(change, [...lines, ...(await productUseEdits(change, lines))]);
   const checked = await checkChanges(openBook(change, await change.setup()), edits, options);
   const changes = await writeChecked(change, checked);
   return changes.slice(0, lines.length).map(({ after }) => after);

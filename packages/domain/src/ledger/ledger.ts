@@ -154,7 +154,8 @@ export class Ledger {
   }
 
   private treat(treatment: StockRecord, observer?: LedgerObserver): void {
-    const groupIsLost = this.meantBy(treatment) === 0;
+    // Each stock type can be replayed alone, so what one holds must not decide for another.
+    const groupIsLost = treatment.stockTypeId !== ALL_LIVESTOCK && this.meantBy(treatment) === 0;
     for (const holding of this.placesOf(treatment)) {
       if (holding.quantityMilli <= 0) continue;
       treat(upToDate(holding, treatment.date), treatment, groupIsLost);

@@ -45,7 +45,8 @@ function mapSteps(withheld: Withheld, change: (steps: Steps, key: string) => Ste
     differs ||= steps !== withheld[key];
     if (steps.length > 0) (changed ??= {})[key] = steps;
   }
-  return differs ? (changed ?? NONE_WITHHELD) : withheld;
+  if (!changed) return NONE_WITHHELD;
+  return differs ? changed : withheld;
 }
 
 /** For two sets of animals together, or for two treatments that may have been of different ones. */

@@ -244,8 +244,8 @@ test('an edit keeps its side of that day’s count, and is asked again only at a
   const kinds = async () => (await records()).map(({ kind }) => kind);
   await renderApp({ device, path: `/records/${id}` });
 
-  await tapThrough('Edit', ['Head', '5'], 'Save');
-  expect((await records())[2]).toMatchObject({ id, quantityMilli: 5000 });
+  await tapThrough('Edit', ['Head', '3'], 'Save');
+  expect((await records())[2]).toMatchObject({ id, quantityMilli: 3000 });
   expect(await screen.findByText('This came before the count')).toBeVisible();
   await tapThrough('Change the order', 'After the count', 'Edit');
   expect(await kinds()).toEqual(['birth', 'count', 'count', 'opening']);
