@@ -1,3 +1,4 @@
+import { LIMITS } from '@stockbook/protocol/limits';
 import { type ReactElement, useEffect, useState } from 'react';
 import { goBack } from '@/services/navigation';
 import { useOnline } from '@/services/online';
@@ -61,11 +62,9 @@ function CodeStep({ control, step, sentTo, goTo, submit, resend, busy }: Signing
         <NewPasswordField
           control={control}
           name="newPassword"
+          hint={`${LIMITS.leastPasswordLength} or more characters. It signs out your other phones and browsers.`}
           onSubmitEditing={() => void submit()}
         />
-      )}
-      {resets && (
-        <Text colour="muted">Your other phones and browsers will need to sign in again.</Text>
       )}
       <FormError control={control} />
       <Button label={resets ? 'Save and sign in' : 'Sign in'} busy={busy} onPress={submit} />
