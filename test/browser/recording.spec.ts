@@ -178,7 +178,8 @@ test('20 ewes are treated and 5 moved, and selling those 5 that day is stopped',
   await openForm(app, 'Transfer');
   await app.field('Head').fill('5');
   await app.pick('To', 'South');
-  await saveForm(app);
+  await saveButton(app).click();
+  await app.button('After the treatment').click();
 
   await openForm(app, 'Sale');
   await app.pick('Location', 'South');

@@ -55,7 +55,7 @@ function StockRow({
         {onlyAt && <span className="muted"> · {onlyAt}</span>}
         {mobs && <span className="muted"> · {mobs}</span>}
         {figures &&
-          withheldLabels(figures, format).map((label) => (
+          withheldLabels(figures, format, line.mixed).map((label) => (
             <Badge key={label} status="attention">
               {label}
             </Badge>

@@ -17,6 +17,8 @@ export interface StockLine {
   locationId?: string;
   mob?: string;
   figures?: StockAtLocation;
+  /** It runs with others, so the same withheld animals may be counted on their lines too. */
+  mixed?: boolean;
 }
 
 function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
@@ -82,6 +84,7 @@ function linesByMob(stock: StockOnHand, setup: Setup): StockLine[] {
               locationId: place.locationId ?? NONE,
               mob: 'mob' in figures ? String(figures.mob) : undefined,
               figures,
+              mixed: figures.quantityMilli < place.quantityMilli,
             }
           : [],
       ),
@@ -91,7 +94,8 @@ function linesByMob(stock: StockOnHand, setup: Setup): StockLine[] {
     (same): StockLine[] => {
       const [first, other] = same;
       const total = { role: 'total', title: first?.mob ?? 'In no mob', mob: first?.mob } as const;
-      if (!other) return [{ ...total, onlyAt: first?.title, figures: first?.figures }];
+      if (!other)
+        return [{ ...total, onlyAt: first?.title, figures: first?.figures, mixed: first?.mixed }];
       const quantityMilli = sumOf(same, ({ figures }) => figures.quantityMilli);
       return [{ ...total, figures: { quantityMilli } }, ...same];
     },

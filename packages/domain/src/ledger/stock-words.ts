@@ -44,10 +44,13 @@ export function describeWeighing(
 export function withheldLabels(
   { withheld, notForExport, milkWithheld }: StockFigures,
   format: Format,
+  atMost = false,
 ): string[] {
   const label = (stock: WithheldStock | undefined, words: string): string[] =>
     stock
-      ? [`${format.count(stock.head)} ${words} · clear on ${format.day(stock.products[0].clearOn)}`]
+      ? [
+          `${atMost ? 'Up to ' : ''}${format.count(stock.head)} ${words} · clear on ${format.day(stock.products[0].clearOn)}`,
+        ]
       : [];
   return [
     ...label(withheld, 'withheld'),

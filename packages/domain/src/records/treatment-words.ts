@@ -27,12 +27,12 @@ export function clearDays(treatment: Treatment): ClearDay[] {
   });
 }
 
-/** "Clear on 16 Mar 2026. Clear for export on 13 Apr 2026." */
+/** A line for each period: "Clear on 16 Mar 2026." */
 export function describeClearDays(treatment: Treatment, format: Format): string {
   const sentences = clearDays(treatment).map(
     ({ period, clearOn }) => `${PERIOD_WORDS[period].clear} on ${format.day(clearOn)}.`,
   );
-  return sentences.join(' ') || 'No withholding period.';
+  return sentences.join('\n') || 'No withholding period.';
 }
 
 /** What a treatment still withholds on a day, the gravest first. */

@@ -4,7 +4,7 @@ import { groupsDrafted } from '@stockbook/domain/records/draft';
 import { NONE } from '@stockbook/domain/records/filter';
 import type { Format } from '@stockbook/domain/values/format';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -55,6 +55,7 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
   const values = useWatch({ control }) as DraftValues;
   const { source, date } = values;
   const ways = useFieldArray({ control, name: 'ways' });
+  const [resumed] = useState(ways.fields.map(({ id }) => id));
   useKeepUnfinished('draft', form, start, (typed) => typed.ways.length > 0);
 
   const balances = useBalancesOn(date) ?? [];
@@ -70,10 +71,7 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
     values.ways.forEach((_, index) => form.setValue(`ways.${index}.which`, undefined));
   };
   const addWay = (toLocationId: string): void =>
-    ways.append(
-      { toLocationId, head: '', weight: '', toMob: '' },
-      { focusName: `ways.${values.ways.length}.head` },
-    );
+    ways.append({ toLocationId, head: '', weight: '', toMob: '' }, { shouldFocus: false });
   const write = async (): Promise<void> => {
     if (!source) refuse('', 'Choose the stock to draft.');
     refuseAny(reading.problems);
@@ -112,6 +110,7 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
             <WayFields
               key={id}
               {...{ form, index, title, way, groups }}
+              justAdded={!resumed.includes(id)}
               onRemove={() => ways.remove(index)}
             />
           )
@@ -123,6 +122,12 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
           {...{ fromId, places }}
           onAdd={addWay}
         />
+      )}
+      {!source && (
+        <Text colour="muted">
+          Choose the stock in the yards, then where each lot goes. It must be on hand on the date
+          below.
+        </Text>
       )}
       <FormDate control={control} name="date" label="Date" max={today} />
     </Screen>

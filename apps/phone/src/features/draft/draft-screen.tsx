@@ -1,8 +1,8 @@
-import { defaultPlace } from '@stockbook/domain/records/defaults';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
-import type { Given } from '../records/form/start-values';
+import { locationIdOf } from '../records/form/read-values';
+import { type Given, startValues } from '../records/form/start-values';
 import { type Stored, useStart, WithStored } from '../records/form/use-start';
 import { DraftForm } from './draft-form';
 import type { DraftValues } from './draft-values';
@@ -16,11 +16,23 @@ function DraftStarter({
   const sources = { setup: useFarm().setup, balances: useHeld('balances'), recent };
   const fresh = (): DraftValues => {
     // Like a weighing, a draft is of livestock that is on hand.
-    const { stockTypeId, locationId } = defaultPlace('weighing', given, sources);
-    const source = stockTypeId ? { stockTypeId, locationId, mob: given.mob } : null;
-    return { date: device.today(), source, ways: [] };
+    const { date, stockTypeId, locationId } = startValues(
+      'weighing',
+      given,
+      device.today(),
+      sources,
+      device.format,
+    );
+    const source = { stockTypeId, locationId: locationIdOf(locationId), mob: given.mob };
+    return { date, source: stockTypeId && locationId ? source : null, ways: [] };
   };
-  const { start, notice } = useStart('draft', { given, unfinished, fresh });
+  const resume = (values: DraftValues): DraftValues => ({
+    ...values,
+    ways: values.ways.filter(
+      ({ toLocationId }) => !sources.setup.location(toLocationId)?.deletedAt,
+    ),
+  });
+  const { start, notice } = useStart('draft', { given, unfinished, fresh, resume });
   const usualPlaces = recent.flatMap(({ toLocationId }) => toLocationId ?? []);
   return <DraftForm key={start.recordId} {...{ start, notice, usualPlaces }} />;
 }

@@ -28,8 +28,13 @@ export function SourcePicker({ balances, source, onChange }: SourcePickerProps):
     .flatMap(({ stockTypeId, locationId, quantityMilli, mobs = [] }) => {
       const whole = mobs.find((each) => each.quantityMilli === quantityMilli);
       const place: Source = { stockTypeId, locationId };
+      const asMob = { ...place, mob: whole?.mob };
       return [
-        { source: place, name: whole?.mob, quantityMilli },
+        {
+          source: source && keyOf(source) === keyOf(asMob) ? asMob : place,
+          name: whole?.mob,
+          quantityMilli,
+        },
         ...(whole ? [] : mobs).map(({ mob, quantityMilli }) => ({
           source: { ...place, mob },
           name: mob,

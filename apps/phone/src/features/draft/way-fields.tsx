@@ -21,6 +21,7 @@ interface WayFieldsProps {
   /** As far as it has been typed. */
   way: Way;
   groups: readonly Group[];
+  justAdded: boolean;
   onRemove: () => void;
 }
 
@@ -30,6 +31,7 @@ export function WayFields({
   title,
   way,
   groups,
+  justAdded,
   onRemove,
 }: WayFieldsProps): ReactElement {
   const styles = useStyles();
@@ -48,6 +50,7 @@ export function WayFields({
       <Columns least={96}>
         <FormNumber
           whole
+          autoFocus={justAdded}
           control={control}
           name={`ways.${index}.head`}
           label="Head"

@@ -31,6 +31,7 @@ export function TreatmentStanding({ record }: TreatmentProps): ReactElement {
       return entry ? describeTreated(entry, setup) : null;
     },
   );
+  const all = `All ${covered ? format.count(covered.head) : '…'} head were treated.`;
   return (
     <Block>
       {covered === null ? (
@@ -40,10 +41,7 @@ export function TreatmentStanding({ record }: TreatmentProps): ReactElement {
           message="None of that stock was there then. Check the date and the location."
         />
       ) : (
-        <Banner
-          {...standing}
-          message={`${message}\n${covered ? format.count(covered.head) : '…'} head treated.`}
-        />
+        <Banner {...standing} message={record.quantityMilli ? message : `${message}\n${all}`} />
       )}
     </Block>
   );

@@ -35,7 +35,7 @@ export function groupOptions(
     .map((group) => {
       const { which, quantityMilli, withheld } = group;
       const { label, detail } = describeGroup(group, farm.weightUnit, format);
-      const details = [detail, withheld && `${format.count(withheld.head)} withheld`];
+      const details = [detail, withheld && `up to ${format.count(withheld.head)} withheld`];
       return {
         ...whichOption(label, which, details.filter(Boolean).join(', ')),
         quantityMilli,

@@ -52,7 +52,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         )}
         {total && ageBands && <AgeBar bands={ageBands} />}
         {figures &&
-          withheldLabels(figures, format).map((label) => (
+          withheldLabels(figures, format, line.mixed).map((label) => (
             <Badge key={label} status="attention" icon="needle" label={label} />
           ))}
         {quantityMilli < 0 && <Badge status="attention" icon="alert-outline" label={BELOW_ZERO} />}

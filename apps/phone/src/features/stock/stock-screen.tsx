@@ -78,6 +78,7 @@ export function StockScreen(): ReactElement {
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
               <Segmented
                 label="Group by"
+                hideLabel={offered.length > 2}
                 options={offered}
                 value={chosen.value}
                 onChange={setGrouping}

@@ -3,6 +3,7 @@ import { ALL_LIVESTOCK, unitOf } from '@stockbook/domain/model/stock-type';
 import { suitsKind } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import { KINDS } from '@stockbook/domain/records/kinds';
+import { sumOf } from '@stockbook/domain/values/decimal';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { FormPicker, useField } from '@/ui/form';
 import type { Option } from '@/ui/option';
@@ -49,6 +50,22 @@ function useSourceOptions(form: RecordForm): [types: Option[], locations: Option
   }, [setup, format, balances, kind, stockTypeId, locationId, everywhere, stockType]);
 }
 
+function locationHint({
+  kind,
+  input,
+  balances = [],
+  atPlaceMilli,
+  format,
+}: RecordForm): string | undefined {
+  if (KINDS[kind].effect === 'in' || atPlaceMilli === undefined) return undefined;
+  if (atPlaceMilli === 0) return `None here on ${format.day(input.date)}.`;
+  const ofType = balances.filter(({ stockTypeId }) => stockTypeId === input.stockTypeId);
+  const elsewhere = sumOf(ofType, ({ quantityMilli }) => quantityMilli) - atPlaceMilli;
+  return kind === 'treatment' && elsewhere > 0
+    ? `This leaves out ${format.quantity(elsewhere)} elsewhere.`
+    : undefined;
+}
+
 function SourceFields({ form }: FormProps): ReactElement {
   const { kind, fields, format, values } = form;
   const type = useField<string, RecordValues>({ control: fields.control, name: 'stockTypeId' });
@@ -77,11 +94,7 @@ function SourceFields({ form }: FormProps): ReactElement {
       <Picker
         {...location}
         label={kind === 'transfer' ? 'From' : 'Location'}
-        hint={
-          !arrives && form.atPlaceMilli === 0
-            ? `None here on ${format.day(values.date)}.`
-            : undefined
-        }
+        hint={locationHint(form)}
         options={locations}
         value={values.everywhere ? EVERYWHERE.value : location.value}
         create={useNewLocation()}

@@ -85,7 +85,7 @@ export const FORM_PARTS: readonly FormPart[] = [
   { Input: DocketFields, kinds: RECORD_KINDS.filter(isTrade) },
   { Input: AlarmOffer, kinds: ['treatment'] },
   { Input: ShedFields, kinds: ['treatment'], feature: 'supplies' },
-  { Input: CustomFields },
+  { Input: CustomFields, fields: ['customValues'], when: ({ kind }) => kind !== 'treatment' },
   { Input: ReferenceField, fields: ['reference'], kinds: UNPRICED, folded: 'reference' },
   { field: 'notes', multiline: true, folded: 'notes' },
 ];
