@@ -180,7 +180,7 @@ test('slips in the setup can be taken back, and a deleted record found again', a
   await app.open(`/setup/locations/${north}`);
   await app.button('Merge into another').click();
   await page.getByRole('dialog').getByRole('radio', { name: 'South' }).click();
-  await app.answer('Merge: one alone');
+  await app.answer('Merge, keep totals');
   await expect(app.field('Area')).toBeHidden();
   await app.open('/stock');
   await expect(app.button('Ewes South 29 head')).toBeVisible();

@@ -26,6 +26,19 @@ async function checkFiles({ directClient, farmId, phones }, { attachments }) {
   }
 }
 
+function checkPutRight({ farms: [farm], stockTypes, locations, contacts, transactions }) {
+  const deleted = [...stockTypes, ...locations, ...contacts].filter((row) => row.deletedAt);
+  for (const record of transactions.filter((row) => !row.deletedAt)) {
+    const gone = deleted.find(({ id }) => Object.values(record).includes(id));
+    assert(!gone, `Deleted, and in use by ${record.id}: ${gone?.id}`);
+    assert.equal(
+      record.weightUnit ?? farm.weightUnit,
+      farm.weightUnit,
+      `In another unit: ${record.id}`,
+    );
+  }
+}
+
 /** Every phone, the website, and a new phone that derives its stock from nothing, all agree. */
 export async function checkConvergence(world, serverRows) {
   const { directClient, farmId, phones } = world;
@@ -44,4 +57,5 @@ export async function checkConvergence(world, serverRows) {
   }
   await fresh.store.close();
   await checkFiles(world, serverRows);
+  checkPutRight(serverRows);
 }

@@ -4,7 +4,7 @@ import { mergedInto } from '@stockbook/domain/setup/deleted-rows';
 import type { Merge } from '@stockbook/domain/setup/merge';
 import type { FarmChange } from '../farm-change';
 import { repointRows } from '../setup/merge';
-import { findUse, readReferringRows } from '../setup/usage';
+import { readReferringRows, usedAmong } from '../setup/usage';
 import { readRows } from '../store/rows';
 import { tellPutRight } from './notices';
 
@@ -26,10 +26,14 @@ async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
 /** One device deleted a type, location or contact while another used it. */
 export async function keepUsed(change: FarmChange, ids: readonly string[]): Promise<void> {
   for (const table of NAMED_TABLES) {
-    const rows = await readRows(change, table, ids);
+    const deleted = (await readRows(change, table, ids)).filter(({ deletedAt }) => deletedAt);
+    const used = await usedAmong(
+      change,
+      deleted.map(({ id }) => id),
+    );
     // In one order on every device, so that all bring back the same one of such a pair.
-    for (const from of rows.sort((a, b) => (a.id < b.id ? -1 : 1))) {
-      if (!from.deletedAt || !(await findUse(change, from.id))) continue;
+    for (const from of deleted.sort((a, b) => (a.id < b.id ? -1 : 1))) {
+      if (!used.includes(from.id)) continue;
       const into = mergedInto(from, await change.setup());
       if (into) await followMerge(change, { table, from, into });
       else {

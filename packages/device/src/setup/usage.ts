@@ -27,8 +27,8 @@ const REFERRING_TABLES = TABLE_NAMES.filter((name) => name !== 'revisions' && na
 const GROWING_TABLES = REFERRING_TABLES.filter((name) => TABLES[name].size === 'grows');
 
 const REFERRING_ROWS = `
-  SELECT '${RECORDS}' AS "table", id, deleted_at FROM records WHERE copy = ?1 AND body GLOB ?2
-  UNION ALL SELECT table_name, id, deleted_at FROM farm_rows
+  SELECT '${RECORDS}' AS "table", id, body, deleted_at FROM records WHERE copy = ?1 AND body GLOB ?2
+  UNION ALL SELECT table_name, id, body, deleted_at FROM farm_rows
   WHERE copy = ?1 AND table_name IN (SELECT value FROM json_each(?3)) AND body GLOB ?2`;
 
 export interface RowName {
@@ -49,6 +49,23 @@ export async function findUse({ sql, copy }: FarmCopy, id: string): Promise<Tabl
     [copy, `*${id}*`, JSON.stringify(GROWING_TABLES)],
   );
   return use?.table;
+}
+
+/** Past this many ids, parsing every row once is quicker than searching the text for each. */
+const MOST_SEARCHES = 20;
+
+export async function usedAmong(farm: FarmCopy, ids: readonly string[]): Promise<string[]> {
+  if (ids.length <= MOST_SEARCHES) {
+    const used: string[] = [];
+    for (const id of ids) if (await findUse(farm, id)) used.push(id);
+    return used;
+  }
+  const used = await farm.sql.all<{ atom: string }>(
+    `SELECT DISTINCT atom FROM (${REFERRING_ROWS}), json_tree(body)
+     WHERE deleted_at IS NULL AND atom IN (SELECT value FROM json_each(?4))`,
+    [farm.copy, '*', JSON.stringify(GROWING_TABLES), JSON.stringify(ids)],
+  );
+  return used.map(({ atom }) => atom);
 }
 
 export async function hasCustomValues(

@@ -1,4 +1,5 @@
 import { retryRefused } from '@stockbook/device/attention/refused-rows';
+import { useLocalSearchParams } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '@/services/device';
@@ -46,6 +47,11 @@ function Topics({ listings, ...attention }: Attention): ReactElement {
   const device = useDevice();
   const { farmId } = useFarm();
   const backups = useBackups();
+  // The topic that was tapped on Home leads.
+  const { first } = useLocalSearchParams();
+  const ordered = [...listings].sort(
+    (a, b) => Number(b.title === first) - Number(a.title === first),
+  );
   const deleted = useDeletedOnServer();
   // Rows that are back in line no longer count as refused, but stay listed until the server answers.
   const [beingRetried, setBeingRetried] = useState<Attention['refused']>();
@@ -70,7 +76,7 @@ function Topics({ listings, ...attention }: Attention): ReactElement {
           <DeletedFarmSection />
         </Topic>
       )}
-      {listings.map(({ title, note, draw }) => (
+      {ordered.map(({ title, note, draw }) => (
         <Topic key={title} title={title} note={note}>
           {draw()}
         </Topic>

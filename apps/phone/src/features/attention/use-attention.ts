@@ -53,7 +53,11 @@ export function useSyncAttention(): ListItemProps[] {
       title: 'Deleted on another phone',
       detail: 'Keep this farm, or remove it here too',
     },
-    ...listings.map(({ icon, summary }) => ({ icon, ...summary })),
+    ...listings.map(({ icon, title, summary }) => ({
+      icon,
+      ...summary,
+      onPress: () => router.navigate({ pathname: '/attention', params: { first: title } }),
+    })),
     refusedCount > 0 && {
       icon: 'cloud-alert-outline',
       title: `${format.counted(refusedCount, 'change')} not backed up`,
@@ -61,6 +65,6 @@ export function useSyncAttention(): ListItemProps[] {
     },
   ];
   return rows.flatMap((row) =>
-    row ? { ...row, onPress: () => router.navigate('/attention') } : [],
+    row ? { onPress: () => router.navigate('/attention'), ...row } : [],
   );
 }

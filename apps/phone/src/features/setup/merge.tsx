@@ -2,7 +2,7 @@ import { readFarm } from '@stockbook/device/device';
 import { mergeNamed, type MergePlan, planMerge } from '@stockbook/device/setup/merge';
 import type { NamedTable } from '@stockbook/domain/model/record-fields/description';
 import { type Merge, type Named, reasonNotToMerge } from '@stockbook/domain/setup/merge';
-import { type Format, plural } from '@stockbook/domain/values/format';
+import type { Format } from '@stockbook/domain/values/format';
 import { type ReactElement, useState } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -21,15 +21,14 @@ function describePlan(
     reconciled && `${format.count(reconciled)} will stay reconciled, and nothing changes in Xero.`,
     between && `${format.counted(between, 'move')} between the two will go.`,
     'This cannot be undone.',
-    counts &&
-      `\n${plural(counts, 'Was the count', `Were the ${format.count(counts)} counts`)} of one alone, or of both together? Of one alone keeps your totals as they are.`,
   ];
-  return sentences.filter(Boolean).join(' ');
+  const aboutCounts = `\n\nThey have ${format.counted(counts, 'count')} between them. To keep your totals, a count of one will take in what the other held. If you counted both together, keep the counts as typed.`;
+  return sentences.filter(Boolean).join(' ') + (counts > 0 ? aboutCounts : '');
 }
 
 const WITH_COUNTS = [
-  { label: 'Merge: both together', value: true },
-  { label: 'Merge: one alone', value: false },
+  { label: 'Merge, keep counts', value: true },
+  { label: 'Merge, keep totals', value: false },
 ] as const;
 
 /** `merge` asks first, and gives whether it was done. */
