@@ -5,6 +5,7 @@ import { acceptFindings } from '@stockbook/device/attention/findings';
 import { readPutRight, settleNotice } from '@stockbook/device/attention/notices';
 import { readShortfalls, recordsBehind } from '@stockbook/device/attention/shortfalls';
 import { readFarm } from '@stockbook/device/device';
+import { changeFarm } from '@stockbook/device/farm-change';
 import {
   addRecord,
   deleteRecord,
@@ -360,4 +361,21 @@ test('a record that is brought back has its paddock again, and its weight in the
   await sync();
   expect((await a.current(birth)).averageWeightMilli).toBe(11_023);
   expect(a.setup().location(south).deletedAt).toBeUndefined();
+});
+
+test('a restored phone brings back what was left deleted and in use, among many that were not used', async () => {
+  const { a, another, backUp, north } = await twoPhones();
+  await a.run(changeFarm, async (change) => {
+    for (let number = 0; number < 30; number++) {
+      await change.remove(
+        'locations',
+        (await change.add('locations', { name: `No. ${number}` })).id,
+      );
+    }
+    await change.remove('locations', north);
+  });
+  await backUp();
+  const restored = await another();
+  await backUp(restored.device);
+  expect(restored.setup().locations.map(({ name }) => name)).toEqual(['North', 'South']);
 });

@@ -19,15 +19,30 @@ import { noteLifted } from './lifted';
 /** Rows to look at once the fetch has caught up, since a later page may yet explain them. */
 const inDoubt = (farmId: string): Setting<string[]> => farmSetting(farmId, 'inDoubt');
 
-/** The deleted types, locations and contacts that these rows are, or refer to. */
-async function deletedAmong({ sql, copy }: FarmCopy, rows: readonly Row[]): Promise<string[]> {
+/** The copy of the farm that has been looked over whole. A restore makes another. */
+const checkedCopy = (farmId: string): Setting<number> => farmSetting(farmId, 'checkedCopy');
+
+async function addDoubts({ sql, farmId }: FarmCopy, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const earlier = (await inDoubt(farmId).read(sql)) ?? [];
+  await inDoubt(farmId).write(sql, [...new Set([...earlier, ...ids])]);
+}
+
+/** Of types, locations and contacts. */
+async function readDeletedIds({ sql, copy }: FarmCopy): Promise<string[]> {
   const deleted = await sql.all<{ id: string }>(
     `SELECT id FROM farm_rows
      WHERE copy = ? AND table_name IN (SELECT value FROM json_each(?)) AND deleted_at IS NOT NULL`,
     [copy, JSON.stringify(NAMED_TABLES)],
   );
+  return deleted.map(({ id }) => id);
+}
+
+/** Those that these rows are, or refer to. */
+async function deletedAmong(farm: FarmCopy, rows: readonly Row[]): Promise<string[]> {
+  const deleted = await readDeletedIds(farm);
   const json = deleted.length > 0 ? JSON.stringify(rows) : '';
-  return deleted.flatMap(({ id }) => (json.includes(id) ? id : []));
+  return deleted.filter((id) => json.includes(id));
 }
 
 async function unitsMayDiffer(
@@ -67,25 +82,33 @@ export async function noteArrivals(
   );
   if (await unitsMayDiffer(change, table, changes)) ids.push(change.farmId);
   if (table === RECORDS) ids.push(...docketsInDoubt(changes as RowChange<StockRecord>[]));
-  if (ids.length === 0) return;
-  const setting = inDoubt(change.farmId);
-  await setting.write(change.sql, [
-    ...new Set([...((await setting.read(change.sql)) ?? []), ...ids]),
-  ]);
+  await addDoubts(change, ids);
+}
+
+async function isChecked({ sql, farmId, copy }: FarmCopy): Promise<boolean> {
+  return (await checkedCopy(farmId).read(sql)) === copy;
+}
+
+async function noteCaughtUp(farm: FarmCopy): Promise<void> {
+  await markSentAsShared(farm);
+  if (await isChecked(farm)) return;
+  const { id, seen: wasEdited } = await requireRow(farm, 'farms', farm.farmId);
+  await addDoubts(farm, [...(await readDeletedIds(farm)), ...(wasEdited ? [id] : [])]);
+  await checkedCopy(id).write(farm.sql, farm.copy);
 }
 
 /** Called when a fetch has caught up. What it writes is backed up like any change. */
 export async function putRightAfterFetch(device: Device, farmId: string): Promise<void> {
-  const [ids, unshared] = await readFarm(
-    device,
-    farmId,
-    async (farm) => [await inDoubt(farmId).read(farm.sql), await hasUnshared(farm)] as const,
-  );
-  if (unshared) {
-    await device.store.writeRepeatable(async (sql) =>
-      markSentAsShared(await liveCopy(sql, farmId)),
-    );
+  if (
+    await readFarm(
+      device,
+      farmId,
+      async (farm) => (await hasUnshared(farm)) || !(await isChecked(farm)),
+    )
+  ) {
+    await device.store.writeRepeatable(async (sql) => noteCaughtUp(await liveCopy(sql, farmId)));
   }
+  const ids = await device.store.read((sql) => inDoubt(farmId).read(sql));
   if (!ids) return;
   await changeFarm(device, farmId, async (change) => {
     if (ids.includes(farmId)) await keepUnits(change);

@@ -29,9 +29,7 @@ export function fieldSql(field: TestedField): string {
 }
 
 /** What the user wrote in a record, still as JSON text. */
-export const OWN_WORDS = SEARCHED_FIELDS.map((name) => `ifnull(body -> '$.${name}', '')`).join(
-  ' || ',
-);
+export const OWN_WORDS = `json_extract(body, ${SEARCHED_FIELDS.map((name) => `'$.${name}'`).join()})`;
 
 /** A word as it stands in JSON text. */
 function asStored(word: string | number): string {
