@@ -11,7 +11,9 @@ import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { deleteFromServer, keepDeletedFarm } from '@stockbook/device/backup/delete-farm';
 import * as auth from '@stockbook/protocol/auth';
 import { listBackups } from '@stockbook/protocol/sync/routes';
+import { createServer } from '@stockbook/server/create-server';
 import { openDatabase } from '@stockbook/server/db/database';
+import { eraseFarm } from '@stockbook/server/farms/deleted-farms';
 import { diskMediaStore } from '@stockbook/server/media/disk-media-store';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
@@ -31,8 +33,8 @@ async function deleteAccount({ client, email }) {
   await client.call(auth.deleteAccount, { body: { code: server.mailer.lastCode(email) } });
 }
 
-async function farmWithPhoto() {
-  const farm = await backedUpFarm(server);
+async function farmWithPhoto(at = server) {
+  const farm = await backedUpFarm(at);
   const parent = { parentType: 'transaction', parentId: farm.purchase.id };
   await attachMedia(farm.device, farm.farmId, parent, await testPhoto());
   await farm.backUp();
@@ -60,9 +62,19 @@ test('a phone sends a deleted account’s farm again only when it is asked to', 
 test.runIf(existsSync('/dev/full'))('a farm is not deleted unless that is logged', async () => {
   const full = await startTestServer({ deletionLog: '/dev/full', log: pino({ level: 'silent' }) });
   onTestFinished(full.close);
-  const { client, farmId } = await backedUpFarm(full);
+  const { client, farmId } = await farmWithPhoto(full);
   await expect(deleteFromServer(client, farmId)).rejects.toThrow('disk is full');
   expect((await rowsOnServer(full, farmId)).transactions).toHaveLength(1);
+  expect(await full.parts.media.mediaIds(farmId)).toHaveLength(1);
+});
+
+test('photos that a killed deletion left behind go when the server next starts', async () => {
+  const { account, farmId } = await farmWithPhoto();
+  await eraseFarm(server.db, account.id, farmId, Date.now());
+  const { app } = await createServer(server.parts);
+  onTestFinished(() => app.close());
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  await expect.poll(() => readdir(server.mediaFolder)).not.toContain(farmId);
 });
 
 /** Backs the server up as docs/deploying.md says. Gives the function that restores it likewise. */

@@ -4,7 +4,7 @@ import type { Serve } from './http/serve';
 import type { ServerParts } from './parts';
 
 /**
- * Work outside PostgreSQL that deleting needs, such as removing files. Each runs before the rows
+ * Work outside PostgreSQL that deleting needs, such as ending a subscription. Each runs before the rows
  * go, and must be safe to repeat: if one throws, the rows stay and the user tries again.
  */
 export interface CleanUps {

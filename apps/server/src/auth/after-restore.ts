@@ -1,6 +1,6 @@
 import type { LoggedDeletion } from '../access/deletion-log';
 import type { Database } from '../db/database';
-import { eraseFarm, eraseUser, removeMarker } from '../farms/deleted-farms';
+import { eraseFarm, eraseUser, removeFilesOfDeleted, removeMarker } from '../farms/deleted-farms';
 import type { ServerParts } from '../parts';
 
 /** A dump cannot tell which were ended or changed since, so none is trusted. */
@@ -36,6 +36,5 @@ export async function afterRestore(
     await endSignIns(open);
     await repeatDeletions(open, logged);
   });
-  const deleted = db.selectFrom('farms').select('id').where('deleted_at', 'is not', null);
-  for (const { id } of await deleted.execute()) await media.removeFarm(id);
+  await removeFilesOfDeleted({ db, media }, 0);
 }

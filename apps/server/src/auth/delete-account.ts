@@ -25,6 +25,6 @@ export async function eraseAccount(
     ]);
     return farmIds;
   });
-  // An upload may have finished since the clean-up. None can now.
+  // Files go last, so that a deletion that fails loses none, and no upload can finish after them.
   for (const farmId of erased) await media.removeFarm(farmId);
 }

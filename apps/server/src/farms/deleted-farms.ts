@@ -1,6 +1,7 @@
 import { ApiError } from '@stockbook/protocol/api-error';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import type { ServerParts } from '../parts';
 
 /*
  * A deleted farm leaves a marker with no content in its place. Without it, the next device to back
@@ -49,4 +50,12 @@ export async function removeMarker(db: Database, userId: string, farmId: string)
     .where('deleted_at', 'is not', null)
     .executeTakeFirst();
   return numDeletedRows > 0;
+}
+
+export async function removeFilesOfDeleted(
+  { db, media }: Pick<ServerParts, 'db' | 'media'>,
+  since: number,
+): Promise<void> {
+  const deleted = db.selectFrom('farms').select('id').where('deleted_at', '>=', since);
+  for (const { id } of await deleted.execute()) await media.removeFarm(id);
 }

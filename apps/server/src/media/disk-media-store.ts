@@ -7,6 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { id } from '@stockbook/domain/model/fields';
 import { type MediaKey, PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
 import { fileTypeFromFile } from 'file-type';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { IncomingMedia, MediaStore, StoredMedia } from '../services/media-store';
 import { diskPieces, filesByAge, ifMissing, removeFiles } from './disk-pieces';
@@ -28,6 +29,9 @@ async function moveInto(from: string, to: string): Promise<void> {
   await mkdir(dirname(to), { recursive: true });
   await rename(from, to);
 }
+
+/** sharp shares Node's four background threads with the token checks and gzip of every backup. */
+const inTurn = pLimit(2);
 
 /** Undefined for a picture that is damaged, or has more pixels than sharp will decode. */
 function shrink(path: string): Promise<Buffer | undefined> {
@@ -90,7 +94,7 @@ export function diskMediaStore(root: string): MediaStore {
     if (made) return made;
     // The check keeps SVG, which sharp would draw, away from its parser.
     const isPhoto = PHOTO_TYPES.includes((await open(key))?.type ?? UNKNOWN_TYPE);
-    const small = isPhoto ? await shrink(pathOf(key)) : undefined;
+    const small = isPhoto ? await inTurn(shrink, pathOf(key)) : undefined;
     if (!small) return undefined;
     // Keeping it only saves making it again, so a full disk need not stop it being shown.
     await writeAside([small])

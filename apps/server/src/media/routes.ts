@@ -11,11 +11,14 @@ import {
   uploadPiece,
 } from '@stockbook/protocol/media';
 import type { FastifyReply } from 'fastify';
+import { removeFilesOfDeleted } from '../farms/deleted-farms';
 import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
 import type { StoredMedia } from '../services/media-store';
 import { usedBytes } from './quota';
 import { receivePiece, receiveUpload } from './upload';
+
+const MONTH_MS = 30 * 86_400_000;
 
 /** Only a real photo is shown in place. Anything else is a download that no browser will run. */
 function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {
@@ -41,7 +44,7 @@ function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {
 }
 
 export function serveMedia(parts: FeatureParts): void {
-  const { serve, app, cleanUps, db, media, mediaQuotaBytes = MEDIA_QUOTA_BYTES } = parts;
+  const { serve, app, clock, db, media, mediaQuotaBytes = MEDIA_QUOTA_BYTES } = parts;
 
   serve(upload, async (call) => {
     await receiveUpload(parts, call);
@@ -64,6 +67,7 @@ export function serveMedia(parts: FeatureParts): void {
     quotaBytes: mediaQuotaBytes,
   }));
 
-  cleanUps.farm.push((farmId) => media.removeFarm(farmId));
+  // A process may have been killed between deleting a farm's rows and its files.
+  app.addHook('onListen', () => removeFilesOfDeleted(parts, clock() - MONTH_MS));
   app.addHook('onReady', () => media.removeAbandoned());
 }

@@ -11,7 +11,7 @@ export async function deleteFarm(
     await eraseFarm(open, userId, farmId, clock());
     await logDeletions(deletionLog, [{ at: clock(), what: 'farm-deleted', userId, farmId }]);
   });
-  // An upload may have finished since the clean-up. None can now.
+  // Files go last, so that a deletion that fails loses none, and no upload can finish after them.
   await media.removeFarm(farmId);
 }
 
