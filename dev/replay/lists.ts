@@ -2,7 +2,7 @@ import type { Device } from '@stockbook/device/device';
 import { docketAmounts } from '@stockbook/domain/dockets/amounts';
 import { docketDate, groupByDocket } from '@stockbook/domain/dockets/docket';
 import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source';
-import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
+import type { StockAtLocation, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import {
@@ -25,18 +25,24 @@ export interface ReplayedFarm {
 
 export type List = (farm: ReplayedFarm) => object[] | Promise<object[]>;
 
+function placesOf(stock: StockOnHand, setup: Setup): { names: object; held: StockAtLocation }[] {
+  return stock.stockTypes.flatMap(({ stockTypeId, locations }) =>
+    locations.map((held) => {
+      const location = setup.location(held.locationId)?.name ?? null;
+      return { names: { stockType: setup.stockTypeName(stockTypeId), location }, held };
+    }),
+  );
+}
+
 /** What `replay` prints: the app's own reports, with names for ids and null for what is unknown. */
 export const LISTS: Record<string, List> = {
   onHand: ({ stock, setup }) =>
-    stock.stockTypes.flatMap(({ stockTypeId, locations }) =>
-      locations.map((held) => ({
-        stockType: setup.stockTypeName(stockTypeId),
-        location: setup.location(held.locationId)?.name ?? null,
-        quantity: toNumber(held.quantityMilli, MILLI),
-        averageWeight: held.averageWeight?.weight ?? null,
-        ageBands: held.ageBands ?? null,
-      })),
-    ),
+    placesOf(stock, setup).map(({ names, held }) => ({
+      ...names,
+      quantity: toNumber(held.quantityMilli, MILLI),
+      averageWeight: held.averageWeight?.weight ?? null,
+      ageBands: held.ageBands ?? null,
+    })),
 
   async trading({ source, range, setup }) {
     const trading = await tradingReport(source, range, setup);
@@ -65,6 +71,21 @@ export const LISTS: Record<string, List> = {
         RECONCILIATION_LINES.map((line) => [line, toNumber(milli[line], MILLI)]),
       ),
     })),
+
+  mobs: ({ stock, setup }) =>
+    placesOf(stock, setup).flatMap(({ names, held }) =>
+      (held.mobs ?? []).map(({ mob, quantityMilli, averageWeight }) => ({
+        ...names,
+        mob,
+        quantity: toNumber(quantityMilli, MILLI),
+        averageWeight: averageWeight?.weight ?? null,
+      })),
+    ),
+
+  withheld: ({ stock, setup }) =>
+    placesOf(stock, setup).flatMap(({ names, held: { withheld } }) =>
+      withheld ? { ...names, quantity: withheld.head, clearOn: withheld.products[0].clearOn } : [],
+    ),
 
   /** Whole, by the date of the last line. A plain trade is listed if a sheet named its docket. */
   async dockets({ source, range }) {

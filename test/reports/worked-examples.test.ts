@@ -26,3 +26,18 @@ test('a gain shows one to three decimals', async () => {
   expect([format.gain(1, 'kg'), format.gain(0.215, 'kg')]).toEqual(['1.0 kg/day', '215 g/day']);
   expect(format.gain(0.215, 'lb')).toBe('0.215 lb/day');
 });
+
+test('replay lists the named mobs and the withheld stock', async () => {
+  const farm = await testFarm();
+  await farm.record('2026-06-01', 'opening', 500);
+  await farm.record('2026-06-02', 'purchase', 50, {
+    mob: 'Two-tooths',
+    averageWeightMilli: 58_000,
+  });
+  await farm.record('2026-06-20', 'treatment', 1, { product: 'Penicillin', meatDays: 14 });
+  const here = { stockType: 'Ewes', location: 'North' };
+  expect(await reportsOf(farm)).toMatchObject({
+    mobs: [{ ...here, mob: 'Two-tooths', quantity: 50, averageWeight: 58 }],
+    withheld: [{ ...here, quantity: 1, clearOn: '2026-07-05' }],
+  });
+});
