@@ -19,6 +19,7 @@ import { writeFarm } from '@stockbook/server/farms/farm-write';
 import { readLedger } from '@stockbook/server/view/checkpoints';
 import { readStock } from '@stockbook/server/view/read-stock';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { generateCalves } from '../../bench/farm/calves';
 import { generateFarm } from '../../bench/farm/generate';
 import { rowsOnDevice, syncAll } from '../support/backed-up-farm';
 import { deviceOnSetDay } from '../support/set-day';
@@ -219,6 +220,16 @@ describe('checkpoints', () => {
     };
     return { ...farm, sale, stock, saved };
   }
+
+  test('are built after a large backup, before anyone asks', async () => {
+    const { device } = await testFarm();
+    const farmId = await generateCalves(device, 1100);
+    await backUp({ device, farmId });
+    const saved = server.db.selectFrom('ledger_checkpoints').where('farm_id', '=', farmId);
+    await expect
+      .poll(async () => (await saved.select('month').execute()).length, { timeout: 60_000 })
+      .toBeGreaterThan(22);
+  });
 
   test('are built when read, and dropped from the month that a backup changes', async () => {
     const farm = await halfYear();

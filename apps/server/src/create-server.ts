@@ -41,8 +41,7 @@ export async function createServer(parts: ServerParts): Promise<Server> {
   serveMedia(feature);
   serveAuth(feature);
   serveBilling(feature);
-  serveView(feature);
-  serveJobs(feature, JOBS);
+  serveView(feature, serveJobs(feature, JOBS));
   serveXero(feature);
   serveWebsite(feature);
 

@@ -11,6 +11,7 @@ import {
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { farmNotFound } from '../farms/read-rows';
@@ -19,6 +20,7 @@ import { inSnapshot } from './snapshot';
 
 /** Checkpoints are built and saved this many at a time, so that memory stays flat. */
 const MONTHS_AT_ONCE = 6;
+const MOST_REPLAYED = 2000;
 
 interface Built {
   /** The farm's change number in the snapshot that they were built from. */
@@ -33,6 +35,17 @@ export async function dropCheckpoints(db: Database, farmId: string, changed: Day
     .where('farm_id', '=', farmId)
     .where('month', '>', changed)
     .execute();
+}
+
+/** Whether the next page would have to replay enough records to be felt. */
+export async function lacksCheckpoints(db: Database, farmId: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 FROM transactions
+    WHERE farm_id = ${farmId} AND deleted_at IS NULL AND date >= (
+      SELECT coalesce(max(month), '-infinity') FROM ledger_checkpoints
+      WHERE farm_id = ${farmId} AND ledger_version = ${LEDGER_VERSION})
+    OFFSET ${MOST_REPLAYED} LIMIT 1`.execute(db);
+  return rows.length > 0;
 }
 
 /** What the checkpoints hold of a range's comings and goings. */

@@ -4,6 +4,7 @@ import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { replayRange } from '@stockbook/domain/reports/replay-range';
+import { localDay } from '@stockbook/domain/values/day';
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
 import { sql } from 'kysely';
@@ -12,7 +13,8 @@ import { readDocket } from '../farms/read-docket';
 import { readRows, readRowsById, readSetup, readSetupRows } from '../farms/read-rows';
 import type { FeatureParts } from '../feature';
 import { job } from '../workers/job';
-import { dropCheckpoints, readLedger } from './checkpoints';
+import type { RunAhead } from '../workers/serve-jobs';
+import { dropCheckpoints, lacksCheckpoints, readLedger } from './checkpoints';
 import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
 import { readRecordsPage } from './read-records';
@@ -93,9 +95,13 @@ export const VIEW_JOBS = [
   }),
 ];
 
-export function serveView({ serve, db, clock, farmHooks }: FeatureParts): void {
+export function serveView({ serve, db, clock, farmHooks }: FeatureParts, runAhead: RunAhead): void {
   farmHooks.ledgerChanged.push(dropCheckpoints);
   farmHooks.backupFinished.push((farmId) => noteBackup(db, farmId, clock()));
+  farmHooks.backupFinished.push(async (farmId) => {
+    const query = { day: localDay(clock()) };
+    if (await lacksCheckpoints(db, farmId)) runAhead(view.viewStock, { farmId, query });
+  });
 
   serve(view.viewFarms, ({ userId }) => readListings(db, 'owner_id', userId));
   serve(view.viewSetup, ({ farmId }) => readSetupRows(db, farmId));

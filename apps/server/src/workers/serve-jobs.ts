@@ -4,6 +4,7 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { Serve } from '../http/serve';
 import { type Job, makesFile, type Outcome, type Task } from './job';
@@ -41,11 +42,14 @@ function bodyOf(outcome: Outcome, reply: FastifyReply, ended: Promise<unknown>):
   return stream;
 }
 
+/** Does a route's job for its effects, with nobody waiting. Asking again before it starts adds nothing. */
+export type RunAhead = (route: Route, call: { farmId: string; query: object }) => void;
+
 /** A reply is made whole before it is sent, so a slow download holds no thread and no connection. */
 export function serveJobs(
   { app, serve, workers }: { app: FastifyInstance; serve: Serve; workers: WorkerSettings },
   jobs: readonly Job[],
-): void {
+): RunAhead {
   const pool = new Piscina<Task, Outcome>({
     filename: workers.file.href,
     execArgv: workers.execArgv,
@@ -85,4 +89,26 @@ export function serveJobs(
       },
     );
   });
+
+  const oneAtATime = pLimit(1);
+  const waiting = new Set<string>();
+  const gone = new Int32Array(new SharedArrayBuffer(4));
+  app.addHook('preClose', (done) => {
+    Atomics.store(gone, 0, 1);
+    oneAtATime.clearQueue();
+    done();
+  });
+  return (route, call) => {
+    const index = jobs.findIndex((each) => each.route === route);
+    const key = JSON.stringify([index, call]);
+    if (waiting.has(key)) return;
+    waiting.add(key);
+    oneAtATime(async () => {
+      waiting.delete(key);
+      const outcome = await pool.run({ index, call, gone });
+      if ('error' in outcome) throw outcome.error;
+    }).catch((error: unknown) => {
+      if (!Atomics.load(gone, 0)) app.log.warn({ error }, 'Work done ahead of a visit failed');
+    });
+  };
 }
