@@ -1,10 +1,13 @@
 import type { Setup } from '@stockbook/domain/model/setup';
+import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { SMALL_TABLES } from '@stockbook/domain/model/tables';
 import { type Day, localDay } from '@stockbook/domain/values/day';
+import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
 import { createFormat, type Format } from '@stockbook/domain/values/format';
 import { v7 as uuidV7 } from 'uuid';
 import { readBalances } from './ledger/holdings';
 import { rebuildOutdatedLedgers } from './ledger/rebuild';
+import { readBalancesIfAhead } from './ledger/today';
 import type { MediaFiles } from './media/media-files';
 import { type FarmCopy, liveCopies, liveCopy } from './store/farm-copy';
 import { readFarmSummary } from './store/farm-summary';
@@ -58,24 +61,40 @@ export async function openDevice({
   const writerId = newWriterId(newId);
   await rebuildOutdatedLedgers(store);
 
-  const workingSet = new WorkingSet();
-  await store.read(async (sql) => {
-    for (const farm of await liveCopies(sql)) workingSet.show(await readFarmUpdate(farm, []));
-  });
-  const format = createFormat(locale);
   const today = (): Day => localDay(now());
-  return { store, workingSet, mediaFiles, writerId, format, now, today, newId };
+  const workingSet = new WorkingSet();
+  const device = {
+    store,
+    workingSet,
+    mediaFiles,
+    writerId,
+    format: createFormat(locale),
+    now,
+    today,
+    newId,
+  };
+  await showNewDay(device);
+  return device;
 }
 
 export async function readFarmUpdate(
   farm: FarmCopy,
+  today: Day,
   changed: Iterable<HeldList> = [...SMALL_TABLES, 'balances'],
 ): Promise<FarmUpdate> {
   const lists: [HeldList, unknown][] = [];
   for (const list of changed) {
     lists.push([list, await (list === 'balances' ? readBalances(farm) : readTable(farm, list))]);
   }
-  return { summary: await readFarmSummary(farm), lists: Object.fromEntries(lists) };
+  const summary = await readFarmSummary(farm);
+  const held = (await readBalancesIfAhead(farm, today))?.filter((each) => each.quantityMilli !== 0);
+  if (held) {
+    const setup = await readSetup(farm);
+    const livestock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
+    summary.head = sumOf(livestock, (each) => each.quantityMilli) / ONE_MILLI;
+    lists.push(['balances', held]);
+  }
+  return { summary, lists: Object.fromEntries(lists) };
 }
 
 /** Runs a query of one farm in its own turn of the store. */
@@ -90,7 +109,19 @@ export function readFarm<Result>(
 /** Brings a farm's small tables and current balances into the working set. */
 export function openFarm(device: Device, farmId: string): Promise<void> {
   return readFarm(device, farmId, async (farm) => {
-    device.workingSet.show(await readFarmUpdate(farm));
+    device.workingSet.show(await readFarmUpdate(farm, device.today()));
+  });
+}
+
+/** Call it as the day turns, when a record that was dated ahead may come to count. */
+export function showNewDay(device: Device): Promise<void> {
+  const { store, workingSet, today } = device;
+  return store.read(async (sql) => {
+    for (const farm of await liveCopies(sql)) {
+      workingSet.show(
+        await readFarmUpdate(farm, today(), workingSet.isOpen(farm.farmId) ? ['balances'] : []),
+      );
+    }
   });
 }
 

@@ -166,10 +166,12 @@ export class FarmChange implements FarmCopy {
   /** Brings the derived stock up to date, and reads what screens are to be shown. */
   async finish(): Promise<FarmUpdate> {
     const balances = await this.ledger.settle();
-    if (!this.device.workingSet.isOpen(this.farmId)) return readFarmUpdate(this, []);
+    const today = this.device.today();
+    if (!this.device.workingSet.isOpen(this.farmId)) return readFarmUpdate(this, today, []);
     const lists: HeldList[] = SMALL_TABLES.filter((table) => this.written.has(table));
-    if (balances === 'all') return readFarmUpdate(this, [...lists, 'balances']);
-    return { ...(await readFarmUpdate(this, lists)), balances };
+    if (balances === 'all') return readFarmUpdate(this, today, [...lists, 'balances']);
+    const update = await readFarmUpdate(this, today, lists);
+    return update.lists.balances ? update : { ...update, balances };
   }
 }
 

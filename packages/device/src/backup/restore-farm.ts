@@ -2,7 +2,7 @@ import { ApiError, hasCode } from '@stockbook/protocol/api-error';
 import type { Client } from '@stockbook/protocol/client';
 import { countRefused } from '../attention/refused-rows';
 import { type Device, newWriterId, readFarm, readFarmUpdate } from '../device';
-import { rebuildLedger } from '../ledger/rebuild';
+import { buildLedger } from '../ledger/rebuild';
 import { compareMedia } from '../media/media-state';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
 import { type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
@@ -76,9 +76,9 @@ async function swapIn(
       }
       await sql.run('UPDATE farm_copies SET live = 0 WHERE farm_id = ?', [farmId]);
       await sql.run('UPDATE farm_copies SET live = 1 WHERE copy = ?', [copy]);
-      await rebuildLedger(restored, {
-        onProgress: (done) => onProgress?.(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
-      });
+      await buildLedger(restored, (done) =>
+        onProgress?.(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
+      );
       const fetchedTo = ranges.at(-1)?.next.after ?? 0;
       await storedSyncState(farmId).write(sql, { ...senderOf(sender), fetchedTo, ownChanges: [] });
       await storedDownload(farmId).write(sql, undefined);
@@ -87,7 +87,11 @@ async function swapIn(
         deletedOnServer: false,
         failure: undefined,
       });
-      return readFarmUpdate(restored, device.workingSet.isOpen(farmId) ? undefined : []);
+      return readFarmUpdate(
+        restored,
+        device.today(),
+        device.workingSet.isOpen(farmId) ? undefined : [],
+      );
     },
     (update) => {
       // This device may have written versions that it no longer holds. Under its old name, its

@@ -42,6 +42,6 @@ export function repeatableTransaction<Result>(
 /** Tells screens what the bookkeeping has come to. */
 export function refreshOutboxCounts({ device, farmId }: SyncTarget): Promise<void> {
   return readFarm(device, farmId, async (farm) => {
-    device.workingSet.show(await readFarmUpdate(farm, []));
+    device.workingSet.show(await readFarmUpdate(farm, device.today(), []));
   });
 }

@@ -2,18 +2,24 @@ import {
   type Checkpoint,
   encodeCheckpoint,
   type Extent,
+  januaryOf,
   loadCheckpoint,
 } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { type Day, earlierDay, FIRST_DAY, startOfMonth } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import type { FarmCopy } from '../store/farm-copy';
+import { farmSetting, type Setting } from '../store/settings';
 import { selectValue, type SqlValue } from '../store/sqlite';
 
 /*
  * Every month up to the copy's `ledger_month` has a checkpoint: one row for each stock type that
  * had ever had stock as the month began.
  */
+
+/** After a restore or an upgrade, the years before this January have only their first checkpoint so far. */
+export const monthlyFrom = ({ farmId }: FarmCopy): Setting<Day> =>
+  farmSetting(farmId, 'monthlyFrom');
 
 /** A condition on `stock_type_id`, for the value that `stockTypeFilter` gives as `?2`. */
 export const OF_STOCK_TYPES = '(?2 IS NULL OR stock_type_id IN (SELECT value FROM json_each(?2)))';
@@ -27,6 +33,11 @@ export async function readLedgerMonth({ sql, copy }: FarmCopy): Promise<Day> {
   return (await selectValue<Day>(sql, query, [copy])) ?? FIRST_DAY;
 }
 
+export async function checkpointMonth(farm: FarmCopy, day: Day): Promise<Day> {
+  const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
+  return month < ((await monthlyFrom(farm).read(farm.sql)) ?? month) ? januaryOf(month) : month;
+}
+
 /** The latest checkpoint on or before `day`. */
 export async function readCheckpoint(
   farm: FarmCopy,
@@ -34,7 +45,7 @@ export async function readCheckpoint(
   stockTypeIds?: readonly string[],
   extent?: Extent,
 ): Promise<Checkpoint> {
-  const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
+  const month = await checkpointMonth(farm, day);
   return loadCheckpoint(month, extent, (part, from) =>
     farm.sql.all(
       `SELECT ${part} AS text FROM checkpoints

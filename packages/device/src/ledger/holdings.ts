@@ -20,17 +20,6 @@ export function readBalancesEverHeld({ sql, copy }: FarmCopy): Promise<Balance[]
   return selectBodies(sql, 'SELECT balance AS body FROM holdings WHERE copy = ?', [copy]);
 }
 
-export function readQuantities(
-  { sql, copy }: FarmCopy,
-  stockTypeIds: readonly string[],
-): Promise<(Place & { quantityMilli: number })[]> {
-  return sql.all(
-    `SELECT stock_type_id AS stockTypeId, location_id AS locationId, quantity_milli AS quantityMilli
-     FROM ${STOCKED} AND stock_type_id IN (SELECT value FROM json_each(?2))`,
-    [copy, JSON.stringify(stockTypeIds)],
-  );
-}
-
 /** The current holding, as a list of one or none. */
 export async function readHolding({ sql, copy }: FarmCopy, place: Place): Promise<Holding[]> {
   const state = await selectValue<string>(

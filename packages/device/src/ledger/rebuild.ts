@@ -1,10 +1,9 @@
-import { LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
-import type { Entry } from '@stockbook/domain/ledger/entry';
+import { januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
-import { buildCheckpoints } from '@stockbook/domain/ledger/source';
+import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
 import {
+  addMonths,
   type Day,
-  type DayRange,
   daysBetween,
   FIRST_DAY,
   laterDay,
@@ -14,6 +13,8 @@ import { type FarmCopy, liveCopies } from '../store/farm-copy';
 import { setting } from '../store/settings';
 import type { Store } from '../store/store';
 import {
+  checkpointMonth,
+  monthlyFrom,
   OF_STOCK_TYPES,
   readCheckpoint,
   readLedgerMonth,
@@ -30,7 +31,7 @@ export async function withRelatedTypes(
   from: Day,
   ids: Iterable<string>,
 ): Promise<string[]> {
-  const pairs = await readReclassPairs(farm, startOfMonth(from));
+  const pairs = await readReclassPairs(farm, await checkpointMonth(farm, from));
   const related = new Set(ids);
   for (const id of related) {
     for (const pair of pairs) if (pair.includes(id)) related.add(pair[0]).add(pair[1]);
@@ -71,16 +72,18 @@ export async function rebuildLedger(
     start.day,
   ]);
 
+  const everyMonthFrom = (await monthlyFrom(farm).read(sql)) ?? FIRST_DAY;
   const findings: Finding[] = [];
   const observer = findingsObserver(findings);
-  const entries = (range: DayRange): Promise<Entry[]> => readEntries(farm, range, typeIds);
+  const entries: LedgerSource['entries'] = (range) => readEntries(farm, range, typeIds);
   const ledger = await buildCheckpoints(
     start,
     { from: span.from, to: lastMonth },
     entries,
     (month, held) => {
       onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
-      return writeCheckpoint(farm, month, held);
+      const wanted = month >= everyMonthFrom || month === januaryOf(month);
+      return wanted && writeCheckpoint(farm, month, held);
     },
     observer,
   );
@@ -91,12 +94,48 @@ export async function rebuildLedger(
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
 }
 
+/** Derives a whole farm's stock. Older years' monthly checkpoints are left for `fillOldCheckpoints`. */
+export async function buildLedger(
+  farm: FarmCopy,
+  onProgress?: Rebuild['onProgress'],
+): Promise<void> {
+  const span = await readSpan(farm);
+  const recent = span && januaryOf(addMonths(span.to, -12));
+  await monthlyFrom(farm).write(farm.sql, recent && span.from < recent ? recent : undefined);
+  await rebuildLedger(farm, { onProgress });
+}
+
+async function fillYearBefore(farm: FarmCopy, january: Day): Promise<void> {
+  const year = { from: addMonths(january, -12), to: addMonths(january, -1) };
+  await buildCheckpoints(
+    await readCheckpoint(farm, year.from, undefined, 'everHeld'),
+    year,
+    (range) => readEntries(farm, range),
+    (month, held) => writeCheckpoint(farm, month, held),
+  );
+  const more = ((await readSpan(farm))?.from ?? year.from) < year.from;
+  await monthlyFrom(farm).write(farm.sql, more ? year.from : undefined);
+}
+
+/** Writes the monthly checkpoints of one year that lacks them. False when none did. */
+export function fillOldCheckpoints(store: Store): Promise<boolean> {
+  return store.writeRepeatable(async (sql) => {
+    for (const farm of await liveCopies(sql)) {
+      const january = await monthlyFrom(farm).read(sql);
+      if (!january) continue;
+      await fillYearBefore(farm, january);
+      return true;
+    }
+    return false;
+  });
+}
+
 const storedLedgerVersion = setting<number>('ledgerVersion');
 
 export async function rebuildOutdatedLedgers(store: Store): Promise<void> {
   if ((await store.read((sql) => storedLedgerVersion.read(sql))) === LEDGER_VERSION) return;
   await store.write(async (sql) => {
-    for (const farm of await liveCopies(sql)) await rebuildLedger(farm);
+    for (const farm of await liveCopies(sql)) await buildLedger(farm);
     await storedLedgerVersion.write(sql, LEDGER_VERSION);
   });
 }

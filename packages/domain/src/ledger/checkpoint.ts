@@ -24,7 +24,7 @@ export interface Checkpoint {
   holdings: Holding[];
 }
 
-function januaryOf(day: Day): Day {
+export function januaryOf(day: Day): Day {
   return `${day.slice(0, 4)}-01-01`;
 }
 

@@ -19,7 +19,7 @@ export interface LedgerSource {
 
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */
 export async function forEachEntry(
-  source: LedgerSource,
+  source: Pick<LedgerSource, 'span' | 'entries'>,
   range: DayRange,
   visit: (entry: Entry) => void,
 ): Promise<void> {
@@ -32,7 +32,11 @@ export async function forEachEntry(
 }
 
 /** The ledger as `day` ends. */
-export async function ledgerAsAt(source: LedgerSource, day: Day, extent?: Extent): Promise<Ledger> {
+export async function ledgerAsAt(
+  source: Pick<LedgerSource, 'span' | 'entries' | 'checkpoint'>,
+  day: Day,
+  extent?: Extent,
+): Promise<Ledger> {
   const checkpoint = await source.checkpoint(addDays(day, 1), extent);
   const ledger = new Ledger(checkpoint.holdings);
   await forEachEntry(source, { from: checkpoint.day, to: day }, (entry) => {

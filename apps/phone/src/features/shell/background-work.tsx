@@ -6,6 +6,7 @@ import { MediaWorker } from '../attachments/media-worker';
 import { BackupWork } from '../backup/backup-work';
 import { TileUpkeep } from '../map/tile-upkeep';
 import { KeepPlotAtHand } from '../reports/chart/load-plot';
+import { StockUpkeep } from '../stock/stock-upkeep';
 import { FollowXero } from '../xero/follow-xero';
 
 /** Each is mounted over the screens while an account's database is open, with or without a farm. */
@@ -15,6 +16,7 @@ const WORKERS: Record<string, ComponentType> = {
   FollowXero,
   KeepPlotAtHand,
   MediaWorker,
+  StockUpkeep,
   TileUpkeep,
   SessionWatch,
 };

@@ -1,0 +1,28 @@
+import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
+import { ledgerAsAt } from '@stockbook/domain/ledger/source';
+import type { Day } from '@stockbook/domain/values/day';
+import type { FarmCopy } from '../store/farm-copy';
+import { readCheckpoint } from './checkpoints';
+import { readEntries, readSpan } from './entries';
+
+/**
+ * The stored holdings follow every record. When a wrong clock has dated some ahead, this gives the
+ * balances without those, with the places that stock has left.
+ */
+export async function readBalancesIfAhead(
+  farm: FarmCopy,
+  today: Day,
+): Promise<Balance[] | undefined> {
+  const span = await readSpan(farm);
+  if (!span || span.to <= today) return undefined;
+  const ledger = await ledgerAsAt(
+    {
+      span: () => Promise.resolve(span),
+      checkpoint: (day, extent) => readCheckpoint(farm, day, undefined, extent),
+      entries: (range) => readEntries(farm, range),
+    },
+    today,
+    'everHeld',
+  );
+  return ledger.everHeld().map(balanceOf);
+}
