@@ -53,7 +53,7 @@ export async function createDevServer(
   const xero = await startLastingXero(join(DATA_FOLDER, 'xero'));
   const parts: ServerParts = {
     ...given,
-    workers: sourceWorkers(databaseUrl),
+    workers: { ...sourceWorkers(databaseUrl), keptReady: 1 },
     mailer,
     billing,
     xero: { app: xero.register(given.publicUrl), databaseUrl },
