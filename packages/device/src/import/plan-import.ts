@@ -3,7 +3,7 @@ import { bindDockets } from '@stockbook/domain/import/bind-dockets';
 import { placeInOrder, runsNewestFirst } from '@stockbook/domain/import/import-order';
 import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
-import { Balances } from '@stockbook/domain/ledger/balance-check';
+import { Balances } from '@stockbook/domain/ledger/balances';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { forEachEntry } from '@stockbook/domain/ledger/source';
 import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';

@@ -1,3 +1,4 @@
+import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
 import type { RecordInput } from '@stockbook/domain/model/record';
 import { Refusal, refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
@@ -14,6 +15,7 @@ export function addOpeningStock(
   device: Device,
   farmId: string,
   lines: readonly OpeningLine[],
+  asking?: Asking,
 ): Promise<void> {
   return changeFarm(device, farmId, async (change) => {
     if (lines.length === 0) refuse('', 'Enter a number for at least one, or skip this for now.');
@@ -22,9 +24,10 @@ export function addOpeningStock(
       await writeRecords(
         change,
         lines.map((line) => ({ patch: { ...line, ...opening } })),
+        asking,
       );
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
       refuseAny(
         error.problems.map(({ field, message, line = 0 }) => ({
           field: [lines[line]?.stockTypeId, field].join('.'),

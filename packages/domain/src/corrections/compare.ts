@@ -1,4 +1,4 @@
-import { balanceEffects } from '../ledger/balance-check';
+import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
 import { decodeHoldings, encodeHoldings } from '../ledger/encode-holdings';
 import { changesLedger, compareEntries, placeKey } from '../ledger/entry';

@@ -1,4 +1,4 @@
-import { Balances } from '../ledger/balance-check';
+import { Balances } from '../ledger/balances';
 import { placeKey } from '../ledger/entry';
 import type { StockRecord } from '../model/record';
 import { sumOf } from '../values/decimal';

@@ -1,10 +1,10 @@
-import { balanceEffects } from '../ledger/balance-check';
+import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
 import { compareEntries, destinationOf, placeKey } from '../ledger/entry';
 import { describePlaces, describeQuantity } from '../records/describe';
 import { KINDS } from '../records/kinds';
 import { atPlace } from '../records/name-record';
-import { type Problem, refuseAny } from '../values/refusal';
+import { type Problem, Refusal } from '../values/refusal';
 import type { Check, Mend } from './check';
 import type { Comparison, Shortage } from './compare';
 import { withQuantity } from './patches';
@@ -87,7 +87,7 @@ export async function refuseShortages(check: Check): Promise<void> {
       message: describe(check, shortage),
       line: check.lineOf(shortage.cause.after),
     });
-    return refuseAny(shortages.map(problem));
+    throw new Refusal(shortages.map(problem));
   }
 
   const { setup, format } = check.book;

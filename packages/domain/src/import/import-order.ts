@@ -1,4 +1,4 @@
-import type { Balances } from '../ledger/balance-check';
+import type { Balances } from '../ledger/balances';
 import { orderAfter, orderBefore } from '../ledger/day-order';
 import { destinationOf, type Entry, placeKey } from '../ledger/entry';
 import type { StockRecord } from '../model/record';

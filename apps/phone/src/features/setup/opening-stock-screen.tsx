@@ -7,6 +7,7 @@ import { readTyped } from '@stockbook/domain/values/typed-number';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { withQuestions } from '@/features/corrections/with-questions';
 import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { goHome } from '@/services/navigation';
@@ -53,7 +54,8 @@ export function OpeningStockScreen(): ReactElement {
   useLeaveGuard(control);
 
   const save = useSubmit(form, async (values) => {
-    await addOpeningStock(device, farmId, readLines(values, device.format));
+    const lines = readLines(values, device.format);
+    if (!(await withQuestions((asking) => addOpeningStock(device, farmId, lines, asking)))) return;
     toast('Opening stock saved');
     goHome();
   });
