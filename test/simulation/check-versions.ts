@@ -23,7 +23,7 @@ function checkNothingDoubled({ saved }, rows) {
     assert(saved.has(name), `Nobody saved ${name}`);
     assert.deepEqual(asSaved(row), asSaved(saved.get(name).row), `Altered: ${name}`);
   }
-  const references = rows.transactions.map(({ reference }) => reference);
+  const references = rows.transactions.map(({ reference, product }) => reference ?? product);
   assert.equal(new Set(references).size, references.length, 'Doubled: a record');
   const conflicts = keptAs('conflict', rows);
   assert.equal(namesOf(conflicts).size, conflicts.length, 'Doubled: a conflict');

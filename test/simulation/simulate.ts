@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { readConflicts } from '@stockbook/device/attention/conflicts';
 import { readRefused } from '@stockbook/device/attention/refused-rows';
 import { readFarm } from '@stockbook/device/device';
@@ -44,7 +45,7 @@ async function backUp(world, phone) {
   await world.drain();
 }
 
-/** The faults stop, users mend what the server refused, and each phone backs up twice. */
+/** The faults stop, users mend what the server refused, and the phones back up until all is quiet. */
 async function calmDown(world) {
   const { network, farmId } = world;
   for (const phone of world.phones) phone.diesAt = Infinity;
@@ -60,8 +61,14 @@ async function calmDown(world) {
     if (refused.length > 0) await backUp(world, phone);
   }
   while (network.strays.length > 0) await network.deliverStray();
+  // What a phone fetches may call for a row of its own, which the others must then fetch.
+  for (let round = 1; ; round++) {
+    const before = await rowsOnServer(world.server, farmId);
+    for (const phone of phones) await backUp(world, phone);
+    if (isDeepStrictEqual(before, await rowsOnServer(world.server, farmId))) break;
+    assert(round < 5, 'The phones never stop answering each other');
+  }
   for (const phone of phones) {
-    await backUp(world, phone);
     assert.equal(phone.lastRun.status, 'ok', `The last backup: ${JSON.stringify(phone.lastRun)}`);
     assert.equal((await statusOn(world, phone)).tone, 'good');
     await checkStatus(world, phone);

@@ -48,6 +48,7 @@ const COPIED_COLUMNS = sql`
   SELECT attrelid::regclass::text AS name, array_agg(attname::text ORDER BY attnum) AS columns
   FROM pg_attribute JOIN pg_class ON oid = attrelid
   WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace AND attnum > 0 AND attgenerated = ''
+    AND NOT attisdropped
   GROUP BY attrelid HAVING bool_or(attname = 'farm_id') OR attrelid = 'farms'::regclass
   ORDER BY attrelid`;
 

@@ -204,7 +204,7 @@ test('one Reconcile list spans thirty farms, newest first', async () => {
       farms.map(({ farmId }) => farmId),
       after,
     );
-    found.push(...page.trades.map(({ setup, record }) => [setup.farm.id, record.id]));
+    found.push(...page.dockets.map(({ setup, lines }) => [setup.farm.id, lines[0].id]));
     after = page.next;
   } while (after);
   expect(found).toEqual(bought);
