@@ -9,7 +9,7 @@ import { createDatabaseIfMissing, dropDatabase } from '../../dev/database';
 import { createAccount, startTestServer } from './test-server';
 
 /** An hour after the data was frozen. */
-export const FROZEN_AT = Date.parse('2026-06-30T12:00:00Z');
+const FROZEN_AT = Date.parse('2026-06-30T12:00:00Z');
 
 const startedAt = Date.now();
 export const frozenClock = () => FROZEN_AT + Date.now() - startedAt;

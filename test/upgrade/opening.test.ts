@@ -4,6 +4,9 @@ import { readFarm } from '@stockbook/device/device';
 import { readPastImports, undoImport } from '@stockbook/device/import/apply-import';
 import { readWaitingMedia } from '@stockbook/device/media/waiting-media';
 import { readUnfinished } from '@stockbook/device/records/unfinished';
+import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
+import { requireRow } from '@stockbook/device/store/rows';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { RECORDS, TABLE_NAMES } from '@stockbook/domain/model/tables';
 import { viewReport } from '@stockbook/protocol/view';
 import { derivedColumns } from '@stockbook/server/farms/derived-columns';
@@ -51,6 +54,18 @@ test('a half-filled form is still there, and an import can still be undone', asy
   const [goats] = await readPastImports(device, farmId);
   await undoImport(device, farmId, goats.id);
   expect(stockShown(device, farmId).summary.head).toBe(head - 10);
+});
+
+test('a clearing alarm of format 1 still follows its treatment', async () => {
+  const device = await updatedPhone('first-phone');
+  const [{ farmId, rows }] = frozen('first-phone').farms;
+  const { id } = rows.alarms.find(({ title }) => title.startsWith('Long-acting drench'));
+  const alarmNow = () => readFarm(device, farmId, (farm) => requireRow(farm, 'alarms', id));
+
+  await editRecord(device, farmId, id, { meatDays: 100 });
+  expect((await alarmNow()).dueOn).toBe('2026-10-04');
+  await deleteRecord(device, farmId, id, { answer: goAhead });
+  expect((await alarmNow()).deletedAt).toBeDefined();
 });
 
 test('a dump of format 1 opens whole, on the website and on a new phone', async () => {

@@ -15,7 +15,9 @@ import moreXero from './090-xero';
 import reshapeRows from './100-reshaped-rows';
 
 const script = (text: string): Migration => ({
-  up: async (db) => void (await sql.raw(text).execute(db)),
+  async up(db) {
+    await sql.raw(text).execute(db);
+  },
 });
 
 /** Applied in the order of their names, in one transaction. A released one is never edited. */
