@@ -83,7 +83,7 @@ export function sellToWorks(
     })),
     docketFees: [
       { label: 'Levy', basis: 'perHead', valueE4: Math.round(levy * 10_000) },
-      { label: 'Farm assurance', basis: 'percent', valueE4: -10_000 },
+      { label: 'Farm assurance', basis: 'perHead', valueE4: -5000 },
     ],
   });
 }

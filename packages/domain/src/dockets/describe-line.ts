@@ -40,7 +40,7 @@ export function describeDocket(lines: Lines, setup: Setup, format: Format): Reco
     format.day(docketDate(lines)),
     setup.contact(first.contactId)?.name,
     first.reference,
-    lines.length > 1 && format.counted(lines.length, 'line'),
+    lines.length > 1 && `${lines.length}\u00a0lines`,
   ];
   const netCents = sumOf(lines, (line) => tradeAmounts(line).netCents);
   return {

@@ -132,6 +132,7 @@ export function describeRecord(record: RecordInput, setup: Setup, format: Format
     averageWeight && `${format.weight(averageWeight, weightUnit)} average`,
     record.product,
     record.toMob ?? record.mob,
+    record.grade,
     describePlaces(record, setup),
     record.cause,
     setup.contact(record.contactId)?.name,

@@ -38,6 +38,16 @@ function weightFact(figure: keyof PriceFigures, label: string): Describe {
   };
 }
 
+/** A trade with no price yet may have its fees already. */
+function feeFacts(record: StockRecord, { farm }: Setup, format: Format): Facts {
+  const { fees } = tradeAmounts({ totalCents: 0, ...record });
+  return {
+    Fees: fees
+      .map(({ label, cents }) => `${label} ${format.money(cents, farm.currency)}`)
+      .join(', '),
+  };
+}
+
 function changesPlace({ kind, locationId, toLocationId }: StockRecord): boolean {
   return KINDS[kind].effect === 'move' && toLocationId !== locationId;
 }
@@ -66,11 +76,7 @@ const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }
   totalCents: (record, { farm }, format) => ({
     Total: record.priceMode && format.money(tradeAmounts(record).grossCents, farm.currency),
   }),
-  fees: (record, { farm }, format) => ({
-    Fees: tradeAmounts(record)
-      .fees.map(({ label, cents }) => `${label} ${format.money(cents, farm.currency)}`)
-      .join(', '),
-  }),
+  fees: feeFacts,
   reconciledAt: ({ reconciledAt }, _, format) => ({
     'Reconciled on': reconciledAt !== undefined && format.day(localDay(reconciledAt)),
   }),

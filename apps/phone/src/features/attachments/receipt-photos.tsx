@@ -9,11 +9,12 @@ import { PhotoGrid } from './photo-grid';
 import { MOST_PHOTOS_AT_ONCE, useAddMedia } from './use-attachment-actions';
 import { isPhoto, type MediaAttachment } from './use-media';
 
-export function usePhotos(recordId: string): MediaAttachment[] {
-  const { data = [] } = useFarmQuery(['attachments', recordId], (device, farmId) =>
+/** Undefined until they have been read. */
+export function usePhotos(recordId: string): MediaAttachment[] | undefined {
+  const { data } = useFarmQuery(['attachments', recordId], (device, farmId) =>
     attachmentsOf(device, farmId, recordId),
   );
-  return data.filter(isPhoto);
+  return data?.filter(isPhoto);
 }
 
 interface ReceiptPhotosProps {
@@ -25,7 +26,7 @@ interface ReceiptPhotosProps {
 /** Reconcile's field for the receipt. A photo is saved as it is taken, whatever becomes of the form. */
 export function ReceiptPhotos({ recordId, thumbnailsFrom = 1 }: ReceiptPhotosProps): ReactElement {
   const { addFrom, failure } = useAddMedia({ parentType: 'transaction', parentId: recordId });
-  const photos = usePhotos(recordId);
+  const photos = usePhotos(recordId) ?? [];
   return (
     <>
       <Field label="Photo of the receipt">

@@ -12,7 +12,7 @@ export function DocketPhoto({ recordId }: { recordId: string }): ReactElement {
   const styles = useStyles();
   const photos = usePhotos(recordId);
   const [turned, setTurned] = useState(0);
-  const { data: uri } = useMediaUri(photos.at(turned % photos.length)?.mediaId);
+  const { data: uri } = useMediaUri(photos?.at(turned % photos.length)?.mediaId);
   return (
     <View style={styles.side}>
       <GestureHandlerRootView style={styles.frame}>
@@ -24,11 +24,13 @@ export function DocketPhoto({ recordId }: { recordId: string }): ReactElement {
             onTurn={(by) => setTurned(turned + by)}
           />
         ) : (
-          <Empty
-            icon="receipt-text-outline"
-            title="No photo yet"
-            message="Add one, and it stays in view as you type."
-          />
+          photos?.length === 0 && (
+            <Empty
+              icon="receipt-text-outline"
+              title="No photo yet"
+              message="Add one, and it stays in view as you type."
+            />
+          )
         )}
       </GestureHandlerRootView>
       <ReceiptPhotos recordId={recordId} thumbnailsFrom={2} />

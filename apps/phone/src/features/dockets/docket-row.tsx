@@ -1,19 +1,35 @@
 import type { UnreconciledDocket } from '@stockbook/device/records/unreconciled';
-import { describeDocket } from '@stockbook/domain/dockets/describe-line';
+import { describeDocket, describeLine } from '@stockbook/domain/dockets/describe-line';
+import type { RecordInput } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useFormat } from '@/services/device';
-import { ListItem } from '@/ui/list-item';
+import { useFarm } from '@/services/farm';
+import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { SecondLine } from '../records/list/record-row';
+
+const NO_PRICE = 'No price yet';
 
 type DocketRowProps = PropsWithChildren<UnreconciledDocket & { onPress: () => void }>;
 
 export function DocketRow({ lines, setup, onPress, children }: DocketRowProps): ReactElement {
-  const { title, detail, amount = 'No price yet' } = describeDocket(lines, setup, useFormat());
+  const { title, detail, amount = NO_PRICE } = describeDocket(lines, setup, useFormat());
   return (
     <ListItem icon={KINDS[lines[0].kind].icon} title={title} value={amount} onPress={onPress}>
       <SecondLine parts={[detail]} />
       {children}
+    </ListItem>
+  );
+}
+
+export function LineRow({
+  line,
+  ...row
+}: Omit<ListItemProps, 'title'> & { line: RecordInput }): ReactElement {
+  const { title, detail, amount = NO_PRICE } = describeLine(line, useFarm().setup, useFormat());
+  return (
+    <ListItem {...row} title={title} value={amount}>
+      <SecondLine parts={[detail]} />
     </ListItem>
   );
 }

@@ -1,21 +1,17 @@
-import { describeLine } from '@stockbook/domain/dockets/describe-line';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
-import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
-import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { PricePanel } from '../records/price-panel';
 import { TradeBadge } from '../records/trade-badge';
+import { LineRow } from './docket-row';
 import { NotWhole } from './not-whole';
 import { PaymentRow } from './payment-row';
 import { useDocket } from './use-docket';
 
 /** The money on a trade's page: every line of its docket, the foot, and whether it has been paid. */
 export function DocketSummary({ record }: { record: StockRecord }): ReactElement {
-  const [{ setup }, format] = [useFarm(), useFormat()];
   const { data } = useDocket(record);
   const docket = record.deletedAt ? undefined : data;
   const lines = record.docketId ? (docket?.lines ?? []) : [record];
@@ -29,15 +25,15 @@ export function DocketSummary({ record }: { record: StockRecord }): ReactElement
         </Block>
       )}
       {lines.length > 1 && (
-        <Section title={`A docket of ${format.counted(lines.length, 'line')}`}>
-          {lines.map((line) => {
-            const { amount = 'No price yet', ...words } = describeLine(line, setup, format);
-            const here = line.id === record.id;
-            const show = (): void => router.setParams({ id: line.id });
-            return (
-              <ListItem key={line.id} {...words} value={amount} selected={here} onPress={show} />
-            );
-          })}
+        <Section title={`A docket of ${lines.length} lines`}>
+          {lines.map((line) => (
+            <LineRow
+              key={line.id}
+              line={line}
+              selected={line.id === record.id}
+              onPress={() => router.setParams({ id: line.id })}
+            />
+          ))}
         </Section>
       )}
       {whole && lines.some((line) => line.priceMode ?? line.fees) && (

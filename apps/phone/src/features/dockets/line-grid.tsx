@@ -47,7 +47,7 @@ function pricings({ values }: ReadLine, { kind, setup }: RecordForm): Pricing[] 
 }
 
 const HEADINGS = ['Stock', 'Grade', 'Head', 'Price per', 'Weight', 'Price', 'Amount'];
-const SHARES = [13, 8, 7, 15, 10, 10, 12];
+const SHARES = [13, 7, 8, 17, 10, 10, 12];
 
 function Cells({
   children,
@@ -165,6 +165,11 @@ export function LineGrid({ docket, problems }: LinesProps): ReactElement {
   const [openId, setOpenId] = useState<string>();
   const open = lines.find(({ id }) => id === openId);
   const last = lines.at(-1);
+  const { setup, inUnits } = docket.terms;
+  const worded: Partial<Record<string, string>> = {
+    Weight: `Total ${setup.farm.weightUnit}`,
+    Head: inUnits ? 'Quantity' : undefined,
+  };
   const close = (): void => setOpenId(undefined);
   return (
     <>
@@ -177,7 +182,7 @@ export function LineGrid({ docket, problems }: LinesProps): ReactElement {
               colour="muted"
               align={heading === 'Amount' ? 'right' : 'left'}
             >
-              {heading === 'Weight' ? `Total ${docket.terms.setup.farm.weightUnit}` : heading}
+              {worded[heading] ?? heading}
             </Text>
           ))}
         </Cells>

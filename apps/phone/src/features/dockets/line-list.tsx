@@ -1,12 +1,11 @@
-import { describeLine } from '@stockbook/domain/dockets/describe-line';
 import { Fragment, type ReactElement, useState } from 'react';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { themedStyles } from '@/ui/theme';
 import { foldStyles } from '../records/fields/fold';
+import { LineRow } from './docket-row';
 import { LineButtons } from './line-buttons';
 import { LineFields, type LinesProps } from './line-fields';
 import { isRemovable } from './line-values';
@@ -14,7 +13,7 @@ import { isRemovable } from './line-values';
 /** On a phone the lines are ruled rows, and one at a time is open. A plain trade is just its fields. */
 export function LineList({ docket, problems }: LinesProps): ReactElement {
   const styles = useStyles();
-  const { lines, terms } = docket;
+  const { lines } = docket;
   const [openId, setOpenId] = useState(() => lines.find(({ input }) => !input.priceMode)?.id);
   const [shown, setShown] = useState(problems);
   if (problems !== shown) {
@@ -33,14 +32,11 @@ export function LineList({ docket, problems }: LinesProps): ReactElement {
       ) : (
         <Section>
           {lines.map((line) => {
-            const { title, detail, amount } = describeLine(line.input, terms.setup, terms.format);
             const open = line.id === openId;
             return (
               <Fragment key={line.id}>
-                <ListItem
-                  title={title}
-                  detail={detail}
-                  value={amount ?? 'No price yet'}
+                <LineRow
+                  line={line.input}
                   trailing={open && <Icon name="chevron-down" colour="outline" />}
                   onPress={() => setOpenId(open ? undefined : line.id)}
                 />

@@ -212,6 +212,14 @@ export function tradingLine(row: RowReader): ReportLine {
   const [quantity, each, unpriced] = ['quantity', 'perHead', 'unpriced'].map((key) =>
     row.text(key),
   );
+  const tax = row.fact('tax');
+  if (row.table.key.endsWith('-fee')) {
+    return {
+      title: row.name,
+      detail: tax.text && `${tax.label} ${tax.text}`,
+      figure: row.fact('net'),
+    };
+  }
   const ofMonth = row.number('sale') || row.number('purchase') ? TRADE_KINDS : [];
   // With no fees, gross is the net that the row already shows.
   const money = row.number('fees') ? ['gross', 'fees'] : [];

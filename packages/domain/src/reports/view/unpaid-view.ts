@@ -53,8 +53,9 @@ export function unpaidLine(row: RowReader): ReportLine {
   const days = row.text('days');
   return {
     title: row.name,
-    detail: [row.text('date'), row.text('reference')].filter(Boolean).join(' · '),
+    detail: row.text('reference'),
     figure: row.fact('payable'),
-    warning: days && `${days} ${plural(row.number('days'), 'day')}`,
+    warning:
+      days && `${days} ${plural(row.number('days'), 'day')}, since ${row.text('date') ?? ''}`,
   };
 }

@@ -55,7 +55,7 @@ function FeeLine({ form, index, name, taxed, onRemove }: FeeLineProps): ReactEle
           <FormSegmented
             control={control}
             name={`fees.${index}.basis`}
-            label={premium ? 'Paid' : 'Charged'}
+            label={premium ? 'Added' : 'Charged'}
             options={[
               { value: 'amount', label: 'Flat' },
               { value: 'perHead', label: `Per ${singleUnit(form.stockType)}` },
