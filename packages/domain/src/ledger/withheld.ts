@@ -1,5 +1,5 @@
 import type { StockRecord } from '../model/record';
-import { type Day, LAST_DAY } from '../values/day';
+import type { Day } from '../values/day';
 import { clearDayOf, type Period, PERIODS } from './entry';
 
 /** At most this many are withheld until `clearOn`, which is that treatment's clear day. */
@@ -15,6 +15,8 @@ type Steps = readonly Step[];
 export type Withheld = Readonly<Record<string, Steps>>;
 
 export const NONE_WITHHELD: Withheld = {};
+
+const NO_STEPS: Steps = [];
 
 type Operation = (aMilli: number, bMilli: number) => number;
 
@@ -49,35 +51,60 @@ function mapSteps(withheld: Withheld, change: (steps: Steps, key: string) => Ste
   return differs ? changed : withheld;
 }
 
+/** With one product, its steps and its period's are one list, and so are worked out once. */
+function combine(a: Withheld, b: Withheld, join: (a: Steps, b: Steps) => Steps): Withheld {
+  let last: { ofA: Steps; ofB: Steps; joined: Steps } | undefined;
+  return mapSteps(a, (ofA, key) => {
+    const ofB = b[key] ?? NO_STEPS;
+    if (last?.ofA !== ofA || last.ofB !== ofB) last = { ofA, ofB, joined: join(ofA, ofB) };
+    return last.joined;
+  });
+}
+
+function addSteps(a: Steps, b: Steps): Steps {
+  return combineSteps(a, b, (x, y) => x + y);
+}
+
+/** Most often `a` is the lesser throughout, and is kept as it is. */
+function lesserSteps(a: Steps, b: Steps): Steps {
+  let inB = b.length - 1;
+  for (let inA = a.length - 1; a !== b && inA >= 0; inA--) {
+    const step = a[inA] as Step;
+    while (inB > 0 && (b[inB - 1] as Step)[0] >= step[0]) inB--;
+    const limit = b[inB];
+    if (!limit || limit[0] < step[0] || limit[1] < step[1]) return combineSteps(a, b, Math.min);
+  }
+  return a;
+}
+
 /** For two sets of animals together, or for two treatments that may have been of different ones. */
 export function plus(a: Withheld, b: Withheld): Withheld {
   if (a === NONE_WITHHELD) return b;
-  if (b === NONE_WITHHELD) return a;
-  return {
-    ...a,
-    ...mapSteps(b, (steps, key) => combineSteps(steps, a[key] ?? [], (x, y) => x + y)),
-  };
+  return b === NONE_WITHHELD ? a : { ...a, ...combine(b, a, addSteps) };
 }
 
 /** Takes back what `plus` added. */
 export function minus(a: Withheld, b: Withheld): Withheld {
   if (b === NONE_WITHHELD) return a;
-  return mapSteps(a, (steps, key) => combineSteps(steps, b[key] ?? [], (x, y) => x - y));
+  return combine(a, b, (ofA, ofB) => combineSteps(ofA, ofB, (x, y) => x - y));
 }
 
 /** For two limits on the same animals. */
 export function lesser(a: Withheld, b: Withheld): Withheld {
-  if (a === b) return a;
-  return mapSteps(a, (steps, key) => combineSteps(steps, b[key] ?? [], Math.min));
+  return a === b || a === NONE_WITHHELD ? a : combine(a, b, lesserSteps);
 }
 
 export function atMost(withheld: Withheld, quantityMilli: number): Withheld {
   if (quantityMilli <= 0 || withheld === NONE_WITHHELD) return NONE_WITHHELD;
-  // Past any clear day, however late a course's last dose is dated.
-  const limit: Steps = [[`9${LAST_DAY}`, quantityMilli, '']];
-  return mapSteps(withheld, (steps) =>
-    (steps[0]?.[1] ?? 0) > quantityMilli ? combineSteps(steps, limit, Math.min) : steps,
-  );
+  return combine(withheld, withheld, (steps) => {
+    if ((steps[0]?.[1] ?? 0) <= quantityMilli) return steps;
+    let at = steps.length - 1;
+    while ((steps[at] as Step)[1] < quantityMilli) at--;
+    const kept = steps.slice(at);
+    const capped = steps[at] as Step;
+    kept[0] = [capped[0], quantityMilli, capped[2]];
+    return kept;
+  });
 }
 
 /** For animals that turn up beside `sizeMilli` others: whatever all of those could have had. */
@@ -88,7 +115,7 @@ export function sharedByAll(withheld: Withheld, sizeMilli: number, foundMilli: n
 }
 
 export function stillOn(withheld: Withheld, day: Day): Withheld {
-  return mapSteps(withheld, (steps) =>
+  return combine(withheld, withheld, (steps) =>
     (steps[0]?.[0] ?? day) > day ? steps : steps.filter(([clearOn]) => clearOn > day),
   );
 }
