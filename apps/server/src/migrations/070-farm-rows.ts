@@ -36,4 +36,10 @@ export default `
   CREATE INDEX payments ON transactions (farm_id, coalesce(paid_on, xero_paid_on, 'infinity'))
     WHERE (unpaid OR xero_unpaid OR coalesce(paid_on, xero_paid_on) IS NOT NULL)
       AND deleted_at IS NULL;
+
+  ALTER TABLE farms ADD scheme text;
+  ALTER TABLE stock_types
+    ADD species text, ADD stock_units_milli bigint, ADD born_as_id uuid, ADD grows_into_id uuid,
+    ADD owner_id uuid;
+  ALTER TABLE locations ADD off_farm boolean;
 `;

@@ -13,7 +13,10 @@ export const farmSchema = rowSchema.merge({
   /** Set while the farm is registered for tax. Each new trade takes it. */
   'taxRateE4?': A_TAX_RATE.schema,
   'taxName?': requiredText(20),
+  /** What its stock types' stock units are counted in. */
+  'scheme?': "'SU' | 'DSE' | 'AE' | 'LU' | 'AU'",
 });
 
 export type Farm = typeof farmSchema.infer;
+export type Scheme = NonNullable<Farm['scheme']>;
 export type WeightUnit = Farm['weightUnit'];

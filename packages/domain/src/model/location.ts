@@ -24,6 +24,8 @@ export const locationSchema = rowSchema.merge({
   'mergedIntoId?': id,
   'areaSquareMetres?': wholeNumber(1, 1e11, 'Enter an area above zero.'),
   'boundary?': boundarySchema,
+  /** Stock here is on hand, but not in the farm's stocking rate. */
+  'offFarm?': 'boolean',
 });
 
 export type Location = typeof locationSchema.infer;

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { id, requiredText, text } from './fields';
+import { id, requiredText, text, wholeNumber } from './fields';
 import { rowSchema } from './row';
 
 export const MOST_CUSTOM_FIELDS = 50;
@@ -17,6 +17,14 @@ export const stockTypeSchema = rowSchema.merge({
   category: "'livestock' | 'other'",
   /** What stock of category `other` is measured in: bales, L, t. */
   'unit?': requiredText(20, 'Enter a unit, such as bales or L.'),
+  /** A key of `SPECIES`, or the user's own word. */
+  'species?': requiredText(30, 'Enter a species.'),
+  /** Of one head, in the farm's scheme. */
+  'stockUnitsMilli?': wholeNumber(0, 100_000, 'Enter stock units from 0 to 100.'),
+  'bornAsId?': id,
+  'growsIntoId?': id,
+  /** The contact whose stock this is. Absent for the farm's own. */
+  'ownerId?': id,
   'archived?': 'boolean',
   'customFields?': customFieldSchema.array().atMostLength(MOST_CUSTOM_FIELDS),
   /** On a deleted row: the one that took its records. */
@@ -33,6 +41,11 @@ export const ALL_LIVESTOCK = '00000000-0000-0000-0000-000000000000';
 
 export function isLivestock(stockType: Pick<StockType, 'category'> | undefined): boolean {
   return stockType?.category === 'livestock';
+}
+
+/** False for other people's stock, which is never traded or valued. */
+export function isOwnStock(stockType: Pick<StockType, 'ownerId'> | undefined): boolean {
+  return !stockType?.ownerId;
 }
 
 /** The unit that marks livestock in a records sheet, so no other stock may have it. */

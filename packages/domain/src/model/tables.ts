@@ -1,6 +1,7 @@
 import { areaUnitOf, describeArea } from '../map/area';
 import { recordTitle } from '../records/describe';
 import { everyFact, type Facts } from '../records/facts';
+import { speciesName } from '../species/species';
 import type { Format } from '../values/format';
 import { alarmSchema } from './alarm';
 import { attachmentSchema } from './attachment';
@@ -57,7 +58,11 @@ export const TABLES = {
   farms: table(
     farmSchema,
     'small',
-    ({ name, currency, weightUnit, areaUnit, yearStartMonth, taxName, taxRateE4 }, _, format) => ({
+    (
+      { name, currency, weightUnit, areaUnit, yearStartMonth, taxName, taxRateE4, scheme },
+      _,
+      format,
+    ) => ({
       title: name,
       detail: 'Farm settings',
       facts: {
@@ -66,17 +71,24 @@ export const TABLES = {
         'Weight unit': weightUnit,
         'Area unit': areaUnit,
         'Year starts in month': yearStartMonth?.toString(),
+        'Stock units': scheme,
         Tax: taxRateE4 !== undefined && `${taxName ?? 'Tax'} at ${format.percent(taxRateE4)}`,
       },
       path: '/setup/farm',
     }),
   ),
-  stockTypes: table(stockTypeSchema, 'small', (stockType) => ({
+  stockTypes: table(stockTypeSchema, 'small', (stockType, setup, format) => ({
     title: stockType.name,
     detail: 'Stock type',
     facts: {
       Name: stockType.name,
       Unit: stockType.unit,
+      Species: stockType.species && speciesName(stockType.species),
+      'Stock units':
+        stockType.stockUnitsMilli !== undefined && format.quantity(stockType.stockUnitsMilli),
+      'Young are born as': stockType.bornAsId && setup.stockTypeName(stockType.bornAsId),
+      'Grows into': stockType.growsIntoId && setup.stockTypeName(stockType.growsIntoId),
+      Owner: setup.contact(stockType.ownerId)?.name,
       Archived: stockType.archived ? 'Yes' : 'No',
       'Custom fields': stockType.customFields
         ?.flatMap(({ label, archived }) => (archived ? [] : label))
@@ -89,7 +101,7 @@ export const TABLES = {
   locations: table(
     locationSchema,
     'small',
-    ({ id, name, archived, areaSquareMetres, boundary }, { farm }, format) => ({
+    ({ id, name, archived, areaSquareMetres, boundary, offFarm }, { farm }, format) => ({
       title: name,
       detail: 'Location',
       facts: {
@@ -98,6 +110,7 @@ export const TABLES = {
         Area:
           areaSquareMetres !== undefined &&
           describeArea(areaSquareMetres, areaUnitOf(farm), format),
+        'Off the farm': offFarm && 'Yes',
         Boundary: boundary && `${format.count(boundary.flat(2).length)} points`,
       },
       path: `/setup/locations/${id}`,
