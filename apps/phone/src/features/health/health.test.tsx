@@ -60,7 +60,7 @@ test('a product is remembered but for its batch, and comes out of the shed in st
   await tapThrough(/^Withheld · clear/, 'Edit');
   expect(await screen.findByLabelText('Amount used')).toHaveDisplayValue('5.5');
   await tapThrough(/^Taken from the shed:/, 'Nothing', 'Save');
-  expect(await screen.findByText(/550 head treated/)).toBeVisible();
+  expect(await screen.findByText(/All 550 head were treated/)).toBeVisible();
   expect(await stockOf(drum.id)).toMatchObject({ quantityMilli: 20_000 });
 });
 
