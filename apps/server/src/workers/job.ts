@@ -1,4 +1,5 @@
 import type { FileHandle } from 'node:fs/promises';
+import type { ApiError } from '@stockbook/protocol/api-error';
 import type { Checked, Route } from '@stockbook/protocol/route';
 import type { Database } from '../db/database';
 import type { Call } from '../http/serve';
@@ -47,4 +48,4 @@ export interface Task {
 export type Made = { json: Uint8Array<ArrayBuffer> } | ({ file: FileHandle } & Download);
 
 /** What comes back. An error loses its own fields on the way, so they travel beside it. */
-export type Outcome = Made | { error: Error; fields: object };
+export type Outcome = Made | { error: Error; fields: Partial<ApiError> };

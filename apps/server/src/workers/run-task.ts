@@ -64,6 +64,6 @@ export async function runTask(jobs: readonly Job[], db: Database, task: Task): P
       thrown instanceof Refusal
         ? new ApiError('invalid', thrown.message, thrown)
         : (thrown as Error);
-    return { error, fields: { ...error } } satisfies Outcome;
+    return { error, fields: Object.fromEntries(Object.entries(error)) } satisfies Outcome;
   }
 }

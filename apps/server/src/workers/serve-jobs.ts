@@ -29,8 +29,10 @@ const STALLED_MS = 60_000;
 
 function bodyOf(outcome: Outcome, reply: FastifyReply, ended: Promise<unknown>): Buffer | Readable {
   if ('error' in outcome) {
-    const error = Object.assign(outcome.error, outcome.fields) as ApiError;
-    throw error.name === 'ApiError' ? new ApiError(error.code, error.message, error) : error;
+    const { error, fields } = outcome;
+    throw fields.name === 'ApiError' && fields.code
+      ? new ApiError(fields.code, error.message, fields)
+      : Object.assign(error, fields);
   }
   reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
   if ('json' in outcome) return Buffer.from(outcome.json.buffer);
