@@ -6,10 +6,11 @@ import {
 } from '@stockbook/device/attachments/save-attachment';
 import { saveTreatment } from '@stockbook/device/records/treatments';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
-import { bringBack, keepCurrent } from '@stockbook/device/attention/conflicts';
+import { bringBack, keepBoth, keepCurrent } from '@stockbook/device/attention/conflicts';
 import { changeFarm } from '@stockbook/device/farm-change';
 import * as records from '@stockbook/device/records/save-record';
 import { editFarm } from '@stockbook/device/setup/farms';
+import { mergeNamed } from '@stockbook/device/setup/merge';
 import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { goAhead } from '@stockbook/domain/corrections/question';
 import { isTrade } from '@stockbook/domain/records/kinds';
@@ -58,6 +59,8 @@ function changeSetup({ device, farmId, random, pick, words: name }) {
     () => editNamed(device, farmId, table, pick(table).id, { name }),
     () => deleteNamed(device, farmId, table, pick(table).id),
     () => editFarm(device, farmId, { name }),
+    () => editFarm(device, farmId, { weightUnit: random.pick(['kg', 'lb']) }),
+    () => mergeNamed(device, farmId, { table, from: pick(table), into: pick(table) }),
   ])();
 }
 
@@ -115,6 +118,11 @@ export const USER_CHANGES = [
       const { id } = at.pick('transactions', (row) => !row.reconciledAt);
       return writeUnchecked(at, id, { quantityMilli: 0 });
     },
+  ],
+  [
+    'keep both',
+    1,
+    async (at) => keepBoth(at.device, at.farmId, await at.pickConflict(), CONFIRMED),
   ],
   ['keep current', 1, async (at) => keepCurrent(at.device, at.farmId, await at.pickConflict())],
   [
