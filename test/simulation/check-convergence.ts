@@ -42,7 +42,7 @@ function checkPutRight({ farms: [farm], stockTypes, locations, contacts, transac
 /** Every phone, the website, and a new phone that derives its stock from nothing, all agree. */
 export async function checkConvergence(world, serverRows) {
   const { directClient, farmId, phones } = world;
-  const fresh = await restoredPhone(directClient, farmId);
+  const fresh = await restoredPhone(directClient, farmId, { now: () => world.nowMs });
   const website = [];
   for (const day of DAYS) {
     website.push(await directClient.call(viewStock, { params: { farmId }, query: { day } }));

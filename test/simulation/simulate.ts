@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { readConflicts } from '@stockbook/device/attention/conflicts';
 import { readRefused } from '@stockbook/device/attention/refused-rows';
-import { readFarm } from '@stockbook/device/device';
+import { openFarm, readFarm } from '@stockbook/device/device';
 import { rowsOnServer } from '../support/backed-up-farm';
 import { shrinkBatches } from '../support/small-batches';
 import { testFarm } from '../support/test-farm';
@@ -52,6 +52,9 @@ async function calmDown(world) {
   await world.drain();
   const phones = world.phones.toSorted((a, b) => b.hasFarm - a.hasFarm);
   for (const phone of phones) {
+    // Home leaves out what is dated after a phone's own today.
+    phone.clockErrorMs = 0;
+    if (phone.hasFarm) await openFarm(phone.device, farmId);
     await backUp(world, phone);
     const refused = await readFarm(phone.device, farmId, (farm) => readRefused(farm, ALL));
     for (const { row } of refused) {
