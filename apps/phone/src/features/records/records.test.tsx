@@ -150,10 +150,15 @@ test('a count shows what is missing, and a sale that day is asked about the coun
   await press('Before the count');
   expect(await screen.findByText(/Long drench: clear on 28 Feb 2035/)).toBeVisible();
   await press('Go back');
-  expect(await farm.records()).toHaveLength(2);
+  expect(await farm.records()).toHaveLength(3);
   await tapThrough('Save', 'Before the count', 'Sell anyway');
   expect(await screen.findByLabelText('93 head on hand')).toBeVisible();
-  expect((await farm.records()).map(({ kind }) => kind)).toEqual(['count', 'sale', 'opening']);
+  expect((await farm.records()).map(({ kind }) => kind)).toEqual([
+    'count',
+    'sale',
+    'treatment',
+    'opening',
+  ]);
 });
 
 test.each([
@@ -248,13 +253,13 @@ test('an edit keeps its side of that day’s count, and is asked again only at a
   expect((await records())[2]).toMatchObject({ id, quantityMilli: 3000 });
   expect(await screen.findByText('This came before the count')).toBeVisible();
   await tapThrough('Change the order', 'After the count', 'Edit');
-  expect(await kinds()).toEqual(['birth', 'count', 'count', 'opening']);
+  expect(await kinds()).toEqual(['count', 'birth', 'count', 'opening']);
 
   await tapThrough(/^Location:/, /^South/, 'Save');
   expect(await screen.findByText('Which came first at South?')).toBeVisible();
-  await press('Before the count');
+  await press('After the count');
   await screen.findByRole('button', { name: 'Edit' });
-  expect(await kinds()).toEqual(['count', 'birth', 'count', 'opening']);
+  expect(await kinds()).toEqual(['birth', 'count', 'count', 'opening']);
 });
 
 test('a reconciled trade leaves the list even while other work holds the store', async () => {
