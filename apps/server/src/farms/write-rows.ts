@@ -11,10 +11,6 @@ const EXTRA: Column = { field: 'extra', name: 'extra', type: 'jsonb', required: 
 
 const STORED = perTable((table) => [...LAYOUTS[table].columns, ...derivedColumns(table), EXTRA]);
 
-const PLACES = perTable(
-  (table) => new Map(LAYOUTS[table].columns.map(({ field }, at) => [field, at])),
-);
-
 /** With its field names, a row's JSON is about this many times as long as its CSV. */
 const JSON_PER_CSV = 1.5;
 
@@ -25,20 +21,10 @@ export interface Target {
   writeId: number;
 }
 
-/** A value for each of `STORED`. Fields that have no column are gathered under `extra`. */
-function valuesOf(table: TableName, row: Row & Record<string, unknown>): unknown[] {
-  const places = PLACES[table];
-  const values = new Array<unknown>(STORED[table].length);
-  const unknown: [string, unknown][] = [];
-  for (const field in row) {
-    const place = places.get(field);
-    if (place === undefined) unknown.push([field, row[field]]);
-    else values[place] = row[field];
-  }
-  let next = places.size;
-  for (const column of derivedColumns(table)) values[next++] = column.of(row);
-  if (unknown.length > 0) values[next] = Object.fromEntries(unknown);
-  return values;
+/** The fields that have no column. */
+function extraOf(table: TableName, row: Row): object | undefined {
+  const unknown = Object.entries(row).filter(([field]) => !LAYOUTS[table].fields.has(field));
+  return unknown.length > 0 ? Object.fromEntries(unknown) : undefined;
 }
 
 function listOf(table: TableName, write: (column: Column) => string): RawBuilder<unknown> {
@@ -57,8 +43,9 @@ function insertion(target: Target, table: TableName, json: string): RawBuilder<u
 
 function jsonOf(table: TableName, rows: readonly Row[]): string {
   const stored = rows.map((row) => {
-    const values = valuesOf(table, row);
-    return Object.fromEntries(STORED[table].map(({ field }, at) => [field, values[at]]));
+    const whole: Record<string, unknown> = { ...row, extra: extraOf(table, row) };
+    for (const column of derivedColumns(table)) whole[column.field] = column.of(row);
+    return whole;
   });
   return JSON.stringify(stored);
 }
@@ -78,14 +65,36 @@ export async function upsertRows(
   return json.length;
 }
 
-function csvLine(table: TableName, row: Row): string {
-  const values = valuesOf(table, row);
-  STORED[table].forEach(({ type }, at) => {
-    if (values[at] === undefined) return;
-    if (type === 'jsonb') values[at] = quoteForCopy(JSON.stringify(values[at]));
-    else if (type === 'text') values[at] = quoteForCopy(values[at] as string);
+function cellOf({ type }: Column, value: unknown): unknown {
+  if (value === undefined) return undefined;
+  if (type === 'jsonb') return quoteForCopy(JSON.stringify(value));
+  return type === 'text' ? quoteForCopy(value as string) : value;
+}
+
+/** With only the columns that some row has, since a batch uses few of the many. */
+function csvOf(table: TableName, rows: readonly Row[]): { columns: Column[]; lines: string[] } {
+  const derived = derivedColumns(table);
+  const columns: Column[] = [...derived, EXTRA];
+  const places = new Map<string, number>();
+  function addPlace(field: string): number {
+    const column = LAYOUTS[table].columns.find((each) => each.field === field);
+    const place = column ? columns.push(column) - 1 : derived.length;
+    places.set(field, place);
+    return place;
+  }
+
+  const cellsByRow = rows.map((row: Row & Record<string, unknown>) => {
+    const cells = derived.map((column) => cellOf(column, column.of(row)));
+    cells.length = columns.length;
+    for (const field in row) {
+      const place = places.get(field) ?? addPlace(field);
+      const column = columns[place] ?? EXTRA;
+      cells[place] ??= cellOf(column, column === EXTRA ? extraOf(table, row) : row[field]);
+    }
+    return cells;
   });
-  return values.join();
+  const lines = cellsByRow.map((cells) => cells.join() + ','.repeat(columns.length - cells.length));
+  return { columns, lines };
 }
 
 /** Like `upsertRows`, for rows of which none is stored yet. */
@@ -94,9 +103,10 @@ export async function addRows(
   table: TableName,
   rows: readonly Row[],
 ): Promise<number> {
-  const names = [...STORED[table].map(({ name }) => name), 'farm_id', 'write_id'];
+  const { columns, lines } = csvOf(table, rows);
+  const names = [...columns.map(({ name }) => name), 'farm_id', 'write_id'];
   const ending = `,${farmId},${writeId}\n`;
-  const text = rows.map((row) => csvLine(table, row)).join(ending) + ending;
+  const text = lines.join(ending) + ending;
   await db.executeQuery(copyQuery(LAYOUTS[table].name, names, text));
   return Math.round(text.length * JSON_PER_CSV);
 }
