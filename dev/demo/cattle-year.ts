@@ -17,7 +17,7 @@ async function shiftHerd(diary: Diary): Promise<void> {
 }
 
 async function wean(diary: Diary): Promise<void> {
-  await diary.weigh('Calves', 228, { notes: 'Weaning' });
+  await diary.record('weaning', diary.total('Calves'), 'Calves', averaging(diary.about(228)));
   await diary.reclass(
     diary.total('Heifers'),
     'Heifers',
@@ -70,8 +70,8 @@ export const CATTLE_YEAR: Job[] = [
   ...Object.entries(STEER_WEIGHTS).map(([day, kg]) =>
     on(day, (diary) => diary.weigh('Steers', kg)),
   ),
-  on('09-14 10-20', (diary) => calve(diary, 0.16)),
-  on('09-26 10-07', (diary) => calve(diary, 0.3)),
+  on('09-14 10-20', (diary) => calve(diary, 0.15)),
+  on('09-26 10-07', (diary) => calve(diary, 0.29)),
   on('09-29', (diary) => diary.lose(1, 'Cows', 'Grass staggers')),
   on('10-11', (diary) => diary.lose(2, 'Calves', 'Scours')),
   on('10-29', (diary) => diary.lose(1, 'Steers', 'Bloat')),

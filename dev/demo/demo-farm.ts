@@ -1,16 +1,18 @@
 import type { Device } from '@stockbook/device/device';
 import { addDays, addMonths } from '@stockbook/domain/values/day';
+import { BREEDING_YEAR } from './breeding-year';
 import { CATTLE_YEAR } from './cattle-year';
 import { setDemoAlarms } from './demo-alarms';
 import { addDemoAttachments } from './demo-attachments';
 import { mapDemoFarm } from './demo-map';
 import { type DemoFarm, setUpDemoFarm } from './demo-setup';
+import { valueStock } from './demo-values';
 import { averaging, Diary } from './diary';
 import { HEALTH_YEAR } from './health-year';
 import { SHEEP_YEAR } from './sheep-year';
 import { SUPPLIES_YEAR } from './supplies-year';
 
-const JOBS = [...SHEEP_YEAR, ...CATTLE_YEAR, ...SUPPLIES_YEAR, ...HEALTH_YEAR];
+const JOBS = [...SHEEP_YEAR, ...CATTLE_YEAR, ...SUPPLIES_YEAR, ...HEALTH_YEAR, ...BREEDING_YEAR];
 
 async function openBooks(diary: Diary): Promise<void> {
   for (const [head, stock, at, ageMonths, kg] of [
@@ -37,10 +39,13 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
   const today = device.today();
   const diary = new Diary(device, farm, `${addMonths(today, -42).slice(0, 4)}-07-01`);
   await openBooks(diary);
+  await valueStock(diary);
   for (; diary.date <= today; diary.date = addDays(diary.date, 1)) {
     const dayOfYear = diary.date.slice(5);
     for (const { days, work } of JOBS) if (days.includes(dayOfYear)) await work(diary);
-    if (dayOfYear === '06-30') diary.season += 1;
+    if (dayOfYear !== '06-30') continue;
+    diary.season += 1;
+    await valueStock(diary);
   }
   await addDemoAttachments(device, farm);
   await mapDemoFarm(device, farm);

@@ -17,13 +17,18 @@ async function tail(diary: Diary): Promise<void> {
   for (const { at, quantity } of diary.mobs('Ewes')) {
     const lambs = diary.roughly(quantity * 1.38, 0.05);
     const notes = `Tailing tally: ${Math.round((lambs / quantity) * 100)}%`;
-    await diary.record('birth', lambs, 'Lambs', { at, ageMonths: 1, notes });
+    await diary.record('birth', lambs, 'Lambs', {
+      at,
+      ageMonths: 1,
+      notes,
+      lostHead: diary.roughly(lambs * 0.11),
+    });
   }
 }
 
 async function wean(diary: Diary): Promise<void> {
   await diary.muster('Lambs', 'Kōwhai Flat');
-  await diary.weigh('Lambs', 29.5, { notes: 'Weaning' });
+  await diary.record('weaning', diary.total('Lambs'), 'Lambs', averaging(diary.about(29.5)));
   for (const [head, to, toMob] of [
     [REPLACEMENTS, 'Lucerne', 'Replacements'],
     [diary.total('Lambs') - REPLACEMENTS, 'Kōwhai Flat', 'Works lambs'],

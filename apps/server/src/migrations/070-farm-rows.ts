@@ -42,4 +42,13 @@ export default `
     ADD species text, ADD stock_units_milli bigint, ADD born_as_id uuid, ADD grows_into_id uuid,
     ADD owner_id uuid;
   ALTER TABLE locations ADD off_farm boolean;
+
+  ALTER TABLE farms ADD closed_years jsonb;
+  ALTER TABLE transactions
+    ADD mated_to text, ADD pregnant_head bigint, ADD foetuses bigint, ADD lost_head bigint,
+    ADD in_young boolean, ADD season_of date, ADD value_e4 bigint;
+  CREATE INDEX valuations ON transactions (farm_id, stock_type_id, date)
+    WHERE kind = 'valuation' AND deleted_at IS NULL;
+  CREATE INDEX breeding ON transactions (farm_id, date)
+    WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR in_young) AND deleted_at IS NULL;
 `;

@@ -30,6 +30,20 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
       return readRows(snapshot, farmId, RECORDS, owed);
     },
 
+    breeding({ from, to }) {
+      const bred = sql`AND (kind IN ('mating', 'scanning', 'birth', 'weaning') OR in_young)
+        AND deleted_at IS NULL AND date BETWEEN ${from} AND ${to}`;
+      return readRows(snapshot, farmId, RECORDS, bred);
+    },
+
+    valuesOn(day) {
+      const valuations = sql`kind = 'valuation' AND deleted_at IS NULL`;
+      const latest = sql`AND ${valuations} AND (stock_type_id, date) IN (
+        SELECT stock_type_id, max(date) FROM transactions
+        WHERE farm_id = ${farmId} AND ${valuations} AND date <= ${day} GROUP BY 1)`;
+      return readRows(snapshot, farmId, RECORDS, latest);
+    },
+
     async checkpoint(day, extent) {
       const upToDay = snapshot
         .selectFrom('ledger_checkpoints')

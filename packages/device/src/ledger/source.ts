@@ -5,6 +5,7 @@ import { type Device, farmSetup, readFarm } from '../device';
 import { readOwedOn } from '../dockets/owed';
 import { readCheckpoint } from './checkpoints';
 import { readEntries, readSpan } from './entries';
+import { readBreeding, readValuesOn } from './year-records';
 
 /** Each read takes its own turn, so that a save never waits for a long report. */
 export function ledgerSource(device: Device, farmId: string): LedgerSource {
@@ -14,6 +15,8 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
     entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
     owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),
+    breeding: (range) => readFarm(device, farmId, (farm) => readBreeding(farm, range)),
+    valuesOn: (day) => readFarm(device, farmId, (farm) => readValuesOn(farm, day)),
   };
 }
 

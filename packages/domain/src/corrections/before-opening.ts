@@ -16,6 +16,7 @@ function openingFinder(openings: readonly StockRecord[]): (record: StockRecord) 
   const ofTypes = groupBy(openings, ({ stockTypeId }) => stockTypeId);
   const firsts = [...atPlaces.values()].flatMap((each) => each.slice(0, 1));
   return (record) => {
+    if (KINDS[record.kind].offLedger) return [];
     if (record.kind === 'treatment') return firsts.filter((each) => meets(record, each));
     return placesOf(record).flatMap(
       (place) => (atPlaces.get(placeKey(place)) ?? ofTypes.get(place.stockTypeId))?.[0] ?? [],

@@ -33,6 +33,8 @@ export function stockOf(trade: StockRecord): Partial<StockRecord> {
   const fields = fieldsWith({ ledger: true }).map((field) => [field, trade[field]] as const);
   return {
     ...Object.fromEntries(fields),
+    inYoung: trade.inYoung,
+    seasonOf: trade.seasonOf,
     totalWeightMilli: undefined,
     averageWeightMilli: averageWeightOf(trade),
   };

@@ -108,6 +108,8 @@ export class Ledger {
     const weight = liveWeightOf(record);
     switch (KINDS[record.kind].effect) {
       case 'in':
+        // A birth may be of losses alone.
+        if (quantityMilli === 0) break;
         receive(
           holding,
           { cohorts: [newCohort(record, quantityMilli, weight)], guessedMilli: 0 },

@@ -15,6 +15,10 @@ export interface LedgerSource {
   entries: (range: DayRange) => Promise<Entry[]>;
   /** The trades that are unpaid, or were paid after that day. */
   owedOn(day: Day): Promise<StockRecord[]>;
+  /** Matings, scannings, births, weanings and trades of pregnant females, in no set order. */
+  breeding(range: DayRange): Promise<StockRecord[]>;
+  /** Each stock type's valuations of its latest date up to that day, in no set order. */
+  valuesOn(day: Day): Promise<StockRecord[]>;
 }
 
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */

@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { closedYearSchema } from './closed-year';
 import { requiredText, wholeNumber } from './fields';
 import { A_TAX_RATE } from './record-fields/docket';
 import { rowSchema } from './row';
@@ -15,6 +16,7 @@ export const farmSchema = rowSchema.merge({
   'taxName?': requiredText(20),
   /** What its stock types' stock units are counted in. */
   'scheme?': "'SU' | 'DSE' | 'AE' | 'LU' | 'AU'",
+  'closedYears?': closedYearSchema.array(),
 });
 
 export type Farm = typeof farmSchema.infer;

@@ -1,4 +1,5 @@
 import { type Type, type } from 'arktype';
+import { BREEDING_FIELDS } from './record-fields/breeding';
 import type { FieldDescription, NamedTable } from './record-fields/description';
 import { DOCKET_FIELDS, LINE_FIELDS } from './record-fields/docket';
 import { REMARK_FIELDS } from './record-fields/remarks';
@@ -6,6 +7,7 @@ import { STOCK_FIELDS } from './record-fields/stock';
 import { TRADE_FIELDS } from './record-fields/trade';
 import { TREATMENT_FIELDS } from './record-fields/treatment';
 import { UNIT_FIELDS } from './record-fields/units';
+import { VALUATION_FIELDS } from './record-fields/valuation';
 import { WEIGHT_FIELDS } from './record-fields/weight';
 import { WHICH_ANIMALS_FIELDS } from './record-fields/which-animals';
 import { XERO_FIELDS } from './record-fields/xero';
@@ -22,6 +24,8 @@ const DESCRIBED = {
   ...DOCKET_FIELDS,
   ...WHICH_ANIMALS_FIELDS,
   ...TREATMENT_FIELDS,
+  ...BREEDING_FIELDS,
+  ...VALUATION_FIELDS,
   ...REMARK_FIELDS,
   ...UNIT_FIELDS,
   ...XERO_FIELDS,

@@ -59,7 +59,17 @@ export const TABLES = {
     farmSchema,
     'small',
     (
-      { name, currency, weightUnit, areaUnit, yearStartMonth, taxName, taxRateE4, scheme },
+      {
+        name,
+        currency,
+        weightUnit,
+        areaUnit,
+        yearStartMonth,
+        taxName,
+        taxRateE4,
+        scheme,
+        closedYears,
+      },
       _,
       format,
     ) => ({
@@ -72,6 +82,7 @@ export const TABLES = {
         'Area unit': areaUnit,
         'Year starts in month': yearStartMonth?.toString(),
         'Stock units': scheme,
+        'Closed years end': closedYears?.map(({ to }) => format.day(to)).join(', '),
         Tax: taxRateE4 !== undefined && `${taxName ?? 'Tax'} at ${format.percent(taxRateE4)}`,
       },
       path: '/setup/farm',

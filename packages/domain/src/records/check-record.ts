@@ -8,10 +8,11 @@ import { carcassWeightMicro, totalWeightMicro } from '../pricing/price';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 import type { Problem } from '../values/refusal';
-import { isTrade, KINDS } from './kinds';
+import { isTrade, KINDS, type RecordKind } from './kinds';
 
 const MOST_HEAD = 100_000;
 const MOST_WEIGHT_MICRO = 1e14;
+const MAY_BE_NONE: readonly RecordKind[] = ['count', 'treatment', 'valuation'];
 const NOT_BOTH = 'Give a total or an average weight, not both.';
 
 export type LookUps = Pick<Setup, 'stockType' | 'location' | 'contact'>;
@@ -27,7 +28,7 @@ function collect(check: (report: Report) => void): Problem[] {
 /** The rules that need only the record. The server holds every backed-up record to them too. */
 export function shapeProblems(record: RecordInput): Problem[] {
   return collect((report) => {
-    if (record.quantityMilli === 0 && record.kind !== 'count' && record.kind !== 'treatment') {
+    if (record.quantityMilli === 0 && !MAY_BE_NONE.includes(record.kind) && !record.lostHead) {
       report('quantityMilli', 'Enter a number above zero.');
     }
     checkDestination(record, report);
@@ -37,6 +38,7 @@ export function shapeProblems(record: RecordInput): Problem[] {
     }
     if (record.kind === 'treatment') checkTreatment(record, report);
     else if (record.stockTypeId === ALL_LIVESTOCK) report('stockTypeId', 'Choose a stock type.');
+    if (record.kind === 'scanning') checkScanning(record, report);
     if (record.mob && record.groupId) report('mob', 'Choose a mob or a group, not both.');
     checkFieldsSuitKind(record, report);
   });
@@ -62,6 +64,9 @@ export function entryProblems(record: RecordInput, setup: LookUps, today: Day): 
     if (record.contactId && !setup.contact(record.contactId)) {
       report('contactId', 'Choose a contact.');
     }
+    // The server cannot ask this, since a value in a currency that the farm has left is cleared.
+    if (record.kind === 'valuation' && record.valueE4 === undefined)
+      report('valueE4', 'Enter what each is worth.');
     const stockType = setup.stockType(record.stockTypeId);
     if (stockType) checkStockType(record, stockType, setup, report);
     else report('stockTypeId', 'Choose a stock type.');
@@ -89,6 +94,7 @@ function checkStockType(
   if (!isLivestock(type) && (record.mob ?? record.toMob ?? record.groupId ?? record.evenMix)) {
     report('mob', 'Only livestock runs in mobs.');
   }
+  if (!isLivestock(type) && record.inYoung) report('inYoung', 'Only livestock can be pregnant.');
   if (!record.toStockTypeId) return;
   const becomes = setup.stockType(record.toStockTypeId);
   if (!becomes) report('toStockTypeId', 'Choose what they become.');
@@ -119,6 +125,18 @@ function checkTreatment(record: RecordInput, report: Report): void {
   }
 }
 
+function checkScanning(
+  { quantityMilli, pregnantHead, foetuses }: RecordInput,
+  report: Report,
+): void {
+  if (pregnantHead === undefined) report('pregnantHead', 'Enter how many were pregnant.');
+  else if (pregnantHead * ONE_MILLI > quantityMilli)
+    report('pregnantHead', 'More cannot be pregnant than were scanned.');
+  else if (foetuses !== undefined && foetuses < pregnantHead)
+    report('foetuses', 'There is at least one foetus for each pregnant female.');
+  else if (foetuses && !pregnantHead) report('foetuses', 'None of them was pregnant.');
+}
+
 function checkWeight(record: RecordInput, report: Report): void {
   const { kind, totalWeightMilli, averageWeightMilli } = record;
   const liveMicro = totalWeightMicro(record) ?? 0;
@@ -132,7 +150,7 @@ function checkWeight(record: RecordInput, report: Report): void {
     report('averageWeightMilli', 'That comes to more than 100,000,000 in all.');
   } else if (liveMicro > 0 && carcassMicro > liveMicro) {
     report('carcassWeightMilli', 'The carcass weight cannot be more than the live weight.');
-  } else if ((kind === 'count' || kind === 'treatment') && weighed) {
+  } else if ((kind === 'count' || kind === 'treatment' || KINDS[kind].offLedger) && weighed) {
     report('totalWeightMilli', `A ${kind} has no weight. Record a weighing as well.`);
   } else if (!weighed && kind === 'weighing') {
     report('totalWeightMilli', 'Enter the weight.');

@@ -91,13 +91,30 @@ function describeTreatedStock(record: RecordInput, setup: Setup, format: Format)
   return `${(mob ?? groupId) ? '' : 'all '}${setup.stockTypeName(stockTypeId)}`;
 }
 
-export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
-  const stockType = setup.stockType(record.stockTypeId);
-  const stock = (record.kind === 'treatment' ? describeTreatedStock : describeStock)(
+/** "Ewes at $160.00 per head" */
+function describeValuedStock(
+  { stockTypeId, valueE4 }: RecordInput,
+  setup: Setup,
+  format: Format,
+): string {
+  const name = setup.stockTypeName(stockTypeId);
+  if (valueE4 === undefined) return name;
+  return `${name} at ${format.rate(valueE4, setup.farm.currency)} per ${singleUnit(setup.stockType(stockTypeId))}`;
+}
+
+/** The stock that a record is about, in its kind's own terms. */
+export function describeSubject(record: RecordInput, setup: Setup, format: Format): string {
+  if (record.kind === 'valuation') return describeValuedStock(record, setup, format);
+  return (record.kind === 'treatment' ? describeTreatedStock : describeStock)(
     record,
     setup,
     format,
   );
+}
+
+export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
+  const stockType = setup.stockType(record.stockTypeId);
+  const stock = describeSubject(record, setup, format);
   return isHomeKill(record.kind, stockType)
     ? `Home kill of ${stock}`
     : KINDS[record.kind].title.replace('#', () => stock);
@@ -126,11 +143,14 @@ export function describePlaces(
 
 export function describeRecord(record: RecordInput, setup: Setup, format: Format): RecordWords {
   const { currency, weightUnit } = setup.farm;
-  const averageWeight = record.kind === 'weighing' && priceFigures(record).averageWeight;
+  const averageWeight = KINDS[record.kind].effect === 'none' && priceFigures(record).averageWeight;
   const parts = [
     record.toStockTypeId && `Now ${setup.stockTypeName(record.toStockTypeId)}`,
     averageWeight && `${format.weight(averageWeight, weightUnit)} average`,
     record.product,
+    record.matedTo && `To ${record.matedTo}`,
+    record.pregnantHead !== undefined && `${format.count(record.pregnantHead)} pregnant`,
+    record.lostHead && `${format.count(record.lostHead)} lost`,
     record.toMob ?? record.mob,
     record.grade,
     describePlaces(record, setup),

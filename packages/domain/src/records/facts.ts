@@ -120,6 +120,8 @@ function showValue(field: RecordField, ...about: Parameters<Describe>): string |
 }
 
 function factsOf(field: RecordField, ...about: Parameters<Describe>): Facts {
+  if (about[0].kind === 'valuation' && (field === 'quantityMilli' || field === 'locationId'))
+    return {};
   return (
     OWN_FACTS[field]?.(...about) ?? { [RECORD_FIELDS[field].label]: showValue(field, ...about) }
   );

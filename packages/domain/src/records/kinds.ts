@@ -33,6 +33,8 @@ export interface Kind<Icon extends string = string> {
   onlyFor?: 'livestock' | 'other';
   priced?: true;
   takesAge?: true;
+  /** It says nothing of what stock there is, or of its weight. */
+  offLedger?: true;
 }
 
 const DESCRIBED = {
@@ -153,6 +155,48 @@ const DESCRIBED = {
     effect: 'none',
     line: 'none',
     onlyFor: 'livestock',
+  },
+  mating: {
+    label: 'Mating',
+    hint: 'Females put to the ram or bull',
+    icon: 'gender-male-female',
+    title: 'Mated #',
+    words: 'matings|mated|joining|joined|tupping|tupped|bred|inseminated',
+    effect: 'none',
+    line: 'none',
+    onlyFor: 'livestock',
+    offLedger: true,
+  },
+  scanning: {
+    label: 'Scanning',
+    hint: 'How many are pregnant',
+    icon: 'radar',
+    title: 'Scanned #',
+    words: 'scanned|scan|pregnancy test|pregnancy scan|preg test|preg tested|preg check',
+    effect: 'none',
+    line: 'none',
+    onlyFor: 'livestock',
+    offLedger: true,
+  },
+  weaning: {
+    label: 'Weaning',
+    hint: 'Young taken off their mothers',
+    icon: 'arrow-split-vertical',
+    title: 'Weaned #',
+    words: 'weanings|weaned|wean',
+    effect: 'none',
+    line: 'none',
+    onlyFor: 'livestock',
+  },
+  valuation: {
+    label: 'Valuation',
+    hint: 'What each head is worth',
+    icon: 'tag-text-outline',
+    title: 'Valued #',
+    words: 'valuations|valued|revalued|revaluation',
+    effect: 'none',
+    line: 'none',
+    offLedger: true,
   },
 } as const satisfies Record<string, Kind>;
 

@@ -2,7 +2,7 @@ import type { Place } from '../ledger/entry';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import type { Format } from '../values/format';
-import { describeStock, isHomeKill, kindLabel } from './describe';
+import { describeSubject, isHomeKill, kindLabel } from './describe';
 
 /** "sale", "home kill" */
 export function kindNoun({ kind, stockTypeId }: StockRecord, setup: Setup): string {
@@ -15,7 +15,7 @@ export function kindNoun({ kind, stockTypeId }: StockRecord, setup: Setup): stri
 export function nameRecord(record: StockRecord, setup: Setup, format: Format): string {
   const what = record.product
     ? `with ${record.product}`
-    : `of ${describeStock(record, setup, format)}`;
+    : `of ${describeSubject(record, setup, format)}`;
   return `${kindNoun(record, setup)} ${what} on ${format.day(record.date)}`;
 }
 

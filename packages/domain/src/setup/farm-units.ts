@@ -2,7 +2,7 @@ import type { Farm } from '../model/farm';
 import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
 import { NOTE_LENGTH } from '../model/fields';
 import { tradeAmounts } from '../pricing/price';
-import { CENTS, multiplyDivide, toNumber } from '../values/decimal';
+import { CENTS, E4, multiplyDivide, toNumber } from '../values/decimal';
 
 const WEIGHTS = fieldsWith({ unit: 'weight' });
 
@@ -53,7 +53,10 @@ function withoutPrice(record: StockRecord): Partial<StockRecord> {
   const { grossCents, feesCents } = tradeAmounts(record);
   const money = (cents: number): string =>
     `${record.currency ?? ''} ${toNumber(cents, CENTS).toFixed(CENTS)}`;
-  const note = `Was priced at ${money(grossCents)}${feesCents ? `, with fees of ${money(feesCents)}` : ''}.`;
+  const note =
+    record.valueE4 !== undefined
+      ? `Was valued at ${record.currency ?? ''} ${toNumber(record.valueE4, E4)} each.`
+      : `Was priced at ${money(grossCents)}${feesCents ? `, with fees of ${money(feesCents)}` : ''}.`;
   return {
     ...Object.fromEntries(FIELDS_IN.currency.map((field) => [field, undefined])),
     priceMode: undefined,

@@ -1,4 +1,5 @@
 import { unitKey } from '@stockbook/domain/import/name-keys';
+import type { RecordKind } from '@stockbook/domain/model/record';
 import { meansHead } from '@stockbook/domain/model/stock-type';
 import { MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -17,7 +18,12 @@ const TRUSTED_DECIMALS = 7;
 export function readQuantity(
   reader: CellReader,
   row: TableRow,
+  kind: RecordKind,
 ): { quantity: number; unit?: string } {
+  if (kind === 'valuation' || (kind === 'treatment' && !reader.text(row, 'quantity'))) {
+    const unit = reader.name(row, 'unit');
+    return { quantity: 0, unit: unit && meansHead(unit) ? undefined : unit };
+  }
   const figure = reader.figure(row, 'quantity') ?? refuse('', 'The quantity is missing.');
   const { value, written, column } = onlyWith(figure, /^[^\d+%]+3?$/);
   const quantity = toNumber(toScaled(value, MILLI), MILLI);

@@ -2,7 +2,7 @@ import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { FieldWith, RecordKind } from '@stockbook/domain/model/record';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
-import { MILLI } from '@stockbook/domain/values/decimal';
+import { E4, MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
@@ -11,6 +11,7 @@ import { KIND_CHOICES, kindOf } from './kind-words';
 import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
 import { readDocket, readTaxRateE4 } from './read-docket';
 import { readFees } from './read-fees';
+import { moneyIn, readMoney } from './read-money';
 import { readPlainColumns, YES } from './read-plain';
 import { readPrice } from './read-price';
 import { readQuantity } from './read-quantity';
@@ -64,6 +65,7 @@ function readPlaces(
     reader.name(row, field),
   );
   const { effect } = KINDS[kind];
+  if (kind === 'valuation') return {};
   if (effect === 'move') return { location: from ?? at, toLocation: to ?? at };
   const location = at ?? from ?? (effect === 'in' ? to : undefined);
   return { location, toLocation: to === location ? undefined : to };
@@ -95,6 +97,13 @@ function readAgeMonths(reader: CellReader, row: TableRow): number | undefined {
   return /\b(years?|yrs?|y)\b/.test(unit) ? value * 12 : value;
 }
 
+function readValueE4(reader: CellReader, row: TableRow, farm: Farm): number {
+  const [value] = readMoney(reader, row, 'pricePerHead', farm);
+  return value
+    ? moneyIn(value, E4)
+    : refuse('', 'A valuation needs its value under Price per head.');
+}
+
 /** Figures that the row's kind of record has no place for are noted in `leftOut`. */
 export function readRecord(
   reader: CellReader,
@@ -103,27 +112,29 @@ export function readRecord(
   leftOut: RowNote[],
 ): ImportedRow {
   const date = reader.day(row);
-  const { quantity, unit } = readQuantity(reader, row);
+  const { quantity, unit } = readQuantity(reader, row, kind);
   const quantityMilli = toScaled(quantity, MILLI);
   const weighed = readWeights(reader, row, quantity, farm.weightUnit);
   const [weight] = weighed;
   const bothWeights = { ...weight?.fields, ...weighed[1]?.fields };
   const weights = weight ? weighed : ownWeight(quantity, unit);
-  const price = readPrice(reader, row, { quantity, weights, farm });
+  const valueE4 = kind === 'valuation' ? readValueE4(reader, row, farm) : undefined;
+  const price = kind === 'valuation' ? {} : readPrice(reader, row, { quantity, weights, farm });
   const fees = readFees(reader, row, { kind, quantityMilli, ...bothWeights, ...price }, farm);
   const basis = price.weightBasis ?? readBasis(reader, row, 'pricedOn') ?? weighed.at(-1)?.basis;
   const ageMonths = readAgeMonths(reader, row);
 
-  const { takesAge, label } = KINDS[kind];
+  const { takesAge, label, offLedger } = KINDS[kind];
+  const weightless = kind === 'count' || offLedger;
   const drop = (what: string): void => {
     leftOut.push({ row: row.row, message: `${what} is left out, since “${label}” has none.` });
   };
   const hasPrice = fees ?? price.totalCents ?? price.pricePerHeadE4 ?? price.pricePerWeightE4;
   if (hasPrice && !isTrade(kind)) drop('The price');
   if (ageMonths && !takesAge) drop('The age');
-  if (weight && kind === 'count') drop('The weight');
+  if (weight && weightless) drop('The weight');
   const plain = readPlainColumns(reader, row, kind, drop);
-  const weightFields = kind === 'count' ? undefined : bothWeights;
+  const weightFields = weightless ? undefined : bothWeights;
   const priced = isTrade(kind) ? { ...price, fees } : undefined;
 
   return {
@@ -156,6 +167,7 @@ export function readRecord(
       fees: priced?.fees,
       taxRateE4: priced && readTaxRateE4(reader, row),
       docketName: undefined,
+      valueE4,
     } satisfies Record<ReadAsValue, unknown>,
   };
 }

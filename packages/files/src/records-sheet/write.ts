@@ -99,7 +99,8 @@ function plainColumn(field: RecordField, names: Names): Column {
   const described = RECORD_FIELDS[field];
   const value = (record: StockRecord): SheetValue => {
     // A payment that only Xero has told of must outlast the link to it.
-    const held = field === 'unpaid' || field === 'paidOn' ? paymentOf(record)[field] : record[field];
+    const held =
+      field === 'unpaid' || field === 'paidOn' ? paymentOf(record)[field] : record[field];
     if (described.holds === 'figure') return figure(held as number, DECIMALS[described.unit]);
     if (typeof held !== 'string') return held ? 'yes' : undefined;
     if (described.holds === 'reference') return names[described.table](held);
@@ -183,7 +184,10 @@ function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own'
     priceMode: [],
     perHundredweight: [],
     totalCents: [['Total price', total]],
-    pricePerHeadE4: [plainColumn('pricePerHeadE4', names)],
+    pricePerHeadE4: [
+      ['Price per head', (record) => figure(record.pricePerHeadE4 ?? record.valueE4, E4)],
+    ],
+    valueE4: [],
     pricePerWeightE4: perWeightColumns(setup),
     ...DOCKET_COLUMNS,
     reconciledAt: [['Reconciled', reconciled]],

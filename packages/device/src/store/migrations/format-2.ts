@@ -53,4 +53,9 @@ export const FORMAT_2 = `
 
   CREATE INDEX openings ON records (copy, date, day_order)
     WHERE kind = 'opening' AND deleted_at IS NULL;
+  CREATE INDEX valuations ON records (copy, stock_type_id, date)
+    WHERE kind = 'valuation' AND deleted_at IS NULL;
+  CREATE INDEX breeding ON records (copy, date, kind)
+    WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
+      AND deleted_at IS NULL;
 `;

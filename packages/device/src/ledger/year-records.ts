@@ -1,0 +1,29 @@
+import type { StockRecord } from '@stockbook/domain/model/record';
+import type { Day, DayRange } from '@stockbook/domain/values/day';
+import type { FarmCopy } from '../store/farm-copy';
+import { selectBodies } from '../store/sqlite';
+
+const VALUATIONS = `records INDEXED BY valuations
+  WHERE kind = 'valuation' AND deleted_at IS NULL AND copy = ?1`;
+
+export function readValuesOn({ sql, copy }: FarmCopy, day: Day): Promise<StockRecord[]> {
+  return selectBodies(
+    sql,
+    `SELECT body FROM ${VALUATIONS} AND (stock_type_id, date) IN
+       (SELECT stock_type_id, max(date) FROM ${VALUATIONS} AND date <= ?2 GROUP BY 1)`,
+    [copy, day],
+  );
+}
+
+export function readBreeding(
+  { sql, copy }: FarmCopy,
+  { from, to }: DayRange,
+): Promise<StockRecord[]> {
+  return selectBodies(
+    sql,
+    `SELECT body FROM records INDEXED BY breeding
+     WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
+       AND deleted_at IS NULL AND copy = ? AND date BETWEEN ? AND ?`,
+    [copy, from, to],
+  );
+}

@@ -1,0 +1,16 @@
+import { type } from 'arktype';
+import { day, id, moment } from './fields';
+
+const figure = type('number.integer & number.safe');
+
+/** A financial year that has been closed, with its figures as they stood then. */
+export const closedYearSchema = type({
+  from: day,
+  to: day,
+  closedAt: moment,
+  /** By a key of `CLOSED_TOTALS`. One that could not be worked out is absent. */
+  totals: type({ '[/^[a-zA-Z]{1,30}$/]': figure, '+': 'reject' }),
+  closing: type({ stockTypeId: id, quantityMilli: figure }).array(),
+});
+
+export type ClosedYear = typeof closedYearSchema.infer;
