@@ -68,7 +68,10 @@ export function afterKey(keyed: Keyed, key: string): [Keyed, Entered[]] {
     return [{ ...keyed, text: '', pauses: [], box: text ? box : other }, []];
   }
   if (key === BACKSPACE) {
-    return [{ ...keyed, text: text.slice(0, -1), pauses: pauses.filter((at) => at < text.length) }, []];
+    return [
+      { ...keyed, text: text.slice(0, -1), pauses: pauses.filter((at) => at < text.length) },
+      [],
+    ];
   }
   return [{ ...keyed, text: (text + key).trimStart() }, []];
 }

@@ -35,7 +35,15 @@ const ANIMAL_NUMBERS = 2 ** 38;
 const WEIGHT = /^([1-9]\d{0,3}([.,]\d{0,2})?)?$/;
 
 /** How much each sign counts towards a tag beginning at one place and not at the next. */
-const SIGNS = { aTag: 8, inRange: 6, likeTheLast: 5, afterPause: 2, unbroken: 2, maker: 2, last: 1 };
+const SIGNS = {
+  aTag: 8,
+  inRange: 6,
+  likeTheLast: 5,
+  afterPause: 2,
+  unbroken: 2,
+  maker: 2,
+  last: 1,
+};
 const NOT_A_WEIGHT = -3;
 
 function tagsAt(start: number, { text, pauses, like }: Typing): (Piece & { score: number })[] {
