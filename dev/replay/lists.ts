@@ -5,6 +5,7 @@ import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source
 import type { StockAtLocation, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { grazingReport } from '@stockbook/domain/reports/grazing';
 import {
   RECONCILIATION_LINES,
   reconciliationReport,
@@ -86,6 +87,13 @@ export const LISTS: Record<string, List> = {
     placesOf(stock, setup).flatMap(({ names, held: { withheld } }) =>
       withheld ? { ...names, quantity: withheld.head, clearOn: withheld.products[0].clearOn } : [],
     ),
+
+  grazing: async ({ source, range, setup }) =>
+    (await grazingReport(source, range, setup)).paddocks.map((paddock) => ({
+      location: setup.location(paddock.locationId)?.name ?? null,
+      daysGrazed: paddock.daysGrazed,
+      unitDays: paddock.unitDays ?? null,
+    })),
 
   /** Whole, by the date of the last line. A plain trade is listed if a sheet named its docket. */
   async dockets({ source, range }) {

@@ -1,5 +1,5 @@
 import type { Setup } from '@stockbook/domain/model/setup';
-import { isLivestock } from '@stockbook/domain/model/stock-type';
+import { isOwnLivestock } from '@stockbook/domain/model/stock-type';
 import { SMALL_TABLES } from '@stockbook/domain/model/tables';
 import { type Day, localDay } from '@stockbook/domain/values/day';
 import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
@@ -90,7 +90,9 @@ export async function readFarmUpdate(
   const held = (await readBalancesIfAhead(farm, today))?.filter((each) => each.quantityMilli !== 0);
   if (held) {
     const setup = await readSetup(farm);
-    const livestock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
+    const livestock = held.filter(({ stockTypeId }) =>
+      isOwnLivestock(setup.stockType(stockTypeId)),
+    );
     summary.head = sumOf(livestock, (each) => each.quantityMilli) / ONE_MILLI;
     lists.push(['balances', held]);
   }

@@ -1,7 +1,7 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { day, id } from '@stockbook/domain/model/fields';
-import { recordSchema } from '@stockbook/domain/model/record';
+import { RECORD_KINDS, recordSchema } from '@stockbook/domain/model/record';
 import { TABLES } from '@stockbook/domain/model/tables';
 import { recordFilterSchema } from '@stockbook/domain/records/filter';
 import { REPORT_NAMES } from '@stockbook/domain/reports/catalogue';
@@ -38,6 +38,8 @@ const stockOnHand = type('object').as<StockOnHand>();
 const farmListing = type({
   farm: TABLES.farms.schema,
   unreconciled: 'number',
+  /** The kinds that it has records of, beyond the everyday ones. */
+  rarerKinds: type.enumerated(...RECORD_KINDS).array(),
   /** Milliseconds since 1970. Absent until a backup has run to its end. */
   'lastBackupAt?': 'number',
 });

@@ -1,10 +1,11 @@
 import { farmUses, type Feature } from '@stockbook/domain/records/features';
-import { useFarm, useHeld } from './farm';
+import { useFarm, useFarmSummary, useHeld } from './farm';
 
 export type Uses = (feature: Feature) => boolean;
 
 /** Tells which features the open farm uses, so that it is shown no others. */
 export function useFeatures(): Uses {
-  const farm = { setup: useFarm().setup, balances: useHeld('balances') };
+  const { rarerKinds } = useFarmSummary();
+  const farm = { setup: useFarm().setup, balances: useHeld('balances'), rarerKinds };
   return (feature) => farmUses(farm, feature);
 }

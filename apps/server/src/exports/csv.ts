@@ -1,6 +1,7 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { Column, ReportView, ReportRow } from '@stockbook/domain/reports/view/report-view';
+import { tableLines } from '@stockbook/domain/reports/view/table-lines';
 import type { Day } from '@stockbook/domain/values/day';
 import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
@@ -31,9 +32,14 @@ export function* reportCsv(report: ReportView): Generator<string> {
   yield (
     CSV_START + csvLines([[title], ['Farm', farm.name], ['From', range.from], ['To', range.to]])
   );
-  for (const { title, columns, rows, total } of sections.flatMap(({ tables }) => tables)) {
-    const lines = rows.concat(total ?? []).map((row) => columns.map((each) => valueOf(row, each)));
-    yield csvLines([[], [title], columns.map((column) => headerOf(column, farm)), ...lines]);
+  for (const table of sections.flatMap(({ tables }) => tables)) {
+    const headers = table.columns.map((column) => headerOf(column, farm));
+    // In a spreadsheet a heading is a column, which can be sorted and filtered by.
+    const titled = table.groups?.some((group) => group.title);
+    const lines = tableLines(table).flatMap(({ row, title: group }) =>
+      row ? [table.columns.map((each) => valueOf(row, each)).concat(titled ? [group] : [])] : [],
+    );
+    yield csvLines([[], [table.title], titled ? [...headers, 'Group'] : headers, ...lines]);
   }
   const remarks = sections.length > 0 ? [...report.warnings, ...report.notes] : [report.whenEmpty];
   yield csvLines([[], ...remarks.map((remark) => [remark])]);

@@ -21,7 +21,8 @@ test.each(TABLE_NAMES)('%s has a column of the right type for each field', async
     SELECT column_name AS name, data_type AS type, is_nullable = 'NO' AS required
     FROM information_schema.columns
     WHERE table_schema = 'public' AND table_name = ${LAYOUTS[table].name}
-      AND column_name NOT IN ('farm_id', 'write_id', 'extra', 'owner_id', 'last_change')
+      AND column_name NOT IN ('farm_id', 'write_id', 'extra', 'last_change')
+      AND (table_name, column_name) <> ('farms', 'owner_id')
   `.execute(server.db);
   const columns = [...LAYOUTS[table].columns, ...derivedColumns(table)];
   const wanted = columns.map(({ name, type, required }) => ({

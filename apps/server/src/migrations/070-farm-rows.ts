@@ -51,4 +51,7 @@ export default `
     WHERE kind = 'valuation' AND deleted_at IS NULL;
   CREATE INDEX breeding ON transactions (farm_id, date)
     WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR in_young) AND deleted_at IS NULL;
+  ALTER TABLE transactions ADD fed_in_id uuid;
+  CREATE INDEX rarer_kinds ON transactions (farm_id, kind) WHERE deleted_at IS NULL
+    AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
 `;

@@ -1,5 +1,5 @@
 import { mdiArchiveOutline, mdiFormatListBulleted } from '@mdi/js';
-import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { REPORTS } from '@stockbook/domain/reports/catalogue';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
 import type { ReactElement } from 'react';
@@ -9,6 +9,7 @@ import { DOWNLOADS_ARE_PAID } from '../account/subscription-page';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { RangeTools, useRange } from '../reports/range';
+import { useReportMenu } from '../reports/use-report-menu';
 import { SUBSCRIPTION_PATH } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Page, Section } from '../ui/page';
@@ -37,6 +38,7 @@ function FileRow({
 export function DownloadsPage(): ReactElement {
   const { farm } = useSetup();
   const { range } = useRange(farm);
+  const { groups, unused } = useReportMenu(farm.id);
   const unlocked = unlocksFeatures(useProfile().subscription);
   return (
     <Page title="Downloads" subtitle={`${farm.name} · a PDF for the bank, a CSV for a spreadsheet`}>
@@ -55,7 +57,7 @@ export function DownloadsPage(): ReactElement {
       <RangeTools farm={farm} />
       <Section title={showRange(format, range)}>
         <ul className="ruled">
-          {REPORT_NAMES.map((report) => (
+          {[...groups.flatMap(({ reports }) => reports), ...unused].map((report) => (
             <FileRow
               key={report}
               report={report}

@@ -10,6 +10,7 @@ import { type Headline, Headlines } from '../ui/page';
 import { Banner, Empty } from '../ui/states';
 import { ReportChart } from './report-chart';
 import { ReportTable } from './report-table';
+import { RotationChart } from './rotation-chart';
 
 export const WHEN_BACKED_UP =
   'Choose other dates. Whatever is recorded in the app shows here after its next backup.';
@@ -38,6 +39,7 @@ export function ReportBody({ view }: { view: ReportView }): ReactElement {
       ))}
       <Headlines figures={headlinesOf(view, farm.id)} />
       {charts.length === 1 && charts}
+      {view.rotation && <RotationChart rotation={view.rotation} />}
       {sections.length > 1 && (
         <div className="tools cuts">
           <Segmented

@@ -7,6 +7,7 @@ import type {
   Table as TableView,
 } from '@stockbook/domain/reports/view/report-view';
 import { isFigure, typeInTotal, valueShower } from '@stockbook/domain/reports/view/show-value';
+import { tableLines } from '@stockbook/domain/reports/view/table-lines';
 import { type ReactElement, useEffect, useState } from 'react';
 import { flushSync } from 'react-dom';
 import { Link } from 'react-router';
@@ -39,6 +40,15 @@ function sorted(rows: ReportRow[], { key, order }: Sort): ReportRow[] {
   );
 }
 
+/** Each species keeps its place, and its rows are sorted within it. Untitled groups give way. */
+function sortedTable(table: TableView, sort: Sort): TableView {
+  const { rows, groups } = table;
+  if (!groups?.[0]?.title) return { ...table, rows: sorted(rows, sort), groups: undefined };
+  let taken = 0;
+  const within = groups.flatMap(({ size }) => sorted(rows.slice(taken, (taken += size)), sort));
+  return { ...table, rows: within };
+}
+
 interface OfFarm {
   farm: ReportView['farm'];
   /** Whose records the figures lead to. */
@@ -55,16 +65,18 @@ function Cells({
   row,
   columns,
   total,
+  subtotal,
   farm,
   farmId,
 }: OfFarm & {
   row: ReportRow;
   columns: Column[];
   total?: boolean;
+  subtotal?: boolean;
 }): ReactElement {
   const show = valueShower(format, farm);
   return (
-    <tr>
+    <tr className={subtotal ? 'subtotal' : undefined}>
       {columns.map((column, index) => {
         const cell = row[column.key];
         const text = cell && show(total ? typeInTotal(column.type) : column.type, cell.value);
@@ -86,11 +98,12 @@ function Cells({
 }
 
 export function ReportTable({
-  table: { title, columns, rows, total },
+  table,
   ...ofFarm
 }: OfFarm & {
   table: TableView;
 }): ReactElement {
+  const { title, columns, rows, total } = table;
   const [sort, setSort] = useState<Sort>();
   const [most, setMost] = useState(FIRST_ROWS);
   useEffect(() => {
@@ -98,6 +111,8 @@ export function ReportTable({
     addEventListener('beforeprint', showAll);
     return () => removeEventListener('beforeprint', showAll);
   }, []);
+  const lines = tableLines({ ...(sort ? sortedTable(table, sort) : table), total: undefined });
+  const firstHidden = lines.filter(({ role }) => role === 'row')[most];
   return (
     <Section title={title}>
       <Table label={title}>
@@ -118,9 +133,23 @@ export function ReportTable({
           </tr>
         </thead>
         <tbody>
-          {(sort ? sorted(rows, sort) : rows).slice(0, most).map((row, index) => (
-            <Cells key={index} row={row} columns={columns} {...ofFarm} />
-          ))}
+          {lines.slice(0, firstHidden && lines.indexOf(firstHidden)).map((line, index) =>
+            line.row ? (
+              <Cells
+                key={index}
+                subtotal={line.role === 'subtotal'}
+                row={line.row}
+                columns={columns}
+                {...ofFarm}
+              />
+            ) : (
+              <tr key={index} className="species">
+                <th scope="colgroup" colSpan={columns.length}>
+                  {line.title}
+                </th>
+              </tr>
+            ),
+          )}
         </tbody>
         {total && (
           <tfoot>

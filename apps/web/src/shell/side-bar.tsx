@@ -2,6 +2,7 @@ import {
   mdiBarn,
   mdiClose,
   mdiCow,
+  mdiDotsHorizontal,
   mdiFormatListBulleted,
   mdiGavel,
   mdiLogout,
@@ -13,14 +14,15 @@ import {
   mdiViewDashboardOutline,
 } from '@mdi/js';
 import type { Farm } from '@stockbook/domain/model/farm';
-import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { viewFarms } from '@stockbook/protocol/view';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { Link, NavLink, type NavLinkProps, useLocation, useParams } from 'react-router';
 import { endSession, useProfile } from '../account/session';
 import { useRead } from '../api/client';
+import { useReportMenu } from '../reports/use-report-menu';
 import { EarTag, Hills, Icon } from '../ui/art';
 import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
 import { useAddress } from './use-address';
@@ -42,21 +44,36 @@ function FarmItems({ farmId }: { farmId: string }): ReactElement {
   const [{ dates, from, to }] = useAddress();
   // A year end is gone through report by report, so the dates go along.
   const range = from && to ? { from, to } : { dates };
+  const { groups, unused } = useReportMenu(farmId);
+  const { report } = useParams();
+  const [showUnused, setShowUnused] = useState(false);
+  const reportItem = (name: ReportName): ReactElement => (
+    <Item
+      key={name}
+      to={farmPath(farmId, `reports/${name}`, range)}
+      icon={ICON_PATHS[REPORTS[name].icon]}
+      label={REPORTS[name].title}
+    />
+  );
   return (
     <>
       <Item end to={farmPath(farmId)} icon={mdiViewDashboardOutline} label="Dashboard" />
       <Item to={farmPath(farmId, 'stock')} icon={mdiCow} label="Stock" />
       <Item to={farmPath(farmId, 'records')} icon={mdiFormatListBulleted} label="Records" />
       <Item to={farmPath(farmId, 'map')} icon={mdiMapOutline} label="Map" />
-      <p className="group">Reports</p>
-      {REPORT_NAMES.map((name) => (
-        <Item
-          key={name}
-          to={farmPath(farmId, `reports/${name}`, range)}
-          icon={ICON_PATHS[REPORTS[name].icon]}
-          label={REPORTS[name].title}
-        />
+      {groups.map(({ title, reports }) => (
+        <Fragment key={title}>
+          <p className="group">{title}</p>
+          {reports.map(reportItem)}
+        </Fragment>
       ))}
+      {unused.length > 0 && (
+        <button aria-expanded={showUnused} onClick={() => setShowUnused(!showUnused)}>
+          <Icon path={mdiDotsHorizontal} />
+          More reports
+        </button>
+      )}
+      {unused.filter((name) => showUnused || name === report).map(reportItem)}
       <Item to={farmPath(farmId, 'downloads', range)} icon={mdiTrayArrowDown} label="Downloads" />
     </>
   );

@@ -108,3 +108,38 @@
     min-width: 3px;
   }
 }
+.rotation {
+  display: grid;
+  grid-template-columns: fit-content(30%) minmax(0, 1fr);
+  align-items: center;
+  gap: 4px 16px;
+  padding: 12px 16px 16px;
+  border-block: var(--line);
+  background: var(--surface);
+  svg {
+    width: 100%;
+    height: 18px;
+    border-radius: 3px;
+    background: var(--ground);
+    shape-rendering: crispEdges;
+  }
+  .grid {
+    stroke: var(--rule);
+    vector-effect: non-scaling-stroke;
+  }
+}
+.rotation-dates {
+  container-type: inline-size;
+  position: relative;
+  grid-column: 2;
+  height: 20px;
+  color: var(--muted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  span {
+    position: absolute;
+    padding-left: 4px;
+    border-left: 1px solid var(--outline);
+    white-space: nowrap;
+  }
+}

@@ -108,6 +108,17 @@ th[data-column] {
 tr {
   background: var(--surface);
 }
+.species {
+  background: var(--greenSoft);
+  color: var(--green);
+  > * {
+    padding-block: 5px;
+    font-weight: 700;
+  }
+}
+.subtotal > * {
+  font-weight: 700;
+}
 .roomy > * {
   padding-block: 12px;
   font-size: 1rem;
@@ -165,7 +176,7 @@ tr:has(+ .part) > * {
 :is(tr, li):has(.row-link) {
   position: relative;
 }
-tbody tr:hover,
+tbody tr:where(:not(.species)):hover,
 li:has(.row-link):hover {
   background: var(--sunken);
 }

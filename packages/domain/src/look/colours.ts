@@ -18,6 +18,8 @@ export const LIGHT = {
   redSoft: '#FBE4DF',
   /** Purchases in charts, beside sales in green. */
   soil: '#8A5A2B',
+  /** A third species in the rotation. */
+  sky: '#3F7CAC',
   farHill: '#24603F',
   nearHill: '#5E9463',
   /** The yellow of an ear tag, for the emblem on the cover. */
@@ -45,6 +47,7 @@ export const DARK: Colours = {
   red: '#FFB4A8',
   redSoft: '#3F1813',
   soil: '#D2A26E',
+  sky: '#6FA8D6',
   farHill: '#1C4630',
   nearHill: '#2C5C3E',
   tag: '#F2C14E',

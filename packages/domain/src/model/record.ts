@@ -2,6 +2,7 @@ import { type Type, type } from 'arktype';
 import { BREEDING_FIELDS } from './record-fields/breeding';
 import type { FieldDescription, NamedTable } from './record-fields/description';
 import { DOCKET_FIELDS, LINE_FIELDS } from './record-fields/docket';
+import { FEEDING_FIELDS } from './record-fields/feeding';
 import { REMARK_FIELDS } from './record-fields/remarks';
 import { STOCK_FIELDS } from './record-fields/stock';
 import { TRADE_FIELDS } from './record-fields/trade';
@@ -26,6 +27,7 @@ const DESCRIBED = {
   ...TREATMENT_FIELDS,
   ...BREEDING_FIELDS,
   ...VALUATION_FIELDS,
+  ...FEEDING_FIELDS,
   ...REMARK_FIELDS,
   ...UNIT_FIELDS,
   ...XERO_FIELDS,

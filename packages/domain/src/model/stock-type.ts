@@ -48,6 +48,11 @@ export function isOwnStock(stockType: Pick<StockType, 'ownerId'> | undefined): b
   return !stockType?.ownerId;
 }
 
+/** What the farm's head count is of. */
+export function isOwnLivestock(stockType: StockType | undefined): boolean {
+  return isLivestock(stockType) && isOwnStock(stockType);
+}
+
 /** The unit that marks livestock in a records sheet, so no other stock may have it. */
 export function meansHead(unit: string): boolean {
   return /^(heads?|hds?)\.?$/i.test(unit.normalize('NFKC').trim());

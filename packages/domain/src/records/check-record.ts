@@ -9,6 +9,7 @@ import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 import type { Problem } from '../values/refusal';
 import { isTrade, KINDS, type RecordKind } from './kinds';
+import { suitsOwner } from './whose-stock';
 
 const MOST_HEAD = 100_000;
 const MOST_WEIGHT_MICRO = 1e14;
@@ -58,7 +59,7 @@ function checkFieldsSuitKind(record: RecordInput, report: Report): void {
 export function entryProblems(record: RecordInput, setup: LookUps, today: Day): Problem[] {
   return collect((report) => {
     if (record.date > today) report('date', 'The date cannot be later than today.');
-    for (const field of ['locationId', 'toLocationId'] as const) {
+    for (const field of ['locationId', 'toLocationId', 'fedInId'] as const) {
       if (record[field] && !setup.location(record[field])) report(field, 'Choose a location.');
     }
     if (record.contactId && !setup.contact(record.contactId)) {
@@ -83,7 +84,16 @@ function checkStockType(
   if (onlyFor !== type.category) {
     const suits = onlyFor === 'livestock' ? 'livestock' : 'feed, fuel, wool and the like';
     report('stockTypeId', `“${label}” is for ${suits}, not ${type.name}.`);
+  } else if (!suitsOwner(type, record.kind)) {
+    const owner = setup.contact(type.ownerId)?.name ?? 'someone else';
+    report(
+      'stockTypeId',
+      type.ownerId
+        ? `“${label}” is for your own stock, and ${type.name} belong to ${owner}.`
+        : `“${label}” is for other people’s stock, and ${type.name} have no other owner.`,
+    );
   }
+  if (isLivestock(type) && record.fedInId) report('fedInId', 'Only feed is fed out.');
   const head = record.quantityMilli / ONE_MILLI;
   if (isLivestock(type) && (!Number.isInteger(head) || head > MOST_HEAD)) {
     report('quantityMilli', 'Enter a whole number of head, from 1 to 100,000.');
@@ -100,6 +110,8 @@ function checkStockType(
   if (!becomes) report('toStockTypeId', 'Choose what they become.');
   else if (unitOf(becomes) !== unitOf(type)) {
     report('toStockTypeId', `${becomes.name} is not counted in ${unitOf(type)}.`);
+  } else if (becomes.ownerId !== type.ownerId) {
+    report('toStockTypeId', `${type.name} and ${becomes.name} have different owners.`);
   }
 }
 

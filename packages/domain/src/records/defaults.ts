@@ -3,10 +3,12 @@ import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock, type StockType } from '../model/stock-type';
 import { KINDS } from './kinds';
+import { suitsOwner } from './whose-stock';
 import { bornAs } from './young';
 
 export function suitsKind(stockType: StockType, kind: RecordKind): boolean {
-  return (KINDS[kind].onlyFor ?? stockType.category) === stockType.category;
+  const { onlyFor = stockType.category } = KINDS[kind];
+  return onlyFor === stockType.category && suitsOwner(stockType, kind);
 }
 
 export interface DefaultSources {

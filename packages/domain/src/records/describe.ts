@@ -115,6 +115,7 @@ export function describeSubject(record: RecordInput, setup: Setup, format: Forma
 export function recordTitle(record: RecordInput, setup: Setup, format: Format): string {
   const stockType = setup.stockType(record.stockTypeId);
   const stock = describeSubject(record, setup, format);
+  if (record.fedInId) return `Fed out ${stock}`;
   return isHomeKill(record.kind, stockType)
     ? `Home kill of ${stock}`
     : KINDS[record.kind].title.replace('#', () => stock);
@@ -131,12 +132,13 @@ export function describePlace(
 }
 
 export function describePlaces(
-  { kind, locationId, toLocationId, everywhere }: RecordInput,
+  { kind, locationId, toLocationId, everywhere, fedInId }: RecordInput,
   setup: Setup,
 ): string {
   if (everywhere && setup.locations.length > 0) return 'Everywhere';
-  if (KINDS[kind].effect === 'move' && toLocationId !== locationId) {
-    return `${setup.locationName(locationId)} to ${setup.locationName(toLocationId)}`;
+  const toId = KINDS[kind].effect === 'move' ? toLocationId : (fedInId ?? locationId);
+  if (toId !== locationId) {
+    return `${setup.locationName(locationId)} to ${setup.locationName(toId)}`;
   }
   return locationId ? setup.locationName(locationId) : '';
 }

@@ -31,6 +31,8 @@ export interface Kind<Icon extends string = string> {
   line: ReconciliationLine | 'none';
   /** The one category of stock that it suits. Absent suits both. */
   onlyFor?: 'livestock' | 'other';
+  /** Whose stock it suits. Absent suits the farm's own and other people's. */
+  whose?: 'own' | 'others';
   priced?: true;
   takesAge?: true;
   /** It says nothing of what stock there is, or of its weight. */
@@ -46,6 +48,7 @@ const DESCRIBED = {
     words: 'purchases|purchased|bought|bought in|buy',
     effect: 'in',
     line: 'purchased',
+    whose: 'own',
     priced: true,
     takesAge: true,
   },
@@ -57,6 +60,7 @@ const DESCRIBED = {
     words: 'sales|sold|sell',
     effect: 'out',
     line: 'sold',
+    whose: 'own',
     priced: true,
   },
   birth: {
@@ -145,6 +149,7 @@ const DESCRIBED = {
     words: 'use|fed|fed out|consumed|home kill|homekill|rations',
     effect: 'out',
     line: 'used',
+    whose: 'own',
   },
   treatment: {
     label: 'Treatment',
@@ -196,7 +201,32 @@ const DESCRIBED = {
     words: 'valuations|valued|revalued|revaluation',
     effect: 'none',
     line: 'none',
+    whose: 'own',
     offLedger: true,
+  },
+  arrived: {
+    label: 'Arrived',
+    hint: 'Other people’s stock, here to graze',
+    icon: 'truck-plus-outline',
+    title: '# arrived',
+    words: 'arrival|arrivals|agisted',
+    effect: 'in',
+    // Only for a type that another phone made the farm's own meanwhile. Others' stock is not reconciled.
+    line: 'found',
+    onlyFor: 'livestock',
+    whose: 'others',
+    takesAge: true,
+  },
+  left: {
+    label: 'Left',
+    hint: 'Other people’s stock, gone home',
+    icon: 'truck-minus-outline',
+    title: '# left',
+    words: 'departed|departure|departures',
+    effect: 'out',
+    line: 'missing',
+    onlyFor: 'livestock',
+    whose: 'others',
   },
 } as const satisfies Record<string, Kind>;
 

@@ -10,11 +10,16 @@ const FAMILIES = [
 ];
 
 /**
- * What the young of this stock are born as, going by the farm's names: Lambs for Ewes. A name that
- * says nothing of age, such as Sheep, is its own. The likeliest of `offered` comes first.
+ * What the young of this stock are born as. Where its type does not say, it goes by the farm's names:
+ * Lambs for Ewes. A name that says nothing of age, such as Sheep, is its own. The likeliest of
+ * `offered` comes first.
  */
 export function bornAs(stock: StockType, offered: readonly StockType[]): StockType | undefined {
+  const chosen = offered.find(({ id }) => id === stock.bornAsId);
+  if (chosen) return chosen;
   if (FAMILIES.some(({ young }) => young.test(stock.name))) return stock;
   const family = FAMILIES.find(({ grown }) => grown.test(stock.name));
-  return family ? offered.find(({ name }) => family.young.test(name)) : stock;
+  return family
+    ? offered.find(({ name, ownerId }) => ownerId === stock.ownerId && family.young.test(name))
+    : stock;
 }

@@ -1,12 +1,16 @@
 import type { LedgerSource } from '../ledger/source';
 import type { Setup } from '../model/setup';
+import type { Feature } from '../records/features';
 import type { DayRange } from '../values/day';
+import { groupBy } from '../values/group-by';
+import { grazingReport } from './grazing';
 import { requireForwards } from './ranges';
 import { reconciliationReport } from './reconciliation';
 import { stockReport } from './stock';
 import { tradingReport } from './trading';
 import { treatmentRegister } from './treatments';
 import { unpaidReport } from './unpaid';
+import { grazingLine, grazingView } from './view/grazing-view';
 import { reconciliationLine, reconciliationView } from './view/reconciliation-view';
 import type { ReportLine, RowReader } from './view/report-line';
 import type { ReportBody, ReportView } from './view/report-view';
@@ -31,6 +35,10 @@ interface Report {
   purpose: string;
   /** Its name in Material Community Icons. */
   icon: string;
+  /** The heading that it is listed under. */
+  group: 'On the farm' | 'The books';
+  /** On a farm that does not use this, it waits behind "More reports". */
+  feature?: Feature;
   whenEmpty: string;
   /** What to do when it is empty. */
   advice: string;
@@ -42,8 +50,9 @@ interface Report {
 export const REPORTS = {
   stock: {
     title: 'Stock on hand',
-    purpose: 'Each type with its locations, ages and weights',
+    purpose: 'Head, paddocks, ages and weights',
     icon: 'sheep',
+    group: 'On the farm',
     whenEmpty: 'No stock on hand',
     advice: 'Choose other dates, or record your opening stock.',
     build: presented(stockReport, stockView),
@@ -51,8 +60,9 @@ export const REPORTS = {
   },
   trading: {
     title: 'Sales and purchases',
-    purpose: 'Gross, fees, net and averages, by type or contact',
+    purpose: 'Gross, fees, net and average prices',
     icon: 'cash-multiple',
+    group: 'The books',
     whenEmpty: 'No sales or purchases',
     advice: 'Choose other dates, or record a sale or a purchase.',
     build: presented(tradingReport, tradingView),
@@ -60,8 +70,9 @@ export const REPORTS = {
   },
   unpaid: {
     title: 'Unpaid',
-    purpose: 'What is owed to you and by you, and for how long',
+    purpose: 'What is owed to you and by you',
     icon: 'cash-clock',
+    group: 'The books',
     whenEmpty: 'Nothing is unpaid',
     advice:
       'Mark a docket as still to be paid when you reconcile it, and it is listed here until it is.',
@@ -72,15 +83,28 @@ export const REPORTS = {
     title: 'Weight gain',
     purpose: 'How fast each type is growing',
     icon: 'chart-line',
+    group: 'On the farm',
     whenEmpty: NOT_ENOUGH_WEIGHINGS,
     advice: 'A gain needs live weights on two days. Choose a longer range, or record a weighing.',
     build: presented(weightGainReport, weightGainView),
     line: weightGainLine,
   },
+  grazing: {
+    title: 'Grazing',
+    purpose: 'The rotation and the stocking rate',
+    icon: 'grass',
+    group: 'On the farm',
+    feature: 'grazing',
+    whenEmpty: 'No grazing',
+    advice: 'Choose other dates, or record which paddock your stock is in.',
+    build: presented(grazingReport, grazingView),
+    line: grazingLine,
+  },
   reconciliation: {
     title: 'Stock reconciliation',
-    purpose: 'Opening to closing, for the accountant',
+    purpose: 'From opening head to closing',
     icon: 'scale-balance',
+    group: 'The books',
     whenEmpty: 'No stock to reconcile',
     advice: 'Choose other dates, or record your opening stock.',
     build: presented(reconciliationReport, reconciliationView),
@@ -88,8 +112,10 @@ export const REPORTS = {
   },
   treatments: {
     title: 'Treatment register',
-    purpose: 'Products, doses, batches and clear dates',
+    purpose: 'Products, doses and clear dates',
     icon: 'needle',
+    group: 'On the farm',
+    feature: 'treatments',
     whenEmpty: 'No treatments',
     advice: 'Choose other dates, or add a treatment under Health.',
     build: presented(treatmentRegister, treatmentsView),
@@ -100,6 +126,24 @@ export const REPORTS = {
 export type ReportName = keyof typeof REPORTS;
 
 export const REPORT_NAMES = Object.keys(REPORTS) as ReportName[];
+
+export interface ReportMenu {
+  groups: { title: string; reports: ReportName[] }[];
+  unused: ReportName[];
+}
+
+/** What this farm uses under its headings, and the rest. */
+export function reportMenu(uses: (feature: Feature) => boolean): ReportMenu {
+  const used = REPORT_NAMES.filter((name) => {
+    const { feature }: Report = REPORTS[name];
+    return !feature || uses(feature);
+  });
+  const groups = groupBy(used, (name) => REPORTS[name].group);
+  return {
+    groups: [...groups].map(([title, reports]) => ({ title, reports })),
+    unused: REPORT_NAMES.filter((name) => !used.includes(name)),
+  };
+}
 
 export async function buildReport(
   name: ReportName,

@@ -87,6 +87,14 @@ export class GainPerHead implements LedgerObserver {
     this.actedOn = undefined;
   }
 
+  /** For the weight put on in all, where it does not matter that a draft is the heaviest. */
+  countEveryDraft(): void {
+    for (const waiting of this.heldBack.made.values()) {
+      waiting.forEach(({ sums }) => sums.made.forEach((held, series) => series.sums.addSums(held)));
+      waiting.clear();
+    }
+  }
+
   /** Adds a record's own weight to its type's, and each mob's share of it to that mob's. */
   private note(record: StockRecord, cohorts: readonly Cohort[], of: WeightOf): void {
     const weight = liveWeightOf(record);

@@ -8,6 +8,8 @@ export interface Format {
   /** "1 record", "1,250 records". */
   counted(value: number, noun: string): string;
   quantity(quantityMilli: number): string;
+  /** Always to 1 decimal, so that a column of them lines up. */
+  tenths(value: number): string;
   money(cents: number, currency: string): string;
   /** "$", to stand before a price that is being typed. */
   currencySign(currency: string): string;
@@ -65,6 +67,7 @@ export function createFormat(locale: string): Format {
     count: (value) => number(value, 0, 0),
     counted: (value, noun) => `${number(value, 0, 0)} ${plural(value, noun)}`,
     quantity: (quantityMilli) => number(toNumber(quantityMilli, MILLI), 0, MILLI),
+    tenths: (value) => number(value, 1, 1),
     money: (cents, currency) => number(toNumber(cents, CENTS), CENTS, CENTS, currency),
     currencySign: (currency) =>
       number(0, 0, 0, currency)

@@ -1,11 +1,11 @@
 import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
-import type { Feature } from '@stockbook/domain/records/features';
+import { EVERYDAY_KINDS, type Feature } from '@stockbook/domain/records/features';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import type { Href } from 'expo-router';
 import type { IconName } from '@/ui/icon';
 import type { Given } from './form/start-values';
 
-/** A row of the Record tab. */
+/** A button of the Record tab. */
 export interface Job {
   label: string;
   hint: string;
@@ -13,25 +13,15 @@ export interface Job {
   href: Href;
   /** The name that its form is kept under while it is unfinished. */
   form?: string;
-  /** On a farm that does not use this, the row waits behind "Something else". */
+  /** On a farm that does not use this, it waits behind "Something else". */
   feature?: Feature;
 }
-
-/** These have tiles, above the rows. */
-export const EVERYDAY: RecordKind[] = [
-  'birth',
-  'death',
-  'transfer',
-  'weighing',
-  'purchase',
-  'sale',
-];
 
 export function formFor(kind: RecordKind, given?: Given): Href {
   return { pathname: '/records/new', params: { kind, ...given } };
 }
 
-function kindJob(kind: RecordKind, feature?: Feature): Job {
+export function kindJob(kind: RecordKind, feature?: Feature): Job {
   return { ...KINDS[kind], form: kind, feature, href: formFor(kind) };
 }
 
@@ -43,26 +33,56 @@ export const DRAFT_JOB: Job = {
   form: 'draft',
 };
 
-const PLACED: Job[] = [
+export interface JobGroup {
+  title: string;
+  jobs: Job[];
+}
+
+const MOVE_ALL_JOB: Job = {
+  label: 'Move a whole paddock',
+  hint: 'Every mob in it, in one go',
+  icon: 'gate-arrow-right',
+  href: '/records/move-all',
+};
+
+const PLACED: JobGroup[] = [
   {
-    label: 'Move a whole paddock',
-    hint: 'Every mob in it, in one go',
-    icon: 'gate-arrow-right',
-    href: '/records/move-all',
+    title: 'Yards and paddocks',
+    jobs: [
+      kindJob('treatment'),
+      DRAFT_JOB,
+      kindJob('count'),
+      kindJob('reclass'),
+      MOVE_ALL_JOB,
+      kindJob('used'),
+      kindJob('produced', 'supplies'),
+    ],
   },
-  kindJob('treatment'),
-  DRAFT_JOB,
-  kindJob('count'),
-  kindJob('reclass'),
-  kindJob('used'),
-  kindJob('produced', 'supplies'),
+  {
+    title: 'Breeding',
+    jobs: (['mating', 'scanning', 'weaning'] as const).map((kind) => kindJob(kind, 'breeding')),
+  },
+  {
+    title: 'Other people’s stock',
+    jobs: [kindJob('arrived', 'othersStock'), kindJob('left', 'othersStock')],
+  },
+  { title: 'The books', jobs: [kindJob('opening', 'noStock'), kindJob('valuation', 'values')] },
 ];
 
 const isPlaced = (kind: RecordKind): boolean =>
-  EVERYDAY.includes(kind) || PLACED.some((job) => job.form === kind);
+  EVERYDAY_KINDS.includes(kind) ||
+  PLACED.some(({ jobs }) => jobs.some(({ form }) => form === kind));
 
 /** A kind that is given no place above comes last. */
-export const JOBS: readonly Job[] = [
+export const JOB_GROUPS: readonly JobGroup[] = [
   ...PLACED,
-  ...RECORD_KINDS.filter((kind) => !isPlaced(kind)).map((kind) => kindJob(kind)),
+  {
+    title: 'Other records',
+    jobs: RECORD_KINDS.filter((kind) => !isPlaced(kind)).map((kind) => kindJob(kind)),
+  },
 ];
+
+export function jobsWhere(wanted: (job: Job) => boolean): JobGroup[] {
+  const groups = JOB_GROUPS.map(({ title, jobs }) => ({ title, jobs: jobs.filter(wanted) }));
+  return groups.filter(({ jobs }) => jobs.length > 0);
+}

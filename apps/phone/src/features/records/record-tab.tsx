@@ -1,101 +1,97 @@
-import type { RecordKind } from '@stockbook/domain/model/record';
-import { KINDS } from '@stockbook/domain/records/kinds';
+import { EVERYDAY_KINDS } from '@stockbook/domain/records/features';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFarm } from '@/services/farm';
 import { useFeatures } from '@/services/features';
-import { Badge } from '@/ui/badge';
-import { Icon } from '@/ui/icon';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
+import { EDGE } from '@/ui/theme';
 import { useUnfinished } from './form/use-unfinished';
-import { EVERYDAY, formFor, type Job, JOBS } from './jobs';
+import { JobButton, JobGrid } from './job-buttons';
+import { type Job, JOB_GROUPS, type JobGroup, jobsWhere, kindJob } from './jobs';
 
-const FORMS = [...EVERYDAY, ...JOBS.flatMap(({ form }) => form ?? [])];
-const UNFINISHED = <Badge label="Unfinished" status="attention" />;
+const EVERYDAY = EVERYDAY_KINDS.map((kind) => kindJob(kind));
+const FORMS = [...EVERYDAY, ...JOB_GROUPS.flatMap(({ jobs }) => jobs)].flatMap(
+  ({ form }) => form ?? [],
+);
+/** As many as can be taken in at a glance, with no headings. */
+const MOST_UNGROUPED = 8;
 
-function KindTile({
-  kind,
-  isUnfinished,
-}: {
-  kind: RecordKind;
-  isUnfinished: boolean;
-}): ReactElement {
-  const styles = useStyles();
-  const minWidth = 120 * useWindowDimensions().fontScale;
-  const { label } = KINDS[kind];
+/** What this farm has not used, each with a line to say what it is for. */
+function SomethingElse({ groups }: { groups: JobGroup[] }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const start = ({ href }: Job): void => {
+    setOpen(false);
+    router.navigate(href);
+  };
   return (
-    <Pressable
-      role="button"
-      aria-label={isUnfinished ? `${label}, unfinished` : label}
-      onPress={() => router.navigate(formFor(kind))}
-      style={({ pressed }) => [styles.tile, { minWidth }, pressed && styles.pressed]}
-    >
-      <View style={styles.top}>
-        <Icon name={KINDS[kind].icon} size={36} />
-        {isUnfinished && UNFINISHED}
-      </View>
-      <Text variant="heading" colour="green">
-        {label}
-      </Text>
-    </Pressable>
+    <Section>
+      <ListItem icon="dots-horizontal" title="Something else" onPress={() => setOpen(true)} />
+      <Sheet title="Something else" visible={open} onClose={() => setOpen(false)}>
+        {groups.map(({ title, jobs }) => (
+          <View key={title} style={styles.unused}>
+            <GroupTitle title={title} />
+            <Section>
+              {jobs.map((job) => (
+                <ListItem
+                  key={job.label}
+                  icon={job.icon}
+                  title={job.label}
+                  detail={job.hint}
+                  onPress={() => start(job)}
+                />
+              ))}
+            </Section>
+          </View>
+        ))}
+      </Sheet>
+    </Section>
+  );
+}
+
+function GroupTitle({ title }: { title: string }): ReactElement {
+  return (
+    <Text variant="label" colour="muted" role="heading" aria-level={2} style={styles.title}>
+      {title}
+    </Text>
   );
 }
 
 export function RecordTab(): ReactElement {
-  const styles = useStyles();
   const unfinished = useUnfinished(FORMS);
   const uses = useFeatures();
-  const [showAll, setShowAll] = useState(false);
   const isUnfinished = ({ form = '' }: Job): boolean => unfinished.includes(form);
-  const unused = JOBS.filter((job) => job.feature && !uses(job.feature) && !isUnfinished(job));
-  const folded = !showAll && unused.length > 1;
-  const listed = [...JOBS.filter((job) => !unused.includes(job)), ...(folded ? [] : unused)];
+  const isUsed = (job: Job): boolean => !job.feature || uses(job.feature) || isUnfinished(job);
+  const [used, unused] = [jobsWhere(isUsed), jobsWhere((job) => !isUsed(job))];
+  const all = used.flatMap(({ jobs }) => jobs);
+  const groups = all.length > MOST_UNGROUPED ? used : [{ title: '', jobs: all }];
   return (
     <Screen title="What happened?" subtitle={useFarm().setup.farm.name}>
-      <View style={styles.tiles}>
-        {EVERYDAY.map((kind) => (
-          <KindTile key={kind} kind={kind} isUnfinished={unfinished.includes(kind)} />
+      <JobGrid>
+        {EVERYDAY.map((job) => (
+          <JobButton tile key={job.label} job={job} isUnfinished={isUnfinished(job)} />
         ))}
-      </View>
-      <Section>
-        {listed.map((job) => (
-          <ListItem
-            key={job.label}
-            icon={job.icon}
-            title={job.label}
-            detail={job.hint}
-            trailing={isUnfinished(job) && UNFINISHED}
-            onPress={() => router.navigate(job.href)}
-          />
-        ))}
-        {folded && (
-          <ListItem
-            icon="dots-horizontal"
-            title="Something else"
-            detail={unused.map(({ label }) => label).join(', ')}
-            onPress={() => setShowAll(true)}
-          />
-        )}
-      </Section>
+      </JobGrid>
+      {groups.map(({ title, jobs }, index) => (
+        <View key={title}>
+          {index > 0 && <GroupTitle title={title} />}
+          <JobGrid>
+            {jobs.map((job) => (
+              <JobButton key={job.label} job={job} isUnfinished={isUnfinished(job)} />
+            ))}
+          </JobGrid>
+        </View>
+      ))}
+      {unused.length > 0 && <SomethingElse groups={unused} />}
     </Screen>
   );
 }
 
-const useStyles = themedStyles((colours) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: EDGE },
-  tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
-    gap: 8,
-    padding: EDGE,
-    borderRadius: RADIUS,
-    backgroundColor: colours.greenSoft,
-  },
-  pressed: { opacity: 0.7 },
-  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-}));
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: EDGE, paddingBottom: 4 },
+  unused: { paddingBottom: 16 },
+});

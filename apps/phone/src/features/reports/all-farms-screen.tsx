@@ -13,7 +13,7 @@ import { Section } from '@/ui/section';
 import { Empty, Loaded } from '@/ui/states';
 import { ReportItem } from './report-item';
 import { RangeFields, useReportRange } from './report-range';
-import { rowsOf } from './report-screen';
+import { linesOfTable } from './report-screen';
 
 function Tables({ view }: { view: ReportView }): ReactElement[] {
   const show = valueShower(useFormat(), view.farm);
@@ -21,13 +21,16 @@ function Tables({ view }: { view: ReportView }): ReactElement[] {
     .flatMap(({ tables }) => tables)
     .map((table) => (
       <Section key={table.key} title={table.title}>
-        {rowsOf(table).map((row, index) => (
-          <ReportItem
-            key={index}
-            line={allFarmsLine(new RowReader(table, row, show))}
-            total={row === table.total}
-          />
-        ))}
+        {linesOfTable(table).map(
+          ({ row }, index) =>
+            row && (
+              <ReportItem
+                key={index}
+                line={allFarmsLine(new RowReader(table, row, show))}
+                total={row === table.total}
+              />
+            ),
+        )}
       </Section>
     ));
 }

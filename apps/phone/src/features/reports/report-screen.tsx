@@ -3,13 +3,9 @@ import { farmReport } from '@stockbook/device/reports/farm-report';
 import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { rangeProblem } from '@stockbook/domain/reports/ranges';
 import { RowReader } from '@stockbook/domain/reports/view/report-line';
-import type {
-  ReportView,
-  ReportRow,
-  Section,
-  Table,
-} from '@stockbook/domain/reports/view/report-view';
+import type { ReportView, Section, Table } from '@stockbook/domain/reports/view/report-view';
 import { showRange, type ShowValue, valueShower } from '@stockbook/domain/reports/view/show-value';
+import { type TableLine, tableLines } from '@stockbook/domain/reports/view/table-lines';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/services/device';
@@ -17,6 +13,7 @@ import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
+import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section as RuledSection } from '@/ui/section';
@@ -24,28 +21,27 @@ import { Segmented } from '@/ui/segmented';
 import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ReportCharts } from './chart/report-chart';
+import { RotationChart } from './chart/rotation-chart';
 import { ExportButtons } from './export-buttons';
 import { recordsOpener } from './open-records';
 import { ReportItem } from './report-item';
 import { RangeFields, useReportRange } from './report-range';
 
-/** Without a row, it is the table's heading. */
-interface Line {
-  table: Table;
-  row?: ReportRow;
-}
+/** With no role, it is the table's own heading. */
+type Line = { table: Table } & (TableLine | { role?: undefined; row?: undefined });
 
 /** The total of one row would only repeat it. */
-export function rowsOf({ rows, total }: Table): ReportRow[] {
-  return rows.concat(total && rows.length > 1 ? total : []);
+export function linesOfTable(table: Table): TableLine[] {
+  return tableLines(table.rows.length > 1 ? table : { ...table, total: undefined });
 }
 
 function linesOf(section: Section | undefined): Line[] {
-  return (section?.tables ?? []).flatMap((table) => [
+  return (section?.tables ?? []).flatMap((table) => {
+    const lines = linesOfTable(table).map((line) => ({ table, ...line }));
     // Each row of a statement has its own heading.
-    ...(table.columns.some(({ sign }) => sign) ? [] : [{ table }]),
-    ...rowsOf(table).map((row) => ({ table, row })),
-  ]);
+    const isStatement = table.columns.some(({ sign }) => sign);
+    return isStatement ? lines : [{ table }, ...lines];
+  });
 }
 
 function Summary({ report, show }: { report: ReportView; show: ShowValue }): ReactElement {
@@ -69,6 +65,7 @@ function Summary({ report, show }: { report: ReportView; show: ShowValue }): Rea
         </Block>
       )}
       <ReportCharts charts={report.charts} show={show} />
+      {report.rotation && <RotationChart rotation={report.rotation} />}
     </>
   );
 }
@@ -130,14 +127,16 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
       <FlashList
         data={lines}
         keyExtractor={({ table }, index) => `${table.key} ${index}`}
-        getItemType={({ table, row }) => (row ? table.key : 'heading')}
-        renderItem={({ item: { table, row } }) =>
-          row ? (
-            <ReportItem line={line(new RowReader(table, row, show))} total={row === table.total} />
+        getItemType={({ table, row, role }) => (row ? table.key : (role ?? 'title'))}
+        renderItem={({ item }) => {
+          const { table, role, row } = item;
+          if (item.role === 'heading') return <GroupHeading title={item.title} />;
+          return row ? (
+            <ReportItem line={line(new RowReader(table, row, show))} total={role !== 'row'} />
           ) : (
             <RuledSection title={table.title === section?.label ? undefined : table.title} />
-          )
-        }
+          );
+        }}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -1,9 +1,10 @@
-import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { reportMenu, type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFarms, useFormat } from '@/services/device';
+import { useFeatures } from '@/services/features';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -11,30 +12,47 @@ import { Text } from '@/ui/text';
 import { ExportButtons } from './export-buttons';
 import { RangeFields, useReportRange } from './report-range';
 
+function ReportLink({ name }: { name: ReportName }): ReactElement {
+  const { icon, title, purpose } = REPORTS[name];
+  const open = (): void => router.navigate(`/reports/${name}`);
+  return <ListItem icon={icon} title={title} detail={purpose} onPress={open} />;
+}
+
 export function ReportsScreen(): ReactElement {
   const severalFarms = useFarms().length > 1;
+  const { groups, unused } = reportMenu(useFeatures());
+  const [showUnused, setShowUnused] = useState(false);
   return (
     <Screen title="Reports" subtitle={showRange(useFormat(), useReportRange())}>
       <RangeFields />
-      <Section>
-        {REPORT_NAMES.map((name) => (
-          <ListItem
-            key={name}
-            icon={REPORTS[name].icon}
-            title={REPORTS[name].title}
-            detail={REPORTS[name].purpose}
-            onPress={() => router.navigate(`/reports/${name}`)}
-          />
-        ))}
-        {severalFarms && (
-          <ListItem
-            icon="barn"
-            title={ALL_FARMS.title}
-            detail={ALL_FARMS.purpose}
-            onPress={() => router.navigate('/reports/all-farms')}
-          />
-        )}
-      </Section>
+      {groups.map(({ title, reports }) => (
+        <Section key={title} title={title}>
+          {reports.map((name) => (
+            <ReportLink key={name} name={name} />
+          ))}
+          {severalFarms && reports.includes('trading') && (
+            <ListItem
+              icon="barn"
+              title={ALL_FARMS.title}
+              detail={ALL_FARMS.purpose}
+              onPress={() => router.navigate('/reports/all-farms')}
+            />
+          )}
+        </Section>
+      ))}
+      {unused.length > 0 && (
+        <Section title={showUnused ? 'More reports' : undefined}>
+          {showUnused ? (
+            unused.map((name) => <ReportLink key={name} name={name} />)
+          ) : (
+            <ListItem
+              icon="dots-horizontal"
+              title="More reports"
+              onPress={() => setShowUnused(true)}
+            />
+          )}
+        </Section>
+      )}
       <Section title="All records" padded>
         <Text variant="detail">
           Every record of this farm, whatever its date. The CSV opens in Excel, and Import reads it

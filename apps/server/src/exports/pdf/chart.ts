@@ -1,15 +1,15 @@
 import { LIGHT } from '@stockbook/domain/look/colours';
 import { type Axis, chartAxes } from '@stockbook/domain/reports/view/chart-axes';
-import type { Chart } from '@stockbook/domain/reports/view/report-view';
+import type { Chart, Rotation } from '@stockbook/domain/reports/view/report-view';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Block, Sheet, TextStyle } from './sheet';
 
-const TITLE: TextStyle = { face: 'strong', size: 10 };
-const LABEL: TextStyle = { face: 'body', size: 8, colour: LIGHT.muted };
+export const TITLE: TextStyle = { face: 'strong', size: 10 };
+export const LABEL: TextStyle = { face: 'body', size: 8, colour: LIGHT.muted };
 const HEIGHT = 144;
 const GUTTER = 24;
 const VALUE_LABELS_WIDTH = 32;
-const DATE_LABEL_WIDTH = 56;
+export const DATE_LABEL_WIDTH = 56;
 const MOST_DOTS = 40;
 
 interface Plot {
@@ -48,9 +48,9 @@ function drawLines(sheet: Sheet, { series, kind }: Chart, { x, y, positions }: P
   });
 }
 
-function drawLegend(sheet: Sheet, { series }: Chart, right: number, top: number): void {
+export function drawLegend(sheet: Sheet, key: Rotation['key'], right: number, top: number): void {
   let x = right;
-  for (const { label, tone } of [...series].reverse()) {
+  for (const { label, tone } of [...key].reverse()) {
     sheet.write(label, LABEL, x, top, 1);
     x -= sheet.measure(label, LABEL) + 11;
     sheet.box(x, top + 2.5, 7, 7, LIGHT[tone]);
@@ -66,7 +66,7 @@ function drawChart(
 ): void {
   const titleLines = sheet.wrap(chart.title, TITLE, width);
   titleLines.forEach((line, index) => sheet.write(line, TITLE, left, top + 12 + index * 12));
-  if (chart.series.length > 1) drawLegend(sheet, chart, left + width, top + 14);
+  if (chart.series.length > 1) drawLegend(sheet, chart.series, left + width, top + 14);
 
   const [start, end, bottom] = [left + VALUE_LABELS_WIDTH, left + width, top + HEIGHT - 16];
   const axes = chartAxes(chart, format, Math.floor((end - start) / DATE_LABEL_WIDTH));

@@ -5,9 +5,11 @@ import {
   typeInTotal,
   valueShower,
 } from '@stockbook/domain/reports/view/show-value';
+import { tableLines } from '@stockbook/domain/reports/view/table-lines';
 import type { Format } from '@stockbook/domain/values/format';
 import { chartBlocks } from './chart';
 import { type Page, paginate, printPages } from './pages';
+import { rotationBlocks } from './rotation';
 import { type Block, Sheet } from './sheet';
 import { measureColumn, type PrintColumn, PrintTable, tableWidth } from './table';
 import {
@@ -30,8 +32,9 @@ const SMALLEST_UPRIGHT_TEXT = 7.5;
 type Measured = Table & { printColumns: PrintColumn[] };
 
 function measured(sheet: Sheet, table: Table, show: ShowValue): Measured {
+  const rows = [...table.rows, ...(table.groups ?? []).map(({ subtotal = {} }) => subtotal)];
   const printColumns = table.columns.map(({ key, label, type }, index) => {
-    const values = new Set(table.rows.flatMap((row) => row[key]?.value ?? []));
+    const values = new Set(rows.flatMap((row) => row[key]?.value ?? []));
     const cells = [...values].map((value) => show(type, value));
     const total = table.total?.[key];
     if (total) cells.push(show(typeInTotal(type), total.value));
@@ -58,11 +61,10 @@ function* tableBlocks(
 
   yield* [gap(18), ...keptWithNext(paragraph(sheet, table.title, HEADING)), print.header];
   const header = [...paragraph(sheet, `${table.title}, continued`, HEADING), print.header];
-  const lines = rows.concat(total ?? []);
-  for (const [index, row] of lines.entries()) {
-    const blocks = print
-      .row(cellsOf(row), row === total ? 'total' : 'row')
-      .map((block) => ({ ...block, header }));
+  const lines = tableLines(table);
+  for (const [index, { role, row, title }] of lines.entries()) {
+    const drawn = role === 'heading' ? [print.heading(title)] : print.row(cellsOf(row), role);
+    const blocks = drawn.map((block) => ({ ...block, header }));
     const following = lines.length - 1 - index;
     const kept = following === 0 ? isLast : following === 1 || rows.length <= SHORT_TABLE_ROWS;
     yield* kept ? keptWithNext(blocks) : blocks;
@@ -90,6 +92,7 @@ function* reportBlocks(
   );
   // One chart leads the page. Many would bury the figures, so they follow the first table.
   parts.splice(report.charts.length > 1 ? 1 : 0, 0, chartBlocks(sheet, report.charts, format));
+  if (report.rotation) yield* rotationBlocks(sheet, report.rotation, format);
   for (const part of parts) yield* part;
   yield gap(14);
   for (const note of report.notes) yield* paragraph(sheet, note, NOTE);

@@ -74,20 +74,31 @@ export class PrintTable {
   }
 
   /** Its rule is above it, so that a record's notes can follow inside the same row. */
-  row(cells: readonly string[], kind: 'row' | 'total' = 'row'): Block[] {
-    const style: TextStyle = { face: kind === 'total' ? 'strong' : 'body', size: this.size };
+  row(cells: readonly string[], kind: 'row' | 'subtotal' | 'total' = 'row'): Block[] {
+    const style: TextStyle = { face: kind === 'row' ? 'body' : 'strong', size: this.size };
     const wrapped = this.wrapCells(cells, style);
     const blocks: Block[] = [];
     for (let from = 0; from < depthOf(wrapped); from += MOST_LINES) {
       const piece = wrapped.map((lines) => lines.slice(from, from + MOST_LINES));
       const draw = (top: number): void => {
         if (kind === 'total') this.sheet.rule(top, LIGHT.ink, 1);
-        else if (from === 0) this.sheet.rule(top, LIGHT.rule);
+        else if (from === 0) this.sheet.rule(top, kind === 'row' ? LIGHT.rule : LIGHT.outline);
         this.drawCells(piece, style, top);
       };
       blocks.push({ height: this.heightOf(piece), header: [this.header], draw });
     }
     return blocks;
+  }
+
+  /** Over a run of rows, such as one species. */
+  heading(title: string): Block {
+    const style: TextStyle = { face: 'strong', size: this.size, colour: LIGHT.green };
+    const height = this.heightOf([[title]]);
+    const draw = (top: number): void => {
+      this.sheet.box(-PADDING, top, this.sheet.width + 2 * PADDING, height, LIGHT.greenSoft);
+      this.sheet.write(title, style, 0, top + PADDING - 0.5);
+    };
+    return { height, draw, keepWithNext: true };
   }
 
   private headerOf(labels: readonly string[]): Block {

@@ -58,4 +58,6 @@ export const FORMAT_2 = `
   CREATE INDEX breeding ON records (copy, date, kind)
     WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
       AND deleted_at IS NULL;
+  CREATE INDEX rarer_kinds ON records (copy, kind) WHERE deleted_at IS NULL
+    AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
 `;

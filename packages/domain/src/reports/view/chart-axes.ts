@@ -53,7 +53,7 @@ function thinned<Item>(items: readonly Item[], most: number): Item[] {
   return items.filter((_, index) => index % step === 0);
 }
 
-function dateTicks(first: Day, last: Day, format: Format, most: number): Tick[] {
+export function dateTicks(first: Day, last: Day, format: Format, most: number): Tick[] {
   const tick = (day: Day, label: string): Tick => ({ at: daysBetween(first, day), label });
   const monthStarts = monthsOf({ from: first, to: last })
     .map((month) => month.from)

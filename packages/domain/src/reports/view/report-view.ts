@@ -1,3 +1,4 @@
+import type { ColourName } from '../../look/colours';
 import type { Farm } from '../../model/farm';
 import type { RecordFilter } from '../../records/filter';
 import type { Day, DayRange } from '../../values/day';
@@ -5,9 +6,19 @@ import type { Day, DayRange } from '../../values/day';
 /**
  * What a value is. `day` and `month` are a Day, `quantity` is in thousandths and `money` in cents;
  * `weight` and `gain` are in the farm's unit, already rounded, and a `percent` of 43.3 is 43.3%.
+ * `tenths` is a plain figure, already rounded to 1 decimal.
  */
 export type ValueType =
-  'text' | 'day' | 'month' | 'count' | 'quantity' | 'money' | 'weight' | 'gain' | 'percent';
+  | 'text'
+  | 'day'
+  | 'month'
+  | 'count'
+  | 'quantity'
+  | 'money'
+  | 'weight'
+  | 'gain'
+  | 'percent'
+  | 'tenths';
 
 export interface Column {
   key: string;
@@ -28,11 +39,20 @@ export interface Cell {
 /** By column key. A cell with nothing to say is absent. */
 export type ReportRow = Partial<Record<string, Cell>>;
 
+/** A run of a table's rows, such as one species. */
+export interface RowGroup {
+  title?: string;
+  size: number;
+  subtotal?: ReportRow;
+}
+
 export interface Table {
   key: string;
   title: string;
   columns: Column[];
   rows: ReportRow[];
+  /** Between them they hold all the rows, in order. */
+  groups?: RowGroup[];
   total?: ReportRow;
 }
 
@@ -59,9 +79,19 @@ export interface Chart {
   series: { label: string; tone: 'green' | 'soil'; values: number[] }[];
 }
 
+/** When each paddock was grazed, and by what. */
+export interface Rotation {
+  title: string;
+  range: DayRange;
+  key: { label: string; tone: ColourName }[];
+  /** A spell runs between two counts of days from the range's start. `by` are places in the key. */
+  paddocks: { name: string; spells: { start: number; end: number; by: number[] }[] }[];
+}
+
 export interface ReportBody {
   headlines: Headline[];
   charts: Chart[];
+  rotation?: Rotation;
   /** None when the range holds nothing to report. */
   sections: Section[];
   /** What makes the figures incomplete, for the reader's attention. */

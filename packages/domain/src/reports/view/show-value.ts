@@ -13,6 +13,7 @@ export function valueShower(format: Format, farm: ReportView['farm']): ShowValue
     }
     if (type === 'money') return format.money(value, farm.currency);
     if (type === 'percent') return format.percent(Math.round(value * 10 ** E4));
+    if (type === 'tenths') return format.tenths(value);
     if (type === 'weight' || type === 'gain') return format[type](value, farm.weightUnit);
     return type === 'quantity' ? format.quantity(value) : format.count(value);
   };

@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { FormNumber } from '@/ui/form';
 import type { FormProps } from '../form/use-record-form';
 
-export const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing'];
+export const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing', 'left'];
 const QUALIFIERS: Partial<Record<RecordKind, string>> = {
   count: ' counted',
   weighing: ' weighed',

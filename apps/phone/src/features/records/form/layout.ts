@@ -25,6 +25,8 @@ import type { RecordForm } from './use-record-form';
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
 const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
+const FEED =
+  /\b(hay|straw|silage|bale?age|haylage|grain|barley|oats|maize|corn|nuts|pellets|meal|pke|feed|lucerne|alfalfa)\b/i;
 const MOB_NAME = {
   Input: MobNameField,
   when: ofLivestock,
@@ -57,6 +59,13 @@ export const FORM_PARTS: readonly FormPart[] = [
     hint: 'For a course. Withholding runs from this day.',
     folded: 'last dose',
   },
+  {
+    field: 'fedInId',
+    placeholder: 'Not fed out',
+    when: ({ inUnits, setup }) => inUnits && setup.locations.length > 0,
+    folded: 'paddock fed',
+    inView: ({ stockType, uses }) => uses('grazing') && FEED.test(stockType?.name ?? ''),
+  },
   { Input: CountSoFar, kinds: ['count'] },
   {
     field: 'ageMonths',
@@ -68,16 +77,27 @@ export const FORM_PARTS: readonly FormPart[] = [
   {
     Input: WeightFields,
     fields: ['totalWeightMilli', 'averageWeightMilli'],
-    kinds: ['weighing', 'opening', 'birth', 'death', 'transfer', 'reclass', 'produced', 'used'],
+    kinds: [
+      'weighing',
+      'opening',
+      'birth',
+      'death',
+      'transfer',
+      'reclass',
+      'produced',
+      'used',
+      'arrived',
+      'left',
+    ],
     when: ofLivestock,
     folded: 'weight',
-    inView: ({ kind }) => kind === 'weighing' || kind === 'opening',
+    inView: ({ kind }) => ['weighing', 'opening', 'arrived', 'left'].includes(kind),
   },
   { Input: DayField },
   {
     field: 'ageMonths',
     label: 'Age',
-    kinds: ['purchase', 'opening'],
+    kinds: ['purchase', 'opening', 'arrived'],
     when: ofLivestock,
     beside: true,
   },

@@ -17,16 +17,18 @@ import type { PlotProps } from './plot-types';
 const LABEL_SIZE = 14;
 const MOST_DOTS = 40;
 const WIDEST_BAR = 28;
-/** Room for half of the first and last date labels. */
-const DOMAIN_PADDING = { left: 30, right: 30 };
+/** Room for half of the first and last dates, and of the lowest figure, which is otherwise left out. */
+const DOMAIN_PADDING = { left: 30, right: 30, bottom: LABEL_SIZE / 2 };
 const SERIES_KEYS = ['first', 'second'] as const;
 
 interface MarksProps extends Pick<PlotProps, 'chart'> {
   series: { points: PointsArray; color: string }[];
   bounds: ChartBounds;
+  /** Where the lowest figure is drawn. */
+  floor: number;
 }
 
-function Marks({ chart, series, bounds }: MarksProps): ReactElement | null {
+function Marks({ chart, series, bounds, floor }: MarksProps): ReactElement | null {
   if (chart.kind === 'bars') {
     const room = bounds.right - bounds.left - DOMAIN_PADDING.left - DOMAIN_PADDING.right;
     const barWidth = Math.min(WIDEST_BAR, (0.8 * room) / chart.days.length / series.length);
@@ -43,9 +45,7 @@ function Marks({ chart, series, bounds }: MarksProps): ReactElement | null {
   const curveType = chart.kind === 'steps' ? 'stepAfter' : 'linear';
   return (
     <>
-      {chart.kind === 'steps' && (
-        <Area {...line} y0={bounds.bottom} curveType={curveType} opacity={0.14} />
-      )}
+      {chart.kind === 'steps' && <Area {...line} y0={floor} curveType={curveType} opacity={0.14} />}
       <Line {...line} curveType={curveType} strokeWidth={2.5} strokeJoin="round" />
       {chart.kind === 'line' && line.points.length <= MOST_DOTS && (
         <Scatter {...line} radius={4.5} />
@@ -96,10 +96,11 @@ export default function Plot({ chart, axes }: PlotProps): ReactElement | null {
         },
       ]}
     >
-      {({ points, chartBounds }) => (
+      {({ points, chartBounds, yScale }) => (
         <Marks
           chart={chart}
           bounds={chartBounds}
+          floor={yScale(y.least)}
           series={chart.series.map(({ tone }, index) => ({
             points: points[SERIES_KEYS[index] ?? 'first'],
             color: colours[tone],

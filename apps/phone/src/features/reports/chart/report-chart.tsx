@@ -8,28 +8,12 @@ import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Chip, ChipRow } from '@/ui/chips';
-import { Text } from '@/ui/text';
-import { COLUMN, useColours } from '@/ui/theme';
+import { COLUMN } from '@/ui/theme';
+import { ChartHeading } from './chart-heading';
 import { LazyPlot } from './lazy-plot';
 
 const WIDTH_PER_DATE = 104;
 const NOT_DRAWN = 'The chart cannot be drawn here just now. The figures below are complete.';
-
-function Legend({ series }: Pick<Chart, 'series'>): ReactElement {
-  const colours = useColours();
-  return (
-    <View style={styles.legend}>
-      {series.map(({ label, tone }) => (
-        <View key={label} style={styles.entry}>
-          <View style={[styles.swatch, { backgroundColor: colours[tone] }]} />
-          <Text variant="small" colour="muted">
-            {label}
-          </Text>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 function ReportChart({ chart, show }: { chart: Chart; show: ShowValue }): ReactElement {
   const format = useFormat();
@@ -39,12 +23,7 @@ function ReportChart({ chart, show }: { chart: Chart; show: ShowValue }): ReactE
   return (
     <Block style={styles.chart}>
       <ErrorBoundary fallback={<Banner icon="chart-line" message={NOT_DRAWN} />}>
-        <View style={styles.header}>
-          <Text variant="label" style={styles.title}>
-            {chart.title}
-          </Text>
-          {chart.series.length > 1 && <Legend series={chart.series} />}
-        </View>
+        <ChartHeading title={chart.title} entries={chart.series} />
         <View accessible role="img" aria-label={describeChart(chart, show)} style={styles.plot}>
           <LazyPlot chart={chart} axes={axes} />
         </View>
@@ -90,11 +69,6 @@ export function ReportCharts({
 
 const styles = StyleSheet.create({
   chart: { gap: 0 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
-  title: { flexGrow: 1, flexShrink: 1 },
   // The chart takes no touches, so a drag that starts on it scrolls the page.
   plot: { height: 208, pointerEvents: 'none' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  swatch: { width: 10, height: 10, borderRadius: 2 },
 });

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { EDGE, MAIN_TARGET, RADIUS, themedStyles } from '@/ui/theme';
+import type { Job } from './jobs';
+
+interface JobButtonProps {
+  job: Job;
+  isUnfinished: boolean;
+  /** An everyday kind, which is larger and green. */
+  tile?: boolean;
+}
+
+export function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
+  const styles = useStyles();
+  const minWidth = (tile ? 88 : 132) * useWindowDimensions().fontScale;
+  const { label, hint, icon, href } = job;
+  return (
+    <Pressable
+      role="button"
+      aria-label={isUnfinished ? `${label}, unfinished` : label}
+      accessibilityHint={hint}
+      onPress={() => router.navigate(href)}
+      style={({ pressed }) => [
+        tile ? styles.tile : styles.button,
+        { minWidth },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Icon name={icon} size={tile ? 36 : 24} />
+      <View style={tile ? styles.under : styles.beside}>
+        <Text variant="label" colour={tile ? 'green' : 'ink'} style={styles.label}>
+          {label}
+        </Text>
+        {isUnfinished && <Badge label="Unfinished" status="attention" />}
+      </View>
+    </Pressable>
+  );
+}
+
+export function JobGrid({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+const useStyles = themedStyles((colours) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: EDGE },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '28%',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: EDGE,
+    borderRadius: RADIUS,
+    backgroundColor: colours.greenSoft,
+  },
+  button: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minHeight: MAIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colours.rule,
+    backgroundColor: colours.surface,
+  },
+  pressed: { opacity: 0.7 },
+  under: { alignItems: 'center', gap: 4 },
+  beside: { flexShrink: 1, gap: 4 },
+  label: { lineHeight: 22 },
+}));
