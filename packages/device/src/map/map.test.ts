@@ -6,7 +6,6 @@ import { expect, test } from 'vitest';
 import { openNodeDevice } from '../../../../dev/node-device/node-device';
 import { square } from '../../../../test/support/boundary-files';
 import { testFarm } from '../../../../test/support/test-farm';
-import { changeFarm } from '../farm-change';
 import { deleteRecord } from '../records/save-record';
 import { editFarm } from '../setup/farms';
 import { editNamed } from '../setup/named-rows';
