@@ -52,7 +52,7 @@ test('an account sale of two lines is entered and reconciled in 25 taps or fewer
   await tapAndType('Reference', 'AS 5521');
   for (const [fee, value] of Object.entries({ Commission: '5.5', Freight: '960', Levy: '0.75' })) {
     await app.button('Add a fee').click();
-    await app.answer(fee);
+    await page.getByRole('dialog').getByRole('button', { name: fee }).click();
     await type(fee, value);
   }
   await tapAndType('Amount paid', '53307.23');
@@ -135,7 +135,7 @@ test('two trucks become one kill sheet, which is short, differs, and is paid lat
   await app.button('Name the difference').click();
   await app.field('What the fee is for').fill('Tags');
   await app.button('Mark reconciled').click();
-  await page.getByRole('dialog').getByText('Died', { exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Died/ }).press('Enter');
 
   await expect(app.text('A docket of 2 lines')).toBeVisible();
   await expect(app.field('Net: $62,466.88')).toBeVisible();

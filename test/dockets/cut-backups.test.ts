@@ -33,7 +33,7 @@ function cutAfter(client, calls) {
   return { ...client, call: cut(client.call), text: cut(client.text) };
 }
 
-test.each([1, 2, 3])(
+test.each([1, 5, 15])(
   'with backups cut part-way, a docket that reads as whole is one save’s, and all end whole (seed %d)',
   async (seed) => {
     const random = seededRandom(seed);

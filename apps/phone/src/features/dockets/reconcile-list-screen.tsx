@@ -4,7 +4,7 @@ import { sumOf } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFarms, useFormat } from '@/services/device';
+import { useFarms } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { Block } from '@/ui/block';
