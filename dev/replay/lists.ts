@@ -5,12 +5,14 @@ import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source
 import type { StockAtLocation, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { breedingReport } from '@stockbook/domain/reports/breeding';
 import { grazingReport } from '@stockbook/domain/reports/grazing';
 import {
   RECONCILIATION_LINES,
   reconciliationReport,
 } from '@stockbook/domain/reports/reconciliation';
 import { tradingReport } from '@stockbook/domain/reports/trading';
+import { tradingAccount } from '@stockbook/domain/reports/trading-account';
 import { weightGainReport } from '@stockbook/domain/reports/weight-gain';
 import { type DayRange, FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
 import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
@@ -33,6 +35,10 @@ function placesOf(stock: StockOnHand, setup: Setup): { names: object; held: Stoc
       return { names: { stockType: setup.stockTypeName(stockTypeId), location }, held };
     }),
   );
+}
+
+function moneyOrNull(cents: number | undefined): number | null {
+  return cents === undefined ? null : toNumber(cents, CENTS);
 }
 
 /** What `replay` prints: the app's own reports, with names for ids and null for what is unknown. */
@@ -93,6 +99,28 @@ export const LISTS: Record<string, List> = {
       location: setup.location(paddock.locationId)?.name ?? null,
       daysGrazed: paddock.daysGrazed,
       unitDays: paddock.unitDays ?? null,
+    })),
+
+  breeding: async ({ source, range, setup }) =>
+    (await breedingReport(source, range, setup)).seasons
+      .filter(({ begunOn }) => begunOn >= range.from)
+      .map(({ species, mated, pregnant = null, born = null, weaned = null }) => ({
+        species: species || null,
+        mated,
+        pregnant,
+        born,
+        weaned,
+      })),
+
+  tradingAccount: async ({ source, range, setup }) =>
+    (await tradingAccount(source, range, setup)).species.map(({ species, cents }) => ({
+      species: species || null,
+      openingValue: moneyOrNull(cents.opening),
+      purchases: moneyOrNull(cents.purchases),
+      sales: moneyOrNull(cents.sales),
+      rations: moneyOrNull(cents.rations),
+      closingValue: moneyOrNull(cents.closing),
+      grossProfit: moneyOrNull(cents.grossProfit),
     })),
 
   /** Whole, by the date of the last line. A plain trade is listed if a sheet named its docket. */

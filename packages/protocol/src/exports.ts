@@ -1,5 +1,5 @@
 import { day, id } from '@stockbook/domain/model/fields';
-import { REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { PACK, REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { type } from 'arktype';
 import { ApiError } from './api-error';
 import type { Client } from './client';
@@ -22,7 +22,7 @@ function isLocale(tag: string): boolean {
 
 const exportQuery = type({
   farmId: id,
-  report: type.enumerated(...REPORT_NAMES, 'records'),
+  report: type.enumerated(...REPORT_NAMES, 'pack', 'records'),
   /** A report needs both. Without them, `records` is every record. */
   'from?': day,
   'to?': day,
@@ -74,7 +74,7 @@ export function exportFileName(
   const words = farmName.replace(/[^\p{L}\p{M}\p{N}&'’-]+/gu, ' ');
   const parts = [
     Array.from(words).slice(0, 45).join('').trim(),
-    report === 'records' ? 'Records' : REPORTS[report].title,
+    { ...REPORTS, pack: PACK, records: { title: 'Records' } }[report].title,
     [from, to && `to ${to}`].filter(Boolean).join(' '),
   ];
   return `${parts.filter(Boolean).join(' - ')}.${format}`;

@@ -3,7 +3,7 @@ import type { Setup } from '@stockbook/domain/model/setup';
 import type { Column, ReportView, ReportRow } from '@stockbook/domain/reports/view/report-view';
 import { tableLines } from '@stockbook/domain/reports/view/table-lines';
 import type { Day } from '@stockbook/domain/values/day';
-import { CENTS, MILLI, toNumber } from '@stockbook/domain/values/decimal';
+import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
 import { CSV_START, csvLines } from '@stockbook/files/write-csv';
 
@@ -11,6 +11,7 @@ import { CSV_START, csvLines } from '@stockbook/files/write-csv';
 function headerOf({ label, type }: Column, { currency, weightUnit }: ReportView['farm']): string {
   const units: Partial<Record<Column['type'], string>> = {
     money: currency,
+    rate: currency,
     weight: weightUnit,
     gain: `${weightUnit}/day`,
     percent: '%',
@@ -23,15 +24,14 @@ function valueOf(row: ReportRow, { key, type }: Column): SheetValue {
   const value = row[key]?.value;
   if (typeof value !== 'number') return value;
   if (type === 'money') return toNumber(value, CENTS);
+  if (type === 'rate') return toNumber(value, E4);
   return type === 'quantity' ? toNumber(value, MILLI) : value;
 }
 
 /** A heading, then each table under its title, with an empty line between. */
-export function* reportCsv(report: ReportView): Generator<string> {
+function* reportCsv(report: ReportView): Generator<string> {
   const { title, farm, range, sections } = report;
-  yield (
-    CSV_START + csvLines([[title], ['Farm', farm.name], ['From', range.from], ['To', range.to]])
-  );
+  yield csvLines([[title], ['Farm', farm.name], ['From', range.from], ['To', range.to]]);
   for (const table of sections.flatMap(({ tables }) => tables)) {
     const headers = table.columns.map((column) => headerOf(column, farm));
     // In a spreadsheet a heading is a column, which can be sorted and filtered by.
@@ -43,6 +43,13 @@ export function* reportCsv(report: ReportView): Generator<string> {
   }
   const remarks = sections.length > 0 ? [...report.warnings, ...report.notes] : [report.whenEmpty];
   yield csvLines([[], ...remarks.map((remark) => [remark])]);
+}
+
+export function* reportsCsv(reports: readonly ReportView[]): Generator<string> {
+  for (const [index, report] of reports.entries()) {
+    yield index === 0 ? CSV_START : csvLines([[], []]);
+    yield* reportCsv(report);
+  }
 }
 
 export async function* recordsCsv(

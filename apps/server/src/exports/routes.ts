@@ -1,15 +1,16 @@
+import { PACK, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { requireForwards } from '@stockbook/domain/reports/ranges';
 import { createFormat } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { END_MARK, EXPORT_TYPES, exportFile, exportFileName } from '@stockbook/protocol/exports';
 import { farmNotFound, readSetup } from '../farms/read-rows';
 import { walkRecords } from '../view/read-records';
-import { readReport } from '../view/read-report';
+import { readReports } from '../view/read-report';
 import { inSnapshot } from '../view/snapshot';
 import { job, type JobCall } from '../workers/job';
-import { recordsCsv, reportCsv } from './csv';
+import { recordsCsv, reportsCsv } from './csv';
 import { recordsPdf } from './pdf/records-pdf';
-import { reportPdf } from './pdf/report-pdf';
+import { reportsPdf } from './pdf/report-pdf';
 
 const USUAL_LOCALE = 'en-NZ';
 
@@ -35,8 +36,11 @@ async function writeExport({
   }
 
   if (!from || !to) refuse(from ? 'to' : 'from', 'A report needs its first and last days.');
-  const view = await readReport(db, farmId, report, { from, to });
-  await write(format === 'csv' ? reportCsv(view) : reportPdf(view, createFormat(locale)));
+  const { title, reports } = report === 'pack' ? PACK : { ...REPORTS[report], reports: [report] };
+  const views = await readReports(db, farmId, reports, { from, to });
+  await write(
+    format === 'csv' ? reportsCsv(views) : reportsPdf(title, views, createFormat(locale)),
+  );
 }
 
 export const EXPORT_JOBS = [

@@ -11,15 +11,29 @@ import { readListings } from './farm-listings';
 import { ledgerSource } from './ledger-source';
 import { inSnapshot } from './snapshot';
 
-export function readReport(
+export async function readReport(
   db: Database,
   farmId: string,
   name: ReportName,
   range: DayRange,
 ): Promise<ReportView> {
-  return readLedger(db, farmId, range.from, async (source, snapshot) =>
-    buildReport(name, source, range, await readSetup(snapshot, farmId)),
-  );
+  const [view] = await readReports(db, farmId, [name], range);
+  return view as ReportView;
+}
+
+/** All from one snapshot, so that they agree. */
+export function readReports(
+  db: Database,
+  farmId: string,
+  names: readonly ReportName[],
+  range: DayRange,
+): Promise<ReportView[]> {
+  return readLedger(db, farmId, range.from, async (source, snapshot) => {
+    const setup = await readSetup(snapshot, farmId);
+    const views: ReportView[] = [];
+    for (const name of names) views.push(await buildReport(name, source, range, setup));
+    return views;
+  });
 }
 
 export function readAllFarms(db: Database, userId: string, range: DayRange): Promise<ReportView[]> {

@@ -1,5 +1,5 @@
-import { mdiArchiveOutline, mdiFormatListBulleted } from '@mdi/js';
-import { REPORTS } from '@stockbook/domain/reports/catalogue';
+import { mdiArchiveOutline, mdiBriefcaseOutline, mdiFormatListBulleted } from '@mdi/js';
+import { PACK, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
 import type { ReactElement } from 'react';
@@ -57,6 +57,13 @@ export function DownloadsPage(): ReactElement {
       <RangeTools farm={farm} />
       <Section title={showRange(format, range)}>
         <ul className="ruled">
+          <FileRow
+            report="pack"
+            icon={mdiBriefcaseOutline}
+            title={PACK.title}
+            purpose={PACK.purpose}
+            {...range}
+          />
           {[...groups.flatMap(({ reports }) => reports), ...unused].map((report) => (
             <FileRow
               key={report}

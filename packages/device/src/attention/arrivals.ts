@@ -11,6 +11,7 @@ import { hasUnshared, markSentAsShared } from '../records/unshared';
 import { type FarmCopy, liveCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
+import { checkClosedYears, noteClosings, noteLateRecords } from '../year-end/late-changes';
 import { noteDoubles } from './doubles';
 import { keepUnits } from './keep-units';
 import { keepUsed } from './keep-used';
@@ -75,7 +76,9 @@ export async function noteArrivals(
     );
     await noteDoubles(change, added as StockRecord[]);
     await noteLifted(change, changes as RowChange<StockRecord>[]);
+    await noteLateRecords(change, changes as RowChange<StockRecord>[]);
   }
+  if (table === 'farms') await noteClosings(change, changes[0] as RowChange<RowOf<'farms'>>);
   const ids = await deletedAmong(
     change,
     changes.map(({ after }) => after),
@@ -109,11 +112,12 @@ export async function putRightAfterFetch(device: Device, farmId: string): Promis
     await device.store.writeRepeatable(async (sql) => noteCaughtUp(await liveCopy(sql, farmId)));
   }
   const ids = await device.store.read((sql) => inDoubt(farmId).read(sql));
-  if (!ids) return;
-  await changeFarm(device, farmId, async (change) => {
-    if (ids.includes(farmId)) await keepUnits(change);
-    await keepUsed(change, ids);
-    await mendDockets(change, ids);
-    await inDoubt(farmId).write(change.sql, undefined);
-  });
+  if (ids)
+    await changeFarm(device, farmId, async (change) => {
+      if (ids.includes(farmId)) await keepUnits(change);
+      await keepUsed(change, ids);
+      await mendDockets(change, ids);
+      await inDoubt(farmId).write(change.sql, undefined);
+    });
+  await checkClosedYears(device, farmId);
 }

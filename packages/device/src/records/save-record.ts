@@ -7,6 +7,7 @@ import { readLines } from '../dockets/read-docket';
 import { changeTerms } from '../dockets/whole-dockets';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import { readRow, requireRow } from '../store/rows';
+import { refuseIfClosed } from '../year-end/refuse-if-closed';
 import { lastEnteredId } from './recent-records';
 import { writeRecords } from './write-records';
 
@@ -81,9 +82,11 @@ export function unreconcileRecord(
   farmId: string,
   id: string,
 ): Promise<StockRecord> {
-  return changeFarm(device, farmId, async (change) =>
-    changeTerms(change, await requireRow(change, RECORDS, id), { reconciledAt: undefined }),
-  );
+  return changeFarm(device, farmId, async (change) => {
+    const record = await requireRow(change, RECORDS, id);
+    await refuseIfClosed(change, record.date);
+    return changeTerms(change, record, { reconciledAt: undefined });
+  });
 }
 
 export function deleteRecord(

@@ -6,7 +6,7 @@ import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { readRow } from '../store/rows';
-import { setClearingAlarm } from './treatment-links';
+import { setRecordAlarm } from './record-alarms';
 import { type Line, writeRecords } from './write-records';
 
 export type ProductUse = Pick<RecordInput, 'stockTypeId' | 'locationId' | 'quantityMilli'>;
@@ -73,7 +73,7 @@ export function saveTreatment(
     const [saved] = (await writeRecords(change, lines, asking).catch(underProductUse)) as [
       StockRecord,
     ];
-    if (alarm !== undefined) await setClearingAlarm(change, saved, alarm);
+    if (alarm !== undefined) await setRecordAlarm(change, saved, alarm);
     return saved;
   });
 }

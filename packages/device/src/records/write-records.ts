@@ -7,11 +7,14 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
 import { type Problem, Refusal, refuseAny } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
+import { changesFigures } from '@stockbook/domain/year-end/closed-figures';
 import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
+import { refuseIfClosed } from '../year-end/refuse-if-closed';
 import { openBook, readFirstOrder } from './book';
-import { followClearingAlarms, productUseEdits } from './treatment-links';
+import { followRecordAlarms } from './record-alarms';
+import { productUseEdits } from './treatment-links';
 
 /** One record of a save: a new one, or a patch to `before`. A `dayOrder` in the patch stands. */
 export interface Line {
@@ -71,6 +74,9 @@ export async function writeChecked(
   onProgress?: OnProgress,
 ): Promise<readonly RecordChange[]> {
   const changes = await withWholeDockets(change, checked.changes);
+  // A docket's fees are shared out afresh, and its other lines may be in a closed year.
+  for (const line of changes.slice(checked.changes.length).filter(changesFigures))
+    await refuseIfClosed(change, line.after.date);
   for (let start = 0; start < changes.length; start += RECORDS_PER_WRITE) {
     onProgress?.(start / changes.length);
     await change.write(RECORDS, changes.slice(start, start + RECORDS_PER_WRITE));
@@ -79,7 +85,7 @@ export async function writeChecked(
     after: change.version('notices', undefined, { ...each, settled: true }),
   }));
   await change.write('notices', notices);
-  await followClearingAlarms(change, changes);
+  await followRecordAlarms(change, changes);
   return changes;
 }
 

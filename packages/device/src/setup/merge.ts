@@ -14,6 +14,7 @@ import { monthsOf } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
+import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import { readEntries, readSpan } from '../ledger/entries';
@@ -33,9 +34,26 @@ export interface MergePlan {
   counts: number;
 }
 
-export async function planMerge({ sql, copy }: FarmCopy, merge: Merge): Promise<MergePlan> {
+async function isInClosedYear(farm: FarmCopy, id: string): Promise<boolean> {
+  const last = closedThrough(await requireRow(farm, 'farms', farm.farmId));
+  if (!last) return false;
+  const found = await farm.sql.all(
+    'SELECT 1 FROM records WHERE copy = ? AND deleted_at IS NULL AND date <= ? AND body GLOB ? LIMIT 1',
+    [farm.copy, last, `*${id}*`],
+  );
+  return found.length > 0;
+}
+
+export async function planMerge(farm: FarmCopy, merge: Merge): Promise<MergePlan> {
+  const { sql, copy } = farm;
   const reason = reasonNotToMerge(merge);
   if (reason) refuse('', reason);
+  if (await isInClosedYear(farm, merge.from.id)) {
+    refuse(
+      '',
+      `${merge.from.name} has records in a closed year. Merge the other into this one, or reopen the year under Year end.`,
+    );
+  }
   const plans = await sql.all<MergePlan>(
     `SELECT total(body GLOB ?2) AS records,
        total(reconciled_at IS NOT NULL AND body GLOB ?2) AS reconciled,

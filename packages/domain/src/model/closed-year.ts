@@ -8,7 +8,7 @@ export const closedYearSchema = type({
   from: day,
   to: day,
   closedAt: moment,
-  /** By a key of `CLOSED_TOTALS`. One that could not be worked out is absent. */
+  /** Of all its livestock, such as `diedMilli` and `salesCents`. One that could not be worked out is absent. */
   totals: type({ '[/^[a-zA-Z]{1,30}$/]': figure, '+': 'reject' }),
   closing: type({ stockTypeId: id, quantityMilli: figure }).array(),
 });

@@ -3,18 +3,24 @@ import type { Setup } from '../model/setup';
 import type { Feature } from '../records/features';
 import type { DayRange } from '../values/day';
 import { groupBy } from '../values/group-by';
+import { breedingReport } from './breeding';
 import { grazingReport } from './grazing';
 import { requireForwards } from './ranges';
 import { reconciliationReport } from './reconciliation';
 import { stockReport } from './stock';
+import { stockValueReport } from './stock-value';
 import { tradingReport } from './trading';
+import { tradingAccount } from './trading-account';
 import { treatmentRegister } from './treatments';
 import { unpaidReport } from './unpaid';
+import { breedingLine, breedingView } from './view/breeding-view';
 import { grazingLine, grazingView } from './view/grazing-view';
 import { reconciliationLine, reconciliationView } from './view/reconciliation-view';
 import type { ReportLine, RowReader } from './view/report-line';
 import type { ReportBody, ReportView } from './view/report-view';
+import { stockValueLine, stockValueView } from './view/stock-value-view';
 import { stockLine, stockView } from './view/stock-view';
+import { tradingAccountLine, tradingAccountView } from './view/trading-account-view';
 import { tradingLine, tradingView } from './view/trading-view';
 import { treatmentLine, treatmentsView } from './view/treatments-view';
 import { unpaidLine, unpaidView } from './view/unpaid-view';
@@ -100,6 +106,17 @@ export const REPORTS = {
     build: presented(grazingReport, grazingView),
     line: grazingLine,
   },
+  breeding: {
+    title: 'Breeding and deaths',
+    purpose: 'Seasons side by side, and losses',
+    icon: 'gender-male-female',
+    group: 'On the farm',
+    feature: 'breeding',
+    whenEmpty: 'No matings or deaths',
+    advice: 'Record a mating, and its scanning, births and weaning are added up here.',
+    build: presented(breedingReport, breedingView),
+    line: breedingLine,
+  },
   reconciliation: {
     title: 'Stock reconciliation',
     purpose: 'From opening head to closing',
@@ -109,6 +126,28 @@ export const REPORTS = {
     advice: 'Choose other dates, or record your opening stock.',
     build: presented(reconciliationReport, reconciliationView),
     line: reconciliationLine,
+  },
+  value: {
+    title: 'Stock value',
+    purpose: 'What your stock is worth',
+    icon: 'tag-text-outline',
+    group: 'The books',
+    feature: 'values',
+    whenEmpty: 'No stock to value',
+    advice: 'Choose other dates, or record your opening stock.',
+    build: presented(stockValueReport, stockValueView),
+    line: stockValueLine,
+  },
+  'trading-account': {
+    title: 'Trading account',
+    purpose: 'Each species’ gross profit',
+    icon: 'calculator-variant-outline',
+    group: 'The books',
+    feature: 'values',
+    whenEmpty: 'No livestock to account for',
+    advice: 'Choose other dates, or record your opening stock.',
+    build: presented(tradingAccount, tradingAccountView),
+    line: tradingAccountLine,
   },
   treatments: {
     title: 'Treatment register',
@@ -126,6 +165,13 @@ export const REPORTS = {
 export type ReportName = keyof typeof REPORTS;
 
 export const REPORT_NAMES = Object.keys(REPORTS) as ReportName[];
+
+/** Several reports in one file. */
+export const PACK = {
+  title: 'Accountant’s pack',
+  purpose: 'Reconciliation, trading account, sales and purchases',
+  reports: ['reconciliation', 'trading-account', 'trading'] satisfies ReportName[],
+};
 
 export interface ReportMenu {
   groups: { title: string; reports: ReportName[] }[];

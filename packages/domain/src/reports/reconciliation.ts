@@ -1,3 +1,4 @@
+import type { Entry } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
 import type { Setup } from '../model/setup';
 import { KINDS, RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
@@ -24,6 +25,7 @@ export async function reconciliationReport(
   source: LedgerSource,
   range: DayRange,
   setup: Setup,
+  visit?: (entry: Entry) => void,
 ): Promise<ReconciliationOfType[]> {
   const types = new MapOf(nothingOf);
   const add = (stockTypeId: string, line: ReconciliationLine, quantityMilli: number): void => {
@@ -40,6 +42,7 @@ export async function reconciliationReport(
       add(stockTypeId, differenceMilli > 0 ? 'found' : 'missing', Math.abs(differenceMilli));
     },
     applied(entry) {
+      visit?.(entry);
       if (entry.kind === 'treatment') return;
       const { line } = KINDS[entry.kind];
       if (line !== 'none') add(entry.stockTypeId, line, entry.quantityMilli);

@@ -51,11 +51,13 @@ export async function* printPages(
   sheet: Sheet,
   pages: Page[] | AsyncIterable<Page>,
   footer: string,
+  beforePage?: (page: Page) => void,
 ): AsyncGenerator<Uint8Array> {
   const { document } = sheet;
   const ofAll = Array.isArray(pages) ? ` of ${pages.length}` : '';
   let number = 0;
   for await (const page of pages) {
+    beforePage?.(page);
     drawPage(sheet, page, footer, `Page ${++number}${ofAll}`);
     const written = document.read() as Buffer | null;
     if (written) yield written;

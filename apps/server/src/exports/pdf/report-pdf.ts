@@ -98,20 +98,32 @@ function* reportBlocks(
   for (const note of report.notes) yield* paragraph(sheet, note, NOTE);
 }
 
-export async function* reportPdf(report: ReportView, format: Format): AsyncGenerator<Uint8Array> {
-  const title = [report.farm.name, report.title, showRange(format, report.range)].join(' · ');
+/** Of one farm and range. Each starts a page, which is turned whichever way suits its tables. */
+export async function* reportsPdf(
+  name: string,
+  reports: readonly ReportView[],
+  format: Format,
+): AsyncGenerator<Uint8Array> {
+  const [{ farm, range }] = reports as [ReportView];
+  const title = [farm.name, name, showRange(format, range)].join(' · ');
   const sheet = new Sheet(title, format.locale);
-  const show = valueShower(format, report.farm);
-  const tables = report.sections
-    .flatMap((section) => section.tables)
-    .map((table) => measured(sheet, table, show));
+  const show = valueShower(format, farm);
+  const uprightWidth = sheet.width;
   const tooWide = ({ printColumns }: Measured): boolean =>
-    tableWidth(printColumns, 'whole') * SMALLEST_UPRIGHT_TEXT > sheet.width;
-  if (tables.some(tooWide)) sheet.turnSideways();
+    tableWidth(printColumns, 'whole') * SMALLEST_UPRIGHT_TEXT > uprightWidth;
 
-  const pages: Page[] = [];
-  for await (const page of paginate(sheet, reportBlocks(sheet, report, tables, format))) {
-    pages.push(page);
+  const isSideways = new Map<Page, boolean>();
+  for (const report of reports) {
+    const tables = report.sections
+      .flatMap((section) => section.tables)
+      .map((table) => measured(sheet, table, show));
+    const sideways = tables.some(tooWide);
+    sheet.turnSideways(sideways);
+    for await (const page of paginate(sheet, reportBlocks(sheet, report, tables, format))) {
+      isSideways.set(page, sideways);
+    }
   }
-  yield* printPages(sheet, pages, title);
+  yield* printPages(sheet, [...isSideways.keys()], title, (page) => {
+    sheet.turnSideways(isSideways.get(page));
+  });
 }

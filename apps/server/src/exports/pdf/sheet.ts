@@ -53,9 +53,9 @@ export class Sheet {
     return this.paper[this.landscape ? 0 : 1];
   }
 
-  /** Must come before any block is made. */
-  turnSideways(): void {
-    this.landscape = true;
+  /** A block must be made and drawn with the paper the same way round. */
+  turnSideways(sideways = true): void {
+    this.landscape = sideways;
   }
 
   addPage(): void {

@@ -6,7 +6,7 @@ import type { Day, DayRange } from '../../values/day';
 /**
  * What a value is. `day` and `month` are a Day, `quantity` is in thousandths and `money` in cents;
  * `weight` and `gain` are in the farm's unit, already rounded, and a `percent` of 43.3 is 43.3%.
- * `tenths` is a plain figure, already rounded to 1 decimal.
+ * `tenths` is a plain figure, already rounded to 1 decimal, and a `rate` is money in ten-thousandths.
  */
 export type ValueType =
   | 'text'
@@ -15,6 +15,7 @@ export type ValueType =
   | 'count'
   | 'quantity'
   | 'money'
+  | 'rate'
   | 'weight'
   | 'gain'
   | 'percent'

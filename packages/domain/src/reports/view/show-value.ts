@@ -1,5 +1,4 @@
 import type { DayRange } from '../../values/day';
-import { E4 } from '../../values/decimal';
 import type { Format } from '../../values/format';
 import type { Cell, Chart, ReportView, ValueType } from './report-view';
 
@@ -11,8 +10,8 @@ export function valueShower(format: Format, farm: ReportView['farm']): ShowValue
     if (typeof value === 'string') {
       return type === 'day' || type === 'month' ? format[type](value) : value;
     }
-    if (type === 'money') return format.money(value, farm.currency);
-    if (type === 'percent') return format.percent(Math.round(value * 10 ** E4));
+    if (type === 'money' || type === 'rate') return format[type](value, farm.currency);
+    if (type === 'percent') return `${format.tenths(value)}%`;
     if (type === 'tenths') return format.tenths(value);
     if (type === 'weight' || type === 'gain') return format[type](value, farm.weightUnit);
     return type === 'quantity' ? format.quantity(value) : format.count(value);

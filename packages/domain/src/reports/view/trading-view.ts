@@ -163,9 +163,9 @@ function monthChart(months: TradingMonth[], currency: string): Chart {
   };
 }
 
-function unpricedWarnings(report: TradingReport): string[] {
+export function unpricedWarnings(countOf: (kind: TradeKind) => number): string[] {
   return TRADE_KINDS.flatMap((kind) => {
-    const { unpriced } = report[kind].total;
+    const unpriced = countOf(kind);
     const subject = `${unpriced} ${plural(unpriced, `${kind} has`, `${kind}s have`)}`;
     return unpriced
       ? `${subject} no price yet, so ${plural(unpriced, 'it is', 'they are')} in no money total or average.`
@@ -203,7 +203,7 @@ export function tradingView(report: TradingReport, setup: Setup, range: DayRange
       { key: 'month', label: 'By month', tables: [monthTable(months, { range, netCents })] },
       ...(fees.length > 0 ? [{ key: 'fee', label: 'Fees', tables: fees }] : []),
     ],
-    warnings: unpricedWarnings(report),
+    warnings: unpricedWarnings((kind) => report[kind].total.unpriced),
     notes: taxed ? [`Figures are before ${taxName}, which is shown by itself.`, ...NOTES] : NOTES,
   };
 }
