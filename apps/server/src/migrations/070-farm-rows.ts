@@ -54,4 +54,15 @@ export default `
   ALTER TABLE transactions ADD fed_in_id uuid;
   CREATE INDEX rarer_kinds ON transactions (farm_id, kind) WHERE deleted_at IS NULL
     AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
+
+  ALTER TABLE farms ADD property_number text, ADD uses_tags boolean;
+  ALTER TABLE contacts ADD property_number text;
+  ALTER TABLE transactions ADD animals text, ADD declaration text, ADD reported_on date;
+  CREATE INDEX listings ON transactions (farm_id, date) WHERE animals IS NOT NULL;
+  ${farmTable(
+    'animals',
+    `eid text, vid text, vid_colour text, former_eids jsonb, former_vids jsonb, sex text,
+     breed text, born_on date, dam_id uuid, dam_name text, sire_id uuid, sire_name text,
+     notes text, merged_into_id uuid`,
+  )}
 `;

@@ -12,6 +12,7 @@ import { readAttachments } from './read-attachments';
 export type Parent = Pick<Attachment, 'parentType' | 'parentId'>;
 
 const PARENT_TABLES = {
+  animal: 'animals',
   transaction: RECORDS,
   stockType: 'stockTypes',
   location: 'locations',

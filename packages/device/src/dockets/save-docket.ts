@@ -1,3 +1,4 @@
+import { shareListed } from '@stockbook/domain/animals/share-listed';
 import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
 import { docketIdOf, type DocketTerms, OFF_THE_DOCKET } from '@stockbook/domain/dockets/docket';
 import {
@@ -8,6 +9,7 @@ import {
   type TypedLine,
 } from '@stockbook/domain/dockets/split';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { isLiveInXero } from '@stockbook/domain/xero/mismatch';
 import type { Device } from '../device';
@@ -56,6 +58,28 @@ function chooseId(lines: readonly StockRecord[]): string {
   return sent ?? (lines[0] ? docketIdOf(lines[0]) : refuse('', 'A docket needs a line.'));
 }
 
+/** Shares each trade's tags among the lines that it becomes. */
+function keepTags(
+  held: readonly StockRecord[],
+  written: readonly Line[],
+  toCome: Map<Line['patch'], StockRecord>,
+): void {
+  const originOf = (line?: Partial<StockRecord>): string | undefined =>
+    line?.splitFromId ?? line?.id;
+  groupBy(held, originOf).forEach((had, origin) => {
+    if (!had.some(({ animals }) => animals)) return;
+    const lines = written.filter(
+      ({ before, patch }) =>
+        !patch.deletedAt && originOf(before ?? toCome.get(patch) ?? patch) === origin,
+    );
+    const lists = shareListed(
+      had,
+      lines.map(({ before, patch }) => ({ ...before, ...patch })),
+    );
+    lines.forEach(({ patch }, at) => Object.assign(patch, { animals: lists[at] }));
+  });
+}
+
 /** Splits, joins, prices and, if asked, locks a docket, all in one save. Gives its lines. */
 export function saveDocket(
   device: Device,
@@ -94,13 +118,16 @@ export function saveDocket(
     }
 
     const setup = await change.setup();
+    const toCome = new Map<Line['patch'], StockRecord>();
     for (const short of shortLines(counted, lines, setup)) {
       const question = restQuestion(short, setup, device.format);
       const answer = asking.answer?.(question);
       if (!answer) throw new Unanswered(question);
       const patch = restOf(short, answer);
       if (patch) written.push({ patch });
+      if (patch?.kind === short.trade.kind) toCome.set(patch, short.trade);
     }
+    keepTags(counted, written, toCome);
     await writeRecords(change, written, asking);
     return requireWhole(change, docketId);
   });

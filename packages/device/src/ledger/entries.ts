@@ -8,6 +8,8 @@ import { selectBodies, selectValue } from '../store/sqlite';
 const RECORDS = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
 const RECLASSES = `records INDEXED BY reclasses
   WHERE copy = ?1 AND to_stock_type_id IS NOT NULL AND deleted_at IS NULL`;
+export const LISTINGS = `records INDEXED BY listings
+  WHERE copy = ?1 AND json_type(body, '$.animals') IS NOT NULL`;
 
 /** In no set order. With `stockTypeIds`, only the records that touch those types. */
 export function readRecords(
@@ -67,6 +69,11 @@ export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[s
      FROM ${RECLASSES} AND date >= ?2`,
     [copy, from],
   );
+}
+
+export async function listsAnimalsFrom({ sql, copy }: FarmCopy, from: Day): Promise<boolean> {
+  const query = `SELECT 1 FROM ${LISTINGS} AND deleted_at IS NULL AND date >= ?2 LIMIT 1`;
+  return (await sql.all(query, [copy, from])).length > 0;
 }
 
 /** How many records stand at or after a place in the order. It stops at `most`. */

@@ -1,6 +1,9 @@
+import { readingsOf } from '@stockbook/domain/animals/readings';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
-import type { Place } from '@stockbook/domain/ledger/entry';
+import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import type { FarmCopy } from '../store/farm-copy';
 import { STOCKED } from '../store/farm-summary';
@@ -9,6 +12,8 @@ import { selectBodies, selectValue } from '../store/sqlite';
 export type { Balance };
 
 const HOLDINGS_PER_STATEMENT = 100;
+/** Past this many animals, reading every tagged holding is quicker than searching for each. */
+const MOST_SOUGHT = 10;
 const AT_PLACE = 'copy = ? AND stock_type_id = ? AND location_id = ?';
 
 export function readBalances({ sql, copy }: FarmCopy): Promise<Balance[]> {
@@ -28,6 +33,35 @@ export async function readHolding({ sql, copy }: FarmCopy, place: Place): Promis
     [copy, place.stockTypeId, place.locationId ?? ''],
   );
   return state ? decodeHoldings(state) : [];
+}
+
+/** With the places that stock has left. `containing` keeps those with one of these in their stored text. */
+export async function readHoldings(
+  { sql, copy }: FarmCopy,
+  containing: readonly string[] = [''],
+): Promise<Holding[]> {
+  const held = await sql.all<{ state: string }>(
+    `SELECT state FROM holdings
+     WHERE copy = ? AND EXISTS (SELECT 1 FROM json_each(?) WHERE instr(state, value))`,
+    [copy, JSON.stringify(containing)],
+  );
+  return held.flatMap(({ state }) => decodeHoldings(state));
+}
+
+/** The places that these records name, and wherever the book has the animals that they list. */
+export async function readHoldingsFor(
+  farm: FarmCopy,
+  records: readonly StockRecord[],
+): Promise<{ places: Place[]; holdings: Holding[] }> {
+  const ids = records.flatMap(readingsOf).map(({ id }) => id);
+  const sought = ids.length > MOST_SOUGHT ? [ANY_LOT] : ids;
+  const holdings = ids.length > 0 ? await readHoldings(farm, sought) : [];
+  const places = new Map<string, Place>(holdings.map((held) => [placeKey(held), held]));
+  for (const place of records.flatMap((record) => [record, destinationOf(record)])) {
+    if (!places.has(placeKey(place))) holdings.push(...(await readHolding(farm, place)));
+    places.set(placeKey(place), place);
+  }
+  return { places: [...places.values()], holdings };
 }
 
 export async function writeHoldings(

@@ -1,5 +1,4 @@
 import { januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
-import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
 import {
   addMonths,
@@ -21,17 +20,22 @@ import {
   stockTypeFilter,
   writeCheckpoint,
 } from './checkpoints';
-import { readEntries, readReclassPairs, readSpan } from './entries';
-import { writeFindings } from './findings';
+import { listsAnimalsFrom, readEntries, readReclassPairs, readSpan } from './entries';
 import { writeHoldings } from './holdings';
+import { observeForStore } from './observe';
 
-/** Cohorts cross between stock types only by reclass, so no other type can be affected. */
+/**
+ * Cohorts cross between stock types only by reclass, so no other type can be affected. A tag can
+ * turn up under any type, and then this gives undefined, for them all.
+ */
 export async function withRelatedTypes(
   farm: FarmCopy,
   from: Day,
   ids: Iterable<string>,
-): Promise<string[]> {
-  const pairs = await readReclassPairs(farm, await checkpointMonth(farm, from));
+): Promise<string[] | undefined> {
+  const month = await checkpointMonth(farm, from);
+  if (await listsAnimalsFrom(farm, month)) return undefined;
+  const pairs = await readReclassPairs(farm, month);
   const related = new Set(ids);
   for (const id of related) {
     for (const pair of pairs) if (pair.includes(id)) related.add(pair[0]).add(pair[1]);
@@ -67,14 +71,15 @@ export async function rebuildLedger(
     ...ofTypes,
     start.day,
   ]);
-  await sql.run(`DELETE FROM findings WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND date >= ?3`, [
-    ...ofTypes,
-    start.day,
-  ]);
+  for (const table of ['findings', 'passages']) {
+    await sql.run(`DELETE FROM ${table} WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND date >= ?3`, [
+      ...ofTypes,
+      start.day,
+    ]);
+  }
 
   const everyMonthFrom = (await monthlyFrom(farm).read(sql)) ?? FIRST_DAY;
-  const findings: Finding[] = [];
-  const observer = findingsObserver(findings);
+  const { observer, write } = observeForStore(farm);
   const entries: LedgerSource['entries'] = (range) => readEntries(farm, range, typeIds);
   const ledger = await buildCheckpoints(
     start,
@@ -89,7 +94,7 @@ export async function rebuildLedger(
   );
   for (const entry of await entries({ from: lastMonth, to: span.to }))
     ledger.apply(entry, observer);
-  await writeFindings(farm, findings);
+  await write();
   await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
 }

@@ -1,4 +1,5 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
+import type { Holding } from '@stockbook/domain/ledger/holding';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import type { Day } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
@@ -7,12 +8,12 @@ import { readEntries, readSpan } from './entries';
 
 /**
  * The stored holdings follow every record. When a wrong clock has dated some ahead, this gives the
- * balances without those, with the places that stock has left.
+ * holdings without those, with the places that stock has left.
  */
-export async function readBalancesIfAhead(
+export async function readHoldingsIfAhead(
   farm: FarmCopy,
   today: Day,
-): Promise<Balance[] | undefined> {
+): Promise<Holding[] | undefined> {
   const span = await readSpan(farm);
   if (!span || span.to <= today) return undefined;
   const ledger = await ledgerAsAt(
@@ -24,5 +25,12 @@ export async function readBalancesIfAhead(
     today,
     'everHeld',
   );
-  return ledger.everHeld().map(balanceOf);
+  return ledger.everHeld();
+}
+
+export async function readBalancesIfAhead(
+  farm: FarmCopy,
+  today: Day,
+): Promise<Balance[] | undefined> {
+  return (await readHoldingsIfAhead(farm, today))?.map(balanceOf);
 }

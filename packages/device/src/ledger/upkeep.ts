@@ -1,7 +1,5 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { compareEntries, destinationOf, placeKey } from '@stockbook/domain/ledger/entry';
-import { type Finding, findingsObserver } from '@stockbook/domain/ledger/findings';
-import type { Holding } from '@stockbook/domain/ledger/holding';
+import { compareEntries, destinationOf } from '@stockbook/domain/ledger/entry';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
 import type { Row } from '@stockbook/domain/model/row';
@@ -10,8 +8,8 @@ import { startOfMonth } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
 import { countEntriesFrom } from './entries';
-import { writeFindings } from './findings';
-import { readHolding, writeHoldings } from './holdings';
+import { observeForStore } from './observe';
+import { readHoldingsFor, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
 
 export interface RowChange<Changed extends Row> {
@@ -34,7 +32,8 @@ export class LedgerUpkeep extends Outdated {
     const { versions } = this;
     if (await this.endsLedger()) return this.append();
     const typeIds = versions.flatMap((each) => [each.stockTypeId, destinationOf(each).stockTypeId]);
-    const changedTypeIds = typeIds.includes(ALL_LIVESTOCK) ? undefined : typeIds;
+    const reachesAny = typeIds.includes(ALL_LIVESTOCK) || versions.some(({ animals }) => animals);
+    const changedTypeIds = reachesAny ? undefined : typeIds;
     await rebuildLedger(this.farm, { from: this.from, changedTypeIds });
     return 'all';
   }
@@ -58,15 +57,11 @@ export class LedgerUpkeep extends Outdated {
 
   /** The everyday save, which touches only its own few holdings. */
   private async append(): Promise<Balance[]> {
-    const ends = this.versions.flatMap((record) => [record, destinationOf(record)]);
-    const places = [...new Map(ends.map((place) => [placeKey(place), place])).values()];
-    const held: Holding[] = [];
-    for (const place of places) held.push(...(await readHolding(this.farm, place)));
-    const ledger = new Ledger(held);
-    const findings: Finding[] = [];
-    const observer = findingsObserver(findings);
+    const { places, holdings } = await readHoldingsFor(this.farm, this.versions);
+    const ledger = new Ledger(holdings);
+    const { observer, write } = observeForStore(this.farm);
     for (const record of this.versions) ledger.apply(record, observer);
-    await writeFindings(this.farm, findings);
+    await write();
     const changed = places.map((place) => ledger.holding(place));
     await writeHoldings(this.farm, changed);
     return changed.map(balanceOf);

@@ -1,8 +1,7 @@
 import type { Book, History } from '@stockbook/domain/corrections/book';
 import { mayBeEnteredAgain, mayHaveCovered } from '@stockbook/domain/corrections/ones-treated';
 import { placesOf } from '@stockbook/domain/corrections/reach';
-import { compareEntries, placeKey, type Position } from '@stockbook/domain/ledger/entry';
-import type { Holding } from '@stockbook/domain/ledger/holding';
+import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
@@ -18,10 +17,10 @@ import {
 import type { FarmChange } from '../farm-change';
 import { readCheckpoint } from '../ledger/checkpoints';
 import { countEntriesFrom, readEntries } from '../ledger/entries';
-import { readHolding } from '../ledger/holdings';
+import { readHoldingsFor } from '../ledger/holdings';
 import { withRelatedTypes } from '../ledger/rebuild';
 import type { FarmCopy } from '../store/farm-copy';
-import { readRow } from '../store/rows';
+import { readRow, readRows } from '../store/rows';
 import { selectBodies, selectValue } from '../store/sqlite';
 
 const BY_DATE = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
@@ -96,9 +95,7 @@ async function readIfLatest(
 ): Promise<History | undefined> {
   const reachesFar = versions.some((each) => each.everywhere ?? each.stockTypeId === ALL_LIVESTOCK);
   if (reachesFar || (await countEntriesFrom(farm, first)) > 0) return undefined;
-  const places = new Map(versions.flatMap(placesOf).map((place) => [placeKey(place), place]));
-  const holdings: Holding[] = [];
-  for (const place of places.values()) holdings.push(...(await readHolding(farm, place)));
+  const { holdings } = await readHoldingsFor(farm, versions);
   return { holdings, records: [] };
 }
 
@@ -126,6 +123,8 @@ export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book
     if (latest) return latest;
     const month = startOfMonth(first.date);
     const typeIds = [...new Set(versions.flatMap(placesOf).map((each) => each.stockTypeId))].sort();
+    // The book may have a listed animal under any stock type.
+    if (versions.some(({ animals }) => animals)) typeIds.push(ALL_LIVESTOCK);
     const key = [month, typeIds].join();
     if (kept?.key !== key)
       kept = { key, history: await readSince(farm, { from: month, to: until }, typeIds) };
@@ -139,6 +138,7 @@ export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book
     nowMs: device.now(),
     history,
     record: (id) => readRow(farm, RECORDS, id),
+    animals: (ids) => readRows(farm, 'animals', ids),
     recordsOn: (day, kinds) => readRecordsOn(farm, day, kinds),
     openings: (point) => readOpenings(farm, point),
     treatmentsMissingStock: (arrival) => readTreatmentsMissingStock(farm, arrival),

@@ -56,6 +56,7 @@ export function treatmentsOn(
   { parentType, parentId }: Pick<Attachment, 'parentType' | 'parentId'>,
   most: number,
 ): Promise<StockRecord[]> {
+  if (parentType === 'animal') return Promise.resolve([]);
   return latestTreatments(device, farmId, [parentType, parentId], most);
 }
 

@@ -10,6 +10,7 @@ const COPY_TABLES = [
   'month_contents',
   'checkpoints',
   'findings',
+  'passages',
   'unshared_records',
   'farm_copies',
 ];

@@ -26,6 +26,7 @@ export interface FarmSummary {
   head: number;
   /** The kinds that it has records of, beyond the everyday ones. */
   rarerKinds: RecordKind[];
+  hasAnimals: boolean;
   /** In dockets. */
   unreconciled: number;
   /** Changes that are saved on this phone and that the next backup will send. */
@@ -41,6 +42,7 @@ const COUNTS = `SELECT
     WHERE copy = ?1 AND table_name = 'stockTypes' AND body ->> '$.category' = 'livestock'
       AND body ->> '$.ownerId' IS NULL
   )) AS head,
+  EXISTS (SELECT 1 FROM farm_rows WHERE copy = ?1 AND table_name = 'animals') AS hasAnimals,
   ${capped(`records INDEXED BY unreconciled_dockets WHERE copy = ?1 AND ${FIRST_LINES}`)} AS unreconciled,
   ${capped(`outbox WHERE copy = ?1 AND table_name <> 'revisions' AND refusal IS NULL`)} AS unsent`;
 
@@ -60,6 +62,7 @@ export async function readFarmSummary(farm: FarmCopy): Promise<FarmSummary> {
   return {
     farm: await requireRow(farm, 'farms', farm.farmId),
     ...(counts ?? none),
+    hasAnimals: Boolean(counts?.hasAnimals),
     rarerKinds: used.map(({ kind }) => kind),
   };
 }

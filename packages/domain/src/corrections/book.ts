@@ -1,5 +1,6 @@
 import type { Position } from '../ledger/entry';
 import type { Holding } from '../ledger/holding';
+import type { Animal } from '../model/animal';
 import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import type { Day } from '../values/day';
@@ -22,6 +23,7 @@ export interface Book {
   /** From before the first of these versions, for all the stock that they can affect. */
   history(versions: readonly StockRecord[]): Promise<History>;
   record(id: string): Promise<StockRecord | undefined>;
+  animals(ids: readonly string[]): Promise<Animal[]>;
   /** In order. */
   recordsOn(day: Day, kinds: readonly RecordKind[]): Promise<StockRecord[]>;
   /** Every opening record in order, or none if none comes after `point`. */

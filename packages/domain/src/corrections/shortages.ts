@@ -1,8 +1,9 @@
+import { withoutListed } from '../animals/share-listed';
 import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
 import { compareEntries, destinationOf, placeKey } from '../ledger/entry';
 import { describePlaces, describeQuantity } from '../records/describe';
-import { KINDS } from '../records/kinds';
+import { KINDS, takesStock } from '../records/kinds';
 import { atPlace } from '../records/name-record';
 import { type Problem, Refusal } from '../values/refusal';
 import type { Check, Mend } from './check';
@@ -51,6 +52,7 @@ function describe(check: Check, { place, shortMilli, at, cause: { after } }: Sho
 /** Lowers each move that took all there was to all there would be, and so on down the line. */
 function lowerWholeMoves(check: Check, { outcomes }: Comparison): Mend {
   const mend: Mend[number][] = [];
+  const taking = check.entered().flatMap(({ after }) => (takesStock(after.kind) ? after : []));
   const shift = new Map<string, number>();
   const shiftBy = (place: string, milli: number): void =>
     void shift.set(place, (shift.get(place) ?? 0) + milli);
@@ -65,7 +67,8 @@ function lowerWholeMoves(check: Check, { outcomes }: Comparison): Mend {
     const shiftMilli = Math.min(shift.get(from) ?? 0, groupMeant(record) ? 0 : Infinity);
     const leftMilli = after.meantMilli + shiftMilli;
     if (leftMilli <= 0 || leftMilli >= record.quantityMilli) continue;
-    mend.push({ record, patch: withQuantity(record, leftMilli) });
+    const animals = withoutListed(record, taking);
+    mend.push({ record, patch: { ...withQuantity(record, leftMilli), animals } });
     shiftBy(from, record.quantityMilli - leftMilli);
     shiftBy(placeKey(destinationOf(record)), leftMilli - record.quantityMilli);
   }

@@ -1,3 +1,4 @@
+import { animalName } from '../animals/tags';
 import { compareEntries } from '../ledger/entry';
 import { NONE_WITHHELD } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
@@ -32,12 +33,37 @@ function isForMeat(sales: readonly Outcome[]): boolean {
   return sales.some((sale) => riskOf(sale, 'going').meat);
 }
 
-function describeSale(check: Check, sale: Outcome): string {
-  const why = describeRisk(riskOf(sale, 'going'), check.book.format);
-  return `The ${check.name(sale.record)} is from withheld stock. ${why}`;
+const MOST_NAMED = 5;
+
+/** "12, 15 and 3 others are", where tags say which. */
+async function nameWithheld({ book }: Check, { withheld }: Outcome): Promise<string | undefined> {
+  const { animalIds: ids = [] } = withheld ?? {};
+  if (ids.length === 0) return undefined;
+  const names = (await book.animals(ids.slice(0, MOST_NAMED))).map(animalName).sort();
+  if (ids.length > names.length)
+    names.push(book.format.counted(ids.length - names.length, 'other'));
+  const last = names.pop() ?? '';
+  return `${names.length > 0 ? `${names.join(', ')} and ` : ''}${last} ${ids.length > 1 ? 'are' : 'is'}`;
 }
 
-function describeStock({ book: { setup, format } }: Check, sale: Outcome): string {
+async function describeSale(check: Check, sale: Outcome): Promise<string> {
+  const why = describeRisk(riskOf(sale, 'going'), check.book.format);
+  const named = await nameWithheld(check, sale);
+  return `The ${check.name(sale.record)} is from withheld stock${named ? `: ${named} on it` : ''}. ${why}`;
+}
+
+function notesOn(
+  check: Check,
+  sales: readonly Outcome[],
+  describe: typeof describeSale,
+): Promise<{ recordId: string; text: string }[]> {
+  return Promise.all(
+    sales.map(async (sale) => ({ recordId: sale.record.id, text: await describe(check, sale) })),
+  );
+}
+
+async function describeStock(check: Check, sale: Outcome): Promise<string> {
+  const { setup, format } = check.book;
   const { record, meantMilli } = sale;
   const risk = riskOf(sale, 'among');
   const head = (risk.meat ?? risk.esi)?.head ?? 0;
@@ -48,7 +74,7 @@ function describeStock({ book: { setup, format } }: Check, sale: Outcome): strin
     ? `${stock} are`
     : `${format.count(head)} of the ${there} ${stock} ${head === 1 ? 'is' : 'are'}`;
   const state = risk.meat ? 'under withholding' : 'inside the export slaughter interval';
-  return `${subject} ${state}. ${describeRisk(risk, format)}`;
+  return `${(await nameWithheld(check, sale)) ?? subject} ${state}. ${describeRisk(risk, format)}`;
 }
 
 /** Where the treatment was that same day, the animals may have left before it. */
@@ -81,10 +107,7 @@ export async function stopWithheldSales(check: Check): Promise<void> {
   const [first] = sales;
   if (!first) return;
 
-  const notes = sales.map((sale) => ({
-    recordId: sale.record.id,
-    text: check.only() ? describeStock(check, sale) : describeSale(check, sale),
-  }));
+  const notes = await notesOn(check, sales, check.only() ? describeStock : describeSale);
   const verbs = [
     check.options.rows && 'Import',
     check.only()?.before?.deletedAt && 'Bring back',
@@ -129,10 +152,7 @@ export async function askIfSoldEarlier(check: Check): Promise<void> {
   );
   const [first, second] = sales;
   if (!first) return;
-  const notes = sales.map((sale) => ({
-    recordId: sale.record.id,
-    text: describeSale(check, sale),
-  }));
+  const notes = await notesOn(check, sales, describeSale);
   const noun = kindNoun(first.record, check.book.setup);
   const period = isForMeat(sales) ? 'withholding' : 'export interval';
   const it = second ? 'each' : `the ${noun}`;

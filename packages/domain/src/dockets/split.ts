@@ -35,6 +35,9 @@ export function stockOf(trade: StockRecord): Partial<StockRecord> {
     ...Object.fromEntries(fields),
     inYoung: trade.inYoung,
     seasonOf: trade.seasonOf,
+    animals: undefined,
+    declaration: trade.declaration,
+    reportedOn: trade.reportedOn,
     totalWeightMilli: undefined,
     averageWeightMilli: averageWeightOf(trade),
   };

@@ -3,7 +3,7 @@ import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
-export const LEDGER_VERSION = 3;
+export const LEDGER_VERSION = 4;
 
 /**
  * Holdings as a month began. After years of rotation, most are places that stock has left. Only
@@ -33,10 +33,12 @@ export function encodeCheckpoint(everHeld: readonly Holding[], month: Day): Enco
   const leftSince = ({ stays }: Holding): boolean =>
     stays.length % 2 === 0 && (stays[stays.length - 1] ?? -1) >= since;
   return {
-    stocked: encodeHoldings(everHeld.filter((holding) => holding.quantityMilli !== 0)),
+    stocked: encodeHoldings(
+      everHeld.filter((holding) => holding.quantityMilli !== 0 || holding.tagged),
+    ),
     // A shortfall is in both, since it may be made good without stock ever being there again.
     emptied: encodeHoldings(
-      everHeld.filter(leftSince).map((each) => ({ ...each, quantityMilli: 0 })),
+      everHeld.filter(leftSince).map((each) => ({ ...each, quantityMilli: 0, tagged: undefined })),
     ),
   };
 }

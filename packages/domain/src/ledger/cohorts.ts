@@ -23,6 +23,12 @@ export interface Taken extends Doubt {
   cohorts: Cohort[];
 }
 
+/** Some of a part, which tags say are the ones meant. */
+export interface Chosen {
+  part: Cohort;
+  taken: Cohort;
+}
+
 type Queues = Map<GroupKey, CohortQueue>;
 
 const NOBODY = new CohortQueue();
@@ -103,7 +109,12 @@ export class Cohorts implements Doubt {
   }
 
   /** A group that has too few is made up from the oldest of the others, as far as they go. */
-  take(quantityMilli: number, group?: GroupKey, evenMix?: boolean): Taken {
+  take(
+    quantityMilli: number,
+    group?: GroupKey,
+    evenMix?: boolean,
+    chosen?: readonly Chosen[],
+  ): Taken {
     const { whole } = this;
     const queue = this.queue(group);
     const leavingMilli = Math.min(quantityMilli, whole.quantityMilli);
@@ -112,17 +123,14 @@ export class Cohorts implements Doubt {
     const guessing = !certain && stayingMilli > 0 && !this.isOneGroup();
     const mostOfMobs = (this.byMob ?? this.unsure) && this.mostOfMobs();
 
-    const cohorts: Cohort[] = [];
+    const cohorts = chosen ? chosen.map((each) => this.lift(each)) : [];
+    const openMilli = quantityMilli - (leavingMilli + stayingMilli - whole.quantityMilli);
     const take = (cohort: Cohort, milli: number): void => {
       cohorts.push({ ...cohort, quantityMilli: milli });
-      cohort.quantityMilli -= milli;
-      whole.quantityMilli -= milli;
-      const queues = cohort.mob === undefined ? this.byArrival : this.byMob;
-      if (queues && (this.queue(cohort.group).quantityMilli -= milli) === 0)
-        queues.delete(cohort.group);
+      this.lessen(cohort, milli);
     };
-    if (evenMix) queue.takeEvenly(quantityMilli, take);
-    else queue.takeOldest(quantityMilli, take);
+    if (evenMix) queue.takeEvenly(openMilli, take);
+    else queue.takeOldest(openMilli, take);
     if (whole.quantityMilli > stayingMilli) {
       whole.takeOldest(whole.quantityMilli - stayingMilli, take);
       cohorts.sort(compareDrawOrder);
@@ -139,6 +147,12 @@ export class Cohorts implements Doubt {
     return taken;
   }
 
+  /** Takes them out with no guess, to be added again or to leave. */
+  lift({ part, taken }: Chosen): Cohort {
+    this.lessen(part, taken.quantityMilli);
+    return taken;
+  }
+
   weigh(weight: Weight, group?: GroupKey): void {
     let last: Cohort | undefined;
     for (const cohort of this.list(group)) {
@@ -148,6 +162,14 @@ export class Cohorts implements Doubt {
         cohort.quantityMilli = 0;
       } else last = cohort;
     }
+  }
+
+  private lessen(cohort: Cohort, milli: number): void {
+    cohort.quantityMilli -= milli;
+    this.whole.quantityMilli -= milli;
+    const queues = cohort.mob === undefined ? this.byArrival : this.byMob;
+    if (queues && (this.queue(cohort.group).quantityMilli -= milli) === 0)
+      queues.delete(cohort.group);
   }
 
   private isOneGroup(): boolean {

@@ -1,7 +1,7 @@
 import type { StockRecord } from '../model/record';
 import { ONE_MILLI } from '../values/decimal';
-import { type GroupKey, groupMeant, isMob, UNLISTED } from './cohort';
-import type { Cohorts, Taken } from './cohorts';
+import { type Cohort, type GroupKey, groupMeant, isMob, UNLISTED } from './cohort';
+import type { Chosen, Cohorts, Taken } from './cohorts';
 import { PERIODS } from './entry';
 import { type Carried, carriedBy, endWithholding, type Holding, NO_WEIGHINGS } from './holding';
 import {
@@ -34,6 +34,16 @@ export interface WithheldFrom {
   treatedHead: number;
   /** Its own answer, unless the numbers no longer allow it or more have since turned out to be withheld. */
   settled?: Settling;
+  /** The listed animals that are certainly withheld from slaughter. */
+  animalIds?: string[];
+}
+
+/** What a record's tags settle about the animals that it takes. */
+export interface ByTag {
+  chosen: readonly Chosen[];
+  withheld?: WithheldFrom;
+  /** Gives them their weights. */
+  drawn?: (cohorts: readonly Cohort[]) => void;
 }
 
 const NONE_FROM: WithheldFrom = {
@@ -122,20 +132,26 @@ export interface Drawn extends Taken {
 /** Takes the animals that a record means. They come to less than the quantity in a shortfall. */
 export function draw(
   holding: Holding,
-  record: StockRecord,
+  entered: StockRecord,
   quantityMilli: number,
   to?: Holding,
+  byTag?: ByTag,
 ): Drawn {
+  const chosen = byTag?.chosen;
+  // Tags count for more than the group that the record names.
+  const record = chosen?.some(({ part }) => part.group !== groupMeant(entered))
+    ? { ...entered, mob: undefined, groupId: undefined }
+    : entered;
   holding.quantityMilli -= quantityMilli;
   holding.openWeighings = NO_WEIGHINGS;
   const { cohorts, withholding } = holding;
-  if (!withholding) return cohorts.take(quantityMilli, groupMeant(record), record.evenMix);
+  if (!withholding) return cohorts.take(quantityMilli, groupMeant(record), record.evenMix, chosen);
 
   const named = groupTaken(holding, record, quantityMilli);
-  const { going, settled } = withheldFrom(holding, record, quantityMilli);
+  const { going, settled } = byTag?.withheld ?? withheldFrom(holding, record, quantityMilli);
   if (named !== undefined) withholding.setApart(named, quantityMilli);
   const mayStayMilli = cohorts.mostOf(named) - quantityMilli;
-  const taken = cohorts.take(quantityMilli, groupMeant(record), record.evenMix);
+  const taken = cohorts.take(quantityMilli, groupMeant(record), record.evenMix, chosen);
   const carried =
     to &&
     (named === undefined ? carriedOpenly(holding, to, taken, going) : carriedBy(named, going));

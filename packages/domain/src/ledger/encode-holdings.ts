@@ -2,6 +2,7 @@ import { type Cohort, type GroupKey, isMob, mobKey } from './cohort';
 import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
 import type { Stays } from './stays';
+import { decodeLot, type EncodedLot, encodeLot } from './tagged/lot';
 import type { Weight } from './weight';
 import { NONE_WITHHELD, type Withheld } from './withheld';
 import { Withholding, type WithholdingState } from './withholding';
@@ -18,6 +19,7 @@ type EncodedHolding = [
   unsure: [GroupKey, number][],
   openWeighings: Holding['openWeighings'],
   withholding: EncodedWithholding | null,
+  ...tagged: EncodedLot[],
 ];
 
 type EncodedWithholding = Omit<WithholdingState, 'apart'> & { apart: [GroupKey, Withheld][] };
@@ -61,6 +63,7 @@ function encode(holding: Holding): EncodedHolding {
     entriesOf(holding.cohorts.unsure),
     holding.openWeighings,
     state ? { ...state, apart: entriesOf(state.apart) } : null,
+    ...(holding.tagged?.map(encodeLot) ?? []),
   ];
 }
 
@@ -122,7 +125,9 @@ function decode(encoded: EncodedHolding): Holding {
     unsure,
     openWeighings,
     withholding,
+    ...tagged
   ] = encoded;
+  const place = { stockTypeId, locationId: locationId || undefined };
   const cohorts = new Cohorts();
   cohorts.add(
     {
@@ -134,12 +139,13 @@ function decode(encoded: EncodedHolding): Holding {
   );
   return {
     stockTypeId,
-    locationId: locationId || undefined,
+    locationId: place.locationId,
     quantityMilli,
     cohorts,
     withholding: withholding ? decodeWithholding(cohorts, withholding) : undefined,
     openWeighings,
     stays,
+    tagged: tagged.length > 0 ? tagged.map((lot) => decodeLot(lot, place)) : undefined,
   };
 }
 

@@ -3,6 +3,7 @@ import type { StockRecord } from '../model/record';
 import { takesStock } from '../records/kinds';
 import { sumOf } from '../values/decimal';
 import { groupMeant } from './cohort';
+import type { Holding } from './holding';
 import type { LedgerObserver } from './ledger';
 
 /** Something amiss that applying a record shows. It goes when the records are corrected. */
@@ -22,20 +23,26 @@ export function findingsObserver(findings: Finding[]): LedgerObserver {
   const note = (topic: Finding['topic'], record: StockRecord, quantityMilli: number): void => {
     if (quantityMilli > 0) findings.push({ topic, record, quantityMilli });
   };
+  const noteWeighing = (record: StockRecord, { cohorts }: Holding): void => {
+    const meantMilli = cohorts.sizeOf(groupMeant(record));
+    note('uncovered', record, uncoveredBy({ record, meantMilli }));
+  };
   let treatedMilli = 0;
   return {
     drawn(record, _, drawn, withheld) {
       if (!takesStock(record.kind)) return;
-      const group = groupMeant(record);
+      const group = record.animals ? undefined : groupMeant(record);
       const meantMilli = sumOf(drawn, (part) =>
         !group || part.group === group ? part.quantityMilli : 0,
       );
       note('shortfall', record, record.quantityMilli - meantMilli);
       note('withheldSale', record, unansweredMilli(record, withheld));
     },
-    weighed(record, { cohorts }) {
-      const meantMilli = cohorts.sizeOf(groupMeant(record));
-      note('uncovered', record, uncoveredBy({ record, meantMilli }));
+    weighed(record, holding) {
+      if (!record.animals) noteWeighing(record, holding);
+    },
+    weighedByTag(record, holding) {
+      if (!takesStock(record.kind)) noteWeighing(record, holding);
     },
     treated(_treatment, _holding, meantMilli) {
       treatedMilli += meantMilli;

@@ -3,6 +3,7 @@ import { type GroupKey, groupMeant } from './cohort';
 import { Cohorts, type Taken } from './cohorts';
 import type { Place } from './entry';
 import type { Stays } from './stays';
+import type { Lot } from './tagged/lot';
 import type { Weight } from './weight';
 import { NONE_WITHHELD, plus, type Withheld, withheldBy } from './withheld';
 import { Withholding } from './withholding';
@@ -18,6 +19,8 @@ export interface Holding extends Place {
   /** The latest weighing of all here or of each group, until stock comes or goes. Another that day joins it. */
   openWeighings: readonly { group?: GroupKey; weight: Weight }[];
   stays: Stays;
+  /** The tagged animals that are here, or were when last heard of. */
+  tagged: Lot[] | undefined;
 }
 
 export const NO_WEIGHINGS: Holding['openWeighings'] = [];
@@ -31,6 +34,7 @@ export function emptyHolding(stockTypeId: string, locationId: string | undefined
     withholding: undefined,
     openWeighings: NO_WEIGHINGS,
     stays: [],
+    tagged: undefined,
   };
 }
 
@@ -80,7 +84,10 @@ export function treat(holding: Holding, treatment: StockRecord, groupIsLost: boo
   const { cohorts } = holding;
   const group = groupIsLost ? undefined : groupMeant(treatment);
   const mostMilli = Math.min(treatment.quantityMilli || Infinity, cohorts.mostOf(group));
-  const added = withheldBy(treatment, mostMilli);
-  if (added !== NONE_WITHHELD)
-    (holding.withholding ??= new Withholding(cohorts)).treat(added, group);
+  withhold(holding, withheldBy(treatment, mostMilli), group);
+}
+
+export function withhold(holding: Holding, added: Withheld, group?: GroupKey): void {
+  if (added !== NONE_WITHHELD && holding.quantityMilli > 0)
+    (holding.withholding ??= new Withholding(holding.cohorts)).treat(added, group);
 }

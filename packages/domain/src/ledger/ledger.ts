@@ -1,32 +1,28 @@
 import type { StockRecord } from '../model/record';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
+import { readingsOf } from '../animals/readings';
 import type { Day } from '../values/day';
 import { sumOf } from '../values/decimal';
-import { type Cohort, groupMeant, mobKey, newCohort } from './cohort';
-import { draw, type WithheldFrom, withheldFrom } from './draw';
+import { newCohort } from './cohort';
+import { type WithheldFrom, withheldFrom } from './draw';
+import { count, meantAt, move, remove, weigh } from './effects';
 import { compareEntries, destinationOf, type Place } from './entry';
-import { carriedBy, emptyHolding, endWithholding, type Holding, receive, treat } from './holding';
+import { emptyHolding, endWithholding, type Holding, receive, treat } from './holding';
+import type { LedgerObserver } from './observer';
 import { noteStay } from './stays';
-import { combineWeights, liveWeightOf, type Weight } from './weight';
-import { NONE_WITHHELD, sharedByAll, type Withheld } from './withheld';
+import { follow, passageAt } from './tagged/follow';
+import { Listing } from './tagged/listing';
+import { withheldByTag } from './tagged/marks';
+import { Roll } from './tagged/roll';
+import { liveWeightOf } from './weight';
 
-/** Lets a report see what each record does. Cohorts are shown with their previous weights. */
-export interface LedgerObserver {
-  /** `joined`: the weighing before, with which this one counts as one. `weight` is then their mean. */
-  weighed?(record: StockRecord, holding: Holding, weight: Weight, joined?: Weight): void;
-  /** `holding` is what was left behind. `withheld` is the most of those drawn that could be. */
-  drawn?(record: StockRecord, holding: Holding, drawn: readonly Cohort[], withheld: Withheld): void;
-  /** Above zero is found, and below is missing. */
-  counted?(record: StockRecord, differenceMilli: number): void;
-  /** Once for each holding where the treatment found any of the animals that it means. */
-  treated?(treatment: StockRecord, holding: Holding, meantMilli: number): void;
-  applied?(record: StockRecord): void;
-}
+export type { LedgerObserver };
 
 /** What is where, how old and how heavy, after the entries applied so far. */
 export class Ledger {
   private readonly byStockType = new Map<string, Map<string | undefined, Holding>>();
+  private readonly roll = new Roll(this);
 
   constructor(holdings: Iterable<Holding> = []) {
     for (const holding of holdings) {
@@ -58,7 +54,8 @@ export class Ledger {
     const holdings: Holding[] = [];
     this.byStockType.forEach((locations) => {
       locations.forEach((holding) => {
-        if (holding.quantityMilli !== 0 || holding.stays.length > 0) holdings.push(holding);
+        if (holding.quantityMilli !== 0 || holding.stays.length > 0 || holding.tagged)
+          holdings.push(holding);
       });
     });
     return holdings;
@@ -91,6 +88,8 @@ export class Ledger {
   /** Ask before applying a record that takes stock. */
   withheldFrom(record: StockRecord): WithheldFrom {
     const { kind, quantityMilli } = record;
+    if (record.animals && kind !== 'count')
+      return withheldByTag(this.roll.batchesOf(readingsOf(record)), this.holding(record), record);
     const leavingMilli =
       kind === 'count' ? Math.max(0, this.meantBy(record) - quantityMilli) : quantityMilli;
     return withheldFrom(this.holding(record), record, leavingMilli);
@@ -98,14 +97,32 @@ export class Ledger {
 
   /** Records must come in order. It never refuses one: a shortfall is a fact to be shown. */
   apply(record: StockRecord, observer?: LedgerObserver): void {
-    if (record.kind === 'treatment') this.treat(record, observer);
+    if (record.animals) this.applyListing(record, observer);
+    else if (record.kind === 'treatment') this.treat(record, observer);
     else this.applyAt(upToDate(this.holding(record), record.date), record, observer);
     observer?.applied?.(record);
+  }
+
+  private applyListing(record: StockRecord, observer?: LedgerObserver): void {
+    const holding = upToDate(this.holding(record), record.date);
+    new Listing(record, holding, this.roll, observer).apply(this.destination(record));
+    noteStay(holding.stays, holding.quantityMilli > 0, record.date);
+  }
+
+  /** Call it before a record with no tags changes a holding that has some. */
+  private follow(holding: Holding, record: StockRecord, observer?: LedgerObserver): void {
+    const passage = passageAt(record, holding);
+    if (follow(record, holding, passage, this.roll)) observer?.passed?.(passage);
+  }
+
+  private destination(record: StockRecord): Holding {
+    return upToDate(this.holding(destinationOf(record)), record.date);
   }
 
   private applyAt(holding: Holding, record: StockRecord, observer?: LedgerObserver): void {
     const { quantityMilli } = record;
     const weight = liveWeightOf(record);
+    if (holding.tagged) this.follow(holding, record, observer);
     switch (KINDS[record.kind].effect) {
       case 'in':
         // A birth may be of losses alone.
@@ -120,7 +137,7 @@ export class Ledger {
         remove(record, holding, quantityMilli, observer);
         break;
       case 'move':
-        this.move(record, holding, weight, observer);
+        move(record, holding, this.destination(record), observer);
         break;
       case 'set':
         count(record, holding, observer);
@@ -131,35 +148,12 @@ export class Ledger {
     noteStay(holding.stays, holding.quantityMilli > 0, record.date);
   }
 
-  private move(
-    record: StockRecord,
-    from: Holding,
-    weight?: Weight,
-    observer?: LedgerObserver,
-  ): void {
-    const { quantityMilli, toMob, date } = record;
-    const to = upToDate(this.holding(destinationOf(record)), date);
-    const moved = draw(from, record, quantityMilli, to);
-    const { cohorts, withheld = NONE_WITHHELD } = moved;
-    observer?.drawn?.(record, from, cohorts, withheld);
-    if (from.quantityMilli < 0) {
-      cohorts.push(newCohort(record, quantityMilli - sumOf(cohorts, (part) => part.quantityMilli)));
-    }
-    if (weight) for (const part of cohorts) part.weight = weight;
-    if (toMob === undefined) receive(to, moved, quantityMilli, moved.carried);
-    else {
-      const named = { mob: toMob, group: mobKey(toMob) };
-      for (const part of cohorts) Object.assign(part, named);
-      receive(to, { cohorts, guessedMilli: 0 }, quantityMilli, carriedBy(named.group, withheld));
-    }
-    noteStay(to.stays, to.quantityMilli > 0, date);
-  }
-
   private treat(treatment: StockRecord, observer?: LedgerObserver): void {
     // Each stock type can be replayed alone, so what one holds must not decide for another.
     const groupIsLost = treatment.stockTypeId !== ALL_LIVESTOCK && this.meantBy(treatment) === 0;
     for (const holding of this.placesOf(treatment)) {
       if (holding.quantityMilli <= 0) continue;
+      if (holding.tagged) this.follow(holding, treatment, observer);
       treat(upToDate(holding, treatment.date), treatment, groupIsLost);
       const meantMilli = meantAt(holding, treatment);
       if (meantMilli > 0) observer?.treated?.(treatment, holding, meantMilli);
@@ -179,58 +173,4 @@ export class Ledger {
 function upToDate(holding: Holding, day: Day): Holding {
   if (holding.withholding?.holdsOn(day) === false) endWithholding(holding);
   return holding;
-}
-
-function meantAt(holding: Holding, record: StockRecord): number {
-  const group = groupMeant(record);
-  return group === undefined ? holding.quantityMilli : holding.cohorts.sizeOf(group);
-}
-
-function remove(
-  record: StockRecord,
-  holding: Holding,
-  quantityMilli: number,
-  observer?: LedgerObserver,
-): void {
-  const { cohorts, withheld = NONE_WITHHELD } = draw(holding, record, quantityMilli);
-  observer?.drawn?.(record, holding, cohorts, withheld);
-}
-
-function count(record: StockRecord, holding: Holding, observer?: LedgerObserver): void {
-  const foundMilli = record.quantityMilli - meantAt(holding, record);
-  observer?.counted?.(record, foundMilli);
-  if (foundMilli < 0) remove(record, holding, -foundMilli, observer);
-  if (foundMilli <= 0) return;
-  const { cohorts, withholding } = holding;
-  const like = cohorts.oldest(groupMeant(record)) ?? newCohort(record, 0);
-  const found = {
-    ...like,
-    quantityMilli: foundMilli,
-    arrivedMilli: like.arrivedMilli + foundMilli,
-  };
-  const withheld =
-    withholding && sharedByAll(withholding.of(like.group), cohorts.sizeOf(like.group), foundMilli);
-  receive(
-    holding,
-    { cohorts: [found], guessedMilli: 0 },
-    foundMilli,
-    withheld && carriedBy(like.group, withheld),
-  );
-}
-
-function weigh(
-  record: StockRecord,
-  holding: Holding,
-  own: Weight,
-  observer?: LedgerObserver,
-): void {
-  const group = groupMeant(record);
-  const sameDay = holding.openWeighings.filter(({ weight }) => weight.dayNumber === own.dayNumber);
-  const joined = sameDay.find((open) => open.group === group)?.weight;
-  const weight = joined ? combineWeights(joined, own) : own;
-  observer?.weighed?.(record, holding, weight, joined);
-  if (holding.cohorts.sizeOf(group) === 0) return;
-  holding.cohorts.weigh(weight, group);
-  const ofOthers = sameDay.filter((open) => open.group && group && open.group !== group);
-  holding.openWeighings = [...ofOthers, { group, weight }];
 }

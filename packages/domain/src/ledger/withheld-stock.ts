@@ -34,11 +34,13 @@ export function withheldOn(
   const products = Object.entries(withheld).flatMap(([key, steps]) => {
     const [clearOn = day, , treatmentId = ''] = steps[steps.length - 1] ?? [];
     const product = key.slice(period.length + 1);
-    return key.startsWith(`${period}:`) && clearOn > day ? { product, clearOn, treatmentId } : [];
+    return key !== period && key.startsWith(period) && clearOn > day
+      ? { product, clearOn, treatmentId }
+      : [];
   });
-  const [last, ...others] = products.sort((a, b) =>
-    `${a.clearOn}${b.product}` < `${b.clearOn}${a.product}` ? 1 : -1,
-  );
+  const [last, ...others] = products
+    .sort((a, b) => (`${a.clearOn}${b.product}` < `${b.clearOn}${a.product}` ? 1 : -1))
+    .filter((each, at, all) => all.findIndex(({ product }) => product === each.product) === at);
   const head = withheldMilli(withheld, day, period) / ONE_MILLI;
   return last && { head, products: [last, ...others] };
 }
@@ -51,7 +53,9 @@ export function stillWithheldAfter(
 ): WithheldProduct | undefined {
   const clearOn = clearDayOf(treatment) ?? treatment.date;
   const reached = parts.filter((part) =>
-    part[`meat:${treatment.product ?? ''}`]?.some(([day]) => day >= clearOn),
+    [':', '='].some((how) =>
+      part[`meat${how}${treatment.product ?? ''}`]?.some(([day]) => day >= clearOn),
+    ),
   );
   return withheldOn(reached, clearOn, period)?.products[0];
 }

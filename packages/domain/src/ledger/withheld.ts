@@ -1,5 +1,6 @@
 import type { StockRecord } from '../model/record';
 import type { Day } from '../values/day';
+import { ONE_MILLI } from '../values/decimal';
 import { clearDayOf, type Period, PERIODS } from './entry';
 
 /** At most this many are withheld until `clearOn`, which is that treatment's clear day. */
@@ -10,7 +11,8 @@ type Steps = readonly Step[];
 
 /**
  * The most of some animals that could be withheld, from day to day: for each period ("meat"), and
- * for each product in it ("meat:Drench"). One is shared freely, so it is never changed.
+ * for each product in it ("meat:Drench", or "meat=Drench" where it was given by tag). One is shared
+ * freely, so it is never changed.
  */
 export type Withheld = Readonly<Record<string, Steps>>;
 
@@ -120,15 +122,25 @@ export function stillOn(withheld: Withheld, day: Day): Withheld {
   );
 }
 
-export function withheldBy(treatment: StockRecord, quantityMilli: number): Withheld {
+export function withheldBy(treatment: StockRecord, quantityMilli: number, byTag = false): Withheld {
   const withheld: Record<string, Steps> = {};
   for (const period of PERIODS) {
     const clearOn = clearDayOf(treatment, period);
     if (!clearOn || quantityMilli <= 0) continue;
     const steps: Steps = [[clearOn, quantityMilli, treatment.id]];
-    withheld[period] = withheld[`${period}:${treatment.product ?? ''}`] = steps;
+    withheld[period] = withheld[`${period}${byTag ? '=' : ':'}${treatment.product ?? ''}`] = steps;
   }
   return stillOn(withheld, treatment.date);
+}
+
+/** What any one of them could have had, which leaves out what was given to others by tag. */
+export function ofAnyOne(withheld: Withheld): Withheld {
+  let any = NONE_WITHHELD;
+  for (const [key, steps] of Object.entries(withheld)) {
+    const period = PERIODS.find((each) => key.startsWith(`${each}:`));
+    if (period) any = plus(any, { [period]: steps, [key]: steps });
+  }
+  return atMost(any, ONE_MILLI);
 }
 
 export function withheldMilli(withheld: Withheld, day: Day, period: Period = 'meat'): number {

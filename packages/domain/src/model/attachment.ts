@@ -3,7 +3,7 @@ import { id, moment, NOTE_LENGTH, text } from './fields';
 import { rowSchema } from './row';
 
 export const attachmentSchema = rowSchema.merge({
-  parentType: "'transaction' | 'stockType' | 'location'",
+  parentType: "'transaction' | 'stockType' | 'location' | 'animal'",
   parentId: id,
   kind: "'photo' | 'note' | 'contact' | 'file'",
   createdAt: moment,

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { id, NOTE_LENGTH, requiredText, text } from './fields';
+import { id, NOTE_LENGTH, propertyNumber, requiredText, text } from './fields';
 import { rowSchema } from './row';
 
 export const CONTACT_ROLES = ['buyer', 'seller', 'agent', 'vet', 'other'] as const;
@@ -9,6 +9,7 @@ export const contactSchema = rowSchema.merge({
   role: type.enumerated(...CONTACT_ROLES),
   'mergedIntoId?': id,
   'phone?': text(40),
+  'propertyNumber?': propertyNumber,
   'notes?': text(NOTE_LENGTH),
 });
 

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import { closedYearSchema } from './closed-year';
-import { requiredText, wholeNumber } from './fields';
+import { propertyNumber, requiredText, wholeNumber } from './fields';
 import { A_TAX_RATE } from './record-fields/docket';
 import { rowSchema } from './row';
 
@@ -17,6 +17,9 @@ export const farmSchema = rowSchema.merge({
   /** What its stock types' stock units are counted in. */
   'scheme?': "'SU' | 'DSE' | 'AE' | 'LU' | 'AU'",
   'closedYears?': closedYearSchema.array(),
+  'propertyNumber?': propertyNumber,
+  /** Shows tagged animals before the farm has any. */
+  'usesTags?': 'boolean',
 });
 
 export type Farm = typeof farmSchema.infer;

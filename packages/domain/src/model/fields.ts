@@ -34,3 +34,6 @@ export function requiredText(most: number, whenBlank = 'Enter a name.'): Type<st
 }
 
 export const NOTE_LENGTH = 4000;
+
+/** A PIC, NAIT number or CPH. */
+export const propertyNumber = requiredText(20, 'Enter the property number.');

@@ -5,6 +5,7 @@ import { DOCKET_FIELDS, LINE_FIELDS } from './record-fields/docket';
 import { FEEDING_FIELDS } from './record-fields/feeding';
 import { REMARK_FIELDS } from './record-fields/remarks';
 import { STOCK_FIELDS } from './record-fields/stock';
+import { TAG_FIELDS } from './record-fields/tags';
 import { TRADE_FIELDS } from './record-fields/trade';
 import { TREATMENT_FIELDS } from './record-fields/treatment';
 import { UNIT_FIELDS } from './record-fields/units';
@@ -28,6 +29,7 @@ const DESCRIBED = {
   ...BREEDING_FIELDS,
   ...VALUATION_FIELDS,
   ...FEEDING_FIELDS,
+  ...TAG_FIELDS,
   ...REMARK_FIELDS,
   ...UNIT_FIELDS,
   ...XERO_FIELDS,

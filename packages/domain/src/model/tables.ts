@@ -1,9 +1,11 @@
+import { animalName, showEid } from '../animals/tags';
 import { areaUnitOf, describeArea } from '../map/area';
 import { recordTitle } from '../records/describe';
 import { everyFact, type Facts } from '../records/facts';
 import { speciesName } from '../species/species';
 import type { Format } from '../values/format';
 import { alarmSchema } from './alarm';
+import { animalSchema, SEXES } from './animal';
 import { attachmentSchema } from './attachment';
 import { contactSchema } from './contact';
 import { farmSchema } from './farm';
@@ -41,6 +43,7 @@ const PARENT_PATHS = {
   transaction: '/records',
   stockType: '/setup/stock-types',
   location: '/setup/locations',
+  animal: '/animals',
 } as const;
 
 const ATTACHMENT_KINDS = {
@@ -66,6 +69,7 @@ export const TABLES = {
         areaUnit,
         yearStartMonth,
         taxName,
+        propertyNumber,
         taxRateE4,
         scheme,
         closedYears,
@@ -77,6 +81,7 @@ export const TABLES = {
       detail: 'Farm settings',
       facts: {
         Name: name,
+        'Property number': propertyNumber,
         Currency: currency,
         'Weight unit': weightUnit,
         'Area unit': areaUnit,
@@ -127,11 +132,32 @@ export const TABLES = {
       path: `/setup/locations/${id}`,
     }),
   ),
-  contacts: table(contactSchema, 'small', ({ id, name, role, phone, notes }) => ({
+  contacts: table(contactSchema, 'small', ({ id, name, role, phone, propertyNumber, notes }) => ({
     title: name,
     detail: 'Contact',
-    facts: { Name: name, Role: role, Phone: phone, Notes: notes },
+    facts: {
+      Name: name,
+      Role: role,
+      Phone: phone,
+      'Property number': propertyNumber,
+      Notes: notes,
+    },
     path: `/contacts/${id}`,
+  })),
+  animals: table(animalSchema, 'grows', (animal, _, format) => ({
+    title: animalName(animal),
+    detail: 'Tagged animal',
+    facts: {
+      EID: animal.eid && showEid(animal.eid),
+      'Visual tag': animal.vid && animalName(animal),
+      Sex: animal.sex && SEXES[animal.sex],
+      Breed: animal.breed,
+      Born: animal.bornOn && format.day(animal.bornOn),
+      Dam: animal.damId ? 'In the book' : animal.damName,
+      Sire: animal.sireId ? 'In the book' : animal.sireName,
+      Notes: animal.notes,
+    },
+    path: `/animals/${animal.id}`,
   })),
   [RECORDS]: table(recordSchema, 'grows', (record, setup, format) => ({
     title: recordTitle(record, setup, format),

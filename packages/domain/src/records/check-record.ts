@@ -1,3 +1,4 @@
+import { countListed } from '../animals/readings';
 import { priceProblems } from '../dockets/check-docket';
 import { RECORD_FIELDS, type RecordInput } from '../model/record';
 import type { FieldDescriptions } from '../model/record-fields/description';
@@ -41,8 +42,17 @@ export function shapeProblems(record: RecordInput): Problem[] {
     else if (record.stockTypeId === ALL_LIVESTOCK) report('stockTypeId', 'Choose a stock type.');
     if (record.kind === 'scanning') checkScanning(record, report);
     if (record.mob && record.groupId) report('mob', 'Choose a mob or a group, not both.');
+    if (record.animals) checkListed(record, report);
     checkFieldsSuitKind(record, report);
   });
+}
+
+function checkListed(record: RecordInput, report: Report): void {
+  const listed = countListed(record);
+  if (listed * ONE_MILLI > record.quantityMilli)
+    report('quantityMilli', `It lists ${listed} by tag, so it needs at least ${listed} head.`);
+  if (record.everywhere ?? record.stockTypeId === ALL_LIVESTOCK)
+    report('animals', 'A record with tags needs one stock type and one location.');
 }
 
 function checkFieldsSuitKind(record: RecordInput, report: Report): void {
@@ -105,6 +115,7 @@ function checkStockType(
     report('mob', 'Only livestock runs in mobs.');
   }
   if (!isLivestock(type) && record.inYoung) report('inYoung', 'Only livestock can be pregnant.');
+  if (!isLivestock(type) && record.animals) report('animals', 'Only livestock has tags.');
   if (!record.toStockTypeId) return;
   const becomes = setup.stockType(record.toStockTypeId);
   if (!becomes) report('toStockTypeId', 'Choose what they become.');

@@ -1,3 +1,4 @@
+import { countListed } from '../animals/readings';
 import {
   type FieldWith,
   RECORD_FIELD_NAMES,
@@ -77,6 +78,9 @@ const OWN_FACTS: Record<FieldWith<{ holds: 'other'; detail: 'listed' | 'apart' }
     Total: record.priceMode && format.money(tradeAmounts(record).grossCents, farm.currency),
   }),
   fees: feeFacts,
+  animals: (record, _, format) => ({
+    'Tagged animals': record.animals && format.count(countListed(record)),
+  }),
   reconciledAt: ({ reconciledAt }, _, format) => ({
     'Reconciled on': reconciledAt !== undefined && format.day(localDay(reconciledAt)),
   }),

@@ -19,6 +19,7 @@ export interface FarmNow {
   balances: readonly Balance[];
   /** The kinds that it has records of, beyond the everyday ones. */
   rarerKinds: readonly RecordKind[];
+  hasAnimals?: boolean;
 }
 
 function grazesForOthers({ setup }: FarmNow): boolean {
@@ -33,6 +34,8 @@ const FEATURES = {
   breeding: ({ rarerKinds }) =>
     rarerKinds.some((kind) => kind === 'mating' || kind === 'scanning' || kind === 'weaning'),
   values: ({ rarerKinds }) => rarerKinds.includes('valuation'),
+  tags: ({ setup, hasAnimals = false }) => hasAnimals || setup.farm.usesTags === true,
+  movements: ({ setup }) => setup.farm.propertyNumber !== undefined,
   noStock: ({ balances }) => balances.length === 0,
   othersStock: grazesForOthers,
   grazing: (farm) =>

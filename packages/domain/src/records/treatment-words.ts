@@ -44,6 +44,7 @@ const FILTER_OF = {
   transaction: 'startedFromId',
   stockType: 'stockTypeId',
   location: 'locationId',
+  animal: 'startedFromId',
 } as const;
 
 /** Finds the treatments that are shown on a record, a stock type or a location. */

@@ -1,9 +1,9 @@
 import { type Cohort, type GroupKey, groupMeant, mobKey } from '../ledger/cohort';
 import type { Holding } from '../ledger/holding';
-import type { LedgerObserver } from '../ledger/ledger';
+import type { LedgerObserver, Reweighed } from '../ledger/observer';
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
-import { KINDS } from '../records/kinds';
+import { KINDS, takesStock } from '../records/kinds';
 import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
@@ -43,7 +43,7 @@ export class GainPerHead implements LedgerObserver {
 
   weighed(record: StockRecord, holding: Holding, weight: Weight, joined?: Weight): void {
     const cohorts = holding.cohorts.list(groupMeant(record));
-    this.note(record, cohorts, cohorts.length > 0 ? 'stock' : 'unknown');
+    if (!record.animals) this.note(record, cohorts, cohorts.length > 0 ? 'stock' : 'unknown');
     const heads = joined && this.compared.get(joined);
     if (joined) heads?.forEach((milli, { sums }) => sums.addGain(milli, joined, weight));
     this.compared.set(weight, heads ?? this.compare(record, cohorts, weight, ({ sums }) => sums));
@@ -54,17 +54,22 @@ export class GainPerHead implements LedgerObserver {
   drawn(record: StockRecord, holding: Holding, drawn: readonly Cohort[]): void {
     this.actedOn = { holding, drawn };
     const weight = liveWeightOf(record);
-    if (!weight) return;
-    const group = groupMeant(record);
-    const isDraft = holding.cohorts.sizeOf(group) > 0;
-    this.note(record, drawn, isDraft ? 'draft' : 'stock');
-    const waiting = this.heldBack.at(holding);
-    const held = waiting.get(group) ?? {
-      since: this.turns.size,
-      sums: new MapOf(() => new GainSums()),
-    };
-    waiting.set(group, held);
-    this.compare(record, drawn, weight, (series) => held.sums.at(series));
+    if (!weight || record.animals) return;
+    this.note(record, drawn, holding.cohorts.sizeOf(groupMeant(record)) > 0 ? 'draft' : 'stock');
+    this.compare(record, drawn, weight, this.holdBack(record, holding));
+  }
+
+  weighedByTag(record: StockRecord, holding: Holding, parts: readonly Reweighed[]): void {
+    const cohorts = parts.map(({ cohort }) => cohort);
+    const isTaken = takesStock(record.kind);
+    const isDraft = isTaken && holding.cohorts.sizeOf(groupMeant(record)) > 0;
+    this.note(record, cohorts, isDraft ? 'draft' : 'stock');
+    for (const { cohort, weight, kept, own } of parts) {
+      const sumsFor = isTaken && !own ? this.holdBack(record, holding) : undefined;
+      this.compare(record, [cohort], weight, sumsFor ?? (({ sums }) => sums));
+      if (!isTaken || record.toMob) this.turns.set(kept, this.turns.size);
+    }
+    this.actedOn = { holding, drawn: [] };
   }
 
   applied(record: StockRecord): void {
@@ -82,7 +87,7 @@ export class GainPerHead implements LedgerObserver {
     if (!this.actedOn) return;
     const { holding, drawn } = this.actedOn;
     // A part that is weighed and named where it stands is no longer among the unweighed rest.
-    if (weight && renamed) this.turns.set(drawn[0]?.weight, this.turns.size);
+    if (weight && renamed && drawn[0]) this.turns.set(drawn[0].weight, this.turns.size);
     this.release(holding);
     this.actedOn = undefined;
   }
@@ -135,6 +140,17 @@ export class GainPerHead implements LedgerObserver {
       }
     }
     return heads;
+  }
+
+  private holdBack(record: StockRecord, holding: Holding): (series: WeightSeries) => GainSums {
+    const group = groupMeant(record);
+    const waiting = this.heldBack.at(holding);
+    const held = waiting.get(group) ?? {
+      since: this.turns.size,
+      sums: new MapOf(() => new GainSums()),
+    };
+    waiting.set(group, held);
+    return (series) => held.sums.at(series);
   }
 
   private release(holding: Holding): void {

@@ -1,3 +1,5 @@
+import { relisted } from '../animals/identity';
+import { MOST_WEIGHT_MILLI } from '../animals/readings';
 import type { Farm } from '../model/farm';
 import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
 import { NOTE_LENGTH } from '../model/fields';
@@ -15,7 +17,7 @@ export const FIELDS_IN = {
     'docketFees',
     'docketShare',
   ],
-  weightUnit: WEIGHTS,
+  weightUnit: [...WEIGHTS, 'animals'],
 } satisfies Partial<Record<keyof Farm, RecordField[]>>;
 
 export type FarmUnit = keyof typeof FIELDS_IN;
@@ -32,10 +34,17 @@ export function isInOtherUnit(record: StockRecord, farm: Farm, unit: FarmUnit): 
 /** A price by weight becomes its total, since no rate in the other unit gives the same cents. */
 function convertedWeights(record: StockRecord, { weightUnit }: Farm): Partial<StockRecord> {
   const patch: Partial<StockRecord> = {};
+  const [from, to] = [SIZE_OF[record.weightUnit ?? weightUnit], SIZE_OF[weightUnit]];
+  const converted = (weight: number): number => Math.max(1, multiplyDivide(weight, from, to));
   for (const field of WEIGHTS) {
-    const [weight, from] = [record[field], record.weightUnit ?? weightUnit];
-    if (weight)
-      patch[field] = Math.max(1, multiplyDivide(weight, SIZE_OF[from], SIZE_OF[weightUnit]));
+    const weight = record[field];
+    if (weight) patch[field] = converted(weight);
+  }
+  if (record.animals) {
+    patch.animals = relisted(record, ({ weightMilli, ...reading }) => ({
+      ...reading,
+      weightMilli: weightMilli && Math.min(converted(weightMilli), MOST_WEIGHT_MILLI),
+    }));
   }
   if (record.pricePerWeightE4 === undefined) return patch;
   const totalCents = tradeAmounts(record).grossCents;

@@ -60,4 +60,17 @@ export const FORMAT_2 = `
       AND deleted_at IS NULL;
   CREATE INDEX rarer_kinds ON records (copy, kind) WHERE deleted_at IS NULL
     AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
+
+  CREATE INDEX listings ON records (copy, date, kind, deleted_at)
+    WHERE json_type(body, '$.animals') IS NOT NULL;
+  CREATE INDEX deleted_animals ON farm_rows (copy, id)
+    WHERE table_name = 'animals' AND deleted_at IS NOT NULL;
+  -- What each record did to the tagged animals at a place. Derived, and never backed up.
+  CREATE TABLE passages (
+    copy INTEGER NOT NULL,
+    date TEXT NOT NULL,
+    stock_type_id TEXT NOT NULL,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX passages_by_date ON passages (copy, date, stock_type_id);
 `;
