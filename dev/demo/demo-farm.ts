@@ -8,11 +8,19 @@ import { mapDemoFarm } from './demo-map';
 import { type DemoFarm, setUpDemoFarm } from './demo-setup';
 import { valueStock } from './demo-values';
 import { averaging, Diary } from './diary';
+import { GRAZING_YEAR } from './grazing-year';
 import { HEALTH_YEAR } from './health-year';
 import { SHEEP_YEAR } from './sheep-year';
 import { SUPPLIES_YEAR } from './supplies-year';
 
-const JOBS = [...SHEEP_YEAR, ...CATTLE_YEAR, ...SUPPLIES_YEAR, ...HEALTH_YEAR, ...BREEDING_YEAR];
+const JOBS = [
+  ...SHEEP_YEAR,
+  ...CATTLE_YEAR,
+  ...GRAZING_YEAR,
+  ...SUPPLIES_YEAR,
+  ...HEALTH_YEAR,
+  ...BREEDING_YEAR,
+];
 
 async function openBooks(diary: Diary): Promise<void> {
   for (const [head, stock, at, ageMonths, kg] of [

@@ -1,9 +1,11 @@
-import { type Device, openFarm } from '@stockbook/device/device';
+import { type Device, farmSetup, openFarm } from '@stockbook/device/device';
 import { createFarm } from '@stockbook/device/setup/farms';
-import { addNamed } from '@stockbook/device/setup/named-rows';
+import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
+import { saveTraits } from '@stockbook/device/setup/traits';
 import type { Contact } from '@stockbook/domain/model/contact';
 import type { Fields } from '@stockbook/domain/model/row';
 import type { CustomField } from '@stockbook/domain/model/stock-type';
+import { withLikelyTraits } from '@stockbook/domain/species/propose';
 
 export const GST_E4 = 150_000;
 
@@ -18,13 +20,14 @@ const STOCK_TYPES = {
   Heifers: 'head',
   Steers: 'head',
   Bulls: 'head',
+  'Dairy heifers': 'head',
   Hay: 'bales',
   Diesel: 'L',
   Wool: 'kg',
   Drench: 'L',
 };
 
-/** Each location's hectares. A shed has none. */
+/** Each location's hectares. A shed has none, nor has the run-off, which is someone else's land. */
 const LOCATIONS = {
   'Kōwhai Flat': 46,
   'Tōtara Ridge': 88,
@@ -36,6 +39,7 @@ const LOCATIONS = {
   Lucerne: 24,
   'Cabbage Tree': 42,
   'House Paddock': 9,
+  'Coast Run-off': 0,
   'Hay Barn': 0,
   Woolshed: 0,
   Workshop: 0,
@@ -47,6 +51,11 @@ const CONTACTS = {
   'Ridgeline Romney Stud': { role: 'seller', phone: '06 555 0119' },
   'Black Creek Angus': { role: 'seller', phone: '06 555 0163' },
   'Coast Wool Brokers': { role: 'buyer', phone: '06 555 0128' },
+  'Waiiti Dairies': {
+    role: 'other',
+    phone: '06 555 0135',
+    notes: 'Invoice monthly, by the head-week.',
+  },
   'Rural Fuels': { role: 'seller', phone: '06 555 0190' },
   'Three Rivers Vets': { role: 'vet', phone: '06 555 0111', notes: 'Same number after hours.' },
 } satisfies Record<string, Omit<Fields<Contact>, 'name'>>;
@@ -108,10 +117,15 @@ export async function setUpDemoFarm(device: Device): Promise<DemoFarm> {
     addNamed(device, farmId, 'locations', {
       name,
       areaSquareMetres: hectares * 10_000 || undefined,
+      offFarm: name === 'Coast Run-off' || undefined,
     }),
   );
   const contacts = await idsByName(CONTACTS, (name, contact) =>
     addNamed(device, farmId, 'contacts', { name, ...contact }),
   );
+  const ownerId = contacts['Waiiti Dairies'];
+  await editNamed(device, farmId, 'stockTypes', stockTypes['Dairy heifers'], { ownerId });
+  const named = (await farmSetup(device, farmId)).stockTypes;
+  await saveTraits(device, farmId, 'SU', withLikelyTraits(named, 'SU'));
   return { farmId, stockTypes, locations, contacts, customFields };
 }

@@ -35,7 +35,10 @@ async function drench(diary: Diary, stock: 'Lambs' | 'Hoggets', doseMl: number):
 
 export const SUPPLIES_YEAR: Job[] = [
   on(eachMonth([7, 14, 21, 28], [6, 7, 8]), (diary) =>
-    diary.record('used', diary.roughly(28), 'Hay', { notes: 'Fed out to the cows' }),
+    diary.record('used', diary.roughly(28), 'Hay', {
+      fedInId: diary.farm.locations[diary.mobs('Cows')[0]?.at ?? 'Back Block'],
+      notes: 'Fed out to the cows',
+    }),
   ),
   on('12-29 01-19', (diary) =>
     diary.record('produced', diary.roughly(175), 'Hay', {

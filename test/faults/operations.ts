@@ -24,7 +24,7 @@ export const SAVES = {
     attachMedia(device, farmId, on(purchase), { kind: 'file', bytes: new Uint8Array(9) }),
   'a version brought back': ({ device, farmId, conflict }) => bringBack(device, farmId, conflict),
   'a new farm': ({ device }) =>
-    createFarm(device, { name: 'Run-off', currency: 'NZD', weightUnit: 'kg' }, ['Ewes']),
+    createFarm(device, { name: 'Run-off', currency: 'NZD', weightUnit: 'kg' }, [{ name: 'Ewes' }]),
 };
 
 export async function backUp({ device, client, farmId }) {

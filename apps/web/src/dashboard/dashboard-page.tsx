@@ -1,8 +1,10 @@
+import { placesOf } from '@stockbook/domain/ledger/stock-lines';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { BELOW_ZERO } from '@stockbook/domain/ledger/stock-words';
 import { describeWithheld } from '@stockbook/domain/map/place-words';
 import { presetRange } from '@stockbook/domain/reports/ranges';
 import { headChart } from '@stockbook/domain/reports/view/stock-view';
+import { describeCarried } from '@stockbook/domain/species/carried-words';
 import type { Checked } from '@stockbook/protocol/route';
 import { viewDashboard } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
@@ -20,14 +22,16 @@ import { StockByType } from './stock-by-type';
 type Dashboard = Checked<typeof viewDashboard, 'reply'>;
 
 function LeadingFigures({ stock, unreconciled, netCentsThisYear }: Dashboard): ReactElement {
-  const { farm } = useSetup();
+  const setup = useSetup();
+  const { farm } = setup;
+  const carried = describeCarried(placesOf(stock), setup, format);
   const thisYear = presetRange('thisYear', stock.day, farm);
   const figures = [
     {
       label: 'Head on hand',
       value: format.count(stock.head),
       to: farmPath(farm.id, 'stock'),
-      note: `On ${format.day(stock.day)}`,
+      note: carried.join(' · ') || `On ${format.day(stock.day)}`,
     },
     ...(['sale', 'purchase'] as const).map((kind) => ({
       label: `Net ${kind}s`,

@@ -1,11 +1,13 @@
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { unitOf } from '@stockbook/domain/model/stock-type';
-import type { ReactElement } from 'react';
+import { groupStock, needsHeadings } from '@stockbook/domain/species/stock-groups';
+import { Fragment, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { farmPath, recordsPath } from '../shell/paths';
 import { AgeBar, AgeKey } from '../stock/age-bar';
+import { SpeciesRow } from '../stock/species-row';
 import { Section } from '../ui/page';
 import { Table } from '../ui/table';
 
@@ -16,6 +18,7 @@ export function StockByType({ stock }: { stock: StockOnHand }): ReactElement {
     .filter(({ ageBands }) => ageBands)
     .sort((a, b) => b.quantityMilli - a.quantityMilli);
   const others = stock.stockTypes.filter(({ ageBands }) => !ageBands);
+  const groups = groupStock([...livestock, ...others], setup);
   const mostMilli = livestock[0]?.quantityMilli ?? 1;
   return (
     <Section
@@ -44,25 +47,28 @@ export function StockByType({ stock }: { stock: StockOnHand }): ReactElement {
             </tr>
           </thead>
           <tbody>
-            {[...livestock, ...others].map(
-              ({ stockTypeId, quantityMilli, ageBands, averageWeight }) => (
-                <tr key={stockTypeId}>
-                  <th scope="row">
-                    <Link className="row-link" to={recordsPath(farmId, { stockTypeId })}>
-                      {setup.stockTypeName(stockTypeId)}
-                    </Link>
-                  </th>
-                  <td className="bar long from-small">
-                    {ageBands && <AgeBar bands={ageBands} share={quantityMilli / mostMilli} />}
-                  </td>
-                  <td className="figure muted">
-                    {averageWeight && format.weight(averageWeight.weight, weightUnit)}
-                  </td>
-                  <td className="figure lead">{format.quantity(quantityMilli)}</td>
-                  <td className="unit">{unitOf(setup.stockType(stockTypeId))}</td>
-                </tr>
-              ),
-            )}
+            {groups.map((group) => (
+              <Fragment key={group.key}>
+                {needsHeadings(groups) && <SpeciesRow group={group} columns={5} />}
+                {group.items.map(({ stockTypeId, quantityMilli, ageBands, averageWeight }) => (
+                  <tr key={stockTypeId}>
+                    <th scope="row">
+                      <Link className="row-link" to={recordsPath(farmId, { stockTypeId })}>
+                        {setup.stockTypeName(stockTypeId)}
+                      </Link>
+                    </th>
+                    <td className="bar long from-small">
+                      {ageBands && <AgeBar bands={ageBands} share={quantityMilli / mostMilli} />}
+                    </td>
+                    <td className="figure muted">
+                      {averageWeight && format.weight(averageWeight.weight, weightUnit)}
+                    </td>
+                    <td className="figure lead">{format.quantity(quantityMilli)}</td>
+                    <td className="unit">{unitOf(setup.stockType(stockTypeId))}</td>
+                  </tr>
+                ))}
+              </Fragment>
+            ))}
           </tbody>
         </Table>
       )}

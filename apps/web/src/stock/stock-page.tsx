@@ -16,7 +16,7 @@ import { unitOf } from '@stockbook/domain/model/stock-type';
 import { presetRange } from '@stockbook/domain/reports/ranges';
 import { type Day, isDay } from '@stockbook/domain/values/day';
 import { viewStock } from '@stockbook/protocol/view';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useRead } from '../api/client';
 import { format, today } from '../api/locale';
@@ -29,6 +29,7 @@ import { Page, PrintButton, Section } from '../ui/page';
 import { Badge, Empty, Loaded } from '../ui/states';
 import { Table } from '../ui/table';
 import { AgeBar, AgeKey } from './age-bar';
+import { SpeciesRow } from './species-row';
 
 function StockRow({
   line,
@@ -53,6 +54,7 @@ function StockRow({
           {title}
         </Link>
         {onlyAt && <span className="muted"> · {onlyAt}</span>}
+        {line.remark && <span className="muted"> · {line.remark}</span>}
         {mobs && <span className="muted"> · {mobs}</span>}
         {figures &&
           withheldLabels(figures, format, line.mixed).map((label) => (
@@ -125,12 +127,10 @@ function StockTable({ stock, by }: { stock: StockOnHand; by: Grouping }): ReactE
         </thead>
         <tbody>
           {lines.map((line) => (
-            <StockRow
-              key={lineKey(line)}
-              line={line}
-              day={stock.day}
-              byType={by.value !== 'location'}
-            />
+            <Fragment key={lineKey(line)}>
+              {line.opens && <SpeciesRow group={line.opens} columns={7} />}
+              <StockRow line={line} day={stock.day} byType={by.value !== 'location'} />
+            </Fragment>
           ))}
         </tbody>
       </Table>

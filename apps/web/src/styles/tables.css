@@ -115,6 +115,10 @@ tr {
     padding-block: 5px;
     font-weight: 700;
   }
+  span {
+    margin-left: 12px;
+    font-weight: 400;
+  }
 }
 .subtotal > * {
   font-weight: 700;

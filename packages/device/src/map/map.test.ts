@@ -89,9 +89,11 @@ test('paddocks are shaded by stocking or by rest, and withheld stock is marked i
   expect(shades(stocking)).toEqual(['Empty', '10–20']);
   const rest = await scene({ shadeBy: 'rest' });
   expect(shades(rest)).toEqual(['30–60', 'Grazing']);
-  expect(rest.markers.map(({ name, tag, note }) => [name, tag?.figure, note])).toEqual([
-    ['South', '50', 'Withheld'],
-    ['North', undefined, '30 days'],
+  expect(
+    rest.markers.map(({ name, tag, note, warning }) => [name, tag?.figure, note, warning]),
+  ).toEqual([
+    ['South', '50', 'Ewes', 'Withheld'],
+    ['North', undefined, '30 days', undefined],
   ]);
 });
 

@@ -1,6 +1,9 @@
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { Fields } from '@stockbook/domain/model/row';
+import type { StockType } from '@stockbook/domain/model/stock-type';
 import { FARM_UNITS, type FarmUnit, FIELDS_IN } from '@stockbook/domain/setup/farm-units';
+import { withLikelyTraits } from '@stockbook/domain/species/propose';
+import { schemeOf } from '@stockbook/domain/species/stock-units';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, startFarm } from '../farm-change';
@@ -12,12 +15,15 @@ import { hasRecordWith } from './usage';
 export function createFarm(
   device: Device,
   fields: Fields<Farm>,
-  livestockNames: readonly string[] = [],
+  starters: readonly Pick<StockType, 'name' | 'species'>[] = [],
 ): Promise<Farm> {
   return startFarm(device, async (change) => {
     const farm = await change.add('farms', { ...fields, name: fields.name.trim() }, change.farmId);
-    for (const name of new Set(livestockNames)) {
-      await change.add('stockTypes', { name, category: 'livestock' });
+    const named = starters.map((starter) =>
+      change.version('stockTypes', undefined, { ...starter, category: 'livestock' }),
+    );
+    for (const stockType of withLikelyTraits(named, schemeOf(farm))) {
+      await change.add('stockTypes', stockType, stockType.id);
     }
     return farm;
   });

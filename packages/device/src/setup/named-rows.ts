@@ -5,12 +5,14 @@ import { meansHead, type StockType, unitOf } from '@stockbook/domain/model/stock
 import { RECORDS, type RowOf } from '@stockbook/domain/model/tables';
 import type { Named } from '@stockbook/domain/setup/merge';
 import { countedAlike } from '@stockbook/domain/setup/unit-spelling';
+import { schemeOf } from '@stockbook/domain/species/stock-units';
 import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { repointRows } from './merge';
+import { checkOwner } from './owner';
 import { findUse, readReferringRows } from './usage';
 
 /** The name belongs to a row that is hidden, and that the user may want back. */
@@ -67,9 +69,10 @@ export async function writeNamed<Table extends NamedTable>(
 ): Promise<RowOf<Table>> {
   const after = change.version(table, before, patch);
   after.name = after.name.trim();
+  const setup = await change.setup();
   // Two devices may each have added the same name, and either row can still be edited.
   if (after.name !== before?.name) {
-    const others: readonly Named[] = (await change.setup())[table];
+    const others: readonly Named[] = setup[table];
     const twin = others.find(
       ({ id, name }) => id !== after.id && nameKey(name) === nameKey(after.name),
     );
@@ -89,9 +92,15 @@ export async function writeNamed<Table extends NamedTable>(
       `${after.name} ${reason}, so it ${table === 'contacts' ? 'stays' : 'can only be archived'}.`,
     );
   }
+  const owned = after.deletedAt && setup.stockTypes.find(({ ownerId }) => ownerId === after.id);
+  if (owned) refuse('', `${after.name} is the owner of ${owned.name}, so it stays.`);
   if (table === 'stockTypes' && !after.deletedAt) {
     const [was, now] = [before ?? after, after] as [StockType, StockType];
     checkUnit(now);
+    await checkOwner(change, was, now);
+    // Or a later change of currency would change what the factor means.
+    if (now.stockUnitsMilli !== undefined && !setup.farm.scheme)
+      await change.edit('farms', change.farmId, { scheme: schemeOf(setup.farm) });
     if (!countedAlike(was, now)) return (await replaceStockType(change, was, now)) as RowOf<Table>;
   }
   await change.write(table, [{ before, after, opened }]);

@@ -1,5 +1,6 @@
 import type { Farm } from '../model/farm';
 import { isLivestock, type StockType } from '../model/stock-type';
+import { type KnownSpecies, knownSpecies } from '../species/species';
 
 export type Range = readonly [least: number, most: number];
 
@@ -19,6 +20,29 @@ const ANY_LIVESTOCK: Usual = {
   changePerDay: 3,
 };
 
+const CATTLE: Usual = {
+  weight: [15, 1600],
+  perWeight: [0.5, 25],
+  perHead: [10, 50_000],
+  changePerDay: 3,
+};
+const SMALL_STOCK: Usual = {
+  weight: [1, 180],
+  perWeight: [0.2, 25],
+  perHead: [1, 6000],
+  changePerDay: 0.7,
+};
+
+/** From the newborn to a stud sire. */
+const BY_SPECIES: Record<KnownSpecies, Usual> = {
+  sheep: SMALL_STOCK,
+  goats: SMALL_STOCK,
+  beef: CATTLE,
+  dairy: CATTLE,
+  deer: { weight: [2, 550], perWeight: [1, 30], perHead: [20, 30_000], changePerDay: 1.2 },
+  pigs: { weight: [0.5, 450], perWeight: [0.3, 20], perHead: [5, 5000], changePerDay: 1.5 },
+};
+
 /** The prices above suit only currencies of about a dollar's worth. */
 const NEAR_A_DOLLAR = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'NZD', 'USD'];
 const LB_PER_KG = 2.20462;
@@ -28,7 +52,10 @@ const ANY: Range = [0, Infinity];
 export function usualRange(stockType: StockType | undefined, farm: Farm): Usual {
   if (!isLivestock(stockType))
     return { weight: ANY, perWeight: ANY, perHead: ANY, changePerDay: Infinity };
-  const { weight, perWeight, perHead, changePerDay } = ANY_LIVESTOCK;
+  const species = knownSpecies(stockType?.species);
+  const { weight, perWeight, perHead, changePerDay } = species
+    ? BY_SPECIES[species]
+    : ANY_LIVESTOCK;
   const perKg = farm.weightUnit === 'lb' ? LB_PER_KG : 1;
   const priced = NEAR_A_DOLLAR.includes(farm.currency);
   return {

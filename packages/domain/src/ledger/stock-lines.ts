@@ -1,8 +1,9 @@
-import type { StockAtLocation, StockOnHand } from './stock-on-hand';
+import type { StockAtLocation, StockOfType, StockOnHand } from './stock-on-hand';
 import { compareNames, nameKey, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { describePlace } from '../records/describe';
 import { NONE } from '../records/filter';
+import { groupStock, needsHeadings, ownerName, type StockGroup } from '../species/stock-groups';
 import { sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 
@@ -10,6 +11,10 @@ import { groupBy } from '../values/group-by';
 export interface StockLine {
   role: 'total' | 'part';
   title: string;
+  /** It is the first line of this species, whose heading goes above it. */
+  opens?: StockGroup<StockOfType>;
+  /** Whose it is, or that it is off the farm. */
+  remark?: string;
   /** Where all of a stock type is, when that is one place and so needs no line of its own. */
   onlyAt?: string;
   stockTypeId?: string;
@@ -21,29 +26,48 @@ export interface StockLine {
   mixed?: boolean;
 }
 
-function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
-  return stockTypes.flatMap(({ stockTypeId, locations, ...figures }): StockLine[] => {
-    const total = {
-      role: 'total',
-      title: setup.stockTypeName(stockTypeId),
-      stockTypeId,
-      figures,
-    } as const;
-    const [only, other] = locations;
-    if (!other)
-      return [{ ...total, figures: only, onlyAt: setup.location(only?.locationId)?.name }];
-    const parts = locations.map(({ locationId, ...here }): StockLine => ({
-      role: 'part',
-      title: setup.locationName(locationId),
-      stockTypeId,
-      locationId: locationId ?? NONE,
-      figures: here,
-    }));
-    return [total, ...parts];
-  });
+function whereabouts(locationId: string | undefined, setup: Setup): string | undefined {
+  return setup.location(locationId)?.offFarm ? 'Off the farm' : undefined;
 }
 
-function placesOf({ stockTypes }: StockOnHand): (StockAtLocation & { stockTypeId: string })[] {
+function whose(stockTypeId: string, setup: Setup): string | undefined {
+  const ownerId = setup.stockType(stockTypeId)?.ownerId;
+  return ownerId && `Grazing for ${ownerName(ownerId, setup)}`;
+}
+
+function linesOfType(
+  { stockTypeId, locations, ...figures }: StockOfType,
+  setup: Setup,
+): StockLine[] {
+  const total = { role: 'total', title: setup.stockTypeName(stockTypeId), stockTypeId } as const;
+  const [only, other] = locations;
+  if (!other) {
+    const onlyAt = setup.location(only?.locationId)?.name;
+    return [{ ...total, figures: only, onlyAt, remark: whereabouts(only?.locationId, setup) }];
+  }
+  const parts = locations.map(({ locationId, ...here }): StockLine => ({
+    role: 'part',
+    title: setup.locationName(locationId),
+    remark: whereabouts(locationId, setup),
+    stockTypeId,
+    locationId: locationId ?? NONE,
+    figures: here,
+  }));
+  return [{ ...total, figures }, ...parts];
+}
+
+function linesByType({ stockTypes }: StockOnHand, setup: Setup): StockLine[] {
+  const groups = groupStock(stockTypes, setup);
+  return groups.flatMap((group) =>
+    group.items
+      .flatMap((stock) => linesOfType(stock, setup))
+      .map((line, at) => (at === 0 && needsHeadings(groups) ? { ...line, opens: group } : line)),
+  );
+}
+
+export function placesOf({
+  stockTypes,
+}: StockOnHand): (StockAtLocation & { stockTypeId: string })[] {
   return stockTypes.flatMap(({ stockTypeId, locations }) =>
     locations.map((here) => ({ stockTypeId, ...here })),
   );
@@ -56,15 +80,23 @@ function linesByLocation(stock: StockOnHand, setup: Setup): StockLine[] {
     .flatMap(({ title, locationId, held }): StockLine[] => {
       const livestock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
       const head = { quantityMilli: sumOf(livestock, (place) => place.quantityMilli) };
-      const parts = held.map(({ stockTypeId, ...figures }): StockLine => ({
+      const bySpecies = groupStock(held, setup).flatMap(({ items }) => items);
+      const parts = bySpecies.map(({ stockTypeId, ...figures }): StockLine => ({
         role: 'part',
+        remark: whose(stockTypeId, setup),
         title: setup.stockTypeName(stockTypeId),
         stockTypeId,
         locationId,
         figures,
       }));
       return [
-        { role: 'total', title, locationId, figures: livestock.length > 0 ? head : undefined },
+        {
+          role: 'total',
+          title,
+          remark: whereabouts(locationId, setup),
+          locationId,
+          figures: livestock.length > 0 ? head : undefined,
+        },
         ...parts,
       ];
     });

@@ -1,5 +1,5 @@
 import { compareNames, type Setup } from '../model/setup';
-import { isLivestock } from '../model/stock-type';
+import { isLivestock, isOwnLivestock } from '../model/stock-type';
 import { type Day, fromDayNumber, toDayNumber } from '../values/day';
 import { ONE_MILLI, sumOf } from '../values/decimal';
 import { FractionSum } from '../values/fraction-sum';
@@ -46,7 +46,7 @@ export interface StockOfType extends StockFigures {
 
 export interface StockOnHand {
   day: Day;
-  /** Livestock only. */
+  /** The farm's own livestock only. */
   head: number;
   /** Livestock first, then other stock, each in name order. Zero balances are left out. */
   stockTypes: StockOfType[];
@@ -182,6 +182,7 @@ export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup
         Number(alive(b)) - Number(alive(a)) ||
         compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)),
     );
-  const head = sumOf(stockTypes.filter(alive), (stock) => stock.quantityMilli) / ONE_MILLI;
+  const own = stockTypes.filter(({ stockTypeId }) => isOwnLivestock(setup.stockType(stockTypeId)));
+  const head = sumOf(own, (stock) => stock.quantityMilli) / ONE_MILLI;
   return { day, head, stockTypes };
 }

@@ -1,5 +1,5 @@
 import type { Point } from './geometry';
-import type { Marker } from './scene';
+import { type Marker, MOST_CAPTION_LETTERS } from './scene';
 
 /** In points, about the marker's own spot on the map. */
 export interface Frame {
@@ -17,7 +17,7 @@ interface Part extends Frame {
 /** An ear tag with its count, then lines of words, each centred under the last. */
 export type MarkerPart =
   | (Part & { kind: 'tag'; path: string; fill: string; ink: string })
-  | (Part & { kind: 'name' | 'note' });
+  | (Part & { kind: 'name' | 'note' | 'warning' });
 
 export const FIGURE_SIZE = 16;
 export const CAPTION_SIZE = 14;
@@ -25,7 +25,6 @@ export const DOT_RADIUS = 5;
 
 const TAG_HEIGHT = 40;
 const LINE_HEIGHT = 15;
-const MOST_CAPTION_LETTERS = 20;
 
 /** A neck with a hole in it, on shoulders as wide as the figure needs. */
 function earTagPath(width: number, top: number): string {
@@ -39,7 +38,7 @@ function earTagPath(width: number, top: number): string {
   ].join(' ');
 }
 
-function caption(kind: 'name' | 'note', words: string, top: number): MarkerPart {
+function caption(kind: 'name' | 'note' | 'warning', words: string, top: number): MarkerPart {
   const letters = Array.from(words);
   const text =
     letters.length > MOST_CAPTION_LETTERS
@@ -49,11 +48,13 @@ function caption(kind: 'name' | 'note', words: string, top: number): MarkerPart 
   return { kind, text, left: -width / 2, top, width, height: LINE_HEIGHT, baseline: top + 12 };
 }
 
-export function markerParts({ tag, name, note }: Marker): MarkerPart[] {
+export function markerParts({ tag, name, note, warning }: Marker): MarkerPart[] {
   const tagHeight = tag ? TAG_HEIGHT : 0;
   const top = tag ? -28 : -(note ? 2 : 1) * (LINE_HEIGHT / 2);
   const parts = [caption('name', name, top + tagHeight)];
   if (note) parts.push(caption('note', note, top + tagHeight + LINE_HEIGHT));
+  if (warning)
+    parts.push(caption('warning', warning, top + tagHeight + parts.length * LINE_HEIGHT));
   if (!tag) return parts;
   const { figure: text, fill, ink } = tag;
   const width = Math.max(34, text.length * 9 - (text.match(/[\s.,]/g)?.length ?? 0) * 4 + 15);
@@ -103,7 +104,7 @@ export function placeMarkers(
   }));
   const chosen = placing.filter(({ marker }) => chosenId && marker.placeId === chosenId);
   const rounds = [chosen, placing].flatMap((group) =>
-    ['tag', 'name', 'note'].map((kind) => ({ group, kind })),
+    ['tag', 'name', 'note', 'warning'].map((kind) => ({ group, kind })),
   );
   for (const { group, kind } of rounds) {
     for (const { marker, spot, wanted, parts } of group) {

@@ -45,12 +45,15 @@ export function describeWithheld({ head, products }: WithheldStock, format: Form
 
 /** A paddock's area, stocking and days grazed or rested: those that are known. */
 export function placeFacts(place: MapPlace, unit: AreaUnit, format: Format): Fact[] {
-  const { areaSquareMetres, headPerArea = 0, grazing } = place;
+  const { areaSquareMetres, countedIn = 'Head', stockingRate = 0, grazing } = place;
   const facts: Fact[] = [];
   if (areaSquareMetres)
     facts.push({ label: 'Area', value: describeArea(areaSquareMetres, unit, format) });
-  if (headPerArea > 0)
-    facts.push({ label: `Head per ${singleUnit(unit)}`, value: format.measure(headPerArea) });
+  if (stockingRate > 0)
+    facts.push({
+      label: `${countedIn} per ${singleUnit(unit)}`,
+      value: format.measure(stockingRate),
+    });
   if (grazing) {
     facts.push({
       label: grazing.state === 'grazed' ? 'Grazed' : 'Rested',
@@ -62,7 +65,7 @@ export function placeFacts(place: MapPlace, unit: AreaUnit, format: Format): Fac
 
 /** "14 paddocks · 386 ha". Empty until a location has an area. */
 export function describeLand(places: Iterable<MapPlace>, unit: AreaUnit, format: Format): string {
-  const areas = [...places].flatMap((place) => place.areaSquareMetres ?? []);
+  const areas = [...places].flatMap((place) => (!place.offFarm && place.areaSquareMetres) || []);
   if (areas.length === 0) return '';
   const total = describeArea(sumOf(areas, Number), unit, format);
   return `${format.count(areas.length)} ${plural(areas.length, 'paddock')} · ${total}`;

@@ -1,10 +1,12 @@
 import type { Balance } from '../ledger/balance';
 import { type Grazing, grazingOn } from '../ledger/stays';
 import { type WithheldStock, withheldOn } from '../ledger/withheld-stock';
+import type { Scheme } from '../model/farm';
 import type { Boundary, Location } from '../model/location';
 import type { MapPin } from '../model/map';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock, unitOf } from '../model/stock-type';
+import { countsStockUnits, schemeOf, stockUnitsOf } from '../species/stock-units';
 import type { Day } from '../values/day';
 import { ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
@@ -29,8 +31,11 @@ export interface MapPlace {
   withheld?: WithheldStock;
   boundary?: Boundary;
   areaSquareMetres?: number;
+  /** What its stocking is counted in. */
+  countedIn?: Scheme | 'Head';
   /** Per hectare or acre, whichever the farm measures in. */
-  headPerArea?: number;
+  stockingRate?: number;
+  offFarm?: boolean;
   grazing?: Grazing;
 }
 
@@ -49,8 +54,10 @@ export function mapPlaces(
   const add = (place: MapPlace, archived?: boolean): void => {
     if (!archived || place.stock.length > 0) places.set(place.id, place);
   };
+  const countedIn = countsStockUnits(setup) ? schemeOf(setup.farm) : 'Head';
   for (const location of setup.locations) {
-    add(locationPlace(location, atLocation.get(location.id) ?? [], day, setup), location.archived);
+    const here = atLocation.get(location.id) ?? [];
+    add(locationPlace({ ...location, countedIn }, here, day, setup), location.archived);
   }
   for (const { id, name, archived } of setup.stockTypes) {
     const held = stockIn(ofStockType.get(id) ?? [], day, setup, ({ locationId }) =>
@@ -65,15 +72,22 @@ function livestockOf(balances: readonly Balance[], setup: Setup): Balance[] {
   return balances.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
 }
 
+/** Unknown if any of it has none, since the paddock would look lighter than it is. */
+function allStockUnits(stock: readonly StockLine[], setup: Setup): number | undefined {
+  const each = stock.flatMap((line) => (line.livestock ? [stockUnitsOf([line], setup)] : []));
+  return each.includes(undefined) ? undefined : sumOf(each, Number);
+}
+
 function locationPlace(
-  location: Location,
+  location: Location & Pick<MapPlace, 'countedIn'>,
   balances: readonly Balance[],
   day: Day,
   setup: Setup,
 ): MapPlace {
-  const { id, name, boundary, areaSquareMetres } = location;
+  const { id, name, boundary, areaSquareMetres, offFarm, countedIn } = location;
   const held = stockIn(balances, day, setup, ({ stockTypeId }) => setup.stockTypeName(stockTypeId));
   const stays = livestockOf(balances, setup).map((balance) => balance.stays);
+  const stocking = countedIn === 'Head' ? held.head : allStockUnits(held.stock, setup);
   return {
     id,
     type: 'location',
@@ -81,7 +95,10 @@ function locationPlace(
     ...held,
     boundary,
     areaSquareMetres,
-    headPerArea: areaSquareMetres && held.head / toArea(areaSquareMetres, areaUnitOf(setup.farm)),
+    countedIn,
+    stockingRate:
+      areaSquareMetres && stocking && stocking / toArea(areaSquareMetres, areaUnitOf(setup.farm)),
+    offFarm,
     grazing: grazingOn(stays, day),
   };
 }

@@ -23,6 +23,8 @@ export interface Marker {
   tag?: { figure: string; fill: string; ink: string };
   name: string;
   note: string;
+  /** Under the note, so that it hides nothing. */
+  warning?: string;
   /** For screen readers: "North, 20 head". */
   spoken: string;
 }
@@ -37,6 +39,8 @@ export interface MapScene {
   /** What "the whole farm" shows. Undefined when there is nothing on the map. */
   bounds?: Box;
 }
+
+export const MOST_CAPTION_LETTERS = 20;
 
 /** A pin further than this from the paddocks would shrink the farm to a speck. */
 const NEARBY_DEGREES = 0.25;
@@ -107,6 +111,9 @@ function markerOf(place: MapPlace, at: Point, options: ShadingOptions, pinId?: s
     tag: pinId || stock.length > 0 ? tagOf(place, options) : undefined,
     name,
     note: noteOf(place, options),
+    warning:
+      withheld &&
+      (withheld.head < place.head ? `${options.format.count(withheld.head)} withheld` : 'Withheld'),
     spoken: `${name}, ${amount}${withheld ? ', withheld' : ''}`,
   };
 }
@@ -119,12 +126,12 @@ function tagOf(place: MapPlace, { format, palette: { tags } }: ShadingOptions): 
 }
 
 function noteOf(place: MapPlace, { shadeBy, format }: ShadingOptions): string {
-  const { type, head, withheld, grazing } = place;
+  const { type, grazing } = place;
   const [first, ...others] = stockNames(place);
-  if (withheld)
-    return withheld.head < head ? `${format.count(withheld.head)} withheld` : 'Withheld';
   if (shadeBy === 'rest' && grazing?.state === 'rested') return describeDays(grazing, format);
   if (!first) return '';
   if (type === 'stockType') return 'Whole farm';
-  return others.length > 0 ? `${first} +${others.length}` : first;
+  const fits = (words: string): boolean => words.length <= MOST_CAPTION_LETTERS;
+  if (others.length === 0) return first;
+  return [[first, ...others].join(', '), `${first} and others`].find(fits) ?? 'Mixed stock';
 }

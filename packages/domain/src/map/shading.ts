@@ -43,7 +43,7 @@ function roundStepBelow(value: number): number {
 /** Round figures about the farm's own median, since a station and a feedlot differ a thousandfold. */
 function stockingBreaks(paddocks: readonly MapPlace[]): number[] {
   const rates = paddocks
-    .map(({ headPerArea = 0 }) => headPerArea)
+    .map(({ stockingRate = 0 }) => stockingRate)
     .filter((rate) => rate > 0)
     .sort((a, b) => a - b);
   const middle = roundStepBelow((rates[rates.length >> 1] ?? 10) * 1.4);
@@ -61,17 +61,23 @@ export function shading(paddocks: readonly MapPlace[], options: ShadingOptions):
   const breaks = byRest ? REST_BREAKS_DAYS : stockingBreaks(paddocks);
   const scale = bands(breaks, fills[shadeBy], format);
   const offScale = { label: byRest ? 'Grazing' : 'Empty', fill: fills.blank };
-  const unknown = { label: byRest ? 'Unused' : 'No area', fill: fills.unknown };
+  const lacksUnits = paddocks.some(
+    (each) => each.areaSquareMetres && each.stockingRate === undefined,
+  );
+  const whyUnknown = lacksUnits ? 'Not known' : 'No area';
+  const unknown = { label: byRest ? 'Unused' : whyUnknown, fill: fills.unknown };
 
-  const shadeOf = ({ head, headPerArea, grazing }: MapPlace): Shade => {
+  const shadeOf = ({ head, stockingRate, grazing }: MapPlace): Shade => {
     if (byRest ? grazing?.state === 'grazed' : head <= 0) return offScale;
-    const figure = byRest ? grazing?.days : headPerArea;
+    const figure = byRest ? grazing?.days : stockingRate;
     if (figure === undefined) return unknown;
     return scale[breaks.filter((each) => figure >= each).length] ?? unknown;
   };
   const anyUnknown = paddocks.some((paddock) => shadeOf(paddock) === unknown);
   return {
-    title: byRest ? 'Days rested' : `Head per ${singleUnit(areaUnit)}`,
+    title: byRest
+      ? 'Days rested'
+      : `${paddocks[0]?.countedIn ?? 'Head'} per ${singleUnit(areaUnit)}`,
     legend: [offScale, ...scale, ...(anyUnknown ? [unknown] : [])],
     shadeOf,
   };

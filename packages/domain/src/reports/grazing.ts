@@ -85,7 +85,7 @@ function paddocksOf(
       const here = byLocation.get(locationId) ?? [];
       const spells = joinSpells(here.flatMap((place) => place.spells));
       const location = setup.location(locationId);
-      const inUse = location && !location.archived && !location.deletedAt;
+      const inUse = location && !location.archived && !location.deletedAt && !location.offFarm;
       if (!inUse && spells.length === 0 && !fed.made.has(locationId)) return [];
       const daysGrazed = sumOf(spells, ([start, end]) => end - start);
       return {

@@ -1,5 +1,5 @@
 import type { Setup } from '../model/setup';
-import { isLivestock } from '../model/stock-type';
+import { isOwnLivestock } from '../model/stock-type';
 import type { StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
 import { addDays, type Day, type DayRange, daysBetween, laterDay } from '../values/day';
@@ -42,7 +42,7 @@ interface History {
   firstRecordOn: Day | undefined;
 }
 
-/** Livestock as each day ends: every day of a short range, and evenly spaced days of a long one. */
+/** Own livestock as each day ends: every day of a short range, and evenly spaced days of a long one. */
 export function headOverTime(history: History, range: DayRange, setup: Setup): HeadOnDay[] {
   const { to } = range;
   const from = laterDay(range.from, history.firstRecordOn ?? to);
@@ -52,7 +52,7 @@ export function headOverTime(history: History, range: DayRange, setup: Setup): H
 
   const milliByDay = new Map<Day, number>();
   for (const [stockTypeId, byDay] of history.changes.flatMap((each) => Object.entries(each))) {
-    if (!isLivestock(setup.stockType(stockTypeId))) continue;
+    if (!isOwnLivestock(setup.stockType(stockTypeId))) continue;
     for (const [day, milli] of Object.entries(byDay)) {
       milliByDay.set(day, (milliByDay.get(day) ?? 0) + milli);
     }

@@ -37,6 +37,7 @@ export function reasonNotToMerge({ from, into }: Merge): string | undefined {
   if (from.id === into.id || (from.deletedAt ?? into.deletedAt))
     return 'Choose another to merge it with.';
   if (!('category' in from && 'category' in into)) return undefined;
+  if (from.ownerId !== into.ownerId) return 'They have different owners, so they cannot be merged.';
   if (countedAlike(from, into) || countedAlike(into, from)) return undefined;
   return `One is counted in ${unitOf(from)} and the other in ${unitOf(into)}, so they cannot be merged.`;
 }
@@ -58,9 +59,12 @@ export function mergedRow({ from, into }: Merge): Named {
   });
   const notes = [into, from].flatMap((row) => ('notes' in row && row.notes ? row.notes : []));
   const inUse = [from, into].some((row) => !('archived' in row && row.archived));
+  const merged = { ...from, ...into };
+  const growsIntoItself =
+    'growsIntoId' in merged && [from.id, into.id].includes(merged.growsIntoId ?? '');
   return {
-    ...from,
-    ...into,
+    ...merged,
+    ...(growsIntoItself && { growsIntoId: undefined }),
     ...(inUse && { archived: undefined }),
     ...(notes.length > 1 && { notes: [...new Set(notes)].join('\n') }),
     ...(added.length > 0 && { customFields: [...customFieldsOf(into), ...added] }),

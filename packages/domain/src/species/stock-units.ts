@@ -26,7 +26,7 @@ export function countsStockUnits({ stockTypes }: Pick<Setup, 'stockTypes'>): boo
   return stockTypes.some((stockType) => unitsMilliOf(stockType) !== undefined);
 }
 
-interface Held {
+export interface Held {
   stockTypeId: string;
   locationId?: string;
   quantityMilli: number;
@@ -34,6 +34,11 @@ interface Held {
 
 export function toTenths(value: number): number {
   return Math.round(Number((value * 10).toPrecision(15))) / 10;
+}
+
+/** To three figures, since a station's rate can be a few hundredths. */
+export function rateMilli(unitsPerArea: number): number {
+  return Math.round(Number(unitsPerArea.toPrecision(3)) * ONE_MILLI);
 }
 
 /** Undefined when none of this stock has any. */

@@ -1,8 +1,9 @@
+import { describeCarried } from '@stockbook/domain/species/carried-words';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useFormat } from '@/services/device';
-import { useFarmSummary } from '@/services/farm';
+import { useFarm, useFarmSummary, useHeld } from '@/services/farm';
 import { useOnline } from '@/services/online';
 import { Badge } from '@/ui/badge';
 import { Cover } from '@/ui/cover';
@@ -12,7 +13,14 @@ import { TARGET } from '@/ui/theme';
 
 export function HomeCover(): ReactElement {
   const { farm, head } = useFarmSummary();
-  const count = useFormat().count(head);
+  const { setup } = useFarm();
+  const format = useFormat();
+  const balances = useHeld('balances');
+  const carried = useMemo(
+    () => describeCarried(balances, setup, format),
+    [balances, setup, format],
+  );
+  const count = format.count(head);
   const online = useOnline();
   return (
     <Cover>
@@ -48,6 +56,11 @@ export function HomeCover(): ReactElement {
           head on hand
         </Text>
       </View>
+      {carried.map((words) => (
+        <Text key={words} variant="detail" colour="onCover">
+          {words}
+        </Text>
+      ))}
     </Cover>
   );
 }

@@ -5,6 +5,7 @@ import { themedStyles } from '@/ui/theme';
 import { UndoBar } from '@/ui/undo-bar';
 import { HomeAlarms } from '../alarms/alarm-sections';
 import { BackupSection } from '../backup/backup-section';
+import { SpeciesOffer } from '../species/species-offer';
 import { HomeCover } from './home-cover';
 import { NeedsAttention } from './needs-attention';
 import { Shortcuts } from './shortcuts';
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactElement {
           <StockByType />
           <NeedsAttention />
           <HomeAlarms />
+          <SpeciesOffer />
           <BackupSection />
         </View>
       </ScrollView>

@@ -1,9 +1,12 @@
 import { totalsByType } from '@stockbook/domain/ledger/type-totals';
-import { isLivestock, unitOf } from '@stockbook/domain/model/stock-type';
+import { unitOf } from '@stockbook/domain/model/stock-type';
+import { describeSubtotal } from '@stockbook/domain/species/carried-words';
+import { groupStock, needsHeadings } from '@stockbook/domain/species/stock-groups';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
+import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
@@ -29,6 +32,15 @@ export function StockByType(): ReactElement {
     );
   }
   const long = totals.length > SHOWN_AT_FIRST + 1;
+  const groups = groupStock(totals, setup);
+  const headed = needsHeadings(groups);
+  // Each species keeps its largest type in view, and so its subtotal.
+  const largest = groups.flatMap(({ livestock, items }) => (livestock ? items.slice(0, 1) : []));
+  const first = [...new Set([...largest, ...totals])].slice(
+    0,
+    Math.max(SHOWN_AT_FIRST, largest.length),
+  );
+  const shown = new Set(long && !expanded ? first : totals);
   return (
     <Section
       title="Stock by type"
@@ -41,20 +53,25 @@ export function StockByType(): ReactElement {
           : undefined
       }
     >
-      {(long && !expanded ? totals.slice(0, SHOWN_AT_FIRST) : totals).map(
-        ({ stockTypeId, quantityMilli }) => {
-          const stockType = setup.stockType(stockTypeId);
-          return (
-            <ListItem
-              key={stockTypeId}
-              title={setup.stockTypeName(stockTypeId)}
-              figure={format.quantity(quantityMilli)}
-              unit={isLivestock(stockType) ? undefined : unitOf(stockType)}
-              onPress={() => router.navigate({ pathname: '/records', params: { stockTypeId } })}
-            />
-          );
-        },
-      )}
+      {groups.map((group) => {
+        const rows = group.items.filter((total) => shown.has(total));
+        return (
+          <Fragment key={group.key}>
+            {headed && rows.length > 0 && (
+              <GroupHeading title={group.name} summary={describeSubtotal(group, setup, format)} />
+            )}
+            {rows.map(({ stockTypeId, quantityMilli }) => (
+              <ListItem
+                key={stockTypeId}
+                title={setup.stockTypeName(stockTypeId)}
+                figure={format.quantity(quantityMilli)}
+                unit={group.livestock ? undefined : unitOf(setup.stockType(stockTypeId))}
+                onPress={() => router.navigate({ pathname: '/records', params: { stockTypeId } })}
+              />
+            ))}
+          </Fragment>
+        );
+      })}
     </Section>
   );
 }

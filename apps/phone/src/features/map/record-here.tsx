@@ -1,7 +1,9 @@
+import { suitsKind } from '@stockbook/domain/records/defaults';
 import { KINDS, type RecordKind } from '@stockbook/domain/records/kinds';
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
+import { useFeatures } from '@/services/features';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
@@ -19,6 +21,8 @@ const COMMONEST_FIRST: RecordKind[] = [
   'reclass',
   'used',
   'produced',
+  'arrived',
+  'left',
 ];
 const OF_A_MOB: RecordKind[] = [
   'transfer',
@@ -36,9 +40,10 @@ export function RecordHere({
   given,
   onClose,
 }: Subject & { onClose: () => void }): ReactElement {
-  const category = useFarm().setup.stockType(given.stockTypeId)?.category;
-  const kinds = (given.mob ? OF_A_MOB : COMMONEST_FIRST).filter(
-    (kind) => !category || (KINDS[kind].onlyFor ?? category) === category,
+  const stockType = useFarm().setup.stockType(given.stockTypeId);
+  const uses = useFeatures();
+  const kinds = (given.mob ? OF_A_MOB : COMMONEST_FIRST).filter((kind) =>
+    stockType ? suitsKind(stockType, kind) : KINDS[kind].whose !== 'others' || uses('othersStock'),
   );
   const open = (href: Href): void => {
     onClose();
@@ -55,7 +60,7 @@ export function RecordHere({
             onPress={() => open(formFor(kind, given))}
           />
         ))}
-        {category !== 'other' && (
+        {stockType?.category !== 'other' && (
           <ListItem
             icon={DRAFT_JOB.icon}
             title={DRAFT_JOB.label}

@@ -14,25 +14,16 @@ import {
   useLeaveGuard,
   useSubmit,
 } from '@/ui/form';
-import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { DeleteFarm } from '../backup/delete-farm';
-import { currencyOptions, WEIGHT_UNITS } from '../farms/farm-units';
+import { currencyOptions, monthOptions, WEIGHT_UNITS } from '../farms/farm-units';
 import { readTax, TaxFields, taxValues } from './tax-fields';
 
 const AREA_UNITS = [
   { value: 'ha', label: 'Hectares' },
   { value: 'acres', label: 'Acres' },
 ];
-
-function monthOptions(locale: string): Option[] {
-  const names = new Intl.DateTimeFormat(locale, { month: 'long', timeZone: 'UTC' });
-  return Array.from({ length: 12 }, (_, month) => ({
-    value: String(month + 1),
-    label: names.format(Date.UTC(2000, month)),
-  }));
-}
 
 export function FarmSettingsScreen(): ReactElement {
   const device = useDevice();

@@ -13,10 +13,11 @@ import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
-import { FormNumber, FormText, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
+import { FormNumber, FormText, FormToggle, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { BoundarySection } from '../map/boundaries/boundary-section';
+import { Fold } from '../records/fields/fold';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { addOrBringBack } from './add-or-bring-back';
 import { RetireSection } from './retire-section';
@@ -31,6 +32,7 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
   const initial = {
     name: location?.name ?? '',
     areaSquareMetres: stored ? areaText(stored) : '',
+    offFarm: location?.offFarm ?? false,
   };
   const [opened] = useState(location);
   const form = useForm({ defaultValues: initial });
@@ -52,7 +54,11 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
     return toSquareMetres(toNumber(areaE4, E4), unit);
   };
   const write = async (values: typeof initial): Promise<void> => {
-    const fields = { name: values.name, areaSquareMetres: readArea(values.areaSquareMetres) };
+    const fields = {
+      name: values.name,
+      areaSquareMetres: readArea(values.areaSquareMetres),
+      offFarm: values.offFarm || undefined,
+    };
     const saved = await (location
       ? editNamed(device, farmId, 'locations', location.id, fields, opened)
       : addOrBringBack(device, farmId, 'locations', fields));
@@ -89,6 +95,14 @@ function LocationForm({ location }: { location: Location | undefined }): ReactEl
           unit={unit}
           hint="Optional. It gives the stocking rate on the map."
         />
+        <Fold label="Grazing off the farm" needed={initial.offFarm}>
+          <FormToggle
+            control={control}
+            name="offFarm"
+            label="This is off the farm"
+            hint="Your stock here is still on hand, but is left out of your stocking rate."
+          />
+        </Fold>
       </Block>
       {location && (
         <BoundarySection

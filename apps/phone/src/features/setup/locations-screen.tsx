@@ -14,8 +14,8 @@ export function LocationsScreen(): ReactElement {
       title="Locations"
       noun="location"
       path="/setup/locations"
-      items={locations}
-      groupOf={() => 'In use'}
+      items={[...locations].sort((a, b) => Number(a.offFarm ?? false) - Number(b.offFarm ?? false))}
+      groupOf={({ offFarm }) => (offFarm ? 'Off the farm' : 'In use')}
       describe={({ areaSquareMetres }) =>
         areaSquareMetres ? { value: describeArea(areaSquareMetres, areaUnitOf(farm), format) } : {}
       }

@@ -22,6 +22,12 @@ export function SetupScreen(): ReactElement {
           onPress={() => router.navigate('/setup/stock-types')}
         />
         <ListItem
+          icon="cow"
+          title="Species and stock units"
+          detail="What each head counts as"
+          onPress={() => router.navigate('/setup/species')}
+        />
+        <ListItem
           icon="gate"
           title="Locations"
           detail="Paddocks, pens and sheds"

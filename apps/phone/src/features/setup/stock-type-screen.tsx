@@ -4,7 +4,7 @@ import { countedAlike } from '@stockbook/domain/setup/unit-spelling';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Attachments } from '@/features/attachments/attachments';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -16,6 +16,7 @@ import { FormSegmented, FormText, SaveButton, useLeaveGuard, useSubmit } from '@
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { readTraits, TraitFields, traitValues } from '../species/trait-fields';
 import { addOrBringBack } from './add-or-bring-back';
 import { CustomFieldsSection } from './custom-fields-section';
 import { RetireSection } from './retire-section';
@@ -41,11 +42,11 @@ async function confirmSpelling(from: string, to: string): Promise<void> {
 
 function StockTypeForm({ stockType }: { stockType: StockType | undefined }): ReactElement {
   const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, setup } = useFarm();
   const [opened] = useState(stockType);
   const form = useForm({
     defaultValues: {
-      name: stockType?.name ?? '',
+      ...traitValues(stockType, device.format),
       category: stockType?.category ?? 'livestock',
       unit: stockType?.unit ?? '',
     },
@@ -56,7 +57,9 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
 
   const save = useSubmit(form, async (values) => {
     const fields = {
-      ...values,
+      name: values.name,
+      category: values.category,
+      ...readTraits(values, setup, device.format),
       unit: values.category === 'other' ? values.unit.trim() : undefined,
     };
     const respelled =
@@ -84,6 +87,11 @@ function StockTypeForm({ stockType }: { stockType: StockType | undefined }): Rea
           hint={CATEGORY_HINTS[category]}
           options={CATEGORIES}
         />
+        {category === 'livestock' && (
+          <FormProvider {...form}>
+            <TraitFields stockTypeId={stockType?.id} />
+          </FormProvider>
+        )}
         {category === 'other' && (
           <>
             <FormText

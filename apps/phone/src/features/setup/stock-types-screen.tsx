@@ -1,4 +1,5 @@
 import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/stock-type';
+import { groupStock, needsHeadings } from '@stockbook/domain/species/stock-groups';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import type { ListItemProps } from '@/ui/list-item';
@@ -14,14 +15,22 @@ function describe(stockType: StockType): Partial<ListItemProps> {
 }
 
 export function StockTypesScreen(): ReactElement {
-  const { stockTypes } = useFarm().setup;
+  const { setup } = useFarm();
+  const groups = groupStock(
+    setup.stockTypes.map((stockType) => ({ ...stockType, stockTypeId: stockType.id })),
+    setup,
+  );
+  const items = groups.flatMap(({ name, livestock, items: types }) => {
+    const heading = livestock ? (needsHeadings(groups) ? name : 'Livestock') : 'Other inventory';
+    return types.map((stockType) => ({ ...stockType, heading }));
+  });
   return (
     <NamedList
       title="Stock types"
       noun="stock type"
       path="/setup/stock-types"
-      items={[...stockTypes].sort((a, b) => Number(isLivestock(b)) - Number(isLivestock(a)))}
-      groupOf={(stockType) => (isLivestock(stockType) ? 'Livestock' : 'Other inventory')}
+      items={items}
+      groupOf={({ heading }) => heading}
       describe={describe}
       empty={
         <Empty

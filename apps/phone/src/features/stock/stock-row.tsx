@@ -7,6 +7,7 @@ import {
   withheldLabels,
 } from '@stockbook/domain/ledger/stock-words';
 import { unitOf } from '@stockbook/domain/model/stock-type';
+import { describeSubtotal } from '@stockbook/domain/species/carried-words';
 import type { Day } from '@stockbook/domain/values/day';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -15,6 +16,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { AgeBar } from '@/ui/age-bar';
 import { Badge } from '@/ui/badge';
+import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
@@ -23,12 +25,15 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const styles = useStyles();
   const { setup } = useFarm();
   const format = useFormat();
-  const { role, title, onlyAt, stockTypeId, locationId, mob, figures } = line;
+  const { role, title, opens, remark, onlyAt, stockTypeId, locationId, mob, figures } = line;
   const { quantityMilli = 0, averageWeight, ageBands } = figures ?? {};
   const total = role === 'total';
   const unit = unitOf(setup.stockType(stockTypeId));
   return (
-    <View style={total && styles.group}>
+    <View style={opens && styles.species}>
+      {opens && (
+        <GroupHeading title={opens.name} summary={describeSubtotal(opens, setup, format)} />
+      )}
       <ListItem
         title={title}
         minor={!total}
@@ -51,6 +56,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
           </Text>
         )}
         {total && ageBands && <AgeBar bands={ageBands} />}
+        {remark && <Badge label={remark} />}
         {figures &&
           withheldLabels(figures, format, line.mixed).map((label) => (
             <Badge key={label} status="attention" icon="needle" label={label} />
@@ -62,7 +68,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
 }
 
 const useStyles = themedStyles((colours) => ({
-  group: { marginTop: 16, borderTopWidth: 1, borderColor: colours.rule },
+  species: { marginTop: 16 },
   indent: { width: 2, alignSelf: 'stretch', backgroundColor: colours.rule },
   weight: { marginTop: -8 },
 }));

@@ -3,8 +3,8 @@ import { compareNames, type Setup } from '../../model/setup';
 import { unitOf } from '../../model/stock-type';
 import { NONE } from '../../records/filter';
 import { groupStock, needsHeadings } from '../../species/stock-groups';
-import { countsStockUnits, schemeOf, toTenths } from '../../species/stock-units';
-import { ONE_MILLI, sumOf } from '../../values/decimal';
+import { countsStockUnits, rateMilli, schemeOf, toTenths } from '../../species/stock-units';
+import { sumOf } from '../../values/decimal';
 import { plural } from '../../values/format';
 import { type GrazingReport, type PaddockGrazed, totalUse } from '../grazing';
 import type { PlaceGrazed } from '../grazing-tally';
@@ -43,14 +43,12 @@ function grazedCells(places: PlaceGrazed[], area: number, days: number, setup: S
   const measured = places.filter(({ locationId }) => setup.location(locationId)?.areaSquareMetres);
   const onLand = area ? totalUse(measured, setup).unitDays : undefined;
   const perArea = onLand && onLand / area;
-  // A station's rate can be a few hundredths, so it keeps three figures where the others keep tenths.
-  const rateMilli = perArea && Math.round(Number((perArea / days).toPrecision(3)) * ONE_MILLI);
   return {
     headDays: cell(headDays),
     unitDays: tenths(unitDays),
     perArea: tenths(perArea),
     carried: tenths(unitDays && unitDays / days),
-    rate: cell(rateMilli),
+    rate: cell(perArea && rateMilli(perArea / days)),
   };
 }
 

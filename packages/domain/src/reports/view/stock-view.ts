@@ -1,31 +1,40 @@
 import { AGE_BANDS } from '../../ledger/age';
-import type { StockFigures } from '../../ledger/stock-on-hand';
+import { placesOf } from '../../ledger/stock-lines';
+import type { StockFigures, StockOnHand } from '../../ledger/stock-on-hand';
+import { areaUnitOf, singleUnit } from '../../map/area';
 import type { Setup } from '../../model/setup';
-import { unitOf } from '../../model/stock-type';
+import { isOwnLivestock, isOwnStock, unitOf } from '../../model/stock-type';
 import { NONE, type RecordFilter } from '../../records/filter';
+import { rateMilli, schemeOf, stockingOf, stockUnitsOf, toTenths } from '../../species/stock-units';
 import { ONE_MILLI, sumOf } from '../../values/decimal';
 import type { StockReport } from '../stock';
+import { unitsWarnings } from './grazing-warnings';
 import type { ReportLine, RowReader } from './report-line';
 import {
   cell,
   type Chart,
   type Column,
+  type Headline,
   NOTHING,
   type ReportBody,
   type ReportRow,
   type Section,
   withoutBlankColumns,
 } from './report-view';
+import { rowsBySpecies } from './species-rows';
+
+type Stock = StockFigures & { stockTypeId: string };
 
 const AGE_BAND_KEYS = AGE_BANDS.map((_, band) => `band${band}`);
 const KNOWN_AGE_KEYS = AGE_BAND_KEYS.slice(0, -1);
 
-const COLUMNS: Column[] = [
+const columnsOf = ({ farm }: Setup): Column[] => [
   { key: 'name', label: 'Stock type', type: 'text' },
   { key: 'mob', label: 'Mob', type: 'text' },
   { key: 'location', label: 'Location', type: 'text' },
   { key: 'quantity', label: 'On hand', type: 'quantity' },
   { key: 'unit', label: 'Unit', type: 'text' },
+  { key: 'stockUnits', label: schemeOf(farm), type: 'tenths' },
   { key: 'weight', label: 'Average weight', type: 'weight' },
   { key: 'weighedOn', label: 'Last weighed', type: 'day' },
   ...AGE_BANDS.map((label, band): Column => ({ key: `band${band}`, label, type: 'count' })),
@@ -34,24 +43,51 @@ const COLUMNS: Column[] = [
   { key: 'exportOn', label: 'Export from', type: 'day' },
 ];
 
-function ageCells(headIn: (band: number) => number | undefined): ReportRow {
-  return Object.fromEntries(
-    AGE_BAND_KEYS.map((key, band) => [key, cell(headIn(band) || undefined)]),
-  );
+/** What can be added up over any livestock, which no average can. */
+function sums(stock: readonly Stock[], setup: Setup, records?: RecordFilter): ReportRow {
+  const units = stockUnitsOf(stock, setup);
+  const headIn = (band: number): number => sumOf(stock, ({ ageBands }) => ageBands?.[band] ?? 0);
+  return {
+    quantity: cell(
+      sumOf(stock, ({ quantityMilli }) => quantityMilli),
+      records,
+    ),
+    unit: cell('head'),
+    stockUnits: cell(units && toTenths(units)),
+    ...Object.fromEntries(AGE_BAND_KEYS.map((key, band) => [key, cell(headIn(band) || undefined)])),
+    withheld: cell(sumOf(stock, ({ withheld }) => withheld?.head ?? 0) || undefined),
+  };
 }
 
-function stockRow(stock: StockFigures, records: RecordFilter, setup: Setup): ReportRow {
+function stockRow(stock: Stock, filter: RecordFilter, setup: Setup): ReportRow {
+  const { stockTypeId } = stock;
   return {
-    name: cell(setup.stockTypeName(records.stockTypeId)),
-    quantity: cell(stock.quantityMilli, records),
-    unit: cell(unitOf(setup.stockType(records.stockTypeId))),
+    ...sums([stock], setup, { stockTypeId, ...filter }),
+    name: cell(setup.stockTypeName(stockTypeId)),
+    unit: cell(unitOf(setup.stockType(stockTypeId))),
     weight: cell(stock.averageWeight?.weight),
     weighedOn: cell(stock.averageWeight?.latestOn),
-    ...ageCells((band) => stock.ageBands?.[band]),
-    withheld: cell(stock.withheld?.head),
     clearOn: cell(stock.withheld?.products[0].clearOn),
     exportOn: cell(stock.notForExport?.products[0].clearOn),
   };
+}
+
+function headlinesOf(onHand: StockOnHand, theirs: readonly Stock[], setup: Setup): Headline[] {
+  const { units, perArea } = stockingOf(placesOf(onHand), setup) ?? {};
+  const [scheme, area] = [schemeOf(setup.farm), singleUnit(areaUnitOf(setup.farm))];
+  const more: Headline[] = [
+    {
+      label: 'Grazing for others',
+      type: 'count',
+      value: sumOf(theirs, (each) => each.quantityMilli) / ONE_MILLI,
+    },
+    { label: `${scheme} on the farm`, type: 'tenths', value: toTenths(units ?? 0) },
+    { label: `${scheme} per ${area}`, type: 'quantity', value: rateMilli(perArea ?? 0) },
+  ];
+  return [
+    { label: 'Head on hand', type: 'count', value: onHand.head, records: { to: onHand.day } },
+    ...more.filter(({ value }) => value !== 0),
+  ];
 }
 
 export function headChart({ headOverTime }: Pick<StockReport, 'headOverTime'>): Chart[] {
@@ -63,52 +99,51 @@ export function headChart({ headOverTime }: Pick<StockReport, 'headOverTime'>): 
 }
 
 export function stockView(report: StockReport, setup: Setup): ReportBody {
-  const { day: to, head, stockTypes } = report.onHand;
+  const { day: to, stockTypes } = report.onHand;
   const charts = headChart(report);
   if (stockTypes.length === 0) return { ...NOTHING, charts };
 
-  const total: ReportRow = {
-    name: cell('All livestock'),
-    quantity: cell(head * ONE_MILLI, { to }),
-    unit: cell('head'),
-    ...ageCells((band) => sumOf(stockTypes, (stock) => stock.ageBands?.[band] ?? 0)),
-    withheld: cell(sumOf(stockTypes, (stock) => stock.withheld?.head ?? 0) || undefined),
+  const own = stockTypes.filter(({ stockTypeId }) => isOwnLivestock(setup.stockType(stockTypeId)));
+  const theirs = stockTypes.filter(({ stockTypeId }) => !isOwnStock(setup.stockType(stockTypeId)));
+  const name = cell(theirs.length > 0 ? 'All own livestock' : 'All livestock');
+  const total = { ...sums(own, setup, { to }), name };
+  const section = <Item extends Stock>(
+    key: string,
+    items: Item[],
+    rowOf: (item: Item) => ReportRow,
+  ): Section => {
+    // Mobs are only some of a species, and can share their withheld head.
+    const rows = rowsBySpecies(items, setup, rowOf, (group) =>
+      group.livestock && key !== 'mob' ? sums(group.items, setup) : undefined,
+    );
+    const table = { key, title: `By ${key}`, columns: columnsOf(setup), ...rows, total };
+    return { key, label: table.title, tables: [withoutBlankColumns(table, KNOWN_AGE_KEYS)] };
   };
-  const section = (key: string, label: string, rows: ReportRow[]): Section => ({
-    key,
-    label,
-    tables: [
-      withoutBlankColumns({ key, title: label, columns: COLUMNS, rows, total }, KNOWN_AGE_KEYS),
-    ],
+  const rowAt = (stock: Stock & { locationId?: string; mob?: string }): ReportRow => ({
+    ...stockRow(stock, { locationId: stock.locationId ?? NONE, to }, setup),
+    location: cell(setup.locationName(stock.locationId)),
+    mob: cell(stock.mob),
   });
-  const byType = stockTypes.map((stock) =>
-    stockRow(stock, { stockTypeId: stock.stockTypeId, to }, setup),
-  );
-  const rowAt = (stock: StockFigures, stockTypeId: string, locationId?: string): ReportRow => ({
-    ...stockRow(stock, { stockTypeId, locationId: locationId ?? NONE, to }, setup),
-    location: cell(setup.locationName(locationId)),
-  });
-  const byLocation = stockTypes.flatMap(({ stockTypeId, locations }) =>
-    locations.map((stock) => rowAt(stock, stockTypeId, stock.locationId)),
-  );
-  const byMob = stockTypes.flatMap(({ stockTypeId, locations }) =>
-    locations.flatMap(({ locationId, mobs = [] }) =>
-      mobs.map((stock) => ({ ...rowAt(stock, stockTypeId, locationId), mob: cell(stock.mob) })),
-    ),
+  const places = placesOf(report.onHand);
+  const mobs = places.flatMap(({ stockTypeId, locationId, mobs: here = [] }) =>
+    here.map((stock) => ({ ...stock, stockTypeId, locationId })),
   );
   const short = stockTypes.some(({ locations }) => locations.some((at) => at.quantityMilli < 0));
 
   return {
-    headlines: [{ label: 'Head on hand', type: 'count', value: head, records: { to } }],
+    headlines: headlinesOf(report.onHand, theirs, setup),
     charts,
     sections: [
-      section('type', 'By type', byType),
-      section('location', 'By location', byLocation),
-      ...(byMob.length > 0 ? [section('mob', 'By mob', byMob)] : []),
+      section('type', stockTypes, (stock) => stockRow(stock, { to }, setup)),
+      section('location', places, rowAt),
+      ...(mobs.length > 0 ? [section('mob', mobs, rowAt)] : []),
     ],
-    warnings: short
-      ? ['A balance is below zero: more stock was recorded going out than there was.']
-      : [],
+    warnings: [
+      ...(short
+        ? ['A balance is below zero: more stock was recorded going out than there was.']
+        : []),
+      ...unitsWarnings(stockTypes, setup),
+    ],
     notes: [
       'Stock, ages and withholding are as at the end of the last day. Average weight is over the head that have been weighed, at their latest weight.',
     ],
@@ -117,9 +152,15 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
 
 export function stockLine(row: RowReader): ReportLine {
   const [weight, clearOn] = [row.text('weight'), row.text('clearOn')];
+  const units = row.table.groups && row.fact('stockUnits');
   return {
     title: [row.text('mob'), row.name, row.text('location')].filter(Boolean).join(' · '),
-    detail: weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
+    detail: [
+      units?.text && `${units.text} ${units.label}`,
+      weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     figure: { ...row.fact('quantity'), unit: row.text('unit') },
     ages: AGE_BAND_KEYS.map((key) => row.number(key)),
     warning: clearOn && `${row.text('withheld') ?? ''} withheld, clear on ${clearOn}`,

@@ -1,6 +1,7 @@
 import { clearDayOf } from '../../ledger/entry';
 import type { StockRecord } from '../../model/record';
 import type { Setup } from '../../model/setup';
+import { groupStock } from '../../species/stock-groups';
 import { ONE_MILLI } from '../../values/decimal';
 import { plural } from '../../values/format';
 import {
@@ -20,6 +21,7 @@ import {
   type ReportRow,
   withoutBlankColumns,
 } from './report-view';
+import { rowsBySpecies } from './species-rows';
 
 const STOCK_COLUMNS: Column[] = [
   { key: 'day', label: 'Date', type: 'day' },
@@ -81,6 +83,11 @@ function treatmentRow(entry: RegisterEntry, setup: Setup): ReportRow {
   };
 }
 
+/** A treatment of all livestock goes under the species that it found, if that was only one. */
+function listedUnder({ treated, stockTypeId }: RegisterEntry, setup: Setup): string {
+  return (groupStock(treated, setup).length === 1 && treated[0]?.stockTypeId) || stockTypeId;
+}
+
 function saleRow(sale: MarkedSale, setup: Setup): ReportRow {
   const { head, products } = sale.withheld;
   return {
@@ -102,13 +109,17 @@ export function treatmentsView({ treatments, sales }: Register, setup: Setup): R
       key: 'treatments',
       title: 'Treatments',
       columns: TREATMENT_COLUMNS,
-      rows: treatments.map((entry) => treatmentRow(entry, setup)),
+      ...rowsBySpecies(
+        treatments.map((entry) => ({ entry, stockTypeId: listedUnder(entry, setup) })),
+        setup,
+        ({ entry }) => treatmentRow(entry, setup),
+      ),
     },
     {
       key: 'sales',
       title: 'Sales and home kills from withheld stock',
       columns: SALE_COLUMNS,
-      rows: sales.map((sale) => saleRow(sale, setup)),
+      ...rowsBySpecies(sales, setup, (sale) => saleRow(sale, setup)),
     },
   ].flatMap((table) => (table.rows.length > 0 ? withoutBlankColumns(table, ALWAYS_SHOWN) : []));
   if (tables.length === 0) return NOTHING;

@@ -14,6 +14,7 @@ import {
   type Table,
   withoutBlankColumns,
 } from './report-view';
+import { rowsBySpecies } from './species-rows';
 
 export const NOT_ENOUGH_WEIGHINGS = 'Not enough weighings';
 const NONE_WEIGHED_TWICE = 'No animals weighed twice';
@@ -99,26 +100,40 @@ export function weightGainView(
   range: DayRange,
 ): ReportBody {
   if (!report.some(({ weights }) => weights.length > 0)) return NOTHING;
-  const rows = report.map((gain) => gainRow(gain, setup, range));
+  const rows = report.map((gain) => ({
+    stockTypeId: gain.stockTypeId,
+    row: gainRow(gain, setup, range),
+  }));
+  const knownFirst = [
+    ...rows.filter(({ row }) => !row.remark),
+    ...rows.filter(({ row }) => row.remark),
+  ];
+  const ofMobs = report.flatMap(({ stockTypeId, mobs }) =>
+    mobs.map((gain) => ({ ...gain, stockTypeId })),
+  );
   const gains = withoutBlankColumns({
     key: 'gain',
     title: 'Gain by type',
     columns: GAIN_COLUMNS,
-    rows: [...rows.filter((row) => !row.remark), ...rows.filter((row) => row.remark)],
+    ...rowsBySpecies(knownFirst, setup, ({ row }) => row),
   });
   const mobs = withoutBlankColumns({
     key: 'mobs',
     title: 'Gain by mob',
     columns: GAIN_COLUMNS,
-    rows: report.flatMap(({ stockTypeId, mobs }) =>
-      mobs.map((gain) => gainRow({ ...gain, stockTypeId }, setup, range)),
-    ),
+    ...rowsBySpecies(ofMobs, setup, (gain) => gainRow(gain, setup, range)),
   });
   const weights: Table = {
     key: 'weights',
     title: 'Weights by date',
     columns: WEIGHT_COLUMNS,
-    rows: report.flatMap((gain) => weightRows(gain, setup)),
+    ...rowsBySpecies(
+      report.flatMap((gain) =>
+        weightRows(gain, setup).map((row) => ({ stockTypeId: gain.stockTypeId, row })),
+      ),
+      setup,
+      ({ row }) => row,
+    ),
   };
   return {
     ...NOTHING,

@@ -84,7 +84,7 @@ function SourceFields({ form }: FormProps): ReactElement {
         {...type}
         label="Stock type"
         options={types}
-        create={useNewStockType(KINDS[kind].onlyFor)}
+        create={useNewStockType(KINDS[kind].onlyFor, { askOwner: KINDS[kind].whose === 'others' })}
         onChange={(id) => {
           if (id !== type.value) forgetWhichOnes();
           type.onChange(id);
@@ -114,7 +114,7 @@ function DestinationFields({ form }: FormProps): ReactElement {
   const { kind, fields, setup, format, balances, stockType } = form;
   const { toStockTypeId, locationId, toLocationId } = form.values;
   const mayStay = kind === 'transfer' && form.values.toMob !== '';
-  const newStockType = useNewStockType(stockType?.category);
+  const newStockType = useNewStockType(stockType?.category, { ownerId: stockType?.ownerId });
   const [types, locations] = useMemo(() => {
     const stocked = { setup, format, balances };
     const arriving = setup.stockType(toStockTypeId) ?? stockType;
@@ -126,7 +126,10 @@ function DestinationFields({ form }: FormProps): ReactElement {
       stockTypeOptions(
         stocked,
         toStockTypeId,
-        (each) => each !== stockType && unitOf(each) === unitOf(stockType),
+        (each) =>
+          each !== stockType &&
+          unitOf(each) === unitOf(stockType) &&
+          each.ownerId === stockType?.ownerId,
       ),
       kind === 'reclass' ? [{ value: '', label: 'Same place' }, ...elsewhere] : elsewhere,
     ];

@@ -1,4 +1,8 @@
+import { addNamed } from '@stockbook/device/setup/named-rows';
+import { nameKey } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
+import { traitsOfNew } from '@stockbook/domain/species/propose';
+import { refuse } from '@stockbook/domain/values/refusal';
 import { useState } from 'react';
 import { addOrBringBack } from '@/features/setup/add-or-bring-back';
 import { useDevice } from '@/services/device';
@@ -21,13 +25,29 @@ export function useNewLocation(): Creation<string> {
   };
 }
 
+interface Whose {
+  /** It is for someone else's stock, so it asks whose. */
+  askOwner?: boolean;
+  ownerId?: string;
+}
+
 /** It asks whether the stock is livestock, unless the record's kind has settled that. */
-export function useNewStockType(settled: StockType['category'] | undefined): Creation<string> {
+export function useNewStockType(
+  settled: StockType['category'] | undefined,
+  { askOwner, ownerId }: Whose = {},
+): Creation<string> {
   const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, setup } = useFarm();
+  const [owner, setOwner] = useState('');
   const [chosen, setChosen] = useState<StockType['category']>('livestock');
   const [unit, setUnit] = useState('');
   const category = settled ?? chosen;
+  const findOrAddOwner = async (): Promise<string> => {
+    if (!owner.trim()) refuse('', 'Enter their owner too.');
+    const known = setup.contacts.find(({ name }) => nameKey(name) === nameKey(owner));
+    return (known ?? (await addNamed(device, farmId, 'contacts', { name: owner, role: 'other' })))
+      .id;
+  };
   return {
     noun: 'stock type',
     fields: (
@@ -39,6 +59,9 @@ export function useNewStockType(settled: StockType['category'] | undefined): Cre
             value={category}
             onChange={setChosen}
           />
+        )}
+        {askOwner && (
+          <TextField label="Owner" autoCapitalize="words" value={owner} onChange={setOwner} />
         )}
         {category === 'other' && (
           <TextField
@@ -52,7 +75,12 @@ export function useNewStockType(settled: StockType['category'] | undefined): Cre
       </>
     ),
     save: async (name) => {
-      const fields = { name, category, unit: (category === 'other' && unit.trim()) || undefined };
+      const fields = {
+        name,
+        category,
+        ownerId: askOwner ? await findOrAddOwner() : ownerId,
+        ...(category === 'other' ? { unit: unit.trim() || undefined } : traitsOfNew(name, setup)),
+      };
       return (await addOrBringBack(device, farmId, 'stockTypes', fields)).id;
     },
   };

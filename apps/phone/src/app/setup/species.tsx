@@ -1,0 +1,1 @@
+export { SpeciesScreen as default } from '@/features/species/species-screen';
