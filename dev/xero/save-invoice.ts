@@ -135,7 +135,7 @@ function* problems(
   organisation: Organisation,
   request: Request,
   invoice: HeldInvoice,
-  before: HeldInvoice = invoice,
+  before = invoice,
 ): Generator<string> {
   const { currencies, lockedUntil, invoices } = organisation;
   for (const line of invoice.LineItems) yield* taxProblems(organisation, line);

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import type { Action } from './button';
 import { Icon } from './icon';
+import { noteSecondTap } from './second-tap';
 import { RADIUS, TARGET, themedStyles } from './theme';
 import { usePress } from './use-press';
 
@@ -10,6 +11,8 @@ interface IconButtonProps extends Required<Action> {
   colour?: ColourName;
   /** Gives it a ground of its own, to lie over a map or a photo. */
   raised?: boolean;
+  /** For a button that acts again, or gives way to another, as soon as it is pressed. */
+  ignoresSecondTap?: boolean;
   disabled?: boolean;
 }
 
@@ -19,6 +22,7 @@ export function IconButton({
   onPress,
   colour,
   raised,
+  ignoresSecondTap,
   disabled = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -28,7 +32,9 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled || busy}
-      onPress={press}
+      onPress={(event) => {
+        if (!ignoresSecondTap || !noteSecondTap(event)) press();
+      }}
       style={({ pressed }) => [
         styles.button,
         raised && styles.raised,

@@ -8,7 +8,6 @@ import { type Connector, spendConsent } from './consent';
 import { readConnection, updateConnection, withBooks } from './connections';
 import { removeConnection } from './queue';
 import type { XeroJobs, XeroParts } from './service';
-import type { XeroConnection } from './tables';
 import { saveTokens } from './tokens';
 
 /** Those allowed just now come first. */

@@ -20,11 +20,12 @@ const TROUGHS = {
   repeat: 'daily',
 };
 const stateOf = (alarm) => agendaItem(alarm, NOW).state;
+const lastYear = (device) => ({ ...device, now: () => new Date('2026-12-31T12:00').getTime() });
 const farmAtNoon = async () => testFarm(await openNodeDevice({ now: () => NOW }));
 
 test('an alarm is snoozed, done, deleted and brought back', async () => {
   const { device, farmId } = await farmAtNoon();
-  const saved = await saveAlarm(device, farmId, TROUGHS);
+  const saved = await saveAlarm(lastYear(device), farmId, TROUGHS);
   expect(stateOf(await snoozeAlarm(device, farmId, saved.id, 10))).toBe('snoozed');
   expect(stateOf(await markAlarmDone(device, farmId, saved.id))).toBe('upcoming');
   await deleteAlarm(device, farmId, saved.id);
@@ -55,4 +56,13 @@ test('a double tap saves once, a blank title never, and closed farms’ alarms a
     farmName: 'Flat',
     alarms: [{ id }],
   });
+});
+
+test('a repeating alarm set for earlier today is next due tomorrow, also after a new time', async () => {
+  const { device, farmId } = await farmAtNoon();
+  const today = { ...TROUGHS, dueOn: '2027-01-07' };
+  const tomorrow = { state: 'upcoming', at: new Date('2027-01-08T06:00').getTime() };
+  expect(agendaItem(await saveAlarm(device, farmId, today), NOW)).toMatchObject(tomorrow);
+  const { id } = await saveAlarm(device, farmId, { ...today, dueTime: '18:00' });
+  expect(agendaItem(await saveAlarm(device, farmId, today, id), NOW)).toMatchObject(tomorrow);
 });

@@ -1,5 +1,5 @@
 import { agendaItem } from '@stockbook/domain/alarms/agenda';
-import { doneDay } from '@stockbook/domain/alarms/occurrences';
+import { doneDay, progressOnSaving } from '@stockbook/domain/alarms/occurrences';
 import type { FarmAlarms } from '@stockbook/domain/alarms/rings';
 import type { Alarm } from '@stockbook/domain/model/alarm';
 import { RECORDS } from '@stockbook/domain/model/tables';
@@ -18,22 +18,15 @@ export function saveAlarm(
   id: string = device.newId(),
   opened?: Alarm,
 ): Promise<Alarm> {
-  const fields = { ...input, title: input.title.trim() };
   return changeFarm(device, farmId, async (change) => {
     const before = await readRow(change, 'alarms', id);
-    if (!before) return change.add('alarms', fields, id);
-    return change.edit('alarms', id, { ...fields, ...progressAfterEdit(before, input) }, opened);
+    const fields = {
+      ...input,
+      title: input.title.trim(),
+      ...progressOnSaving(input, before, device.now()),
+    };
+    return before ? change.edit('alarms', id, fields, opened) : change.add('alarms', fields, id);
   });
-}
-
-/** A new date starts afresh. A new time of day does not undo a repeating alarm's past. */
-function progressAfterEdit(before: Alarm, after: AlarmInput): Patch<'alarms'> {
-  const moved = (['dueOn', 'dueTime', 'repeat'] as const).some(
-    (field) => before[field] !== after[field],
-  );
-  if (!moved) return {};
-  const carriesOn = after.repeat !== 'none' && after.dueOn === before.dueOn;
-  return { snoozedUntil: undefined, doneOn: carriesOn ? before.doneOn : undefined };
 }
 
 function editAlarm(

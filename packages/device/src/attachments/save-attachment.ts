@@ -92,8 +92,12 @@ export function editAttachmentText(
   opened?: Attachment,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, async (change) => {
-    const { kind } = await requireRow(change, 'attachments', id);
-    return change.edit('attachments', id, { text: wordsOf(kind, text) }, opened);
+    const { kind, text: name = '' } = await requireRow(change, 'attachments', id);
+    const words = wordsOf(kind, text);
+    // Other apps know a file by its ending.
+    const ending = kind === 'file' ? (/\.[a-z]\w{1,4}$/i.exec(name)?.[0] ?? '') : '';
+    const isKept = words?.toLowerCase().endsWith(ending.toLowerCase());
+    return change.edit('attachments', id, { text: isKept ? words : words?.concat(ending) }, opened);
   });
 }
 

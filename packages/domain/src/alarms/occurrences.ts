@@ -67,6 +67,29 @@ export function doneDay(alarm: Timing, nowMs: number): Day | undefined {
   return done;
 }
 
+/**
+ * How far an alarm has got once it is saved with this timing. A new date starts afresh, and a new
+ * time of day does not undo a repeating alarm's past. Saving never makes a repeating one overdue.
+ */
+export function progressOnSaving(
+  timing: Timing,
+  before: Timing | undefined,
+  nowMs: number,
+): Pick<Timing, 'doneOn' | 'snoozedUntil'> {
+  if (
+    before &&
+    (['dueOn', 'dueTime', 'repeat'] as const).every((part) => before[part] === timing[part])
+  ) {
+    return { doneOn: before.doneOn, snoozedUntil: before.snoozedUntil };
+  }
+  const isDue = (alarm: Timing): boolean => momentOn(alarm, pendingDay(alarm) ?? LAST_DAY) <= nowMs;
+  const repeats = timing.repeat !== 'none';
+  const carried = repeats && timing.dueOn === before?.dueOn ? before : undefined;
+  const saved = { ...timing, doneOn: carried?.doneOn };
+  const skipsThePast = repeats && isDue(saved) && !(carried && isDue(carried));
+  return { snoozedUntil: undefined, doneOn: skipsThePast ? doneDay(saved, nowMs) : saved.doneOn };
+}
+
 /** The first `most` moments after `afterMs` at which the alarm rings, the end of a snooze included. */
 export function ringTimes(alarm: Timing, afterMs: number, most: number): number[] {
   const pending = pendingDay(alarm);

@@ -83,7 +83,13 @@ export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
           onPress={() => setSnoozing(true)}
         />
       )}
-      <IconButton raised label={`Mark ${alarm.title} done`} icon="check" onPress={finish} />
+      <IconButton
+        raised
+        ignoresSecondTap
+        label={`Mark ${alarm.title} done`}
+        icon="check"
+        onPress={finish}
+      />
       {snoozing && <SnoozeSheet alarm={alarm} onClose={() => setSnoozing(false)} />}
     </>
   );

@@ -5,7 +5,12 @@ import {
   undoAlarmChange,
 } from '@stockbook/device/alarms/alarms';
 import { describeWhen } from '@stockbook/domain/alarms/agenda';
-import { nextWholeHour, REPEAT_LABELS, ringTimes } from '@stockbook/domain/alarms/occurrences';
+import {
+  nextWholeHour,
+  progressOnSaving,
+  REPEAT_LABELS,
+  ringTimes,
+} from '@stockbook/domain/alarms/occurrences';
 import { type Alarm, MORNING } from '@stockbook/domain/model/alarm';
 import { isDay } from '@stockbook/domain/values/day';
 import { useLocalSearchParams } from 'expo-router';
@@ -42,14 +47,23 @@ type Values = Required<AlarmInput>;
 const REPEATS = Object.entries(REPEAT_LABELS).map(([value, label]) => ({ value, label }));
 
 /** Shows what the date, time and repeat come to, so that nobody has to trust them. */
-function NextRings({ control }: { control: Control<Values> }): ReactElement | null {
+function NextRings({
+  control,
+  alarm,
+}: {
+  control: Control<Values>;
+  alarm?: Alarm;
+}): ReactElement | null {
   const [dueOn, dueTime, repeat] = useWatch({ control, name: ['dueOn', 'dueTime', 'repeat'] });
   const format = useFormat();
   const now = useMinute();
   if (!isDay(dueOn) || !dueTime) return null;
-  const times = ringTimes({ dueOn, dueTime, repeat }, now, 3);
+  const timing = { dueOn, dueTime, repeat };
+  const progress = progressOnSaving(timing, alarm, now);
+  const times = ringTimes({ ...timing, ...progress }, now, 3);
+  const why = progress.doneOn ? 'It has been done' : 'That time has passed';
   if (times.length === 0)
-    return <Banner status="attention" message="That time has passed, so it will not ring." />;
+    return <Banner status="attention" message={`${why}, so it will not ring.`} />;
   return (
     <Banner
       status="good"
@@ -102,7 +116,7 @@ function AlarmForm({ start, alarm }: { start: Values; alarm?: Alarm }): ReactEle
         <FormTime control={control} name="dueTime" label="Time" />
       </Columns>
       <FormSegmented control={control} name="repeat" label="Repeat" options={REPEATS} />
-      <NextRings control={control} />
+      <NextRings control={control} alarm={alarm} />
       <RecordLinkField value={link.value} onChange={link.onChange} />
       {BROWSER_NOTE && <Text variant="detail">{BROWSER_NOTE}</Text>}
       {alarm && (

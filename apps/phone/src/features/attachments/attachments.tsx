@@ -9,7 +9,6 @@ import { AddAttachment } from './add-attachment';
 import { AttachmentRow } from './attachment-row';
 import { PhotoGrid } from './photo-grid';
 import { useAttachments } from './use-attachments';
-import { isPhoto } from './use-media';
 
 interface AttachmentsProps extends Parent {
   /** False for hay, diesel and the like. */
@@ -18,9 +17,7 @@ interface AttachmentsProps extends Parent {
 
 /** The section that a record, a stock type and a location each end with. */
 export function Attachments({ treatable = true, ...parent }: AttachmentsProps): ReactElement {
-  const { shown, error, showOlder } = useAttachments(parent.parentId);
-  const photos = shown.filter(isPhoto);
-  const others = shown.filter(({ kind }) => kind !== 'photo');
+  const { photos, others, error, showOlder } = useAttachments(parent.parentId);
   return (
     <>
       {treatable && <TreatmentsSection {...parent} />}

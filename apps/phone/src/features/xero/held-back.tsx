@@ -42,7 +42,8 @@ export function HeldBack({
         const title = `${countTrades(count, format)} from ${from}`;
         const decide = async (): Promise<void> => {
           const answer = await ask({ title, message, choices: [LEAVE, { label, value: 'send' }] });
-          if (answer) await (answer === 'leave' ? leaveOut(which) : go());
+          if (answer === 'leave') await leaveOut(which);
+          if (answer === 'send') await go();
         };
         return (
           count > 0 && (
