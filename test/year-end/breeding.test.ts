@@ -67,7 +67,10 @@ test('calves counted on 10 January 2027 and weaned in March belong to the 2025 m
     { name: '2025-12-01', mated: 100, born: 90, bornRate: 90, weaned: 88, weanedRate: 88 },
     { name: '2024-12-01', mated: 100 },
   ]);
-  const shown = await seasonsForForm(farm.device, farm.farmId, '2027-03-15');
+  const shown = await seasonsForForm(farm.device, farm.farmId, {
+    kind: 'weaning',
+    date: '2027-03-15',
+  });
   expect(shown.of({ kind: 'weaning', date: '2027-03-15', ...calves }).begunOn).toBe('2025-12-01');
 });
 

@@ -1,30 +1,35 @@
-import { readSeasons, SEASON_MONTHS, type Seasons } from '@stockbook/domain/breeding/seasons';
+import {
+  MATING_DAYS,
+  readSeasons,
+  SEASON_MONTHS,
+  type Seasons,
+} from '@stockbook/domain/breeding/seasons';
 import type { Asking } from '@stockbook/domain/corrections/question';
 import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/entry';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
-import { addMonths, type Day } from '@stockbook/domain/values/day';
-import { type Device, farmSetup } from '../device';
+import { addDays, addMonths, type DayRange, LAST_DAY } from '@stockbook/domain/values/day';
+import { type Device, farmSetup, readFarm } from '../device';
 import { changeFarm } from '../farm-change';
-import { ledgerSource } from '../ledger/source';
+import { readBreeding } from '../ledger/year-records';
 import { setRecordAlarm } from '../records/record-alarms';
 import { saveOnce, writeRecord } from '../records/save-record';
 import { writeRecords } from '../records/write-records';
 
 type Saving = Asking & { id?: string };
 
-/** The seasons as a form dated that day sees them: every mating near it, and nothing else that is later. */
+/** The seasons as a record's form sees them: every mating near it, and nothing else that is later. */
 export async function seasonsForForm(
   device: Device,
   farmId: string,
-  date: Day,
-  editedId?: string,
+  { kind, date, id }: Pick<RecordInput, 'kind' | 'date'> & { id?: string },
 ): Promise<Seasons> {
-  const source = ledgerSource(device, farmId);
-  const breeding: typeof source.breeding = async (range) =>
-    (await source.breeding(range)).filter(
-      (each) => each.id !== editedId && (each.kind === 'mating' || each.date <= date),
+  // Births far outnumber the rest, and only a weaning's season depends on them.
+  const birthsFrom = kind === 'weaning' ? addMonths(date, -13) : LAST_DAY;
+  const breeding = async (range: DayRange): Promise<StockRecord[]> =>
+    (await readFarm(device, farmId, (farm) => readBreeding(farm, range, birthsFrom))).filter(
+      (each) => each.id !== id && (each.kind === 'mating' || each.date <= date),
     );
-  const range = { from: addMonths(date, -SEASON_MONTHS), to: addMonths(date, 4) };
+  const range = { from: addMonths(date, -SEASON_MONTHS), to: addDays(date, MATING_DAYS) };
   return readSeasons({ breeding }, range, await farmSetup(device, farmId));
 }
 

@@ -18,12 +18,14 @@ export function readValuesOn({ sql, copy }: FarmCopy, day: Day): Promise<StockRe
 export function readBreeding(
   { sql, copy }: FarmCopy,
   { from, to }: DayRange,
+  birthsFrom = from,
 ): Promise<StockRecord[]> {
   return selectBodies(
     sql,
     `SELECT body FROM records INDEXED BY breeding
      WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
-       AND deleted_at IS NULL AND copy = ? AND date BETWEEN ? AND ?`,
-    [copy, from, to],
+       AND deleted_at IS NULL AND copy = ? AND date BETWEEN ? AND ?
+       AND (kind <> 'birth' OR date >= ?)`,
+    [copy, from, to, birthsFrom],
   );
 }

@@ -4,10 +4,13 @@ import { readDoubles } from '@stockbook/device/attention/doubles';
 import { readMisses, readWithheldSales } from '@stockbook/device/attention/misses';
 import { readPutRight } from '@stockbook/device/attention/notices';
 import { readShortfalls } from '@stockbook/device/attention/shortfalls';
+import { readChangedYears } from '@stockbook/device/year-end/late-changes';
 import { rowWords } from '@stockbook/domain/model/tables';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import { type Merge, namesakes } from '@stockbook/domain/setup/merge';
+import { yearName } from '@stockbook/domain/year-end/financial-year';
 import { AmissSection } from '../corrections/amiss-section';
+import { ChangedYearSection } from '../year-end/changed-year-section';
 import { ConflictSection } from './conflict-section';
 import { DatedAheadSection } from './dated-ahead-section';
 import { DoubleSection } from './double-section';
@@ -67,6 +70,19 @@ export const TOPICS: Topic[] = [
         : 'More went out than was there',
     }),
     Item: ShortfallSection,
+  }),
+  topic({
+    icon: 'lock-alert-outline',
+    title: 'A closed year has changed',
+    note: 'A phone that had not heard of the closing changed it. The change is kept. Accept the new figures and tell your accountant, or reopen the year to undo it.',
+    read: (farm, _most, { setup }) => readChangedYears(farm, setup.farm),
+    summary: ({ first, more, count }) => ({
+      title: more
+        ? `${count} closed years have changed`
+        : `${yearName(first.year)} has changed since it was closed`,
+      detail: 'See what it did to the figures',
+    }),
+    Item: ChangedYearSection,
   }),
   topic({
     icon: 'compare-horizontal',

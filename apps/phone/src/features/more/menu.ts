@@ -30,7 +30,15 @@ export const BOOK_PAGES: Page[] = [
 ];
 
 export const MENU: Record<string, Page[]> = {
-  'The book': BOOK_PAGES,
+  'The book': [
+    ...BOOK_PAGES,
+    {
+      title: 'Year end',
+      detail: 'Tally, value and close the year',
+      icon: 'calendar-check-outline',
+      href: '/year-end',
+    },
+  ],
   'The farm': [
     { title: 'Health', detail: 'Treatments and withholding', icon: 'needle', href: '/health' },
     { title: 'Alarms', detail: 'Reminders for jobs', icon: 'bell-outline', href: '/alarms' },

@@ -45,6 +45,32 @@ const MOVE_ALL_JOB: Job = {
   href: '/records/move-all',
 };
 
+const YEAR_END_JOBS: Job[] = [
+  {
+    label: 'Tally sheet',
+    hint: 'Count the whole farm in one go',
+    icon: 'clipboard-list-outline',
+    href: '/year-end/tally',
+    form: 'tally',
+    feature: 'values',
+  },
+  {
+    label: 'Age up',
+    hint: 'Take each class into the next',
+    icon: 'stairs-up',
+    href: '/year-end/age-up',
+    form: 'age-up',
+    feature: 'values',
+  },
+  {
+    ...KINDS.valuation,
+    label: 'Stock values',
+    href: '/year-end/values',
+    form: 'stock-values',
+    feature: 'values',
+  },
+];
+
 const PLACED: JobGroup[] = [
   {
     title: 'Yards and paddocks',
@@ -66,11 +92,12 @@ const PLACED: JobGroup[] = [
     title: 'Other people’s stock',
     jobs: [kindJob('arrived', 'othersStock'), kindJob('left', 'othersStock')],
   },
-  { title: 'The books', jobs: [kindJob('opening', 'noStock'), kindJob('valuation', 'values')] },
+  { title: 'The books', jobs: [kindJob('opening', 'noStock'), ...YEAR_END_JOBS] },
 ];
 
 const isPlaced = (kind: RecordKind): boolean =>
   EVERYDAY_KINDS.includes(kind) ||
+  kind === 'valuation' ||
   PLACED.some(({ jobs }) => jobs.some(({ form }) => form === kind));
 
 /** A kind that is given no place above comes last. */

@@ -1,3 +1,4 @@
+import type { ReportName } from '@stockbook/domain/reports/catalogue';
 import {
   presetRange,
   RANGE_PRESET_NAMES,
@@ -7,6 +8,7 @@ import {
 } from '@stockbook/domain/reports/ranges';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { type DayRange, isDay } from '@stockbook/domain/values/day';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -20,6 +22,11 @@ const OTHER = 'other';
 
 /** One choice for every report and farm, since a year end is gone through report by report. */
 const choice = createSignal<RangePreset | DayRange>('thisYear');
+
+export function openReport(name: ReportName, range: DayRange): void {
+  choice.set(range);
+  router.navigate(`/reports/${name}`);
+}
 
 export function useReportRange(): DayRange {
   const chosen = useWatched(choice);

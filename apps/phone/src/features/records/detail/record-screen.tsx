@@ -2,11 +2,13 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
 import { describeAgo } from '@stockbook/domain/values/format';
+import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import type { ReactElement } from 'react';
 import { RecordAlarms } from '@/features/alarms/alarm-sections';
 import { Attachments } from '@/features/attachments/attachments';
 import { RecordHistory } from '@/features/attention/record-history';
 import { DayOrderRow } from '@/features/corrections/day-order-row';
+import { ClosedNotice } from '@/features/year-end/closed-notice';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
@@ -22,7 +24,13 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
     <Screen
       title={title}
       subtitle={`${kind} · ${describeAgo(record.date, useToday())}`}
-      footer={<RecordActions record={record} />}
+      footer={
+        record.date <= (closedThrough(setup.farm) ?? '') ? (
+          <ClosedNotice date={record.date} />
+        ) : (
+          <RecordActions record={record} />
+        )
+      }
     >
       <RecordSummary record={record} />
       <DayOrderRow record={record} />

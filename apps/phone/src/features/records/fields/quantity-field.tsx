@@ -6,11 +6,23 @@ import { Button } from '@/ui/button';
 import { FormNumber } from '@/ui/form';
 import type { FormProps } from '../form/use-record-form';
 
-export const OFTEN_WHOLE_MOB: RecordKind[] = ['transfer', 'reclass', 'sale', 'weighing', 'left'];
+export const OFTEN_WHOLE_MOB: RecordKind[] = [
+  'transfer',
+  'reclass',
+  'sale',
+  'weighing',
+  'left',
+  'mating',
+  'scanning',
+  'weaning',
+];
 const QUALIFIERS: Partial<Record<RecordKind, string>> = {
   count: ' counted',
   weighing: ' weighed',
   treatment: ' treated',
+  mating: ' mated',
+  scanning: ' scanned',
+  weaning: ' weaned',
 };
 
 export function QuantityField({ form }: FormProps): ReactElement {

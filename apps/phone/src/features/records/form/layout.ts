@@ -1,4 +1,6 @@
 import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
+import { BirthsAlarmOffer, InYoungField, WeanedToFields } from '../../breeding/breeding-fields';
+import { MatingSeason, SeasonField } from '../../breeding/season-field';
 import { OpeningOffer } from '../../dockets/opening-offer';
 import { AlarmOffer } from '../../health/alarm-offer';
 import {
@@ -25,6 +27,7 @@ import type { RecordForm } from './use-record-form';
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
 const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
+const AT_A_PLACE = RECORD_KINDS.filter((kind) => kind !== 'valuation');
 const FEED =
   /\b(hay|straw|silage|bale?age|haylage|grain|barley|oats|maize|corn|nuts|pellets|meal|pke|feed|lucerne|alfalfa)\b/i;
 const MOB_NAME = {
@@ -36,8 +39,13 @@ const MOB_NAME = {
 
 /** Every kind's form, from the top. */
 export const FORM_PARTS: readonly FormPart[] = [
-  { Input: PlaceFields },
-  { Input: QuantityField },
+  { Input: PlaceFields, kinds: AT_A_PLACE },
+  { Input: QuantityField, kinds: AT_A_PLACE },
+  { field: 'stockTypeId', kinds: ['valuation'] },
+  { field: 'valueE4' },
+  { field: 'matedTo', label: 'Sire', placeholder: 'Optional', autoCapitalize: 'words' },
+  { field: 'pregnantHead' },
+  { field: 'foetuses', placeholder: 'Optional', beside: true },
   { Input: OpeningOffer, kinds: ['sale'], when: ({ edited }) => !edited },
   {
     Input: WhichOnesField,
@@ -75,10 +83,17 @@ export const FORM_PARTS: readonly FormPart[] = [
     folded: 'age',
   },
   {
+    field: 'lostHead',
+    hint: 'Born dead, or died before this count. They never enter stock.',
+    feature: 'breeding',
+    folded: 'losses',
+  },
+  {
     Input: WeightFields,
     fields: ['totalWeightMilli', 'averageWeightMilli'],
     kinds: [
       'weighing',
+      'weaning',
       'opening',
       'birth',
       'death',
@@ -91,7 +106,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     ],
     when: ofLivestock,
     folded: 'weight',
-    inView: ({ kind }) => ['weighing', 'opening', 'arrived', 'left'].includes(kind),
+    inView: ({ kind }) => ['weighing', 'weaning', 'opening', 'arrived', 'left'].includes(kind),
   },
   { Input: DayField },
   {
@@ -103,9 +118,31 @@ export const FORM_PARTS: readonly FormPart[] = [
   },
   { Input: CauseField, kinds: ['death'] },
   { Input: DocketFields, kinds: RECORD_KINDS.filter(isTrade) },
+  {
+    Input: InYoungField,
+    fields: ['inYoung'],
+    when: ofLivestock,
+    feature: 'breeding',
+    folded: 'in lamb or calf',
+  },
+  {
+    Input: SeasonField,
+    fields: ['seasonOf'],
+    when: ({ kind, input, uses }) =>
+      isTrade(kind) ? input.inYoung === true : kind !== 'birth' || uses('breeding'),
+    folded: 'season',
+    inView: ({ kind }) => !isTrade(kind),
+  },
+  { Input: MatingSeason, kinds: ['mating'] },
+  { Input: BirthsAlarmOffer, kinds: ['mating'], when: ({ edited }) => !edited },
+  { Input: WeanedToFields, kinds: ['weaning'], when: ({ edited }) => !edited },
   { Input: AlarmOffer, kinds: ['treatment'] },
   { Input: ShedFields, kinds: ['treatment'], feature: 'supplies' },
-  { Input: CustomFields, fields: ['customValues'], when: ({ kind }) => kind !== 'treatment' },
+  {
+    Input: CustomFields,
+    fields: ['customValues'],
+    when: ({ kind }) => kind !== 'treatment' && kind !== 'valuation',
+  },
   { Input: ReferenceField, fields: ['reference'], kinds: UNPRICED, folded: 'reference' },
   { field: 'notes', multiline: true, folded: 'notes' },
 ];

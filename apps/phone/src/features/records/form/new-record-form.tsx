@@ -7,6 +7,7 @@ import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { writeMating, writeWeaning } from '../../breeding/write-breeding';
 import { writeSale } from '../../dockets/write-sale';
 import { writeTreatment } from '../../health/write-treatment';
 import { RecordFields } from './record-fields';
@@ -20,6 +21,8 @@ import { useSave } from './use-save';
 const OWN_WRITES: Partial<Record<RecordKind, typeof writeSale>> = {
   sale: writeSale,
   treatment: writeTreatment,
+  mating: writeMating,
+  weaning: writeWeaning,
 };
 
 interface NewRecordFormProps {

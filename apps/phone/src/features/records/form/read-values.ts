@@ -130,8 +130,8 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
   const inUnits = setup.stockType(values.stockTypeId)?.category === 'other';
 
   if (!values.stockTypeId) report('stockTypeId', 'Choose a stock type.');
-  if (!values.locationId) report('locationId', 'Choose a location.');
-  if (kind !== 'treatment' && !values.quantity.trim())
+  if (kind !== 'valuation' && !values.locationId) report('locationId', 'Choose a location.');
+  if (kind !== 'treatment' && kind !== 'valuation' && !values.quantity.trim())
     report('quantity', inUnits ? 'Enter how much.' : 'Enter how many.');
   if (kind === 'transfer' && !values.toLocationId) report('toLocationId', 'Choose where to.');
   if (kind === 'reclass' && !values.toStockTypeId) report('toStockTypeId', 'Choose a stock type.');
@@ -150,7 +150,7 @@ export function readValues(values: RecordValues, subject: FormSubject): Reading 
     date: values.date,
     stockTypeId: values.stockTypeId,
     quantityMilli: plain.quantityMilli ?? 0,
-    locationId: locationIdOf(values.locationId),
+    locationId: kind === 'valuation' ? undefined : locationIdOf(values.locationId),
     toLocationId: moves ? locationIdOf(values.toLocationId || values.locationId) : undefined,
     weightBasis: onCarcass && (killed || byWeight) ? 'carcass' : undefined,
     priceMode: priced ? typedMode(values) : undefined,

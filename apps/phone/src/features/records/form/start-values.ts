@@ -1,3 +1,4 @@
+import { usualBreedingStock } from '@stockbook/domain/breeding/usual-stock';
 import { id } from '@stockbook/domain/model/fields';
 import { fieldsReferringTo, type RecordKind } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
@@ -45,7 +46,7 @@ export function startValues(
 ): RecordValues {
   const { setup, recent, balances } = sources;
   const known = {
-    stockTypeId: setup.stockType(given.stockTypeId)?.id,
+    stockTypeId: setup.stockType(given.stockTypeId)?.id ?? usualBreedingStock(kind, sources),
     locationId: inUse(setup, given.locationId),
   };
   const { stockTypeId = '', locationId } = defaultPlace(kind, known, sources);

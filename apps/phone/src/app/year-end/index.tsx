@@ -1,0 +1,1 @@
+export { YearEndScreen as default } from '@/features/year-end/year-end-screen';
