@@ -21,7 +21,7 @@ export function AccountScreen(): ReactElement {
           <Banner
             status="attention"
             title="Your sign-in has ended"
-            message="Nothing is backed up until you sign in again."
+            message="Nothing more is backed up until you sign in again."
             action={{ label: 'Sign in again', onPress: () => router.push('/sign-in') }}
           />
         </Block>
