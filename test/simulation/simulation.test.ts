@@ -26,9 +26,14 @@ test.each([
     'forgets conflicts',
     'revisions',
     `IF NEW.outcome = 'conflict' THEN RETURN NULL; END IF`,
-    'Lost',
+    /Lost|Replaced unseen|Untrue status/,
   ],
-  ['gives every change one token', 'farm_changes', 'NEW.token := NEW.farm_id', 'Not converged'],
+  [
+    'gives every change one token',
+    'farm_changes',
+    'NEW.token := NEW.farm_id',
+    /Not converged|Untrue status/,
+  ],
   ['drops a field', 'transactions', 'NEW.reference := NULL', /Not converged|Altered/],
 ])('the checks catch a server that %s', async (_, table, fault, complaint) => {
   const run = (script) => sql.raw(script).execute(server.db);

@@ -9,7 +9,9 @@ const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 /** Gives every failure the one shape, and keeps a fault's details for the log alone. */
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, problems, retryAfterSeconds } = asApiError(error, request);
-  if (code === 'serverFault' || code === 'unavailable') {
+  // A weak signal cuts many a download, which is no fault of the server's.
+  const wasCut = (error as Partial<FastifyError>).code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (!wasCut && (code === 'serverFault' || code === 'unavailable')) {
     request.log.error({ error }, 'Request failed');
   }
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
