@@ -1,12 +1,21 @@
-import { type Device, farmSetup } from '@stockbook/device/device';
+import type { Device } from '@stockbook/device/device';
 import { applyImport, type PastImport } from '@stockbook/device/import/apply-import';
+import { readFarmNow } from '@stockbook/device/import/farm-now';
 import { planImport } from '@stockbook/device/import/plan-import';
-import { goAhead } from '@stockbook/domain/corrections/question';
+import { type Asking, goAhead } from '@stockbook/domain/corrections/question';
+import {
+  type Answers,
+  type FileQuestion,
+  openQuestions,
+} from '@stockbook/domain/import/file-question';
 import { describeRowNote, type RowNote } from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
-import type { Answers } from '@stockbook/files/import/questions';
 import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
+
+function refuseWithAny(lines: readonly string[]): void {
+  if (lines.length > 0) refuse('', lines.join('\n'));
+}
 
 /** The Import screen's steps with nobody to ask: an open question is a refusal, as is a warning without `yes`. */
 export async function importFile(
@@ -14,16 +23,22 @@ export async function importFile(
   farmId: string,
   bytes: Uint8Array,
   answers: Answers = {},
-  { yes = false } = {},
-): Promise<PastImport & { leftOut: RowNote[] }> {
-  const context = { setup: await farmSetup(device, farmId), format: device.format, answers };
-  const { read, questions, missing = [] } = await readImport(await readSheets(bytes), context);
-  const open = questions.filter(({ key }) => !answers[key]).map(({ text }) => text);
-  if (!read) refuse('', [missing, open].flat().join('\n'));
-  const plan = await planImport(device, farmId, read.rows, { unread: read.problems });
-  if (plan.problems.length > 0) refuse('', plan.problems.map(describeRowNote).join('\n'));
-  return {
-    ...(await applyImport(device, plan, 'A file', { answer: yes ? goAhead : undefined })),
-    leftOut: read.leftOut,
-  };
+  { yes = false, answer = yes ? goAhead : undefined }: Asking & { yes?: boolean } = {},
+): Promise<PastImport & { leftOut: RowNote[]; remarks: string[] }> {
+  const open = (asked: FileQuestion[]): string[] =>
+    openQuestions(asked, answers).map(({ text }) => text);
+  const context = { ...(await readFarmNow(device, farmId)), answers };
+  const {
+    read,
+    remarks,
+    questions,
+    missing = [],
+  } = await readImport(await readSheets(bytes), context);
+  if (!read) refuse('', [missing, open(questions)].flat().join('\n'));
+  const { rows, problems: unread, facts, doubts, leftOut } = read;
+  const plan = await planImport(device, farmId, rows, { unread, answers, facts });
+  refuseWithAny(open(plan.fileQuestions));
+  refuseWithAny(plan.problems.map(describeRowNote));
+  if (!yes) refuseWithAny(doubts.map(describeRowNote));
+  return { ...(await applyImport(device, plan, 'A file', { answer })), leftOut, remarks };
 }

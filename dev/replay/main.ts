@@ -51,8 +51,14 @@ async function replay(): Promise<void> {
   for (const path of files.map(pathOf)) {
     if (files.length > 1) console.error(`${basename(path)}:`);
     checkSheetSize((await stat(path)).size);
-    const { leftOut } = await importFile(device, farm.id, await readFile(path), {}, { yes });
-    for (const note of leftOut) console.error(describeRowNote(note));
+    const { leftOut, remarks } = await importFile(
+      device,
+      farm.id,
+      await readFile(path),
+      {},
+      { yes },
+    );
+    for (const line of [...remarks, ...leftOut.map(describeRowNote)]) console.error(line);
   }
   console.log(JSON.stringify(await farmFigures(device, farm.id, { from, to }), null, 2));
   await device.store.close();

@@ -16,7 +16,8 @@ export async function importingFarm(fields = {}) {
   return {
     device,
     farmId,
-    add: (file, answers?) => importFile(device, farmId, Buffer.from(file), answers),
+    add: (file, answers?, options?) =>
+      importFile(device, farmId, Buffer.from(file), answers, options),
     figures: async (range = FARM_YEAR) => sorted(await farmFigures(device, farmId, range)),
   };
 }

@@ -1,5 +1,6 @@
 import { checkChanges } from '@stockbook/domain/corrections/check-changes';
 import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
+import { openQuestions } from '@stockbook/domain/import/file-question';
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { type RecordChange, replacing } from '@stockbook/domain/ledger/record-change';
 import type { StockRecord } from '@stockbook/domain/model/record';
@@ -63,6 +64,8 @@ export async function applyImport(
   options: Asking & { onProgress?: OnProgress } = {},
 ): Promise<PastImport> {
   const { farmId, importId: id, records, problems } = plan;
+  const open = openQuestions(plan.fileQuestions, plan.told.answers);
+  if (open.length > 0) refuse('', open.map(({ text }) => text).join('\n'));
   if (problems[0]) refuse('', describeRowNote(problems[0]));
   const done = await changeFarm(device, farmId, async (change) => {
     if (device.workingSet.revision(farmId) !== plan.revision) return undefined;
@@ -76,7 +79,8 @@ export async function applyImport(
     return made;
   });
   return (
-    done ?? applyImport(device, await planImport(device, farmId, plan.rows), fileName, options)
+    done ??
+    applyImport(device, await planImport(device, farmId, plan.rows, plan.told), fileName, options)
   );
 }
 

@@ -17,8 +17,8 @@ export interface Additions {
 }
 
 export interface ImportForecast {
-  /** What there will be of each stock type that the new records touch. */
-  onHand: { stockType: StockType; quantityMilli: number }[];
+  /** What there is, and will be, of each stock type that the new records touch. */
+  onHand: { stockType: StockType; beforeMilli: number; quantityMilli: number }[];
   problems: RowNote[];
   /** What importing will ask. */
   questions: Question[];
@@ -54,8 +54,12 @@ export async function forecastImport(
     const onHand = setup.stockTypes
       .filter(({ id }) => touched.has(id))
       .map((stockType) => {
-        const { id } = stockType;
-        return { stockType, quantityMilli: totalOf(held, id) + checked.gainOf(id) };
+        const beforeMilli = totalOf(held, stockType.id);
+        return {
+          stockType,
+          beforeMilli,
+          quantityMilli: beforeMilli + checked.gainOf(stockType.id),
+        };
       });
     return { onHand, problems: [], questions, checked: questions.length > 0 ? undefined : checked };
   } catch (error) {

@@ -1,14 +1,31 @@
-import { type Candidate, localIdOf, notYetHeld } from '@stockbook/domain/import/already-held';
+import {
+  type Candidate,
+  localIdOf,
+  notYetHeld,
+  relink,
+} from '@stockbook/domain/import/already-held';
 import { bindDockets } from '@stockbook/domain/import/bind-dockets';
+import {
+  type Answers,
+  type FileQuestion,
+  openQuestions,
+} from '@stockbook/domain/import/file-question';
 import { placeInOrder, runsNewestFirst } from '@stockbook/domain/import/import-order';
-import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import {
+  type FileFacts,
+  type ImportedRow,
+  noteRefusal,
+  type RowNote,
+} from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
+import { nameQuestions, type NewName } from '@stockbook/domain/import/new-names';
+import { settleRepeats } from '@stockbook/domain/import/repeat-questions';
+import { rowKey } from '@stockbook/domain/import/row-key';
 import { Balances } from '@stockbook/domain/ledger/balances';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { forEachEntry } from '@stockbook/domain/ledger/source';
 import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
-import { nextStamp, type Row } from '@stockbook/domain/model/row';
-import { RECORDS } from '@stockbook/domain/model/tables';
+import { nextStamp } from '@stockbook/domain/model/row';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
@@ -17,8 +34,15 @@ import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { type Device, farmSetup, readFarm } from '../device';
 import { FarmChange } from '../farm-change';
 import { ledgerSource } from '../ledger/source';
-import { readRows } from '../store/rows';
 import { type Additions, forecastImport, type ImportForecast } from './check-import';
+import { derivedId, derivedRecordId } from './derived-id';
+import { findEarlier } from './find-earlier';
+
+/** What the file and the user have said, beyond the rows. */
+interface Told {
+  answers: Answers;
+  facts: FileFacts;
+}
 
 /** What an import would do. Nothing is written until it is applied. */
 export interface ImportPlan extends Additions, ImportForecast {
@@ -27,8 +51,12 @@ export interface ImportPlan extends Additions, ImportForecast {
   /** The farm's revision when it was planned. */
   revision: number;
   rows: readonly ImportedRow[];
+  told: Told;
   records: StockRecord[];
   setupChanges: SetupChanges;
+  newNames: NewName[];
+  /** About names and repeats. Nothing is forecast while one is open. */
+  fileQuestions: FileQuestion[];
   /** How many rows the farm has already. */
   skipped: number;
 }
@@ -55,27 +83,7 @@ async function readHeldStock(
   return held;
 }
 
-/** Records that the file names by id, and that have since been deleted or moved to an earlier date. */
-function readOthersNamed(
-  device: Device,
-  farmId: string,
-  rows: readonly ImportedRow[],
-  held: HeldStock,
-): Promise<StockRecord[]> {
-  const heldIds = new Set<string | undefined>(held.entries.map(({ id }) => id));
-  const named = rows.flatMap(({ id }) =>
-    id && !heldIds.has(id) ? [id, localIdOf(id, farmId) ?? id] : [],
-  );
-  return readFarm(device, farmId, (farm) =>
-    readRows(
-      farm,
-      RECORDS,
-      named.filter((id) => !heldIds.has(id)),
-    ),
-  );
-}
-
-interface PlanOptions {
+interface PlanOptions extends Partial<Told> {
   /** The problems of the file's other rows, which could not be read. */
   unread?: readonly RowNote[];
   onProgress?: OnProgress;
@@ -85,33 +93,42 @@ export async function planImport(
   device: Device,
   farmId: string,
   rows: readonly ImportedRow[],
-  { unread = [], onProgress }: PlanOptions = {},
+  { unread = [], answers = {}, facts = {}, onProgress }: PlanOptions = {},
 ): Promise<ImportPlan> {
   const revision = device.workingSet.revision(farmId);
   const [importId, nowMs, today] = [device.newId(), device.now(), device.today()];
   const held = await readHeldStock(device, farmId, rows);
-  const others = await readOthersNamed(device, farmId, rows, held);
-  const usedIds = new Set<string | undefined>(
-    others.filter((record) => record.deletedAt).map(({ id }) => id),
-  );
-  const newRow = (id = device.newId()): Row => ({
-    id,
-    ...nextStamp(undefined, device.writerId, nowMs),
-  });
-  const names = new NameBook(await farmSetup(device, farmId), rows, newRow);
+  const before = await farmSetup(device, farmId);
+  const stamp = nextStamp(undefined, device.writerId, nowMs);
+  const idFor = (key: string): string => derivedId(farmId, key);
+  const names = new NameBook(before, rows, { answers, facts, stamp, idFor });
+
+  const timesSeen = new Map<string, number>();
+  const idOf = (imported: ImportedRow): string => {
+    const { date } = imported.fields;
+    const first =
+      localIdOf(imported.id, farmId) ??
+      derivedRecordId(
+        farmId,
+        date,
+        rowKey(imported, facts, (name) => names.stockTypeIdOf(name)),
+      );
+    const times = timesSeen.get(first) ?? 0;
+    timesSeen.set(first, times + 1);
+    return times === 0 ? first : derivedRecordId(farmId, date, `${first} ${times}`);
+  };
 
   const problems = [...unread];
   const candidates: Candidate[] = [];
   const addCandidate = (imported: ImportedRow): void => {
-    const localId = localIdOf(imported.id, farmId);
     const record = withoutUndefined({
       ...names.resolve(imported),
-      ...newRow(usedIds.has(localId) ? undefined : localId),
+      id: idOf(imported),
+      ...stamp,
       dayOrder: 0,
       reconciledAt: imported.reconciled ? nowMs : undefined,
       importId,
     });
-    usedIds.add(localId);
     refuseAny(schemaProblems(recordSchema, record));
     refuseAny([...entryProblems(record, names.lookUps, today), ...shapeProblems(record)]);
     const { row, id: exportedId, leftShortfall } = imported;
@@ -126,17 +143,27 @@ export async function planImport(
     onProgress,
   );
 
-  const added = await notYetHeld(
-    candidates,
-    held.entries.concat(others.filter((each) => !each.deletedAt)),
+  const known = await findEarlier(device, farmId, candidates, { held: held.entries, facts });
+  const live = [...known.values()].filter(({ deletedAt }) => !deletedAt);
+  const { added, questions } = settleRepeats(
+    await notYetHeld(candidates, live),
+    answers,
+    device.format,
   );
+  relink(candidates, (id) => (known.has(id) ? id : (localIdOf(id, farmId) ?? id)));
   await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
   const { setup, setupChanges } = names.neededBy(records);
+  const newNames = names.newNames(records, candidates);
+  const exported = localIdOf(rows[0]?.id, farmId) !== undefined;
+  const fileQuestions = [
+    ...nameQuestions(newNames, { setup: before, answers, exported }),
+    ...questions,
+  ];
   await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);
   // A row that could not be used would make later ones seem to oversell.
   const forecast =
-    problems.length > 0
+    problems.length + openQuestions(fileQuestions, answers).length > 0
       ? { onHand: [], problems, questions: [] }
       : await readFarm(device, farmId, (farm) =>
           forecastImport(new FarmChange(device, farm), { added, setup }),
@@ -144,6 +171,7 @@ export async function planImport(
   forecast.problems.sort((a, b) => a.row - b.row);
   return {
     ...{ importId, farmId, revision, rows, added, records, setupChanges, setup, ...forecast },
+    ...{ newNames, fileQuestions, told: { answers, facts } },
     skipped: candidates.length - added.length,
   };
 }

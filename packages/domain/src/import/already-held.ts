@@ -13,10 +13,13 @@ import {
 import { MapOf } from '../values/map-of';
 import { mapInSteps } from '../values/steps';
 
+/** The fields that hold another record's id. */
+export const LINKS = ['groupId', 'startedFromId', 'productUseId'] as const;
+
 /** One record can be written with these in several ways, or gain them after its import. */
 const NOT_COMPARED: readonly string[] = [
   ...Object.keys({ ...WEIGHT_FIELDS, ...TRADE_FIELDS, ...DOCKET_FIELDS, ...LINE_FIELDS }),
-  ...['customValues', 'treatedOnes', 'treatedHead'],
+  ...['customValues', 'treatedOnes', 'treatedHead', 'reference', ...LINKS],
 ];
 
 const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own' })].filter(
@@ -27,7 +30,12 @@ const COMPARED = [...fieldsWith({ sheet: 'plain' }), ...fieldsWith({ sheet: 'own
 function contentOf(record: StockRecord): string {
   const weight = totalWeightMicro(record) ?? [carcassWeightMicro(record)];
   const values = COMPARED.map((field) => record[field]);
+  // Format 1 read a Docket column as one more part of the reference.
+  const references = [record.docketName, record.reference].flatMap(
+    (text) => text?.split(', ') ?? [],
+  );
   return JSON.stringify([
+    [...new Set(references.map(nameKey).filter(Boolean))].sort(),
     ...values.map((value) => (typeof value === 'string' ? nameKey(value) || undefined : value)),
     ...[weight, typedTotalCents(record) ?? 0, typedFeesCents(record)],
   ]);
@@ -51,16 +59,23 @@ export interface Candidate {
   exportedId: string | undefined;
   record: StockRecord;
   leftShortfall: boolean | undefined;
+  /** An import that still stands made it, and the user has since deleted it. */
+  wasDeleted?: boolean;
+  /** The farm's record of it, if it has one. */
+  held?: StockRecord;
   /** The id of a count that the farm has, and that the file puts later on the same day. */
   beforeCount?: string;
 }
 
-/** The rows that the farm lacks: by id, or else by content and how many times that occurs. */
+/**
+ * The rows that the farm lacks: by id, or else by content and how many times that occurs.
+ * `unmatched` is the held records that are no row of the file.
+ */
 export async function notYetHeld(
   candidates: Candidate[],
   held: readonly StockRecord[],
-): Promise<Candidate[]> {
-  if (held.length === 0) return candidates;
+): Promise<{ added: Candidate[]; unmatched: StockRecord[] }> {
+  if (held.length === 0) return { added: candidates, unmatched: [] };
   const byId = new Map<string | undefined, StockRecord>(held.map((record) => [record.id, record]));
   const namedIds = new Set(candidates.flatMap(({ exportedId, record }) => [exportedId, record.id]));
 
@@ -74,6 +89,7 @@ export async function notYetHeld(
     const { exportedId, record } = candidate;
     const same =
       byId.get(exportedId) ?? byId.get(record.id) ?? spare.made.get(contentOf(record))?.shift();
+    candidate.held = same;
     if (!same) {
       added.push(candidate);
       sinceCount.at(record.date).push(candidate);
@@ -81,5 +97,21 @@ export async function notYetHeld(
       for (const earlier of sinceCount.at(same.date).splice(0)) earlier.beforeCount = same.id;
     }
   });
-  return added;
+  return { added, unmatched: [...spare.made.values()].flat() };
+}
+
+/** Points each link of an exported record at the id that its target has in this farm. */
+export function relink(
+  candidates: readonly Candidate[],
+  outsideFile: (id: string) => string,
+): void {
+  const linking = candidates.filter(({ record }) => LINKS.some((link) => record[link]));
+  if (linking.length === 0) return;
+  const ids = new Map(candidates.map((each) => [each.exportedId, (each.held ?? each.record).id]));
+  for (const { record } of linking) {
+    for (const link of LINKS) {
+      const id = record[link];
+      if (id) record[link] = ids.get(id) ?? outsideFile(id);
+    }
+  }
 }

@@ -1,15 +1,19 @@
 import type { Contact } from '../model/contact';
 import { IMPLICIT_PLACE, type Location } from '../model/location';
 import { fieldsReferringTo, fieldsWith, type RecordInput } from '../model/record';
-import type { Row } from '../model/row';
-import { createSetup, nameKey, type Setup } from '../model/setup';
-import { type StockType, unitOf } from '../model/stock-type';
+import type { Row, Stamp } from '../model/row';
+import { createSetup, NAMED_TABLES, nameIn, nameKey, type Setup } from '../model/setup';
+import { ALL_LIVESTOCK, meansHead, type StockType, unitOf } from '../model/stock-type';
 import { TABLES } from '../model/tables';
 import type { LookUps } from '../records/check-record';
 import { KINDS } from '../records/kinds';
+import { groupBy } from '../values/group-by';
 import { refuse, schemaProblems } from '../values/refusal';
-import type { ImportedRow } from './imported-row';
+import type { Candidate } from './already-held';
+import type { Answers } from './file-question';
+import type { FileFacts, ImportedRow } from './imported-row';
 import { looseKey, unitKey, usualSpellings } from './name-keys';
+import { IS_NEW, mayBeSupplies, nameAnswerKey, type NewName, unitAnswerKey } from './new-names';
 
 interface Named {
   stockTypes: StockType;
@@ -28,6 +32,17 @@ type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]>
 /** New rows, and stock types that gain a custom field. */
 export type SetupChanges = { [Table in keyof Named]: Named[Table][] };
 
+/** The unit of supplies while it is being asked, so that their rows are not checked as livestock. */
+const UNTIL_TOLD = 'units';
+
+interface Naming {
+  answers: Answers;
+  facts: FileFacts;
+  stamp: Stamp;
+  /** The same on every device, so that two which import one file make one row. */
+  idFor: (key: string) => string;
+}
+
 /** Finds the farm's rows by a file's names, and makes those that it lacks. */
 export class NameBook {
   readonly lookUps: LookUps = {
@@ -43,12 +58,16 @@ export class NameBook {
   private readonly byName: NamedMaps;
   private readonly spellings: Record<keyof Named, Map<string, string>>;
   private readonly units = new Map<string, string>();
+  private readonly rowsOf: Map<string, ImportedRow[]>;
+  /** Each name that the farm lacks, with the row that it was taken to mean. */
+  private readonly unknown: (NewName & { id: string })[] = [];
 
   constructor(
     private readonly before: Setup,
     rows: readonly ImportedRow[],
-    private readonly newRow: () => Row,
+    private readonly naming: Naming,
   ) {
+    this.rowsOf = groupBy(rows, ({ stockType }) => stockType);
     const index = <Each extends Named[keyof Named]>(all: readonly Each[]): Map<string, Each> => {
       const copies = all.map((row) => ({ ...row }));
       return new Map(
@@ -103,17 +122,40 @@ export class NameBook {
     };
   }
 
+  /** The new names, but for those only in rows that are skipped. Rows that the farm has show what a name has become. */
+  newNames(added: readonly RecordInput[], candidates: readonly Candidate[]): NewName[] {
+    return NAMED_TABLES.flatMap((table) => {
+      const unknown = this.unknown.filter((each) => each.table === table);
+      const used = new Set<string | undefined>();
+      const became = new Map<string | undefined, string | undefined>();
+      for (const field of unknown.length > 0 ? REFERRING[table] : []) {
+        for (const record of added) used.add(record[field]);
+        for (const { record, held } of candidates)
+          became.set(record[field], held?.[field] ?? became.get(record[field]));
+      }
+      return unknown.flatMap(({ id, ...name }) => {
+        const now = became.get(id);
+        const nowCalled = now && nameIn(this.before, table, now);
+        return used.has(id) || !became.has(id) ? { ...name, nowCalled } : [];
+      });
+    });
+  }
+
+  stockTypeIdOf(name: string): string {
+    return this.byName.stockTypes.get(looseKey(name))?.id ?? this.freeId('stockTypes', name);
+  }
+
   /** Refuses a row whose names cannot be used. */
   resolve(row: ImportedRow): RecordInput {
     const { fields, unit, names } = row;
-    const stockType = this.stockType(row.stockType);
+    const stockType = this.everyType(row) ?? this.stockType(row.stockType);
     if (unit && unitKey(unit) !== unitKey(unitOf(stockType))) {
       refuse('', `${stockType.name} is counted in ${unitOf(stockType)}, not ${unit}.`);
     }
     const locationId = this.locationId(row.location);
     const staysPut = KINDS[fields.kind].effect === 'move' && !row.toLocation;
     const role = fields.kind === 'sale' ? 'buyer' : fields.kind === 'purchase' ? 'seller' : 'other';
-    const custom = row.custom?.map(
+    const custom = (stockType.id === ALL_LIVESTOCK ? [] : row.custom)?.map(
       ([label, value]) => [this.customKey(stockType, label), value] as const,
     );
     const input: RecordInput = {
@@ -134,10 +176,20 @@ export class NameBook {
     return input;
   }
 
+  private everyType({ stockType, fields }: ImportedRow): StockType | undefined {
+    const every = fields.kind === 'treatment' ? this.before.stockType(ALL_LIVESTOCK) : undefined;
+    return every && looseKey(every.name) === looseKey(stockType) ? { ...every } : undefined;
+  }
+
   private stockType(name: string): StockType {
     return this.find('stockTypes', name, (named) => {
-      const unit = this.units.get(looseKey(name));
-      return unit ? { ...named, category: 'other', unit } : { ...named, category: 'livestock' };
+      const unit =
+        this.units.get(looseKey(name)) ??
+        this.naming.answers[unitAnswerKey(name)] ??
+        (this.unitDoubt('stockTypes', name) === 'doubted' ? UNTIL_TOLD : undefined);
+      return unit && !meansHead(unit)
+        ? { ...named, category: 'other', unit }
+        : { ...named, category: 'livestock' };
     });
   }
 
@@ -150,7 +202,8 @@ export class NameBook {
     const fields = stockType.customFields ?? [];
     let field = fields.find((each) => nameKey(each.label) === nameKey(label));
     if (!field) {
-      field = { key: this.newRow().id, label, type: 'text' };
+      const key = this.naming.idFor(`${stockType.id} ${fields.length} ${nameKey(label)}`);
+      field = { key, label, type: 'text' };
       this.check('stockTypes', { ...stockType, customFields: [...fields, field] }, label);
       stockType.customFields = [...fields, field];
       this.changed.stockTypes.set(stockType.id, stockType);
@@ -166,14 +219,33 @@ export class NameBook {
     const known = this.byName[table];
     let row = known.get(name) ?? known.get(looseKey(name));
     if (!row) {
-      const usual = this.spellings[table].get(looseKey(name)) ?? name;
-      row = make({ ...this.newRow(), name: usual.replace(/\s+/g, ' ') });
-      this.check(table, row, name);
-      this.changed[table].set(row.id, row);
+      const own = (this.spellings[table].get(looseKey(name)) ?? name).replace(/\s+/g, ' ');
+      const meant = this.naming.answers[nameAnswerKey(table, name)] ?? name;
+      row = meant === IS_NEW ? undefined : known.get(looseKey(meant));
+      if (!row) {
+        row = make({ ...this.naming.stamp, id: this.freeId(table, name), name: own });
+        this.check(table, row, name);
+        this.changed[table].set(row.id, row);
+      }
       known.set(looseKey(name), row);
+      this.unknown.push({ table, name: own, id: row.id, unit: this.unitDoubt(table, name) });
     }
     known.set(name, row);
     return row;
+  }
+
+  private unitDoubt(table: keyof Named, name: string): NewName['unit'] {
+    if (table !== 'stockTypes' || this.units.has(looseKey(name))) return undefined;
+    const rows = this.rowsOf.get(name) ?? [];
+    return mayBeSupplies(rows, this.naming.facts.listsItems) ? 'doubted' : 'head';
+  }
+
+  /** A row made for this name before may since have been renamed or deleted. */
+  private freeId(table: keyof Named, name: string): string {
+    const { before, naming } = this;
+    let id = naming.idFor(`${table} ${looseKey(name)}`);
+    while (before.stockType(id) ?? before.location(id) ?? before.contact(id)) id = naming.idFor(id);
+    return id;
   }
 
   private check(table: keyof Named, row: Named[keyof Named], name: string): void {

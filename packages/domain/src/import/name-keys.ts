@@ -25,3 +25,22 @@ export function usualSpellings(names: Iterable<string | undefined>): Map<string,
   const rarestFirst = [...times].reverse().sort(([, a], [, b]) => a - b);
   return new Map(rarestFirst.map(([name]) => [looseKey(name), name]));
 }
+
+const FILLER = /^(the|paddock|pdk|padd?|field|pasture|ltd|limited|inc|co)$/;
+
+function singular(word: string): string {
+  return word
+    .replace(/lves$/, 'lf')
+    .replace(/ies$/, 'y')
+    .replace(/(..[^s])s$/, '$1');
+}
+
+/** Equal for "Ewe" and "Ewes", "The river paddock" and "River", or "Steers R2" and "R2 steers". */
+export function nameStem(name: string): string {
+  const key = looseKey(name);
+  const words = key.replace(/['.]/g, '').match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+  const telling = words.filter((word) => !FILLER.test(word)).map(singular);
+  // "Block 1.2" is not "Block 2.1" or "Block 12".
+  const numbers = key.match(/[<>+]|\d+/g) ?? [];
+  return [...telling.filter((word) => !/\d/.test(word)).sort(), ...numbers].join(' ') || key;
+}

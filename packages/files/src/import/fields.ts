@@ -1,4 +1,5 @@
 import { type FieldWith, fieldsWith, RECORD_FIELDS } from '@stockbook/domain/model/record';
+import { KINDS } from '@stockbook/domain/records/kinds';
 
 type Heading = readonly [label: string, headers: string];
 
@@ -6,7 +7,7 @@ type Heading = readonly [label: string, headers: string];
 const OWN_COLUMNS = {
   date: [
     'Date',
-    'date|transaction date|event date|sale date|kill date|weigh date|date weighed|session date|date time|date per time|timestamp|when',
+    'date|transaction date|event date|sale date|kill date|weigh date|date weighed|session date|date time|date per time|timestamp|when|acquired|date acquired|acquisition date|date added|on farm since|day',
   ],
   kind: [
     'Kind',
@@ -14,7 +15,7 @@ const OWN_COLUMNS = {
   ],
   stockType: [
     'Stock type',
-    'stock type|stock class|class|stock|livestock|animal type|category|mob|item',
+    'stock type|stock class|class|stock|livestock|animal type|category|item|class of stock|type of stock|livestock class|livestock type|animal class',
   ],
   quantity: [
     'Quantity',
@@ -30,6 +31,7 @@ const OWN_COLUMNS = {
   weightBasis: ['Weight basis', 'weight basis|basis|weight type'],
   pricedOn: ['Priced on', 'priced on'],
   totalPrice: ['Total price', 'total price|price total|gross price|gross|total'],
+  netPrice: ['Total after fees', 'total after fees'],
   pricePerHead: ['Price per head', 'price per head|price per unit|unit price|price each|per head'],
   pricePerWeight: ['Price per weight', 'price per weight'],
   fees: [
@@ -48,20 +50,50 @@ const OWN_COLUMNS = {
   reconciled: ['Reconciled', 'reconciled'],
   shortfall: ['Left a shortfall', 'left a shortfall'],
   id: ['Id', 'id|record id'],
-  eid: [
-    'Electronic tag',
-    'eid|rfid|electronic id|electronic tag|eid tag|eid number|nlis|nlis id|nait',
-  ],
+  groupId: ['Group id', 'group id'],
+  startedFromId: ['Started from id', 'started from id'],
+  productUseId: ['Product used id', 'product used id'],
+  eid: ['EID', 'eid|rfid|electronic id|electronic tag|eid tag|eid number|nlis|nlis id|nait'],
   vid: [
-    'Visual tag',
+    'VID',
     'vid|visual id|visual tag|tag|tag no|tag number|tag id|tag #|ear tag|animal|animal id|animal no|animal tag',
   ],
+  tagColour: ['Tag colour', 'tag colour|tag color'],
+  oldTags: ['Old tags', 'old tags|former tags'],
+  sex: ['Sex', 'sex|gender|calf sex|lamb sex'],
+  breed: ['Breed', 'breed'],
+  birthDate: ['Birth date', 'birth date|date of birth|dob|birthday'],
+  dam: ['Dam', 'dam'],
+  sire: ['Sire', 'sire'],
+} satisfies Record<string, Heading>;
+
+/** Columns that a layout turns into those of the records sheet. Most are known by a pattern. */
+const LAYOUT_COLUMNS = {
+  openingTally: ['Opening number', ''],
+  purchaseTally: ['Number bought', ''],
+  birthTally: ['Number born', ''],
+  producedTally: ['Number produced', ''],
+  saleTally: ['Number sold', ''],
+  deathTally: ['Number that died', ''],
+  usedTally: ['Number used or killed', ''],
+  countTally: ['Number counted', ''],
+  in: ['Number in', 'in|stock in|ins|additions|added|incoming'],
+  out: ['Number out', 'out|stock out|outs|removals|disposals|outgoing'],
+  change: ['Number in, or out with a minus', 'change|in per out|+ per'],
+  balance: [
+    'Running balance',
+    'balance|bal|on hand|stock on hand|total on hand|head on hand|remaining',
+  ],
+  datedWeight: ['Weight on the date in its heading', ''],
+  status: ['Whether it is still on the farm', 'status|active|alive|on farm|current|present'],
+  gone: ['When it was sold or died', ''],
+  clearOn: ['Withheld until', ''],
 } satisfies Record<string, Heading>;
 
 type PlainField = FieldWith<{ sheet: 'plain' }>;
 type ColumnOf<Name> = Name extends `${infer Stem}Id` ? Stem : Name;
 
-export type Field = keyof typeof OWN_COLUMNS | ColumnOf<PlainField>;
+export type Field = keyof typeof OWN_COLUMNS | keyof typeof LAYOUT_COLUMNS | ColumnOf<PlainField>;
 
 /** Each record field that is one column. A column has a name where the field has an id. */
 export const PLAIN_COLUMNS = fieldsWith({ sheet: 'plain' }).map((field) => ({
@@ -79,11 +111,43 @@ for (const { column, label, headers } of PLAIN_COLUMNS) {
   FIELDS[column] = [label, [label.toLowerCase(), headers].filter(Boolean).join('|')];
 }
 
+Object.assign(FIELDS, LAYOUT_COLUMNS);
+
 export const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 
 export const PRICE_FIELDS: readonly Field[] = ['totalPrice', 'pricePerHead', 'pricePerWeight'];
 export const FEE_FIELDS: readonly Field[] = ['fees', 'docketFees', 'untaxedDocketFees'];
 export const WEIGHT_FIELDS: readonly Field[] = ['totalWeight', 'averageWeight'];
+
+export const ANIMAL_TRAITS: readonly Field[] = [
+  'tagColour',
+  'oldTags',
+  'sex',
+  'breed',
+  'birthDate',
+  'dam',
+  'sire',
+];
+
+/** In the order that the numbers of one row apply. */
+export const TALLIED_KINDS = [
+  'opening',
+  'purchase',
+  'birth',
+  'produced',
+  'sale',
+  'death',
+  'used',
+  'count',
+] as const;
+export const TALLY_FIELDS = TALLIED_KINDS.map((kind): Field => `${kind}Tally`);
+
+/** Whether a column's number adds to the stock, takes from it, or does neither. */
+export function signOf(field: Field | undefined): number {
+  const kind = TALLIED_KINDS.find((each) => field === `${each}Tally`);
+  const way = kind ? KINDS[kind].effect : field;
+  return way === 'out' ? -1 : Number(way === 'in' || way === 'change' || way === 'quantity');
+}
 
 /** Several columns may each hold a part: commission and freight, or a price per lb and per 100 lb. */
 export const SHARED_FIELDS: readonly Field[] = [
@@ -94,6 +158,12 @@ export const SHARED_FIELDS: readonly Field[] = [
   'contact',
   'reference',
   'notes',
+  ...TALLY_FIELDS,
+  'in',
+  'out',
+  'datedWeight',
+  'gone',
+  'oldTags',
 ];
 
 export const NUMBER_FIELDS: readonly Field[] = [
@@ -108,11 +178,16 @@ export const NUMBER_FIELDS: readonly Field[] = [
   'docketLine',
   'taxRate',
   'amountPaid',
+  'netPrice',
+  ...TALLY_FIELDS,
+  ...(['in', 'out', 'change', 'balance', 'datedWeight'] as const),
   ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'figure' ? column : [])),
 ];
 
 export const DATE_FIELDS: readonly Field[] = [
   'date',
+  'birthDate',
+  'clearOn',
   ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'day' ? column : [])),
 ];
 

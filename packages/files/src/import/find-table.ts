@@ -1,6 +1,7 @@
 import { type Cell, FORMULA_ERROR, NOTHING, type Sheet, wordsOf } from '../sheet/sheet';
-import { meaningOf, recognise } from './columns';
-import type { Table } from './table';
+import { meaningOf, recognise } from './columns/recognise';
+import { readFieldCodes } from './field-codes';
+import type { Table, TableRow } from './table';
 import { unitsIn } from './units';
 
 const MOST_TITLE_ROWS = 50;
@@ -34,8 +35,33 @@ function isBlank(cell: Cell): boolean {
   return /^[$€£]?\s*0([.,]0+)?$/.test(text) || NOTHING.test(text) || FORMULA_ERROR.test(text);
 }
 
+function rowsBelow({ rows }: Sheet, start: number, header: readonly Cell[]): TableRow[] {
+  const isHeader = (cells: Cell[]): boolean => header.every((cell, at) => cell === cells[at]);
+  return rows
+    .map((cells, index) => ({ row: index + 1, cells }))
+    .slice(start)
+    .filter(({ cells }) => !cells.every(isBlank) && !isHeader(cells));
+}
+
+function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Table | undefined {
+  for (const [at, cells] of top.entries()) {
+    const codes = readFieldCodes(cells);
+    if (!codes) continue;
+    // The scale may repeat the names as a plain header.
+    const plain = top[at + 1] ?? [];
+    const repeats = plain.some(
+      (cell, each) => cell && wordsOf(cell) === wordsOf(codes.headers[each] ?? ''),
+    );
+    const rows = rowsBelow(sheet, at + 1, repeats ? plain : cells);
+    return { ...codes, sheet, titles: top.slice(0, at).flat(), rows, recognised: cells.length };
+  }
+  return undefined;
+}
+
 export function findTable(sheet: Sheet): Table {
   const top = sheet.rows.slice(0, MOST_TITLE_ROWS);
+  const coded = findCodedTable(sheet, top);
+  if (coded) return coded;
   // A title such as "Date:, 3 May" has a known word too, but is narrower than the header.
   const scores = top.map((cells) => countRecognised(cells) * 2 + filled(cells).length);
   const headerAt = scores.indexOf(Math.max(...scores));
@@ -48,15 +74,12 @@ export function findTable(sheet: Sheet): Table {
     : underGroups(header, below);
   const headerRows = units === below || withBelow.some(Boolean) ? 2 : 1;
 
-  const isHeader = (cells: Cell[]): boolean => header.every((cell, at) => cell === cells[at]);
-  const rows = sheet.rows
-    .map((cells, index) => ({ row: index + 1, cells }))
-    .slice(headerAt + headerRows)
-    .filter(({ cells }) => !cells.every(isBlank) && !isHeader(cells));
+  const rows = rowsBelow(sheet, headerAt + headerRows, header);
   const headers = header.map((written, at) => {
     const cell = withBelow[at] ?? withAbove[at] ?? written;
     const withUnit = `${cell} (${units[at] ?? ''})`;
     return units[at] && recognise(withUnit) ? withUnit : String(cell);
   });
-  return { sheet, headers, rows, recognised: countRecognised(header) };
+  const titles = top.slice(0, headerAt).flat();
+  return { sheet, titles, headers, rows, recognised: countRecognised(header) };
 }

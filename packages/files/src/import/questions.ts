@@ -1,19 +1,11 @@
+import type { Answers } from '@stockbook/domain/import/file-question';
 import type { Field } from './fields';
-
-/** The user's answers, by question key. */
-export type Answers = Record<string, string | undefined>;
-
-export interface Question {
-  key: string;
-  text: string;
-  /** A list to choose from, or the field whose value is wanted for the whole file. */
-  answer: { value: string; label: string }[] | Field;
-}
 
 export const LEAVE_OUT = 'leaveOut';
 
 export const answerKey = {
   sheet: 'sheet',
+  layout: 'layout',
   dateOrder: 'dateOrder',
   decimalMark: 'decimalMark',
   column: (header: string): string => `column:${header}`,
@@ -21,14 +13,12 @@ export const answerKey = {
   wholeFile: (field: Field): string => `all:${field}`,
 };
 
-const FOR_ONE_FILE = [
-  answerKey.sheet,
-  answerKey.dateOrder,
-  answerKey.decimalMark,
-  answerKey.wholeFile('date'),
-];
-
-/** What holds for the next file with these headers. The rest would be a guess there. */
-export function worthRemembering(answers: Answers): Answers {
-  return Object.fromEntries(Object.entries(answers).filter(([key]) => !FOR_ONE_FILE.includes(key)));
+/**
+ * What the answers for one file are worth for the next with its headers. A column or a word keeps
+ * its meaning. Its stock, its paddock and its names may be others, so those are only offered.
+ */
+export function carriedOver(earlier: Answers): { answers: Answers; offers: Answers } {
+  const only = (keys: RegExp): Answers =>
+    Object.fromEntries(Object.entries(earlier).filter(([key]) => keys.test(key)));
+  return { answers: only(/^(column|word):/), offers: only(/^(all:(?!date)|name:|unit:)/) };
 }

@@ -1,41 +1,51 @@
-import type { ImportedRow } from '@stockbook/domain/import/imported-row';
-import type { Setup } from '@stockbook/domain/model/setup';
-import type { Format } from '@stockbook/domain/values/format';
+import { type FileQuestion, openQuestions } from '@stockbook/domain/import/file-question';
+import type { FileFacts, ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { type Sheet, wordsOf } from '../sheet/sheet';
-import { CellReader } from './cell-reader';
-import { type Column, isScaleFile, mapColumns, unclearColumns } from './columns';
-import { type Field, FIELD_NAMES, labelOf } from './fields';
-import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
-import { gatherDockets } from './read-docket';
-import { type KindMeanings, kindQuestions, readKindMeanings, readRecord } from './read-record';
-import { type ReadRows, readRows, splitOffTotals } from './read-rows';
-import { readReading, toWeighings } from './read-scale-file';
+import { checkBalance } from './check-balance';
+import { hasRowPerAnimal } from './columns/animal-columns';
+import { choicesFor } from './columns/choices';
+import { mapColumns } from './columns/map-columns';
+import { labelOf } from './fields';
 import { findTable } from './find-table';
+import { columnOf, type Grid } from './grid';
+import type { Layout } from './layouts/layout';
+import { chooseLayout } from './layouts/layouts';
+import { Notation } from './notation';
+import { answerKey } from './questions';
+import { gatherDockets } from './read-docket';
+import { isExport, keepRecordRows, type ReadRows, readRows } from './read-rows';
+import { ask, type ImportContext, type Reading } from './reading';
+import { carryDown } from './steps/carry-down';
+import { applyCorrections } from './steps/corrections';
+import { sortOutAnimals } from './steps/each-animal';
+import { dropMinus } from './steps/minus';
+import { findOtherParty } from './steps/other-party';
+import { fillPlaces, findMobs } from './steps/places';
+import { fillWholeFile, settleKinds, settleWeightUnit } from './steps/whole-file';
 import type { Table } from './table';
 
-export interface ImportContext {
-  setup: Setup;
-  format: Format;
-  answers: Answers;
-  onProgress?: OnProgress;
-}
-
 export interface ImportReading {
-  columns: Column[];
+  /** What the file is taken to be, and how to say that it is something else. */
+  layout?: { sentence: string; question: FileQuestion };
+  /** The file's own rows and columns. */
+  source: Grid;
+  /** What was done to the file as a whole. */
+  remarks: string[];
   /** Answered ones too, so that an answer can be seen and changed. */
-  questions: Question[];
+  questions: FileQuestion[];
   /** A column that the file must have, and the user must point out. */
   missing?: string;
   /** Present once nothing is missing and every question is answered. */
-  read?: ReadRows<ImportedRow>;
+  read?: ReadRows<ImportedRow> & {
+    facts: FileFacts;
+    /** Where the file disagrees with itself. The user may go ahead. */
+    doubts: RowNote[];
+    /** The file before and after its layout's step, where a problem's cell is looked up. */
+    grids: Grid[];
+  };
 }
-
-export const COLUMN_CHOICES = [
-  { value: LEAVE_OUT, label: 'Leave out' },
-  ...FIELD_NAMES.map((value) => ({ value, label: labelOf(value) })),
-];
 
 /** The sheets that look like records. */
 function likelyTables(sheets: readonly Sheet[]): Table[] {
@@ -44,123 +54,86 @@ function likelyTables(sheets: readonly Sheet[]): Table[] {
   return likely.length > 0 ? likely : tables;
 }
 
-/** Equal for files with the same headers, which are given the same answers. */
-export function layoutOf(sheets: readonly Sheet[]): string {
+/** Equal for files with the same headers. */
+export function headersOf(sheets: readonly Sheet[]): string {
   return (likelyTables(sheets)[0]?.headers ?? []).map(wordsOf).sort().join('|');
 }
 
-function fieldQuestions(table: Table, reader: CellReader, scaleFile: boolean): Question[] {
-  const ask = (answer: Field, text: string): Question => ({
-    key: answerKey.wholeFile(answer),
-    text,
-    answer,
-  });
-  const lacking = (fields: Field[]): Question[] =>
-    fields
-      .filter((field) => !reader.columns.some((column) => column.field === field))
-      .map((field) =>
-        ask(field, `No column was recognised as ${labelOf(field)}. What is it for the whole file?`),
-      );
-  if (scaleFile) {
-    return [
-      ask('stockType', 'Which stock type was weighed?'),
-      ask('location', 'Where are they kept?'),
-      ...lacking(['date']),
-    ];
+/** From a file in any layout to the records sheet, with every cell that a record needs filled in. */
+async function toRecordsSheet(tidied: Grid, layout: Layout, reading: Reading): Promise<Grid> {
+  let grid = await layout.toRecordsSheet(tidied, reading);
+  for (const step of [
+    settleKinds,
+    fillWholeFile,
+    applyCorrections,
+    dropMinus,
+    findOtherParty,
+    findMobs,
+  ]) {
+    grid = await step(grid, reading);
   }
-  return [
-    ...unclearColumns(reader.columns, table).map(({ key, header }) => ({
-      key,
-      text: `What does the column “${header}” hold?`,
-      answer: COLUMN_CHOICES,
-    })),
-    ...lacking(['date', 'kind', 'stockType']),
-  ];
-}
-
-async function readWeighings(
-  table: Table,
-  reader: CellReader,
-  context: ImportContext,
-): Promise<ReadRows<ImportedRow>> {
-  const { setup, answers, onProgress } = context;
-  const { weightUnit } = setup.farm;
-  const read = await readRows(
-    table,
-    (row, leftOut) => readReading(reader, row, weightUnit, leftOut),
-    onProgress,
-  );
-  const [stockType = '', location] = [
-    answers[answerKey.wholeFile('stockType')],
-    answers[answerKey.wholeFile('location')],
-  ];
-  return {
-    ...read,
-    rows: toWeighings(read.rows, { stockType, location }, weightUnit, read.leftOut),
-  };
-}
-
-function readRecords(
-  table: Table,
-  reader: CellReader,
-  kinds: KindMeanings,
-  { setup: { farm }, onProgress }: ImportContext,
-): Promise<ReadRows<ImportedRow>> {
-  return readRows(
-    table,
-    (row, leftOut) => {
-      const entry = reader.text(row, 'kind') ?? '';
-      const kind = kinds.get(entry) ?? refuse('', 'The kind of record is missing.');
-      if (kind !== LEAVE_OUT) return readRecord(reader, row, { kind, farm }, leftOut);
-      leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
-      return undefined;
-    },
-    onProgress,
-  );
+  const asWritten = layout.asWritten && columnOf(tidied, 'kind') && !reading.facts.stockTypeGiven;
+  grid = await fillPlaces(grid, reading, Boolean(asWritten) && !hasRowPerAnimal(grid));
+  return hasRowPerAnimal(grid) ? sortOutAnimals(grid, reading) : grid;
 }
 
 /** Turns a file's sheets into rows to import, or into the questions that must be answered first. */
 export async function readImport(
   sheets: readonly Sheet[],
   context: ImportContext,
+  onProgress?: OnProgress,
 ): Promise<ImportReading> {
-  const { setup, format, answers } = context;
+  const { format, answers } = context;
   const tables = likelyTables(sheets);
   if (tables.length === 0) refuse('', 'This file has no rows below its header.');
-  const questions: Question[] = [];
+  const questions: FileQuestion[] = [];
   if (tables.length > 1) {
     const answer = tables.map(({ sheet }) => ({ value: sheet.name, label: sheet.name }));
     questions.push({ key: answerKey.sheet, text: 'Which sheet do you want to import?', answer });
   }
-  const whole = tables.find(
+  const table = tables.find(
     ({ sheet }) => tables.length === 1 || sheet.name === answers[answerKey.sheet],
   );
-  if (!whole) return { columns: [], questions };
+  if (!table) return { source: { columns: [], rows: [] }, remarks: [], questions };
 
-  const customFields = setup.stockTypes.flatMap((stockType) => stockType.customFields ?? []);
-  const columns = mapColumns(whole, answers, customFields);
-  const scaleFile = isScaleFile(columns);
-  const body = splitOffTotals(whole, columns);
-  const table = { ...whole, rows: body.rows };
-  const reader = new CellReader(table, columns, answers);
-  await mapInSteps(table.rows, (row) => reader.survey(row));
-  const kinds = readKindMeanings(reader, table.rows, answers);
-  questions.push(
-    ...fieldQuestions(table, reader, scaleFile),
-    ...kindQuestions(kinds),
-    ...reader.questions(format),
-  );
-
-  const needed = scaleFile ? 'averageWeight' : 'quantity';
-  if (!columns.some(({ field }) => field === needed)) {
-    return { columns, questions, missing: `No column was recognised as ${labelOf(needed)}.` };
+  const columns = mapColumns(table, context);
+  const notation = new Notation(table, columns, answers);
+  const headed = (field: 'stockType' | 'quantity'): string =>
+    columnOf({ columns }, field)?.units.rest ?? '';
+  const facts = {
+    listsItems: /item|product/.test(headed('stockType')) && !/head|hd/.test(headed('quantity')),
+  };
+  const reading: Reading = {
+    ...context,
+    table,
+    notation,
+    facts,
+    questions,
+    remarks: [],
+    problems: [],
+    leftOut: [],
+  };
+  const source = keepRecordRows(columns, reading);
+  const layout = chooseLayout(source, answers);
+  const found = { layout, source, remarks: reading.remarks, questions };
+  for (const column of columns.filter(({ unclear }) => unclear)) {
+    const text = `What does the column “${column.header}” hold?`;
+    ask(reading, { key: column.key, text, answer: choicesFor(column) });
   }
-  if (questions.some(({ key }) => !answers[key])) return { columns, questions };
+  if (!columnOf(source, ...layout.needs)) {
+    return { ...found, missing: `No column was recognised as ${labelOf(layout.needs[0])}.` };
+  }
 
-  const read = await (scaleFile
-    ? readWeighings(table, reader, context)
-    : readRecords(table, reader, kinds, context));
+  let tidied = isExport(source) ? source : await carryDown(source, reading, !layout.undated);
+  tidied = await applyCorrections(await settleWeightUnit(tidied, reading), reading);
+  await mapInSteps(tidied.rows, (row) => notation.survey(row));
+  const grid = await toRecordsSheet(tidied, layout, reading);
+  questions.push(...notation.questions(format, answers));
+  if (openQuestions(questions, answers).length > 0) return found;
+
+  const read = await readRows(grid, reading, onProgress);
+  const doubts = read.problems.length > 0 ? [] : await checkBalance(tidied, read.rows, reading);
   gatherDockets(read);
-  const leftOut = body.leftOut.concat(read.leftOut).sort((a, b) => a.row - b.row);
-  return { columns, questions, read: { ...read, leftOut } };
+  read.leftOut.sort((a, b) => a.row - b.row);
+  return { ...found, read: { ...read, facts, doubts, grids: [tidied, grid] } };
 }

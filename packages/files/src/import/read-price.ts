@@ -10,7 +10,7 @@ import { readBasis, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
 import { unitsIn, WEIGHT_SIZES } from './units';
 
-type PriceFields = Pick<
+export type PriceFields = Pick<
   RecordInput,
   | 'priceMode'
   | 'totalCents'
@@ -19,6 +19,17 @@ type PriceFields = Pick<
   | 'perHundredweight'
   | 'weightBasis'
 >;
+
+/** What is being priced. */
+export interface Priced {
+  quantity: number;
+  weights: SheetWeight[];
+  farm: Farm;
+}
+
+export function asTotal(totalCents: number): PriceFields {
+  return { priceMode: 'total', totalCents };
+}
 
 /** One of the ways that a row gives its price. */
 interface Quote {
@@ -81,11 +92,15 @@ function fieldOf(figure: Figure): Field | undefined {
   return rest === 'total' ? 'totalPrice' : 'pricePerHead';
 }
 
-/** Several prices must agree within rounding, and then the total wins. */
+/**
+ * Several prices must agree within rounding, and then the total wins. Where one does not, `ifNet`
+ * gives the price if that total is what the rate comes to after fees.
+ */
 export function readPrice(
   reader: CellReader,
   row: TableRow,
-  { quantity, weights, farm }: { quantity: number; weights: SheetWeight[]; farm: Farm },
+  { quantity, weights, farm }: Priced,
+  ifNet: (rate: PriceFields, netCents: number, roundingCents: number) => PriceFields | undefined,
 ): PriceFields {
   // A formula for the price per kg divides by zero in a row with no weight.
   const unworked = (field: Field): boolean =>
@@ -126,13 +141,15 @@ export function readPrice(
   }
 
   const [best = given[0], ...others] = priced;
-  for (const other of others) {
-    if (
-      best &&
-      Math.abs(other.totalCents - best.totalCents) > other.roundingCents + best.roundingCents
-    ) {
-      refuse('', `${best.header} and ${other.header} do not agree. Correct or clear one.`);
-    }
-  }
-  return best ? (best.rate ?? { priceMode: 'total', totalCents: best.totalCents }) : {};
+  if (!best) return {};
+  const fieldsOf = ({ rate, totalCents }: Quote): PriceFields => rate ?? asTotal(totalCents);
+  const beforeFees = others.flatMap((other) => {
+    const roundingCents = other.roundingCents + best.roundingCents;
+    if (Math.abs(other.totalCents - best.totalCents) <= roundingCents) return [];
+    return (
+      ifNet(fieldsOf(other), best.totalCents, roundingCents) ??
+      refuse('', `${best.header} and ${other.header} do not agree. Correct or clear one.`)
+    );
+  });
+  return beforeFees[0] ?? fieldsOf(best);
 }

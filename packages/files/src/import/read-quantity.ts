@@ -24,7 +24,7 @@ export function readQuantity(
     const unit = reader.name(row, 'unit');
     return { quantity: 0, unit: unit && meansHead(unit) ? undefined : unit };
   }
-  const figure = reader.figure(row, 'quantity') ?? refuse('', 'The quantity is missing.');
+  const figure = reader.figure(row, 'quantity') ?? refuse('quantity', 'The quantity is missing.');
   const { value, written, column } = onlyWith(figure, /^[^\d+%]+3?$/);
   const quantity = toNumber(toScaled(value, MILLI), MILLI);
   if (toScaled(value - quantity, TRUSTED_DECIMALS) !== 0) {

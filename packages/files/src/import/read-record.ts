@@ -1,59 +1,25 @@
 import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { FieldWith, RecordKind } from '@stockbook/domain/model/record';
+import { meansHead } from '@stockbook/domain/model/stock-type';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { E4, MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
-import { KIND_CHOICES, kindOf } from './kind-words';
-import { answerKey, type Answers, LEAVE_OUT, type Question } from './questions';
+import { readAnimal } from './read-animal';
 import { readDocket, readTaxRateE4 } from './read-docket';
-import { readFees } from './read-fees';
 import { moneyIn, readMoney } from './read-money';
 import { readPlainColumns, YES } from './read-plain';
-import { readPrice } from './read-price';
 import { readQuantity } from './read-quantity';
+import { readTrade } from './read-trade';
 import { readBasis, readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
 import { unitsIn } from './units';
 
 /** The fields with columns of their own, but for those that `ImportedRow` gives in another form. */
 type ReadAsValue = FieldWith<{ sheet: 'own' }> & keyof ImportedRow['fields'];
-
-const MOST_WORDS_ASKED = 10;
-
-export type KindMeanings = Map<string, RecordKind | typeof LEAVE_OUT | undefined>;
-
-/** What each entry of the Kind column means, by our own words and then the user's answers. */
-export function readKindMeanings(
-  reader: CellReader,
-  rows: readonly TableRow[],
-  answers: Answers,
-): KindMeanings {
-  const entries = new Set(rows.flatMap((row) => reader.text(row, 'kind') ?? []));
-  return new Map(
-    [...entries].map((entry) => {
-      const words = answers[answerKey.kindWord(wordsOf(entry))] ?? wordsOf(entry);
-      return [entry, words === LEAVE_OUT ? LEAVE_OUT : kindOf(words)];
-    }),
-  );
-}
-
-/** One for each word that is not ours, answered or not. */
-export function kindQuestions(meanings: KindMeanings): Question[] {
-  const answer = [...KIND_CHOICES, { value: LEAVE_OUT, label: 'Leave these rows out' }];
-  const questions = new Map<string, Question>();
-  let open = 0;
-  for (const [entry, meaning] of meanings) {
-    const key = answerKey.kindWord(wordsOf(entry));
-    if (kindOf(wordsOf(entry)) || questions.has(key)) continue;
-    if (!meaning && ++open > MOST_WORDS_ASKED) break;
-    questions.set(key, { key, text: `What kind of record is “${entry}”?`, answer });
-  }
-  return [...questions.values()];
-}
 
 /** Sheets with From and To columns put an arrival's place under To, and a sale's under From. */
 function readPlaces(
@@ -112,23 +78,29 @@ export function readRecord(
   leftOut: RowNote[],
 ): ImportedRow {
   const date = reader.day(row);
-  const { quantity, unit } = readQuantity(reader, row, kind);
+  const animal = readAnimal(reader, row);
+  const { quantity = 1, unit } =
+    animal && !reader.text(row, 'quantity') ? {} : readQuantity(reader, row, kind);
   const quantityMilli = toScaled(quantity, MILLI);
   const weighed = readWeights(reader, row, quantity, farm.weightUnit);
   const [weight] = weighed;
   const bothWeights = { ...weight?.fields, ...weighed[1]?.fields };
   const weights = weight ? weighed : ownWeight(quantity, unit);
   const valueE4 = kind === 'valuation' ? readValueE4(reader, row, farm) : undefined;
-  const price = kind === 'valuation' ? {} : readPrice(reader, row, { quantity, weights, farm });
-  const fees = readFees(reader, row, { kind, quantityMilli, ...bothWeights, ...price }, farm);
+  const leaveOut = (message: string): void => {
+    leftOut.push({ row: row.row, message });
+  };
+  const trade = { kind, quantityMilli, ...bothWeights };
+  const { price = {}, fees } =
+    kind === 'valuation'
+      ? {}
+      : readTrade(reader, row, { trade, quantity, weights, farm }, leaveOut);
   const basis = price.weightBasis ?? readBasis(reader, row, 'pricedOn') ?? weighed.at(-1)?.basis;
   const ageMonths = readAgeMonths(reader, row);
 
   const { takesAge, label, offLedger } = KINDS[kind];
   const weightless = kind === 'count' || offLedger;
-  const drop = (what: string): void => {
-    leftOut.push({ row: row.row, message: `${what} is left out, since “${label}” has none.` });
-  };
+  const drop = (what: string): void => leaveOut(`${what} is left out, since “${label}” has none.`);
   const hasPrice = fees ?? price.totalCents ?? price.pricePerHeadE4 ?? price.pricePerWeightE4;
   if (hasPrice && !isTrade(kind)) drop('The price');
   if (ageMonths && !takesAge) drop('The age');
@@ -140,12 +112,14 @@ export function readRecord(
   return {
     row: row.row,
     id: reader.text(row, 'id')?.toLowerCase(),
-    stockType: reader.name(row, 'stockType') ?? refuse('', 'The stock type is missing.'),
+    stockType: reader.name(row, 'stockType') ?? refuse('stockType', 'The stock type is missing.'),
     unit,
+    inHead: !unit && meansHead(reader.text(row, 'unit') ?? ''),
     ...readPlaces(reader, row, kind),
     names: plain.names,
     reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
     leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
+    animals: animal && [animal],
     custom: readCustomValues(reader, row),
     docket: priced && readDocket(reader, row, farm),
     fields: {
@@ -168,6 +142,9 @@ export function readRecord(
       taxRateE4: priced && readTaxRateE4(reader, row),
       docketName: undefined,
       valueE4,
+      groupId: reader.text(row, 'groupId'),
+      startedFromId: reader.text(row, 'startedFromId'),
+      productUseId: reader.text(row, 'productUseId'),
     } satisfies Record<ReadAsValue, unknown>,
   };
 }

@@ -1,10 +1,18 @@
-import { noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import { id } from '@stockbook/domain/model/fields';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { dateReadings } from '../sheet/dates';
 import type { Cell } from '../sheet/sheet';
-import { type Column, isScaleFile } from './columns';
-import type { Table, TableRow } from './table';
+import { CellReader } from './cell-reader';
+import { hasRowPerAnimal } from './columns/animal-columns';
+import { columnOf, type Grid } from './grid';
+import { kindMeanings } from './kind-words';
+import { LEAVE_OUT } from './questions';
+import { joinAnimal } from './read-animal';
+import { readRecord } from './read-record';
+import type { Reading } from './reading';
+import type { Column, TableRow } from './table';
 
 export interface ReadRows<Read> {
   rows: Read[];
@@ -20,6 +28,9 @@ const TOTALS =
 const TOTALS_ALONE = /^((grand |sub ?)?totals?|average):?$/i;
 /** Below a scale's readings, where a tag would be. */
 const SCALE_SUMMARY = /^(count|head|animals|records|number|no\.? of|median|std|standard)\b/i;
+const A_TAG = /^[a-z]{0,7}[ -]?\d[\w /.-]{0,18}$/i;
+const SHIFTED =
+  'It has more cells than the header. A comma in a name or number needs quotes around it.';
 const NAMING_FIELDS: readonly unknown[] = ['date', 'kind', 'stockType', 'eid', 'vid'];
 
 function isDate(cell: Cell = ''): boolean {
@@ -27,37 +38,9 @@ function isDate(cell: Cell = ''): boolean {
   return cell !== '' && dateReadings(cell).dayFirst !== undefined;
 }
 
-/** Splits off totals and remarks: rows that have no date, and are not records that lack one. */
-export function splitOffTotals({ rows }: Table, columns: readonly Column[]): ReadRows<TableRow> {
-  const dateAt = columns.find(({ field }) => field === 'date')?.index ?? -1;
-  const naming = columns.filter(({ field }) => NAMING_FIELDS.includes(field));
-  const leftOut: RowNote[] = [];
-  const namesIn = ({ cells }: TableRow): string[] =>
-    naming.map(({ index }) => String(cells[index] ?? '')).filter(Boolean);
-  const exported = columns.some(({ field }) => field === 'id');
-  const scaleFile = isScaleFile(columns);
-  const lastNamed = [...rows]
-    .reverse()
-    .find((each) => (dateAt < 0 ? namesIn(each).length > 0 : isDate(each.cells[dateAt])));
-  const kept = rows.filter((each) => {
-    const { row, cells } = each;
-    const names = namesIn(each);
-    const labelled = !exported && names.some((name) => TOTALS_ALONE.test(name));
-    if (!labelled && isDate(cells[dateAt])) return true;
-    const filled = cells.filter((cell) => cell !== '').map(String);
-    const isTotals =
-      labelled ||
-      TOTALS.test(filled[0] ?? '') ||
-      (scaleFile && SCALE_SUMMARY.test(filled[0] ?? '')) ||
-      (names.length === 0 &&
-        row > (lastNamed?.row ?? row) &&
-        filled.every((cell) => /\d/.test(cell)));
-    const isRemark = filled.length === 1 && columns.length > 2;
-    if (isTotals) leftOut.push({ row, message: 'This is a totals row.' });
-    else if (isRemark) leftOut.push({ row, message: `It holds only “${filled.join()}”.` });
-    return !isTotals && !isRemark;
-  });
-  return { rows: kept, problems: [], leftOut };
+/** Our own export has no totals or ditto marks, so whatever looks like one is a name. */
+export function isExport(grid: Pick<Grid, 'columns'>): boolean {
+  return id.allows(String(columnOf(grid, 'id')?.sample).toLowerCase());
 }
 
 /** Whether a number such as 5,500 may have been split in two, for want of quotes. */
@@ -65,31 +48,81 @@ function hasSplitNumber(cells: readonly Cell[]): boolean {
   return /(^|\n)\D{0,3}\d{1,3}\n\d{3}(\.\d+)?\n/.test(cells.join('\n'));
 }
 
-/** Reads every row, and gathers the problems of all of them. */
-export async function readRows<Read>(
-  { rows, headers, sheet }: Table,
-  read: (row: TableRow, leftOut: RowNote[]) => Read | undefined,
-  onProgress?: OnProgress,
-): Promise<ReadRows<Read>> {
-  const result: ReadRows<Read> = { rows: [], problems: [], leftOut: [] };
+/** Leaves out totals and remarks, which have no date, and refuses rows whose cells have shifted. */
+export function keepRecordRows(columns: readonly Column[], reading: Reading): Grid {
+  const { leftOut, problems } = reading;
+  const { rows, headers, sheet } = reading.table;
+  const dateAt = columnOf({ columns }, 'date')?.index ?? -1;
+  const naming = columns.filter(({ field }) => NAMING_FIELDS.includes(field));
+  const namesIn = ({ cells }: TableRow): string[] =>
+    naming.map(({ index }) => String(cells[index] ?? '')).filter(Boolean);
+  const [exported, perAnimal] = [isExport({ columns }), hasRowPerAnimal({ columns })];
+  const lastNamed = [...rows]
+    .reverse()
+    .find((each) => namesIn(each).length > 0 && each.cells.filter(Boolean).length > 1);
   // Some programs end every row with a comma, and then an extra cell shows nothing.
   const mayShift =
     sheet.separator === ',' && rows.some(({ cells }) => cells.length <= headers.length);
-  const readOne = (each: TableRow): void => {
+
+  const whyLeftOut = (each: TableRow): string | undefined => {
     const { row, cells } = each;
-    const value = noteRefusal(result.problems, row, () => {
-      const extra = cells.slice(headers.length);
-      const shifted = extra.length > 0 && mayShift && hasSplitNumber(cells);
-      if (shifted || extra.some((cell) => cell !== '')) {
-        refuse(
-          '',
-          'It has more cells than the header. A comma in a name or number needs quotes around it.',
-        );
-      }
-      return read(each, result.leftOut);
-    });
-    if (value) result.rows.push(value);
+    const names = namesIn(each);
+    const labelled = !exported && names.some((name) => TOTALS_ALONE.test(name));
+    if (!labelled && isDate(cells[dateAt])) return undefined;
+    const filled = cells.filter((cell) => cell !== '').map(String);
+    const [first = ''] = filled;
+    const isTotals =
+      labelled ||
+      TOTALS.test(first) ||
+      (perAnimal && SCALE_SUMMARY.test(first)) ||
+      (names.length === 0 &&
+        row > (lastNamed?.row ?? row) &&
+        filled.every((cell) => /\d/.test(cell)));
+    if (isTotals) return 'This is a totals row.';
+    const isTag = perAnimal && names.length > 0 && A_TAG.test(first);
+    return filled.length === 1 && columns.length > 2 && !isTag
+      ? `It holds only “${first}”.`
+      : undefined;
   };
-  await mapInSteps(rows, readOne, onProgress);
-  return result;
+
+  const kept = rows.filter((each) => {
+    const { row, cells } = each;
+    const message = whyLeftOut(each);
+    if (message) leftOut.push({ row, message });
+    if (message || cells.length <= headers.length) return !message;
+    const shifted =
+      (mayShift && hasSplitNumber(cells)) ||
+      cells.slice(headers.length).some((cell) => cell !== '');
+    if (shifted) problems.push({ row, message: SHIFTED });
+    return !shifted;
+  });
+  return { columns, rows: kept };
+}
+
+/** Reads every row of a records sheet, and gathers the problems of all of them. */
+export async function readRows(
+  grid: Grid,
+  { notation, answers, setup: { farm }, problems, leftOut }: Reading,
+  onProgress?: OnProgress,
+): Promise<ReadRows<ImportedRow>> {
+  const reader = new CellReader(grid.columns, notation);
+  const meanings = kindMeanings(answers);
+  const rows: ImportedRow[] = [];
+  const readOne = (row: TableRow): void => {
+    const entry = reader.text(row, 'kind') ?? '';
+    const kind = meanings.at(entry);
+    if (kind === 'unknown') refuse('kind', 'The kind of record is missing.');
+    if (kind === LEAVE_OUT) {
+      leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
+      return;
+    }
+    const record = readRecord(reader, row, { kind, farm }, leftOut);
+    if (!joinAnimal(rows.at(-1), record)) rows.push(record);
+  };
+  await mapInSteps(
+    grid.rows,
+    (row) => noteRefusal(problems, row.row, () => readOne(row)),
+    onProgress,
+  );
+  return { rows, problems, leftOut };
 }

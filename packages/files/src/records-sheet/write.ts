@@ -190,6 +190,9 @@ function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own'
     valueE4: [],
     pricePerWeightE4: perWeightColumns(setup),
     ...DOCKET_COLUMNS,
+    groupId: [['Group id', (record) => record.groupId]],
+    startedFromId: [['Started from id', (record) => record.startedFromId]],
+    productUseId: [['Product used id', (record) => record.productUseId]],
     reconciledAt: [['Reconciled', reconciled]],
     customValues: customColumns(setup),
   };

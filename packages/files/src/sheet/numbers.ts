@@ -20,7 +20,13 @@ export function numberReadings(cell: Cell): NumberReadings {
   if (typeof cell === 'number' || /^\d+$/.test(cell)) {
     return { point: Number(cell), comma: Number(cell), unit: '' };
   }
-  const text = cell.length < 60 ? cell.normalize('NFKC').replace('−', '-') : '';
+  const text =
+    cell.length < 60
+      ? cell
+          .normalize('NFKC')
+          .replace(/^\((.*)\)$/, '-$1')
+          .replace(/[−–]/, '-')
+      : '';
   const [, sign = '', code = '', lateSign = '', digits, exponent = '', after = ''] =
     NUMBER.exec(text) ?? [];
   const under = (mark: DecimalMark): number | undefined => {
@@ -37,6 +43,16 @@ export function numberReadings(cell: Cell): NumberReadings {
   if (exponent && digits?.includes('.')) readings.comma = undefined;
   if (exponent && digits?.includes(',')) readings.point = undefined;
   return readings;
+}
+
+/** As in "-10", "$-10" and an accountant's "(10)". */
+export function hasMinus(text: string): boolean {
+  return /^\D{0,4}[-−–(]\D{0,4}\d/.test(text);
+}
+
+export function withoutMinus(cell: Cell): Cell {
+  if (typeof cell === 'number') return Math.abs(cell);
+  return hasMinus(cell) ? cell.replace(/^\((.*)\)$|[-−–] */, '$1') : cell;
 }
 
 /** Rounds half up by the decimal digits, where multiplying would take 1.005 to 100.49999. */

@@ -9,10 +9,10 @@ type Readings<Way extends string, Value> = Partial<Record<Way, Value>>;
 export class TwoWays<Way extends string, Value, Extra = unknown> {
   private readonly readings = new Map<Cell, Readings<Way, Value> & Extra>();
   private readonly proven = new Set<Way>();
-  private firstAmbiguous: Cell | undefined;
+  firstAmbiguous: Cell | undefined;
 
   constructor(
-    private readonly ways: readonly [Way, Way],
+    readonly ways: readonly [Way, Way],
     private readonly readingsOf: (cell: Cell) => Readings<Way, NoInfer<Value>> & Extra,
     private readonly chosen: Way | undefined,
   ) {}

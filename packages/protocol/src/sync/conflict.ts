@@ -5,7 +5,7 @@ import equal from 'fast-deep-equal';
 type Claim = Stamp & { reconciledAt?: number };
 
 /** `reshapedWith` is the version of a parent from which a migration took part of the row. */
-type Version = Row & Claim & { reshapedWith?: Claim };
+type Version = Row & Claim & { reshapedWith?: Claim; importId?: string };
 
 export interface Resolution<Of extends Version> {
   /** The very object that was passed in, unless its `seen` had to grow. */
@@ -68,9 +68,12 @@ export const NOT_THE_USERS = Object.fromEntries(
 
 /** Two devices that made the same change leave the user nothing to decide. */
 export function saysTheSame(a: Version, b: Version): boolean {
+  // Each of two imports of one row gave it a place in its day.
+  const importedTwice = a.importId && b.importId && a.importId !== b.importId;
   const said = (version: Version): object => ({
     ...version,
     ...NOT_THE_USERS,
+    ...(importedTwice && { importId: undefined, dayOrder: undefined }),
     deletedAt: version.deletedAt !== undefined,
     reconciledAt: version.reconciledAt !== undefined,
   });

@@ -1,7 +1,8 @@
 import type { Device } from '@stockbook/device/device';
 import { farmSetting, type Setting } from '@stockbook/device/store/settings';
-import { type Answers, worthRemembering } from '@stockbook/files/import/questions';
-import { layoutOf } from '@stockbook/files/import/read-import';
+import type { Answers } from '@stockbook/domain/import/file-question';
+import { carriedOver } from '@stockbook/files/import/questions';
+import { headersOf } from '@stockbook/files/import/read-import';
 import { checkSheetSize, readSheets } from '@stockbook/files/sheet/read-sheets';
 import type { Sheet } from '@stockbook/files/sheet/sheet';
 import type { DocumentPickerAsset } from 'expo-document-picker';
@@ -12,11 +13,11 @@ export interface ChosenFile {
   name: string;
   sheets: Sheet[];
   /** What the user answered for the last file with these headers. */
-  remembered: Answers;
+  remembered: ReturnType<typeof carriedOver>;
 }
 
 function answersFor(farmId: string, sheets: readonly Sheet[]): Setting<Answers> {
-  return farmSetting(farmId, `importAnswers/${layoutOf(sheets)}`);
+  return farmSetting(farmId, `importAnswers/${headersOf(sheets)}`);
 }
 
 export async function openChosenFile(
@@ -27,7 +28,7 @@ export async function openChosenFile(
   checkSheetSize(size);
   const sheets = await readSheets(await readPicked(uri));
   const remembered = await device.store.read((sql) => answersFor(farmId, sheets).read(sql));
-  return { id: device.newId(), name, sheets, remembered: remembered ?? {} };
+  return { id: device.newId(), name, sheets, remembered: carriedOver(remembered ?? {}) };
 }
 
 export function rememberAnswers(
@@ -36,7 +37,8 @@ export function rememberAnswers(
   { sheets }: ChosenFile,
   answers: Answers,
 ): Promise<void> {
+  const kept = carriedOver(answers);
   return device.store.write((sql) =>
-    answersFor(farmId, sheets).write(sql, worthRemembering(answers)),
+    answersFor(farmId, sheets).write(sql, { ...kept.answers, ...kept.offers }),
   );
 }

@@ -1,7 +1,6 @@
-import type { Column } from '@stockbook/files/import/columns';
+import { choiceOf, choicesFor } from '@stockbook/files/import/columns/choices';
 import { labelOf } from '@stockbook/files/import/fields';
-import { LEAVE_OUT } from '@stockbook/files/import/questions';
-import { COLUMN_CHOICES } from '@stockbook/files/import/read-import';
+import type { Column } from '@stockbook/files/import/table';
 import { type ReactNode, useState } from 'react';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { ListItem } from '@/ui/list-item';
@@ -12,8 +11,11 @@ interface ColumnListProps {
   onAnswer: (key: string, value: string) => void;
 }
 
-function meaningOf({ field, custom }: Column): string {
-  if (field) return labelOf(field);
+function meaningOf(column: Column): string {
+  const { field, custom } = column;
+  const chosen = choiceOf(column);
+  if (field)
+    return choicesFor(column).find(({ value }) => value === chosen)?.label ?? labelOf(field);
   return custom ? 'Custom field' : 'Left out';
 }
 
@@ -37,8 +39,8 @@ export function ColumnList({ columns, onAnswer }: ColumnListProps): ReactNode {
       {open && (
         <PickerSheet
           title={open.header}
-          options={COLUMN_CHOICES}
-          value={open.custom ? undefined : (open.field ?? LEAVE_OUT)}
+          options={choicesFor(open)}
+          value={open.custom ? undefined : choiceOf(open)}
           onChange={(value) => onAnswer(open.key, value)}
           onClose={() => setOpen(undefined)}
         />

@@ -1,5 +1,6 @@
 import { applyImport } from '@stockbook/device/import/apply-import';
 import type { ImportPlan } from '@stockbook/device/import/plan-import';
+import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useDevice } from '@/services/device';
@@ -7,17 +8,14 @@ import { goHome } from '@/services/navigation';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
+import { confirm } from '@/ui/confirm';
 import { errorMessage } from '@/ui/error-message';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { withQuestions } from '../corrections/with-questions';
 import { type ChosenFile, rememberAnswers } from './chosen-file';
-import { ColumnList } from './column-list';
-import { PlanSummary } from './plan-summary';
-import { QuestionField } from './question-field';
-import { RowNotes } from './row-notes';
+import { PreviewBody } from './preview-body';
 import { useImportPreview } from './use-import-preview';
 import { Verdict } from './verdict';
 
@@ -29,11 +27,15 @@ export function ImportReview({
   onClose: () => void;
 }): ReactElement {
   const device = useDevice();
-  const [answers, setAnswers] = useState(file.remembered);
+  const [answers, setAnswers] = useState(file.remembered.answers);
   const [progress, setProgress] = useState(0);
   const { data: preview, error, isFetching } = useImportPreview(file, answers, setProgress);
   const importing = useMutation({
     async mutationFn(plan: ImportPlan) {
+      const [doubt] = preview?.read?.doubts ?? [];
+      const words = { title: 'The balance does not add up', action: 'Import anyway' };
+      if (doubt && !(await confirm({ ...words, message: describeRowNote(doubt) })))
+        return undefined;
       await rememberAnswers(device, plan.farmId, file, answers);
       return withQuestions(async (asking) => {
         const options = { ...asking, onProgress: setProgress };
@@ -43,7 +45,8 @@ export function ImportReview({
     },
     gcTime: 0,
   });
-  const answer = (key: string, value: string): void => setAnswers({ ...answers, [key]: value });
+  const answer = (key: string, value: string): void =>
+    setAnswers({ ...answers, [key]: value || undefined });
 
   const footer = (plan: ImportPlan | undefined): ReactElement => {
     if (importing.isPending) return <ProgressBar label="Importing" fraction={progress} />;
@@ -74,35 +77,12 @@ export function ImportReview({
         )}
       </Block>
       {preview && (
-        <>
-          {preview.questions.length > 0 && (
-            <Section padded>
-              {preview.questions.map((question) => (
-                <QuestionField
-                  key={question.key}
-                  question={question}
-                  value={answers[question.key]}
-                  onChange={(value) => answer(question.key, value)}
-                />
-              ))}
-            </Section>
-          )}
-          <RowNotes title="Problems" notes={preview.plan?.problems ?? []} />
-          {preview.plan?.problems.length === 0 && (
-            <>
-              {preview.plan.questions.map(({ title, notes }) => (
-                <RowNotes
-                  key={title}
-                  title={title}
-                  notes={notes.map(({ row, text }) => ({ row, message: text }))}
-                />
-              ))}
-              <PlanSummary plan={preview.plan} />
-            </>
-          )}
-          <RowNotes title="Left out" notes={preview.read?.leftOut ?? []} />
-          <ColumnList columns={preview.columns} onAnswer={answer} />
-        </>
+        <PreviewBody
+          preview={preview}
+          answers={answers}
+          offers={file.remembered.offers}
+          onAnswer={answer}
+        />
       )}
     </Screen>
   );

@@ -67,7 +67,13 @@ export function ImportScreen(): ReactElement {
         <ListItem
           icon="table"
           title="Your old spreadsheet"
-          detail="A row for each purchase, sale, birth, death or move. Your own headings are fine."
+          detail="A tally, a list of sales and deaths, or a treatment log. Your own headings are fine."
+          onPress={choose}
+        />
+        <ListItem
+          icon="tag-outline"
+          title="A list of animals"
+          detail="A herd list, a calving book, or the tags from a reader."
           onPress={choose}
         />
         <ListItem

@@ -11,12 +11,7 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
-
-const NEW_NAMES = [
-  ['stockTypes', 'Stock types'],
-  ['locations', 'Locations'],
-  ['contacts', 'Contacts'],
-] as const;
+import { FirstFew } from './first-few';
 
 /** The dates and the money show at a glance whether the file was read as it was meant. */
 function describe(records: readonly StockRecord[], currency: string, format: Format): string {
@@ -32,15 +27,27 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
   const { setup } = useFarm();
   if (plan.records.length === 0) return null;
   const byKind = groupBy(plan.records, ({ kind }) => kind);
-  const created = NEW_NAMES.flatMap(([table, title]) => {
-    const added = plan.setupChanges[table].filter(
-      ({ id }) => !setup[table].some((row) => row.id === id),
-    );
-    return added.length > 0 ? { title, detail: added.map(({ name }) => name).join(' · ') } : [];
-  });
 
   return (
     <>
+      <Section title="Stock before and after">
+        <FirstFew
+          items={plan.onHand}
+          show={({ stockType, beforeMilli, quantityMilli }) => (
+            <ListItem
+              key={stockType.id}
+              title={stockType.name}
+              detail={
+                beforeMilli === quantityMilli
+                  ? 'No change'
+                  : `${format.quantity(beforeMilli)} before`
+              }
+              figure={format.quantity(quantityMilli)}
+              unit={unitOf(stockType)}
+            />
+          )}
+        />
+      </Section>
       <Section title="New records">
         {RECORD_KINDS.map((kind) => {
           const records = byKind.get(kind);
@@ -57,23 +64,6 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
           );
         })}
       </Section>
-      <Section title="On hand afterwards">
-        {plan.onHand.map(({ stockType, quantityMilli }) => (
-          <ListItem
-            key={stockType.id}
-            title={stockType.name}
-            figure={format.quantity(quantityMilli)}
-            unit={unitOf(stockType)}
-          />
-        ))}
-      </Section>
-      {created.length > 0 && (
-        <Section title="New to the farm">
-          {created.map((row) => (
-            <ListItem key={row.title} {...row} />
-          ))}
-        </Section>
-      )}
     </>
   );
 });

@@ -1,50 +1,63 @@
-import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
-import { labelOf } from '@stockbook/files/import/fields';
-import { KIND_CHOICES } from '@stockbook/files/import/kind-words';
-import type { Question } from '@stockbook/files/import/questions';
+import type { FileQuestion } from '@stockbook/domain/import/file-question';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
+import { Chip, ChipRow } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { Picker } from '@/ui/picker';
 import { Segmented } from '@/ui/segmented';
+import { TextField } from '@/ui/text-field';
+import { answerOptions } from './answer-options';
 
 interface QuestionFieldProps {
-  question: Question;
+  question: FileQuestion;
   value: string | undefined;
+  /** The answer for the last file like this one. */
+  lastTime?: string;
   onChange: (value: string) => void;
 }
 
 export function QuestionField({
-  question: { text, answer },
+  question,
   value,
+  lastTime,
   onChange,
 }: QuestionFieldProps): ReactElement {
   const { setup } = useFarm();
   const today = useToday();
+  const format = useFormat();
+  const { text, answer } = question;
   const field = { label: text, value, onChange };
-  if (answer === 'date') return <DateField {...field} max={today} />;
-  if (answer === 'kind') return <Picker {...field} options={KIND_CHOICES} />;
-  if (Array.isArray(answer)) {
-    return answer.length > 2 ? (
-      <Picker {...field} options={answer} />
-    ) : (
-      <Segmented {...field} options={answer} />
-    );
-  }
+  const list = answerOptions(question, value, setup);
 
-  // A name stands for the row, since the import creates a new one only when it goes ahead.
-  const rows =
-    answer === 'location'
-      ? [...setup.locations, { name: IMPLICIT_PLACE, archived: false }]
-      : setup.stockTypes;
-  const names = new Set([
-    ...rows.filter((row) => !row.archived).map((row) => row.name),
-    ...(value ? [value] : []),
-  ]);
-  const options = [...names].map((name) => ({ value: name, label: name }));
-  const noun = labelOf(answer).toLowerCase();
+  const input = (): ReactElement => {
+    if (answer === 'date') return <DateField {...field} max={today} />;
+    if (answer === 'text') return <TextField {...field} />;
+    if (list.create ?? list.options.length > 2) return <Picker {...field} {...list} />;
+    return <Segmented {...field} options={list.options} />;
+  };
+  const labelOf = (offer: string): string | undefined => {
+    if (answer === 'date') return format.day(offer);
+    return list.create ? offer : list.options.find((each) => each.value === offer)?.label;
+  };
+  const offer = value ? undefined : (lastTime ?? question.offered);
+  const label = offer && labelOf(offer);
   return (
-    <Picker {...field} options={options} create={{ noun, save: (name) => Promise.resolve(name) }} />
+    <View style={styles.field}>
+      {input()}
+      {label ? (
+        <ChipRow>
+          <Chip
+            icon={lastTime ? 'history' : 'lightbulb-on-outline'}
+            label={lastTime ? `${label}, as last time` : label}
+            onPress={() => onChange(offer)}
+          />
+        </ChipRow>
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 8 } });

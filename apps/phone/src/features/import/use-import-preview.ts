@@ -1,6 +1,6 @@
-import { farmSetup } from '@stockbook/device/device';
+import { readFarmNow } from '@stockbook/device/import/farm-now';
 import { type ImportPlan, planImport } from '@stockbook/device/import/plan-import';
-import type { Answers } from '@stockbook/files/import/questions';
+import { type Answers, openQuestions } from '@stockbook/domain/import/file-question';
 import { type ImportReading, readImport } from '@stockbook/files/import/read-import';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { OnProgress } from '@stockbook/domain/values/steps';
@@ -29,17 +29,22 @@ export function useImportPreview(
           if (signal.aborted) throw new Error('A newer answer has replaced this preview.');
           onProgress(start + share / 2);
         };
-      const setup = await farmSetup(device, farmId);
-      const reading = await readImport(file.sheets, {
-        setup,
-        format: device.format,
-        answers,
-        onProgress: half(0),
-      });
+      const context = { ...(await readFarmNow(device, farmId)), answers };
+      const reading = await readImport(file.sheets, context, half(0));
       if (!reading.read) return reading;
-      const { rows, problems: unread } = reading.read;
-      const plan = await planImport(device, farmId, rows, { unread, onProgress: half(0.5) });
-      return { ...reading, plan };
+      const { rows, problems: unread, facts } = reading.read;
+      const plan = await planImport(device, farmId, rows, {
+        unread,
+        answers,
+        facts,
+        onProgress: half(0.5),
+      });
+      const questions = [...reading.questions, ...plan.fileQuestions];
+      return {
+        ...reading,
+        questions,
+        plan: openQuestions(questions, answers).length > 0 ? undefined : plan,
+      };
     },
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -1,3 +1,4 @@
+import { sumOf } from '@stockbook/domain/values/decimal';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
@@ -6,13 +7,13 @@ import type { ImportPreview } from './use-import-preview';
 /** Where the import stands, and what to do next. */
 export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
   const format = useFormat();
-  const { missing, plan, columns } = preview;
-  const problems = plan?.problems.length ?? 0;
+  const { missing, plan, source, read } = preview;
+  const problems = new Set(plan?.problems.map(({ row }) => row)).size;
   if (missing)
     return <Banner status="attention" title={missing} message="Choose it under Columns, below." />;
   if (problems > 0) {
     const message =
-      'Nothing is imported until every row is right. Correct the file and choose it again.';
+      'Nothing is imported until every row is right. Correct them below, or in the file.';
     return (
       <Banner
         status="error"
@@ -23,13 +24,10 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
   }
   if (!plan)
     return (
-      <Banner
-        status="attention"
-        message="Answer what the file leaves open to see what it will add."
-      />
+      <Banner status="attention" message="Answer the questions below to see what it will add." />
     );
 
-  const unread = columns
+  const unread = source.columns
     .filter(({ field, custom }) => !field && !custom)
     .map(({ header }) => header);
   const remarks = [
@@ -42,9 +40,9 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
       <Banner title="Nothing to add" message={remarks.join(' ') || 'No row holds a record.'} />
     );
   }
-  const notes = plan.questions.flatMap((question) => question.notes);
-  if (notes.length > 0) {
-    const title = `${format.counted(notes.length, 'thing')} to check`;
+  const toCheck = sumOf(plan.questions, ({ notes }) => notes.length) + (read?.doubts.length ?? 0);
+  if (toCheck > 0) {
+    const title = `${format.counted(toCheck, 'thing')} to check`;
     const message = ['Read the list below. Importing will ask you.', ...remarks].join(' ');
     return <Banner status="attention" title={title} message={message} />;
   }

@@ -16,7 +16,7 @@ export const ENTER_DAYS = 'Enter whole days, from 0 to 3,650.';
 
 const kinds = ['treatment'] as const;
 const A_PERIOD = { ...aFigure('day', 0, MOST_WITHHOLD_DAYS, ENTER_DAYS), ...IN_LEDGER, kinds };
-const A_RECORD = { holds: 'text', schema: id, ...UNSEEN, kinds } as const;
+const A_RECORD = { holds: 'text', schema: id, ...UNSEEN, kinds, sheet: 'own' } as const;
 
 /** A treatment's quantity is the head treated, or 0 for all that were there. */
 export const TREATMENT_FIELDS = {

@@ -9,12 +9,11 @@ const TAKING = RECORD_KINDS.filter((kind) => takesStock(kind) || kind === 'count
 /** Which of the animals at its place a record means. With none of these, it takes the oldest. */
 export const WHICH_ANIMALS_FIELDS = {
   /** The name that an arrival gives, or that any other record means. */
-  mob: { label: 'Mob', ...A_MOB, sheet: 'none' },
+  mob: { label: 'Mob', ...A_MOB },
   toMob: {
     label: 'To mob',
     ...A_MOB,
     kinds: RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move'),
-    sheet: 'none',
   },
   /** Animals in no mob, by the id of the record that brought them onto the farm. */
   groupId: {
@@ -24,7 +23,7 @@ export const WHICH_ANIMALS_FIELDS = {
     ...IN_LEDGER,
     kinds: RECORD_KINDS.filter((kind) => KINDS[kind].effect !== 'in'),
     detail: 'none',
-    sheet: 'none',
+    sheet: 'own',
   },
   evenMix: {
     label: 'Even mix',

@@ -1,0 +1,102 @@
+import { runsNewestFirst } from '@stockbook/domain/import/import-order';
+import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
+import { looseKey, nameStem } from '@stockbook/domain/import/name-keys';
+import { balanceEffects } from '@stockbook/domain/ledger/balances';
+import { placeKey } from '@stockbook/domain/ledger/entry';
+import { MILLI } from '@stockbook/domain/values/decimal';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import { MapOf } from '@stockbook/domain/values/map-of';
+import { mapInSteps } from '@stockbook/domain/values/steps';
+import { toScaled } from '../sheet/numbers';
+import { columnOf, type Grid, textIn } from './grid';
+import type { Reading } from './reading';
+import type { Column, TableRow } from './table';
+
+/** A balance may be of a stock type at one place, of a stock type, or of everything. */
+const SCOPES = [
+  { byStock: true, byPlace: true },
+  { byStock: true, byPlace: false },
+  { byStock: false, byPlace: false },
+];
+
+async function mismatches(
+  grid: Grid,
+  records: readonly ImportedRow[],
+  { byStock, byPlace }: (typeof SCOPES)[number],
+  { notation, format, setup, balances }: Reading,
+): Promise<RowNote[]> {
+  const [stock, place] = [columnOf(grid, 'stockType'), columnOf(grid, 'location')];
+  const stems = new MapOf(nameStem);
+  const typeOf = (name: string): string => (byStock && stock ? stems.at(name) : '');
+  const placeOf = (name = ''): string => (byPlace && place ? looseKey(name) : '');
+  // Where the farm has such stock already, the file's first balance says what it starts from.
+  const carriedOn = new Set(
+    balances.map(({ stockTypeId }) => typeOf(setup.stockTypeName(stockTypeId))),
+  );
+  const running = new Map<string, number>();
+  const stated = new Set<string>();
+  const notes: RowNote[] = [];
+
+  const compare = (row: TableRow, column: Column | undefined): void => {
+    const value = column && notation.numbers.value(row.cells[column.index] ?? '');
+    if (!column || value === undefined) return;
+    const stockTypeId = typeOf(textIn(row, stock));
+    const key = placeKey({ stockTypeId, locationId: placeOf(textIn(row, place)) });
+    const [statedMilli, workedMilli] = [toScaled(value, MILLI), running.get(key) ?? 0];
+    if (statedMilli !== workedMilli && (stated.has(key) || !carriedOn.has(stockTypeId))) {
+      const message = `${column.header} is ${format.quantity(statedMilli)}, but the rows come to ${format.quantity(workedMilli)}.`;
+      notes.push({ row: row.row, message });
+    }
+    running.set(key, statedMilli);
+    stated.add(key);
+  };
+  const apply = ({
+    fields,
+    stockType,
+    names,
+    location,
+    toLocation = location,
+  }: ImportedRow): void => {
+    const effects = balanceEffects({
+      ...fields,
+      stockTypeId: typeOf(stockType),
+      toStockTypeId: typeOf(names.toStockTypeId ?? stockType),
+      locationId: placeOf(location),
+      toLocationId: placeOf(toLocation),
+    });
+    for (const [key, changeMilli] of effects) {
+      running.set(key, (fields.kind === 'count' ? 0 : (running.get(key) ?? 0)) + changeMilli);
+    }
+  };
+
+  const [opening, closing] = [columnOf(grid, 'openingTally'), columnOf(grid, 'balance')];
+  const newestFirst = runsNewestFirst(records.map(({ fields }) => fields.date));
+  const recordsAt = groupBy(newestFirst ? [...records].reverse() : records, ({ row }) => row);
+  await mapInSteps(newestFirst ? [...grid.rows].reverse() : grid.rows, (row) => {
+    const ofRow = recordsAt.get(row.row) ?? [];
+    if (!ofRow.some(({ fields }) => fields.kind === 'opening')) compare(row, opening);
+    ofRow.forEach(apply);
+    compare(row, closing);
+  });
+  return notes;
+}
+
+/** The rows where a file's own running balance differs from what its records come to. */
+export async function checkBalance(
+  grid: Grid,
+  records: readonly ImportedRow[],
+  reading: Reading,
+): Promise<RowNote[]> {
+  if (!columnOf(grid, 'balance', 'openingTally')) return [];
+  let fewest: RowNote[] | undefined;
+  for (const scope of SCOPES) {
+    if (fewest?.length === 0) break;
+    const notes = await mismatches(grid, records, scope, reading);
+    if (!fewest || notes.length < fewest.length) fewest = notes;
+  }
+  const header = columnOf(grid, 'balance')?.header;
+  const result = fewest?.length ? 'was checked' : 'adds up';
+  if (header)
+    reading.remarks.push(`${header} is a running number. It ${result}, and is not imported.`);
+  return fewest?.sort((a, b) => a.row - b.row) ?? [];
+}

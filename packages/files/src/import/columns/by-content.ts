@@ -1,0 +1,67 @@
+import { looseKey } from '@stockbook/domain/import/name-keys';
+import { soundsLike } from '@stockbook/domain/import/stock-words';
+import type { Setup } from '@stockbook/domain/model/setup';
+import { wordsOf } from '../../sheet/sheet';
+import { type Field, TALLY_FIELDS } from '../fields';
+import { columnOf, type Grid, textIn } from '../grid';
+import { kindOf } from '../kind-words';
+import type { Column } from '../table';
+
+const ROWS_LOOKED_AT = 200;
+const MOST_WORDS_IN_A_NAME = 3;
+
+function mostly({ rows }: Grid, column: Column, fits: (text: string) => unknown): boolean {
+  const texts = rows.slice(0, ROWS_LOOKED_AT).map((row) => textIn(row, column));
+  return texts.filter((text) => text && fits(text)).length * 2 > texts.length;
+}
+
+export function isOfTreatments(grid: Pick<Grid, 'columns'>): boolean {
+  const named = grid.columns.some(({ units }) => /^treatments?\b/.test(units.rest));
+  return named || Boolean(columnOf(grid, 'meatDays', 'clearOn', 'dose', 'esiDays', 'milkDays'));
+}
+
+/** Settles the columns whose meaning depends on which others there are, or on their cells. */
+export function mapByContent(grid: Grid, open: readonly Column[], setup: Setup): void {
+  const give = (field: Field, fits: (column: Column) => boolean): void => {
+    const column = columnOf(grid, field) ? undefined : open.find(fits);
+    if (column) column.field = field;
+  };
+  const headed = (words: RegExp) => (column: Column) =>
+    !column.field && words.test(column.units.rest);
+  const farmTypes = new Set(setup.stockTypes.map(({ name }) => looseKey(name)));
+  const isStock = (text: string): boolean =>
+    farmTypes.has(looseKey(text)) ||
+    (text.split(' ').length <= MOST_WORDS_IN_A_NAME &&
+      Boolean(soundsLike(text)) &&
+      !wordsOf(text).split(' ').some(kindOf));
+
+  if (isOfTreatments(grid)) {
+    const type = open.find(({ units }) => units.rest === 'type');
+    if (
+      type?.field === 'stockType' &&
+      !mostly(grid, type, (text) => soundsLike(text) === 'livestock')
+    )
+      type.field = undefined;
+    give('product', headed(/^treatments?( given| used)?$/));
+    give('reason', headed(/^(treatments?( type)?|type|reason\b.*|condition|diagnosis|problem)$/));
+    give('quantity', headed(/^(no|number|head|#|qty)( of)?( animals| head)? treated$/));
+  } else {
+    give('stockType', ({ field }) => field === 'product' && Boolean(columnOf(grid, 'quantity')));
+    give('cause', headed(/^reason$/));
+  }
+
+  const mobIsStock = columnOf(grid, 'mob') && !columnOf(grid, 'stockType');
+  give('stockType', ({ field }) => field === 'mob');
+  if (mobIsStock) give('toStockType', ({ field }) => field === 'toMob');
+  give('stockType', (column) => !column.field && mostly(grid, column, isStock));
+  if (columnOf(grid, 'eid', 'vid')) give('stockType', headed(/^(group|herd|flock|mob name)$/));
+  if (!columnOf(grid, 'in', 'out', ...TALLY_FIELDS)) {
+    // "Left" is more likely the way that a scale drafted.
+    give(
+      'kind',
+      (column) =>
+        !column.field &&
+        mostly(grid, column, (text) => (kindOf(wordsOf(text)) ?? 'left') !== 'left'),
+    );
+  }
+}

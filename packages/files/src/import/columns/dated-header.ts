@@ -1,0 +1,22 @@
+import { dateReadings } from '../../sheet/dates';
+
+const WEIGHT_WORDS =
+  /\b(live ?weight|weigh(t|ed)?|l?wg?t|lw|kgs?|lbs?|on|at)(?![a-z])\.?|[()[\]:_]/gi;
+/** Any leap year. */
+const SOME_YEAR = 2024;
+
+function isDate(text: string): boolean {
+  const { dayFirst, monthFirst } = dateReadings(text);
+  return Boolean(dayFirst ?? monthFirst);
+}
+
+export function withYear(date: string, year: number | string): string {
+  return `${date}${/[/.-]/.exec(date)?.[0] ?? ' '}${year}`;
+}
+
+/** The date in "wt. 4/14" or "3 May 2026 (kg)". "4/14 gain" has other words, and so has none. */
+export function dateInHeader(header: string): { date: string; hasYear: boolean } | undefined {
+  const date = header.replace(WEIGHT_WORDS, ' ').replace(/^[\s-]+|[\s-]+$/g, '');
+  if (isDate(date)) return { date, hasYear: true };
+  return isDate(withYear(date, SOME_YEAR)) ? { date, hasYear: false } : undefined;
+}

@@ -1,0 +1,84 @@
+import type { Answers } from '@stockbook/domain/import/file-question';
+import { looseKey } from '@stockbook/domain/import/name-keys';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import { groupBy } from '@stockbook/domain/values/group-by';
+import { numberReadings } from '../../sheet/numbers';
+import { FEE_FIELDS, PRICE_FIELDS, signOf, TALLY_FIELDS } from '../fields';
+import { columnOf, type Grid, textIn } from '../grid';
+import type { Column, TableRow } from '../table';
+
+const ROWS_LOOKED_AT = 500;
+const FEWEST_TO_SEEM_CUMULATIVE = 4;
+
+function numberIn(row: TableRow, column: Column): number {
+  const { point, comma } = numberReadings(textIn(row, column));
+  return point ?? comma ?? 0;
+}
+
+/** The share of rows in which the column moves by just the row's number, of its stock or of all. */
+function shareThatRuns(grid: Grid, total: Column): number {
+  const rows = grid.rows.slice(0, ROWS_LOOKED_AT).filter((row) => textIn(row, total));
+  const counts = grid.columns.filter(({ field }) => signOf(field));
+  const moved = (row: TableRow): number =>
+    Math.abs(sumOf(counts, (each) => signOf(each.field) * Math.abs(numberIn(row, each))));
+  const shareBy = (stock: Column | undefined): number => {
+    const runs = [...groupBy(rows, (row) => looseKey(textIn(row, stock))).values()];
+    const steps = runs.flatMap((run) =>
+      run.flatMap((row, at) => {
+        const above = run[at - 1];
+        const change = Math.abs(numberIn(row, total) - (above ? numberIn(above, total) : 0));
+        const fits = [row, above].some((each) => each && Math.abs(moved(each) - change) < 1e-6);
+        // The first may carry on from stock that the file does not show.
+        return (above ?? fits) && change + moved(row) > 0 ? fits : [];
+      }),
+    );
+    return steps.filter(Boolean).length / (steps.length || 1);
+  };
+  return Math.max(shareBy(columnOf(grid, 'stockType')), shareBy(undefined));
+}
+
+function onlyRises({ rows }: Grid, total: Column): boolean {
+  const values = rows.slice(0, ROWS_LOOKED_AT).map((row) => numberIn(row, total));
+  return (
+    values.length >= FEWEST_TO_SEEM_CUMULATIVE &&
+    values.every((value, at) => value > (values[at - 1] ?? 0))
+  );
+}
+
+/** A bare "Total" may be money, before or after fees, or a running number of head. */
+function mapTotal(grid: Grid, total: Column, answered: boolean): void {
+  const share = /[$€£]/.test(String(total.sample)) ? 0 : shareThatRuns(grid, total);
+  if (share > 0.5 && !answered) total.field = 'balance';
+  if (share > 0.5 || columnOf(grid, 'pricePerHead', 'pricePerWeight')) return;
+  if (!answered && total.field !== 'totalPrice') return;
+  const fee = columnOf(grid, 'fees');
+  total.unclear =
+    share > 0.2 ||
+    onlyRises(grid, total) ||
+    Boolean(columnOf(grid, 'in', 'out', ...TALLY_FIELDS) ?? (fee && fee.index < total.index));
+}
+
+/** Settles the columns that are worked out from others. */
+export function mapTotals(grid: Grid, answers: Answers): void {
+  const counts = grid.columns.filter(({ field }) => field !== 'quantity' && signOf(field));
+  const quantity = columnOf(grid, 'quantity');
+  if (quantity && counts.length > 0 && !answers[quantity.key]) {
+    const isBalance =
+      counts.length > 1 && /^(tally|count|head count|total head)$/.test(quantity.units.rest);
+    if (isBalance) quantity.field = 'balance';
+    // Beside a number of head, "In", "Out" and "Sold" are more likely money.
+    for (const column of isBalance ? [] : counts.filter(({ key }) => !answers[key])) {
+      Object.assign(column, { field: undefined, unclear: true });
+    }
+  }
+
+  const total = grid.columns.find(({ header }) => /^total:?$/i.test(header));
+  if (total?.sample !== undefined) mapTotal(grid, total, Boolean(answers[total.key]));
+
+  const net = columnOf(grid, 'netPrice');
+  if (!net || answers[net.key]) return;
+  const taxed = grid.columns.some(({ header }) => /\b(gst|vat|tax|docket)\b/i.test(header));
+  if (taxed || (columnOf(grid, ...PRICE_FIELDS) && columnOf(grid, 'namedFees', ...FEE_FIELDS))) {
+    net.field = undefined;
+  }
+}

@@ -1,0 +1,63 @@
+import { refuse } from '@stockbook/domain/values/refusal';
+import { mapInSteps } from '@stockbook/domain/values/steps';
+import { type Cell, NOTHING, SHEET_LIMITS } from '../sheet/sheet';
+import { type Field, labelOf } from './fields';
+import type { Column, TableRow } from './table';
+
+/** Rows under columns whose meanings are known. Each step of an import takes one and gives one. */
+export interface Grid {
+  columns: readonly Column[];
+  rows: readonly TableRow[];
+}
+
+export type Values = Partial<Record<Field, Cell>>;
+
+export function columnOf(
+  { columns }: Pick<Grid, 'columns'>,
+  ...fields: Field[]
+): Column | undefined {
+  return columns.find(({ field }) => field && fields.includes(field));
+}
+
+/** Empty for a cell that holds only a dash, and where there is no such column. */
+export function textIn({ cells }: TableRow, column: Column | undefined): string {
+  const text = String((column && cells[column.index]) ?? '');
+  return NOTHING.test(text) ? '' : text;
+}
+
+/** Gives columns other meanings. Undefined leaves one out. */
+export function remap(grid: Grid, fieldOf: (column: Column) => Field | undefined): Grid {
+  return {
+    ...grid,
+    columns: grid.columns.map((column) => ({ ...column, field: fieldOf(column) })),
+  };
+}
+
+/**
+ * Puts none, one or several rows in place of each, with new values for `fields`. Columns are added
+ * for those that it lacks, and those that are left out go.
+ */
+export async function rewrite(
+  grid: Grid,
+  fields: readonly Field[],
+  valuesOf: (row: TableRow) => Values | Values[],
+): Promise<Grid> {
+  const sources = grid.columns.filter(({ field, custom }) => field ?? custom);
+  for (const field of fields.filter((each) => !columnOf(grid, each))) {
+    const header = labelOf(field);
+    sources.push({ index: -1, header, key: '', sample: undefined, units: { rest: '' }, field });
+  }
+  const rows: TableRow[] = [];
+  await mapInSteps(grid.rows, (source) => {
+    for (const values of [valuesOf(source)].flat()) {
+      const cells = sources.map(
+        ({ field, index }) => (field && values[field]) ?? source.cells[index] ?? '',
+      );
+      rows.push({ row: source.row, cells });
+    }
+    if (rows.length <= SHEET_LIMITS.rows) return;
+    const most = SHEET_LIMITS.rows.toLocaleString('en');
+    refuse('', `This file holds more than ${most} entries. Split it, and import each part.`);
+  });
+  return { columns: sources.map((column, index) => ({ ...column, index })), rows };
+}

@@ -1,0 +1,69 @@
+import { wordsOf } from '../../sheet/sheet';
+import { hasRowPerAnimal } from '../columns/animal-columns';
+import { columnOf, remap, rewrite, textIn } from '../grid';
+import { answerKey } from '../questions';
+import { ask, type Reading } from '../reading';
+import { kindSuggested } from './animal-list';
+import type { Layout } from './layout';
+
+const HERE =
+  /^(yes|y|true|1|x|✓|active|alive|live|current|present|on (farm|hand)|in (herd|flock))$/;
+const GONE =
+  /^(no|n|false|0|inactive)$|^(sold|dead|died|deceased|culled|gone|killed|butchered|slaughtered|removed|disposed)\b/;
+const ACQUIRED = /acqui|since|joined|added/;
+
+function isHere(header: string, entry: string, reading: Reading): boolean {
+  const words = wordsOf(entry);
+  if (HERE.test(words) || GONE.test(words)) return HERE.test(words);
+  const answer = ask(reading, {
+    key: answerKey.kindWord(`${words} status`),
+    text: `Is an animal with ${entry ? `“${entry}”` : 'nothing'} under ${header} still on the farm?`,
+    answer: [
+      { value: 'here', label: 'Still here' },
+      { value: 'gone', label: 'Gone' },
+    ],
+  });
+  return answer !== 'gone';
+}
+
+export const HERD_LIST: Layout = {
+  label: 'A herd list',
+  sentence: 'This is a herd list. The animals that are still here become opening stock.',
+  needs: ['vid', 'eid'],
+  undated: true,
+  fits(grid) {
+    if (!hasRowPerAnimal(grid) || columnOf(grid, 'kind')) return false;
+    const date = columnOf(grid, 'date');
+    if (columnOf(grid, 'gone') ?? ACQUIRED.test(date?.units.rest ?? '')) return true;
+    if (columnOf(grid, 'status')) return !date || !columnOf(grid, 'averageWeight');
+    const described = columnOf(grid, 'breed', 'birthDate', 'dam', 'sire', 'oldTags');
+    const classed = columnOf(grid, 'stockType', 'sex') && !columnOf(grid, 'averageWeight');
+    return !date && !kindSuggested(grid) && Boolean(described ?? classed);
+  },
+  toRecordsSheet(grid, reading) {
+    const [date, status] = [columnOf(grid, 'date'), columnOf(grid, 'status')];
+    const departures = grid.columns.filter(({ field }) => field === 'gone');
+    const openingDay = (): string | undefined =>
+      ask(reading, {
+        key: answerKey.wholeFile('date'),
+        text: date
+          ? `From when should those with no ${date.header} date be in the book?`
+          : 'From when should they be in the book?',
+        answer: 'date',
+        offered: reading.today,
+      });
+    // What an animal weighed at birth is not what it weighs as opening stock.
+    const described = remap(grid, ({ field, units }) =>
+      field === 'averageWeight' && /^(birth|bw)\b/.test(units.rest) ? undefined : field,
+    );
+    return rewrite(described, ['kind', 'date'], (row) => {
+      const gone =
+        departures.find((column) => !/^(no?|false|0|)$/i.test(textIn(row, column))) ??
+        (status && !isHere(status.header, textIn(row, status), reading) ? status : undefined);
+      if (!gone) return { kind: 'opening', date: textIn(row, date) || openingDay() };
+      const message = `It is no longer on the farm, going by ${gone.header}.`;
+      reading.leftOut.push({ row: row.row, message });
+      return [];
+    });
+  },
+};
