@@ -37,6 +37,7 @@ function allButTheAnimal({ fields, animals, ...rest }: ImportedRow): string | un
     ...rest,
     ...fields,
     row: 0,
+    quantityMilli: 0,
     totalWeightMilli: weighed,
     averageWeightMilli: 0,
   });

@@ -55,6 +55,6 @@ export function unitsIn(words: string): Units {
     money,
     currency,
     basis: carcass ? 'carcass' : live ? 'live' : undefined,
-    rest: rest.replace(/ in $/, '').trim(),
+    rest: ((weight ?? money) ? rest.replace(/ in $/, '') : rest).trim(),
   };
 }

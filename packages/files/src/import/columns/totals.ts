@@ -21,12 +21,14 @@ function shareThatRuns(grid: Grid, total: Column): number {
   const counts = grid.columns.filter(({ field }) => signOf(field));
   const moved = (row: TableRow): number =>
     Math.abs(sumOf(counts, (each) => signOf(each.field) * Math.abs(numberIn(row, each))));
+  const opening = columnOf(grid, 'openingTally');
   const shareBy = (stock: Column | undefined): number => {
     const runs = [...groupBy(rows, (row) => looseKey(textIn(row, stock))).values()];
     const steps = runs.flatMap((run) =>
       run.flatMap((row, at) => {
         const above = run[at - 1];
-        const change = Math.abs(numberIn(row, total) - (above ? numberIn(above, total) : 0));
+        const from = above && !textIn(row, opening) ? numberIn(above, total) : 0;
+        const change = Math.abs(numberIn(row, total) - from);
         const fits = [row, above].some((each) => each && Math.abs(moved(each) - change) < 1e-6);
         // The first may carry on from stock that the file does not show.
         return (above ?? fits) && change + moved(row) > 0 ? fits : [];
