@@ -15,6 +15,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
   return withoutPush({
     ...(config as ExpoConfig),
     plugins: [...(config.plugins ?? []), ['react-native-maps', { androidGoogleMapsApiKey }]],
+    experiments: { ...config.experiments, baseUrl: process.env.BROWSER_BASE_PATH },
     extra: { ...config.extra, hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   });
 }
