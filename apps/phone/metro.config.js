@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// SQLite in a browser is WebAssembly.
-config.resolver.assetExts.push('wasm');
+// For SQLite and the fonts in a browser.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 // Every phone build passes through here, whether EAS, Xcode or Gradle started it.
 const { getTransformOptions } = config.transformer;
