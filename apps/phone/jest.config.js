@@ -12,6 +12,8 @@ const TO_TRANSFORM = [
   'burnt',
   'polylabel',
   'tinyqueue',
+  'rbush',
+  'quickselect',
   'country-to-currency',
 ];
 

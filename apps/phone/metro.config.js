@@ -4,6 +4,14 @@ const config = getDefaultConfig(__dirname);
 // For SQLite and the fonts in a browser.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// shpjs needs but-unzip, which has builds only for Node and browsers. The latter runs on phones.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'but-unzip' ? { ...context, unstable_conditionNames: ['browser'] } : context,
+    name,
+    platform,
+  );
+
 // Every phone build passes through here, whether EAS, Xcode or Gradle started it.
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, options, ...rest) => {

@@ -35,3 +35,33 @@ export function stationKml(count, names = []) {
     '<Placemark><LineString><coordinates>176,-40 176.01,-40</coordinates></LineString></Placemark>',
   );
 }
+
+/** The .shp and .dbf of named squares, each [name, west, south, side] in the projection's units. */
+export function shapefileOf(...squares) {
+  const shp = Buffer.alloc(100 + squares.length * 136);
+  shp.writeInt32BE(9994);
+  shp.writeInt32BE(shp.length / 2, 24);
+  shp.writeInt32LE(1000, 28);
+  shp.writeInt32LE(5, 32);
+  const dbf = Buffer.alloc(65 + squares.length * 41, ' ').fill(0, 0, 64);
+  dbf.set([3]);
+  dbf.writeUInt32LE(squares.length, 4);
+  dbf.set([65, 0, 41], 8);
+  dbf.write('PADDOCK', 32);
+  dbf.write('C', 43);
+  dbf.set([40], 48);
+  dbf.set([13], 64);
+
+  squares.forEach(([name, west, south, side], at) => {
+    const [start, east, north] = [100 + at * 136, west + side, south + side];
+    const writeFrom = (offset) => (value, n) => shp.writeDoubleLE(value, start + offset + n * 8);
+    shp.writeInt32BE(at + 1, start);
+    shp.writeInt32BE(64, start + 4);
+    shp.writeInt32LE(5, start + 8);
+    [west, south, east, north].forEach(writeFrom(12));
+    shp.set([1, 0, 0, 0, 5], start + 44);
+    [west, south, west, north, east, north, east, south, west, south].forEach(writeFrom(56));
+    dbf.set(Buffer.from(name), 66 + at * 41);
+  });
+  return { shp, dbf };
+}

@@ -12,8 +12,12 @@ export function readUtf8(bytes: Uint8Array, whenNot: string): string {
   }
 }
 
+export function startsWith(bytes: Uint8Array, start: readonly number[]): boolean {
+  return start.every((byte, at) => bytes[at] === byte);
+}
+
 export function isZip(bytes: Uint8Array): boolean {
-  return [0x50, 0x4b, 3, 4].every((byte, at) => bytes[at] === byte);
+  return startsWith(bytes, [0x50, 0x4b, 3, 4]);
 }
 
 /** Unpacks the wanted files. None gets more room than the size that the archive gives for it. */

@@ -1,3 +1,4 @@
+import RBush, { type BBox } from 'rbush';
 import type { Point } from './geometry';
 import { type Marker, MOST_CAPTION_LETTERS } from './scene';
 
@@ -74,15 +75,6 @@ export function frameOf(parts: readonly MarkerPart[]): Frame {
   return { left: -across, top: -down, width: across * 2, height: down * 2 };
 }
 
-function overlaps(a: Frame, b: Frame): boolean {
-  return (
-    a.left < b.left + b.width &&
-    b.left < a.left + a.width &&
-    a.top < b.top + b.height &&
-    b.top < a.top + a.height
-  );
-}
-
 export interface PlacedMarker {
   marker: Marker;
   /** The parts that there is room for. With none, its tag is drawn as a dot. */
@@ -95,7 +87,7 @@ export function placeMarkers(
   toScreen: (at: Point) => Point,
   chosenId?: string,
 ): PlacedMarker[] {
-  const taken: (Frame & { marker: Marker })[] = [];
+  const taken = new RBush<BBox & { marker: Marker }>();
   const placing = markers.map((marker) => ({
     marker,
     spot: toScreen(marker.at),
@@ -110,10 +102,10 @@ export function placeMarkers(
     for (const { marker, spot, wanted, parts } of group) {
       const part = wanted[parts.length];
       if (part?.kind !== kind) continue;
-      const { width, height } = part;
-      const frame = { marker, left: part.left + spot[0], top: part.top + spot[1], width, height };
-      if (taken.some((other) => other.marker !== marker && overlaps(frame, other))) continue;
-      taken.push(frame);
+      const [minX, minY] = [part.left + spot[0], part.top + spot[1]];
+      const room = { marker, minX, minY, maxX: minX + part.width, maxY: minY + part.height };
+      if (taken.search(room).some((other) => other.marker !== marker)) continue;
+      taken.insert(room);
       parts.push(part);
     }
   }

@@ -42,7 +42,8 @@ export function checkTagCount(texts: readonly string[]): void {
 export function kmlToGeoJson(text: string): unknown {
   const document = parse(text);
   checkNesting(document);
-  for (const list of document.getElementsByTagName('coordinates')) {
+  // Copied, since the live list would search the whole document again after each change.
+  for (const list of Array.from(document.getElementsByTagName('coordinates'))) {
     // A space ends a point, so "175.1, -40.2" would otherwise be dropped without a word.
     list.textContent = (list.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
   }

@@ -2,6 +2,7 @@ import type { FencedLocation, Location } from '@stockbook/domain/model/location'
 import { nameKey } from '@stockbook/domain/model/setup';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { boundaryArea } from './measure';
+import { outerBoundaries } from './outer';
 import type { FoundPaddock } from './read';
 
 /** One line of the preview, which the user can change. */
@@ -11,6 +12,8 @@ export interface Match {
   target?: { id?: string; name: string };
   /** Why the name is not the file's own. */
   renamed?: 'missing' | 'repeated';
+  /** How many paddocks it goes round. Such a shape is left out, or their area would count twice. */
+  surrounds?: number;
 }
 
 /** Leaves room for " (2000)" within a name's 60 characters. */
@@ -56,8 +59,23 @@ export function matchPaddocks(
   // The fence itself tells apart paddocks whose names are missing or repeated.
   pairBy(({ boundary }) => boundary && String(boundary));
   pairBy(({ name }) => name && looseKey(name));
-  nameTheRest(matches, locations);
-  return matches;
+
+  const outer = outerBoundaries(paddocks, [...free].flatMap(shapeOf));
+  const sorted = matches.map((match): Match => {
+    const surrounds = outer.get(match.paddock);
+    return surrounds ? { paddock: match.paddock, surrounds } : match;
+  });
+  nameTheRest(
+    sorted.filter(({ surrounds }) => !surrounds),
+    locations,
+  );
+  return sorted;
+}
+
+function shapeOf({ name, boundary, archived }: Location): FoundPaddock[] {
+  return boundary && !archived
+    ? [{ name, boundary, areaSquareMetres: boundaryArea(boundary) }]
+    : [];
 }
 
 function nameTheRest(matches: readonly Match[], locations: readonly Location[]): void {
@@ -97,9 +115,13 @@ export function fencedLocations(
   const byId = new Map<string | undefined, Location>(locations.map((each) => [each.id, each]));
   const byTarget = groupBy(matches, ({ target }) => target && (target.id ?? nameKey(target.name)));
   return [...byTarget.values()].flatMap((pieces) => {
-    const target = pieces[0]?.target;
+    const [first, second] = pieces;
+    const target = first?.target;
     if (!target) return [];
-    const boundary = pieces.flatMap(({ paddock }) => paddock.boundary);
+    // The map remembers where the label goes for as long as it is given the same boundary.
+    const boundary = second
+      ? pieces.flatMap(({ paddock }) => paddock.boundary)
+      : first.paddock.boundary;
     return {
       ...target,
       boundary,

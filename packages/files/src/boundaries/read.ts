@@ -1,6 +1,7 @@
 import { MOST_BOUNDARY_POINTS } from '@stockbook/domain/model/location';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { isZip, MEGABYTE, readUtf8, unzipWithin } from '../bytes';
+import type { Unzipped } from 'fflate';
+import { isZip, startsWith, MEGABYTE, readUtf8, unzipWithin } from '../bytes';
 import { type Outline, OutlineCollector } from './geojson';
 import { checkTagCount, kmlToGeoJson } from './kml';
 import {
@@ -10,6 +11,7 @@ import {
   TOO_LARGE,
 } from './limits';
 import { boundaryArea, thinnedTo } from './measure';
+import type { Layer } from './shapefile';
 
 export interface FoundPaddock extends Outline {
   areaSquareMetres: number;
@@ -23,25 +25,37 @@ export interface BoundaryFile {
 }
 
 const NOT_BOUNDARIES =
-  'This is not a KML, KMZ or GeoJSON file. Export the paddocks as one of those.';
-const NOT_UTF8 =
-  'This is not a KML, KMZ or GeoJSON file in UTF-8. Export it again, with UTF-8 as its encoding.';
+  'This is not a KML, KMZ or GeoJSON file, or a zipped shapefile. Export the paddocks as one of those.';
+const NOT_UTF8 = 'This is not a map file in UTF-8. Export it again, with UTF-8 as its encoding.';
+const LONE_SHP =
+  'This is one part of a shapefile. Zip it together with its .dbf and .prj files, and choose the zip.';
+const SHP_START = [0, 0, 0x27, 0x0a];
 
-function filesIn(bytes: Uint8Array): Uint8Array[] {
-  if (!isZip(bytes)) return [bytes];
-  const names: string[] = [];
-  const files = Object.values(
-    unzipWithin(bytes, MOST_UNPACKED_MEGABYTES, (name) => {
-      names.push(name);
-      return /\.(kml|geojson)$/i.test(name) && !name.startsWith('__MACOSX/');
-    }),
-  );
-  if (files.length > 0) return files;
-  const shapefile = names.some((name) => /\.shp$/i.test(name));
-  return refuse(
-    '',
-    shapefile ? 'This is a shapefile. Export it as KML or GeoJSON instead.' : NOT_BOUNDARIES,
-  );
+function layersIn(files: Unzipped): Layer[] {
+  const byPath = new Map(Object.entries(files).map(([path, file]) => [path.toLowerCase(), file]));
+  return Object.entries(files).flatMap(([path, shp]) => {
+    if (!/\.shp$/i.test(path)) return [];
+    const [dbf, prj] = ['dbf', 'prj'].map((end) =>
+      byPath.get(path.toLowerCase().slice(0, -3) + end),
+    );
+    const projection = prj && readUtf8(prj, NOT_UTF8).trim();
+    return { name: path.slice(path.lastIndexOf('/') + 1), shp, dbf, projection };
+  });
+}
+
+function contentsOf(bytes: Uint8Array): { documents: Uint8Array[]; layers: Layer[] } {
+  if (startsWith(bytes, SHP_START)) refuse('', LONE_SHP);
+  if (!isZip(bytes)) return { documents: [bytes], layers: [] };
+  const unzip = (ending: RegExp): Unzipped =>
+    unzipWithin(
+      bytes,
+      MOST_UNPACKED_MEGABYTES,
+      (path) => ending.test(path) && !/(^|\/)\._/.test(path),
+    );
+  const documents = Object.values(unzip(/\.(kml|geojson)$/i));
+  // An archive with both has the same paddocks in each.
+  const layers = documents.length > 0 ? [] : layersIn(unzip(/\.(shp|dbf|prj)$/i));
+  return documents.length + layers.length > 0 ? { documents, layers } : refuse('', NOT_BOUNDARIES);
 }
 
 function geoJsonOf(text: string): unknown {
@@ -73,13 +87,19 @@ function fitted(paddocks: readonly FoundPaddock[]): FoundPaddock[] {
   });
 }
 
-/** Reads KML, KMZ or GeoJSON, told apart by content, since phones lose a file's extension. */
-export function readBoundaryFile(bytes: Uint8Array): BoundaryFile {
+/** The formats are told apart by content, since phones lose a file's extension. */
+export async function readBoundaryFile(bytes: Uint8Array): Promise<BoundaryFile> {
   if (bytes.length > MOST_FILE_MEGABYTES * MEGABYTE) refuse('', TOO_LARGE);
-  const texts = filesIn(bytes).map((file) => readUtf8(file, NOT_UTF8).trim());
+  const { documents, layers } = contentsOf(bytes);
+  const texts = documents.map((file) => readUtf8(file, NOT_UTF8).trim());
   checkTagCount(texts);
   const found = new OutlineCollector();
   for (const text of texts) found.add(geoJsonOf(text));
+  if (layers.length > 0) {
+    const { shapefileToGeoJson } = await import('./shapefile');
+    for (const layer of layers) found.add(shapefileToGeoJson(layer));
+    if (found.outlines.some(({ name }) => name?.includes('\ufffd'))) refuse('', NOT_UTF8);
+  }
 
   const paddocks = found.outlines
     .map((outline) => ({ ...outline, areaSquareMetres: boundaryArea(outline.boundary) }))

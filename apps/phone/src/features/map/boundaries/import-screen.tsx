@@ -1,6 +1,6 @@
 import { refuse } from '@stockbook/domain/values/refusal';
 import { MOST_FILE_MEGABYTES, TOO_LARGE } from '@stockbook/files/boundaries/limits';
-import { type BoundaryFile, readBoundaryFile } from '@stockbook/files/boundaries/read';
+import type { BoundaryFile } from '@stockbook/files/boundaries/read';
 import { MEGABYTE } from '@stockbook/files/bytes';
 import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -17,7 +17,8 @@ async function chooseFile(): Promise<(BoundaryFile & { name: string }) | undefin
   const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
   if (!picked) return undefined;
   if ((picked.size ?? 0) > MOST_FILE_MEGABYTES * MEGABYTE) refuse('', TOO_LARGE);
-  return { name: picked.name, ...readBoundaryFile(await readPicked(picked.uri)) };
+  const { readBoundaryFile } = await import('@stockbook/files/boundaries/read');
+  return { name: picked.name, ...(await readBoundaryFile(await readPicked(picked.uri))) };
 }
 
 export function ImportBoundariesScreen(): ReactElement {
@@ -47,7 +48,7 @@ export function ImportBoundariesScreen(): ReactElement {
       <Empty
         icon="vector-polygon"
         title="Your fences, from a file"
-        message="Export your paddocks as KML, KMZ or GeoJSON from Google Earth, your fertiliser company or your last farm software. You check them before anything is saved."
+        message="Export your paddocks as KML, KMZ, GeoJSON or a zipped shapefile from Google Earth, your fertiliser company or your last farm software. You check them before anything is saved."
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ function Outcome({ target, renamed }: Match): ReactElement {
 }
 
 export function MatchRow({ match, onPress }: { match: Match; onPress: () => void }): ReactElement {
-  const { paddock, target, renamed } = match;
+  const { paddock, target, renamed, surrounds } = match;
   const { setup } = useFarm();
   const format = useFormat();
   const area = (squareMetres: number): string =>
@@ -35,6 +35,7 @@ export function MatchRow({ match, onPress }: { match: Match; onPress: () => void
     renamed
       ? RENAMED[renamed]
       : paddock.name && paddock.name !== title && `“${paddock.name}” in the file`,
+    surrounds && `Goes round ${format.counted(surrounds, 'paddock')}`,
     typed && `Keeps your ${area(typed)}`,
     location?.boundary && 'Replaces its boundary',
     location?.archived && 'Archived',

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { saveBoundaries } from '@stockbook/device/map/boundaries';
 import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
 import { sumOf } from '@stockbook/domain/values/decimal';
-import { plural } from '@stockbook/domain/values/format';
+import { type Format, plural } from '@stockbook/domain/values/format';
 import { fencedLocations, type Match, matchPaddocks } from '@stockbook/files/boundaries/match';
 import type { BoundaryFile } from '@stockbook/files/boundaries/read';
 import { useMutation } from '@tanstack/react-query';
@@ -22,13 +22,17 @@ import { toast } from '@/ui/toast';
 import { MatchRow, TargetPicker } from './match-row';
 import { OutlineMap } from './outline-map';
 
-const counted = (count: number, noun: string): string => `${count} ${plural(count, noun)}`;
-
-function describePlan(matched: number, created: number, strays: number): string {
+function describePlan(
+  { matched, created, outer, strays }: Record<'matched' | 'created' | 'outer' | 'strays', number>,
+  format: Format,
+): string {
   const sentences = [
-    matched > 0 && `${matched} matched to your locations.`,
-    created > 0 && `${counted(created, 'new location')} will be added.`,
-    strays > 0 && `${strays} ${plural(strays, 'point or line', 'points and lines')} left out.`,
+    matched > 0 && `${format.count(matched)} matched to your locations.`,
+    created > 0 && `${format.counted(created, 'new location')} will be added.`,
+    outer > 0 &&
+      `${format.count(outer)} outer ${plural(outer, 'boundary', 'boundaries')} left out, so that no land counts twice.`,
+    strays > 0 &&
+      `${format.count(strays)} ${plural(strays, 'point or line', 'points and lines')} left out.`,
     'Tap a paddock to change its match.',
   ];
   return sentences.filter(Boolean).join(' ');
@@ -49,7 +53,8 @@ export function Preview({
     [matches, setup.locations],
   );
   const created = fenced.filter(({ id }) => !id).length;
-  const howMany = counted(fenced.length, 'paddock');
+  const outer = matches.filter(({ surrounds }) => surrounds).length;
+  const howMany = device.format.counted(fenced.length, 'paddock');
   const squareMetres = sumOf(matches, ({ paddock, target }) =>
     target ? paddock.areaSquareMetres : 0,
   );
@@ -89,7 +94,12 @@ export function Preview({
               <Text variant="heading">
                 {howMany} · {describeArea(squareMetres, areaUnitOf(setup.farm), device.format)}
               </Text>
-              <Text variant="detail">{describePlan(fenced.length - created, created, strays)}</Text>
+              <Text variant="detail">
+                {describePlan(
+                  { matched: fenced.length - created, created, outer, strays },
+                  device.format,
+                )}
+              </Text>
             </Block>
             <Section />
           </>
