@@ -1,5 +1,7 @@
 import type { Device } from '@stockbook/device/device';
+import { closeYear } from '@stockbook/device/year-end/close-year';
 import { addDays, addMonths } from '@stockbook/domain/values/day';
+import { financialYearOf } from '@stockbook/domain/year-end/financial-year';
 import { BREEDING_YEAR } from './breeding-year';
 import { CATTLE_YEAR } from './cattle-year';
 import { setDemoAlarms } from './demo-alarms';
@@ -46,6 +48,7 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
   const farm = await setUpDemoFarm(device);
   const today = device.today();
   const diary = new Diary(device, farm, `${addMonths(today, -42).slice(0, 4)}-07-01`);
+  const firstYear = financialYearOf(diary.date, {});
   await openBooks(diary);
   await valueStock(diary);
   for (; diary.date <= today; diary.date = addDays(diary.date, 1)) {
@@ -58,5 +61,6 @@ export async function buildDemoFarm(device: Device): Promise<DemoFarm> {
   await addDemoAttachments(device, farm);
   await mapDemoFarm(device, farm);
   await setDemoAlarms(device, farm);
+  await closeYear(device, farm.farmId, firstYear);
   return farm;
 }

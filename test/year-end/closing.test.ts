@@ -1,3 +1,4 @@
+import { keepBoth, readConflicts } from '@stockbook/device/attention/conflicts';
 import { farmSetup, readFarm } from '@stockbook/device/device';
 import { setPaid } from '@stockbook/device/dockets/payment';
 import {
@@ -8,6 +9,7 @@ import {
   undoDeleteRecord,
   unreconcileRecord,
 } from '@stockbook/device/records/save-record';
+import { editFarm } from '@stockbook/device/setup/farms';
 import { mergeNamed } from '@stockbook/device/setup/merge';
 import { closeYear, reopenYear } from '@stockbook/device/year-end/close-year';
 import { changesSinceClosing, readChangedYears } from '@stockbook/device/year-end/late-changes';
@@ -72,6 +74,26 @@ test('a closed year locks its records and refuses new ones, until it is reopened
   for (const attempt of attempts) await attempt();
 });
 
+test('a docket’s later line cannot shift fees onto its line in a closed year', async () => {
+  const farm = await breedingFarm();
+  const { device, farmId } = farm;
+  const rows = [
+    'Date,Kind,Stock type,Quantity,Total price,Docket,Docket fees',
+    '2025-06-30,purchase,Ewes,10,1000,A 1,100',
+    '2025-07-01,purchase,Ewes,10,1000,A 1,',
+  ];
+  await importFile(device, farmId, Buffer.from(rows.join('\n')));
+  await closeYear(device, farmId, YEAR);
+  const [later] = await farm.figures((source) =>
+    source.entries({ from: '2025-07-01', to: '2025-07-01' }),
+  );
+  await expect(
+    editRecord(device, farmId, later.id, { quantityMilli: 15_000, totalCents: 150_000 }),
+  ).rejects.toThrow(CLOSED);
+  await editRecord(device, farmId, later.id, { notes: 'Second truck' });
+  await setPaid(device, farmId, later.id, '2025-07-20');
+});
+
 test('a year that has not ended cannot be closed, and reopening one reopens those after it', async () => {
   const { device, farmId } = await breedingFarm();
   await expect(
@@ -134,6 +156,23 @@ describe('with a phone that was offline', () => {
       for (const device of phones) expect(await listed(device)).toEqual([]);
     },
   );
+
+  test('a closing that loses to its change of settings can be kept too', async () => {
+    const { farmId, phones, listed, death, backUp } = await threePhones();
+    await closeYear(phones[0], farmId, year);
+    await addRecord(phones[1], farmId, death);
+    await editFarm(phones[1], farmId, { name: 'Renamed' });
+    for (const at of [0, 1, 0]) await backUp(phones[at]);
+
+    const [conflict] = await readFarm(phones[0], farmId, (copy) => readConflicts(copy, 5));
+    await keepBoth(phones[0], farmId, conflict);
+    for (const at of [0, 1, 0]) await backUp(phones[at]);
+    expect((await farmSetup(phones[1], farmId)).farm).toMatchObject({
+      name: 'Renamed',
+      closedYears: [year],
+    });
+    expect(await listed(phones[0])).toMatchObject([{ year }]);
+  });
 
   test('nothing is listed for what the closing took in, or for a payment', async () => {
     const { farmId, phones, listed, death, backUp, purchase } = await threePhones();

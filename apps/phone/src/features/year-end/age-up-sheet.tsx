@@ -90,7 +90,7 @@ function AgeUpLines({ form, date, balances }: SheetProps): ReactElement {
           />
         </Block>
       ) : null}
-      <Section note="They keep their paddocks, mobs, ages, weights and withholding. Each type remembers what it became.">
+      <Section note="They keep their paddocks, mobs, ages, weights and withholding. Where a class goes two ways, as calves do, reclass one part of it first.">
         {groupBySpecies(held, ({ stockType }) => stockType).flatMap(({ key, name, items }) => [
           <GroupHeading key={key} title={name} summary="Become" />,
           ...items.map((each) => <AgeUpLine key={each.stockType.id} form={form} {...each} />),

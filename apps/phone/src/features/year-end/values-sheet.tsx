@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { useField } from '@/ui/form';
 import { NumberField } from '@/ui/number-field';
 import { Section } from '@/ui/section';
-import { Empty } from '@/ui/states';
+import { Empty, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { AverageCostSheet } from './average-cost-sheet';
 import { readEntries, SheetLine } from './sheet-line';
@@ -76,6 +76,7 @@ function ValueLines({ form, date, balances }: SheetProps): ReactElement {
   const held = ownStock(balances, setup).sort(
     (a, b) => Number(!a.quantityMilli) - Number(!b.quantityMilli),
   );
+  if (!values) return <Loading />;
   if (held.length === 0)
     return (
       <Empty
@@ -158,7 +159,7 @@ function Worth({ form, date, balances }: SheetProps): ReactElement | null {
 export const VALUES_SHEET: SheetKind = {
   name: 'stock-values',
   title: 'Stock values',
-  dateHint: 'What one head is worth, before tax, from this day on.',
+  dateHint: 'Per head or unit, from this day on.',
   saveLabel: 'Save the values',
   saved: 'Values saved',
   Lines: ValueLines,

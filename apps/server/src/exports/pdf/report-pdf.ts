@@ -95,7 +95,8 @@ function* reportBlocks(
   if (report.rotation) yield* rotationBlocks(sheet, report.rotation, format);
   for (const part of parts) yield* part;
   yield gap(14);
-  for (const note of report.notes) yield* paragraph(sheet, note, NOTE);
+  const notes = report.notes.flatMap((note) => paragraph(sheet, note, NOTE));
+  yield* [...keptWithNext(notes.slice(0, -1)), ...notes.slice(-1)];
 }
 
 /** Of one farm and range. Each starts a page, which is turned whichever way suits its tables. */

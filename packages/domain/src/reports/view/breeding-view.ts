@@ -122,7 +122,7 @@ export function breedingLine(row: RowReader): ReportLine {
   const latest = reached.at(-1);
   return {
     title: `${row.name} mating`,
-    detail: `${row.text('mated') ?? ''} ${plural(row.number('mated'), 'female')} mated`,
+    detail: `${row.text('mated') ?? ''} mated`,
     figure: latest && { label: latest.label, text: latest.rate, unit: latest.label.toLowerCase() },
     facts: [
       ...reached.map(({ label, head, rate }): Fact => ({

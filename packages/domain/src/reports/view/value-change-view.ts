@@ -29,14 +29,13 @@ function rowOf(name: string, types: readonly AccountOfType[]): ReportRow {
   };
 }
 
-/** A type that came and went inside the range is listed only if its value priced some rations. */
 export function valueChangeTable({ species, name, types }: AccountOfSpecies, setup: Setup): Table {
   return {
     key: `change ${species}`,
     title: `${name}: change in value`,
     columns: COLUMNS,
     rows: types
-      .filter(({ milli }) => milli.opening || milli.closing || milli.used)
+      .filter(({ milli }) => milli.opening || milli.closing)
       .map((type) => ({
         ...rowOf(setup.stockTypeName(type.stockTypeId), [type]),
         each: cell(type.closingValueE4),

@@ -84,9 +84,8 @@ export const FORM_PARTS: readonly FormPart[] = [
   },
   {
     field: 'lostHead',
-    hint: 'Born dead, or died before this count. They never enter stock.',
+    placeholder: 'Optional. They never enter stock',
     feature: 'breeding',
-    folded: 'losses',
   },
   {
     Input: WeightFields,
