@@ -1,4 +1,4 @@
-// Draws the app's icons into apps/phone/assets. Run `npm run icons` after changing the look.
+// Draws the app's icons into apps/phone. Run `npm run icons` after changing the look.
 import { fileURLToPath } from 'node:url';
 import { LIGHT } from '@stockbook/domain/look/colours';
 import { EAR_TAG_PATH, HILL_PATHS, TALLY_PATH } from '@stockbook/domain/look/shapes';
@@ -19,23 +19,24 @@ const COVER = `<rect width="100" height="100" fill="${LIGHT.cover}"/>
     <path d="${HILL_PATHS.farHill}" fill="${LIGHT.farHill}"/>
     <path d="${HILL_PATHS.nearHill}" fill="${LIGHT.nearHill}"/></g>`;
 
+const TILE = `<rect width="100" height="100" rx="20" fill="${LIGHT.cover}"/>${tag(82, LIGHT.tag)}`;
+
 // Android may crop an adaptive icon, or a splash icon, to a circle of 61% of its width.
 const PICTURES: [name: string, pixels: number, drawing: string][] = [
-  ['icon', 1024, COVER + tag(72, LIGHT.tag)],
-  ['adaptive-background', 432, COVER],
-  ['adaptive-foreground', 432, tag(48, LIGHT.tag)],
-  ['adaptive-monochrome', 432, tag(48, 'white')],
-  ['splash', 1024, tag(76, LIGHT.tag)],
-  ['notification', 96, tag(92, 'white')],
-  [
-    'favicon',
-    48,
-    `<rect width="100" height="100" rx="20" fill="${LIGHT.cover}"/>${tag(82, LIGHT.tag)}`,
-  ],
+  ['assets/icon', 1024, COVER + tag(72, LIGHT.tag)],
+  ['assets/adaptive-background', 432, COVER],
+  ['assets/adaptive-foreground', 432, tag(48, LIGHT.tag)],
+  ['assets/adaptive-monochrome', 432, tag(48, 'white')],
+  ['assets/splash', 1024, tag(76, LIGHT.tag)],
+  ['assets/notification', 96, tag(92, 'white')],
+  ['assets/favicon', 48, TILE],
+  ['public/icon-192', 192, TILE],
+  ['public/icon-512', 512, TILE],
+  ['public/icon-maskable', 512, COVER + tag(62, LIGHT.tag)],
 ];
 
 for (const [name, pixels, drawing] of PICTURES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">${drawing}</svg>`;
-  const file = fileURLToPath(new URL(`../apps/phone/assets/${name}.png`, import.meta.url));
+  const file = fileURLToPath(new URL(`../apps/phone/${name}.png`, import.meta.url));
   await sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toFile(file);
 }

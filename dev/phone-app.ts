@@ -1,7 +1,21 @@
 import { type ChildProcess, spawn } from 'node:child_process';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from './expo-cli';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from '../apps/phone/browser/export-app';
 import type { TileStandIn } from './stand-ins/tiles';
+
+/** Expo serves the public folder as it is. An export writes the real worker in this one's place. */
+export async function buildServiceWorker(): Promise<void> {
+  await build({
+    entryPoints: [fileURLToPath(new URL('service-worker.ts', import.meta.url))],
+    outdir: join(PHONE_FOLDER, 'public'),
+    bundle: true,
+    minify: true,
+    banner: { js: '/* eslint-disable */' },
+  });
+}
 
 /** Expo's dev server, which serves the app to browsers and to development builds on phones. */
 export function startPhoneApp(port: number, serverUrl: string, tiles: TileStandIn): ChildProcess {

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/platform/jitless';
 import { backUpInBackground } from '@/features/backup/background-backup';
 import { runInBackground } from '@/platform/background-task';
 import { platformServices } from '@/services/platform-services';

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from '../../dev/expo-cli';
+import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from '../../apps/phone/browser/export-app';
 
 const OUTPUT = join(PHONE_FOLDER, 'dist/phones');
 const PLATFORMS = ['ios', 'android'];

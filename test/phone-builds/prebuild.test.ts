@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import { LIGHT } from '@stockbook/domain/look/colours';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from '../../dev/expo-cli';
+import { EXPO_CLI, OFFLINE, PHONE_FOLDER } from '../../apps/phone/browser/export-app';
 
 const MODULES = join(PHONE_FOLDER, '../../node_modules');
 const MANIFEST = 'src/main/AndroidManifest.xml';

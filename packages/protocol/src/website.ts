@@ -1,6 +1,9 @@
 import { type } from 'arktype';
 import { route } from './route';
 
+/** Where the server serves the app's browser build. */
+export const APP_PATH = '/book';
+
 /** Each is absent when its service is off. Both kinds of token are made to be public. */
 const settingsSchema = type({
   'tiles?': { token: 'string', 'apiUrl?': 'string' },

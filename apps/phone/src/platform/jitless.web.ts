@@ -1,0 +1,4 @@
+import { configure } from 'arktype/config';
+
+// The content security policy forbids the code that ArkType would compile.
+configure({ jitless: true });
