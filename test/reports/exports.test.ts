@@ -47,6 +47,11 @@ const figure = (text) => (text ? Number(text) : null);
 const grouped = (number, decimals = 0) =>
   number.toLocaleString('en-NZ', { minimumFractionDigits: decimals });
 
+const LINES =
+  'Opening,Born,Purchased,Produced,Reclassed in,Found,Sold,Died,Used,Reclassed out,Missing,Closing'.split(
+    ',',
+  );
+
 describe('the sample year', () => {
   test('is the same over HTTP as on the phone, where it has the expected figures', async () => {
     const { device, farmId } = year;
@@ -93,7 +98,10 @@ describe('the sample year', () => {
       reconciliation: [
         ...(await table('reconciliation', 'Livestock')).slice(0, -1),
         ...(await table('reconciliation', 'Other stock')),
-      ].map((row) => [row['Stock type'], ...Object.values(row).slice(2).map(Number)]),
+      ].map((row) => [
+        row['Stock type'],
+        ...LINES.map((line) => Number({ Used: row['Home kill'], ...row }[line] ?? 0)),
+      ]),
     };
     for (const key in expected) expect(inAnyOrder(found[key])).toEqual(inAnyOrder(expected[key]));
   });

@@ -43,8 +43,10 @@ export async function readPastImports(device: Device, farmId: string): Promise<P
 /** Gives the rows that are new. */
 async function writeSetup(
   change: FarmChange,
-  { setupChanges }: ImportPlan,
+  { setupChanges, farmChanges, records }: ImportPlan,
 ): Promise<PastImport['created']> {
+  if (records.length > 0 && Object.keys(farmChanges).length > 0)
+    await change.edit('farms', change.farmId, farmChanges);
   const created: PastImport['created'] = [];
   for (const table of ['stockTypes', 'locations', 'contacts'] as const) {
     for (const row of setupChanges[table]) {

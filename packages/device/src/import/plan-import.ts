@@ -21,6 +21,7 @@ import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book'
 import { nameQuestions, type NewName } from '@stockbook/domain/import/new-names';
 import { settleRepeats } from '@stockbook/domain/import/repeat-questions';
 import { rowKey } from '@stockbook/domain/import/row-key';
+import { type FarmSettings, takeSetup } from '@stockbook/domain/import/take-setup';
 import { Balances } from '@stockbook/domain/ledger/balances';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { forEachEntry } from '@stockbook/domain/ledger/source';
@@ -54,6 +55,7 @@ export interface ImportPlan extends Additions, ImportForecast {
   told: Told;
   records: StockRecord[];
   setupChanges: SetupChanges;
+  farmChanges: FarmSettings;
   newNames: NewName[];
   /** About names and repeats. Nothing is forecast while one is open. */
   fileQuestions: FileQuestion[];
@@ -119,6 +121,8 @@ export async function planImport(
   };
 
   const problems = [...unread];
+  const isEmpty = !(await ledgerSource(device, farmId).span());
+  const farmChanges = takeSetup(rows, { names, setup: before, isEmpty }, problems);
   const candidates: Candidate[] = [];
   const addCandidate = (imported: ImportedRow): void => {
     const record = withoutUndefined({
@@ -153,7 +157,7 @@ export async function planImport(
   relink(candidates, (id) => (known.has(id) ? id : (localIdOf(id, farmId) ?? id)));
   await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
-  const { setup, setupChanges } = names.neededBy(records);
+  const { setup, setupChanges } = names.neededBy(records, isEmpty && records.length > 0);
   const newNames = names.newNames(records, candidates);
   const exported = localIdOf(rows[0]?.id, farmId) !== undefined;
   const fileQuestions = [
@@ -171,7 +175,7 @@ export async function planImport(
   forecast.problems.sort((a, b) => a.row - b.row);
   return {
     ...{ importId, farmId, revision, rows, added, records, setupChanges, setup, ...forecast },
-    ...{ newNames, fileQuestions, told: { answers, facts } },
+    ...{ farmChanges, newNames, fileQuestions, told: { answers, facts } },
     skipped: candidates.length - added.length,
   };
 }

@@ -1,6 +1,7 @@
 import type { Fee, FieldWith, RecordInput } from '../model/record';
 import type { Format } from '../values/format';
 import { Refusal } from '../values/refusal';
+import type { SetupEntry } from './setup-entries';
 
 type Reference = FieldWith<{ holds: 'reference' }>;
 type OfDocket = 'docketId' | 'docketPart' | 'docketFees' | 'amountPaidCents';
@@ -39,6 +40,7 @@ export interface ImportedRow {
   /** The farm that it was exported from kept it, though it took more than there was. */
   leftShortfall?: boolean;
   animals?: ImportedAnimal[];
+  setup?: SetupEntry[];
   custom?: [label: string, value: string][];
   /** Rows with one `key` are one docket, in the order of their `line`. */
   docket?: { key: string; name?: string; line: number; fees: Fee[]; amountPaidCents?: number };

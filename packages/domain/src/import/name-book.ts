@@ -29,7 +29,7 @@ const REFERRING = {
 
 type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]> };
 
-/** New rows, and stock types that gain a custom field. */
+/** New rows, and those that the file tells more of. */
 export type SetupChanges = { [Table in keyof Named]: Named[Table][] };
 
 /** The unit of supplies while it is being asked, so that their rows are not checked as livestock. */
@@ -100,13 +100,18 @@ export class NameBook {
   }
 
   /** The changes that these records need, and the farm's setup with them. Skipped rows need none. */
-  neededBy(records: readonly RecordInput[]): { setup: Setup; setupChanges: SetupChanges } {
+  neededBy(
+    records: readonly RecordInput[],
+    unusedToo: boolean,
+  ): { setup: Setup; setupChanges: SetupChanges } {
     const used = new Set<string | undefined>();
     for (const field of fieldsWith({ holds: 'reference' })) {
       for (const record of records) used.add(record[field]);
     }
+    for (const { id, ownerId } of this.changed.stockTypes.values())
+      if (used.has(id)) used.add(ownerId);
     const needed = <Table extends keyof Named>(table: Table): Named[Table][] =>
-      [...this.changed[table].values()].filter(({ id }) => used.has(id));
+      [...this.changed[table].values()].filter(({ id }) => unusedToo || used.has(id));
     const all = <Table extends keyof Named>(table: Table): Named[Table][] => {
       const rows = [...(this.before[table] as Named[Table][]), ...needed(table)];
       return [...new Map(rows.map((row) => [row.id, row])).values()];
@@ -172,8 +177,36 @@ export class NameBook {
     };
     refer('stockTypes', (name) => this.stockType(name).id);
     refer('locations', (name) => this.locationId(name));
-    refer('contacts', (name) => this.find('contacts', name, (named) => ({ ...named, role })).id);
+    refer('contacts', (name) => this.contactId(name, role));
     return input;
+  }
+
+  isInFile(table: keyof Named, name: string): boolean {
+    return this.spellings[table].has(looseKey(name));
+  }
+
+  /** A new type is counted in head, unless a row gives it another unit. */
+  livestock(name: string): StockType {
+    if (!this.units.has(looseKey(name))) this.units.set(looseKey(name), 'head');
+    return this.stockType(name);
+  }
+
+  location(name: string): Location {
+    return this.find('locations', name, (named) => named);
+  }
+
+  contactId(name: string, role: Contact['role'] = 'other'): string {
+    return this.find('contacts', name, (named) => ({ ...named, role })).id;
+  }
+
+  amend<Table extends keyof Named>(
+    table: Table,
+    row: Named[Table],
+    patch: Partial<Named[Table]>,
+  ): void {
+    if (Object.keys(patch).length === 0) return;
+    this.check(table, { ...row, ...patch }, row.name);
+    this.changed[table].set(row.id, Object.assign(row, patch));
   }
 
   private everyType({ stockType, fields }: ImportedRow): StockType | undefined {
@@ -195,7 +228,7 @@ export class NameBook {
 
   private locationId(name: string | undefined): string | undefined {
     if (!name || (name === IMPLICIT_PLACE && !this.byName.locations.has(name))) return undefined;
-    return this.find('locations', name, (named) => named).id;
+    return this.location(name).id;
   }
 
   private customKey(stockType: StockType, label: string): string {

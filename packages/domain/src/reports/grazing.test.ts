@@ -216,3 +216,43 @@ test('each paddock’s figures are those of looking at it as every day ends', as
   );
   await fc.assert(property, { seed: 16, numRuns: 60 });
 });
+
+test('trading takes no average across species, and the reconciliation is of own stock alone', async () => {
+  const sold = (stockTypeId, dollars) => ({
+    stockTypeId,
+    contactId: 'Smith',
+    priceMode: 'perHead',
+    pricePerHeadE4: dollars * 10_000,
+  });
+  const lines = [
+    ...['Steers', 'Bulls', 'Ewes', 'Hay'].map((stockTypeId) => [0, 'opening', 10, { stockTypeId }]),
+    [0, 'arrived', 20, HEIFERS],
+    [1, 'sale', 3, sold('Steers', 1000)],
+    [1, 'sale', 1, sold('Bulls', 3000)],
+    [1, 'sale', 10, sold('Ewes', 100)],
+  ];
+  const trading = await report('trading', lines, 0, 9);
+  const averages = (key) =>
+    trading[key].map((row) => (row.name ? [row.species ?? row.name, row.perHead] : row));
+  expect(averages('sale-type')).toEqual([
+    ...['Sheep', ['Ewes', 100_00], 'Beef cattle', ['Bulls', 3000_00], ['Steers', 1000_00]],
+    ...[
+      ['All beef cattle', 1500_00],
+      ['Total', undefined],
+    ],
+  ]);
+  expect(averages('sale-contact')).toEqual([
+    ['Sheep', 100_00],
+    ['Beef cattle', 1500_00],
+    ['Smith, in all', undefined],
+    ['Total', undefined],
+  ]);
+
+  const { livestock, columns } = await report('reconciliation', lines, 0, 9);
+  expect(livestock.slice(-2)).toMatchObject([
+    { name: 'All beef cattle', opening: 20_000, sold: 4000, closing: 16_000 },
+    { name: 'All livestock', opening: 30_000, sold: 14_000, closing: 16_000 },
+  ]);
+  expect(columns('livestock')).toContain('Home kill');
+  expect(columns('other')).not.toContain('Born');
+});

@@ -1,6 +1,7 @@
 import type { Entry } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
 import type { Setup } from '../model/setup';
+import { isOwnStock } from '../model/stock-type';
 import { KINDS, RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
 import type { DayRange } from '../values/day';
 import { MapOf } from '../values/map-of';
@@ -52,5 +53,8 @@ export async function reconciliationReport(
   for (const held of closing.holdings()) add(held.stockTypeId, 'closing', held.quantityMilli);
 
   const rows = inStockOrder(types.made.values(), setup);
-  return rows.filter(({ milli }) => Object.values(milli).some(Boolean));
+  return rows.filter(
+    ({ stockTypeId, milli }) =>
+      isOwnStock(setup.stockType(stockTypeId)) && Object.values(milli).some(Boolean),
+  );
 }

@@ -1,19 +1,24 @@
 import { forEachEntry, type LedgerSource } from '../ledger/source';
 import { compareNames, type Setup } from '../model/setup';
-import { isLivestock } from '../model/stock-type';
+import { groupBySpecies } from '../species/species';
 import { type DayRange, laterDay, monthsOf, startOfMonth } from '../values/day';
+import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
 import { inStockOrder } from './replay-range';
 import { type TradeFigures, TradeTally } from './trade-tally';
 
 export type TradeKind = 'sale' | 'purchase';
 
-/** For a contact and in the total, the quantity, weights and averages are of livestock alone. */
+/** Quantity and weights are of livestock alone, and there are averages only if it is of one species. */
+export interface MixedTrades extends TradeFigures {
+  bySpecies: (TradeFigures & { key: string; name: string })[];
+}
+
 export interface Trades {
   byStockType: (TradeFigures & { stockTypeId: string })[];
   /** In name order, then the trades with no contact. */
-  byContact: (TradeFigures & { contactId?: string })[];
-  total: TradeFigures;
+  byContact: (MixedTrades & { contactId?: string })[];
+  total: MixedTrades;
 }
 
 export interface TradingMonth {
@@ -31,18 +36,42 @@ type Tallies = MapOf<string, MapOf<string | undefined, TradeTally>>;
 
 const newTally = (): TradeTally => new TradeTally();
 
+interface Part {
+  stockTypeId: string;
+  contactId?: string;
+  tally: TradeTally;
+}
+
+function withoutAverages({ live, carcass, ...figures }: TradeFigures): TradeFigures {
+  return {
+    ...figures,
+    perHeadCents: undefined,
+    yieldE4: undefined,
+    live: live && { weight: live.weight },
+    carcass: carcass && { weight: carcass.weight },
+  };
+}
+
+function addUp(parts: readonly Part[], setup: Setup): MixedTrades {
+  const unit = setup.farm.weightUnit;
+  const groups = groupBySpecies(parts, ({ stockTypeId }) => setup.stockType(stockTypeId));
+  const all = newTally();
+  const bySpecies = groups.map(({ key, name, livestock, items }) => {
+    const [sum, add] = [newTally(), livestock ? 'addTally' : 'addMoney'] as const;
+    for (const { tally } of items) sum[add](tally);
+    all.addTally(sum);
+    return { key, name, ...sum.figures(unit) };
+  });
+  const mixed = groups.filter(({ livestock }) => livestock).length > 1;
+  return { ...(mixed ? withoutAverages(all.figures(unit)) : all.figures(unit)), bySpecies };
+}
+
 function summarise(tallies: Tallies, setup: Setup): Trades {
+  const parts = [...tallies.made].flatMap(([stockTypeId, contacts]) =>
+    [...contacts.made].map(([contactId, tally]) => ({ stockTypeId, contactId, tally })),
+  );
   const ofType = new MapOf<string, TradeTally>(newTally);
-  const ofContact = new MapOf<string | undefined, TradeTally>(newTally);
-  const total = newTally();
-  for (const [stockTypeId, contacts] of tallies.made) {
-    const add = isLivestock(setup.stockType(stockTypeId)) ? 'addTally' : 'addMoney';
-    for (const [contactId, tally] of contacts.made) {
-      ofType.at(stockTypeId).addTally(tally);
-      ofContact.at(contactId)[add](tally);
-      total[add](tally);
-    }
-  }
+  for (const { stockTypeId, tally } of parts) ofType.at(stockTypeId).addTally(tally);
 
   const unit = setup.farm.weightUnit;
   const nameOf = (contactId?: string): string => setup.contact(contactId)?.name ?? '';
@@ -51,10 +80,10 @@ function summarise(tallies: Tallies, setup: Setup): Trades {
       [...ofType.made].map(([stockTypeId, tally]) => ({ stockTypeId, ...tally.figures(unit) })),
       setup,
     ),
-    byContact: [...ofContact.made]
+    byContact: [...groupBy(parts, ({ contactId }) => contactId)]
       .sort(([a], [b]) => Number(!a) - Number(!b) || compareNames(nameOf(a), nameOf(b)))
-      .map(([contactId, tally]) => ({ contactId, ...tally.figures(unit) })),
-    total: total.figures(unit),
+      .map(([contactId, theirs]) => ({ contactId, ...addUp(theirs, setup) })),
+    total: addUp(parts, setup),
   };
 }
 

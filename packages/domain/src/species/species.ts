@@ -25,6 +25,14 @@ export function speciesName(species: string): string {
   return known ? SPECIES[known] : species;
 }
 
+/** "Beef cattle" and "BEEF" are beef. Any other word is a species of the user's own. */
+export function speciesCalled(name: string): string {
+  const said = [nameKey(name), `${nameKey(name)}s`];
+  const isSaid = (known: KnownSpecies): boolean =>
+    said.includes(known) || said.includes(nameKey(SPECIES[known]));
+  return KNOWN_SPECIES.find(isSaid) ?? name.trim();
+}
+
 type Classed = Pick<StockType, 'category' | 'species'>;
 
 const NO_SPECIES = '';

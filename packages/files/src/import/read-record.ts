@@ -13,6 +13,7 @@ import { readDocket, readTaxRateE4 } from './read-docket';
 import { moneyIn, readMoney } from './read-money';
 import { readPlainColumns, YES } from './read-plain';
 import { readQuantity } from './read-quantity';
+import { readSetup } from './read-setup';
 import { readTrade } from './read-trade';
 import { readBasis, readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
@@ -108,6 +109,8 @@ export function readRecord(
   const plain = readPlainColumns(reader, row, kind, drop);
   const weightFields = weightless ? undefined : bothWeights;
   const priced = isTrade(kind) ? { ...price, fees } : undefined;
+  const { location, toLocation } = readPlaces(reader, row, kind);
+  const isFedOut = kind === 'used' && toLocation !== undefined;
 
   return {
     row: row.row,
@@ -115,8 +118,10 @@ export function readRecord(
     stockType: reader.name(row, 'stockType') ?? refuse('stockType', 'The stock type is missing.'),
     unit,
     inHead: !unit && meansHead(reader.text(row, 'unit') ?? ''),
-    ...readPlaces(reader, row, kind),
-    names: plain.names,
+    location,
+    toLocation: isFedOut ? undefined : toLocation,
+    names: isFedOut ? { fedInId: toLocation, ...plain.names } : plain.names,
+    setup: readSetup(reader, row, kind),
     reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
     leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
     animals: animal && [animal],

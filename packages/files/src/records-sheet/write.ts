@@ -24,6 +24,7 @@ import { CENTS, E4, MILLI, sumOf, toNumber } from '@stockbook/domain/values/deci
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
 import { writeNamedFees } from './named-fees';
+import { setupColumns } from './setup-columns';
 
 /** Whoever writes the file must keep a string as text, even one that starts like a formula. */
 export type SheetValue = string | number | undefined;
@@ -215,6 +216,7 @@ export function recordsSheetColumns(setup: Setup, { fromFirstRecord = true } = {
     ),
     ['Left a shortfall', fromFirstRecord ? shortfallMarks() : () => undefined],
     ['Id', (record) => record.id],
+    ...setupColumns(setup, names),
   ];
   return columns.map(([header, value]) => ({ header, value }));
 }

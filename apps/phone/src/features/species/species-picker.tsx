@@ -1,5 +1,4 @@
-import { nameKey } from '@stockbook/domain/model/setup';
-import { KNOWN_SPECIES, speciesName } from '@stockbook/domain/species/species';
+import { KNOWN_SPECIES, speciesCalled, speciesName } from '@stockbook/domain/species/species';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -16,14 +15,11 @@ export function SpeciesPicker(field: FieldProps<string>): ReactElement {
     (each) => each || [],
   );
   const options = listed.map((value) => ({ value, label: speciesName(value) }));
-  const named = (name: string): string =>
-    options.find(({ value, label }) => [value, label].map(nameKey).includes(nameKey(name)))
-      ?.value ?? name.trim();
   return (
     <Picker
       {...field}
       options={[...options, { value: '', label: 'Not given' }]}
-      create={{ noun: 'species', save: (name) => Promise.resolve(named(name)) }}
+      create={{ noun: 'species', save: (name) => Promise.resolve(speciesCalled(name)) }}
     />
   );
 }

@@ -1,7 +1,8 @@
 import type { RecordKind } from '../../model/record';
 import type { Setup } from '../../model/setup';
-import { isLivestock, unitOf } from '../../model/stock-type';
+import { isLivestock, type StockType, unitOf } from '../../model/stock-type';
 import type { RecordFilter } from '../../records/filter';
+import { KINDS } from '../../records/kinds';
 import { addDays, type DayRange } from '../../values/day';
 import { sumOf } from '../../values/decimal';
 import {
@@ -19,6 +20,7 @@ import {
   type ReportRow,
   type Table,
 } from './report-view';
+import { rowsBySpecies } from './species-rows';
 
 const LINES: Record<ReconciliationLine, Pick<Column, 'label' | 'sign'> & { kind?: RecordKind }> = {
   opening: { label: 'Opening' },
@@ -37,12 +39,17 @@ const LINES: Record<ReconciliationLine, Pick<Column, 'label' | 'sign'> & { kind?
 
 const NAME: Column = { key: 'name', label: 'Stock type', type: 'text' };
 const UNIT: Column = { key: 'unit', label: 'Unit', type: 'text' };
-const FIGURES = RECONCILIATION_LINES.map((key): Column => ({
-  key,
-  label: LINES[key].label,
-  sign: LINES[key].sign,
-  type: 'quantity',
-}));
+
+/** Diesel is not born, and lambs are not produced. */
+function columnsFor(category: StockType['category']): Column[] {
+  const figures = RECONCILIATION_LINES.flatMap((key): Column[] => {
+    const { label, sign, kind } = LINES[key];
+    if (kind && (KINDS[kind].onlyFor ?? category) !== category) return [];
+    const killed = kind === 'used' && category === 'livestock';
+    return [{ key, label: killed ? 'Home kill' : label, sign, type: 'quantity' }];
+  });
+  return [NAME, UNIT, ...figures];
+}
 
 function recordsBehind(
   line: ReconciliationLine,
@@ -58,14 +65,14 @@ function recordsBehind(
 /** A movement of nothing is left blank, but a balance of nothing is said. */
 function lineCells(
   types: readonly ReconciliationOfType[],
-  range: DayRange,
+  range?: DayRange,
   stockTypeId?: string,
 ): ReportRow {
   const row: ReportRow = {};
   for (const line of RECONCILIATION_LINES) {
     const milli = sumOf(types, (type) => type.milli[line]);
     if (milli === 0 && LINES[line].sign) continue;
-    row[line] = cell(milli, { ...recordsBehind(line, types, range), stockTypeId });
+    row[line] = cell(milli, range && { ...recordsBehind(line, types, range), stockTypeId });
   }
   return row;
 }
@@ -86,11 +93,11 @@ export function reconciliationView(
 
   const livestock = report.filter(alive);
   const total: ReportRow = { name: cell('All livestock'), ...lineCells(livestock, range) };
-  const columns = [NAME, UNIT, ...FIGURES];
+  const bySpecies = rowsBySpecies(livestock, setup, rowOf, ({ items }) => lineCells(items));
   const others = report.filter((type) => !alive(type));
   const tables: Table[] = [
-    { key: 'livestock', title: 'Livestock', columns, rows: livestock.map(rowOf), total },
-    { key: 'other', title: 'Other stock', columns, rows: others.map(rowOf) },
+    { key: 'livestock', title: 'Livestock', columns: columnsFor('livestock'), ...bySpecies, total },
+    { key: 'other', title: 'Other stock', columns: columnsFor('other'), rows: others.map(rowOf) },
   ];
   const headline = (line: 'opening' | 'closing'): Headline => ({
     label: `${LINES[line].label} head`,

@@ -7,7 +7,7 @@ import { type DayRange, startOfMonth } from '../../values/day';
 import { E4, sumOf, toNumber } from '../../values/decimal';
 import { plural } from '../../values/format';
 import { QUOTED_WEIGHT, type TradeFigures } from '../trade-tally';
-import type { TradeKind, TradingMonth, TradingReport } from '../trading';
+import type { TradeKind, Trades, TradingMonth, TradingReport } from '../trading';
 import type { ReportLine, RowReader } from './report-line';
 import {
   cell,
@@ -20,6 +20,7 @@ import {
   type Table,
   withoutBlankColumns,
 } from './report-view';
+import { rowsBySpecies } from './species-rows';
 
 export const TRADE_KINDS: TradeKind[] = ['sale', 'purchase'];
 export const TITLES = { sale: 'Sales', purchase: 'Purchases' };
@@ -27,13 +28,14 @@ const DIFFERENCE = 'Sales less purchases';
 
 const NOTES = [
   'Fees come off a sale and go on a purchase. Averages are of the gross price, and an average by weight uses only the records that have that weight.',
-  'For a contact and in a total, head, weights and averages are of livestock alone. The money includes all stock.',
+  'For a contact and in a total, head, weights and averages are of livestock alone, and no average is taken across species. The money includes all stock.',
 ];
 
 function tradeColumns(by: 'type' | 'contact', setup: Setup): Column[] {
   const quoted = QUOTED_WEIGHT[setup.farm.weightUnit].label;
   return [
     { key: 'name', label: by === 'type' ? 'Stock type' : 'Contact', type: 'text' },
+    { key: 'species', label: 'Species', type: 'text' },
     { key: 'quantity', label: by === 'type' ? 'Quantity' : 'Head', type: 'quantity' },
     { key: 'unit', label: 'Unit', type: 'text' },
     { key: 'live', label: 'Live weight', type: 'weight' },
@@ -50,7 +52,7 @@ function tradeColumns(by: 'type' | 'contact', setup: Setup): Column[] {
   ];
 }
 
-function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): ReportRow {
+function tradeRow(name: string, figures: TradeFigures, records?: RecordFilter): ReportRow {
   return {
     name: cell(name),
     quantity: cell(figures.quantityMilli || undefined, records),
@@ -64,7 +66,50 @@ function tradeRow(name: string, figures: TradeFigures, records: RecordFilter): R
     perHead: cell(figures.perHeadCents),
     perLive: cell(figures.live?.perWeightCents),
     perCarcass: cell(figures.carcass?.perWeightCents),
-    unpriced: cell(figures.unpriced || undefined, { ...records, reconciled: false }),
+    unpriced: cell(figures.unpriced || undefined, records && { ...records, reconciled: false }),
+  };
+}
+
+type Rows = Pick<Table, 'rows' | 'groups'>;
+
+function typeRows({ byStockType, total }: Trades, records: RecordFilter, setup: Setup): Rows {
+  return rowsBySpecies(
+    byStockType,
+    setup,
+    ({ stockTypeId, ...figures }) => ({
+      ...tradeRow(setup.stockTypeName(stockTypeId), figures, { ...records, stockTypeId }),
+      unit: cell(unitOf(setup.stockType(stockTypeId))),
+    }),
+    ({ key, name, livestock }) => {
+      const figures = total.bySpecies.find((species) => species.key === key);
+      return figures && { ...tradeRow(name, figures), unit: cell(livestock ? 'head' : undefined) };
+    },
+  );
+}
+
+/** A contact who dealt in several species has a row for each, so that each has its averages. */
+function contactRows({ byContact }: Trades, records: RecordFilter, setup: Setup): Rows {
+  const isMixed = ({ bySpecies }: Trades['total']): boolean =>
+    bySpecies.filter(({ quantityMilli }) => quantityMilli > 0).length > 1;
+  const anyMixed = byContact.some(isMixed);
+  const contacts = byContact.map((contact) => {
+    const name = setup.contact(contact.contactId)?.name ?? 'No contact';
+    const theirs = { ...records, contactId: contact.contactId ?? NONE };
+    if (!anyMixed) return { rows: [tradeRow(name, contact, theirs)] };
+    const several = contact.bySpecies.length > 1;
+    return {
+      rows: contact.bySpecies.map((figures) => ({
+        ...tradeRow(name, figures, several ? undefined : theirs),
+        species: cell(figures.name),
+      })),
+      subtotal: several ? tradeRow(`${name}, in all`, contact, theirs) : undefined,
+    };
+  });
+  return {
+    rows: contacts.flatMap(({ rows }) => rows),
+    ...(anyMixed && {
+      groups: contacts.map(({ rows, subtotal }) => ({ size: rows.length, subtotal })),
+    }),
   };
 }
 
@@ -75,23 +120,13 @@ function tradeTables(
   range: DayRange,
 ): Table[] {
   return TRADE_KINDS.filter((kind) => report[kind].total.records > 0).map((kind) => {
-    const { byStockType, byContact, total } = report[kind];
+    const { total } = report[kind];
     const records = { ...range, kind };
-    const rows =
-      by === 'type'
-        ? byStockType.map(({ stockTypeId, ...figures }) => ({
-            ...tradeRow(setup.stockTypeName(stockTypeId), figures, { ...records, stockTypeId }),
-            unit: cell(unitOf(setup.stockType(stockTypeId))),
-          }))
-        : byContact.map(({ contactId, ...figures }) => {
-            const name = setup.contact(contactId)?.name ?? 'No contact';
-            return tradeRow(name, figures, { ...records, contactId: contactId ?? NONE });
-          });
     return withoutBlankColumns({
       key: `${kind}-${by}`,
       title: `${TITLES[kind]} by ${by}`,
       columns: tradeColumns(by, setup),
-      rows,
+      ...(by === 'type' ? typeRows : contactRows)(report[kind], records, setup),
       total: {
         ...tradeRow('Total', total, records),
         unit: total.quantityMilli ? cell('head') : undefined,
@@ -224,7 +259,7 @@ export function tradingLine(row: RowReader): ReportLine {
   // With no fees, gross is the net that the row already shows.
   const money = row.number('fees') ? ['gross', 'fees'] : [];
   return {
-    title: row.name,
+    title: [row.name, row.text('species')].filter(Boolean).join(' · '),
     detail: quantity && `${quantity} ${row.text('unit') ?? 'head'}${each ? ` at ${each}` : ''}`,
     figure: row.fact('net'),
     facts: row.facts(
