@@ -2,6 +2,7 @@ import { addDays } from '@stockbook/domain/values/day';
 import { eachMonth, type Job, on } from './calendar';
 import { averaging, type Diary } from './diary';
 import { SALEYARDS, sellAtYards, sellToWorks } from './dockets';
+import { loseSteer, tagSteers, weighSteers } from './tagged-steers';
 
 const REPLACEMENTS = 24;
 const STEER = { carcassKg: 292, perKg: 6.1, levy: 5.2 };
@@ -27,15 +28,16 @@ async function wean(diary: Diary): Promise<void> {
   await diary.reclass(REPLACEMENTS, 'Calves', 'Heifers', 'Cabbage Tree');
 }
 
-function buySteers(diary: Diary): Promise<void> {
+async function buySteers(diary: Diary): Promise<void> {
+  const head = diary.roughly(84);
   const { Breed, 'TB test': tbTest } = diary.farm.customFields;
-  return diary.trade('purchase', diary.roughly(84), 'Steers', {
+  return diary.trade('purchase', head, 'Steers', {
     ...SALEYARDS,
     at: 'River Terrace',
     ageMonths: 11,
     priceMode: 'perKg',
     pricePerWeightE4: diary.priceE4(3.45, 0.01),
-    ...averaging(diary.about(305, 0.015)),
+    ...(await tagSteers(diary, head, diary.about(305, 0.015))),
     fees: [{ label: 'Freight', basis: 'amount', valueE4: diary.priceE4(850, 10) }],
     customValues: { [Breed]: 'Angus × Hereford', [tbTest]: addDays(diary.date, -19) },
   });
@@ -67,14 +69,12 @@ export const CATTLE_YEAR: Job[] = [
     diary.rotate('Steers', ['River Terrace', 'Cabbage Tree', 'Airstrip']),
   ),
   on('08-14', buySteers),
-  ...Object.entries(STEER_WEIGHTS).map(([day, kg]) =>
-    on(day, (diary) => diary.weigh('Steers', kg)),
-  ),
+  ...Object.entries(STEER_WEIGHTS).map(([day, kg]) => on(day, (diary) => weighSteers(diary, kg))),
   on('09-14 10-20', (diary) => calve(diary, 0.15)),
   on('09-26 10-07', (diary) => calve(diary, 0.29)),
   on('09-29', (diary) => diary.lose(1, 'Cows', 'Grass staggers')),
   on('10-11', (diary) => diary.lose(2, 'Calves', 'Scours')),
-  on('10-29', (diary) => diary.lose(1, 'Steers', 'Bloat')),
+  on('10-29', (diary) => loseSteer(diary, 'Bloat')),
   on('12-02', (diary) => diary.weigh('Calves', 104, { notes: 'Calf marking' })),
   on('12-03 12-17 01-17', (diary) =>
     diary.muster('Bulls', diary.mobs('Cows')[0]?.at ?? 'Back Block'),

@@ -35,7 +35,7 @@ export class Diary {
   private docket = 1040;
 
   constructor(
-    private readonly device: Device,
+    readonly device: Device,
     readonly farm: DemoFarm,
     public date: Day,
   ) {}

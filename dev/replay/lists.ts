@@ -1,10 +1,12 @@
 import type { Device } from '@stockbook/device/device';
+import { showEid } from '@stockbook/domain/animals/tags';
 import { docketAmounts } from '@stockbook/domain/dockets/amounts';
 import { docketDate, groupByDocket } from '@stockbook/domain/dockets/docket';
 import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source';
 import type { StockAtLocation, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { animalGains } from '@stockbook/domain/reports/animal-gains';
 import { breedingReport } from '@stockbook/domain/reports/breeding';
 import { grazingReport } from '@stockbook/domain/reports/grazing';
 import {
@@ -39,6 +41,10 @@ function placesOf(stock: StockOnHand, setup: Setup): { names: object; held: Stoc
 
 function moneyOrNull(cents: number | undefined): number | null {
   return cents === undefined ? null : toNumber(cents, CENTS);
+}
+
+function milliOrNull(milli: number | undefined): number | null {
+  return milli === undefined ? null : toNumber(milli, MILLI);
 }
 
 /** What `replay` prints: the app's own reports, with names for ids and null for what is unknown. */
@@ -93,6 +99,17 @@ export const LISTS: Record<string, List> = {
     placesOf(stock, setup).flatMap(({ names, held: { withheld } }) =>
       withheld ? { ...names, quantity: withheld.head, clearOn: withheld.products[0].clearOn } : [],
     ),
+
+  animals: async ({ source, range, setup }) =>
+    (await animalGains(source, range, setup)).map(({ now, gainMilli }) => ({
+      eid: now.animal.eid ? showEid(now.animal.eid) : null,
+      vid: now.animal.vid ?? null,
+      stockType: setup.stockTypeName(now.stockTypeId),
+      location: setup.location(now.locationId)?.name ?? null,
+      status: now.status,
+      weight: milliOrNull(now.weightMilli),
+      gainPerDay: milliOrNull(gainMilli),
+    })),
 
   grazing: async ({ source, range, setup }) =>
     (await grazingReport(source, range, setup)).paddocks.map((paddock) => ({

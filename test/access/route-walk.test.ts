@@ -30,6 +30,7 @@ const OPEN_TO_ALL = [
 ];
 const GATED = [
   'GET /export/:format',
+  'GET /export/movements/:layout',
   'POST /farms/:farmId/restore',
   'POST /xero/check',
   'POST /xero/connect',
@@ -102,6 +103,7 @@ async function fillFirstAccount() {
     ...{ farmId, deviceId, pass, state, recordId, mediaId, parentId, farm, ...references },
     id: [recordId, farmId, deletedFarmId],
     ...{ finishIds: [[farmId]], afterId: recordId, offset: '0', size: ['8', 1] },
+    animalId: rows.animals[0].id,
     table: 'transactions',
     rows: {
       farms: [farm],

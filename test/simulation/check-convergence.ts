@@ -1,10 +1,12 @@
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { readHerd } from '@stockbook/device/animals/read-herd';
 import { stockAsAt } from '@stockbook/device/ledger/source';
 import { listMedia } from '@stockbook/protocol/media';
 import { viewStock } from '@stockbook/protocol/view';
 import { restoredPhone, rowsOnDevice, stockShown } from '../support/backed-up-farm';
+import { checkAnimals } from './tag-changes';
 
 /** One day in each of the years that the phones' clocks may show. */
 const DAYS = ['2025-10-01', '2026-09-10', '2027-12-31'];
@@ -50,6 +52,8 @@ export async function checkConvergence(world, serverRows) {
   for (const { name, device } of [...phones, { name: 'a new phone', device: fresh }]) {
     checkSame(await rowsOnDevice(device, farmId), serverRows, `the rows of ${name}`);
     checkSame(stockShown(device, farmId), stockShown(fresh, farmId), `Home on ${name}`);
+    for (const now of (await readHerd(fresh, farmId)).all)
+      checkSame((await readHerd(device, farmId)).get(now.animal.id), now, `an animal on ${name}`);
     for (const stock of website) {
       const derived = withoutUndefined(await stockAsAt(device, farmId, stock.day));
       checkSame(derived, stock, `the stock of ${name} on ${stock.day}`);
@@ -58,4 +62,5 @@ export async function checkConvergence(world, serverRows) {
   await fresh.store.close();
   await checkFiles(world, serverRows);
   checkPutRight(serverRows);
+  checkAnimals(serverRows);
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import { groupBy } from '@stockbook/domain/values/group-by';
-import { currentVersions, namesOf, pastVersions } from './witness';
+import { currentVersions, isBareTag, namesOf, pastVersions } from './witness';
 
 const without = (row, fields) =>
   Object.fromEntries(Object.entries(row).filter(([field]) => !fields.includes(field)));
@@ -34,7 +34,7 @@ function checkNothingLost({ saved, released, forfeited }, rows) {
   const inHistory = namesOf(keptAs('replaced', rows));
   const replaced = namesOf([...saved.values()].flatMap(({ madeFrom }) => madeFrom ?? []));
   for (const name of saved.keys()) {
-    if (standing.has(name) || forfeited.has(name)) continue;
+    if (standing.has(name) || forfeited.has(name) || isBareTag(saved.get(name))) continue;
     assert(inHistory.has(name), `Lost: ${name}`);
     // A phone that is lost may take with it the only word that this version lost a conflict.
     assert(replaced.has(name) || released.has(name), `Replaced unseen: ${name}`);

@@ -58,7 +58,7 @@ async function calmDown(world) {
     await backUp(world, phone);
     const refused = await readFarm(phone.device, farmId, (farm) => readRefused(farm, ALL));
     for (const { row } of refused) {
-      const mend = (at) => writeUnchecked(at, row.id, { quantityMilli: 1000 });
+      const mend = (at) => writeUnchecked(at, row.id, { quantityMilli: 9000 });
       await makeChange(world, phone, ['mend refused row', 1, mend]);
     }
     if (refused.length > 0) await backUp(world, phone);

@@ -12,10 +12,11 @@ import { diskImage } from '../support/disk-image';
 import { checkStatus } from './check-status';
 import { Phone } from './phone';
 import { STOCK_CHANGES } from './stock-changes';
+import { TAG_CHANGES } from './tag-changes';
 import { USER_CHANGES } from './user-changes';
 import { namesIn } from './witness';
 
-const CHANGES = [...USER_CHANGES, ...STOCK_CHANGES];
+const CHANGES = [...USER_CHANGES, ...STOCK_CHANGES, ...TAG_CHANGES];
 const YEAR_MS = 365 * 86_400_000;
 
 /** Each choice is `[name, how often, …]`. */

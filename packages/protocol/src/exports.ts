@@ -49,7 +49,6 @@ export const exportFile = route({
   timeoutMs: 15 * 60_000,
 });
 
-/** A file is streamed with no length, and Android or a proxy can end a failed stream as if whole. */
 export async function downloadExport(
   client: Client,
   format: ExportFormat,
@@ -59,6 +58,11 @@ export async function downloadExport(
     params: { format },
     query: { ...query, marked: 'true' },
   });
+  return wholeFile(reply);
+}
+
+/** A file is streamed with no length, and Android or a proxy can end a failed stream as if whole. */
+export function wholeFile(reply: Uint8Array): Uint8Array {
   if (String.fromCharCode(...reply.subarray(-END_MARK.length)) !== END_MARK) {
     throw new ApiError('unavailable', 'The file did not arrive whole. Try again.');
   }

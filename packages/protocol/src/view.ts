@@ -25,13 +25,13 @@ export const RECORD_SORTS = [
 
 export type RecordSort = (typeof RECORD_SORTS)[number];
 
-const ofFarm = { method: 'GET', access: 'farm', params: type({ farmId: id }) } as const;
+export const ofFarm = { method: 'GET', access: 'farm', params: type({ farmId: id }) } as const;
 
 /** The reader's own today, or any other day: the server does not know their time zone. */
 const onDay = type({ day });
 
 /** The first view of a long history builds its checkpoints. */
-const LEDGER_MS = 120_000;
+export const LEDGER_MS = 120_000;
 
 const stockOnHand = type('object').as<StockOnHand>();
 
@@ -40,6 +40,7 @@ const farmListing = type({
   unreconciled: 'number',
   /** The kinds that it has records of, beyond the everyday ones. */
   rarerKinds: type.enumerated(...RECORD_KINDS).array(),
+  hasAnimals: 'boolean',
   /** Milliseconds since 1970. Absent until a backup has run to its end. */
   'lastBackupAt?': 'number',
 });
@@ -114,7 +115,7 @@ export const viewMap = route({
   timeoutMs: LEDGER_MS,
 });
 
-const flag = type("'true' | 'false'").pipe((text) => text === 'true');
+export const flag = type("'true' | 'false'").pipe((text) => text === 'true');
 
 const recordsQuery = recordFilterSchema.merge({
   'reconciled?': flag,
@@ -158,7 +159,7 @@ export const viewRecord = route({
 export const viewAttachments = route({
   ...ofFarm,
   path: '/view/farms/:farmId/attachments/:parentId',
-  summary: 'What is attached to a stock type, a location or a record, oldest first',
+  summary: 'What is attached to a stock type, a location, an animal or a record, oldest first',
   params: type({ farmId: id, parentId: id }),
   reply: TABLES.attachments.schema.array(),
 });

@@ -9,6 +9,7 @@ import { readReports } from '../view/read-report';
 import { inSnapshot } from '../view/snapshot';
 import { job, type JobCall } from '../workers/job';
 import { recordsCsv, reportsCsv } from './csv';
+import { MOVEMENT_JOB } from './movement';
 import { recordsPdf } from './pdf/records-pdf';
 import { reportsPdf } from './pdf/report-pdf';
 
@@ -44,6 +45,7 @@ async function writeExport({
 }
 
 export const EXPORT_JOBS = [
+  MOVEMENT_JOB,
   job(exportFile, async (call) => {
     const { db, farmId, query, write } = call;
     const { format } = call.params;

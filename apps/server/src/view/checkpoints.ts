@@ -1,6 +1,7 @@
 import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
+import type { Passage } from '@stockbook/domain/ledger/tagged/passage';
 import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
 import type { KnownChanges } from '@stockbook/domain/reports/stock';
 import {
@@ -48,15 +49,16 @@ export async function lacksCheckpoints(db: Database, farmId: string): Promise<bo
   return rows.length > 0;
 }
 
-/** What the checkpoints hold of a range's comings and goings. */
-export async function readKnownChanges(
+/** What a range's checkpoints each hold of the month before, and the day that they reach. */
+async function readKnown<Known>(
   db: Database,
   farmId: string,
   { from, to }: DayRange,
-): Promise<KnownChanges> {
+  column: 'changes' | 'passages',
+): Promise<{ day: Day; months: Known[] }> {
   const saved = await db
     .selectFrom('ledger_checkpoints')
-    .select(['month', 'changes'])
+    .select(['month', `${column} as json`])
     .where('farm_id', '=', farmId)
     .where('ledger_version', '=', LEDGER_VERSION)
     .where((where) => where.between('month', from, to))
@@ -64,8 +66,26 @@ export async function readKnownChanges(
     .execute();
   return {
     day: saved.at(-1)?.month ?? from,
-    changes: saved.map(({ changes }) => JSON.parse(changes) as StockChanges),
+    months: saved.map(({ json }) => JSON.parse(json) as Known),
   };
+}
+
+export async function readKnownChanges(
+  db: Database,
+  farmId: string,
+  range: DayRange,
+): Promise<KnownChanges> {
+  const { day, months } = await readKnown<StockChanges>(db, farmId, range, 'changes');
+  return { day, changes: months };
+}
+
+export async function readKnownPassages(
+  db: Database,
+  farmId: string,
+  range: DayRange,
+): Promise<{ day: Day; passages: Passage[] }> {
+  const { day, months } = await readKnown<Passage[]>(db, farmId, range, 'passages');
+  return { day, passages: months.flat() };
 }
 
 /** The next few missing checkpoints on the way to `day`'s month. Undefined once that has one. */
@@ -93,18 +113,20 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
   const next = { from: first, to: earlierDay(addMonths(first, MONTHS_AT_ONCE), wanted) };
   const checkpoints: Built['checkpoints'] = [];
   let changes: StockChanges = {};
+  const passages: Passage[] = [];
   const keep = (month: Day, held: Holding[]): void => {
-    const parts = { ...encodeCheckpoint(held, month), changes: JSON.stringify(changes) };
+    const parts = {
+      ...encodeCheckpoint(held, month),
+      changes: JSON.stringify(changes),
+      passages: JSON.stringify(passages.splice(0)),
+    };
     checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
     changes = {};
   };
-  await buildCheckpoints(
-    start,
-    next,
-    source.entries,
-    keep,
-    noteChanges(() => changes),
-  );
+  await buildCheckpoints(start, next, source.entries, keep, {
+    ...noteChanges(() => changes),
+    passed: (passage) => passages.push(passage),
+  });
   return { changeNumber: farm.last_change, checkpoints };
 }
 

@@ -20,6 +20,7 @@ interface Listed {
   body: string;
   unreconciled: number;
   rarer_kinds: RecordKind[];
+  has_animals: boolean;
   finished_at: number | null;
 }
 
@@ -36,14 +37,16 @@ export async function readListings(
         SELECT FROM transactions WHERE farm_id = farms.id AND kind = wanted AND deleted_at IS NULL
           AND kind NOT IN (${sql.join(EVERYDAY_KINDS.map((kind) => sql.lit(kind)))}) LIMIT 1
       ) AS found) AS rarer_kinds,
+      EXISTS (SELECT FROM animals WHERE farm_id = farms.id) AS has_animals,
       (SELECT finished_at FROM farm_backups WHERE farm_id = farms.id)
     FROM farms WHERE ${sql.ref(by)} = ${id} AND deleted_at IS NULL
   `.execute(db);
   return rows
-    .map(({ body, unreconciled, rarer_kinds, finished_at }) => ({
+    .map(({ body, unreconciled, rarer_kinds, has_animals, finished_at }) => ({
       farm: JSON.parse(body) as Farm,
       unreconciled,
       rarerKinds: rarer_kinds,
+      hasAnimals: has_animals,
       lastBackupAt: finished_at ?? undefined,
     }))
     .sort((a, b) => compareNames(a.farm.name, b.farm.name));

@@ -24,6 +24,8 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
   return {
     span: () => (span ??= readSpan(snapshot, farmId)),
 
+    animals: () => readRows(snapshot, farmId, 'animals'),
+
     owedOn(day) {
       const owed = sql`AND (unpaid OR xero_unpaid OR coalesce(paid_on, xero_paid_on) IS NOT NULL)
         AND deleted_at IS NULL AND coalesce(paid_on, xero_paid_on, 'infinity') > ${day}`;

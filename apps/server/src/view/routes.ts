@@ -5,6 +5,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { replayRange } from '@stockbook/domain/reports/replay-range';
 import { localDay } from '@stockbook/domain/values/day';
+import * as animals from '@stockbook/protocol/animals';
 import { ApiError } from '@stockbook/protocol/api-error';
 import * as view from '@stockbook/protocol/view';
 import { sql } from 'kysely';
@@ -17,6 +18,7 @@ import type { RunAhead } from '../workers/serve-jobs';
 import { dropCheckpoints, lacksCheckpoints, readLedger } from './checkpoints';
 import { readDashboard } from './dashboard';
 import { noteBackup, readListings } from './farm-listings';
+import { readAnimalsPage, readLife, readListed, readToReport } from './read-animals';
 import { readRecordsPage } from './read-records';
 import { readAllFarms, readReport } from './read-report';
 import { readHeadCounts, readStock } from './read-stock';
@@ -68,6 +70,16 @@ export const VIEW_JOBS = [
   ),
 
   job(view.viewAllFarms, ({ db, userId, query }) => readAllFarms(db, userId, query)),
+
+  job(animals.viewAnimals, ({ db, farmId, query }) => readAnimalsPage(db, farmId, query)),
+  job(animals.viewAnimal, ({ db, farmId, params, query }) =>
+    readLife(db, farmId, params.animalId, query.day),
+  ),
+  job(animals.viewToReport, ({ db, farmId }) => readToReport(db, farmId)),
+  job(
+    animals.viewRecordAnimals,
+    async ({ db, farmId, params }) => (await readListed(db, farmId, params.recordId)).listed,
+  ),
 
   job(view.viewRecords, ({ db, farmId, query }) =>
     inSnapshot(db, async (snapshot) =>

@@ -10,6 +10,8 @@ declare module '../db/tables' {
       stocked: string;
       emptied: string;
       changes: string;
+      /** The month before's `Passage`s, as JSON. */
+      passages: string;
     };
     farm_backups: { farm_id: string; finished_at: number };
   }

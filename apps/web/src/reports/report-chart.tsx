@@ -69,7 +69,7 @@ export function ReportChart({ chart }: { chart: Chart }): ReactElement {
   const Series = chart.kind === 'bars' ? Bars : Line;
 
   const [read, setRead] = useState(-1);
-  const [readDay, readAt = 0] = [chart.days[read], across[read]];
+  const [readDay, readAt = 0] = [(chart.bands ?? chart.days)[read], across[read]];
   const point = ({ clientX, currentTarget }: PointerEvent): void => {
     const { left, width } = currentTarget.getBoundingClientRect();
     const gaps = across.map((at) => Math.abs(at - ((clientX - left) / width) * 100));
@@ -120,7 +120,7 @@ export function ReportChart({ chart }: { chart: Chart }): ReactElement {
                 className="reading"
                 style={readAt < 50 ? { left: `${readAt}%` } : { right: `${100 - readAt}%` }}
               >
-                {show(chart.kind === 'bars' ? 'month' : 'day', readDay)}
+                {chart.bands ? readDay : show(chart.kind === 'bars' ? 'month' : 'day', readDay)}
                 {chart.series.map(({ label, values }) => (
                   <strong key={label}>
                     {label}: {show(chart.type, values[read] ?? 0)}

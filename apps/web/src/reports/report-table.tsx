@@ -55,7 +55,8 @@ interface OfFarm {
   farmId?: string;
 }
 
-function pathOf({ records, recordId }: Cell, farmId: string): string | undefined {
+function pathOf({ records, recordId, animalId }: Cell, farmId: string): string | undefined {
+  if (animalId) return farmPath(farmId, `animals/${animalId}`);
   return recordId
     ? farmPath(farmId, `records/${recordId}`)
     : records && recordsPath(farmId, records);

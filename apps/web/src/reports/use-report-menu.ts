@@ -9,9 +9,9 @@ export function useReportMenu(farmId: string): ReportMenu {
   const { data: rows } = useRead(viewSetup, { params: { farmId } });
   const { data: listings } = useRead(viewFarms, {});
   return useMemo(() => {
-    const rarerKinds = listings?.find(({ farm }) => farm.id === farmId)?.rarerKinds ?? [];
+    const { rarerKinds = [], hasAnimals } = listings?.find(({ farm }) => farm.id === farmId) ?? {};
     // No report's feature is told by the balances.
-    const farm = rows && { setup: createSetup(rows), balances: [], rarerKinds };
+    const farm = rows && { setup: createSetup(rows), balances: [], rarerKinds, hasAnimals };
     return reportMenu((feature) => farm !== undefined && farmUses(farm, feature));
   }, [farmId, rows, listings]);
 }

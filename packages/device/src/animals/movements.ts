@@ -1,5 +1,5 @@
-import { isMovement } from '@stockbook/domain/animals/movements';
-import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
+import { MOVEMENT_KINDS } from '@stockbook/domain/animals/movements';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Device, farmSetup, readFarm } from '../device';
 import { changeTerms } from '../dockets/whole-dockets';
@@ -7,8 +7,6 @@ import { changeFarm } from '../farm-change';
 import { LISTINGS } from '../ledger/entries';
 import { requireRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
-
-const MOVEMENT_KINDS = JSON.stringify(RECORD_KINDS.filter((kind) => isMovement({ kind })));
 
 /** The oldest first. */
 export async function readToReport(device: Device, farmId: string): Promise<StockRecord[]> {
@@ -18,7 +16,7 @@ export async function readToReport(device: Device, farmId: string): Promise<Stoc
       sql,
       `SELECT body FROM ${LISTINGS} AND deleted_at IS NULL AND body ->> '$.reportedOn' IS NULL
          AND kind IN (SELECT value FROM json_each(?2)) ORDER BY date`,
-      [copy, MOVEMENT_KINDS],
+      [copy, JSON.stringify(MOVEMENT_KINDS)],
     ),
   );
 }

@@ -114,5 +114,6 @@ export async function animalsForTags(
     return { found, herd, added: await writeNewAnimals(change, herd, animals) };
   });
   noteAdded(device, herd, added);
-  return found;
+  const saved = new Map(added.map((animal) => [animal.id, { animal }]));
+  return found.map((each) => saved.get(each.animal?.id ?? '') ?? each);
 }

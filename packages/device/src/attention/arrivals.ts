@@ -3,6 +3,7 @@ import type { Row } from '@stockbook/domain/model/row';
 import { NAMED_TABLES } from '@stockbook/domain/model/setup';
 import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { FARM_UNITS, isInOtherUnit } from '@stockbook/domain/setup/farm-units';
+import { deletedAnimalsAmong, keepListed, readDeletedAnimalIds } from '../animals/keep-listed';
 import { type Device, readFarm } from '../device';
 import { docketsInDoubt, mendDockets } from '../dockets/mend-docket';
 import { changeFarm, type FarmChange } from '../farm-change';
@@ -79,10 +80,8 @@ export async function noteArrivals(
     await noteLateRecords(change, changes as RowChange<StockRecord>[]);
   }
   if (table === 'farms') await noteClosings(change, changes[0] as RowChange<RowOf<'farms'>>);
-  const ids = await deletedAmong(
-    change,
-    changes.map(({ after }) => after),
-  );
+  const rows = changes.map(({ after }) => after);
+  const ids = (await deletedAmong(change, rows)).concat(await deletedAnimalsAmong(change, rows));
   if (await unitsMayDiffer(change, table, changes)) ids.push(change.farmId);
   if (table === RECORDS) ids.push(...docketsInDoubt(changes as RowChange<StockRecord>[]));
   await addDoubts(change, ids);
@@ -96,7 +95,11 @@ async function noteCaughtUp(farm: FarmCopy): Promise<void> {
   await markSentAsShared(farm);
   if (await isChecked(farm)) return;
   const { id, seen: wasEdited } = await requireRow(farm, 'farms', farm.farmId);
-  await addDoubts(farm, [...(await readDeletedIds(farm)), ...(wasEdited ? [id] : [])]);
+  await addDoubts(farm, [
+    ...(await readDeletedIds(farm)),
+    ...(await readDeletedAnimalIds(farm)),
+    ...(wasEdited ? [id] : []),
+  ]);
   await checkedCopy(id).write(farm.sql, farm.copy);
 }
 
@@ -117,6 +120,7 @@ export async function putRightAfterFetch(device: Device, farmId: string): Promis
       if (ids.includes(farmId)) await keepUnits(change);
       await keepUsed(change, ids);
       await mendDockets(change, ids);
+      await keepListed(change, ids);
       await inDoubt(farmId).write(change.sql, undefined);
     });
   await checkClosedYears(device, farmId);

@@ -1,3 +1,5 @@
+import { packReadings } from '@stockbook/domain/animals/readings';
+import { idOfEid } from '@stockbook/domain/animals/tags';
 import { encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import { placeKey } from '@stockbook/domain/ledger/entry';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
@@ -50,7 +52,12 @@ function inputOf(
   const types = [farm.ewes, farm.lambs, farm.steers];
   const places = [farm.north, farm.south, undefined];
   const arrives = ['purchase', 'birth', 'opening'].includes(kind);
+  const listed = Array.from({ length: choice > 2 ? Math.min(head, target % 9) : 0 }, (_, at) => ({
+    id: idOfEid(String(1e14 + ((target + at) % 20))),
+    weightMilli: weight && at % 3 ? 30_000 + at * 1000 : undefined,
+  }));
   return {
+    animals: packReadings(listed),
     kind,
     date,
     quantityMilli: head * (arrives ? 3000 : 1000),

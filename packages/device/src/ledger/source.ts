@@ -3,6 +3,7 @@ import { type StockOnHand, stockOnHand } from '@stockbook/domain/ledger/stock-on
 import type { Day } from '@stockbook/domain/values/day';
 import { type Device, farmSetup, readFarm } from '../device';
 import { readOwedOn } from '../dockets/owed';
+import { readTable } from '../store/rows';
 import { readCheckpoint } from './checkpoints';
 import { readEntries, readSpan } from './entries';
 import { readBreeding, readValuesOn } from './year-records';
@@ -14,6 +15,7 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
     checkpoint: (day, extent) =>
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
     entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
+    animals: () => readFarm(device, farmId, (farm) => readTable(farm, 'animals')),
     owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),
     breeding: (range) => readFarm(device, farmId, (farm) => readBreeding(farm, range)),
     valuesOn: (day) => readFarm(device, farmId, (farm) => readValuesOn(farm, day)),

@@ -8,6 +8,8 @@ import type { Day } from '@stockbook/domain/values/day';
 import { type Problem, Refusal, refuseAny } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
 import { changesFigures } from '@stockbook/domain/year-end/closed-figures';
+import { deletedAnimalsAmong, keepListed } from '../animals/keep-listed';
+import { withBirthDates } from '../animals/listings';
 import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/entries';
@@ -53,8 +55,9 @@ async function versionsOf(change: FarmChange, lines: readonly Line[]): Promise<E
     const { before, patch, id, opened, unreconcile } = line;
     const given = patch.dayOrder === before?.dayOrder ? undefined : patch.dayOrder;
     const dayOrder = given ?? (await orderFor(line));
+    const dated = await withBirthDates(change, { kind: before?.kind, ...patch });
     try {
-      const after = change.version(RECORDS, before, { ...patch, dayOrder }, id);
+      const after = change.version(RECORDS, before, { ...patch, ...dated, dayOrder }, id);
       edits.push({ before, after, opened, unreconcile, placed: given !== undefined });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
@@ -86,6 +89,8 @@ export async function writeChecked(
   }));
   await change.write('notices', notices);
   await followRecordAlarms(change, changes);
+  const listings = changes.flatMap(({ after }) => (after.animals && !after.deletedAt ? after : []));
+  if (listings.length > 0) await keepListed(change, await deletedAnimalsAmong(change, listings));
   return changes;
 }
 

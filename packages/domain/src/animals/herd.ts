@@ -1,4 +1,5 @@
 import type { Holding } from '../ledger/holding';
+import { ledgerAsAt, type LedgerSource } from '../ledger/source';
 import { type Lot, weightsIn } from '../ledger/tagged/lot';
 import { either } from '../ledger/tagged/marks';
 import { isFollowed, type Whereabouts } from '../ledger/tagged/passage';
@@ -102,6 +103,11 @@ export class Herd {
     herd.byTag = this.byTag;
     return herd;
   }
+}
+
+/** As `day` ends. */
+export async function herdAsAt(source: LedgerSource, day: Day): Promise<Herd> {
+  return Herd.of(await source.animals(), (await ledgerAsAt(source, day)).everHeld());
 }
 
 function standingOf(lot: Lot): Omit<AnimalNow, 'animal' | 'withheld'> {

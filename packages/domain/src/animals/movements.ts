@@ -2,7 +2,7 @@ import type { Animal } from '../model/animal';
 import type { Farm } from '../model/farm';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
-import { isTrade, KINDS } from '../records/kinds';
+import { isTrade, KINDS, RECORD_KINDS } from '../records/kinds';
 import { showEid } from './tags';
 
 export const MOVEMENT_LAYOUTS = { nlis: 'NLIS file', eids: 'List of EIDs' } as const;
@@ -13,6 +13,8 @@ export type MovementLayout = keyof typeof MOVEMENT_LAYOUTS;
 export function isMovement({ kind }: Pick<StockRecord, 'kind'>): boolean {
   return isTrade(kind) || kind === 'arrived' || kind === 'left';
 }
+
+export const MOVEMENT_KINDS = RECORD_KINDS.filter((kind) => isMovement({ kind }));
 
 export function isToReport(record: StockRecord, { propertyNumber }: Farm): boolean {
   const { animals, reportedOn, deletedAt } = record;
@@ -58,4 +60,8 @@ export function movementRows(
   const date = record.date.split('-').reverse().join('/');
   const rest = layout === 'nlis' ? [from, to, record.declaration ?? '', date] : [];
   return animals.flatMap(({ eid }) => (eid ? [[showEid(eid), ...rest]] : []));
+}
+
+export function movementFileName(layout: MovementLayout, { kind, date }: StockRecord): string {
+  return `${MOVEMENT_LAYOUTS[layout]} - ${KINDS[kind].label} ${date}.csv`;
 }

@@ -1,3 +1,4 @@
+import type { Animal } from '../model/animal';
 import type { StockRecord } from '../model/record';
 import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
 import type { Checkpoint, Extent } from './checkpoint';
@@ -13,6 +14,8 @@ export interface LedgerSource {
   checkpoint(day: Day, extent?: Extent): Promise<Checkpoint>;
   /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
   entries: (range: DayRange) => Promise<Entry[]>;
+  /** Deleted ones too. */
+  animals(): Promise<Animal[]>;
   /** The trades that are unpaid, or were paid after that day. */
   owedOn(day: Day): Promise<StockRecord[]>;
   /** Matings, scannings, births, weanings and trades of pregnant females, in no set order. */

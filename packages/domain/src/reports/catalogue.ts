@@ -3,6 +3,7 @@ import type { Setup } from '../model/setup';
 import type { Feature } from '../records/features';
 import type { DayRange } from '../values/day';
 import { groupBy } from '../values/group-by';
+import { animalGains } from './animal-gains';
 import { breedingReport } from './breeding';
 import { grazingReport } from './grazing';
 import { requireForwards } from './ranges';
@@ -14,6 +15,7 @@ import { tradingAccount } from './trading-account';
 import { treatmentRegister } from './treatments';
 import { unpaidReport } from './unpaid';
 import { breedingLine, breedingView } from './view/breeding-view';
+import { animalsLine, animalsView } from './view/animals-view';
 import { grazingLine, grazingView } from './view/grazing-view';
 import { reconciliationLine, reconciliationView } from './view/reconciliation-view';
 import type { ReportLine, RowReader } from './view/report-line';
@@ -94,6 +96,17 @@ export const REPORTS = {
     advice: 'A gain needs live weights on two days. Choose a longer range, or record a weighing.',
     build: presented(weightGainReport, weightGainView),
     line: weightGainLine,
+  },
+  animals: {
+    title: 'Animal weights',
+    purpose: 'Each tag’s gain, the best and the worst',
+    icon: 'tag-outline',
+    group: 'On the farm',
+    feature: 'tags',
+    whenEmpty: 'No animals weighed by tag',
+    advice: 'Choose other dates, or weigh a mob in a yard run.',
+    build: presented(animalGains, animalsView),
+    line: animalsLine,
   },
   grazing: {
     title: 'Grazing',

@@ -1,6 +1,6 @@
 import { relisted } from '../animals/identity';
 import { MOST_WEIGHT_MILLI } from '../animals/readings';
-import type { Farm } from '../model/farm';
+import type { Farm, WeightUnit } from '../model/farm';
 import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
 import { NOTE_LENGTH } from '../model/fields';
 import { tradeAmounts } from '../pricing/price';
@@ -27,6 +27,10 @@ export const FARM_UNITS = Object.keys(FIELDS_IN) as FarmUnit[];
 /** In hundred-millionths of a kilogram. */
 const SIZE_OF = { kg: 100_000_000, lb: 45_359_237 };
 
+export function convertedWeight(milli: number, from: WeightUnit, to: WeightUnit): number {
+  return Math.max(1, multiplyDivide(milli, SIZE_OF[from], SIZE_OF[to]));
+}
+
 export function isInOtherUnit(record: StockRecord, farm: Farm, unit: FarmUnit): boolean {
   return !record.deletedAt && (record[unit] ?? farm[unit]) !== farm[unit];
 }
@@ -34,8 +38,8 @@ export function isInOtherUnit(record: StockRecord, farm: Farm, unit: FarmUnit): 
 /** A price by weight becomes its total, since no rate in the other unit gives the same cents. */
 function convertedWeights(record: StockRecord, { weightUnit }: Farm): Partial<StockRecord> {
   const patch: Partial<StockRecord> = {};
-  const [from, to] = [SIZE_OF[record.weightUnit ?? weightUnit], SIZE_OF[weightUnit]];
-  const converted = (weight: number): number => Math.max(1, multiplyDivide(weight, from, to));
+  const converted = (weight: number): number =>
+    convertedWeight(weight, record.weightUnit ?? weightUnit, weightUnit);
   for (const field of WEIGHTS) {
     const weight = record[field];
     if (weight) patch[field] = converted(weight);

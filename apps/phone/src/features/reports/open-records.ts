@@ -6,6 +6,8 @@ import { router } from 'expo-router';
 export function recordsOpener(figure?: Omit<Cell, 'value'>): (() => void) | undefined {
   const recordId = figure?.recordId;
   if (recordId) return () => router.navigate(`/records/${recordId}`);
+  const animalId = figure?.animalId;
+  if (animalId) return () => router.navigate(`/animals/${animalId}`);
   if (!figure?.records) return undefined;
   const params = filterParams(figure.records);
   return () => router.navigate({ pathname: '/records', params });

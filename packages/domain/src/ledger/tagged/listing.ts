@@ -4,7 +4,7 @@ import { KINDS } from '../../records/kinds';
 import { toDayNumber } from '../../values/day';
 import { ONE_MILLI, sumOf } from '../../values/decimal';
 import { type Cohort, groupMeant, newCohort } from '../cohort';
-import { count, move, remove, weigh } from '../effects';
+import { count, meantAt, move, remove, weigh } from '../effects';
 import { carriedBy, type Holding, NO_WEIGHINGS, receive, treat, withhold } from '../holding';
 import type { LedgerObserver, Reweighed } from '../observer';
 import { liveWeightOf, type Weight } from '../weight';
@@ -103,9 +103,11 @@ export class Listing {
 
   /** Those that are missing are the ones that were not read. */
   private count(): void {
-    const { holding, passage } = this;
+    const { record, holding, passage } = this;
     const unseen = holding.tagged?.filter((lot) => reachOf(lot, passage) === 'lost') ?? [];
-    count(this.record, holding, this.observer, { chosen: partsOfLots(holding, unseen) });
+    const missingMilli = meantAt(holding, record) - record.quantityMilli;
+    const chosen = partsOfLots(holding, unseen, missingMilli, groupMeant(record));
+    count(record, holding, this.observer, { chosen });
   }
 
   private treat(): void {

@@ -60,7 +60,8 @@ export function reachOf(where: Whereabouts, passage: Passage): Reach | undefined
   const { others, group } = passage;
   if (!others || where.gone || where.doubt === 'lost' || !isAt(where, passage)) return undefined;
   if (group === undefined || group === where.group) return others;
-  return where.group === undefined && others !== 'lost' ? 'some' : undefined;
+  const takesUnlisted = others !== 'lost' || passage.kind === 'count';
+  return where.group === undefined && takesUnlisted ? 'some' : undefined;
 }
 
 function fateBy({ kind }: Deed): Fate {

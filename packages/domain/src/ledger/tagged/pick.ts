@@ -61,9 +61,21 @@ class Shares {
   }
 }
 
-/** The head that these lots are counted in. */
-export function partsOfLots(holding: Holding, lots: readonly Lot[]): Chosen[] {
-  return new Shares(holding).takeLots(lots);
+/** The head of a group that these lots are counted in, up to a quantity. */
+export function partsOfLots(
+  holding: Holding,
+  lots: readonly Lot[],
+  mostMilli: number,
+  group?: GroupKey,
+): Chosen[] {
+  const shares = new Shares(holding);
+  let leftMilli = Math.max(0, mostMilli);
+  return lots.flatMap((lot) => {
+    const parts = shares.partsOf(lot).filter((part) => part.group === (group ?? part.group));
+    const chosen = shares.take(parts, Math.min(leftMilli, lot.members.byId.size * ONE_MILLI));
+    leftMilli -= sumOf(chosen, ({ taken }) => taken.quantityMilli);
+    return chosen;
+  });
 }
 
 /**

@@ -70,11 +70,13 @@ export function chartAxes(chart: Chart, format: Format, mostDates: number): Char
   const { days } = chart;
   const y = valueAxis(chart, format);
   if (chart.kind === 'bars') {
-    const ticks = thinned([...days.entries()], mostDates).map(([at, day]) => ({
-      at,
-      label: format.month(day),
-    }));
-    return { positions: [...days.keys()], x: { least: -0.5, most: days.length - 0.5, ticks }, y };
+    const labels = chart.bands ?? days.map((day) => format.month(day));
+    const ticks = thinned([...labels.entries()], mostDates).map(([at, label]) => ({ at, label }));
+    return {
+      positions: [...labels.keys()],
+      x: { least: -0.5, most: labels.length - 0.5, ticks },
+      y,
+    };
   }
   const [first = '', last = first] = [days[0], days[days.length - 1]];
   const ticks = dateTicks(first, last, format, mostDates);

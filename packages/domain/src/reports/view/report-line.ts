@@ -9,6 +9,7 @@ export interface Fact {
   unit?: string;
   records?: RecordFilter;
   recordId?: string;
+  animalId?: string;
 }
 
 /** A table's row as a phone shows it, where there is no room for columns. */
@@ -55,7 +56,8 @@ export class RowReader {
     const cell = this.cells[key];
     const { label = '', type } = this.table.columns.find((column) => column.key === key) ?? {};
     const text = cell && type && this.show(this.isTotal ? typeInTotal(type) : type, cell.value);
-    return { label, text, records: cell?.records, recordId: cell?.recordId };
+    const { records, recordId, animalId } = cell ?? {};
+    return { label, text, records, recordId, animalId };
   }
 
   facts(...keys: string[]): Fact[] {

@@ -35,6 +35,8 @@ export interface Cell {
   records?: RecordFilter;
   /** Or the one record. */
   recordId?: string;
+  /** Or the tagged animal. */
+  animalId?: string;
 }
 
 /** By column key. A cell with nothing to say is absent. */
@@ -76,7 +78,9 @@ export interface Chart {
   kind: 'bars' | 'line' | 'steps';
   type: 'count' | 'money' | 'weight';
   days: Day[];
-  /** Each has a value for every day. */
+  /** For bars that stand for something else than months. There are then no days. */
+  bands?: string[];
+  /** Each has a value for every day or band. */
   series: { label: string; tone: 'green' | 'soil'; values: number[] }[];
 }
 

@@ -33,9 +33,13 @@ export function showRange(format: Format, { from, to }: DayRange): string {
 }
 
 /** What a chart shows, for someone who cannot see it. */
-export function describeChart({ title, kind, type, days, series }: Chart, show: ShowValue): string {
+export function describeChart(
+  { title, kind, type, days, bands, series }: Chart,
+  show: ShowValue,
+): string {
   const sentences = series.map(({ label, values }) => {
     const point = (at: number): string => {
+      if (bands) return `${show(type, values[at] ?? 0)} at ${bands[at] ?? ''}`;
       const day = days[at] ?? '';
       const when = kind === 'bars' ? `in ${show('month', day)}` : `on ${show('day', day)}`;
       return `${show(type, values[at] ?? 0)} ${when}`;

@@ -31,7 +31,10 @@ interface MarksProps extends Pick<PlotProps, 'chart'> {
 function Marks({ chart, series, bounds, floor }: MarksProps): ReactElement | null {
   if (chart.kind === 'bars') {
     const room = bounds.right - bounds.left - DOMAIN_PADDING.left - DOMAIN_PADDING.right;
-    const barWidth = Math.min(WIDEST_BAR, (0.8 * room) / chart.days.length / series.length);
+    const barWidth = Math.min(
+      WIDEST_BAR,
+      (0.8 * room) / (chart.bands ?? chart.days).length / series.length,
+    );
     return (
       <BarGroup chartBounds={bounds} barWidth={barWidth} withinGroupPadding={0}>
         {series.map((each) => (
