@@ -10,6 +10,7 @@ import {
 } from '@stockbook/domain/import/file-question';
 import { describeRowNote, type RowNote } from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
+import type { OnProgress } from '@stockbook/domain/values/steps';
 import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
 
@@ -23,7 +24,11 @@ export async function importFile(
   farmId: string,
   bytes: Uint8Array,
   answers: Answers = {},
-  { yes = false, answer = yes ? goAhead : undefined }: Asking & { yes?: boolean } = {},
+  {
+    yes = false,
+    answer = yes ? goAhead : undefined,
+    onProgress,
+  }: Asking & { yes?: boolean; onProgress?: OnProgress } = {},
 ): Promise<PastImport & { leftOut: RowNote[]; remarks: string[] }> {
   const open = (asked: FileQuestion[]): string[] =>
     openQuestions(asked, answers).map(({ text }) => text);
@@ -33,12 +38,16 @@ export async function importFile(
     remarks,
     questions,
     missing = [],
-  } = await readImport(await readSheets(bytes), context);
+  } = await readImport(await readSheets(bytes, onProgress), context, onProgress);
   if (!read) refuse('', [missing, open(questions)].flat().join('\n'));
   const { rows, problems: unread, facts, doubts, leftOut } = read;
-  const plan = await planImport(device, farmId, rows, { unread, answers, facts });
+  const plan = await planImport(device, farmId, rows, { unread, answers, facts, onProgress });
   refuseWithAny(open(plan.fileQuestions));
   refuseWithAny(plan.problems.map(describeRowNote));
   if (!yes) refuseWithAny(doubts.map(describeRowNote));
-  return { ...(await applyImport(device, plan, 'A file', { answer })), leftOut, remarks };
+  return {
+    ...(await applyImport(device, plan, 'A file', { answer, onProgress })),
+    leftOut,
+    remarks,
+  };
 }

@@ -1,43 +1,33 @@
-import { Refusal, refuse } from '@stockbook/domain/values/refusal';
-import { unzipSync, type Unzipped } from 'fflate';
+import { refuse } from '@stockbook/domain/values/refusal';
 
 export const MEGABYTE = 1_000_000;
 
-/** Refuses anything else with `whenNot`, since a guess at the encoding would garble names. */
+/** Small enough to be parsed between two frames on a phone. */
+const TEXT_PIECE_BYTES = 32_768;
+
+export function startsWith(bytes: Uint8Array, start: readonly number[], from = 0): boolean {
+  return start.every((byte, at) => bytes[from + at] === byte);
+}
+
+/** Views of the bytes, not copies. */
+export function piecesOf(bytes: Uint8Array, size = TEXT_PIECE_BYTES): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / size) }, (_, at) =>
+    bytes.subarray(at * size, (at + 1) * size),
+  );
+}
+
+/** Takes a file's pieces in turn. It refuses another encoding with `whenNot`, since a guess would garble names. */
+export function utf8Reader(whenNot: string): (piece: Uint8Array, isLast: boolean) => string {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  return (piece, isLast) => {
+    try {
+      return decoder.decode(piece, { stream: !isLast });
+    } catch {
+      return refuse('', whenNot);
+    }
+  };
+}
+
 export function readUtf8(bytes: Uint8Array, whenNot: string): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return refuse('', whenNot);
-  }
-}
-
-export function startsWith(bytes: Uint8Array, start: readonly number[]): boolean {
-  return start.every((byte, at) => bytes[at] === byte);
-}
-
-export function isZip(bytes: Uint8Array): boolean {
-  return startsWith(bytes, [0x50, 0x4b, 3, 4]);
-}
-
-/** Unpacks the wanted files. None gets more room than the size that the archive gives for it. */
-export function unzipWithin(
-  bytes: Uint8Array,
-  mostMegabytes: number,
-  wanted: (name: string) => boolean,
-): Unzipped {
-  let unpacked = 0;
-  try {
-    return unzipSync(bytes, {
-      filter: ({ name, size, originalSize }) => {
-        if (!wanted(name)) return false;
-        unpacked += Math.max(size, originalSize);
-        if (unpacked <= mostMegabytes * MEGABYTE) return true;
-        return refuse('', `This file unpacks to more than the limit of ${mostMegabytes} MB.`);
-      },
-    });
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    return refuse('', 'This file is damaged. Save or download it again.');
-  }
+  return utf8Reader(whenNot)(bytes, true);
 }

@@ -50,14 +50,19 @@ export function bindEdits(docketId: string, edits: readonly LineEdit[]): readonl
 export async function withWholeDockets(
   change: FarmChange,
   edits: readonly LineEdit[],
-): Promise<LineEdit[]> {
-  const byId = new Map(edits.map((edit) => [edit.after.id, edit]));
-  const byDocket = groupBy(edits, ({ after }) => docketIdOf(after));
+): Promise<readonly LineEdit[]> {
   const stored = edits.flatMap(({ before }) => (before && isTrade(before.kind) ? before : []));
   const bound = edits.flatMap(({ after }) => after.docketId ?? []);
   // A trade that looks plain may have lines that arrived ahead of it.
   const withLines = await idsWithLines(change, [...stored.map(docketIdOf), ...bound]);
-  for (const docketId of new Set([...withLines, ...bound])) {
+  const docketIds = new Set([...withLines, ...bound]);
+  if (docketIds.size === 0) return edits;
+  const byId = new Map(edits.map((edit) => [edit.after.id, edit]));
+  const byDocket = groupBy(
+    edits.filter(({ after }) => docketIds.has(docketIdOf(after))),
+    ({ after }) => docketIdOf(after),
+  );
+  for (const docketId of docketIds) {
     const held = withLines.has(docketId) ? await requireWhole(change, docketId) : [];
     const versions = (byDocket.get(docketId) ?? []).map(({ after }) => after);
     const ordered = versions.every(({ docketPart }) => docketPart)

@@ -8,7 +8,7 @@ import type { NamedTable } from '@stockbook/domain/model/record-fields/descripti
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { nameRecord } from '@stockbook/domain/records/name-record';
 import { Refusal, refuse } from '@stockbook/domain/values/refusal';
-import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { mapInSteps, type OnProgress, stageOf } from '@stockbook/domain/values/steps';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { openBook } from '../records/book';
@@ -58,7 +58,7 @@ async function writeSetup(
   return created;
 }
 
-/** Whole or not at all. A plan that the farm has changed under is made again first. */
+/** Whole or not at all, also when `onProgress` throws. A plan that the farm has changed under is made again first. */
 export async function applyImport(
   device: Device,
   plan: ImportPlan,
@@ -71,18 +71,28 @@ export async function applyImport(
   if (problems[0]) refuse('', describeRowNote(problems[0]));
   const done = await changeFarm(device, farmId, async (change) => {
     if (device.workingSet.revision(farmId) !== plan.revision) return undefined;
-    const checked = plan.checked ?? (await checkImport(change, plan, options.answer));
+    const checked =
+      plan.checked ??
+      (await checkImport(change, plan, options.answer, stageOf(options.onProgress, 0, 0.2)));
     const created = await writeSetup(change, plan);
-    const mended = (await writeChecked(change, checked, options.onProgress)).slice(records.length);
+    const mended = (
+      await writeChecked(change, checked, stageOf(options.onProgress, plan.checked ? 0 : 0.2, 0.7))
+    ).slice(records.length);
     const made = { id, fileName, at: device.now(), recordCount: records.length, created, mended };
     const listed = [made, ...((await pastImports(farmId).read(change.sql)) ?? [])];
     if (records.length > 0)
       await pastImports(farmId).write(change.sql, listed.slice(0, IMPORTS_LISTED));
+    change.onSettling = stageOf(options.onProgress, 0.7, 1);
     return made;
   });
   return (
     done ??
-    applyImport(device, await planImport(device, farmId, plan.rows, plan.told), fileName, options)
+    applyImport(
+      device,
+      await planImport(device, farmId, plan.rows, { ...plan.told, onProgress: options.onProgress }),
+      fileName,
+      options,
+    )
   );
 }
 

@@ -6,6 +6,7 @@ import type { RowNote } from '@stockbook/domain/import/imported-row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
 import { Refusal } from '@stockbook/domain/values/refusal';
+import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmChange } from '../farm-change';
 import { readBalances } from '../ledger/holdings';
 import { openBook } from '../records/book';
@@ -30,23 +31,26 @@ export function checkImport(
   change: FarmChange,
   { added, setup }: Additions,
   answer: Answer | undefined,
+  onProgress: OnProgress,
 ): Promise<Checked> {
   const changes = added.map(({ record }) => ({ after: record, placed: true }));
-  return checkChanges(openBook(change, setup), changes, { answer, rows: added });
+  return checkChanges(openBook(change, setup), changes, { answer, rows: added, onProgress });
 }
 
 /** Runs the check with each warning confirmed, and any other question given its likely answer. */
 export async function forecastImport(
   change: FarmChange,
   additions: Additions,
+  onProgress: OnProgress,
 ): Promise<ImportForecast> {
   const { added, setup } = additions;
   const questions: Question[] = [];
+  const answer: Answer = (question) => {
+    questions.push(question);
+    return goAhead(question) ?? question.choices.find(({ blocked }) => !blocked)?.value;
+  };
   try {
-    const checked = await checkImport(change, additions, (question) => {
-      questions.push(question);
-      return goAhead(question) ?? question.choices.find(({ blocked }) => !blocked)?.value;
-    });
+    const checked = await checkImport(change, additions, answer, onProgress);
     const held = await readBalances(change);
     const touched = new Set(
       added.flatMap(({ record }) => [record.stockTypeId, record.toStockTypeId]),

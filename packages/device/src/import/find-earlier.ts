@@ -2,7 +2,7 @@ import { type Candidate, LINKS, localIdOf } from '@stockbook/domain/import/alrea
 import type { FileFacts } from '@stockbook/domain/import/imported-row';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { mapInSteps } from '@stockbook/domain/values/steps';
+import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { type Device, readFarm } from '../device';
 import { readRows } from '../store/rows';
 import { derivedRecordId } from './derived-id';
@@ -21,7 +21,11 @@ export async function findEarlier(
   device: Device,
   farmId: string,
   candidates: readonly Candidate[],
-  { held, facts }: { held: readonly StockRecord[]; facts: FileFacts },
+  {
+    held,
+    facts,
+    onProgress,
+  }: { held: readonly StockRecord[]; facts: FileFacts; onProgress: OnProgress },
 ): Promise<Map<string, StockRecord>> {
   const known = new Map(held.map((record) => [record.id, record]));
   const deletedFrom = new Map<Candidate, string | undefined>();
@@ -48,6 +52,7 @@ export async function findEarlier(
   };
 
   for (let start = 0; start < candidates.length; start += ROWS_PER_READ) {
+    onProgress(start / candidates.length);
     let looking = candidates.slice(start, start + ROWS_PER_READ);
     while (looking.length > 0) {
       const ids = looking.flatMap(idsIn).filter((id) => !known.has(id));

@@ -30,8 +30,13 @@ import { nextStamp } from '@stockbook/domain/model/row';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
-import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
-import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
+import {
+  forEachInSteps,
+  type OnProgress,
+  pauseIfLong,
+  stageOf,
+} from '@stockbook/domain/values/steps';
+import { compacted } from '@stockbook/domain/values/without-undefined';
 import { type Device, farmSetup, readFarm } from '../device';
 import { FarmChange } from '../farm-change';
 import { ledgerSource } from '../ledger/source';
@@ -125,7 +130,7 @@ export async function planImport(
   const farmChanges = takeSetup(rows, { names, setup: before, isEmpty }, problems);
   const candidates: Candidate[] = [];
   const addCandidate = (imported: ImportedRow): void => {
-    const record = withoutUndefined({
+    const record = compacted({
       ...names.resolve(imported),
       id: idOf(imported),
       ...stamp,
@@ -141,13 +146,17 @@ export async function planImport(
   const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
     ? [...rows].reverse()
     : rows;
-  await mapInSteps(
+  await forEachInSteps(
     oldestFirst,
     (row) => noteRefusal(problems, row.row, () => addCandidate(row)),
-    onProgress,
+    stageOf(onProgress, 0, 0.6),
   );
 
-  const known = await findEarlier(device, farmId, candidates, { held: held.entries, facts });
+  const known = await findEarlier(device, farmId, candidates, {
+    held: held.entries,
+    facts,
+    onProgress: stageOf(onProgress, 0.6, 0.7),
+  });
   const live = [...known.values()].filter(({ deletedAt }) => !deletedAt);
   const { added, questions } = settleRepeats(
     await notYetHeld(candidates, live),
@@ -158,6 +167,7 @@ export async function planImport(
   await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
   const { setup, setupChanges } = names.neededBy(records, isEmpty && records.length > 0);
+  await pauseIfLong(records);
   const newNames = names.newNames(records, candidates);
   const exported = localIdOf(rows[0]?.id, farmId) !== undefined;
   const fileQuestions = [
@@ -170,7 +180,11 @@ export async function planImport(
     problems.length + openQuestions(fileQuestions, answers).length > 0
       ? { onHand: [], problems, questions: [] }
       : await readFarm(device, farmId, (farm) =>
-          forecastImport(new FarmChange(device, farm), { added, setup }),
+          forecastImport(
+            new FarmChange(device, farm),
+            { added, setup },
+            stageOf(onProgress, 0.7, 1),
+          ),
         );
   forecast.problems.sort((a, b) => a.row - b.row);
   return {

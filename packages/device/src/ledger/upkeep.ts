@@ -5,6 +5,7 @@ import { Outdated } from '@stockbook/domain/ledger/outdated';
 import type { Row } from '@stockbook/domain/model/row';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { startOfMonth } from '@stockbook/domain/values/day';
+import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
 import { countEntriesFrom } from './entries';
@@ -27,14 +28,14 @@ export class LedgerUpkeep extends Outdated {
   }
 
   /** Gives the balances that changed, or 'all' when it does not know which. */
-  async settle(): Promise<Balance[] | 'all'> {
+  async settle(onProgress?: OnProgress): Promise<Balance[] | 'all'> {
     if (!this.from) return [];
     const { versions } = this;
     if (await this.endsLedger()) return this.append();
     const typeIds = versions.flatMap((each) => [each.stockTypeId, destinationOf(each).stockTypeId]);
     const reachesAny = typeIds.includes(ALL_LIVESTOCK) || versions.some(({ animals }) => animals);
     const changedTypeIds = reachesAny ? undefined : typeIds;
-    await rebuildLedger(this.farm, { from: this.from, changedTypeIds });
+    await rebuildLedger(this.farm, { from: this.from, changedTypeIds, onProgress });
     return 'all';
   }
 

@@ -1,6 +1,6 @@
 import type { RecordChange } from '../ledger/record-change';
-import { refuseAny } from '../values/refusal';
-import { mapInSteps } from '../values/steps';
+import { type Problem, refuseAny } from '../values/refusal';
+import { forEachInSteps, pauseIfLong, stageOf } from '../values/steps';
 import { type Acceptance, acceptedBy } from './accepted';
 import { askIfBeforeOpening, askIfOpenedTwice } from './before-opening';
 import type { Book } from './book';
@@ -49,12 +49,18 @@ export async function checkChanges(
   const check = new Check(book, entered, options);
   for (let checked; checked !== check.changes;) {
     checked = check.changes;
-    const problems = await mapInSteps(checked, (change) =>
-      check.problemsOf(change).map((each) => ({ ...each, line: check.lineOf(change.after) })),
-    );
-    refuseAny(problems.flat());
+    const problems: Problem[] = [];
+    const noteProblems = (change: RecordChange): void => {
+      for (const each of check.problemsOf(change))
+        problems.push({ ...each, line: check.lineOf(change.after) });
+    };
+    await forEachInSteps(checked, noteProblems, stageOf(options.onProgress, 0, 0.4));
+    refuseAny(problems);
     // A mend is a change like any other, so the rules start again after one.
-    for (const rule of RULES) if (checked === check.changes) await rule(check);
+    for (const rule of RULES) {
+      if (checked === check.changes) await rule(check);
+      await pauseIfLong(checked);
+    }
   }
   const { before, after } = await check.compare();
   const [was, now] = [before.holdings(), after.holdings()];

@@ -3,6 +3,7 @@ import type { StockRecord } from '../model/record';
 import { entryProblems, shapeProblems } from '../records/check-record';
 import { nameRecord } from '../records/name-record';
 import { type Problem, refuse } from '../values/refusal';
+import { type OnProgress, stageOf } from '../values/steps';
 import type { Book, RecordPatch } from './book';
 import { type Comparison, compareLedgers, versionsOf } from './compare';
 import { whyLocked } from './guards';
@@ -28,13 +29,14 @@ export interface CheckOptions extends Asking {
   rows?: readonly FileRow[];
   /** The user wants to be asked again which came first. */
   reorder?: true;
+  onProgress?: OnProgress;
 }
 
 /** One save under examination: what was entered, with the mends that have been chosen so far. */
 export class Check {
   /** What was entered comes first, in its own order. */
   changes: readonly RecordChange[];
-  private readonly lines: Map<string, number>;
+  private readonly lines = new Map<string, number>();
   private readonly raised = new Set<string>();
   private watched: readonly StockRecord[] = [];
   private comparison: Promise<Comparison> | undefined;
@@ -45,7 +47,7 @@ export class Check {
     readonly options: CheckOptions,
   ) {
     this.changes = entered;
-    this.lines = new Map(entered.map(({ after }, line) => [after.id, line]));
+    entered.forEach(({ after }, line) => this.lines.set(after.id, line));
   }
 
   entered(): RecordChange[] {
@@ -86,6 +88,7 @@ export class Check {
         await this.book.history(versionsOf(changes).concat(this.watched)),
         changes,
         this.book.setup,
+        stageOf(this.options.onProgress, 0.4, 1),
       );
     return mend.length > 0 ? run(this.mended(mend)) : (this.comparison ??= run(this.changes));
   }

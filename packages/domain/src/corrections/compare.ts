@@ -9,7 +9,7 @@ import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { KINDS, takesStock } from '../records/kinds';
 import { sumOf } from '../values/decimal';
-import { mapInSteps } from '../values/steps';
+import { forEachInSteps, type OnProgress, pauseIfLong } from '../values/steps';
 import type { History } from './book';
 import { type Outcome, outcomeOf } from './outcome';
 import { placesOf } from './reach';
@@ -51,6 +51,7 @@ interface Step {
 }
 
 const BOTH: readonly Side[] = ['before', 'after'];
+const ONLY = { before: ['before'], after: ['after'] } as const;
 
 function stepsOf(changes: readonly RecordChange[]): Step[] {
   const steps: Step[] = [];
@@ -58,7 +59,7 @@ function stepsOf(changes: readonly RecordChange[]): Step[] {
     if (!changesLedger(change.before, change.after)) continue;
     for (const side of BOTH) {
       const record = change[side];
-      if (record && !record.deletedAt) steps.push({ record, sides: [side], change });
+      if (record && !record.deletedAt) steps.push({ record, sides: ONLY[side], change });
     }
   }
   return steps;
@@ -89,6 +90,7 @@ export async function compareLedgers(
   history: History,
   changes: readonly RecordChange[],
   setup: Setup,
+  onProgress?: OnProgress,
 ): Promise<Comparison> {
   const start = encodeHoldings(history.holdings);
   const comparison: Comparison = {
@@ -98,14 +100,17 @@ export async function compareLedgers(
     after: new Ledger(decodeHoldings(start)),
   };
   const steps = stepsOf(changes);
-  const changedIds = new Set(steps.map(({ record }) => record.id));
+  const changedIds = new Set(
+    history.records.length > 0 ? steps.map(({ record }) => record.id) : [],
+  );
   for (const record of history.records) {
     if (!changedIds.has(record.id)) steps.push({ record, sides: BOTH });
   }
+  await pauseIfLong(steps);
   steps.sort((a, b) => compareEntries(a.record, b.record));
 
   const watch = new ShortageWatch(comparison);
-  await mapInSteps(steps, (step, index) => {
+  const take = (step: Step, index: number): void => {
     const { record, sides, change } = step;
     const noted = change ?? KINDS[record.kind].effect !== 'in';
     const difference = comparison.outcomes.get(record.id) ?? {};
@@ -118,7 +123,8 @@ export async function compareLedgers(
     // Both versions of a record that kept its place apply before the balances are compared.
     const next = steps[index + 1];
     if (!next || compareEntries(record, next.record) !== 0) watch.look(record, difference);
-  });
+  };
+  await forEachInSteps(steps, take, onProgress);
   return comparison;
 }
 

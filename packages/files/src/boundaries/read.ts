@@ -1,7 +1,8 @@
 import { MOST_BOUNDARY_POINTS } from '@stockbook/domain/model/location';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Unzipped } from 'fflate';
-import { isZip, startsWith, MEGABYTE, readUtf8, unzipWithin } from '../bytes';
+import { MEGABYTE, readUtf8, startsWith } from '../bytes';
+import { isZip, unzipWithin } from '../zip';
 import { type Outline, OutlineCollector } from './geojson';
 import { checkTagCount, kmlToGeoJson } from './kml';
 import {

@@ -1,6 +1,7 @@
 import { id } from '@stockbook/domain/model/fields';
 import type { Day } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
+import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { FORMULA_ERROR, NOTHING } from '../sheet/sheet';
 import { FEE_FIELDS, type Field, labelOf } from './fields';
@@ -18,17 +19,21 @@ export interface Figure extends Units {
 
 /** Reads a row's cells by field. A refusal names the field at fault. */
 export class CellReader {
+  readonly customColumns: readonly Column[];
   private readonly byField: Map<Field | undefined, Column[]>;
+  /** One copy of each, however many rows have it. */
+  private readonly names = new MapOf((name: string) => name);
 
   constructor(
     readonly columns: readonly Column[],
     private readonly notation: Notation,
   ) {
+    this.customColumns = columns.filter(({ custom }) => custom);
     this.byField = groupBy(columns, ({ field }) => field);
   }
 
-  texts({ cells }: TableRow, field: Field): string[] {
-    const texts = this.byField.get(field)?.map(({ index }) => String(cells[index] ?? ''));
+  texts(row: TableRow, field: Field): string[] {
+    const texts = this.byField.get(field)?.map(({ index }) => String(row.cell(index)));
     return texts?.filter(Boolean) ?? [];
   }
 
@@ -40,7 +45,8 @@ export class CellReader {
   name(row: TableRow, field: Field): string | undefined {
     const texts = this.texts(row, field);
     const name = texts.find((text) => !NOTHING.test(text));
-    if (texts.length === 0 || (name && !FORMULA_ERROR.test(name))) return name;
+    if (texts.length === 0 || (name && !FORMULA_ERROR.test(name)))
+      return name && this.names.at(name);
     if (id.allows(this.text(row, 'id'))) return texts[0];
     return name && refuse(field, `${labelOf(field)} shows the spreadsheet error ${name}.`);
   }
@@ -56,8 +62,8 @@ export class CellReader {
     return this.dayIn(this.text(row, 'date') ?? refuse('date', 'The date is missing.'), 'date');
   }
 
-  figureIn({ cells }: TableRow, column: Column): Figure | undefined {
-    const cell = cells[column.index] ?? '';
+  figureIn(row: TableRow, column: Column): Figure | undefined {
+    const cell = row.cell(column.index);
     if (cell === '' || NOTHING.test(String(cell))) return undefined;
     const value = this.notation.numbers.value(cell);
     if (value === undefined || !(Math.abs(value) < 1e15)) {

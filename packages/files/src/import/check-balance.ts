@@ -38,7 +38,7 @@ async function mismatches(
   const notes: RowNote[] = [];
 
   const compare = (row: TableRow, column: Column | undefined): void => {
-    const value = column && notation.numbers.value(row.cells[column.index] ?? '');
+    const value = column && notation.numbers.value(row.cell(column.index));
     if (!column || value === undefined) return;
     const stockTypeId = typeOf(textIn(row, stock));
     const key = placeKey({ stockTypeId, locationId: placeOf(textIn(row, place)) });

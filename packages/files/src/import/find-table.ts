@@ -1,4 +1,13 @@
-import { type Cell, FORMULA_ERROR, NOTHING, type Sheet, wordsOf } from '../sheet/sheet';
+import { filterInSteps } from '@stockbook/domain/values/steps';
+import {
+  type Cell,
+  cellsOf,
+  FORMULA_ERROR,
+  NOTHING,
+  type Sheet,
+  someCell,
+  wordsOf,
+} from '../sheet/sheet';
 import { meaningOf, recognise } from './columns/recognise';
 import { readFieldCodes } from './field-codes';
 import type { Table, TableRow } from './table';
@@ -35,15 +44,22 @@ function isBlank(cell: Cell): boolean {
   return /^[$€£]?\s*0([.,]0+)?$/.test(text) || NOTHING.test(text) || FORMULA_ERROR.test(text);
 }
 
-function rowsBelow({ rows }: Sheet, start: number, header: readonly Cell[]): TableRow[] {
-  const isHeader = (cells: Cell[]): boolean => header.every((cell, at) => cell === cells[at]);
-  return rows
-    .map((cells, index) => ({ row: index + 1, cells }))
-    .slice(start)
-    .filter(({ cells }) => !cells.every(isBlank) && !isHeader(cells));
+function rowsBelow({ rows }: Sheet, start: number, header: readonly Cell[]): Promise<TableRow[]> {
+  const isHeader = (row: TableRow): boolean => header.every((cell, at) => cell === row.cell(at));
+  const isFilled = (cell: Cell): boolean => cell !== '' && !isBlank(cell);
+  return filterInSteps(rows, (row) => row.row > start && someCell(row, isFilled) && !isHeader(row));
 }
 
-function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Table | undefined {
+/** The rows where the header may be and the one below them, empty ones too. */
+function topOf({ rows, width }: Sheet): Cell[][] {
+  const first = rows.slice(0, MOST_TITLE_ROWS + 1);
+  return Array.from({ length: MOST_TITLE_ROWS + 1 }, (_, at) => {
+    const found = first.find(({ row }) => row === at + 1);
+    return found ? cellsOf(found, width) : [];
+  });
+}
+
+async function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Promise<Table | undefined> {
   for (const [at, cells] of top.entries()) {
     const codes = readFieldCodes(cells);
     if (!codes) continue;
@@ -52,21 +68,23 @@ function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Table | undefined
     const repeats = plain.some(
       (cell, each) => cell && wordsOf(cell) === wordsOf(codes.headers[each] ?? ''),
     );
-    const rows = rowsBelow(sheet, at + 1, repeats ? plain : cells);
+    const rows = await rowsBelow(sheet, at + 1, repeats ? plain : cells);
     return { ...codes, sheet, titles: top.slice(0, at).flat(), rows, recognised: cells.length };
   }
   return undefined;
 }
 
-export function findTable(sheet: Sheet): Table {
-  const top = sheet.rows.slice(0, MOST_TITLE_ROWS);
-  const coded = findCodedTable(sheet, top);
+export async function findTable(sheet: Sheet): Promise<Table> {
+  const top = topOf(sheet);
+  const coded = await findCodedTable(sheet, top);
   if (coded) return coded;
   // A title such as "Date:, 3 May" has a known word too, but is narrower than the header.
-  const scores = top.map((cells) => countRecognised(cells) * 2 + filled(cells).length);
+  const scores = top
+    .slice(0, MOST_TITLE_ROWS)
+    .map((cells) => countRecognised(cells) * 2 + filled(cells).length);
   const headerAt = scores.indexOf(Math.max(...scores));
   const header = top[headerAt] ?? [];
-  const below = sheet.rows[headerAt + 1] ?? [];
+  const below = top[headerAt + 1] ?? [];
   const units = isUnitsRow(below) ? below : [];
   const withAbove = underGroups(top[headerAt - 1] ?? [], header);
   const withBelow = below.some((cell) => /^\d/.test(String(cell)))
@@ -74,7 +92,7 @@ export function findTable(sheet: Sheet): Table {
     : underGroups(header, below);
   const headerRows = units === below || withBelow.some(Boolean) ? 2 : 1;
 
-  const rows = rowsBelow(sheet, headerAt + headerRows, header);
+  const rows = await rowsBelow(sheet, headerAt + headerRows, header);
   const headers = header.map((written, at) => {
     const cell = withBelow[at] ?? withAbove[at] ?? written;
     const withUnit = `${cell} (${units[at] ?? ''})`;

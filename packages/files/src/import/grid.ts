@@ -1,6 +1,8 @@
 import { refuse } from '@stockbook/domain/values/refusal';
-import { mapInSteps } from '@stockbook/domain/values/steps';
-import { type Cell, NOTHING, SHEET_LIMITS } from '../sheet/sheet';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
+import { SHEET_LIMITS } from '../sheet/limits';
+import { type Cell, NOTHING } from '../sheet/sheet';
+import { ChangedRow } from './changed-row';
 import { type Field, labelOf } from './fields';
 import type { Column, TableRow } from './table';
 
@@ -20,9 +22,9 @@ export function columnOf(
 }
 
 /** Empty for a cell that holds only a dash, and where there is no such column. */
-export function textIn({ cells }: TableRow, column: Column | undefined): string {
-  const text = String((column && cells[column.index]) ?? '');
-  return NOTHING.test(text) ? '' : text;
+export function textIn(row: TableRow, column: Column | undefined): string {
+  const text = column ? String(row.cell(column.index)) : '';
+  return text === '' || NOTHING.test(text) ? '' : text;
 }
 
 /** Gives columns other meanings. Undefined leaves one out. */
@@ -48,13 +50,9 @@ export async function rewrite(
     sources.push({ index: -1, header, key: '', sample: undefined, units: { rest: '' }, field });
   }
   const rows: TableRow[] = [];
-  await mapInSteps(grid.rows, (source) => {
-    for (const values of [valuesOf(source)].flat()) {
-      const cells = sources.map(
-        ({ field, index }) => (field && values[field]) ?? source.cells[index] ?? '',
-      );
-      rows.push({ row: source.row, cells });
-    }
+  await forEachInSteps(grid.rows, (source) => {
+    for (const values of [valuesOf(source)].flat())
+      rows.push(new ChangedRow(source, sources, values));
     if (rows.length <= SHEET_LIMITS.rows) return;
     const most = SHEET_LIMITS.rows.toLocaleString('en');
     refuse('', `This file holds more than ${most} entries. Split it, and import each part.`);

@@ -1,6 +1,7 @@
 import type { Answers, FileQuestion } from '@stockbook/domain/import/file-question';
 import type { Day } from '@stockbook/domain/values/day';
 import type { Format } from '@stockbook/domain/values/format';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
 import { type DateOrder, dateReadings } from '../sheet/dates';
 import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/numbers';
 import type { Cell } from '../sheet/sheet';
@@ -12,6 +13,10 @@ import type { Column, Table, TableRow } from './table';
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 const DECIMAL_MARKS = ['point', 'comma'] as const;
 
+function holdsNumbers({ field, custom }: Column): boolean {
+  return custom?.type === 'number' || NUMBER_FIELDS.some((each) => each === field);
+}
+
 /** The date order and the decimal mark that a file uses. */
 export class Notation {
   readonly dates: TwoWays<DateOrder, Day>;
@@ -19,20 +24,23 @@ export class Notation {
   private readonly dateColumns: Column[];
   private readonly numberColumns: Column[];
 
-  constructor(table: Table, columns: readonly Column[], answers: Answers) {
+  static async of(table: Table, columns: readonly Column[], answers: Answers): Promise<Notation> {
+    // Commas between cells and none in any number: the file was saved where the mark is a point.
+    let plain = table.sheet.separator === ',';
+    const filled = columns.filter((column) => holdsNumbers(column) && column.sample !== undefined);
+    await forEachInSteps(plain ? table.rows : [], (row) => {
+      plain &&= !filled.some(({ index }) => String(row.cell(index)).includes(','));
+    });
+    return new Notation(table, columns, answers, plain);
+  }
+
+  private constructor(table: Table, columns: readonly Column[], answers: Answers, plain: boolean) {
     this.dateColumns = columns.filter(
       ({ field, custom }) => custom?.type === 'date' || DATE_FIELDS.some((each) => each === field),
     );
-    this.numberColumns = columns.filter(
-      ({ field, custom }) =>
-        custom?.type === 'number' || NUMBER_FIELDS.some((each) => each === field),
-    );
+    this.numberColumns = columns.filter(holdsNumbers);
     const order = DATE_ORDERS.find((each) => each === answers[answerKey.dateOrder]);
     const mark = DECIMAL_MARKS.find((each) => each === answers[answerKey.decimalMark]);
-    // Commas between cells and none in any number: the file was saved where the mark is a point.
-    const hasComma = ({ cells }: TableRow): boolean =>
-      this.numberColumns.some(({ index }) => String(cells[index]).includes(','));
-    const plain = table.sheet.separator === ',' && !table.rows.some(hasComma);
     this.dates = new TwoWays(DATE_ORDERS, dateReadings, order ?? table.coded?.dateOrder);
     this.numbers = new TwoWays(
       DECIMAL_MARKS,
@@ -42,9 +50,9 @@ export class Notation {
   }
 
   /** Every row is surveyed before any is read. */
-  survey({ cells }: TableRow): void {
-    for (const { index } of this.dateColumns) this.dates.see(cells[index] ?? '');
-    for (const { index } of this.numberColumns) this.numbers.see(cells[index] ?? '');
+  survey(row: TableRow): void {
+    for (const { index } of this.dateColumns) this.dates.see(row.cell(index));
+    for (const { index } of this.numberColumns) this.numbers.see(row.cell(index));
   }
 
   /** What the file leaves open, answered or not. */

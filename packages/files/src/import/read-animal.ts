@@ -33,14 +33,13 @@ function allButTheAnimal({ fields, animals, ...rest }: ImportedRow): string | un
   )
     return undefined;
   const weighed = totalWeightMicro(fields) !== undefined;
-  return JSON.stringify({
-    ...rest,
-    ...fields,
-    row: 0,
-    quantityMilli: 0,
-    totalWeightMilli: weighed,
-    averageWeightMilli: 0,
-  });
+  const own = {
+    row: undefined,
+    quantityMilli: undefined,
+    totalWeightMilli: undefined,
+    averageWeightMilli: undefined,
+  };
+  return JSON.stringify([weighed, { ...rest, ...fields, ...own }]);
 }
 
 /** Adds a row's animal to the record above it, if they are alike in all else. */

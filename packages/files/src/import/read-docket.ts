@@ -5,6 +5,8 @@ import { nameKey } from '@stockbook/domain/model/setup';
 import { CENTS, E4 } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
+import { compacted } from '@stockbook/domain/values/without-undefined';
 import { readNamedFees } from '../records-sheet/named-fees';
 import { toScaled } from '../sheet/numbers';
 import { type CellReader, onlyWith } from './cell-reader';
@@ -100,7 +102,12 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
   const contactId = rows.find(({ names }) => names.contactId)?.names.contactId;
   const reconciled = rows.some((row) => row.reconciled);
   for (const row of rows) {
-    Object.assign(row.fields, Object.fromEntries(terms), { reference, docketName: name });
+    row.fields = compacted({
+      ...row.fields,
+      ...Object.fromEntries(terms),
+      reference,
+      docketName: name,
+    });
     Object.assign(row, { reconciled, docket: { ...row.docket, key, fees, amountPaidCents } });
     if (contactId) row.names.contactId = contactId;
   }
@@ -110,12 +117,10 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
  * Gives all the rows of each docket what any one of them says of it. Two firms may use one number,
  * so rows that differ in kind or contact are different dockets.
  */
-export function gatherDockets({ rows, problems }: ReadRows<ImportedRow>): void {
+export async function gatherDockets({ rows, problems }: ReadRows<ImportedRow>): Promise<void> {
   const lines = rows.filter(({ docket }) => docket);
-  for (const [key, alike] of groupBy(
-    lines,
-    (row) => `${row.fields.kind} ${row.docket?.key ?? ''}`,
-  )) {
+  const named = groupBy(lines, (row) => `${row.fields.kind} ${row.docket?.key ?? ''}`);
+  await forEachInSteps([...named], ([key, alike]) => {
     let contact = alike.find(({ names }) => names.contactId)?.names.contactId ?? '';
     const byContact = groupBy(alike, ({ names }) =>
       nameKey((contact = names.contactId ?? contact)),
@@ -123,5 +128,5 @@ export function gatherDockets({ rows, problems }: ReadRows<ImportedRow>): void {
     for (const [name, docket] of byContact) {
       noteRefusal(problems, docket[0]?.row ?? 0, () => shareTerms(docket, `${key}\n${name}`));
     }
-  }
+  });
 }

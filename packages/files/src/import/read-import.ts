@@ -1,7 +1,12 @@
 import { type FileQuestion, openQuestions } from '@stockbook/domain/import/file-question';
 import type { FileFacts, ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import {
+  forEachInSteps,
+  type OnProgress,
+  pauseIfLong,
+  stageOf,
+} from '@stockbook/domain/values/steps';
 import { type Sheet, wordsOf } from '../sheet/sheet';
 import { checkBalance } from './check-balance';
 import { hasRowPerAnimal } from './columns/animal-columns';
@@ -48,15 +53,19 @@ export interface ImportReading {
 }
 
 /** The sheets that look like records. */
-function likelyTables(sheets: readonly Sheet[]): Table[] {
-  const tables = sheets.map(findTable).filter(({ rows }) => rows.length > 0);
+async function likelyTables(sheets: readonly Sheet[]): Promise<Table[]> {
+  const tables: Table[] = [];
+  for (const sheet of sheets) {
+    const table = await findTable(sheet);
+    if (table.rows.length > 0) tables.push(table);
+  }
   const likely = tables.filter(({ recognised }) => recognised >= 2);
   return likely.length > 0 ? likely : tables;
 }
 
 /** Equal for files with the same headers. */
-export function headersOf(sheets: readonly Sheet[]): string {
-  return (likelyTables(sheets)[0]?.headers ?? []).map(wordsOf).sort().join('|');
+export async function headersOf(sheets: readonly Sheet[]): Promise<string> {
+  return ((await likelyTables(sheets))[0]?.headers ?? []).map(wordsOf).sort().join('|');
 }
 
 /** From a file in any layout to the records sheet, with every cell that a record needs filled in. */
@@ -71,6 +80,7 @@ async function toRecordsSheet(tidied: Grid, layout: Layout, reading: Reading): P
     findMobs,
   ]) {
     grid = await step(grid, reading);
+    await pauseIfLong(grid.rows);
   }
   const asWritten = layout.asWritten && columnOf(tidied, 'kind') && !reading.facts.stockTypeGiven;
   grid = await fillPlaces(grid, reading, Boolean(asWritten) && !hasRowPerAnimal(grid));
@@ -84,7 +94,7 @@ export async function readImport(
   onProgress?: OnProgress,
 ): Promise<ImportReading> {
   const { format, answers } = context;
-  const tables = likelyTables(sheets);
+  const tables = await likelyTables(sheets);
   if (tables.length === 0) refuse('', 'This file has no rows below its header.');
   const questions: FileQuestion[] = [];
   if (tables.length > 1) {
@@ -96,8 +106,8 @@ export async function readImport(
   );
   if (!table) return { source: { columns: [], rows: [] }, remarks: [], questions };
 
-  const columns = mapColumns(table, context);
-  const notation = new Notation(table, columns, answers);
+  const columns = await mapColumns(table, context);
+  const notation = await Notation.of(table, columns, answers);
   const headed = (field: 'stockType' | 'quantity'): string =>
     columnOf({ columns }, field)?.units.rest ?? '';
   const facts = {
@@ -113,7 +123,7 @@ export async function readImport(
     problems: [],
     leftOut: [],
   };
-  const source = keepRecordRows(columns, reading);
+  const source = await keepRecordRows(columns, reading, stageOf(onProgress, 0.1, 0.2));
   const layout = chooseLayout(source, answers);
   const found = { layout, source, remarks: reading.remarks, questions };
   for (const column of columns.filter(({ unclear }) => unclear)) {
@@ -126,14 +136,14 @@ export async function readImport(
 
   let tidied = isExport(source) ? source : await carryDown(source, reading, !layout.undated);
   tidied = await applyCorrections(await settleWeightUnit(tidied, reading), reading);
-  await mapInSteps(tidied.rows, (row) => notation.survey(row));
+  await forEachInSteps(tidied.rows, (row) => notation.survey(row), stageOf(onProgress, 0.2, 0.3));
   const grid = await toRecordsSheet(tidied, layout, reading);
   questions.push(...notation.questions(format, answers));
   if (openQuestions(questions, answers).length > 0) return found;
 
-  const read = await readRows(grid, reading, onProgress);
+  const read = await readRows(grid, reading, stageOf(onProgress, 0.3, 1));
   const doubts = read.problems.length > 0 ? [] : await checkBalance(tidied, read.rows, reading);
-  gatherDockets(read);
+  await gatherDockets(read);
   read.leftOut.sort((a, b) => a.row - b.row);
   return { ...found, read: { ...read, facts, doubts, grids: [tidied, grid] } };
 }

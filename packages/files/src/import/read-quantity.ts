@@ -34,7 +34,7 @@ export function readQuantity(
   const headOr = (unit: string | undefined): string | undefined =>
     unit && meansHead(unit) ? 'head' : unit;
   const stated = headOr(reader.name(row, 'unit'));
-  let inCell = headOr(written && /[^\d\s.,][^\d]*3?$/.exec(String(row.cells[column.index]))?.[0]);
+  let inCell = headOr(written && /[^\d\s.,][^\d]*3?$/.exec(String(row.cell(column.index)))?.[0]);
   if (inCell && unitKey(inCell) === unitKey(reader.text(row, 'stockType') ?? '')) inCell = '';
   if (inCell && stated && unitKey(inCell) !== unitKey(stated)) {
     refuse('', `${column.header} is in ${inCell}, and the row’s unit is ${stated}.`);

@@ -45,14 +45,15 @@ function ownWeight(value: number, unit: string | undefined): SheetWeight[] {
 }
 
 function readCustomValues(reader: CellReader, row: TableRow): ImportedRow['custom'] {
-  return reader.columns.flatMap((column): [string, string][] => {
-    const text = column.custom && String(row.cells[column.index] ?? '');
+  const values = reader.customColumns.flatMap((column): [string, string][] => {
+    const text = column.custom && String(row.cell(column.index));
     if (!text || !column.custom) return [];
     const { label, type } = column.custom;
     if (type === 'text' || (type === 'number' && /^\d+$/.test(text))) return [[label, text]];
     const value = type === 'date' ? reader.dayIn(text) : reader.figureIn(row, column)?.value;
     return value === undefined ? [] : [[label, String(value)]];
   });
+  return values.length > 0 ? values : undefined;
 }
 
 function readAgeMonths(reader: CellReader, row: TableRow): number | undefined {

@@ -1,9 +1,10 @@
 import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
 import { id } from '@stockbook/domain/model/fields';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { compacted } from '@stockbook/domain/values/without-undefined';
 import { dateReadings } from '../sheet/dates';
-import type { Cell } from '../sheet/sheet';
+import { type Cell, cellsOf, someCell } from '../sheet/sheet';
 import { CellReader } from './cell-reader';
 import { hasRowPerAnimal } from './columns/animal-columns';
 import { columnOf, type Grid } from './grid';
@@ -33,7 +34,7 @@ const SHIFTED =
   'It has more cells than the header. A comma in a name or number needs quotes around it.';
 const NAMING_FIELDS: readonly unknown[] = ['date', 'kind', 'stockType', 'eid', 'vid'];
 
-function isDate(cell: Cell = ''): boolean {
+function isDate(cell: Cell): boolean {
   if (/^\d/.test(String(cell))) return !TOTALS.test(String(cell));
   return cell !== '' && dateReadings(cell).dayFirst !== undefined;
 }
@@ -49,27 +50,32 @@ function hasSplitNumber(cells: readonly Cell[]): boolean {
 }
 
 /** Leaves out totals and remarks, which have no date, and refuses rows whose cells have shifted. */
-export function keepRecordRows(columns: readonly Column[], reading: Reading): Grid {
+export async function keepRecordRows(
+  columns: readonly Column[],
+  reading: Reading,
+  onProgress?: OnProgress,
+): Promise<Grid> {
   const { leftOut, problems } = reading;
   const { rows, headers, sheet } = reading.table;
   const dateAt = columnOf({ columns }, 'date')?.index ?? -1;
   const naming = columns.filter(({ field }) => NAMING_FIELDS.includes(field));
-  const namesIn = ({ cells }: TableRow): string[] =>
-    naming.map(({ index }) => String(cells[index] ?? '')).filter(Boolean);
+  const namesIn = (row: TableRow): string[] =>
+    naming.map(({ index }) => String(row.cell(index))).filter(Boolean);
   const [exported, perAnimal] = [isExport({ columns }), hasRowPerAnimal({ columns })];
   const lastNamed = [...rows]
     .reverse()
-    .find((each) => namesIn(each).length > 0 && each.cells.filter(Boolean).length > 1);
+    .find((each) => namesIn(each).length > 0 && cellsOf(each).filter(Boolean).length > 1);
   // Some programs end every row with a comma, and then an extra cell shows nothing.
-  const mayShift =
-    sheet.separator === ',' && rows.some(({ cells }) => cells.length <= headers.length);
+  const mayShift = sheet.separator === ',' && rows.some(({ width }) => width <= headers.length);
 
   const whyLeftOut = (each: TableRow): string | undefined => {
-    const { row, cells } = each;
+    const { row } = each;
     const names = namesIn(each);
     const labelled = !exported && names.some((name) => TOTALS_ALONE.test(name));
-    if (!labelled && isDate(cells[dateAt])) return undefined;
-    const filled = cells.filter((cell) => cell !== '').map(String);
+    if (!labelled && isDate(each.cell(dateAt))) return undefined;
+    const filled = cellsOf(each)
+      .filter((cell) => cell !== '')
+      .map(String);
     const [first = ''] = filled;
     const isTotals =
       labelled ||
@@ -85,18 +91,18 @@ export function keepRecordRows(columns: readonly Column[], reading: Reading): Gr
       : undefined;
   };
 
-  const kept = rows.filter((each) => {
-    const { row, cells } = each;
+  const isKept = (each: TableRow): boolean => {
+    const { row, width } = each;
     const message = whyLeftOut(each);
     if (message) leftOut.push({ row, message });
-    if (message || cells.length <= headers.length) return !message;
+    if (message || width <= headers.length) return !message;
     const shifted =
-      (mayShift && hasSplitNumber(cells)) ||
-      cells.slice(headers.length).some((cell) => cell !== '');
+      (mayShift && hasSplitNumber(cellsOf(each))) ||
+      someCell(each, (cell, at) => at >= headers.length && cell !== '');
     if (shifted) problems.push({ row, message: SHIFTED });
     return !shifted;
-  });
-  return { columns, rows: kept };
+  };
+  return { columns, rows: await filterInSteps(rows, isKept, onProgress) };
 }
 
 /** Reads every row of a records sheet, and gathers the problems of all of them. */
@@ -117,9 +123,10 @@ export async function readRows(
       return;
     }
     const record = readRecord(reader, row, { kind, farm }, leftOut);
+    record.fields = compacted(record.fields);
     if (!joinAnimal(rows.at(-1), record)) rows.push(record);
   };
-  await mapInSteps(
+  await forEachInSteps(
     grid.rows,
     (row) => noteRefusal(problems, row.row, () => readOne(row)),
     onProgress,

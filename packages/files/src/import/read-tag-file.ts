@@ -7,7 +7,7 @@ import { MILLI, parseDecimal } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { readSheets } from '../sheet/read-sheets';
-import { type Cell, NOTHING, wordsOf } from '../sheet/sheet';
+import { cellsOf, NOTHING, type SheetRow, wordsOf } from '../sheet/sheet';
 import { eidIn, vidIn } from './tag-cells';
 import { unitsIn } from './units';
 
@@ -25,9 +25,10 @@ type Columns = Record<keyof typeof HEADINGS, number>;
 const HEADING_ROWS = 30;
 
 /** A file with no heading is taken to have just EIDs. */
-function findColumns(rows: readonly Cell[][]): { columns: Columns; first: number; unit: string } {
+function findColumns(rows: readonly SheetRow[]): { columns: Columns; first: number; unit: string } {
   let found: ReturnType<typeof findColumns> | undefined;
-  for (const [at, cells] of rows.slice(0, HEADING_ROWS).entries()) {
+  for (const [at, row] of rows.slice(0, HEADING_ROWS).entries()) {
+    const cells = cellsOf(row);
     const eid = cells.findIndex((cell) => 'eid' in readTag(String(cell)));
     if (eid >= 0) return found ?? { columns: { eid, vid: -1, weight: -1 }, first: at, unit: '' };
     const words = cells.map(wordsOf);
@@ -61,12 +62,10 @@ export async function readTagFile(
   const { columns, first, unit } = findColumns(rows);
   const byTag = new Map<string, ReadTags>();
   const problems: RowNote[] = [];
-  rows.slice(first).forEach((cells, at) => {
+  rows.slice(first).forEach((row) => {
     const read = <Value>(column: number, value: (text: string) => Value): Value | undefined => {
-      const text = String(cells[column] ?? '');
-      return NOTHING.test(text)
-        ? undefined
-        : noteRefusal(problems, first + at + 1, () => value(text));
+      const text = String(row.cell(column));
+      return NOTHING.test(text) ? undefined : noteRefusal(problems, row.row, () => value(text));
     };
     const tags = { eid: read(columns.eid, eidIn), vid: read(columns.vid, vidIn) };
     const key = tags.eid ?? tags.vid;

@@ -1,14 +1,11 @@
 import type { CustomField } from '@stockbook/domain/model/stock-type';
 import type { DateOrder } from '../sheet/dates';
-import type { Cell, Sheet } from '../sheet/sheet';
+import type { Cell, Sheet, SheetRow } from '../sheet/sheet';
 import type { Field } from './fields';
 import type { Units } from './units';
 
-export interface TableRow {
-  /** The row's number in the file. */
-  row: number;
-  cells: Cell[];
-}
+/** A row of the file, or one that a step has made from it. */
+export type TableRow = SheetRow;
 
 /** A sheet without its titles and empty rows. */
 export interface Table {

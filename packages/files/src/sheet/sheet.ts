@@ -1,15 +1,35 @@
 /** Text is trimmed, and empty for an empty cell. Only a workbook gives numbers. */
 export type Cell = string | number;
 
+export interface SheetRow {
+  /** The row's number in the file. */
+  readonly row: number;
+  readonly width: number;
+  /** Empty outside the row's width. */
+  cell(index: number): Cell;
+}
+
 export interface Sheet {
   name: string;
-  /** Every row from the first, so that an index gives the row number that the user sees. */
-  rows: Cell[][];
+  /** Those that hold something. */
+  rows: SheetRow[];
+  /** Of a workbook's widest row. In a CSV, a row that is wider than the header is at fault. */
+  width?: number;
   /** What separates a CSV's cells. */
   separator?: string;
 }
 
-export const SHEET_LIMITS = { rows: 250_000, columns: 1000, megabytes: 60, unpackedMegabytes: 300 };
+export function cellsOf(row: SheetRow, width = row.width): Cell[] {
+  const cells: Cell[] = [];
+  while (cells.length < width) cells.push(row.cell(cells.length));
+  return cells;
+}
+
+/** Stops at the first that fits, so a wide row costs no more than a narrow one. */
+export function someCell(row: SheetRow, fits: (cell: Cell, index: number) => boolean): boolean {
+  for (let index = 0; index < row.width; index++) if (fits(row.cell(index), index)) return true;
+  return false;
+}
 
 /** What people put in a cell that has nothing to hold. */
 export const NOTHING = /^([$€£]?\s*[-–—]*|n\/?a)$/i;
@@ -18,7 +38,7 @@ export const NOTHING = /^([$€£]?\s*[-–—]*|n\/?a)$/i;
 export const FORMULA_ERROR = /^#(DIV\/0!|N\/A|NAME\?|NULL!|NUM!|REF!|VALUE!)$/;
 
 export function cleanText(text: string): string {
-  if (text === '') return text;
+  if (text === '' || !/^[ ']|[^ -~]| $/.test(text)) return text;
   const cleaned = /[^ -~]/.test(text) ? text.normalize().replace(/[\u00a0\u202f]/g, ' ') : text;
   // Exports put an apostrophe before text that a spreadsheet would take for a formula.
   return cleaned.trim().replace(/^'(?='*\s*[=+\-@])/, '');

@@ -2,6 +2,9 @@ import type { Cell } from './sheet';
 
 type Readings<Way extends string, Value> = Partial<Record<Way, Value>>;
 
+/** Enough for every date of a long history. A large file's figures are nearly all different. */
+const MOST_REMEMBERED = 20_000;
+
 /**
  * Reads cells that may be written in either of two conventions, such as day or month first.
  * Cells that fit only one show which the file uses. Without that, a cell that fits both is open.
@@ -21,7 +24,8 @@ export class TwoWays<Way extends string, Value, Extra = unknown> {
   see(cell: Cell): Readings<Way, Value> & Extra {
     let readings = this.readings.get(cell);
     if (readings) return readings;
-    this.readings.set(cell, (readings = this.readingsOf(cell)));
+    readings = this.readingsOf(cell);
+    if (this.readings.size < MOST_REMEMBERED) this.readings.set(cell, readings);
     const [one, other] = [readings[this.ways[0]], readings[this.ways[1]]];
     if (one === other) return readings;
     if (other === undefined) this.proven.add(this.ways[0]);

@@ -2,7 +2,7 @@ import { applyImport } from '@stockbook/device/import/apply-import';
 import type { ImportPlan } from '@stockbook/device/import/plan-import';
 import { describeRowNote } from '@stockbook/domain/import/imported-row';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { goHome } from '@/services/navigation';
 import { Banner } from '@/ui/banner';
@@ -10,11 +10,11 @@ import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { errorMessage } from '@/ui/error-message';
-import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { withQuestions } from '../corrections/with-questions';
 import { type ChosenFile, rememberAnswers } from './chosen-file';
+import { useLongWork, Working } from './long-work';
 import { PreviewBody } from './preview-body';
 import { useImportPreview } from './use-import-preview';
 import { Verdict } from './verdict';
@@ -27,9 +27,8 @@ export function ImportReview({
   onClose: () => void;
 }): ReactElement {
   const device = useDevice();
-  const [answers, setAnswers] = useState(file.remembered.answers);
-  const [progress, setProgress] = useState(0);
-  const { data: preview, error, isFetching } = useImportPreview(file, answers, setProgress);
+  const { preview, error, progress, answers, answer } = useImportPreview(file);
+  const saving = useLongWork();
   const importing = useMutation({
     async mutationFn(plan: ImportPlan) {
       const [doubt] = preview?.read?.doubts ?? [];
@@ -37,20 +36,22 @@ export function ImportReview({
       if (doubt && !(await confirm({ ...words, message: describeRowNote(doubt) })))
         return undefined;
       await rememberAnswers(device, plan.farmId, file, answers);
-      return withQuestions(async (asking) => {
-        const options = { ...asking, onProgress: setProgress };
-        const { recordCount } = await applyImport(device, plan, file.name, options);
-        toast(`Imported ${device.format.counted(recordCount, 'record')}`);
-      });
+      const done = await withQuestions((asking) =>
+        saving.run((onProgress) => applyImport(device, plan, file.name, { ...asking, onProgress })),
+      );
+      if (done?.result)
+        toast(`Imported ${device.format.counted(done.result.recordCount, 'record')}`);
+      else if (done) toast('Cancelled. Nothing was imported');
+      return done?.result;
     },
     gcTime: 0,
   });
-  const answer = (key: string, value: string): void =>
-    setAnswers({ ...answers, [key]: value || undefined });
 
   const footer = (plan: ImportPlan | undefined): ReactElement => {
-    if (importing.isPending) return <ProgressBar label="Importing" fraction={progress} />;
-    if (isFetching) return <ProgressBar label="Checking the file" fraction={progress} />;
+    if (importing.isPending)
+      return <Working label="Importing" progress={saving.progress} onCancel={saving.cancel} />;
+    if (progress !== undefined)
+      return <Working label="Checking the file" progress={progress} onCancel={onClose} />;
     if (!plan?.records.length || plan.problems.length > 0) {
       return <Button variant="secondary" label="Choose another file" onPress={onClose} />;
     }
@@ -73,7 +74,7 @@ export function ImportReview({
         {failure ? (
           <Banner status="error" message={errorMessage(failure)} />
         ) : (
-          preview && <Verdict preview={preview} />
+          preview && (preview.plan ?? progress === undefined) && <Verdict preview={preview} />
         )}
       </Block>
       {preview && (

@@ -15,13 +15,16 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { openChosenFile } from './chosen-file';
 import { ImportReview } from './import-review';
+import { useLongWork, Working } from './long-work';
 import { PastImports } from './past-imports';
 
 export function ImportScreen(): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
+  const reading = useLongWork();
   const opening = useMutation({
-    mutationFn: (asset: DocumentPickerAsset) => openChosenFile(device, farmId, asset),
+    mutationFn: (asset: DocumentPickerAsset) =>
+      reading.run((onProgress) => openChosenFile(device, farmId, asset, onProgress)),
     gcTime: 0,
   });
   if (opening.data) return <ImportReview file={opening.data} onClose={opening.reset} />;
@@ -43,12 +46,11 @@ export function ImportScreen(): ReactElement {
       title="Import"
       subtitle={setup.farm.name}
       footer={
-        <Button
-          label="Choose a file"
-          icon="folder-open-outline"
-          busy={opening.isPending}
-          onPress={choose}
-        />
+        opening.isPending ? (
+          <Working label="Reading the file" progress={reading.progress} onCancel={reading.cancel} />
+        ) : (
+          <Button label="Choose a file" icon="folder-open-outline" onPress={choose} />
+        )
       }
     >
       <Block>

@@ -63,7 +63,7 @@ function mapLifeEvents(grid: Grid, open: readonly Column[]): void {
   const meanings = events.map((column) => {
     const { index } = column;
     // A list of deaths gives every animal a date. A herd list gives one only to those that have gone.
-    const dated = grid.rows.filter(({ cells }) => cells[index]).length;
+    const dated = grid.rows.filter((row) => row.cell(index)).length;
     return lifeEvent(column, dated < grid.rows.length);
   });
   const plain = events.find(({ field }, at) => field === 'date' && meanings[at] === 'date');

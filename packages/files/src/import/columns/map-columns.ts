@@ -1,5 +1,6 @@
 import { nameKey } from '@stockbook/domain/model/setup';
 import type { CustomField } from '@stockbook/domain/model/stock-type';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
 import { type Cell, NOTHING, wordsOf } from '../../sheet/sheet';
 import { FIELD_NAMES, SHARED_FIELDS } from '../fields';
 import { kindOf } from '../kind-words';
@@ -28,7 +29,7 @@ function numbersTheRows({ index, units }: Column, { rows }: Table): boolean {
   if (!/^(no|#|number|count)$/.test(units.rest)) return false;
   const numbers = rows
     .slice(0, 10)
-    .map(({ cells }) => Number(cells[index]))
+    .map((row) => Number(row.cell(index)))
     .filter(Boolean);
   return numbers.length >= 3 && numbers.every((number, at) => number === at + 1);
 }
@@ -52,16 +53,28 @@ function claimOf(column: Column, table: Table): Recognised | undefined {
   return { field: kindOf(wordsOf(column.sample ?? '')) ? 'kind' : 'stockType', rank: 100 };
 }
 
-function sampleOf({ rows }: Table, index: number): Cell | undefined {
-  const first = (blank: RegExp): Cell | undefined =>
-    rows.find(({ cells }) => cells[index] !== '' && !blank.test(String(cells[index] ?? '')))?.cells[
-      index
-    ];
-  return first(NOTHING) ?? first(/^$/);
+/** Each column's first real value, or else its first dash. */
+async function samplesOf({ rows, headers }: Table): Promise<(Cell | undefined)[]> {
+  const samples = headers.map((): Cell | undefined => undefined);
+  let lacking = headers.map((_, index) => index);
+  await forEachInSteps(rows, (row) => {
+    lacking = lacking.filter((index) => {
+      const cell = row.cell(index);
+      if (cell === '') return true;
+      const isDash = NOTHING.test(String(cell));
+      samples[index] = isDash ? (samples[index] ?? cell) : cell;
+      return isDash;
+    });
+  });
+  return samples;
 }
 
 /** By the user's answers, then by each header alone, and then by the other columns and the cells. */
-export function mapColumns(table: Table, { answers, setup }: ImportContext): Column[] {
+export async function mapColumns(
+  table: Table,
+  { answers, setup }: ImportContext,
+): Promise<Column[]> {
+  const samples = await samplesOf(table);
   const columns = table.headers.map((written, index): Column => {
     const repeated = table.headers.indexOf(written) < index;
     const header = written === '' ? `Column ${index + 1}` : written;
@@ -69,7 +82,7 @@ export function mapColumns(table: Table, { answers, setup }: ImportContext): Col
       index,
       header,
       key: answerKey.column(`${wordsOf(header)}${repeated ? ` ${index + 1}` : ''}`),
-      sample: sampleOf(table, index),
+      sample: samples[index],
       units: unitsIn(wordsOf(header)),
     };
   });

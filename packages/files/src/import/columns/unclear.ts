@@ -35,7 +35,8 @@ export function markUnclear(grid: Grid, answers: Answers): void {
   };
   for (const column of columns) {
     column.unclear =
+      column.sample !== undefined &&
       (Boolean(column.unclear) || isUnclear(column)) &&
-      rows.some(({ cells }) => /\d/.test(String(cells[column.index])));
+      rows.some((row) => /\d/.test(String(row.cell(column.index))));
   }
 }

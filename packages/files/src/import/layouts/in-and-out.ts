@@ -61,7 +61,7 @@ export function movementReader(
             .filter((each) => KINDS[each].effect === way && KINDS[each].whose !== 'others'),
         )
         .find((kinds) => kinds.length > 0) ?? [];
-    const cell = row.cells[column.index] ?? '';
+    const cell = row.cell(column.index);
     if (kind && !rival) return [{ kind, cell }];
     const answer = askKind(way, column.header, remarks[0]);
     if (answer !== LEAVE_OUT) return [{ kind: RECORD_KINDS.find((each) => each === answer), cell }];
@@ -100,7 +100,7 @@ export const IN_AND_OUT: Layout = {
       if (kind !== 'opening' && ['in', 'out'].includes(KINDS[kind].effect)) {
         refuse(KINDS[kind].effect, 'The quantity is missing.');
       }
-      const cell = balance && reader.figureIn(row, balance)?.value && row.cells[balance.index];
+      const cell = balance && reader.figureIn(row, balance)?.value && row.cell(balance.index);
       if (cell && (kind === 'opening' || kind === 'count')) return [{ kind, cell }];
       reading.leftOut.push({ row: row.row, message: 'Nothing went in or out.' });
       return [];

@@ -16,7 +16,7 @@ export const TALLY: Layout = {
         reader.signedFigures(row, `${kind}Tally`).flatMap((figure) => {
           const { value, column } = figure;
           if (signOf(column.field) >= 0) refuseBelowZero(figure);
-          return value === 0 ? [] : [{ kind, cell: row.cells[column.index] ?? '' }];
+          return value === 0 ? [] : [{ kind, cell: row.cell(column.index) }];
         }),
       ).concat(otherMovements(row, reader)),
     );

@@ -49,8 +49,7 @@ export const WEIGHING_COLUMNS: Layout = {
     return rewrite(rest, ['kind', 'date', 'averageWeight'], (row) => {
       const weighings = columns.flatMap((column, at) => {
         const [text, unit] = [textIn(row, column), column.units.weight];
-        const averageWeight =
-          unit && /\d$/.test(text) ? `${text} ${unit}` : row.cells[column.index];
+        const averageWeight = unit && /\d$/.test(text) ? `${text} ${unit}` : row.cell(column.index);
         return text ? { kind: 'weighing', date: dates[at], averageWeight } : [];
       });
       if (weighings.length === 0)

@@ -1,5 +1,6 @@
-import { mapInSteps } from '@stockbook/domain/values/steps';
-import type { Cell } from '../../sheet/sheet';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
+import { type Cell, someCell } from '../../sheet/sheet';
+import { ChangedRow } from '../changed-row';
 import { columnOf, type Grid } from '../grid';
 import type { Reading } from '../reading';
 import type { TableRow } from '../table';
@@ -9,24 +10,26 @@ const DITTO = /^(-?["“”〃]{1,2}-?|''|’’|,,|ditto|do\.?|(same )?as above
 /** A ditto mark means the cell above it, and with `dates` so does a blank date. */
 export async function carryDown(grid: Grid, reading: Reading, dates: boolean): Promise<Grid> {
   const dateAt = columnOf(grid, 'date')?.index;
+  const read = grid.columns.filter(({ field, custom }) => field ?? custom);
+  const nameOf = (index: number): string => `column ${index}`;
+  const named = reading.table.headers.map((_, index) => ({ field: nameOf(index), index }));
   const above: Cell[] = [];
   const rows: TableRow[] = [];
   let [dated, dittoed] = [0, 0];
-  await mapInSteps(grid.rows, (source) => {
-    let { cells } = source;
-    for (const { index } of grid.columns) {
-      const cell = cells[index] ?? '';
+  await forEachInSteps(grid.rows, (source) => {
+    let carried: Record<string, Cell> | undefined;
+    for (const { index } of read) {
+      const cell = source.cell(index);
       const repeats = cell === '' ? dates && index === dateAt : DITTO.test(String(cell));
       if (repeats && above[index] !== undefined) {
-        if (cells === source.cells) cells = [...cells];
-        cells[index] = above[index];
+        (carried ??= {})[nameOf(index)] = above[index];
         if (index === dateAt) dated++;
         else dittoed++;
       } else if (cell !== '') above[index] = cell;
     }
     // A date on a line of its own heads the rows below it.
-    if (source.cells.every((cell, at) => cell === '' || at === dateAt)) return;
-    rows.push(cells === source.cells ? source : { row: source.row, cells });
+    if (!someCell(source, (cell, at) => cell !== '' && at !== dateAt)) return;
+    rows.push(carried ? new ChangedRow(source, named, carried) : source);
   });
 
   const { remarks, format } = reading;

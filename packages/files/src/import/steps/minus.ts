@@ -40,7 +40,7 @@ export const dropMinus: Step = (grid, reading) => {
     Object.fromEntries(
       (signed.has(row) ? columns : []).map(({ field = '', index }) => [
         field,
-        withoutMinus(row.cells[index] ?? ''),
+        withoutMinus(row.cell(index)),
       ]),
     ),
   );
