@@ -78,6 +78,16 @@ test('both open stockbook: links, and iOS may back up in the background', () => 
   expect(info).toContain('<string>processing</string>');
 });
 
+test('iOS uses the scene life cycle, and Android backs up the records but no secret', () => {
+  expect(read('ios/StockBook/Info.plist')).toContain('UIApplicationSceneManifest');
+  const named = read(`android/app/${MANIFEST}`).matchAll(
+    /(?:fullBackupContent|dataExtractionRules)="@(xml\/\w+)"/g,
+  );
+  const rules = [...named].map(([, name]) => read(`android/app/src/main/res/${name}.xml`));
+  expect(rules).toEqual(Array(2).fill(expect.stringContaining('domain="file" path="SQLite"')));
+  expect(rules.join()).not.toContain('sharedpref');
+});
+
 test('both have the icon and the splash', async () => {
   const resources = 'android/app/src/main/res';
   const pictures = ['mipmap', 'drawable'].flatMap((kind) =>

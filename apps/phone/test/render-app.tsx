@@ -71,7 +71,14 @@ export async function renderApp(options: Options = {}) {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
   await screen.findAllByRole('button');
-  return { device, network, session, pathname: () => app.getPathname(), close: app.unmount };
+  return {
+    device,
+    services,
+    network,
+    session,
+    pathname: () => app.getPathname(),
+    close: app.unmount,
+  };
 }
 
 /** Taps a button, a row, a tab or a choice, and lets whatever that starts finish. */

@@ -23,6 +23,8 @@ export interface Notifier {
   clear: () => Promise<void>;
   /** The listener also hears of the tap that started the app. */
   onResponse: (listener: (response: AlarmResponse) => void) => () => void;
+  /** Call it at start-up: Android may start the app with no screen to answer a button. */
+  onResponseInBackground?: (respond: (response: AlarmResponse) => Promise<void>) => void;
   openSettings?: () => Promise<void>;
   /** Where the system delays alarms until the user allows exact ones. Resolves on their return. */
   openExactAlarmSetting?: () => Promise<unknown>;

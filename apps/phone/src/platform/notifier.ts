@@ -2,11 +2,18 @@ import type { Ring } from '@stockbook/domain/alarms/rings';
 import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-import { type Notifier, type Permission, QUICK_SNOOZE_MINUTES } from './notifier-types';
+import {
+  type AlarmResponse,
+  type Notifier,
+  type Permission,
+  QUICK_SNOOZE_MINUTES,
+} from './notifier-types';
 
 const CHANNEL = 'alarms';
 const CATEGORY = 'alarm';
+const BUTTON_TASK = 'alarm-button';
 /** From here on, exact alarms are off until the user allows them. */
 const ANDROID_14 = 34;
 
@@ -30,8 +37,13 @@ async function register(): Promise<void> {
     });
   }
   await Notifications.setNotificationCategoryAsync(CATEGORY, [
-    { identifier: 'done', buttonTitle: 'Done' },
-    { identifier: 'snooze', buttonTitle: `Snooze ${QUICK_SNOOZE_MINUTES} minutes` },
+    { identifier: 'done', buttonTitle: 'Done', options: { opensAppToForeground: false } },
+    {
+      identifier: 'snooze',
+      buttonTitle: `Snooze ${QUICK_SNOOZE_MINUTES} minutes`,
+      // On iOS a closed app never hears of a button that does not open it, and the alarm would not ring again.
+      options: { opensAppToForeground: Platform.OS === 'ios' },
+    },
   ]);
 }
 
@@ -77,6 +89,22 @@ async function clear(): Promise<void> {
   await Notifications.dismissAllNotificationsAsync();
 }
 
+/** Reads a response, and clears it so that it is not answered again. */
+function take({
+  notification,
+  actionIdentifier: button,
+}: Notifications.NotificationResponse): AlarmResponse | undefined {
+  const { identifier, content } = notification.request;
+  // A background task is given the data as text.
+  const { dataString = '{}' } = content as { dataString?: string };
+  const { farmId, alarmId } = content.data ?? (JSON.parse(dataString) as Record<string, unknown>);
+  if (typeof farmId !== 'string' || typeof alarmId !== 'string') return undefined;
+  Notifications.clearLastNotificationResponse();
+  // Android leaves a notification up after one of its buttons is pressed.
+  void Notifications.dismissNotificationAsync(identifier);
+  return { farmId, alarmId, action: button === 'done' || button === 'snooze' ? button : 'open' };
+}
+
 let lastTurn = Promise.resolve();
 
 /** So that signing out cannot be overtaken by scheduling that was already under way. */
@@ -96,23 +124,20 @@ export const notifier: Notifier = {
   clear: () => inTurn(clear),
   onResponse(listener) {
     const respond = (response: Notifications.NotificationResponse | null): void => {
-      if (!response) return;
-      const { identifier, content } = response.notification.request;
-      const { farmId, alarmId } = content.data ?? {};
-      if (typeof farmId !== 'string' || typeof alarmId !== 'string') return;
-      Notifications.clearLastNotificationResponse();
-      // Android leaves a notification up after one of its buttons is pressed.
-      void Notifications.dismissNotificationAsync(identifier);
-      const button = response.actionIdentifier;
-      listener({
-        farmId,
-        alarmId,
-        action: button === 'done' || button === 'snooze' ? button : 'open',
-      });
+      const taken = response && take(response);
+      if (taken) listener(taken);
     };
     const subscription = Notifications.addNotificationResponseReceivedListener(respond);
     respond(Notifications.getLastNotificationResponse());
     return () => subscription.remove();
+  },
+  onResponseInBackground(respond) {
+    if (Platform.OS !== 'android') return;
+    defineTask<Notifications.NotificationTaskPayload>(BUTTON_TASK, async ({ data }) => {
+      const taken = 'actionIdentifier' in data && take(data);
+      if (taken) await respond(taken);
+    });
+    void Notifications.registerTaskAsync(BUTTON_TASK);
   },
   openSettings: () => Linking.openSettings(),
   get openExactAlarmSetting() {

@@ -51,7 +51,8 @@ export async function scheduleNotificationAsync(request) {
 }
 
 export const setNotificationHandler = () => undefined;
-export const setNotificationCategoryAsync = async () => undefined;
+export const registerTaskAsync = async () => null;
+export const setNotificationCategoryAsync = async (_, buttons) => (system.buttons = buttons);
 export const setNotificationChannelAsync = async (id) => system.channels.add(id);
 export const getAllScheduledNotificationsAsync = async () => system.pending();
 export const cancelScheduledNotificationAsync = async (id) => system.scheduled.delete(id);

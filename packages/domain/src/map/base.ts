@@ -23,6 +23,8 @@ export interface TileSettings {
 const GRID: MapBase = { kind: 'grid' };
 
 export const TILE_STYLE = 'satellite-streets-v12';
+/** A tile of 256 points, at twice the density. */
+export const TILE_PIXELS = 512;
 export const MOST_TILE_ZOOM = 19;
 
 /** Mapbox's terms require these links, and its logo, wherever its tiles are shown. */

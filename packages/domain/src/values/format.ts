@@ -1,3 +1,4 @@
+import getSymbolFromCurrency from 'currency-symbol-map';
 import { type Day, daysBetween } from './day';
 import { CENTS, E4, MILLI, toNumber } from './decimal';
 
@@ -29,6 +30,13 @@ export interface Format {
   measure(value: number): string;
 }
 
+/** Puts "$" in place of "NZD". Intl's narrow symbols would do, but Hermes does not have them. */
+function withSign(text: string, currency: string): string {
+  const sign = getSymbolFromCurrency(currency) ?? currency;
+  const [before = '', after = ''] = text.split(currency);
+  return before + sign + (/[a-z.]$/i.test(sign) ? after : after.trimStart());
+}
+
 export function createFormat(locale: string): Format {
   // Making an Intl formatter costs far more than using one.
   const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -39,11 +47,11 @@ export function createFormat(locale: string): Format {
       format = new Intl.NumberFormat(locale, {
         minimumFractionDigits: fewest,
         maximumFractionDigits: most,
-        ...(currency && { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }),
+        ...(currency && { style: 'currency', currency, currencyDisplay: 'code' }),
       });
       numberFormats.set(key, format);
     }
-    return format.format(value);
+    return currency ? withSign(format.format(value), currency) : format.format(value);
   };
   const monthParts = { month: 'short', year: 'numeric', timeZone: 'UTC' } as const;
   const months = new Intl.DateTimeFormat(locale, monthParts);

@@ -3,11 +3,16 @@ import { setting } from '@stockbook/device/store/settings';
 import { addDays, localDay } from '@stockbook/domain/values/day';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
+import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
+import { notifier } from '@/platform/notifier';
 import { openNodeDevice } from '../../../../../dev/node-device/node-device';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { fill, press, renderApp } from '../../../test/render-app';
 import { system } from '../../../test/stand-ins/notifications';
+import { pressButtonInBackground } from './buttons';
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const newFarm = async () => testFarm(await openNodeDevice({ now: () => Date.now() }));
 const pendingDays = () => system.pending().map(({ trigger }) => localDay(trigger.date));
@@ -106,4 +111,25 @@ test('a treatment offers an alarm for its clear day, which rings inside the app 
   await press('Done');
   expect(await screen.findByText('Finished')).toBeOnTheScreen();
   expect(screen.getByText('Pour-on withholding clears')).toBeOnTheScreen();
+});
+
+test('a button opens the app only where it would otherwise be lost, and Android snoozes in the background', async () => {
+  const { device, farmId } = await newFarm();
+  const { id: alarmId } = await saveAlarm(device, farmId, alarm({ dueOn: inDays(-1) }));
+  await notifier.askPermission();
+  const opening = system.buttons.filter(({ options }) => options.opensAppToForeground);
+  expect(opening.map(({ identifier }) => identifier)).toEqual(
+    Platform.OS === 'ios' ? ['snooze'] : [],
+  );
+  if (Platform.OS === 'ios') return;
+
+  const { services } = await renderApp({ device });
+  notifier.onResponseInBackground((response) => pressButtonInBackground(services, response));
+  const content = { dataString: JSON.stringify({ farmId, alarmId }) };
+  const data = {
+    actionIdentifier: 'snooze',
+    notification: { request: { identifier: 'ring', content } },
+  };
+  await act(() => jest.mocked(defineTask).mock.lastCall[1]({ data }));
+  expect(system.pending()).toMatchObject([{ content: { title: 'Drench' } }]);
 });

@@ -1,12 +1,13 @@
-import { linkedRecordId, markAlarmDone, snoozeAlarm } from '@stockbook/device/alarms/alarms';
+import { linkedRecordId } from '@stockbook/device/alarms/alarms';
 import { router, useSegments } from 'expo-router';
 import { use, useCallback, useEffect, useState } from 'react';
-import { type AlarmResponse, QUICK_SNOOZE_MINUTES } from '@/platform/notifier-types';
+import type { AlarmResponse } from '@/platform/notifier-types';
 import { useDevice } from '@/services/device';
 import { FarmContext, useSwitchFarm } from '@/services/farm';
 import { goHome } from '@/services/navigation';
 import { toast, toastError } from '@/ui/toast';
 import { silence } from './alarm-state';
+import { pressButton } from './buttons';
 
 interface Destination {
   farmId: string;
@@ -43,12 +44,8 @@ export function useRespond(): (response: AlarmResponse) => Promise<void> {
   const openInFarm = useOpenInFarm();
   return useCallback(
     async ({ farmId, alarmId, action }) => {
-      if (action === 'done') {
-        await markAlarmDone(device, farmId, alarmId, { onlyIfDue: true });
-        toast('Alarm done');
-      } else if (action === 'snooze') {
-        await snoozeAlarm(device, farmId, alarmId, QUICK_SNOOZE_MINUTES);
-        toast(`Snoozed for ${QUICK_SNOOZE_MINUTES} minutes`);
+      if (action !== 'open') {
+        toast(await pressButton(device, { farmId, alarmId, action }));
       } else {
         const recordId = await linkedRecordId(device, farmId, alarmId);
         openInFarm({ farmId, path: recordId ? `/records/${recordId}` : '/alarms' });

@@ -125,16 +125,17 @@ test('a long press pins the farm image, and the pin follows a pan and a pinch', 
   expect(await spotOf('North, 20 head')).toEqual({ x: 200, y: 306 });
 });
 
-test('with no signal, cached tiles are shown, and those over 30 days old are deleted', async () => {
-  const [fresh, stale] = [29, 31].map(
+test('with no signal, cached tiles are shown, and errors and those over 30 days old are deleted', async () => {
+  const [fresh, stale, refusal] = [29, 31, 1].map(
     (daysOld) => new File(tileFolder(), '15', '7', String(daysOld)),
   );
-  for (const tile of [fresh, stale]) tile.create({ intermediates: true });
+  for (const tile of [fresh, stale, refusal]) tile.create({ intermediates: true });
+  refusal.write('{"message":"Too Many Requests"}');
   jest.spyOn(File.prototype, 'lastModified', 'get').mockImplementation(function () {
     return Date.now() - Number(this.name) * 86_400_000;
   });
   const { network } = await openMap();
   await act(async () => network.set('offline'));
   await waitFor(() => expect(screen.getByTestId('UrlTile').props.offlineMode).toBe(true));
-  expect([fresh.exists, stale.exists]).toEqual([true, false]);
+  expect([fresh.exists, stale.exists, refusal.exists]).toEqual([true, false, false]);
 });

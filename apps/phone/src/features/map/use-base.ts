@@ -39,7 +39,7 @@ export function useTiles(): Tiles {
     queryFn: urlTemplate && online && focused ? () => probeTiles(urlTemplate) : skipToken,
   });
   const offline = !online || !answering;
-  const usable = useCachedTileCount() > 0 || !offline;
+  const usable = useCachedTileCount(offline) > 0 || !offline;
   return {
     tiles: useMemo(
       () => (urlTemplate && usable ? { kind: 'tiles', urlTemplate, offline } : undefined),

@@ -1,4 +1,4 @@
-import { MOST_TILE_ZOOM, type TileBase } from '@stockbook/domain/map/base';
+import { MOST_TILE_ZOOM, TILE_PIXELS, type TileBase } from '@stockbook/domain/map/base';
 import {
   type MapDisplay,
   paddockAt,
@@ -114,7 +114,7 @@ export function TileMap(props: MapCanvasProps<TileBase> & { size: Size }): React
       >
         <UrlTile
           urlTemplate={base.urlTemplate}
-          tileSize={256}
+          tileSize={TILE_PIXELS}
           maximumNativeZ={MOST_TILE_ZOOM}
           shouldReplaceMapContent
           tileCachePath={tileFolder().uri}
