@@ -11,6 +11,7 @@ import type { Checked } from '@stockbook/protocol/route';
 import { viewRecord } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { Link, useLocation, useNavigate, useParams } from 'react-router';
+import { RecordAnimals } from '../animals/record-animals';
 import { useRead } from '../api/client';
 import { format, today } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
@@ -71,6 +72,7 @@ function RecordDetails({
           <p className="written">{record.notes}</p>
         </Section>
       )}
+      {record.animals && <RecordAnimals record={record} />}
       <Treatments parentType="transaction" parentId={record.id} />
       <Attachments attachments={attachments} />
       <RecordHistory record={record} history={history} />

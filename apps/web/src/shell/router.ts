@@ -1,5 +1,8 @@
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { SubscriptionPage } from '../account/subscription-page';
+import { AnimalPage } from '../animals/animal-page';
+import { AnimalsPage } from '../animals/animals-page';
+import { MovementsPage } from '../animals/movements-page';
 import { DashboardPage } from '../dashboard/dashboard-page';
 import { DownloadsPage } from '../downloads/downloads-page';
 import { FarmOutlet } from '../farms/farm-context';
@@ -21,6 +24,9 @@ const FARM_PAGES: RouteObject[] = [
     Component: RecordsPage,
     children: [{ path: ':recordId', Component: RecordPanel }],
   },
+  { path: 'animals', Component: AnimalsPage },
+  { path: 'animals/:animalId', Component: AnimalPage },
+  { path: 'movements', Component: MovementsPage },
   { path: 'reports/:report', Component: ReportPage },
   { path: 'downloads', Component: DownloadsPage },
   { path: 'map', lazy: async () => ({ Component: (await import('../map/map-page')).MapPage }) },

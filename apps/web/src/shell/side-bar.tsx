@@ -9,7 +9,9 @@ import {
   mdiMapOutline,
   mdiMenu,
   mdiStarOutline,
+  mdiTagOutline,
   mdiTrayArrowDown,
+  mdiTruckOutline,
   mdiUnfoldMoreHorizontal,
   mdiViewDashboardOutline,
 } from '@mdi/js';
@@ -22,6 +24,7 @@ import { Fragment, type ReactElement, useState } from 'react';
 import { Link, NavLink, type NavLinkProps, useLocation, useParams } from 'react-router';
 import { endSession, useProfile } from '../account/session';
 import { useRead } from '../api/client';
+import { useFeatures } from '../farms/use-features';
 import { useReportMenu } from '../reports/use-report-menu';
 import { EarTag, Hills, Icon } from '../ui/art';
 import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
@@ -45,6 +48,7 @@ function FarmItems({ farmId }: { farmId: string }): ReactElement {
   // A year end is gone through report by report, so the dates go along.
   const range = from && to ? { from, to } : { dates };
   const { groups, unused } = useReportMenu(farmId);
+  const uses = useFeatures(farmId);
   const { report } = useParams();
   const [showUnused, setShowUnused] = useState(false);
   const reportItem = (name: ReportName): ReactElement => (
@@ -60,6 +64,12 @@ function FarmItems({ farmId }: { farmId: string }): ReactElement {
       <Item end to={farmPath(farmId)} icon={mdiViewDashboardOutline} label="Dashboard" />
       <Item to={farmPath(farmId, 'stock')} icon={mdiCow} label="Stock" />
       <Item to={farmPath(farmId, 'records')} icon={mdiFormatListBulleted} label="Records" />
+      {uses('tags') && (
+        <Item to={farmPath(farmId, 'animals')} icon={mdiTagOutline} label="Animals" />
+      )}
+      {uses('movements') && (
+        <Item to={farmPath(farmId, 'movements')} icon={mdiTruckOutline} label="Movements" />
+      )}
       <Item to={farmPath(farmId, 'map')} icon={mdiMapOutline} label="Map" />
       {groups.map(({ title, reports }) => (
         <Fragment key={title}>

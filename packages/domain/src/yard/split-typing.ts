@@ -1,3 +1,5 @@
+import { readTag } from '../animals/tags';
+
 /** Keys from a reader and from a hand, run together. */
 export interface Typing {
   text: string;
@@ -18,17 +20,10 @@ interface Split {
   score: number;
 }
 
-/** Where a form has them, it captures the country or maker and the animal's number. */
-const TAG_FORMS = [
-  /^(\d{3}) ?(\d{12})/,
-  /^0(\d{3}) ?(\d{12})/,
-  /^[AR1] ?\d{5} ?\d ?0?(\d{3}) (\d{12})/i,
-  /^[AR] ?\d{5} ?\d ?0?(\d{3})(\d{12})/i,
-  /^[\dA-F]{3}\.(?=\d{0,9}[A-F])[\dA-F]{10}/i,
-  /^(?=\d{0,2}[A-F])[\dA-F]{3}\.\d{10}/i,
-  /^800[01](?=\d{0,11}[A-F])[\dA-F]{12}/i,
-];
-
+/** From `3D6.00076C2BA9` to `A 00000 0 982 000124529577`, and a little more. */
+const TAG_LENGTHS = Array.from({ length: 15 }, (_, more) => 14 + more);
+/** Among digits alone, a point belongs to a weight. */
+const NOT_A_TAG = /^\W|\W$|^[\d ]*\.[\d. ]*$/;
 const LONGEST_BETWEEN = 24;
 const FIRST_MAKER = 900;
 const ANIMAL_NUMBERS = 2 ** 38;
@@ -47,17 +42,18 @@ const SIGNS = {
 const NOT_A_WEIGHT = -3;
 
 function tagsAt(start: number, { text, pauses, like }: Typing): (Piece & { score: number })[] {
-  return TAG_FORMS.flatMap((form) => {
-    const [typed, code = FIRST_MAKER, number = 0] = form.exec(text.slice(start)) ?? [];
-    if (typed === undefined) return [];
-    const end = start + typed.length;
+  return TAG_LENGTHS.flatMap((length) => {
+    const end = start + length;
+    const typed = text.slice(start, end);
+    const read = end > text.length || NOT_A_TAG.test(typed) ? undefined : readTag(typed);
+    if (!read || !('eid' in read)) return [];
     const seen: Record<keyof typeof SIGNS, boolean> = {
       aTag: true,
-      inRange: Number(number) < ANIMAL_NUMBERS,
+      inRange: Number(read.eid.slice(3)) < ANIMAL_NUMBERS,
       likeTheLast: like?.length === typed.length && like.startsWith(typed.slice(0, 4)),
       afterPause: pauses.includes(start),
       unbroken: !pauses.some((at) => at > start && at < end),
-      maker: Number(code) >= FIRST_MAKER,
+      maker: Number(read.eid.slice(0, 3)) >= FIRST_MAKER,
       last: end === text.length,
     };
     const score = (Object.keys(SIGNS) as (keyof typeof SIGNS)[]).reduce(

@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
+import { PropertyNumberField } from '../movements/property-number-field';
 import { MergeItem } from '../setup/merge';
 import { ROLES } from './roles';
 
@@ -22,9 +23,9 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
   const contact = setup.contact(id);
-  const { name = '', role = 'other', phone = '', notes = '' } = contact ?? {};
+  const { name = '', role = 'other', phone = '', notes = '', propertyNumber = '' } = contact ?? {};
   const [opened] = useState(contact);
-  const form = useForm({ defaultValues: { name, role, phone, notes } });
+  const form = useForm({ defaultValues: { name, role, phone, notes, propertyNumber } });
   const { control } = form;
   useLeaveGuard(control);
 
@@ -32,6 +33,7 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
     const fields = {
       ...values,
       phone: values.phone.trim() || undefined,
+      propertyNumber: values.propertyNumber.trim() || undefined,
       notes: values.notes.trim() || undefined,
     };
     if (contact) await editNamed(device, farmId, 'contacts', contact.id, fields, opened);
@@ -61,6 +63,7 @@ export function ContactForm({ id }: { id?: string }): ReactElement {
         />
         <FormChips control={control} name="role" label="Role" options={ROLE_OPTIONS} />
         <FormText control={control} name="phone" label="Phone" inputMode="tel" />
+        <PropertyNumberField control={control} name="propertyNumber" />
         <FormText control={control} name="notes" label="Notes" multiline />
       </Block>
       {contact && (

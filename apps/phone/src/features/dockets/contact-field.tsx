@@ -14,9 +14,9 @@ import type { RecordValues } from '../records/form/record-values';
 import type { FormProps, RecordForm } from '../records/form/use-record-form';
 
 /** A price and a weight carry over only between farms that count them alike. */
-function useBuyers({ kind, edited, setup: { farm: own } }: RecordForm): Farm[] {
+function useBuyers({ kind, edited, stockChosen, setup: { farm: own } }: RecordForm): Farm[] {
   const farms = useFarms().map(({ farm }) => farm);
-  if (kind !== 'sale' || edited) return [];
+  if (kind !== 'sale' || edited || stockChosen) return [];
   return farms.filter(
     ({ id, currency, weightUnit }) =>
       id !== own.id && currency === own.currency && weightUnit === own.weightUnit,

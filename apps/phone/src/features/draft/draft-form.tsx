@@ -100,7 +100,7 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
   return (
     <Screen padded title="Draft" subtitle={setup.farm.name} footer={footer}>
       {notice}
-      <SourcePicker balances={balances} source={source} onChange={setSource} />
+      <SourcePicker label="Drafting" balances={balances} source={source} onChange={setSource} />
       {ways.fields.map(({ id, toLocationId }, index) => {
         const way = reading.ways[index];
         const title =

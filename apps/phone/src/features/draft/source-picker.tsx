@@ -11,6 +11,7 @@ import { Picker } from '@/ui/picker';
 import type { Source } from './draft-values';
 
 interface SourcePickerProps {
+  label: string;
   balances: readonly Balance[];
   source: Source | null;
   onChange: (source: Source) => void;
@@ -19,7 +20,12 @@ interface SourcePickerProps {
 const keyOf = (source: Source): string => placeKey(source) + (groupMeant(source) ?? '');
 
 /** Each place's livestock, followed by its mobs. */
-export function SourcePicker({ balances, source, onChange }: SourcePickerProps): ReactElement {
+export function SourcePicker({
+  label,
+  balances,
+  source,
+  onChange,
+}: SourcePickerProps): ReactElement {
   const { setup } = useFarm();
   const format = useFormat();
   const held = balances
@@ -55,11 +61,6 @@ export function SourcePicker({ balances, source, onChange }: SourcePickerProps):
     if (chosen) onChange(chosen.source);
   };
   return (
-    <Picker
-      label="Drafting"
-      options={options}
-      value={source ? keyOf(source) : ''}
-      onChange={choose}
-    />
+    <Picker label={label} options={options} value={source ? keyOf(source) : ''} onChange={choose} />
   );
 }

@@ -7,6 +7,7 @@ import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useSyncAttention } from '../attention/use-attention';
 import { useWithheld } from '../health/use-withheld';
+import { useMovementsAttention } from '../movements/use-to-report';
 import { useXeroAttention } from '../xero/use-xero-attention';
 
 function useUnreconciled(): ListItemProps[] {
@@ -28,6 +29,7 @@ export function NeedsAttention(): ReactElement | null {
     ...useSyncAttention(),
     ...useXeroAttention(),
     ...useUnreconciled(),
+    ...useMovementsAttention(),
     ...useWithheld(),
   ];
   if (rows.length === 0) return null;

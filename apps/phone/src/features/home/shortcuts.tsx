@@ -1,21 +1,28 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useFeatures } from '@/services/features';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
 import { BOOK_PAGES } from '../more/menu';
 
+const FOUR_ABREAST = 360;
+
 export function Shortcuts(): ReactElement {
   const styles = useStyles();
+  const uses = useFeatures();
+  const pages = BOOK_PAGES.filter(({ feature }) => !feature || uses(feature));
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = pages.length < 4 ? '30%' : width < FOUR_ABREAST * fontScale ? '40%' : '20%';
   return (
     <View style={styles.shortcuts}>
-      {BOOK_PAGES.map(({ title, icon, href }) => (
+      {pages.map(({ title, icon, href }) => (
         <Pressable
           key={href}
           role="button"
           onPress={() => router.navigate(href)}
-          style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.shortcut, { minWidth }, pressed && styles.pressed]}
         >
           <Icon name={icon} />
           <Text variant="label" colour="green">
@@ -31,7 +38,6 @@ const useStyles = themedStyles((colours) => ({
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingHorizontal: EDGE },
   shortcut: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 8,

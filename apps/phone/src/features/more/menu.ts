@@ -1,3 +1,4 @@
+import type { Feature } from '@stockbook/domain/records/features';
 import type { IconName } from '@/ui/icon';
 
 interface Page {
@@ -5,10 +6,19 @@ interface Page {
   detail: string;
   icon: IconName;
   href: string;
+  /** Only farms that use this have the page. */
+  feature?: Feature;
 }
 
 /** These also have buttons on Home. */
 export const BOOK_PAGES: Page[] = [
+  {
+    title: 'Animals',
+    detail: 'Find one by its tag',
+    icon: 'tag-outline',
+    href: '/animals',
+    feature: 'tags',
+  },
   {
     title: 'Records',
     detail: 'Find, check or change one',
@@ -41,6 +51,13 @@ export const MENU: Record<string, Page[]> = {
   ],
   'The farm': [
     { title: 'Health', detail: 'Treatments and withholding', icon: 'needle', href: '/health' },
+    {
+      title: 'Movements',
+      detail: 'What is still to report',
+      icon: 'truck-outline',
+      href: '/movements',
+      feature: 'tags',
+    },
     { title: 'Alarms', detail: 'Reminders for jobs', icon: 'bell-outline', href: '/alarms' },
     {
       title: 'Contacts',

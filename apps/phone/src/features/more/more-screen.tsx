@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
+import { useFeatures } from '@/services/features';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -9,6 +10,7 @@ import { MENU } from './menu';
 
 export function MoreScreen(): ReactElement {
   const { name } = useFarm().setup.farm;
+  const uses = useFeatures();
   return (
     <Screen title="More">
       <Section>
@@ -21,9 +23,11 @@ export function MoreScreen(): ReactElement {
       </Section>
       {Object.entries(MENU).map(([heading, pages]) => (
         <Section key={heading} title={heading}>
-          {pages.map(({ href, ...page }) => (
-            <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
-          ))}
+          {pages
+            .filter(({ feature }) => !feature || uses(feature))
+            .map(({ href, ...page }) => (
+              <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
+            ))}
         </Section>
       ))}
     </Screen>

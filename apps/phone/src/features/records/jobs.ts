@@ -71,10 +71,19 @@ const YEAR_END_JOBS: Job[] = [
   },
 ];
 
+const YARD_RUN_JOB: Job = {
+  label: 'Yard run',
+  hint: 'Weigh, treat, move, sell or count by ear tag',
+  icon: 'contactless-payment',
+  href: '/yard',
+  feature: 'tags',
+};
+
 const PLACED: JobGroup[] = [
   {
     title: 'Yards and paddocks',
     jobs: [
+      YARD_RUN_JOB,
       kindJob('treatment'),
       DRAFT_JOB,
       kindJob('count'),

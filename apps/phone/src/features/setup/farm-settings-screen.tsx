@@ -18,6 +18,7 @@ import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { DeleteFarm } from '../backup/delete-farm';
 import { currencyOptions, monthOptions, WEIGHT_UNITS } from '../farms/farm-units';
+import { PropertyNumberField } from '../movements/property-number-field';
 import { readTax, TaxFields, taxValues } from './tax-fields';
 
 const AREA_UNITS = [
@@ -34,6 +35,7 @@ export function FarmSettingsScreen(): ReactElement {
   const form = useForm({
     defaultValues: {
       name: farm.name,
+      propertyNumber: farm.propertyNumber ?? '',
       currency: farm.currency,
       weightUnit: farm.weightUnit,
       areaUnit: areaUnitOf(farm),
@@ -46,8 +48,9 @@ export function FarmSettingsScreen(): ReactElement {
 
   const save = useSubmit(form, async ({ registered, taxName, taxRateE4, ...values }) => {
     const tax = readTax({ registered, taxName, taxRateE4 }, device.format);
+    const propertyNumber = values.propertyNumber.trim() || undefined;
     const yearStartMonth = Number(values.yearStartMonth);
-    await editFarm(device, farm.id, { ...values, ...tax, yearStartMonth }, opened);
+    await editFarm(device, farm.id, { ...values, ...tax, propertyNumber, yearStartMonth }, opened);
     toast('Farm saved');
     goBack();
   });
@@ -55,6 +58,7 @@ export function FarmSettingsScreen(): ReactElement {
   return (
     <Screen title="Farm settings" padded footer={<SaveButton control={control} onPress={save} />}>
       <FormText control={control} name="name" label="Farm name" autoCapitalize="words" />
+      <PropertyNumberField control={control} name="propertyNumber" />
       <FormPicker
         control={control}
         name="currency"

@@ -1,3 +1,4 @@
+import { isMovement } from '@stockbook/domain/animals/movements';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
@@ -5,14 +6,17 @@ import { describeAgo } from '@stockbook/domain/values/format';
 import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import type { ReactElement } from 'react';
 import { RecordAlarms } from '@/features/alarms/alarm-sections';
+import { RecordAnimals } from '@/features/animals/record-animals';
 import { Attachments } from '@/features/attachments/attachments';
 import { RecordHistory } from '@/features/attention/record-history';
 import { DayOrderRow } from '@/features/corrections/day-order-row';
 import { ClosedNotice } from '@/features/year-end/closed-notice';
+import { MovementDetails } from '@/features/movements/movement-details';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
 import { RecordActions } from './record-actions';
 import { RecordSummary } from './record-summary';
 
@@ -33,6 +37,12 @@ export function RecordScreen({ record }: { record: StockRecord }): ReactElement 
       }
     >
       <RecordSummary record={record} />
+      {record.animals && <RecordAnimals record={record} />}
+      {record.animals && setup.farm.propertyNumber && isMovement(record) && !record.deletedAt && (
+        <Section title="Movement">
+          <MovementDetails record={record} />
+        </Section>
+      )}
       <DayOrderRow record={record} />
       {!record.deletedAt && (
         <Attachments

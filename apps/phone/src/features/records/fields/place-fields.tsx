@@ -110,7 +110,7 @@ function SourceFields({ form }: FormProps): ReactElement {
   );
 }
 
-function DestinationFields({ form }: FormProps): ReactElement {
+export function DestinationFields({ form }: FormProps): ReactElement {
   const { kind, fields, setup, format, balances, stockType } = form;
   const { toStockTypeId, locationId, toLocationId } = form.values;
   const mayStay = kind === 'transfer' && form.values.toMob !== '';

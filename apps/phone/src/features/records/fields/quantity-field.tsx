@@ -39,7 +39,7 @@ export function QuantityField({ form }: FormProps): ReactElement {
       whole={!inUnits}
       unit={inUnits ? stockType?.unit : undefined}
       placeholder={blankIsAll ? all : undefined}
-      autoFocus={!edited && !blankIsAll && stockType !== undefined}
+      autoFocus={!edited && !form.values.animals && !blankIsAll && stockType !== undefined}
       trailing={
         !edited &&
         onHandMilli > 0 &&

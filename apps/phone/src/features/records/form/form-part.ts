@@ -18,6 +18,8 @@ interface Placing {
   inView?: FormTest;
   /** It shares a line with the part before it, where there is room. */
   beside?: true;
+  /** It is left out once the stock is chosen, as at the end of a yard run. */
+  ownFormOnly?: true;
 }
 
 interface OwnInput {
@@ -41,6 +43,7 @@ export function isFilled(part: FormPart, { input, edited }: RecordForm): boolean
 
 /** A part that holds a value is always shown, so that nothing is saved unseen. */
 export function isShown(part: FormPart, form: RecordForm): boolean {
+  if (part.ownFormOnly && form.stockChosen) return false;
   const [field] = fieldsOf(part);
   const allowed = [part.kinds, field && RECORD_FIELDS[field].kinds];
   if (allowed.some((kinds) => kinds?.includes(form.kind) === false)) return false;

@@ -1,6 +1,10 @@
+import { isMovement } from '@stockbook/domain/animals/movements';
+import { countListed } from '@stockbook/domain/animals/readings';
 import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
 import { BirthsAlarmOffer, InYoungField, WeanedToFields } from '../../breeding/breeding-fields';
 import { MatingSeason, SeasonField } from '../../breeding/season-field';
+import { ONE_MILLI } from '@stockbook/domain/values/decimal';
+import { AnimalsField } from '../../animals/animals-field';
 import { OpeningOffer } from '../../dockets/opening-offer';
 import { AlarmOffer } from '../../health/alarm-offer';
 import {
@@ -25,6 +29,9 @@ import type { FormPart } from './form-part';
 import type { RecordForm } from './use-record-form';
 
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
+const someUntagged = ({ input }: RecordForm): boolean =>
+  !input.animals || countListed(input) * ONE_MILLI < input.quantityMilli;
+const MOVEMENTS = RECORD_KINDS.filter((kind) => isMovement({ kind }));
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
 const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
 const AT_A_PLACE = RECORD_KINDS.filter((kind) => kind !== 'valuation');
@@ -39,22 +46,35 @@ const MOB_NAME = {
 
 /** Every kind's form, from the top. */
 export const FORM_PARTS: readonly FormPart[] = [
-  { Input: PlaceFields, kinds: AT_A_PLACE },
-  { Input: QuantityField, kinds: AT_A_PLACE },
+  { ownFormOnly: true, Input: PlaceFields, kinds: AT_A_PLACE },
+  { ownFormOnly: true, Input: QuantityField, kinds: AT_A_PLACE },
   { field: 'stockTypeId', kinds: ['valuation'] },
   { field: 'valueE4' },
   { field: 'matedTo', label: 'Sire', placeholder: 'Optional', autoCapitalize: 'words' },
   { field: 'pregnantHead' },
   { field: 'foetuses', placeholder: 'Optional', beside: true },
-  { Input: OpeningOffer, kinds: ['sale'], when: ({ edited }) => !edited },
   {
+    ownFormOnly: true,
+    Input: AnimalsField,
+    fields: ['animals'],
+    when: (form) => ofLivestock(form) && form.kind !== 'valuation',
+    feature: 'tags',
+  },
+  { ownFormOnly: true, Input: OpeningOffer, kinds: ['sale'], when: ({ edited }) => !edited },
+  {
+    ownFormOnly: true,
     Input: WhichOnesField,
     fields: ['groupId', 'mob', 'evenMix'],
-    when: hasSeveralGroups,
+    when: (form) => someUntagged(form) && hasSeveralGroups(form),
     folded: 'which ones',
     inView: asksWhichOnes,
   },
-  { Input: TreatedOnesField, fields: ['treatedOnes'], when: asksAboutTreated },
+  {
+    ownFormOnly: true,
+    Input: TreatedOnesField,
+    fields: ['treatedOnes'],
+    when: (form) => someUntagged(form) && asksAboutTreated(form),
+  },
   { ...MOB_NAME, fields: ['mob'], kinds: ARRIVALS },
   { ...MOB_NAME, fields: ['toMob'] },
   { Input: ProductField, fields: ['product'] },
@@ -88,6 +108,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     feature: 'breeding',
   },
   {
+    ownFormOnly: true,
     Input: WeightFields,
     fields: ['totalWeightMilli', 'averageWeightMilli'],
     kinds: [
@@ -135,8 +156,17 @@ export const FORM_PARTS: readonly FormPart[] = [
   { Input: MatingSeason, kinds: ['mating'] },
   { Input: BirthsAlarmOffer, kinds: ['mating'], when: ({ edited }) => !edited },
   { Input: WeanedToFields, kinds: ['weaning'], when: ({ edited }) => !edited },
-  { Input: AlarmOffer, kinds: ['treatment'] },
-  { Input: ShedFields, kinds: ['treatment'], feature: 'supplies' },
+  {
+    field: 'declaration',
+    label: 'Declaration number',
+    placeholder: 'NVD or ASD',
+    autoCapitalize: 'characters',
+    kinds: MOVEMENTS,
+    when: ofLivestock,
+    feature: 'movements',
+  },
+  { ownFormOnly: true, Input: AlarmOffer, kinds: ['treatment'] },
+  { ownFormOnly: true, Input: ShedFields, kinds: ['treatment'], feature: 'supplies' },
   {
     Input: CustomFields,
     fields: ['customValues'],

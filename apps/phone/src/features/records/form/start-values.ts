@@ -1,4 +1,5 @@
 import { usualBreedingStock } from '@stockbook/domain/breeding/usual-stock';
+import { readingsOf } from '@stockbook/domain/animals/readings';
 import { id } from '@stockbook/domain/model/fields';
 import { fieldsReferringTo, type RecordKind } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
@@ -9,6 +10,8 @@ import type { Day } from '@stockbook/domain/values/day';
 import { E4 } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { typedFigure } from '@stockbook/domain/values/typed-number';
+import { handedOver } from '../../animals/handed-over';
+import { listedValues } from '../../animals/listed-values';
 import { BLANK_VALUES, type RecordValues } from './record-values';
 
 /** What the screen that opened the form already knows. */
@@ -17,6 +20,8 @@ export interface Given {
   locationId?: string;
   toLocationId?: string;
   mob?: string;
+  /** The key that they were handed over under. */
+  animals?: string;
   /** The record that a treatment is started from. */
   startedFromId?: string;
   /** Saving returns to the screen that opened the form, as it does when stock is given. */
@@ -66,6 +71,7 @@ export function startValues(
     priceMode: lastPriced?.priceMode ?? BLANK_VALUES.priceMode,
     pricedPer: lastByWeight?.perHundredweight ? 'hundred' : 'one',
     taxRate: typedFigure(setup.farm.taxRateE4, E4, format),
+    ...(given.animals && listedValues(readingsOf({ animals: handedOver(given.animals) }), format)),
     ...(given.mob && { mob: given.mob, whichChosen: true }),
     ...(kind === 'treatment' && treatedStock(given, sources)),
   };

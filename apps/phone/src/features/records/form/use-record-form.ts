@@ -26,6 +26,8 @@ export interface RecordForm extends FormSubject, StockMeant {
   inUnits: boolean;
   /** The location was decided before the form opened, so it does not follow the stock type. */
   placeSettled: boolean;
+  /** Its animals were chosen by tag on another screen, which also saves it. */
+  stockChosen?: boolean;
   /** As at the form's date. Undefined until they have been read. */
   balances: readonly Balance[] | undefined;
 }

@@ -64,8 +64,10 @@ export function useStart<Values extends { date: Day }>(
 ): { start: Start<Values>; notice: ReactNode; startNext: (values: Values) => void } {
   const device = useDevice();
   const { farmId } = useFarm();
-  const { stockTypeId, locationId, toLocationId, mob, startedFromId } = given;
-  const openedFor = [stockTypeId, locationId, toLocationId, mob, startedFromId].join(' ').trim();
+  const { stockTypeId, locationId, toLocationId, mob, startedFromId, animals } = given;
+  const openedFor = [stockTypeId, locationId, toLocationId, mob, startedFromId, animals]
+    .join(' ')
+    .trim();
   const begun = (values: Values): Start<Values> => ({
     recordId: device.newId(),
     openedFor,
