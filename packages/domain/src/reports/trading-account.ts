@@ -1,7 +1,6 @@
 import type { LedgerSource } from '../ledger/source';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
-import { isOwnStock } from '../model/stock-type';
 import type { FeeAmount } from '../pricing/price';
 import { isTrade } from '../records/kinds';
 import { groupBySpecies } from '../species/species';
@@ -114,12 +113,11 @@ export async function tradingAccount(
   for (const [stockTypeId, valuation] of await valuesAsAt(source, dayBefore)) {
     happened.at(stockTypeId).valuations.push(valuation);
   }
-  const everyType = await reconciliationReport(source, range, setup, (entry) => {
+  const reconciliation = await reconciliationReport(source, range, setup, (entry) => {
     if (isTrade(entry.kind)) happened.at(entry.stockTypeId)[entry.kind].add(entry);
     else if (entry.kind === 'opening') happened.at(entry.stockTypeId).openings.push(entry);
     else if (isValuation(entry)) happened.at(entry.stockTypeId).valuations.unshift(entry);
   });
-  const reconciliation = everyType.filter((type) => isOwnStock(setup.stockType(type.stockTypeId)));
   for (const { stockTypeId, broughtForwardMilli } of reconciliation) {
     happened.at(stockTypeId).openings.push({ date: dayBefore, quantityMilli: broughtForwardMilli });
   }

@@ -1,11 +1,13 @@
 import type { ImportedRow } from '@stockbook/domain/import/imported-row';
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { DECIMALS } from '@stockbook/domain/model/record-fields/description';
+import { isTrade } from '@stockbook/domain/records/kinds';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
 import { PLAIN_COLUMNS } from './fields';
+import { readAnimal } from './read-animal';
 import type { TableRow } from './table';
 
 export const YES = /^(yes|y|true|1|x|✓)$/i;
@@ -42,6 +44,15 @@ function readCell(
   }
 }
 
+/** Beside a tag, Sire is that animal's own. */
+function sireOfMating(
+  reader: CellReader,
+  row: TableRow,
+  kind: RecordKind,
+): Partial<ImportedRow['fields']> {
+  return kind === 'mating' && !readAnimal(reader, row) ? { matedTo: reader.name(row, 'sire') } : {};
+}
+
 /** The columns that are each one field. `drop` is told of a value that the kind has no place for. */
 export function readPlainColumns(
   reader: CellReader,
@@ -49,12 +60,18 @@ export function readPlainColumns(
   kind: RecordKind,
   drop: (label: string) => void,
 ): { fields: Partial<ImportedRow['fields']>; names: ImportedRow['names'] } {
-  const read = { fields: {}, names: {} };
+  const read = { fields: sireOfMating(reader, row, kind), names: {} };
   for (const plain of PLAIN_COLUMNS) {
     const value = readCell(reader, row, plain);
     if (value === undefined) continue;
     const into = plain.holds === 'reference' ? read.names : read.fields;
     if (plain.kinds.includes(kind)) Reflect.set(into, plain.field, value);
+    else if (
+      plain.field === 'pregnantHead' &&
+      isTrade(kind) &&
+      value === reader.figure(row, 'quantity')?.value
+    )
+      read.fields.inYoung = true;
     else drop(plain.label);
   }
   return read;

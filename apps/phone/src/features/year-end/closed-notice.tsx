@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 export function ClosedNotice({ date }: { date: Day }): ReactElement {
   return (
     <>
-      <Text variant="detail">This is in a closed year. Reopen the year to change it.</Text>
+      <Text variant="detail">This is in a closed year. Reopen it to edit.</Text>
       <Button
         label="Year end"
         icon="lock-outline"

@@ -104,7 +104,9 @@ export function mapAnimalColumns(grid: Grid, open: readonly Column[]): void {
   );
   if (!countsHead) mapTags(grid, open.filter(mayBeTag));
   if (!columnOf(grid, 'eid', 'vid')) {
+    const mayHaveMatings = columnOf(grid, 'kind') && !columnOf(grid, 'matedTo');
     for (const column of open) {
+      if (column.field === 'sire' && mayHaveMatings) column.field = 'matedTo';
       if ([...ANIMAL_TRAITS, 'status'].includes(column.field ?? '')) column.field = undefined;
     }
   } else if (!countsHead) {
