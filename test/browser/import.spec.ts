@@ -37,7 +37,6 @@ test('a year’s spreadsheet and a scale’s workbook are imported offline, and 
   await app.button('Choose another file').click();
   await choose('scale.xlsx', await scaleFile('03/08/2026', 400, 420, 0));
   await app.pick('Which stock type was weighed?', 'Steers');
-  await app.pick('Where are they kept?', 'River');
   await page.getByRole('radio', { name: '3 Aug 2026' }).click();
   await shown('The weight is zero.');
   await app.button('Import 1 record').click();
@@ -46,6 +45,7 @@ test('a year’s spreadsheet and a scale’s workbook are imported offline, and 
 
   await openImport();
   await choose('next.xlsx', await scaleFile('20/09/2026', 450));
+  await app.button('Steers, as last time').click();
   await shown('Ready to import');
   await app.button('Back').click();
   await app.button('Undo scale.xlsx').click();

@@ -155,6 +155,23 @@ describe('a row for each animal', () => {
     await expect(stockOf(lines(...rows))).rejects.toThrow('What happened to these animals?');
   });
 
+  test('is one count, however a tag is spelt and whatever is noted beside it', async () => {
+    const sheet = lines(
+      'EID,Notes',
+      '982 000124529577,',
+      '9.82000124529578E+14,lame',
+      '8000F580076C2BA9,',
+      '982000124529578,thin',
+    );
+    expect(
+      await stockOf(sheet, {
+        'all:kind': 'count',
+        'all:stockType': 'Cows',
+        'all:date': '2025-08-14',
+      }),
+    ).toEqual({ Cows: 2 });
+  });
+
   test('in a calving book is dated by its birth', async () => {
     const farm = await farmWith();
     const sheet = lines(

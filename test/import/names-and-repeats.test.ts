@@ -41,6 +41,16 @@ test.each(['count', 'open-earlier'])(
   },
 );
 
+test('opening stock on top of its history is a question of meaning, which --yes leaves open', async () => {
+  const farm = await farmWith([farmersSheet('tally-columns')]);
+  const herd = lines('Tag,Class,Acquired', '1,Cows,2026-01-15', '2,Cows,2026-02-15');
+  await expect(farm.add(herd, {}, { yes: true })).rejects.toThrow('Are these the same stock?');
+  const asCount = { answer: choosing('count') };
+  await expect(farm.add(herd, {}, asCount)).rejects.toThrow();
+  await farm.add(herd, { herdDates: 'together', 'all:date': '2026-07-01' }, asCount);
+  expect(await farm.stock()).toEqual({ Cows: 2, Calves: 68 });
+});
+
 test('the next file with the same headers is only offered the last one’s stock and paddock', () => {
   const meanings = { 'column:price': 'pricePerHead', 'word:culled': 'sale' };
   const wholeFile = { 'all:stockType': 'Steers', 'all:location': 'River', 'all:kind': 'sale' };
@@ -109,6 +119,15 @@ describe('a name', () => {
     await expect(stockOf(`Date,Event,${header}\n2025-08-14,Bought,${cells}`)).rejects.toThrow(
       'counted in?',
     );
+  });
+
+  test('of stock that is weighed and never arrives is asked about', async () => {
+    const farm = await farmWith([opening('Steers,10,River')]);
+    const sheet = 'VID,Weight,Date,Mob\n1,500,14/08/2025,Big boys';
+    await expect(farm.add(sheet)).rejects.toThrow('The farm has no “Big boys”.');
+    expect(await farm.read(sheet, { 'name:stockTypes:big boys': 'Steers' })).toEqual([
+      '2025-08-14 · Weighed 1 Steer · 500.0 kg average · River',
+    ]);
   });
 
   test.each(['Grain fed steers', 'Angus'])('such as %s is livestock', async (name) => {

@@ -169,9 +169,8 @@ export async function planImport(
   const { setup, setupChanges } = names.neededBy(records, isEmpty && records.length > 0);
   await pauseIfLong(records);
   const newNames = names.newNames(records, candidates);
-  const exported = localIdOf(rows[0]?.id, farmId) !== undefined;
   const fileQuestions = [
-    ...nameQuestions(newNames, { setup: before, answers, exported }),
+    ...nameQuestions(newNames, rows, { setup: before, answers }),
     ...questions,
   ];
   await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);

@@ -184,14 +184,22 @@ export async function askIfOpenedTwice(check: Check): Promise<void> {
       .filter((each) => placeKey(each) === placeKey(first) && each.date === first.date);
     return asCount(together, check.book.nowMs);
   });
+  // Each day's count would replace the last, and leave only the animals of the last day.
+  const spread = new Set(doubled.map(({ record }) => placeKey(record))).size < doubled.length;
+  const count = {
+    value: 'count',
+    label: 'Yes, make this a count',
+    detail: 'Nothing is counted twice.',
+    likely: true,
+    mend,
+  };
   check.ask({ title: 'Already in the book', notes }, [
+    ...(spread ? [] : [count]),
     {
-      value: 'count',
-      label: 'Yes, make this a count',
-      detail: 'Nothing is counted twice.',
-      likely: true,
-      mend,
+      value: 'extra',
+      label: 'No, these are extra',
+      ...(spread && { detail: 'If they are the same, go back and put them all on one day.' }),
+      goesAhead: !check.options.rows,
     },
-    { value: 'extra', label: 'No, these are extra', goesAhead: true },
   ]);
 }

@@ -1,3 +1,4 @@
+import { id } from '../model/fields';
 import type { NamedTable } from '../model/record-fields/description';
 import { NAMED_TABLES, type Setup } from '../model/setup';
 import { KINDS } from '../records/kinds';
@@ -60,11 +61,38 @@ function sameQuestion({ table, name }: NewName, other: string): FileQuestion {
   };
 }
 
+/** Whether a file brings any of a stock type onto the farm. */
+function arrivalsIn(rows: readonly ImportedRow[]): (name: string) => boolean {
+  const arriving = new Set<string>();
+  for (const { stockType, names, fields } of rows) {
+    const { effect } = KINDS[fields.kind];
+    if (effect === 'in' || effect === 'set') arriving.add(stockType);
+    if (names.toStockTypeId) arriving.add(names.toStockTypeId);
+  }
+  const keys = new Set([...arriving].map(looseKey));
+  return (name) => keys.has(looseKey(name));
+}
+
+/** Stock that is weighed or sold, and never arrives, must be on the farm under another name. */
+function whichQuestion({ table, name }: NewName, { stockTypes }: Setup): FileQuestion {
+  return {
+    key: nameAnswerKey(table, name),
+    text: `The farm has no “${name}”. Which stock type is it?`,
+    answer: [
+      ...stockTypes.map((each) => ({ value: each.name, label: each.name })),
+      { value: IS_NEW, label: 'A new one' },
+    ],
+  };
+}
+
 /** What must be known of new names. An export's are not compared with each other, since its farm told them apart. */
 export function nameQuestions(
   names: readonly NewName[],
-  { setup, answers, exported }: { setup: Setup; answers: Answers; exported: boolean },
+  rows: readonly ImportedRow[],
+  { setup, answers }: { setup: Setup; answers: Answers },
 ): FileQuestion[] {
+  const exported = id.allows(rows[0]?.id);
+  const arrives = exported || setup.stockTypes.length === 0 ? () => true : arrivalsIn(rows);
   return NAMED_TABLES.flatMap((table) => {
     const ofTable = names.filter((each) => each.table === table);
     const close = new CloseNames(ofTable.length > 0 ? setup[table].map(({ name }) => name) : []);
@@ -72,11 +100,18 @@ export function nameQuestions(
       const { name, nowCalled, unit } = each;
       const other = nowCalled ?? close.closeTo(name);
       if (!exported) close.add(name);
-      const said = answers[nameAnswerKey(table, name)] ?? (other ? undefined : IS_NEW);
-      const questions = other ? [sameQuestion(each, said && said !== IS_NEW ? said : other)] : [];
-      if (said !== IS_NEW || unit !== 'doubted') return questions;
-      const text = `What is “${name}” counted in?`;
-      return [...questions, { key: unitAnswerKey(name), text, answer: 'unit' }];
+      const said = answers[nameAnswerKey(table, name)];
+      const questions: FileQuestion[] = [];
+      if (other) questions.push(sameQuestion(each, said && said !== IS_NEW ? said : other));
+      else if (table === 'stockTypes' && !arrives(name)) questions.push(whichQuestion(each, setup));
+      if (unit === 'doubted' && (said ? said === IS_NEW : questions.length === 0)) {
+        questions.push({
+          key: unitAnswerKey(name),
+          text: `What is “${name}” counted in?`,
+          answer: 'unit',
+        });
+      }
+      return questions;
     });
   });
 }

@@ -6,6 +6,8 @@ import type { Candidate } from './already-held';
 import { type Answers, answerTo, type FileQuestion } from './file-question';
 import { describeRows } from './imported-row';
 
+export const ALIKE = 'alike';
+
 /** Settles the rows that only the user can call new or old, and gives those to add. */
 export function settleRepeats(
   { added, unmatched }: { added: Candidate[]; unmatched: readonly StockRecord[] },
@@ -33,6 +35,6 @@ export function settleRepeats(
     ({ record, wasDeleted }) =>
       spare.size > 0 && !wasDeleted && spare.get(likenessOf(record))?.pop(),
   );
-  settle('alike', alike, 'the book has the same day, kind, stock and number already', 'add');
+  settle(ALIKE, alike, 'the book has the same day, kind, stock and number already', 'add');
   return { added: skipped.size > 0 ? added.filter((row) => !skipped.has(row)) : added, questions };
 }

@@ -4,13 +4,13 @@ import type { Field } from './fields';
 import type { Table } from './table';
 
 /** A code and a digit, the column's name, its format or unit, and whether it is a tag: "F01EID(16)isID". */
-const CODED = /^([A-Z][A-Z\d])\d(.*)\(([^()]*)\)(isID|notID)?$/i;
+const CODED = /^([A-Z][A-Z\d])\d(.*)\(([^()]*)\)(is ?ID|not ?ID)?$/i;
 
 /** Reads the line that a Tru-Test scale writes above its header, which is the same in any language. */
 export function readFieldCodes(
   cells: readonly Cell[],
 ): Pick<Table, 'headers' | 'coded'> | undefined {
-  const parts = cells.map((cell) => CODED.exec(String(cell)) ?? []);
+  const parts = cells.map((cell) => CODED.exec(String(cell).normalize('NFKC')) ?? []);
   if (!parts.some(([, , , , tag]) => tag)) return undefined;
 
   const dates = parts.filter(([, , , format = '']) => /^[dmy]+\W[dmy]+\W[dmy]+$/i.test(format));
@@ -18,7 +18,7 @@ export function readFieldCodes(
   const date = dates.find(([, code = '']) => /^C/i.test(code));
   const fields = parts.map((part): Field | undefined => {
     const [, code = '', name = '', , tag = ''] = part;
-    if (/^isID/i.test(tag))
+    if (/^is/i.test(tag))
       return recognise(name)?.field === 'eid' || /^IDE$/i.test(name) ? 'eid' : 'vid';
     if (/^DW/i.test(code)) return 'averageWeight';
     return part === date ? 'date' : undefined;

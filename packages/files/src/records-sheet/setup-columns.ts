@@ -37,13 +37,14 @@ export function setupColumns(setup: Setup, nameOf: NameOf): Column[] {
     if (cells.length > 0 && !cellOf.has(id)) cellOf.set(id, cells.shift());
     return cellOf.get(id);
   };
-  return [
-    ['Species', whenFirstNamed(({ species }) => species)],
-    [
-      'Stock units',
-      whenFirstNamed(({ stockUnitsMilli: units }) => units && toNumber(units, MILLI)),
-    ],
-    ['Owner', whenFirstNamed(({ ownerId }) => nameOf.contacts(ownerId))],
-    ['Farm setup', farmSetup],
+  const ofType = (header: string, value: (stockType: StockType) => Value): Column[] =>
+    setup.stockTypes.some((each) => value(each) !== undefined)
+      ? [[header, whenFirstNamed(value)]]
+      : [];
+  const columns = [
+    ...ofType('Species', ({ species }) => species),
+    ...ofType('Stock units', ({ stockUnitsMilli: units }) => units && toNumber(units, MILLI)),
+    ...ofType('Owner', ({ ownerId }) => nameOf.contacts(ownerId)),
   ];
+  return cells.length > 0 ? [...columns, ['Farm setup', farmSetup]] : columns;
 }

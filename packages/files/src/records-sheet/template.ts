@@ -29,6 +29,8 @@ export function importTemplate(unit: WeightUnit): string {
       perWeight,
     ],
     ...['Fees', 'Contact', 'Reference', 'Notes'],
+    ...['Mob', 'Product', 'Withholding days', `Carcass weight (${unit})`],
+    ...['Docket', 'Docket fees', 'Tax rate', 'EID', 'VID'],
   ];
   const row = (
     Date: string,
@@ -44,6 +46,7 @@ export function importTemplate(unit: WeightUnit): string {
     row('2025-07-01', 'opening', 'Ewes', 500, { 'Age in months': 36 }),
     row('2025-07-01', 'opening', 'Hay', 200, { Unit: 'bales', Location: 'Hay shed' }),
     row('2025-08-12', 'transfer', 'Ewes', 150, { 'To location': 'South' }),
+    row('2025-11-03', 'treatment', 'Ewes', 350, { Product: 'Drench', 'Withholding days': 14 }),
     row('2026-02-20', 'sale', 'Ewes', 80, {
       'Price per head': 142.5,
       Fees: 310,

@@ -23,6 +23,7 @@ import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
 import { CENTS, E4, MILLI, sumOf, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
+import { inSheetOrder } from './column-order';
 import { writeNamedFees } from './named-fees';
 import { setupColumns } from './setup-columns';
 
@@ -201,22 +202,28 @@ function ownColumns(setup: Setup, names: Names): Record<FieldWith<{ sheet: 'own'
 
 /**
  * The records sheet's columns. Rows must be written in the order that the records apply. Balances
- * are known only in a sheet that starts at the farm's first record.
+ * are known only in a sheet that starts at the farm's first record. `used` is the fields that its
+ * records have.
  */
-export function recordsSheetColumns(setup: Setup, { fromFirstRecord = true } = {}): SheetColumn[] {
+export function recordsSheetColumns(
+  setup: Setup,
+  { fromFirstRecord = true, used }: { fromFirstRecord?: boolean; used?: ReadonlySet<string> } = {},
+): SheetColumn[] {
   const names: Names = {
     stockTypes: namesApart((id) => setup.stockTypeName(id)),
     locations: namesApart((id) => setup.locationName(id), [IMPLICIT_PLACE]),
     contacts: (id) => setup.contact(id)?.name,
   };
   const own: Partial<Record<RecordField, Column[]>> = ownColumns(setup, names);
-  const columns: Column[] = [
-    ...RECORD_FIELD_NAMES.flatMap((field) =>
-      RECORD_FIELDS[field].sheet === 'plain' ? [plainColumn(field, names)] : (own[field] ?? []),
-    ),
+  const ofFields = RECORD_FIELD_NAMES.flatMap((field) => {
+    const isPlain = RECORD_FIELDS[field].sheet === 'plain';
+    const columns = isPlain ? [plainColumn(field, names)] : (own[field] ?? []);
+    return columns.map(([header, value]) => ({ header, value, field }));
+  });
+  const others: Column[] = [
     ['Left a shortfall', fromFirstRecord ? shortfallMarks() : () => undefined],
     ['Id', (record) => record.id],
     ...setupColumns(setup, names),
   ];
-  return columns.map(([header, value]) => ({ header, value }));
+  return inSheetOrder([...ofFields, ...others.map(([header, value]) => ({ header, value }))], used);
 }

@@ -48,7 +48,9 @@ function Became({
 
 function whyNoRecord(row: number, { rows, leftOut }: FirstRowsProps['read']): string {
   if (rows.some((each) => each.row === row)) return 'Not added again';
-  return leftOut.some((each) => each.row === row) ? 'Left out' : 'No record of its own';
+  if (rows.some(({ animals }) => animals?.some((each) => each.row === row)))
+    return 'Part of the same record';
+  return leftOut.some((each) => each.row === row) ? 'Left out' : 'Nothing to record';
 }
 
 /** The top of the file, beside what each row becomes. */

@@ -39,7 +39,6 @@ export function HowRead({
     <Section>
       <ListItem
         title={layout.sentence}
-        detail={remarks.join(' ')}
         trailing={
           <Button
             variant="quiet"
@@ -49,6 +48,9 @@ export function HowRead({
           />
         }
       />
+      {remarks.length > 0 && (
+        <ListItem minor icon="information-outline" colour="muted" title={remarks.join(' ')} />
+      )}
       <FirstFew items={questions.filter(({ assumed }) => assumed)} show={assumption} />
       {open && (
         <PickerSheet

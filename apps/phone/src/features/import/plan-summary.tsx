@@ -29,41 +29,44 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
   const byKind = groupBy(plan.records, ({ kind }) => kind);
 
   return (
-    <>
-      <Section title="Stock before and after">
-        <FirstFew
-          items={plan.onHand}
-          show={({ stockType, beforeMilli, quantityMilli }) => (
+    <Section title="New records">
+      {RECORD_KINDS.map((kind) => {
+        const records = byKind.get(kind);
+        return (
+          records && (
             <ListItem
-              key={stockType.id}
-              title={stockType.name}
-              detail={
-                beforeMilli === quantityMilli
-                  ? 'No change'
-                  : `${format.quantity(beforeMilli)} before`
-              }
-              figure={format.quantity(quantityMilli)}
-              unit={unitOf(stockType)}
+              key={kind}
+              icon={KINDS[kind].icon}
+              title={KINDS[kind].label}
+              detail={describe(records, setup.farm.currency, format)}
+              figure={format.count(records.length)}
             />
-          )}
-        />
-      </Section>
-      <Section title="New records">
-        {RECORD_KINDS.map((kind) => {
-          const records = byKind.get(kind);
-          return (
-            records && (
-              <ListItem
-                key={kind}
-                icon={KINDS[kind].icon}
-                title={KINDS[kind].label}
-                detail={describe(records, setup.farm.currency, format)}
-                figure={format.count(records.length)}
-              />
-            )
-          );
-        })}
-      </Section>
-    </>
+          )
+        );
+      })}
+    </Section>
   );
 });
+
+export function StockAfter({ plan }: { plan: ImportPlan }): ReactNode {
+  const format = useFormat();
+  if (plan.onHand.length === 0) return null;
+  return (
+    <Section title="Stock before and after">
+      <FirstFew
+        items={plan.onHand}
+        show={({ stockType, beforeMilli, quantityMilli }) => (
+          <ListItem
+            key={stockType.id}
+            title={stockType.name}
+            detail={
+              beforeMilli === quantityMilli ? 'No change' : `${format.quantity(beforeMilli)} before`
+            }
+            figure={format.quantity(quantityMilli)}
+            unit={unitOf(stockType)}
+          />
+        )}
+      />
+    </Section>
+  );
+}

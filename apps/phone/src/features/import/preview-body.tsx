@@ -6,7 +6,7 @@ import { FirstFew } from './first-few';
 import { FirstRows } from './first-rows';
 import { HowRead } from './how-read';
 import { NewNames } from './new-names';
-import { PlanSummary } from './plan-summary';
+import { PlanSummary, StockAfter } from './plan-summary';
 import { QuestionField } from './question-field';
 import { RowNotes } from './row-notes';
 import { ToCheck } from './to-check';
@@ -48,8 +48,9 @@ export function PreviewBody({
               question={question}
             />
           ))}
-          <PlanSummary plan={plan} />
+          <StockAfter plan={plan} />
           <FirstRows source={source} read={read} plan={plan} />
+          <PlanSummary plan={plan} />
         </>
       )}
       {plan && <NewNames plan={plan} {...answering} />}

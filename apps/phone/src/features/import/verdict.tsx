@@ -1,3 +1,4 @@
+import { ALIKE } from '@stockbook/domain/import/repeat-questions';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
@@ -45,6 +46,12 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
     const title = `${format.counted(toCheck, 'thing')} to check`;
     const message = ['Read the list below. Importing will ask you.', ...remarks].join(' ');
     return <Banner status="attention" title={title} message={message} />;
+  }
+  if (!plan.told.answers[ALIKE] && plan.fileQuestions.some(({ key }) => key === ALIKE)) {
+    const message = ['They will be added, unless you leave them out below.', ...remarks].join(' ');
+    return (
+      <Banner status="attention" title="Some rows may be in the book already" message={message} />
+    );
   }
   const message = [...remarks, 'You can undo it afterwards.'].join(' ');
   return <Banner status="good" title="Ready to import" message={message} />;

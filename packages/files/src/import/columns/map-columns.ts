@@ -11,7 +11,7 @@ import { unitsIn } from '../units';
 import { mapAnimalColumns } from './animal-columns';
 import { mapByContent } from './by-content';
 import { mapTotals } from './totals';
-import { recognise, type Recognised } from './recognise';
+import { BY_PATTERN, recognise, type Recognised } from './recognise';
 import { markUnclear } from './unclear';
 
 function customFieldOf(header: string, farmFields: readonly CustomField[]): Column['custom'] {
@@ -87,10 +87,12 @@ export async function mapColumns(
     };
   });
 
+  const farmFields = setup.stockTypes.flatMap((stockType) => stockType.customFields ?? []);
   const claims = columns.flatMap((column) => {
     const answer = answers[column.key];
     const claim = answer ? answered(column, answer) : claimOf(column, table);
-    return claim ? { column, ...claim } : [];
+    const isCustom = claim?.rank === BY_PATTERN && customFieldOf(column.header, farmFields);
+    return claim && !isCustom ? { column, ...claim } : [];
   });
   const isEmpty = ({ column }: { column: Column }): number => Number(column.sample === undefined);
   for (const { column, field, rank } of claims.sort(
@@ -107,7 +109,6 @@ export async function mapColumns(
   mapAnimalColumns(grid, open);
   mapByContent(grid, open, setup);
   mapTotals(grid, answers);
-  const farmFields = setup.stockTypes.flatMap((stockType) => stockType.customFields ?? []);
   for (const column of open) {
     if (!column.field) column.custom = customFieldOf(column.header, farmFields);
   }

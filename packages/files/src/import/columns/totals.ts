@@ -6,6 +6,7 @@ import { numberReadings } from '../../sheet/numbers';
 import { FEE_FIELDS, PRICE_FIELDS, signOf, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid, textIn } from '../grid';
 import type { Column, TableRow } from '../table';
+import { meaningOf } from './recognise';
 
 const ROWS_LOOKED_AT = 500;
 const FEWEST_TO_SEEM_CUMULATIVE = 4;
@@ -74,7 +75,7 @@ export function mapTotals(grid: Grid, answers: Answers): void {
     }
   }
 
-  const total = grid.columns.find(({ header }) => /^total:?$/i.test(header));
+  const total = grid.columns.find(({ units }) => meaningOf(units) === 'total');
   if (total?.sample !== undefined) mapTotal(grid, total, Boolean(answers[total.key]));
 
   const net = columnOf(grid, 'netPrice');

@@ -37,7 +37,7 @@ export const SCALE_FILE: Layout = {
 export const ANIMAL_LIST: Layout = {
   label: 'A row for each animal born, sold, dead or scanned',
   sentence: 'This has a row for each animal, and the same thing happened to all of them.',
-  needs: ['vid', 'eid', 'dam'],
+  needs: ['vid', 'eid', 'date'],
   fits: (grid) => hasRowPerAnimal(grid) && !columnOf(grid, 'kind'),
   toRecordsSheet(grid, reading) {
     const kind = askKind(reading, 'What happened to these animals?', kindSuggested(grid));
@@ -45,6 +45,6 @@ export const ANIMAL_LIST: Layout = {
     const dated = remap(grid, ({ field }) =>
       byBirthDate && field === 'birthDate' ? 'date' : field,
     );
-    return rewrite(dated, ['kind'], () => ({ kind }));
+    return rewrite(dated, ['kind', 'vid'], () => ({ kind }));
   },
 };

@@ -1,8 +1,9 @@
 import { wordsOf } from '../../sheet/sheet';
 import { hasRowPerAnimal } from '../columns/animal-columns';
-import { columnOf, remap, rewrite, textIn } from '../grid';
+import { columnOf, type Grid, remap, rewrite, textIn } from '../grid';
 import { answerKey } from '../questions';
 import { ask, type Reading } from '../reading';
+import type { Column } from '../table';
 import { kindSuggested } from './animal-list';
 import type { Layout } from './layout';
 
@@ -26,6 +27,22 @@ function isHere(header: string, entry: string, reading: Reading): boolean {
   return answer !== 'gone';
 }
 
+function datingColumn(grid: Grid, reading: Reading): Column | undefined {
+  const date = columnOf(grid, 'date');
+  const answer =
+    date &&
+    ask(reading, {
+      key: 'herdDates',
+      text: 'When do they enter the book?',
+      answer: [
+        { value: 'own', label: `By ${date.header}` },
+        { value: 'together', label: 'All on one day' },
+      ],
+      assumed: 'own',
+    });
+  return answer === 'own' ? date : undefined;
+}
+
 export const HERD_LIST: Layout = {
   label: 'A herd list',
   sentence: 'This is a herd list. The animals that are still here become opening stock.',
@@ -41,7 +58,7 @@ export const HERD_LIST: Layout = {
     return !date && !kindSuggested(grid) && Boolean(described ?? classed);
   },
   toRecordsSheet(grid, reading) {
-    const [date, status] = [columnOf(grid, 'date'), columnOf(grid, 'status')];
+    const [date, status] = [datingColumn(grid, reading), columnOf(grid, 'status')];
     const departures = grid.columns.filter(({ field }) => field === 'gone');
     const openingDay = (): string | undefined =>
       ask(reading, {

@@ -1,3 +1,4 @@
+import { daysBetween } from '@stockbook/domain/values/day';
 import { dateInHeader, withYear } from '../columns/dated-header';
 import { type Grid, remap, rewrite, textIn } from '../grid';
 import { ask, type Reading } from '../reading';
@@ -5,6 +6,8 @@ import type { Column } from '../table';
 import type { Layout } from './layout';
 
 const YEARS_OFFERED = 15;
+/** A heading this little before the last is more likely out of order than most of a year on. */
+const MOST_DAYS_OUT_OF_ORDER = 90;
 
 /** The year is asked once, and again wherever the headings turn back, as from December to January. */
 function datesOf(columns: readonly Column[], reading: Reading): string[] {
@@ -28,7 +31,9 @@ function datesOf(columns: readonly Column[], reading: Reading): string[] {
     const day = dates.value(whole) ?? '';
     if (last === undefined || day < last) {
       const key = last === undefined ? 'year' : `year:${header}`;
-      year = ask(reading, { key, text: `In which year was “${header}”?`, answer });
+      const outOfOrder = last && daysBetween(day, last) < MOST_DAYS_OUT_OF_ORDER;
+      const assumed = outOfOrder ? year : undefined;
+      year = ask(reading, { key, text: `In which year was “${header}”?`, answer, assumed });
     }
     last = day;
     return withYear(date, year ?? thisYear);

@@ -5,7 +5,7 @@ import { columnOf, type Grid } from '../grid';
 import type { Reading } from '../reading';
 import type { TableRow } from '../table';
 
-const DITTO = /^(-?["“”〃]{1,2}-?|''|’’|,,|ditto|do\.?|(same )?as above|same)$/i;
+const DITTO = /^(-?["“”〃]{1,2}-?|''|’’|,,|ditto|do\.|(same )?as above)$/i;
 
 /** A ditto mark means the cell above it, and with `dates` so does a blank date. */
 export async function carryDown(grid: Grid, reading: Reading, dates: boolean): Promise<Grid> {

@@ -1,3 +1,4 @@
+import { readTag } from '@stockbook/domain/animals/tags';
 import { noteRefusal } from '@stockbook/domain/import/imported-row';
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { MILLI, toNumber } from '@stockbook/domain/values/decimal';
@@ -20,12 +21,15 @@ const FEWEST_FOR_A_MIDDLE = 3;
 
 /** Excel turns a long tag into 9.82E+14 and then 982000000000000, the same for every animal. */
 const SPOILT_TAG = /^(\d([.,]\d+)?E\+\d+|\d{6}0{9})$/i;
+const WHOLE_IN_SHORT_FORM = /^(\d)[.,](\d{14})E\+14$/i;
 const NO_TAG =
   /^(0+|\?+|NT|NONE|NO ?(TAG|ID|EID|VID|READ)|LOST( ?TAG)?|MISSING|UNTAGGED|UNK(NOWN)?)$/i;
 
 const TAGS = ['eid', 'vid', 'oldTags', 'dam', 'sire'] as const;
 const OF_THE_EVENT: Field[] = ['date', 'kind', 'stockType', 'location', 'fromLocation', 'mob'];
-const OF_A_WEIGHING: Field[] = [...OF_THE_EVENT, 'eid', 'vid', 'averageWeight', ...ANIMAL_TRAITS];
+/** A remark on one animal would part it from the rest, and the last part would stand for the mob. */
+const OF_A_WHOLE_MOB = ['weighing', 'count', 'weaning'] as const;
+const KEPT_FOR_A_MOB: Field[] = [...OF_THE_EVENT, 'eid', 'vid', 'averageWeight', ...ANIMAL_TRAITS];
 
 function withLikelyWeights(rows: TableRow[], reader: CellReader, reading: Reading): TableRow[] {
   const { leftOut, problems, setup } = reading;
@@ -66,7 +70,13 @@ function oncePerAnimal(
     const [eid, vid, colour] = columns.map((each) =>
       textIn(row, each).replace(/\s/g, '').toUpperCase(),
     );
-    return { row, eid, vid, visual: vid && `${colour ?? ''} ${vid}` };
+    const read = readTag(textIn(row, columns[0]));
+    return {
+      row,
+      eid: 'eid' in read ? read.eid : eid,
+      vid,
+      visual: vid && `${colour ?? ''} ${vid}`,
+    };
   });
   const eidOf = new Map(
     tagged.filter((each) => each.eid && each.vid).map((each) => [each.visual, each.eid]),
@@ -89,7 +99,9 @@ function withRealTags(grid: Grid, { leftOut }: Reading, blankIsAll: boolean): Pr
   return rewrite(grid, ['vid'], (row) => {
     const values: Values = {};
     for (const column of columns) {
-      const tag = textIn(row, column);
+      const written = textIn(row, column);
+      const tag =
+        column === eid ? written.normalize('NFKC').replace(WHOLE_IN_SHORT_FORM, '$1$2') : written;
       const spoilt = SPOILT_TAG.test(tag);
       const message = `A spreadsheet has spoilt the tag “${tag}”, so the animal goes without it.`;
       if (spoilt) leftOut.push({ row: row.row, message });
@@ -104,10 +116,15 @@ function withRealTags(grid: Grid, { leftOut }: Reading, blankIsAll: boolean): Pr
 export const sortOutAnimals: Step = async (whole, reading) => {
   const kinds = kindsOf(whole, reading);
   const weighed = kinds.size === 1 && kinds.has('weighing');
-  // A remark on one animal would part it from its weighing, and leave the mob with its weight.
+  const together = kinds.size === 1 && OF_A_WHOLE_MOB.some((kind) => kinds.has(kind));
   const kept = whole.columns.filter(
-    ({ field }) => !weighed || (field && OF_A_WEIGHING.includes(field)),
+    ({ field }) => !together || (field && KEPT_FOR_A_MOB.includes(field)),
   );
+  for (const { header } of whole.columns.filter(
+    (each) => (each.field ?? each.custom) && each.sample && !kept.includes(each),
+  )) {
+    reading.remarks.push(`${header} is left out, since the animals make one record.`);
+  }
   const grid = await withRealTags({ ...whole, columns: kept }, reading, kinds.has('treatment'));
 
   const event = [...OF_THE_EVENT, 'toLocation', 'product'] as const;
