@@ -31,7 +31,10 @@ function LeadingFigures({ stock, unreconciled, netCentsThisYear }: Dashboard): R
       label: 'Head on hand',
       value: format.count(stock.head),
       to: farmPath(farm.id, 'stock'),
-      note: carried.join(' · ') || `On ${format.day(stock.day)}`,
+      note:
+        carried.length > 0
+          ? carried.map((words) => <div key={words}>{words}</div>)
+          : `On ${format.day(stock.day)}`,
     },
     ...(['sale', 'purchase'] as const).map((kind) => ({
       label: `Net ${kind}s`,

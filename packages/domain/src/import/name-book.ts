@@ -199,11 +199,7 @@ export class NameBook {
     return this.find('contacts', name, (named) => ({ ...named, role })).id;
   }
 
-  amend<Table extends keyof Named>(
-    table: Table,
-    row: Named[Table],
-    patch: Partial<Named[Table]>,
-  ): void {
+  amend<Of extends keyof Named>(table: Of, row: Named[Of], patch: Partial<Named[Of]>): void {
     if (Object.keys(patch).length === 0) return;
     this.check(table, { ...row, ...patch }, row.name);
     this.changed[table].set(row.id, Object.assign(row, patch));

@@ -126,12 +126,17 @@ function tagOf(place: MapPlace, { format, palette: { tags } }: ShadingOptions): 
 }
 
 function noteOf(place: MapPlace, { shadeBy, format }: ShadingOptions): string {
-  const { type, grazing } = place;
+  const { type, grazing, stock } = place;
   const [first, ...others] = stockNames(place);
   if (shadeBy === 'rest' && grazing?.state === 'rested') return describeDays(grazing, format);
   if (!first) return '';
   if (type === 'stockType') return 'Whole farm';
-  const fits = (words: string): boolean => words.length <= MOST_CAPTION_LETTERS;
   if (others.length === 0) return first;
-  return [[first, ...others].join(', '), `${first} and others`].find(fits) ?? 'Mixed stock';
+  const types = stock.map(({ name }) => name);
+  const wordings = [
+    [first, ...others].join(', '),
+    types.join(', '),
+    `${types[0] ?? first} and others`,
+  ];
+  return wordings.find(({ length }) => length <= MOST_CAPTION_LETTERS) ?? 'Mixed stock';
 }

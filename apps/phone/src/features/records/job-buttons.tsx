@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
@@ -14,7 +14,7 @@ interface JobButtonProps {
   tile?: boolean;
 }
 
-export function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
+function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
   const styles = useStyles();
   const minWidth = (tile ? 88 : 132) * useWindowDimensions().fontScale;
   const { label, hint, icon, href } = job;
@@ -41,8 +41,21 @@ export function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactEle
   );
 }
 
-export function JobGrid({ children }: PropsWithChildren): ReactElement {
-  return <View style={useStyles().grid}>{children}</View>;
+interface JobGridProps extends Pick<JobButtonProps, 'tile'> {
+  jobs: readonly Job[];
+  isUnfinished: (job: Job) => boolean;
+}
+
+export function JobGrid({ jobs, isUnfinished, tile }: JobGridProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {jobs.map((job) => (
+        <JobButton key={job.label} job={job} isUnfinished={isUnfinished(job)} tile={tile} />
+      ))}
+      {jobs.length % 2 === 1 && <View style={[styles.button, styles.gap]} />}
+    </View>
+  );
 }
 
 const useStyles = themedStyles((colours) => ({
@@ -70,6 +83,8 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.rule,
     backgroundColor: colours.surface,
   },
+  // Keeps a last, lone button to its column.
+  gap: { opacity: 0, minHeight: 0 },
   pressed: { opacity: 0.7 },
   under: { alignItems: 'center', gap: 4 },
   beside: { flexShrink: 1, gap: 4 },

@@ -11,7 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { EDGE } from '@/ui/theme';
 import { useUnfinished } from './form/use-unfinished';
-import { JobButton, JobGrid } from './job-buttons';
+import { JobGrid } from './job-buttons';
 import { type Job, JOB_GROUPS, type JobGroup, jobsWhere, kindJob } from './jobs';
 
 const EVERYDAY = EVERYDAY_KINDS.map((kind) => kindJob(kind));
@@ -71,19 +71,11 @@ export function RecordTab(): ReactElement {
   const groups = all.length > MOST_UNGROUPED ? used : [{ title: '', jobs: all }];
   return (
     <Screen title="What happened?" subtitle={useFarm().setup.farm.name}>
-      <JobGrid>
-        {EVERYDAY.map((job) => (
-          <JobButton tile key={job.label} job={job} isUnfinished={isUnfinished(job)} />
-        ))}
-      </JobGrid>
+      <JobGrid tile jobs={EVERYDAY} isUnfinished={isUnfinished} />
       {groups.map(({ title, jobs }, index) => (
         <View key={title}>
           {index > 0 && <GroupTitle title={title} />}
-          <JobGrid>
-            {jobs.map((job) => (
-              <JobButton key={job.label} job={job} isUnfinished={isUnfinished(job)} />
-            ))}
-          </JobGrid>
+          <JobGrid jobs={jobs} isUnfinished={isUnfinished} />
         </View>
       ))}
       {unused.length > 0 && <SomethingElse groups={unused} />}

@@ -1,9 +1,9 @@
 import { addOpeningStock, type OpeningLine } from '@stockbook/device/records/opening-stock';
-import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
+import { groupBySpecies } from '@stockbook/domain/species/species';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -43,9 +43,8 @@ export function OpeningStockScreen(): ReactElement {
   const { farmId, setup } = useFarm();
   const stocked = new Set(useHeld('balances').map(({ stockTypeId }) => stockTypeId));
   // Offering a type that is already in the book would count it twice.
-  const stockTypes = setup.stockTypes
-    .filter(({ id, archived }) => !archived && !stocked.has(id))
-    .sort((a, b) => Number(isLivestock(b)) - Number(isLivestock(a)));
+  const unstocked = setup.stockTypes.filter(({ id, archived }) => !archived && !stocked.has(id));
+  const stockTypes = groupBySpecies(unstocked, (each) => each).flatMap(({ items }) => items);
   const form = useForm<OpeningValues>({
     values: Object.fromEntries(setup.stockTypes.map(({ id }) => [id, { ...BLANK_LINE }])),
     resetOptions: { keepDirtyValues: true },

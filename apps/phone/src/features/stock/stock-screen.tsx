@@ -73,7 +73,7 @@ export function StockScreen(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Block>
+          <Block style={styles.tools}>
             <Columns least={75 * offered.length}>
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
               <Segmented
@@ -92,4 +92,4 @@ export function StockScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: 32 } });
+const styles = StyleSheet.create({ list: { paddingBottom: 32 }, tools: { paddingBottom: 16 } });

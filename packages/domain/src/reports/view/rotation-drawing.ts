@@ -47,7 +47,7 @@ export function rotationPaths(
 export function rotationTicks(rotation: Rotation, format: Format, most: number): Tick[] {
   return dateTicks(rotation.range.from, rotation.range.to, format, most)
     .map(({ at, label }) => ({ at: at / daysIn(rotation), label }))
-    .filter(({ at }) => at < 1 - 0.75 / most);
+    .filter(({ at }) => at <= 1 - 0.85 / most);
 }
 
 /** What a strip shows, for someone who cannot see it. */

@@ -34,7 +34,7 @@ const columnsOf = ({ farm }: Setup): Column[] => [
   { key: 'location', label: 'Location', type: 'text' },
   { key: 'quantity', label: 'On hand', type: 'quantity' },
   { key: 'unit', label: 'Unit', type: 'text' },
-  { key: 'stockUnits', label: schemeOf(farm), type: 'tenths' },
+  { key: 'stockUnits', label: `Stock units (${schemeOf(farm)})`, type: 'tenths' },
   { key: 'weight', label: 'Average weight', type: 'weight' },
   { key: 'weighedOn', label: 'Last weighed', type: 'day' },
   ...AGE_BANDS.map((label, band): Column => ({ key: `band${band}`, label, type: 'count' })),
@@ -152,15 +152,10 @@ export function stockView(report: StockReport, setup: Setup): ReportBody {
 
 export function stockLine(row: RowReader): ReportLine {
   const [weight, clearOn] = [row.text('weight'), row.text('clearOn')];
-  const units = row.table.groups && row.fact('stockUnits');
   return {
     title: [row.text('mob'), row.name, row.text('location')].filter(Boolean).join(' · '),
-    detail: [
-      units?.text && `${units.text} ${units.label}`,
-      weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    detail: weight && `${weight} on ${row.text('weighedOn') ?? ''}`,
+    facts: row.table.groups && row.facts('stockUnits'),
     figure: { ...row.fact('quantity'), unit: row.text('unit') },
     ages: AGE_BAND_KEYS.map((key) => row.number(key)),
     warning: clearOn && `${row.text('withheld') ?? ''} withheld, clear on ${clearOn}`,

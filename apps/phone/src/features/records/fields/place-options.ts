@@ -5,6 +5,7 @@ import type { Setup } from '@stockbook/domain/model/setup';
 import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type';
 import { describeQuantity } from '@stockbook/domain/records/describe';
 import { NONE } from '@stockbook/domain/records/filter';
+import { groupStock } from '@stockbook/domain/species/stock-groups';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { groupBy } from '@stockbook/domain/values/group-by';
@@ -25,7 +26,7 @@ const totalMilli = (balances: readonly Balance[] = []): number =>
 const deletedAmong = <Named extends Row>(rows: (Named | undefined)[]): Named[] =>
   rows.filter((row): row is Named => row?.deletedAt !== undefined);
 
-/** Livestock first, each with what is on hand. An archived type is offered while it has stock. */
+/** By species, each with what is on hand. An archived type is offered while it has stock. */
 export function stockTypeOptions(
   { setup, format, balances = [] }: Stocked,
   chosenId: string,
@@ -37,13 +38,18 @@ export function stockTypeOptions(
   const offered = [...setup.stockTypes, ...stranded].filter(
     (each) => suits(each) && (!each.archived || byType.has(each.id)),
   );
-  return [...new Set(chosen ? [...offered, chosen] : offered)]
-    .sort((a, b) => Number(isLivestock(b)) - Number(isLivestock(a)))
-    .map((stockType) => {
+  const all = [...new Set(chosen ? [...offered, chosen] : offered)];
+  const groups = groupStock(
+    all.map((stockType) => ({ stockType, stockTypeId: stockType.id })),
+    setup,
+  );
+  return groups.flatMap(({ name, own, items }) =>
+    items.map(({ stockType }) => {
       const held = byType.get(stockType.id);
       const figure = held && describeQuantity(totalMilli(held), stockType, format);
-      return { value: stockType.id, label: stockType.name, figure };
-    });
+      return { value: stockType.id, label: stockType.name, figure, detail: own ? undefined : name };
+    }),
+  );
 }
 
 interface LocationChoice {
