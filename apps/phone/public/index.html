@@ -26,6 +26,24 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* Two tones, so that it shows on any ground. A text field's own box shows its focus. */
+      :focus-visible:not(input, textarea, [tabindex='-1']) {
+        outline: 3px solid #f2c14e;
+        outline-offset: -3px;
+        box-shadow: inset 0 0 0 5px #1b1f1a;
+      }
+      [tabindex='-1'] {
+        outline: none;
+      }
+      @media (hover: hover) {
+        :is([role='button'], [role='tab'], [role='radio'], [role='checkbox']):not(:disabled):hover {
+          background-image: linear-gradient(#80907824, #80907824);
+        }
+      }
+      /* Toasts take room of their own, so only the newest is laid out. */
+      [data-sonner-toast][data-front='false'] {
+        display: none !important;
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,7 @@
 import type { PickedMedia } from '@stockbook/device/attachments/save-attachment';
 import { MOST_MEDIA_BYTES, tooLargeMessage } from '@stockbook/domain/model/media';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -9,6 +9,7 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import type { DroppedFile } from './file-drop-types';
 import { type Detail, type Photo, preparePhoto } from './prepare-photo';
 import { readPicked } from './read-picked';
 
@@ -45,14 +46,24 @@ export async function interruptedPhotos(): Promise<Picked<Photo>[]> {
   return result && 'assets' in result ? photosOf(result) : [];
 }
 
-export async function chooseFiles(): Promise<Picked[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
-  return (assets ?? []).map(({ uri, name, mimeType, size = 0 }) => ({
+function fileOf({ uri, name, mimeType, size = 0 }: DocumentPickerAsset): Picked {
+  return {
     async load() {
       if (size > MOST_MEDIA_BYTES.file)
         refuse('', `${name} is too big. ${tooLargeMessage('file')}`);
       const bytes = await readPicked(uri);
       return { kind: 'file', bytes, text: name, mediaType: mimeType || undefined };
     },
-  }));
+  };
+}
+
+export async function chooseFiles(): Promise<Picked[]> {
+  const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+  return (assets ?? []).map(fileOf);
+}
+
+/** A picture that cannot be drawn here is kept as a file. */
+export function droppedMedia(file: DroppedFile): Picked {
+  const { uri, pixels } = file;
+  return pixels ? { load: (detail) => preparePhoto({ uri, ...pixels }, detail) } : fileOf(file);
 }

@@ -1,18 +1,18 @@
 import type { Device } from '@stockbook/device/device';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { hashKey, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
+import { useIsShown } from '@/ui/pane';
 import { useDevice, useWorkingSet } from './device';
 import { useFarm } from './farm';
 
 /** Rises with each change to these farms. On a hidden screen it waits until that is shown. */
 export function useRevision(farmIds: readonly string[]): number {
   const { workingSet } = useDevice();
-  const focused = useIsFocused();
+  const shown = useIsShown();
   const current = (): number => sumOf(farmIds, (farmId) => workingSet.revision(farmId));
   const [seen, setSeen] = useState(current);
-  const revision = useWorkingSet(() => (focused ? current() : seen));
+  const revision = useWorkingSet(() => (shown ? current() : seen));
   if (revision !== seen) setSeen(revision);
   return revision;
 }

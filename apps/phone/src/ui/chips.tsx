@@ -5,7 +5,7 @@ import { Field } from './field';
 import { Icon } from './icon';
 import type { ChoiceProps } from './segmented';
 import { Text } from './text';
-import { EDGE, RADIUS, TARGET, themedStyles } from './theme';
+import { EDGE, RADIUS, TARGET, themedStyles, useIsWide } from './theme';
 import { usePress } from './use-press';
 
 interface ChipProps extends Action {
@@ -44,7 +44,10 @@ export function ChipRow({
   children,
 }: PropsWithChildren<{ scroll?: boolean }>): ReactElement {
   const styles = useStyles();
-  if (!scroll) return <View style={styles.wrapped}>{children}</View>;
+  // A mouse cannot scroll sideways.
+  const wide = useIsWide();
+  if (!scroll || wide)
+    return <View style={[styles.wrapped, scroll && styles.line]}>{children}</View>;
   return (
     <ScrollView
       horizontal

@@ -1,7 +1,9 @@
 import type { ColourName } from '@stockbook/domain/look/colours';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type PropsWithChildren, type ReactElement, type ReactNode, use } from 'react';
 import { ActivityIndicator, PixelRatio, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { PaneContext } from './pane';
 import { Text } from './text';
 import { EDGE, MAIN_TARGET, themedStyles, useColours } from './theme';
 import { type PressHandler, usePress } from './use-press';
@@ -18,6 +20,8 @@ export interface ListItemProps extends PropsWithChildren {
   value?: string;
   /** A lighter line, for a part of the row above it. */
   minor?: boolean;
+  /** Puts the children between the title and the figure, where the row is wide enough. */
+  across?: boolean;
   icon?: IconName;
   /** Of the icon, the title and the figure. */
   colour?: ColourName;
@@ -27,6 +31,8 @@ export interface ListItemProps extends PropsWithChildren {
   /** Makes the row one of several to choose from, with a tick in place of the chevron. */
   selected?: boolean;
   onPress?: PressHandler;
+  /** In place of onPress: the screen that it opens, which at a desk shows beside its list. */
+  href?: string;
 }
 
 /** A title that takes more room than this many letters has its figure under it, not beside it. */
@@ -40,6 +46,7 @@ function Words({
   figureDetail,
   value,
   minor,
+  across,
   colour,
   children,
 }: ListItemProps): ReactElement {
@@ -48,14 +55,15 @@ function Words({
   return (
     <View style={styles.words}>
       <View style={styles.line}>
-        <View style={[styles.names, long && styles.wide]}>
+        <View style={[styles.names, long && styles.wide, across && styles.first]}>
           <Text variant={minor ? 'body' : 'label'} colour={colour}>
             {title}
           </Text>
           {detail ? <Text variant="detail">{detail}</Text> : null}
         </View>
+        {across && <View style={styles.between}>{children}</View>}
         {(figure ?? value ?? figureDetail) !== undefined && (
-          <View style={styles.figures}>
+          <View style={[styles.figures, across && styles.last]}>
             {figure ? (
               <Text variant={minor ? 'label' : 'figure'} colour={colour} align="right">
                 {figure}
@@ -71,14 +79,19 @@ function Words({
           </View>
         )}
       </View>
-      {children}
+      {!across && children}
     </View>
   );
 }
 
 /** One ruled line of the book: the name on the left and the figure on the right. */
 export function ListItem(props: ListItemProps): ReactElement {
-  const { icon, colour, leading, trailing, selected, onPress } = props;
+  const { icon, colour, leading, trailing, selected, href } = props;
+  const beside = use(PaneContext)?.beside;
+  const open = href !== undefined && href.split('?')[0] === beside?.path;
+  const onPress = href
+    ? (): void => (beside ? beside.open(href) : router.navigate(href))
+    : props.onPress;
   const styles = useStyles();
   const colours = useColours();
   const { press, busy } = usePress(onPress);
@@ -107,10 +120,11 @@ export function ListItem(props: ListItemProps): ReactElement {
         <Pressable
           role={selected === undefined ? 'button' : 'radio'}
           aria-checked={selected}
+          aria-current={open || undefined}
           onPress={press}
           style={({ pressed }) => [
             styles.body,
-            selected && styles.selected,
+            (open || selected) && styles.selected,
             pressed && styles.pressed,
           ]}
         >
@@ -155,6 +169,9 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   wide: { flexBasis: '70%' },
+  first: { flexGrow: 0, flexBasis: '32%' },
+  between: { flex: 1, gap: 8 },
+  last: { width: 128 },
   figures: { maxWidth: '100%', marginLeft: 'auto' },
   chevron: { width: 24, marginHorizontal: -8 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },

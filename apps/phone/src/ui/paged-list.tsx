@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, Ref } from 'react';
 import type { Pages } from '@/services/paged-query';
+import { useIsShown } from './pane';
 import { ErrorState, Loading } from './states';
 
 interface PagedListProps<Item> extends FlashListProps<Item> {
@@ -13,7 +13,7 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
 /** A list that fills the screen, and reads its next page as the end comes near. */
 export function PagedList<Item>({ pages, empty, ...list }: PagedListProps<Item>): ReactElement {
   // A hidden list has no height, so it is always at its end, and would read the whole history.
-  const shown = useIsFocused();
+  const shown = useIsShown();
   if (pages.isError) return <ErrorState error={pages.error} onRetry={() => pages.refetch()} />;
   if (pages.isPending) return <Loading />;
   if (!list.data?.length) return pages.isPlaceholderData ? <Loading /> : empty;

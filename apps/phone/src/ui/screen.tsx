@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard, FormScroll } from '@/platform/keyboard';
 import { goBack } from '@/services/navigation';
 import { IconButton } from './icon-button';
+import { PaneContext } from './pane';
 import { Text } from './text';
 import { EDGE, themedStyles } from './theme';
 import { UndoBar } from './undo-bar';
@@ -36,9 +37,12 @@ export interface ScreenProps extends PropsWithChildren {
 function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
   const styles = useStyles();
   const icon = process.env.EXPO_OS === 'ios' ? 'chevron-left' : 'arrow-left';
+  const usual = use(PaneContext)?.exit ?? 'back';
+  const exit = back === true ? usual : back && 'back';
+  const leave = typeof back === 'function' ? back : goBack;
   return (
-    <View style={[styles.header, !back && styles.headerWithoutBack]}>
-      {back && <IconButton label="Back" icon={icon} onPress={back === true ? goBack : back} />}
+    <View style={[styles.header, exit !== 'back' && styles.headerWithoutBack]}>
+      {exit === 'back' && <IconButton label="Back" icon={icon} onPress={leave} />}
       <View style={styles.fill}>
         <Text variant="title" role="heading" numberOfLines={2}>
           {title}
@@ -50,6 +54,7 @@ function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
         ) : null}
       </View>
       {actions}
+      {exit === 'close' && <IconButton label="Close" icon="close" onPress={leave} />}
     </View>
   );
 }

@@ -2,9 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClearOfKeyboard } from '@/platform/keyboard';
+import { ToastRoom } from '@/platform/toast-host';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { COLUMN, EDGE, SCRIM, themedStyles } from './theme';
+import { COLUMN, EDGE, SCRIM, themedStyles, useIsWide } from './theme';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -23,6 +24,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const { title, visible = true, onClose, footer, scroll = true, padded, tall, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const wide = useIsWide();
   if (!visible) return null;
   return (
     <Modal
@@ -33,9 +35,19 @@ export function Sheet(props: SheetProps): ReactElement | null {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <ClearOfKeyboard style={[styles.scrim, { paddingTop: insets.top + 32 }]}>
+      <ClearOfKeyboard
+        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + 32 }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: insets.bottom + 12 }]}>
+        <View
+          style={[
+            styles.sheet,
+            tall && styles.tall,
+            wide && styles.dialog,
+            { paddingBottom: insets.bottom + 12 },
+          ]}
+        >
+          <ToastRoom over />
           <View style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}
@@ -64,6 +76,7 @@ const useStyles = themedStyles((colours) => ({
   sheet: {
     ...COLUMN,
     flexShrink: 1,
+    overflow: 'hidden',
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
     // In the dark, the scrim alone does not show where the sheet begins.
@@ -71,6 +84,8 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.ground,
   },
+  centred: { justifyContent: 'center', paddingBottom: 32 },
+  dialog: { maxWidth: 560, maxHeight: 800, borderWidth: 1, borderRadius: 16 },
   tall: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: 8, paddingLeft: EDGE },
   title: { flex: 1 },

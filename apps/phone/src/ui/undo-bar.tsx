@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { ToastRoom } from '@/platform/toast-host';
 import { createSignal, useWatched } from '@/services/signal';
 import { Button } from './button';
 import { Text } from './text';
@@ -23,6 +24,7 @@ export function withdrawUndo(): void {
   offered.set(undefined);
 }
 
+/** The foot of the top screen, where a toast shows too. */
 export function UndoBar(): ReactElement | null {
   const styles = useStyles();
   const focused = useIsFocused();
@@ -33,17 +35,22 @@ export function UndoBar(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [offer]);
 
-  if (!offer || !focused) return null;
+  if (!focused) return null;
   return (
-    <View role="status" aria-live="polite" style={styles.bar}>
-      <Text style={styles.message}>{offer.message}</Text>
-      <Button
-        label="Undo"
-        icon="undo"
-        variant="quiet"
-        onPress={() => offer.undo().then(withdrawUndo)}
-      />
-    </View>
+    <>
+      <ToastRoom />
+      {offer && (
+        <View role="status" aria-live="polite" style={styles.bar}>
+          <Text style={styles.message}>{offer.message}</Text>
+          <Button
+            label="Undo"
+            icon="undo"
+            variant="quiet"
+            onPress={() => offer.undo().then(withdrawUndo)}
+          />
+        </View>
+      )}
+    </>
   );
 }
 

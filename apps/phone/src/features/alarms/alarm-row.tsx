@@ -3,7 +3,6 @@ import { stillWithheldNotes } from '@stockbook/device/alarms/still-withheld';
 import { agendaItem, type AgendaItem, describeWhen } from '@stockbook/domain/alarms/agenda';
 import { REPEAT_LABELS } from '@stockbook/domain/alarms/occurrences';
 import type { Alarm } from '@stockbook/domain/model/alarm';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { QUICK_SNOOZE_MINUTES } from '@/platform/notifier-types';
 import { useDevice } from '@/services/device';
@@ -98,7 +97,7 @@ export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
       title={alarm.title}
       detail={alarm.repeat === 'none' ? when(at) : `${when(at)} · ${REPEAT_LABELS[alarm.repeat]}`}
       trailing={buttons}
-      onPress={() => router.navigate(`/alarms/${alarm.id}`)}
+      href={`/alarms/${alarm.id}`}
     >
       {state !== 'done' && <StillWithheld id={alarm.id} />}
       {state === 'overdue' && <Badge label="Overdue" status="attention" icon="bell-ring-outline" />}

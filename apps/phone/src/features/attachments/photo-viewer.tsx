@@ -3,6 +3,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shareFile } from '@/platform/share-file';
+import { ToastRoom } from '@/platform/toast-host';
 import { useFormat } from '@/services/device';
 import { Button, ButtonRow } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -97,6 +98,7 @@ export function PhotoViewer({ photos, shown, onShow }: PhotoViewerProps): ReactE
           )}
         </View>
         <Picture key={shown.id} photo={shown} onTurn={turn} />
+        <ToastRoom over />
         <Footer photo={shown} onDeleted={close} />
       </GestureHandlerRootView>
     </Modal>

@@ -7,12 +7,14 @@ import {
 import { StorageError } from '@stockbook/device/store/store';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import { useState } from 'react';
-import type { Picked } from '@/platform/pick-media';
+import { droppedMedia, type Picked } from '@/platform/pick-media';
 import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
+import { toast, toastError } from '@/ui/toast';
 import { offerUndo } from '@/ui/undo-bar';
+import { useDropped } from '../drop/use-dropped';
 import { notePhotoTarget } from './interrupted-photo';
 
 export const MOST_PHOTOS_AT_ONCE = 20;
@@ -33,7 +35,8 @@ export function useAddMedia(parent: Parent): MediaAdder {
   const { farmId } = useFarm();
   const [failure, setFailure] = useState<Failure>();
 
-  async function add(picked: readonly Picked[]): Promise<void> {
+  /** Gives what went wrong, if anything did. */
+  async function add(picked: readonly Picked[]): Promise<string> {
     const messages = new Set<string>();
     const unsaved: Picked[] = [];
     for (const each of picked) {
@@ -46,7 +49,9 @@ export function useAddMedia(parent: Parent): MediaAdder {
     }
     const action =
       unsaved.length > 0 ? { label: 'Try again', onPress: () => add(unsaved) } : undefined;
-    setFailure(messages.size > 0 ? { message: [...messages].join(' '), action } : undefined);
+    const message = [...messages].join(' ');
+    setFailure(message ? { message, action } : undefined);
+    return message;
   }
 
   async function addFrom(picker: () => Promise<Picked[]>): Promise<void> {
@@ -54,6 +59,14 @@ export function useAddMedia(parent: Parent): MediaAdder {
     await picker().then(add, (error: unknown) => setFailure({ message: errorMessage(error) }));
     notePhotoTarget(device, undefined);
   }
+
+  // The attachments may be scrolled out of sight, so a toast says how it went.
+  useDropped('attachment', (files) => {
+    const done = files.length > 1 ? `${files.length} files attached` : `${files[0].name} attached`;
+    void add(files.map(droppedMedia)).then((problem) =>
+      problem ? toastError(problem) : toast(done),
+    );
+  });
 
   return { addFrom, failure };
 }

@@ -1,6 +1,5 @@
 import type { Contact } from '@stockbook/domain/model/contact';
 import { dialledNumber } from '@stockbook/domain/values/phone-number';
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { IconButton } from '@/ui/icon-button';
 import { ListItem } from '@/ui/list-item';
@@ -27,7 +26,7 @@ export function ContactRow({
       title={name}
       detail={[ROLES[role].label, phone].filter(Boolean).join(' · ')}
       trailing={(number ?? children) ? buttons : undefined}
-      onPress={() => router.navigate(`/contacts/${id}`)}
+      href={`/contacts/${id}`}
     />
   );
 }

@@ -10,12 +10,14 @@ import { SecondLine } from '../records/list/record-row';
 
 const NO_PRICE = 'No price yet';
 
-type DocketRowProps = PropsWithChildren<UnreconciledDocket & { onPress: () => void }>;
+type DocketRowProps = PropsWithChildren<
+  UnreconciledDocket & Pick<ListItemProps, 'onPress' | 'href'>
+>;
 
-export function DocketRow({ lines, setup, onPress, children }: DocketRowProps): ReactElement {
+export function DocketRow({ lines, setup, children, ...opens }: DocketRowProps): ReactElement {
   const { title, detail, amount = NO_PRICE } = describeDocket(lines, setup, useFormat());
   return (
-    <ListItem icon={KINDS[lines[0].kind].icon} title={title} value={amount} onPress={onPress}>
+    <ListItem icon={KINDS[lines[0].kind].icon} title={title} value={amount} {...opens}>
       <SecondLine parts={[detail]} />
       {children}
     </ListItem>

@@ -1,7 +1,6 @@
 import type { UnreconciledDocket } from '@stockbook/device/records/unreconciled';
 import { COUNT_CAP, type FarmSummary } from '@stockbook/device/store/farm-summary';
 import { sumOf } from '@stockbook/domain/values/decimal';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFarms } from '@/services/device';
@@ -21,9 +20,8 @@ function WaitingRow({
   ...docket
 }: UnreconciledDocket & { namesFarm: boolean }): ReactElement {
   const { farm } = docket.setup;
-  const open = (): void => router.navigate(`/reconcile/${docket.lines[0].id}?farmId=${farm.id}`);
   return (
-    <DocketRow {...docket} onPress={open}>
+    <DocketRow {...docket} href={`/reconcile/${docket.lines[0].id}?farmId=${farm.id}`}>
       {namesFarm && <Badge icon="barn" label={farm.name} />}
     </DocketRow>
   );

@@ -151,7 +151,7 @@ export function ReconcileScreen({ record }: { record: StockRecord }): ReactEleme
 
 const styles = StyleSheet.create({
   desk: { flex: 1, flexDirection: 'row' },
-  paper: { flexGrow: 0.3, flexShrink: 1, flexBasis: 720 },
+  paper: { flexGrow: 0.15, flexShrink: 1, flexBasis: 720 },
   sheet: { paddingBottom: 24 },
   column: { gap: 16 },
   fill: { flex: 1 },

@@ -1,6 +1,5 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { PERIOD_WORDS, stillWithheld } from '@stockbook/domain/records/treatment-words';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SecondLine } from '@/features/records/list/record-row';
 import { useFormat } from '@/services/device';
@@ -19,11 +18,7 @@ export function TreatmentRow({ treatment, stock }: TreatmentRowProps): ReactElem
   const { id, date, product = '', reason, dose, batch } = treatment;
   const [held] = stillWithheld(treatment, useToday());
   return (
-    <ListItem
-      title={product}
-      value={format.day(date)}
-      onPress={() => router.push(`/records/${id}`)}
-    >
+    <ListItem title={product} value={format.day(date)} href={`/records/${id}`}>
       <SecondLine parts={stock} />
       <SecondLine parts={[reason, dose, batch && `Batch\u00a0${batch}`]} />
       {held && (

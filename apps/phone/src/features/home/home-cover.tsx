@@ -9,7 +9,7 @@ import { Badge } from '@/ui/badge';
 import { Cover } from '@/ui/cover';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { TARGET } from '@/ui/theme';
+import { TARGET, useIsWide } from '@/ui/theme';
 
 export function HomeCover(): ReactElement {
   const { farm, head } = useFarmSummary();
@@ -22,6 +22,7 @@ export function HomeCover(): ReactElement {
   );
   const count = format.count(head);
   const online = useOnline();
+  const wide = useIsWide();
   return (
     <Cover>
       <View style={styles.top}>
@@ -38,14 +39,16 @@ export function HomeCover(): ReactElement {
         </Pressable>
         <View style={styles.corner}>
           {!online && <Badge label="Offline" icon="cloud-off-outline" />}
-          <Pressable
-            role="button"
-            aria-label="Settings"
-            onPress={() => router.navigate('/more')}
-            style={({ pressed }) => [styles.settings, pressed && styles.pressed]}
-          >
-            <Icon name="cog-outline" colour="onCover" size={26} />
-          </Pressable>
+          {!wide && (
+            <Pressable
+              role="button"
+              aria-label="Settings"
+              onPress={() => router.navigate('/more')}
+              style={({ pressed }) => [styles.settings, pressed && styles.pressed]}
+            >
+              <Icon name="cog-outline" colour="onCover" size={26} />
+            </Pressable>
+          )}
         </View>
       </View>
       <View accessible role="heading" aria-label={`${count} head on hand`} style={styles.count}>

@@ -10,6 +10,7 @@ import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
+import { useIsWide } from '@/ui/theme';
 
 /** Any more would push what needs attention a long way down. */
 const SHOWN_AT_FIRST = 5;
@@ -19,6 +20,7 @@ export function StockByType(): ReactElement {
   const format = useFormat();
   const balances = useHeld('balances');
   const totals = useMemo(() => totalsByType(balances, setup), [balances, setup]);
+  const wide = useIsWide();
   const [expanded, setExpanded] = useState(false);
 
   if (totals.length === 0) {
@@ -31,7 +33,7 @@ export function StockByType(): ReactElement {
       />
     );
   }
-  const long = totals.length > SHOWN_AT_FIRST + 1;
+  const long = !wide && totals.length > SHOWN_AT_FIRST + 1;
   const groups = groupStock(totals, setup);
   const headed = needsHeadings(groups);
   // Each species keeps its largest type in view, and so its subtotal.

@@ -13,6 +13,8 @@ import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { toastError } from '@/ui/toast';
+import { IMPORT_IS_OPEN, useDropped } from '../drop/use-dropped';
 import { openChosenFile } from './chosen-file';
 import { ImportReview } from './import-review';
 import { useLongWork, Working } from './long-work';
@@ -27,6 +29,9 @@ export function ImportScreen(): ReactElement {
       reading.run((onProgress) => openChosenFile(device, farmId, asset, onProgress)),
     gcTime: 0,
   });
+  useDropped('sheet', ([file]) =>
+    opening.data ? toastError(IMPORT_IS_OPEN) : opening.mutate(file),
+  );
   if (opening.data) return <ImportReview file={opening.data} onClose={opening.reset} />;
 
   // Any type, since phones give a CSV many different ones.

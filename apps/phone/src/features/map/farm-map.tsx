@@ -8,7 +8,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { MapCanvas } from '@/platform/map/map-canvas';
 import { currentPosition } from '@/platform/position';
 import { useHeld } from '@/services/farm';
-import { themedStyles } from '@/ui/theme';
+import { themedStyles, useIsWide } from '@/ui/theme';
 import { FirstSteps } from './first-steps';
 import { MapButtons } from './map-buttons';
 import { MapKey } from './map-key';
@@ -38,8 +38,12 @@ export function FarmMap(props: FarmMapProps): ReactElement {
   const [here, setHere] = useState<Point>();
   const [keyHeight, setKeyHeight] = useState(0);
   const place = places.get(task.placeId ?? '');
+  const wide = useIsWide();
   const cramped =
-    useWindowDimensions().height < SHORT_SCREEN && task.doing === 'viewing' && place !== undefined;
+    useWindowDimensions().height < SHORT_SCREEN &&
+    !wide &&
+    task.doing === 'viewing' &&
+    place !== undefined;
 
   const paddockCount = scene.paddocks.length;
   const choosingDestination = task.doing === 'movingStock';
@@ -48,7 +52,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
     const marker = scene.markers.find((each) =>
       pinId ? each.pinId === pinId : each.placeId === place?.id,
     );
-    if (marker) controls.current?.reveal(marker.at, Math.max(0, cardHeight - keyHeight));
+    if (marker) controls.current?.reveal(marker.at, wide ? 0 : Math.max(0, cardHeight - keyHeight));
   };
   const locate = async (): Promise<void> => {
     const position = await currentPosition();
@@ -57,7 +61,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
   };
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, wide && styles.across]}>
       <View style={styles.map}>
         <MapCanvas
           ref={controls}
@@ -73,7 +77,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
       </View>
       <View
         onLayout={({ nativeEvent }) => setKeyHeight(nativeEvent.layout.height)}
-        style={styles.key}
+        style={[styles.key, wide && styles.side]}
       >
         <TaskPrompt {...{ task, setTask, places }}>
           {layer === 'provider' && !scene.bounds ? (
@@ -93,7 +97,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
       {task.doing === 'viewing' && place && (
         <View
           key={task.pinId ?? place.id}
-          style={styles.card}
+          style={[styles.card, wide && [styles.side, styles.sideCard]]}
           onLayout={({ nativeEvent }) => revealAbove(nativeEvent.layout.height, task.pinId)}
         >
           <PlaceCard
@@ -110,6 +114,9 @@ export function FarmMap(props: FarmMapProps): ReactElement {
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  side: { width: 360, maxHeight: '100%', borderLeftWidth: 1, borderLeftColor: colours.rule },
+  sideCard: { top: 0, left: 'auto' },
   map: { flex: 1, borderTopWidth: 1, borderColor: colours.rule },
   key: {
     maxHeight: '60%',

@@ -6,16 +6,18 @@ import { Badge } from '@/ui/badge';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { recordsOpener } from './open-records';
 
-/** A row's lesser figures, two to a line, each under its label. Unknown ones are left out. */
+/** A row's lesser figures, two or four to a line, each under its label. Unknown ones are left out. */
 function Facts({ facts }: { facts: Fact[] }): ReactElement | null {
+  const wide = useIsWide();
   const known = facts.filter(({ text }) => text);
   if (known.length === 0) return null;
   return (
     <View style={styles.facts}>
       {known.map(({ label, text }) => (
-        <View key={label} style={styles.fact}>
+        <View key={label} style={[styles.fact, wide && styles.quarter]}>
           <Text variant="small" colour="muted">
             {label}
           </Text>
@@ -68,5 +70,6 @@ export function ReportItem({ line, total }: { line: ReportLine; total: boolean }
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
   fact: { minWidth: '50%', maxWidth: '100%', paddingRight: 8 },
+  quarter: { minWidth: '25%' },
   statement: { paddingBottom: 12 },
 });

@@ -1,7 +1,6 @@
 import { reportMenu, type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useFarms, useFormat } from '@/services/device';
 import { useFeatures } from '@/services/features';
@@ -14,8 +13,7 @@ import { RangeFields, useReportRange } from './report-range';
 
 function ReportLink({ name }: { name: ReportName }): ReactElement {
   const { icon, title, purpose } = REPORTS[name];
-  const open = (): void => router.navigate(`/reports/${name}`);
-  return <ListItem icon={icon} title={title} detail={purpose} onPress={open} />;
+  return <ListItem icon={icon} title={title} detail={purpose} href={`/reports/${name}`} />;
 }
 
 export function ReportsScreen(): ReactElement {
@@ -35,7 +33,7 @@ export function ReportsScreen(): ReactElement {
               icon="barn"
               title={ALL_FARMS.title}
               detail={ALL_FARMS.purpose}
-              onPress={() => router.navigate('/reports/all-farms')}
+              href="/reports/all-farms"
             />
           )}
         </Section>

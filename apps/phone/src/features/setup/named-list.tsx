@@ -77,11 +77,7 @@ export function NamedList<Item extends Named>({
                 <Section title={item} />
               </View>
             ) : (
-              <ListItem
-                title={item.name}
-                {...describe(item)}
-                onPress={() => router.navigate(`${path}/${item.id}`)}
-              >
+              <ListItem title={item.name} {...describe(item)} href={`${path}/${item.id}`}>
                 <ReadAttachmentsAhead parentId={item.id} />
               </ListItem>
             )

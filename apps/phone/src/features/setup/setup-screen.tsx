@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -19,26 +18,26 @@ export function SetupScreen(): ReactElement {
           title="Stock types"
           detail="Livestock, other inventory and their custom fields"
           figure={inUse(stockTypes)}
-          onPress={() => router.navigate('/setup/stock-types')}
+          href="/setup/stock-types"
         />
         <ListItem
           icon="cow"
           title="Species and stock units"
           detail="What each head counts as"
-          onPress={() => router.navigate('/setup/species')}
+          href="/setup/species"
         />
         <ListItem
           icon="gate"
           title="Locations"
           detail="Paddocks, pens and sheds"
           figure={inUse(locations)}
-          onPress={() => router.navigate('/setup/locations')}
+          href="/setup/locations"
         />
         <ListItem
           icon="barn"
           title="Farm settings"
           detail="Name, currency, units and financial year"
-          onPress={() => router.navigate('/setup/farm')}
+          href="/setup/farm"
         />
       </Section>
       <Section title="Getting started">
@@ -46,13 +45,13 @@ export function SetupScreen(): ReactElement {
           icon="flag-outline"
           title="Opening stock"
           detail="What is on the farm today"
-          onPress={() => router.navigate('/setup/opening')}
+          href="/setup/opening"
         />
         <ListItem
           icon="file-table-outline"
           title="Import"
           detail="Past records from a spreadsheet"
-          onPress={() => router.navigate('/import')}
+          href="/import"
         />
       </Section>
     </Screen>

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { EarTag } from '@/ui/ear-tag';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { RADIUS, themedStyles } from '@/ui/theme';
+import { RADIUS, themedStyles, useIsWide } from '@/ui/theme';
 
 interface Tab {
   name: string;
@@ -55,8 +55,9 @@ function TabButton({
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const styles = useStyles();
+  if (useIsWide()) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map((tab) => (

@@ -19,7 +19,7 @@ import { Badge } from '@/ui/badge';
 import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
-import { themedStyles } from '@/ui/theme';
+import { themedStyles, useIsWide } from '@/ui/theme';
 
 export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactElement {
   const styles = useStyles();
@@ -29,6 +29,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const { quantityMilli = 0, averageWeight, ageBands } = figures ?? {};
   const total = role === 'total';
   const unit = unitOf(setup.stockType(stockTypeId));
+  const wide = useIsWide();
   return (
     <View style={opens && styles.species}>
       {opens && (
@@ -36,6 +37,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
       )}
       <ListItem
         title={title}
+        across={wide}
         minor={!total}
         leading={total ? undefined : <View style={styles.indent} />}
         detail={[onlyAt, figures && describeMobs(figures, format), figures && describeAges(figures)]
@@ -48,7 +50,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         }
       >
         {averageWeight && (
-          <Text variant="detail" style={styles.weight}>
+          <Text variant="detail" style={!wide && styles.weight}>
             <Text variant="detail" colour="ink">
               {format.weight(averageWeight.weight, setup.farm.weightUnit)} average
             </Text>

@@ -3,7 +3,7 @@ import { MOST_FILE_MEGABYTES, TOO_LARGE } from '@stockbook/files/boundaries/limi
 import type { BoundaryFile } from '@stockbook/files/boundaries/read';
 import { MEGABYTE } from '@stockbook/files/bytes';
 import { useMutation } from '@tanstack/react-query';
-import { getDocumentAsync } from 'expo-document-picker';
+import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import { readPicked } from '@/platform/read-picked';
 import { Banner } from '@/ui/banner';
@@ -11,11 +11,11 @@ import { Button } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { toastError } from '@/ui/toast';
+import { IMPORT_IS_OPEN, useDropped } from '../../drop/use-dropped';
 import { Preview } from './preview';
 
-async function chooseFile(): Promise<(BoundaryFile & { name: string }) | undefined> {
-  const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  if (!picked) return undefined;
+async function readFile(picked: DocumentPickerAsset): Promise<BoundaryFile & { name: string }> {
   if ((picked.size ?? 0) > MOST_FILE_MEGABYTES * MEGABYTE) refuse('', TOO_LARGE);
   const { readBoundaryFile } = await import('@stockbook/files/boundaries/read');
   return { name: picked.name, ...(await readBoundaryFile(await readPicked(picked.uri))) };
@@ -28,7 +28,12 @@ export function ImportBoundariesScreen(): ReactElement {
     isPending,
     mutate,
     reset,
-  } = useMutation({ mutationFn: chooseFile, gcTime: 0 });
+  } = useMutation({ mutationFn: readFile, gcTime: 0 });
+  useDropped('map', ([dropped]) => (file ? toastError(IMPORT_IS_OPEN) : mutate(dropped)));
+  const choose = async (): Promise<void> => {
+    const [picked] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (picked) mutate(picked);
+  };
   if (file) return <Preview {...file} onBack={reset} />;
   return (
     <Screen
@@ -40,7 +45,7 @@ export function ImportBoundariesScreen(): ReactElement {
             label="Choose a file"
             icon="folder-open-outline"
             busy={isPending}
-            onPress={() => mutate()}
+            onPress={choose}
           />
         </>
       }

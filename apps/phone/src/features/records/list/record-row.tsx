@@ -1,7 +1,6 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { describeRecord } from '@stockbook/domain/records/describe';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '@/services/device';
@@ -33,7 +32,7 @@ export function RecordRow({
       icon={KINDS[record.kind].icon}
       title={title}
       value={amount}
-      onPress={() => router.navigate(`/records/${record.id}`)}
+      href={`/records/${record.id}`}
     >
       <SecondLine parts={[dated && format.day(record.date), detail]} />
       {record.deletedAt ? (

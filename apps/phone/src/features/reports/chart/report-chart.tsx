@@ -3,12 +3,12 @@ import type { Chart } from '@stockbook/domain/reports/view/report-view';
 import { describeChart, type ShowValue } from '@stockbook/domain/reports/view/show-value';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Chip, ChipRow } from '@/ui/chips';
-import { COLUMN } from '@/ui/theme';
+import { usePaneWidth } from '@/ui/pane';
 import { ChartHeading } from './chart-heading';
 import { LazyPlot } from './lazy-plot';
 
@@ -17,7 +17,7 @@ const NOT_DRAWN = 'The chart cannot be drawn here just now. The figures below ar
 
 function ReportChart({ chart, show }: { chart: Chart; show: ShowValue }): ReactElement {
   const format = useFormat();
-  const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth);
+  const width = usePaneWidth();
   const dates = Math.max(2, Math.floor(width / WIDTH_PER_DATE));
   const axes = useMemo(() => chartAxes(chart, format, dates), [chart, format, dates]);
   return (

@@ -10,8 +10,9 @@ import Svg, { Path } from 'react-native-svg';
 import { useFormat } from '@/services/device';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
+import { usePaneWidth } from '@/ui/pane';
 import { Text } from '@/ui/text';
-import { COLUMN, themedStyles, useColours } from '@/ui/theme';
+import { themedStyles, useColours } from '@/ui/theme';
 import { ChartHeading } from './chart-heading';
 
 /** Any more would push the figures a long way down. */
@@ -22,9 +23,9 @@ export function RotationChart({ rotation }: { rotation: Rotation }): ReactElemen
   const styles = useStyles();
   const colours = useColours();
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const [most, setMost] = useState(SHOWN_AT_FIRST);
-  const dates = Math.floor(Math.min(width, COLUMN.maxWidth) / (WIDTH_PER_DATE * fontScale));
+  const dates = Math.floor(usePaneWidth() / (WIDTH_PER_DATE * fontScale));
   const { paddocks } = rotation;
   return (
     <Block style={styles.chart}>
