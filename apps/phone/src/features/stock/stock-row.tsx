@@ -30,8 +30,11 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const total = role === 'total';
   const unit = unitOf(setup.stockType(stockTypeId));
   const wide = useIsWide();
+  const mobs = figures && describeMobs(figures, format);
+  // The words already give the age of stock that is all in one band.
+  const showsBands = total && (!figures?.ageMonths || Number(ageBands?.filter(Boolean).length) > 1);
   return (
-    <View style={opens && styles.species}>
+    <View>
       {opens && (
         <GroupHeading title={opens.name} summary={describeSubtotal(opens, setup, format)} />
       )}
@@ -40,24 +43,27 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         across={wide}
         minor={!total}
         leading={total ? undefined : <View style={styles.indent} />}
-        detail={[onlyAt, figures && describeMobs(figures, format), figures && describeAges(figures)]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={[onlyAt, figures && describeAges(figures)].filter(Boolean).join(' · ')}
         figure={figures && format.quantity(quantityMilli)}
         unit={total || unit !== 'head' ? unit : undefined}
         onPress={() =>
           router.navigate({ pathname: '/records', params: { stockTypeId, locationId, mob } })
         }
       >
+        {mobs ? (
+          <Text variant="detail" style={styles.line}>
+            {mobs}
+          </Text>
+        ) : null}
         {averageWeight && (
-          <Text variant="detail" style={!wide && styles.weight}>
+          <Text variant="detail" style={!wide && styles.line}>
             <Text variant="detail" colour="ink">
               {format.weight(averageWeight.weight, setup.farm.weightUnit)} average
             </Text>
             {`, ${describeWeighing(averageWeight, quantityMilli, day, format)}`}
           </Text>
         )}
-        {total && ageBands && <AgeBar bands={ageBands} />}
+        {showsBands && ageBands && <AgeBar bands={ageBands} />}
         {remark && <Badge label={remark} />}
         {figures &&
           withheldLabels(figures, format, line.mixed).map((label) => (
@@ -70,7 +76,6 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
 }
 
 const useStyles = themedStyles((colours) => ({
-  species: { marginTop: 16 },
   indent: { width: 2, alignSelf: 'stretch', backgroundColor: colours.rule },
-  weight: { marginTop: -8 },
+  line: { marginTop: -8 },
 }));

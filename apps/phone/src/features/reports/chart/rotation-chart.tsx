@@ -17,7 +17,7 @@ import { ChartHeading } from './chart-heading';
 
 /** Any more would push the figures a long way down. */
 const SHOWN_AT_FIRST = 12;
-const WIDTH_PER_DATE = 120;
+const WIDTH_PER_DATE = 104;
 
 export function RotationChart({ rotation }: { rotation: Rotation }): ReactElement {
   const styles = useStyles();
