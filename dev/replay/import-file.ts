@@ -13,32 +13,26 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
 import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
+import type { Sheet } from '@stockbook/files/sheet/sheet';
+
+type Options = Asking & { yes?: boolean; onProgress?: OnProgress };
 
 function refuseWithAny(lines: readonly string[]): void {
   if (lines.length > 0) refuse('', lines.join('\n'));
 }
 
 /** The Import screen's steps with nobody to ask: an open question is a refusal, as is a warning without `yes`. */
-export async function importFile(
+async function importSheets(
   device: Device,
   farmId: string,
-  bytes: Uint8Array,
+  sheets: readonly Sheet[],
   answers: Answers = {},
-  {
-    yes = false,
-    answer = yes ? goAhead : undefined,
-    onProgress,
-  }: Asking & { yes?: boolean; onProgress?: OnProgress } = {},
+  { yes = false, answer = yes ? goAhead : undefined, onProgress }: Options = {},
 ): Promise<PastImport & { leftOut: RowNote[]; remarks: string[] }> {
   const open = (asked: FileQuestion[]): string[] =>
     openQuestions(asked, answers).map(({ text }) => text);
   const context = { ...(await readFarmNow(device, farmId)), answers };
-  const {
-    read,
-    remarks,
-    questions,
-    missing = [],
-  } = await readImport(await readSheets(bytes, onProgress), context, onProgress);
+  const { read, remarks, questions, missing = [] } = await readImport(sheets, context, onProgress);
   if (!read) refuse('', [missing, open(questions)].flat().join('\n'));
   const { rows, problems: unread, facts, doubts, leftOut } = read;
   const plan = await planImport(device, farmId, rows, { unread, answers, facts, onProgress });
@@ -50,4 +44,17 @@ export async function importFile(
     leftOut,
     remarks,
   };
+}
+
+/** Not async, since it would then hold the file's bytes to the end. */
+export function importFile(
+  device: Device,
+  farmId: string,
+  bytes: Uint8Array,
+  answers?: Answers,
+  options?: Options,
+): ReturnType<typeof importSheets> {
+  return readSheets(bytes, options?.onProgress).then((sheets) =>
+    importSheets(device, farmId, sheets, answers, options),
+  );
 }

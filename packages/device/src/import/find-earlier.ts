@@ -10,7 +10,9 @@ import { derivedRecordId } from './derived-id';
 const ROWS_PER_READ = 2000;
 
 function idsIn({ exportedId, record }: Candidate): string[] {
-  return [record.id, exportedId, ...LINKS.map((link) => record[link])].flatMap((id) => id ?? []);
+  return [record.id, exportedId, ...LINKS.map((link) => record[link])].filter(
+    (id) => id !== undefined,
+  );
 }
 
 /**

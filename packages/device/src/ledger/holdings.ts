@@ -5,6 +5,7 @@ import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/encode-
 import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/entry';
 import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
 import type { Holding } from '@stockbook/domain/ledger/holding';
+import { forEachInSteps } from '@stockbook/domain/values/steps';
 import type { FarmCopy } from '../store/farm-copy';
 import { STOCKED } from '../store/farm-summary';
 import { selectBodies, selectValue } from '../store/sqlite';
@@ -57,10 +58,15 @@ export async function readHoldingsFor(
   const sought = ids.length > MOST_SOUGHT ? [ANY_LOT] : ids;
   const holdings = ids.length > 0 ? await readHoldings(farm, sought) : [];
   const places = new Map<string, Place>(holdings.map((held) => [placeKey(held), held]));
-  for (const place of records.flatMap((record) => [record, destinationOf(record)])) {
-    if (!places.has(placeKey(place))) holdings.push(...(await readHolding(farm, place)));
-    places.set(placeKey(place), place);
-  }
+  const unread: Place[] = [];
+  await forEachInSteps(records, (record) => {
+    for (const place of [record, destinationOf(record)]) {
+      if (places.has(placeKey(place))) continue;
+      places.set(placeKey(place), place);
+      unread.push(place);
+    }
+  });
+  for (const place of unread) holdings.push(...(await readHolding(farm, place)));
   return { places: [...places.values()], holdings };
 }
 

@@ -12,13 +12,13 @@ export function rowKey(
   stockTypeIdOf: (name: string) => string,
 ): string {
   const said: Record<string, unknown> = {
-    ...row.fields,
-    ...row.names,
     // The user picks these two from the farm's own names, which can change.
     stockType: facts.stockTypeGiven ? stockTypeIdOf(row.stockType) : looseKey(row.stockType),
     location: facts.locationGiven ? undefined : row.location,
     toLocation: row.toLocation,
     animals: row.animals?.map(({ eid, vid }) => eid ?? vid).sort(),
+    ...row.fields,
+    ...row.names,
   };
   let key = '';
   for (const field of Object.keys(said)

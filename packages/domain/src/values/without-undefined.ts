@@ -2,9 +2,15 @@ export function withoutUndefined<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value)) as Value;
 }
 
-/** The same, for one of very many: it shares its texts with the original, and keeps no copies of them. */
+function shareTexts<Value>(copy: Value, original: Value): Value {
+  if (typeof copy === 'string') return original;
+  if (typeof copy !== 'object') return copy;
+  const parts: Value = copy;
+  for (const key in parts) parts[key] = shareTexts(parts[key], original[key]);
+  return parts;
+}
+
+/** `withoutUndefined` for one of very many: it shares its texts with the original. */
 export function compacted<Value extends object>(value: Value): Value {
-  const copy = withoutUndefined(value);
-  for (const key in copy) if (typeof copy[key] === 'string') copy[key] = value[key];
-  return copy;
+  return shareTexts(withoutUndefined(value), value);
 }

@@ -1,6 +1,5 @@
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { Fee } from '@stockbook/domain/model/record';
-import { type PriceInput, typedFeesCents } from '@stockbook/domain/pricing/price';
 import { E4 } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { readNamedFees } from '../records-sheet/named-fees';
@@ -38,13 +37,12 @@ function withoutRatesOfAmounts(figures: readonly Figure[]): Figure[] {
 export function readFees(
   reader: CellReader,
   row: TableRow,
-  trade: PriceInput,
+  centsOf: (fees: Fee[]) => number,
   farm: Farm,
 ): Fee[] | undefined {
   const figures = withoutRatesOfAmounts(
     readMoney(reader, row, 'fees', farm).filter(({ value }) => value !== 0),
   );
-  const centsOf = (fees: Fee[]): number => typedFeesCents({ ...trade, fees });
   const list = reader.text(row, 'namedFees');
   if (list) {
     const named = readNamedFees(list);

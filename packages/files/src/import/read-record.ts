@@ -109,7 +109,7 @@ export function readRecord(
   if (weight && weightless) drop('The weight');
   const plain = readPlainColumns(reader, row, kind, drop);
   const weightFields = weightless ? undefined : bothWeights;
-  const priced = isTrade(kind) ? { ...price, fees } : undefined;
+  const priced = isTrade(kind) ? { fees, ...price } : undefined;
   const { location, toLocation } = readPlaces(reader, row, kind);
   const isFedOut = kind === 'used' && toLocation !== undefined;
 
@@ -129,7 +129,6 @@ export function readRecord(
     custom: readCustomValues(reader, row),
     docket: priced && readDocket(reader, row, farm),
     fields: {
-      ...plain.fields,
       kind,
       date,
       quantityMilli,
@@ -151,6 +150,8 @@ export function readRecord(
       groupId: reader.text(row, 'groupId'),
       startedFromId: reader.text(row, 'startedFromId'),
       productUseId: reader.text(row, 'productUseId'),
+      // Never first: V8 would make new hidden classes for every row, and keep them long after.
+      ...plain.fields,
     } satisfies Record<ReadAsValue, unknown>,
   };
 }

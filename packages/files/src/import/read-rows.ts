@@ -122,8 +122,7 @@ export async function readRows(
       leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
       return;
     }
-    const record = readRecord(reader, row, { kind, farm }, leftOut);
-    record.fields = compacted(record.fields);
+    const record = compacted(readRecord(reader, row, { kind, farm }, leftOut));
     if (!joinAnimal(rows.at(-1), record)) rows.push(record);
   };
   await forEachInSteps(

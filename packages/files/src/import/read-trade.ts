@@ -19,7 +19,7 @@ export function readTrade(
   const { farm } = priced;
   const sign = trade.kind === 'sale' ? -1 : 1;
   const feesAt = (price: PriceFields): Fee[] | undefined =>
-    readFees(reader, row, { ...trade, ...price }, farm);
+    readFees(reader, row, (fees) => typedFeesCents({ fees, ...trade, ...price }), farm);
   const netAt = (price: PriceFields, fees = feesAt(price)): number =>
     (typedTotalCents({ ...trade, ...price }) ?? 0) +
     sign * typedFeesCents({ ...trade, ...price, fees });

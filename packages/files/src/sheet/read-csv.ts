@@ -37,18 +37,24 @@ function tidied(text: string, separator: string, isLast: boolean): string {
   return text.replace(lineEnd, '\n').replace(spacedQuote, '$1$2');
 }
 
-function linesIn(text: string, delimiter: string): Line[] {
-  const lines: Line[] = [];
+/** Hands on every line but the last, which it gives. */
+function readLines(
+  text: string,
+  delimiter: string,
+  onLine: (line: Line) => void,
+): Line | undefined {
+  let last: Line | undefined;
   let start = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     step({ data: cells, errors, meta }) {
-      lines.push({ cells, start, badlyQuoted: errors.length > 0 });
+      if (last) onLine(last);
+      last = { cells, start, badlyQuoted: errors.length > 0 };
       start = meta.cursor;
     },
   });
-  return lines;
+  return last;
 }
 
 function checkQuotes({ badlyQuoted }: Line, row: number): void {
@@ -75,9 +81,7 @@ export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promi
     sheet.separator ??= findSeparator(more);
     // Papa would drop the mark that a second file starts with, and count from after it.
     const text = tidied((unfinished + more).replace(/^\uFEFF+/, ''), sheet.separator, isLast);
-    const lines = linesIn(text, sheet.separator);
-    const last = lines.pop();
-    lines.forEach(addLine);
+    const last = readLines(text, sheet.separator, addLine);
     if (!last) return;
     unfinished = text.slice(last.start);
     if (unfinished.length > SHEET_LIMITS.rowCharacters) checkQuotes(last, row + 1);
