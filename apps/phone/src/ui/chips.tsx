@@ -22,13 +22,19 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { press } = usePress(onPress);
+  const wide = useIsWide();
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={press}
-      style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.chip,
+        wide && styles.dense,
+        selected && styles.selected,
+        pressed && styles.pressed,
+      ]}
     >
       {icon && <Icon name={icon} colour={selected ? 'onGreen' : 'green'} size={22} />}
       <Text variant="label" colour={selected ? 'onGreen' : 'ink'} style={styles.label}>
@@ -102,6 +108,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.outline,
     backgroundColor: colours.surface,
   },
+  dense: { minHeight: 40, paddingHorizontal: 8, paddingVertical: 4 },
   selected: { borderColor: colours.green, backgroundColor: colours.green },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },

@@ -30,6 +30,8 @@ export interface ListItemProps extends PropsWithChildren {
   trailing?: ReactNode;
   /** Makes the row one of several to choose from, with a tick in place of the chevron. */
   selected?: boolean;
+  /** Several can be selected at once. */
+  multiple?: boolean;
   onPress?: PressHandler;
   /** In place of onPress: the screen that it opens, which at a desk shows beside its list. */
   href?: string;
@@ -95,6 +97,7 @@ export function ListItem(props: ListItemProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
   const { press, busy } = usePress(onPress);
+  const choice = props.multiple ? 'checkbox' : 'radio';
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} colour={colour} />)}
@@ -118,7 +121,7 @@ export function ListItem(props: ListItemProps): ReactElement {
     <View style={styles.row}>
       {onPress ? (
         <Pressable
-          role={selected === undefined ? 'button' : 'radio'}
+          role={selected === undefined ? 'button' : choice}
           aria-checked={selected}
           aria-current={open || undefined}
           onPress={press}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { SearchField, type TextFieldProps } from '@/ui/text-field';
 import { EDGE, TARGET, themedStyles } from '@/ui/theme';
 import { AnimalFilters } from './animal-filters';
-import { AnimalRow, openAnimal } from './animal-row';
+import { animalPath, AnimalRow } from './animal-row';
 import type { Listing } from './use-animal-list';
 
 interface Selection {
@@ -38,7 +38,7 @@ function tick({ ids, onChange }: Selection, animals: readonly AnimalNow[], on: b
 }
 
 export function AnimalList(props: AnimalListProps): ReactElement {
-  const { herd, query, setQuery, animals, selection, onPick = openAnimal } = props;
+  const { herd, query, setQuery, animals, selection, onPick } = props;
   const styles = useStyles();
   const { setup } = useFarm();
   const format = useFormat();
@@ -108,7 +108,10 @@ export function AnimalList(props: AnimalListProps): ReactElement {
                       now={item}
                       showsEid={Boolean(search)}
                       selected={ticked}
-                      onPress={() => (selection ? tick(selection, [item], !ticked) : onPick(item))}
+                      onPress={() =>
+                        selection ? tick(selection, [item], !ticked) : onPick?.(item)
+                      }
+                      href={(selection ?? onPick) ? undefined : animalPath(item)}
                     />
                   );
                 }}

@@ -17,11 +17,15 @@ import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { SecondLine } from '../records/list/record-row';
 import { AnimalTag } from './animal-tag';
 
-export function openAnimal({ animal }: Pick<AnimalNow, 'animal'>): void {
-  router.push(`/animals/${animal.id}`);
+export function animalPath({ animal }: Pick<AnimalNow, 'animal'>): string {
+  return `/animals/${animal.id}`;
 }
 
-interface AnimalRowProps extends Pick<ListItemProps, 'selected' | 'onPress'> {
+export function openAnimal(now: Pick<AnimalNow, 'animal'>): void {
+  router.push(animalPath(now));
+}
+
+interface AnimalRowProps extends Pick<ListItemProps, 'selected' | 'onPress' | 'href'> {
   now: AnimalNow;
   /** While searching, since that may be what matched. */
   showsEid?: boolean;
@@ -33,6 +37,7 @@ export function AnimalRow({ now, showsEid, ...row }: AnimalRowProps): ReactEleme
   const [withheld] = withheldWords(now, useToday(), format);
   return (
     <ListItem
+      multiple
       {...row}
       leading={<AnimalTag animal={now.animal} />}
       title={animalName(now.animal)}

@@ -9,6 +9,7 @@ import { ReceiptPhotos } from '@/features/attachments/receipt-photos';
 import { Block, Columns } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { FormError } from '@/ui/form';
+import { usePaneWidth } from '@/ui/pane';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -70,8 +71,12 @@ function Footer({
   );
 }
 
+/** In less room than this, a photo beside the grid would be too small to read. */
+const ROOM_FOR_PHOTO = 1000;
+
 function DocketScreen({ stored }: { stored: Lines }): ReactElement {
   const wide = useIsWide();
+  const photoAbove = usePaneWidth() < ROOM_FOR_PHOTO;
   const docket = useDocketForm(stored);
   const saving = useSaveDocket(docket);
   const { terms, lines } = docket;
@@ -98,8 +103,11 @@ function DocketScreen({ stored }: { stored: Lines }): ReactElement {
       footer={<Footer docket={docket} saving={saving} />}
     >
       {wide ? (
-        <View style={styles.desk}>
-          <ScrollView style={styles.paper} keyboardShouldPersistTaps="handled">
+        <View style={[styles.desk, photoAbove && styles.photoAbove]}>
+          <ScrollView
+            style={photoAbove ? styles.fill : styles.paper}
+            keyboardShouldPersistTaps="handled"
+          >
             <Block style={styles.sheet}>
               <LineGrid docket={docket} problems={saving.lineProblems} />
               <Columns least={300}>
@@ -108,7 +116,7 @@ function DocketScreen({ stored }: { stored: Lines }): ReactElement {
               </Columns>
             </Block>
           </ScrollView>
-          <DocketPhoto recordId={stored[0].id} />
+          <DocketPhoto above={photoAbove} recordId={stored[0].id} />
         </View>
       ) : (
         <>
@@ -151,6 +159,7 @@ export function ReconcileScreen({ record }: { record: StockRecord }): ReactEleme
 
 const styles = StyleSheet.create({
   desk: { flex: 1, flexDirection: 'row' },
+  photoAbove: { flexDirection: 'column-reverse' },
   paper: { flexGrow: 0.15, flexShrink: 1, flexBasis: 720 },
   sheet: { paddingBottom: 24 },
   column: { gap: 16 },

@@ -1,4 +1,5 @@
 import type { Feature } from '@stockbook/domain/records/features';
+import { useFeatures } from '@/services/features';
 import type { IconName } from '@/ui/icon';
 
 interface Page {
@@ -93,3 +94,12 @@ export const MENU: Record<string, Page[]> = {
     },
   ],
 };
+
+/** The menu's headings, each with the pages that this farm has. */
+export function useMenu(): [string, Page[]][] {
+  const uses = useFeatures();
+  return Object.entries(MENU).map(([heading, pages]) => [
+    heading,
+    pages.filter(({ feature }) => !feature || uses(feature)),
+  ]);
+}

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
-import { useFeatures } from '@/services/features';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { FarmTag } from '../farms/farm-row';
-import { MENU } from './menu';
+import { useMenu } from './menu';
 
 export function MoreScreen(): ReactElement {
   const { name } = useFarm().setup.farm;
-  const uses = useFeatures();
+  const menu = useMenu();
   return (
     <Screen title="More">
       <Section>
@@ -21,13 +20,11 @@ export function MoreScreen(): ReactElement {
           onPress={() => router.navigate('/farms')}
         />
       </Section>
-      {Object.entries(MENU).map(([heading, pages]) => (
+      {menu.map(([heading, pages]) => (
         <Section key={heading} title={heading}>
-          {pages
-            .filter(({ feature }) => !feature || uses(feature))
-            .map(({ href, ...page }) => (
-              <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
-            ))}
+          {pages.map(({ href, ...page }) => (
+            <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
+          ))}
         </Section>
       ))}
     </Screen>

@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { EDGE, MAIN_TARGET, RADIUS, themedStyles } from '@/ui/theme';
+import { EDGE, MAIN_TARGET, RADIUS, themedStyles, useIsWide } from '@/ui/theme';
 import type { Job } from './jobs';
 
 interface JobButtonProps {
@@ -16,6 +16,7 @@ interface JobButtonProps {
 
 function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
   const styles = useStyles();
+  const wide = useIsWide();
   const minWidth = (tile ? 88 : 132) * useWindowDimensions().fontScale;
   const { label, hint, icon, href } = job;
   return (
@@ -26,6 +27,7 @@ function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
       onPress={() => router.navigate(href)}
       style={({ pressed }) => [
         tile ? styles.tile : styles.button,
+        wide && (tile ? styles.sixth : styles.quarter),
         { minWidth },
         pressed && styles.pressed,
       ]}
@@ -85,6 +87,8 @@ const useStyles = themedStyles((colours) => ({
   },
   // Keeps a last, lone button to its column.
   gap: { opacity: 0, minHeight: 0 },
+  sixth: { flexBasis: '14%', paddingVertical: 24 },
+  quarter: { flexBasis: '22%', maxWidth: '24.5%' },
   pressed: { opacity: 0.7 },
   under: { alignItems: 'center', gap: 4 },
   beside: { flexShrink: 1, gap: 4 },

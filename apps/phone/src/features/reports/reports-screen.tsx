@@ -8,6 +8,7 @@ import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { ExportButtons } from './export-buttons';
 import { RangeFields, useReportRange } from './report-range';
 
@@ -17,12 +18,13 @@ function ReportLink({ name }: { name: ReportName }): ReactElement {
 }
 
 export function ReportsScreen(): ReactElement {
+  const wide = useIsWide();
   const severalFarms = useFarms().length > 1;
   const { groups, unused } = reportMenu(useFeatures());
   const [showUnused, setShowUnused] = useState(false);
   return (
     <Screen title="Reports" subtitle={showRange(useFormat(), useReportRange())}>
-      <RangeFields />
+      {!wide && <RangeFields />}
       {groups.map(({ title, reports }) => (
         <Section key={title} title={title}>
           {reports.map((name) => (

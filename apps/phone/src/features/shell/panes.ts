@@ -1,7 +1,7 @@
 /** How the screens of the stack share a wide window. Routes go by their file's name. */
 
 const SIDE_BAR = 216;
-const RAIL = 64;
+const RAIL = 72;
 const LIST = { least: 320, most: 440, share: 0.37 };
 
 interface Room {

@@ -7,7 +7,7 @@ import { useFarmSummary } from '@/services/farm';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { RADIUS, TARGET, themedStyles } from '@/ui/theme';
-import { MENU } from '../more/menu';
+import { useMenu } from '../more/menu';
 import type { Arrangement } from './panes';
 import { isSidePage, openOver, pathOf, type StackLayout } from './stack-routes';
 
@@ -88,6 +88,7 @@ export function SideBar({ state, navigation, rail, sideWidth }: SideBarProps): R
   const styles = useStyles();
   const { farm, unreconciled } = useFarmSummary();
   const waiting = cappedCount(unreconciled, useFormat());
+  const menu = useMenu();
   const chosen = useChosen(state);
   const tabsAt = state.routes.findIndex(({ name }) => name === '(tabs)');
   const open = (entry: Entry): void => {
@@ -114,7 +115,7 @@ export function SideBar({ state, navigation, rail, sideWidth }: SideBarProps): R
         {link({ title: farm.name, icon: 'barn', href: '/farms' }, 'farm')}
         {link(RECORD, 'main')}
         {TABS.map((tab) => link(tab))}
-        {Object.entries(MENU).flatMap(([heading, pages]) => [
+        {menu.flatMap(([heading, pages]) => [
           <View key={heading} style={styles.rule} />,
           ...pages.map((page) => link(page)),
         ])}
@@ -124,7 +125,7 @@ export function SideBar({ state, navigation, rail, sideWidth }: SideBarProps): R
 }
 
 const useStyles = themedStyles((colours) => ({
-  bar: { backgroundColor: colours.cover },
+  bar: { borderRightWidth: 1, borderColor: colours.farHill, backgroundColor: colours.cover },
   links: { flexGrow: 1, padding: 8 },
   narrow: { padding: 2 },
   link: {

@@ -45,7 +45,7 @@ function StackPane(props: PropsWithChildren<StackPaneProps>): ReactElement {
       aria-hidden={hidden}
       style={[
         styles.area,
-        atDesk && (isList ? { width } : { left: listWidth }),
+        atDesk && (isList ? { width } : [styles.desk, { left: listWidth }]),
         hidden && { display: 'none' },
       ]}
     >
@@ -84,6 +84,7 @@ export function StackPanes({ state, navigation, descriptors }: StackLayout): Rea
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1, backgroundColor: colours.ground },
   area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  desk: { backgroundColor: colours.sunken },
   page: { flex: 1, backgroundColor: colours.ground },
   ruled: { borderRightWidth: 1, borderColor: colours.rule },
 }));

@@ -34,7 +34,8 @@ export function useDeskKeys(close: (() => void) | undefined): void {
       event.preventDefault();
       target.click();
     } else if (key === 'Escape' && !event.repeat && !document.querySelector('[role=dialog]')) {
-      close?.();
+      // A dialog closes as Escape comes up, so one that asks about unsaved changes must open later.
+      if (close) addEventListener('keyup', close, { once: true });
     }
   });
   useEffect(() => {
