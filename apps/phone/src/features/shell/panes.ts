@@ -34,7 +34,7 @@ export const LISTS: Record<string, string> = {
 
 export interface Arrangement {
   sideWidth: number;
-  /** The side navigation shows its icons alone. */
+  /** The side navigation is narrow, with each word under its icon. */
   rail: boolean;
   /** Where the list in view stands in the stack, or -1. */
   listAt: number;
