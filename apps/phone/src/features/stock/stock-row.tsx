@@ -51,7 +51,7 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
         }
       >
         {mobs ? (
-          <Text variant="detail" style={styles.line}>
+          <Text variant="detail" style={!wide && styles.line}>
             {mobs}
           </Text>
         ) : null}
