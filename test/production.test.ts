@@ -1,6 +1,3 @@
-import { spawn } from 'node:child_process';
-import { randomBytes, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { openSession, signIn } from '@stockbook/device/account/session';
@@ -17,12 +14,12 @@ import { memorySecrets } from '../dev/node-device/memory-secrets';
 import { buildWebsite } from '../dev/website';
 import { freePort } from './support/free-port';
 import { PATIENCE } from './support/patience';
+import { productionFolder } from './support/production';
 import { createScratchDatabase } from './support/scratch-database';
 import { loopbackCertificate, startSmtpServer } from './support/smtp-server';
 import { testFarm } from './support/test-farm';
 
-// Inside the server's folder, where the bundle finds its dependencies.
-const folder = fileURLToPath(new URL(`../apps/server/dist/${randomUUID()}`, import.meta.url));
+const { folder, start, settings } = productionFolder();
 const websiteSources = [];
 let bundle;
 
@@ -33,30 +30,11 @@ beforeAll(async () => {
 });
 afterAll(() => rm(folder, { recursive: true }));
 
-function run(env, command = 'main') {
-  const child = spawn(process.execPath, [`${folder}/${command}.js`], { env });
-  const running = { child, output: '', exitCode: once(child, 'close').then(([code]) => code) };
-  for (const stream of [child.stdout, child.stderr])
-    stream.on('data', (text) => (running.output += text));
-  onTestFinished(() => void child.kill('SIGKILL'));
+function run(env, command) {
+  const running = start(env, command);
+  onTestFinished(() => void running.child.kill('SIGKILL'));
   return running;
 }
-
-const settings = (port, smtpPort, DATABASE_URL) => ({
-  DATABASE_URL,
-  HOST: '127.0.0.1',
-  PORT: port,
-  PUBLIC_URL: `http://127.0.0.1:${port}`,
-  SESSION_SECRET: randomBytes(32).toString('hex'),
-  TRUSTED_PROXIES: 0,
-  MEDIA_DIR: `${folder}/media`,
-  BILLING: 'none',
-  MAIL_FROM: 'codes@example.com',
-  SMTP_HOST: '127.0.0.1',
-  SMTP_PORT: smtpPort,
-  SMTP_USER: 'stockbook',
-  SMTP_PASSWORD: 'right',
-});
 
 test('the bundle holds no stand-in', () => {
   const sources = Object.keys(bundle.inputs).filter((path) => !path.includes('node_modules'));
