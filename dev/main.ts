@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import { APP_PATH } from '@stockbook/protocol/website';
 import { openDatabase, whyUnreachable } from '@stockbook/server/db/database';
 import { migrate } from '@stockbook/server/migrations/migrate';
 import { watchForShutdown } from '@stockbook/server/shutdown';
 import { configuredDatabaseUrl, createDatabaseIfMissing } from './database';
 import { DEMO_ACCOUNT, ensureDemoAccount } from './demo/demo-account';
 import { createDevServer } from './dev-server';
-import { startPhoneApp, whenAnswering } from './phone-app';
+import { buildServiceWorker, startPhoneApp, whenAnswering } from './phone-app';
 import { INBOX_PATH } from './stand-ins/inbox-page';
 import { startTiles } from './stand-ins/tiles';
 import { buildWebsite } from './website';
@@ -54,9 +55,14 @@ const website = {
   settings: { tiles: { token: tiles.token, apiUrl: tiles.apiUrl } },
 };
 const server = await createDevServer({ db, publicUrl, appOrigins, website }, databaseUrl);
+// The website's links lead to the app on Metro's port.
+server.app.get(`${APP_PATH}*`, ({ url }, reply) =>
+  reply.redirect(`${appUrl}/${url.slice(APP_PATH.length + 1)}`),
+);
 await server.app.listen({ host, port });
 watchForShutdown(server.app, db);
 
+await buildServiceWorker();
 startPhoneApp(appPort, publicUrl, tiles).on('exit', (code) => {
   if (code) stop('The app’s bundler stopped. Its reason is above.');
 });

@@ -67,7 +67,7 @@ test('the demo farm opens on its paddocks and pins with tiles and with no networ
   context,
 }) => {
   const tiles = await startTiles();
-  Object.assign(host.settings, { 'mapbox-url': tiles.apiUrl, 'mapbox-token': tiles.token });
+  host.settings.tiles = { apiUrl: tiles.apiUrl, token: tiles.token };
   const time = new Date('2026-01-07T12:00');
   const device = await openNodeDevice({ now: () => time.getTime() });
   await buildDemoFarm(device);

@@ -8,11 +8,7 @@ test('Datadog is sent route patterns and kinds of fault, and nothing of the user
   page,
 }) => {
   const intake = await startIntake();
-  Object.assign(host.settings, {
-    'datadog-client-token': 'pub1',
-    'datadog-application-id': 'app1',
-    'datadog-proxy': intake.url,
-  });
+  host.settings.monitoring = { clientToken: 'pub1', applicationId: 'app1', proxy: intake.url };
   const { device, record } = await testFarm();
   const opening = await record('2026-03-01', 'opening', 20);
   await app.start({ device, path: '/records?search=Ewes' });

@@ -39,13 +39,14 @@ function putInBrowser(page, { within }) {
 
 test('a browser and a server of format 1 show the same farm, finish a sale and back it up', async ({
   app,
+  host,
   page,
   server,
 }) => {
   const browser = frozen('browser');
   const [{ farmId, head, outbox }] = browser.farms;
   await page.clock.setSystemTime(frozenClock());
-  await page.goto(`${app.url}/test/blank`);
+  await page.goto(`${host.url}/test/blank`);
   await putInBrowser(page, browser);
   await app.open();
   await expect(app.field(`${head} head on hand`)).toBeVisible();

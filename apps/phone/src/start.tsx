@@ -1,12 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { prepareOfflineStart } from '@/platform/offline-start';
 import { type Services, ServicesContext } from '@/services/services';
 
 export function start(services: Services): void {
   void preventAutoHideAsync();
-  void prepareOfflineStart();
   registerRootComponent(() => (
     <ServicesContext value={services}>
       <ExpoRoot context={require.context('./app')} />

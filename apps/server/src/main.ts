@@ -14,7 +14,9 @@ try {
   });
   await migrate(parts.db);
   const folder = fileURLToPath(new URL('website', import.meta.url));
-  const { app } = await createServer({ ...parts, website: { folder, settings: config.website } });
+  const appFolder = fileURLToPath(new URL('app', import.meta.url));
+  const website = { folder, appFolder, settings: config.website };
+  const { app } = await createServer({ ...parts, website });
   await app.ready();
   const { host, port } = config.listen;
   await app.listen({ host, port }).catch(() => {

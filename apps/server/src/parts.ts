@@ -17,8 +17,8 @@ export interface ServerParts extends AppSettings {
   billing: BillingProvider | 'none';
   /** Without it, Xero is off. */
   xero?: XeroService;
-  /** The folder holds the built website. Without this part, only the API is served. */
-  website?: { folder: string; settings: WebsiteSettings };
+  /** The built website, and the app's browser build. Without this part, only the API is served. */
+  website?: { folder: string; appFolder?: string; settings: WebsiteSettings };
   media: MediaStore;
   /** The file in which deletions are noted, so that they outlast a database that is put back. */
   deletionLog: string;

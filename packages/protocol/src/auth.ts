@@ -89,6 +89,14 @@ export const signInToWebsite = route({
   reply: profileSchema,
 });
 
+export const signInFromWebsite = route({
+  method: 'POST',
+  path: '/auth/from-website',
+  summary: "Sign the app in with the website's cookie. Signing out of the website ends both",
+  access: 'public',
+  reply: signIn.reply,
+});
+
 export const refreshTokens = route({
   method: 'POST',
   path: '/auth/refresh',

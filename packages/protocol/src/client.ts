@@ -36,6 +36,7 @@ export type CallInput<Of extends Route> = Address<Of> &
 
 interface CallOptions {
   headers?: Record<string, string>;
+  credentials?: RequestCredentials;
   signal?: AbortSignal;
   timeoutMs?: number;
   /** Compresses a JSON body. */
@@ -124,5 +125,10 @@ function requestOf(
       body = input.gzip(body) as BodyInit;
     }
   }
-  return { method: route.method, headers: { ...headers, ...input.headers }, body };
+  return {
+    method: route.method,
+    headers: { ...headers, ...input.headers },
+    body,
+    credentials: input.credentials,
+  };
 }

@@ -117,9 +117,13 @@ export const viewMap = route({
 
 export const flag = type("'true' | 'false'").pipe((text) => text === 'true');
 
-const recordsQuery = recordFilterSchema.merge({
+export const filterQuery = recordFilterSchema.merge({
+  'trade?': flag,
   'reconciled?': flag,
   'deleted?': flag,
+});
+
+const recordsQuery = filterQuery.merge({
   /** By date when absent. Sorting by `net` lists only purchases and sales. */
   'sort?': type.enumerated(...RECORD_SORTS),
   /** Descending when absent. */

@@ -1,5 +1,6 @@
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 import { startTestServer, type TestServer } from '../test-server';
+import { watchFaults } from './faults';
 import { type AppHost, hostApp } from './host-app';
 import { type Phone, phoneOn } from './phone';
 import { keepToasts } from './toasts';
@@ -17,7 +18,8 @@ interface Fixtures {
 
 async function watched(page: Page, crashes: string[]) {
   await keepToasts(page);
-  return page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
+  await watchFaults(page.context(), crashes);
+  return page;
 }
 
 export const test = base.extend<Fixtures>({

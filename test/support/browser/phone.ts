@@ -17,24 +17,22 @@ interface StartOptions {
   path?: string;
 }
 
+/** The app's files are kept in the background, which a test is quick enough to interrupt. */
+export async function keptForOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
 /** The app in one browser profile, which stands for one phone. */
 export function phoneOn(page: Page, host: AppHost, server: TestServer) {
   const context = page.context();
   const drawn = () => page.locator('#root [role=button]').first().waitFor({ state: 'attached' });
   const open = async (path = '/') => {
-    await page.goto(host.url + path);
+    await page.goto(host.appUrl + path);
     await drawn();
   };
 
   async function goOffline() {
-    // The app's files are kept in the background, which a test is quick enough to interrupt.
-    await page.evaluate(async () => {
-      const loaded = performance.getEntriesByType('resource').map(({ name }) => name);
-      for (const url of ['/', ...loaded.filter((name) => /\/(_expo|assets)\//.test(name))]) {
-        while (!(await caches.match(url, { ignoreVary: true })))
-          await new Promise((wake) => setTimeout(wake, 50));
-      }
-    });
+    await keptForOffline(page);
     await context.setOffline(true);
   }
 
@@ -57,7 +55,7 @@ export function phoneOn(page: Page, host: AppHost, server: TestServer) {
 
   return {
     page,
-    url: host.url,
+    url: host.appUrl,
     start,
     /** Loads the app afresh at a path, with whatever it has stored. */
     open,

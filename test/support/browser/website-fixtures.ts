@@ -4,6 +4,7 @@ import { startTiles } from '../../../dev/stand-ins/tiles';
 import { syncAll } from '../backed-up-farm';
 import { deviceOnSetDay, SET_TIME } from '../set-day';
 import { createAccount, type TestServer } from '../test-server';
+import { watchFaults } from './faults';
 import { type BuiltWebsite, builtWebsite, signInBrowser } from './website';
 
 /** Backs a device's farm up to an account. `open` shows one of its pages, signed in. */
@@ -67,17 +68,9 @@ export const test = base.extend<{ faults: string[] }, Shared>({
     },
     { scope: 'worker' },
   ],
-  // A crash or a breach of the content security policy, in any tab, fails the test.
   faults: [
     async ({ context }, use) => {
-      const faults: string[] = [];
-      context.on('weberror', (crash) => faults.push(crash.error().stack ?? crash.error().message));
-      await context.exposeFunction('noteBreach', (breach: string) => faults.push(breach));
-      await context.addInitScript(() =>
-        addEventListener('securitypolicyviolation', (event) =>
-          window.noteBreach(`${event.effectiveDirective} ${event.blockedURI}`),
-        ),
-      );
+      const faults = await watchFaults(context);
       await use(faults);
       expect(faults).toEqual([]);
     },

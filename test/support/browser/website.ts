@@ -6,6 +6,7 @@ import type { WebsiteSettings } from '@stockbook/protocol/website';
 import { startWebsiteSession } from '@stockbook/server/auth/sessions';
 import { buildWebsite } from '../../../dev/website';
 import { startTestServer, type TestServer } from '../test-server';
+import { APP_BUILD } from './build-app';
 
 export type BuiltWebsite = Awaited<ReturnType<typeof builtWebsite>>;
 
@@ -15,7 +16,7 @@ export async function builtWebsite() {
   await buildWebsite({ outDir: folder });
   return {
     serve: (settings: WebsiteSettings = {}, parts = {}) =>
-      startTestServer({ website: { folder, settings }, ...parts }),
+      startTestServer({ website: { folder, appFolder: APP_BUILD, settings }, ...parts }),
     remove: () => rm(folder, { recursive: true }),
   };
 }

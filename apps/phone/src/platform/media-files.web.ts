@@ -1,10 +1,11 @@
 import type { MediaFiles } from '@stockbook/device/media/media-files';
 import { type MediaKey, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
+import { mediaCacheName } from './browser/account-storage';
 
 /** In the browser's Cache Storage, which lasts as long as the database beside it. */
 export function openMediaFiles(accountId: string): MediaFiles {
   const uris = new Map<string, string>();
-  const cacheName = (farmId: string): string => `media/${accountId}/${farmId}`;
+  const cacheName = (farmId: string): string => mediaCacheName(accountId, farmId);
   const find = ({ farmId, mediaId }: MediaKey): Promise<Response | undefined> =>
     caches.match(`/${mediaId}`, { cacheName: cacheName(farmId) });
 

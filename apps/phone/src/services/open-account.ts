@@ -54,6 +54,12 @@ export function holdAccount(
   return { account: opened.account, release };
 }
 
+/** Lets each save finish, before the app is started again. */
+export async function haltAccounts(services: Services): Promise<void> {
+  const opened = [...(openedBy.get(services)?.values() ?? [])];
+  await Promise.allSettled(opened.map(async ({ account }) => (await account).device.store.halt()));
+}
+
 async function withLastFarm(device: Device): Promise<OpenAccount> {
   const held = device.workingSet.farms().map(({ farm }) => farm.id);
   const last = await device.store.read((sql) => lastFarmId.read(sql));

@@ -11,6 +11,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from 'react-hook-form';
+import { announceUnsavedChanges } from '@/platform/unsaved-changes';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Chips } from './chips';
@@ -145,18 +146,17 @@ export function useLeaveGuard<Values extends FieldValues>(
 ): void {
   const navigation = useNavigation();
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  usePreventRemove(
-    (isDirty || changedElsewhere) && !isSubmitting && !isSubmitSuccessful,
-    ({ data }) => {
-      const question = {
-        title: 'Discard your changes?',
-        action: 'Discard',
-        cancel: 'Keep editing',
-        destructive: true,
-      };
-      void confirm(question).then((discard) => {
-        if (discard) navigation.dispatch(data.action);
-      });
-    },
-  );
+  const unsaved = (isDirty || changedElsewhere) && !isSubmitting && !isSubmitSuccessful;
+  useEffect(() => (unsaved ? announceUnsavedChanges() : undefined), [unsaved]);
+  usePreventRemove(unsaved, ({ data }) => {
+    const question = {
+      title: 'Discard your changes?',
+      action: 'Discard',
+      cancel: 'Keep editing',
+      destructive: true,
+    };
+    void confirm(question).then((discard) => {
+      if (discard) navigation.dispatch(data.action);
+    });
+  });
 }

@@ -296,6 +296,26 @@ describe("the website's cookie", () => {
     expect((await send(auth.getProfile)).statusCode).toBe(401);
   });
 
+  test('signs the app in until sign-out, which leaves the browser’s storage alone', async () => {
+    const { send } = await signedInBrowser();
+    const neighbour = { 'sec-fetch-site': 'same-site', origin: 'https://blog.example.com' };
+    expect((await send(auth.signInFromWebsite, neighbour)).statusCode).toBe(403);
+    const hosted = { 'sec-fetch-site': 'same-site', origin: 'http://localhost:8081' };
+    expect((await send(auth.signInFromWebsite, hosted)).headers).toMatchObject({
+      'access-control-allow-origin': hosted.origin,
+      'access-control-allow-credentials': 'true',
+    });
+    const { tokens } = (await send(auth.signInFromWebsite, { origin: ORIGIN })).json();
+    const phone = await signIn({ code: await newCode() });
+    expect((await profileWith(tokens.accessToken)).email).toBe(email);
+
+    const signedOut = await send(auth.signOut, { origin: ORIGIN }, { everywhere: false });
+    expect(signedOut.headers['clear-site-data']).toBe('"cache"');
+    expect(await outcome(refresh(tokens))).toBe('unauthorized');
+    expect(await outcome(refresh(phone.tokens))).toBe('ok');
+    expect((await send(auth.signInFromWebsite, { origin: ORIGIN })).statusCode).toBe(401);
+  });
+
   test.each([
     { 'sec-fetch-site': 'cross-site' },
     { 'sec-fetch-site': 'same-site' },

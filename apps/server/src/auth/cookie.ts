@@ -21,11 +21,11 @@ export function readSessionCookie(request: FastifyRequest, publicUrl: string): s
   return request.cookies[cookieFor(publicUrl).name];
 }
 
-/** Also has the browser drop the photos that it cached. */
+/** Also drops the photos that the browser cached. Never its storage, where the app's records are. */
 export function clearSessionCookie(reply: FastifyReply, publicUrl: string): void {
-  if (reply.request.headers.authorization) return;
   const { name, options } = cookieFor(publicUrl);
-  reply.clearCookie(name, options).header('clear-site-data', '"cache", "storage"');
+  if (!reply.request.headers.authorization) reply.clearCookie(name, options);
+  reply.header('clear-site-data', '"cache"');
 }
 
 /** SameSite lets other ports and subdomains through, so the browser's own word is checked too. */

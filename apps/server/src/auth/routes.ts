@@ -2,12 +2,18 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import * as auth from '@stockbook/protocol/auth';
 import type { FastifyRequest } from 'fastify';
 import type { FeatureParts } from '../feature';
+import { isAppOrigin } from '../access/app-origin';
 import { emailCode, redeemCode } from './codes';
-import { clearSessionCookie, requireSameOrigin, setSessionCookie } from './cookie';
+import {
+  clearSessionCookie,
+  readSessionCookie,
+  requireSameOrigin,
+  setSessionCookie,
+} from './cookie';
 import { eraseAccount } from './delete-account';
 import { checkPassword, storePassword } from './passwords';
 import { addressOf, spend, spendOn } from '../access/rate-limit';
-import { rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
+import { findCaller, rotateTokens, startPhoneSession, startWebsiteSession } from './sessions';
 import { scheduleSweeps } from './sweep';
 import { findOrCreateUser, readProfile } from './users';
 
@@ -41,6 +47,14 @@ function serveSigningIn(parts: FeatureParts): void {
     return readProfile(parts, userId);
   });
 
+  serve(auth.signInFromWebsite, async ({ request, reply }) => {
+    if (!isAppOrigin(parts, request.headers.origin ?? '')) requireSameOrigin(request, publicUrl);
+    reply.header('access-control-allow-credentials', 'true');
+    const caller = await findCaller(parts, 'cookie', readSessionCookie(request, publicUrl) ?? '');
+    const tokens = await startPhoneSession(parts, caller.userId, caller.sessionId);
+    return { profile: await readProfile(parts, caller.userId), tokens };
+  });
+
   serve(auth.refreshTokens, ({ body }) => rotateTokens(parts, body.refreshToken));
 }
 
@@ -53,7 +67,8 @@ function serveAccount(parts: FeatureParts): void {
 
   serve(auth.signOut, async ({ userId, sessionId, body, reply }) => {
     const sessions = db.deleteFrom('sessions').where('user_id', '=', userId);
-    await (body.everywhere ? sessions : sessions.where('id', '=', sessionId)).execute();
+    const here = sessions.where((row) => row.or({ id: sessionId, started_from: sessionId }));
+    await (body.everywhere ? sessions : here).execute();
     clearSessionCookie(reply, publicUrl);
   });
 

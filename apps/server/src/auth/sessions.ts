@@ -13,10 +13,19 @@ export function notSignedIn(): ApiError {
   return new ApiError('unauthorized', 'Your sign-in has ended. Sign in again.');
 }
 
-async function insertSession(parts: SessionParts, userId: string, days: number): Promise<string> {
+async function insertSession(
+  parts: SessionParts,
+  userId: string,
+  days: number,
+  startedFrom?: string,
+): Promise<string> {
   const { id } = await parts.db
     .insertInto('sessions')
-    .values({ user_id: userId, expires_at: new Date(parts.clock() + days * DAY_MS) })
+    .values({
+      user_id: userId,
+      started_from: startedFrom,
+      expires_at: new Date(parts.clock() + days * DAY_MS),
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
@@ -29,8 +38,16 @@ async function issueTokens(parts: SessionParts, sid: string, gen: number): Promi
   };
 }
 
-export async function startPhoneSession(parts: SessionParts, userId: string): Promise<Tokens> {
-  return issueTokens(parts, await insertSession(parts, userId, LIMITS.idlePhoneDays), 0);
+export async function startPhoneSession(
+  parts: SessionParts,
+  userId: string,
+  startedFrom?: string,
+): Promise<Tokens> {
+  return issueTokens(
+    parts,
+    await insertSession(parts, userId, LIMITS.idlePhoneDays, startedFrom),
+    0,
+  );
 }
 
 /** Gives the cookie's value. It never rotates, so any number of tabs can share it. */

@@ -11,6 +11,8 @@ declare module '../db/tables' {
     sessions: {
       id: Generated<string>;
       user_id: string;
+      /** The website's session that signed the app in. */
+      started_from: string | null;
       /** The number of the newest refresh token that has been used. */
       generation: Generated<number>;
       expires_at: Date;

@@ -2,6 +2,7 @@ import { Refusal } from '@stockbook/domain/values/refusal';
 import { ApiError } from '@stockbook/protocol/api-error';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { refusedAsTooOld } from '../db/format';
+import { isNavigation, noticePage } from './notice-page';
 
 /** As the system says it, and as PostgreSQL does. */
 const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
@@ -15,10 +16,14 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
     request.log.error({ error }, 'Request failed');
   }
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply.code(status).removeHeader('content-disposition').header('cache-control', 'no-store');
+  if (isNavigation(request)) {
+    const actionsHtml = '<a href="/">Go to Stock Book</a>';
+    const notice = { title: 'That could not be opened', text: message, actionsHtml };
+    void reply.send(noticePage(reply, notice));
+    return;
+  }
   void reply
-    .code(status)
-    .removeHeader('content-disposition')
-    .header('cache-control', 'no-store')
     .type('application/json; charset=utf-8')
     .send({ code, message, ...(problems.length > 0 && { problems }), retryAfterSeconds });
 }

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 interface Notice {
   title: string;
@@ -20,7 +20,12 @@ const STYLE = `
     font: 600 18px/1.4 system-ui, sans-serif; text-align: center; text-decoration: none; cursor: pointer }
   a:first-of-type, button:first-of-type { background: var(--green); color: var(--ground) }`;
 
-/** A small page for a browser that an outside service has sent back to the server. */
+/** A person's browser is going to show the reply as a page. */
+export function isNavigation({ headers }: FastifyRequest): boolean {
+  return headers['sec-fetch-dest'] === 'document';
+}
+
+/** A small page for a browser that has come to one of the API's own addresses. */
 export function noticePage(reply: FastifyReply, { title, text, actionsHtml = '' }: Notice): string {
   reply.type('text/html; charset=utf-8');
   return `<!doctype html>

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { ApiError } from '@stockbook/protocol/api-error';
 import { xeroCallback } from '@stockbook/protocol/xero';
 import { EncryptJWT, jwtDecrypt } from 'jose';
+import { isAppOrigin } from '../access/app-origin';
 import { deriveKey, keyedHash } from '../access/keys';
 import { consentUrl, exchangeCode, type TokenSet } from './api/identity';
 import type { XeroParts } from './service';
@@ -26,13 +27,10 @@ const redirectUri = ({ publicUrl }: XeroParts): string => publicUrl + xeroCallba
 const codeKey = ({ secret }: XeroParts, state: string): Uint8Array =>
   deriveKey(secret, `xero code ${state}`);
 
-function leadsToApp({ appOrigins }: XeroParts, returnUrl: string): boolean {
+function leadsToApp(parts: XeroParts, returnUrl: string): boolean {
   if (!URL.canParse(returnUrl)) return false;
   const { protocol, origin } = new URL(returnUrl);
-  return (
-    protocol === APP_SCHEME ||
-    appOrigins.some((app) => (typeof app === 'string' ? app === origin : app.test(origin)))
-  );
+  return protocol === APP_SCHEME || isAppOrigin(parts, origin);
 }
 
 export async function beginConsent(

@@ -2,6 +2,7 @@ import { LIMITS } from '@stockbook/protocol/limits';
 import { type ReactElement, useId } from 'react';
 import { EarTag, Pasture } from '../ui/art';
 import { Failure } from '../ui/states';
+import { AppOffer } from './app-offer';
 import { type FieldProps, type SigningIn, useSignIn } from './use-sign-in';
 
 const ACTIONS = {
@@ -140,6 +141,7 @@ export function SignInPage(): ReactElement {
       </header>
       <main>
         <SignInForm />
+        <AppOffer />
       </main>
     </div>
   );

@@ -1,3 +1,4 @@
+import { mdiPencilOutline } from '@mdi/js';
 import { placesOf } from '@stockbook/domain/ledger/stock-lines';
 import type { StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import { BELOW_ZERO } from '@stockbook/domain/ledger/stock-words';
@@ -13,7 +14,8 @@ import { format, today } from '../api/locale';
 import { BackupBadge } from '../farms/backup-badge';
 import { useSetup } from '../farms/farm-context';
 import { ReportChart } from '../reports/report-chart';
-import { farmPath, recordsPath } from '../shell/paths';
+import { AppLink } from '../shell/app-link';
+import { appPath, farmPath, recordsPath } from '../shell/paths';
 import { Headlines, Page } from '../ui/page';
 import { Badge, Banner, Empty, Loaded } from '../ui/states';
 import { Alarms, LatestRecords } from './side-lists';
@@ -46,7 +48,14 @@ function LeadingFigures({ stock, unreconciled, netCentsThisYear }: Dashboard): R
       label: 'To reconcile',
       value: format.counted(unreconciled, 'trade'),
       to: unreconciled > 0 ? recordsPath(farm.id, { reconciled: false }) : undefined,
-      note: unreconciled > 0 ? <Badge status="attention">Check the dockets</Badge> : 'All checked',
+      note:
+        unreconciled > 0 ? (
+          <a href={appPath(farm.id, '/reconcile')}>
+            <Badge status="attention">Reconcile in the app</Badge>
+          </a>
+        ) : (
+          'All checked'
+        ),
     },
   ];
   return <Headlines figures={figures} />;
@@ -78,7 +87,9 @@ function Overview(dashboard: Dashboard): ReactElement {
         <Empty
           title="Nothing recorded yet"
           advice="Record your opening stock in the Stock Book app. It shows here after the next backup."
-        />
+        >
+          <AppLink to="/setup/opening" icon={mdiPencilOutline} label="Enter opening stock" />
+        </Empty>
         {alarms.length > 0 && <Alarms alarms={alarms} />}
       </>
     );

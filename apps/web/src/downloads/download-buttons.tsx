@@ -11,7 +11,7 @@ import { format as reading } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { FileButtons } from './file-buttons';
 
-export interface WantedFile extends Pick<ExportQuery, 'report' | 'from' | 'to'> {
+export interface WantedFile extends Omit<ExportQuery, 'farmId'> {
   /** Tells a screen reader which file, on a page that offers several. */
   title?: string;
 }

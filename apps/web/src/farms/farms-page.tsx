@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Link, Navigate } from 'react-router';
 import { useRead } from '../api/client';
 import { format, today } from '../api/locale';
-import { FARMS_PATH, farmPath } from '../shell/paths';
+import { appPath, FARMS_PATH, farmPath } from '../shell/paths';
 import { useAddress } from '../shell/use-address';
 import { SearchField } from '../ui/controls';
 import { Page } from '../ui/page';
@@ -28,7 +28,13 @@ function FarmRow({
       <td className="figure lead">{head === undefined ? '–' : format.count(head)}</td>
       <td className="figure">
         {unreconciled > 0 && (
-          <Badge status="attention">{format.counted(unreconciled, 'trade')}</Badge>
+          <a
+            className="over-row"
+            href={appPath(farm.id, '/reconcile')}
+            title="Reconcile in the app"
+          >
+            <Badge status="attention">{format.counted(unreconciled, 'trade')}</Badge>
+          </a>
         )}
       </td>
       <td className="figure from-small">
@@ -47,7 +53,11 @@ function FarmList({ listings }: { listings: FarmListing[] }): ReactElement {
       <Empty
         title="No farms here yet"
         advice="In the Stock Book app, sign in with this email and open More, then Backup & Sync. Each farm shows here once it has been backed up."
-      />
+      >
+        <a className="button primary" href={appPath()}>
+          Open the app
+        </a>
+      </Empty>
     );
   }
   const found = listings.filter(({ farm }) => matchesSearch(farm.name, search));

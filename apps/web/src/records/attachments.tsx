@@ -3,12 +3,14 @@ import type { Attachment } from '@stockbook/domain/model/attachment';
 import { describeSize } from '@stockbook/domain/model/media';
 import { localDay } from '@stockbook/domain/values/day';
 import { getMedia, getThumbnail } from '@stockbook/protocol/media';
+import { viewAttachments } from '@stockbook/protocol/view';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { api } from '../api/client';
+import { api, useRead } from '../api/client';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { Icon } from '../ui/art';
 import { Section } from '../ui/page';
+import { Failure } from '../ui/states';
 
 function Photo({ mediaId = '', name }: { mediaId?: string; name: string }): ReactElement {
   const params = { farmId: useSetup().farm.id, mediaId };
@@ -25,7 +27,12 @@ function Photo({ mediaId = '', name }: { mediaId?: string; name: string }): Reac
   return (
     <li>
       <button onClick={() => viewer.current?.showModal()}>
-        <img src={api.url(getThumbnail, { params })} alt={name} onError={() => setMissing(true)} />
+        <img
+          loading="lazy"
+          src={api.url(getThumbnail, { params })}
+          alt={name}
+          onError={() => setMissing(true)}
+        />
       </button>
       <dialog ref={viewer} aria-label={name} onClick={() => viewer.current?.close()}>
         <img src={whole} alt={name} loading="lazy" />
@@ -73,12 +80,11 @@ function Attached({ attachment }: { attachment: Attachment }): ReactElement | nu
   return contact && !contact.deletedAt ? row(mdiAccountOutline, contact.name, contact.phone) : null;
 }
 
-export function Attachments({ attachments }: { attachments: Attachment[] }): ReactElement | null {
-  if (attachments.length === 0) return null;
+function AttachmentLists({ attachments }: { attachments: Attachment[] }): ReactElement {
   const photos = attachments.filter(({ kind }) => kind === 'photo');
   const others = attachments.filter(({ kind }) => kind !== 'photo');
   return (
-    <Section title="Attachments">
+    <>
       <ul className="photos">
         {photos.map(({ id, mediaId }, at) => (
           <Photo key={id} mediaId={mediaId} name={`Photo ${at + 1} of ${photos.length}`} />
@@ -89,6 +95,36 @@ export function Attachments({ attachments }: { attachments: Attachment[] }): Rea
           <Attached key={attachment.id} attachment={attachment} />
         ))}
       </ul>
+    </>
+  );
+}
+
+export function Attachments({ attachments }: { attachments: Attachment[] }): ReactElement | null {
+  if (attachments.length === 0) return null;
+  return (
+    <Section title="Attachments">
+      <AttachmentLists attachments={attachments} />
     </Section>
+  );
+}
+
+/** Those of a stock type or a location, folded away above its records. */
+export function FoldedAttachments({
+  id,
+  name,
+}: Record<'id' | 'name', string>): ReactElement | null {
+  const params = { farmId: useSetup().farm.id, parentId: id };
+  const { data = [], error, refetch } = useRead(viewAttachments, { params });
+  if (error) return <Failure error={error} retry={refetch} />;
+  if (data.length === 0) return null;
+  return (
+    <details className="folded">
+      <summary>
+        Attached to {name} <span className="muted">· {format.count(data.length)}</span>
+      </summary>
+      <div className="section">
+        <AttachmentLists attachments={data} />
+      </div>
+    </details>
   );
 }

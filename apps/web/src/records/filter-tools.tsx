@@ -1,7 +1,6 @@
 import { mobsOf } from '@stockbook/domain/ledger/mobs';
-import type { Setup } from '@stockbook/domain/model/setup';
 import type { RecordFilter } from '@stockbook/domain/records/filter';
-import { filterChoices } from '@stockbook/domain/records/filter-choices';
+import { describeFilter, filterChoices } from '@stockbook/domain/records/filter-choices';
 import { viewStock } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { useRead } from '../api/client';
@@ -9,18 +8,6 @@ import { format, today } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import type { Params } from '../shell/paths';
 import { DateField, SearchField, Select } from '../ui/controls';
-
-/** The filter in words, which is all that a printed page has of it. */
-export function describeFilter(filter: RecordFilter, setup: Setup): string[] {
-  const { from, to, search } = filter;
-  const chosen = filterChoices(setup, filter).map(
-    ({ name, options }) => options.find(({ value }) => value === String(filter[name]))?.label,
-  );
-  const dates = [from && `from ${format.day(from)}`, to && `to ${format.day(to)}`].join(' ').trim();
-  return [...chosen, dates, search && `“${search}”`].filter((words): words is string =>
-    Boolean(words),
-  );
-}
 
 export function FilterTools({
   filter,
@@ -44,7 +31,7 @@ export function FilterTools({
         />
         <DateField label="From" value={filter.from} onChange={(from) => change({ from })} />
         <DateField label="To" value={filter.to} onChange={(to) => change({ to })} />
-        {describeFilter(filter, setup).length > 0 && (
+        {describeFilter(filter, setup, format).length > 0 && (
           <button className="button quiet" onClick={clear}>
             Clear filters
           </button>

@@ -1,4 +1,4 @@
-import { mdiClose } from '@mdi/js';
+import { mdiCheckAll, mdiClose, mdiPencilOutline } from '@mdi/js';
 import {
   describeCountDifference,
   kindLabel,
@@ -15,6 +15,7 @@ import { RecordAnimals } from '../animals/record-animals';
 import { useRead } from '../api/client';
 import { format, today } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
+import { AppLink } from '../shell/app-link';
 import { recordsPath } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Facts } from '../ui/facts';
@@ -54,6 +55,12 @@ function RecordDetails({
           {kindLabel(record.kind, stockType)} · {describeAgo(record.date, today())}
         </p>
       </hgroup>
+      <div className="actions">
+        <AppLink to={`/records/${record.id}`} icon={mdiPencilOutline} label="Open in the app" />
+        {isTrade(record.kind) && !record.reconciledAt && !record.deletedAt && (
+          <AppLink to={`/reconcile/${record.id}`} icon={mdiCheckAll} label="Reconcile" />
+        )}
+      </div>
       {record.deletedAt !== undefined && (
         <Banner status="attention">
           <strong>Deleted.</strong> This record no longer counts in stock or reports.

@@ -1,15 +1,21 @@
+import { mdiFileImportOutline } from '@mdi/js';
+import { isNarrowed } from '@stockbook/domain/records/filter';
+import { describeFilter } from '@stockbook/domain/records/filter-choices';
 import { filterFromParams, filterParams } from '@stockbook/domain/records/filter-params';
 import { RECORD_SORTS, viewRecords } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { Link, Outlet } from 'react-router';
 import { useRead } from '../api/client';
+import { format } from '../api/locale';
 import { DownloadButtons } from '../downloads/download-buttons';
 import { useSetup } from '../farms/farm-context';
+import { AppLink } from '../shell/app-link';
 import type { Params } from '../shell/paths';
 import { useAddress } from '../shell/use-address';
 import { Page, PrintButton } from '../ui/page';
 import { Empty, Loaded } from '../ui/states';
-import { describeFilter, FilterTools } from './filter-tools';
+import { FoldedAttachments } from './attachments';
+import { FilterTools } from './filter-tools';
 import { Pager } from './pager';
 import { RecordsTable, type Sorting } from './records-table';
 
@@ -45,33 +51,30 @@ export function RecordsPage(): ReactElement {
     query: { ...filterParams(filter), ...sorting, after },
   });
 
-  const tradesOnly = sorting.sort === 'net';
-  const { from, to, ...otherFilters } = filter;
-  const given = (parts: object): boolean => Object.values(parts).some((part) => part !== undefined);
-  // A file holds every record in its dates, so it is offered only when the page shows just those.
-  const sameAsFile = !tradesOnly && !given(otherFilters);
-  const words = [
-    setup.farm.name,
-    ...(tradesOnly ? ['Sales and purchases only'] : []),
-    ...describeFilter(filter, setup),
-  ];
+  const shown = sorting.sort === 'net' ? { ...filter, trade: true } : filter;
+  const words = describeFilter(shown, setup, format);
+  const parents = [setup.stockType(filter.stockTypeId), setup.location(filter.locationId)];
   return (
     <div className="with-panel">
       <Page
         title="Records"
-        subtitle={words.join(' · ')}
+        subtitle={[setup.farm.name, ...words].join(' · ')}
         actions={
           <>
-            {sameAsFile && <DownloadButtons report="records" from={from} to={to} />}
+            <AppLink to="/import" icon={mdiFileImportOutline} label="Import" />
+            {!isNarrowed(shown) && <DownloadButtons report="records" {...filterParams(shown)} />}
             <PrintButton />
           </>
         }
       >
         <FilterTools filter={filter} change={change} />
+        {parents.map(
+          (each) => each && <FoldedAttachments key={each.id} id={each.id} name={each.name} />,
+        )}
         <Loaded query={page}>
           {({ records, next }) =>
             records.length === 0 ? (
-              <NoRecords narrowed={tradesOnly || given({ ...filter, after })} />
+              <NoRecords narrowed={words.length > 0 || after !== undefined} />
             ) : (
               <>
                 <RecordsTable

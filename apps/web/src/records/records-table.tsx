@@ -33,6 +33,7 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
   const stockType = setup.stockType(stockTypeId);
   const { title, amount } = describeRecord(record, setup, format);
   const { averageWeight, averageCarcassWeight } = priceFigures(record);
+  const isOfAll = record.quantityMilli === 0 && ['treatment', 'valuation'].includes(kind);
   const weight = averageCarcassWeight ?? averageWeight;
   return (
     <tr>
@@ -58,11 +59,12 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
         {setup.stockTypeName(stockTypeId)}
         {toStockTypeId && ` to ${setup.stockTypeName(toStockTypeId)}`}
       </td>
-      <td className="figure">{format.quantity(record.quantityMilli)}</td>
-      <td className="unit from-small">{unitOf(stockType)}</td>
+      <td className="figure">{isOfAll ? 'All' : format.quantity(record.quantityMilli)}</td>
+      <td className="unit from-small">{!isOfAll && unitOf(stockType)}</td>
       <td className="from-medium">{describePlaces(record, setup)}</td>
-      <td className="from-large">{setup.contact(record.contactId)?.name}</td>
-      <td className="figure from-large">
+      <td className="from-laptop">{setup.contact(record.contactId)?.name}</td>
+      <td className="from-laptop">{record.reference}</td>
+      <td className="figure from-medium">
         {weight !== undefined && (
           <>
             {averageCarcassWeight !== undefined && <span className="muted">carcass </span>}
@@ -102,7 +104,8 @@ function Totals({ records }: { records: StockRecord[] }): ReactElement | null {
         </td>
         <td className="unit from-small">{!otherUnit && unit}</td>
         <td className="from-medium" />
-        <td className="from-large" colSpan={2} />
+        <td className="from-laptop" colSpan={2} />
+        <td className="from-medium" />
         <td className="figure from-small">
           {isTrade(kind) &&
             format.money(
@@ -150,8 +153,11 @@ export function RecordsTable({
             <span className="unseen">Unit</span>
           </th>
           {header('location', 'Location', 'asc', 'from-medium')}
-          {header('contact', 'Contact', 'desc', 'from-large')}
-          <th scope="col" className="figure whole from-large">
+          {header('contact', 'Contact', 'desc', 'from-laptop')}
+          <th scope="col" className="from-laptop">
+            Reference
+          </th>
+          <th scope="col" className="figure from-medium">
             Average weight
           </th>
           {header('net', 'Net', 'desc', 'figure from-small')}

@@ -1,4 +1,5 @@
 import type { RecordFilter } from '@stockbook/domain/records/filter';
+import { APP_PATH } from '@stockbook/protocol/website';
 
 export type Params = Record<string, string | boolean | undefined>;
 
@@ -19,4 +20,9 @@ export function farmPath(farmId: string, page = '', params: Params = {}): string
 
 export function recordsPath(farmId: string, filter: RecordFilter): string {
   return farmPath(farmId, 'records', filter);
+}
+
+/** The app takes the website's sign-in there, opens the farm and goes on to `to`. */
+export function appPath(farm?: string, to?: string): string {
+  return `${APP_PATH}/open${searchOf({ farm, to })}`;
 }

@@ -8,6 +8,7 @@ import {
   mdiLogout,
   mdiMapOutline,
   mdiMenu,
+  mdiNotebookEditOutline,
   mdiStarOutline,
   mdiTagOutline,
   mdiTrayArrowDown,
@@ -27,7 +28,7 @@ import { useRead } from '../api/client';
 import { useFeatures } from '../farms/use-features';
 import { useReportMenu } from '../reports/use-report-menu';
 import { EarTag, Hills, Icon } from '../ui/art';
-import { FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
+import { appPath, FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
 import { useAddress } from './use-address';
 
 function Item({
@@ -118,6 +119,10 @@ export function SideBar(): ReactElement {
         </button>
       </div>
       <nav aria-label="Main">
+        <a className="to-app" href={appPath(farm?.id)}>
+          <Icon path={mdiNotebookEditOutline} />
+          Open the app
+        </a>
         {farm ? (
           <>
             <Link className="farm-switch" to={FARMS_PATH}>

@@ -18,6 +18,8 @@
   main {
     display: grid;
     place-items: center;
+    align-content: center;
+    gap: 16px;
     padding: 24px 16px;
   }
   form {
@@ -39,6 +41,22 @@
   .pasture {
     display: block;
     width: 100%;
+  }
+}
+.to-app {
+  flex: none;
+  margin-bottom: 6px;
+  border: 1px solid color-mix(in srgb, var(--onCover) 45%, transparent);
+}
+.app-offer {
+  display: grid;
+  gap: 12px;
+  width: min(100%, 380px);
+  padding-top: 24px;
+  border-top: var(--line);
+  .button {
+    text-align: center;
+    white-space: normal;
   }
 }
 .emblem {

@@ -172,6 +172,27 @@
     text-align: center;
   }
 }
+.folded {
+  border-block: var(--line);
+  background: var(--surface);
+  summary {
+    padding: 8px 16px;
+    font-weight: 600;
+    cursor: pointer;
+  }
+  .photos {
+    grid-template-columns: repeat(auto-fill, minmax(110px, 1fr));
+    padding: 0 16px 8px;
+  }
+  .ruled li:last-child {
+    border-bottom: 0;
+  }
+  @media print {
+    &:not([open]) {
+      display: none;
+    }
+  }
+}
 dialog {
   padding: 4px;
   border: 0;

@@ -177,6 +177,12 @@ tr:has(+ .part) > * {
     outline-offset: -2px;
   }
 }
+.over-row {
+  position: relative;
+}
+a > .badge {
+  text-decoration: underline;
+}
 :is(tr, li):has(.row-link) {
   position: relative;
 }
@@ -207,6 +213,14 @@ tbody tr:has([aria-current]) {
       font-size: 0.875rem;
       --gutter: 3px;
       --edge: 8px;
+      &:has(.from-laptop) {
+        --gutter: 6px;
+      }
+    }
+  }
+  @container (width < 940px) {
+    .from-laptop {
+      display: none;
     }
   }
   @container (width < 740px) {

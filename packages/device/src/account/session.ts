@@ -8,7 +8,7 @@ import { accountTokens } from './account-tokens';
 import type { Secrets } from './secrets';
 import { StoredSession } from './stored-session';
 
-const SIGN_OUT_WAIT_MS = 4000;
+export const SIGN_OUT_WAIT_MS = 4000;
 
 export interface SessionParts {
   secrets: Secrets;
@@ -46,9 +46,15 @@ export function accountIdOf(email: string): string {
   return uuidV5(`mailto:${email}`, uuidV5.URL);
 }
 
+export function keepSignIn(
+  session: Session,
+  { profile, tokens }: { profile: auth.Profile; tokens: auth.Tokens },
+): Promise<void> {
+  return session.stored.change(() => ({ accountId: accountIdOf(profile.email), profile, tokens }));
+}
+
 export async function signIn(session: Session, credentials: auth.Credentials): Promise<void> {
-  const { profile, tokens } = await session.anonymous.call(auth.signIn, { body: credentials });
-  await session.stored.change(() => ({ accountId: accountIdOf(profile.email), profile, tokens }));
+  await keepSignIn(session, await session.anonymous.call(auth.signIn, { body: credentials }));
 }
 
 function forget(session: Session, accountId: string): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Profile, Tokens } from '@stockbook/protocol/auth';
+import { APP_SESSION_KEY as KEY } from '@stockbook/protocol/website';
 import type { Secrets } from './secrets';
-
-const KEY = 'session';
 
 export interface SignedIn {
   /** Names the account's data on this phone. */

@@ -34,6 +34,7 @@ function withStorageErrors(sql: Sqlite): Sqlite {
  */
 export class Store {
   private lastTurn: Promise<unknown> = Promise.resolve();
+  private halted?: Promise<void>;
 
   private constructor(private readonly sql: Sqlite) {}
 
@@ -72,6 +73,13 @@ export class Store {
 
   close(): Promise<void> {
     return this.read((sql) => sql.close());
+  }
+
+  /** Closes, and leaves later work waiting where `close` would fail it. */
+  halt(): Promise<void> {
+    this.halted ??= this.close();
+    this.lastTurn = new Promise(() => undefined);
+    return this.halted;
   }
 
   private transact<Result>(

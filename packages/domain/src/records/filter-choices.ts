@@ -1,6 +1,7 @@
 import type { Mob } from '../ledger/mobs';
 import { IMPLICIT_PLACE } from '../model/location';
 import { nameKey, type Setup } from '../model/setup';
+import type { Format } from '../values/format';
 import { NONE, type RecordFilter } from './filter';
 import { KINDS, RECORD_KINDS, type RecordKind } from './kinds';
 
@@ -87,4 +88,17 @@ export function filterChoices(
       options: [{ value: 'true', label: 'Deleted' }],
     },
   ];
+}
+
+/** The filter in words, which is all that a printed page has of it. */
+export function describeFilter(filter: RecordFilter, setup: Setup, format: Format): string[] {
+  const { from, to, search, trade } = filter;
+  const trades = trade ? 'Sales and purchases only' : 'No sales or purchases';
+  const chosen = filterChoices(setup, filter).map(
+    ({ name, options }) => options.find(({ value }) => value === String(filter[name]))?.label,
+  );
+  const dates = [from && `from ${format.day(from)}`, to && `to ${format.day(to)}`].join(' ').trim();
+  return [trade !== undefined && trades, ...chosen, dates, search && `“${search}”`].filter(
+    (words): words is string => Boolean(words),
+  );
 }

@@ -60,6 +60,9 @@ const FILTERS = {
     ...searchWords(named).map((word) => [{ word }]),
   ]),
   startedFromId: filterOn(['startedFromId'], id),
+  trade: filterOn(['kind'], type('boolean'), (wanted) => [
+    [{ field: 'kind', among: RECORD_KINDS.filter((kind) => isTrade(kind) === wanted) }],
+  ]),
   /** Only purchases and sales are one or the other. */
   reconciled: filterOn(['kind', 'reconciledAt'], type('boolean'), (given) => [
     [{ field: 'kind', among: RECORD_KINDS.filter(isTrade) }],
@@ -103,4 +106,9 @@ export function recordMatcher(
     record.date >= from &&
     record.date <= to &&
     conditions.every((tests) => tests.some((test) => passes(record, test)));
+}
+
+/** Whether it picks among the records of its dates. */
+export function isNarrowed(filter: Partial<Record<keyof RecordFilter, unknown>>): boolean {
+  return ENTRIES.some(([name]) => filter[name] !== undefined);
 }

@@ -7,6 +7,7 @@ import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { RemoveAccount } from '../browser/in-browser';
 import { useAccount } from './session-context';
 import { useSignOut } from './sign-out';
 
@@ -51,6 +52,7 @@ export function AccountScreen(): ReactElement {
           detail="For a lost or stolen phone"
           onPress={() => signOut('everywhere')}
         />
+        <RemoveAccount />
       </Section>
       <Section>
         <ListItem

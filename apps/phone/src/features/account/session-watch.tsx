@@ -1,9 +1,11 @@
 import { refreshProfile } from '@stockbook/device/account/session';
-import { router } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useOnline } from '@/services/online';
 import { useSession } from './session-context';
 import { useOnReturn } from './use-on-return';
+
+const WITH_OWN_WAY_IN = ['/open', '/account'];
 
 /** Keeps the last known subscription fresh, and opens Sign-in once when the sign-in ends. */
 export function SessionWatch(): null {
@@ -18,8 +20,12 @@ export function SessionWatch(): null {
   useEffect(refresh, [refresh]);
   useOnReturn(refresh);
 
+  const path = usePathname();
+  const askToSignIn = useEffectEvent(() => {
+    if (!WITH_OWN_WAY_IN.includes(path)) router.navigate('/sign-in');
+  });
   useEffect(() => {
-    if (expired) router.navigate('/sign-in');
+    if (expired) askToSignIn();
   }, [expired]);
   return null;
 }

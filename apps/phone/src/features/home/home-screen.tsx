@@ -5,6 +5,7 @@ import { themedStyles, useIsWide } from '@/ui/theme';
 import { UndoBar } from '@/ui/undo-bar';
 import { HomeAlarms } from '../alarms/alarm-sections';
 import { BackupSection } from '../backup/backup-section';
+import { UpdateNotice } from '../browser/in-browser';
 import { SpeciesOffer } from '../species/species-offer';
 import { HomeCover } from './home-cover';
 import { NeedsAttention } from './needs-attention';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
         <HomeCover />
         <View style={[styles.fill, styles.sections]}>
           {!wide && <Shortcuts />}
+          <UpdateNotice />
           <View style={[styles.fill, styles.spaced, wide && styles.across]}>
             <View style={wide && styles.half}>
               <StockByType />

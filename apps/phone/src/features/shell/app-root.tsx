@@ -9,6 +9,7 @@ import { useFontsSettled } from '@/ui/fonts';
 import { ErrorState } from '@/ui/states';
 import { useColours } from '@/ui/theme';
 import { SessionProvider } from '../account/session-context';
+import { TabGate } from '../browser/in-browser';
 import { AppStack } from './app-stack';
 import { ReportViews } from './report-views';
 
@@ -23,14 +24,18 @@ export function AppRoot(): ReactElement | null {
   }, [services]);
 
   if (session instanceof Error) throw session;
-  if (!session || !fontsSettled) return null;
+  if (!fontsSettled) return null;
   return (
-    <KeyboardProvider>
-      <ReportViews />
-      <SessionProvider session={session}>
-        <AppStack />
-      </SessionProvider>
-    </KeyboardProvider>
+    <TabGate>
+      {session && (
+        <KeyboardProvider>
+          <ReportViews />
+          <SessionProvider session={session}>
+            <AppStack />
+          </SessionProvider>
+        </KeyboardProvider>
+      )}
+    </TabGate>
   );
 }
 

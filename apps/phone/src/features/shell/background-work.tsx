@@ -4,8 +4,8 @@ import { SessionWatch } from '../account/session-watch';
 import { AlarmWorker } from '../alarms/alarm-worker';
 import { MediaWorker } from '../attachments/media-worker';
 import { BackupWork } from '../backup/backup-work';
+import { KeepStorage } from '../browser/in-browser';
 import { TileUpkeep } from '../map/tile-upkeep';
-import { KeepPlotAtHand } from '../reports/chart/load-plot';
 import { StockUpkeep } from '../stock/stock-upkeep';
 import { FollowXero } from '../xero/follow-xero';
 
@@ -14,7 +14,7 @@ const WORKERS: Record<string, ComponentType> = {
   AlarmWorker,
   BackupWork,
   FollowXero,
-  KeepPlotAtHand,
+  KeepStorage,
   MediaWorker,
   StockUpkeep,
   TileUpkeep,

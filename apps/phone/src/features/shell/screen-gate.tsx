@@ -45,27 +45,32 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   return launching ? OPENING : children;
 }
 
+/** Waits for the signed-in account's database. */
+export function AccountGate({ children }: PropsWithChildren): ReactNode {
+  const failure = use(OpenFailureContext);
+  const opening = useOpening();
+  if (!failure) return opening ? OPENING : children;
+  return (
+    <ErrorState
+      title="Your records could not be opened"
+      error={failure.error}
+      onRetry={failure.retry}
+    />
+  );
+}
+
 /** Shows a screen only once it has what it needs: an account, its database and an open farm. */
 export function ScreenGate({ route, children }: PropsWithChildren<{ route: string }>): ReactNode {
   const { account } = useSession();
-  const failure = use(OpenFailureContext);
   const farm = use(FarmContext);
   const opening = useOpening();
   useEffect(() => {
     if (!opening) hideSplash();
   }, [opening]);
 
+  if (route === 'open') return children;
   if (route === 'sign-in') return <SignInGate>{children}</SignInGate>;
   if (!account) return <StartAt href="/sign-in" />;
-  if (failure)
-    return (
-      <ErrorState
-        title="Your records could not be opened"
-        error={failure.error}
-        onRetry={failure.retry}
-      />
-    );
-  if (opening) return OPENING;
   const needsFarm = !WITHOUT_A_FARM.some((name) => route.startsWith(name));
-  return needsFarm && !farm ? <StartAt href="/farms" /> : children;
+  return <AccountGate>{needsFarm && !farm ? <StartAt href="/farms" /> : children}</AccountGate>;
 }

@@ -7,6 +7,8 @@ import {
   tradeAmounts,
 } from '@stockbook/domain/pricing/price';
 import { describePlaces, describeQuantity, kindLabel } from '@stockbook/domain/records/describe';
+import type { RecordFilter } from '@stockbook/domain/records/filter';
+import { describeFilter } from '@stockbook/domain/records/filter-choices';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { TradeTally } from '@stockbook/domain/reports/trade-tally';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
@@ -96,11 +98,12 @@ function describePeriod({ from, to }: Partial<DayRange>, format: Format): string
 export function recordsPdf(
   setup: Setup,
   batches: AsyncIterable<StockRecord[]>,
-  range: Partial<DayRange>,
+  { from, to, ...narrowing }: RecordFilter,
   format: Format,
 ): AsyncGenerator<Uint8Array> {
   const { name, currency, weightUnit } = setup.farm;
-  const period = describePeriod(range, format);
+  const period = describePeriod({ from, to }, format);
+  const details = [period, ...describeFilter(narrowing, setup, format), `Amounts in ${currency}`];
   const title = `${name} · Records · ${period}`;
   const sheet = new Sheet(title, format.locale);
   sheet.turnSideways();
@@ -110,7 +113,7 @@ export function recordsPdf(
     format.money(tally.figures(weightUnit).netCents, currency);
 
   async function* blocks(): AsyncGenerator<Block> {
-    yield* masthead(sheet, 'Records', name, `${period} · Amounts in ${currency}`);
+    yield* masthead(sheet, 'Records', name, details.join(' · '));
     yield* [gap(8), table.header];
     let count = 0;
     for await (const records of batches) {

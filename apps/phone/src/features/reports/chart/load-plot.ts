@@ -4,8 +4,3 @@ import type { PlotModule } from './plot-types';
 export function loadPlot(): Promise<PlotModule> {
   return import('./plot');
 }
-
-/** A phone has Skia installed. */
-export function KeepPlotAtHand(): null {
-  return null;
-}

@@ -1,4 +1,0 @@
-/** A phone has the whole app installed. */
-export function prepareOfflineStart(): Promise<void> {
-  return Promise.resolve();
-}
