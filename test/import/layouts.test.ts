@@ -58,6 +58,31 @@ describe('69 cows', () => {
       '15/08/2025,Bought,Bulls,2,71',
       '16/08/2025,Sold,Bulls,2,69',
     ],
+    [
+      'a row for each month',
+      'Month,Class,Opening,Sales,Killed,Closing',
+      'Jul 2025,Cows,80,10,,70',
+      'Aug 2025,Cows,70,,1,69',
+    ],
+    [
+      'signs for headings',
+      'Date,Mob,Type,+,-,Head',
+      '14/08/2025,Cows,Purchase,80,,80',
+      '15/08/2025,Cows,Sale,,11,69',
+    ],
+    [
+      'signs and no kind',
+      'Date,Description,Head,Notes',
+      '14/08/2025,Cows,80,Bought at Hill',
+      '15/08/2025,Cows,-11,Sold at Hill',
+    ],
+    [
+      'a total beside a count',
+      'Date,Event,Class,Head,Total',
+      '14/08/2025,Opening,Cows,80,80',
+      '16/08/2025,Counted,Cows,79,79',
+      '17/08/2025,Sold,Cows,10,69',
+    ],
   ])('are read from a sheet with %s', async (_, ...rows) => {
     const farm = await farmWith([lines(...rows)]);
     expect(await farm.stock()).toEqual({ Cows: 69 });
@@ -101,6 +126,17 @@ test('a balance that does not add up is named once, and can be imported anyway',
   await expect(farm.add(sheet)).rejects.toThrow(/^Row 3: Balance is 78, but the rows come to 79.$/);
   await farm.add(sheet, {}, { yes: true });
   expect(await farm.stock()).toEqual({ Cows: 69 });
+});
+
+test('a lone Total that carries on from the farm’s stock is not money, and any other is', async () => {
+  const farm = await farmWith([opening('Cows,80')]);
+  await farm.add('Date,Event,Class,Head,Total\n14/08/2025,Sold,Cows,10,70');
+  await farm.add('Date,Event,Class,Head,Total\n15/08/2025,Sold,Cows,10,9000');
+  expect((await farm.records()).map(({ totalCents }) => totalCents)).toEqual([
+    undefined,
+    undefined,
+    900_000,
+  ]);
 });
 
 test('a tally’s price goes with the sale, and not the death beside it', async () => {
@@ -150,6 +186,7 @@ describe('a row for each animal', () => {
   test.each([
     ['Tag,Date,Weight,Buyer', '11,14/08/2025,500,Valley Meats'],
     ['Date,Calf,Cow,Sex,Weight', '14/08/2025,11,P4,H,38'],
+    ['Tag,Type,Weight', '11,Cow,500'],
     ['Ear tag,Date died,Weight', '11,14/08/2025,500'],
   ])('under %s is not taken for a weighing', async (...rows) => {
     await expect(stockOf(lines(...rows))).rejects.toThrow('What happened to these animals?');
@@ -170,6 +207,28 @@ describe('a row for each animal', () => {
         'all:date': '2025-08-14',
       }),
     ).toEqual({ Cows: 2 });
+  });
+
+  test.each([
+    ['no header', '982 000124529577,14/08/2025,10:11:12', '982 000124529578,14/08/2025,10:11:14'],
+    ['no tags', 'Date,Sex,Cause of death', '14/08/2025,m,Bloat', '15/08/2025,f,Bloat'],
+  ])('is read with %s', async (_, ...rows) => {
+    const farm = await farmWith([opening('Cows,10')]);
+    await farm.add(lines(...rows), { 'all:kind': 'death', 'all:stockType': 'Cows' });
+    expect(await farm.stock()).toEqual({ Cows: 8 });
+  });
+
+  test.each([
+    ['Tag,Date 1,Weight 1,Date 2,Weight 2', '1,14/03/2025,300,13/04/2025,330'],
+    ['Tag,Birth wt,Weaning wt,Yearling wt', '1,40,300,330'],
+  ])('under %s is two weighings', async (...rows) => {
+    const farm = await farmWith([opening('Steers,1')]);
+    await farm.add(lines(...rows), {
+      'all:stockType': 'Steers',
+      'day:Weaning wt': '2025-03-14',
+      'day:Yearling wt': '2025-04-13',
+    });
+    expect((await farm.figures()).weightGain).toMatchObject([{ gainPerDay: 1 }]);
   });
 
   test('in a calving book is dated by its birth', async () => {

@@ -1,3 +1,4 @@
+import { readTag } from '@stockbook/domain/animals/tags';
 import { filterInSteps } from '@stockbook/domain/values/steps';
 import {
   type Cell,
@@ -8,6 +9,7 @@ import {
   someCell,
   wordsOf,
 } from '../sheet/sheet';
+import { isDate } from './columns/dated-header';
 import { meaningOf, recognise } from './columns/recognise';
 import { readFieldCodes } from './field-codes';
 import type { Table, TableRow } from './table';
@@ -74,6 +76,15 @@ async function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Promise<Tab
   return undefined;
 }
 
+/** Many readers write their tags with no header at all. */
+function headersOfBareTags(cells: readonly Cell[]): string[] | undefined {
+  const headers = cells.map((cell) => {
+    if ('eid' in readTag(String(cell))) return 'EID';
+    return /[^\d:]/.test(String(cell)) && isDate(cell) ? 'Date' : '';
+  });
+  return headers.includes('EID') ? headers : undefined;
+}
+
 export async function findTable(sheet: Sheet): Promise<Table> {
   const top = topOf(sheet);
   const coded = await findCodedTable(sheet, top);
@@ -84,6 +95,12 @@ export async function findTable(sheet: Sheet): Promise<Table> {
     .map((cells) => countRecognised(cells) * 2 + filled(cells).length);
   const headerAt = scores.indexOf(Math.max(...scores));
   const header = top[headerAt] ?? [];
+  const bare = headersOfBareTags(header);
+  if (bare) {
+    const start = top.findIndex(headersOfBareTags);
+    const rows = await rowsBelow(sheet, start, bare);
+    return { sheet, titles: top.slice(0, start).flat(), headers: bare, rows, recognised: 2 };
+  }
   const below = top[headerAt + 1] ?? [];
   const units = isUnitsRow(below) ? below : [];
   const withAbove = underGroups(top[headerAt - 1] ?? [], header);

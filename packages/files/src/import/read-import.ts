@@ -26,6 +26,7 @@ import { carryDown } from './steps/carry-down';
 import { applyCorrections } from './steps/corrections';
 import { sortOutAnimals } from './steps/each-animal';
 import { dropMinus } from './steps/minus';
+import { dateMonths } from './steps/months';
 import { findOtherParty } from './steps/other-party';
 import { fillPlaces, findMobs } from './steps/places';
 import { fillWholeFile, settleKinds, settleWeightUnit } from './steps/whole-file';
@@ -135,7 +136,8 @@ export async function readImport(
   }
 
   let tidied = isExport(source) ? source : await carryDown(source, reading, !layout.undated);
-  tidied = await applyCorrections(await settleWeightUnit(tidied, reading), reading);
+  for (const step of [dateMonths, settleWeightUnit, applyCorrections])
+    tidied = await step(tidied, reading);
   await forEachInSteps(tidied.rows, (row) => notation.survey(row), stageOf(onProgress, 0.2, 0.3));
   const grid = await toRecordsSheet(tidied, layout, reading);
   questions.push(...notation.questions(format, answers));

@@ -1,22 +1,21 @@
 import { soundsLike } from '@stockbook/domain/import/stock-words';
 import { id } from '@stockbook/domain/model/fields';
-import { dateReadings } from '../../sheet/dates';
 import { wordsOf } from '../../sheet/sheet';
 import { ANIMAL_TRAITS, type Field, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid } from '../grid';
 import { kindOf } from '../kind-words';
 import type { Column } from '../table';
-import { dateInHeader } from './dated-header';
+import { dateInHeader, isDate } from './dated-header';
 import { meaningOf, recognise } from './recognise';
 
 const MOTHERS = /^(cow|ewe|doe|sow|hind|mare)\b/;
 const AN_EID = /^\d{3} ?\d{12}$/;
+const ONE_OF_SEVERAL = /^(\w+ )?(weight|wt) ?\w*$/;
+const NO_WEIGHING =
+  /birth|prev|last|prior|average|total|gain|change|diff|target|predict|est|min|max|adj|unit|range|date/;
 const OWN_WEIGHT = /^((birth|current|last|sale|body|animal) )?weight$|^bw$/;
 
-function holdsDates({ sample = '' }: Column): boolean {
-  const { dayFirst, monthFirst } = dateReadings(sample);
-  return Boolean(dayFirst ?? monthFirst);
-}
+const holdsDates = ({ sample }: Column): boolean => isDate(sample);
 
 /** "Tag", and with no head count beside them also "ID" and "Calf". */
 function mayBeTag({ field, header, sample, units }: Column): boolean {
@@ -91,6 +90,27 @@ function mapWeights(grid: Grid, open: readonly Column[]): void {
   if (drafts && columnOf(grid, 'averageWeight')) kind.field = undefined;
 }
 
+/** "Weight 1, Weight 2" or "Weaning weight, Yearling weight", each with or without a date of its own. */
+function mapSeveralWeighings(open: readonly Column[]): void {
+  const weights = open.filter(
+    ({ units: { rest, basis }, sample }) =>
+      ONE_OF_SEVERAL.test(rest) &&
+      !NO_WEIGHING.test(rest) &&
+      basis !== 'carcass' &&
+      /^\d/.test(String(sample)),
+  );
+  // One reading may be given in two units.
+  if (weights.length < 2 || new Set(weights.map(({ units }) => units.weight)).size > 1) return;
+  for (const column of weights) column.field = 'datedWeight';
+  const dates = open.filter(
+    (column) =>
+      (column.field ?? 'date') === 'date' &&
+      column.units.rest.includes('date') &&
+      holdsDates(column),
+  );
+  for (const column of dates) column.field = dates.length === weights.length ? 'date' : undefined;
+}
+
 /** In a file with a row for each animal, several headers mean something else. */
 export function mapAnimalColumns(grid: Grid, open: readonly Column[]): void {
   const tagged = Boolean(columnOf(grid, 'eid', 'vid'));
@@ -102,16 +122,20 @@ export function mapAnimalColumns(grid: Grid, open: readonly Column[]): void {
         column.sample !== undefined &&
         !holdsDates(column)),
   );
-  if (!countsHead) mapTags(grid, open.filter(mayBeTag));
+  const tags = open.filter(mayBeTag);
+  const byName = tags.length === 0 && !tagged && columnOf(grid, ...ANIMAL_TRAITS);
+  if (!countsHead) mapTags(grid, byName ? open.filter(({ units }) => units.rest === 'name') : tags);
   if (!columnOf(grid, 'eid', 'vid')) {
     const mayHaveMatings = columnOf(grid, 'kind') && !columnOf(grid, 'matedTo');
     for (const column of open) {
+      if (column.field === 'birthDate' && !columnOf(grid, 'date')) column.field = 'date';
       if (column.field === 'sire' && mayHaveMatings) column.field = 'matedTo';
       if ([...ANIMAL_TRAITS, 'status'].includes(column.field ?? '')) column.field = undefined;
     }
   } else if (!countsHead) {
     mapLifeEvents(grid, open);
     mapWeights(grid, open);
+    mapSeveralWeighings(open);
   }
 }
 

@@ -1,6 +1,7 @@
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { soundsLike } from '@stockbook/domain/import/stock-words';
 import type { Setup } from '@stockbook/domain/model/setup';
+import { hasMinus } from '../../sheet/numbers';
 import { wordsOf } from '../../sheet/sheet';
 import { type Field, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid, textIn } from '../grid';
@@ -53,15 +54,20 @@ export function mapByContent(grid: Grid, open: readonly Column[], setup: Setup):
   const mobIsStock = columnOf(grid, 'mob') && !columnOf(grid, 'stockType');
   give('stockType', ({ field }) => field === 'mob');
   if (mobIsStock) give('toStockType', ({ field }) => field === 'toMob');
-  give('stockType', (column) => !column.field && mostly(grid, column, isStock));
+  const isSpare = ({ field, units }: Column): boolean => !field || units.rest === 'description';
+  give('stockType', (column) => isSpare(column) && mostly(grid, column, isStock));
   if (columnOf(grid, 'eid', 'vid')) give('stockType', headed(/^(group|herd|flock|mob name)$/));
   if (!columnOf(grid, 'in', 'out', ...TALLY_FIELDS)) {
     // "Left" is more likely the way that a scale drafted.
     give(
       'kind',
       (column) =>
-        !column.field &&
+        (column.field ?? 'notes') === 'notes' &&
         mostly(grid, column, (text) => (kindOf(wordsOf(text)) ?? 'left') !== 'left'),
     );
+    const isSigned = (column: Column): boolean =>
+      grid.rows.slice(0, ROWS_LOOKED_AT).some((row) => hasMinus(textIn(row, column)));
+    if (!columnOf(grid, 'kind'))
+      give('change', (column) => column.field === 'quantity' && isSigned(column));
   }
 }

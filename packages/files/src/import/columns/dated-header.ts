@@ -1,12 +1,13 @@
 import { dateReadings } from '../../sheet/dates';
+import type { Cell } from '../../sheet/sheet';
 
 const WEIGHT_WORDS =
   /\b(live ?weight|weigh(t|ed)?|l?wg?t|lw|kgs?|lbs?|on|at)(?![a-z])\.?|[()[\]:_]/gi;
 /** Any leap year. */
 const SOME_YEAR = 2024;
 
-function isDate(text: string): boolean {
-  const { dayFirst, monthFirst } = dateReadings(text);
+export function isDate(cell: Cell = ''): boolean {
+  const { dayFirst, monthFirst } = dateReadings(cell);
   return Boolean(dayFirst ?? monthFirst);
 }
 

@@ -70,11 +70,9 @@ async function samplesOf({ rows, headers }: Table): Promise<(Cell | undefined)[]
 }
 
 /** By the user's answers, then by each header alone, and then by the other columns and the cells. */
-export async function mapColumns(
-  table: Table,
-  { answers, setup }: ImportContext,
-): Promise<Column[]> {
+export async function mapColumns(table: Table, context: ImportContext): Promise<Column[]> {
   const samples = await samplesOf(table);
+  const { answers, setup } = context;
   const columns = table.headers.map((written, index): Column => {
     const repeated = table.headers.indexOf(written) < index;
     const header = written === '' ? `Column ${index + 1}` : written;
@@ -108,7 +106,7 @@ export async function mapColumns(
   const open = columns.filter(({ key }) => !answers[key]);
   mapAnimalColumns(grid, open);
   mapByContent(grid, open, setup);
-  mapTotals(grid, answers);
+  mapTotals(grid, context);
   for (const column of open) {
     if (!column.field) column.custom = customFieldOf(column.header, farmFields);
   }

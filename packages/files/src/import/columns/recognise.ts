@@ -34,6 +34,9 @@ const withTag = (words: string): RegExp => new RegExp(`^(tag )?(${words})( s)?( 
 
 /** The first that fits is taken. */
 const PATTERNS: [Field, RegExp][] = [
+  ['date', /^(month|(week|month|period) (end(ing|ed)?|beginning|starting))$/],
+  ['quantity', /^(no|number|#) (of )?(stock|animals|cattle|sheep)$/],
+  ['usedTally', /^killed$/],
   ['dam', withTag('dam|mother|mum|mom')],
   ['sire', withTag('sire|father')],
   ['oldTags', new RegExp(`^(old|former|previous|prev|original) (ear )?${TAG}$`)],
@@ -90,6 +93,7 @@ export function meaningOf({ rest, money, weight, basis }: Units): string {
 }
 
 export function recognise(header: string): Recognised | undefined {
+  if (/^[-−+]$/.test(header)) return { field: header === '+' ? 'in' : 'out', rank: BY_PATTERN };
   const units = unitsIn(wordsOf(header));
   const meaning = meaningOf(units).replace(/ /g, '');
   const fee = BY_HEADER.get(meaning.replace(/(price|amount)?(%|perhead)?$/, ''));

@@ -1,10 +1,10 @@
-import type { Answers } from '@stockbook/domain/import/file-question';
 import { looseKey } from '@stockbook/domain/import/name-keys';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { numberReadings } from '../../sheet/numbers';
 import { FEE_FIELDS, PRICE_FIELDS, signOf, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid, textIn } from '../grid';
+import type { ImportContext } from '../reading';
 import type { Column, TableRow } from '../table';
 import { meaningOf } from './recognise';
 
@@ -17,22 +17,30 @@ function numberIn(row: TableRow, column: Column): number {
 }
 
 /** The share of rows in which the column moves by just the row's number, of its stock or of all. */
-function shareThatRuns(grid: Grid, total: Column): number {
+function shareThatRuns(grid: Grid, total: Column, { balances }: ImportContext): number {
   const rows = grid.rows.slice(0, ROWS_LOOKED_AT).filter((row) => textIn(row, total));
-  const counts = grid.columns.filter(({ field }) => signOf(field));
+  const counts = grid.columns.filter((each) => each !== total && signOf(each.field));
+  const byType = [...groupBy(balances, ({ stockTypeId }) => stockTypeId).values(), balances];
+  const onHand = byType.map(
+    (held) => sumOf(held, ({ quantityMilli }) => quantityMilli) / ONE_MILLI,
+  );
   const moved = (row: TableRow): number =>
     Math.abs(sumOf(counts, (each) => signOf(each.field) * Math.abs(numberIn(row, each))));
-  const opening = columnOf(grid, 'openingTally');
   const shareBy = (stock: Column | undefined): number => {
     const runs = [...groupBy(rows, (row) => looseKey(textIn(row, stock))).values()];
     const steps = runs.flatMap((run) =>
       run.flatMap((row, at) => {
         const above = run[at - 1];
-        const from = above && !textIn(row, opening) ? numberIn(above, total) : 0;
-        const change = Math.abs(numberIn(row, total) - from);
-        const fits = [row, above].some((each) => each && Math.abs(moved(each) - change) < 1e-6);
-        // The first may carry on from stock that the file does not show.
-        return (above ?? fits) && change + moved(row) > 0 ? fits : [];
+        const value = numberIn(row, total);
+        // An opening or a count starts again from nothing.
+        const starts = [0, ...(above ? [numberIn(above, total)] : onHand)];
+        const fits = starts.some((from) =>
+          [row, above].some(
+            (each) => each && Math.abs(moved(each) - Math.abs(value - from)) < 1e-6,
+          ),
+        );
+        // The first may carry on from stock that is not known, and a weighing moves nothing.
+        return fits || (above && value !== numberIn(above, total)) ? fits : [];
       }),
     );
     return steps.filter(Boolean).length / (steps.length || 1);
@@ -49,8 +57,9 @@ function onlyRises({ rows }: Grid, total: Column): boolean {
 }
 
 /** A bare "Total" may be money, before or after fees, or a running number of head. */
-function mapTotal(grid: Grid, total: Column, answered: boolean): void {
-  const share = /[$€£]/.test(String(total.sample)) ? 0 : shareThatRuns(grid, total);
+function mapTotal(grid: Grid, total: Column, context: ImportContext): void {
+  const answered = context.answers[total.key];
+  const share = /[$€£]/.test(String(total.sample)) ? 0 : shareThatRuns(grid, total, context);
   if (share > 0.5 && !answered) total.field = 'balance';
   if (share > 0.5 || columnOf(grid, 'pricePerHead', 'pricePerWeight')) return;
   if (!answered && total.field !== 'totalPrice') return;
@@ -62,12 +71,15 @@ function mapTotal(grid: Grid, total: Column, answered: boolean): void {
 }
 
 /** Settles the columns that are worked out from others. */
-export function mapTotals(grid: Grid, answers: Answers): void {
+export function mapTotals(grid: Grid, context: ImportContext): void {
+  const { answers } = context;
   const counts = grid.columns.filter(({ field }) => field !== 'quantity' && signOf(field));
   const quantity = columnOf(grid, 'quantity');
   if (quantity && counts.length > 0 && !answers[quantity.key]) {
     const isBalance =
-      counts.length > 1 && /^(tally|count|head count|total head)$/.test(quantity.units.rest);
+      counts.length > 1 &&
+      (/^(tally|count|head count|total head)$/.test(quantity.units.rest) ||
+        shareThatRuns(grid, quantity, context) > 0.5);
     if (isBalance) quantity.field = 'balance';
     // Beside a number of head, "In", "Out" and "Sold" are more likely money.
     for (const column of isBalance ? [] : counts.filter(({ key }) => !answers[key])) {
@@ -75,8 +87,12 @@ export function mapTotals(grid: Grid, answers: Answers): void {
     }
   }
 
+  // A balance that never follows the head is of money.
+  const balance = columnOf(grid, 'quantity') && columnOf(grid, 'balance');
+  if (balance && !answers[balance.key] && shareThatRuns(grid, balance, context) === 0)
+    balance.field = undefined;
   const total = grid.columns.find(({ units }) => meaningOf(units) === 'total');
-  if (total?.sample !== undefined) mapTotal(grid, total, Boolean(answers[total.key]));
+  if (total?.sample !== undefined) mapTotal(grid, total, context);
 
   const net = columnOf(grid, 'netPrice');
   if (!net || answers[net.key]) return;

@@ -30,7 +30,13 @@ export const SCALE_FILE: Layout = {
   label: 'A scale’s readings',
   sentence: 'This is a scale’s file. The readings of each day and mob become one weighing.',
   needs: ['averageWeight'],
-  fits: (grid) => hasRowPerAnimal(grid) && !columnOf(grid, 'kind', 'dam') && !kindSuggested(grid),
+  fits(grid) {
+    // Undated, a list that says what each animal is may as well be the herd.
+    const mayBeHerd = !columnOf(grid, 'date') && columnOf(grid, 'stockType', 'sex');
+    return (
+      hasRowPerAnimal(grid) && !columnOf(grid, 'kind', 'dam') && !kindSuggested(grid) && !mayBeHerd
+    );
+  },
   toRecordsSheet: (grid) => rewrite(grid, ['kind', 'vid'], () => ({ kind: 'weighing' })),
 };
 
@@ -38,8 +44,10 @@ export const ANIMAL_LIST: Layout = {
   label: 'A row for each animal born, sold, dead or scanned',
   sentence: 'This has a row for each animal, and the same thing happened to all of them.',
   needs: ['vid', 'eid', 'date'],
-  fits: (grid) => hasRowPerAnimal(grid) && !columnOf(grid, 'kind'),
+  fits: (grid) =>
+    Boolean(columnOf(grid, 'vid', 'eid', 'cause')) && !columnOf(grid, 'kind', 'quantity'),
   toRecordsSheet(grid, reading) {
+    if (columnOf(grid, 'kind')) return rewrite(grid, ['vid'], () => ({}));
     const kind = askKind(reading, 'What happened to these animals?', kindSuggested(grid));
     const byBirthDate = !columnOf(grid, 'date') && (kind ?? kindSuggested(grid)) === 'birth';
     const dated = remap(grid, ({ field }) =>

@@ -18,7 +18,12 @@ function datesOf(columns: readonly Column[], reading: Reading): string[] {
     return { value, label: value };
   });
   const headings = columns.map(({ header }) => {
-    const { date = header, hasYear = true } = dateInHeader(header) ?? {};
+    const question = {
+      key: `day:${header}`,
+      text: `On what day was “${header}”?`,
+      answer: 'date',
+    } as const;
+    const { date = ask(reading, question) ?? '', hasYear = true } = dateInHeader(header) ?? {};
     const whole = hasYear ? date : withYear(date, reading.answers.year ?? thisYear);
     dates.see(whole);
     return { header, date, hasYear, whole };
@@ -47,7 +52,10 @@ export const WEIGHING_COLUMNS: Layout = {
   fits: () => true,
   toRecordsSheet(grid, reading): Promise<Grid> {
     const columns = grid.columns.filter(({ field }) => field === 'datedWeight');
-    const dates = datesOf(columns, reading);
+    const beside = grid.columns.filter(({ field }) => field === 'date');
+    const paired =
+      beside.length === columns.length && !columns.some(({ header }) => dateInHeader(header));
+    const dates = paired ? [] : datesOf(columns, reading);
     const rest = remap(grid, ({ field }) =>
       field === 'datedWeight' || field === 'averageWeight' ? undefined : field,
     );
@@ -55,7 +63,9 @@ export const WEIGHING_COLUMNS: Layout = {
       const weighings = columns.flatMap((column, at) => {
         const [text, unit] = [textIn(row, column), column.units.weight];
         const averageWeight = unit && /\d$/.test(text) ? `${text} ${unit}` : row.cell(column.index);
-        return text ? { kind: 'weighing', date: dates[at], averageWeight } : [];
+        return text
+          ? { kind: 'weighing', date: dates[at] ?? textIn(row, beside[at]), averageWeight }
+          : [];
       });
       if (weighings.length === 0)
         reading.leftOut.push({ row: row.row, message: 'There is no weight.' });
