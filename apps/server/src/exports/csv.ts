@@ -1,10 +1,12 @@
+import type { Animal } from '@stockbook/domain/model/animal';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { Column, ReportView, ReportRow } from '@stockbook/domain/reports/view/report-view';
 import { tableLines } from '@stockbook/domain/reports/view/table-lines';
 import type { Day } from '@stockbook/domain/values/day';
 import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
-import { recordsSheetColumns, type SheetValue } from '@stockbook/files/records-sheet/write';
+import type { SheetValue } from '@stockbook/files/records-sheet/write';
+import { recordsSheet } from '@stockbook/files/records-sheet/write-rows';
 import { CSV_START, csvLines } from '@stockbook/files/write-csv';
 
 /** A figure stays a plain number, so its unit goes in the header. */
@@ -54,12 +56,16 @@ export function* reportsCsv(reports: readonly ReportView[]): Generator<string> {
 
 export async function* recordsCsv(
   setup: Setup,
+  animals: readonly Animal[],
   batches: AsyncIterable<StockRecord[]>,
   from: Day | undefined,
 ): AsyncGenerator<string> {
-  const columns = recordsSheetColumns(setup, { fromFirstRecord: !from });
-  yield CSV_START + csvLines([columns.map(({ header }) => header)]);
+  const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord: !from });
+  yield CSV_START + csvLines([headers]);
   for await (const records of batches) {
-    yield csvLines(records.map((record) => columns.map(({ value }) => value(record))));
+    // One record may be thousands of rows.
+    if (records.some((record) => record.animals))
+      for (const record of records) yield csvLines(rowsOf(record));
+    else yield csvLines(records.flatMap(rowsOf));
   }
 }

@@ -3,7 +3,7 @@ import { requireForwards } from '@stockbook/domain/reports/ranges';
 import { createFormat } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { END_MARK, EXPORT_TYPES, exportFile, exportFileName } from '@stockbook/protocol/exports';
-import { farmNotFound, readSetup } from '../farms/read-rows';
+import { farmNotFound, readRows, readSetup } from '../farms/read-rows';
 import { walkRecords } from '../view/read-records';
 import { readReports } from '../view/read-report';
 import { inSnapshot } from '../view/snapshot';
@@ -30,7 +30,7 @@ async function writeExport({
       const batches = walkRecords(snapshot, setup, { from, to }, { order: 'asc' });
       await write(
         format === 'csv'
-          ? recordsCsv(setup, batches, from)
+          ? recordsCsv(setup, await readRows(snapshot, farmId, 'animals'), batches, from)
           : recordsPdf(setup, batches, { from, to }, createFormat(locale)),
       );
     });

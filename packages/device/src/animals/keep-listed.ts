@@ -1,7 +1,7 @@
 import { readingsOf } from '@stockbook/domain/animals/readings';
 import type { Animal } from '@stockbook/domain/model/animal';
 import type { Row } from '@stockbook/domain/model/row';
-import { readListings } from './listings';
+import { readListedIds } from './listings';
 import { repointAnimal } from './merge-animals';
 import type { FarmChange } from '../farm-change';
 import type { FarmCopy } from '../store/farm-copy';
@@ -42,10 +42,7 @@ async function survivorOf(farm: FarmCopy, from: Animal): Promise<Animal | undefi
 export async function keepListed(change: FarmChange, ids: readonly string[]): Promise<void> {
   const deleted = (await readRows(change, 'animals', ids)).filter(({ deletedAt }) => deletedAt);
   if (deleted.length === 0) return;
-  const records = await readListings(change, deleted.length === 1 ? deleted[0]?.id : undefined);
-  const listed = new Set<string>();
-  for (const record of records.filter(({ deletedAt }) => !deletedAt))
-    for (const { id } of readingsOf(record)) listed.add(id);
+  const listed = await readListedIds(change, deleted.length === 1 ? deleted[0]?.id : undefined);
   for (const from of deleted
     .filter(({ id }) => listed.has(id))
     .sort((a, b) => (a.id < b.id ? -1 : 1))) {

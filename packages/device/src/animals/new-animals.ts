@@ -14,11 +14,15 @@ import { readRows } from '../store/rows';
  */
 const FIRST_STAMP = { updatedAt: 0, updatedBy: '0' };
 
+export function unsaved(fields: AnimalFields & Pick<Animal, 'id'>): Animal {
+  return withoutUndefined({ ...fields, ...FIRST_STAMP });
+}
+
 /** Not yet saved. Its EID's own id is taken if that number was once entered for another animal. */
 export function newAnimal(device: Device, herd: Herd, fields: AnimalFields): Animal {
   const ownId = fields.eid && idOfEid(fields.eid);
   const id = ownId && !herd.get(ownId) ? ownId : device.newId();
-  return withoutUndefined({ ...fields, id, ...FIRST_STAMP });
+  return unsaved({ ...fields, id });
 }
 
 export function refuseTooMany(herd: Herd, adding: number): void {

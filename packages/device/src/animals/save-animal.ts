@@ -7,7 +7,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
-import { isArrival, readListings, relist } from './listings';
+import { noteBirthDates, readListedIds } from './listings';
 import { newAnimal, writeNewAnimals } from './new-animals';
 import { herdOf, noteAdded, readHerd } from './read-herd';
 
@@ -42,11 +42,7 @@ export function editAnimal(
     const before = requireAnimal(herd, id).animal;
     const fields = checkedFields(patch, before, herd, device.today());
     const after = await change.edit('animals', id, fields, opened);
-    const { bornOn } = after;
-    if (bornOn !== before.bornOn) {
-      const arrivals = (await readListings(change, id)).filter(isArrival);
-      await relist(change, arrivals, (each) => (each.id === id ? { ...each, bornOn } : each));
-    }
+    await noteBirthDates(change, [{ before, after }]);
     return after;
   });
 }
@@ -67,7 +63,7 @@ export function replaceTag(
 
 export function deleteAnimal(device: Device, farmId: string, id: string): Promise<void> {
   return changeHerd(device, farmId, async (change, herd) => {
-    if ((await readListings(change, id)).some(({ deletedAt }) => !deletedAt))
+    if ((await readListedIds(change, id)).has(id))
       refuse('', 'This animal is on a record. Take it off its records first, or merge it.');
     if (herd.all.some(({ animal }) => animal.damId === id || animal.sireId === id))
       refuse('', 'This animal has offspring in the book, so it cannot be deleted.');

@@ -9,6 +9,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import { nameRecord } from '@stockbook/domain/records/name-record';
 import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import { mapInSteps, type OnProgress, stageOf } from '@stockbook/domain/values/steps';
+import { herdOf } from '../animals/read-herd';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { openBook } from '../records/book';
@@ -18,6 +19,7 @@ import { readRow } from '../store/rows';
 import { farmSetting, type Setting } from '../store/settings';
 import { selectBodies } from '../store/sqlite';
 import { checkImport } from './check-import';
+import { removeAnimals, writeAnimals } from './import-animals';
 import { type ImportPlan, planImport } from './plan-import';
 
 /** An import made on this device that can still be undone. */
@@ -27,6 +29,7 @@ export interface PastImport {
   at: number;
   recordCount: number;
   created: [NamedTable, string][];
+  newAnimalIds?: string[];
   /** The farm's own records that it changed, as they were and as it left them. */
   mended?: RecordChange[];
 }
@@ -74,11 +77,23 @@ export async function applyImport(
     const checked =
       plan.checked ??
       (await checkImport(change, plan, options.answer, stageOf(options.onProgress, 0, 0.2)));
+    const newAnimalIds =
+      plan.animals.length > 0
+        ? await writeAnimals(change, await herdOf(device, change), plan.animals)
+        : [];
     const created = await writeSetup(change, plan);
     const mended = (
       await writeChecked(change, checked, stageOf(options.onProgress, plan.checked ? 0 : 0.2, 0.7))
     ).slice(records.length);
-    const made = { id, fileName, at: device.now(), recordCount: records.length, created, mended };
+    const made = {
+      id,
+      fileName,
+      at: device.now(),
+      recordCount: records.length,
+      created,
+      newAnimalIds,
+      mended,
+    };
     const listed = [made, ...((await pastImports(farmId).read(change.sql)) ?? [])];
     if (records.length > 0)
       await pastImports(farmId).write(change.sql, listed.slice(0, IMPORTS_LISTED));
@@ -121,7 +136,12 @@ export function undoImport(
   return changeFarm(device, farmId, async (change) => {
     const setup = await change.setup();
     const listed = (await pastImports(farmId).read(change.sql)) ?? [];
-    const { created = [], mended = [] } = listed.find((each) => each.id === importId) ?? {};
+    const {
+      at = 0,
+      created = [],
+      newAnimalIds = [],
+      mended = [],
+    } = listed.find((each) => each.id === importId) ?? {};
     const records = await selectBodies<StockRecord>(
       change.sql,
       `SELECT body FROM records WHERE copy = ? AND deleted_at IS NULL AND body ->> '$.importId' = ?`,
@@ -144,6 +164,7 @@ export function undoImport(
     const checked = await checkChanges(openBook(change, setup), edits, { answer }).catch(explain);
     await writeChecked(change, checked, onProgress);
 
+    await removeAnimals(change, newAnimalIds, at);
     for (const [table, id] of created) {
       const untouched = !(await readRow(change, table, id))?.seen;
       if (untouched && !(await findUse(change, id))) await change.remove(table, id);

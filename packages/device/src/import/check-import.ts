@@ -2,11 +2,13 @@ import { checkChanges, type Checked } from '@stockbook/domain/corrections/check-
 import { totalOf } from '@stockbook/domain/corrections/compare';
 import { type Answer, goAhead, type Question } from '@stockbook/domain/corrections/question';
 import type { Candidate } from '@stockbook/domain/import/already-held';
+import type { PlannedAnimal } from '@stockbook/domain/import/animal-book';
 import type { RowNote } from '@stockbook/domain/import/imported-row';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
 import { Refusal } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
+import { unsaved } from '../animals/new-animals';
 import type { FarmChange } from '../farm-change';
 import { readBalances } from '../ledger/holdings';
 import { openBook } from '../records/book';
@@ -15,6 +17,8 @@ import { openBook } from '../records/book';
 export interface Additions {
   added: readonly Candidate[];
   setup: Setup;
+  /** Those that are new, or that the file says more about. */
+  animals: readonly PlannedAnimal[];
 }
 
 export interface ImportForecast {
@@ -29,12 +33,21 @@ export interface ImportForecast {
 
 export function checkImport(
   change: FarmChange,
-  { added, setup }: Additions,
+  { added, setup, animals }: Additions,
   answer: Answer | undefined,
   onProgress: OnProgress,
 ): Promise<Checked> {
   const changes = added.map(({ record }) => ({ after: record, placed: true }));
-  return checkChanges(openBook(change, setup), changes, { answer, rows: added, onProgress });
+  const stored = openBook(change, setup);
+  const book: typeof stored = {
+    ...stored,
+    async animals(ids) {
+      const planned = animals.filter(({ id }) => ids.includes(id)).map(unsaved);
+      const others = ids.filter((id) => !planned.some((animal) => animal.id === id));
+      return planned.concat(await stored.animals(others));
+    },
+  };
+  return checkChanges(book, changes, { answer, rows: added, onProgress });
 }
 
 /** Runs the check with each warning confirmed, and any other question given its likely answer. */

@@ -43,6 +43,7 @@ import { ledgerSource } from '../ledger/source';
 import { type Additions, forecastImport, type ImportForecast } from './check-import';
 import { derivedId, derivedRecordId } from './derived-id';
 import { findEarlier } from './find-earlier';
+import { readAnimalBook } from './import-animals';
 
 /** What the file and the user have said, beyond the rows. */
 interface Told {
@@ -128,24 +129,27 @@ export async function planImport(
   const problems = [...unread];
   const isEmpty = !(await ledgerSource(device, farmId).span());
   const farmChanges = takeSetup(rows, { names, setup: before, isEmpty }, problems);
+  const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
+    ? [...rows].reverse()
+    : rows;
+  const stockTypeIdOf = (name: string): string => names.stockTypeIdOf(name);
+  const tags = await readAnimalBook(device, farmId, oldestFirst, { answers, stockTypeIdOf });
   const candidates: Candidate[] = [];
   const addCandidate = (imported: ImportedRow): void => {
     const record = compacted({
+      importId,
       ...names.resolve(imported),
+      animals: imported.animals && tags.listOf(imported),
       id: idOf(imported),
       ...stamp,
       dayOrder: 0,
       reconciledAt: imported.reconciled ? nowMs : undefined,
-      importId,
     });
     refuseAny(schemaProblems(recordSchema, record));
     refuseAny([...entryProblems(record, names.lookUps, today), ...shapeProblems(record)]);
     const { row, id: exportedId, leftShortfall } = imported;
     candidates.push({ row, exportedId, record, leftShortfall });
   };
-  const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
-    ? [...rows].reverse()
-    : rows;
   await forEachInSteps(
     oldestFirst,
     (row) => noteRefusal(problems, row.row, () => addCandidate(row)),
@@ -168,9 +172,11 @@ export async function planImport(
   const records = added.map(({ record }) => record);
   const { setup, setupChanges } = names.neededBy(records, isEmpty && records.length > 0);
   await pauseIfLong(records);
+  const animals = tags.changedBy(records);
   const newNames = names.newNames(records, candidates);
   const fileQuestions = [
     ...nameQuestions(newNames, rows, { setup: before, answers }),
+    ...tags.questions.values(),
     ...questions,
   ];
   await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);
@@ -181,14 +187,14 @@ export async function planImport(
       : await readFarm(device, farmId, (farm) =>
           forecastImport(
             new FarmChange(device, farm),
-            { added, setup },
+            { added, setup, animals },
             stageOf(onProgress, 0.7, 1),
           ),
         );
   forecast.problems.sort((a, b) => a.row - b.row);
   return {
     ...{ importId, farmId, revision, rows, added, records, setupChanges, setup, ...forecast },
-    ...{ farmChanges, newNames, fileQuestions, told: { answers, facts } },
+    ...{ animals, farmChanges, newNames, fileQuestions, told: { answers, facts } },
     skipped: candidates.length - added.length,
   };
 }

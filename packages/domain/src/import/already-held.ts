@@ -1,3 +1,4 @@
+import { readingsOf } from '../animals/readings';
 import { id as idSchema } from '../model/fields';
 import { fieldsWith, type StockRecord } from '../model/record';
 import { DOCKET_FIELDS, LINE_FIELDS } from '../model/record-fields/docket';
@@ -39,6 +40,14 @@ function contentOf(record: StockRecord): string {
     ...values.map((value) => (typeof value === 'string' ? nameKey(value) || undefined : value)),
     ...[weight, typedTotalCents(record) ?? 0, typedFeesCents(record)],
   ]);
+}
+
+/** Records that list different animals are different, however alike in all else. */
+function takeSame(alike: StockRecord[] | undefined, record: StockRecord): StockRecord | undefined {
+  const [first] = readingsOf(record);
+  const at =
+    alike?.findIndex(({ animals }) => !first || !animals || animals.includes(first.id)) ?? -1;
+  return at < 0 ? undefined : alike?.splice(at, 1)[0];
 }
 
 /**
@@ -88,7 +97,9 @@ export async function notYetHeld(
   await mapInSteps(candidates, (candidate) => {
     const { exportedId, record } = candidate;
     const same =
-      byId.get(exportedId) ?? byId.get(record.id) ?? spare.made.get(contentOf(record))?.shift();
+      byId.get(exportedId) ??
+      byId.get(record.id) ??
+      takeSame(spare.made.get(contentOf(record)), record);
     candidate.held = same;
     if (!same) {
       added.push(candidate);

@@ -1,3 +1,4 @@
+import type { AnimalFields } from '../model/animal';
 import type { Fee, FieldWith, RecordInput } from '../model/record';
 import type { Format } from '../values/format';
 import { Refusal } from '../values/refusal';
@@ -11,11 +12,9 @@ export interface ImportedAnimal {
   row: number;
   eid?: string;
   vid?: string;
-  colour?: string;
-  oldTags?: string;
-  sex?: string;
-  breed?: string;
-  bornOn?: string;
+  /** From an export. It settles which animal this is, whatever its tags. */
+  key?: string;
+  traits?: AnimalFields;
   dam?: string;
   sire?: string;
   weightMilli?: number;

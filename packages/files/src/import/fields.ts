@@ -72,6 +72,9 @@ const OWN_COLUMNS = {
   birthDate: ['Birth date', 'birth date|date of birth|dob|birthday'],
   dam: ['Dam', 'dam'],
   sire: ['Sire', 'sire'],
+  ownWeight: ['Own weight', 'own weight'],
+  animalNotes: ['Animal notes', 'animal notes'],
+  animalKey: ['Animal key', 'animal key'],
 } satisfies Record<string, Heading>;
 
 /** Columns that a layout turns into those of the records sheet. Most are known by a pattern. */
@@ -134,6 +137,7 @@ export const ANIMAL_TRAITS: readonly Field[] = [
   'birthDate',
   'dam',
   'sire',
+  'animalNotes',
 ];
 
 /** In the order that the numbers of one row apply. */
@@ -183,6 +187,7 @@ export const NUMBER_FIELDS: readonly Field[] = [
   'pricePerWeight',
   ...FEE_FIELDS,
   'docketLine',
+  'ownWeight',
   'stockUnits',
   'taxRate',
   'amountPaid',

@@ -7,7 +7,7 @@ import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
 import { PLAIN_COLUMNS } from './fields';
-import { readAnimal } from './read-animal';
+import { hasTag } from './read-animal';
 import type { TableRow } from './table';
 
 export const YES = /^(yes|y|true|1|x|✓)$/i;
@@ -50,7 +50,7 @@ function sireOfMating(
   row: TableRow,
   kind: RecordKind,
 ): Partial<ImportedRow['fields']> {
-  return kind === 'mating' && !readAnimal(reader, row) ? { matedTo: reader.name(row, 'sire') } : {};
+  return kind === 'mating' && !hasTag(reader, row) ? { matedTo: reader.name(row, 'sire') } : {};
 }
 
 /** The columns that are each one field. `drop` is told of a value that the kind has no place for. */

@@ -80,7 +80,7 @@ export function readRecord(
   leftOut: RowNote[],
 ): ImportedRow {
   const date = reader.day(row);
-  const animal = readAnimal(reader, row);
+  const animal = readAnimal(reader, row, farm, leftOut);
   const { quantity = 1, unit } =
     animal && !reader.text(row, 'quantity') ? {} : readQuantity(reader, row, kind);
   const quantityMilli = toScaled(quantity, MILLI);

@@ -10,7 +10,8 @@ import { hasRowPerAnimal } from './columns/animal-columns';
 import { columnOf, type Grid } from './grid';
 import { kindMeanings } from './kind-words';
 import { LEAVE_OUT } from './questions';
-import { joinAnimal } from './read-animal';
+import { joinAnimal } from './join-animals';
+import { readAnimal } from './read-animal';
 import { readRecord } from './read-record';
 import type { Reading } from './reading';
 import type { Column, TableRow } from './table';
@@ -122,8 +123,15 @@ export async function readRows(
       leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
       return;
     }
+    const above = rows.at(-1);
+    // In an export, a record's figures are on the first of its rows.
+    if (above?.animals && id.allows(above.id) && above.id === reader.text(row, 'id')) {
+      const animal = readAnimal(reader, row, farm, leftOut);
+      if (animal) above.animals.push(animal);
+      return;
+    }
     const record = compacted(readRecord(reader, row, { kind, farm }, leftOut));
-    if (!joinAnimal(rows.at(-1), record)) rows.push(record);
+    if (!joinAnimal(above, record)) rows.push(record);
   };
   await forEachInSteps(
     grid.rows,

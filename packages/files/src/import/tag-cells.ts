@@ -1,5 +1,4 @@
 import { readTag } from '@stockbook/domain/animals/tags';
-import { MOST_VID_LENGTH } from '@stockbook/domain/model/animal';
 import { refuse } from '@stockbook/domain/values/refusal';
 
 /** What Excel saves after it has shown a tag as 9.82E+14. */
@@ -28,7 +27,6 @@ export function unmarked(text: string): string {
 
 export function vidIn(text: string): string {
   const vid = unmarked(text);
-  if (vid.length > MOST_VID_LENGTH)
-    refuse('vid', `Keep a visual tag to ${MOST_VID_LENGTH} characters.`);
-  return vid;
+  const read = readTag(vid);
+  return 'problem' in read && vid === text ? refuse('vid', read.problem) : vid;
 }

@@ -42,7 +42,7 @@ function companyJoined(record: StockRecord, { cohorts }: Holding): Company | und
   const arrival = KINDS[record.kind].effect === 'in' ? record.id : undefined;
   const group = groupMeant(record) ?? arrival;
   if (group !== undefined) return { group, mob: record.mob };
-  const first = cohorts.oldest();
+  const first = cohorts.guessedMilli === 0 ? cohorts.oldest() : undefined;
   const isOneGroup = first && cohorts.sizeOf(first.group) === cohorts.sizeOf();
   return isOneGroup ? { group: first.group, mob: first.mob } : undefined;
 }

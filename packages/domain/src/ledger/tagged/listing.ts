@@ -2,13 +2,13 @@ import { weighedReadings } from '../../animals/readings';
 import type { StockRecord } from '../../model/record';
 import { KINDS } from '../../records/kinds';
 import { toDayNumber } from '../../values/day';
-import { ONE_MILLI, sumOf } from '../../values/decimal';
+import { multiplyDivide, ONE_MILLI, sumOf } from '../../values/decimal';
 import { type Cohort, groupMeant, newCohort } from '../cohort';
 import { count, meantAt, move, remove, weigh } from '../effects';
 import { carriedBy, type Holding, NO_WEIGHINGS, receive, treat, withhold } from '../holding';
 import type { LedgerObserver, Reweighed } from '../observer';
 import { liveWeightOf, type Weight } from '../weight';
-import { minus, NONE_WITHHELD, plus, withheldBy } from '../withheld';
+import { minus, NONE_WITHHELD, plus, type Withheld, withheldBy } from '../withheld';
 import { follow, passageAt } from './follow';
 import { cohortKey, type Lot, type Marks, Members, withWeight } from './lot';
 import {
@@ -23,6 +23,10 @@ import {
 import { listed, type Passage, reachOf } from './passage';
 import { lastWeightOf, partsOfLots, type Pick, pick } from './pick';
 import { type Batch, milliOf, type Roll } from './roll';
+
+function couldHave({ treated, maybe }: Marks): Withheld {
+  return either(treated, maybe);
+}
 
 /** Applies one record that lists animals. */
 export class Listing {
@@ -77,7 +81,7 @@ export class Listing {
     this.regroup(picks);
     const cohorts: Cohort[] = picks.map(({ chosen }) => chosen.taken);
     if (untaggedMilli > 0) cohorts.push({ ...untagged, quantityMilli: untaggedMilli });
-    const withheld = this.sum(({ treated, maybe }) => either(treated, maybe));
+    const withheld = this.sum(couldHave);
     const carried = carriedBy(untagged.group, withheld);
     receive(this.holding, { cohorts, guessedMilli: 0 }, record.quantityMilli, carried);
   }
@@ -122,13 +126,13 @@ export class Listing {
     const isOneGroup = more.length === 0 && holding.cohorts.sizeOf(group) >= listedMilli;
     withhold(holding, withheldBy(record, listedMilli, true), isOneGroup ? group : undefined);
     // An animal that is treated twice is still one head.
-    limitWithheld(holding, plus(others, this.sum()));
+    limitWithheld(holding, plus(others, this.sum(couldHave)));
     const meantMilli = holding.cohorts.sizeOf(groupMeant(record));
     if (untaggedMilli > 0) treat(holding, { ...record, quantityMilli: untaggedMilli }, !meantMilli);
     if (meantMilli > 0) this.observer?.treated?.(record, holding, meantMilli);
   }
 
-  /** The others here take the record's weight only where it has untagged head. */
+  /** With untagged head, it is also a sample of the others here. */
   private weigh(): void {
     const { record, holding, batches, observer } = this;
     const rest = this.restWeight();
@@ -136,9 +140,11 @@ export class Listing {
       this.regroup(batches);
       return;
     }
+    const meantMilli = meantAt(holding, record);
     const picks = pick(holding, batches, groupMeant(record));
     const cohorts = picks.flatMap(({ chosen }) => (chosen ? holding.cohorts.lift(chosen) : []));
-    if (rest && this.untaggedMilli > 0) weigh(record, holding, rest, observer);
+    const others = this.restWeight(meantMilli);
+    if (others && this.untaggedMilli > 0) weigh(record, holding, others, observer);
     const reweighed = this.regroup(picks);
     holding.cohorts.add({ cohorts, guessedMilli: 0 });
     holding.openWeighings = NO_WEIGHINGS;
@@ -193,7 +199,7 @@ export class Listing {
     return reweighed;
   }
 
-  private sum(ofOne = (marks: Marks) => marks.treated): Marks['treated'] {
+  private sum(ofOne = (marks: Marks) => marks.treated): Withheld {
     return sumMarks(this.batches, ({ from }) => ofOne(this.marks.get(from) as Marks));
   }
 
@@ -207,13 +213,14 @@ export class Listing {
     return head > 0 ? { totalMilli, head, dayNumber: this.dayNumber } : undefined;
   }
 
-  /** What the record's own weight leaves for the others. */
-  private restWeight(): Weight | undefined {
+  /** What the record's mean weight leaves for the others, of its own head or of the stock that it samples. */
+  private restWeight(sampledMilli = 0): Weight | undefined {
     const [whole, own] = [liveWeightOf(this.record), this.weightOf(this.batches)];
     if (!whole || !own) return whole;
-    const totalMilli = whole.totalMilli - own.totalMilli;
+    const head = Math.max(whole.head, Math.floor(sampledMilli / ONE_MILLI));
+    const totalMilli = multiplyDivide(whole.totalMilli, head, whole.head) - own.totalMilli;
     return this.untaggedMilli > 0 && totalMilli > 0
-      ? { ...whole, totalMilli, head: whole.head - own.head }
+      ? { ...whole, totalMilli, head: head - own.head }
       : undefined;
   }
 }

@@ -5,23 +5,26 @@ import type { Weight } from '../weight';
 import { NONE_WITHHELD, type Withheld } from '../withheld';
 import type { Whereabouts } from './passage';
 
-/** An animal's last two weights, each with its day number, the later first: ",330000,20100,300000,20070". */
+/** An animal's last two weights, each with its day number, the later first: "=330000,20100=300000,20070". */
 export type Weights = string;
 
+export function weightIn(weights: Weights, start = 0): Weight | undefined {
+  const comma = start < 0 ? -1 : weights.indexOf(',', start);
+  if (comma < 0) return undefined;
+  const totalMilli = Number(weights.slice(start + 1, comma));
+  return { totalMilli, head: 1, dayNumber: parseInt(weights.slice(comma + 1), 10) };
+}
+
 export function weightsIn(weights: Weights): [last?: Weight, before?: Weight] {
-  const figures = weights.split(',');
-  const at = (index: number): Weight | undefined =>
-    figures[index] === undefined
-      ? undefined
-      : { totalMilli: Number(figures[index]), head: 1, dayNumber: Number(figures[index + 1]) };
-  return [at(1), at(3)];
+  return [weightIn(weights), weightIn(weights, weights.indexOf('=', 1))];
 }
 
 /** A second weight on one day replaces the first. */
 export function withWeight(weights: Weights, weightMilli: number, dayNumber: number): Weights {
-  const [last, before] = weightsIn(weights);
-  const kept = last?.dayNumber === dayNumber ? before : last;
-  return `,${weightMilli},${dayNumber}${kept ? `,${kept.totalMilli},${kept.dayNumber}` : ''}`;
+  const second = weights.indexOf('=', 1);
+  const last = second < 0 ? weights : weights.slice(0, second);
+  const day = `,${dayNumber}`;
+  return `=${weightMilli}${day}${last.endsWith(day) ? weights.slice(last.length) : last}`;
 }
 
 /** Each animal's id and weights. They stay as stored text until a record names one of them. */

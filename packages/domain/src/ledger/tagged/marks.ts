@@ -7,7 +7,6 @@ import { endWithholding, type Holding } from '../holding';
 import {
   atMost,
   lesser,
-  minus,
   NONE_WITHHELD,
   ofAnyOne,
   plus,
@@ -78,7 +77,7 @@ export function withheldByTag(
     atMost(open.among, quantityMilli - milliOf(batches)),
   );
   const here = plus(withheldAt(holding, record), broughtBy(batches, holding, record));
-  const most = atMost(plus(treated, lesser(could, minus(here, treated))), quantityMilli);
+  const most = atMost(lesser(plus(treated, could), here), quantityMilli);
   const isOpen = treated === NONE_WITHHELD && most !== NONE_WITHHELD;
   const answers = isOpen ? open.answers.filter((answer) => answer === 'stayed') : [];
   const settled = answers.find((answer) => answer === open.settled);

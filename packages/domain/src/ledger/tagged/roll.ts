@@ -4,7 +4,7 @@ import { MapOf } from '../../values/map-of';
 import type { Place } from '../entry';
 import type { Holding } from '../holding';
 import type { Weight } from '../weight';
-import { type Lot, type Weights, weightsIn } from './lot';
+import { type Lot, type Weights, weightIn } from './lot';
 
 /** A listed animal, with what it weighed before. */
 export interface Member {
@@ -50,7 +50,7 @@ export class Roll {
     for (const reading of readings) {
       const from = lotOf(reading.id);
       const weights = from?.members.byId.get(reading.id) ?? '';
-      const [last] = weightsIn(weights);
+      const last = weightIn(weights);
       const key = `${last?.dayNumber ?? ''}${reading.weightMilli ? '=' : ' '}${reading.bornOn ?? ''}`;
       byLot.at(from).at(key).members.push({ reading, weights, last });
     }
