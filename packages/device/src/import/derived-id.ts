@@ -11,5 +11,6 @@ export function derivedId(farmId: string, key: string): string {
 
 /** It starts with the day, so that a large import fills the index of ids in order. */
 export function derivedRecordId(farmId: string, date: Day, key: string): string {
-  return date.replaceAll('-', '') + derivedId(farmId, key).slice(8);
+  // Joined, it is one string. Added, it would keep all of its parts.
+  return [date.replaceAll('-', ''), derivedId(farmId, key).slice(8)].join('');
 }

@@ -34,7 +34,7 @@ export interface Difference {
 }
 
 export interface Comparison {
-  /** By record id: the changed records, and every other that takes, counts, weighs or treats. */
+  /** By record id: the changed records but for plain additions, and every other that takes, counts, weighs or treats. */
   outcomes: Map<string, Difference>;
   shortages: Shortage[];
   /** The stock concerned, after its last record. */
@@ -53,21 +53,23 @@ interface Step {
 const BOTH: readonly Side[] = ['before', 'after'];
 const ONLY = { before: ['before'], after: ['after'] } as const;
 
-function stepsOf(changes: readonly RecordChange[]): Step[] {
-  const steps: Step[] = [];
+function forEachVersion(
+  changes: readonly RecordChange[],
+  visit: (record: StockRecord, side: Side, change: RecordChange) => unknown,
+): void {
   for (const change of changes) {
-    if (!changesLedger(change.before, change.after)) continue;
-    for (const side of BOTH) {
-      const record = change[side];
-      if (record && !record.deletedAt) steps.push({ record, sides: ONLY[side], change });
-    }
+    const { before, after } = change;
+    if (!changesLedger(before, after)) continue;
+    if (before && !before.deletedAt) visit(before, 'before', change);
+    if (!after.deletedAt) visit(after, 'after', change);
   }
-  return steps;
 }
 
 /** The versions that the ledger gains or loses. */
 export function versionsOf(changes: readonly RecordChange[]): StockRecord[] {
-  return stepsOf(changes).map(({ record }) => record);
+  const versions: StockRecord[] = [];
+  forEachVersion(changes, (record) => versions.push(record));
+  return versions;
 }
 
 /** Of one stock type, over all its places. */
@@ -85,6 +87,13 @@ function lacking(outcome: Outcome | undefined): number {
   return groupMeant(record) ? Math.max(0, record.quantityMilli - meantMilli) : 0;
 }
 
+/** A new record that only adds, takes or moves stock. No rule asks what it met, and an import has very many. */
+function isPlainAddition(change: RecordChange | undefined, outcome: Outcome | undefined): boolean {
+  if (!change || change.before || !outcome || outcome.withheld || outcome.lastWeights) return false;
+  const { kind } = outcome.record;
+  return kind !== 'opening' && (KINDS[kind].effect === 'in' || takesStock(kind));
+}
+
 /** Runs the ledger with and without the changes, side by side. */
 export async function compareLedgers(
   history: History,
@@ -99,7 +108,10 @@ export async function compareLedgers(
     before: new Ledger(decodeHoldings(start)),
     after: new Ledger(decodeHoldings(start)),
   };
-  const steps = stepsOf(changes);
+  const steps: Step[] = [];
+  forEachVersion(changes, (record, side, change) =>
+    steps.push({ record, sides: ONLY[side], change }),
+  );
   const changedIds = new Set(
     history.records.length > 0 ? steps.map(({ record }) => record.id) : [],
   );
@@ -113,12 +125,16 @@ export async function compareLedgers(
   const take = (step: Step, index: number): void => {
     const { record, sides, change } = step;
     const noted = change ?? KINDS[record.kind].effect !== 'in';
-    const difference = comparison.outcomes.get(record.id) ?? {};
+    const difference = comparison.outcomes.get(record.id) ?? {
+      before: undefined,
+      after: undefined,
+    };
     for (const side of sides) {
       if (noted) difference[side] = outcomeOf(comparison[side], record, setup, !!change);
       comparison[side].apply(record);
     }
-    if (noted) comparison.outcomes.set(record.id, difference);
+    if (noted && !isPlainAddition(change, difference.after))
+      comparison.outcomes.set(record.id, difference);
     watch.note(step);
     // Both versions of a record that kept its place apply before the balances are compared.
     const next = steps[index + 1];

@@ -33,7 +33,7 @@ export function outcomeOf(
   const meantMilli = ledger.meantBy(record, (held) =>
     isLivestock(setup.stockType(held.stockTypeId)),
   );
-  const outcome: Outcome = { record, meantMilli };
+  const outcome: Outcome = { record, meantMilli, withheld: undefined, lastWeights: undefined };
   if (!isLivestock(setup.stockType(record.stockTypeId))) return outcome;
   if (goesForMeat(record) || record.treatedOnes) outcome.withheld = ledger.withheldFrom(record);
   if (isChanged && KINDS[record.kind].effect !== 'in' && liveWeightOf(record)) {

@@ -43,6 +43,17 @@ interface Naming {
   idFor: (key: string) => string;
 }
 
+function* namesIn(
+  rows: readonly ImportedRow[],
+  table: keyof Named,
+  own: (row: ImportedRow) => (string | undefined)[] = () => [],
+): Generator<string> {
+  for (const row of rows) {
+    for (const name of own(row)) if (name) yield name;
+    for (const field of REFERRING[table]) if (row.names[field]) yield row.names[field];
+  }
+}
+
 /** Finds the farm's rows by a file's names, and makes those that it lacks. */
 export class NameBook {
   readonly lookUps: LookUps = {
@@ -80,17 +91,12 @@ export class NameBook {
       locations: index(locations),
       contacts: index(contacts),
     };
-    const spellings = (
-      table: keyof Named,
-      own: (row: ImportedRow) => (string | undefined)[] = () => [],
-    ): Map<string, string> =>
-      usualSpellings(
-        rows.flatMap((row) => own(row).concat(REFERRING[table].map((field) => row.names[field]))),
-      );
     this.spellings = {
-      stockTypes: spellings('stockTypes', (row) => [row.stockType]),
-      locations: spellings('locations', (row) => [row.location, row.toLocation]),
-      contacts: spellings('contacts'),
+      stockTypes: usualSpellings(namesIn(rows, 'stockTypes', (row) => [row.stockType])),
+      locations: usualSpellings(
+        namesIn(rows, 'locations', (row) => [row.location, row.toLocation]),
+      ),
+      contacts: usualSpellings(namesIn(rows, 'contacts')),
     };
     // One row that names the unit is enough, wherever in the file it is.
     for (const { stockType, names, unit } of [...rows].reverse()) {
@@ -164,8 +170,8 @@ export class NameBook {
       ([label, value]) => [this.customKey(stockType, label), value] as const,
     );
     const input: RecordInput = {
-      ...fields,
       stockTypeId: stockType.id,
+      ...fields,
       locationId,
       toLocationId: staysPut ? locationId : this.locationId(row.toLocation),
       customValues: custom?.length ? Object.fromEntries(custom) : undefined,

@@ -17,10 +17,12 @@ class PackedRow implements SheetRow {
     readonly width: number,
     private readonly block: Block,
     private readonly first: number,
+    /** The cells after these are empty, and take no room. */
+    private readonly stored: number,
   ) {}
 
   cell(index: number): Cell {
-    if (index < 0 || index >= this.width) return '';
+    if (index < 0 || index >= this.stored) return '';
     const { text, ends } = this.block;
     const start = ends[this.first + index] ?? 0;
     const end = ends[this.first + index + 1];
@@ -36,16 +38,18 @@ export class PackedCells {
   /** Characters and cells, which is how long they would be as a CSV. */
   size = 0;
   private block: Block = { text: '', ends: [] };
-  private texts: string[] = [];
-  private ends = [0];
+  private readonly texts: string[] = [];
+  private readonly ends = [0];
 
   /** The row can be read once `finish` has been called. */
   add(row: number, cells: readonly (Cell | undefined)[]): SheetRow {
     const { texts, ends } = this;
-    const packed = new PackedRow(row, cells.length, this.block, ends.length - 1);
+    let stored = cells.length;
+    while (cells[stored - 1] === '') stored--;
+    const packed = new PackedRow(row, cells.length, this.block, ends.length - 1, stored);
     const start = ends.at(-1) ?? 0;
     let end = start;
-    for (const cell of cells) {
+    for (const cell of cells.slice(0, stored)) {
       const text = typeof cell === 'number' ? NUMBER_MARK + String(cell) : cell;
       if (text) texts.push(text);
       ends.push((end += text?.length ?? 0));
@@ -59,6 +63,8 @@ export class PackedCells {
     const { block, texts, ends } = this;
     block.text = texts.join('');
     block.ends = block.text.length < 2 ** 16 ? new Uint16Array(ends) : new Uint32Array(ends);
-    [this.block, this.texts, this.ends] = [{ text: '', ends: [] }, [], [0]];
+    this.block = { text: '', ends: [] };
+    texts.length = 0;
+    ends.length = 1;
   }
 }
