@@ -39,6 +39,8 @@ export interface ListItemProps extends PropsWithChildren {
 
 /** A title that takes more room than this many letters has its figure under it, not beside it. */
 const LONG_TITLE = 30;
+/** A second line longer than this runs under the figure, where it would wrap beside it. */
+const LONG_DETAIL = 24;
 
 function Words({
   title,
@@ -54,6 +56,8 @@ function Words({
 }: ListItemProps): ReactElement {
   const styles = useStyles();
   const long = title.length * PixelRatio.getFontScale() > LONG_TITLE;
+  const second = detail ? <Text variant="detail">{detail}</Text> : null;
+  const under = Boolean(figure) && !figureDetail && !across && Number(detail?.length) > LONG_DETAIL;
   return (
     <View style={styles.words}>
       <View style={styles.line}>
@@ -61,7 +65,7 @@ function Words({
           <Text variant={minor ? 'body' : 'label'} colour={colour}>
             {title}
           </Text>
-          {detail ? <Text variant="detail">{detail}</Text> : null}
+          {!under && second}
         </View>
         {across && <View style={styles.between}>{children}</View>}
         {(figure ?? value ?? figureDetail) !== undefined && (
@@ -80,6 +84,7 @@ function Words({
             ) : null}
           </View>
         )}
+        {under && <View style={styles.under}>{second}</View>}
       </View>
       {!across && children}
     </View>
@@ -118,7 +123,7 @@ export function ListItem(props: ListItemProps): ReactElement {
       />
     );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, open && styles.selected]}>
       {onPress ? (
         <Pressable
           role={selected === undefined ? 'button' : choice}
@@ -127,7 +132,7 @@ export function ListItem(props: ListItemProps): ReactElement {
           onPress={press}
           style={({ pressed }) => [
             styles.body,
-            (open || selected) && styles.selected,
+            selected && styles.selected,
             pressed && styles.pressed,
           ]}
         >
@@ -172,6 +177,7 @@ const useStyles = themedStyles((colours) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   wide: { flexBasis: '70%' },
+  under: { width: '100%' },
   first: { flexGrow: 0, flexBasis: '32%' },
   between: { flex: 1, gap: 8 },
   last: { width: 128 },

@@ -11,6 +11,7 @@ import { Section } from './section';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { SearchField, TextField } from './text-field';
+import { useIsWide } from './theme';
 import { usePress } from './use-press';
 
 /** A way to add an option in place. `save` gives the new option's value, or throws a Refusal. */
@@ -75,6 +76,8 @@ export function PickerSheet<Value extends string>({
   const [search, setSearch] = useState('');
   const [creating, setCreating] = useState(false);
   const long = options.length > LONG_LIST;
+  const wide = useIsWide();
+  const matches = matching(options, search, ({ label, detail = '' }) => `${label} ${detail}`);
   const choose = (chosen: Value): void => {
     onClose();
     onChange(chosen);
@@ -100,13 +103,20 @@ export function PickerSheet<Value extends string>({
     <Sheet title={title} onClose={onClose} scroll={false} tall={long} footer={footer}>
       {long && (
         <Block style={styles.search}>
-          <SearchField label="Search" value={search} onChange={setSearch} />
+          <SearchField
+            label="Search"
+            value={search}
+            onChange={setSearch}
+            autoFocus={wide}
+            submitBehavior={wide ? 'submit' : undefined}
+            onSubmitEditing={() => wide && search && matches[0] && choose(matches[0].value)}
+          />
         </Block>
       )}
       <Section />
       <FlatList
         role="radiogroup"
-        data={matching(options, search, ({ label, detail = '' }) => `${label} ${detail}`)}
+        data={matches}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}

@@ -104,12 +104,12 @@ export function AnimalForm({ life }: { life?: AnimalLife }): ReactElement {
       <FormProvider {...form}>
         <TagFields autoFocus={!id} />
       </FormProvider>
-      <Columns>
+      <Columns least={150}>
         <FormPicker control={control} name="sex" label="Sex" options={SEX_OPTIONS} />
         <FormText control={control} name="breed" label="Breed" autoCapitalize="words" />
       </Columns>
       <FormDate clearable control={control} name="bornOn" label="Born" max={useToday()} />
-      <Columns>
+      <Columns least={150}>
         <ParentField label="Dam" childId={id} {...dam} />
         <ParentField label="Sire" childId={id} {...sire} />
       </Columns>

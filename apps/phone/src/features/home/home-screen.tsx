@@ -7,6 +7,7 @@ import { HomeAlarms } from '../alarms/alarm-sections';
 import { BackupSection } from '../backup/backup-section';
 import { UpdateNotice } from '../browser/in-browser';
 import { SpeciesOffer } from '../species/species-offer';
+import { RunNotice } from '../yard/run-notice';
 import { HomeCover } from './home-cover';
 import { NeedsAttention } from './needs-attention';
 import { Shortcuts } from './shortcuts';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
       <ScrollView style={styles.page} contentContainerStyle={styles.fill}>
         <HomeCover />
         <View style={[styles.fill, styles.sections]}>
+          <RunNotice />
           {!wide && <Shortcuts />}
           <UpdateNotice />
           <View style={[styles.fill, styles.spaced, wide && styles.across]}>

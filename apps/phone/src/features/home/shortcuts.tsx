@@ -6,7 +6,6 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
 import { BOOK_PAGES } from '../more/menu';
-import { RunNotice } from '../yard/run-notice';
 
 const FOUR_ABREAST = 360;
 
@@ -17,24 +16,21 @@ export function Shortcuts(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const minWidth = pages.length < 4 ? '30%' : width < FOUR_ABREAST * fontScale ? '40%' : '20%';
   return (
-    <>
-      <RunNotice />
-      <View style={styles.shortcuts}>
-        {pages.map(({ title, icon, href }) => (
-          <Pressable
-            key={href}
-            role="button"
-            onPress={() => router.navigate(href)}
-            style={({ pressed }) => [styles.shortcut, { minWidth }, pressed && styles.pressed]}
-          >
-            <Icon name={icon} />
-            <Text variant="label" colour="green">
-              {title}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-    </>
+    <View style={styles.shortcuts}>
+      {pages.map(({ title, icon, href }) => (
+        <Pressable
+          key={href}
+          role="button"
+          onPress={() => router.navigate(href)}
+          style={({ pressed }) => [styles.shortcut, { minWidth }, pressed && styles.pressed]}
+        >
+          <Icon name={icon} />
+          <Text variant="label" colour="green">
+            {title}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
   );
 }
 

@@ -13,6 +13,7 @@ import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { toastError } from '@/ui/toast';
 import { IMPORT_IS_OPEN, useDropped } from '../drop/use-dropped';
 import { openChosenFile } from './chosen-file';
@@ -23,6 +24,7 @@ import { PastImports } from './past-imports';
 export function ImportScreen(): ReactElement {
   const device = useDevice();
   const { farmId, setup } = useFarm();
+  const wide = useIsWide();
   const reading = useLongWork();
   const opening = useMutation({
     mutationFn: (asset: DocumentPickerAsset) =>
@@ -67,7 +69,10 @@ export function ImportScreen(): ReactElement {
           />
         )}
         <Text>
-          Bring in a CSV or Excel file. You see what it will add before anything is saved.
+          {wide
+            ? 'Choose a CSV or Excel file, or drop it on this window.'
+            : 'Bring in a CSV or Excel file.'}{' '}
+          You see what it will add before anything is saved.
         </Text>
       </Block>
       <Section>

@@ -13,7 +13,7 @@ import { FirstSteps } from './first-steps';
 import { MapButtons } from './map-buttons';
 import { MapKey } from './map-key';
 import { PlaceCard } from './place-card';
-import { PlacePicker } from './place-picker';
+import { PlaceList, PlacePicker } from './place-picker';
 import { type TaskState, useTaskSteps } from './task';
 import { TaskPrompt } from './task-prompt';
 import type { FarmBase } from './use-base';
@@ -47,7 +47,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
 
   const paddockCount = scene.paddocks.length;
   const choosingDestination = task.doing === 'movingStock';
-  useEffect(() => controls.current?.showWholeFarm(), [paddockCount, choosingDestination]);
+  useEffect(() => controls.current?.showWholeFarm(), [paddockCount, choosingDestination, wide]);
   const revealAbove = (cardHeight: number, pinId?: string): void => {
     const marker = scene.markers.find((each) =>
       pinId ? each.pinId === pinId : each.placeId === place?.id,
@@ -93,6 +93,7 @@ export function FarmMap(props: FarmMapProps): ReactElement {
             />
           )}
         </TaskPrompt>
+        {wide && task.doing === 'looking' && <PlaceList {...{ places, setTask }} />}
       </View>
       {task.doing === 'viewing' && place && (
         <View

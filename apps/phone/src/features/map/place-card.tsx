@@ -164,7 +164,7 @@ export function PlaceCard(props: PlaceCardProps): ReactElement {
         </Section>
         <Links {...props} />
       </ScrollView>
-      <Block>
+      <Block style={styles.actions}>
         <ButtonRow>
           <Button
             label="Record here"
@@ -203,5 +203,6 @@ const styles = StyleSheet.create({
   },
   fact: { flexGrow: 1 },
   withheld: { paddingBottom: 12 },
+  actions: { paddingTop: 8 },
   main: { minHeight: MAIN_TARGET },
 });

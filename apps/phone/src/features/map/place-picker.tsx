@@ -4,9 +4,12 @@ import type { MapPlace } from '@stockbook/domain/map/places';
 import type { MapScene } from '@stockbook/domain/map/scene';
 import type { Format } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { useFormat } from '@/services/device';
+import { ListItem } from '@/ui/list-item';
 import type { Option } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
+import { Section } from '@/ui/section';
 import { useNewLocation } from '../records/fields/use-creations';
 import { LOOKING, type TaskState, type TaskSteps } from './task';
 
@@ -20,6 +23,22 @@ function optionOf(place: MapPlace, format: Format): Option {
     detail: type === 'stockType' ? 'Stock type, on the whole farm' : held || rest,
     figure: held ? format.quantity(mainAmount(place).quantityMilli) : undefined,
   };
+}
+
+/** Beside the map at a desk. */
+export function PlaceList({ places, setTask }: Omit<TaskState, 'task'>): ReactElement {
+  const format = useFormat();
+  return (
+    <FlatList
+      data={[...places.values()].filter(({ type }) => type === 'location')}
+      ListHeaderComponent={<Section />}
+      renderItem={({ item }) => {
+        const { label, detail, figure } = optionOf(item, format);
+        const view = (): void => setTask({ doing: 'viewing', placeId: item.id });
+        return <ListItem title={label} {...{ detail, figure }} onPress={view} />;
+      }}
+    />
+  );
 }
 
 /** The list that a task needs, if it needs one. */

@@ -20,16 +20,16 @@ const ROOMS: Record<string, Room> = {
 
 /** Whatever is opened from one of these shows beside it. Until then, the words stand there. */
 export const LISTS: Record<string, string> = {
-  'alarms/index': 'Choose an alarm',
-  'animals/index': 'Choose an animal',
-  'contacts/index': 'Choose a contact',
-  'health/index': 'Choose a treatment',
-  'reconcile/index': 'Choose a trade',
-  'records/index': 'Choose a record',
-  'reports/index': 'Choose a report',
-  'setup/index': 'Choose what to set up',
-  'setup/locations/index': 'Choose a location',
-  'setup/stock-types/index': 'Choose a stock type',
+  'alarms/index': 'An alarm opens here',
+  'animals/index': 'An animal opens here',
+  'contacts/index': 'A contact opens here',
+  'health/index': 'A treatment opens here',
+  'reconcile/index': 'A trade opens here',
+  'records/index': 'A record opens here',
+  'reports/index': 'A report opens here',
+  'setup/index': 'Settings open here',
+  'setup/locations/index': 'A location opens here',
+  'setup/stock-types/index': 'A stock type opens here',
 };
 
 export interface Arrangement {

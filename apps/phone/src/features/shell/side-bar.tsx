@@ -2,6 +2,7 @@ import { cappedCount } from '@stockbook/device/store/farm-summary';
 import { router, usePathname } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '@/services/device';
 import { useFarmSummary } from '@/services/farm';
 import { Icon, type IconName } from '@/ui/icon';
@@ -88,6 +89,7 @@ export function SideBar({ state, navigation, rail, sideWidth }: SideBarProps): R
   const styles = useStyles();
   const { farm, unreconciled } = useFarmSummary();
   const waiting = cappedCount(unreconciled, useFormat());
+  const { top, bottom } = useSafeAreaInsets();
   const menu = useMenu();
   const chosen = useChosen(state);
   const tabsAt = state.routes.findIndex(({ name }) => name === '(tabs)');
@@ -106,7 +108,10 @@ export function SideBar({ state, navigation, rail, sideWidth }: SideBarProps): R
     />
   );
   return (
-    <View role="navigation" style={[styles.bar, { width: sideWidth }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { width: sideWidth, paddingTop: top, paddingBottom: bottom }]}
+    >
       <ScrollView
         role="tablist"
         showsVerticalScrollIndicator={!rail}

@@ -46,6 +46,7 @@ function StackPane(props: PropsWithChildren<StackPaneProps>): ReactElement {
       style={[
         styles.area,
         atDesk && (isList ? { width } : [styles.desk, { left: listWidth }]),
+        atDesk && listAt < 0 && styles.centred,
         hidden && { display: 'none' },
       ]}
     >
@@ -69,7 +70,7 @@ export function StackPanes({ state, navigation, descriptors }: StackLayout): Rea
     <View role="main" style={styles.fill}>
       {prompt ? (
         <View style={[styles.area, { left: listWidth }]}>
-          <Empty icon="arrow-left" title={prompt} message="It opens here, beside the list." />
+          <Empty icon="book-open-blank-variant-outline" title={prompt} />
         </View>
       ) : null}
       {state.routes.map((route, at) => (
@@ -85,6 +86,7 @@ const useStyles = themedStyles((colours) => ({
   fill: { flex: 1, backgroundColor: colours.ground },
   area: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   desk: { backgroundColor: colours.sunken },
+  centred: { alignItems: 'center' },
   page: { flex: 1, backgroundColor: colours.ground },
   ruled: { borderRightWidth: 1, borderColor: colours.rule },
 }));

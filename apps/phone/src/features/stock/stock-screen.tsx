@@ -16,6 +16,7 @@ import { DateField } from '@/ui/date-field';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
 import { Empty, Loaded } from '@/ui/states';
+import { useIsWide } from '@/ui/theme';
 import { StockRow } from './stock-row';
 
 function NoStock({ stock }: { stock: StockOnHand }): ReactElement {
@@ -43,6 +44,7 @@ export function StockScreen(): ReactElement {
   const { setup } = useFarm();
   const format = useFormat();
   const today = useToday();
+  const wide = useIsWide();
   const [chosenDay, setChosenDay] = useState<Day>();
   const [grouping, setGrouping] = useState<string>();
   const day = chosenDay ?? today;
@@ -78,7 +80,7 @@ export function StockScreen(): ReactElement {
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
               <Segmented
                 label="Group by"
-                hideLabel={offered.length > 2}
+                hideLabel={!wide && offered.length > 2}
                 options={offered}
                 value={chosen.value}
                 onChange={setGrouping}
