@@ -35,14 +35,16 @@ export function ImportReview({
       const words = { title: 'The balance does not add up', action: 'Import anyway' };
       if (doubt && !(await confirm({ ...words, message: describeRowNote(doubt) })))
         return undefined;
-      await rememberAnswers(device, plan.farmId, file, answers);
-      const done = await withQuestions((asking) =>
-        saving.run((onProgress) => applyImport(device, plan, file.name, { ...asking, onProgress })),
-      );
-      if (done?.result)
-        toast(`Imported ${device.format.counted(done.result.recordCount, 'record')}`);
-      else if (done) toast('Cancelled. Nothing was imported');
-      return done?.result;
+      const saved = await saving.run(async (onProgress) => {
+        await rememberAnswers(device, plan.farmId, file, answers);
+        const done = await withQuestions((asking) =>
+          applyImport(device, plan, file.name, { ...asking, onProgress }),
+        );
+        if (done) toast(`Imported ${device.format.counted(done.result.recordCount, 'record')}`);
+        return done !== undefined;
+      });
+      if (saved === undefined) toast('Cancelled. Nothing was imported');
+      return saved;
     },
     gcTime: 0,
   });
