@@ -1,5 +1,8 @@
+import { readHerd } from '@stockbook/device/animals/read-herd';
+import { addAnimal } from '@stockbook/device/animals/save-animal';
 import { addMating, addWeaning, seasonsForForm } from '@stockbook/device/breeding/breeding';
 import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
+import { withReadings } from '@stockbook/domain/animals/readings';
 import { breedingReport } from '@stockbook/domain/reports/breeding';
 import { addDays } from '@stockbook/domain/values/day';
 import { beforeEach, expect, test } from 'vitest';
@@ -179,4 +182,23 @@ test('a weaning moves and reclasses in the same save, once, and whole or not at 
   expect((await farm.stockOf(hoggets)).locations).toMatchObject([
     { locationId: south, quantityMilli: 60_000, averageWeight: { weight: 30 } },
   ]);
+});
+
+test('a weaning of tagged animals moves those same ones', async () => {
+  const { device, farmId, north, south } = farm;
+  const { id } = await addAnimal(device, farmId, { vid: '7' });
+  await record('2025-09-01', 'birth', 20, calves);
+  await record('2025-09-20', 'birth', 1, { ...calves, ...withReadings([{ id }]) });
+  const weaning = {
+    kind: 'weaning',
+    date: '2026-04-01',
+    locationId: north,
+    ...calves,
+    ...withReadings([{ id, weightMilli: 230_000 }]),
+  };
+  await addWeaning(device, farmId, weaning, { to: { ...calves, locationId: south } });
+  expect((await readHerd(device, farmId)).get(id)).toMatchObject({
+    locationId: south,
+    weightMilli: 230_000,
+  });
 });

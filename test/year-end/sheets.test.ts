@@ -1,5 +1,8 @@
+import { readHerd } from '@stockbook/device/animals/read-herd';
+import { addAnimal } from '@stockbook/device/animals/save-animal';
 import { yearProgress } from '@stockbook/device/year-end/progress';
 import { ageUp, saveTally, saveValues } from '@stockbook/device/year-end/sheets';
+import { withReadings } from '@stockbook/domain/animals/readings';
 import { reconciliationReport } from '@stockbook/domain/reports/reconciliation';
 import { beforeEach, expect, test } from 'vitest';
 import { breedingFarm, YEAR } from './support';
@@ -52,6 +55,18 @@ test('Age up takes each animal one class on, in its own paddock and mob, and a s
     { locationId: north, mobs: [{ mob: 'Blue tags', quantityMilli: 50_000 }] },
     { locationId: south, quantityMilli: 20_000 },
   ]);
+});
+
+test('Age up takes tagged animals one class on too', async () => {
+  const ids = [];
+  for (const stockTypeId of [lambs, hoggets]) {
+    const { id } = await addAnimal(device, farmId, { vid: String(ids.length + 1) });
+    await farm.record('2025-01-01', 'purchase', 1, { stockTypeId, ...withReadings([{ id }]) });
+    ids.push(id);
+  }
+  await ageUp(device, farmId, { date, becomes });
+  const herd = await readHerd(device, farmId);
+  expect(ids.map((id) => herd.get(id).stockTypeId)).toEqual([hoggets, ewes]);
 });
 
 test('Age up refuses a circle, and names a later sale that it would leave short', async () => {

@@ -1,3 +1,4 @@
+import { packReadings, readingsOf } from '@stockbook/domain/animals/readings';
 import {
   MATING_DAYS,
   readSeasons,
@@ -57,6 +58,7 @@ export function addWeaning(
 ): Promise<StockRecord> {
   const { date, stockTypeId, locationId, quantityMilli, mob, groupId } = weaning;
   const move: RecordInput = {
+    animals: weaning.animals && packReadings(readingsOf(weaning).map(({ id }) => ({ id }))),
     ...{ date, stockTypeId, locationId, quantityMilli, mob, groupId, toLocationId: to.locationId },
     ...(to.stockTypeId === stockTypeId
       ? { kind: 'transfer' }

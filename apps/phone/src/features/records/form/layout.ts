@@ -128,6 +128,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     folded: 'weight',
     inView: ({ kind }) => ['weighing', 'weaning', 'opening', 'arrived', 'left'].includes(kind),
   },
+  { Input: WeanedToFields, kinds: ['weaning'], when: ({ edited }) => !edited },
   { Input: DayField },
   {
     field: 'ageMonths',
@@ -155,7 +156,6 @@ export const FORM_PARTS: readonly FormPart[] = [
   },
   { Input: MatingSeason, kinds: ['mating'] },
   { Input: BirthsAlarmOffer, kinds: ['mating'], when: ({ edited }) => !edited },
-  { Input: WeanedToFields, kinds: ['weaning'], when: ({ edited }) => !edited },
   {
     field: 'declaration',
     label: 'Declaration number',
