@@ -26,7 +26,7 @@ export function AnimalLink({
             strokeWidth={2}
           />
         </svg>
-      )}
+      )}{' '}
       {animalName(animal)}
     </Link>
   );

@@ -50,7 +50,7 @@ export function describeLot(
   const count = `${format.count(readings.length)} ${noun}`;
   const weighed = sumOf(readings, ({ weightMilli }) => (weightMilli ? 1 : 0));
   const totalMilli = sumOf(readings, ({ weightMilli = 0 }) => weightMilli);
-  const average = showWeight(weighed ? totalMilli / weighed : undefined, setup, format);
+  const average = showWeight(weighed > 1 ? totalMilli / weighed : undefined, setup, format);
   return average ? `${count}, average ${average}` : count;
 }
 

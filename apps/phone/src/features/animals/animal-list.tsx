@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { AnimalNow } from '@stockbook/domain/animals/herd';
 import type { AnimalQuery } from '@stockbook/domain/animals/list';
 import { describeLot } from '@stockbook/domain/animals/words';
 import { SEARCH_LENGTH } from '@stockbook/domain/records/filter';
 import { plural } from '@stockbook/domain/values/format';
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -42,12 +42,8 @@ export function AnimalList(props: AnimalListProps): ReactElement {
   const styles = useStyles();
   const { setup } = useFarm();
   const format = useFormat();
-  const list = useRef<FlashListRef<AnimalNow>>(null);
   const { search, sort, descending, ...filters } = query;
-  const change = (parts: AnimalQuery): void => {
-    setQuery({ ...query, ...parts });
-    list.current?.scrollToTop();
-  };
+  const change = (parts: AnimalQuery): void => setQuery({ ...query, ...parts });
   const count = useMemo(
     () => describeLot(animals, setup, format, plural(animals.length, 'animal')),
     [animals, setup, format],
@@ -96,7 +92,8 @@ export function AnimalList(props: AnimalListProps): ReactElement {
                 {action && <Button variant="quiet" {...action} />}
               </View>
               <FlashList
-                ref={list}
+                // A new list starts at the top, and one that shrinks while it is measured throws.
+                key={JSON.stringify(props.asked)}
                 data={animals}
                 keyExtractor={({ animal }) => animal.id}
                 keyboardShouldPersistTaps="handled"

@@ -8,6 +8,7 @@ import { Loaded } from '@/ui/states';
 import { toastError } from '@/ui/toast';
 import { createRace } from '../yard/race';
 import { RaceView } from '../yard/race-view';
+import { useIsShort } from '../yard/use-is-short';
 import type { FormList } from './form-list';
 import { useHerd } from './use-herd';
 
@@ -26,6 +27,7 @@ function Scanning({
   herd,
 }: ScanSheetProps & { herd: Herd }): ReactElement {
   const format = useFormat();
+  const short = useIsShort();
   const [race] = useState(() => {
     const readings = list.get().flatMap(({ id, weightMilli }) => {
       const now = herd.get(id);
@@ -40,7 +42,7 @@ function Scanning({
       scroll={false}
       title="Scan tags"
       onClose={close}
-      footer={<Button variant="secondary" label="Done" onPress={close} />}
+      footer={!short && <Button variant="secondary" label="Done" onPress={close} />}
     >
       <RaceView race={race} place={place} />
     </Sheet>

@@ -10,6 +10,8 @@ export interface Listing {
   herd: UseQueryResult<Herd>;
   query: AnimalQuery;
   setQuery: (query: AnimalQuery) => void;
+  /** The query that `animals` answer, which can lag behind. */
+  asked: AnimalQuery;
   animals: readonly AnimalNow[];
 }
 
@@ -24,5 +26,5 @@ export function useAnimalList(opening: AnimalQuery): Listing {
     () => (herd.data ? listAnimals(herd.data, asked, setup, today) : []),
     [herd.data, asked, setup, today],
   );
-  return { herd, query, setQuery, animals };
+  return { herd, query, setQuery, asked, animals };
 }

@@ -1,10 +1,11 @@
 import { animalName } from '@stockbook/domain/animals/tags';
 import { describeLot } from '@stockbook/domain/animals/words';
+import type { RunReading } from '@stockbook/domain/animals/yard-run';
 import type { Place } from '@stockbook/domain/ledger/entry';
 import { ENTER, PAUSE } from '@stockbook/domain/yard/keys';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ReaderKeys } from '@/platform/reader-keys';
 import { useFormat } from '@/services/device';
@@ -13,20 +14,25 @@ import { useWatched } from '@/services/signal';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
+import { offerUndo, withdrawUndo } from '@/ui/undo-bar';
 import { FindAnimalSheet } from '../animals/find-animal-sheet';
 import { EntryBoxes } from './entry-boxes';
 import { NumberPad } from './number-pad';
 import { idOf, isStuck, type Race } from './race';
 import { ReadingCard } from './reading-card';
-import { ReadingsList } from './readings-list';
+import { ReadingRow, ReadingsList } from './readings-list';
 import { StuckTurn } from './stuck-turn';
+
+const LATEST_SHOWN = 4;
 
 /** A locked phone hears no reader. */
 function Listening({ race }: { race: Race }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => withdrawUndo, []);
   return <ReaderKeys onKey={race.press} isTyping={race.isTyping} />;
 }
 
@@ -66,6 +72,16 @@ export function RaceView({ race, place, options }: RaceViewProps): ReactElement 
   const stuck = [...(current ? [current] : []), ...behind].filter(isStuck);
   const reading = current?.reading;
   const listed = showing === 'list';
+  const takeOut = async (taken: RunReading): Promise<void> => {
+    await race.remove(idOf(taken));
+    offerUndo(`${animalName(taken.now.animal)} taken out`, () =>
+      Promise.resolve(taken).then(race.recall),
+    );
+  };
+  const earlier = readings
+    .slice(-LATEST_SHOWN)
+    .filter((each) => each !== reading)
+    .reverse();
 
   return (
     <View style={styles.fill}>
@@ -84,8 +100,8 @@ export function RaceView({ race, place, options }: RaceViewProps): ReactElement 
               {options}
             </View>
           }
-          onRecall={(each) => race.take(animalName(each.now.animal), idOf(each))}
-          onRemove={race.remove}
+          onRecall={race.recall}
+          onRemove={takeOut}
         />
       ) : (
         <ScrollView
@@ -97,6 +113,13 @@ export function RaceView({ race, place, options }: RaceViewProps): ReactElement 
           {stuck.map((turn) => (
             <StuckTurn key={turn.id} turn={turn} race={race} />
           ))}
+          {earlier.length > 0 && (
+            <Section>
+              {earlier.map((each) => (
+                <ReadingRow key={idOf(each)} reading={each} />
+              ))}
+            </Section>
+          )}
           {!current && (
             <Block style={styles.ready}>
               <Text variant="title" align="center">
@@ -126,7 +149,7 @@ export function RaceView({ race, place, options }: RaceViewProps): ReactElement 
             <IconButton
               icon="undo"
               label={`Take out ${animalName(reading.now.animal)}`}
-              onPress={() => race.remove(idOf(reading))}
+              onPress={() => takeOut(reading)}
             />
           )}
         </View>

@@ -55,6 +55,8 @@ export interface Race extends Watched<RaceState> {
   setKeyed: (changes: Partial<Pick<Keyed, 'box' | 'weighs'>>) => void;
   /** Gives a turn to an animal that was picked, or to a tag that was typed elsewhere. */
   take: (tag: string, animalId?: string) => void;
+  /** Brings an animal back into the race, with its weight. */
+  recall: (reading: RunReading) => void;
   retry: (turn: Turn, animalId?: string) => void;
   skip: (turn: Turn) => void;
   remove: (animalId: string) => Promise<void>;
@@ -125,14 +127,14 @@ export function createRace(
     queue = queue.then(() => keep(id)).catch((error: unknown) => change(id, { error }));
   }
 
-  function begin(tag: string, animalId?: string): void {
+  function begin(tag: string, known: Partial<Turn> = {}): void {
     const { current, behind } = state.get();
     turns += 1;
     set({
       current: { id: turns, tag },
       behind: current && !isKept(current) ? [...behind, current] : behind,
     });
-    keepInTurn(turns, { animalId });
+    keepInTurn(turns, known);
   }
 
   function enter({ box, text }: Entered): void {
@@ -154,6 +156,12 @@ export function createRace(
     if (keyed.text) pause = setTimeout(() => press(PAUSE), PAUSE_MS);
   }
 
+  function beginByHand(tag: string, known: Partial<Turn>): void {
+    const { weighs } = state.get().keyed;
+    set({ keyed: nothingKeyed(weighs, weighs ? 'weight' : 'tag') });
+    begin(tag, known);
+  }
+
   const stepBack = (readings: readonly RunReading[]): void => {
     const { keyed } = state.get();
     set({ ...resumed(readings, false), keyed: { ...keyed, box: 'tag' } });
@@ -164,11 +172,13 @@ export function createRace(
     press,
     setKeyed,
     isTyping: () => state.get().keyed.text !== '' || performance.now() - lastKeyAt < TRAILING_MS,
-    take(tag, animalId) {
-      const { weighs } = state.get().keyed;
-      set({ keyed: nothingKeyed(weighs, weighs ? 'weight' : 'tag') });
-      begin(tag, animalId);
-    },
+    take: (tag, animalId) => beginByHand(tag, { animalId }),
+    // A new animal is not in the book yet, so only its tag finds it.
+    recall: ({ now: { animal }, isNew, weightMilli }) =>
+      beginByHand(animal.eid ?? animal.vid ?? '', {
+        animalId: isNew ? undefined : animal.id,
+        weightMilli,
+      }),
     retry: (turn, animalId = turn.animalId) => keepInTurn(turn.id, { animalId, among: undefined }),
     skip({ id }) {
       const { current, behind, readings } = state.get();

@@ -17,11 +17,11 @@ import { useToday } from '@/services/today';
 import { Badge, Badges } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { EDGE, themedStyles } from '@/ui/theme';
+import { COLUMN, EDGE, themedStyles } from '@/ui/theme';
 import { AnimalTag } from '../animals/animal-tag';
+import { useIsShort } from './use-is-short';
 
 const DIGITS_CALLED_OUT = 4;
-const SHORT_SCREEN = 700;
 /** Of the slab face, as a part of its size. */
 const LETTER_WIDTH = 0.6;
 
@@ -29,7 +29,7 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
   const styles = useStyles();
   return (
     <View style={styles.figure}>
-      <Text variant="heading">{value}</Text>
+      <Text variant={useIsShort() ? 'heading' : 'title'}>{value}</Text>
       <Text variant="detail">{label}</Text>
     </View>
   );
@@ -51,14 +51,18 @@ export const ReadingCard = memo(function ReadingCard({
   const styles = useStyles();
   const { setup } = useFarm();
   const [format, today] = [useFormat(), useToday()];
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { now, isNew, weightMilli, gainMilli } = reading;
   const { animal, status, stockTypeId = '', locationId, weighedOn } = now;
   const called = animal.vid ?? animalName(animal).slice(-DIGITS_CALLED_OUT);
-  const large = height < SHORT_SCREEN ? 40 : 60;
+  const short = useIsShort();
+  const [tagSize, weightSize] = short ? [40, 32] : [80, 60];
   const fontSize = Math.max(
     20,
-    Math.min(large, (width - 2 * EDGE - large) / called.length / LETTER_WIDTH),
+    Math.min(
+      tagSize,
+      (Math.min(width, COLUMN.maxWidth) - 2 * EDGE - tagSize) / called.length / LETTER_WIDTH,
+    ),
   );
   const isHere =
     status === 'onHand' && place && placeKey(place) === placeKey({ stockTypeId, locationId });
@@ -72,18 +76,29 @@ export const ReadingCard = memo(function ReadingCard({
     animal.vidColour && animal.vid && animalName(animal),
     animal.eid && showEid(animal.eid),
   ];
+  const weight = weightMilli !== undefined && (
+    <Text
+      variant="display"
+      colour={unlikely ? 'amber' : 'green'}
+      style={{ fontSize: weightSize, lineHeight: weightSize + 8 }}
+    >
+      {showWeight(weightMilli, setup, format)}
+    </Text>
+  );
   return (
     <View role="status" aria-label="In the race" style={styles.card}>
       <View style={styles.part}>
         <View style={styles.name}>
-          <AnimalTag animal={animal} size={large - 8} />
-          <Text variant="display" style={[styles.fill, { fontSize, lineHeight: fontSize + 8 }]}>
+          <AnimalTag animal={animal} size={tagSize - 8} />
+          <Text variant="display" style={[styles.called, { fontSize, lineHeight: fontSize + 8 }]}>
             {called}
           </Text>
+          {short && weight}
         </View>
         <Badges>
           {tags.some(Boolean) && <Text colour="muted">{tags.filter(Boolean).join(' · ')}</Text>}
           {isNew && !repeat && <Badge status="good" label="New animal" />}
+          {unlikely && <Badge status="attention" icon="alert-outline" label="Check this weight" />}
           {repeat && <Badge label="Read again" />}
           {place && !isHere && status !== 'unplaced' && (
             <Badge
@@ -101,18 +116,7 @@ export const ReadingCard = memo(function ReadingCard({
           </Text>
         </View>
       ))}
-      {weightMilli !== undefined && (
-        <View style={[styles.part, styles.weight]}>
-          <Text
-            variant="display"
-            colour={unlikely ? 'amber' : 'green'}
-            style={{ fontSize: large, lineHeight: large + 8 }}
-          >
-            {showWeight(weightMilli, setup, format)}
-          </Text>
-          {unlikely && <Badge status="attention" icon="alert-outline" label="Check this weight" />}
-        </View>
-      )}
+      {!short && weight && <View style={styles.part}>{weight}</View>}
       {weighedOn && (
         <View style={[styles.part, styles.figures]}>
           <Figure
@@ -127,10 +131,11 @@ export const ReadingCard = memo(function ReadingCard({
 });
 
 const useStyles = themedStyles((colours) => ({
-  card: { flexGrow: 1, gap: 8, paddingBottom: 8 },
+  card: { gap: 4, paddingBottom: 8 },
   part: { paddingHorizontal: EDGE },
   fill: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  called: { flexGrow: 1, flexShrink: 1 },
   withheld: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -139,7 +144,6 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: 8,
     backgroundColor: colours.amber,
   },
-  weight: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   figure: { flexGrow: 1 },
 }));

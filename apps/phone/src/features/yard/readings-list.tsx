@@ -1,20 +1,43 @@
 import { FlashList } from '@shopify/flash-list';
 import { animalName } from '@stockbook/domain/animals/tags';
-import { showGain, showWeight } from '@stockbook/domain/animals/words';
+import { showGain, showWeight, withheldWords } from '@stockbook/domain/animals/words';
 import type { RunReading } from '@stockbook/domain/animals/yard-run';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
+import { useToday } from '@/services/today';
 import { IconButton } from '@/ui/icon-button';
-import { ListItem } from '@/ui/list-item';
+import { ListItem, type ListItemProps } from '@/ui/list-item';
 import { AnimalTag } from '../animals/animal-tag';
 import { idOf } from './race';
+
+type ReadingRowProps = Pick<ListItemProps, 'onPress' | 'trailing'> & { reading: RunReading };
+
+export const ReadingRow = memo(function ReadingRow({
+  reading,
+  ...row
+}: ReadingRowProps): ReactElement {
+  const { setup } = useFarm();
+  const format = useFormat();
+  const [withheld] = withheldWords(reading.now, useToday(), format);
+  return (
+    <ListItem
+      {...row}
+      leading={<AnimalTag animal={reading.now.animal} />}
+      title={animalName(reading.now.animal)}
+      detail={withheld}
+      colour={withheld ? 'amber' : undefined}
+      figure={showWeight(reading.weightMilli, setup, format)}
+      figureDetail={showGain(reading.gainMilli, setup, format)}
+    />
+  );
+});
 
 interface ReadingsListProps {
   readings: readonly RunReading[];
   header: ReactElement;
   onRecall: (reading: RunReading) => void;
-  onRemove: (animalId: string) => Promise<void>;
+  onRemove: (reading: RunReading) => Promise<void>;
 }
 
 /** Newest first. A tap brings one back into the race, to be weighed again. */
@@ -24,8 +47,6 @@ export function ReadingsList({
   onRecall,
   onRemove,
 }: ReadingsListProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
   return (
     <FlashList
       data={useMemo(() => [...readings].reverse(), [readings])}
@@ -34,17 +55,14 @@ export function ReadingsList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
-        <ListItem
-          leading={<AnimalTag animal={item.now.animal} />}
-          title={animalName(item.now.animal)}
-          figure={showWeight(item.weightMilli, setup, format)}
-          figureDetail={showGain(item.gainMilli, setup, format)}
+        <ReadingRow
+          reading={item}
           onPress={() => onRecall(item)}
           trailing={
             <IconButton
               label={`Take out ${animalName(item.now.animal)}`}
               icon="close"
-              onPress={() => onRemove(idOf(item))}
+              onPress={() => onRemove(item)}
             />
           }
         />
