@@ -1,8 +1,12 @@
+import { ledgerSource } from '@stockbook/device/ledger/source';
 import { expect, test } from 'vitest';
 import { farmersSheet, opening } from './farmers-sheets';
 import { farmWith, stockOf } from './records-read';
 
 const IN_LB = { weightUnit: 'lb', currency: 'USD' };
+
+const animalsOf = async ({ device, farmId }) =>
+  (await ledgerSource(device, farmId).animals()).toSorted((a, b) => a.vid.localeCompare(b.vid));
 
 test('a tally gives its stock with no question', async () => {
   expect(await stockOf(farmersSheet('tally-columns'))).toEqual({ Cows: 69, Calves: 68 });
@@ -101,6 +105,7 @@ test('a row for each death keeps its cause', async () => {
     '2025-12-04 · 1 Lamb died · unknown',
     '2025-12-15 · 1 Lamb died · pneumonia',
   ]);
+  expect((await animalsOf(farm)).map(({ vid }) => vid)).toEqual(['2018', '416', 'ab 101']);
 });
 
 test('a column for each weighing asks only the year', async () => {
@@ -119,6 +124,13 @@ test('a herd list is opening stock of those still there', async () => {
     '2023-03-21 · Started with 1 BULL',
     '2024-04-18 · Started with 1 Heifer',
   ]);
+  const [bull, cow, heifer] = await animalsOf(farm);
+  expect([bull, cow, heifer]).toMatchObject([
+    { vid: 'B1', breed: 'Hereford' },
+    { vid: 'P43', formerVids: ['Y64'] },
+    { vid: 'P90', damId: cow.id },
+  ]);
+  expect(cow).not.toHaveProperty('damName');
 });
 
 test('a treatment log is two treatments, once told the stock', async () => {

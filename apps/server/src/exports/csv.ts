@@ -58,9 +58,9 @@ export async function* recordsCsv(
   setup: Setup,
   animals: readonly Animal[],
   batches: AsyncIterable<StockRecord[]>,
-  from: Day | undefined,
+  { from, used }: { from: Day | undefined; used: ReadonlySet<string> },
 ): AsyncGenerator<string> {
-  const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord: !from });
+  const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord: !from, used });
   yield CSV_START + csvLines([headers]);
   for await (const records of batches) {
     // One record may be thousands of rows.

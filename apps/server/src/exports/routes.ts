@@ -12,6 +12,7 @@ import { recordsCsv, reportsCsv } from './csv';
 import { MOVEMENT_JOB } from './movement';
 import { recordsPdf } from './pdf/records-pdf';
 import { reportsPdf } from './pdf/report-pdf';
+import { readUsedFields } from './used-fields';
 
 const USUAL_LOCALE = 'en-NZ';
 
@@ -28,11 +29,11 @@ async function writeExport({
     return inSnapshot(db, async (snapshot) => {
       const setup = await readSetup(snapshot, farmId);
       const batches = walkRecords(snapshot, setup, { from, to }, { order: 'asc' });
-      await write(
-        format === 'csv'
-          ? recordsCsv(setup, await readRows(snapshot, farmId, 'animals'), batches, from)
-          : recordsPdf(setup, batches, { from, to }, createFormat(locale)),
-      );
+      if (format !== 'csv')
+        return write(recordsPdf(setup, batches, { from, to }, createFormat(locale)));
+      const animals = await readRows(snapshot, farmId, 'animals');
+      const used = await readUsedFields(snapshot, farmId);
+      return write(recordsCsv(setup, animals, batches, { from, used }));
     });
   }
 

@@ -89,14 +89,14 @@ const LAYOUT_COLUMNS = {
   countTally: ['Number counted', ''],
   in: ['Number in', 'in|stock in|ins|additions|added|incoming'],
   out: ['Number out', 'out|stock out|outs|removals|disposals|outgoing'],
-  change: ['Number in, or out with a minus', 'change|in per out|+ per'],
+  change: ['Number in or out', 'change|in per out|+ per'],
   balance: [
     'Running balance',
     'balance|bal|on hand|stock on hand|total on hand|head on hand|remaining',
   ],
-  datedWeight: ['Weight on the date in its heading', ''],
-  status: ['Whether it is still on the farm', 'status|active|alive|on farm|current|present'],
-  gone: ['When it was sold or died', ''],
+  datedWeight: ['One weighing', ''],
+  status: ['Here or gone', 'status|active|alive|on farm|current|present'],
+  gone: ['Date sold or died', ''],
   clearOn: ['Withheld until', ''],
 } satisfies Record<string, Heading>;
 

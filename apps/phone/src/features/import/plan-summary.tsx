@@ -44,6 +44,14 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
           )
         );
       })}
+      {plan.animals.length > 0 && (
+        <ListItem
+          icon="tag-outline"
+          title="Tagged animals"
+          detail="New, or with new details"
+          figure={format.count(plan.animals.length)}
+        />
+      )}
     </Section>
   );
 });
