@@ -92,6 +92,14 @@ function oncePerAnimal(
   return [...latest.values()];
 }
 
+/** A spreadsheet that took an EID for a number may yet have kept every digit. */
+function asDigits(eid: string): string {
+  return eid
+    .normalize('NFKC')
+    .replace(WHOLE_IN_SHORT_FORM, '$1$2')
+    .replace(/,(?=\d{3}\b)|[.,]00?$/g, '');
+}
+
 /** A dash for a visual tag marks one head with no tag. */
 function withRealTags(grid: Grid, { leftOut }: Reading, blankIsAll: boolean): Promise<Grid> {
   const columns = TAGS.flatMap((field) => columnOf(grid, field) ?? []);
@@ -100,8 +108,7 @@ function withRealTags(grid: Grid, { leftOut }: Reading, blankIsAll: boolean): Pr
     const values: Values = {};
     for (const column of columns) {
       const written = textIn(row, column);
-      const tag =
-        column === eid ? written.normalize('NFKC').replace(WHOLE_IN_SHORT_FORM, '$1$2') : written;
+      const tag = column === eid ? asDigits(written) : written;
       const spoilt = SPOILT_TAG.test(tag);
       const message = `A spreadsheet has spoilt the tag “${tag}”, so the animal goes without it.`;
       if (spoilt) leftOut.push({ row: row.row, message });
