@@ -13,6 +13,14 @@ const icons = await runnerImport<typeof Icons>(
 export default defineConfig({
   plugins: [react(), colourSheet(), compression({ include: /\.(js|css)$/ })],
   define: { ICON_PATHS: JSON.stringify(icons.module.iconPaths) },
-  // The content security policy refuses a font that is inlined.
-  build: { assetsInlineLimit: 0, emptyOutDir: true, chunkSizeWarningLimit: 1000 },
+  build: {
+    // The content security policy refuses a font that is inlined.
+    assetsInlineLimit: 0,
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1000,
+    // React changes less often than the pages, so a browser can keep it across releases.
+    rolldownOptions: {
+      output: { codeSplitting: { groups: [{ name: 'react', test: /node_modules.react/ }] } },
+    },
+  },
 });

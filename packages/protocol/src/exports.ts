@@ -1,9 +1,11 @@
-import { day, id } from '@stockbook/domain/model/fields';
+import { id } from '@stockbook/domain/model/fields';
+import { isNarrowed } from '@stockbook/domain/records/filter';
 import { PACK, REPORT_NAMES, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { type } from 'arktype';
 import { ApiError } from './api-error';
 import type { Client } from './client';
 import { route } from './route';
+import { filterQuery } from './view';
 
 export const EXPORT_TYPES = { pdf: 'application/pdf', csv: 'text/csv' } as const;
 
@@ -20,12 +22,10 @@ function isLocale(tag: string): boolean {
   }
 }
 
-const exportQuery = type({
+/** A report needs both dates, and takes no other filter. With none, `records` is every record. */
+const exportQuery = filterQuery.merge({
   farmId: id,
   report: type.enumerated(...REPORT_NAMES, 'pack', 'records'),
-  /** A report needs both. Without them, `records` is every record. */
-  'from?': day,
-  'to?': day,
   /** How a PDF writes its dates and figures, and which paper it is for. */
   'locale?': type('string <= 60').narrow(
     (tag, context) => isLocale(tag) || context.reject({ message: 'Give a locale such as en-NZ.' }),
@@ -34,7 +34,7 @@ const exportQuery = type({
   'marked?': "'true'",
 });
 
-export type ExportQuery = typeof exportQuery.infer;
+export type ExportQuery = typeof exportQuery.inferIn;
 
 export const exportFile = route({
   method: 'GET',
@@ -72,13 +72,15 @@ export function wholeFile(reply: Uint8Array): Uint8Array {
 /** "Kōwhai Downs - Weight gain - 2025-07-01 to 2026-06-30.pdf", which every file system takes. */
 export function exportFileName(
   farmName: string,
-  { report, from, to }: Omit<ExportQuery, 'farmId'>,
+  { report, from, to, ...filter }: Omit<ExportQuery | typeof exportQuery.infer, 'farmId'>,
   format: ExportFormat,
 ): string {
   const words = farmName.replace(/[^\p{L}\p{M}\p{N}&'’-]+/gu, ' ');
   const parts = [
     Array.from(words).slice(0, 45).join('').trim(),
-    { ...REPORTS, pack: PACK, records: { title: 'Records' } }[report].title,
+    { ...REPORTS, pack: PACK, records: { title: isNarrowed(filter) ? 'Some records' : 'Records' } }[
+      report
+    ].title,
     [from, to && `to ${to}`].filter(Boolean).join(' '),
   ];
   return `${parts.filter(Boolean).join(' - ')}.${format}`;

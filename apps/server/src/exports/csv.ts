@@ -3,7 +3,6 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { Column, ReportView, ReportRow } from '@stockbook/domain/reports/view/report-view';
 import { tableLines } from '@stockbook/domain/reports/view/table-lines';
-import type { Day } from '@stockbook/domain/values/day';
 import { CENTS, E4, MILLI, toNumber } from '@stockbook/domain/values/decimal';
 import type { SheetValue } from '@stockbook/files/records-sheet/write';
 import { recordsSheet } from '@stockbook/files/records-sheet/write-rows';
@@ -58,9 +57,9 @@ export async function* recordsCsv(
   setup: Setup,
   animals: readonly Animal[],
   batches: AsyncIterable<StockRecord[]>,
-  { from, used }: { from: Day | undefined; used: ReadonlySet<string> },
+  { fromFirstRecord, used }: { fromFirstRecord: boolean; used: ReadonlySet<string> },
 ): AsyncGenerator<string> {
-  const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord: !from, used });
+  const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord, used });
   yield CSV_START + csvLines([headers]);
   for await (const records of batches) {
     // One record may be thousands of rows.

@@ -1,3 +1,4 @@
+import { isNarrowed } from '@stockbook/domain/records/filter';
 import { PACK, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { requireForwards } from '@stockbook/domain/reports/ranges';
 import { createFormat } from '@stockbook/domain/values/format';
@@ -28,15 +29,17 @@ async function writeExport({
   if (report === 'records') {
     return inSnapshot(db, async (snapshot) => {
       const setup = await readSetup(snapshot, farmId);
-      const batches = walkRecords(snapshot, setup, { from, to }, { order: 'asc' });
-      if (format !== 'csv')
-        return write(recordsPdf(setup, batches, { from, to }, createFormat(locale)));
+      const batches = walkRecords(snapshot, setup, query, { order: 'asc' });
+      if (format !== 'csv') return write(recordsPdf(setup, batches, query, createFormat(locale)));
       const animals = await readRows(snapshot, farmId, 'animals');
       const used = await readUsedFields(snapshot, farmId);
-      return write(recordsCsv(setup, animals, batches, { from, used }));
+      return write(
+        recordsCsv(setup, animals, batches, { fromFirstRecord: !from && !isNarrowed(query), used }),
+      );
     });
   }
 
+  if (isNarrowed(query)) refuse('report', 'Only the records can be filtered.');
   if (!from || !to) refuse(from ? 'to' : 'from', 'A report needs its first and last days.');
   const { title, reports } = report === 'pack' ? PACK : { ...REPORTS[report], reports: [report] };
   const views = await readReports(db, farmId, reports, { from, to });

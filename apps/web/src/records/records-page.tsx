@@ -1,5 +1,4 @@
 import { mdiFileImportOutline } from '@mdi/js';
-import { isNarrowed } from '@stockbook/domain/records/filter';
 import { describeFilter } from '@stockbook/domain/records/filter-choices';
 import { filterFromParams, filterParams } from '@stockbook/domain/records/filter-params';
 import { RECORD_SORTS, viewRecords } from '@stockbook/protocol/view';
@@ -62,7 +61,7 @@ export function RecordsPage(): ReactElement {
         actions={
           <>
             <AppLink to="/import" icon={mdiFileImportOutline} label="Import" />
-            {!isNarrowed(shown) && <DownloadButtons report="records" {...filterParams(shown)} />}
+            <DownloadButtons report="records" {...filterParams(shown)} />
             <PrintButton />
           </>
         }
