@@ -6,6 +6,7 @@ import slabLatin from '@fontsource/bitter/files/bitter-latin-700-normal.woff2';
 import regularLatin from '@fontsource/source-sans-3/files/source-sans-3-latin-400-normal.woff2';
 import semiboldLatin from '@fontsource/source-sans-3/files/source-sans-3-latin-600-normal.woff2';
 import { latin as unicodeRange } from '@fontsource/source-sans-3/unicode.json';
+import { APP_SESSION_KEY } from '@stockbook/protocol/website';
 import { Asset } from 'expo-asset';
 import { loadAsync } from 'expo-font';
 import { createSignal, useWatched } from '@/services/signal';
@@ -27,10 +28,11 @@ const loading = FACES.map(({ family, whole, latin }) => {
   return usual.load();
 });
 
+// Sign-in has no icons, and the first one that is drawn fetches their font.
+const icons = localStorage.getItem(APP_SESSION_KEY) ? [loadAsync(MaterialCommunityIcons.font)] : [];
+
 const settled = createSignal(false);
-void Promise.allSettled([...loading, loadAsync(MaterialCommunityIcons.font)]).then(() =>
-  settled.set(true),
-);
+void Promise.allSettled([...loading, ...icons]).then(() => settled.set(true));
 
 export function useFontsSettled(): boolean {
   return useWatched(settled);

@@ -25,7 +25,7 @@ export function TabGate({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const state = useWatched(claim);
   const { ground } = useColours();
-  useEffect(keepUpToDate, []);
+  useEffect(() => (state === 'held' ? keepUpToDate() : undefined), [state]);
   // Only the end of a page frees the database's files.
   useEffect(
     () => onTakeOver(() => void haltAccounts(services).then(() => location.reload())),

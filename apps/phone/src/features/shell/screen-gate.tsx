@@ -8,11 +8,13 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { View } from 'react-native';
 import { OpenFailureContext } from '@/services/account-data';
 import { DeviceContext } from '@/services/device';
 import { FarmContext } from '@/services/farm';
 import { startAt } from '@/services/navigation';
 import { ErrorState, Loading } from '@/ui/states';
+import { useColours } from '@/ui/theme';
 import { useSession } from '../account/session-context';
 
 const WITHOUT_A_FARM = ['farms/index', 'farms/new', 'account', 'subscribe'];
@@ -42,7 +44,8 @@ export function LaunchGate({ children }: PropsWithChildren): ReactNode {
   const opening = useOpening();
   const [launching, setLaunching] = useState(opening);
   if (launching && !opening) setLaunching(false);
-  return launching ? OPENING : children;
+  const backgroundColor = useColours().ground;
+  return launching ? <View style={{ flex: 1, backgroundColor }}>{OPENING}</View> : children;
 }
 
 /** Waits for the signed-in account's database. */

@@ -2,7 +2,8 @@ import { createSignal } from '@/services/signal';
 
 const BASE_PATH = process.env.EXPO_BASE_URL ?? '';
 const LOOK_EVERY_MS = 60 * 60_000;
-const MOST_WAIT_MS = 5000;
+const MOST_WAIT_MS = 10_000;
+const NUDGE_MS = 500;
 
 const { serviceWorker } = navigator;
 
@@ -55,11 +56,15 @@ export function keepUpToDate(): () => void {
 
 /** Makes a waiting build the one that loads. True if this page is then of an older one. */
 export async function acceptUpdate(): Promise<boolean> {
-  const waiting = (await serviceWorker.getRegistration())?.waiting;
+  const { waiting, active } = (await serviceWorker.getRegistration()) ?? {};
   if (!waiting) return replaced;
-  return new Promise((resolve) => {
-    waiting.addEventListener('statechange', () => resolve(true));
-    setTimeout(() => resolve(false), MOST_WAIT_MS);
-    waiting.postMessage({ type: 'SKIP_WAITING' });
-  });
+  // A worker gives way only once it has no request in hand.
+  await document.fonts.ready;
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+  for (let waited = 0; waited < MOST_WAIT_MS && waiting.state !== 'activated'; waited += NUDGE_MS) {
+    await new Promise((wake) => setTimeout(wake, NUDGE_MS));
+    // Chromium can miss that moment. It then gives way on the next request, and drops that request.
+    if (waiting.state === 'installed') active?.postMessage({ type: 'NUDGE' });
+  }
+  return true;
 }
