@@ -99,5 +99,5 @@ function playFarm(seed) {
 }
 
 test('with tags the book is never too lax, and never sure of a wrong place', () => {
-  for (let seed = 1; seed <= Number(process.env.SEEDS ?? 150); seed++) playFarm(seed);
+  for (let seed = 1; seed <= 150; seed++) playFarm(seed);
 });
