@@ -23,6 +23,7 @@ const OPEN_TO_ALL = [
   'GET /ready',
   'GET /xero/callback',
   'POST /auth/code',
+  'POST /auth/from-website',
   'POST /auth/refresh',
   'POST /auth/sign-in',
   'POST /auth/website-sign-in',

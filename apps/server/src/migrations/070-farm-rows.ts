@@ -55,7 +55,7 @@ export default `
   CREATE INDEX rarer_kinds ON transactions (farm_id, kind) WHERE deleted_at IS NULL
     AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
 
-  ALTER TABLE farms ADD property_number text, ADD uses_tags boolean;
+  ALTER TABLE farms ADD property_number text;
   ALTER TABLE contacts ADD property_number text;
   ALTER TABLE transactions ADD animals text, ADD declaration text, ADD reported_on date;
   ALTER TABLE ledger_checkpoints ADD passages text NOT NULL DEFAULT '[]';

@@ -208,5 +208,5 @@ test('one Reconcile list spans thirty farms, newest first', async () => {
     after = page.next;
   } while (after);
   expect(found).toEqual(bought);
-  expect((await listUnreconciled(device, [farms[3].farmId])).trades).toHaveLength(4);
+  expect((await listUnreconciled(device, [farms[3].farmId])).dockets).toHaveLength(4);
 });

@@ -18,8 +18,6 @@ export const farmSchema = rowSchema.merge({
   'scheme?': "'SU' | 'DSE' | 'AE' | 'LU' | 'AU'",
   'closedYears?': closedYearSchema.array(),
   'propertyNumber?': propertyNumber,
-  /** Shows tagged animals before the farm has any. */
-  'usesTags?': 'boolean',
 });
 
 export type Farm = typeof farmSchema.infer;

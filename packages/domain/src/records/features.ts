@@ -34,7 +34,7 @@ const FEATURES = {
   breeding: ({ rarerKinds }) =>
     rarerKinds.some((kind) => kind === 'mating' || kind === 'scanning' || kind === 'weaning'),
   values: ({ rarerKinds }) => rarerKinds.includes('valuation'),
-  tags: ({ setup, hasAnimals = false }) => hasAnimals || setup.farm.usesTags === true,
+  tags: ({ hasAnimals = false }) => hasAnimals,
   movements: ({ setup }) => setup.farm.propertyNumber !== undefined,
   noStock: ({ balances }) => balances.length === 0,
   othersStock: grazesForOthers,

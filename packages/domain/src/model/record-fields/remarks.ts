@@ -30,7 +30,7 @@ export const REMARK_FIELDS = {
     label: 'Reference',
     ...someText(120),
     ...SEARCHED,
-    headers: 'ref|ref no|waybill|waybill no|invoice|invoice no|receipt|nvd',
+    headers: 'ref|ref no|waybill|waybill no|invoice|invoice no|receipt',
   },
   cause: { label: 'Cause', ...someText(120), ...SEARCHED, headers: 'cause of death' },
   notes: {

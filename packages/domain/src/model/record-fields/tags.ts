@@ -21,7 +21,7 @@ export const TAG_FIELDS = {
     label: 'Declaration',
     ...someText(40),
     ...SEARCHED,
-    headers: 'declaration number|nvd number|nvd no|asd|asd number',
+    headers: 'declaration number|nvd|nvd number|nvd no|asd|asd number',
   },
   reportedOn: { label: 'Reported', ...A_DAY, ...NOTED, detail: 'apart', form: 'none' },
 } as const satisfies FieldDescriptions;
