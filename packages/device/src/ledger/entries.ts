@@ -71,9 +71,11 @@ export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[s
   );
 }
 
-export async function listsAnimalsFrom({ sql, copy }: FarmCopy, from: Day): Promise<boolean> {
-  const query = `SELECT 1 FROM ${LISTINGS} AND deleted_at IS NULL AND date >= ?2 LIMIT 1`;
-  return (await sql.all(query, [copy, from])).length > 0;
+/** The stock types of the records that have listed animals since `from`. */
+export function readListingTypes({ sql, copy }: FarmCopy, from: Day): Promise<string[]> {
+  const query = `SELECT DISTINCT json_quote(stock_type_id) AS body
+    FROM ${LISTINGS} AND deleted_at IS NULL AND date >= ?2`;
+  return selectBodies(sql, query, [copy, from]);
 }
 
 /** How many records stand at or after a place in the order. It stops at `most`. */

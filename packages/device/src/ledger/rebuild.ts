@@ -1,5 +1,6 @@
 import { januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
+import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
 import {
   addMonths,
   type Day,
@@ -20,25 +21,35 @@ import {
   stockTypeFilter,
   writeCheckpoint,
 } from './checkpoints';
-import { listsAnimalsFrom, readEntries, readReclassPairs, readSpan } from './entries';
+import { readEntries, readListingTypes, readReclassPairs, readSpan } from './entries';
 import { writeHoldings } from './holdings';
 import { observeForStore } from './observe';
 
-/**
- * Cohorts cross between stock types only by reclass, so no other type can be affected. A tag can
- * turn up under any type, and then this gives undefined, for them all.
- */
+/** A tag can turn up under any type, so a record that lists one may take it from any that has tags. */
+async function readTypesJoinedByTags(farm: FarmCopy, month: Day): Promise<string[]> {
+  const listing = await readListingTypes(farm, month);
+  if (listing.length === 0) return [];
+  const tagged = await farm.sql.all<{ id: string }>(
+    'SELECT stock_type_id AS id FROM checkpoints WHERE copy = ? AND month = ? AND instr(stocked, ?)',
+    [farm.copy, month, ANY_LOT],
+  );
+  return [...listing, ...tagged.map(({ id }) => id)];
+}
+
+/** Stock crosses between types only by reclass or by tag, so no other type can be affected. */
 export async function withRelatedTypes(
   farm: FarmCopy,
   from: Day,
   ids: Iterable<string>,
-): Promise<string[] | undefined> {
+): Promise<string[]> {
   const month = await checkpointMonth(farm, from);
-  if (await listsAnimalsFrom(farm, month)) return undefined;
-  const pairs = await readReclassPairs(farm, month);
+  const links = [
+    await readTypesJoinedByTags(farm, month),
+    ...(await readReclassPairs(farm, month)),
+  ];
   const related = new Set(ids);
   for (const id of related) {
-    for (const pair of pairs) if (pair.includes(id)) related.add(pair[0]).add(pair[1]);
+    for (const link of links) if (link.includes(id)) link.forEach((each) => related.add(each));
   }
   return [...related];
 }

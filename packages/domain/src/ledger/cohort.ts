@@ -61,6 +61,12 @@ export function newCohort(record: StockRecord, quantityMilli: number, weight?: W
   };
 }
 
+/** Field by field, since a spread is slower and every move copies each cohort that it takes. */
+export function copyOf(cohort: Cohort, quantityMilli: number): Cohort {
+  const { bornOn, ageKnown, madeOn, madeOrder, arrivedMilli, weight, group, mob } = cohort;
+  return { bornOn, ageKnown, madeOn, madeOrder, quantityMilli, arrivedMilli, weight, group, mob };
+}
+
 /** Oldest first, then the cohort made first. */
 export function compareDrawOrder(a: Cohort, b: Cohort): number {
   return a.bornOn - b.bornOn || a.madeOn - b.madeOn || a.madeOrder - b.madeOrder;

@@ -2,6 +2,7 @@ import { compareNames } from '../model/setup';
 import {
   type Cohort,
   compareDrawOrder,
+  copyOf,
   type GroupKey,
   isMob,
   isSamePart,
@@ -126,7 +127,7 @@ export class Cohorts implements Doubt {
     const cohorts = chosen ? chosen.map((each) => this.lift(each)) : [];
     const openMilli = quantityMilli - (leavingMilli + stayingMilli - whole.quantityMilli);
     const take = (cohort: Cohort, milli: number): void => {
-      cohorts.push({ ...cohort, quantityMilli: milli });
+      cohorts.push(copyOf(cohort, milli));
       this.lessen(cohort, milli);
     };
     if (evenMix) queue.takeEvenly(openMilli, take);
@@ -190,8 +191,8 @@ export class Cohorts implements Doubt {
   /** As many of a mob as there could have been could have stayed, or be among the `openMilli` that left unnamed. */
   private doubtMobs(mostBefore: Map<GroupKey, number>, taken: Taken, openMilli: number): void {
     const gone = new Map<GroupKey, number>();
-    for (const { group, quantityMilli } of taken.cohorts)
-      gone.set(group, (gone.get(group) ?? 0) + quantityMilli);
+    for (const { mob, group, quantityMilli } of taken.cohorts)
+      if (mob !== undefined) gone.set(group, (gone.get(group) ?? 0) + quantityMilli);
     this.unsure = undefined;
     mostBefore.forEach((mostMilli, mob) => {
       const goneMilli = gone.get(mob) ?? 0;

@@ -163,7 +163,8 @@ export function draw(
       withholding.change(named, (before) => atMost(before, settled === 'went' ? 0 : mayStayMilli));
     noteLeaving(withholding, cohorts, taken, named === undefined);
   }
-  return { ...taken, withheld: going, carried };
+  const { guessedMilli, unsure } = taken;
+  return { cohorts: taken.cohorts, guessedMilli, unsure, withheld: going, carried };
 }
 
 function noteLeaving(
