@@ -26,7 +26,7 @@ test('a list stays beside what it opens, by keyboard, link and Back', async ({ a
   await expect(died).toHaveAttribute('aria-current', 'true');
   await expect(page).toHaveURL(new RegExp(`${farm.death.id}$`));
   await page.goBack();
-  await expect(app.text('Choose a record')).toBeVisible();
+  await expect(app.text('A record opens here')).toBeVisible();
 
   await died.press('ArrowDown');
   await expect(born).toBeFocused();
