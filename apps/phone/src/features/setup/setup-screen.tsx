@@ -16,7 +16,7 @@ export function SetupScreen(): ReactElement {
         <ListItem
           icon="sheep"
           title="Stock types"
-          detail="Livestock, other inventory and their custom fields"
+          detail="Livestock and supplies"
           figure={inUse(stockTypes)}
           href="/setup/stock-types"
         />
