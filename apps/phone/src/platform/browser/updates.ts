@@ -56,15 +56,15 @@ export function keepUpToDate(): () => void {
 
 /** Makes a waiting build the one that loads. True if this page is then of an older one. */
 export async function acceptUpdate(): Promise<boolean> {
-  const { waiting, active } = (await serviceWorker.getRegistration()) ?? {};
+  const waiting = (await serviceWorker.getRegistration())?.waiting;
   if (!waiting) return replaced;
   // A worker gives way only once it has no request in hand.
   await document.fonts.ready;
   waiting.postMessage({ type: 'SKIP_WAITING' });
   for (let waited = 0; waited < MOST_WAIT_MS && waiting.state !== 'activated'; waited += NUDGE_MS) {
     await new Promise((wake) => setTimeout(wake, NUDGE_MS));
-    // Chromium can miss that moment. It then gives way on the next request, and drops that request.
-    if (waiting.state === 'installed') active?.postMessage({ type: 'NUDGE' });
+    // Chromium can miss that moment, and looks again only when a page or a worker is asked for.
+    if (waiting.state === 'installed') new Worker(`${BASE_PATH}/manifest.json`);
   }
   return true;
 }
