@@ -2,7 +2,7 @@ import type { Device } from '@stockbook/device/device';
 import { showEid } from '@stockbook/domain/animals/tags';
 import { docketAmounts } from '@stockbook/domain/dockets/amounts';
 import { docketDate, groupByDocket } from '@stockbook/domain/dockets/docket';
-import { forEachEntry, type LedgerSource } from '@stockbook/domain/ledger/source';
+import { forEachRecord, type LedgerSource } from '@stockbook/domain/ledger/source';
 import type { StockAtLocation, StockOnHand } from '@stockbook/domain/ledger/stock-on-hand';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
@@ -143,7 +143,7 @@ export const LISTS: Record<string, List> = {
   /** Whole, by the date of the last line. A plain trade is listed if a sheet named its docket. */
   async dockets({ source, range }) {
     const trades: StockRecord[] = [];
-    await forEachEntry(source, { from: FIRST_DAY, to: LAST_DAY }, (entry) => {
+    await forEachRecord(source, { from: FIRST_DAY, to: LAST_DAY }, (entry) => {
       if (entry.kind === 'sale' || entry.kind === 'purchase') trades.push(entry);
     });
     return groupByDocket(trades).flatMap((lines) => {

@@ -35,6 +35,6 @@ test('a farm that PostgreSQL has no statistics on is not read whole to find a fe
   expect({
     byId: await rowsReadBy((db) => readRowsById(db, farmId, 'transactions', [id])),
     isNew: await rowsReadBy((db) => holdsAny(db, farmId, 'transactions', [randomUUID()])),
-    byDate: await rowsReadBy((db) => ledgerSource(db, farmId).entries(march)),
+    byDate: await rowsReadBy((db) => ledgerSource(db, farmId).records(march)),
   }).toEqual({ byId: 1, isNew: 0, byDate: 1 });
 });

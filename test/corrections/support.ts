@@ -1,5 +1,5 @@
 import { readFarm } from '@stockbook/device/device';
-import { readEntries } from '@stockbook/device/ledger/entries';
+import { readInOrder } from '@stockbook/device/ledger/read-records';
 import { deleteRecord, editRecord, undoDeleteRecord } from '@stockbook/device/records/save-record';
 import { choosing, Unanswered } from '@stockbook/domain/corrections/question';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
@@ -40,7 +40,7 @@ export async function correctedFarm() {
     head: () => byPlace((held) => held.quantityMilli / 1000),
     withheld: () => byPlace((held) => withheldOn(held.withheldParts, TODAY)?.head),
     records: () =>
-      readFarm(device, farmId, (copy) => readEntries(copy, { from: FIRST_DAY, to: LAST_DAY })),
+      readFarm(device, farmId, (copy) => readInOrder(copy, { from: FIRST_DAY, to: LAST_DAY })),
   };
 }
 

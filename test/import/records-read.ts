@@ -1,6 +1,6 @@
 import { readFarm } from '@stockbook/device/device';
 import { readTable } from '@stockbook/device/store/rows';
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { describeRecord } from '@stockbook/domain/records/describe';
 import { importingFarm } from './support';
 
@@ -14,7 +14,7 @@ export async function farmWith(sheets = [], fields = {}) {
   const records = async (importId?) =>
     (await readFarm(device, farmId, (copy) => readTable(copy, 'transactions')))
       .filter((record) => !record.deletedAt && (!importId || record.importId === importId))
-      .sort(compareEntries);
+      .sort(comparePositions);
   const inWords = (record) => {
     const words = describeRecord(record, device.workingSet.setup(farmId), device.format);
     return [record.date, words.title, words.detail].filter(Boolean).join(' · ');

@@ -4,7 +4,7 @@ import { readBalancesEverHeld } from '@stockbook/device/ledger/holdings';
 import { ledgerSource, stockAsAt } from '@stockbook/device/ledger/source';
 import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
 import { farmReport } from '@stockbook/device/reports/farm-report';
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { compareNames, createSetup } from '@stockbook/domain/model/setup';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { recordMatcher } from '@stockbook/domain/records/filter';
@@ -46,7 +46,7 @@ describe('ten years of records', () => {
     farm = { device, farmId: await generateFarm(device, 400, 3) };
     await backUp(farm);
     setup = createSetup(await read(view.viewSetup, farm));
-    records = (await rowsOnDevice(device, farm.farmId)).transactions.sort(compareEntries);
+    records = (await rowsOnDevice(device, farm.farmId)).transactions.sort(comparePositions);
   });
 
   async function everyPage(query) {

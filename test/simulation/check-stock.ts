@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFindings } from '@stockbook/device/attention/findings';
 import { readFarm } from '@stockbook/device/device';
 import { stockAsAt } from '@stockbook/device/ledger/source';
-import { compareEntries, destinationOf, placeKey } from '@stockbook/domain/ledger/entry';
+import { comparePositions, destinationOf, placeKey } from '@stockbook/domain/ledger/placement';
 import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
 import { addDays } from '@stockbook/domain/values/day';
 
@@ -78,7 +78,7 @@ async function checkWithholding({ farmId, note }, { name, device }, records, tre
 
 /** Every phone lists each shortfall, and withholds all that each treatment could have reached. */
 export async function checkStock(world, { transactions, notices }) {
-  const records = transactions.filter(({ deletedAt }) => !deletedAt).sort(compareEntries);
+  const records = transactions.filter(({ deletedAt }) => !deletedAt).sort(comparePositions);
   for (const phone of world.phones) {
     await checkShortfalls(world, phone, records, notices);
     for (const treatment of records.filter(({ meatDays }) => meatDays > 0)) {

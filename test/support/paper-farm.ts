@@ -1,4 +1,4 @@
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { createSetup } from '@stockbook/domain/model/setup';
 import { addDays, FIRST_DAY } from '@stockbook/domain/values/day';
 
@@ -34,7 +34,7 @@ export function paperRecords(lines) {
       totalWeightMilli: total && Math.round(total * 1000),
       ...fields,
     }))
-    .sort(compareEntries);
+    .sort(comparePositions);
 }
 
 export function paperSource(lines) {
@@ -42,6 +42,6 @@ export function paperSource(lines) {
   return {
     span: async () => entries[0] && { from: entries[0].date, to: entries.at(-1).date },
     checkpoint: async () => ({ day: FIRST_DAY, holdings: [] }),
-    entries: async ({ from, to }) => entries.filter(({ date }) => date >= from && date <= to),
+    records: async ({ from, to }) => entries.filter(({ date }) => date >= from && date <= to),
   };
 }

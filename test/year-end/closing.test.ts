@@ -85,7 +85,7 @@ test('a docket’s later line cannot shift fees onto its line in a closed year',
   await importFile(device, farmId, Buffer.from(rows.join('\n')));
   await closeYear(device, farmId, YEAR);
   const [later] = await farm.figures((source) =>
-    source.entries({ from: '2025-07-01', to: '2025-07-01' }),
+    source.records({ from: '2025-07-01', to: '2025-07-01' }),
   );
   await expect(
     editRecord(device, farmId, later.id, { quantityMilli: 15_000, totalCents: 150_000 }),

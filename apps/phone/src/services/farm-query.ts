@@ -36,8 +36,7 @@ export function useFarmQuery<Result>(
   read: (device: Device, farmId: string) => Promise<Result>,
   { enabled, keepPrevious = false }: FarmQueryOptions = {},
 ): UseQueryResult<Result> {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const revision = useFarmRevision();
   const subject = keepPrevious ? farmId : hashKey([farmId, key]);
   return useQuery<Result>({

@@ -1,8 +1,9 @@
+import type { Device } from '@stockbook/device/device';
 import type { FarmSummary } from '@stockbook/device/store/farm-summary';
 import type { HeldList, HeldRows } from '@stockbook/device/store/working-set';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { createContext } from 'react';
-import { useFarms, useWorkingSet } from './device';
+import { createContext, useMemo } from 'react';
+import { useDevice, useFarms, useWorkingSet } from './device';
 import { useProvided } from './provided';
 
 export interface OpenFarm {
@@ -15,8 +16,11 @@ type SwitchFarm = (farmId: string) => Promise<void>;
 export const FarmContext = createContext<OpenFarm | undefined>(undefined);
 export const SwitchFarmContext = createContext<SwitchFarm | undefined>(undefined);
 
-export function useFarm(): OpenFarm {
-  return useProvided(FarmContext, 'an open farm');
+/** The open farm, with the device that holds it and the way its figures are written. */
+export function useFarm(): OpenFarm & { device: Device; format: Device['format'] } {
+  const farm = useProvided(FarmContext, 'an open farm');
+  const device = useDevice();
+  return useMemo(() => ({ ...farm, device, format: device.format }), [farm, device]);
 }
 
 export function useFarmSummary(): FarmSummary {

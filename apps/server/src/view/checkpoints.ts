@@ -123,7 +123,7 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
     checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
     changes = {};
   };
-  await buildCheckpoints(start, next, source.entries, keep, {
+  await buildCheckpoints(start, next, source.records, keep, {
     ...noteChanges(() => changes),
     passed: (passage) => passages.push(passage),
   });

@@ -1,5 +1,5 @@
 import { LEDGER_VERSION, loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import type { LedgerSource } from '@stockbook/domain/ledger/source';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
@@ -62,10 +62,10 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
       );
     },
 
-    async entries(range) {
+    async records(range) {
       const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
         ORDER BY date`;
-      return (await readRows(snapshot, farmId, RECORDS, inRange)).sort(compareEntries);
+      return (await readRows(snapshot, farmId, RECORDS, inRange)).sort(comparePositions);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Position } from '@stockbook/domain/ledger/entry';
+import type { Position } from '@stockbook/domain/ledger/placement';
 import { day, id } from '@stockbook/domain/model/fields';
 import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';

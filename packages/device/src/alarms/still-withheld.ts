@@ -1,5 +1,5 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
-import { clearDayOf } from '@stockbook/domain/ledger/entry';
+import { clearDayOf } from '@stockbook/domain/ledger/placement';
 import { stillWithheldAfter } from '@stockbook/domain/ledger/withheld-stock';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { addDays, type Day } from '@stockbook/domain/values/day';

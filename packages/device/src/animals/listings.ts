@@ -6,7 +6,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange } from '../farm-change';
-import { LISTINGS } from '../ledger/entries';
+import { LISTINGS } from '../ledger/read-records';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRows } from '../store/rows';
 import { selectBodies } from '../store/sqlite';

@@ -4,7 +4,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Device, farmSetup, readFarm } from '../device';
 import { changeTerms } from '../dockets/whole-dockets';
 import { changeFarm } from '../farm-change';
-import { LISTINGS } from '../ledger/entries';
+import { LISTINGS } from '../ledger/read-records';
 import { requireRow } from '../store/rows';
 import { selectBodies } from '../store/sqlite';
 

@@ -2,7 +2,7 @@ import { withReadings } from '@stockbook/domain/animals/readings';
 import { animalName } from '@stockbook/domain/animals/tags';
 import { byPlace } from '@stockbook/domain/animals/yard-run';
 import type { Asking } from '@stockbook/domain/corrections/question';
-import { destinationOf, placeKey } from '@stockbook/domain/ledger/entry';
+import { destinationOf, placeKey } from '@stockbook/domain/ledger/placement';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { refuse } from '@stockbook/domain/values/refusal';

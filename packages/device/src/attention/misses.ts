@@ -14,7 +14,7 @@ import { KINDS } from '@stockbook/domain/records/kinds';
 import { addDays, laterDay } from '@stockbook/domain/values/day';
 import { type Device, readFarm } from '../device';
 import { changeFarm, FarmChange } from '../farm-change';
-import { readRecords } from '../ledger/entries';
+import { readRecords } from '../ledger/read-records';
 import { openBook } from '../records/book';
 import { type Line, writeRecords } from '../records/write-records';
 import type { FarmCopy } from '../store/farm-copy';

@@ -1,4 +1,4 @@
-import { compareEntries, type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { comparePositions, type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { Finding } from '@stockbook/domain/ledger/findings';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { NONE } from '@stockbook/domain/records/filter';
@@ -28,7 +28,7 @@ export async function readShortfalls(farm: FarmCopy, most: number): Promise<Shor
   const found = await readFindings(farm, 'shortfall', MOST_FINDINGS);
   return [...groupBy(found, ({ record }) => placeKey(record))].slice(0, most).map(([id, group]) => {
     const findings = group.sort((a, b) =>
-      compareEntries(a.record, b.record),
+      comparePositions(a.record, b.record),
     ) as Shortfall['findings'];
     const { stockTypeId, locationId } = findings[0].record;
     const quantityMilli = sumOf(findings, (finding) => finding.quantityMilli);

@@ -6,7 +6,7 @@ import {
   type Seasons,
 } from '@stockbook/domain/breeding/seasons';
 import type { Asking } from '@stockbook/domain/corrections/question';
-import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { addDays, addMonths, type DayRange, LAST_DAY } from '@stockbook/domain/values/day';
 import { type Device, farmSetup, readFarm } from '../device';

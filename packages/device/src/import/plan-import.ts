@@ -24,7 +24,7 @@ import { rowKey } from '@stockbook/domain/import/row-key';
 import { type FarmSettings, takeSetup } from '@stockbook/domain/import/take-setup';
 import { Balances } from '@stockbook/domain/ledger/balances';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { forEachEntry } from '@stockbook/domain/ledger/source';
+import { forEachRecord } from '@stockbook/domain/ledger/source';
 import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
 import { nextStamp } from '@stockbook/domain/model/row';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
@@ -85,7 +85,7 @@ async function readHeldStock(
     rows.reduce((day, { fields }) => earlierDay(day, fields.date), LAST_DAY),
   );
   const held: HeldStock = { opening: start.holdings, entries: [] };
-  await forEachEntry(source, { from: start.day, to: LAST_DAY }, (entry) =>
+  await forEachRecord(source, { from: start.day, to: LAST_DAY }, (entry) =>
     held.entries.push(entry),
   );
   return held;

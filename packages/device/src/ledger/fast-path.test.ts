@@ -1,7 +1,7 @@
 import { packReadings } from '@stockbook/domain/animals/readings';
 import { idOfEid } from '@stockbook/domain/animals/tags';
 import { encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
-import { placeKey } from '@stockbook/domain/ledger/entry';
+import { placeKey } from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import { withheldOn, withheldParts } from '@stockbook/domain/ledger/withheld-stock';

@@ -2,7 +2,7 @@ import { readingsOf } from '@stockbook/domain/animals/readings';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { decodeHoldings, encodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
-import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { destinationOf, type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { forEachInSteps } from '@stockbook/domain/values/steps';

@@ -21,7 +21,7 @@ import {
   stockTypeFilter,
   writeCheckpoint,
 } from './checkpoints';
-import { readEntries, readListingTypes, readReclassPairs, readSpan } from './entries';
+import { readInOrder, readListingTypes, readReclassPairs, readSpan } from './read-records';
 import { writeHoldings } from './holdings';
 import { observeForStore } from './observe';
 
@@ -91,11 +91,11 @@ export async function rebuildLedger(
 
   const everyMonthFrom = (await monthlyFrom(farm).read(sql)) ?? FIRST_DAY;
   const { observer, write } = observeForStore(farm);
-  const entries: LedgerSource['entries'] = (range) => readEntries(farm, range, typeIds);
+  const records: LedgerSource['records'] = (range) => readInOrder(farm, range, typeIds);
   const ledger = await buildCheckpoints(
     start,
     { from: span.from, to: lastMonth },
-    entries,
+    records,
     (month, held) => {
       onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
       const wanted = month >= everyMonthFrom || month === januaryOf(month);
@@ -103,8 +103,8 @@ export async function rebuildLedger(
     },
     observer,
   );
-  for (const entry of await entries({ from: lastMonth, to: span.to }))
-    ledger.apply(entry, observer);
+  for (const record of await records({ from: lastMonth, to: span.to }))
+    ledger.apply(record, observer);
   await write();
   await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
@@ -126,7 +126,7 @@ async function fillYearBefore(farm: FarmCopy, january: Day): Promise<void> {
   await buildCheckpoints(
     await readCheckpoint(farm, year.from, undefined, 'everHeld'),
     year,
-    (range) => readEntries(farm, range),
+    (range) => readInOrder(farm, range),
     (month, held) => writeCheckpoint(farm, month, held),
   );
   const more = ((await readSpan(farm))?.from ?? year.from) < year.from;

@@ -5,7 +5,7 @@ import { type Device, farmSetup, readFarm } from '../device';
 import { readOwedOn } from '../dockets/owed';
 import { readTable } from '../store/rows';
 import { readCheckpoint } from './checkpoints';
-import { readEntries, readSpan } from './entries';
+import { readInOrder, readSpan } from './read-records';
 import { readBreeding, readValuesOn } from './year-records';
 
 /** Each read takes its own turn, so that a save never waits for a long report. */
@@ -14,7 +14,7 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
     span: () => readFarm(device, farmId, readSpan),
     checkpoint: (day, extent) =>
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
-    entries: (range) => readFarm(device, farmId, (farm) => readEntries(farm, range)),
+    records: (range) => readFarm(device, farmId, (farm) => readInOrder(farm, range)),
     animals: () => readFarm(device, farmId, (farm) => readTable(farm, 'animals')),
     owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),
     breeding: (range) => readFarm(device, farmId, (farm) => readBreeding(farm, range)),

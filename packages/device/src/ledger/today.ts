@@ -4,7 +4,7 @@ import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import type { Day } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { readCheckpoint } from './checkpoints';
-import { readEntries, readSpan } from './entries';
+import { readInOrder, readSpan } from './read-records';
 
 /**
  * The stored holdings follow every record. When a wrong clock has dated some ahead, this gives the
@@ -20,7 +20,7 @@ export async function readHoldingsIfAhead(
     {
       span: () => Promise.resolve(span),
       checkpoint: (day, extent) => readCheckpoint(farm, day, undefined, extent),
-      entries: (range) => readEntries(farm, range),
+      records: (range) => readInOrder(farm, range),
     },
     today,
     'everHeld',

@@ -1,5 +1,5 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { compareEntries, destinationOf } from '@stockbook/domain/ledger/entry';
+import { comparePositions, destinationOf } from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
 import type { Row } from '@stockbook/domain/model/row';
@@ -8,7 +8,7 @@ import { startOfMonth } from '@stockbook/domain/values/day';
 import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
-import { countEntriesFrom } from './entries';
+import { countRecordsFrom } from './read-records';
 import { observeForStore } from './observe';
 import { readHoldingsFor, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
@@ -43,7 +43,7 @@ export class LedgerUpkeep extends Outdated {
   private async endsLedger(): Promise<boolean> {
     const { farm, versions } = this;
     const { length } = versions;
-    const [first] = length <= MOST_APPENDED ? versions.sort(compareEntries) : [];
+    const [first] = length <= MOST_APPENDED ? versions.sort(comparePositions) : [];
     if (!first || new Set(versions.map(({ id }) => id)).size < length) return false;
     if (
       versions.some(
@@ -53,7 +53,7 @@ export class LedgerUpkeep extends Outdated {
       return false;
     const month = await readLedgerMonth(farm);
     if (versions.some(({ date }) => startOfMonth(date) !== month)) return false;
-    return (await countEntriesFrom(farm, first, length + 1)) === length;
+    return (await countRecordsFrom(farm, first, length + 1)) === length;
   }
 
   /** The everyday save, which touches only its own few holdings. */

@@ -1,16 +1,16 @@
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import {
-  compareEntries,
+  comparePositions,
   type Place,
   placeKey,
   type Position,
-} from '@stockbook/domain/ledger/entry';
+} from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { type Day, earlierDay } from '@stockbook/domain/values/day';
 import { type Device, readFarm } from '../device';
 import { readCheckpoint } from '../ledger/checkpoints';
-import { countEntriesFrom, readEntries } from '../ledger/entries';
+import { countRecordsFrom, readInOrder } from '../ledger/read-records';
 import { readBalances } from '../ledger/holdings';
 import type { FarmCopy } from '../store/farm-copy';
 
@@ -27,8 +27,8 @@ export async function readLedgerBefore(
 ): Promise<Ledger> {
   const start = await readCheckpoint(farm, earlierDay(point.date, edited?.date ?? point.date));
   const ledger = new Ledger(start.holdings);
-  for (const entry of await readEntries(farm, { from: start.day, to: point.date })) {
-    if (entry.id !== edited?.id && compareEntries(entry, point) < 0) ledger.apply(entry);
+  for (const entry of await readInOrder(farm, { from: start.day, to: point.date })) {
+    if (entry.id !== edited?.id && comparePositions(entry, point) < 0) ledger.apply(entry);
   }
   return ledger;
 }
@@ -38,7 +38,7 @@ export async function readBalancesBefore(
   point: Position,
   edited?: StockRecord,
 ): Promise<Balance[]> {
-  if (!edited && (await countEntriesFrom(farm, point)) === 0) return readBalances(farm);
+  if (!edited && (await countRecordsFrom(farm, point)) === 0) return readBalances(farm);
   return (await readLedgerBefore(farm, point, edited)).holdings().map(balanceOf);
 }
 

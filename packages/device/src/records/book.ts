@@ -1,7 +1,7 @@
 import type { Book, History } from '@stockbook/domain/corrections/book';
 import { mayBeEnteredAgain, mayHaveCovered } from '@stockbook/domain/corrections/ones-treated';
 import { placesOf } from '@stockbook/domain/corrections/reach';
-import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
+import { comparePositions, type Position } from '@stockbook/domain/ledger/placement';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
@@ -16,7 +16,7 @@ import {
 } from '@stockbook/domain/values/day';
 import type { FarmChange } from '../farm-change';
 import { readCheckpoint } from '../ledger/checkpoints';
-import { countEntriesFrom, readEntries } from '../ledger/entries';
+import { countRecordsFrom, readInOrder } from '../ledger/read-records';
 import { readHoldingsFor } from '../ledger/holdings';
 import { withRelatedTypes } from '../ledger/rebuild';
 import type { FarmCopy } from '../store/farm-copy';
@@ -43,7 +43,7 @@ export async function readRecordsOn(
   const query = `SELECT body FROM ${BY_DATE}
     AND date = ?2 AND kind IN (SELECT value FROM json_each(?3))`;
   const records = await selectBodies<StockRecord>(sql, query, [copy, day, JSON.stringify(kinds)]);
-  return records.sort(compareEntries);
+  return records.sort(comparePositions);
 }
 
 export function readFirstOrder({ sql, copy }: FarmCopy, day: Day): Promise<number | undefined> {
@@ -55,7 +55,7 @@ async function readOpenings({ sql, copy }: FarmCopy, point?: Position): Promise<
   const later = `SELECT 1 FROM ${OPENINGS} AND (date, day_order) >= (?2, ?3) LIMIT 1`;
   if (point && (await sql.all(later, [copy, point.date, point.dayOrder])).length === 0) return [];
   const openings = await selectBodies<StockRecord>(sql, `SELECT body FROM ${OPENINGS}`, [copy]);
-  return openings.sort(compareEntries);
+  return openings.sort(comparePositions);
 }
 
 export function readTreatmentsFrom({ sql, copy }: FarmCopy, day: Day): Promise<StockRecord[]> {
@@ -94,7 +94,7 @@ async function readIfLatest(
   versions: readonly StockRecord[],
 ): Promise<History | undefined> {
   const reachesFar = versions.some((each) => each.everywhere ?? each.stockTypeId === ALL_LIVESTOCK);
-  if (reachesFar || (await countEntriesFrom(farm, first)) > 0) return undefined;
+  if (reachesFar || (await countRecordsFrom(farm, first)) > 0) return undefined;
   const { holdings } = await readHoldingsFor(farm, versions);
   return { holdings, records: [] };
 }
@@ -108,7 +108,7 @@ async function readSince(
     ? undefined
     : await withRelatedTypes(farm, month, typeIds);
   const { day, holdings } = await readCheckpoint(farm, month, related);
-  return { holdings, records: await readEntries(farm, { from: day, to }, related) };
+  return { holdings, records: await readInOrder(farm, { from: day, to }, related) };
 }
 
 /** For one check, which looks no further than `until`. No record may be written while it is in use. */
@@ -118,7 +118,7 @@ export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book
   let kept: { key: string; history: History } | undefined;
   const history = async (versions: readonly StockRecord[]): Promise<History> => {
     if (versions.length === 0) return { holdings: [], records: [] };
-    const first = versions.reduce((a, b) => (compareEntries(a, b) <= 0 ? a : b));
+    const first = versions.reduce((a, b) => (comparePositions(a, b) <= 0 ? a : b));
     const latest = await readIfLatest(farm, first, versions);
     if (latest) return latest;
     const month = startOfMonth(first.date);

@@ -1,11 +1,11 @@
-import { type Place } from '@stockbook/domain/ledger/entry';
+import { type Place } from '@stockbook/domain/ledger/placement';
 import { type Group, groupsOf } from '@stockbook/domain/ledger/groups';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import type { Day } from '@stockbook/domain/values/day';
 import { type Device, readFarm } from '../device';
-import { countEntriesFrom } from '../ledger/entries';
+import { countRecordsFrom } from '../ledger/read-records';
 import { readHolding } from '../ledger/holdings';
 import { readRows } from '../store/rows';
 import { formPosition, readLedgerBefore } from './balances-before';
@@ -20,7 +20,7 @@ export function groupsForForm(
 ): Promise<Group[]> {
   return readFarm(device, farmId, async (farm) => {
     const point = formPosition(date, edited);
-    const isLast = !edited && (await countEntriesFrom(farm, point)) === 0;
+    const isLast = !edited && (await countRecordsFrom(farm, point)) === 0;
     const ledger = isLast
       ? new Ledger(await readHolding(farm, place))
       : await readLedgerBefore(farm, point, edited);

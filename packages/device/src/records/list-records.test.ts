@@ -1,4 +1,4 @@
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { recordMatcher } from '@stockbook/domain/records/filter';
 import { addDays } from '@stockbook/domain/values/day';
 import { describe, expect, test } from 'vitest';
@@ -147,7 +147,7 @@ test('pages of a long history hold each match once, in order, even where places 
       'transactions',
       rows.map((after) => ({ after })),
     );
-    return rows.sort((a, b) => compareEntries(b, a));
+    return rows.sort((a, b) => comparePositions(b, a));
   });
   const setup = await farmSetup(farm.device, farm.farmId);
   const ids = (records) => records.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import type { Position } from '@stockbook/domain/ledger/entry';
+import type { Position } from '@stockbook/domain/ledger/placement';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import {
   conditionsOf,

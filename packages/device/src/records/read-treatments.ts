@@ -1,4 +1,4 @@
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { nameKey } from '@stockbook/domain/model/setup';
@@ -106,5 +106,5 @@ export async function registerPage(
     entries = entries.concat(treatments, sales);
     next = await latestUpTo(addDays(from, -1));
   }
-  return { entries: entries.sort((a, b) => compareEntries(b, a)), next };
+  return { entries: entries.sort((a, b) => comparePositions(b, a)), next };
 }

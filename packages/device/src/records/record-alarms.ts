@@ -1,5 +1,5 @@
 import { firstBirthsAlarm } from '@stockbook/domain/breeding/gestation';
-import { clearDayOf } from '@stockbook/domain/ledger/entry';
+import { clearDayOf } from '@stockbook/domain/ledger/placement';
 import { MORNING } from '@stockbook/domain/model/alarm';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';

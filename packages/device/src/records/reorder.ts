@@ -1,7 +1,7 @@
 import type { Asking } from '@stockbook/domain/corrections/question';
 import { placesOf, touches } from '@stockbook/domain/corrections/reach';
 import { rivalKinds } from '@stockbook/domain/corrections/which-came-first';
-import { compareEntries } from '@stockbook/domain/ledger/entry';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { refuse } from '@stockbook/domain/values/refusal';
@@ -22,8 +22,8 @@ export async function readDayNeighbours(
   );
   const near = sameDay.filter((other) => placesOf(record).some((end) => touches(other, end)));
   return {
-    earlier: near.filter((other) => compareEntries(other, record) < 0).pop(),
-    later: near.find((other) => compareEntries(other, record) > 0),
+    earlier: near.filter((other) => comparePositions(other, record) < 0).pop(),
+    later: near.find((other) => comparePositions(other, record) > 0),
   };
 }
 

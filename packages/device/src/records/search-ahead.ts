@@ -8,7 +8,7 @@ import {
   startOfMonth,
 } from '@stockbook/domain/values/day';
 import { type Device, readFarm } from '../device';
-import { readSpan } from '../ledger/entries';
+import { readSpan } from '../ledger/read-records';
 import { liveCopy } from '../store/farm-copy';
 import { StorageError } from '../store/store';
 import { readMonthsThatMayMatch, writeMonthContents } from './month-contents';

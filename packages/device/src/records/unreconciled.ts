@@ -1,5 +1,5 @@
 import { docketIdOf, type Lines } from '@stockbook/domain/dockets/docket';
-import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
+import { comparePositions, type Position } from '@stockbook/domain/ledger/placement';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { type Device, farmSetup, readFarm } from '../device';
 import { readDocket } from '../dockets/read-docket';
@@ -38,7 +38,7 @@ export async function listUnreconciled(
   );
   const trades = byFarm
     .flat()
-    .sort((a, b) => compareEntries(b.record, a.record))
+    .sort((a, b) => comparePositions(b.record, a.record))
     .slice(0, PAGE_SIZE);
   const firstLines = trades.filter(({ record }) => docketIdOf(record) === record.id);
   const dockets = firstLines.map(async ({ record, setup }): Promise<UnreconciledDocket> => {

@@ -12,7 +12,7 @@ import { deletedAnimalsAmong, keepListed } from '../animals/keep-listed';
 import { withBirthDates } from '../animals/listings';
 import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
-import { readLastOrder } from '../ledger/entries';
+import { readLastOrder } from '../ledger/read-records';
 import { refuseIfClosed } from '../year-end/refuse-if-closed';
 import { openBook, readFirstOrder } from './book';
 import { followRecordAlarms } from './record-alarms';

@@ -17,7 +17,7 @@ import type { OnProgress } from '@stockbook/domain/values/steps';
 import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
-import { readEntries, readSpan } from '../ledger/entries';
+import { readInOrder, readSpan } from '../ledger/read-records';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRows, requireRow } from '../store/rows';
 import { readReferringRows, type RowName } from './usage';
@@ -75,7 +75,7 @@ async function readUncounted(farm: FarmCopy, { from, into }: Merge): Promise<Map
   const ledger = new Ledger();
   const uncounted = new Map<string, number>();
   for (const month of span ? monthsOf(span) : []) {
-    for (const record of await readEntries(farm, month)) {
+    for (const record of await readInOrder(farm, month)) {
       ledger.apply(record);
       if (KINDS[record.kind].effect !== 'set') continue;
       const { stockTypeId, locationId } = record;

@@ -1,11 +1,11 @@
-import { destinationOf, placeKey } from '@stockbook/domain/ledger/entry';
+import { destinationOf, placeKey } from '@stockbook/domain/ledger/placement';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { addAmounts, tradingAccount, unvaluedAt } from '@stockbook/domain/reports/trading-account';
 import { valuesAsAt } from '@stockbook/domain/value/values';
 import { addDays, addMonths, type Day, type DayRange } from '@stockbook/domain/values/day';
 import { AGE_UP_NOTE } from '@stockbook/domain/year-end/age-up';
 import { type Device, farmSetup, readFarm } from '../device';
-import { readRecords } from '../ledger/entries';
+import { readRecords } from '../ledger/read-records';
 import { ledgerSource } from '../ledger/source';
 import { balancesForForm } from '../records/balances-before';
 import { selectValue } from '../store/sqlite';

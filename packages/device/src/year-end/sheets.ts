@@ -1,6 +1,6 @@
 import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
 import { orderAfter } from '@stockbook/domain/ledger/day-order';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { RecordInput } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { valuesAsAt } from '@stockbook/domain/value/values';
@@ -9,7 +9,7 @@ import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import { ageUpRecords, type Becomes } from '@stockbook/domain/year-end/age-up';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
-import { readLastOrder } from '../ledger/entries';
+import { readLastOrder } from '../ledger/read-records';
 import { readValuesOn } from '../ledger/year-records';
 import { endOfDay, readBalancesBefore } from '../records/balances-before';
 import { type Line, writeRecords } from '../records/write-records';

@@ -1,4 +1,4 @@
-import { compareEntries, type Position } from '../ledger/entry';
+import { comparePositions, type Position } from '../ledger/placement';
 import {
   followed,
   listed,
@@ -50,8 +50,8 @@ async function retrace(
   const reached = new Map<string, LifeEvent['how']>();
   const walk = async (where: Whereabouts, from: Position, to?: Position): Promise<void> => {
     for (const passage of await passagesOf(where.stockTypeId)) {
-      if (to && compareEntries(passage, to) >= 0) return;
-      const reach = compareEntries(passage, from) > 0 && reachOf(where, passage);
+      if (to && comparePositions(passage, to) >= 0) return;
+      const reach = comparePositions(passage, from) > 0 && reachOf(where, passage);
       if (!reach) continue;
       const { doubt } = where;
       Object.assign(where, followed(where, passage, reach));
@@ -72,14 +72,14 @@ async function retrace(
 }
 
 async function eventsOf({ animal, goneOn }: AnimalNow, source: LifeSource): Promise<LifeEvent[]> {
-  const listings = (await source.listings(animal.id)).sort(compareEntries);
+  const listings = (await source.listings(animal.id)).sort(comparePositions);
   const range = { from: listings[0]?.date ?? LAST_DAY, to: goneOn ?? LAST_DAY };
   const passages = new MapOf(async (stockTypeId: string) =>
-    (await source.passages(stockTypeId, range)).sort(compareEntries),
+    (await source.passages(stockTypeId, range)).sort(comparePositions),
   );
   const reached = await retrace(listings, (stockTypeId) => passages.at(stockTypeId));
   return [...listings, ...(await source.records([...reached.keys()]))]
-    .sort(compareEntries)
+    .sort(comparePositions)
     .map((whole) => {
       const record = listingOnly(whole, animal.id);
       const how = reached.get(record.id) ?? 'listed';

@@ -1,4 +1,4 @@
-import { PERIODS } from '../ledger/entry';
+import { PERIODS } from '../ledger/placement';
 import { withheldMilli } from '../ledger/withheld';
 import type { Animal, Sex } from '../model/animal';
 import { nameKey, type Setup } from '../model/setup';

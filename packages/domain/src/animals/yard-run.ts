@@ -1,4 +1,4 @@
-import { type Place, placeKey } from '../ledger/entry';
+import { type Place, placeKey } from '../ledger/placement';
 import type { RecordInput } from '../model/record';
 import { nameKey } from '../model/setup';
 import type { Day } from '../values/day';

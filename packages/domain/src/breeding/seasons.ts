@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import type { LedgerSource } from '../ledger/source';
 import type { RecordInput, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
@@ -43,7 +43,7 @@ export class Seasons {
   ) {
     const own = records
       .filter((each) => isOwnStock(setup.stockType(each.stockTypeId)))
-      .sort(compareEntries);
+      .sort(comparePositions);
     // Females bought pregnant begin a season only where no mating of the farm's own is near.
     for (const kind of ['mating', 'purchase']) {
       for (const record of own) if (record.kind === kind && !this.of(record)) this.begin(record);

@@ -1,4 +1,4 @@
-import { changesLedger, compareEntries, placeKey } from '../ledger/entry';
+import { changesLedger, comparePositions, placeKey } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { describeStock } from '../records/describe';
 import { KINDS } from '../records/kinds';
@@ -28,7 +28,7 @@ async function findEarlyRecords(check: Check): Promise<EarlyRecords | undefined>
   const entered = check
     .entered()
     .filter(({ before, after }) => !after.deletedAt && changesLedger(before, after))
-    .sort((a, b) => compareEntries(a.after, b.after));
+    .sort((a, b) => comparePositions(a.after, b.after));
   const stored = entered[0] ? await check.book.openings(entered[0].after) : [];
   const changedIds = new Set(stored.length > 0 ? check.changes.map(({ after }) => after.id) : []);
   const openings = stored.filter(({ id }) => !changedIds.has(id));
@@ -39,8 +39,8 @@ async function findEarlyRecords(check: Check): Promise<EarlyRecords | undefined>
   const records = entered.flatMap(({ before, after }) => {
     const newlyAfter = openingsFor(after).filter(
       (opening) =>
-        compareEntries(after, opening) < 0 &&
-        !(before && compareEntries(before, opening) < 0 && openingsFor(before).includes(opening)),
+        comparePositions(after, opening) < 0 &&
+        !(before && comparePositions(before, opening) < 0 && openingsFor(before).includes(opening)),
     );
     // A form's second opening record is asked about by itself.
     if (after.kind === 'opening' && !check.options.rows) return [];

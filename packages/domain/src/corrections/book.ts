@@ -1,4 +1,4 @@
-import type { Position } from '../ledger/entry';
+import type { Position } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
 import type { Animal } from '../model/animal';
 import type { RecordKind, StockRecord } from '../model/record';

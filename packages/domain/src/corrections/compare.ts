@@ -1,7 +1,7 @@
 import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
 import { decodeHoldings, encodeHoldings } from '../ledger/encode-holdings';
-import { changesLedger, compareEntries, placeKey } from '../ledger/entry';
+import { changesLedger, comparePositions, placeKey } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
 import { Ledger } from '../ledger/ledger';
 import type { RecordChange } from '../ledger/record-change';
@@ -119,7 +119,7 @@ export async function compareLedgers(
     if (!changedIds.has(record.id)) steps.push({ record, sides: BOTH });
   }
   await pauseIfLong(steps);
-  steps.sort((a, b) => compareEntries(a.record, b.record));
+  steps.sort((a, b) => comparePositions(a.record, b.record));
 
   const watch = new ShortageWatch(comparison);
   const take = (step: Step, index: number): void => {
@@ -138,7 +138,7 @@ export async function compareLedgers(
     watch.note(step);
     // Both versions of a record that kept its place apply before the balances are compared.
     const next = steps[index + 1];
-    if (!next || compareEntries(record, next.record) !== 0) watch.look(record, difference);
+    if (!next || comparePositions(record, next.record) !== 0) watch.look(record, difference);
   };
   await forEachInSteps(steps, take, onProgress);
   return comparison;

@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import { describeCountDifference } from '../records/describe';
 import { atPlace } from '../records/name-record';
 import type { Book } from './book';
@@ -33,7 +33,7 @@ function raisedCounts(check: Check, { outcomes }: Comparison): [Outcome, Outcome
 async function dateAfter(check: Check, { record: count }: Outcome): Promise<Offer | undefined> {
   const { before, after } = check.only() ?? {};
   if (!after || after.deletedAt || after.kind === 'count') return undefined;
-  if (before && compareEntries(before, count) < 0) return undefined;
+  if (before && comparePositions(before, count) < 0) return undefined;
   const mend = [{ record: after, patch: justAfter(after, count) }];
   const trial = await check.compare(mend);
   if (trial.shortages.length > 0 || raisedCounts(check, trial).length > 0) return undefined;

@@ -1,4 +1,4 @@
-import { compareEntries, destinationOf } from '../ledger/entry';
+import { comparePositions, destinationOf } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { atPlace } from '../records/name-record';
@@ -24,7 +24,7 @@ function whereTheyAre(record: StockRecord, moved: StockRecord): RecordPatch | un
 /** A treatment that still covers others stays for those, and a copy of it goes. */
 function sendAfter(moved: StockRecord, { after: { record, meantMilli }, liftedMilli }: Loss): Mend {
   const place = whereTheyAre(record, moved);
-  const patch = { ...place, ...(compareEntries(record, moved) < 0 && justAfter(record, moved)) };
+  const patch = { ...place, ...(comparePositions(record, moved) < 0 && justAfter(record, moved)) };
   if (meantMilli <= 0 || liftedMilli <= 0 || !place) return [{ record, patch }];
   const unshared = { groupId: undefined, productUseId: undefined, seen: undefined };
   const quantityMilli = Math.min(record.quantityMilli || Infinity, liftedMilli);

@@ -1,4 +1,4 @@
-import { type Period, PERIODS } from '../ledger/entry';
+import { type Period, PERIODS } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
 import { NONE_WITHHELD, withheldMilli } from '../ledger/withheld';
 import { describeStock } from '../records/describe';

@@ -1,4 +1,4 @@
-import { compareEntries, placeKey } from '../ledger/entry';
+import { comparePositions, placeKey } from '../ledger/placement';
 import type { RecordChange } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
@@ -22,7 +22,7 @@ export function displacedBy({ before, after }: RecordChange): number {
   if (effect === 'move') return Math.max(after.quantityMilli, before?.quantityMilli ?? 0);
   if (effect !== 'in' || !before || after.deletedAt) return 0;
   const stays =
-    compareEntries(before, after) === 0 &&
+    comparePositions(before, after) === 0 &&
     placeKey(before) === placeKey(after) &&
     before.mob === after.mob;
   return stays ? 0 : after.quantityMilli;
@@ -30,7 +30,7 @@ export function displacedBy({ before, after }: RecordChange): number {
 
 export function bearsOn({ before, after }: RecordChange, treatment: StockRecord): boolean {
   return [before, after].some(
-    (each) => each && compareEntries(each, treatment) < 0 && touches(each, treatment),
+    (each) => each && comparePositions(each, treatment) < 0 && touches(each, treatment),
   );
 }
 

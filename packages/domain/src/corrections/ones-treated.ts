@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { nameKey } from '../model/setup';
 import { KINDS } from '../records/kinds';
@@ -27,7 +27,7 @@ export function mayBeEnteredAgain(deleted: StockRecord, arrival: StockRecord): b
 }
 
 export function mayHaveCovered(treatment: StockRecord, arrival: StockRecord): boolean {
-  return compareEntries(arrival, treatment) < 0 && pointAt(treatment, arrival).length === 0;
+  return comparePositions(arrival, treatment) < 0 && pointAt(treatment, arrival).length === 0;
 }
 
 /** Stock that is entered again may be what a treatment was left without. */
@@ -48,7 +48,7 @@ export async function askIfTheOnesTreated(check: Check): Promise<void> {
     if (!arrival || !check.raise('cover', treatment)) continue;
     const text = `The ${check.name(treatment)}${atPlace(treatment, book.setup)} is missing stock that it was of.`;
     const rename = pointAt(treatment, arrival);
-    const cameLater = compareEntries(treatment, arrival) < 0;
+    const cameLater = comparePositions(treatment, arrival) < 0;
     const noun = kindNoun(arrival, book.setup);
     check.ask({ title: 'Are these the ones treated?', notes: [{ text, recordId: arrival.id }] }, [
       {

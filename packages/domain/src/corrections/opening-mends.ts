@@ -1,5 +1,5 @@
 import { Balances } from '../ledger/balances';
-import { placeKey } from '../ledger/entry';
+import { placeKey } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';

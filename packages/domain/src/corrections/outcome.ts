@@ -1,6 +1,6 @@
 import { groupMeant } from '../ledger/cohort';
 import type { WithheldFrom } from '../ledger/draw';
-import { clearDayOf, PERIODS } from '../ledger/entry';
+import { clearDayOf, PERIODS } from '../ledger/placement';
 import type { Ledger } from '../ledger/ledger';
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import { type Withheld, withheldMilli } from '../ledger/withheld';

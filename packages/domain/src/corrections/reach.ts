@@ -1,4 +1,4 @@
-import { destinationOf, type Place } from '../ledger/entry';
+import { destinationOf, type Place } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';

@@ -1,5 +1,5 @@
 import { orderBetween } from '../ledger/day-order';
-import { compareEntries, placeKey } from '../ledger/entry';
+import { comparePositions, placeKey } from '../ledger/placement';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import type { Day } from '../values/day';
 import type { Check, Mend } from './check';
@@ -22,7 +22,7 @@ export async function othersOn(
   return [...byId.values()]
     .filter((each) => each.date === day && kinds.includes(each.kind))
     .filter((each) => !each.deletedAt && !check.isEntered(each))
-    .sort(compareEntries);
+    .sort(comparePositions);
 }
 
 /**
@@ -39,8 +39,8 @@ export function placeBefore(
   const neighbours = day.filter((other) => ends.some((each) => touches(other, each)));
   const follows = (other: StockRecord): boolean =>
     touches(other, end)
-      ? next !== undefined && compareEntries(other, next) >= 0
-      : compareEntries(other, block[0]) > 0;
+      ? next !== undefined && comparePositions(other, next) >= 0
+      : comparePositions(other, block[0]) > 0;
   const following = neighbours.filter(follows);
 
   const mend: Mend[number][] = [];

@@ -1,7 +1,7 @@
 import { withoutListed } from '../animals/share-listed';
 import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
-import { compareEntries, destinationOf, placeKey } from '../ledger/entry';
+import { comparePositions, destinationOf, placeKey } from '../ledger/placement';
 import { describePlaces, describeQuantity } from '../records/describe';
 import { KINDS, takesStock } from '../records/kinds';
 import { atPlace } from '../records/name-record';
@@ -32,7 +32,7 @@ function describe(check: Check, { place, shortMilli, at, cause: { after } }: Sho
   const isOfOthers =
     KINDS[after.kind].effect === 'in' &&
     ![undefined, groupMeant(after) ?? after.id].includes(groupMeant(at));
-  const reaches = !after.deletedAt && !isOfOthers && compareEntries(after, at) <= 0;
+  const reaches = !after.deletedAt && !isOfOthers && comparePositions(after, at) <= 0;
   const effectMilli = reaches
     ? balanceEffects(after).find(([touched]) => touched === place)?.[1]
     : undefined;

@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import type { RecordChange } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
 import { groupBy } from '../values/group-by';
@@ -44,7 +44,7 @@ async function askAbout(check: Check, figure: Figure): Promise<void> {
     .map(({ after }) => after);
   let doubts: Doubt[] = [];
   for (const records of groupBy(typed, ({ stockTypeId }) => stockTypeId).values()) {
-    doubts = doubts.concat(await findDoubts(check, figure, records.sort(compareEntries)));
+    doubts = doubts.concat(await findDoubts(check, figure, records.sort(comparePositions)));
   }
   doubts = doubts.filter(({ record }) => check.raise(figure.name, record));
 

@@ -1,4 +1,4 @@
-import { compareEntries, keepsItsPlace, placeKey } from '../ledger/entry';
+import { comparePositions, keepsItsPlace, placeKey } from '../ledger/placement';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import { describePlaces, describeQuantity, recordTitle } from '../records/describe';
 import { KINDS, takesStock } from '../records/kinds';
@@ -44,7 +44,7 @@ function isInDoubt(check: Check, moving: StockRecord, observed: Outcome): boolea
   if (record.kind === 'count')
     return !check.isEntered(record) || observed.meantMilli !== record.quantityMilli;
   if (uncoveredBy(observed) > 0) return true;
-  const cameLater = compareEntries(moving, record) > 0;
+  const cameLater = comparePositions(moving, record) > 0;
   if (KINDS[moving.kind].effect === 'in') return cameLater && record.kind === 'treatment';
   // The withholding stop asks this along with the rest.
   const stopped = cameLater && check.isEntered(moving) && withholds(record);
@@ -101,7 +101,7 @@ function isGathered({ place, block, rivals }: End, slots: Slot[], current: numbe
 async function findSlots(check: Check, end: End): Promise<Slot[]> {
   const { place, block, rivals } = end;
   const day = await othersOn(check, block[0].date);
-  const current = rivals.filter((rival) => compareEntries(rival, block[0]) < 0).length;
+  const current = rivals.filter((rival) => comparePositions(rival, block[0]) < 0).length;
   const observing = [...block, ...rivals].filter(({ kind }) => OBSERVING.includes(kind));
   const tried: Slot[] = [];
   for (let index = 0; index <= rivals.length; index++) {

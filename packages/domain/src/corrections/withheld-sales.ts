@@ -1,5 +1,5 @@
 import { animalName } from '../animals/tags';
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import { NONE_WITHHELD } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
 import { atPlace, kindNoun } from '../records/name-record';
@@ -79,7 +79,7 @@ async function describeStock(check: Check, sale: Outcome): Promise<string> {
 
 /** Where the treatment was that same day, the animals may have left before it. */
 async function leftFirst(check: Check, sales: readonly Outcome[]): Promise<Offer | undefined> {
-  const [first, ...others] = sales.map(({ record }) => record).sort(compareEntries);
+  const [first, ...others] = sales.map(({ record }) => record).sort(comparePositions);
   if (!first || check.options.rows) return undefined;
   const ids = sales
     .flatMap((sale) => Object.values(riskOf(sale, 'going')))

@@ -1,6 +1,6 @@
 import type { Balances } from '../ledger/balances';
 import { orderAfter, orderBefore } from '../ledger/day-order';
-import { destinationOf, type Entry, placeKey } from '../ledger/entry';
+import { destinationOf, placeKey } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { KINDS, takesStock } from '../records/kinds';
 import type { Day } from '../values/day';
@@ -47,7 +47,7 @@ function applyDay(candidates: readonly Candidate[], balances: Balances): StockRe
  */
 export async function placeInOrder(
   added: readonly Candidate[],
-  held: readonly Entry[],
+  held: readonly StockRecord[],
   balances: Balances,
   nowMs: number,
 ): Promise<void> {
@@ -56,7 +56,7 @@ export async function placeInOrder(
   await mapInSteps([...new Set([...addedOn.keys(), ...heldOn.keys()])].sort(), (date) => {
     let lastOrder: number | undefined;
     const byCount = groupBy(addedOn.get(date) ?? [], ({ beforeCount }) => beforeCount);
-    const placeBefore = (count?: Entry): void => {
+    const placeBefore = (count?: StockRecord): void => {
       for (const record of applyDay(byCount.get(count?.id) ?? [], balances)) {
         lastOrder = count ? orderBefore(count.dayOrder, lastOrder) : orderAfter(lastOrder, nowMs);
         record.dayOrder = lastOrder;

@@ -1,4 +1,4 @@
-import { type Place, placeKey } from './entry';
+import { type Place, placeKey } from './placement';
 import type { Holding } from './holding';
 import type { Stays } from './stays';
 import type { Withheld } from './withheld';

@@ -1,7 +1,7 @@
 import type { RecordInput } from '../model/record';
 import { KINDS } from '../records/kinds';
 import { groupMeant } from './cohort';
-import { destinationOf, type Place, placeKey } from './entry';
+import { destinationOf, type Place, placeKey } from './placement';
 
 /** Each balance that a record changes, by `placeKey`, with how. A count's is to set it. */
 export function balanceEffects(record: RecordInput): [place: string, changeMilli: number][] {

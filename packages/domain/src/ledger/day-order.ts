@@ -1,9 +1,9 @@
-/** Room left after each entry, so that others can later be placed before the next. */
+/** Room left after each record, so that others can later be placed before the next. */
 const GAP = 1000;
 
 /**
- * After every entry that the device holds for the day, whatever its clock says. The clock still
- * orders entries made on devices that have not seen each other's.
+ * After every record that the device holds for the day, whatever its clock says. The clock still
+ * orders records made on devices that have not seen each other's.
  */
 export function orderAfter(lastOrder: number | undefined, nowMs: number): number {
   return lastOrder === undefined ? nowMs : Math.max(nowMs, lastOrder + GAP);
@@ -14,7 +14,7 @@ export function orderBefore(countOrder: number, precedingOrder: number | undefin
   return Math.min(Math.max((precedingOrder ?? -Infinity) + 1, countOrder - GAP), countOrder - 1);
 }
 
-/** Before every entry of the day. Its own order, if that does, also puts it before those not yet fetched. */
+/** Before every record of the day. Its own order, if that does, also puts it before those not yet fetched. */
 export function orderFirst(firstOrder: number | undefined, ownOrder: number): number {
   return Math.min(ownOrder, (firstOrder ?? Infinity) - GAP);
 }

@@ -2,7 +2,7 @@ import type { StockRecord } from '../model/record';
 import { ONE_MILLI } from '../values/decimal';
 import { type Cohort, type GroupKey, groupMeant, isMob, UNLISTED } from './cohort';
 import type { Chosen, Cohorts, Taken } from './cohorts';
-import { PERIODS } from './entry';
+import { PERIODS } from './placement';
 import { type Carried, carriedBy, endWithholding, type Holding, NO_WEIGHINGS } from './holding';
 import {
   atMost,

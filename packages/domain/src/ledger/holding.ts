@@ -1,7 +1,7 @@
 import type { StockRecord } from '../model/record';
 import { type GroupKey, groupMeant } from './cohort';
 import { Cohorts, type Taken } from './cohorts';
-import type { Place } from './entry';
+import type { Place } from './placement';
 import type { Stays } from './stays';
 import type { Lot } from './tagged/lot';
 import type { Weight } from './weight';

@@ -7,7 +7,7 @@ import { sumOf } from '../values/decimal';
 import { newCohort } from './cohort';
 import { type WithheldFrom, withheldFrom } from './draw';
 import { count, meantAt, move, remove, weigh } from './effects';
-import { compareEntries, destinationOf, type Place } from './entry';
+import { comparePositions, destinationOf, type Place } from './placement';
 import { emptyHolding, endWithholding, type Holding, receive, treat } from './holding';
 import type { LedgerObserver } from './observer';
 import { noteStay } from './stays';
@@ -19,7 +19,7 @@ import { liveWeightOf } from './weight';
 
 export type { LedgerObserver };
 
-/** What is where, how old and how heavy, after the entries applied so far. */
+/** What is where, how old and how heavy, after the records applied so far. */
 export class Ledger {
   private readonly byStockType = new Map<string, Map<string | undefined, Holding>>();
   private readonly roll = new Roll(this);
@@ -33,7 +33,7 @@ export class Ledger {
   /** The plain definition that every faster path is tested against. */
   static replay(records: readonly StockRecord[], observer?: LedgerObserver): Ledger {
     const ledger = new Ledger();
-    for (const record of [...records].sort(compareEntries)) ledger.apply(record, observer);
+    for (const record of [...records].sort(comparePositions)) ledger.apply(record, observer);
     return ledger;
   }
 

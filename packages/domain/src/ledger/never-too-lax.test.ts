@@ -4,7 +4,7 @@ import { day } from '../../../../test/support/paper-farm';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { groupMeant, mobKey } from './cohort';
 import { decodeHoldings, encodeHoldings } from './encode-holdings';
-import { destinationOf, placeKey } from './entry';
+import { destinationOf, placeKey } from './placement';
 import { Ledger } from './ledger';
 import { withheldMilli } from './withheld';
 import { withheldOn, withheldParts } from './withheld-stock';

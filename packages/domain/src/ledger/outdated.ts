@@ -3,7 +3,7 @@ import type { Row } from '../model/row';
 import { RECORDS, type TableName } from '../model/tables';
 import { type Day, earlierDay } from '../values/day';
 import type { RecordChange } from './record-change';
-import { changesLedger } from './entry';
+import { changesLedger } from './placement';
 
 /** What a set of changes outdates: every checkpoint after `from`. */
 export class Outdated {

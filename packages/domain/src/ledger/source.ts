@@ -2,18 +2,17 @@ import type { Animal } from '../model/animal';
 import type { StockRecord } from '../model/record';
 import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
 import type { Checkpoint, Extent } from './checkpoint';
-import type { Entry } from './entry';
 import type { Holding } from './holding';
 import { Ledger, type LedgerObserver } from './ledger';
 
-/** A farm's stored entries and checkpoints: SQLite on a device, PostgreSQL on the server. */
+/** A farm's stored records and checkpoints: SQLite on a device, PostgreSQL on the server. */
 export interface LedgerSource {
-  /** The dates of the first and last entries. Undefined when there are none. */
+  /** The dates of the first and last records. Undefined when there are none. */
   span(): Promise<DayRange | undefined>;
   /** The latest checkpoint on or before `day`. */
   checkpoint(day: Day, extent?: Extent): Promise<Checkpoint>;
-  /** The range's entries in order, without deleted ones. A range never crosses a month's end. */
-  entries: (range: DayRange) => Promise<Entry[]>;
+  /** The range's records in order, without deleted ones. A range never crosses a month's end. */
+  records: (range: DayRange) => Promise<StockRecord[]>;
   /** Deleted ones too. */
   animals(): Promise<Animal[]>;
   /** The trades that are unpaid, or were paid after that day. */
@@ -25,29 +24,29 @@ export interface LedgerSource {
 }
 
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */
-export async function forEachEntry(
-  source: Pick<LedgerSource, 'span' | 'entries'>,
+export async function forEachRecord(
+  source: Pick<LedgerSource, 'span' | 'records'>,
   range: DayRange,
-  visit: (entry: Entry) => void,
+  visit: (record: StockRecord) => void,
 ): Promise<void> {
   const span = await source.span();
   if (!span) return;
   const within = { from: laterDay(range.from, span.from), to: earlierDay(range.to, span.to) };
   for (const month of monthsOf(within)) {
-    for (const entry of await source.entries(month)) visit(entry);
+    for (const record of await source.records(month)) visit(record);
   }
 }
 
 /** The ledger as `day` ends. */
 export async function ledgerAsAt(
-  source: Pick<LedgerSource, 'span' | 'entries' | 'checkpoint'>,
+  source: Pick<LedgerSource, 'span' | 'records' | 'checkpoint'>,
   day: Day,
   extent?: Extent,
 ): Promise<Ledger> {
   const checkpoint = await source.checkpoint(addDays(day, 1), extent);
   const ledger = new Ledger(checkpoint.holdings);
-  await forEachEntry(source, { from: checkpoint.day, to: day }, (entry) => {
-    ledger.apply(entry);
+  await forEachRecord(source, { from: checkpoint.day, to: day }, (record) => {
+    ledger.apply(record);
   });
   return ledger;
 }
@@ -56,7 +55,7 @@ export async function ledgerAsAt(
 export async function buildCheckpoints(
   start: Checkpoint,
   span: DayRange,
-  entries: LedgerSource['entries'],
+  records: LedgerSource['records'],
   keep: (month: Day, everHeld: Holding[]) => unknown,
   observer?: LedgerObserver,
 ): Promise<Ledger> {
@@ -65,7 +64,7 @@ export async function buildCheckpoints(
     from: laterDay(start.day, span.from),
     to: addDays(span.to, -1),
   })) {
-    for (const entry of await entries(month)) ledger.apply(entry, observer);
+    for (const record of await records(month)) ledger.apply(record, observer);
     await keep(addDays(month.to, 1), ledger.everHeld());
   }
   return ledger;

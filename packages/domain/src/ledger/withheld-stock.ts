@@ -1,7 +1,7 @@
 import type { StockRecord } from '../model/record';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
-import { clearDayOf, type Period } from './entry';
+import { clearDayOf, type Period } from './placement';
 import type { Holding } from './holding';
 import { NONE_WITHHELD, plus, type Withheld, withheldMilli } from './withheld';
 

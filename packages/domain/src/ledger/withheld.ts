@@ -1,7 +1,7 @@
 import type { StockRecord } from '../model/record';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
-import { clearDayOf, type Period, PERIODS } from './entry';
+import { clearDayOf, type Period, PERIODS } from './placement';
 
 /** At most this many are withheld until `clearOn`, which is that treatment's clear day. */
 export type Step = readonly [clearOn: Day, quantityMilli: number, treatmentId: string];

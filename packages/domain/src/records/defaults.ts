@@ -1,4 +1,4 @@
-import { destinationOf, type Place, placeKey } from '../ledger/entry';
+import { destinationOf, type Place, placeKey } from '../ledger/placement';
 import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock, type StockType } from '../model/stock-type';

@@ -1,4 +1,4 @@
-import { destinationOf, placeKey } from '../ledger/entry';
+import { destinationOf, placeKey } from '../ledger/placement';
 import { RECORD_FIELD_NAMES, type StockRecord } from '../model/record';
 import { nameKey } from '../model/setup';
 

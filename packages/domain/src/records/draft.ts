@@ -1,5 +1,5 @@
 import { groupMeant, type Which } from '../ledger/cohort';
-import type { Place } from '../ledger/entry';
+import type { Place } from '../ledger/placement';
 import type { Group } from '../ledger/groups';
 import type { RecordInput } from '../model/record';
 import type { Day } from '../values/day';

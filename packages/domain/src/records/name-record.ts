@@ -1,4 +1,4 @@
-import type { Place } from '../ledger/entry';
+import type { Place } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import type { Format } from '../values/format';

@@ -1,4 +1,4 @@
-import { clearDayOf, type Period, PERIODS } from '../ledger/entry';
+import { clearDayOf, type Period, PERIODS } from '../ledger/placement';
 import type { Attachment } from '../model/attachment';
 import { MOST_WITHHOLD_DAYS } from '../model/record-fields/treatment';
 import { type Day, isDay } from '../values/day';

@@ -1,4 +1,4 @@
-import { forEachEntry, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
 import { nameKey, type Setup } from '../model/setup';
 import { isOwnStock } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
@@ -53,12 +53,12 @@ export async function deathsByYear(
     };
 
     ledger.holdings().forEach(carry);
-    await forEachEntry(source, range, (entry) => {
-      ledger.apply(entry);
-      if (KINDS[entry.kind].effect === 'in') carry(entry);
-      const tally = entry.kind === 'death' ? tallyOf(entry.stockTypeId) : undefined;
+    await forEachRecord(source, range, (record) => {
+      ledger.apply(record);
+      if (KINDS[record.kind].effect === 'in') carry(record);
+      const tally = record.kind === 'death' ? tallyOf(record.stockTypeId) : undefined;
       if (!tally) return;
-      const { cause = '', quantityMilli } = entry;
+      const { cause = '', quantityMilli } = record;
       const ofCause = tally.causes.get(nameKey(cause)) ?? { cause, head: 0 };
       tally.causes.set(nameKey(cause), ofCause);
       ofCause.head += quantityMilli / ONE_MILLI;

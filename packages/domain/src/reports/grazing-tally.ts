@@ -1,4 +1,4 @@
-import type { Place } from '../ledger/entry';
+import type { Place } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
 import { ONE_MILLI } from '../values/decimal';
 

@@ -1,5 +1,6 @@
-import { destinationOf, type Entry } from '../ledger/entry';
-import { forEachEntry, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import { destinationOf } from '../ledger/placement';
+import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock, isOwnStock } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
@@ -46,7 +47,7 @@ export interface GrazingReport {
   forOwners: GrazedForOwner[];
 }
 
-const MOVEMENTS: Partial<Record<Entry['kind'], keyof GrazedForOwner['head']>> = {
+const MOVEMENTS: Partial<Record<StockRecord['kind'], keyof GrazedForOwner['head']>> = {
   opening: 'opening',
   arrived: 'arrived',
   birth: 'born',
@@ -137,18 +138,18 @@ export async function grazingReport(
 
   noteHead('opening');
   for (const holding of ledger.everHeld()) tally.note(holding, start);
-  await forEachEntry(source, range, (entry) => {
-    const { kind, stockTypeId, quantityMilli, fedInId } = entry;
+  await forEachRecord(source, range, (record) => {
+    const { kind, stockTypeId, quantityMilli, fedInId } = record;
     const theirs = isOwnStock(setup.stockType(stockTypeId)) ? undefined : heads.at(stockTypeId);
-    ledger.apply(entry, theirs && gains);
+    ledger.apply(record, theirs && gains);
     const [{ effect }, movement] = [KINDS[kind], MOVEMENTS[kind]];
     if (theirs && movement) theirs[movement] += quantityMilli / ONE_MILLI;
     if (fedInId)
       fed.at(fedInId).set(stockTypeId, (fed.at(fedInId).get(stockTypeId) ?? 0) + quantityMilli);
     if (effect === 'none') return;
-    const dayNumber = toDayNumber(entry.date);
-    tally.note(ledger.holding(entry), dayNumber);
-    if (effect === 'move') tally.note(ledger.holding(destinationOf(entry)), dayNumber);
+    const dayNumber = toDayNumber(record.date);
+    tally.note(ledger.holding(record), dayNumber);
+    if (effect === 'move') tally.note(ledger.holding(destinationOf(record)), dayNumber);
   });
   noteHead('closing');
   gains.countEveryDraft();

@@ -24,11 +24,11 @@ export function noteChanges(changes: () => StockChanges): RangeObserver {
   };
   return {
     counted: add,
-    applied(entry) {
-      if (entry.kind === 'treatment') return;
-      const { effect } = KINDS[entry.kind];
-      if (effect === 'in') add(entry, entry.quantityMilli);
-      if (effect === 'out') add(entry, -entry.quantityMilli);
+    applied(record) {
+      if (record.kind === 'treatment') return;
+      const { effect } = KINDS[record.kind];
+      if (effect === 'in') add(record, record.quantityMilli);
+      if (effect === 'out') add(record, -record.quantityMilli);
     },
   };
 }

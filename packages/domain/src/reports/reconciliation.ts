@@ -1,5 +1,5 @@
-import type { Entry } from '../ledger/entry';
 import type { LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isOwnStock } from '../model/stock-type';
 import { KINDS, RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
@@ -26,7 +26,7 @@ export async function reconciliationReport(
   source: LedgerSource,
   range: DayRange,
   setup: Setup,
-  visit?: (entry: Entry) => void,
+  visit?: (record: StockRecord) => void,
 ): Promise<ReconciliationOfType[]> {
   const types = new MapOf(nothingOf);
   const add = (stockTypeId: string, line: ReconciliationLine, quantityMilli: number): void => {
@@ -42,12 +42,12 @@ export async function reconciliationReport(
     counted({ stockTypeId }, differenceMilli) {
       add(stockTypeId, differenceMilli > 0 ? 'found' : 'missing', Math.abs(differenceMilli));
     },
-    applied(entry) {
-      visit?.(entry);
-      if (entry.kind === 'treatment') return;
-      const { line } = KINDS[entry.kind];
-      if (line !== 'none') add(entry.stockTypeId, line, entry.quantityMilli);
-      if (entry.toStockTypeId) add(entry.toStockTypeId, 'reclassedIn', entry.quantityMilli);
+    applied(record) {
+      visit?.(record);
+      if (record.kind === 'treatment') return;
+      const { line } = KINDS[record.kind];
+      if (line !== 'none') add(record.stockTypeId, line, record.quantityMilli);
+      if (record.toStockTypeId) add(record.toStockTypeId, 'reclassedIn', record.quantityMilli);
     },
   });
   for (const held of closing.holdings()) add(held.stockTypeId, 'closing', held.quantityMilli);

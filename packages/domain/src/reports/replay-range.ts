@@ -1,5 +1,5 @@
 import type { Ledger, LedgerObserver } from '../ledger/ledger';
-import { forEachEntry, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { addDays, type DayRange } from '../values/day';
@@ -17,8 +17,8 @@ export async function replayRange(
 ): Promise<Ledger> {
   const ledger = await ledgerAsAt(source, addDays(range.from, -1));
   observer.opened?.(ledger);
-  await forEachEntry(source, range, (entry) => {
-    ledger.apply(entry, observer);
+  await forEachRecord(source, range, (record) => {
+    ledger.apply(record, observer);
   });
   return ledger;
 }

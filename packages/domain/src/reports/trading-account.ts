@@ -113,10 +113,10 @@ export async function tradingAccount(
   for (const [stockTypeId, valuation] of await valuesAsAt(source, dayBefore)) {
     happened.at(stockTypeId).valuations.push(valuation);
   }
-  const reconciliation = await reconciliationReport(source, range, setup, (entry) => {
-    if (isTrade(entry.kind)) happened.at(entry.stockTypeId)[entry.kind].add(entry);
-    else if (entry.kind === 'opening') happened.at(entry.stockTypeId).openings.push(entry);
-    else if (isValuation(entry)) happened.at(entry.stockTypeId).valuations.unshift(entry);
+  const reconciliation = await reconciliationReport(source, range, setup, (record) => {
+    if (isTrade(record.kind)) happened.at(record.stockTypeId)[record.kind].add(record);
+    else if (record.kind === 'opening') happened.at(record.stockTypeId).openings.push(record);
+    else if (isValuation(record)) happened.at(record.stockTypeId).valuations.unshift(record);
   });
   for (const { stockTypeId, broughtForwardMilli } of reconciliation) {
     happened.at(stockTypeId).openings.push({ date: dayBefore, quantityMilli: broughtForwardMilli });

@@ -1,4 +1,4 @@
-import { forEachEntry, type LedgerSource } from '../ledger/source';
+import { forEachRecord, type LedgerSource } from '../ledger/source';
 import { compareNames, type Setup } from '../model/setup';
 import { groupBySpecies } from '../species/species';
 import { type DayRange, laterDay, monthsOf, startOfMonth } from '../values/day';
@@ -96,10 +96,10 @@ export async function tradingReport(
   const tallies = { sale: newTallies(), purchase: newTallies() };
   const monthlyNet = new MapOf<string, TradingMonth['netCents']>(() => ({ sale: 0, purchase: 0 }));
 
-  await forEachEntry(source, range, (entry) => {
-    if (entry.kind !== 'sale' && entry.kind !== 'purchase') return;
-    const netCents = tallies[entry.kind].at(entry.stockTypeId).at(entry.contactId).add(entry);
-    monthlyNet.at(startOfMonth(entry.date))[entry.kind] += netCents;
+  await forEachRecord(source, range, (record) => {
+    if (record.kind !== 'sale' && record.kind !== 'purchase') return;
+    const netCents = tallies[record.kind].at(record.stockTypeId).at(record.contactId).add(record);
+    monthlyNet.at(startOfMonth(record.date))[record.kind] += netCents;
   });
 
   const firstMonth = startOfMonth((await source.span())?.from ?? range.to);

@@ -1,4 +1,4 @@
-import { clearDayOf } from '../ledger/entry';
+import { clearDayOf } from '../ledger/placement';
 import type { LedgerSource } from '../ledger/source';
 import { type WithheldStock, withheldOn, withheldParts } from '../ledger/withheld-stock';
 import type { StockRecord } from '../model/record';

@@ -1,4 +1,4 @@
-import { compareEntries } from '../ledger/entry';
+import { comparePositions } from '../ledger/placement';
 import type { LedgerSource } from '../ledger/source';
 import type { StockRecord } from '../model/record';
 import type { Day } from '../values/day';
@@ -18,7 +18,7 @@ export async function valuesAsAt(
   source: Pick<LedgerSource, 'valuesOn'>,
   day: Day,
 ): Promise<Values> {
-  const latest = (await source.valuesOn(day)).filter(isValuation).sort(compareEntries);
+  const latest = (await source.valuesOn(day)).filter(isValuation).sort(comparePositions);
   return new Map(latest.map((valuation) => [valuation.stockTypeId, valuation]));
 }
 

@@ -1,4 +1,4 @@
-import { changesLedger } from '../ledger/entry';
+import { changesLedger } from '../ledger/placement';
 import type { RecordChange } from '../ledger/record-change';
 import type { ClosedYear } from '../model/closed-year';
 import type { Setup } from '../model/setup';

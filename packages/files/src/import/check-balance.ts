@@ -2,7 +2,7 @@ import { runsNewestFirst } from '@stockbook/domain/import/import-order';
 import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import { looseKey, nameStem } from '@stockbook/domain/import/name-keys';
 import { balanceEffects } from '@stockbook/domain/ledger/balances';
-import { placeKey } from '@stockbook/domain/ledger/entry';
+import { placeKey } from '@stockbook/domain/ledger/placement';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';

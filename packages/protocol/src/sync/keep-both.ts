@@ -1,4 +1,4 @@
-import { changesLedger } from '@stockbook/domain/ledger/entry';
+import { changesLedger } from '@stockbook/domain/ledger/placement';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Revision } from '@stockbook/domain/model/revision';
 import type { Row } from '@stockbook/domain/model/row';

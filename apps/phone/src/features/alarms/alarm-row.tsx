@@ -5,7 +5,6 @@ import { REPEAT_LABELS } from '@stockbook/domain/alarms/occurrences';
 import type { Alarm } from '@stockbook/domain/model/alarm';
 import { type ReactElement, useState } from 'react';
 import { QUICK_SNOOZE_MINUTES } from '@/platform/notifier-types';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Badge } from '@/ui/badge';
@@ -25,8 +24,7 @@ const SNOOZES = [
 ] as const;
 
 function SnoozeSheet({ alarm, onClose }: { alarm: Alarm; onClose: () => void }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const now = useMinute();
   const snooze = async (minutes: number): Promise<void> => {
     await snoozeAlarm(device, farmId, alarm.id, minutes);
@@ -58,8 +56,7 @@ function StillWithheld({ id }: { id: string }): ReactElement | null {
 }
 
 export function AlarmRow({ alarm, state, at }: AgendaItem): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const now = useMinute();
   const [snoozing, setSnoozing] = useState(false);
   const when = (moment: number): string => describeWhen(moment, now, device.format);

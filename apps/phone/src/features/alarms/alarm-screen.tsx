@@ -75,8 +75,7 @@ function NextRings({
 }
 
 function AlarmForm({ start, alarm }: { start: Values; alarm?: Alarm }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const [id] = useState(() => alarm?.id ?? device.newId());
   const [opened] = useState(alarm);
   const form = useForm({ defaultValues: start });

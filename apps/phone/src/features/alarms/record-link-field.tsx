@@ -4,7 +4,6 @@ import { describeRecord, recordTitle } from '@stockbook/domain/records/describe'
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Block } from '@/ui/block';
@@ -30,8 +29,7 @@ function RecordSheet({
   onChange,
   onClose,
 }: RecordLinkProps & { onClose: () => void }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [search, setSearch] = useState('');
   const found = useFarmQuery(
     ['records-to-link', search],
@@ -77,8 +75,7 @@ function RecordSheet({
 }
 
 export function RecordLinkField({ value, onChange }: RecordLinkProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [open, setOpen] = useState(false);
   const { data: record } = useFarmQuery(
     ['linked-record', value],

@@ -5,7 +5,6 @@ import { type Animal, type AnimalFields, type Sex, SEXES } from '@stockbook/doma
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { useToday } from '@/services/today';
@@ -75,8 +74,7 @@ function readAnimal({ dam, sire, ...values }: AnimalValues): AnimalFields {
 }
 
 export function AnimalForm({ life }: { life?: AnimalLife }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const id = life?.animal.id;
   const [opened] = useState(life?.animal);
   const form = useForm({ defaultValues: valuesOf(life) });

@@ -1,7 +1,7 @@
 import type { AnimalNow } from '@stockbook/domain/animals/herd';
 import { MOST_LISTED, packReadings } from '@stockbook/domain/animals/readings';
 import { byPlace } from '@stockbook/domain/animals/yard-run';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { describePlace } from '@stockbook/domain/records/describe';
 import { NONE } from '@stockbook/domain/records/filter';
@@ -9,7 +9,6 @@ import { KINDS } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button, ButtonRow } from '@/ui/button';
 import { ListItem } from '@/ui/list-item';
@@ -38,8 +37,7 @@ const listOf = (animals: readonly AnimalNow[]): string =>
 export function AnimalJobs(props: { animals: readonly AnimalNow[] }): ReactElement {
   const animals = props.animals.filter(({ goneOn }) => !goneOn);
   const gone = props.animals.length - animals.length;
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [asking, ask] = useState<RecordKind | 'kind'>();
   const places = byPlace(animals);
 

@@ -6,7 +6,6 @@ import { SEARCH_LENGTH } from '@stockbook/domain/records/filter';
 import { plural } from '@stockbook/domain/values/format';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Block } from '@/ui/block';
 import { type Action, Button } from '@/ui/button';
@@ -40,8 +39,7 @@ function tick({ ids, onChange }: Selection, animals: readonly AnimalNow[], on: b
 export function AnimalList(props: AnimalListProps): ReactElement {
   const { herd, query, setQuery, animals, selection, onPick } = props;
   const styles = useStyles();
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { search, sort, descending, ...filters } = query;
   const change = (parts: AnimalQuery): void => setQuery({ ...query, ...parts });
   const count = useMemo(

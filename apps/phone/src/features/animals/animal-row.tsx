@@ -9,7 +9,6 @@ import {
 } from '@stockbook/domain/animals/words';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
@@ -32,8 +31,7 @@ interface AnimalRowProps extends Pick<ListItemProps, 'selected' | 'onPress' | 'h
 }
 
 export function AnimalRow({ now, showsEid, ...row }: AnimalRowProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [withheld] = withheldWords(now, useToday(), format);
   return (
     <ListItem

@@ -11,7 +11,6 @@ import { KINDS } from '@stockbook/domain/records/kinds';
 import { valueShower } from '@stockbook/domain/reports/view/show-value';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
@@ -37,8 +36,7 @@ function Events({
   title: string;
   events: AnimalLife['events'];
 }): ReactElement | null {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (events.length === 0) return null;
   return (
@@ -65,8 +63,7 @@ function Events({
 }
 
 export function AnimalScreen({ life }: { life: AnimalLife }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { animal, events, offspring } = life;
   const curve = useMemo(() => weightCurve(life), [life]);
   const facts = [

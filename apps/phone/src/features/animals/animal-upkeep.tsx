@@ -4,7 +4,6 @@ import type { AnimalNow } from '@stockbook/domain/animals/herd';
 import { animalName } from '@stockbook/domain/animals/tags';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { confirm } from '@/ui/confirm';
@@ -15,8 +14,7 @@ import { FindAnimalSheet } from './find-animal-sheet';
 import { ReplaceTagSheet } from './replace-tag-sheet';
 
 export function AnimalUpkeep({ now: { animal, status } }: { now: AnimalNow }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const [opened, open] = useState<'tag' | 'merge'>();
   const name = animalName(animal);
   const close = (): void => open(undefined);

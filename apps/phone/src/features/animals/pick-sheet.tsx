@@ -1,4 +1,4 @@
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { Button } from '@/ui/button';

@@ -4,7 +4,6 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { SaveButton, useSubmit } from '@/ui/form';
 import { Sheet } from '@/ui/sheet';
@@ -19,8 +18,7 @@ export function ReplaceTagSheet({
   animal: Animal;
   onClose: () => void;
 }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const form = useForm({ defaultValues: { eid: '', vid: '', vidColour: animal.vidColour ?? '' } });
   const save = useSubmit(form, async (values) => {
     const tags = readTags(values);

@@ -1,5 +1,5 @@
 import type { Herd } from '@stockbook/domain/animals/herd';
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { Button } from '@/ui/button';

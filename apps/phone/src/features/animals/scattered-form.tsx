@@ -5,7 +5,6 @@ import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { NONE } from '@stockbook/domain/records/filter';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { useLeaveGuard } from '@/ui/form';
@@ -27,8 +26,7 @@ export function ScatteredForm({
   kind: RecordKind;
   animals: string;
 }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const [readings] = useState(() => readingsOf({ animals }));
   const [start] = useState(() => ({
     ...BLANK_VALUES,

@@ -8,7 +8,6 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 import { ROLES } from '@/features/contacts/roles';
 import { chooseFiles, choosePhotos, takePhoto } from '@/platform/pick-media';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import type { Action } from '@/ui/button';
@@ -56,8 +55,7 @@ interface AddSheetProps {
 }
 
 function NewNoteSheet({ parent, onClose }: AddSheetProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   return (
     <TextSheet
       title="Add a note"
@@ -69,8 +67,7 @@ function NewNoteSheet({ parent, onClose }: AddSheetProps): ReactElement {
 }
 
 function ContactSheet({ parent, onClose }: AddSheetProps): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const save = async (name: string): Promise<string> =>
     (await addNamed(device, farmId, 'contacts', { name, role: 'other' })).id;
   return (
@@ -97,8 +94,7 @@ interface AddAttachmentProps {
 
 export function AddAttachment({ parent, treatable }: AddAttachmentProps): ReactElement {
   const styles = useStyles();
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const { addFrom, failure } = useAddMedia(parent);
   const [sheet, setSheet] = useState<'note' | 'contact'>();
   const close = (): void => setSheet(undefined);

@@ -2,7 +2,6 @@ import { editAttachmentText } from '@stockbook/device/attachments/save-attachmen
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -61,8 +60,7 @@ interface EditTextSheetProps extends Pick<TextSheetProps, 'label' | 'onClose'> {
 
 /** Changes a note's words, a file's name or a photo's caption. */
 export function EditTextSheet({ attachment, label, onClose }: EditTextSheetProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const remove = useDeleteAttachment();
   const [opened] = useState(attachment);
   return (

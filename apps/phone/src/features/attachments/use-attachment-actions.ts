@@ -8,7 +8,6 @@ import { StorageError } from '@stockbook/device/store/store';
 import type { Attachment } from '@stockbook/domain/model/attachment';
 import { useState } from 'react';
 import { droppedMedia, type Picked } from '@/platform/pick-media';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
@@ -31,8 +30,7 @@ interface MediaAdder {
 }
 
 export function useAddMedia(parent: Parent): MediaAdder {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const [failure, setFailure] = useState<Failure>();
 
   /** Gives what went wrong, if anything did. */
@@ -80,8 +78,7 @@ const DELETED: Record<Attachment['kind'], string> = {
 
 /** Deletes at once, and offers Undo. */
 export function useDeleteAttachment(): (attachment: Attachment) => Promise<void> {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   return async ({ id, kind }) => {
     await deleteAttachment(device, farmId, id);
     offerUndo(DELETED[kind], () => undoDeleteAttachment(device, farmId, id));

@@ -43,9 +43,8 @@ export function useMediaUri(mediaId = ''): UseQueryResult<string> {
 
 /** Gives a function that loads a photo or file for opening or sharing. */
 export function useNamedFile(): (attachment: MediaAttachment) => Promise<NamedFile> {
-  const device = useDevice();
+  const { farmId, device } = useFarm();
   const api = useApi();
-  const { farmId } = useFarm();
   return async ({ kind, mediaId, mediaType, text = 'File', createdAt }) => {
     const key = { farmId, mediaId };
     if (!(await device.mediaFiles.uri(key))) await fetchMedia(device, api, key);

@@ -2,7 +2,6 @@ import { retryRefused } from '@stockbook/device/attention/refused-rows';
 import { useLocalSearchParams } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { Action } from '@/ui/button';
 import { Screen } from '@/ui/screen';
@@ -44,8 +43,7 @@ function NothingToSettle(): ReactElement {
 }
 
 function Topics({ listings, ...attention }: Attention): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const backups = useBackups();
   // The topic that was tapped on Home leads.
   const { first } = useLocalSearchParams();

@@ -9,7 +9,6 @@ import { type RowWords, rowWords } from '@stockbook/domain/model/tables';
 import { differences } from '@stockbook/domain/records/changes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -21,9 +20,7 @@ import { withQuestions } from '../corrections/with-questions';
 
 /** Both versions, by what differs between them, each with the tap that chooses it. */
 export function ConflictSection({ item: conflict }: { item: Conflict }): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const { table, current, lost, both } = conflict;
   const wordsOf = (version: typeof current): RowWords => {
     const own = rowWords(table, version, setup, format);

@@ -3,7 +3,6 @@ import { settleNotice } from '@stockbook/device/attention/notices';
 import { deleteRecord, undoDeleteRecord } from '@stockbook/device/records/save-record';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
@@ -13,8 +12,7 @@ import { useLock } from '../records/detail/lock';
 import { RecordRow } from '../records/list/record-row';
 
 export function DoubleSection({ item }: { item: LikelyDouble }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { kept, spare } = item;
   const { passLock } = useLock(spare);
   const remove = async (): Promise<void> => {

@@ -2,7 +2,6 @@ import { type PutRight, settleNotice } from '@stockbook/device/attention/notices
 import { rowWords } from '@stockbook/domain/model/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button, ButtonRow } from '@/ui/button';
 import { ListItem } from '@/ui/list-item';
@@ -10,8 +9,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 export function PutRightSection({ item }: { item: PutRight }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { title, detail, path = '/' } = rowWords(item.table, item.row, setup, device.format);
   return (
     <Section>

@@ -5,7 +5,6 @@ import type { HistoryStep } from '@stockbook/domain/model/revision';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { describeStep, LOST_CONFLICT } from '@stockbook/domain/records/changes';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Badge } from '@/ui/badge';
@@ -16,8 +15,7 @@ import { Text } from '@/ui/text';
 type Step = HistoryStep<StockRecord>;
 
 function StepRow({ step }: { step: Step }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { title, changes } = describeStep(step, setup, format);
   const parts = [
     changes.length > 0 && <Text key="changes">{changes.join('\n')}</Text>,

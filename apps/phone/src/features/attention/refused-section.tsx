@@ -2,7 +2,6 @@ import { discardRefused, type RefusedChange } from '@stockbook/device/attention/
 import { rowWords } from '@stockbook/domain/model/tables';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -12,9 +11,8 @@ import { Text } from '@/ui/text';
 import { useApi } from '../account/session-context';
 
 function RefusedRow({ refused }: { refused: RefusedChange }): ReactElement {
-  const device = useDevice();
+  const { farmId, setup, device } = useFarm();
   const client = useApi();
-  const { farmId, setup } = useFarm();
   const { title, detail, path } = rowWords(refused.table, refused.row, setup, device.format);
   const discard = async (): Promise<void> => {
     const question = {

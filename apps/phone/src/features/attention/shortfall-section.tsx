@@ -5,7 +5,6 @@ import { describeStock } from '@stockbook/domain/records/describe';
 import type { Format } from '@stockbook/domain/values/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { ListItem } from '@/ui/list-item';
@@ -19,8 +18,7 @@ export function shortfallTitle(shortfall: Shortfall, setup: Setup, format: Forma
 }
 
 export function ShortfallSection({ item }: { item: Shortfall }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { id, stockTypeId, locationId, findings } = item;
   const behind = useFarmQuery(['shortfall', findings.map(({ record }) => record.id)], () =>
     recordsBehind(device, farmId, item),

@@ -2,7 +2,6 @@ import { findUnsent, type Unsent } from '@stockbook/device/backup/restore-farm';
 import { describeCounts } from '@stockbook/device/backup/runs';
 import { plural } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ask, confirm } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
@@ -22,10 +21,9 @@ function describeKept({ refused, waitingMedia }: Unsent): string {
 }
 
 function useConfirmRestore(): ConfirmRestore {
-  const device = useDevice();
+  const { farmId, setup, device } = useFarm();
   const client = useApi();
   const backups = useBackups();
-  const { farmId, setup } = useFarm();
   const title = `Restore ${setup.farm.name}?`;
 
   return async () => {

@@ -3,7 +3,6 @@ import { CONTACT_ROLES } from '@stockbook/domain/model/contact';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Block } from '@/ui/block';
@@ -20,8 +19,7 @@ import { ROLES } from './roles';
 const ROLE_OPTIONS = CONTACT_ROLES.map((value) => ({ value, label: ROLES[value].label }));
 
 export function ContactForm({ id }: { id?: string }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const contact = setup.contact(id);
   const { name = '', role = 'other', phone = '', notes = '', propertyNumber = '' } = contact ?? {};
   const [opened] = useState(contact);

@@ -1,6 +1,5 @@
 import { advise, type Amiss, applyMend, leaveAsItIs } from '@stockbook/device/attention/misses';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { ListItem } from '@/ui/list-item';
@@ -11,8 +10,7 @@ import { withQuestions } from './with-questions';
 
 /** What a save would have asked, had one phone made both records. */
 export function AmissSection({ item }: { item: Amiss }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const { data: advice } = useFarmQuery(['advice', item], () => advise(device, farmId, item));
   const { label, detail, mend = [] } = advice?.offer ?? {};
   const putRight = async (): Promise<void> => {

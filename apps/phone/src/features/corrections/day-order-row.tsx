@@ -2,7 +2,6 @@ import { readDayNeighbours, reorderRecord } from '@stockbook/device/records/reor
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { kindNoun } from '@stockbook/domain/records/name-record';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Button } from '@/ui/button';
@@ -12,8 +11,7 @@ import { withQuestions } from './with-questions';
 
 /** Where the answer to "Which came first?" is shown, and a wrong one is put right. */
 export function DayOrderRow({ record }: { record: StockRecord }): ReactElement | null {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { data } = useFarmQuery(['day-neighbours', record], (device, farmId) =>
     readDayNeighbours(device, farmId, record),
   );

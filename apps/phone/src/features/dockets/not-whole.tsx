@@ -1,14 +1,12 @@
 import { keepLinesHere } from '@stockbook/device/dockets/mend-docket';
 import { type Docket, NOT_WHOLE } from '@stockbook/protocol/sync/docket';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { confirm } from '@/ui/confirm';
 
 export function NotWhole({ docket: { id, state } }: { docket: Docket }): ReactElement | null {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   if (state === 'whole') return null;
   const keep = async (): Promise<void> => {
     const agreed = await confirm({

@@ -4,7 +4,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Day } from '@stockbook/domain/values/day';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDevice, useFormat } from '@/services/device';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Button, ButtonRow } from '@/ui/button';
@@ -15,8 +15,7 @@ import { Sheet } from '@/ui/sheet';
 import { STATUS_COLOURS } from '@/ui/theme';
 
 function PaymentSheet({ line, onClose }: { line: StockRecord; onClose: () => void }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const today = useToday();
   const form = useForm({ defaultValues: { paidOn: line.paidOn ?? today } });
   const mark = (paidOn?: Day): Promise<void> =>

@@ -1,5 +1,5 @@
 import { listUnreconciled, type UnreconciledPage } from '@stockbook/device/records/unreconciled';
-import type { Position } from '@stockbook/domain/ledger/entry';
+import type { Position } from '@stockbook/domain/ledger/placement';
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { useDevice, useFarms } from '@/services/device';
 import { useRevision } from '@/services/farm-query';

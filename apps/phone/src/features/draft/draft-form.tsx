@@ -6,7 +6,6 @@ import type { Format } from '@stockbook/domain/values/format';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack, goHome } from '@/services/navigation';
 import { useToday } from '@/services/today';
@@ -46,9 +45,7 @@ function describeSpare({ totalMilli, spareMilli }: DraftReading, format: Format)
 }
 
 export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const today = useToday();
   const form = useForm({ defaultValues: start.values });
   const { control } = form;

@@ -1,4 +1,4 @@
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { type Group, groupsDiffer, startingGroup } from '@stockbook/domain/ledger/groups';
 import type { Draft, Way } from '@stockbook/domain/records/draft';
 import type { Day } from '@stockbook/domain/values/day';

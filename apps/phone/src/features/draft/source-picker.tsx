@@ -1,11 +1,10 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import { groupMeant } from '@stockbook/domain/ledger/cohort';
-import { placeKey } from '@stockbook/domain/ledger/entry';
+import { placeKey } from '@stockbook/domain/ledger/placement';
 import { compareNames } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { describePlace } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Picker } from '@/ui/picker';
 import type { Source } from './draft-values';
@@ -26,8 +25,7 @@ export function SourcePicker({
   source,
   onChange,
 }: SourcePickerProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const held = balances
     .filter((each) => each.quantityMilli > 0 && isLivestock(setup.stockType(each.stockTypeId)))
     .sort((a, b) => compareNames(describePlace(a, setup), describePlace(b, setup)))

@@ -3,7 +3,6 @@ import type { Way } from '@stockbook/domain/records/draft';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormNumber, FormText } from '@/ui/form';
@@ -35,8 +34,7 @@ export function WayFields({
   onRemove,
 }: WayFieldsProps): ReactElement {
   const styles = useStyles();
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { control } = form;
   const options = [EVEN_MIX, THE_OLDEST, ...groupOptions(groups, setup, format)];
   return (

@@ -10,7 +10,7 @@ import type { Day } from '@stockbook/domain/values/day';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice, useFormat } from '@/services/device';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmRevision } from '@/services/farm-query';
 import { usePages } from '@/services/paged-query';
@@ -26,8 +26,7 @@ import { TreatmentRow } from './treatment-row';
 import { WithheldNow } from './withheld-now';
 
 function RegisterRow({ entry }: { entry: RegisterEntry }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { head, stock, location } = describeTreated(entry, setup);
   const words = [
     head > 0 ? `${format.count(head)} ${stock}` : stock,
@@ -62,8 +61,7 @@ function Heading(): ReactElement {
 }
 
 export function HealthScreen(): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const pages = usePages(['register', farmId], useFarmRevision(), (upTo: Day | undefined) =>
     registerPage(device, farmId, upTo),
   );

@@ -1,4 +1,4 @@
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import { nameKey } from '@stockbook/domain/model/setup';
 import { isLivestock, unitOf } from '@stockbook/domain/model/stock-type';
 import { describeQuantity } from '@stockbook/domain/records/describe';

@@ -1,7 +1,7 @@
 import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import type { Device } from '@stockbook/device/device';
 import { findRecord } from '@stockbook/device/records/recent-records';
-import { destinationOf } from '@stockbook/domain/ledger/entry';
+import { destinationOf } from '@stockbook/domain/ledger/placement';
 import { NONE } from '@stockbook/domain/records/filter';
 import { treatmentsFilter } from '@stockbook/domain/records/treatment-words';
 import { router } from 'expo-router';

@@ -4,7 +4,6 @@ import { describePlaces, recordTitle } from '@stockbook/domain/records/describe'
 import { treatmentsFilter } from '@stockbook/domain/records/treatment-words';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Section } from '@/ui/section';
@@ -14,8 +13,7 @@ const MOST_SHOWN = 3;
 
 /** The latest treatments of a record, a stock type or a location. */
 export function TreatmentsSection(parent: Parent): ReactElement | null {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { data: treatments = [] } = useFarmQuery(
     ['treatments', parent.parentId],
     (device, farmId) => treatmentsOn(device, farmId, parent, MOST_SHOWN + 1),

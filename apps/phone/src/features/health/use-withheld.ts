@@ -5,16 +5,14 @@ import { describeStock } from '@stockbook/domain/records/describe';
 import { ONE_MILLI } from '@stockbook/domain/values/decimal';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { useToday } from '@/services/today';
 import type { ListItemProps } from '@/ui/list-item';
 
 /** Home's rows for each stock type whose meat or milk is withheld today. */
 export function useWithheld(): ListItemProps[] {
-  const { setup } = useFarm();
+  const { setup, format } = useFarm();
   const balances = useHeld('balances');
-  const format = useFormat();
   const today = useToday();
   const totals = useMemo(() => totalsByType(balances, setup), [balances, setup]);
   return totals.flatMap(({ stockTypeId, withheldParts }) =>

@@ -1,5 +1,5 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
-import { type Period, PERIODS } from '@stockbook/domain/ledger/entry';
+import { type Period, PERIODS } from '@stockbook/domain/ledger/placement';
 import { withheldOn, type WithheldStock } from '@stockbook/domain/ledger/withheld-stock';
 import { compareNames, type Setup } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';

@@ -2,7 +2,6 @@ import { describeCarried } from '@stockbook/domain/species/carried-words';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm, useFarmSummary, useHeld } from '@/services/farm';
 import { useOnline } from '@/services/online';
 import { Badge } from '@/ui/badge';
@@ -13,8 +12,7 @@ import { TARGET, useIsWide } from '@/ui/theme';
 
 export function HomeCover(): ReactElement {
   const { farm, head } = useFarmSummary();
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const balances = useHeld('balances');
   const carried = useMemo(
     () => describeCarried(balances, setup, format),

@@ -4,7 +4,6 @@ import { describeSubtotal } from '@stockbook/domain/species/carried-words';
 import { groupStock, needsHeadings } from '@stockbook/domain/species/stock-groups';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { GroupHeading } from '@/ui/group-heading';
 import { ListItem } from '@/ui/list-item';
@@ -16,8 +15,7 @@ import { useIsWide } from '@/ui/theme';
 const SHOWN_AT_FIRST = 5;
 
 export function StockByType(): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const balances = useHeld('balances');
   const totals = useMemo(() => totalsByType(balances, setup), [balances, setup]);
   const wide = useIsWide();

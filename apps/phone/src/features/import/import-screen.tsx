@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import type { ReactElement } from 'react';
 import { shareFile } from '@/platform/share-file';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -22,8 +21,7 @@ import { useLongWork, Working } from './long-work';
 import { PastImports } from './past-imports';
 
 export function ImportScreen(): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const wide = useIsWide();
   const reading = useLongWork();
   const opening = useMutation({

@@ -5,7 +5,6 @@ import {
 } from '@stockbook/device/import/apply-import';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
@@ -20,9 +19,7 @@ import { toast } from '@/ui/toast';
 import { withQuestions } from '../corrections/with-questions';
 
 export function PastImports(): ReactNode {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId } = useFarm();
+  const { farmId, device, format } = useFarm();
   const { data: imports = [] } = useFarmQuery(['imports'], readPastImports);
   const [progress, setProgress] = useState(0);
   const undoing = useMutation({

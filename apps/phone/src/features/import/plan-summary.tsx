@@ -23,8 +23,7 @@ function describe(records: readonly StockRecord[], currency: string, format: For
 }
 
 export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
-  const format = useFormat();
-  const { setup } = useFarm();
+  const { setup, format } = useFarm();
   if (plan.records.length === 0) return null;
   const byKind = groupBy(plan.records, ({ kind }) => kind);
 

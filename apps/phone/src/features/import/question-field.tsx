@@ -1,7 +1,6 @@
 import type { FileQuestion } from '@stockbook/domain/import/file-question';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Chip, ChipRow } from '@/ui/chips';
@@ -25,9 +24,8 @@ export function QuestionField({
   lastTime,
   onChange,
 }: QuestionFieldProps): ReactElement {
-  const { setup } = useFarm();
+  const { setup, format } = useFarm();
   const today = useToday();
-  const format = useFormat();
   const { text, answer } = question;
   const field = { label: text, value, onChange };
   const list = answerOptions(question, value, setup);

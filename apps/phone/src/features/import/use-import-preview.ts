@@ -5,7 +5,6 @@ import { type OnProgress, stageOf } from '@stockbook/domain/values/steps';
 import { type ImportReading, readImport } from '@stockbook/files/import/read-import';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { ChosenFile } from './chosen-file';
 import { toHundredths } from './long-work';
@@ -29,8 +28,7 @@ interface Previewing {
 const MOST_ROWS_PLANNED_TWICE = 20_000;
 
 export function useImportPreview(file: ChosenFile): Previewing {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const queries = useQueryClient();
   const [answers, setAnswers] = useState(file.remembered.answers);
   const [progress, setProgress] = useState(0);

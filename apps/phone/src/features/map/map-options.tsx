@@ -4,7 +4,6 @@ import type { Layer } from '@stockbook/domain/map/pins';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { takePhoto } from '@/platform/pick-media';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { confirm } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
@@ -25,8 +24,7 @@ export function MapOptions({
   prefer,
   onClose,
 }: MapOptionsProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const show = (layer: Layer | undefined): void => {
     prefer({ layer });
     onClose();

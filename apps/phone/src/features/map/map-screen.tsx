@@ -7,7 +7,6 @@ import {
 import { areaUnitOf } from '@stockbook/domain/map/area';
 import { describeLand } from '@stockbook/domain/map/place-words';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { useToday } from '@/services/today';
@@ -21,8 +20,7 @@ import { useBase } from './use-base';
 import type { Places } from './use-scene';
 
 function LoadedMap({ places, stored }: { places: Places; stored: MapPreferences }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   // A choice shows at once, and holds until the stored preferences are next read.
   const [chosen, setChosen] = useState({ over: places, preferences: stored });
   const preferences = chosen.over === places ? chosen.preferences : stored;

@@ -11,7 +11,7 @@ import { NONE } from '@stockbook/domain/records/filter';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDevice, useFormat } from '@/services/device';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -51,8 +51,7 @@ function Facts({ place }: { place: MapPlace }): ReactElement | null {
 }
 
 function Links({ place, pinId, onMap, setTask }: PlaceCardProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const placeId = place.id;
   const remove = async (id: string): Promise<void> => {
     await removePin(device, farmId, id);

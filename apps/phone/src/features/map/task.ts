@@ -6,7 +6,6 @@ import type { MapPlace } from '@stockbook/domain/map/places';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ask } from '@/ui/confirm';
 import { toastError } from '@/ui/toast';
@@ -74,8 +73,7 @@ function useBackCancels({ task, setTask }: TaskState): void {
 
 export function useTaskSteps(state: TaskState, layer: Layer): TaskSteps {
   const { task, setTask, places } = state;
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   useBackCancels(state);
 
   const dropPin = (placeId: string, at: Point): void => {

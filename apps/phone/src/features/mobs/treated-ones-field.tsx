@@ -1,5 +1,5 @@
 import { treatedAnswers } from '@stockbook/domain/ledger/draw';
-import { PERIODS, placeKey } from '@stockbook/domain/ledger/entry';
+import { PERIODS, placeKey } from '@stockbook/domain/ledger/placement';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { ONE_MILLI } from '@stockbook/domain/values/decimal';

@@ -6,7 +6,6 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { movementFiles } from '@stockbook/protocol/movement-files';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -21,8 +20,7 @@ import { FileButtons } from '../reports/file-buttons';
 /** What the register needs of one movement, its files, and the tick for when it has been told. */
 export function MovementDetails({ record }: { record: StockRecord }): ReactElement {
   const styles = useStyles();
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { passLock } = useLock(record);
   const { id, contactId, reportedOn } = record;
   const herd = useHerd().data;

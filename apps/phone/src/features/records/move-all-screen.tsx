@@ -6,7 +6,6 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { withQuestions } from '@/features/corrections/with-questions';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack, goHome } from '@/services/navigation';
 import { useToday } from '@/services/today';
@@ -47,9 +46,7 @@ async function move(device: Device, farmId: string, values: MoveValues): Promise
 }
 
 export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const today = useToday();
   const form = useForm<MoveValues>({
     defaultValues: { date: today, locationId, toLocationId, staying: [] },

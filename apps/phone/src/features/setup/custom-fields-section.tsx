@@ -25,8 +25,7 @@ interface CustomFieldSheetProps {
 }
 
 function CustomFieldSheet({ stockTypeId, field, onClose }: CustomFieldSheetProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const isNew = field.label === '';
   const form = useForm({ defaultValues: field });
   const { control } = form;

@@ -8,7 +8,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Attachments } from '@/features/attachments/attachments';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Block } from '@/ui/block';
@@ -23,8 +22,7 @@ import { addOrBringBack } from './add-or-bring-back';
 import { RetireSection } from './retire-section';
 
 function LocationForm({ location }: { location: Location | undefined }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const unit = areaUnitOf(setup.farm);
   const stored = location?.areaSquareMetres;
   const areaText = (squareMetres: number): string =>

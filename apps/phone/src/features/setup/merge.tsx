@@ -4,7 +4,6 @@ import type { NamedTable } from '@stockbook/domain/model/record-fields/descripti
 import { type Merge, type Named, reasonNotToMerge } from '@stockbook/domain/setup/merge';
 import type { Format } from '@stockbook/domain/values/format';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ask } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
@@ -33,8 +32,7 @@ const WITH_COUNTS = [
 
 /** `merge` asks first, and gives whether it was done. */
 export function useMerge(): { merge: (chosen: Merge) => Promise<boolean>; progress?: string } {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const [progress, setProgress] = useState<string>();
   const onProgress = (fraction: number): void =>
     setProgress(`Merging: ${Math.floor(fraction * 100)}%`);

@@ -3,7 +3,6 @@ import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/sto
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormNumber, FormPicker } from '@/ui/form';
@@ -24,8 +23,7 @@ interface OpeningRowProps {
 /** Asks only for the number until there is one, and then where they are and how old. */
 export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElement {
   const styles = useStyles();
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { id, name } = stockType;
   const alive = isLivestock(stockType);
   const entered = Boolean(useWatch({ control, name: `${id}.quantityMilli` }));

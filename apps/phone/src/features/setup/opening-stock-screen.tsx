@@ -8,7 +8,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { withQuestions } from '@/features/corrections/with-questions';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { goHome } from '@/services/navigation';
 import { Block } from '@/ui/block';
@@ -39,8 +38,7 @@ function readLines(values: OpeningValues, format: Format): OpeningLine[] {
 }
 
 export function OpeningStockScreen(): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const stocked = new Set(useHeld('balances').map(({ stockTypeId }) => stockTypeId));
   // Offering a type that is already in the book would count it twice.
   const unstocked = setup.stockTypes.filter(({ id, archived }) => !archived && !stocked.has(id));

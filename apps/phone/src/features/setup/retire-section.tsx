@@ -2,7 +2,6 @@ import { deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import type { RowOf } from '@stockbook/domain/model/tables';
 import { Refusal } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { confirm } from '@/ui/confirm';
@@ -17,8 +16,7 @@ type Table = 'stockTypes' | 'locations';
 /** Archive and Delete, for a stock type or a location. */
 export function RetireSection({ table, row }: { table: Table; row: RowOf<Table> }): ReactElement {
   const { id, name, archived } = row;
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const stocked = useHeld('balances').some(
     (held) => held.stockTypeId === id || held.locationId === id,
   );

@@ -6,7 +6,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Attachments } from '@/features/attachments/attachments';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Block } from '@/ui/block';
@@ -41,8 +40,7 @@ async function confirmSpelling(from: string, to: string): Promise<void> {
 }
 
 function StockTypeForm({ stockType }: { stockType: StockType | undefined }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const [opened] = useState(stockType);
   const form = useForm({
     defaultValues: {

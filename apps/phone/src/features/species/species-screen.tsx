@@ -13,7 +13,6 @@ import { readTyped, typedFigure } from '@stockbook/domain/values/typed-number';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { FormNumber, SaveButton, useLeaveGuard, useSubmit } from '@/ui/form';
@@ -26,9 +25,7 @@ import { readUnitsMilli, SpeciesPicker } from './species-picker';
 
 /** Every livestock type's species and stock units, filled in from its name where it has none. */
 export function SpeciesScreen(): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const [stored] = useState(setup.stockTypes);
   const [types] = useState(() =>
     groupBySpecies(withLikelyTraits(stored, schemeOf(setup.farm)), (each) => each).flatMap(

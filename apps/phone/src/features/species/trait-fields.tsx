@@ -8,7 +8,6 @@ import type { Format } from '@stockbook/domain/values/format';
 import { typedFigure } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormPicker, useField } from '@/ui/form';
@@ -62,8 +61,7 @@ export function readTraits(
 
 /** Folded away under a line that says what they are. */
 export function TraitFields({ stockTypeId }: { stockTypeId?: string }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { control } = useFormContext<TraitValues>();
   const values = useWatch({ control }) as TraitValues;
   const speciesField = useField<string, TraitValues>({ control, name: 'species' });

@@ -12,7 +12,6 @@ import type { Day } from '@stockbook/domain/values/day';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { AgeBar } from '@/ui/age-bar';
 import { Badge } from '@/ui/badge';
@@ -23,8 +22,7 @@ import { themedStyles, useIsWide } from '@/ui/theme';
 
 export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactElement {
   const styles = useStyles();
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { role, title, opens, remark, onlyAt, stockTypeId, locationId, mob, figures } = line;
   const { quantityMilli = 0, averageWeight, ageBands } = figures ?? {};
   const total = role === 'total';

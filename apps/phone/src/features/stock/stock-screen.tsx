@@ -41,8 +41,7 @@ function NoStock({ stock }: { stock: StockOnHand }): ReactElement {
 }
 
 export function StockScreen(): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const today = useToday();
   const wide = useIsWide();
   const [chosenDay, setChosenDay] = useState<Day>();

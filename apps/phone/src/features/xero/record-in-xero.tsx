@@ -6,7 +6,6 @@ import type { Format } from '@stockbook/domain/values/format';
 import { isLiveInXero, type Mismatch, xeroMismatch } from '@stockbook/domain/xero/mismatch';
 import type { XeroSettings } from '@stockbook/protocol/xero';
 import type { ComponentProps, ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
@@ -63,8 +62,7 @@ function whyUnsent(record: StockRecord, settings: XeroSettings, format: Format):
 }
 
 function useStanding({ record, lines }: DocketProps): Standing | undefined {
-  const format = useFormat();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, format } = useFarm();
   const { xeroStatus, xeroId, xeroError: message = '' } = record;
   const { unlocked } = useSubscriptionGate();
   const { state, settings, tenantId } = useXeroStatus(farmId, unlocked).data ?? {};

@@ -3,7 +3,6 @@ import type { StockType } from '@stockbook/domain/model/stock-type';
 import type { XeroChart, XeroStatus } from '@stockbook/protocol/xero';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { errorMessage } from '@/ui/error-message';
 import { Picker } from '@/ui/picker';
@@ -27,8 +26,7 @@ interface AccountPickerProps {
 }
 
 function AccountPicker({ stockType, side, status, chart }: AccountPickerProps): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const { field, usual, likely } = SIDES[side];
   const { mutate, error } = useMutation({
     mutationFn: (chosen: string) =>

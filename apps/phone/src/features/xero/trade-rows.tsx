@@ -3,7 +3,6 @@ import { describeRecord } from '@stockbook/domain/records/describe';
 import type { XeroProgress } from '@stockbook/protocol/xero';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
@@ -16,8 +15,7 @@ interface TradeRowsProps {
 }
 
 export function TradeRows({ trades, total, colour }: TradeRowsProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const more = total - trades.length;
   return (
     <>

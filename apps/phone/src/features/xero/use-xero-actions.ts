@@ -2,7 +2,6 @@ import { fetchXeroOutcomes } from '@stockbook/device/xero/outcomes';
 import * as routes from '@stockbook/protocol/xero';
 import { useQueryClient } from '@tanstack/react-query';
 import { openConsentPage, returnUrlFor } from '@/platform/consent-page';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
@@ -24,11 +23,10 @@ interface XeroActions {
 
 export function useXeroActions(): XeroActions {
   const api = useApi();
-  const device = useDevice();
+  const { farmId, device } = useFarm();
   const backups = useBackups();
   const queries = useQueryClient();
   const { whenSubscribed } = useSubscriptionGate();
-  const { farmId } = useFarm();
   const query = { farmId };
   const show = async (reply: Promise<routes.XeroStatus>): Promise<void> => {
     const status = await reply;

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { ListItemProps } from '@/ui/list-item';
 import { countTrades } from './sending-state';
@@ -7,8 +6,7 @@ import { useXeroBacklog, useXeroStatus } from './use-xero';
 
 /** Home's row for trades that will not reach Xero until the user steps in. */
 export function useXeroAttention(): ListItemProps[] {
-  const { farmId } = useFarm();
-  const format = useFormat();
+  const { farmId, format } = useFarm();
   const { pending, failed } = useXeroBacklog(farmId);
   const expired = useXeroStatus(farmId, pending > 0).data?.state === 'expired';
   const stuck = expired ? pending + failed : failed;

@@ -7,7 +7,6 @@ import { describePlace, recordTitle } from '@stockbook/domain/records/describe';
 import { NONE } from '@stockbook/domain/records/filter';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { goHome } from '@/services/navigation';
@@ -34,9 +33,7 @@ interface Ending {
 }
 
 function FinishForm({ run, review, recent }: Ending): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const { kind, readings, stockTypeId, locationId, mob } = run;
   const [mend, setMend] = useState(true);
   const [lots, setLots] = useState<LotValues[]>([]);

@@ -1,4 +1,4 @@
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { NONE } from '@stockbook/domain/records/filter';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,14 +1,13 @@
 import { animalName } from '@stockbook/domain/animals/tags';
 import { describeLot } from '@stockbook/domain/animals/words';
 import type { RunReading } from '@stockbook/domain/animals/yard-run';
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { ENTER, PAUSE } from '@stockbook/domain/yard/keys';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { ReaderKeys } from '@/platform/reader-keys';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useWatched } from '@/services/signal';
 import { Block } from '@/ui/block';
@@ -47,8 +46,7 @@ interface RaceViewProps {
 /** The animal in the race above, and under the thumb what has been read and the number pad. */
 export function RaceView({ race, place, options }: RaceViewProps): ReactElement {
   const styles = useStyles();
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { keyed, current, behind, readings } = useWatched(race);
   const [showing, show] = useState<'animal' | 'list' | 'find'>('animal');
   const listening = useIsFocused() && showing !== 'find';

@@ -6,7 +6,7 @@ import {
   withheldWords,
 } from '@stockbook/domain/animals/words';
 import type { RunReading } from '@stockbook/domain/animals/yard-run';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import { describeAgo } from '@stockbook/domain/values/format';
 import { isUnlikelyWeight } from '@stockbook/domain/yard/unlikely-weight';
 import { memo, type ReactElement } from 'react';

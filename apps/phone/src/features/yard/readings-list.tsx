@@ -3,7 +3,6 @@ import { animalName } from '@stockbook/domain/animals/tags';
 import { showGain, showWeight, withheldWords } from '@stockbook/domain/animals/words';
 import type { RunReading } from '@stockbook/domain/animals/yard-run';
 import { memo, type ReactElement, useMemo } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { IconButton } from '@/ui/icon-button';
@@ -17,8 +16,7 @@ export const ReadingRow = memo(function ReadingRow({
   reading,
   ...row
 }: ReadingRowProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [withheld] = withheldWords(reading.now, useToday(), format);
   return (
     <ListItem

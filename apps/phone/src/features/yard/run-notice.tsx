@@ -1,7 +1,6 @@
 import { describePlace } from '@stockbook/domain/records/describe';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -9,8 +8,7 @@ import { RUN_JOBS, useRun } from './use-run';
 
 /** On Home, which is where the app opens after it has been closed in the yard. */
 export function RunNotice(): ReactElement | null {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { data: run } = useRun();
   if (!run?.readings.length) return null;
   return (

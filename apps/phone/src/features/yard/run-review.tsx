@@ -6,7 +6,6 @@ import { describePlace } from '@stockbook/domain/records/describe';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { isUnlikelyWeight } from '@stockbook/domain/yard/unlikely-weight';
 import { memo, type ReactElement, useState } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
@@ -36,8 +35,7 @@ export const RunReview = memo(function RunReview({
   mend,
   onMend,
 }: RunReviewProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const [opened, setOpened] = useState<Finding>();
   const { readings, date } = run;
   const weights = readings.flatMap(({ weightMilli }) => weightMilli ?? []);

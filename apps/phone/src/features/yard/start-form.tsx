@@ -6,7 +6,6 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { FormChips, SaveButton, useSubmit } from '@/ui/form';
@@ -30,8 +29,7 @@ interface StartFormProps {
 }
 
 export function StartForm({ run, onDone }: StartFormProps): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const held = useHeld('balances').filter(
     (each) => each.quantityMilli > 0 && isLivestock(setup.stockType(each.stockTypeId)),
   );

@@ -1,7 +1,6 @@
 import { describeLot } from '@stockbook/domain/animals/words';
 import { draftByWeight, type YardRun } from '@stockbook/domain/animals/yard-run';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -22,8 +21,7 @@ interface WeightDraftsProps {
 }
 
 export function WeightDrafts({ run, lots, checked, onChange }: WeightDraftsProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const read = lots.map((lot) => ({ lot, ...readLot(lot, run.locationId, format) }));
   const drafts = read.flatMap(({ draft }) => draft ?? []);
   const drafted = draftByWeight(run.readings, drafts);

@@ -9,7 +9,6 @@ import { describePlace } from '@stockbook/domain/records/describe';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Button } from '@/ui/button';
@@ -23,9 +22,7 @@ import { StartForm } from './start-form';
 import { RUN_JOBS, useRun } from './use-run';
 
 function Running({ run, onChange }: { run: YardRun; onChange: () => void }): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const [race] = useState(() =>
     createRace(
       {

@@ -1,5 +1,5 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import { NONE } from '@stockbook/domain/records/filter';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';

@@ -63,8 +63,7 @@ function AgeUpLine({
 }
 
 function AgeUpLines({ form, date, balances }: SheetProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const { data: doneOn } = useFarmQuery(
     ['aged-up', date],
     async (device, farmId) => (await agedUpNear(device, farmId, date)) ?? null,

@@ -8,7 +8,6 @@ import { E4 } from '@stockbook/domain/values/decimal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
 import { financialYearOf } from '@stockbook/domain/year-end/financial-year';
 import { type ReactElement, useState } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Button } from '@/ui/button';
@@ -43,9 +42,8 @@ export function AverageCostSheet({
   onUse,
   onClose,
 }: AverageCostProps): ReactElement {
-  const { setup } = useFarm();
+  const { setup, format } = useFarm();
   const { currency } = setup.farm;
-  const format = useFormat();
   const [rate, setRate] = useState('');
   const range = { from: financialYearOf(date, setup.farm).from, to: date };
   const query = useFarmQuery(['average-cost', species.key, range], async (device, farmId) => {

@@ -5,7 +5,6 @@ import { localDay } from '@stockbook/domain/values/day';
 import { yearName } from '@stockbook/domain/year-end/financial-year';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Button, ButtonRow } from '@/ui/button';
@@ -18,9 +17,7 @@ export function ChangedYearSection({
 }: {
   item: ChangedYear;
 }): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const changes = useFarmQuery(['closed-year', id], () =>
     changesSinceClosing(device, farmId, year),
   );

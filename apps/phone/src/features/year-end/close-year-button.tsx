@@ -4,7 +4,6 @@ import type { DayRange } from '@stockbook/domain/values/day';
 import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import { yearName } from '@stockbook/domain/year-end/financial-year';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
@@ -18,9 +17,7 @@ export function CloseYearButton({
   year: DayRange;
   progress: YearProgress;
 }): ReactElement {
-  const device = useDevice();
-  const { format } = device;
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device, format } = useFarm();
   const today = useToday();
   const name = yearName(year);
   const lastClosed = closedThrough(setup.farm) ?? '';

@@ -8,7 +8,7 @@ import { EDGE, themedStyles } from '@/ui/theme';
 import type { SheetValues } from './sheet-screen';
 
 /** Each entry that is filled in, as a figure. */
-export function readEntries(
+export function readInOrder(
   entries: SheetValues['entries'],
   decimals: number,
   format: Format,

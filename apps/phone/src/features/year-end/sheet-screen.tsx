@@ -8,7 +8,6 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { useToday } from '@/services/today';
@@ -63,8 +62,7 @@ interface SheetFormProps {
 
 function SheetForm({ kind, start, notice }: SheetFormProps): ReactElement {
   const { name, Lines, Summary } = kind;
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const today = useToday();
   const form = useForm({ defaultValues: start.values });
   const { control } = form;

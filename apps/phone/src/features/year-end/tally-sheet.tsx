@@ -1,6 +1,6 @@
 import { quantityAt } from '@stockbook/device/records/balances-before';
 import { saveTally } from '@stockbook/device/year-end/sheets';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import { compareNames } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import {
@@ -14,7 +14,6 @@ import { groupBy } from '@stockbook/domain/values/group-by';
 import { readTyped, typedFigure } from '@stockbook/domain/values/typed-number';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
 import { useField } from '@/ui/form';
@@ -23,7 +22,7 @@ import { NumberField } from '@/ui/number-field';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { AddTallyLine } from './add-tally-line';
-import { readEntries, SheetLine } from './sheet-line';
+import { readInOrder, SheetLine } from './sheet-line';
 import type { SheetKind, SheetProps, SheetValues } from './sheet-screen';
 
 function placeOf(key: string): Place {
@@ -32,8 +31,7 @@ function placeOf(key: string): Place {
 }
 
 function TallyLine({ form, balances, place }: SheetProps & { place: Place }): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const {
     error,
     value = '',
@@ -107,8 +105,7 @@ function TallyLines(sheet: SheetProps): ReactElement {
 }
 
 function TallySummary({ form, balances }: SheetProps): ReactElement | null {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const counts = Object.entries(useWatch({ control: form.control, name: 'entries' })).flatMap(
     ([key, text = '']) => {
       const milli = readTyped(text, MILLI, format);
@@ -138,7 +135,7 @@ export const TALLY_SHEET: SheetKind = {
   Lines: TallyLines,
   Summary: TallySummary,
   write({ device, setup, date, entries, saving }) {
-    const counts = readEntries(entries, MILLI, device.format).map(([key, quantityMilli]) => ({
+    const counts = readInOrder(entries, MILLI, device.format).map(([key, quantityMilli]) => ({
       ...placeOf(key),
       quantityMilli,
     }));

@@ -18,7 +18,7 @@ import { Section } from '@/ui/section';
 import { Empty, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { AverageCostSheet } from './average-cost-sheet';
-import { readEntries, SheetLine } from './sheet-line';
+import { readInOrder, SheetLine } from './sheet-line';
 import type { SheetKind, SheetProps, SheetValues } from './sheet-screen';
 import { type Held, ownStock } from './stock-held';
 
@@ -69,8 +69,7 @@ function ValueLine({
 
 /** A type with none on hand may still need a value, for its home kills or its opening stock. */
 function ValueLines({ form, date, balances }: SheetProps): ReactElement {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const values = useValuesOn(date);
   const [costed, setCosted] = useState<SpeciesGroup<Held>>();
   const held = ownStock(balances, setup).sort(
@@ -129,8 +128,7 @@ function ValueLines({ form, date, balances }: SheetProps): ReactElement {
 }
 
 function Worth({ form, date, balances }: SheetProps): ReactElement | null {
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const values = useValuesOn(date);
   const entries = useWatch({ control: form.control, name: 'entries' });
   const worths = ownStock(balances, setup)
@@ -165,7 +163,7 @@ export const VALUES_SHEET: SheetKind = {
   Lines: ValueLines,
   Summary: Worth,
   write({ device, setup, date, entries, saving }) {
-    const values = readEntries(entries, E4, device.format).map(([stockTypeId, valueE4]) => ({
+    const values = readInOrder(entries, E4, device.format).map(([stockTypeId, valueE4]) => ({
       stockTypeId,
       valueE4,
     }));

@@ -1,6 +1,6 @@
 import { ID_LENGTH } from '../../animals/readings';
 import type { Cohort } from '../cohort';
-import type { Place } from '../entry';
+import type { Place } from '../placement';
 import type { Weight } from '../weight';
 import { NONE_WITHHELD, type Withheld } from '../withheld';
 import type { Whereabouts } from './passage';

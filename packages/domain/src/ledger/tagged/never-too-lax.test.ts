@@ -5,7 +5,7 @@ import { packReadings } from '../../animals/readings';
 import { idOfEid } from '../../animals/tags';
 import { addDays } from '../../values/day';
 import { sumOf } from '../../values/decimal';
-import { clearDayOf } from '../entry';
+import { clearDayOf } from '../placement';
 import { Ledger } from '../ledger';
 import { NONE_WITHHELD, withheldMilli } from '../withheld';
 

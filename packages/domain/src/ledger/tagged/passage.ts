@@ -2,7 +2,7 @@ import type { StockRecord } from '../../model/record';
 import { KINDS } from '../../records/kinds';
 import type { Day } from '../../values/day';
 import { type GroupKey, mobKey } from '../cohort';
-import { destinationOf, type Place, placeKey, type Position } from '../entry';
+import { destinationOf, type Place, placeKey, type Position } from '../placement';
 
 export type Fate = 'sold' | 'dead' | 'left';
 

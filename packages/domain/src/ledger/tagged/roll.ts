@@ -1,7 +1,7 @@
 import type { Reading } from '../../animals/readings';
 import { ONE_MILLI, sumOf } from '../../values/decimal';
 import { MapOf } from '../../values/map-of';
-import type { Place } from '../entry';
+import type { Place } from '../placement';
 import type { Holding } from '../holding';
 import type { Weight } from '../weight';
 import { type Lot, type Weights, weightIn } from './lot';

@@ -1,4 +1,4 @@
-import { clearDayOf } from '../../ledger/entry';
+import { clearDayOf } from '../../ledger/placement';
 import type { StockRecord } from '../../model/record';
 import type { Setup } from '../../model/setup';
 import { groupStock } from '../../species/stock-groups';

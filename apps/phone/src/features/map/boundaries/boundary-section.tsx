@@ -3,7 +3,6 @@ import { areaUnitOf, describeArea } from '@stockbook/domain/map/area';
 import type { Location } from '@stockbook/domain/model/location';
 import { boundaryArea } from '@stockbook/files/boundaries/measure';
 import { type ReactElement, useMemo } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
@@ -20,8 +19,7 @@ export function BoundarySection({
   location,
   onUseArea,
 }: BoundarySectionProps): ReactElement | null {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const outlines = useMemo(() => [location], [location]);
   const { id, boundary } = location;
   if (!boundary) return null;

@@ -4,7 +4,6 @@ import { nameKey } from '@stockbook/domain/model/setup';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { type Match, typedArea } from '@stockbook/files/boundaries/match';
 import type { ReactElement } from 'react';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
 import { PickerSheet } from '@/ui/picker-sheet';
@@ -23,8 +22,7 @@ function Outcome({ target, renamed }: Match): ReactElement {
 
 export function MatchRow({ match, onPress }: { match: Match; onPress: () => void }): ReactElement {
   const { paddock, target, renamed, surrounds } = match;
-  const { setup } = useFarm();
-  const format = useFormat();
+  const { setup, format } = useFarm();
   const area = (squareMetres: number): string =>
     describeArea(squareMetres, areaUnitOf(setup.farm), format);
   const location = setup.location(target?.id);

@@ -9,7 +9,6 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
@@ -44,8 +43,7 @@ export function Preview({
   strays,
   onBack,
 }: BoundaryFile & { name: string; onBack: () => void }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const [matches, setMatches] = useState(() => matchPaddocks(paddocks, setup.locations));
   const [editing, setEditing] = useState<Match>();
   const fenced = useMemo(

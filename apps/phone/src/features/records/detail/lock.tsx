@@ -1,7 +1,6 @@
 import { unreconcileRecord } from '@stockbook/device/records/save-record';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { confirm } from '@/ui/confirm';
 import { Empty } from '@/ui/states';
@@ -24,8 +23,7 @@ interface Lock {
 }
 
 export function useLock(record: StockRecord): Lock {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const lift = async (title: string, words: string): Promise<boolean> => {
     const message = words + xeroWarning(record);
     const agreed = await confirm({ title, message, action: 'Unreconcile', cancel: 'Keep locked' });

@@ -7,7 +7,6 @@ import { isTrade } from '@stockbook/domain/records/kinds';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { withQuestions } from '@/features/corrections/with-questions';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';
 import { Banner } from '@/ui/banner';
@@ -27,8 +26,7 @@ function askWhatToDelete({ id, docketId, docketPart }: StockRecord): Promise<str
 }
 
 export function RecordActions({ record }: { record: StockRecord }): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const { unreconcile, passLock } = useLock(record);
   // A refusal names a later record, which takes longer to read than a toast stays.
   const [failure, setFailure] = useState<{ title: string; message: string }>();

@@ -5,7 +5,6 @@ import { traitsOfNew } from '@stockbook/domain/species/propose';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { useState } from 'react';
 import { addOrBringBack } from '@/features/setup/add-or-bring-back';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import type { Creation } from '@/ui/picker-sheet';
 import { Segmented } from '@/ui/segmented';
@@ -17,8 +16,7 @@ const CATEGORIES = [
 ] as const;
 
 export function useNewLocation(): Creation<string> {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   return {
     noun: 'location',
     save: async (name) => (await addOrBringBack(device, farmId, 'locations', { name })).id,
@@ -36,8 +34,7 @@ export function useNewStockType(
   settled: StockType['category'] | undefined,
   { askOwner, ownerId }: Whose = {},
 ): Creation<string> {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const [owner, setOwner] = useState('');
   const [chosen, setChosen] = useState<StockType['category']>('livestock');
   const [unit, setUnit] = useState('');

@@ -2,7 +2,6 @@ import { editRecord } from '@stockbook/device/records/save-record';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { kindLabel } from '@stockbook/domain/records/describe';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { goBack } from '@/services/navigation';
@@ -24,8 +23,7 @@ function EditForm({
   record: StockRecord;
   linked?: Partial<RecordValues>;
 }): ReactElement {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const form = useEditForm(record, linked);
   const save = useSave(form, {
     write: (input, options) =>

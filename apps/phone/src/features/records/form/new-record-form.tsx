@@ -3,7 +3,6 @@ import { addRecord, type SaveOptions } from '@stockbook/device/records/save-reco
 import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import { kindLabel, recordTitle } from '@stockbook/domain/records/describe';
 import type { ReactElement, ReactNode } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
@@ -44,8 +43,7 @@ export function NewRecordForm({
   leave,
   onAddAnother,
 }: NewRecordFormProps): ReactElement {
-  const device = useDevice();
-  const { farmId, setup } = useFarm();
+  const { farmId, setup, device } = useFarm();
   const form = useRecordForm(kind, start.values, { placeSettled: start.openedFor !== '' });
   const carried = followsSave ? start.values : undefined;
   useKeepUnfinished(kind, form.fields, start, (values) => hasTyping(values, carried));

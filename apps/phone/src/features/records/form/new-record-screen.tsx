@@ -1,7 +1,6 @@
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import type { ReactElement } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { goBack, goHome } from '@/services/navigation';
 import { NewRecordForm } from './new-record-form';
@@ -20,8 +19,7 @@ function FormStarter({
   recent,
   unfinished,
 }: NewRecordProps & Stored<RecordValues>): ReactElement {
-  const device = useDevice();
-  const { setup } = useFarm();
+  const { setup, device } = useFarm();
   const sources = { setup, balances: useHeld('balances'), recent };
   const { start, notice, startNext } = useStart(kind, {
     given,

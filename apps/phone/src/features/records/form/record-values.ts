@@ -1,4 +1,4 @@
-import type { Place } from '@stockbook/domain/ledger/entry';
+import type { Place } from '@stockbook/domain/ledger/placement';
 import {
   type Fee,
   type FieldWith,

@@ -7,7 +7,6 @@ import {
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Day } from '@stockbook/domain/values/day';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
@@ -62,8 +61,7 @@ export function useStart<Values extends { date: Day }>(
   form: string,
   { given, unfinished, fresh, resume = (values) => values }: Sources<Values>,
 ): { start: Start<Values>; notice: ReactNode; startNext: (values: Values) => void } {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const { stockTypeId, locationId, toLocationId, mob, startedFromId, animals } = given;
   const openedFor = [stockTypeId, locationId, toLocationId, mob, startedFromId, animals]
     .join(' ')

@@ -1,7 +1,7 @@
 import { groupsForForm } from '@stockbook/device/records/groups';
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import { groupMeant } from '@stockbook/domain/ledger/cohort';
-import { type Place, placeKey } from '@stockbook/domain/ledger/entry';
+import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { Group } from '@stockbook/domain/ledger/groups';
 import { mobsOf } from '@stockbook/domain/ledger/mobs';
 import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';

@@ -6,7 +6,6 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { BLANK_VALUES, PLAIN_FIELDS, type RecordValues } from './record-values';
@@ -43,8 +42,7 @@ export function useKeepUnfinished<Values extends FieldValues>(
   start: Unfinished<Values>,
   worthKeeping: (values: Values) => boolean,
 ): void {
-  const device = useDevice();
-  const { farmId } = useFarm();
+  const { farmId, device } = useFarm();
   const isWorthKeeping = useEffectEvent(worthKeeping);
   useEffect(() => {
     const { recordId, openedFor } = start;

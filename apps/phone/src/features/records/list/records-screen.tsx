@@ -1,5 +1,5 @@
 import { listRecords, type RecordPage } from '@stockbook/device/records/list-records';
-import type { Position } from '@stockbook/domain/ledger/entry';
+import type { Position } from '@stockbook/domain/ledger/placement';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { type RecordFilter, SEARCH_LENGTH } from '@stockbook/domain/records/filter';
 import type { Day } from '@stockbook/domain/values/day';
@@ -10,7 +10,7 @@ import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { AttachmentsLink } from '@/features/attachments/attachments-link';
-import { useDevice, useFormat } from '@/services/device';
+import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmRevision } from '@/services/farm-query';
 import { usePages } from '@/services/paged-query';
@@ -55,9 +55,8 @@ const NO_RECORDS = (
 
 export function RecordsScreen({ opening }: { opening: RecordFilter }): ReactElement {
   const styles = useStyles();
-  const device = useDevice();
+  const { farmId, device } = useFarm();
   const today = useToday();
-  const { farmId } = useFarm();
   const [filter, setFilter] = useState(opening);
   const list = useRef<FlashListRef<Line>>(null);
   const pages = usePages(

@@ -1,4 +1,4 @@
-import { compareEntries, type Position } from '@stockbook/domain/ledger/entry';
+import { comparePositions, type Position } from '@stockbook/domain/ledger/placement';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import type { Day, DayRange } from '@stockbook/domain/values/day';
@@ -31,12 +31,12 @@ export function readRecords(
 }
 
 /** In the order that they apply. */
-export async function readEntries(
+export async function readInOrder(
   farm: FarmCopy,
   range: DayRange,
   stockTypeIds?: readonly string[],
 ): Promise<StockRecord[]> {
-  return (await readRecords(farm, range, stockTypeIds)).sort(compareEntries);
+  return (await readRecords(farm, range, stockTypeIds)).sort(comparePositions);
 }
 
 /** The dates of the first and last records. */
@@ -48,7 +48,7 @@ export async function readSpan({ sql, copy }: FarmCopy): Promise<DayRange | unde
   return span?.from ? span : undefined;
 }
 
-/** The day order of the last entry of `day`, or of the last before `below`. */
+/** The day order of the last record of `day`, or of the last before `below`. */
 export function readLastOrder(
   { sql, copy }: FarmCopy,
   day: Day,
@@ -79,7 +79,7 @@ export function readListingTypes({ sql, copy }: FarmCopy, from: Day): Promise<st
 }
 
 /** How many records stand at or after a place in the order. It stops at `most`. */
-export async function countEntriesFrom(
+export async function countRecordsFrom(
   { sql, copy }: FarmCopy,
   point: Position,
   most = 2,

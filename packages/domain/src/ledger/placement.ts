@@ -8,16 +8,14 @@ export interface Place {
   locationId?: string;
 }
 
-/** Where an entry stands in the order that entries apply in. */
+/** Where a record stands in the order that records apply in. */
 export interface Position {
   date: Day;
   dayOrder: number;
   id: string;
 }
 
-export type Entry = StockRecord;
-
-export function compareEntries(a: Position, b: Position): number {
+export function comparePositions(a: Position, b: Position): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
   if (a.dayOrder !== b.dayOrder) return a.dayOrder - b.dayOrder;
   return a.id < b.id ? -1 : Number(a.id > b.id);
