@@ -36,7 +36,6 @@ const FEATURES = {
   values: ({ rarerKinds }) => rarerKinds.includes('valuation'),
   tags: ({ hasAnimals = false }) => hasAnimals,
   movements: ({ setup }) => setup.farm.propertyNumber !== undefined,
-  noStock: ({ balances }) => balances.length === 0,
   othersStock: grazesForOthers,
   grazing: (farm) =>
     grazesForOthers(farm) ||

@@ -101,7 +101,7 @@ const PLACED: JobGroup[] = [
     title: 'Other people’s stock',
     jobs: [kindJob('arrived', 'othersStock'), kindJob('left', 'othersStock')],
   },
-  { title: 'The books', jobs: [kindJob('opening', 'noStock'), ...YEAR_END_JOBS] },
+  { title: 'The books', jobs: [kindJob('opening'), ...YEAR_END_JOBS] },
 ];
 
 const isPlaced = (kind: RecordKind): boolean =>

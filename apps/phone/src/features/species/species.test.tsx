@@ -53,7 +53,7 @@ test('a farm that only counts sheep has the other kinds and reports one step awa
   const { device, record } = await testFarm();
   await record('2026-05-01', 'opening', 100);
   const app = await renderApp({ device, path: '/record' });
-  expect(screen.queryByText(/Arrived|Mating|Opening stock/)).toBeNull();
+  expect(screen.queryByText(/Arrived|Mating/)).toBeNull();
   await press('Something else');
   expect(screen.getByText('Arrived')).toBeVisible();
   app.close();
