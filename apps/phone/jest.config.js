@@ -15,6 +15,7 @@ const TO_TRANSFORM = [
   'rbush',
   'quickselect',
   'country-to-currency',
+  'saxen',
 ];
 
 const project = (platform) => ({

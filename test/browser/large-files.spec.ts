@@ -51,5 +51,4 @@ test('a shapefile is read without its outer boundary, and 2,000 paddocks are imp
   await choose(stationKml(2000));
   await app.button('Import 2,000 paddocks').click();
   await expect(app.button('Find a paddock')).toBeVisible();
-  console.log('saved', Date.now() - t);
 });
