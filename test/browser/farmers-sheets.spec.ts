@@ -133,8 +133,8 @@ test('sheets with a row for each animal are imported, and so is a treatment log'
 
   await choose('herd-list');
   await page.getByRole('radio', { name: 'The same' }).click();
-  await shown('This is a herd list');
-  await stock(['Cow', 0, 1], ['Heifers', 2, 3], ['BULL', 0, 1]);
+  await shown('This is a herd list', 'already has 2 Heifers at Hill');
+  await stock(['Cow', 0, 1], ['BULL', 0, 1]);
   await app.button('Change what this file is').click();
   await page.getByRole('radio', { name: 'A treatment log' }).click();
   await shown('No column was recognised as Product.');
@@ -143,6 +143,8 @@ test('sheets with a row for each animal are imported, and so is a treatment log'
   await app.button('Import 3 records').click();
   await app.button('No, these are extra').press('Enter');
   await expectToast(app, 'Imported 3 records');
+  await app.tab('Stock');
+  await expect(app.button('Heifers Hill')).toContainText('3 head');
 
   await choose('treatment-log');
   await app.pick('Which stock type was treated?', 'Steers');

@@ -86,16 +86,16 @@ test('the demo farm opens on its paddocks and pins with tiles and with no networ
   await app.open('/map');
   await expect(page.getByRole('group', { name: 'Farm map' }).getByRole('button')).toHaveCount(13);
   await expect(app.button('Hay Barn')).toContainText('bales');
-  await app.button('Lucerne, 480 head').click();
+  await app.button('Lucerne, 543 head').click();
   await expect(page.getByRole('region', { name: 'Lucerne' })).toContainText(
-    /30\.1 ha.*15\.9.*Grazed.*30 days.*Lambs/,
+    /30\.1 ha.*18\.0.*Grazed.*30 days.*Lambs/,
   );
   await app.button('Move stock').click();
   await expect(app.text('tap where to')).toBeVisible();
   await page.mouse.click(...(await pointOn(app.button('Back Block, 0 head'), 2, -1)));
   await app.answer('Move all');
-  await app.button('Move 480').click();
-  await expect(app.button('Back Block, 480 head')).toBeVisible();
+  await app.button('Move 543').click();
+  await expect(app.button('Back Block, 543 head')).toBeVisible();
   await page.getByRole('radio', { name: 'Rest' }).click();
   await expect(app.button('Lucerne, 0 head')).toContainText('0 days');
 });

@@ -44,7 +44,8 @@ export function Verdict({ preview }: { preview: ImportPreview }): ReactElement {
   const toCheck = sumOf(plan.questions, ({ notes }) => notes.length) + (read?.doubts.length ?? 0);
   if (toCheck > 0) {
     const title = `${format.counted(toCheck, 'thing')} to check`;
-    const message = ['Read the list below. Importing will ask you.', ...remarks].join(' ');
+    const asks = 'Importing will ask you, and your answers may change the figures below.';
+    const message = [asks, ...remarks].join(' ');
     return <Banner status="attention" title={title} message={message} />;
   }
   if (!plan.told.answers[ALIKE] && plan.fileQuestions.some(({ key }) => key === ALIKE)) {
