@@ -34,6 +34,7 @@ test('a second tab takes over with the half-filled form, and asks before it drop
   await app.answer('Discard');
   await expect(app.field('17 head on hand')).toBeVisible();
 
+  await expect(second.text('open in another tab')).toBeVisible();
   await app.page.close();
   await second.button('Use it here').click();
   await expect(second.field('Head')).toHaveValue('20');
