@@ -7,7 +7,7 @@ declare const self: { skipWaiting: () => Promise<void> };
 
 const newest = new NetworkFirst({ cacheName: 'app-files', matchOptions: { ignoreVary: true } });
 
-registerRoute(new NavigationRoute(({ event }) => newest.handle({ event, request: '/' })));
+registerRoute(new NavigationRoute((options) => newest.handle({ ...options, request: '/' })));
 registerRoute(({ sameOrigin }) => sameOrigin, newest);
 clientsClaim();
 void self.skipWaiting();

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { testFarm } from '../support/test-farm';
 
 async function farmOfEwes() {
-  const { device, farmId, north, south, record } = await testFarm();
+  const { device, farmId, south, record } = await testFarm();
   await record('2026-01-01', 'opening', 100);
   await record('2026-01-01', 'opening', 50, { locationId: south });
   const asRow = ([date, kind, location, toLocation], at) => ({

@@ -68,7 +68,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
 /** Brotli's best takes about a minute. */
 export async function compressFiles(
   folder: string,
-  quality: number = constants.BROTLI_MAX_QUALITY,
+  quality = constants.BROTLI_MAX_QUALITY,
 ): Promise<void> {
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality, [constants.BROTLI_PARAM_LGWIN]: 24 };
   const paths = (await filesIn(folder)).filter((path) => COMPRESSIBLE.test(path));

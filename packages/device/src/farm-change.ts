@@ -71,7 +71,7 @@ export class FarmChange implements FarmCopy {
     const stamp = nextStamp(before, this.device.writerId, this.device.now());
     const row = withoutUndefined({ ...before, ...patch, id, ...stamp });
     refuseAny(schemaProblems(TABLES[table].schema, row));
-    return row as RowOf<Table>;
+    return row;
   }
 
   async add<Table extends TableName>(

@@ -90,7 +90,7 @@ export function createClient({ serverUrl, fetch, tokens }: ClientParts): Client 
   }
 
   return {
-    call: (route, input) => send(route, input as AnyInput) as Promise<never>,
+    call: (route, input) => send(route, input) as Promise<never>,
     url: (route, address) => urlOf(route, address as AnyInput),
   };
 }

@@ -36,7 +36,8 @@ async function readChunks(
   // There, a stream that is opened just as the request fails never ends.
   signal.addEventListener('abort', () => void reader?.cancel().catch(() => undefined));
   let missing = Number(response.headers.get('content-length'));
-  for (let chunk; (chunk = (await reader?.read())?.value as Uint8Array | undefined); reset()) {
+  for (let chunk; (chunk = (await reader?.read())?.value as Uint8Array | undefined);) {
+    reset();
     chunks.push(chunk);
     missing -= chunk.length;
   }

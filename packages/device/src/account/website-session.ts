@@ -7,7 +7,10 @@ import { keepSignIn, refreshProfile, type Session, SIGN_OUT_WAIT_MS } from './se
 export async function signInFromWebsite(session: Session): Promise<void> {
   const accountId = session.stored.current()?.accountId;
   try {
-    if (accountId) return await refreshProfile(session, accountId);
+    if (accountId) {
+      await refreshProfile(session, accountId);
+      return;
+    }
   } catch (error) {
     if (!hasCode(error, 'unauthorized')) throw error;
   }

@@ -44,7 +44,7 @@ async function withBoth(farm: FarmCopy, setup: Setup, conflict: Conflict): Promi
   const { table, current } = conflict;
   const asOfNow = (version: Row): RowOf<TableName> => {
     const units = table === RECORDS && inFarmUnits(version as StockRecord, setup.farm);
-    return withoutUndefined({ ...afterMerges(version, setup), ...units }) as RowOf<TableName>;
+    return withoutUndefined({ ...afterMerges(version, setup), ...units });
   };
   const lost = asOfNow(conflict.lost);
   const [docketId] = [lost, current].flatMap((version) => (version as StockRecord).docketId ?? []);
@@ -80,8 +80,7 @@ export async function readConflicts(farm: FarmCopy, most: number): Promise<Confl
     const current = await readRow(farm, table, rowId);
     // A server that was put back may have ruled the other way the second time.
     if (!current || isSameVersion(current, version)) continue;
-    const lost = version as RowOf<TableName>;
-    conflicts.push(await withBoth(farm, setup, { id, table, lost, current }));
+    conflicts.push(await withBoth(farm, setup, { id, table, lost: version, current }));
   }
   return conflicts;
 }

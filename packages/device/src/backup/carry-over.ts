@@ -1,3 +1,4 @@
+import { ID_LENGTH } from '@stockbook/domain/animals/readings';
 import type { Row } from '@stockbook/domain/model/row';
 import { isTableName, TABLE_NAMES } from '@stockbook/domain/model/tables';
 import { groupBy } from '@stockbook/domain/values/group-by';
@@ -8,6 +9,9 @@ import { QUEUED_BODY } from './outbox';
 import { keepUnsent } from './receive';
 
 const ROWS_AT_ONCE = 1000;
+
+/** As a JSON array. A reference is one id, and each word of a list of animals starts with one. */
+const WORDS_OF_FIELD = `'[' || replace(json_quote(field.atom), ' ', '","') || ']'`;
 
 /**
  * Drops the outbox entries up to `lastEntry`. It spares refused rows, the rows of waiting photos,
@@ -23,9 +27,11 @@ export async function discardUnsent(farm: FarmCopy, lastEntry: number): Promise<
        UNION
        SELECT parent.entry, parent.copy, parent.table_name, parent.row_id
        FROM spared AS queued CROSS JOIN json_each(${QUEUED_BODY}) AS field
-       CROSS JOIN outbox AS parent ON parent.copy = ?1 AND parent.row_id = field.value
+       CROSS JOIN json_each(${WORDS_OF_FIELD}) AS word
+       CROSS JOIN outbox AS parent ON parent.copy = ?1
+         AND parent.row_id = substr(word.value, 1, ${ID_LENGTH})
          AND parent.table_name IN (SELECT value FROM json_each(?4))
-       WHERE field.key GLOB '*Id'
+       WHERE field.key GLOB '*Id' OR field.key = 'animals'
      )
      DELETE FROM outbox AS queued
      WHERE copy = ?1 AND entry NOT IN (SELECT entry FROM spared) AND NOT (

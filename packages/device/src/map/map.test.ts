@@ -67,7 +67,7 @@ test('a paddock shows its head per area and days grazed, and the one left behind
 });
 
 test('paddocks are shaded by stocking or by rest, and withheld stock is marked in words', async () => {
-  const { device, farmId, south, record, scene } = await mappedFarm();
+  const { south, record, scene } = await mappedFarm();
   await record('2026-01-01', 'purchase', 50);
   await record('2026-03-01', 'transfer', 50, { toLocationId: south });
   await record('2026-03-30', 'treatment', 0, {

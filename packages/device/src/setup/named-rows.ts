@@ -9,7 +9,6 @@ import { schemeOf } from '@stockbook/domain/species/stock-units';
 import { Refusal, refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange, type Patch } from '../farm-change';
-import type { FarmCopy } from '../store/farm-copy';
 import { requireRow } from '../store/rows';
 import { repointRows } from './merge';
 import { checkOwner } from './owner';
@@ -101,7 +100,7 @@ export async function writeNamed<Table extends NamedTable>(
     // Or a later change of currency would change what the factor means.
     if (now.stockUnitsMilli !== undefined && !setup.farm.scheme)
       await change.edit('farms', change.farmId, { scheme: schemeOf(setup.farm) });
-    if (!countedAlike(was, now)) return (await replaceStockType(change, was, now)) as RowOf<Table>;
+    if (!countedAlike(was, now)) return replaceStockType(change, was, now);
   }
   await change.write(table, [{ before, after, opened }]);
   return after;

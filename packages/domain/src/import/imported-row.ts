@@ -64,6 +64,14 @@ export interface RowNote {
   field?: string;
 }
 
+export interface ReadRows<Read> {
+  rows: Read[];
+  /** Any of these stops the import. */
+  problems: RowNote[];
+  /** Rows and figures that the import goes ahead without. */
+  leftOut: RowNote[];
+}
+
 /** Notes a row's refusal in place of throwing it, so that the user sees every problem at once. */
 export function noteRefusal<Result>(
   notes: RowNote[],

@@ -1,6 +1,6 @@
 import type { Contact } from '../model/contact';
 import { IMPLICIT_PLACE, type Location } from '../model/location';
-import { fieldsReferringTo, fieldsWith, type RecordInput } from '../model/record';
+import { fieldsWith, type RecordInput } from '../model/record';
 import type { Row, Stamp } from '../model/row';
 import { createSetup, NAMED_TABLES, nameIn, nameKey, type Setup } from '../model/setup';
 import { ALL_LIVESTOCK, meansHead, type StockType, unitOf } from '../model/stock-type';
@@ -12,7 +12,8 @@ import { refuse, schemaProblems } from '../values/refusal';
 import type { Candidate } from './already-held';
 import type { Answers } from './file-question';
 import type { FileFacts, ImportedRow } from './imported-row';
-import { looseKey, unitKey, usualSpellings } from './name-keys';
+import { looseKey, unitKey } from './name-keys';
+import { REFERRING, spellingsIn } from './names-in-file';
 import { IS_NEW, mayBeSupplies, nameAnswerKey, type NewName, unitAnswerKey } from './new-names';
 
 interface Named {
@@ -20,12 +21,6 @@ interface Named {
   locations: Location;
   contacts: Contact;
 }
-
-const REFERRING = {
-  stockTypes: fieldsReferringTo('stockTypes'),
-  locations: fieldsReferringTo('locations'),
-  contacts: fieldsReferringTo('contacts'),
-};
 
 type NamedMaps = { [Table in keyof Named]: Map<string | undefined, Named[Table]> };
 
@@ -41,17 +36,6 @@ interface Naming {
   stamp: Stamp;
   /** The same on every device, so that two which import one file make one row. */
   idFor: (key: string) => string;
-}
-
-function* namesIn(
-  rows: readonly ImportedRow[],
-  table: keyof Named,
-  own: (row: ImportedRow) => (string | undefined)[] = () => [],
-): Generator<string> {
-  for (const row of rows) {
-    for (const name of own(row)) if (name) yield name;
-    for (const field of REFERRING[table]) if (row.names[field]) yield row.names[field];
-  }
 }
 
 /** Finds the farm's rows by a file's names, and makes those that it lacks. */
@@ -91,13 +75,7 @@ export class NameBook {
       locations: index(locations),
       contacts: index(contacts),
     };
-    this.spellings = {
-      stockTypes: usualSpellings(namesIn(rows, 'stockTypes', (row) => [row.stockType])),
-      locations: usualSpellings(
-        namesIn(rows, 'locations', (row) => [row.location, row.toLocation]),
-      ),
-      contacts: usualSpellings(namesIn(rows, 'contacts')),
-    };
+    this.spellings = spellingsIn(rows);
     // One row that names the unit is enough, wherever in the file it is.
     for (const { stockType, names, unit } of [...rows].reverse()) {
       const toStockType = names.toStockTypeId ?? stockType;

@@ -1,4 +1,3 @@
-import { type } from 'arktype';
 import { id, moment, NOTE_LENGTH, text } from './fields';
 import { rowSchema } from './row';
 

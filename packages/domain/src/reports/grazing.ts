@@ -122,7 +122,7 @@ export async function grazingReport(
     return { range, days, paddocks: [], forOwners: [] };
 
   const tally = new GrazingTally();
-  const fed: Feeding = new MapOf(() => new Map());
+  const fed: Feeding = new MapOf(() => new Map<string, number>());
   // An owner is charged for each gain once, so it runs from the last weight, however long ago.
   const gains = new GainPerHead(-Infinity);
   const heads = new MapOf<string, GrazedForOwner['head']>(() => ({

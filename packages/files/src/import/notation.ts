@@ -4,7 +4,6 @@ import type { Format } from '@stockbook/domain/values/format';
 import { forEachInSteps } from '@stockbook/domain/values/steps';
 import { type DateOrder, dateReadings } from '../sheet/dates';
 import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/numbers';
-import type { Cell } from '../sheet/sheet';
 import { TwoWays } from '../sheet/two-ways';
 import { DATE_FIELDS, NUMBER_FIELDS } from './fields';
 import { answerKey } from './questions';
@@ -62,7 +61,7 @@ export class Notation {
       cells: TwoWays<Way, Value>,
       show: (value: Value | undefined) => string,
     ): FileQuestion[] => {
-      const cell: Cell | undefined = answers[key] ? cells.firstAmbiguous : cells.openCell();
+      const cell = answers[key] ? cells.firstAmbiguous : cells.openCell();
       if (cell === undefined) return [];
       const answer = cells.ways.map((value) => ({ value, label: show(cells.see(cell)[value]) }));
       const readings = answer.map(({ label }) => label).join(' or ');

@@ -1,4 +1,8 @@
-import { type ImportedRow, noteRefusal } from '@stockbook/domain/import/imported-row';
+import {
+  type ImportedRow,
+  noteRefusal,
+  type ReadRows,
+} from '@stockbook/domain/import/imported-row';
 import type { Farm } from '@stockbook/domain/model/farm';
 import { type Fee, RECORD_FIELDS } from '@stockbook/domain/model/record';
 import { nameKey } from '@stockbook/domain/model/setup';
@@ -12,7 +16,6 @@ import { toScaled } from '../sheet/numbers';
 import { type CellReader, onlyWith } from './cell-reader';
 import { feeOf } from './read-fees';
 import { moneyIn, readMoney } from './read-money';
-import type { ReadRows } from './read-rows';
 import type { TableRow } from './table';
 
 export function readTaxRateE4(reader: CellReader, row: TableRow): number | undefined {

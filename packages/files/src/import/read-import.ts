@@ -1,5 +1,10 @@
 import { type FileQuestion, openQuestions } from '@stockbook/domain/import/file-question';
-import type { FileFacts, ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
+import type {
+  FileFacts,
+  ImportedRow,
+  RowNote,
+  ReadRows,
+} from '@stockbook/domain/import/imported-row';
 import { refuse } from '@stockbook/domain/values/refusal';
 import {
   forEachInSteps,
@@ -20,7 +25,7 @@ import { chooseLayout } from './layouts/layouts';
 import { Notation } from './notation';
 import { answerKey } from './questions';
 import { gatherDockets } from './read-docket';
-import { isExport, keepRecordRows, type ReadRows, readRows } from './read-rows';
+import { isExport, keepRecordRows, readRows } from './read-rows';
 import { ask, type ImportContext, type Reading } from './reading';
 import { carryDown } from './steps/carry-down';
 import { applyCorrections } from './steps/corrections';

@@ -1,4 +1,9 @@
-import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import {
+  type ImportedRow,
+  noteRefusal,
+  type RowNote,
+  type ReadRows,
+} from '@stockbook/domain/import/imported-row';
 import { id } from '@stockbook/domain/model/fields';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
@@ -15,14 +20,6 @@ import { readAnimal } from './read-animal';
 import { readRecord } from './read-record';
 import type { Reading } from './reading';
 import type { Column, TableRow } from './table';
-
-export interface ReadRows<Read> {
-  rows: Read[];
-  /** Any of these stops the import. */
-  problems: RowNote[];
-  /** Rows and figures that the import goes ahead without. */
-  leftOut: RowNote[];
-}
 
 const TOTALS =
   /^((grand |sub ?)?totals?|sum|average|avg|mean|min(imum)?|max(imum)?)\b|\btotals?:?$/i;

@@ -55,10 +55,11 @@ test('an ended sign-in offers Continue offline, and signing out warns of unsent 
   const ended = { code: 'unauthorized', message: 'Ended.' };
   const { session } = await renderApp({
     device,
-    path: '/account',
+    path: '/more',
     fetch: answering({ '/account': ended, '/auth/refresh': ended }),
   });
   await press('Continue offline');
+  await press(/^Account/);
   await press('Sign out');
   expect((await answer('Sign out anyway')).message).toContain('Not backed up yet: 7 changes.');
   await waitFor(() => expect(session.stored.current()).toBeUndefined());

@@ -2,7 +2,6 @@ import { mergeAnimals } from '@stockbook/device/animals/merge-animals';
 import { deleteAnimal } from '@stockbook/device/animals/save-animal';
 import type { AnimalNow } from '@stockbook/domain/animals/herd';
 import { animalName } from '@stockbook/domain/animals/tags';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useFarm } from '@/services/farm';
 import { goBack } from '@/services/navigation';

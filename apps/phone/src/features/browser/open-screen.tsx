@@ -1,5 +1,5 @@
 import { signInFromWebsite } from '@stockbook/device/account/website-session';
-import { type Href, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useFarms } from '@/services/device';
 import { useSwitchFarm } from '@/services/farm';
@@ -21,7 +21,7 @@ function GoTo({ farmId, path }: { farmId: string; path: string }): ReactElement 
     void Promise.allSettled([backups.send(farmId)])
       .then(() => switchFarm(farmId))
       .catch(toastError)
-      .then(() => startAt((PATH_IN_APP.test(path) ? path : '/') as Href));
+      .then(() => startAt(PATH_IN_APP.test(path) ? path : '/'));
   }, [backups, switchFarm, farmId, path]);
   return <Loading label="Bringing the farm up to date" />;
 }

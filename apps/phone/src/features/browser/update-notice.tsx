@@ -11,7 +11,10 @@ import { Block } from '@/ui/block';
 import { toastError } from '@/ui/toast';
 
 async function update(services: Services, stillWanted = (): boolean => true): Promise<void> {
-  if (await hasUnsavedChanges()) return toastError('Save or close the open form first.');
+  if (await hasUnsavedChanges()) {
+    toastError('Save or close the open form first.');
+    return;
+  }
   await acceptUpdate();
   if (!stillWanted()) return;
   await haltAccounts(services);

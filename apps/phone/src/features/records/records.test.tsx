@@ -4,15 +4,7 @@ import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed, deleteNamed } from '@stockbook/device/setup/named-rows';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { testFarm } from '../../../../../test/support/test-farm';
-import {
-  answer,
-  chooseWhen,
-  fill,
-  press,
-  renderApp,
-  tapThrough,
-  toasts,
-} from '../../../test/render-app';
+import { chooseWhen, fill, press, renderApp, tapThrough, toasts } from '../../../test/render-app';
 
 async function farmWithEwes() {
   const farm = await testFarm();

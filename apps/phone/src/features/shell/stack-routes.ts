@@ -29,7 +29,7 @@ export function isSidePage(path: string): boolean {
 }
 
 /** The route at an address, of which only the last part may be a parameter. */
-export function routeAt(href: string, names: readonly string[]): Place {
+function routeAt(href: string, names: readonly string[]): Place {
   const [path = '', query] = href.slice(1).split('?');
   const params = Object.fromEntries(new URLSearchParams(query));
   const fixed = names.find((name) => name === path || name === `${path}/index`);

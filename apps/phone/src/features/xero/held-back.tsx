@@ -10,6 +10,14 @@ import { useXeroActions } from './use-xero-actions';
 const message = 'Any that were already entered in Xero another way would be there twice.';
 const LEAVE = { label: 'They are in the books already', value: 'leave' } as const;
 
+interface Group {
+  which: 'early' | 'imported';
+  count: number;
+  from: string;
+  label: string;
+  go: () => void | Promise<void>;
+}
+
 /** The trades that go only when the user says so, who can as well say that they need not. */
 export function HeldBack({
   progress: { early, imported },
@@ -20,7 +28,7 @@ export function HeldBack({
 }): ReactElement {
   const format = useFormat();
   const { send, leaveOut } = useXeroActions();
-  const groups = [
+  const groups: Group[] = [
     {
       which: 'early',
       count: early,

@@ -139,7 +139,10 @@ export function createRace(
 
   function enter({ box, text }: Entered): void {
     const { current } = state.get();
-    if (box === 'tag' || !current) return begin(text);
+    if (box === 'tag' || !current) {
+      begin(text);
+      return;
+    }
     const weightMilli = readTyped(text, MILLI, start.format);
     if (weightMilli) keepInTurn(current.id, { weightMilli, misweighed: undefined });
     else change(current.id, { misweighed: text });

@@ -16,7 +16,7 @@ import { confirm } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { createRace, idOf, isStuck } from './race';
+import { createRace, idOf } from './race';
 import { RaceView } from './race-view';
 import { StartForm } from './start-form';
 import { RUN_JOBS, useRun } from './use-run';

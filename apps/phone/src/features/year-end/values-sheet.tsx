@@ -110,7 +110,7 @@ function ValueLines({ form, date, balances }: SheetProps): ReactElement {
               key={each.stockType.id}
               form={form}
               {...each}
-              lastE4={values?.get(each.stockType.id)?.valueE4}
+              lastE4={values.get(each.stockType.id)?.valueE4}
             />
           ))}
         </Section>

@@ -1,4 +1,4 @@
-import { RECORD_KINDS, type RecordKind } from '@stockbook/domain/model/record';
+import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';

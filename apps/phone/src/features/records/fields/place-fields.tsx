@@ -67,7 +67,7 @@ function locationHint({
 }
 
 function SourceFields({ form }: FormProps): ReactElement {
-  const { kind, fields, format, values } = form;
+  const { kind, fields, values } = form;
   const type = useField<string, RecordValues>({ control: fields.control, name: 'stockTypeId' });
   const location = useField<string, RecordValues>({ control: fields.control, name: 'locationId' });
   const locationPicked = useRef(form.placeSettled);
