@@ -12,7 +12,8 @@ import { FARM_YEAR, farmYearExpected, farmYearFarm } from '../support/farm-year'
 import { testPhoto } from '../support/photos';
 import { testFarm } from '../support/test-farm';
 
-const figure = (text = '') => Number(text.replace(/[^\d.-]/g, ''));
+const figure = (text = '') =>
+  Number(text.replace(/[^\d.-]/g, '')) / (text.endsWith(' g/day') ? 1000 : 1);
 
 /** A report's table, as the text of each row by column. */
 async function rowsOf(page, name) {
@@ -94,7 +95,7 @@ test('records page, filter and open by keyboard, and keep their place in the add
   await page.waitForURL(/search=sale/);
   await page.reload();
   const rows = page.locator('.row-link');
-  await rows.first().focus();
+  await rows.nth(4).focus();
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
   const record = page.getByRole('region', { name: 'Record', exact: true });
@@ -105,7 +106,7 @@ test('records page, filter and open by keyboard, and keep their place in the add
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.keyboard.press('Escape');
   await expect(record).toBeHidden();
-  await expect(rows.nth(1)).toBeFocused();
+  await expect(rows.nth(5)).toBeFocused();
 });
 
 test('records are filtered by a choice, and sorted by a column', async ({ page, site }) => {

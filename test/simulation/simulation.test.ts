@@ -5,7 +5,8 @@ import { simulate } from './simulate';
 
 const server = serverForFile();
 
-test.each([1, 2, 3, 4])(
+// In 10 a fetch is cut at a conflict, in 343 tags are scanned during a restore, and 350 merges a count.
+test.each([1, 2, 3, 10, 343, 350])(
   'three phones lose nothing, whatever befalls them: seed %i',
   async (seed) => {
     const { failure, witness } = await simulate(server, seed);

@@ -71,21 +71,29 @@ async function readTables(
   return found.rows.map(({ table, json }) => ({ table, rows: JSON.parse(json) as Row[] }));
 }
 
+/**
+ * A version that lost goes in the same part as its row. A phone that had only the winner could not
+ * send the loser again to a server that was put back.
+ */
+function placeInChange(row: Row & { rowId?: string }): string {
+  return row.rowId ?? row.id;
+}
+
 /** The part of one change that fits, in order of id. With no `lastId`, it is the last part. */
 function partOf(
   tables: readonly TableRows[],
   afterId: string,
   mostSize: number,
 ): { lastId?: string; size: number } {
-  const rest = tables.flatMap(({ rows }) => rows.filter(({ id }) => id > afterId));
+  const rest = tables.flatMap(({ rows }) => rows.filter((row) => placeInChange(row) > afterId));
   let size = 0;
   let lastId = afterId;
-  for (const row of rest.sort((a, b) => (a.id < b.id ? -1 : 1))) {
+  for (const row of rest.sort((a, b) => (placeInChange(a) < placeInChange(b) ? -1 : 1))) {
     const { length } = JSON.stringify(row);
-    // Rows of two tables may share an id.
-    if (size > 0 && size + length > mostSize && row.id !== lastId) return { lastId, size };
+    const id = placeInChange(row);
+    if (size > 0 && size + length > mostSize && id !== lastId) return { lastId, size };
     size += length;
-    lastId = row.id;
+    lastId = id;
   }
   return { size };
 }
@@ -114,7 +122,9 @@ export async function readChanges(
   const lastId = part?.lastId;
   const rows: Page['rows'] = {};
   for (const each of tables) {
-    const inPage = each.rows.filter(({ id }) => id > afterId && (!lastId || id <= lastId));
+    const inPage = each.rows.filter(
+      (row) => placeInChange(row) > afterId && (!lastId || placeInChange(row) <= lastId),
+    );
     if (inPage.length > 0) rows[each.table] = packRows(inPage);
   }
   const next = lastId ? { after, afterId: lastId } : { after: whole.last };

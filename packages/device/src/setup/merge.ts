@@ -138,9 +138,10 @@ export function mergeNamed(
     for (const [id, uncountedMilli] of counts && !countedTogether
       ? await readUncounted(change, merge)
       : []) {
-      const { quantityMilli } = await requireRow(change, RECORDS, id);
+      const count = await requireRow(change, RECORDS, id);
       await change.edit(RECORDS, id, {
-        quantityMilli: Math.max(0, quantityMilli + uncountedMilli),
+        ...mergedRecord(count, merge),
+        quantityMilli: Math.max(0, count.quantityMilli + uncountedMilli),
       });
     }
     await change.edit(table, into.id, mergedRow(merge));
