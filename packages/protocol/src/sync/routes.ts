@@ -78,7 +78,7 @@ export const finishBackup = route({
   summary: 'Say that every batch is sent, which starts whatever follows a backup',
 });
 
-/** Every change up to `after`, and with `afterId` the next one's rows up to that id. */
+/** Every change up to `after`, and with `afterId` the next one's rows up to that id, with their history. */
 const positionSchema = type({ after: changeNumber, 'afterId?': id });
 
 export type Position = typeof positionSchema.infer;
