@@ -70,7 +70,7 @@ test('a whole farm year, typed into an empty farm, leaves the right stock', asyn
     averageWeight,
     ageBands,
   } of farmYearExpected.onHand) {
-    const line = app.button(`${stockType} ${location}`);
+    const line = app.button(stockType).filter({ hasText: location });
     await expect(
       line.getByText(new RegExp(`^${quantity.toLocaleString('en-NZ')} \\w+$`)),
     ).toBeVisible();

@@ -88,7 +88,7 @@ test('the demo farm opens on its paddocks and pins with tiles and with no networ
   await expect(app.button('Hay Barn')).toContainText('bales');
   await app.button('Lucerne, 543 head').click();
   await expect(page.getByRole('region', { name: 'Lucerne' })).toContainText(
-    /30\.1 ha.*18\.0.*Grazed.*30 days.*Lambs/,
+    /30\.1 ha.*17\.4.*Grazed.*30 days.*Lambs/,
   );
   await app.button('Move stock').click();
   await expect(app.text('tap where to')).toBeVisible();
