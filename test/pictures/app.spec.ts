@@ -50,7 +50,7 @@ test('the app’s screens, on the demo farm', async ({ app, page }) => {
   await app.field('Price per kg').fill('3.45');
   await app.field('Average weight').fill('41.5');
   await app.text(/^Date$/).evaluate((label) => label.scrollIntoView());
-  await snap('sale', app.field('Total: $28,635.00'));
+  await snap('sale', app.field('Gross: $28,635.00'));
 
   for (const [name, path, drawn] of [
     ['records', '/records', app.button('Moved')],
