@@ -37,6 +37,14 @@ export class Witness {
   /** Gives the names of the new versions. */
   noteSave(before, after) {
     const earlier = new Map(currentVersions(before).map(({ rowName, name }) => [rowName, name]));
+    // One save changes a record twice if it lists an animal that has since been merged.
+    const held = namesIn(before);
+    for (const version of pastVersions(after)) {
+      const { name, rowName } = version;
+      if (held.has(name) || this.saved.has(name)) continue;
+      this.saved.set(name, { ...version, madeFrom: this.saved.get(earlier.get(rowName)) });
+      earlier.set(rowName, name);
+    }
     return currentVersions(after).flatMap((version) => {
       const { name, rowName } = version;
       if (name === earlier.get(rowName) || this.saved.get(name)?.byApp) return [];
