@@ -10,13 +10,16 @@ interface EarTagProps extends PropsWithChildren {
   colour?: ColourName;
 }
 
-/** The app's one ornament. Its children are what is printed on the tag. */
+/** The app's one ornament. Its children are printed on the tag, or else a tally of five. */
 export function EarTag({ size, colour = 'green', children }: EarTagProps): ReactElement {
-  const fill = useColours()[colour];
+  const colours = useColours();
   return (
     <View style={{ width: size, height: size }}>
       <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
-        <Path d={EAR_TAG_PATH} fill={fill} fillRule="evenodd" />
+        <Path d={EAR_TAG_PATH} fill={colours[colour]} fillRule="evenodd" />
+        {!children && (
+          <Path d={TALLY_PATH} stroke={colours.cover} strokeWidth={3.4} strokeLinecap="round" />
+        )}
       </Svg>
       <View style={styles.face}>{children}</View>
     </View>

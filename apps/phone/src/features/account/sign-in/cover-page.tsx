@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '@/platform/keyboard';
 import { Block } from '@/ui/block';
 import { EarTag } from '@/ui/ear-tag';
-import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { EDGE, themedStyles } from '@/ui/theme';
 import { Pasture } from './pasture';
@@ -26,9 +25,7 @@ export function CoverPage({ children }: PropsWithChildren): ReactElement {
       <FormScroll bottomOffset={UNDER_FIELD} bounces={false} contentContainerStyle={styles.grow}>
         <View style={[styles.green, styles.grow]}>
           <View style={[styles.emblem, !roomy && styles.inLine]}>
-            <EarTag size={roomy ? 96 : 52} colour="tag">
-              <Icon name="tally-mark-5" colour="cover" size={roomy ? 48 : 26} />
-            </EarTag>
+            <EarTag size={roomy ? 96 : 52} colour="tag" />
             <Text
               variant="display"
               role="heading"
