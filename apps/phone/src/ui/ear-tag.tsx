@@ -1,5 +1,5 @@
 import type { ColourName } from '@stockbook/domain/look/colours';
-import { EAR_TAG_PATH } from '@stockbook/domain/look/shapes';
+import { EAR_TAG_PATH, TALLY_PATH } from '@stockbook/domain/look/shapes';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
