@@ -1,7 +1,6 @@
 import {
   type ImportedRow,
   noteRefusal,
-  type RowNote,
   type ReadRows,
 } from '@stockbook/domain/import/imported-row';
 import { id } from '@stockbook/domain/model/fields';

@@ -21,6 +21,9 @@ const WIDEST_BAR = 28;
 const DOMAIN_PADDING = { left: 30, right: 30, bottom: LABEL_SIZE / 2 };
 const SERIES_KEYS = ['first', 'second'] as const;
 
+/** Victory ships without the types of its scales. */
+type Scale = (value: number) => number;
+
 interface MarksProps extends Pick<PlotProps, 'chart'> {
   series: { points: PointsArray; color: string }[];
   bounds: ChartBounds;
@@ -103,7 +106,7 @@ export default function Plot({ chart, axes }: PlotProps): ReactElement | null {
         <Marks
           chart={chart}
           bounds={chartBounds}
-          floor={yScale(y.least)}
+          floor={(yScale as Scale)(y.least)}
           series={chart.series.map(({ tone }, index) => ({
             points: points[SERIES_KEYS[index] ?? 'first'],
             color: colours[tone],
