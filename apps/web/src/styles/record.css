@@ -100,6 +100,9 @@
 .amounts {
   display: grid;
   gap: 2px;
+  dd {
+    flex: none;
+  }
   > :last-child {
     font-weight: 600;
     dd {

@@ -160,6 +160,12 @@ tr:has(+ .part) > * {
     flex: 1;
     min-width: 0;
   }
+  li:has(> .actions) {
+    flex-wrap: wrap;
+    p {
+      flex-basis: 12rem;
+    }
+  }
 }
 /* The link covers its whole row. */
 .row-link {
