@@ -38,7 +38,7 @@ async function recordElsewhere(farm) {
   await farm.backUp(device);
 }
 
-const ON_PHONE = 'Saved on this phone';
+const ON_PHONE = 'Saved on this device';
 const UNCHECKED = 'Could not check the backup';
 const NO_SERVER = 'Cannot reach the server';
 const OLD_SERVER = 'The server has not been updated';
@@ -84,7 +84,7 @@ const CASES = {
       before: async (farm) => deleteFarm(await farm.anotherPhone(), farm.client, farm.farmId),
       lasts: true,
     },
-    ['attention', ON_PHONE, 'deleted from another phone'],
+    ['attention', ON_PHONE, 'deleted from another device'],
     '1 whole farm whose backup was deleted',
   ],
   'the app sends no format': [

@@ -28,7 +28,7 @@ test('acceptance 7: a backup asked for offline runs on reconnecting, with 3 rows
   for (const day of ['02', '03', '04']) await record(`2026-03-${day}`, 'death', 1);
   await app.start({ device, email, offline: true });
   await expect(app.text('3 changes to back up')).toBeVisible();
-  await app.button('Saved on this phone').click();
+  await app.button('Saved on this device').click();
   await page.getByRole('switch', { name: 'Back up automatically' }).click();
 
   await app.button('Back up now').click();
@@ -111,7 +111,7 @@ test('a restore counts what the backup lacks, and offers to send it first', asyn
   for (const day of ['02', '03']) await record(`2026-03-${day}`, 'death', 1);
   await app.start({ device, email, path: '/backup' });
   await app.button('Restore this farm').click();
-  await expect(app.text('The backup lacks 2 records from this phone.')).toBeVisible();
+  await expect(app.text('The backup lacks 2 records from this device.')).toBeVisible();
   await app.answer('Back up, then restore');
   await expectToast(app, 'Test Hills restored');
   expect((await rowsOnServer(server, farmId)).transactions).toHaveLength(3);
@@ -143,7 +143,7 @@ test('two phones disagree, and the user settles it, restores over the farm and d
   await app.button('Bring this back').click();
   await expect(app.text('All settled')).toBeVisible();
   await app.open(`/records/${opening.id}`);
-  await expect(app.text('Another phone’s change won')).toBeVisible();
+  await expect(app.text('Another device’s change won')).toBeVisible();
   await expect(app.text(/Quantity: 20 head → 32 head/)).toHaveCount(2);
 
   await app.open('/backup');

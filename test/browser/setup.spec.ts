@@ -46,7 +46,7 @@ test('acceptance 1: a new account has no farms, and is offered its first', async
     await expect(app.button('Ewes')).toContainText(['North · 30 months old']);
     await app.tab('More');
     await app.button('River Flat').click();
-    await expect(app.text('1 farm on this phone')).toBeVisible();
+    await expect(app.text('1 farm on this device')).toBeVisible();
   });
 });
 

@@ -53,7 +53,7 @@ test('all that two phones caused in a day apart is listed, and settled', async (
   await app.button('Accept it').click();
   await expect(app.text('Below zero')).toBeHidden();
   await app.button('Keep both changes').click();
-  await expect(app.text('Changed on two phones')).toBeHidden();
+  await expect(app.text('Changed on two devices')).toBeHidden();
 
   await app.button('Merge them').click();
   await expect(app.text(/^1 record will move/)).toBeVisible();

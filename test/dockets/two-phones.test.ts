@@ -109,7 +109,7 @@ test('a docket that loses one of its lines to another phone waits to be checked 
   await enterDocket(second, [sales[1]], at(4), { reconcile: true });
   await expectEverywhere('clashed', [9]);
   await expect(enterDocket(first, [sales[0]], at(9), { reconcile: true })).rejects.toThrow(
-    'Two phones',
+    'Two devices',
   );
   await keepLinesHere(first.device, first.farmId, sales[0].id);
   await expectEverywhere('whole', [9]);

@@ -13,7 +13,7 @@ test.each(Object.entries(SAVES))(
     const { before, after } = await rehearse(scene, operation);
     await sweep(scene, { operation, fault: fullDisk }, async (phone, error) => {
       if (error) {
-        expect(error.message).toMatch(/^Not saved: this phone’s storage is full/);
+        expect(error.message).toMatch(/^Not saved: this device’s storage is full/);
         expect(await readPhone(phone)).toEqual(before.phone);
         await phone.attempt(operation);
       }

@@ -9,7 +9,7 @@ export const ROWS_CONTENT_TYPE = `${ROWS_TYPE}; format=${FORMAT}`;
 export function serverTooOld(): ApiError {
   return new ApiError(
     'serverTooOld',
-    'The server has not been updated for this version of the app yet. Your records are safe on this phone.',
+    'The server has not been updated for this version of the app yet. Your records are safe on this device.',
   );
 }
 
@@ -20,7 +20,7 @@ export function requireFormat(contentType = ''): void {
   if (format < FORMAT) {
     throw new ApiError(
       'appTooOld',
-      'Update the app to back up and restore. Your records are safe on this phone.',
+      'Update the app to back up and restore. Your records are safe on this device.',
     );
   }
 }

@@ -7,7 +7,7 @@ export const PAID_FEATURES = [
   {
     icon: 'cloud-download-outline',
     title: 'Restore',
-    detail: 'Bring your farms onto a new or second phone',
+    detail: 'Bring your farms onto a new or second device',
   },
   {
     icon: 'file-export-outline',

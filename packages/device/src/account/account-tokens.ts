@@ -14,7 +14,10 @@ export function accountTokens(
   function held(): Tokens {
     const current = stored.current();
     if (current?.accountId === accountId && current.tokens) return current.tokens;
-    throw new ApiError('unauthorized', 'Sign in again first. Your records are safe on this phone.');
+    throw new ApiError(
+      'unauthorized',
+      'Sign in again first. Your records are safe on this device.',
+    );
   }
 
   async function refresh({ refreshToken }: Tokens): Promise<void> {

@@ -9,9 +9,9 @@ import { tellPutRight } from './notices';
 
 const WHAT_WAS_DONE: Record<FarmUnit, (farm: Farm) => string> = {
   weightUnit: ({ weightUnit }) =>
-    `It was weighed on a phone that had another unit. Its weights have been converted to ${weightUnit}.`,
+    `It was weighed on a device that had another unit. Its weights have been converted to ${weightUnit}.`,
   currency: ({ currency }) =>
-    `It was priced on a phone that had another currency. That price is now in its notes: enter it in ${currency}.`,
+    `It was priced on a device that had another currency. That price is now in its notes: enter it in ${currency}.`,
 };
 
 /**
@@ -34,7 +34,7 @@ export async function keepUnits(change: FarmChange): Promise<void> {
     const goesBack = !(await hasRecordWith(change, FIELDS_IN[unit], `NOT ${inOther}`));
     const kept = goesBack ? await change.edit('farms', farm.id, { [unit]: theirs }) : farm;
     if (goesBack) {
-      const detail = `One phone changed to ${farm[unit]} while another recorded in ${theirs}, so the farm stays in ${theirs}.`;
+      const detail = `One device changed to ${farm[unit]} while another recorded in ${theirs}, so the farm stays in ${theirs}.`;
       await tellPutRight(change, [farm.id], detail);
     }
     const others = records.filter((record) => record[unit] !== kept[unit]);

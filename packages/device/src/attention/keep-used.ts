@@ -19,7 +19,7 @@ async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
   await tellPutRight(
     change,
     records.flatMap(({ id, kind, deletedAt }) => (kind === 'count' && !deletedAt ? id : [])),
-    `It was a count of ${merge.from.name}, which another phone merged. It now stands for all of ${merge.into.name}.`,
+    `It was a count of ${merge.from.name}, which another device merged. It now stands for all of ${merge.into.name}.`,
   );
 }
 
@@ -41,7 +41,7 @@ export async function keepUsed(change: FarmChange, ids: readonly string[]): Prom
         await tellPutRight(
           change,
           [from.id],
-          'One phone deleted it while another used it, so it is back.',
+          'One device deleted it while another used it, so it is back.',
         );
       }
     }

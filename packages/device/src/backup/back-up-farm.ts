@@ -34,7 +34,7 @@ export interface BackupOptions {
 export function describeFailure(error: unknown): Failure {
   if (error instanceof ApiError) return { code: error.code, message: error.message };
   if (error instanceof StorageError || error instanceof Refusal) return { message: error.message };
-  return { message: 'The backup stopped on this phone. Nothing is lost. Try again.' };
+  return { message: 'The backup stopped on this device. Nothing is lost. Try again.' };
 }
 
 /**

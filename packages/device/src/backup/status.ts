@@ -41,7 +41,7 @@ export interface Circumstances {
 
 const TITLES = {
   running: 'Backing up',
-  onPhone: 'Saved on this phone',
+  onPhone: 'Saved on this device',
   unchecked: 'Could not check the backup',
   photosWaiting: 'Records backed up',
   backedUp: 'Backed up',
@@ -59,7 +59,7 @@ function describeChanges(count: number, format: Format, noun = 'change'): string
 }
 
 function describeProgress(progress: BackupProgress, format: Format): string {
-  if (progress.step === 'receiving') return 'Checking for changes from other phones';
+  if (progress.step === 'receiving') return 'Checking for changes from other devices';
   const { step, done, total } = progress;
   if (step === 'sending') return `Sent ${format.count(done)} of ${format.count(total)}`;
   const current = Math.min(Math.floor(done) + 1, total);
@@ -87,7 +87,7 @@ export function backupStatus(facts: BackupFacts, now: Circumstances): BackupStat
   });
 
   if (facts.deletedOnServer) {
-    return status('onPhone', 'attention', ['Its backup was deleted from another phone']);
+    return status('onPhone', 'attention', ['Its backup was deleted from another device']);
   }
   if (progress) return status('running', 'neutral', [describeProgress(progress, format)]);
 

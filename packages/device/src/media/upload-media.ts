@@ -48,7 +48,7 @@ export async function uploadMedia(
       changeFarm(device, farmId, ({ sql }) => writeMediaState(sql, key, state, reason));
     const bytes = await device.mediaFiles.read(key);
     if (!bytes?.length) {
-      await mark('failed', `This ${kind} is no longer on this phone.`);
+      await mark('failed', `This ${kind} is no longer on this device.`);
       continue;
     }
     try {

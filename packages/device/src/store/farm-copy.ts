@@ -36,7 +36,7 @@ export async function findLiveCopy(sql: Sqlite, farmId: string): Promise<FarmCop
 }
 
 export async function liveCopy(sql: Sqlite, farmId: string): Promise<FarmCopy> {
-  return (await findLiveCopy(sql, farmId)) ?? refuse('', 'That farm is not on this phone.');
+  return (await findLiveCopy(sql, farmId)) ?? refuse('', 'That farm is not on this device.');
 }
 
 export async function addCopy(sql: Sqlite, farmId: string, live: boolean): Promise<FarmCopy> {

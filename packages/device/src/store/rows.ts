@@ -34,7 +34,7 @@ export async function requireRow<Table extends TableName>(
   table: Table,
   id: string,
 ): Promise<RowOf<Table>> {
-  return (await readRow(farm, table, id)) ?? refuse('', 'That is no longer on this phone.');
+  return (await readRow(farm, table, id)) ?? refuse('', 'That is no longer on this device.');
 }
 
 /** Deleted rows too. Not for a screen's path with a table that grows with the records. */

@@ -6,8 +6,8 @@ export class StorageError extends Error {
   constructor(cause: unknown) {
     super(
       /full|quota|no space|enough space/i.test(String(cause))
-        ? 'Not saved: this phone’s storage is full. Free some space, then try again.'
-        : 'Not saved: this phone could not write to its storage. Try again.',
+        ? 'Not saved: this device’s storage is full. Free some space, then try again.'
+        : 'Not saved: this device could not write to its storage. Try again.',
       { cause },
     );
     this.name = 'StorageError';

@@ -12,7 +12,7 @@ export interface Difference {
 
 type Step = HistoryStep<StockRecord>;
 
-export const LOST_CONFLICT = 'Another phone’s change won';
+export const LOST_CONFLICT = 'Another device’s change won';
 
 export function differences(
   { facts: from }: { facts: Facts },

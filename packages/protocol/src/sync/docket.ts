@@ -21,9 +21,9 @@ export interface Docket {
 
 export const NOT_WHOLE = {
   arriving:
-    'Part of this docket has not arrived yet. It will once the phone that changed it has backed up.',
+    'Part of this docket has not arrived yet. It will once the device that changed it has backed up.',
   clashed:
-    'Two phones changed this docket at once, and its lines are a mix of both. Check it in Reconcile.',
+    'Two devices changed this docket at once, and its lines are a mix of both. Check it in Reconcile.',
 };
 
 /** The records, deleted ones too, whose `docketId` is this one or whose own id is among these. */

@@ -21,13 +21,13 @@ function WhatGoes(): ReactElement {
   return (
     <Section
       title="This cannot be undone"
-      note="Export any records that you must keep first. Invoices already in Xero stay there. Your other phones keep their copies, and stop backing them up."
+      note="Export any records that you must keep first. Invoices already in Xero stay there. Your other devices keep their copies, and stop backing them up."
     >
       <ListItem
         icon="barn"
         colour="red"
         title="Every farm is deleted"
-        detail="All records, photos and backups, on the server and on this phone"
+        detail="All records, photos and backups, on the server and on this device"
       />
       {(status === 'active' || status === 'past_due') && (
         <ListItem

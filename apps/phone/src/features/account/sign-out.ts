@@ -13,14 +13,14 @@ export function useSignOut(): (where: 'here' | 'everywhere') => Promise<void> {
   const statusOf = useBackupStatus();
   const lacking = describeLacking(Object.values(farms), useFormat());
   const reassurance = Object.keys(farms).every((farmId) => statusOf(farmId).state === 'backedUp')
-    ? 'Everything on this phone is backed up, and will be here when you sign in again.'
+    ? 'Everything on this device is backed up, and will be here when you sign in again.'
     : 'The backup could not be checked just now. Everything will be here when you sign in again.';
 
   return async (where) => {
     const sure = await confirm({
       title: where === 'here' ? 'Sign out?' : 'Sign out on every phone and browser?',
       message: lacking
-        ? `Not backed up yet: ${lacking}. That stays on this phone only, until you sign in here again as ${email}.`
+        ? `Not backed up yet: ${lacking}. That stays on this device only, until you sign in here again as ${email}.`
         : reassurance,
       action: lacking ? 'Sign out anyway' : 'Sign out',
       destructive: Boolean(lacking),

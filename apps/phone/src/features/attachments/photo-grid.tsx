@@ -38,7 +38,7 @@ function Thumbnail({ photo, label, onPress }: ThumbnailProps): ReactElement {
         )}
         {!uri && errorUpdateCount > 0 && (
           <Text variant="small" colour="muted" align="center">
-            Not on this phone yet
+            Not on this device yet
           </Text>
         )}
         <View style={styles.badge}>

@@ -24,7 +24,7 @@ function Picture({ photo, onTurn }: PhotoProps & { onTurn: (by: number) => void 
   const { data: uri, error, refetch } = useMediaUri(photo.mediaId);
   if (uri) return <ZoomedPhoto uri={uri} label={photo.text ?? 'The photo'} onTurn={onTurn} />;
   if (!error) return <Loading label="Fetching the photo" />;
-  return <ErrorState title="Not on this phone yet" error={error} onRetry={() => refetch()} />;
+  return <ErrorState title="Not on this device yet" error={error} onRetry={() => refetch()} />;
 }
 
 function Footer({ photo, onDeleted }: PhotoProps & { onDeleted: () => void }): ReactElement {

@@ -31,13 +31,13 @@ function NothingToSettle(): ReactElement {
       status="neutral"
       icon="cloud-clock-outline"
       title="Waiting to back up"
-      message="Your changes are saved on this phone. If the server refuses one, it will show here."
+      message="Your changes are saved on this device. If the server refuses one, it will show here."
     />
   ) : (
     <Empty
       icon="check-circle-outline"
       title="All settled"
-      message="If two phones ever disagree, both versions are kept and shown here."
+      message="If two devices ever disagree, both versions are kept and shown here."
     />
   );
 }
@@ -68,8 +68,8 @@ function Topics({ listings, ...attention }: Attention): ReactElement {
     <>
       {deleted && (
         <Topic
-          title="Deleted on another phone"
-          note="Its backup is gone. Everything is still on this phone."
+          title="Deleted on another device"
+          note="Its backup is gone. Everything is still on this device."
         >
           <DeletedFarmSection />
         </Topic>
@@ -82,7 +82,7 @@ function Topics({ listings, ...attention }: Attention): ReactElement {
       {refused.length > 0 && (
         <Topic
           title="Not backed up"
-          note="The server refused these. They are still on this phone."
+          note="The server refused these. They are still on this device."
           action={{ label: 'Try again', onPress: retry }}
         >
           <RefusedSection changes={refused} />

@@ -44,7 +44,7 @@ export function ConflictSection({ item: conflict }: { item: Conflict }): ReactEl
     const inXero = 'xeroId' in current ? ' The copy in Xero will not change.' : '';
     const unlock = {
       title: 'Unreconcile this record?',
-      message: `It was reconciled on one phone while it was changed on another.${inXero}`,
+      message: `It was reconciled on one device while it was changed on another.${inXero}`,
       action: `Unreconcile and ${verb}`,
     };
     if (unreconcile && !(await confirm(unlock))) return;

@@ -32,13 +32,13 @@ export function DeletedFarmSection(): ReactElement {
       <ListItem
         icon="cloud-upload-outline"
         title="Keep this farm"
-        detail="Back it up again from this phone"
+        detail="Back it up again from this device"
         onPress={keep}
       />
       <ListItem
         icon="trash-can-outline"
         colour="red"
-        title="Remove it from this phone"
+        title="Remove it from this device"
         onPress={remove}
       />
     </Section>

@@ -24,13 +24,13 @@ export const TOPICS: Topic[] = [
   topic({
     icon: 'content-duplicate',
     title: 'Recorded twice?',
-    note: 'Two phones each recorded this before seeing the other’s.',
+    note: 'Two devices each recorded this before seeing the other’s.',
     read: readDoubles,
     summary: ({ first, more, counted, setup, format }) => ({
       title: counted('likely double'),
       detail: more
-        ? 'Each was recorded on two phones'
-        : `${recordTitle(first.kept, setup, format)}, on two phones`,
+        ? 'Each was recorded on two devices'
+        : `${recordTitle(first.kept, setup, format)}, on two devices`,
     }),
     Item: DoubleSection,
   }),
@@ -61,7 +61,7 @@ export const TOPICS: Topic[] = [
   topic({
     icon: 'scale-unbalanced',
     title: 'Below zero',
-    note: 'Between them, two phones took out more than was there. Correct or delete a record, or accept it.',
+    note: 'Between them, two devices took out more than was there. Correct or delete a record, or accept it.',
     read: readShortfalls,
     summary: ({ first, more, counted, setup, format }) => ({
       title: shortfallTitle(first, setup, format),
@@ -74,7 +74,7 @@ export const TOPICS: Topic[] = [
   topic({
     icon: 'lock-alert-outline',
     title: 'A closed year has changed',
-    note: 'A phone that had not heard of the closing changed it. The change is kept. Accept the new figures and tell your accountant, or reopen the year to undo it.',
+    note: 'A device that had not heard of the closing changed it. The change is kept. Accept the new figures and tell your accountant, or reopen the year to undo it.',
     read: (farm, _most, { setup }) => readChangedYears(farm, setup.farm),
     summary: ({ first, more, count }) => ({
       title: more
@@ -86,11 +86,11 @@ export const TOPICS: Topic[] = [
   }),
   topic({
     icon: 'compare-horizontal',
-    title: 'Changed on two phones',
+    title: 'Changed on two devices',
     note: 'Whatever you choose, both versions stay in the history.',
     read: readConflicts,
     summary: ({ count }) => ({
-      title: `${count} changed on two phones`,
+      title: `${count} changed on two devices`,
       detail: 'Choose what to keep',
     }),
     Item: ConflictSection,
@@ -98,7 +98,7 @@ export const TOPICS: Topic[] = [
   topic({
     icon: 'calendar-alert',
     title: 'Dated after today',
-    note: 'A phone’s clock is wrong, perhaps this one’s. Today’s figures leave these out.',
+    note: 'A device’s clock is wrong, perhaps this one’s. Today’s figures leave these out.',
     read: (farm, most, { device }) => readDatedAhead(farm, most, device.today()),
     summary: ({ counted }) => ({
       title: `${counted('record')} dated after today`,
@@ -120,7 +120,7 @@ export const TOPICS: Topic[] = [
   topic({
     icon: 'auto-fix',
     title: 'Put right for you',
-    note: 'Two phones made changes that could not both stand.',
+    note: 'Two devices made changes that could not both stand.',
     read: readPutRight,
     summary: ({ first, counted, setup, format }) => ({
       title: `${counted('change')} to check`,

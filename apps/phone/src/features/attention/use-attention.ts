@@ -50,7 +50,7 @@ export function useSyncAttention(): ListItemProps[] {
   const rows: (ListItemProps | false | undefined)[] = [
     useDeletedOnServer() && {
       icon: 'cloud-alert-outline',
-      title: 'Deleted on another phone',
+      title: 'Deleted on another device',
       detail: 'Keep this farm, or remove it here too',
     },
     ...listings.map(({ icon, title, summary }) => ({

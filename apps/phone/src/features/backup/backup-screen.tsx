@@ -50,7 +50,7 @@ function OtherFarms(): ReactElement | null {
   const others = useFarms().filter(({ farm }) => farm.id !== farmId);
   if (others.length === 0) return null;
   return (
-    <Section title="Other farms" note="Each backup covers every farm on this phone.">
+    <Section title="Other farms" note="Each backup covers every farm on this device.">
       {others.map(({ farm: { id, name } }) => {
         const { icon, tone, title, detail } = statusOf(id);
         const colour = tone === 'attention' ? 'amber' : undefined;

@@ -66,7 +66,7 @@ export function DeleteFarm(): ReactElement {
       {open && (
         <DeleteFarmSheet
           name={name}
-          from="this phone, the backup and the website"
+          from="this device, the backup and the website"
           onDelete={() => deleteFarm(device, client, id)}
           onClose={() => setOpen(false)}
         />

@@ -128,7 +128,7 @@ export function RestorableFarms({
   if (farms.length === 0) return null;
   return (
     <Section
-      title="Not on this phone"
+      title="Not on this device"
       note={unlocked ? undefined : 'Your records are safe. Restoring them needs a subscription.'}
     >
       {farms.map((farm) => (

@@ -17,7 +17,7 @@ function describeKept({ refused, waitingMedia }: Unsent): string {
     refused > 0 && `${refused} refused ${plural(refused, 'change')}`,
     waitingMedia,
   ].filter(Boolean);
-  return kept.length > 0 ? ` These stay on this phone: ${kept.join(' and ')}.` : '';
+  return kept.length > 0 ? ` These stay on this device: ${kept.join(' and ')}.` : '';
 }
 
 function useConfirmRestore(): ConfirmRestore {
@@ -30,12 +30,12 @@ function useConfirmRestore(): ConfirmRestore {
     const unsent = await findUnsent(device, client, farmId);
     const lacking = describeCounts(unsent.counts, device.format);
     if (!lacking) {
-      const message = `This replaces the farm on this phone with its backup.${describeKept(unsent)}`;
+      const message = `This replaces the farm on this device with its backup.${describeKept(unsent)}`;
       return (await confirm({ title, message, action: 'Restore' })) ? {} : undefined;
     }
     const finding = unsent.uncertain
-      ? `The backup has lost some recent changes, which may be among the ${lacking} on this phone.`
-      : `The backup lacks ${lacking} from this phone.`;
+      ? `The backup has lost some recent changes, which may be among the ${lacking} on this device.`
+      : `The backup lacks ${lacking} from this device.`;
     const choice = await ask({
       title,
       message: finding + describeKept(unsent),
@@ -62,7 +62,7 @@ export function RestoreSection(): ReactElement {
       <ListItem
         icon={unlocked ? 'cloud-download-outline' : 'lock-outline'}
         title="Restore this farm"
-        detail="Replace what is on this phone with the backup"
+        detail="Replace what is on this device with the backup"
         onPress={state.progress ? undefined : () => restore(confirmRestore)}
       >
         {begun && <RestoreState {...state} />}

@@ -22,7 +22,7 @@ export function ScheduleSection(): ReactElement {
       showAutomatic(on);
       return backups.setSchedule({ automatic: on }).catch(toastError);
     });
-  const note = 'Until you back up, your changes are on this phone alone.';
+  const note = 'Until you back up, your changes are on this device alone.';
   return (
     <Section title="When to back up" note={automatic ? undefined : note}>
       <Toggle ruled label="Back up automatically" value={automatic} onChange={setAutomatic} />

@@ -37,7 +37,7 @@ export function useRestore({ id, name }: { id: string; name: string }): Restorin
     try {
       return (await whenSubscribed(() => confirmAndRestore(confirm))) ?? false;
     } catch (error) {
-      setProblem(`${errorMessage(error)} Nothing on this phone was changed.`);
+      setProblem(`${errorMessage(error)} Nothing on this device was changed.`);
       return false;
     }
   }

@@ -27,7 +27,7 @@ export function RemoveAccount(): ReactElement {
   const { id, email } = useAccount();
   const { unlocked } = useSubscriptionGate();
   const reassurance = useFarms().every(({ farm }) => statusOf(farm.id).state === 'backedUp')
-    ? 'Everything that you saved here is backed up. The backup and your phones keep it.'
+    ? 'Everything that you saved here is backed up. The backup and your devices keep it.'
     : 'Nothing is waiting to be sent, but the backup could not be checked just now.';
 
   async function remove(): Promise<void> {

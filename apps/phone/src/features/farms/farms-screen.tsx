@@ -32,7 +32,7 @@ export function FarmsScreen(): ReactElement {
   return (
     <Screen
       title="Farms"
-      subtitle={none ? undefined : `${farms.length} ${plural(farms.length, 'farm')} on this phone`}
+      subtitle={none ? undefined : `${farms.length} ${plural(farms.length, 'farm')} on this device`}
       back={openFarmId !== undefined}
       actions={
         !openFarmId && (

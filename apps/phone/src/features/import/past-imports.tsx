@@ -47,7 +47,7 @@ export function PastImports(): ReactNode {
 
   return (
     <>
-      <Section title="Imported on this phone">
+      <Section title="Imported on this device">
         {imports.map((each) => (
           <ListItem
             key={each.id}

@@ -73,7 +73,7 @@ export function useBase(chosen: Layer | undefined): FarmBase {
 
   let notice: string | undefined;
   if (imageMissing)
-    notice = 'The farm image is not on this phone yet. It comes when there is signal.';
+    notice = 'The farm image is not on this device yet. It comes when there is signal.';
   else if (offered && !tiles && (chosen !== 'image' || !image))
     notice = 'No satellite photos just now. Everything else works.';
   return { ...provider, hasImage, notice, base: imageMissing && !isFetched ? undefined : base };

@@ -58,7 +58,7 @@ test('a full disk says so and keeps the form, and a double tap then saves once',
   await limitPages(1);
   await fill('Head', '7');
   await press('Save');
-  expect(await screen.findByText(/^Not saved: this phone’s storage is full/)).toBeVisible();
+  expect(await screen.findByText(/^Not saved: this device’s storage is full/)).toBeVisible();
   expect(toasts()).toEqual([]);
   expect(await farm.records()).toHaveLength(1);
   expect(screen.getByLabelText('Head')).toHaveDisplayValue('7');

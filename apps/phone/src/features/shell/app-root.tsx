@@ -48,7 +48,7 @@ export function AppFault({ error, retry }: ErrorBoundaryProps): ReactElement {
     <View style={{ flex: 1, backgroundColor: useColours().ground }}>
       <ErrorState
         title="Stock Book hit a snag"
-        error="Everything that you saved is still on this phone."
+        error="Everything that you saved is still on this device."
         onRetry={retry}
       />
     </View>

@@ -101,7 +101,7 @@ export function SignInScreen(): ReactElement {
         <Banner
           status="attention"
           title="Your sign-in has ended"
-          message="Your records are safe on this phone. Sign in again to back them up."
+          message="Your records are safe on this device. Sign in again to back them up."
           action={{ label: 'Continue offline', onPress: goBack }}
         />
       ) : (
