@@ -1,17 +1,13 @@
 import { bringBack, keepCurrent, readConflicts } from '@stockbook/device/attention/conflicts';
 import { readHistory } from '@stockbook/device/attention/history';
 import { readFarm } from '@stockbook/device/device';
-import {
-  deleteRecord,
-  editRecord,
-  reconcileRecord,
-  unreconcileRecord,
-} from '@stockbook/device/records/save-record';
+import { deleteRecord, editRecord, unreconcileRecord } from '@stockbook/device/records/save-record';
 import { requireRow } from '@stockbook/device/store/rows';
 import { writeServerFields } from '@stockbook/server/farms/server-fields';
 import { goAhead } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { rowsOnDevice } from '../support/backed-up-farm';
+import { reconcileRecord } from '../support/reconcile-record';
 import { backedUpFarm, serverForFile, writeRecords, YEAR_MS } from './support';
 
 const server = serverForFile();

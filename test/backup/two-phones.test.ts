@@ -10,7 +10,6 @@ import {
   addRecord,
   deleteRecord,
   editRecord,
-  reconcileRecord,
   undoDeleteRecord,
 } from '@stockbook/device/records/save-record';
 import { editFarm } from '@stockbook/device/setup/farms';
@@ -21,6 +20,7 @@ import { goAhead } from '@stockbook/domain/corrections/question';
 import { namesakes, reasonNotToMerge } from '@stockbook/domain/setup/merge';
 import { describe, expect, test } from 'vitest';
 import { rowsOnDevice, rowsOnServer } from '../support/backed-up-farm';
+import { reconcileRecord } from '../support/reconcile-record';
 import { backedUpFarm, serverForFile, YEAR_MS } from './support';
 
 const server = serverForFile();

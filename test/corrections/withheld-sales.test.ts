@@ -1,5 +1,5 @@
-import { reconcileRecord } from '@stockbook/device/records/save-record';
 import { describe, expect, test } from 'vitest';
+import { reconcileRecord } from '../support/reconcile-record';
 import { asked, correctedFarm, TODAY } from './support';
 
 const PRICE = { priceMode: 'perHead', pricePerHeadE4: 1_500_000 };

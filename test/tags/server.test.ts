@@ -3,7 +3,7 @@ import { markReported, readToReport } from '@stockbook/device/animals/movements'
 import { readHerd } from '@stockbook/device/animals/read-herd';
 import { readLife } from '@stockbook/device/animals/read-life';
 import { addAnimal, animalsForTags } from '@stockbook/device/animals/save-animal';
-import { addRecord, reconcileRecord } from '@stockbook/device/records/save-record';
+import { addRecord } from '@stockbook/device/records/save-record';
 import { editFarm } from '@stockbook/device/setup/farms';
 import { addNamed } from '@stockbook/device/setup/named-rows';
 import { withReadings } from '@stockbook/domain/animals/readings';
@@ -12,6 +12,7 @@ import * as routes from '@stockbook/protocol/animals';
 import { expect, test } from 'vitest';
 import { backedUpFarm, serverForFile } from '../backup/support';
 import { rowsOnServer } from '../support/backed-up-farm';
+import { reconcileRecord } from '../support/reconcile-record';
 
 const server = serverForFile();
 const EID = '982000124529577';

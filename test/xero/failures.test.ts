@@ -1,8 +1,9 @@
-import { reconcileRecord, unreconcileRecord } from '@stockbook/device/records/save-record';
+import { unreconcileRecord } from '@stockbook/device/records/save-record';
 import { addNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { expect, test } from 'vitest';
 import { tooMany } from '../../dev/xero/rate-limits';
 import { MINUTE_MS } from '../../dev/xero/world';
+import { reconcileRecord } from '../support/reconcile-record';
 import { spoilCreates, useXeroRig } from './rig';
 
 const rig = useXeroRig();

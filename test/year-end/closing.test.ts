@@ -5,7 +5,6 @@ import {
   addRecord,
   deleteRecord,
   editRecord,
-  reconcileRecord,
   undoDeleteRecord,
   unreconcileRecord,
 } from '@stockbook/device/records/save-record';
@@ -18,6 +17,7 @@ import { addDays } from '@stockbook/domain/values/day';
 import { describe, expect, test } from 'vitest';
 import { importFile } from '../../dev/replay/import-file';
 import { backedUpFarm, serverForFile } from '../backup/support';
+import { reconcileRecord } from '../support/reconcile-record';
 import { breedingFarm, total, YEAR } from './support';
 
 const CLOSED = 'The book is closed up to 30 Jun 2025.';

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { reconcileRecord } from '../../../../test/support/reconcile-record';
 import { testFarm } from '../../../../test/support/test-farm';
-import { deleteRecord, reconcileRecord } from '../records/save-record';
+import { deleteRecord } from '../records/save-record';
 import { attachmentsOf } from './read-attachments';
 import { attachContact, attachMedia, attachNote, editAttachmentText } from './save-attachment';
 import { addNamed } from '../setup/named-rows';

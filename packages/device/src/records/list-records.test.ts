@@ -3,12 +3,13 @@ import { recordMatcher } from '@stockbook/domain/records/filter';
 import { addDays } from '@stockbook/domain/values/day';
 import { describe, expect, test } from 'vitest';
 import { seededRandom } from '../../../../dev/seeded-random';
+import { reconcileRecord } from '../../../../test/support/reconcile-record';
 import { testFarm } from '../../../../test/support/test-farm';
 import { farmSetup } from '../device';
 import { changeFarm } from '../farm-change';
 import { addNamed, editNamed } from '../setup/named-rows';
 import { listRecords } from './list-records';
-import { deleteRecord, reconcileRecord } from './save-record';
+import { deleteRecord } from './save-record';
 import { listUnreconciled } from './unreconciled';
 
 async function everyPage({ device, farmId }, filter, size = 50) {

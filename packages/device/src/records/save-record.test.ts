@@ -1,11 +1,12 @@
 import { choosing } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { openNodeDevice } from '../../../../dev/node-device/node-device';
+import { reconcileRecord } from '../../../../test/support/reconcile-record';
 import { testFarm } from '../../../../test/support/test-farm';
 import { readFarm } from '../device';
 import { editFarm } from '../setup/farms';
 import { readTable } from '../store/rows';
-import { deleteRecord, editRecord, reconcileRecord, unreconcileRecord } from './save-record';
+import { deleteRecord, editRecord, unreconcileRecord } from './save-record';
 
 const PRICE = { priceMode: 'total', totalCents: 100_000 };
 

@@ -66,17 +66,6 @@ export function editRecord(
   });
 }
 
-/** Takes the final figures from the docket, and locks the record. */
-export function reconcileRecord(
-  device: Device,
-  farmId: string,
-  id: string,
-  finalFigures: Partial<RecordInput> = {},
-  options?: SaveOptions,
-): Promise<StockRecord> {
-  return editRecord(device, farmId, id, { ...finalFigures, reconciledAt: device.now() }, options);
-}
-
 export function unreconcileRecord(
   device: Device,
   farmId: string,

@@ -1,5 +1,4 @@
 import type { Animal } from '../model/animal';
-import type { Farm } from '../model/farm';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isTrade, KINDS, RECORD_KINDS } from '../records/kinds';
@@ -15,11 +14,6 @@ export function isMovement({ kind }: Pick<StockRecord, 'kind'>): boolean {
 }
 
 export const MOVEMENT_KINDS = RECORD_KINDS.filter((kind) => isMovement({ kind }));
-
-export function isToReport(record: StockRecord, { propertyNumber }: Farm): boolean {
-  const { animals, reportedOn, deletedAt } = record;
-  return !!propertyNumber && !!animals && isMovement(record) && !reportedOn && !deletedAt;
-}
 
 /** The property numbers. */
 export function movementEnds(record: StockRecord, setup: Setup): { from?: string; to?: string } {

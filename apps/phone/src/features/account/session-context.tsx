@@ -19,7 +19,6 @@ export interface Account extends Profile {
 export interface SessionState {
   session: Session;
   account: Account | undefined;
-  needsSignIn: boolean;
 }
 
 const SessionContext = createContext<SessionState | undefined>(undefined);
@@ -33,7 +32,7 @@ export function SessionProvider({
   const expired = !tokens;
   const state = useMemo(() => {
     const account = id && profile ? { id, ...profile, expired } : undefined;
-    return { session, account, needsSignIn: !account };
+    return { session, account };
   }, [session, id, profile, expired]);
   return <SessionContext value={state}>{children}</SessionContext>;
 }
