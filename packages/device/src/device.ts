@@ -2,7 +2,7 @@ import type { Setup } from '@stockbook/domain/model/setup';
 import { isOwnLivestock } from '@stockbook/domain/model/stock-type';
 import { SMALL_TABLES } from '@stockbook/domain/model/tables';
 import { type Day, localDay } from '@stockbook/domain/values/day';
-import { ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
+import { ONE_MILLI, sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { createFormat, type Format } from '@stockbook/domain/values/format';
 import { v7 as uuidV7 } from 'uuid';
 import { readBalances } from './ledger/holdings';
@@ -93,7 +93,7 @@ export async function readFarmUpdate(
     const livestock = held.filter(({ stockTypeId }) =>
       isOwnLivestock(setup.stockType(stockTypeId)),
     );
-    summary.head = sumOf(livestock, (each) => each.quantityMilli) / ONE_MILLI;
+    summary.head = sumOfQuantities(livestock) / ONE_MILLI;
     lists.push(['balances', held]);
   }
   return { summary, lists: Object.fromEntries(lists) };

@@ -4,7 +4,7 @@ import { priceFigures, tradeAmounts } from '@stockbook/domain/pricing/price';
 import { describePlaces, describeRecord, kindLabel } from '@stockbook/domain/records/describe';
 import { tradeStanding } from '@stockbook/domain/records/facts';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOf, sumOfQuantities } from '@stockbook/domain/values/decimal';
 import type { RecordSort } from '@stockbook/protocol/view';
 import type { ReactElement } from 'react';
 import { NavLink, useLocation } from 'react-router';
@@ -99,9 +99,7 @@ function Totals({ records }: { records: StockRecord[] }): ReactElement | null {
         <th scope="row" colSpan={3}>
           Total
         </th>
-        <td className="figure">
-          {!otherUnit && format.quantity(sumOf(records, (record) => record.quantityMilli))}
-        </td>
+        <td className="figure">{!otherUnit && format.quantity(sumOfQuantities(records))}</td>
         <td className="unit from-small">{!otherUnit && unit}</td>
         <td className="from-medium" />
         <td className="from-laptop" colSpan={2} />

@@ -1,6 +1,6 @@
 import { readingsOf } from '@stockbook/domain/animals/readings';
 import type { Animal } from '@stockbook/domain/model/animal';
-import type { Row } from '@stockbook/domain/model/row';
+import { idsOf, type Row } from '@stockbook/domain/model/row';
 import { readListedIds } from './listings';
 import { repointAnimal } from './merge-animals';
 import type { FarmChange } from '../farm-change';
@@ -13,7 +13,7 @@ export async function readDeletedAnimalIds({ sql, copy }: FarmCopy): Promise<str
      WHERE copy = ? AND table_name = 'animals' AND deleted_at IS NOT NULL`,
     [copy],
   );
-  return deleted.map(({ id }) => id);
+  return idsOf(deleted);
 }
 
 /** The deleted animals that these rows are, or list. */

@@ -1,6 +1,7 @@
 import type { Herd } from '@stockbook/domain/animals/herd';
 import { idOfEid } from '@stockbook/domain/animals/tags';
 import { type Animal, type AnimalFields, MOST_ANIMALS } from '@stockbook/domain/model/animal';
+import { idsOf } from '@stockbook/domain/model/row';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
@@ -37,7 +38,7 @@ export async function writeNewAnimals(
   animals: readonly Animal[],
 ): Promise<Animal[]> {
   refuseTooMany(herd, animals.length);
-  const ids = animals.map(({ id }) => id);
+  const ids = idsOf(animals);
   const deleted = new Map((await readRows(change, 'animals', ids)).map((row) => [row.id, row]));
   const edits = animals.map((animal) => {
     const { id, eid } = animal;

@@ -1,5 +1,5 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
-import type { Row } from '@stockbook/domain/model/row';
+import { idsOf, type Row } from '@stockbook/domain/model/row';
 import { NAMED_TABLES } from '@stockbook/domain/model/setup';
 import { RECORDS, type RowOf, type TableName } from '@stockbook/domain/model/tables';
 import { FARM_UNITS, isInOtherUnit } from '@stockbook/domain/setup/farm-units';
@@ -37,7 +37,7 @@ async function readDeletedIds({ sql, copy }: FarmCopy): Promise<string[]> {
      WHERE copy = ? AND table_name IN (SELECT value FROM json_each(?)) AND deleted_at IS NOT NULL`,
     [copy, JSON.stringify(NAMED_TABLES)],
   );
-  return deleted.map(({ id }) => id);
+  return idsOf(deleted);
 }
 
 /** Those that these rows are, or refer to. */

@@ -1,5 +1,6 @@
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { idsOf } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { FARM_UNITS, type FarmUnit, FIELDS_IN } from '@stockbook/domain/setup/farm-units';
 import type { FarmChange } from '../farm-change';
@@ -39,11 +40,7 @@ export async function keepUnits(change: FarmChange): Promise<void> {
     }
     const others = records.filter((record) => record[unit] !== kept[unit]);
     for (const record of others) stale.set(record.id, record);
-    await tellPutRight(
-      change,
-      others.map(({ id }) => id),
-      WHAT_WAS_DONE[unit](kept),
-    );
+    await tellPutRight(change, idsOf(others), WHAT_WAS_DONE[unit](kept));
   }
   const edits = [...stale.values()].map((before) => ({
     before,

@@ -1,3 +1,4 @@
+import { idsOf } from '@stockbook/domain/model/row';
 import { NAMED_TABLES } from '@stockbook/domain/model/setup';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { mergedInto } from '@stockbook/domain/setup/deleted-rows';
@@ -11,11 +12,7 @@ import { tellPutRight } from './notices';
 async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
   const rows = await readReferringRows(change, merge.from.id);
   await repointRows(change, merge, rows);
-  const records = await readRows(
-    change,
-    RECORDS,
-    rows.map(({ id }) => id),
-  );
+  const records = await readRows(change, RECORDS, idsOf(rows));
   await tellPutRight(
     change,
     records.flatMap(({ id, kind, deletedAt }) => (kind === 'count' && !deletedAt ? id : [])),
@@ -27,10 +24,7 @@ async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
 export async function keepUsed(change: FarmChange, ids: readonly string[]): Promise<void> {
   for (const table of NAMED_TABLES) {
     const deleted = (await readRows(change, table, ids)).filter(({ deletedAt }) => deletedAt);
-    const used = await usedAmong(
-      change,
-      deleted.map(({ id }) => id),
-    );
+    const used = await usedAmong(change, idsOf(deleted));
     // In one order on every device, so that all bring back the same one of such a pair.
     for (const from of deleted.sort((a, b) => (a.id < b.id ? -1 : 1))) {
       if (!used.includes(from.id)) continue;

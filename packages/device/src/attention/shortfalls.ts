@@ -4,7 +4,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { NONE } from '@stockbook/domain/records/filter';
 import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
 import { addMonths } from '@stockbook/domain/values/day';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import type { Device } from '../device';
 import { listRecords } from '../records/list-records';
@@ -31,7 +31,7 @@ export async function readShortfalls(farm: FarmCopy, most: number): Promise<Shor
       comparePositions(a.record, b.record),
     ) as Shortfall['findings'];
     const { stockTypeId, locationId } = findings[0].record;
-    const quantityMilli = sumOf(findings, (finding) => finding.quantityMilli);
+    const quantityMilli = sumOfQuantities(findings);
     return { id, stockTypeId, locationId, quantityMilli, findings };
   });
 }

@@ -1,5 +1,6 @@
 import { inLineOrder } from '@stockbook/domain/dockets/docket';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { idsOf } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { isSameVersion } from '@stockbook/protocol/sync/conflict';
 import { readRevisions } from '../attention/history';
@@ -27,7 +28,7 @@ export async function readDocketVersions(
   const { lines: current } = await readDocket(farm, docketId);
   const lost: StockRecord[] = [];
   const conflictIds: string[] = [];
-  const ids = new Set([docketId, beaten.id, ...current.map(({ id }) => id)]);
+  const ids = new Set([docketId, beaten.id, ...idsOf(current)]);
   for (const id of ids) {
     const kept = (await readRevisions(farm, id)).filter(({ version }) =>
       isSameVersion(version, beaten),

@@ -1,5 +1,6 @@
 import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { idsOf } from '@stockbook/domain/model/row';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type Docket, loadDocket, NOT_WHOLE } from '@stockbook/protocol/sync/docket';
 import { type Device, readFarm } from '../device';
@@ -30,7 +31,7 @@ export async function idsWithLines({ sql, copy }: FarmCopy, ids: string[]): Prom
     `SELECT body ->> '$.docketId' AS id FROM ${LINES} IN (SELECT value FROM json_each(?2))`,
     [copy, JSON.stringify(ids)],
   );
-  return new Set(found.map(({ id }) => id));
+  return new Set(idsOf(found));
 }
 
 export function readDocket(farm: FarmCopy, docketId: string): Promise<Docket> {

@@ -6,7 +6,7 @@ import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { compareNames, type Setup } from '@stockbook/domain/model/setup';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import type { Day } from '@stockbook/domain/values/day';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
@@ -43,7 +43,7 @@ export function lotsAt(
       compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)),
     )
     .flatMap(({ stockTypeId, quantityMilli, mobs = [] }) => {
-      const unnamed = { quantityMilli: quantityMilli - sumOf(mobs, (mob) => mob.quantityMilli) };
+      const unnamed = { quantityMilli: quantityMilli - sumOfQuantities(mobs) };
       return [...mobs, unnamed].map((lot) => ({ stockTypeId, ...lot }));
     })
     .filter(({ quantityMilli }) => quantityMilli > 0);
@@ -60,7 +60,7 @@ async function stockMoving(
   const moving: Lot[] = [];
   for (const [stockTypeId, lots] of groupBy(here, (lot) => lot.stockTypeId)) {
     if (lots.every(moves)) {
-      moving.push({ stockTypeId, quantityMilli: sumOf(lots, (lot) => lot.quantityMilli) });
+      moving.push({ stockTypeId, quantityMilli: sumOfQuantities(lots) });
     } else if (lots.some(moves)) {
       const ledger = await readLedgerBefore(change, endOfDay(date));
       const groups = groupsOf(ledger.holding({ stockTypeId, locationId }), date);

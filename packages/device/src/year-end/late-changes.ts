@@ -2,6 +2,7 @@ import type { RecordChange } from '@stockbook/domain/ledger/record-change';
 import type { ClosedYear } from '@stockbook/domain/model/closed-year';
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { idsOf } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Day, earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import {
@@ -75,7 +76,7 @@ export async function noteClosings(
   );
   await addSuspects(farm, {
     from: first.from,
-    recordIds: own.map(({ id }) => id),
+    recordIds: idsOf(own),
     withClosing: true,
   });
 }

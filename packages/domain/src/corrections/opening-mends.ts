@@ -1,7 +1,7 @@
 import { Balances } from '../ledger/balances';
 import { placeKey } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
-import { sumOf } from '../values/decimal';
+import { sumOfQuantities } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import type { Mend } from './check';
 import { aheadOf, asCount, withQuantity } from './patches';
@@ -41,7 +41,7 @@ function survey({ records, openings }: EarlyRecords): { places: Opened[]; moves:
       ? {
           first,
           records: [first, ...others],
-          openedMilli: first.quantityMilli + sumOf(others, (each) => each.quantityMilli),
+          openedMilli: first.quantityMilli + sumOfQuantities(others),
           earlyMilli: balances.at(key),
           touched: touched.has(key) || treatments.some((each) => meets(each, first)),
           counted: counted.has(key),

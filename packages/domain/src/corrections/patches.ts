@@ -2,7 +2,7 @@ import { ageInMonths } from '../ledger/age';
 import { orderBetween } from '../ledger/day-order';
 import { RECORD_FIELD_NAMES, RECORD_FIELDS, type StockRecord } from '../model/record';
 import { toDayNumber } from '../values/day';
-import { multiplyDivide, sumOf } from '../values/decimal';
+import { multiplyDivide, sumOfQuantities } from '../values/decimal';
 import type { RecordPatch } from './book';
 import type { Mend } from './check';
 
@@ -45,7 +45,7 @@ export function asCount(openings: readonly StockRecord[], nowMs: number): Mend {
   const count: RecordPatch = {
     ...Object.fromEntries(NOT_OF_A_COUNT.map((field) => [field, undefined])),
     kind: 'count',
-    quantityMilli: sumOf(openings, (each) => each.quantityMilli),
+    quantityMilli: sumOfQuantities(openings),
   };
   return openings.map((record, index) => ({ record, patch: index ? { deletedAt: nowMs } : count }));
 }

@@ -2,7 +2,7 @@ import type { RecordInput, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { priceFigures, tradeAmounts } from '../pricing/price';
 import { describeStock, recordTitle, type RecordWords } from '../records/describe';
-import { sumOf } from '../values/decimal';
+import { sumOf, sumOfQuantities } from '../values/decimal';
 import type { Format } from '../values/format';
 import { docketDate, type Lines } from './docket';
 
@@ -31,11 +31,7 @@ export function describeLine(line: RecordInput, setup: Setup, format: Format): R
 export function describeDocket(lines: Lines, setup: Setup, format: Format): RecordWords {
   const [first] = lines;
   const alike = lines.filter(({ stockTypeId }) => stockTypeId === first.stockTypeId);
-  const title = recordTitle(
-    { ...first, quantityMilli: sumOf(alike, (line) => line.quantityMilli) },
-    setup,
-    format,
-  );
+  const title = recordTitle({ ...first, quantityMilli: sumOfQuantities(alike) }, setup, format);
   const parts = [
     format.day(docketDate(lines)),
     setup.contact(first.contactId)?.name,

@@ -4,7 +4,7 @@ import type { Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { totalWeightMicro } from '../pricing/price';
 import { describeStock } from '../records/describe';
-import { multiplyDivide, sumOf } from '../values/decimal';
+import { multiplyDivide, sumOf, sumOfQuantities } from '../values/decimal';
 import type { Format } from '../values/format';
 import { groupBy } from '../values/group-by';
 
@@ -53,7 +53,7 @@ export function shortLines(
     splitFromId ?? held.find((line) => line.id === id)?.splitFromId ?? id;
   const stock = held.filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
   const trades = [...groupBy(stock, originOf)].flatMap(([id, lines]) => {
-    const hadMilli = sumOf(lines, (line) => line.quantityMilli);
+    const hadMilli = sumOfQuantities(lines);
     const hasMilli = sumOf(typed, (line) =>
       originOf(line) === id ? line.fields.quantityMilli : 0,
     );

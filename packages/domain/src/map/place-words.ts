@@ -1,6 +1,6 @@
 import type { Grazing } from '../ledger/stays';
 import type { WithheldStock } from '../ledger/withheld-stock';
-import { ONE_MILLI, sumOf } from '../values/decimal';
+import { ONE_MILLI, sumOf, sumOfQuantities } from '../values/decimal';
 import { type Format, plural } from '../values/format';
 import { type AreaUnit, describeArea, singleUnit } from './area';
 import type { MapPlace, StockLine } from './places';
@@ -24,7 +24,7 @@ export function describeAmount({ quantityMilli, unit }: Amount, format: Format):
 export function stockNames({ type, stock }: MapPlace): string[] {
   const names = stock.flatMap(({ name, quantityMilli, mobs = [] }) => {
     if (type === 'stockType') return name;
-    const allNamed = mobs.length > 0 && sumOf(mobs, (each) => each.quantityMilli) >= quantityMilli;
+    const allNamed = mobs.length > 0 && sumOfQuantities(mobs) >= quantityMilli;
     return [...mobs.map(({ mob }) => mob), ...(allNamed ? [] : [name])];
   });
   return [...new Set(names)];
@@ -35,7 +35,7 @@ export function mainAmount({ type, head, stock }: MapPlace): Amount {
   const [first] = stock;
   if (!first || first.livestock) return { quantityMilli: head * ONE_MILLI, unit: 'head' };
   const alike = type === 'stockType' ? stock : [first];
-  return { quantityMilli: sumOf(alike, (line) => line.quantityMilli), unit: first.unit };
+  return { quantityMilli: sumOfQuantities(alike), unit: first.unit };
 }
 
 export function describeWithheld({ head, products }: WithheldStock, format: Format): string {

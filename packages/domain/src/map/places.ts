@@ -8,7 +8,7 @@ import { compareNames, type Setup } from '../model/setup';
 import { isLivestock, unitOf } from '../model/stock-type';
 import { countsStockUnits, schemeOf, stockUnitsOf } from '../species/stock-units';
 import type { Day } from '../values/day';
-import { ONE_MILLI, sumOf } from '../values/decimal';
+import { ONE_MILLI, sumOf, sumOfQuantities } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { areaUnitOf, toArea } from './area';
 
@@ -131,7 +131,7 @@ function stockIn(
     );
   const withheldParts = livestock.flatMap((balance) => balance.withheldParts);
   return {
-    head: sumOf(livestock, (balance) => balance.quantityMilli) / ONE_MILLI,
+    head: sumOfQuantities(livestock) / ONE_MILLI,
     stock,
     withheld: withheldOn(withheldParts, day),
   };

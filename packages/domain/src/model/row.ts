@@ -24,6 +24,10 @@ export type Row = typeof rowSchema.infer;
 /** The part of a row that the user decides. */
 export type Fields<Stored extends Row> = Omit<Stored, keyof Row>;
 
+export function idsOf(rows: readonly { id: string }[]): string[] {
+  return rows.map((row) => row.id);
+}
+
 export type Stamp = Pick<Row, 'updatedAt' | 'updatedBy' | 'seen'>;
 
 /**

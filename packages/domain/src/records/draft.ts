@@ -3,7 +3,7 @@ import type { Place } from '../ledger/placement';
 import type { Group } from '../ledger/groups';
 import type { RecordInput } from '../model/record';
 import type { Day } from '../values/day';
-import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
+import { multiplyDivide, ONE_MILLI, sumOf, sumOfQuantities } from '../values/decimal';
 import { Refusal, refuse } from '../values/refusal';
 
 /** One of the lots that a draft makes. */
@@ -69,7 +69,7 @@ export function draftRecords(
 ): { line: number; record: RecordInput }[] {
   const groups = groupsDrafted(here, mob);
   const total = (parts: readonly { quantityMilli: number }[]): number =>
-    sumOf(parts, ({ quantityMilli }) => quantityMilli) / ONE_MILLI;
+    sumOfQuantities(parts) / ONE_MILLI;
   if (total(ways) > total(groups)) {
     refuse('', `Only ${total(groups)} on hand, and the ways come to ${total(ways)}.`);
   }

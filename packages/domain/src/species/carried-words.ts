@@ -1,11 +1,11 @@
 import { areaUnitOf, singleUnit } from '../map/area';
 import type { Setup } from '../model/setup';
-import { sumOf } from '../values/decimal';
+import { sumOfQuantities } from '../values/decimal';
 import type { Format } from '../values/format';
 import { groupStock, needsHeadings, type StockGroup } from './stock-groups';
 import { type Held, schemeOf, stockingOf, stockUnitsOf } from './stock-units';
 
-const totalMilli = (held: readonly Held[]): number => sumOf(held, (each) => each.quantityMilli);
+const totalMilli = (held: readonly Held[]): number => sumOfQuantities(held);
 
 /** "2,886 head · 2,824 SU". Supplies have no subtotal. */
 export function describeSubtotal(

@@ -49,3 +49,7 @@ export function sumOf<Item>(items: Iterable<Item>, figure: (item: Item) => numbe
   for (const item of items) sum += figure(item);
   return sum;
 }
+
+export function sumOfQuantities(parts: Iterable<{ quantityMilli: number }>): number {
+  return sumOf(parts, (part) => part.quantityMilli);
+}

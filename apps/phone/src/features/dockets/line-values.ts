@@ -1,7 +1,7 @@
 import { averageWeightOf } from '@stockbook/domain/dockets/split';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { MILLI, sumOf } from '@stockbook/domain/values/decimal';
+import { MILLI, sumOf, sumOfQuantities } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { readTyped, typedFigure } from '@stockbook/domain/values/typed-number';
 import { type RecordValues, valuesOf } from '../records/form/record-values';
@@ -51,7 +51,7 @@ function restFor(line: LineValues, { lines, opened }: Typing, format: Format): s
       each.values.stockTypeId === stockTypeId,
   );
   const restMilli =
-    sumOf(had, ({ quantityMilli }) => quantityMilli) -
+    sumOfQuantities(had) -
     sumOf(others, ({ values }) => readTyped(values.quantity, MILLI, format) ?? 0);
   return restMilli > 0 ? typedFigure(restMilli, MILLI, format) : '';
 }

@@ -2,7 +2,7 @@ import type { Place } from '@stockbook/domain/ledger/placement';
 import { type Group, groupsDiffer, startingGroup } from '@stockbook/domain/ledger/groups';
 import type { Draft, Way } from '@stockbook/domain/records/draft';
 import type { Day } from '@stockbook/domain/values/day';
-import { MILLI, ONE_MILLI, sumOf } from '@stockbook/domain/values/decimal';
+import { MILLI, ONE_MILLI, sumOf, sumOfQuantities } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import type { Problem } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
@@ -42,7 +42,7 @@ export function readDraft(
   format: Format,
 ): DraftReading {
   const problems: Problem[] = [];
-  const totalMilli = sumOf(groups, ({ quantityMilli }) => quantityMilli);
+  const totalMilli = sumOfQuantities(groups);
   const typedMilli = ({ head }: WayValues): number => (readTyped(head, 0, format) ?? 0) * ONE_MILLI;
   const restMilli = Math.max(0, totalMilli - sumOf(ways, typedMilli));
   const rest = ways.map(({ head }) => head.trim()).lastIndexOf('');
@@ -63,7 +63,7 @@ export function readDraft(
       toMob: way.toMob.trim() || undefined,
     };
   });
-  const spareMilli = totalMilli - sumOf(read, ({ quantityMilli }) => quantityMilli);
+  const spareMilli = totalMilli - sumOfQuantities(read);
   return { ways: read, totalMilli, spareMilli, problems };
 }
 

@@ -1,7 +1,7 @@
 import type { Device } from '@stockbook/device/device';
 import { lotKey, lotsAt, moveWholePaddock } from '@stockbook/device/records/move-all';
 import { describeStock } from '@stockbook/domain/records/describe';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -39,9 +39,7 @@ async function move(device: Device, farmId: string, values: MoveValues): Promise
     moveWholePaddock(device, farmId, { ...values, locationId, toLocationId }, asking),
   );
   if (!moved) return false;
-  toast(
-    `Saved: moved ${device.format.quantity(sumOf(moved.result, (each) => each.quantityMilli))} head`,
-  );
+  toast(`Saved: moved ${device.format.quantity(sumOfQuantities(moved.result))} head`);
   return true;
 }
 
@@ -60,7 +58,7 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
   const places = locationOptions({ setup, format, balances }, { chosenId: from });
   const lots = from ? lotsAt(balances, locationIdOf(from), setup) : [];
   const moving = lots.filter((lot) => !staying.includes(lotKey(lot)));
-  const headMilli = sumOf(moving, (lot) => lot.quantityMilli);
+  const headMilli = sumOfQuantities(moving);
   const save = useSubmit(form, async (values) => {
     if (await move(device, farmId, values)) (locationId ? goBack : goHome)();
   });

@@ -1,7 +1,7 @@
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { isOwnStock, type StockType } from '@stockbook/domain/model/stock-type';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 
 export interface Held {
@@ -16,6 +16,6 @@ export function ownStock(balances: readonly Balance[], setup: Setup): Held[] {
     .filter((each) => isOwnStock(each) && (!each.archived || byType.has(each.id)))
     .map((stockType) => ({
       stockType,
-      quantityMilli: sumOf(byType.get(stockType.id) ?? [], (held) => held.quantityMilli),
+      quantityMilli: sumOfQuantities(byType.get(stockType.id) ?? []),
     }));
 }

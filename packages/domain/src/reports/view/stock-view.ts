@@ -6,7 +6,7 @@ import type { Setup } from '../../model/setup';
 import { isOwnLivestock, isOwnStock, unitOf } from '../../model/stock-type';
 import { NONE, type RecordFilter } from '../../records/filter';
 import { rateMilli, schemeOf, stockingOf, stockUnitsOf, toTenths } from '../../species/stock-units';
-import { ONE_MILLI, sumOf } from '../../values/decimal';
+import { ONE_MILLI, sumOf, sumOfQuantities } from '../../values/decimal';
 import type { StockReport } from '../stock';
 import { unitsWarnings } from './grazing-warnings';
 import type { ReportLine, RowReader } from './report-line';
@@ -48,10 +48,7 @@ function sums(stock: readonly Stock[], setup: Setup, records?: RecordFilter): Re
   const units = stockUnitsOf(stock, setup);
   const headIn = (band: number): number => sumOf(stock, ({ ageBands }) => ageBands?.[band] ?? 0);
   return {
-    quantity: cell(
-      sumOf(stock, ({ quantityMilli }) => quantityMilli),
-      records,
-    ),
+    quantity: cell(sumOfQuantities(stock), records),
     unit: cell('head'),
     stockUnits: cell(units && toTenths(units)),
     ...Object.fromEntries(AGE_BAND_KEYS.map((key, band) => [key, cell(headIn(band) || undefined)])),
@@ -79,7 +76,7 @@ function headlinesOf(onHand: StockOnHand, theirs: readonly Stock[], setup: Setup
     {
       label: 'Grazing for others',
       type: 'count',
-      value: sumOf(theirs, (each) => each.quantityMilli) / ONE_MILLI,
+      value: sumOfQuantities(theirs) / ONE_MILLI,
     },
     { label: `${scheme} on the farm`, type: 'tenths', value: toTenths(units ?? 0) },
     { label: `${scheme} per ${area}`, type: 'quantity', value: rateMilli(perArea ?? 0) },

@@ -3,7 +3,7 @@ import { ALL_LIVESTOCK, unitOf } from '@stockbook/domain/model/stock-type';
 import { suitsKind } from '@stockbook/domain/records/defaults';
 import { NONE } from '@stockbook/domain/records/filter';
 import { KINDS } from '@stockbook/domain/records/kinds';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { FormPicker, useField } from '@/ui/form';
 import type { Option } from '@/ui/option';
@@ -60,7 +60,7 @@ function locationHint({
   if (KINDS[kind].effect === 'in' || atPlaceMilli === undefined) return undefined;
   if (atPlaceMilli === 0) return `None here on ${format.day(input.date)}.`;
   const ofType = balances.filter(({ stockTypeId }) => stockTypeId === input.stockTypeId);
-  const elsewhere = sumOf(ofType, ({ quantityMilli }) => quantityMilli) - atPlaceMilli;
+  const elsewhere = sumOfQuantities(ofType) - atPlaceMilli;
   return kind === 'treatment' && elsewhere > 0
     ? `This leaves out ${format.quantity(elsewhere)} elsewhere.`
     : undefined;

@@ -6,7 +6,7 @@ import { isLivestock, type StockType } from '@stockbook/domain/model/stock-type'
 import { describeQuantity } from '@stockbook/domain/records/describe';
 import { NONE } from '@stockbook/domain/records/filter';
 import { groupStock } from '@stockbook/domain/species/stock-groups';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import type { Option } from '@/ui/option';
@@ -18,9 +18,6 @@ export interface Stocked {
 }
 
 const MOST_NAMED = 3;
-
-const totalMilli = (balances: readonly Balance[] = []): number =>
-  sumOf(balances, ({ quantityMilli }) => quantityMilli);
 
 /** One phone can delete a row while another puts stock in it, and that stock must stay in reach. */
 const deletedAmong = <Named extends Row>(rows: (Named | undefined)[]): Named[] =>
@@ -46,7 +43,7 @@ export function stockTypeOptions(
   return groups.flatMap(({ name, own, items }) =>
     items.map(({ stockType }) => {
       const held = byType.get(stockType.id);
-      const figure = held && describeQuantity(totalMilli(held), stockType, format);
+      const figure = held && describeQuantity(sumOfQuantities(held), stockType, format);
       return { value: stockType.id, label: stockType.name, figure, detail: own ? undefined : name };
     }),
   );
@@ -80,7 +77,7 @@ export function locationOptions(
     .filter(({ id, archived }) => !archived || byLocation.has(id) || id === chosenId)
     .map(({ id, name }) => {
       const here = byLocation.get(id) ?? [];
-      const milli = totalMilli(here.filter(concerns));
+      const milli = sumOfQuantities(here.filter(concerns));
       const others = here.filter((held) => held.stockTypeId !== stockType?.id);
       const named = others
         .slice(0, MOST_NAMED)

@@ -8,7 +8,7 @@ import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
 import { ALL_LIVESTOCK, isLivestock } from '@stockbook/domain/model/stock-type';
 import { KINDS } from '@stockbook/domain/records/kinds';
 import { type Day, isDay } from '@stockbook/domain/values/day';
-import { sumOf } from '@stockbook/domain/values/decimal';
+import { sumOfQuantities } from '@stockbook/domain/values/decimal';
 import { useFarmQuery } from '@/services/farm-query';
 import type { FormSubject } from './read-values';
 
@@ -59,7 +59,7 @@ export function useStockMeant(
     : here;
   const key = chooses ? groupMeant(input) : undefined;
   const meant = groups.find(({ which }) => groupMeant(which) === key);
-  const atPlaceMilli = held && sumOf(held, ({ quantityMilli }) => quantityMilli);
+  const atPlaceMilli = held && sumOfQuantities(held);
   const onHandMilli = held && key ? (meant?.quantityMilli ?? 0) : atPlaceMilli;
   return { atPlaceMilli, groups, meant, onHandMilli };
 }
