@@ -1,7 +1,6 @@
-import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
+import { type Asking, placingProblems } from '@stockbook/domain/corrections/question';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { type Draft, draftRecords } from '@stockbook/domain/records/draft';
-import { Refusal } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
 import { readRow } from '../store/rows';
@@ -21,14 +20,9 @@ export async function saveDraft(
     if (await readRow(change, RECORDS, id)) return;
     const planned = draftRecords(draft, groups);
     const writes = planned.map(({ record }, at) => ({ patch: record, id: at ? undefined : id }));
-    try {
-      await writeRecords(change, writes, asking);
-    } catch (error) {
-      if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
-      throw new Refusal(
-        error.problems.map((each) => ({ ...each, line: planned[each.line ?? 0]?.line })),
-      );
-    }
+    await writeRecords(change, writes, asking).catch(
+      placingProblems((each) => ({ ...each, line: planned[each.line ?? 0]?.line })),
+    );
     await lastEnteredId(farmId).write(change.sql, id);
   });
 }

@@ -1,6 +1,6 @@
-import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
+import { type Asking, placingProblems } from '@stockbook/domain/corrections/question';
 import type { RecordInput } from '@stockbook/domain/model/record';
-import { Refusal, refuse, refuseAny } from '@stockbook/domain/values/refusal';
+import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
 import { writeRecords } from './write-records';
@@ -20,20 +20,12 @@ export function addOpeningStock(
   return changeFarm(device, farmId, async (change) => {
     if (lines.length === 0) refuse('', 'Enter a number for at least one, or skip this for now.');
     const opening = { kind: 'opening', date: device.today() } as const;
-    try {
-      await writeRecords(
-        change,
-        lines.map((line) => ({ patch: { ...line, ...opening } })),
-        asking,
-      );
-    } catch (error) {
-      if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
-      refuseAny(
-        error.problems.map(({ field, message, line = 0 }) => ({
-          field: [lines[line]?.stockTypeId, field].join('.'),
-          message,
-        })),
-      );
-    }
+    const writes = lines.map((line) => ({ patch: { ...line, ...opening } }));
+    await writeRecords(change, writes, asking).catch(
+      placingProblems(({ field, message, line = 0 }) => ({
+        field: [lines[line]?.stockTypeId, field].join('.'),
+        message,
+      })),
+    );
   });
 }

@@ -1,11 +1,11 @@
-import { type Asking, Unanswered } from '@stockbook/domain/corrections/question';
+import { type Asking, placingProblems } from '@stockbook/domain/corrections/question';
 import { orderAfter } from '@stockbook/domain/ledger/day-order';
 import { type Place, placeKey } from '@stockbook/domain/ledger/placement';
 import type { RecordInput } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import { valuesAsAt } from '@stockbook/domain/value/values';
 import type { Day } from '@stockbook/domain/values/day';
-import { Refusal, refuse } from '@stockbook/domain/values/refusal';
+import { refuse } from '@stockbook/domain/values/refusal';
 import { ageUpRecords, type Becomes } from '@stockbook/domain/year-end/age-up';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
@@ -48,17 +48,9 @@ function saveSheet(
         patch: { ...line.patch, dayOrder },
       };
     });
-    try {
-      await writeRecords(change, ordered, { answer });
-    } catch (error) {
-      if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
-      throw new Refusal(
-        error.problems.map(({ message, line = -1 }) => ({
-          field: lines[line]?.key ?? '',
-          message,
-        })),
-      );
-    }
+    await writeRecords(change, ordered, { answer }).catch(
+      placingProblems(({ message, line = -1 }) => ({ field: lines[line]?.key ?? '', message })),
+    );
   });
 }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../values/refusal';
+import { type Problem, Refusal } from '../values/refusal';
 
 /** One thing that a change would do. */
 export interface Note {
@@ -46,6 +46,14 @@ export class Unanswered extends Refusal {
   constructor(readonly question: Question) {
     super(question.notes.map((note) => ({ field: '', message: describeNote(note) })));
   }
+}
+
+/** For a `catch`: says where each problem of a refusal is to show. A question passes as it is. */
+export function placingProblems(place: (problem: Problem) => Problem): (error: unknown) => never {
+  return (error) => {
+    if (!(error instanceof Refusal) || error instanceof Unanswered) throw error;
+    throw new Refusal(error.problems.map(place));
+  };
 }
 
 /** Confirms every warning. A question that is not just a warning stays open. */
