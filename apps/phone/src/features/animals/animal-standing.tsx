@@ -8,7 +8,6 @@ import {
 import { describeAgo } from '@stockbook/domain/values/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Banner } from '@/ui/banner';
@@ -18,8 +17,8 @@ import { AnimalTag } from './animal-tag';
 
 /** Where it is, what it weighs, and whether it can be sold. */
 export function AnimalStanding({ life }: { life: AnimalLife }): ReactElement {
-  const { setup } = useFarm();
-  const [format, today] = [useFormat(), useToday()];
+  const { setup, format } = useFarm();
+  const today = useToday();
   const { weighedOn, lastSeen } = life;
   const where = describeWhere(life, setup, format);
   const [withheld, ...alsoWithheld] = withheldWords(life, today, format);

@@ -2,7 +2,6 @@ import type { RecordInput } from '@stockbook/domain/model/record';
 import { type DocketFigure, footOf, ratesOf } from '@stockbook/domain/pricing/foot';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { Text } from '@/ui/text';
 import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
@@ -43,7 +42,7 @@ export function PricePanel({
   lines?: readonly RecordInput[];
 }): ReactElement {
   const styles = useStyles();
-  const [{ setup }, format] = [useFarm(), useFormat()];
+  const { setup, format } = useFarm();
   const { steps, total } = footOf(lines, setup, format);
   return (
     <View style={styles.panel}>

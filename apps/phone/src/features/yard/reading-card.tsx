@@ -11,7 +11,6 @@ import { describeAgo } from '@stockbook/domain/values/format';
 import { isUnlikelyWeight } from '@stockbook/domain/yard/unlikely-weight';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Badge, Badges } from '@/ui/badge';
@@ -49,8 +48,8 @@ export const ReadingCard = memo(function ReadingCard({
   place,
 }: ReadingCardProps): ReactElement {
   const styles = useStyles();
-  const { setup } = useFarm();
-  const [format, today] = [useFormat(), useToday()];
+  const { setup, format } = useFarm();
+  const today = useToday();
   const { width } = useWindowDimensions();
   const { now, isNew, weightMilli, gainMilli } = reading;
   const { animal, status, stockTypeId = '', locationId, weighedOn } = now;
