@@ -3,8 +3,8 @@ import type { AnimalLife } from '@stockbook/domain/animals/life';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarmQuery } from '@/services/farm-query';
-import { Screen } from '@/ui/screen';
-import { Empty, Loaded } from '@/ui/states';
+import { Empty } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 
 interface WithLifeProps {
   id: string;
@@ -19,10 +19,8 @@ export function WithLife({ id, children }: WithLifeProps): ReactElement {
   if (query.data) return children(query.data);
   const showAll = { label: 'Show all animals', onPress: () => router.dismissTo('/animals') };
   return (
-    <Screen title="Animal">
-      <Loaded query={query}>
-        {() => <Empty title="That animal is not on this farm" action={showAll} />}
-      </Loaded>
-    </Screen>
+    <WaitingScreen title="Animal" query={query}>
+      <Empty title="That animal is not on this farm" action={showAll} />
+    </WaitingScreen>
   );
 }

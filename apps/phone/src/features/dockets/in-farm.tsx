@@ -3,8 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { useDevice, useWorkingSet } from '@/services/device';
 import { FarmContext } from '@/services/farm';
-import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 
 /** Lets one screen work on a client's farm, while the rest of the app stays on the open one. */
 export function InFarm({ farmId, children }: PropsWithChildren<{ farmId: string }>): ReactElement {
@@ -18,9 +17,5 @@ export function InFarm({ farmId, children }: PropsWithChildren<{ farmId: string 
     gcTime: 0,
   });
   if (farm) return <FarmContext value={farm}>{children}</FarmContext>;
-  return (
-    <Screen title="Reconcile">
-      <Loaded query={opening}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title="Reconcile" query={opening} />;
 }

@@ -12,7 +12,8 @@ import { useFarmQuery } from '@/services/farm-query';
 import { useToday } from '@/services/today';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
-import { Loaded, Loading } from '@/ui/states';
+import { Loading } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import { FarmMap } from './farm-map';
 import { MapOptions } from './map-options';
 import { LOOKING, type Task } from './task';
@@ -79,9 +80,5 @@ export function MapScreen(): ReactElement {
     { keepPrevious: true },
   );
   if (query.data) return <LoadedMap {...query.data} />;
-  return (
-    <Screen title="Map">
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title="Map" query={query} />;
 }

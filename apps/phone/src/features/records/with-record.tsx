@@ -3,8 +3,8 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarmQuery } from '@/services/farm-query';
-import { Screen } from '@/ui/screen';
-import { Empty, Loaded } from '@/ui/states';
+import { Empty } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 
 interface WithRecordProps {
   id: string;
@@ -19,16 +19,12 @@ export function WithRecord({ id, children }: WithRecordProps): ReactElement {
   );
   if (query.data) return children(query.data);
   return (
-    <Screen title="Record">
-      <Loaded query={query}>
-        {() => (
-          <Empty
-            title="That record is not on this farm"
-            message="It may belong to another of your farms."
-            action={{ label: 'Show all records', onPress: () => router.replace('/records') }}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <WaitingScreen title="Record" query={query}>
+      <Empty
+        title="That record is not on this farm"
+        message="It may belong to another of your farms."
+        action={{ label: 'Show all records', onPress: () => router.replace('/records') }}
+      />
+    </WaitingScreen>
   );
 }

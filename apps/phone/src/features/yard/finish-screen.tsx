@@ -14,8 +14,9 @@ import { Block } from '@/ui/block';
 import { useLeaveGuard } from '@/ui/form';
 import { NumberField } from '@/ui/number-field';
 import { Screen } from '@/ui/screen';
-import { Empty, Loaded } from '@/ui/states';
+import { Empty } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import { JobFields, jobOf } from '../animals/job-fields';
 import { SaveBar } from '../records/form/save-bar';
 import { startValues } from '../records/form/start-values';
@@ -112,16 +113,12 @@ export function FinishScreen(): ReactElement {
   });
   if (query.data) return <FinishForm {...query.data} />;
   return (
-    <Screen title="Yard run">
-      <Loaded query={query}>
-        {() => (
-          <Empty
-            icon="check"
-            title="This run is finished"
-            action={{ label: 'Go to Home', onPress: goHome }}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <WaitingScreen title="Yard run" query={query}>
+      <Empty
+        icon="check"
+        title="This run is finished"
+        action={{ label: 'Go to Home', onPress: goHome }}
+      />
+    </WaitingScreen>
   );
 }

@@ -15,7 +15,7 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import { createRace, idOf } from './race';
 import { RaceView } from './race-view';
 import { StartForm } from './start-form';
@@ -91,11 +91,7 @@ export function YardScreen(): ReactElement {
   const [changing, setChanging] = useState(false);
   const run = query.data;
   if (run === undefined) {
-    return (
-      <Screen title="Yard run">
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
+    return <WaitingScreen title="Yard run" query={query} />;
   }
   if (run && !changing)
     return <Running key={run.id} run={run} onChange={() => setChanging(true)} />;

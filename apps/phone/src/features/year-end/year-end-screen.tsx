@@ -23,6 +23,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import { ExportButtons } from '../reports/export-buttons';
 import { openReport } from '../reports/report-range';
 import { CloseYearButton } from './close-year-button';
@@ -122,9 +123,5 @@ export function YearEndScreen(): ReactElement {
     async (device, farmId) => (await ledgerSource(device, farmId).span())?.from ?? device.today(),
   );
   if (first.data) return <YearEnd firstDay={first.data} />;
-  return (
-    <Screen title={TITLE}>
-      <Loaded query={first}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={TITLE} query={first} />;
 }

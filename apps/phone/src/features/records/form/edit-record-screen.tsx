@@ -6,8 +6,8 @@ import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { goBack } from '@/services/navigation';
 import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import { readLinkedValues, writeTreatment } from '../../health/write-treatment';
 import { LockNotice } from '../detail/lock';
 import { RecordFields } from './record-fields';
@@ -52,11 +52,7 @@ function EditTreatment({ record }: { record: StockRecord }): ReactElement {
     readLinkedValues(device, farmId, record),
   );
   if (linked.data) return <EditForm record={record} linked={linked.data} />;
-  return (
-    <Screen title="Edit treatment">
-      <Loaded query={linked}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title="Edit treatment" query={linked} />;
 }
 
 export function EditRecordScreen({ record }: { record: StockRecord }): ReactElement {

@@ -10,8 +10,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
-import { Screen } from '@/ui/screen';
-import { Loaded } from '@/ui/states';
+import { WaitingScreen } from '@/ui/waiting-screen';
 import type { Given } from './start-values';
 
 /** What a new form needs from the store before it can be drawn. */
@@ -36,11 +35,7 @@ export function WithStored<Values>({
     recent: await recentRecords(device, farmId),
   }));
   if (stored.data) return children(stored.data);
-  return (
-    <Screen title={title}>
-      <Loaded query={stored}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <WaitingScreen title={title} query={stored} />;
 }
 
 interface Start<Values> extends Unfinished<Values> {
