@@ -5,7 +5,7 @@ import { Field } from './field';
 import { Icon } from './icon';
 import type { ChoiceProps } from './segmented';
 import { Text } from './text';
-import { EDGE, RADIUS, TARGET, themedStyles, useIsWide } from './theme';
+import { boxed, EDGE, TARGET, themedStyles, useIsWide } from './theme';
 import { usePress } from './use-press';
 
 interface ChipProps extends Action {
@@ -103,10 +103,7 @@ const useStyles = themedStyles((colours) => ({
     justifyContent: 'center',
     gap: 8,
     paddingHorizontal: 12,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.outline),
   },
   dense: { minHeight: 40, paddingHorizontal: 8, paddingVertical: 4 },
   selected: { borderColor: colours.green, backgroundColor: colours.green },

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { FIELD_HEIGHT, RADIUS, themedStyles } from './theme';
+import { boxed, FIELD_HEIGHT, themedStyles } from './theme';
 
 export interface FieldWords {
   label: string;
@@ -97,10 +97,7 @@ export const useFieldStyles = themedStyles((colours) => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 12,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.outline),
   },
   focused: { borderWidth: 2, paddingHorizontal: 11, borderColor: colours.green },
   invalid: { borderWidth: 2, paddingHorizontal: 11, borderColor: colours.red },

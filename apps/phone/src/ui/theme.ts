@@ -1,5 +1,5 @@
 import { type ColourName, type Colours, DARK, LIGHT } from '@stockbook/domain/look/colours';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
 
 export const EDGE = 16;
 export const RADIUS = 8;
@@ -25,6 +25,16 @@ export const STATUS_COLOURS = {
 } as const satisfies Record<string, { text: ColourName; ground: ColourName }>;
 
 export type Status = keyof typeof STATUS_COLOURS;
+
+/** One line of the book. */
+export function ruledLine({ rule, surface }: Colours): ViewStyle {
+  return { borderBottomWidth: 1, borderColor: rule, backgroundColor: surface };
+}
+
+/** The edge and ground of a field, a key or a tile. */
+export function boxed({ surface }: Colours, borderColor: string): ViewStyle {
+  return { borderWidth: 1, borderRadius: RADIUS, borderColor, backgroundColor: surface };
+}
 
 /** There is room for things side by side, as at a desk. */
 export function useIsWide(): boolean {

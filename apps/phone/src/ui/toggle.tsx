@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, Switch, View } from 'react-native';
 import type { FieldProps } from './field';
 import { Text } from './text';
-import { EDGE, MAIN_TARGET, themedStyles, useColours } from './theme';
+import { EDGE, MAIN_TARGET, ruledLine, themedStyles, useColours } from './theme';
 
 export interface ToggleProps extends FieldProps<boolean> {
   /** Draws it as a ruled row, to stand among others in a Section. */
@@ -51,13 +51,7 @@ export function Toggle({
 
 const useStyles = themedStyles((colours) => ({
   toggle: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  ruled: {
-    paddingHorizontal: EDGE,
-    paddingVertical: 4,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
-  },
+  ruled: { paddingHorizontal: EDGE, paddingVertical: 4, ...ruledLine(colours) },
   words: { flex: 1, minHeight: MAIN_TARGET, justifyContent: 'center', paddingVertical: 8 },
   switch: process.env.EXPO_OS === 'web' ? { height: 28 } : {},
 }));

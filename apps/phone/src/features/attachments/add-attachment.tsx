@@ -14,7 +14,7 @@ import type { Action } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { Text } from '@/ui/text';
-import { RADIUS, themedStyles, useColours } from '@/ui/theme';
+import { boxed, themedStyles, useColours } from '@/ui/theme';
 import { usePress } from '@/ui/use-press';
 import { toastError } from '@/ui/toast';
 import { startTreatment } from '../health/start-treatment';
@@ -151,10 +151,7 @@ const useStyles = themedStyles((colours) => ({
     flexBasis: '30%',
     alignItems: 'center',
     paddingVertical: 8,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.rule),
   },
   wide: { flexBasis: 'auto', paddingHorizontal: 12 },
   pressed: { backgroundColor: colours.sunken },

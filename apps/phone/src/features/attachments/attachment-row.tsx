@@ -11,7 +11,7 @@ import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { ListItem } from '@/ui/list-item';
 import { Text } from '@/ui/text';
-import { EDGE, themedStyles } from '@/ui/theme';
+import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
 import { EditTextSheet } from './text-sheet';
 import { useDeleteAttachment } from './use-attachment-actions';
 import { hasMedia, type MediaAttachment, useNamedFile } from './use-media';
@@ -96,14 +96,6 @@ export function AttachmentRow({ attachment }: ListItemProps): ReactElement {
 }
 
 const useStyles = themedStyles((colours) => ({
-  note: {
-    flexDirection: 'row',
-    gap: 12,
-    padding: 12,
-    paddingLeft: EDGE,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
-  },
+  note: { flexDirection: 'row', gap: 12, padding: 12, paddingLeft: EDGE, ...ruledLine(colours) },
   words: { flex: 1 },
 }));

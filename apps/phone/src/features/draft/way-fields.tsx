@@ -9,7 +9,7 @@ import { FormNumber, FormText } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
 import { Picker } from '@/ui/picker';
 import { Text } from '@/ui/text';
-import { EDGE, themedStyles } from '@/ui/theme';
+import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
 import { EVEN_MIX, groupOptions, THE_OLDEST, whichKey } from '../mobs/which-options';
 import type { DraftValues } from './draft-values';
 
@@ -90,9 +90,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: EDGE,
     paddingBottom: 16,
     borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...ruledLine(colours),
   },
   follows: { marginTop: -17 },
   heading: { flexDirection: 'row', alignItems: 'center', marginBottom: -12, marginRight: -12 },

@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useFeatures } from '@/services/features';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { EDGE, RADIUS, themedStyles } from '@/ui/theme';
+import { boxed, EDGE, themedStyles } from '@/ui/theme';
 import { BOOK_PAGES } from '../more/menu';
 
 const FOUR_ABREAST = 360;
@@ -41,10 +41,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 8,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.rule),
   },
   pressed: { backgroundColor: colours.sunken },
 }));

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/services/device';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { EDGE, FONTS, themedStyles } from '@/ui/theme';
+import { EDGE, FONTS, ruledLine, themedStyles } from '@/ui/theme';
 import type { ImportPreview } from './use-import-preview';
 
 const ROWS_SHOWN = 4;
@@ -102,12 +102,7 @@ export const FirstRows = memo(function FirstRows({
 });
 
 const useStyles = themedStyles((colours) => ({
-  line: {
-    flexDirection: 'row',
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
-  },
+  line: { flexDirection: 'row', ...ruledLine(colours) },
   file: {
     width: '44%',
     padding: 12,

@@ -11,7 +11,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { ListItem } from '@/ui/list-item';
-import { themedStyles } from '@/ui/theme';
+import { ruledLine, themedStyles } from '@/ui/theme';
 import { offerUndo } from '@/ui/undo-bar';
 import { useHerd } from '../animals/use-herd';
 import { useLock } from '../records/detail/lock';
@@ -61,11 +61,5 @@ export function MovementDetails({ record }: { record: StockRecord }): ReactEleme
 }
 
 const useStyles = themedStyles((colours) => ({
-  actions: {
-    gap: 8,
-    paddingVertical: 12,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
-  },
+  actions: { gap: 8, paddingVertical: 12, ...ruledLine(colours) },
 }));

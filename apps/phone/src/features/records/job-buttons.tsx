@@ -4,7 +4,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { EDGE, MAIN_TARGET, RADIUS, themedStyles, useIsWide } from '@/ui/theme';
+import { boxed, EDGE, MAIN_TARGET, RADIUS, themedStyles, useIsWide } from '@/ui/theme';
 import type { Job } from './jobs';
 
 interface JobButtonProps {
@@ -80,10 +80,7 @@ const useStyles = themedStyles((colours) => ({
     gap: 8,
     paddingHorizontal: 12,
     paddingVertical: 4,
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.rule),
   },
   // Keeps a last, lone button to its column.
   gap: { opacity: 0, minHeight: 0 },

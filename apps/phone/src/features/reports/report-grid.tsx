@@ -5,7 +5,7 @@ import { sumOf } from '@stockbook/domain/values/decimal';
 import type { ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 import { Text } from '@/ui/text';
-import { EDGE, TARGET, themedStyles } from '@/ui/theme';
+import { EDGE, ruledLine, TARGET, themedStyles } from '@/ui/theme';
 import { recordsOpener } from './open-records';
 
 const WIDTHS: Partial<Record<Column['type'], number>> = { text: 130, day: 110, money: 112 };
@@ -110,9 +110,7 @@ const useStyles = themedStyles((colours) => ({
     minHeight: TARGET,
     flexDirection: 'row',
     paddingHorizontal: EDGE / 2,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...ruledLine(colours),
   },
   heading: { minHeight: 0, backgroundColor: colours.sunken },
   words: { fontSize: 17 },

@@ -7,7 +7,7 @@ import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormNumber, FormPicker } from '@/ui/form';
 import { Text } from '@/ui/text';
-import { EDGE, themedStyles } from '@/ui/theme';
+import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
 import { addOrBringBack } from './add-or-bring-back';
 
 export const BLANK_LINE = { quantityMilli: '', ageMonths: '', locationId: '' };
@@ -72,13 +72,6 @@ export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElemen
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: {
-    gap: 8,
-    paddingHorizontal: EDGE,
-    paddingVertical: 8,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
-  },
+  row: { gap: 8, paddingHorizontal: EDGE, paddingVertical: 8, ...ruledLine(colours) },
   name: { paddingVertical: 14 },
 }));

@@ -5,7 +5,7 @@ import { Pressable, type StyleProp, useWindowDimensions, View, type ViewStyle } 
 import { useFormat } from '@/services/device';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { RADIUS, TARGET, themedStyles } from '@/ui/theme';
+import { boxed, TARGET, themedStyles } from '@/ui/theme';
 
 const GAP = 4;
 const TALLEST_KEY = 64;
@@ -104,10 +104,7 @@ const useStyles = themedStyles((colours) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: RADIUS,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
+    ...boxed(colours, colours.outline),
     userSelect: 'none',
   },
   quiet: { borderColor: colours.greenSoft, backgroundColor: colours.greenSoft },

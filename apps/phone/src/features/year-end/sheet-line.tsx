@@ -4,7 +4,7 @@ import { readTyped } from '@stockbook/domain/values/typed-number';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/ui/text';
-import { EDGE, themedStyles } from '@/ui/theme';
+import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
 import type { SheetValues } from './sheet-screen';
 
 /** Each entry that is filled in, as a figure. */
@@ -59,9 +59,7 @@ const useStyles = themedStyles((colours) => ({
     gap: 8,
     paddingHorizontal: EDGE,
     paddingVertical: 8,
-    borderBottomWidth: 1,
-    borderColor: colours.rule,
-    backgroundColor: colours.surface,
+    ...ruledLine(colours),
   },
   words: { flexGrow: 3, flexShrink: 1, flexBasis: 104 },
   input: { flexGrow: 1, flexBasis: 172 },
