@@ -8,3 +8,7 @@ export interface Option<Value extends string = string> {
   figure?: string;
   icon?: IconName;
 }
+
+export function optionOf({ id, name }: { id: string; name: string }): Option {
+  return { value: id, label: name };
+}

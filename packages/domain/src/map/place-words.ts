@@ -68,5 +68,5 @@ export function describeLand(places: Iterable<MapPlace>, unit: AreaUnit, format:
   const areas = [...places].flatMap((place) => (!place.offFarm && place.areaSquareMetres) || []);
   if (areas.length === 0) return '';
   const total = describeArea(sumOf(areas, Number), unit, format);
-  return `${format.count(areas.length)} ${plural(areas.length, 'paddock')} · ${total}`;
+  return `${format.counted(areas.length, 'paddock')} · ${total}`;
 }

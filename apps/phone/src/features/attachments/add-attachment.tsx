@@ -3,10 +3,10 @@ import {
   attachNote,
   type Parent,
 } from '@stockbook/device/attachments/save-attachment';
-import { addNamed } from '@stockbook/device/setup/named-rows';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 import { ROLES } from '@/features/contacts/roles';
+import { useNewContact } from '@/features/records/fields/use-creations';
 import { chooseFiles, choosePhotos, takePhoto } from '@/platform/pick-media';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
@@ -68,8 +68,6 @@ function NewNoteSheet({ parent, onClose }: AddSheetProps): ReactElement {
 
 function ContactSheet({ parent, onClose }: AddSheetProps): ReactElement {
   const { farmId, setup, device } = useFarm();
-  const save = async (name: string): Promise<string> =>
-    (await addNamed(device, farmId, 'contacts', { name, role: 'other' })).id;
   return (
     <PickerSheet
       title="Attach a contact"
@@ -79,7 +77,7 @@ function ContactSheet({ parent, onClose }: AddSheetProps): ReactElement {
         detail: ROLES[role].label,
       }))}
       value={undefined}
-      create={{ noun: 'contact', save }}
+      create={useNewContact()}
       onChange={(id) => void attachContact(device, farmId, parent, id).catch(toastError)}
       onClose={onClose}
     />

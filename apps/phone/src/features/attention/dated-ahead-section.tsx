@@ -1,5 +1,4 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
@@ -7,10 +6,7 @@ import { useLock } from '../records/detail/lock';
 import { RecordRow } from '../records/list/record-row';
 
 export function DatedAheadSection({ item }: { item: StockRecord }): ReactElement {
-  const { passLock } = useLock(item);
-  const edit = async (): Promise<void> => {
-    if (await passLock()) router.navigate(`/records/${item.id}/edit`);
-  };
+  const { edit } = useLock(item);
   return (
     <Section>
       <RecordRow record={item} />

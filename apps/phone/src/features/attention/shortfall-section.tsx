@@ -2,19 +2,21 @@ import { acceptFindings } from '@stockbook/device/attention/findings';
 import { recordsBehind, type Shortfall } from '@stockbook/device/attention/shortfalls';
 import type { Setup } from '@stockbook/domain/model/setup';
 import { describeStock } from '@stockbook/domain/records/describe';
+import { atPlace } from '@stockbook/domain/records/name-record';
 import type { Format } from '@stockbook/domain/values/format';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { formFor } from '@/features/records/jobs';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { RecordRow } from '../records/list/record-row';
+import { AcceptRow } from './accept-row';
 
 /** "−10 Ewes at North" */
 export function shortfallTitle(shortfall: Shortfall, setup: Setup, format: Format): string {
-  const where = shortfall.locationId ? ` at ${setup.locationName(shortfall.locationId)}` : '';
-  return `−${describeStock(shortfall, setup, format)}${where}`;
+  return `−${describeStock(shortfall, setup, format)}${atPlace(shortfall, setup)}`;
 }
 
 export function ShortfallSection({ item }: { item: Shortfall }): ReactElement {
@@ -25,11 +27,7 @@ export function ShortfallSection({ item }: { item: Shortfall }): ReactElement {
   );
   const stillShort = useHeld('balances').some((held) => held.id === id && held.quantityMilli < 0);
   const day = device.format.day(findings[0].record.date);
-  const count = (): void =>
-    router.navigate({
-      pathname: '/records/new',
-      params: { kind: 'count', stockTypeId, locationId },
-    });
+  const count = (): void => router.navigate(formFor('count', { stockTypeId, locationId }));
   return (
     <Section>
       <ListItem
@@ -47,12 +45,7 @@ export function ShortfallSection({ item }: { item: Shortfall }): ReactElement {
         detail="Set the book to what is there"
         onPress={count}
       />
-      <ListItem
-        icon="check"
-        title="Accept it"
-        detail="These records stay as they are"
-        onPress={() => acceptFindings(device, farmId, findings)}
-      />
+      <AcceptRow onPress={() => acceptFindings(device, farmId, findings)} />
     </Section>
   );
 }

@@ -1,30 +1,19 @@
-import { momentOn } from '@stockbook/domain/alarms/occurrences';
 import { firstBirthsAlarm, gestationOf } from '@stockbook/domain/breeding/gestation';
-import { MORNING } from '@stockbook/domain/model/alarm';
 import { speciesKey } from '@stockbook/domain/species/species';
 import { isDay } from '@stockbook/domain/values/day';
 import type { ReactElement } from 'react';
-import { useToday } from '@/services/today';
-import { FormPicker, FormToggle } from '@/ui/form';
+import { AlarmToggle } from '@/features/health/alarm-offer';
+import { FormPicker } from '@/ui/form';
 import { Toggle } from '@/ui/toggle';
 import { locationOptions, stockTypeOptions } from '../records/fields/place-options';
 import { useNewLocation, useNewStockType } from '../records/fields/use-creations';
 import type { FormProps } from '../records/form/use-record-form';
 
-export function BirthsAlarmOffer({
-  form: { fields, values, input, setup, format },
-}: FormProps): ReactElement | null {
-  const today = useToday();
+export function BirthsAlarmOffer({ form }: FormProps): ReactElement {
+  const { input, setup } = form;
   const dueOn = isDay(input.date) ? firstBirthsAlarm(input, setup).dueOn : undefined;
-  if (!dueOn || (dueOn <= today && !values.alarm)) return null;
-  return (
-    <FormToggle
-      control={fields.control}
-      name="alarm"
-      label={`Alarm for the first ${gestationOf(input.stockTypeId, setup)?.young ?? 'births'}`}
-      hint={format.moment(momentOn({ dueTime: MORNING }, dueOn))}
-    />
-  );
+  const young = gestationOf(input.stockTypeId, setup)?.young ?? 'births';
+  return <AlarmToggle form={form} label={`Alarm for the first ${young}`} dueOn={dueOn} />;
 }
 
 export function InYoungField({ form }: FormProps): ReactElement {

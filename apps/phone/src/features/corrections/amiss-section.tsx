@@ -1,5 +1,6 @@
 import { advise, type Amiss, applyMend, leaveAsItIs } from '@stockbook/device/attention/misses';
 import type { ReactElement } from 'react';
+import { AcceptRow } from '@/features/attention/accept-row';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { ListItem } from '@/ui/list-item';
@@ -25,14 +26,7 @@ export function AmissSection({ item }: { item: Amiss }): ReactElement {
       {label && (
         <ListItem icon="auto-fix" colour="green" title={label} detail={detail} onPress={putRight} />
       )}
-      {advice && (
-        <ListItem
-          icon="check"
-          title="Accept it"
-          detail="These records stay as they are"
-          onPress={() => leaveAsItIs(device, farmId, item)}
-        />
-      )}
+      {advice && <AcceptRow onPress={() => leaveAsItIs(device, farmId, item)} />}
     </Section>
   );
 }

@@ -1,13 +1,13 @@
 import { contactsElsewhere, takeContact } from '@stockbook/device/dockets/other-farms';
 import { farmSetup } from '@stockbook/device/device';
-import { addNamed } from '@stockbook/device/setup/named-rows';
 import type { Farm } from '@stockbook/domain/model/farm';
 import { nameKey } from '@stockbook/domain/model/setup';
 import type { ReactElement } from 'react';
+import { useNewContact } from '@/features/records/fields/use-creations';
 import { useDevice, useFarms } from '@/services/device';
 import { useFarmQuery } from '@/services/farm-query';
 import { FormPicker, useField } from '@/ui/form';
-import type { Option } from '@/ui/option';
+import { type Option, optionOf } from '@/ui/option';
 import { Picker } from '@/ui/picker';
 import { toastError } from '@/ui/toast';
 import type { RecordValues } from '../records/form/record-values';
@@ -25,9 +25,7 @@ function useBuyers({ kind, edited, stockChosen, setup: { farm: own } }: RecordFo
 
 function BuyerPlace({ form, buyer }: FormProps & { buyer: Farm }): ReactElement | null {
   const { data } = useFarmQuery(['setup', buyer.id], (device) => farmSetup(device, buyer.id));
-  const options = (data?.locations ?? []).flatMap(({ id, name, archived }) =>
-    archived ? [] : { value: id, label: name },
-  );
+  const options = (data?.locations ?? []).filter(({ archived }) => !archived).map(optionOf);
   if (options.length === 0) return null;
   return (
     <FormPicker
@@ -78,11 +76,7 @@ export function ContactField({ form }: FormProps): ReactElement {
           ...elsewhere.filter((each) => !isFarm(each)).map(option('From another of my farms')),
           { value: '', label: 'No contact' },
         ]}
-        create={{
-          noun: 'contact',
-          save: async (name) =>
-            (await addNamed(device, setup.farm.id, 'contacts', { name, role })).id,
-        }}
+        create={useNewContact(role)}
         onChange={(value) => void choose(value).catch(toastError)}
       />
       {buyer && <BuyerPlace form={form} buyer={buyer} />}

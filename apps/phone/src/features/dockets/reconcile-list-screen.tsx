@@ -1,5 +1,5 @@
 import type { UnreconciledDocket } from '@stockbook/device/records/unreconciled';
-import { COUNT_CAP, type FarmSummary } from '@stockbook/device/store/farm-summary';
+import { cappedCount } from '@stockbook/device/store/farm-summary';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,17 +27,17 @@ function WaitingRow({
   );
 }
 
-function waitingOn(farms: readonly FarmSummary[]): string {
-  const count = sumOf(farms, (farm) => farm.unreconciled);
-  return count < COUNT_CAP ? String(count) : `${COUNT_CAP - 1}+`;
-}
-
 export function ReconcileListScreen({ allFarms }: { allFarms: boolean }): ReactElement {
-  const { farmId } = useFarm();
+  const { farmId, format } = useFarm();
   const all = useFarms();
   const scopes = { all, open: all.filter(({ farm }) => farm.id === farmId) };
   const [scope, setScope] = useState<keyof typeof scopes>(allFarms ? 'all' : 'open');
   const farmIds = scopes[scope].map(({ farm }) => farm.id);
+  const waitingOn = (farms: typeof all): string =>
+    cappedCount(
+      sumOf(farms, (farm) => farm.unreconciled),
+      format,
+    );
   const pages = useUnreconciled(farmIds);
 
   return (

@@ -1,23 +1,23 @@
 import { momentOn } from '@stockbook/domain/alarms/occurrences';
 import { MORNING } from '@stockbook/domain/model/alarm';
 import { clearDays } from '@stockbook/domain/records/treatment-words';
+import type { Day } from '@stockbook/domain/values/day';
 import type { ReactElement } from 'react';
 import { useToday } from '@/services/today';
 import { FormToggle } from '@/ui/form';
 import type { FormProps } from '../records/form/use-record-form';
 
-export function AlarmOffer({
-  form: { fields, values, input, format },
-}: FormProps): ReactElement | null {
+type AlarmToggleProps = FormProps & { label: string; dueOn: Day | undefined };
+
+/** For a day that follows from the record, unless that has passed. */
+export function AlarmToggle({ form, label, dueOn }: AlarmToggleProps): ReactElement | null {
   const today = useToday();
-  const clearOn = clearDays(input).find(({ period }) => period === 'meat')?.clearOn;
-  if (!clearOn || (clearOn <= today && !values.alarm)) return null;
-  return (
-    <FormToggle
-      control={fields.control}
-      name="alarm"
-      label="Alarm on the day it clears"
-      hint={format.moment(momentOn({ dueTime: MORNING }, clearOn))}
-    />
-  );
+  if (!dueOn || (dueOn <= today && !form.values.alarm)) return null;
+  const hint = form.format.moment(momentOn({ dueTime: MORNING }, dueOn));
+  return <FormToggle control={form.fields.control} name="alarm" label={label} hint={hint} />;
+}
+
+export function AlarmOffer({ form }: FormProps): ReactElement {
+  const clearOn = clearDays(form.input).find(({ period }) => period === 'meat')?.clearOn;
+  return <AlarmToggle form={form} label="Alarm on the day it clears" dueOn={clearOn} />;
 }

@@ -21,14 +21,11 @@ import { FileButtons } from '../reports/file-buttons';
 export function MovementDetails({ record }: { record: StockRecord }): ReactElement {
   const styles = useStyles();
   const { farmId, setup, device } = useFarm();
-  const { passLock } = useLock(record);
+  const editRecord = useLock(record).edit;
   const { id, contactId, reportedOn } = record;
   const herd = useHerd().data;
   const animals = readingsOf(record).flatMap((reading) => herd?.get(reading.id)?.animal ?? []);
   const gaps = reportedOn ? [] : movementGaps(record, setup, animals);
-  const editRecord = async (): Promise<void> => {
-    if (await passLock()) router.navigate(`/records/${id}/edit`);
-  };
   const edit = {
     farm: () => router.navigate('/setup/farm'),
     contact: contactId

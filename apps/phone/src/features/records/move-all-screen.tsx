@@ -10,8 +10,7 @@ import { useFarm } from '@/services/farm';
 import { goBack, goHome } from '@/services/navigation';
 import { useToday } from '@/services/today';
 import { Block } from '@/ui/block';
-import { Button } from '@/ui/button';
-import { FormDate, FormError, FormPicker, useSubmit } from '@/ui/form';
+import { FormDate, FormPicker, SaveButton, useSubmit } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { toast } from '@/ui/toast';
@@ -70,13 +69,11 @@ export function MoveAllScreen({ locationId = '', toLocationId = '' }: Given): Re
       title="Move a whole paddock"
       subtitle={setup.farm.name}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={headMilli ? `Move ${format.quantity(headMilli)} head` : 'Move'}
-            onPress={save}
-          />
-        </>
+        <SaveButton
+          control={control}
+          label={headMilli ? `Move ${format.quantity(headMilli)} head` : 'Move'}
+          onPress={save}
+        />
       }
     >
       <Block>

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { useFarm } from '@/services/farm';
 import { ask } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
+import { optionOf } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { toast, toastError } from '@/ui/toast';
 
@@ -90,7 +91,7 @@ export function MergeItem({ table, row: from, onMerged }: MergeItemProps): React
       {choosing && (
         <PickerSheet
           title={`Merge ${from.name} into`}
-          options={others.map(({ id, name }) => ({ value: id, label: name }))}
+          options={others.map(optionOf)}
           value={undefined}
           onChange={(id) => void mergeInto(id).catch(toastError)}
           onClose={() => setChoosing(false)}

@@ -3,12 +3,13 @@ import { isLivestock, type StockType, unitOf } from '@stockbook/domain/model/sto
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useNewLocation } from '@/features/records/fields/use-creations';
 import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormNumber, FormPicker } from '@/ui/form';
+import { optionOf } from '@/ui/option';
 import { Text } from '@/ui/text';
 import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
-import { addOrBringBack } from './add-or-bring-back';
 
 export const BLANK_LINE = { quantityMilli: '', ageMonths: '', locationId: '' };
 
@@ -23,15 +24,12 @@ interface OpeningRowProps {
 /** Asks only for the number until there is one, and then where they are and how old. */
 export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElement {
   const styles = useStyles();
-  const { farmId, setup, device } = useFarm();
+  const { setup } = useFarm();
+  const newLocation = useNewLocation();
   const { id, name } = stockType;
   const alive = isLivestock(stockType);
   const entered = Boolean(useWatch({ control, name: `${id}.quantityMilli` }));
-  const places = setup.locations
-    .filter(({ archived }) => !archived)
-    .map((place) => ({ value: place.id, label: place.name }));
-  const addPlace = async (placeName: string): Promise<string> =>
-    (await addOrBringBack(device, farmId, 'locations', { name: placeName })).id;
+  const places = setup.locations.filter(({ archived }) => !archived).map(optionOf);
   return (
     <View style={styles.row}>
       <Columns>
@@ -54,7 +52,7 @@ export function OpeningRow({ control, stockType }: OpeningRowProps): ReactElemen
             name={`${id}.locationId`}
             label="Where"
             options={[{ value: '', label: IMPLICIT_PLACE }, ...places]}
-            create={{ noun: 'location', save: addPlace }}
+            create={newLocation}
           />
           {alive && (
             <FormNumber

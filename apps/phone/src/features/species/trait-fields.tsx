@@ -8,13 +8,13 @@ import type { Format } from '@stockbook/domain/values/format';
 import { typedFigure } from '@stockbook/domain/values/typed-number';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { useNewContact } from '@/features/records/fields/use-creations';
 import { useFarm } from '@/services/farm';
 import { Columns } from '@/ui/block';
 import { FormPicker, useField } from '@/ui/form';
 import { NumberField } from '@/ui/number-field';
-import type { Option } from '@/ui/option';
+import { type Option, optionOf } from '@/ui/option';
 import { Fold } from '../records/fields/fold';
-import { OwnerPicker } from './owner-picker';
 import { readUnitsMilli, SpeciesPicker } from './species-picker';
 
 /** A new type's species and stock units are null, and follow its name, until the user sets them. */
@@ -66,7 +66,6 @@ export function TraitFields({ stockTypeId }: { stockTypeId?: string }): ReactEle
   const values = useWatch({ control }) as TraitValues;
   const speciesField = useField<string, TraitValues>({ control, name: 'species' });
   const unitsField = useField<string, TraitValues>({ control, name: 'stockUnitsMilli' });
-  const ownerField = useField<string, TraitValues>({ control, name: 'ownerId' });
   const { species, units } = shown(values, setup, format);
   const scheme = schemeOf(setup.farm);
   const isKin = (other: StockType): boolean =>
@@ -77,7 +76,7 @@ export function TraitFields({ stockTypeId }: { stockTypeId?: string }): ReactEle
   const kin = (chosenId: string, except?: string): Option[] => [
     ...setup.stockTypes
       .filter((other) => other.id === chosenId || (other.id !== except && isKin(other)))
-      .map(({ id, name }) => ({ value: id, label: name })),
+      .map(optionOf),
     { value: '', label: 'None' },
   ];
   const summary = [speciesName(species), units && `${units} ${scheme} a head`].filter(Boolean);
@@ -105,10 +104,13 @@ export function TraitFields({ stockTypeId }: { stockTypeId?: string }): ReactEle
           options={kin(values.growsIntoId, stockTypeId)}
         />
       </Columns>
-      <OwnerPicker
-        {...ownerField}
+      <FormPicker
+        control={control}
+        name="ownerId"
         label="Owner"
         hint="Other people’s stock is counted apart, and is never traded or valued."
+        options={[{ value: '', label: 'This farm' }, ...setup.contacts.map(optionOf)]}
+        create={useNewContact()}
       />
     </Fold>
   );

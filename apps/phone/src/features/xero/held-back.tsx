@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { ask } from '@/ui/confirm';
 import { ListItem } from '@/ui/list-item';
-import { countTrades } from './sending-state';
 import { useXeroActions } from './use-xero-actions';
 
 const message = 'Any that were already entered in Xero another way would be there twice.';
@@ -47,7 +46,7 @@ export function HeldBack({
   return (
     <>
       {groups.map(({ which, count, from, label, go }) => {
-        const title = `${countTrades(count, format)} from ${from}`;
+        const title = `${format.counted(count, 'trade')} from ${from}`;
         const decide = async (): Promise<void> => {
           const answer = await ask({ title, message, choices: [LEAVE, { label, value: 'send' }] });
           if (answer === 'leave') await leaveOut(which);

@@ -14,9 +14,6 @@ export interface SendingState {
   message: string;
 }
 
-export const countTrades = (count: number, format: Format): string =>
-  `${format.count(count)} ${plural(count, 'trade')}`;
-
 function sendingState(
   progress: XeroProgress,
   hasUnsentChanges: boolean,
@@ -36,31 +33,35 @@ function sendingState(
   if (pending > 0 && nextTryInMs > SHORT_WAIT_MS) {
     return {
       status: 'neutral',
-      title: `${countTrades(pending, format)} waiting`,
+      title: `${format.counted(pending, 'trade')} waiting`,
       message: `Xero is busy or not answering. Sending carries on by itself at about ${format.time(nowMs + nextTryInMs)}.`,
     };
   }
   if (pending > 0) {
     const message = 'This carries on if you close the app.';
-    return { status: 'neutral', title: `Sending ${countTrades(pending, format)}`, message };
+    return { status: 'neutral', title: `Sending ${format.counted(pending, 'trade')}`, message };
   }
   if (failed > 0) {
     const message = 'Put right what is listed below, then press Send now.';
-    return { status: 'error', title: `${countTrades(failed, format)} failed`, message };
+    return { status: 'error', title: `${format.counted(failed, 'trade')} failed`, message };
   }
   if (mismatched > 0) {
-    const title = `${countTrades(mismatched, format)} ${plural(mismatched, 'does', 'do')} not match Xero`;
+    const title = `${format.counted(mismatched, 'trade')} ${plural(mismatched, 'does', 'do')} not match Xero`;
     return { status: 'attention', title, message: 'Open each one to put it right.' };
   }
   if (unsent > 0) {
     const message = 'Reconciled here, and not yet in Xero.';
-    return { status: 'neutral', title: `${countTrades(unsent, format)} ready to send`, message };
+    return {
+      status: 'neutral',
+      title: `${format.counted(unsent, 'trade')} ready to send`,
+      message,
+    };
   }
   if (early + imported > 0) {
     const message = 'Send them, or say that they are in the books already.';
     return {
       status: 'attention',
-      title: `${countTrades(early + imported, format)} not sent`,
+      title: `${format.counted(early + imported, 'trade')} not sent`,
       message,
     };
   }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useFarm } from '@/services/farm';
 import type { ListItemProps } from '@/ui/list-item';
-import { countTrades } from './sending-state';
 import { useXeroBacklog, useXeroStatus } from './use-xero';
 
 /** Home's row for trades that will not reach Xero until the user steps in. */
@@ -14,7 +13,7 @@ export function useXeroAttention(): ListItemProps[] {
   return [
     {
       icon: 'book-arrow-right-outline',
-      title: `${countTrades(stuck, format)} not in Xero`,
+      title: `${format.counted(stuck, 'trade')} not in Xero`,
       detail: expired ? 'Reconnect to carry on sending' : 'See what Xero said',
       onPress: () => router.navigate('/xero'),
     },

@@ -12,6 +12,7 @@ import { Banner } from '@/ui/banner';
 import { Block } from '@/ui/block';
 import { useField } from '@/ui/form';
 import { GroupHeading } from '@/ui/group-heading';
+import { optionOf } from '@/ui/option';
 import { Picker } from '@/ui/picker';
 import { Section } from '@/ui/section';
 import { Empty } from '@/ui/states';
@@ -44,7 +45,7 @@ function AgeUpLine({
     control: form.control,
     name: `entries.${stockType.id}`,
   });
-  const classes = classesFor(stockType, setup).map(({ id, name }) => ({ value: id, label: name }));
+  const classes = classesFor(stockType, setup).map(optionOf);
   return (
     <SheetLine
       title={stockType.name}

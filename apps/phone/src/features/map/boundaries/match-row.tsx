@@ -6,6 +6,7 @@ import { type Match, typedArea } from '@stockbook/files/boundaries/match';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { Badge } from '@/ui/badge';
+import { optionOf } from '@/ui/option';
 import { PickerSheet } from '@/ui/picker-sheet';
 import { ListItem } from '@/ui/list-item';
 
@@ -74,7 +75,7 @@ export function TargetPicker({
   ]);
   const options = [
     { value: '', label: 'Leave it out' },
-    ...setup.locations.map(({ id, name }) => ({ value: id, label: name })),
+    ...setup.locations.map(optionOf),
     ...[...newNames].map((name) => ({ value: NEW + name, label: name, detail: 'New location' })),
   ];
   // Nothing is saved until the import is.

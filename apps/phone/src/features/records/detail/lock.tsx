@@ -1,5 +1,6 @@
 import { unreconcileRecord } from '@stockbook/device/records/save-record';
 import type { StockRecord } from '@stockbook/domain/model/record';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { confirm } from '@/ui/confirm';
@@ -20,6 +21,8 @@ interface Lock {
   unreconcile: () => Promise<boolean>;
   /** For a tap on Edit or Delete: it explains the lock, and offers to lift it. */
   passLock: () => Promise<boolean>;
+  /** Opens the record's form, once past the lock. */
+  edit: () => Promise<void>;
 }
 
 export function useLock(record: StockRecord): Lock {
@@ -30,13 +33,17 @@ export function useLock(record: StockRecord): Lock {
     if (agreed) await unreconcileRecord(device, farmId, record.id);
     return agreed;
   };
+  const passLock = async (): Promise<boolean> => !record.reconciledAt || lift(LOCKED, WHY);
   return {
     unreconcile: () =>
       lift(
         `Unreconcile this ${record.docketId ? 'whole docket' : 'record'}?`,
         'It goes back on the Reconcile list, and can be changed.',
       ),
-    passLock: async () => !record.reconciledAt || lift(LOCKED, WHY),
+    passLock,
+    async edit() {
+      if (await passLock()) router.navigate(`/records/${record.id}/edit`);
+    },
   };
 }
 

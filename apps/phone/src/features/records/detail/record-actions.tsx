@@ -27,7 +27,7 @@ function askWhatToDelete({ id, docketId, docketPart }: StockRecord): Promise<str
 
 export function RecordActions({ record }: { record: StockRecord }): ReactElement {
   const { farmId, setup, device } = useFarm();
-  const { unreconcile, passLock } = useLock(record);
+  const { unreconcile, passLock, edit: openForm } = useLock(record);
   // A refusal names a later record, which takes longer to read than a toast stays.
   const [failure, setFailure] = useState<{ title: string; message: string }>();
   const explain = (title: string) => (error: unknown) =>
@@ -37,7 +37,7 @@ export function RecordActions({ record }: { record: StockRecord }): ReactElement
 
   const edit = async (): Promise<void> => {
     setFailure(undefined);
-    if (await passLock()) router.navigate(`/records/${record.id}/edit`);
+    await openForm();
   };
   const remove = async (): Promise<void> => {
     if (!(await passLock())) return;

@@ -6,6 +6,7 @@ import { Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { useField } from '@/ui/form';
 import { NumberField, type NumberFieldProps } from '@/ui/number-field';
+import { optionOf } from '@/ui/option';
 import { Picker } from '@/ui/picker';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 import { Toggle } from '@/ui/toggle';
@@ -62,9 +63,7 @@ export function PlainInput(props: FormProps & PlainInputProps): ReactElement {
     case 'reference': {
       const rows: readonly { id: string; name: string; archived?: boolean }[] =
         form.setup[described.table];
-      const options = rows
-        .filter(({ id, archived }) => !archived || id === value)
-        .map(({ id, name }) => ({ value: id, label: name }));
+      const options = rows.filter(({ id, archived }) => !archived || id === value).map(optionOf);
       return (
         <Picker {...input} options={[...options, { value: '', label: placeholder ?? 'None' }]} />
       );

@@ -1,4 +1,5 @@
 import { addNamed } from '@stockbook/device/setup/named-rows';
+import type { Contact } from '@stockbook/domain/model/contact';
 import { nameKey } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
 import { traitsOfNew } from '@stockbook/domain/species/propose';
@@ -20,6 +21,14 @@ export function useNewLocation(): Creation<string> {
   return {
     noun: 'location',
     save: async (name) => (await addOrBringBack(device, farmId, 'locations', { name })).id,
+  };
+}
+
+export function useNewContact(role: Contact['role'] = 'other'): Creation<string> {
+  const { farmId, device } = useFarm();
+  return {
+    noun: 'contact',
+    save: async (name) => (await addNamed(device, farmId, 'contacts', { name, role })).id,
   };
 }
 
