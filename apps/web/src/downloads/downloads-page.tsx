@@ -1,5 +1,5 @@
 import { mdiArchiveOutline, mdiBriefcaseOutline, mdiFormatListBulleted } from '@mdi/js';
-import { PACK, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { PACK, reportMenu, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
 import type { ReactElement } from 'react';
@@ -8,8 +8,8 @@ import { useProfile } from '../account/session';
 import { DOWNLOADS_ARE_PAID } from '../account/subscription-page';
 import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
+import { useFeatures } from '../farms/use-features';
 import { RangeTools, useRange } from '../reports/range';
-import { useReportMenu } from '../reports/use-report-menu';
 import { SUBSCRIPTION_PATH } from '../shell/paths';
 import { Icon } from '../ui/art';
 import { Page, Section } from '../ui/page';
@@ -38,7 +38,7 @@ function FileRow({
 export function DownloadsPage(): ReactElement {
   const { farm } = useSetup();
   const { range } = useRange(farm);
-  const { groups, unused } = useReportMenu(farm.id);
+  const { groups, unused } = reportMenu(useFeatures(farm.id));
   const unlocked = unlocksFeatures(useProfile().subscription);
   return (
     <Page title="Downloads" subtitle={`${farm.name} · a PDF for the bank, a CSV for a spreadsheet`}>

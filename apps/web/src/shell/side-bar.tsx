@@ -17,7 +17,7 @@ import {
   mdiViewDashboardOutline,
 } from '@mdi/js';
 import type { Farm } from '@stockbook/domain/model/farm';
-import { type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
+import { reportMenu, type ReportName, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { ALL_FARMS } from '@stockbook/domain/reports/view/all-farms-view';
 import { viewFarms } from '@stockbook/protocol/view';
 import { useMutation } from '@tanstack/react-query';
@@ -26,7 +26,6 @@ import { Link, NavLink, type NavLinkProps, useLocation, useParams } from 'react-
 import { endSession, useProfile } from '../account/session';
 import { useRead } from '../api/client';
 import { useFeatures } from '../farms/use-features';
-import { useReportMenu } from '../reports/use-report-menu';
 import { EarTag, Hills, Icon } from '../ui/art';
 import { appPath, FARMS_PATH, farmPath, SUBSCRIPTION_PATH, TRADING_PATH } from './paths';
 import { useAddress } from './use-address';
@@ -48,8 +47,8 @@ function FarmItems({ farmId }: { farmId: string }): ReactElement {
   const [{ dates, from, to }] = useAddress();
   // A year end is gone through report by report, so the dates go along.
   const range = from && to ? { from, to } : { dates };
-  const { groups, unused } = useReportMenu(farmId);
   const uses = useFeatures(farmId);
+  const { groups, unused } = reportMenu(uses);
   const { report } = useParams();
   const [showUnused, setShowUnused] = useState(false);
   const reportItem = (name: ReportName): ReactElement => (

@@ -1,6 +1,6 @@
 import { isOwnStock, type StockType } from '@stockbook/domain/model/stock-type';
+import { suitsOwner } from '@stockbook/domain/records/defaults';
 import { KINDS, RECORD_KINDS, type RecordKind } from '@stockbook/domain/records/kinds';
-import { suitsOwner } from '@stockbook/domain/records/whose-stock';
 import { refuse } from '@stockbook/domain/values/refusal';
 import type { FarmCopy } from '../store/farm-copy';
 

@@ -9,8 +9,8 @@ import { carcassWeightMicro, totalWeightMicro } from '../pricing/price';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 import type { Problem } from '../values/refusal';
+import { suitsOwner } from './defaults';
 import { isTrade, KINDS, type RecordKind } from './kinds';
-import { suitsOwner } from './whose-stock';
 
 const MOST_HEAD = 100_000;
 const MOST_WEIGHT_MICRO = 1e14;

@@ -1,10 +1,15 @@
 import { destinationOf, type Place, placeKey } from '../ledger/placement';
 import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
-import { isLivestock, type StockType } from '../model/stock-type';
+import { isLivestock, isOwnStock, type StockType } from '../model/stock-type';
 import { KINDS } from './kinds';
-import { suitsOwner } from './whose-stock';
 import { bornAs } from './young';
+
+/** Other people's stock arrives and leaves. Only the farm's own is bought, sold or killed. */
+export function suitsOwner(stockType: Pick<StockType, 'ownerId'>, kind: RecordKind): boolean {
+  const { whose } = KINDS[kind];
+  return !whose || (whose === 'own') === isOwnStock(stockType);
+}
 
 export function suitsKind(stockType: StockType, kind: RecordKind): boolean {
   const { onlyFor = stockType.category } = KINDS[kind];

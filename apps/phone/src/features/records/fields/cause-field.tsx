@@ -1,6 +1,8 @@
+import { listRecords } from '@stockbook/device/records/list-records';
+import { addMonths } from '@stockbook/domain/values/day';
 import type { ReactElement } from 'react';
+import { useFarmQuery } from '@/services/farm-query';
 import { Suggestions } from '@/ui/suggestions';
-import { useLatest } from '../form/use-latest';
 import type { FormProps } from '../form/use-record-form';
 import { PlainInput } from './plain-input';
 
@@ -8,7 +10,10 @@ const USUAL_CAUSES = ['Birthing', 'Weather', 'Illness', 'Injury', 'Predator', 'U
 
 /** The farm's own causes are offered first, so that one cause is not spelt three ways. */
 export function CauseField({ form }: FormProps): ReactElement {
-  const own = useLatest('death')?.flatMap(({ cause }) => cause ?? []);
+  const deaths = useFarmQuery(['latest-deaths'], (device, farmId) =>
+    listRecords(device, farmId, { kind: 'death', from: addMonths(device.today(), -12) }),
+  );
+  const own = deaths.data?.records.flatMap(({ cause }) => cause ?? []);
   return (
     <Suggestions
       offered={own && [...own, ...USUAL_CAUSES]}

@@ -5,15 +5,16 @@ import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { goBack } from '@/services/navigation';
+import { useLeaveGuard } from '@/ui/form';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { WaitingScreen } from '@/ui/waiting-screen';
 import { readLinkedValues, writeTreatment } from '../../health/write-treatment';
 import { LockNotice } from '../detail/lock';
 import { RecordFields } from './record-fields';
-import type { RecordValues } from './record-values';
+import { type RecordValues, valuesOf } from './record-values';
 import { SaveBar } from './save-bar';
-import { useEditForm } from './use-edit-form';
+import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
 
 function EditForm({
@@ -23,8 +24,10 @@ function EditForm({
   record: StockRecord;
   linked?: Partial<RecordValues>;
 }): ReactElement {
-  const { farmId, device } = useFarm();
-  const form = useEditForm(record, linked);
+  const { farmId, setup, device, format } = useFarm();
+  const values = { ...valuesOf(record, setup, format), ...linked };
+  const form = useRecordForm(record.kind, values, { edited: record, placeSettled: true });
+  useLeaveGuard(form.fields.control);
   const save = useSave(form, {
     write: (input, options) =>
       record.kind === 'treatment'
