@@ -38,7 +38,7 @@ export function HomeAlarms(): ReactElement {
           icon="bell-plus-outline"
           title="Set an alarm"
           detail="Nothing is coming up"
-          onPress={() => router.navigate('/alarms/new')}
+          href="/alarms/new"
         />
       )}
     </Section>

@@ -7,7 +7,6 @@ import {
 import { docketFacts } from '@stockbook/domain/dockets/describe-line';
 import { type RowWords, rowWords } from '@stockbook/domain/model/tables';
 import { differences } from '@stockbook/domain/records/changes';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { Button } from '@/ui/button';
@@ -61,7 +60,7 @@ export function ConflictSection({ item: conflict }: { item: Conflict }): ReactEl
         colour="amber"
         title={title}
         detail={words.detail}
-        onPress={path ? () => router.navigate(path) : undefined}
+        href={path}
       />
       {both && isNew(both) && (
         <ListItem title="Both changes" detail="They are to different things">

@@ -1,6 +1,5 @@
 import { rowWords } from '@stockbook/domain/model/tables';
 import { type Merge, reasonNotToMerge } from '@stockbook/domain/setup/merge';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -31,7 +30,7 @@ export function NamesakeSection({ item }: { item: Merge }): ReactElement {
           onPress={() => merge(item)}
         />
       )}
-      <ListItem icon="pencil-outline" title="Rename one" onPress={() => router.navigate(path)} />
+      <ListItem icon="pencil-outline" title="Rename one" href={path} />
     </Section>
   );
 }

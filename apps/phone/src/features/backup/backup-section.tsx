@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
@@ -15,7 +14,7 @@ export function BackupSection(): ReactElement {
         title={title}
         detail={detail}
         colour={tone === 'attention' ? 'amber' : undefined}
-        onPress={() => router.navigate('/backup')}
+        href="/backup"
       />
     </Section>
   );

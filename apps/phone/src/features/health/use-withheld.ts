@@ -3,7 +3,6 @@ import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { describeStock } from '@stockbook/domain/records/describe';
 import { ONE_MILLI } from '@stockbook/domain/values/decimal';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useFarm, useHeld } from '@/services/farm';
 import { useToday } from '@/services/today';
@@ -30,7 +29,7 @@ export function useWithheld(): ListItemProps[] {
           icon: 'needle',
           title: `${period === 'milk' ? 'Milk of ' : ''}${stock} withheld`,
           detail: `${product} · clear on ${format.day(clearOn)}`,
-          onPress: () => router.navigate('/health'),
+          href: '/health',
         },
       ];
     }),

@@ -1,5 +1,4 @@
 import { cappedCount } from '@stockbook/device/store/farm-summary';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarmSummary } from '@/services/farm';
@@ -19,7 +18,7 @@ function useUnreconciled(): ListItemProps[] {
       icon: 'receipt-text-check-outline',
       title: `${cappedCount(unreconciled, format)} to reconcile`,
       detail: 'Waiting for a receipt or waybill',
-      onPress: () => router.navigate('/reconcile'),
+      href: '/reconcile',
     },
   ];
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
@@ -17,13 +16,13 @@ export function MoreScreen(): ReactElement {
           title={name}
           detail="Switch or add a farm"
           leading={<FarmTag name={name} open />}
-          onPress={() => router.navigate('/farms')}
+          href="/farms"
         />
       </Section>
       {menu.map(([heading, pages]) => (
         <Section key={heading} title={heading}>
-          {pages.map(({ href, ...page }) => (
-            <ListItem key={href} {...page} onPress={() => router.navigate(href)} />
+          {pages.map((page) => (
+            <ListItem key={page.href} {...page} />
           ))}
         </Section>
       ))}

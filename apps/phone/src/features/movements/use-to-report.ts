@@ -2,7 +2,6 @@ import { readToReport } from '@stockbook/device/animals/movements';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { describeAgo } from '@stockbook/domain/values/format';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useFormat } from '@/services/device';
 import { useFarmQuery } from '@/services/farm-query';
 import { useToday } from '@/services/today';
@@ -22,7 +21,7 @@ export function useMovementsAttention(): ListItemProps[] {
       icon: 'truck-outline',
       title: `${format.counted(records.length, 'movement')} to report`,
       detail: `${next ? 'The oldest' : 'It'} was ${describeAgo(oldest.date, today)}`,
-      onPress: () => router.navigate('/movements'),
+      href: '/movements',
     },
   ];
 }

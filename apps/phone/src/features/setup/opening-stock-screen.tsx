@@ -4,7 +4,6 @@ import type { Format } from '@stockbook/domain/values/format';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
 import { groupBySpecies } from '@stockbook/domain/species/species';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { withQuestions } from '@/features/corrections/with-questions';
@@ -82,7 +81,7 @@ export function OpeningStockScreen(): ReactElement {
           icon="plus"
           colour="green"
           title="Add a stock type"
-          onPress={() => router.navigate('/setup/stock-types/new')}
+          href="/setup/stock-types/new"
         />
       </Section>
     </Screen>

@@ -1,6 +1,5 @@
 import { speciesOfferDeclined } from '@stockbook/device/setup/traits';
 import { hasSpeciesToOffer } from '@stockbook/domain/species/propose';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useDevice } from '@/services/device';
 import { useFarm, useFarmSummary } from '@/services/farm';
@@ -35,7 +34,7 @@ export function SpeciesOffer(): ReactElement | null {
         icon="grass"
         title="See what your farm carries"
         detail="Check the suggested species and stock units"
-        onPress={() => router.navigate('/setup/species')}
+        href="/setup/species"
         trailing={<IconButton label="No thanks" icon="close" onPress={decline} />}
       />
     </Section>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useFarm } from '@/services/farm';
 import type { ListItemProps } from '@/ui/list-item';
 import { useXeroBacklog, useXeroStatus } from './use-xero';
@@ -15,7 +14,7 @@ export function useXeroAttention(): ListItemProps[] {
       icon: 'book-arrow-right-outline',
       title: `${format.counted(stuck, 'trade')} not in Xero`,
       detail: expired ? 'Reconnect to carry on sending' : 'See what Xero said',
-      onPress: () => router.navigate('/xero'),
+      href: '/xero',
     },
   ];
 }

@@ -28,7 +28,7 @@ export function ChangedYearSection({
           key={record.id}
           title={recordTitle(record, setup, format)}
           detail={`${format.day(record.date)}${record.deletedAt ? ' · Deleted' : ''}`}
-          onPress={() => router.navigate(`/records/${record.id}`)}
+          href={`/records/${record.id}`}
         />
       ))}
       <Loaded query={changes}>

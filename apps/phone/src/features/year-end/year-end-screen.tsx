@@ -9,7 +9,7 @@ import {
   financialYearsOf,
   yearName,
 } from '@stockbook/domain/year-end/financial-year';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
@@ -52,7 +52,7 @@ function Figures({ progress, year }: { progress: YearProgress; year: DayRange })
         <ListItem
           colour="amber"
           title={`${format.counted(progress.unreconciled, 'docket')} to reconcile`}
-          onPress={() => router.navigate('/reconcile')}
+          href="/reconcile"
         />
       )}
     </Section>
