@@ -85,3 +85,11 @@ export function exportFileName(
   ];
   return `${parts.filter(Boolean).join(' - ')}.${format}`;
 }
+
+/** A file that the server makes, as a button offers it. */
+export interface OfferedFile {
+  label: string;
+  name: string;
+  mimeType: string;
+  download: (client: Client) => Promise<Uint8Array>;
+}

@@ -6,17 +6,9 @@ import {
 import type { Farm } from '@stockbook/domain/model/farm';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { exportMovement } from './animals';
-import type { Client } from './client';
-import { EXPORT_TYPES, wholeFile } from './exports';
+import { EXPORT_TYPES, type OfferedFile, wholeFile } from './exports';
 
-interface MovementFile {
-  label: string;
-  name: string;
-  mimeType: string;
-  download: (client: Client) => Promise<Uint8Array>;
-}
-
-export function movementFiles(record: StockRecord, farm: Farm): MovementFile[] {
+export function movementFiles(record: StockRecord, farm: Farm): OfferedFile[] {
   const query = { farmId: farm.id, recordId: record.id, marked: 'true' } as const;
   return (Object.keys(MOVEMENT_LAYOUTS) as MovementLayout[]).map((layout) => ({
     label: MOVEMENT_LAYOUTS[layout],

@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { format, today } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { Badge } from '../ui/states';
-import { type Order, SortHeader, Table } from '../ui/table';
+import { Header, type Order, SortHeader, Table } from '../ui/table';
 import { AnimalLink } from './animal-link';
 
 function AnimalRow({ now }: { now: AnimalNow }): ReactElement {
@@ -62,18 +62,12 @@ export function AnimalsTable({ animals, sort, order, onSort }: AnimalsTableProps
       <thead>
         <tr>
           {header('tag', 'Tag')}
-          <th scope="col" className="from-medium">
-            Electronic tag
-          </th>
+          <Header className="from-medium">Electronic tag</Header>
           {header('location', 'Where')}
-          <th scope="col" className="from-large">
-            Sex
-          </th>
+          <Header className="from-large">Sex</Header>
           {header('age', 'Age', 'figure from-large')}
           {header('weight', 'Weight', 'figure')}
-          <th scope="col" className="from-large">
-            Weighed
-          </th>
+          <Header className="from-large">Weighed</Header>
           {header('gain', 'Gain', 'figure from-small')}
         </tr>
       </thead>

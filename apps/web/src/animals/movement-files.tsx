@@ -2,7 +2,6 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { recordTitle } from '@stockbook/domain/records/describe';
 import { movementFiles } from '@stockbook/protocol/movement-files';
 import type { ReactElement } from 'react';
-import { api } from '../api/client';
 import { format } from '../api/locale';
 import { FileButtons } from '../downloads/file-buttons';
 import { useSetup } from '../farms/farm-context';
@@ -12,13 +11,8 @@ export function MovementFiles({ record }: { record: StockRecord }): ReactElement
   return (
     <div className="actions">
       <FileButtons
-        files={movementFiles(record, setup.farm).map(({ label, name, mimeType, download }) => ({
-          label,
-          name,
-          spokenLabel: `${label}: ${recordTitle(record, setup, format)}`,
-          type: mimeType,
-          download: () => download(api),
-        }))}
+        files={movementFiles(record, setup.farm)}
+        spoken={(label) => `${label}: ${recordTitle(record, setup, format)}`}
       />
     </div>
   );

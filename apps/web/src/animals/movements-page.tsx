@@ -11,7 +11,7 @@ import { useSetup } from '../farms/farm-context';
 import { farmPath } from '../shell/paths';
 import { Page, PrintButton } from '../ui/page';
 import { Badge, Empty, Loaded } from '../ui/states';
-import { Table } from '../ui/table';
+import { Header, Table } from '../ui/table';
 import { MovementFiles } from './movement-files';
 
 function MovementRow({ record }: { record: StockRecord }): ReactElement {
@@ -53,17 +53,15 @@ export function MovementsPage(): ReactElement {
               <Table label="Movements">
                 <thead>
                   <tr>
-                    <th scope="col">Date</th>
-                    <th scope="col">Movement</th>
-                    <th scope="col" className="figure">
-                      Tags
-                    </th>
+                    <Header>Date</Header>
+                    <Header>Movement</Header>
+                    <Header className="figure">Tags</Header>
                     {movementFacts(records[0], setup).map(({ label }) => (
                       <th key={label} scope="col">
                         {label}
                       </th>
                     ))}
-                    <th scope="col">Files</th>
+                    <Header>Files</Header>
                   </tr>
                 </thead>
                 <tbody>

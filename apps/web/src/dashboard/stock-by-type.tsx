@@ -9,7 +9,7 @@ import { farmPath, recordsPath } from '../shell/paths';
 import { AgeBar, AgeKey } from '../stock/age-bar';
 import { SpeciesRow } from '../stock/species-row';
 import { Section } from '../ui/page';
-import { Table } from '../ui/table';
+import { Header, Table } from '../ui/table';
 
 export function StockByType({ stock }: { stock: StockOnHand }): ReactElement {
   const setup = useSetup();
@@ -31,19 +31,13 @@ export function StockByType({ stock }: { stock: StockOnHand }): ReactElement {
         <Table label="Stock by type">
           <thead>
             <tr>
-              <th scope="col">Stock type</th>
-              <th scope="col" className="from-small">
-                Head by age
-              </th>
-              <th scope="col" className="figure">
-                Average
-              </th>
-              <th scope="col" className="figure">
-                On hand
-              </th>
-              <th scope="col" className="unit">
+              <Header>Stock type</Header>
+              <Header className="from-small">Head by age</Header>
+              <Header className="figure">Average</Header>
+              <Header className="figure">On hand</Header>
+              <Header className="unit">
                 <span className="unseen">Unit</span>
-              </th>
+              </Header>
             </tr>
           </thead>
           <tbody>

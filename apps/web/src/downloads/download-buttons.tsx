@@ -6,7 +6,6 @@ import {
   type ExportQuery,
 } from '@stockbook/protocol/exports';
 import type { ReactElement } from 'react';
-import { api } from '../api/client';
 import { format as reading } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { FileButtons } from './file-buttons';
@@ -22,12 +21,12 @@ export function DownloadButtons({ title = 'Download', ...wanted }: WantedFile): 
   return (
     <FileButtons
       disabled={rangeProblem(wanted) !== undefined}
+      spoken={(label) => `${title} as ${label}`}
       files={(['pdf', 'csv'] as const).map((format) => ({
         label: format.toUpperCase(),
-        spokenLabel: `${title} as ${format.toUpperCase()}`,
         name: exportFileName(farm.name, wanted, format),
-        type: EXPORT_TYPES[format],
-        download: () => downloadExport(api, format, query),
+        mimeType: EXPORT_TYPES[format],
+        download: (client) => downloadExport(client, format, query),
       }))}
     />
   );

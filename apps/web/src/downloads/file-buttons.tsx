@@ -1,35 +1,30 @@
 import { mdiLoading, mdiLockOutline, mdiTrayArrowDown } from '@mdi/js';
 import { hasCode } from '@stockbook/protocol/api-error';
 import { unlocksFeatures } from '@stockbook/protocol/billing';
+import type { OfferedFile } from '@stockbook/protocol/exports';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 import { useProfile } from '../account/session';
+import { api } from '../api/client';
 import { SUBSCRIPTION_PATH } from '../shell/paths';
 import { Icon } from '../ui/art';
 
-interface OfferedFile {
-  label: string;
-  /** Tells a screen reader which file, on a page that offers several. */
-  spokenLabel: string;
-  name: string;
-  type: string;
-  download: () => Promise<Uint8Array>;
-}
-
 interface FileButtonsProps {
   files: readonly OfferedFile[];
+  /** Tells a screen reader which file, on a page that offers several. */
+  spoken: (label: string) => string;
   disabled?: boolean;
 }
 
-async function save({ name, type, download }: OfferedFile): Promise<void> {
-  const href = URL.createObjectURL(new Blob([(await download()) as BlobPart], { type }));
+async function save({ name, mimeType: type, download }: OfferedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([(await download(api)) as BlobPart], { type }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
 
 /** The server decides who may download. A file is fetched whole, so that a failure saves nothing. */
-export function FileButtons({ files, disabled = false }: FileButtonsProps): ReactElement {
+export function FileButtons({ files, spoken, disabled = false }: FileButtonsProps): ReactElement {
   const navigate = useNavigate();
   const unlocked = unlocksFeatures(useProfile().subscription);
   const { mutate, error, isPending, variables } = useMutation({
@@ -52,7 +47,7 @@ export function FileButtons({ files, disabled = false }: FileButtonsProps): Reac
           <button
             key={file.label}
             className="button"
-            aria-label={file.spokenLabel}
+            aria-label={spoken(file.label)}
             aria-busy={busy}
             disabled={isPending || disabled}
             onClick={() => mutate(file)}

@@ -9,7 +9,7 @@ import { useAddress } from '../shell/use-address';
 import { SearchField } from '../ui/controls';
 import { Page } from '../ui/page';
 import { Badge, Empty, Loaded, Loading } from '../ui/states';
-import { Table } from '../ui/table';
+import { Header, Table } from '../ui/table';
 import { BackupBadge } from './backup-badge';
 
 function FarmRow({
@@ -79,16 +79,10 @@ function FarmList({ listings }: { listings: FarmListing[] }): ReactElement {
         <Table label="Farms">
           <thead>
             <tr>
-              <th scope="col">Farm</th>
-              <th scope="col" className="figure">
-                Head on hand
-              </th>
-              <th scope="col" className="figure">
-                To reconcile
-              </th>
-              <th scope="col" className="figure from-small">
-                Backup
-              </th>
+              <Header>Farm</Header>
+              <Header className="figure">Head on hand</Header>
+              <Header className="figure">To reconcile</Header>
+              <Header className="figure from-small">Backup</Header>
             </tr>
           </thead>
           <tbody>

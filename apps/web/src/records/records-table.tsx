@@ -12,7 +12,7 @@ import { format } from '../api/locale';
 import { useSetup } from '../farms/farm-context';
 import { Icon } from '../ui/art';
 import { Badge } from '../ui/states';
-import { type Order, SortHeader, Table } from '../ui/table';
+import { Header, type Order, SortHeader, Table } from '../ui/table';
 
 export interface Sorting {
   sort: RecordSort;
@@ -147,21 +147,15 @@ export function RecordsTable({
           {header('kind', 'Kind', 'asc')}
           {header('stockType', 'Stock type', 'asc')}
           {header('quantity', 'Quantity', 'desc', 'figure')}
-          <th scope="col" className="unit from-small">
+          <Header className="unit from-small">
             <span className="unseen">Unit</span>
-          </th>
+          </Header>
           {header('location', 'Location', 'asc', 'from-medium')}
           {header('contact', 'Contact', 'desc', 'from-laptop')}
-          <th scope="col" className="from-laptop">
-            Reference
-          </th>
-          <th scope="col" className="figure from-medium">
-            Average weight
-          </th>
+          <Header className="from-laptop">Reference</Header>
+          <Header className="figure from-medium">Average weight</Header>
           {header('net', 'Net', 'desc', 'figure from-small')}
-          <th scope="col" className="from-medium">
-            Status
-          </th>
+          <Header className="from-medium">Status</Header>
         </tr>
       </thead>
       <tbody>

@@ -27,7 +27,7 @@ import { useAddress } from '../shell/use-address';
 import { DateField, Segmented } from '../ui/controls';
 import { Page, PrintButton, Section } from '../ui/page';
 import { Badge, Empty, Loaded } from '../ui/states';
-import { Table } from '../ui/table';
+import { Header, Table } from '../ui/table';
 import { AgeBar, AgeKey } from './age-bar';
 import { SpeciesRow } from './species-row';
 
@@ -104,25 +104,17 @@ function StockTable({ stock, by }: { stock: StockOnHand; by: Grouping }): ReactE
       <Table label="Stock on hand">
         <thead>
           <tr>
-            <th scope="col">{by.heading}</th>
-            <th scope="col" className="figure">
-              On hand
-            </th>
-            <th scope="col" className="unit">
+            <Header>{by.heading}</Header>
+            <Header className="figure">On hand</Header>
+            <Header className="unit">
               <span className="unseen">Unit</span>
-            </th>
-            <th scope="col" className="figure">
-              Average weight
-            </th>
-            <th scope="col" className="from-large">
+            </Header>
+            <Header className="figure">Average weight</Header>
+            <Header className="from-large">
               <span className="unseen">Weighed</span>
-            </th>
-            <th scope="col" className="from-small">
-              Age
-            </th>
-            <th scope="col" className="from-small">
-              Age bands
-            </th>
+            </Header>
+            <Header className="from-small">Age</Header>
+            <Header className="from-small">Age bands</Header>
           </tr>
         </thead>
         <tbody>

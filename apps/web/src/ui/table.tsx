@@ -23,12 +23,17 @@ export function Table({ label, children }: PropsWithChildren<{ label: string }>)
   );
 }
 
-interface SortHeaderProps extends PropsWithChildren {
+type HeaderProps = PropsWithChildren<{ className?: string }>;
+
+export function Header(props: HeaderProps): ReactElement {
+  return <th scope="col" {...props} />;
+}
+
+interface SortHeaderProps extends HeaderProps {
   /** Absent when the table is sorted by another column. */
   order: Order | undefined;
   /** Figures and dates start with the largest, and names with A. */
   first: Order;
-  className?: string;
   onSort: (order: Order) => void;
 }
 

@@ -1,6 +1,6 @@
 import { refuse } from '@stockbook/domain/values/refusal';
 import { hasCode } from '@stockbook/protocol/api-error';
-import type { Client } from '@stockbook/protocol/client';
+import type { OfferedFile } from '@stockbook/protocol/exports';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useApi } from '@/features/account/session-context';
@@ -14,13 +14,6 @@ import { Button, type ButtonProps, ButtonRow } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 
 const OFFLINE = 'You are offline. Files are made from your backup, so export when you have signal.';
-
-interface OfferedFile {
-  label: string;
-  name: string;
-  mimeType: string;
-  download: (api: Client) => Promise<Uint8Array>;
-}
 
 interface FileButtonsProps extends Pick<ButtonProps, 'variant'> {
   files: readonly OfferedFile[];
