@@ -117,6 +117,7 @@ async function fillFirstAccount() {
     },
     code: [code, '123456'],
     tenantId: xero.world.organisations[0].tenantId,
+    ...{ fetchedTo: 1, ledgerVersion: 1 },
     which: 'early',
     startedFromId: parentId,
     ...{ day: device.today(), from: '2020-01-01', to: device.today(), after: 0, cursors: [[]] },

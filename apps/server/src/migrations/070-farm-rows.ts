@@ -58,7 +58,8 @@ export default `
   ALTER TABLE farms ADD property_number text;
   ALTER TABLE contacts ADD property_number text;
   ALTER TABLE transactions ADD animals text, ADD declaration text, ADD reported_on date;
-  ALTER TABLE ledger_checkpoints ADD passages text NOT NULL DEFAULT '[]';
+  ALTER TABLE ledger_checkpoints
+    ADD passages text NOT NULL DEFAULT '[]', ADD findings text NOT NULL DEFAULT '[]';
   CREATE INDEX listings ON transactions (farm_id, date) WHERE animals IS NOT NULL;
   ${farmTable(
     'animals',

@@ -4,6 +4,8 @@ import type { Database } from '../db/database';
 import { readRowsById } from '../farms/read-rows';
 import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
+import { readOldYears } from '../view/old-years';
+import { inSnapshot } from '../view/snapshot';
 import { latestCursor, requireCursors } from './cursors';
 import { deleteFarm, forgetDeletion } from './delete-farm';
 import { enrolDevice, passFor, requireFetchRight } from './devices';
@@ -70,6 +72,14 @@ export function serveSync(parts: FeatureParts): void {
     const pages = await planPages(db, farmId, { after: 0, until: cursor.changeNumber });
     const pageEnds = pages.map(({ last }) => last);
     return { pass: passFor(secret, farmId, deviceId), cursor, pageEnds };
+  });
+  serve(routes.fetchOldYears, async (call) => {
+    const { farmId, body } = call;
+    await requireFetchRight(parts, call, body);
+    return inSnapshot(db, async (snapshot) => {
+      await requireCursors(snapshot, farmId, body.cursors);
+      return readOldYears(snapshot, farmId, body);
+    });
   });
 
   serve(routes.deleteBackup, (call) => deleteFarm(parts, call));

@@ -2,6 +2,7 @@ import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/check
 import type { Holding } from '@stockbook/domain/ledger/holding';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
 import type { Passage } from '@stockbook/domain/ledger/tagged/passage';
+import { watchTrail } from '@stockbook/domain/ledger/trail';
 import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
 import type { KnownChanges } from '@stockbook/domain/reports/stock';
 import {
@@ -113,19 +114,26 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
   const next = { from: first, to: earlierDay(addMonths(first, MONTHS_AT_ONCE), wanted) };
   const checkpoints: Built['checkpoints'] = [];
   let changes: StockChanges = {};
-  const passages: Passage[] = [];
+  const trail = watchTrail();
   const keep = (month: Day, held: Holding[]): void => {
+    const { findings, passages } = trail.take();
     const parts = {
       ...encodeCheckpoint(held, month),
       changes: JSON.stringify(changes),
-      passages: JSON.stringify(passages.splice(0)),
+      findings: JSON.stringify(findings),
+      passages: JSON.stringify(passages),
     };
     checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
     changes = {};
   };
+  const ofChanges = noteChanges(() => changes);
   await buildCheckpoints(start, next, source.records, keep, {
-    ...noteChanges(() => changes),
-    passed: (passage) => passages.push(passage),
+    ...ofChanges,
+    ...trail.observer,
+    applied(record) {
+      ofChanges.applied?.(record);
+      trail.observer.applied?.(record);
+    },
   });
   return { changeNumber: farm.last_change, checkpoints };
 }

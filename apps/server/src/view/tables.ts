@@ -10,7 +10,8 @@ declare module '../db/tables' {
       stocked: string;
       emptied: string;
       changes: string;
-      /** The month before's `Passage`s, as JSON. */
+      /** The month before's `Trail`, as JSON. */
+      findings: string;
       passages: string;
     };
     farm_backups: { farm_id: string; finished_at: number };

@@ -49,6 +49,11 @@ export function downloadedShare({ ranges }: Download): number {
   return (DOWNLOAD_SHARE * sumOf(ranges, shareOf)) / Math.max(1, ranges.length - 1);
 }
 
+/** The last change that a download which has ended holds. */
+export function downloadedTo({ ranges }: Download): number {
+  return ranges.at(-1)?.next.after ?? 0;
+}
+
 /** Takes up the download that has begun, or else begins one. */
 export async function readyDownload(
   { device, client, farmId }: SyncTarget,
@@ -100,15 +105,14 @@ export async function downloadRanges(
       taken.add(from);
       const page = await fetchPage(target, asked, { ...range.next, until }, allowance);
       const { next, cursor } = page;
+      // Outside the store's turn, so that SQLite's thread can meanwhile write the page before.
+      const tables = Object.entries(page.rows).map(
+        ([table, rows]) => [table, JSON.stringify(unpackRows(rows))] as const,
+      );
       download = await device.store.writeRepeatable(async (sql) => {
         const before = await requireDownload(sql, farmId);
-        for (const [table, rows] of Object.entries(page.rows)) {
-          await putRows(
-            { sql, farmId, copy: before.copy },
-            table,
-            JSON.stringify(unpackRows(rows)),
-          );
-        }
+        for (const [table, json] of tables)
+          await putRows({ sql, farmId, copy: before.copy }, table, json);
         const after = {
           ...before,
           cursors: cursorsAfter(before.cursors, asked.cursors, cursor),

@@ -48,6 +48,12 @@ export async function hasWaitingRows({ sql, copy }: FarmCopy): Promise<boolean> 
   return (await sql.all(query, [copy])).length > 0;
 }
 
+/** Refused rows count too. */
+export async function hasQueued({ sql, copy }: FarmCopy, table: string): Promise<boolean> {
+  const query = 'SELECT 1 FROM outbox WHERE copy = ? AND table_name = ? LIMIT 1';
+  return (await sql.all(query, [copy, table])).length > 0;
+}
+
 /** It rises with every change made on this device, and never falls. */
 export async function readLastEntry(sql: Sqlite): Promise<number> {
   const query = `SELECT seq AS value FROM sqlite_sequence WHERE name = 'outbox'`;

@@ -1,8 +1,9 @@
+import { RECORDS } from '@stockbook/domain/model/tables';
 import { ApiError, hasCode } from '@stockbook/protocol/api-error';
 import type { Client } from '@stockbook/protocol/client';
 import { countRefused } from '../attention/refused-rows';
 import { type Device, newWriterId, readFarm, readFarmUpdate } from '../device';
-import { buildLedger } from '../ledger/rebuild';
+import { buildLedger, type OldYears } from '../ledger/whole-farm';
 import { compareMedia } from '../media/media-state';
 import { describeWaiting, readWaitingMedia } from '../media/waiting-media';
 import { type FarmCopy, findLiveCopy, removeCopy } from '../store/farm-copy';
@@ -11,13 +12,15 @@ import { carryOutbox, discardUnsent } from './carry-over';
 import {
   type Download,
   DOWNLOAD_SHARE,
+  downloadedTo,
   downloadRanges,
   readyDownload,
   requireDownload,
   storedDownload,
 } from './download';
+import { askForOldYears } from './old-years';
 import { withFarmLock, type SyncTarget, refreshOutboxCounts } from './sync-target';
-import { countWaiting, readLastEntry, type RowCounts, rowCounts } from './outbox';
+import { countWaiting, hasQueued, readLastEntry, type RowCounts, rowCounts } from './outbox';
 import { updateBackupHistory } from './runs';
 import { mayPass } from './schedule';
 import { checkServer } from './send';
@@ -63,11 +66,13 @@ export function findUnsent(device: Device, client: Client, farmId: string): Prom
 /** The one transaction in which the downloaded copy becomes the farm. */
 async function swapIn(
   { device, farmId }: SyncTarget,
+  oldYears: OldYears | undefined,
   { onProgress }: RestoreOptions,
 ): Promise<void> {
   await device.store.write(
     async (sql) => {
-      const { copy, ranges, discardTo, ...sender } = await requireDownload(sql, farmId);
+      const download = await requireDownload(sql, farmId);
+      const { copy, discardTo } = download;
       const restored = { sql, farmId, copy };
       const replaced = await findLiveCopy(sql, farmId);
       if (replaced) {
@@ -76,11 +81,17 @@ async function swapIn(
       }
       await sql.run('UPDATE farm_copies SET live = 0 WHERE farm_id = ?', [farmId]);
       await sql.run('UPDATE farm_copies SET live = 1 WHERE copy = ?', [copy]);
-      await buildLedger(restored, (done) =>
+      // The server's figures know nothing of records that it has not been sent.
+      const hasUnsent = await hasQueued(restored, RECORDS);
+      await buildLedger(restored, hasUnsent ? undefined : oldYears, (done) =>
         onProgress?.(DOWNLOAD_SHARE + done * (1 - DOWNLOAD_SHARE)),
       );
-      const fetchedTo = ranges.at(-1)?.next.after ?? 0;
-      await storedSyncState(farmId).write(sql, { ...senderOf(sender), fetchedTo, ownChanges: [] });
+      const fetchedTo = downloadedTo(download);
+      await storedSyncState(farmId).write(sql, {
+        ...senderOf(download),
+        fetchedTo,
+        ownChanges: [],
+      });
       await storedDownload(farmId).write(sql, undefined);
       await updateBackupHistory(restored, {
         syncedAt: device.now(),
@@ -140,11 +151,12 @@ async function downloadAndSwap(target: SyncTarget, options: RestoreOptions): Pro
   // Until here the farm's backups go on, and what they have sent is in the open range.
   await withFarmLock(target, async () => {
     await downloadRanges(target, 'open');
+    const oldYears = await askForOldYears(target);
     // What the server has lost since it was last asked counts as unsent, and so survives.
     if (await device.store.read((sql) => findLiveCopy(sql, farmId))) {
       await retryIfServerIsBehind(target, () => checkServer(target));
     }
-    await swapIn(target, options);
+    await swapIn(target, oldYears, options);
   });
 }
 

@@ -2,11 +2,16 @@ import {
   type Checkpoint,
   encodeCheckpoint,
   type Extent,
-  januaryOf,
   loadCheckpoint,
 } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { type Day, earlierDay, FIRST_DAY, startOfMonth } from '@stockbook/domain/values/day';
+import {
+  type Day,
+  type DayRange,
+  earlierDay,
+  FIRST_DAY,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import type { FarmCopy } from '../store/farm-copy';
 import { farmSetting, type Setting } from '../store/settings';
@@ -17,9 +22,13 @@ import { selectValue, type SqlValue } from '../store/sqlite';
  * had ever had stock as the month began.
  */
 
-/** After a restore or an upgrade, the years before this January have only their first checkpoint so far. */
-export const monthlyFrom = ({ farmId }: FarmCopy): Setting<Day> =>
-  farmSetting(farmId, 'monthlyFrom');
+/** After a restore or an upgrade, the months between these two have none yet. */
+export const checkpointGap = ({ farmId }: FarmCopy): Setting<DayRange> =>
+  farmSetting(farmId, 'checkpointGap');
+
+export function isInGap(gap: DayRange | undefined, month: Day): gap is DayRange {
+  return !!gap && gap.from < month && month < gap.to;
+}
 
 /** A condition on `stock_type_id`, for the value that `stockTypeFilter` gives as `?2`. */
 export const OF_STOCK_TYPES = '(?2 IS NULL OR stock_type_id IN (SELECT value FROM json_each(?2)))';
@@ -35,7 +44,8 @@ export async function readLedgerMonth({ sql, copy }: FarmCopy): Promise<Day> {
 
 export async function checkpointMonth(farm: FarmCopy, day: Day): Promise<Day> {
   const month = earlierDay(startOfMonth(day), await readLedgerMonth(farm));
-  return month < ((await monthlyFrom(farm).read(farm.sql)) ?? month) ? januaryOf(month) : month;
+  const gap = await checkpointGap(farm).read(farm.sql);
+  return isInGap(gap, month) ? gap.from : month;
 }
 
 /** The latest checkpoint on or before `day`. */

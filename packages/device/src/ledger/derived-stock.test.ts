@@ -4,7 +4,8 @@ import { testFarm } from '../../../../test/support/test-farm';
 import { readFarm, showNewDay } from '../device';
 import { changeFarm } from '../farm-change';
 import { readMapPlaces } from '../map/places';
-import { buildLedger, fillOldCheckpoints, rebuildLedger } from './rebuild';
+import { rebuildLedger } from './rebuild';
+import { buildLedger, fillOldCheckpoints } from './whole-farm';
 
 test('a record that a wrong clock dated ahead counts only once its day has come', async () => {
   let nowMs = new Date(2026, 2, 1, 12).getTime();

@@ -1,20 +1,19 @@
-import { januaryOf, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
+import type { Checkpoint } from '@stockbook/domain/ledger/checkpoint';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
 import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
+import { watchTrail } from '@stockbook/domain/ledger/trail';
 import {
-  addMonths,
   type Day,
   daysBetween,
   FIRST_DAY,
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
-import { type FarmCopy, liveCopies } from '../store/farm-copy';
-import { setting } from '../store/settings';
-import type { Store } from '../store/store';
+import type { FarmCopy } from '../store/farm-copy';
 import {
+  checkpointGap,
   checkpointMonth,
-  monthlyFrom,
+  isInGap,
   OF_STOCK_TYPES,
   readCheckpoint,
   readLedgerMonth,
@@ -23,7 +22,7 @@ import {
 } from './checkpoints';
 import { readInOrder, readListingTypes, readReclassPairs, readSpan } from './read-records';
 import { writeHoldings } from './holdings';
-import { observeForStore } from './observe';
+import { writeTrail } from './trail';
 
 /** A tag can turn up under any type, so a record that lists one may take it from any that has tags. */
 async function readTypesJoinedByTags(farm: FarmCopy, month: Day): Promise<string[]> {
@@ -56,6 +55,8 @@ export async function withRelatedTypes(
 
 interface Rebuild {
   from?: Day;
+  /** To start from, in place of a stored one. */
+  checkpoint?: Checkpoint;
   changedTypeIds?: Iterable<string>;
   onProgress?: (fraction: number) => void;
 }
@@ -63,7 +64,7 @@ interface Rebuild {
 /** Derives the checkpoints and current holdings again, from the month of `from` on. */
 export async function rebuildLedger(
   farm: FarmCopy,
-  { from = FIRST_DAY, changedTypeIds, onProgress }: Rebuild = {},
+  { from = FIRST_DAY, checkpoint, changedTypeIds, onProgress }: Rebuild = {},
 ): Promise<void> {
   const { sql, copy } = farm;
   const ledgerMonth = await readLedgerMonth(farm);
@@ -75,7 +76,7 @@ export async function rebuildLedger(
       ? await withRelatedTypes(farm, from, changedTypeIds)
       : undefined;
 
-  const start = await readCheckpoint(farm, from, typeIds, 'everHeld');
+  const start = checkpoint ?? (await readCheckpoint(farm, from, typeIds, 'everHeld'));
   const ofTypes = [copy, stockTypeFilter(typeIds)];
   await sql.run(`DELETE FROM holdings WHERE copy = ?1 AND ${OF_STOCK_TYPES}`, ofTypes);
   await sql.run(`DELETE FROM checkpoints WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month > ?3`, [
@@ -89,8 +90,8 @@ export async function rebuildLedger(
     ]);
   }
 
-  const everyMonthFrom = (await monthlyFrom(farm).read(sql)) ?? FIRST_DAY;
-  const { observer, write } = observeForStore(farm);
+  const gap = await checkpointGap(farm).read(sql);
+  const { observer, take } = watchTrail();
   const records: LedgerSource['records'] = (range) => readInOrder(farm, range, typeIds);
   const ledger = await buildCheckpoints(
     start,
@@ -98,60 +99,13 @@ export async function rebuildLedger(
     records,
     (month, held) => {
       onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
-      const wanted = month >= everyMonthFrom || month === januaryOf(month);
-      return wanted && writeCheckpoint(farm, month, held);
+      return isInGap(gap, month) || writeCheckpoint(farm, month, held);
     },
     observer,
   );
   for (const record of await records({ from: lastMonth, to: span.to }))
     ledger.apply(record, observer);
-  await write();
+  await writeTrail(farm, take());
   await writeHoldings(farm, ledger.everHeld());
   await sql.run('UPDATE farm_copies SET ledger_month = ? WHERE copy = ?', [lastMonth, copy]);
-}
-
-/** Derives a whole farm's stock. Older years' monthly checkpoints are left for `fillOldCheckpoints`. */
-export async function buildLedger(
-  farm: FarmCopy,
-  onProgress?: Rebuild['onProgress'],
-): Promise<void> {
-  const span = await readSpan(farm);
-  const recent = span && januaryOf(addMonths(span.to, -12));
-  await monthlyFrom(farm).write(farm.sql, recent && span.from < recent ? recent : undefined);
-  await rebuildLedger(farm, { onProgress });
-}
-
-async function fillYearBefore(farm: FarmCopy, january: Day): Promise<void> {
-  const year = { from: addMonths(january, -12), to: addMonths(january, -1) };
-  await buildCheckpoints(
-    await readCheckpoint(farm, year.from, undefined, 'everHeld'),
-    year,
-    (range) => readInOrder(farm, range),
-    (month, held) => writeCheckpoint(farm, month, held),
-  );
-  const more = ((await readSpan(farm))?.from ?? year.from) < year.from;
-  await monthlyFrom(farm).write(farm.sql, more ? year.from : undefined);
-}
-
-/** Writes the monthly checkpoints of one year that lacks them. False when none did. */
-export function fillOldCheckpoints(store: Store): Promise<boolean> {
-  return store.writeRepeatable(async (sql) => {
-    for (const farm of await liveCopies(sql)) {
-      const january = await monthlyFrom(farm).read(sql);
-      if (!january) continue;
-      await fillYearBefore(farm, january);
-      return true;
-    }
-    return false;
-  });
-}
-
-const storedLedgerVersion = setting<number>('ledgerVersion');
-
-export async function rebuildOutdatedLedgers(store: Store): Promise<void> {
-  if ((await store.read((sql) => storedLedgerVersion.read(sql))) === LEDGER_VERSION) return;
-  await store.write(async (sql) => {
-    for (const farm of await liveCopies(sql)) await buildLedger(farm);
-    await storedLedgerVersion.write(sql, LEDGER_VERSION);
-  });
 }

@@ -2,6 +2,7 @@ import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
 import { comparePositions, destinationOf } from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
+import { watchTrail } from '@stockbook/domain/ledger/trail';
 import type { Row } from '@stockbook/domain/model/row';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { startOfMonth } from '@stockbook/domain/values/day';
@@ -9,9 +10,9 @@ import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
 import { countRecordsFrom } from './read-records';
-import { observeForStore } from './observe';
 import { readHoldingsFor, writeHoldings } from './holdings';
 import { rebuildLedger } from './rebuild';
+import { writeTrail } from './trail';
 
 export interface RowChange<Changed extends Row> {
   before?: Changed;
@@ -60,9 +61,9 @@ export class LedgerUpkeep extends Outdated {
   private async append(): Promise<Balance[]> {
     const { places, holdings } = await readHoldingsFor(this.farm, this.versions);
     const ledger = new Ledger(holdings);
-    const { observer, write } = observeForStore(this.farm);
+    const { observer, take } = watchTrail();
     for (const record of this.versions) ledger.apply(record, observer);
-    await write();
+    await writeTrail(this.farm, take());
     const changed = places.map((place) => ledger.holding(place));
     await writeHoldings(this.farm, changed);
     return changed.map(balanceOf);

@@ -23,7 +23,8 @@ export function readBreeding(
   return selectBodies(
     sql,
     `SELECT body FROM records INDEXED BY breeding
-     WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
+     WHERE (kind = 'mating' OR kind = 'scanning' OR kind = 'birth' OR kind = 'weaning'
+         OR kind IN ('purchase', 'sale') AND body ->> '$.inYoung')
        AND deleted_at IS NULL AND copy = ? AND date BETWEEN ? AND ?
        AND (kind <> 'birth' OR date >= ?)`,
     [copy, from, to, birthsFrom],

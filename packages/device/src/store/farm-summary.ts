@@ -48,7 +48,7 @@ const COUNTS = `SELECT
 
 const RARER_KINDS = `SELECT value AS kind FROM json_each(?2) AS wanted WHERE EXISTS (
   SELECT 1 FROM records INDEXED BY rarer_kinds WHERE copy = ?1 AND records.kind = wanted.value
-    AND deleted_at IS NULL AND records.kind NOT IN ('${EVERYDAY_KINDS.join("', '")}'))`;
+    AND deleted_at IS NULL AND ${EVERYDAY_KINDS.map((kind) => `records.kind <> '${kind}'`).join(' AND ')})`;
 
 export async function readFarmSummary(farm: FarmCopy): Promise<FarmSummary> {
   const [counts] = await farm.sql.all<Omit<FarmSummary, 'farm' | 'rarerKinds'>>(COUNTS, [

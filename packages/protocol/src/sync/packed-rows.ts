@@ -48,22 +48,34 @@ function shorten({ field, values }: Column, texts: Map<string, number>): Column 
   return { field, kind: 'texts', values: once };
 }
 
+/** The fields of a row so far. Following these is quicker than naming each row's shape. */
+interface Path {
+  /** Of the last field's column. */
+  values: unknown[];
+  onward: Map<string, Path>;
+  shape?: number;
+}
+
 export function packRows(rows: readonly object[]): PackedRows {
   const columns: Column[] = [];
   const placeOf = (field: string): number => {
     const place = columns.findIndex((column) => column.field === field);
     return place >= 0 ? place : columns.push({ field, kind: 'plain', values: [] }) - 1;
   };
+  const extend = ({ onward }: Path, field: string): Path => {
+    const path = { values: (columns[placeOf(field)] as Column).values, onward: new Map() };
+    onward.set(field, path);
+    return path;
+  };
+  const start: Path = { values: [], onward: new Map() };
   const shapes: number[][] = [];
-  const shapeByFields = new Map<string, number>();
-  const rowShapes = rows.map((row) => {
-    const fields = Object.keys(row);
-    const name = fields.join('\0');
-    const shape = shapeByFields.get(name) ?? shapes.push(fields.map(placeOf)) - 1;
-    shapeByFields.set(name, shape);
-    const values: unknown[] = Object.values(row);
-    shapes[shape]?.forEach((place, at) => columns[place]?.values.push(values[at]));
-    return shape;
+  const rowShapes = (rows as AnyRow[]).map((row) => {
+    let path = start;
+    for (const field in row) {
+      path = path.onward.get(field) ?? extend(path, field);
+      path.values.push(row[field]);
+    }
+    return (path.shape ??= shapes.push(Object.keys(row).map(placeOf)) - 1);
   });
   const texts = new Map<string, number>();
   return { columns: columns.map((column) => shorten(column, texts)), shapes, rows: rowShapes };

@@ -1,4 +1,4 @@
-import { id, moment } from '@stockbook/domain/model/fields';
+import { day, id, moment } from '@stockbook/domain/model/fields';
 import { TABLE_NAMES } from '@stockbook/domain/model/tables';
 import { type } from 'arktype';
 import { route } from '../route';
@@ -126,6 +126,27 @@ export const startRestore = route({
     pageEnds: changeNumber.array(),
   }),
 });
+
+export const fetchOldYears = route({
+  ...ofRows,
+  path: '/farms/:farmId/restore/old-years',
+  summary: 'What the records before a January come to, so that a restore need not replay them',
+  /** `fetchedTo` is the device's last change, and `day` the latest January that it can use. */
+  body: senderSchema.merge({ fetchedTo: changeNumber, ledgerVersion: 'number.integer', day }),
+  /** Empty unless the server has that worked out for just those changes, by the same rules. */
+  reply: type({
+    'oldYears?': {
+      day,
+      stocked: 'string',
+      emptied: 'string',
+      findings: 'unknown[]',
+      passages: 'unknown[]',
+    },
+  }),
+});
+
+export type OldYearsRequest = typeof fetchOldYears.body.infer;
+export type OldYearsReply = typeof fetchOldYears.reply.infer;
 
 export const deleteBackup = route({
   ...ofFarm,

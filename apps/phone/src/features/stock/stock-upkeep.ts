@@ -1,5 +1,5 @@
 import { showNewDay } from '@stockbook/device/device';
-import { fillOldCheckpoints } from '@stockbook/device/ledger/rebuild';
+import { fillOldCheckpoints } from '@stockbook/device/ledger/whole-farm';
 import { useEffect, useRef } from 'react';
 import { useDevice } from '@/services/device';
 import { useToday } from '@/services/today';

@@ -55,11 +55,13 @@ export const FORMAT_2 = `
     WHERE kind = 'opening' AND deleted_at IS NULL;
   CREATE INDEX valuations ON records (copy, stock_type_id, date)
     WHERE kind = 'valuation' AND deleted_at IS NULL;
+  -- In an index, SQLite builds an IN list of more than two afresh for every row that is stored.
   CREATE INDEX breeding ON records (copy, date, kind)
-    WHERE (kind IN ('mating', 'scanning', 'birth', 'weaning') OR body ->> '$.inYoung')
-      AND deleted_at IS NULL;
+    WHERE (kind = 'mating' OR kind = 'scanning' OR kind = 'birth' OR kind = 'weaning'
+      OR kind IN ('purchase', 'sale') AND body ->> '$.inYoung') AND deleted_at IS NULL;
   CREATE INDEX rarer_kinds ON records (copy, kind) WHERE deleted_at IS NULL
-    AND kind NOT IN ('birth', 'death', 'transfer', 'weighing', 'purchase', 'sale');
+    AND kind <> 'birth' AND kind <> 'death' AND kind <> 'transfer' AND kind <> 'weighing'
+    AND kind <> 'purchase' AND kind <> 'sale';
 
   CREATE INDEX listings ON records (copy, date, kind, deleted_at)
     WHERE json_type(body, '$.animals') IS NOT NULL;
