@@ -65,31 +65,33 @@ export async function upsertRows(
   return json.length;
 }
 
-function cellOf({ type }: Column, value: unknown): unknown {
-  if (value === undefined) return undefined;
+function cellOf({ type }: Column, value: unknown): string {
+  if (value === undefined) return '';
   if (type === 'jsonb') return quoteForCopy(JSON.stringify(value));
-  return type === 'text' ? quoteForCopy(value as string) : value;
+  return type === 'text' ? quoteForCopy(value as string) : `${value as string | number}`;
 }
 
 /** With only the columns that some row has, since a batch uses few of the many. */
 function csvOf(table: TableName, rows: readonly Row[]): { columns: Column[]; lines: string[] } {
   const derived = derivedColumns(table);
   const columns: Column[] = [...derived, EXTRA];
+  const blanks = columns.map(() => '');
   const places = new Map<string, number>();
   function addPlace(field: string): number {
     const column = LAYOUTS[table].columns.find((each) => each.field === field);
     const place = column ? columns.push(column) - 1 : derived.length;
     places.set(field, place);
+    blanks[place] = '';
     return place;
   }
 
   const cellsByRow = rows.map((row: Row & Record<string, unknown>) => {
-    const cells = derived.map((column) => cellOf(column, column.of(row)));
-    cells.length = columns.length;
+    const cells = blanks.slice();
+    derived.forEach((column, place) => (cells[place] = cellOf(column, column.of(row))));
     for (const field in row) {
       const place = places.get(field) ?? addPlace(field);
       const column = columns[place] ?? EXTRA;
-      cells[place] ??= cellOf(column, column === EXTRA ? extraOf(table, row) : row[field]);
+      cells[place] ||= cellOf(column, column === EXTRA ? extraOf(table, row) : row[field]);
     }
     return cells;
   });

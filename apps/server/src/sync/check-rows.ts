@@ -43,10 +43,14 @@ function limitProblem(table: TableName, row: Row): string | undefined {
   if (nestsDeeperThan(SYNC_LIMITS.rowNesting + wrappings, row)) {
     return `This is nested more than ${SYNC_LIMITS.rowNesting} levels deep.`;
   }
-  if (JSON.stringify(row).length > SYNC_LIMITS.rowSize * (1 + wrappings)) {
+  const json = JSON.stringify(row);
+  if (json.length > SYNC_LIMITS.rowSize * (1 + wrappings)) {
     return `This is larger than the limit of ${SYNC_LIMITS.rowSize / 1000} kB.`;
   }
-  return isStorable(row) ? undefined : 'This has a character that cannot be saved.';
+  // JSON escapes every character that cannot be stored, so few rows need the walk.
+  return !json.includes('\\u') || isStorable(row)
+    ? undefined
+    : 'This has a character that cannot be saved.';
 }
 
 /** Why the server will not store this row, if it will not. */

@@ -29,8 +29,9 @@ function textsIn(value: unknown): string[] {
 
 /** What a search finds in the record itself, apart from the names that it refers to. */
 export function ownWords(record: StockRecord): string {
-  const given = SEARCHED_FIELDS.map((field) => record[field]).filter(Boolean);
-  return given.length > 0 ? searchKey(textsIn(given).join(' ')) : '';
+  const texts: string[] = [];
+  for (const field of SEARCHED_FIELDS) if (record[field]) texts.push(...textsIn(record[field]));
+  return texts.length > 0 ? searchKey(texts.join(' ')) : '';
 }
 
 export function searchedTotals(record: StockRecord): number[] {
