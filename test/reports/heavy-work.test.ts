@@ -17,7 +17,7 @@ const log = createLogger({ level: 'error' }, { write: (line) => logged.push(JSON
 const app = await createApp({ log, appOrigins: [] });
 const serve = routeServer(app, async (_route, { headers }) => ({ userId: headers.from }), []);
 const workers = { ...sourceWorkers(databaseUrl), file: new URL('test-jobs.ts', import.meta.url) };
-serveJobs({ app, serve, workers }, TEST_JOBS);
+const runAhead = serveJobs({ app, serve, workers }, TEST_JOBS);
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
 afterAll(async () => {
   app.server.closeAllConnections();
@@ -51,6 +51,19 @@ const hangUp = () => held.splice(0).forEach((request) => request.destroy());
 afterEach(async () => {
   hangUp();
   await expect.poll(underWay).toBe(0);
+});
+
+test('work ahead gives its thread to a request, and then goes on to its end', async () => {
+  await sql`CREATE TABLE steps (thread integer)`.execute(db);
+  const threads = async () => (await sql`SELECT thread FROM steps`.execute(db)).rows;
+  runAhead(TEST_JOBS.find(({ route }) => route.path === '/steps').route, {});
+  await expect.poll(threads).not.toEqual([]);
+  const [first] = await threads();
+
+  expect(await (await ask('jo', '/thread')).json()).toEqual(first);
+  const { length } = await threads();
+  await expect.poll(async () => (await threads()).length).toBeGreaterThan(length + 1);
+  await sql`INSERT INTO steps VALUES (NULL)`.execute(db);
 });
 
 test('an account’s reports take turns, hold nobody else up, and stop when it has gone', async () => {

@@ -1,3 +1,4 @@
+import { threadId } from 'node:worker_threads';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { openDatabase } from '@stockbook/server/db/database';
 import { job } from '@stockbook/server/workers/job';
@@ -20,6 +21,14 @@ export const TEST_JOBS = [
   job(at('/endless-report'), forEver),
   job(at('/endless-file', 'bytes'), forEver),
   job(at('/report'), async ({ userId }) => ({ userId })),
+  job(at('/thread'), async () => ({ thread: threadId })),
+  // It ends when the test adds a step with no thread.
+  job(at('/steps'), async ({ db }) => {
+    const step = sql`INSERT INTO steps SELECT ${threadId} FROM pg_sleep(0.02)
+      WHERE NOT EXISTS (SELECT 1 FROM steps WHERE thread IS NULL)`;
+    while ((await step.execute(db)).numAffectedRows);
+    return {};
+  }),
   job(at('/refused'), async () => refuse('to', 'A report needs its last day.')),
   job(at('/broken', 'bytes'), async ({ db, write }) => {
     await write(['The first page']);

@@ -45,6 +45,14 @@ export interface Task {
   gone: Int32Array;
 }
 
+export function newTask(index: number, call: object): Task {
+  return { index, call, gone: new Int32Array(new SharedArrayBuffer(4)) };
+}
+
+export function stopTask({ gone }: Task): void {
+  Atomics.store(gone, 0, 1);
+}
+
 export type Made = { json: Uint8Array<ArrayBuffer> } | ({ file: FileHandle } & Download);
 
 /** What comes back. An error loses its own fields on the way, so they travel beside it. */

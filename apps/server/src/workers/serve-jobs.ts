@@ -4,11 +4,11 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Route } from '@stockbook/protocol/route';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { Serve } from '../http/serve';
-import { type Job, makesFile, type Outcome, type Task } from './job';
+import { type Job, makesFile, newTask, type Outcome, stopTask, type Task } from './job';
 import { Turns } from './turns';
+import { WorkAhead } from './work-ahead';
 
 export interface WorkerSettings {
   /** The address of worker.ts, or of what was built from it. */
@@ -44,7 +44,7 @@ function bodyOf(outcome: Outcome, reply: FastifyReply, ended: Promise<unknown>):
   return stream;
 }
 
-/** Does a route's job for its effects, with nobody waiting. Asking again before it starts adds nothing. */
+/** Does a route's job for its effects, with nobody waiting. */
 export type RunAhead = (route: Route, call: { farmId: string; query: object }) => void;
 
 /** A reply is made whole before it is sent, so a slow download holds no thread and no connection. */
@@ -65,6 +65,13 @@ export function serveJobs(
   });
   pool.on('error', (error) => app.log.error({ error }, 'A worker thread failed'));
   app.addHook('onClose', () => pool.destroy());
+  const ahead = new WorkAhead(pool, (error) =>
+    app.log.warn({ error }, 'Work done ahead of a visit failed'),
+  );
+  app.addHook('preClose', (done) => {
+    ahead.close();
+    done();
+  });
 
   const reads = new Turns({
     threads: THREADS,
@@ -81,36 +88,18 @@ export function serveJobs(
     serve(
       route as Route & { access: 'user' },
       async ({ request, reply, userId, params, query, body }) => {
-        const call = { ...request.admitted, params, query, body };
+        const task = newTask(index, { ...request.admitted, params, query, body });
         const place = (makesFile(route) ? files : reads).join(userId);
-        const gone = new Int32Array(new SharedArrayBuffer(4));
-        const ended = finished(reply.raw).catch(() => Atomics.store(gone, 0, 1));
-        const outcome = place.inTurn(() => pool.run({ index, call, gone }));
+        const ended = finished(reply.raw).catch(() => stopTask(task));
+        const outcome = place.inTurn(() => ahead.runRequest(task));
         void Promise.allSettled([outcome, ended]).then(() => place.leave());
         return bodyOf(await outcome, reply, ended);
       },
     );
   });
 
-  const oneAtATime = pLimit(1);
-  const waiting = new Set<string>();
-  const gone = new Int32Array(new SharedArrayBuffer(4));
-  app.addHook('preClose', (done) => {
-    Atomics.store(gone, 0, 1);
-    oneAtATime.clearQueue();
-    done();
-  });
   return (route, call) => {
     const index = jobs.findIndex((each) => each.route === route);
-    const key = JSON.stringify([index, call]);
-    if (waiting.has(key)) return;
-    waiting.add(key);
-    oneAtATime(async () => {
-      waiting.delete(key);
-      const outcome = await pool.run({ index, call, gone });
-      if ('error' in outcome) throw outcome.error;
-    }).catch((error: unknown) => {
-      if (!Atomics.load(gone, 0)) app.log.warn({ error }, 'Work done ahead of a visit failed');
-    });
+    ahead.add(index, call);
   };
 }
