@@ -7,8 +7,7 @@ import { Field, type FieldProps } from './field';
 import { IconButton } from './icon-button';
 
 export interface DateFieldProps extends FieldProps<Day> {
-  /** These limit the calendar. In a browser a date beyond them can still be typed. */
-  min?: Day;
+  /** It limits the calendar. In a browser a later date can still be typed. */
   max?: Day;
   /** Adds a button that sets the value to ''. */
   clearable?: boolean;
@@ -17,7 +16,6 @@ export interface DateFieldProps extends FieldProps<Day> {
 export function DateField({
   value = '',
   onChange,
-  min = FIRST_DAY,
   max = LAST_DAY,
   clearable,
   ...words
@@ -32,7 +30,7 @@ export function DateField({
           <WhenInput
             mode="date"
             invalid={Boolean(error)}
-            {...{ label, value, shown, onChange, min, max }}
+            {...{ label, value, shown, onChange, min: FIRST_DAY, max }}
           />
         </View>
         {clearable && value ? (

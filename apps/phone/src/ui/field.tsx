@@ -46,7 +46,6 @@ interface FieldButtonProps {
   figure?: string;
   empty: boolean;
   invalid: boolean;
-  disabled?: boolean;
   icon: IconName;
   onPress: () => void;
 }
@@ -58,7 +57,6 @@ export function FieldButton({
   figure,
   empty,
   invalid,
-  disabled,
   icon,
   onPress,
 }: FieldButtonProps): ReactElement {
@@ -67,16 +65,11 @@ export function FieldButton({
     <Pressable
       role="button"
       aria-label={`${label}: ${shown}`}
-      disabled={disabled}
       onPress={() => {
         Keyboard.dismiss();
         onPress();
       }}
-      style={({ pressed }) => [
-        styles.box,
-        invalid && styles.invalid,
-        (pressed || disabled) && styles.sunken,
-      ]}
+      style={({ pressed }) => [styles.box, invalid && styles.invalid, pressed && styles.sunken]}
     >
       <View style={[styles.shown, styles.withFigure]}>
         <Text colour={empty ? 'muted' : 'ink'} style={styles.name}>

@@ -8,11 +8,10 @@ export interface PickerProps<Value extends string = string> extends FieldProps<V
   options: readonly Option<Value>[];
   placeholder?: string;
   create?: Creation<Value>;
-  disabled?: boolean;
 }
 
 export function Picker<Value extends string>(props: PickerProps<Value>): ReactElement {
-  const { options, value, onChange, placeholder = 'Choose', create, disabled, ...words } = props;
+  const { options, value, onChange, placeholder = 'Choose', create, ...words } = props;
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -23,7 +22,6 @@ export function Picker<Value extends string>(props: PickerProps<Value>): ReactEl
         figure={chosen?.figure}
         empty={!chosen}
         invalid={Boolean(words.error)}
-        disabled={disabled}
         icon="chevron-down"
         onPress={() => setOpen(true)}
       />

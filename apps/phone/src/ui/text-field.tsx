@@ -37,14 +37,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Field {...{ label, hideLabel, hint, error }}>
-      <View
-        style={[
-          box.box,
-          focused && box.focused,
-          Boolean(error) && box.invalid,
-          input.readOnly && box.sunken,
-        ]}
-      >
+      <View style={[box.box, focused && box.focused, Boolean(error) && box.invalid]}>
         {icon && <Icon name={icon} colour="muted" />}
         {prefix ? <Text colour="muted">{prefix}</Text> : null}
         <TextInput

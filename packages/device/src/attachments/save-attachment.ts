@@ -5,7 +5,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import type { Device } from '../device';
 import { changeFarm, type FarmChange } from '../farm-change';
 import { keepMedia, type NewMedia } from '../media/keep-media';
-import { readRow, requireRow } from '../store/rows';
+import { requireRow } from '../store/rows';
 import { readAttachments } from './read-attachments';
 
 /** The record, stock type or location that an attachment is on. */
@@ -23,14 +23,11 @@ export async function attach(
   change: FarmChange,
   { parentType, parentId }: Parent,
   fields: Omit<Fields<Attachment>, keyof Parent | 'createdAt'>,
-  id?: string,
 ): Promise<Attachment> {
-  const saved = id ? await readRow(change, 'attachments', id) : undefined;
-  if (saved) return saved;
   const parent = await requireRow(change, PARENT_TABLES[parentType], parentId);
   if (parent.deletedAt) refuse('', 'That has been deleted, so nothing can be attached to it.');
   const createdAt = change.device.now();
-  return change.add('attachments', { ...fields, parentType, parentId, createdAt }, id);
+  return change.add('attachments', { ...fields, parentType, parentId, createdAt });
 }
 
 export interface PickedMedia extends NewMedia {
@@ -56,16 +53,14 @@ function wordsOf(kind: Attachment['kind'], typed: string): string | undefined {
   return refuse('text', kind === 'file' ? 'Enter a name.' : 'Write the note.');
 }
 
-/** A form passes the same `id` each time it tries, so that a double tap saves once. */
 export function attachNote(
   device: Device,
   farmId: string,
   parent: Parent,
   text: string,
-  id?: string,
 ): Promise<Attachment> {
   return changeFarm(device, farmId, (change) =>
-    attach(change, parent, { kind: 'note', text: wordsOf('note', text) }, id),
+    attach(change, parent, { kind: 'note', text: wordsOf('note', text) }),
   );
 }
 

@@ -49,16 +49,9 @@ export async function readSpan({ sql, copy }: FarmCopy): Promise<DayRange | unde
 }
 
 /** The day order of the last record of `day`, or of the last before `below`. */
-export function readLastOrder(
-  { sql, copy }: FarmCopy,
-  day: Day,
-  below = Number.MAX_SAFE_INTEGER,
-): Promise<number | undefined> {
-  return selectValue<number>(
-    sql,
-    `SELECT max(day_order) AS value FROM ${RECORDS} AND date = ?2 AND day_order < ?3`,
-    [copy, day, below],
-  );
+export function readLastOrder({ sql, copy }: FarmCopy, day: Day): Promise<number | undefined> {
+  const query = `SELECT max(day_order) AS value FROM ${RECORDS} AND date = ?2`;
+  return selectValue<number>(sql, query, [copy, day]);
 }
 
 /** The pairs of stock types that animals have moved between since `from`. */

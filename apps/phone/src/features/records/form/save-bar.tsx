@@ -10,7 +10,6 @@ import { ClearDates } from '../../health/clear-dates';
 import type { FormProps } from './use-record-form';
 
 interface SaveBarProps extends FormProps {
-  label?: string;
   onSave: () => Promise<void>;
   onSaveAndAdd?: () => Promise<void>;
 }
@@ -32,12 +31,7 @@ function RunningTotal({ form: { input, setup, format } }: FormProps): ReactEleme
   );
 }
 
-export function SaveBar({
-  form,
-  label = 'Save',
-  onSave,
-  onSaveAndAdd,
-}: SaveBarProps): ReactElement {
+export function SaveBar({ form, onSave, onSaveAndAdd }: SaveBarProps): ReactElement {
   const { control } = form.fields;
   const { errors } = useFormState({ control });
   // The field at fault may be scrolled out of sight.
@@ -61,7 +55,7 @@ export function SaveBar({
             style={styles.another}
           />
         )}
-        <Button label={label} onPress={onSave} style={styles.save} />
+        <Button label="Save" onPress={onSave} style={styles.save} />
       </View>
     </>
   );
