@@ -1,11 +1,10 @@
+import { DAY_MS } from '@stockbook/domain/values/day';
 import { ApiError } from '@stockbook/protocol/api-error';
 import type { Tokens } from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Caller } from '../http/serve';
 import type { ServerParts } from '../parts';
 import { readToken, signToken } from './tokens';
-
-const DAY_MS = 86_400_000;
 
 type SessionParts = Pick<ServerParts, 'db' | 'secret' | 'clock'>;
 

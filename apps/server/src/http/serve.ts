@@ -58,8 +58,7 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
     }
     routes.push(route);
     void app.register((scope, _options, done) => {
-      if (route.streamsBody) takeBodiesAsStreams(scope);
-      else if (route.body === 'bytes') takeBodiesAsBytes(scope);
+      if (route.body === 'bytes') takeBodiesUnread(scope, route);
       else if (route.needsFormat) takeBodiesOfRows(scope);
       scope.route({
         method: route.method,
@@ -99,16 +98,10 @@ function takeBodiesOfRows(scope: FastifyInstance): void {
   scope.addContentTypeParser(ROWS_TYPE, { parseAs: 'string' }, parseJson);
 }
 
-function takeBodiesAsBytes(scope: FastifyInstance): void {
+function takeBodiesUnread(scope: FastifyInstance, { streamsBody }: Route): void {
+  const asItIs = (_request: FastifyRequest, body: unknown): Promise<unknown> =>
+    Promise.resolve(body);
   scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => {
-    done(null, body);
-  });
-}
-
-function takeBodiesAsStreams(scope: FastifyInstance): void {
-  scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', (_request, body, done) => {
-    done(null, body);
-  });
+  if (streamsBody) scope.addContentTypeParser('*', asItIs);
+  else scope.addContentTypeParser('*', { parseAs: 'buffer' }, asItIs);
 }

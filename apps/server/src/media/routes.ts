@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { PHOTO_TYPES, UNKNOWN_TYPE } from '@stockbook/domain/model/media';
+import { DAY_MS } from '@stockbook/domain/values/day';
 import { ApiError } from '@stockbook/protocol/api-error';
 import {
   getMedia,
@@ -18,7 +19,7 @@ import type { StoredMedia } from '../services/media-store';
 import { usedBytes } from './quota';
 import { receivePiece, receiveUpload } from './upload';
 
-const MONTH_MS = 30 * 86_400_000;
+const MONTH_MS = 30 * DAY_MS;
 
 /** Only a real photo is shown in place. Anything else is a download that no browser will run. */
 function send(reply: FastifyReply, stored: StoredMedia | undefined): Readable {

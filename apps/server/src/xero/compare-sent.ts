@@ -6,10 +6,10 @@ import { assembleDocket } from '@stockbook/protocol/sync/docket';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { type FarmWrite, writeFarm } from '../farms/farm-write';
+import { readDocket } from '../farms/read-docket';
 import { readRowsById, readSetup } from '../farms/read-rows';
 import { putServerFields, type ServerFields } from '../farms/server-fields';
 import { readConnection, updateConnection } from './connections';
-import { readDocket } from './read-docket';
 
 const DOCKETS_AT_ONCE = 500;
 

@@ -2,6 +2,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import type { XeroSettings } from '@stockbook/protocol/xero';
 import { type RawBuilder, sql } from 'kysely';
 import { isSubscribed } from '../access/subscription';
+import { readDocket } from '../farms/read-docket';
 import { readRowsById, readSetup } from '../farms/read-rows';
 import type { Books } from './api/books';
 import { XeroConnectionLost, XeroUnavailable } from './api/errors';
@@ -14,7 +15,6 @@ import {
   updateConnection,
   withBooks,
 } from './connections';
-import { readDocket } from './read-docket';
 import { sendDocket } from './send-docket';
 import type { XeroParts } from './service';
 import type { Send } from './tables';

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@stockbook/domain/values/day';
 import { XeroConnectionLost } from './api/errors';
 import { revokeTokens } from './api/identity';
 import { dropOrganisation } from './api/user';
@@ -5,7 +6,7 @@ import type { XeroParts } from './service';
 import { lockTokens, xeroUser } from './tokens';
 
 /** An unused refresh token dies at 60 days, and farms go quiet for longer. */
-const REFRESH_IDLE_AFTER_MS = 7 * 86_400_000;
+const REFRESH_IDLE_AFTER_MS = 7 * DAY_MS;
 
 export function idleUsers({
   db,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@stockbook/domain/values/day';
 import { setting } from '../store/settings';
 import type { BackupHistory, BackupRun, Failure } from './runs';
 
@@ -23,8 +24,6 @@ export const USUAL_SCHEDULE: BackupSchedule = {
 };
 
 export const storedSchedule = setting<BackupSchedule>('backupSchedule');
-
-const DAY_MS = 86_400_000;
 
 /** Long enough to gather a run of quick entries into one backup. */
 export const SETTLE_MS = 3000;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@stockbook/domain/values/day';
 import type { Client } from '@stockbook/protocol/client';
 import type { Network } from '../backup/schedule';
 import { type Device, readFarm } from '../device';
@@ -5,7 +6,7 @@ import { downloadMedia } from './download-media';
 import { writeMediaState } from './media-state';
 import type { MediaInUse } from './waiting-media';
 
-const MONTH_MS = 30 * 86_400_000;
+const MONTH_MS = 30 * DAY_MS;
 
 /** Frees the room of photos and files that were deleted over a month ago. */
 export async function removeDeletedMedia(device: Device, farmId: string): Promise<void> {

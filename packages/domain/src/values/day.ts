@@ -11,7 +11,7 @@ export interface DayRange {
 export const FIRST_DAY: Day = '1970-01-01';
 export const LAST_DAY: Day = '2199-12-31';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** The day that a moment falls on where this code runs. */
 export function localDay(timeMs: number): Day {

@@ -1,8 +1,9 @@
 import { TILE_STYLE } from '@stockbook/domain/map/base';
+import { DAY_MS } from '@stockbook/domain/values/day';
 import { Directory, type File, Paths } from 'expo-file-system';
 
 /** Mapbox allows a tile to stay this long on the device that fetched it. */
-const MOST_TILE_AGE_MS = 30 * 86_400_000;
+const MOST_TILE_AGE_MS = 30 * DAY_MS;
 /** An older tile is fetched again when there is signal, so that the farm's own rarely run out. */
 export const TILE_REFRESH_SECONDS = 7 * 86_400;
 
