@@ -1,5 +1,6 @@
 import type { Profile, Tokens } from '@stockbook/protocol/auth';
 import { APP_SESSION_KEY as KEY } from '@stockbook/protocol/website';
+import { Watched } from '../backup/watched';
 import type { Secrets } from './secrets';
 
 export interface SignedIn {
@@ -12,15 +13,13 @@ export interface SignedIn {
 }
 
 /** Who is signed in. A change is kept in the secure store before anything acts on it. */
-export class StoredSession {
-  #current: SignedIn | undefined;
+export class StoredSession extends Watched<{ signedIn?: SignedIn }> {
   #lastChange: Promise<unknown> = Promise.resolve();
   readonly #secrets: Secrets;
-  readonly #listeners = new Set<() => void>();
 
-  private constructor(secrets: Secrets, current: SignedIn | undefined) {
+  private constructor(secrets: Secrets, signedIn: SignedIn | undefined) {
+    super({ signedIn });
     this.#secrets = secrets;
-    this.#current = current;
   }
 
   static async open(secrets: Secrets): Promise<StoredSession> {
@@ -28,21 +27,15 @@ export class StoredSession {
     return new StoredSession(secrets, text ? (JSON.parse(text) as SignedIn) : undefined);
   }
 
-  readonly current = (): SignedIn | undefined => this.#current;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
-  };
+  readonly current = (): SignedIn | undefined => this.get().signedIn;
 
   /** Changes take turns, so that a late reply cannot write over a sign-out. */
   change(next: (current: SignedIn | undefined) => SignedIn | undefined): Promise<void> {
     const changed = this.#lastChange.then(async () => {
-      const value = next(this.#current);
-      if (JSON.stringify(value) === JSON.stringify(this.#current)) return;
+      const value = next(this.current());
+      if (JSON.stringify(value) === JSON.stringify(this.current())) return;
       await (value ? this.#secrets.set(KEY, JSON.stringify(value)) : this.#secrets.remove(KEY));
-      this.#current = value;
-      for (const listener of this.#listeners) listener();
+      this.show({ signedIn: value });
     });
     this.#lastChange = changed.catch(() => undefined);
     return changed;
