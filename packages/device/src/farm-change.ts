@@ -100,7 +100,7 @@ export class FarmChange implements FarmCopy {
     await this.edit(table, id, { deletedAt: this.device.now() });
   }
 
-  async undelete(table: NamedTable, id: string): Promise<void> {
+  async undelete(table: NamedTable | 'animals', id: string): Promise<void> {
     await this.edit(table, id, { deletedAt: undefined, mergedIntoId: undefined });
   }
 

@@ -48,6 +48,6 @@ export async function keepListed(change: FarmChange, ids: readonly string[]): Pr
     .sort((a, b) => (a.id < b.id ? -1 : 1))) {
     const into = await survivorOf(change, from);
     if (into) await repointAnimal(change, from.id, into.id);
-    else await change.edit('animals', from.id, { deletedAt: undefined, mergedIntoId: undefined });
+    else await change.undelete('animals', from.id);
   }
 }

@@ -13,10 +13,10 @@ import { withBirthDates } from '../animals/listings';
 import { withWholeDockets } from '../dockets/whole-dockets';
 import type { FarmChange, Patch } from '../farm-change';
 import { readLastOrder } from '../ledger/read-records';
+import { readRow } from '../store/rows';
 import { refuseIfClosed } from '../year-end/refuse-if-closed';
 import { openBook, readFirstOrder } from './book';
 import { followRecordAlarms } from './record-alarms';
-import { productUseEdits } from './treatment-links';
 
 /** One record of a save: a new one, or a patch to `before`. A `dayOrder` in the patch stands. */
 export interface Line {
@@ -66,6 +66,21 @@ async function versionsOf(change: FarmChange, lines: readonly Line[]): Promise<E
   }
   refuseAny(problems);
   return edits;
+}
+
+/** The product that a treatment took from the shed is re-dated, deleted and brought back with it. */
+async function productUseEdits(change: FarmChange, edits: readonly Line[]): Promise<Line[]> {
+  const edited = new Set(edits.map(({ before }) => before?.id));
+  const following: Line[] = [];
+  for (const { before, patch } of edits) {
+    if (!before?.productUseId || edited.has(before.productUseId)) continue;
+    const { date, deletedAt } = { ...before, ...patch };
+    if (date === before.date && deletedAt === before.deletedAt) continue;
+    const use = await readRow(change, RECORDS, before.productUseId);
+    const inStep = use?.date === before.date && use.deletedAt === before.deletedAt;
+    if (inStep) following.push({ before: use, patch: { date, deletedAt } });
+  }
+  return following;
 }
 
 const RECORDS_PER_WRITE = 1000;

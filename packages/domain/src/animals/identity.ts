@@ -7,10 +7,10 @@ import type { Herd } from './herd';
 import { packReadings, type Reading, readingsOf } from './readings';
 import { animalName, readTag, type Tags } from './tags';
 
-function eidOf(typed: string): string {
+export function readEid(typed: string): string {
   const read = readTag(typed);
   if ('eid' in read) return read.eid;
-  return refuse('eid', 'problem' in read ? read.problem : 'An EID has 15 digits.');
+  return refuse('eid', 'problem' in read ? read.problem : 'An electronic tag has 15 digits.');
 }
 
 /** What a user entered for an animal, with its tags as they are stored. It throws a Refusal. */
@@ -21,7 +21,7 @@ export function checkedFields(
   today: Day,
 ): AnimalFields {
   const { eid: typedEid, vid: typedVid, bornOn = today, damId, sireId } = { ...before, ...typed };
-  const eid = typedEid?.trim() ? eidOf(typedEid) : undefined;
+  const eid = typedEid?.trim() ? readEid(typedEid) : undefined;
   const vid = typedVid?.trim() ? typedVid.trim() : undefined;
   if (!eid && !vid) refuse('vid', 'Enter an EID, a visual tag or both.');
   const wearer = eid === before?.eid ? undefined : herd.match({ eid })[0]?.animal;

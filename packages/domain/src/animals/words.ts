@@ -1,4 +1,5 @@
 import { ageInMonths } from '../ledger/age';
+import { PERIODS } from '../ledger/placement';
 import { describeAgeRange } from '../ledger/stock-words';
 import { withheldOn } from '../ledger/withheld-stock';
 import { type Animal, SEXES } from '../model/animal';
@@ -6,7 +7,7 @@ import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { describePlace, describePlaces, kindLabel, recordTitle } from '../records/describe';
 import { KINDS } from '../records/kinds';
-import { describeClearDays } from '../records/treatment-words';
+import { describeClearDays, PERIOD_WORDS } from '../records/treatment-words';
 import type { Chart } from '../reports/view/report-view';
 import { type Day, toDayNumber } from '../values/day';
 import { MILLI, sumOf, toNumber } from '../values/decimal';
@@ -17,12 +18,6 @@ import { movementEnds } from './movements';
 import { showEid } from './tags';
 
 /* How an animal reads, in the app and on the website. */
-
-const PERIODS = [
-  ['meat', 'Withheld'],
-  ['esi', 'Not for export'],
-  ['milk', 'Milk withheld'],
-] as const;
 
 export function showWeight(
   milli: number | undefined,
@@ -63,9 +58,9 @@ export function describeWhere(now: AnimalNow, setup: Setup, format: Format): str
 }
 
 export function withheldWords({ withheld }: AnimalNow, day: Day, format: Format): string[] {
-  return PERIODS.flatMap(([period, words]) => {
+  return PERIODS.flatMap((period) => {
     const clearOn = withheldOn([withheld], day, period)?.products[0].clearOn;
-    return clearOn ? `${words} until ${format.day(clearOn)}` : [];
+    return clearOn ? `${PERIOD_WORDS[period].withheld} until ${format.day(clearOn)}` : [];
   });
 }
 
@@ -131,17 +126,15 @@ export function describeEvent(
 
 /** None until there are two weights to join. */
 export function weightCurve({ weights }: AnimalLife): Chart | undefined {
-  const byDay = new Map(
-    weights.map(({ date, weightMilli }) => [date, toNumber(weightMilli, MILLI)]),
-  );
-  if (byDay.size < 2) return undefined;
+  if (weights.length < 2) return undefined;
+  const values = weights.map(({ weightMilli }) => toNumber(weightMilli, MILLI));
   return {
     key: 'weight',
     title: 'Weight',
     kind: 'line',
     type: 'weight',
-    days: [...byDay.keys()],
-    series: [{ label: 'Weight', tone: 'green', values: [...byDay.values()] }],
+    days: weights.map(({ date }) => date),
+    series: [{ label: 'Weight', tone: 'green', values }],
   };
 }
 

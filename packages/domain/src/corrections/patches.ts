@@ -1,6 +1,6 @@
 import { ageInMonths } from '../ledger/age';
 import { orderBetween } from '../ledger/day-order';
-import { RECORD_FIELD_NAMES, RECORD_FIELDS, type StockRecord } from '../model/record';
+import { asKind, type StockRecord } from '../model/record';
 import { toDayNumber } from '../values/day';
 import { multiplyDivide, sumOfQuantities } from '../values/decimal';
 import type { RecordPatch } from './book';
@@ -35,17 +35,10 @@ export function aheadOf(record: StockRecord, { date, dayOrder }: StockRecord): R
   };
 }
 
-const NOT_OF_A_COUNT = [
-  ...RECORD_FIELD_NAMES.filter((field) => !RECORD_FIELDS[field].kinds.includes('count')),
-  ...['totalWeightMilli', 'averageWeightMilli', 'mob'],
-];
+const NOT_COUNTED = { totalWeightMilli: undefined, averageWeightMilli: undefined, mob: undefined };
 
 /** Makes one count of a place's opening records. */
 export function asCount(openings: readonly StockRecord[], nowMs: number): Mend {
-  const count: RecordPatch = {
-    ...Object.fromEntries(NOT_OF_A_COUNT.map((field) => [field, undefined])),
-    kind: 'count',
-    quantityMilli: sumOfQuantities(openings),
-  };
+  const count = { ...asKind('count'), ...NOT_COUNTED, quantityMilli: sumOfQuantities(openings) };
   return openings.map((record, index) => ({ record, patch: index ? { deletedAt: nowMs } : count }));
 }

@@ -5,6 +5,7 @@ import { groupBy } from '../values/group-by';
 import { mapInSteps } from '../values/steps';
 import type { Check } from './check';
 import type { Doubt, Figure } from './figure';
+import type { Note } from './question';
 import { PRICE } from './unlikely-price';
 import { WEIGHT } from './unlikely-weight';
 
@@ -49,7 +50,7 @@ async function askAbout(check: Check, figure: Figure): Promise<void> {
   doubts = doubts.filter(({ record }) => check.raise(figure.name, record));
 
   const title = `Is the ${figure.name} right?`;
-  const note = ({ record, text }: Doubt): { recordId: string; text: string } => ({
+  const note = ({ record, text }: Doubt): Note => ({
     recordId: record.id,
     text: check.only() ? text : `The ${check.name(record)}: ${text}`,
   });

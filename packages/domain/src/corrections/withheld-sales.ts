@@ -6,6 +6,7 @@ import { atPlace, kindNoun } from '../records/name-record';
 import type { Book } from './book';
 import type { Check, Mend, Offer } from './check';
 import { goesForMeat, type Outcome, uncoveredBy } from './outcome';
+import type { Note } from './question';
 import { othersOn, placeBefore } from './reorder';
 import { describeRisk, isRiskier, riskOf } from './risk';
 
@@ -56,7 +57,7 @@ function notesOn(
   check: Check,
   sales: readonly Outcome[],
   describe: typeof describeSale,
-): Promise<{ recordId: string; text: string }[]> {
+): Promise<Note[]> {
   return Promise.all(
     sales.map(async (sale) => ({ recordId: sale.record.id, text: await describe(check, sale) })),
   );

@@ -1,4 +1,5 @@
 import { type Type, type } from 'arktype';
+import type { RecordKind } from '../records/kinds';
 import { BREEDING_FIELDS } from './record-fields/breeding';
 import type { FieldDescription, NamedTable } from './record-fields/description';
 import { DOCKET_FIELDS, LINE_FIELDS } from './record-fields/docket';
@@ -79,6 +80,12 @@ export function fieldsWith<const Part extends Partial<FieldDescription>>(
 
 export function fieldsReferringTo(table: NamedTable): FieldWith<{ holds: 'reference' }>[] {
   return fieldsWith({ holds: 'reference' }).filter((field) => DESCRIBED[field].table === table);
+}
+
+/** The patch that makes a record one of this kind, without the fields that the kind cannot have. */
+export function asKind(kind: RecordKind): Partial<StockRecord> {
+  const unsuited = RECORD_FIELD_NAMES.filter((field) => !RECORD_FIELDS[field].kinds.includes(kind));
+  return { ...Object.fromEntries(unsuited.map((field) => [field, undefined])), kind };
 }
 
 export const SERVER_OWNED_FIELDS = Object.keys(XERO_FIELDS) as (keyof typeof XERO_FIELDS)[];

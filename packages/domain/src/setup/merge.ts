@@ -1,11 +1,6 @@
 import type { Contact } from '../model/contact';
 import type { Location } from '../model/location';
-import {
-  RECORD_FIELD_NAMES,
-  RECORD_FIELDS,
-  type RecordKind,
-  type StockRecord,
-} from '../model/record';
+import { asKind, type StockRecord } from '../model/record';
 import type { NamedTable } from '../model/record-fields/description';
 import { NAMED_TABLES, nameKey, type Setup } from '../model/setup';
 import { type CustomField, type StockType, unitOf } from '../model/stock-type';
@@ -82,11 +77,6 @@ export function repointed<Row>(row: Row, { from, into }: Pick<Merge, 'from' | 'i
   return JSON.parse(json) as Row;
 }
 
-function asKind(record: StockRecord, kind: RecordKind): StockRecord {
-  const unsuited = RECORD_FIELD_NAMES.filter((field) => !RECORD_FIELDS[field].kinds.includes(kind));
-  return { ...record, ...Object.fromEntries(unsuited.map((field) => [field, undefined])), kind };
-}
-
 /**
  * A move between the two keeps what else it did: a reclass may become a transfer, and either a
  * weighing. Undefined when nothing is left of it.
@@ -96,7 +86,6 @@ export function mergedRecord(record: StockRecord, merge: Merge): StockRecord | u
   const { stockTypeId, toStockTypeId, locationId, toLocationId } = merged;
   const joined = toStockTypeId === stockTypeId || (toLocationId && toLocationId === locationId);
   if (!joined) return merged;
-  return [merged, asKind(merged, 'transfer'), asKind(merged, 'weighing')].find(
-    (each) => shapeProblems(each).length === 0,
-  );
+  const lesser = [asKind('transfer'), asKind('weighing')].map((patch) => ({ ...merged, ...patch }));
+  return [merged, ...lesser].find((each) => shapeProblems(each).length === 0);
 }

@@ -1,6 +1,6 @@
-import { readTag, type Tags } from '@stockbook/domain/animals/tags';
+import { readEid } from '@stockbook/domain/animals/identity';
+import type { Tags } from '@stockbook/domain/animals/tags';
 import { TAG_COLOURS } from '@stockbook/domain/model/animal';
-import { refuse } from '@stockbook/domain/values/refusal';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Columns } from '@/ui/block';
@@ -12,12 +12,6 @@ const COLOURS = [
   ...TAG_COLOURS.map((value) => ({ value, label: value.charAt(0).toUpperCase() + value.slice(1) })),
   { value: '', label: 'None' },
 ];
-
-function readEid(typed: string): string {
-  const read = readTag(typed);
-  if ('eid' in read) return read.eid;
-  return refuse('eid', 'problem' in read ? read.problem : 'An electronic tag has 15 digits.');
-}
 
 export function readTags({ eid, vid, vidColour }: TagValues): Tags {
   return {
