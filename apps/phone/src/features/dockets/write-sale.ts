@@ -1,18 +1,11 @@
-import type { Device } from '@stockbook/device/device';
-import { addSale, type SaleOptions } from '@stockbook/device/dockets/add-sale';
-import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import { addSale } from '@stockbook/device/dockets/add-sale';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
-import type { RecordValues } from '../records/form/record-values';
+import type { OwnWrite } from '@/features/records/form/record-values';
 
-export function writeSale(
-  device: Device,
-  farmId: string,
-  input: RecordInput,
-  { openingQuantity, buyerFarmId, buyerLocationId }: RecordValues,
-  options: SaleOptions,
-): Promise<StockRecord> {
+export const writeSale: OwnWrite = (device, farmId, input, values, options) => {
+  const { openingQuantity, buyerFarmId, buyerLocationId } = values;
   const openingMilli = openingQuantity.trim()
     ? (readTyped(openingQuantity, MILLI, device.format) ??
       refuse('openingQuantity', 'That cannot be read as a number.'))
@@ -22,4 +15,4 @@ export function writeSale(
     ? { farmId: buyerFarmId, locationId: buyerLocationId || undefined }
     : undefined;
   return addSale(device, farmId, input, { ...options, openingMilli, buyer });
-}
+};

@@ -1,10 +1,11 @@
 import type { Device } from '@stockbook/device/device';
 import { findRecord } from '@stockbook/device/records/recent-records';
 import { saveTreatment, type TreatmentOptions } from '@stockbook/device/records/treatments';
-import type { RecordInput, StockRecord } from '@stockbook/domain/model/record';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { readTyped, typedFigure } from '@stockbook/domain/values/typed-number';
+import type { OwnWrite } from '@/features/records/form/record-values';
 import { toastError } from '@/ui/toast';
 import { askPermissionOnce } from '../alarms/alarm-state';
 import type { RecordValues } from '../records/form/record-values';
@@ -25,17 +26,18 @@ export async function readLinkedValues(
   return { alarm, shedStock: { stockTypeId, locationId }, shedQuantity };
 }
 
-export async function writeTreatment(
-  device: Device,
-  farmId: string,
-  input: RecordInput,
-  { alarm, shedStock, shedQuantity }: RecordValues,
-  options: TreatmentOptions,
-): Promise<StockRecord> {
+export const writeTreatment: OwnWrite<TreatmentOptions> = async (
+  device,
+  farmId,
+  input,
+  values,
+  options,
+) => {
+  const { alarm, shedStock, shedQuantity } = values;
   const quantityMilli = readTyped(shedQuantity, MILLI, device.format) ?? 0;
   if (shedStock && !quantityMilli) refuse('shedQuantity', 'Enter how much was used.');
   const productUse = shedStock && { ...shedStock, quantityMilli };
   const saved = await saveTreatment(device, farmId, input, { ...options, alarm, productUse });
   if (alarm) askPermissionOnce(device).catch(toastError);
   return saved;
-}
+};

@@ -10,14 +10,14 @@ import { writeMating, writeWeaning } from '../../breeding/write-breeding';
 import { writeSale } from '../../dockets/write-sale';
 import { writeTreatment } from '../../health/write-treatment';
 import { RecordFields } from './record-fields';
-import type { RecordValues } from './record-values';
+import type { OwnWrite, RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
 import { hasTyping, isAnother, useKeepUnfinished } from './use-unfinished';
 import { useRecordForm } from './use-record-form';
 import { useSave } from './use-save';
 
 /** The kinds whose forms can make more than their one record. */
-const OWN_WRITES: Partial<Record<RecordKind, typeof writeSale>> = {
+const OWN_WRITES: Partial<Record<RecordKind, OwnWrite>> = {
   sale: writeSale,
   treatment: writeTreatment,
   mating: writeMating,

@@ -1,11 +1,14 @@
+import type { Device } from '@stockbook/device/device';
+import type { SaveOptions } from '@stockbook/device/records/save-record';
 import type { Place } from '@stockbook/domain/ledger/placement';
 import {
   type Fee,
-  type FieldWith,
   fieldsWith,
+  type FieldWith,
   type FormName,
   type PriceMode,
   RECORD_FIELDS,
+  type RecordInput,
   type StockRecord,
 } from '@stockbook/domain/model/record';
 import { DECIMALS } from '@stockbook/domain/model/record-fields/description';
@@ -65,6 +68,15 @@ export const BLANK_VALUES = {
 };
 
 export type RecordValues = typeof BLANK_VALUES;
+
+/** Saves a form that makes more than its one record. */
+export type OwnWrite<Options = SaveOptions & { id: string }> = (
+  device: Device,
+  farmId: string,
+  input: RecordInput,
+  values: RecordValues,
+  options: Options,
+) => Promise<StockRecord>;
 
 export const PRICE_OF_MODE = {
   total: 'totalPrice',
