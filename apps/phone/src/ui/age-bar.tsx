@@ -6,6 +6,17 @@ import { useFormat } from '@/services/device';
 import { Text } from './text';
 import { useScheme } from './theme';
 
+export function KeyEntry({ fill, label }: { fill?: string; label: string }): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <View style={[styles.swatch, { backgroundColor: fill }]} />
+      <Text variant="small" colour="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 /** Head in each of AGE_BANDS as a stacked bar, with a key to the bands that hold any. */
 export function AgeBar({ bands }: { bands: readonly number[] }): ReactElement | null {
   const format = useFormat();
@@ -25,10 +36,7 @@ export function AgeBar({ bands }: { bands: readonly number[] }): ReactElement | 
       </View>
       <View style={styles.key}>
         {held.map(({ name, head, backgroundColor }) => (
-          <View key={name} style={styles.entry}>
-            <View style={[styles.swatch, { backgroundColor }]} />
-            <Text variant="small" colour="muted">{`${name}: ${format.count(head)}`}</Text>
-          </View>
+          <KeyEntry key={name} fill={backgroundColor} label={`${name}: ${format.count(head)}`} />
         ))}
       </View>
     </View>

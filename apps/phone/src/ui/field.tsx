@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 import { boxed, FIELD_HEIGHT, themedStyles } from './theme';
 
 export interface FieldWords {
@@ -17,6 +17,18 @@ export interface FieldProps<Value> extends FieldWords {
   onChange: (value: Value) => void;
 }
 
+export function FieldError({
+  error,
+  ...text
+}: TextProps & { error?: string }): ReactElement | null {
+  if (!error) return null;
+  return (
+    <Text variant="detail" colour="red" role="alert" aria-live="polite" {...text}>
+      {error}
+    </Text>
+  );
+}
+
 /** A control with its label above, and its error or hint below. */
 export function Field({
   label,
@@ -30,11 +42,7 @@ export function Field({
     <View style={styles.field}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
-      {error ? (
-        <Text variant="detail" colour="red" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
       {hint && !error ? <Text variant="detail">{hint}</Text> : null}
     </View>
   );

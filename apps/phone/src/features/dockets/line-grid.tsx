@@ -5,7 +5,7 @@ import { singleUnit } from '@stockbook/domain/records/describe';
 import { Children, type PropsWithChildren, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/ui/button';
-import { FieldButton } from '@/ui/field';
+import { FieldButton, FieldError } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { NumberField } from '@/ui/number-field';
 import type { Option } from '@/ui/option';
@@ -149,11 +149,7 @@ function Row({
           {describeLine(input, setup, format).amount ?? '–'}
         </Text>
       </Cells>
-      {own.length > 0 && (
-        <Text variant="detail" colour="red" role="alert">
-          {own.map(({ message }) => message).join(' ')}
-        </Text>
-      )}
+      <FieldError error={own.map(({ message }) => message).join(' ')} />
     </>
   );
 }

@@ -1,10 +1,9 @@
 import { Fragment, type ReactElement, useState } from 'react';
+import { FoldButton } from '@/features/records/fields/fold';
 import { Block } from '@/ui/block';
-import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/section';
 import { themedStyles } from '@/ui/theme';
-import { foldStyles } from '../records/fields/fold';
 import { LineRow } from './docket-row';
 import { LineButtons } from './line-buttons';
 import { LineFields, type LinesProps } from './line-fields';
@@ -44,12 +43,10 @@ export function LineList({ docket, problems }: LinesProps): ReactElement {
                   <Block style={styles.open}>
                     <LineFields {...{ docket, line, problems }} />
                     {isRemovable(lines, line) && (
-                      <Button
-                        variant="quiet"
+                      <FoldButton
                         icon="close"
                         label={line.splitFromId ? 'Remove this line' : 'Take it off this docket'}
                         onPress={() => docket.remove(line)}
-                        style={foldStyles.opener}
                       />
                     )}
                   </Block>

@@ -3,11 +3,10 @@ import { nameKey } from '@stockbook/domain/model/setup';
 import { isLivestock, unitOf } from '@stockbook/domain/model/stock-type';
 import { describeQuantity } from '@stockbook/domain/records/describe';
 import { type ReactElement, useState } from 'react';
-import { Button } from '@/ui/button';
+import { FoldButton } from '@/features/records/fields/fold';
 import { FormNumber } from '@/ui/form';
 import { Picker } from '@/ui/picker';
 import { PickerSheet } from '@/ui/picker-sheet';
-import { foldStyles } from '../records/fields/fold';
 import type { FormProps, RecordForm } from '../records/form/use-record-form';
 
 type Supply = Place & { quantityMilli: number };
@@ -48,13 +47,7 @@ export function ShedFields({ form }: FormProps): ReactElement | null {
   if (!shedStock) {
     return (
       <>
-        <Button
-          variant="quiet"
-          icon="plus"
-          label="Take it out of the shed"
-          onPress={() => setChoosing(true)}
-          style={foldStyles.opener}
-        />
+        <FoldButton label="Take it out of the shed" onPress={() => setChoosing(true)} />
         {choosing && (
           <PickerSheet
             title="Taken from the shed"

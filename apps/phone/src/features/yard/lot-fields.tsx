@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { Columns } from '@/ui/block';
+import { FieldError } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { NumberField } from '@/ui/number-field';
 import { Picker } from '@/ui/picker';
@@ -82,11 +83,7 @@ export function LotFields({
           onChange={(toMob) => onChange({ toMob })}
         />
       </Columns>
-      {problem && (
-        <Text variant="detail" colour="red" role="alert">
-          {problem}
-        </Text>
-      )}
+      <FieldError error={problem} />
     </View>
   );
 }

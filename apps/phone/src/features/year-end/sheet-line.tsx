@@ -3,6 +3,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { readTyped } from '@stockbook/domain/values/typed-number';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { FieldError } from '@/ui/field';
 import { Text } from '@/ui/text';
 import { EDGE, ruledLine, themedStyles } from '@/ui/theme';
 import type { SheetValues } from './sheet-screen';
@@ -42,11 +43,7 @@ export function SheetLine({ title, detail, amiss, error, children }: SheetLinePr
         </Text>
       </View>
       <View style={styles.input}>{children}</View>
-      {error ? (
-        <Text variant="detail" colour="red" role="alert" style={styles.error}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} style={styles.error} />
     </View>
   );
 }

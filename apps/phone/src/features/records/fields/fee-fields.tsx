@@ -4,7 +4,6 @@ import { singleUnit } from '@stockbook/domain/records/describe';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Button } from '@/ui/button';
 import { FormNumber, FormSegmented, FormText } from '@/ui/form';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -13,7 +12,7 @@ import { TARGET } from '@/ui/theme';
 import type { FeeValues } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
 import { FeeChoices } from './fee-choices';
-import { foldStyles } from './fold';
+import { FoldButton } from './fold';
 
 interface FeeLineProps extends FormProps {
   index: number;
@@ -118,13 +117,7 @@ export function FeeFields({
         />
       ))}
       {fields.length < MOST_FEES && (
-        <Button
-          variant="quiet"
-          icon="plus"
-          label={addLabel}
-          onPress={() => setChoosing(true)}
-          style={foldStyles.opener}
-        />
+        <FoldButton label={addLabel} onPress={() => setChoosing(true)} />
       )}
       {choosing && <FeeChoices form={form} onChoose={add} onClose={() => setChoosing(false)} />}
     </>

@@ -1,6 +1,6 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/ui/button';
+import { type Action, Button } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
 
 interface FoldProps extends PropsWithChildren {
@@ -11,21 +11,17 @@ interface FoldProps extends PropsWithChildren {
 }
 
 /** Rarer fields, behind one tap. Once open it stays open, so nothing vanishes while it is typed in. */
-export function Fold({ label, icon = 'plus', needed, children }: FoldProps): ReactNode {
+export function Fold({ label, icon, needed, children }: FoldProps): ReactNode {
   const [open, setOpen] = useState(needed);
   if (needed && !open) setOpen(true);
-  if (open) return children;
-  return (
-    <Button
-      variant="quiet"
-      icon={icon}
-      label={label}
-      onPress={() => setOpen(true)}
-      style={foldStyles.opener}
-    />
-  );
+  return open ? children : <FoldButton icon={icon} label={label} onPress={() => setOpen(true)} />;
 }
 
-export const foldStyles = StyleSheet.create({
-  opener: { alignSelf: 'flex-start', marginVertical: -8, paddingLeft: 0 },
+/** A quiet button that lines up with the fields above and below it. */
+export function FoldButton({ icon = 'plus', ...action }: Action): ReactElement {
+  return <Button variant="quiet" icon={icon} {...action} style={styles.button} />;
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start', marginVertical: -8, paddingLeft: 0 },
 });

@@ -1,6 +1,7 @@
 import type { Rotation } from '@stockbook/domain/reports/view/report-view';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyEntry } from '@/ui/age-bar';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
 
@@ -21,12 +22,7 @@ export function ChartHeading({
       <View style={styles.legend}>
         {entries.length > 1 &&
           entries.map(({ label, tone }) => (
-            <View key={label} style={styles.entry}>
-              <View style={[styles.swatch, { backgroundColor: colours[tone] }]} />
-              <Text variant="small" colour="muted">
-                {label}
-              </Text>
-            </View>
+            <KeyEntry key={label} fill={colours[tone]} label={label} />
           ))}
       </View>
     </View>
@@ -37,6 +33,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   title: { flexGrow: 1, flexShrink: 1 },
   legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  swatch: { width: 10, height: 10, borderRadius: 2 },
 });
