@@ -1,10 +1,10 @@
+import type { Connection } from '@stockbook/device/backup/schedule';
 import {
   addNetworkStateListener,
   getNetworkStateAsync,
   type NetworkState,
   NetworkStateType,
 } from 'expo-network';
-import type { Connection } from '@/services/services';
 import { createSignal, type Watched } from '@/services/signal';
 
 export function watchNetwork(): Watched<Connection> {

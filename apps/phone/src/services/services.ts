@@ -1,21 +1,18 @@
 import type { Session } from '@stockbook/device/account/session';
+import type { Network } from '@stockbook/device/backup/schedule';
 import type { DeviceParts } from '@stockbook/device/device';
 import type { Sqlite } from '@stockbook/device/store/sqlite';
 import type { TileSettings } from '@stockbook/domain/map/base';
 import type { Monitor } from '@stockbook/monitoring/monitor';
 import { createContext } from 'react';
 import { useProvided } from './provided';
-import type { Watched } from './signal';
-
-/** `wifi` is any connection but mobile data. */
-export type Connection = 'offline' | 'cellular' | 'wifi';
 
 /** What the app needs from the world outside it. An entry point hands these to `start`. */
 export interface Services extends Omit<DeviceParts, 'sqlite' | 'mediaFiles'> {
   session: Promise<Session>;
   openSqlite: (accountId: string) => Promise<Sqlite>;
   openMediaFiles: (accountId: string) => DeviceParts['mediaFiles'];
-  network: Watched<Connection>;
+  network: Network;
   tiles?: TileSettings;
   monitor?: Monitor;
 }

@@ -26,7 +26,7 @@ import { TextField, type TextFieldProps } from './text-field';
 import { TimeField } from './time-field';
 import { Toggle, type ToggleProps } from './toggle';
 
-interface Binding<Values extends FieldValues> {
+export interface Binding<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
 }

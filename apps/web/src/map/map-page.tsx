@@ -4,6 +4,7 @@ import type { Layer } from '@stockbook/domain/map/pins';
 import { describeLand } from '@stockbook/domain/map/place-words';
 import { mapPlaces } from '@stockbook/domain/map/places';
 import { mapScene } from '@stockbook/domain/map/scene';
+import { SHADINGS } from '@stockbook/domain/map/shading';
 import type { Checked } from '@stockbook/protocol/route';
 import { viewMap } from '@stockbook/protocol/view';
 import { getWebsiteSettings } from '@stockbook/protocol/website';
@@ -20,11 +21,6 @@ import { MapCanvas } from './map-canvas';
 import { PlaceCard, PlaceList } from './places';
 import { useBases } from './use-bases';
 import { usePalette } from './use-palette';
-
-const SHADINGS = [
-  { value: 'stocking', label: 'Stocking' },
-  { value: 'rest', label: 'Rest' },
-];
 
 const LAYERS: Option<Layer>[] = [
   { value: 'provider', label: 'Paddocks' },

@@ -1,14 +1,13 @@
 import type { StockRecord } from '../model/record';
 import { priceFigures } from '../pricing/price';
 import { singleUnit } from '../records/describe';
-import { E4, toNumber } from '../values/decimal';
+import { E4, E4_PER_CENT, toNumber } from '../values/decimal';
 import type { Book, RecordPatch } from './book';
 import { type Figure, isFarFrom, isOutside, likeliest, shifted } from './figure';
 import { usualRange } from './usual-range';
 
 type Basis = 'perHead' | 'perWeight';
 
-const E4_PER_CENT = 100;
 /** Cents typed as dollars is the commonest slip. */
 const SHIFTS = [-2, -1, -3, 2, 1, 3];
 

@@ -1,7 +1,7 @@
 import type { Fee, RecordInput } from '../model/record';
 import type { Setup } from '../model/setup';
 import { farmTax } from '../pricing/tax';
-import { CENTS, E4 } from '../values/decimal';
+import { E4_PER_CENT } from '../values/decimal';
 import type { Format } from '../values/format';
 import { docketAmounts } from './amounts';
 
@@ -41,6 +41,6 @@ export function explainDifference(
   return {
     title: `Paid ${money(differenceCents)} ${isMore ? 'more' : 'less'}`,
     message: `Your figures come to ${money(payableCents)}. ${alike ? `The difference is the same as the ${alike.label}.` : 'Check each head, weight, price and fee.'}`,
-    fee: { label: '', basis: 'amount', valueE4: feeCents * 10 ** (E4 - CENTS), untaxed: true },
+    fee: { label: '', basis: 'amount', valueE4: feeCents * E4_PER_CENT, untaxed: true },
   };
 }

@@ -3,7 +3,12 @@ import { type AreaUnit, singleUnit } from './area';
 import type { MapPalette } from '../look/map-colours';
 import type { MapPlace } from './places';
 
-export type ShadeBy = 'stocking' | 'rest';
+export const SHADINGS = [
+  { value: 'stocking', label: 'Stocking' },
+  { value: 'rest', label: 'Rest' },
+] as const;
+
+export type ShadeBy = (typeof SHADINGS)[number]['value'];
 
 export interface Shade {
   label: string;

@@ -1,7 +1,5 @@
 import { type } from 'arktype';
-import { day, id, moment } from './fields';
-
-const figure = type('number.integer & number.safe');
+import { day, id, moment, safeInteger } from './fields';
 
 /** A financial year that has been closed, with its figures as they stood then. */
 export const closedYearSchema = type({
@@ -9,8 +7,8 @@ export const closedYearSchema = type({
   to: day,
   closedAt: moment,
   /** Of all its livestock, such as `diedMilli` and `salesCents`. One that could not be worked out is absent. */
-  totals: type({ '[/^[a-zA-Z]{1,30}$/]': figure, '+': 'reject' }),
-  closing: type({ stockTypeId: id, quantityMilli: figure }).array(),
+  totals: type({ '[/^[a-zA-Z]{1,30}$/]': safeInteger, '+': 'reject' }),
+  closing: type({ stockTypeId: id, quantityMilli: safeInteger }).array(),
 });
 
 export type ClosedYear = typeof closedYearSchema.infer;

@@ -13,6 +13,8 @@ export const day = type('string').narrow(
 /** Milliseconds since 1970. */
 export const moment = type('0 <= number.integer <= 8640000000000000');
 
+export const safeInteger = type('number.integer & number.safe');
+
 export function wholeNumber(least: number, most: number, message: string): Type<number> {
   return type('number.integer').atLeast(least).atMost(most).configure({ message });
 }

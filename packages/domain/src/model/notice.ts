@@ -1,4 +1,4 @@
-import { id, text } from './fields';
+import { id, safeInteger, text } from './fields';
 import { rowSchema } from './row';
 
 /**
@@ -11,7 +11,7 @@ export const noticeSchema = rowSchema.merge({
   'otherId?': id,
   'detail?': text(200),
   /** How much of a finding was accepted. One that grows past it is listed again. */
-  'acceptedMilli?': 'number.integer & number.safe',
+  'acceptedMilli?': safeInteger,
   'settled?': 'boolean',
 });
 

@@ -1,5 +1,12 @@
 import type { Fee, RecordInput } from '../model/record';
-import { divideBig, multiplyDivide, ONE_MILLI, sumOf, WHOLE_PERCENT_E4 } from '../values/decimal';
+import {
+  divideBig,
+  E4_PER_CENT,
+  multiplyDivide,
+  ONE_MILLI,
+  sumOf,
+  WHOLE_PERCENT_E4,
+} from '../values/decimal';
 import { type Taxed, type TaxTerms, withTax } from './tax';
 
 export type PriceInput = Pick<
@@ -58,7 +65,6 @@ export interface PriceFigures {
   yieldE4?: number;
 }
 
-const E4_PER_CENT = 100;
 const MICRO_PER_UNIT = 1_000_000;
 const MOST_ROUNDING_CENTS = 5;
 

@@ -5,7 +5,7 @@ import type { Setup } from '../model/setup';
 import { FIRST_DAY, LAST_DAY } from '../values/day';
 import { searchWords } from '../values/search';
 import { anyAmong, type Condition, passes, type TestedField } from './conditions';
-import { isTrade, KINDS, RECORD_KINDS } from './kinds';
+import { isTrade, MOVES, RECORD_KINDS, TRADES } from './kinds';
 import { FIELDS_FOUND_BY_NAME, searchConditions } from './search';
 
 export const SEARCH_LENGTH = 100;
@@ -34,7 +34,6 @@ function filterOn<Value extends string | boolean>(
 }
 
 const idOrNone = id.or(type.unit(NONE));
-const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');
 const FROM_NO_PLACE = { field: 'locationId', given: false } as const;
 const AT_NO_PLACE: Condition[] = [
   [FROM_NO_PLACE, { field: 'toLocationId', given: false }],
@@ -65,7 +64,7 @@ const FILTERS = {
   ]),
   /** Only purchases and sales are one or the other. */
   reconciled: filterOn(['kind', 'reconciledAt'], type('boolean'), (given) => [
-    [{ field: 'kind', among: RECORD_KINDS.filter(isTrade) }],
+    [{ field: 'kind', among: TRADES }],
     [{ field: 'reconciledAt', given }],
   ]),
   /** False when it is not given. */

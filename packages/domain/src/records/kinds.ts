@@ -246,3 +246,6 @@ export function takesStock(kind: RecordKind): boolean {
   const { effect } = KINDS[kind];
   return effect === 'out' || effect === 'move';
 }
+
+export const TRADES = RECORD_KINDS.filter(isTrade);
+export const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');

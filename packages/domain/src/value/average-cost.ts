@@ -1,7 +1,5 @@
 import type { AccountOfSpecies } from '../reports/trading-account';
-import { CENTS, divideBig, E4, ONE_MILLI, sumOf } from '../values/decimal';
-
-const E4_PER_CENT = 10 ** (E4 - CENTS);
+import { divideBig, E4_PER_CENT, ONE_MILLI, sumOf } from '../values/decimal';
 
 export function headOn(
   line: 'opening' | 'purchased' | 'born',

@@ -8,6 +8,7 @@ export const E4 = 4;
 
 /** One head, or one of any other unit, as a `Milli` figure. */
 export const ONE_MILLI = 1000;
+export const E4_PER_CENT = 100;
 export const WHOLE_PERCENT_E4 = 1_000_000;
 
 /** Rounds half away from zero. The divisor is positive. */

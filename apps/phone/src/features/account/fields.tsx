@@ -2,15 +2,12 @@ import { schemaProblems } from '@stockbook/domain/values/refusal';
 import { codeField } from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
 import { type ReactElement, useState } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { useField } from '@/ui/form';
+import type { FieldValues } from 'react-hook-form';
+import { type Binding, useField } from '@/ui/form';
 import { IconButton } from '@/ui/icon-button';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 
-interface Bound<Values extends FieldValues> extends Partial<TextFieldProps> {
-  control: Control<Values>;
-  name: FieldPath<Values>;
-}
+type Bound<Values extends FieldValues> = Binding<Values> & Partial<TextFieldProps>;
 
 /** Phones offer to fill this in from the email. `onComplete` fires on the last digit. */
 export function CodeField<Values extends FieldValues>({

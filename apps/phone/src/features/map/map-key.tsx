@@ -1,17 +1,12 @@
 import type { MapPreferences } from '@stockbook/device/map/preferences';
 import type { MapScene } from '@stockbook/domain/map/scene';
-import type { ShadeBy } from '@stockbook/domain/map/shading';
+import { type ShadeBy, SHADINGS } from '@stockbook/domain/map/shading';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '@/ui/button';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { FIELD_HEIGHT, themedStyles } from '@/ui/theme';
-
-const SHADINGS = [
-  { value: 'stocking', label: 'Stocking' },
-  { value: 'rest', label: 'Rest' },
-] as const;
 
 interface MapKeyProps {
   scene: MapScene;

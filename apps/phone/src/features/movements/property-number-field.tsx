@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useFeatures } from '@/services/features';
-import { FormText } from '@/ui/form';
+import { type Binding, FormText } from '@/ui/form';
 
 /** Of a farm or a contact. Only a farm with tags has movements to report. */
-export function PropertyNumberField<Values extends FieldValues>(binding: {
-  control: Control<Values>;
-  name: FieldPath<Values>;
-}): ReactElement | null {
+export function PropertyNumberField<Values extends FieldValues>(
+  binding: Binding<Values>,
+): ReactElement | null {
   const uses = useFeatures();
   if (!uses('tags') && !uses('movements')) return null;
   return (

@@ -1,3 +1,4 @@
+import { TRADES } from '../../records/kinds';
 import {
   A_DAY,
   A_FLAG,
@@ -7,7 +8,6 @@ import {
   SEARCHED,
   someText,
 } from './description';
-import { TRADES } from './trade';
 
 const A_NUMBER = {
   ...aFigure('count', 0, 2_000_000, 'Enter a whole number, up to 2,000,000.'),

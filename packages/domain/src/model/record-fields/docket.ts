@@ -1,5 +1,6 @@
 import { type } from 'arktype';
-import { id } from '../fields';
+import { TRADES } from '../../records/kinds';
+import { id, safeInteger } from '../fields';
 import { rowSchema } from '../row';
 import {
   A_DAY,
@@ -11,20 +12,19 @@ import {
   someText,
   UNSEEN,
 } from './description';
-import { MOST_CENTS, MOST_FEES, SOME_FEES, TRADES } from './trade';
+import { MOST_CENTS, MOST_FEES, SOME_FEES } from './trade';
 
 export const MOST_LINES = 100;
 
 export const A_TAX_RATE = aFigure('percent', 0, 1_000_000, 'Enter a rate from 0 to 100%.');
 
 const AN_AMOUNT = aFigure('money', 0, MOST_CENTS, 'Enter an amount from 0 to 9,999,999,999.99.');
-const cents = type('number.integer & number.safe');
 
 const shareSchema = type({
   /** Of each of the docket's fees, in their order. */
-  fees: type({ cents, taxCents: cents }).array().atMostLength(MOST_FEES),
+  fees: type({ cents: safeInteger, taxCents: safeInteger }).array().atMostLength(MOST_FEES),
   /** The first line carries all of it. */
-  'roundingCents?': cents,
+  'roundingCents?': safeInteger,
 });
 
 const partSchema = type({

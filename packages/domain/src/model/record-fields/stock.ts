@@ -1,5 +1,6 @@
 import { type } from 'arktype';
-import { KINDS, RECORD_KINDS } from '../../records/kinds';
+import { KINDS, MOVES, RECORD_KINDS } from '../../records/kinds';
+import { safeInteger } from '../fields';
 import {
   A_DAY,
   aFigure,
@@ -13,10 +14,9 @@ import {
 const STOCK = { ...IN_LEDGER, sheet: 'own' } as const;
 const ALWAYS = { ...STOCK, required: true } as const;
 const PLACE = { ...STOCK, ...oneOf('locations'), form: 'own' } as const;
-const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');
 
 const A_KIND = other(type.enumerated(...RECORD_KINDS));
-const AN_ORDER = other(type('number.integer & number.safe'));
+const AN_ORDER = other(safeInteger);
 const A_QUANTITY = aFigure('quantity', 0, 1e11, 'Enter a quantity from 0 to 100,000,000.');
 
 /** What happened to which stock, where and when. */

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { isTrade, RECORD_KINDS } from '../../records/kinds';
+import { TRADES } from '../../records/kinds';
 import { moment, requiredText, wholeNumber } from '../fields';
 import { aFigure, type FieldDescriptions, NOTED, other } from './description';
 
@@ -7,7 +7,6 @@ import { aFigure, type FieldDescriptions, NOTED, other } from './description';
 export const MOST_CENTS = 999_999_999_999;
 export const MOST_FEES = 20;
 
-export const TRADES = RECORD_KINDS.filter(isTrade);
 const TRADE = { ...NOTED, kinds: TRADES, sheet: 'own' } as const;
 /** History shows the total that these come to. */
 const PRICE = { ...TRADE, detail: 'none' } as const;

@@ -1,7 +1,7 @@
-import { type } from 'arktype';
 import { id } from '../fields';
 import {
   A_DAY,
+  A_FLAG,
   aFigure,
   type FieldDescriptions,
   IN_LEDGER,
@@ -20,14 +20,7 @@ const A_RECORD = { holds: 'text', schema: id, ...UNSEEN, kinds, sheet: 'own' } a
 
 /** A treatment's quantity is the head treated, or 0 for all that were there. */
 export const TREATMENT_FIELDS = {
-  everywhere: {
-    label: 'Everywhere',
-    holds: 'flag',
-    schema: type('boolean'),
-    ...IN_LEDGER,
-    kinds,
-    detail: 'none',
-  },
+  everywhere: { label: 'Everywhere', ...A_FLAG, ...IN_LEDGER, kinds, detail: 'none' },
   product: { label: 'Product', ...someText(120), ...IN_LEDGER, kinds, searched: true },
   reason: { label: 'Treated for', ...someText(120), ...SEARCHED, kinds },
   dose: { label: 'Dose', ...someText(60), ...NOTED, kinds },

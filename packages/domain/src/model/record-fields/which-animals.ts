@@ -1,7 +1,7 @@
 import { type } from 'arktype';
-import { KINDS, RECORD_KINDS, takesStock } from '../../records/kinds';
+import { KINDS, MOVES, RECORD_KINDS, takesStock } from '../../records/kinds';
 import { id, requiredText } from '../fields';
-import { aFigure, type FieldDescriptions, IN_LEDGER, UNSEEN } from './description';
+import { A_FLAG, aFigure, type FieldDescriptions, IN_LEDGER, UNSEEN } from './description';
 
 const A_MOB = { holds: 'text', schema: requiredText(60), ...IN_LEDGER, searched: true } as const;
 const TAKING = RECORD_KINDS.filter((kind) => takesStock(kind) || kind === 'count');
@@ -10,11 +10,7 @@ const TAKING = RECORD_KINDS.filter((kind) => takesStock(kind) || kind === 'count
 export const WHICH_ANIMALS_FIELDS = {
   /** The name that an arrival gives, or that any other record means. */
   mob: { label: 'Mob', ...A_MOB },
-  toMob: {
-    label: 'To mob',
-    ...A_MOB,
-    kinds: RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move'),
-  },
+  toMob: { label: 'To mob', ...A_MOB, kinds: MOVES },
   /** Animals in no mob, by the id of the record that brought them onto the farm. */
   groupId: {
     label: 'Group',
@@ -25,13 +21,7 @@ export const WHICH_ANIMALS_FIELDS = {
     detail: 'none',
     sheet: 'own',
   },
-  evenMix: {
-    label: 'Even mix',
-    holds: 'flag',
-    schema: type('boolean'),
-    ...IN_LEDGER,
-    kinds: TAKING,
-  },
+  evenMix: { label: 'Even mix', ...A_FLAG, ...IN_LEDGER, kinds: TAKING },
   /** The user's answer, where some of the animals that it could take were withheld. */
   treatedOnes: {
     label: 'Treated ones',

@@ -1,8 +1,6 @@
 import { type } from 'arktype';
-import { day, id } from '../fields';
+import { day, id, safeInteger } from '../fields';
 import { A_DAY, type FieldDescriptions, other, someText, UNSEEN } from './description';
-
-const cents = type('number.integer & number.safe');
 
 const invoiceSchema = type({
   document: "'invoice' | 'bill'",
@@ -10,9 +8,9 @@ const invoiceSchema = type({
   contactName: 'string',
   /** The farm's contact that Xero's is known to stand for. */
   'contactId?': id,
-  lines: type({ description: 'string', cents }).array(),
-  totalCents: cents,
-  dueCents: cents,
+  lines: type({ description: 'string', cents: safeInteger }).array(),
+  totalCents: safeInteger,
+  dueCents: safeInteger,
 });
 
 const copySchema = type({
@@ -33,7 +31,7 @@ export const XERO_FIELDS = {
   xeroId: { label: 'Invoice in Xero', ...someText(64), ...UNSEEN },
   xeroError: { label: 'Xero’s answer', ...someText(1000), ...UNSEEN },
   /** The net that Xero holds, to show when the record has since come to differ. */
-  xeroNetCents: { label: 'Net in Xero', ...other(cents), ...UNSEEN },
+  xeroNetCents: { label: 'Net in Xero', ...other(safeInteger), ...UNSEEN },
   xeroCopy: { label: 'Copy in Xero', ...other(copySchema), ...UNSEEN },
   /** These two are on every line, as a docket's own payment is. */
   xeroUnpaid: { label: 'Unpaid in Xero', ...other(type('boolean')), ...UNSEEN },
