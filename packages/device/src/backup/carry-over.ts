@@ -31,7 +31,7 @@ export async function discardUnsent(farm: FarmCopy, lastEntry: number): Promise<
        CROSS JOIN outbox AS parent ON parent.copy = ?1
          AND parent.row_id = substr(word.value, 1, ${ID_LENGTH})
          AND parent.table_name IN (SELECT value FROM json_each(?4))
-       WHERE field.key GLOB '*Id' OR field.key = 'animals'
+       WHERE field.type = 'text' AND field.key <> 'id'
      )
      DELETE FROM outbox AS queued
      WHERE copy = ?1 AND entry NOT IN (SELECT entry FROM spared) AND NOT (
