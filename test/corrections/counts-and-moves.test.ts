@@ -2,8 +2,8 @@ import { moveWholePaddock } from '@stockbook/device/records/move-all';
 import { reorderRecord } from '@stockbook/device/records/reorder';
 import { writeRecords } from '@stockbook/device/records/write-records';
 import { changeFarm } from '@stockbook/device/farm-change';
-import { choosing } from '@stockbook/domain/corrections/question';
 import { describe, expect, test } from 'vitest';
+import { choosing } from '../support/choosing';
 import { asked, correctedFarm, inShort, TODAY } from './support';
 
 async function farmOf(head) {

@@ -1,7 +1,8 @@
 import { applyImport, undoImport } from '@stockbook/device/import/apply-import';
 import { planImport } from '@stockbook/device/import/plan-import';
-import { choosing, goAhead } from '@stockbook/domain/corrections/question';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { describe, expect, test } from 'vitest';
+import { choosing } from '../support/choosing';
 import { asked, correctedFarm, inShort, TODAY } from './support';
 
 async function openedToday(head, fields = {}) {

@@ -1,10 +1,11 @@
 import { readFarm } from '@stockbook/device/device';
 import { readInOrder } from '@stockbook/device/ledger/read-records';
 import { deleteRecord, editRecord, undoDeleteRecord } from '@stockbook/device/records/save-record';
-import { choosing, Unanswered } from '@stockbook/domain/corrections/question';
+import { Unanswered } from '@stockbook/domain/corrections/question';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import { FIRST_DAY, LAST_DAY } from '@stockbook/domain/values/day';
 import { openNodeDevice } from '../../dev/node-device/node-device';
+import { choosing } from '../support/choosing';
 import { testFarm } from '../support/test-farm';
 
 export const TODAY = '2026-01-20';

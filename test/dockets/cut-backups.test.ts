@@ -5,7 +5,7 @@ import { keepLinesHere } from '@stockbook/device/dockets/mend-docket';
 import { setPaid } from '@stockbook/device/dockets/payment';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { editRecord, unreconcileRecord } from '@stockbook/device/records/save-record';
-import { choosing, goAhead } from '@stockbook/domain/corrections/question';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { sumOf } from '@stockbook/domain/values/decimal';
@@ -15,6 +15,7 @@ import { readDocket } from '@stockbook/server/farms/read-docket';
 import { expect, test } from 'vitest';
 import { seededRandom } from '../../dev/seeded-random';
 import { backedUpFarm, serverForFile } from '../backup/support';
+import { choosing } from '../support/choosing';
 import { docketOn, enterDocket, headOf } from './support';
 
 const server = serverForFile();

@@ -11,11 +11,11 @@ import {
 } from '@stockbook/device/records/save-record';
 import { listUnreconciled } from '@stockbook/device/records/unreconciled';
 import { farmReport } from '@stockbook/device/reports/farm-report';
-import { choosing } from '@stockbook/domain/corrections/question';
 import { docketAmounts } from '@stockbook/domain/dockets/amounts';
 import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { expect, test } from 'vitest';
+import { choosing } from '../support/choosing';
 import { testFarm } from '../support/test-farm';
 import { ACCOUNT_SALE, docketOn, enterDocket, headOf } from './support';
 

@@ -4,13 +4,13 @@ import { readFarm } from '@stockbook/device/device';
 import { undoImport } from '@stockbook/device/import/apply-import';
 import { deleteRecord, editRecord } from '@stockbook/device/records/save-record';
 import { editNamed } from '@stockbook/device/setup/named-rows';
-import { choosing } from '@stockbook/domain/corrections/question';
 import { CloseNames } from '@stockbook/domain/import/close-names';
 import { IS_NEW } from '@stockbook/domain/import/new-names';
 import { carriedOver } from '@stockbook/files/import/questions';
 import { describe, expect, test } from 'vitest';
 import { importFile } from '../../dev/replay/import-file';
 import { backedUpFarm, serverForFile } from '../backup/support';
+import { choosing } from '../support/choosing';
 import { farmersSheet, lines, opening } from './farmers-sheets';
 import { farmWith, stockOf } from './records-read';
 

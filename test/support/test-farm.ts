@@ -3,8 +3,9 @@ import { stockAsAt } from '@stockbook/device/ledger/source';
 import { addRecord } from '@stockbook/device/records/save-record';
 import { createFarm } from '@stockbook/device/setup/farms';
 import { addNamed } from '@stockbook/device/setup/named-rows';
-import { choosing, goAhead } from '@stockbook/domain/corrections/question';
+import { goAhead } from '@stockbook/domain/corrections/question';
 import { openNodeDevice } from '../../dev/node-device/node-device';
+import { choosing } from './choosing';
 
 const asEntered = (question) => goAhead(question) ?? choosing('extra')(question);
 

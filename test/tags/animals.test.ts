@@ -5,9 +5,9 @@ import { farmReport } from '@stockbook/device/reports/farm-report';
 import { listAnimals } from '@stockbook/domain/animals/list';
 import { countListed, withReadings } from '@stockbook/domain/animals/readings';
 import { animalName, idOfEid } from '@stockbook/domain/animals/tags';
-import { choosing } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { enterDocket } from '../dockets/support';
+import { choosing } from '../support/choosing';
 import { taggedFarm, TODAY } from './support';
 
 async function herdFarm() {

@@ -1,6 +1,6 @@
-import { choosing } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
 import { openNodeDevice } from '../../../../dev/node-device/node-device';
+import { choosing } from '../../../../test/support/choosing';
 import { reconcileRecord } from '../../../../test/support/reconcile-record';
 import { testFarm } from '../../../../test/support/test-farm';
 import { readFarm } from '../device';

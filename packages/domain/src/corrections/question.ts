@@ -58,8 +58,3 @@ export function placingProblems(place: (problem: Problem) => Problem): (error: u
 
 /** Confirms every warning. A question that is not just a warning stays open. */
 export const goAhead: Answer = ({ choices }) => choices.find((each) => each.goesAhead)?.value;
-
-/** Picks the first of these values that a question offers. */
-export function choosing(...values: string[]): Answer {
-  return ({ choices }) => values.find((value) => choices.some((each) => each.value === value));
-}
