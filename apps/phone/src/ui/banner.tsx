@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type Action, Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { RADIUS, type Status, STATUS_COLOURS, useColours } from './theme';
+import { EDGE, RADIUS, type Status, STATUS_COLOURS, useColours } from './theme';
 
 const ICONS: Record<Status, IconName> = {
   neutral: 'information-outline',
@@ -18,6 +18,8 @@ interface BannerProps {
   message: string;
   icon?: IconName;
   action?: Action;
+  /** Sets it in from the page's edge, where it stands alone among ruled rows. */
+  inset?: boolean;
 }
 
 export function Banner({
@@ -26,6 +28,7 @@ export function Banner({
   message,
   icon,
   action,
+  inset,
 }: BannerProps): ReactElement {
   const { text, ground } = STATUS_COLOURS[status];
   const backgroundColor = useColours()[ground];
@@ -33,7 +36,7 @@ export function Banner({
     <View
       role={status === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor }]}
+      style={[styles.banner, inset && styles.inset, { backgroundColor }]}
     >
       <Icon name={icon ?? ICONS[status]} colour={text} />
       <View style={styles.words}>
@@ -51,6 +54,7 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 12, padding: 12, borderRadius: RADIUS },
+  inset: { marginHorizontal: EDGE },
   words: { flex: 1 },
   action: { alignSelf: 'flex-start', marginTop: 8 },
 });

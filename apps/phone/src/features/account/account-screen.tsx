@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat } from '@/services/device';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -18,14 +17,13 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen title="Account">
       {expired && (
-        <Block>
-          <Banner
-            status="attention"
-            title="Your sign-in has ended"
-            message="Nothing more is backed up until you sign in again."
-            action={{ label: 'Sign in again', onPress: () => router.push('/sign-in') }}
-          />
-        </Block>
+        <Banner
+          inset
+          status="attention"
+          title="Your sign-in has ended"
+          message="Nothing more is backed up until you sign in again."
+          action={{ label: 'Sign in again', onPress: () => router.push('/sign-in') }}
+        />
       )}
       <Section>
         <ListItem icon="email-outline" title="Email" detail={email} />

@@ -5,7 +5,6 @@ import { notifier } from '@/platform/notifier';
 import { useDevice } from '@/services/device';
 import { useWatched } from '@/services/signal';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { askPermission, permission } from './alarm-state';
 
 /** The app cannot read Android's switch, so it offers it until the user has been there. */
@@ -24,15 +23,14 @@ function ExactAlarmNotice({ open }: { open: () => Promise<unknown> }): ReactElem
     await refetch();
   };
   return (
-    <Block>
-      <Banner
-        status="attention"
-        icon="alarm"
-        title="Alarms may ring late"
-        message="Android holds them back until you allow “Alarms & reminders” for Stock Book."
-        action={{ label: 'Allow exact alarms', onPress: visit }}
-      />
-    </Block>
+    <Banner
+      inset
+      status="attention"
+      icon="alarm"
+      title="Alarms may ring late"
+      message="Android holds them back until you allow “Alarms & reminders” for Stock Book."
+      action={{ label: 'Allow exact alarms', onPress: visit }}
+    />
   );
 }
 
@@ -45,15 +43,14 @@ export function DeliveryNotice(): ReactElement | null {
     return openExactAlarmSetting ? <ExactAlarmNotice open={openExactAlarmSetting} /> : null;
   const allow = standing === 'askable' ? askPermission : openSettings;
   return (
-    <Block>
-      <Banner
-        status="attention"
-        icon="bell-off-outline"
-        title="Alarms will only show inside the app"
-        message={`Notifications are off for Stock Book.${allow ? '' : ' Allow them in this browser’s site settings.'}`}
-        action={allow && { label: 'Allow notifications', onPress: allow }}
-      />
-    </Block>
+    <Banner
+      inset
+      status="attention"
+      icon="bell-off-outline"
+      title="Alarms will only show inside the app"
+      message={`Notifications are off for Stock Book.${allow ? '' : ' Allow them in this browser’s site settings.'}`}
+      action={allow && { label: 'Allow notifications', onPress: allow }}
+    />
   );
 }
 

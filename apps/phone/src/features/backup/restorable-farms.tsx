@@ -5,7 +5,6 @@ import { type ReactElement, useState } from 'react';
 import { useFarms, useFormat } from '@/services/device';
 import { useOnline } from '@/services/online';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { Button, ButtonRow } from '@/ui/button';
 import { errorMessage } from '@/ui/error-message';
 import { ListItem } from '@/ui/list-item';
@@ -115,14 +114,13 @@ export function RestorableFarms({
   const { unlocked } = useSubscriptionGate();
   if (problem) {
     return (
-      <Block>
-        <Banner
-          icon="cloud-off-outline"
-          title="Could not look for backed-up farms"
-          message={problem}
-          action={{ label: 'Try again', onPress: retry }}
-        />
-      </Block>
+      <Banner
+        inset
+        icon="cloud-off-outline"
+        title="Could not look for backed-up farms"
+        message={problem}
+        action={{ label: 'Try again', onPress: retry }}
+      />
     );
   }
   if (farms.length === 0) return null;

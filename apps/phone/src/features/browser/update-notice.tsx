@@ -7,7 +7,6 @@ import { haltAccounts } from '@/services/open-account';
 import { type Services, useServices } from '@/services/services';
 import { useWatched } from '@/services/signal';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { toastError } from '@/ui/toast';
 
 async function update(services: Services, stillWanted = (): boolean => true): Promise<void> {
@@ -44,14 +43,13 @@ export function UpdateNotice(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <Block>
-      <Banner
-        status="good"
-        icon="update"
-        title="A new version is ready"
-        message="It takes a moment, and your records stay as they are."
-        action={{ label: 'Update now', onPress: () => update(services) }}
-      />
-    </Block>
+    <Banner
+      inset
+      status="good"
+      icon="update"
+      title="A new version is ready"
+      message="It takes a moment, and your records stay as they are."
+      action={{ label: 'Update now', onPress: () => update(services) }}
+    />
   );
 }

@@ -13,7 +13,6 @@ import { useFarm, useHeld } from '@/services/farm';
 import { useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 
@@ -79,11 +78,7 @@ export function WithheldNow(): ReactElement {
 
   return (
     <>
-      {lists.length === 0 && (
-        <Block>
-          <Banner status="good" message="Nothing is withheld today." />
-        </Block>
-      )}
+      {lists.length === 0 && <Banner inset status="good" message="Nothing is withheld today." />}
       {lists.map(({ period, places }) => (
         <Section key={period} title={`${PERIOD_WORDS[period].withheld} now`}>
           {places.map((place) => (

@@ -69,9 +69,7 @@ function Summary({ report, show }: { report: ReportView; show: ShowValue }): Rea
         </RuledSection>
       )}
       {report.warnings.length > 0 && (
-        <Block>
-          <Banner status="attention" message={report.warnings.join(' ')} />
-        </Block>
+        <Banner inset status="attention" message={report.warnings.join(' ')} />
       )}
       <ReportCharts charts={report.charts} show={show} />
       {report.rotation && <RotationChart rotation={report.rotation} />}

@@ -2,7 +2,6 @@ import type { XeroOrganisation, XeroStatus } from '@stockbook/protocol/xero';
 import { type ReactElement, useState } from 'react';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { errorMessage } from '@/ui/error-message';
@@ -54,11 +53,7 @@ export function ChooseOrganisation({ status }: { status: XeroStatus }): ReactEle
           </ListItem>
         ))}
       </Section>
-      {problem !== undefined && (
-        <Block>
-          <Banner status="error" message={problem} />
-        </Block>
-      )}
+      {problem !== undefined && <Banner inset status="error" message={problem} />}
     </Screen>
   );
 }

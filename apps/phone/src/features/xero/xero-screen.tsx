@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { Screen } from '@/ui/screen';
 import { Empty, ErrorState, Loading } from '@/ui/states';
 import { ChooseOrganisation } from './choose-organisation';
@@ -39,11 +38,7 @@ export function XeroScreen(): ReactElement {
     );
   }
 
-  const notice = problem !== undefined && (
-    <Block>
-      <Banner status="attention" message={problem} />
-    </Block>
-  );
+  const notice = problem !== undefined && <Banner inset status="attention" message={problem} />;
   if (status.state === 'choosing') return <ChooseOrganisation status={status} />;
   if (status.settings) return <Connected {...{ status, notice }} settings={status.settings} />;
   return status.state === 'connected' ? <XeroSettingsScreen /> : <Invitation notice={notice} />;

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFarm } from '@/services/farm';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { RUN_JOBS, useRun } from './use-run';
 
 /** On Home, which is where the app opens after it has been closed in the yard. */
@@ -12,14 +11,13 @@ export function RunNotice(): ReactElement | null {
   const { data: run } = useRun();
   if (!run?.readings.length) return null;
   return (
-    <Block>
-      <Banner
-        status="attention"
-        icon="contactless-payment"
-        title={`${RUN_JOBS[run.kind].doing} ${describePlace(run, setup)}`}
-        message={`${format.count(run.readings.length)} read on ${format.day(run.date)}. They go in the book when the run is finished.`}
-        action={{ label: 'Carry on', onPress: () => router.navigate('/yard') }}
-      />
-    </Block>
+    <Banner
+      inset
+      status="attention"
+      icon="contactless-payment"
+      title={`${RUN_JOBS[run.kind].doing} ${describePlace(run, setup)}`}
+      message={`${format.count(run.readings.length)} read on ${format.day(run.date)}. They go in the book when the run is finished.`}
+      action={{ label: 'Carry on', onPress: () => router.navigate('/yard') }}
+    />
   );
 }

@@ -9,7 +9,6 @@ import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { Banner } from '@/ui/banner';
-import { Block } from '@/ui/block';
 import { useField } from '@/ui/form';
 import { GroupHeading } from '@/ui/group-heading';
 import { optionOf } from '@/ui/option';
@@ -83,12 +82,11 @@ function AgeUpLines({ form, date, balances }: SheetProps): ReactElement {
   return (
     <>
       {doneOn ? (
-        <Block>
-          <Banner
-            status="attention"
-            message={`You aged up on ${format.day(doneOn)}. Doing it again takes them one more class on.`}
-          />
-        </Block>
+        <Banner
+          inset
+          status="attention"
+          message={`You aged up on ${format.day(doneOn)}. Doing it again takes them one more class on.`}
+        />
       ) : null}
       <Section note="They keep their paddocks, mobs, ages, weights and withholding. Where a class goes two ways, as calves do, reclass one part of it first.">
         {groupBySpecies(held, ({ stockType }) => stockType).flatMap(({ key, name, items }) => [

@@ -44,13 +44,12 @@ export function RecordSummary({ record }: { record: StockRecord }): ReactElement
   return (
     <>
       {deleted && (
-        <Block>
-          <Banner
-            status="attention"
-            title="Deleted"
-            message="This record no longer counts in stock or reports."
-          />
-        </Block>
+        <Banner
+          inset
+          status="attention"
+          title="Deleted"
+          message="This record no longer counts in stock or reports."
+        />
       )}
       {isTrade(record.kind) && <DocketSummary record={record} />}
       <RecordInXero record={record} />
