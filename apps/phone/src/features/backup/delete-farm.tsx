@@ -3,9 +3,8 @@ import { nameKey } from '@stockbook/domain/model/setup';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDevice } from '@/services/device';
 import { useFarm } from '@/services/farm';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { FormError, FormText, useSubmit } from '@/ui/form';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -20,7 +19,7 @@ interface DeleteSheetProps {
   onClose: () => void;
 }
 
-export function DeleteFarmSheet({ name, from, onDelete, onClose }: DeleteSheetProps): ReactElement {
+function DeleteFarmSheet({ name, from, onDelete, onClose }: DeleteSheetProps): ReactElement {
   const form = useForm({ defaultValues: { word: '' } });
   const remove = useSubmit(form, async ({ word }) => {
     if (nameKey(word) !== 'delete') refuse('word', 'Type the word “delete” to go ahead.');
@@ -50,27 +49,28 @@ export function DeleteFarmSheet({ name, from, onDelete, onClose }: DeleteSheetPr
   );
 }
 
-export function DeleteFarm(): ReactElement {
-  const device = useDevice();
-  const client = useApi();
-  const { id, name } = useFarm().setup.farm;
+type DeleteButtonProps = Omit<DeleteSheetProps, 'onClose'> & Omit<ButtonProps, 'onPress'>;
+
+export function DeleteButton({ name, from, onDelete, ...look }: DeleteButtonProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button
-        label="Delete this farm"
-        icon="trash-can-outline"
-        variant="danger"
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <DeleteFarmSheet
-          name={name}
-          from="this device, the backup and the website"
-          onDelete={() => deleteFarm(device, client, id)}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      <Button icon="trash-can-outline" {...look} onPress={() => setOpen(true)} />
+      {open && <DeleteFarmSheet {...{ name, from, onDelete }} onClose={() => setOpen(false)} />}
     </>
+  );
+}
+
+export function DeleteFarm(): ReactElement {
+  const { farmId, setup, device } = useFarm();
+  const client = useApi();
+  return (
+    <DeleteButton
+      label="Delete this farm"
+      variant="danger"
+      name={setup.farm.name}
+      from="this device, the backup and the website"
+      onDelete={() => deleteFarm(device, client, farmId)}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { deleteFromServer } from '@stockbook/device/backup/delete-farm';
 import { type BackedUpFarm, listBackups } from '@stockbook/protocol/sync/routes';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useFarms, useFormat } from '@/services/device';
 import { useOnline } from '@/services/online';
 import { Banner } from '@/ui/banner';
@@ -11,7 +11,7 @@ import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { useApi } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
-import { DeleteFarmSheet } from './delete-farm';
+import { DeleteButton } from './delete-farm';
 import { RestoreState } from './restore-state';
 import { useRestore } from './use-restore';
 
@@ -41,36 +41,6 @@ export function useRestorableFarms(): Restorable {
 
 type OnRestored = (farmId: string) => Promise<void>;
 
-function DeleteBackup({
-  farm,
-  onDeleted,
-}: {
-  farm: BackedUpFarm;
-  onDeleted: () => Promise<unknown>;
-}): ReactElement {
-  const client = useApi();
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <Button
-        label="Delete"
-        spokenLabel={`Delete ${farm.name}`}
-        icon="trash-can-outline"
-        variant="quiet"
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <DeleteFarmSheet
-          name={farm.name}
-          from="the backup and the website"
-          onDelete={() => deleteFromServer(client, farm.id).then(onDeleted)}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
 function RestorableRow({
   farm,
   onRestored,
@@ -80,6 +50,7 @@ function RestorableRow({
   onRestored?: OnRestored;
   onDeleted: () => Promise<unknown>;
 }): ReactElement {
+  const client = useApi();
   const format = useFormat();
   const { restore, ...state } = useRestore(farm);
   const restoreAndOpen = async (): Promise<void> => {
@@ -97,7 +68,14 @@ function RestorableRow({
             variant="secondary"
             onPress={restoreAndOpen}
           />
-          <DeleteBackup farm={farm} onDeleted={onDeleted} />
+          <DeleteButton
+            label="Delete"
+            spokenLabel={`Delete ${farm.name}`}
+            variant="quiet"
+            name={farm.name}
+            from="the backup and the website"
+            onDelete={() => deleteFromServer(client, farm.id).then(onDeleted)}
+          />
         </ButtonRow>
       )}
     </ListItem>
