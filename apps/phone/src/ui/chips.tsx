@@ -8,7 +8,7 @@ import { Text } from './text';
 import { boxed, EDGE, TARGET, themedStyles, useIsWide } from './theme';
 import { usePress } from './use-press';
 
-interface ChipProps extends Action {
+export interface ChipProps extends Action {
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Block } from './block';
 import { Button } from './button';
+import { Chip, type ChipProps } from './chips';
 import { errorMessage } from './error-message';
 import type { Option } from './option';
 import { ListItem } from './list-item';
@@ -130,6 +131,18 @@ export function PickerSheet<Value extends string>({
         }
       />
     </Sheet>
+  );
+}
+
+type PickerChipProps = Omit<ChipProps, 'onPress'> & Omit<PickerSheetProps<string>, 'onClose'>;
+
+export function PickerChip({ label, icon, selected, ...list }: PickerChipProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Chip {...{ label, icon, selected }} onPress={() => setOpen(true)} />
+      {open && <PickerSheet {...list} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

@@ -1,8 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Chip, ChipRow } from '@/ui/chips';
 import { Field } from '@/ui/field';
 import type { Option } from '@/ui/option';
-import { PickerSheet } from '@/ui/picker-sheet';
+import { PickerChip } from '@/ui/picker-sheet';
 import { useNewLocation } from '../records/fields/use-creations';
 
 const MOST_OFFERED = 16;
@@ -18,7 +18,6 @@ interface AddWayProps {
 
 /** One tap on a place sends a way there. */
 export function AddWay({ label, fromId, places, onAdd }: AddWayProps): ReactElement {
-  const [listing, setListing] = useState(false);
   const create = useNewLocation();
   return (
     <Field label={label}>
@@ -27,18 +26,16 @@ export function AddWay({ label, fromId, places, onAdd }: AddWayProps): ReactElem
         {places.slice(0, MOST_OFFERED).map(({ value, label: name }) => (
           <Chip key={value} label={name} onPress={() => onAdd(value)} />
         ))}
-        <Chip label="Somewhere else" icon="dots-horizontal" onPress={() => setListing(true)} />
-      </ChipRow>
-      {listing && (
-        <PickerSheet
+        <PickerChip
+          label="Somewhere else"
+          icon="dots-horizontal"
           title={label}
           options={places}
           value={undefined}
           create={create}
           onChange={onAdd}
-          onClose={() => setListing(false)}
         />
-      )}
+      </ChipRow>
     </Field>
   );
 }

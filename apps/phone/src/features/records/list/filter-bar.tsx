@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm, useHeld } from '@/services/farm';
 import { Chip, ChipRow } from '@/ui/chips';
-import { PickerSheet } from '@/ui/picker-sheet';
+import { PickerChip } from '@/ui/picker-sheet';
 import { DatesSheet, describeDates } from './dates-filter';
 
 interface FilterProps {
@@ -23,7 +23,6 @@ function ChoiceFilter({
   filter,
   onChange,
 }: FilterChoice & FilterProps): ReactElement {
-  const [open, setOpen] = useState(false);
   const value = String(filter[name] ?? '');
   const selected = value !== '';
   const pick = (picked: string): void =>
@@ -35,18 +34,14 @@ function ChoiceFilter({
   }
   const chosen = options.find((option) => option.value === value);
   return (
-    <>
-      <Chip label={chosen?.label ?? label} selected={selected} onPress={() => setOpen(true)} />
-      {open && (
-        <PickerSheet
-          title={label}
-          options={[{ value: '', label: `Any ${label.toLowerCase()}` }, ...options]}
-          value={value}
-          onChange={pick}
-          onClose={() => setOpen(false)}
-        />
-      )}
-    </>
+    <PickerChip
+      label={chosen?.label ?? label}
+      selected={selected}
+      title={label}
+      options={[{ value: '', label: `Any ${label.toLowerCase()}` }, ...options]}
+      value={value}
+      onChange={pick}
+    />
   );
 }
 
