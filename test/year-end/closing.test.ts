@@ -157,12 +157,17 @@ describe('with a phone that was offline', () => {
     },
   );
 
-  test('a closing that loses to its change of settings can be kept too', async () => {
+  test.each([
+    ['closing', [0, 1, 0]],
+    ['settings', [1, 0, 1]],
+  ])('its change of settings leaves the year closed, with the %s sent first', async (_, order) => {
     const { farmId, phones, listed, death, backUp } = await threePhones();
     await closeYear(phones[0], farmId, year);
     await addRecord(phones[1], farmId, death);
     await editFarm(phones[1], farmId, { name: 'Renamed' });
-    for (const at of [0, 1, 0]) await backUp(phones[at]);
+    for (const at of order) await backUp(phones[at]);
+    for (const device of phones.slice(0, 2))
+      await expect(addRecord(device, farmId, death)).rejects.toThrow('The book is closed');
 
     const [conflict] = await readFarm(phones[0], farmId, (copy) => readConflicts(copy, 5));
     await keepBoth(phones[0], farmId, conflict);

@@ -3,7 +3,7 @@ import { type Day, laterDay } from '../values/day';
 import type { Format } from '../values/format';
 
 /** The last day that is locked. An earlier record would change a closed year too, so all are. */
-export function closedThrough({ closedYears }: Farm): Day | undefined {
+export function closedThrough({ closedYears }: Pick<Farm, 'closedYears'>): Day | undefined {
   return closedYears?.length ? closedYears.map(({ to }) => to).reduce(laterDay) : undefined;
 }
 

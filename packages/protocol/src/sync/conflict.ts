@@ -1,8 +1,10 @@
+import type { Farm } from '@stockbook/domain/model/farm';
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import { type Row, seenWith, type Stamp } from '@stockbook/domain/model/row';
+import { closedThrough } from '@stockbook/domain/year-end/closed-through';
 import equal from 'fast-deep-equal';
 
-type Claim = Stamp & { reconciledAt?: number };
+type Claim = Stamp & { reconciledAt?: number } & Pick<Farm, 'closedYears'>;
 
 /** `reshapedWith` is the version of a parent from which a migration took part of the row. */
 type Version = Row & Claim & { reshapedWith?: Claim; importId?: string };
@@ -27,10 +29,12 @@ export function accountsFor(version: Stamp, other: Stamp): boolean {
   return isSameVersion(version, other) || covers(version, other.updatedBy, other.updatedAt);
 }
 
-/** Between versions made apart: a reconciled record is locked, and otherwise the latest wins. */
+/** Between versions made apart, a reconciled record or a closed year stays locked. Else the latest wins. */
 function beats(incoming: Claim, stored: Claim): boolean {
   if (stored.reconciledAt !== undefined) return false;
   if (incoming.reconciledAt !== undefined) return true;
+  const [sentLock = '', heldLock = ''] = [incoming, stored].map(closedThrough);
+  if (sentLock !== heldLock) return sentLock > heldLock;
   if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt;
   return incoming.updatedBy > stored.updatedBy;
 }
