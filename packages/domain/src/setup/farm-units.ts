@@ -3,7 +3,7 @@ import { MOST_WEIGHT_MILLI } from '../animals/readings';
 import type { Farm, WeightUnit } from '../model/farm';
 import { fieldsWith, type RecordField, type StockRecord } from '../model/record';
 import { NOTE_LENGTH } from '../model/fields';
-import { tradeAmounts } from '../pricing/price';
+import { tradeAmounts, typedTotalCents } from '../pricing/price';
 import { CENTS, E4, multiplyDivide, toNumber } from '../values/decimal';
 
 const WEIGHTS = fieldsWith({ unit: 'weight' });
@@ -51,7 +51,7 @@ function convertedWeights(record: StockRecord, { weightUnit }: Farm): Partial<St
     }));
   }
   if (record.pricePerWeightE4 === undefined) return patch;
-  const totalCents = tradeAmounts(record).grossCents;
+  const totalCents = typedTotalCents(record);
   return {
     ...patch,
     priceMode: 'total',
