@@ -1,7 +1,9 @@
 import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
+import { sendCode } from '@stockbook/protocol/auth';
 import { LIMITS } from '@stockbook/protocol/limits';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { PATIENCE } from '../../../../test/support/patience';
 import { startTestServer } from '../../../../test/support/test-server';
 
 let server;
@@ -73,4 +75,23 @@ test('OpenAPI describes every route from the shared schemas', async () => {
   expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(server.routes.length);
   const { schema } = paths['/auth/password'].post.requestBody.content['application/json'];
   expect(schema.properties.password).toMatchObject({ type: 'string', minLength: 10 });
+});
+
+test('closing waits for a request whose client has gone, so the database outlasts it', async () => {
+  const happened = [];
+  let deliver;
+  const send = () =>
+    new Promise((resolve) => (deliver = resolve)).then(() => happened.push('sent'));
+  const own = await startTestServer({ mailer: { send } });
+  const asked = own.anonymous.call(sendCode, { body: { email: 'jo@example.com' } });
+  await vi.waitUntil(() => deliver, PATIENCE);
+
+  own.app.server.closeAllConnections();
+  await expect(asked).rejects.toMatchObject({ code: 'offline' });
+  own.app.server.once('close', () => setTimeout(deliver, 100));
+  await own.app.close();
+  happened.push('closed');
+  await own.close();
+
+  expect(happened).toEqual(['sent', 'closed']);
 });

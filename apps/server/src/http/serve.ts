@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { requireFormat, ROWS_TYPE } from '@stockbook/protocol/format';
 import { LIMITS } from '@stockbook/protocol/limits';
 import type { Checked, Route } from '@stockbook/protocol/route';
@@ -60,6 +61,7 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
     void app.register((scope, _options, done) => {
       if (route.body === 'bytes') takeBodiesUnread(scope, route);
       else if (route.needsFormat) takeBodiesOfRows(scope);
+      const beforeClosing = closingWaits(scope);
       scope.route({
         method: route.method,
         url: route.path,
@@ -68,11 +70,11 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store');
           if (route.needsFormat) requireFormat(request.headers['content-type']);
-          request.admitted = await admit(route, request);
+          request.admitted = await beforeClosing(admit(route, request));
         },
         async handler(request, reply) {
           const call = { ...request.admitted, ...checkedParts(route, request), request, reply };
-          const answer = await handle(call as Call<typeof route>);
+          const answer = await beforeClosing(handle(call as Call<typeof route>));
           if (reply.sent) return reply;
           if (!route.reply) return reply.code(204).send();
           if (!reply.hasHeader('content-type')) reply.type('application/json; charset=utf-8');
@@ -81,6 +83,18 @@ export function routeServer(app: FastifyInstance, admit: Admit, routes: Route[])
       });
       done();
     });
+  };
+}
+
+/** Fastify waits only for connections, and a request goes on when its client has gone. */
+function closingWaits(scope: FastifyInstance): <Result>(work: Result) => Promise<Awaited<Result>> {
+  const underWay = new Set<unknown>();
+  scope.addHook('onClose', async () => {
+    while (underWay.size > 0) await Promise.allSettled(underWay).then(() => setImmediate());
+  });
+  return (work) => {
+    underWay.add(work);
+    return Promise.resolve(work).finally(() => underWay.delete(work));
   };
 }
 
