@@ -42,6 +42,7 @@ export function paperSource(lines) {
   return {
     span: async () => entries[0] && { from: entries[0].date, to: entries.at(-1).date },
     checkpoint: async () => ({ day: FIRST_DAY, holdings: [] }),
+    summaries: async () => new Map(),
     records: async ({ from, to }) => entries.filter(({ date }) => date >= from && date <= to),
   };
 }

@@ -117,7 +117,10 @@ test('a tally, Age up and values on the last day ask nothing, and each shows as 
   });
   const valuations = [];
   await farm.figures((...about) =>
-    reconciliationReport(...about, (entry) => entry.valueE4 && valuations.push(entry)),
+    reconciliationReport(...about, {
+      kinds: ['valuation'],
+      visit: (entry) => entry.valueE4 && valuations.push(entry),
+    }),
   );
   expect(valuations).toHaveLength(2);
 });

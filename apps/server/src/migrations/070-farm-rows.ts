@@ -60,6 +60,7 @@ export default `
   ALTER TABLE transactions ADD animals text, ADD declaration text, ADD reported_on date;
   ALTER TABLE ledger_checkpoints
     ADD passages text NOT NULL DEFAULT '[]', ADD findings text NOT NULL DEFAULT '[]';
+  ALTER TABLE ledger_checkpoints RENAME changes TO summary;
   CREATE INDEX listings ON transactions (farm_id, date) WHERE animals IS NOT NULL;
   ${farmTable(
     'animals',

@@ -1,11 +1,12 @@
 import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
+import { bothObservers } from '@stockbook/domain/ledger/observer';
+import { buildCheckpoints, type LedgerSource, readingAhead } from '@stockbook/domain/ledger/source';
+import { emptySummary, summaryObserver } from '@stockbook/domain/ledger/summary';
 import type { Passage } from '@stockbook/domain/ledger/tagged/passage';
 import { watchTrail } from '@stockbook/domain/ledger/trail';
-import { noteChanges, type StockChanges } from '@stockbook/domain/reports/head-over-time';
-import type { KnownChanges } from '@stockbook/domain/reports/stock';
 import {
+  addDays,
   addMonths,
   type Day,
   type DayRange,
@@ -19,6 +20,7 @@ import type { Tables } from '../db/tables';
 import { farmNotFound } from '../farms/read-rows';
 import { ledgerSource } from './ledger-source';
 import { inSnapshot } from './snapshot';
+import { savedCheckpoints } from './tables';
 
 /** Checkpoints are built and saved this many at a time, so that memory stays flat. */
 const MONTHS_AT_ONCE = 6;
@@ -50,43 +52,21 @@ export async function lacksCheckpoints(db: Database, farmId: string): Promise<bo
   return rows.length > 0;
 }
 
-/** What a range's checkpoints each hold of the month before, and the day that they reach. */
-async function readKnown<Known>(
+/** The passages that a range's checkpoints each hold of the month before, and the day that they reach. */
+export async function readKnownPassages(
   db: Database,
   farmId: string,
   { from, to }: DayRange,
-  column: 'changes' | 'passages',
-): Promise<{ day: Day; months: Known[] }> {
-  const saved = await db
-    .selectFrom('ledger_checkpoints')
-    .select(['month', `${column} as json`])
-    .where('farm_id', '=', farmId)
-    .where('ledger_version', '=', LEDGER_VERSION)
+): Promise<{ day: Day; passages: Passage[] }> {
+  const saved = await savedCheckpoints(db, farmId)
+    .select(['month', 'passages'])
     .where((where) => where.between('month', from, to))
     .orderBy('month')
     .execute();
   return {
     day: saved.at(-1)?.month ?? from,
-    months: saved.map(({ json }) => JSON.parse(json) as Known),
+    passages: saved.flatMap(({ passages }) => JSON.parse(passages) as Passage[]),
   };
-}
-
-export async function readKnownChanges(
-  db: Database,
-  farmId: string,
-  range: DayRange,
-): Promise<KnownChanges> {
-  const { day, months } = await readKnown<StockChanges>(db, farmId, range, 'changes');
-  return { day, changes: months };
-}
-
-export async function readKnownPassages(
-  db: Database,
-  farmId: string,
-  range: DayRange,
-): Promise<{ day: Day; passages: Passage[] }> {
-  const { day, months } = await readKnown<Passage[]>(db, farmId, range, 'passages');
-  return { day, passages: months.flat() };
 }
 
 /** The next few missing checkpoints on the way to `day`'s month. Undefined once that has one. */
@@ -113,28 +93,30 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
   const first = startOfMonth(laterDay(start.day, span.from));
   const next = { from: first, to: earlierDay(addMonths(first, MONTHS_AT_ONCE), wanted) };
   const checkpoints: Built['checkpoints'] = [];
-  let changes: StockChanges = {};
+  let summary = emptySummary();
   const trail = watchTrail();
   const keep = (month: Day, held: Holding[]): void => {
     const { findings, passages } = trail.take();
     const parts = {
       ...encodeCheckpoint(held, month),
-      changes: JSON.stringify(changes),
+      summary: JSON.stringify(summary),
       findings: JSON.stringify(findings),
       passages: JSON.stringify(passages),
     };
     checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
-    changes = {};
+    summary = emptySummary();
   };
-  const ofChanges = noteChanges(() => changes);
-  await buildCheckpoints(start, next, source.records, keep, {
-    ...ofChanges,
-    ...trail.observer,
-    applied(record) {
-      ofChanges.applied?.(record);
-      trail.observer.applied?.(record);
-    },
-  });
+  const observer = bothObservers(
+    trail.observer,
+    summaryObserver(() => summary),
+  );
+  await buildCheckpoints(
+    start,
+    next,
+    readingAhead(source.records, addDays(next.to, -1)),
+    keep,
+    observer,
+  );
   return { changeNumber: farm.last_change, checkpoints };
 }
 
@@ -170,8 +152,8 @@ async function save(db: Database, farmId: string, built: Built): Promise<boolean
 }
 
 /**
- * Reads a farm's ledger from `day` on, in one snapshot, after building the checkpoints that lead
- * up to it. While a backup is arriving, it replays from the latest one that still holds.
+ * Reads a farm's ledger in one snapshot, after building the checkpoints that lead up to
+ * `day`. While a backup is arriving, it replays from the latest one that still holds.
  */
 export async function readLedger<Result>(
   db: Database,

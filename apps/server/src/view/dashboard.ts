@@ -6,7 +6,7 @@ import type { viewDashboard } from '@stockbook/protocol/view';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { farmNotFound, readRows, readSetup } from '../farms/read-rows';
-import { readKnownChanges, readLedger } from './checkpoints';
+import { readLedger } from './checkpoints';
 import { readListings } from './farm-listings';
 import { readRecordsPage } from './read-records';
 
@@ -34,8 +34,7 @@ export function readDashboard(db: Database, farmId: string, day: Day): Promise<D
     if (!listing) throw farmNotFound();
     const setup = await readSetup(snapshot, farmId);
     const charted = presetRange('twelveMonths', day, setup.farm);
-    const known = await readKnownChanges(snapshot, farmId, charted);
-    const { onHand, headOverTime } = await stockReport(source, charted, setup, known);
+    const { onHand, headOverTime } = await stockReport(source, charted, setup);
     const { records } = await readRecordsPage(snapshot, setup, {});
     const thisYear = presetRange('thisYear', day, setup.farm);
     return {

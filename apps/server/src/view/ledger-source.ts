@@ -1,11 +1,20 @@
-import { LEDGER_VERSION, loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
+import { loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
 import { comparePositions } from '@stockbook/domain/ledger/placement';
-import type { LedgerSource } from '@stockbook/domain/ledger/source';
+import type { LedgerSource, Wanted } from '@stockbook/domain/ledger/source';
+import type { Summary } from '@stockbook/domain/ledger/summary';
+import { idsOf } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { type DayRange, FIRST_DAY } from '@stockbook/domain/values/day';
+import {
+  addDays,
+  addMonths,
+  type DayRange,
+  FIRST_DAY,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
-import { readRows } from '../farms/read-rows';
+import { readRows, readRowsById } from '../farms/read-rows';
+import { savedCheckpoints } from './tables';
 
 async function readSpan(db: Database, farmId: string): Promise<DayRange | undefined> {
   // Asked for min or max, PostgreSQL scans a farm that it has no statistics on yet.
@@ -16,6 +25,11 @@ async function readSpan(db: Database, farmId: string): Promise<DayRange | undefi
     SELECT ${end('ASC')} AS "from", ${end('DESC')} AS "to"`.execute(db);
   const [span] = rows;
   return span?.from ? span : undefined;
+}
+
+function isWanted(wanted: Wanted | undefined): RawBuilder<unknown> {
+  if (wanted === 'listings') return sql`animals IS NOT NULL`;
+  return wanted ? sql`kind = ANY(${wanted}::text[])` : sql`TRUE`;
 }
 
 /** `snapshot` must not change between reads, as `inSnapshot` ensures. */
@@ -38,20 +52,18 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
       return readRows(snapshot, farmId, RECORDS, bred);
     },
 
-    valuesOn(day) {
-      const valuations = sql`kind = 'valuation' AND deleted_at IS NULL`;
-      const latest = sql`AND ${valuations} AND (stock_type_id, date) IN (
-        SELECT stock_type_id, max(date) FROM transactions
-        WHERE farm_id = ${farmId} AND ${valuations} AND date <= ${day} GROUP BY 1)`;
-      return readRows(snapshot, farmId, RECORDS, latest);
+    async valuesOn(day) {
+      // With no statistics on a new farm, PostgreSQL would make a join a loop within a loop.
+      const { rows } = await sql<{ id: string }>`
+        SELECT id FROM (
+          SELECT id, date = max(date) OVER (PARTITION BY stock_type_id) AS latest FROM transactions
+          WHERE farm_id = ${farmId} AND kind = 'valuation' AND deleted_at IS NULL AND date <= ${day}
+        ) AS valuations WHERE latest`.execute(snapshot);
+      return readRowsById(snapshot, farmId, RECORDS, idsOf(rows));
     },
 
     async checkpoint(day, extent) {
-      const upToDay = snapshot
-        .selectFrom('ledger_checkpoints')
-        .where('farm_id', '=', farmId)
-        .where('ledger_version', '=', LEDGER_VERSION)
-        .where('month', '<=', day);
+      const upToDay = savedCheckpoints(snapshot, farmId).where('month', '<=', day);
       const latest = await upToDay
         .select('month')
         .orderBy('month', 'desc')
@@ -62,9 +74,20 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
       );
     },
 
-    async records(range) {
+    async summaries({ from, to }) {
+      const saved = await savedCheckpoints(snapshot, farmId)
+        .select(['month', 'summary'])
+        .where('month', '>', addMonths(startOfMonth(addDays(from, -1)), 1))
+        .where('month', '<=', addDays(to, 1))
+        .execute();
+      return new Map(
+        saved.map(({ month, summary }) => [addMonths(month, -1), JSON.parse(summary) as Summary]),
+      );
+    },
+
+    async records(range, wanted) {
       const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
-        ORDER BY date`;
+        AND ${isWanted(wanted)} ORDER BY date`;
       return (await readRows(snapshot, farmId, RECORDS, inRange)).sort(comparePositions);
     },
   };

@@ -28,7 +28,7 @@ export function readReports(
   names: readonly ReportName[],
   range: DayRange,
 ): Promise<ReportView[]> {
-  return readLedger(db, farmId, range.from, async (source, snapshot) => {
+  return readLedger(db, farmId, range.to, async (source, snapshot) => {
     const setup = await readSetup(snapshot, farmId);
     const views: ReportView[] = [];
     for (const name of names) views.push(await buildReport(name, source, range, setup));

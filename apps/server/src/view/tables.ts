@@ -1,5 +1,8 @@
+import { LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import type { Day } from '@stockbook/domain/values/day';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Database } from '../db/database';
+import type { Tables } from '../db/tables';
 
 declare module '../db/tables' {
   interface Tables {
@@ -9,13 +12,24 @@ declare module '../db/tables' {
       month: Day;
       stocked: string;
       emptied: string;
-      changes: string;
-      /** The month before's `Trail`, as JSON. */
+      /** The month before's `Summary` and `Trail`, as JSON. */
+      summary: string;
       findings: string;
       passages: string;
     };
     farm_backups: { farm_id: string; finished_at: number };
   }
+}
+
+/** A farm's checkpoints that this ledger can read. */
+export function savedCheckpoints(
+  db: Database,
+  farmId: string,
+): SelectQueryBuilder<Tables, 'ledger_checkpoints', object> {
+  return db
+    .selectFrom('ledger_checkpoints')
+    .where('farm_id', '=', farmId)
+    .where('ledger_version', '=', LEDGER_VERSION);
 }
 
 /** Written out in each query that it serves, since that is how PostgreSQL finds a partial index. */

@@ -3,9 +3,10 @@ import { openNodeDevice } from '../../../../dev/node-device/node-device';
 import { testFarm } from '../../../../test/support/test-farm';
 import { readFarm, showNewDay } from '../device';
 import { changeFarm } from '../farm-change';
+import { workWhileIdle } from '../idle-work';
 import { readMapPlaces } from '../map/places';
 import { rebuildLedger } from './rebuild';
-import { buildLedger, fillOldCheckpoints } from './whole-farm';
+import { buildLedger } from './whole-farm';
 
 test('a record that a wrong clock dated ahead counts only once its day has come', async () => {
   let nowMs = new Date(2026, 2, 1, 12).getTime();
@@ -54,7 +55,7 @@ test('old dates read and correct rightly before their checkpoints are filled in,
     ageMonths: { oldest: 19 },
   });
 
-  while (await fillOldCheckpoints(device.store));
+  await workWhileIdle(device);
   const filled = await checkpoints();
   await changeFarm(device, farmId, (change) => rebuildLedger(change));
   expect(filled).toHaveLength(length);

@@ -83,6 +83,7 @@ export async function rebuildLedger(
     ...ofTypes,
     start.day,
   ]);
+  await sql.run('DELETE FROM summaries WHERE copy = ? AND month >= ?', [copy, start.day]);
   for (const table of ['findings', 'passages']) {
     await sql.run(`DELETE FROM ${table} WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND date >= ?3`, [
       ...ofTypes,

@@ -6,6 +6,8 @@ import { readOwedOn } from '../dockets/owed';
 import { readTable } from '../store/rows';
 import { readCheckpoint } from './checkpoints';
 import { readInOrder, readSpan } from './read-records';
+import { readSummaries } from './summaries';
+import { readWanted } from './wanted-records';
 import { readBreeding, readValuesOn } from './year-records';
 
 /** Each read takes its own turn, so that a save never waits for a long report. */
@@ -14,7 +16,11 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
     span: () => readFarm(device, farmId, readSpan),
     checkpoint: (day, extent) =>
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
-    records: (range) => readFarm(device, farmId, (farm) => readInOrder(farm, range)),
+    records: (range, wanted) =>
+      readFarm(device, farmId, (farm) =>
+        wanted ? readWanted(farm, range, wanted) : readInOrder(farm, range),
+      ),
+    summaries: (range) => readFarm(device, farmId, (farm) => readSummaries(farm, range)),
     animals: () => readFarm(device, farmId, (farm) => readTable(farm, 'animals')),
     owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),
     breeding: (range) => readFarm(device, farmId, (farm) => readBreeding(farm, range)),

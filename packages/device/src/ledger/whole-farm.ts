@@ -19,7 +19,7 @@ import { readInOrder, readSpan } from './read-records';
 import { rebuildLedger } from './rebuild';
 import { writeTrail } from './trail';
 
-const MONTHS_FILLED_AT_ONCE = 6;
+const MONTHS_FILLED_AT_ONCE = 2;
 
 /** What the records before a January come to, which saves replaying them. */
 export type OldYears = Checkpoint & Trail;
@@ -46,7 +46,8 @@ export async function buildLedger(
   await rebuildLedger(farm, { checkpoint: oldYears, onProgress });
 }
 
-async function narrowGap(farm: FarmCopy): Promise<boolean> {
+/** Writes the next few checkpoints that a farm lacks. False when it lacks none. */
+export async function fillOldCheckpoints(farm: FarmCopy): Promise<boolean> {
   const gap = await checkpointGap(farm).read(farm.sql);
   if (!gap) return false;
   const from = laterDay(gap.from, startOfMonth((await readSpan(farm))?.from ?? gap.to));
@@ -59,14 +60,6 @@ async function narrowGap(farm: FarmCopy): Promise<boolean> {
   );
   await checkpointGap(farm).write(farm.sql, to < gap.to ? { ...gap, from: to } : undefined);
   return true;
-}
-
-/** Writes the next few checkpoints that a farm lacks. False when none lacks any. */
-export function fillOldCheckpoints(store: Store): Promise<boolean> {
-  return store.writeRepeatable(async (sql) => {
-    for (const farm of await liveCopies(sql)) if (await narrowGap(farm)) return true;
-    return false;
-  });
 }
 
 const storedLedgerVersion = setting<number>('ledgerVersion');

@@ -7,8 +7,15 @@ import {
 } from '@stockbook/domain/records/conditions';
 import { FILTERED_FIELDS } from '@stockbook/domain/records/filter';
 import { AMOUNT_FIELDS } from '@stockbook/domain/records/search';
-import { type Day, type DayRange, endOfMonth, startOfMonth } from '@stockbook/domain/values/day';
+import {
+  addMonths,
+  type Day,
+  type DayRange,
+  endOfMonth,
+  startOfMonth,
+} from '@stockbook/domain/values/day';
 import { searchKey } from '@stockbook/domain/values/search';
+import { readSpan } from '../ledger/read-records';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies } from '../store/sqlite';
 import { type Clause, clause } from './clause';
@@ -16,8 +23,8 @@ import { contains, fieldSql, narrowing, OWN_WORDS } from './list-sql';
 
 /*
  * A month's contents are the kinds, ids, words and amounts of its records, so that a search can
- * pass over years without reading them. They are worked out when first wanted, where an index
- * would slow every restore.
+ * pass over years without reading them. They are worked out in idle time or when first wanted,
+ * where an index would slow every restore.
  */
 
 const allOf = (column: string): string => `group_concat(DISTINCT ${column})`;
@@ -57,6 +64,19 @@ export async function writeMonthContents(
   }
   const contents = [found?.tags ?? '', searchKey(found?.words ?? ''), amounts];
   await sql.run('REPLACE INTO month_contents VALUES (?, ?, ?, ?, ?)', [copy, month, ...contents]);
+}
+
+/** Of the latest month that lacks them, but for the last, which each save would undo. False when none does. */
+export async function learnNextMonth(farm: FarmCopy): Promise<boolean> {
+  const span = await readSpan(farm);
+  if (!span) return false;
+  const query = 'SELECT json_quote(month) AS body FROM month_contents WHERE copy = ?';
+  const known = new Set(await selectBodies<Day>(farm.sql, query, [farm.copy]));
+  let month = addMonths(startOfMonth(span.to), -1);
+  while (known.has(month)) month = addMonths(month, -1);
+  if (month < startOfMonth(span.from)) return false;
+  await writeMonthContents(farm, month, []);
+  return true;
 }
 
 /** For the days of records that have just been written. */

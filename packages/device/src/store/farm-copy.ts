@@ -9,6 +9,7 @@ const COPY_TABLES = [
   'holdings',
   'month_contents',
   'checkpoints',
+  'summaries',
   'findings',
   'passages',
   'unshared_records',

@@ -33,6 +33,8 @@ function withStorageErrors(sql: Sqlite): Sqlite {
  * the network, or on other work of the store.
  */
 export class Store {
+  /** How many have been asked for. */
+  turns = 0;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private halted?: Promise<void>;
 
@@ -46,6 +48,7 @@ export class Store {
   }
 
   read<Result>(work: (sql: Sqlite) => Promise<Result>): Promise<Result> {
+    this.turns++;
     const turn = this.lastTurn.then(() => work(this.sql));
     this.lastTurn = turn.catch(() => undefined);
     return turn;

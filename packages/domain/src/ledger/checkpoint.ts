@@ -3,7 +3,7 @@ import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
-export const LEDGER_VERSION = 5;
+export const LEDGER_VERSION = 6;
 
 /**
  * Holdings as a month began. After years of rotation, most are places that stock has left. Only

@@ -31,3 +31,17 @@ export interface LedgerObserver {
   passed?(passage: Passage): void;
   applied?(record: StockRecord): void;
 }
+
+type Listeners = Record<string, (...told: unknown[]) => void>;
+
+export function bothObservers(first: LedgerObserver, second: LedgerObserver): LedgerObserver {
+  const both = { ...first } as Listeners;
+  for (const [event, listener] of Object.entries(second as Listeners)) {
+    const earlier = both[event];
+    both[event] = (...told) => {
+      earlier?.(...told);
+      listener(...told);
+    };
+  }
+  return both;
+}

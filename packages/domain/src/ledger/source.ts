@@ -1,9 +1,21 @@
 import type { Animal } from '../model/animal';
-import type { StockRecord } from '../model/record';
-import { addDays, type Day, type DayRange, earlierDay, laterDay, monthsOf } from '../values/day';
+import type { RecordKind, StockRecord } from '../model/record';
+import {
+  addDays,
+  type Day,
+  type DayRange,
+  earlierDay,
+  endOfMonth,
+  laterDay,
+  monthsOf,
+} from '../values/day';
 import type { Checkpoint, Extent } from './checkpoint';
 import type { Holding } from './holding';
 import { Ledger, type LedgerObserver } from './ledger';
+import type { Summary } from './summary';
+
+/** Some kinds of record, or those that list animals. */
+export type Wanted = readonly RecordKind[] | 'listings';
 
 /** A farm's stored records and checkpoints: SQLite on a device, PostgreSQL on the server. */
 export interface LedgerSource {
@@ -12,7 +24,9 @@ export interface LedgerSource {
   /** The latest checkpoint on or before `day`. */
   checkpoint(day: Day, extent?: Extent): Promise<Checkpoint>;
   /** The range's records in order, without deleted ones. A range never crosses a month's end. */
-  records: (range: DayRange) => Promise<StockRecord[]>;
+  records: (range: DayRange, wanted?: Wanted) => Promise<StockRecord[]>;
+  /** Any that it has kept of the months that are wholly in the range, by each month's first day. */
+  summaries(range: DayRange): Promise<Map<Day, Summary>>;
   /** Deleted ones too. */
   animals(): Promise<Animal[]>;
   /** The trades that are unpaid, or were paid after that day. */
@@ -23,17 +37,39 @@ export interface LedgerSource {
   valuesOn(day: Day): Promise<StockRecord[]>;
 }
 
+/** The range's months, without the days before the first record or after the last. */
+export async function recordedMonths(
+  source: Pick<LedgerSource, 'span'>,
+  { from, to }: DayRange,
+): Promise<DayRange[]> {
+  const span = await source.span();
+  return span ? monthsOf({ from: laterDay(from, span.from), to: earlierDay(to, span.to) }) : [];
+}
+
+/** For reading each month up to `to` in turn. The database finds one while the one before is in use. */
+export function readingAhead(records: LedgerSource['records'], to: Day): LedgerSource['records'] {
+  let ahead: Promise<StockRecord[]> | undefined;
+  return (month, wanted) => {
+    const reading = ahead ?? records(month, wanted);
+    const from = addDays(month.to, 1);
+    ahead = from > to ? undefined : records({ from, to: earlierDay(endOfMonth(from), to) }, wanted);
+    // A failure is met when that month is asked for, if it ever is.
+    ahead?.catch(() => undefined);
+    return reading;
+  };
+}
+
 /** Reads a month at a time, so that memory stays flat and a screen keeps drawing. */
 export async function forEachRecord(
   source: Pick<LedgerSource, 'span' | 'records'>,
   range: DayRange,
   visit: (record: StockRecord) => void,
+  wanted?: Wanted,
 ): Promise<void> {
-  const span = await source.span();
-  if (!span) return;
-  const within = { from: laterDay(range.from, span.from), to: earlierDay(range.to, span.to) };
-  for (const month of monthsOf(within)) {
-    for (const record of await source.records(month)) visit(record);
+  const months = await recordedMonths(source, range);
+  const records = readingAhead(source.records, months.at(-1)?.to ?? range.to);
+  for (const month of months) {
+    for (const record of await records(month, wanted)) visit(record);
   }
 }
 

@@ -2,10 +2,10 @@ import { gainBetween, type OwnWeight } from '../animals/gain';
 import { type AnimalNow, Herd } from '../animals/herd';
 import { listAnimals } from '../animals/list';
 import { weighedReadings } from '../animals/readings';
-import type { LedgerSource } from '../ledger/source';
+import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import type { DayRange } from '../values/day';
-import { replayRange } from './replay-range';
 
 export interface AnimalGain {
   /** As the range ends. */
@@ -26,16 +26,16 @@ export async function animalGains(
   const animals = await source.animals();
   if (animals.length === 0) return [];
   const weights = new Map<string, { first: OwnWeight; last: OwnWeight }>();
-  const ledger = await replayRange(source, range, {
-    applied(record) {
-      for (const { id, weightMilli } of weighedReadings(record)) {
-        if (!weightMilli) continue;
-        const last = { date: record.date, weightMilli };
-        const { first = last } = weights.get(id) ?? {};
-        weights.set(id, { first: first.date === last.date ? last : first, last });
-      }
-    },
-  });
+  const addWeights = (record: StockRecord): void => {
+    for (const { id, weightMilli } of weighedReadings(record)) {
+      if (!weightMilli) continue;
+      const last = { date: record.date, weightMilli };
+      const { first = last } = weights.get(id) ?? {};
+      weights.set(id, { first: first.date === last.date ? last : first, last });
+    }
+  };
+  await forEachRecord(source, range, addWeights, 'listings');
+  const ledger = await ledgerAsAt(source, range.to);
   return listAnimals(Herd.of(animals, ledger.everHeld()), {}, setup, range.to)
     .filter(({ status }) => status !== 'unplaced')
     .map((now) => {

@@ -1,7 +1,8 @@
 import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import { nameKey, type Setup } from '../model/setup';
 import { isOwnStock } from '../model/stock-type';
-import { KINDS } from '../records/kinds';
+import { KINDS, RECORD_KINDS } from '../records/kinds';
 import { speciesKey } from '../species/species';
 import { addDays, type DayRange, earlierDay, laterDay } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
@@ -20,13 +21,16 @@ export interface YearOfDeaths {
   causes: Map<string, { cause: string; head: number }>;
 }
 
+const COUNTED_KINDS = RECORD_KINDS.filter(
+  (kind) => kind === 'death' || KINDS[kind].effect === 'in',
+);
+
 /** Only where some died. The oldest year comes first. */
 export async function deathsByYear(
   source: LedgerSource,
   whole: DayRange,
   setup: Setup,
 ): Promise<YearOfDeaths[]> {
-  const ledger = await ledgerAsAt(source, addDays(whole.from, -1));
   const years: YearOfDeaths[] = [];
   for (const year of financialYearsOf(whole, setup.farm)) {
     const range = { from: laterDay(year.from, whole.from), to: earlierDay(year.to, whole.to) };
@@ -51,10 +55,7 @@ export async function deathsByYear(
       const tally = tallyOf(stock.stockTypeId);
       if (tally) tally.carried += stock.quantityMilli / ONE_MILLI;
     };
-
-    ledger.holdings().forEach(carry);
-    await forEachRecord(source, range, (record) => {
-      ledger.apply(record);
+    const add = (record: StockRecord): void => {
       if (KINDS[record.kind].effect === 'in') carry(record);
       const tally = record.kind === 'death' ? tallyOf(record.stockTypeId) : undefined;
       if (!tally) return;
@@ -63,7 +64,10 @@ export async function deathsByYear(
       tally.causes.set(nameKey(cause), ofCause);
       ofCause.head += quantityMilli / ONE_MILLI;
       tally.died += quantityMilli / ONE_MILLI;
-    });
+    };
+
+    (await ledgerAsAt(source, addDays(range.from, -1))).holdings().forEach(carry);
+    await forEachRecord(source, range, add, COUNTED_KINDS);
     years.push(...[...bySpecies.values()].filter(({ died }) => died > 0));
   }
   return years;

@@ -1,43 +1,20 @@
+import type { Summary } from '../ledger/summary';
 import type { Setup } from '../model/setup';
 import { isOwnLivestock } from '../model/stock-type';
-import type { StockRecord } from '../model/record';
-import { KINDS } from '../records/kinds';
 import { addDays, type Day, type DayRange, daysBetween, laterDay } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
-import type { RangeObserver } from './replay-range';
 
 export interface HeadOnDay {
   day: Day;
   head: number;
 }
 
-/** By stock type and then by day, how much came onto the farm, less what left it. */
-export type StockChanges = Record<string, Record<Day, number>>;
-
 const MOST_STEPS = 366;
-
-/** Adds what it is shown to `changes`. */
-export function noteChanges(changes: () => StockChanges): RangeObserver {
-  const add = ({ stockTypeId, date }: StockRecord, quantityMilli: number): void => {
-    const byDay = (changes()[stockTypeId] ??= {});
-    byDay[date] = (byDay[date] ?? 0) + quantityMilli;
-  };
-  return {
-    counted: add,
-    applied(record) {
-      if (record.kind === 'treatment') return;
-      const { effect } = KINDS[record.kind];
-      if (effect === 'in') add(record, record.quantityMilli);
-      if (effect === 'out') add(record, -record.quantityMilli);
-    },
-  };
-}
 
 interface History {
   /** As the range ends. */
   head: number;
-  /** Between them, every change in the range. Earlier ones do no harm. */
-  changes: readonly StockChanges[];
+  summaries: readonly Summary[];
   /** The years before a farm's first record are not years with no stock. */
   firstRecordOn: Day | undefined;
 }
@@ -51,9 +28,10 @@ export function headOverTime(history: History, range: DayRange, setup: Setup): H
   for (let day = from; day < to; day = addDays(day, step)) days.push(day);
 
   const milliByDay = new Map<Day, number>();
-  for (const [stockTypeId, byDay] of history.changes.flatMap((each) => Object.entries(each))) {
+  const changes = history.summaries.flatMap((summary) => Object.entries(summary.changes));
+  for (const [stockTypeId, ofType] of changes) {
     if (!isOwnLivestock(setup.stockType(stockTypeId))) continue;
-    for (const [day, milli] of Object.entries(byDay)) {
+    for (const [day, milli] of Object.entries(ofType.milliByDay)) {
       milliByDay.set(day, (milliByDay.get(day) ?? 0) + milli);
     }
   }

@@ -1,11 +1,11 @@
-import type { LedgerSource } from '../ledger/source';
-import type { StockRecord } from '../model/record';
+import { ledgerAsAt, type LedgerSource } from '../ledger/source';
 import type { Setup } from '../model/setup';
 import { isOwnStock } from '../model/stock-type';
-import { KINDS, RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
-import type { DayRange } from '../values/day';
+import { RECONCILIATION_LINES, type ReconciliationLine } from '../records/kinds';
+import { addDays, type DayRange } from '../values/day';
 import { MapOf } from '../values/map-of';
-import { inStockOrder, replayRange } from './replay-range';
+import { inStockOrder } from './replay-range';
+import { type RecordVisitor, summariseRange } from './summarise-range';
 
 export { RECONCILIATION_LINES, type ReconciliationLine };
 
@@ -26,31 +26,26 @@ export async function reconciliationReport(
   source: LedgerSource,
   range: DayRange,
   setup: Setup,
-  visit?: (record: StockRecord) => void,
+  visitor?: RecordVisitor,
 ): Promise<ReconciliationOfType[]> {
   const types = new MapOf(nothingOf);
   const add = (stockTypeId: string, line: ReconciliationLine, quantityMilli: number): void => {
     types.at(stockTypeId).milli[line] += quantityMilli;
   };
-  const closing = await replayRange(source, range, {
-    opened(ledger) {
-      for (const { stockTypeId, quantityMilli } of ledger.holdings()) {
-        add(stockTypeId, 'opening', quantityMilli);
-        types.at(stockTypeId).broughtForwardMilli += quantityMilli;
-      }
-    },
-    counted({ stockTypeId }, differenceMilli) {
-      add(stockTypeId, differenceMilli > 0 ? 'found' : 'missing', Math.abs(differenceMilli));
-    },
-    applied(record) {
-      visit?.(record);
-      if (record.kind === 'treatment') return;
-      const { line } = KINDS[record.kind];
-      if (line !== 'none') add(record.stockTypeId, line, record.quantityMilli);
-      if (record.toStockTypeId) add(record.toStockTypeId, 'reclassedIn', record.quantityMilli);
-    },
-  });
-  for (const held of closing.holdings()) add(held.stockTypeId, 'closing', held.quantityMilli);
+  const opening = await ledgerAsAt(source, addDays(range.from, -1));
+  for (const { stockTypeId, quantityMilli } of opening.holdings()) {
+    add(stockTypeId, 'opening', quantityMilli);
+    types.at(stockTypeId).broughtForwardMilli += quantityMilli;
+  }
+  const { summaries, closing } = await summariseRange(source, range, visitor);
+  for (const { changes } of summaries) {
+    for (const [stockTypeId, { milliByLine }] of Object.entries(changes)) {
+      for (const line of RECONCILIATION_LINES) add(stockTypeId, line, milliByLine[line] ?? 0);
+    }
+  }
+  for (const { stockTypeId, quantityMilli } of (await closing()).holdings()) {
+    add(stockTypeId, 'closing', quantityMilli);
+  }
 
   const rows = inStockOrder(types.made.values(), setup);
   return rows.filter(

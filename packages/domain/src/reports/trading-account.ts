@@ -113,10 +113,13 @@ export async function tradingAccount(
   for (const [stockTypeId, valuation] of await valuesAsAt(source, dayBefore)) {
     happened.at(stockTypeId).valuations.push(valuation);
   }
-  const reconciliation = await reconciliationReport(source, range, setup, (record) => {
-    if (isTrade(record.kind)) happened.at(record.stockTypeId)[record.kind].add(record);
-    else if (record.kind === 'opening') happened.at(record.stockTypeId).openings.push(record);
-    else if (isValuation(record)) happened.at(record.stockTypeId).valuations.unshift(record);
+  const reconciliation = await reconciliationReport(source, range, setup, {
+    kinds: ['sale', 'purchase', 'opening', 'valuation'],
+    visit(record) {
+      if (isTrade(record.kind)) happened.at(record.stockTypeId)[record.kind].add(record);
+      else if (record.kind === 'opening') happened.at(record.stockTypeId).openings.push(record);
+      else if (isValuation(record)) happened.at(record.stockTypeId).valuations.unshift(record);
+    },
   });
   for (const { stockTypeId, broughtForwardMilli } of reconciliation) {
     happened.at(stockTypeId).openings.push({ date: dayBefore, quantityMilli: broughtForwardMilli });

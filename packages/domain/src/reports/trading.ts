@@ -1,4 +1,5 @@
 import { forEachRecord, type LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { groupBySpecies } from '../species/species';
 import { type DayRange, laterDay, monthsOf, startOfMonth } from '../values/day';
@@ -96,11 +97,12 @@ export async function tradingReport(
   const tallies = { sale: newTallies(), purchase: newTallies() };
   const monthlyNet = new MapOf<string, TradingMonth['netCents']>(() => ({ sale: 0, purchase: 0 }));
 
-  await forEachRecord(source, range, (record) => {
+  const add = (record: StockRecord): void => {
     if (record.kind !== 'sale' && record.kind !== 'purchase') return;
     const netCents = tallies[record.kind].at(record.stockTypeId).at(record.contactId).add(record);
     monthlyNet.at(startOfMonth(record.date))[record.kind] += netCents;
-  });
+  };
+  await forEachRecord(source, range, add, ['sale', 'purchase']);
 
   const firstMonth = startOfMonth((await source.span())?.from ?? range.to);
   return {

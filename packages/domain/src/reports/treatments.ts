@@ -1,18 +1,12 @@
-import { clearDayOf } from '../ledger/placement';
+import { clearDayOf, type Place } from '../ledger/placement';
 import type { LedgerSource } from '../ledger/source';
-import { type WithheldStock, withheldOn, withheldParts } from '../ledger/withheld-stock';
+import type { TreatedStock, WithheldMark } from '../ledger/summary';
 import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { type Day, type DayRange, laterDay } from '../values/day';
 import { ONE_MILLI, sumOf } from '../values/decimal';
-import { replayRange } from './replay-range';
-
-export interface TreatedStock {
-  stockTypeId: string;
-  locationId?: string;
-  head: number;
-}
+import { summariseRange } from './summarise-range';
 
 export interface RegisterEntry extends StockRecord {
   /** The livestock that it meant, at its place in the day's order. It may have been of only some of them. */
@@ -20,12 +14,7 @@ export interface RegisterEntry extends StockRecord {
 }
 
 /** A sale or home kill from among withheld stock. */
-export interface MarkedSale extends StockRecord {
-  /** The most that could have gone or, when none could, those that stayed. */
-  withheld: WithheldStock;
-  period: 'meat' | 'esi';
-  stayed: boolean;
-}
+export interface MarkedSale extends StockRecord, WithheldMark {}
 
 /** Each list is oldest first. */
 export interface Register {
@@ -39,29 +28,15 @@ export async function treatmentRegister(
   setup: Setup,
 ): Promise<Register> {
   const register: Register = { treatments: [], sales: [] };
-  let treated: TreatedStock[] = [];
-  await replayRange(source, range, {
-    treated(_treatment, { stockTypeId, locationId }, meantMilli) {
-      if (!isLivestock(setup.stockType(stockTypeId))) return;
-      treated.push({ stockTypeId, locationId, head: meantMilli / ONE_MILLI });
-    },
-    drawn(record, holding, _drawn, gone) {
-      const { kind, stockTypeId, date, treatedOnes } = record;
-      if ((kind !== 'sale' && kind !== 'used') || !isLivestock(setup.stockType(stockTypeId)))
-        return;
-      for (const stayed of treatedOnes === 'stayed' ? [false, true] : [false]) {
-        for (const period of kind === 'sale' ? (['meat', 'esi'] as const) : (['meat'] as const)) {
-          const withheld = withheldOn(stayed ? withheldParts(holding) : [gone], date, period);
-          if (!withheld) continue;
-          register.sales.push({ ...record, withheld, period, stayed });
-          return;
-        }
-      }
-    },
-    applied(record) {
+  const isAlive = ({ stockTypeId }: Place): boolean => isLivestock(setup.stockType(stockTypeId));
+  await summariseRange(source, range, {
+    kinds: ['treatment', 'sale', 'used'],
+    visit(record, summary) {
+      const mark = summary.marks[record.id];
+      if (mark && isAlive(record)) register.sales.push({ ...record, ...mark });
       if (record.kind !== 'treatment') return;
+      const treated = summary.treated[record.id]?.filter(isAlive) ?? [];
       register.treatments.push({ ...record, treated });
-      treated = [];
     },
   });
   return register;

@@ -1,14 +1,11 @@
 import { showNewDay } from '@stockbook/device/device';
-import { fillOldCheckpoints } from '@stockbook/device/ledger/whole-farm';
+import { workWhileIdle } from '@stockbook/device/idle-work';
 import { useEffect, useRef } from 'react';
 import { useDevice } from '@/services/device';
 import { useToday } from '@/services/today';
 import { toastError } from '@/ui/toast';
 
-/** After any change, and between years, so that it keeps out of the user's way. */
-const QUIET_MS = 3000;
-
-/** Turns the day, and fills in the old checkpoints that a restore or an upgrade left for later. */
+/** Turns the day, and derives in idle time what a restore or a change has left for later. */
 export function StockUpkeep(): null {
   const device = useDevice();
   const today = useToday();
@@ -19,22 +16,17 @@ export function StockUpkeep(): null {
   }, [device, today]);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let stopped = false;
-    const fill = async (): Promise<void> => {
-      if (await fillOldCheckpoints(device.store)) schedule();
+    let working: AbortController | undefined;
+    const restart = (): void => {
+      working?.abort();
+      working = new AbortController();
+      // On a full disk, reports, searches and old dates are only slower.
+      workWhileIdle(device.store, working.signal).catch(() => undefined);
     };
-    const schedule = (): void => {
-      clearTimeout(timer);
-      if (stopped) return;
-      // On a full disk, old dates are only slower to read.
-      timer = setTimeout(() => void fill().catch(() => undefined), QUIET_MS);
-    };
-    schedule();
-    const unsubscribe = device.workingSet.subscribe(schedule);
+    restart();
+    const unsubscribe = device.workingSet.subscribe(restart);
     return () => {
-      stopped = true;
-      clearTimeout(timer);
+      working?.abort();
       unsubscribe();
     };
   }, [device]);

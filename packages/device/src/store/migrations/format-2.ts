@@ -75,4 +75,12 @@ export const FORMAT_2 = `
     body TEXT NOT NULL
   );
   CREATE INDEX passages_by_date ON passages (copy, date, stock_type_id);
+
+  -- What reports need from a replay of each recent month. Derived, and never backed up.
+  CREATE TABLE summaries (
+    copy INTEGER NOT NULL,
+    month TEXT NOT NULL,
+    body TEXT NOT NULL,
+    UNIQUE (copy, month)
+  );
 `;
