@@ -1,6 +1,7 @@
 import { readingsOf } from '@stockbook/domain/animals/readings';
 import type { Animal } from '@stockbook/domain/model/animal';
 import { idsOf, type Row } from '@stockbook/domain/model/row';
+import { deletedInOrder } from '@stockbook/domain/setup/deleted-rows';
 import { readListedIds } from './listings';
 import { repointAnimal } from './merge-animals';
 import type { FarmChange } from '../farm-change';
@@ -40,12 +41,10 @@ async function survivorOf(farm: FarmCopy, from: Animal): Promise<Animal | undefi
 
 /** For deleted or merged animals that a record from another device, or from history, may list. */
 export async function keepListed(change: FarmChange, ids: readonly string[]): Promise<void> {
-  const deleted = (await readRows(change, 'animals', ids)).filter(({ deletedAt }) => deletedAt);
+  const deleted = deletedInOrder(await readRows(change, 'animals', ids));
   if (deleted.length === 0) return;
   const listed = await readListedIds(change, deleted.length === 1 ? deleted[0]?.id : undefined);
-  for (const from of deleted
-    .filter(({ id }) => listed.has(id))
-    .sort((a, b) => (a.id < b.id ? -1 : 1))) {
+  for (const from of deleted.filter(({ id }) => listed.has(id))) {
     const into = await survivorOf(change, from);
     if (into) await repointAnimal(change, from.id, into.id);
     else await change.undelete('animals', from.id);

@@ -1,7 +1,7 @@
 import { idsOf } from '@stockbook/domain/model/row';
 import { NAMED_TABLES } from '@stockbook/domain/model/setup';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { mergedInto } from '@stockbook/domain/setup/deleted-rows';
+import { deletedInOrder, mergedInto } from '@stockbook/domain/setup/deleted-rows';
 import type { Merge } from '@stockbook/domain/setup/merge';
 import type { FarmChange } from '../farm-change';
 import { repointRows } from '../setup/merge';
@@ -23,10 +23,9 @@ async function followMerge(change: FarmChange, merge: Merge): Promise<void> {
 /** One device deleted a type, location or contact while another used it. */
 export async function keepUsed(change: FarmChange, ids: readonly string[]): Promise<void> {
   for (const table of NAMED_TABLES) {
-    const deleted = (await readRows(change, table, ids)).filter(({ deletedAt }) => deletedAt);
+    const deleted = deletedInOrder(await readRows(change, table, ids));
     const used = await usedAmong(change, idsOf(deleted));
-    // In one order on every device, so that all bring back the same one of such a pair.
-    for (const from of deleted.sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    for (const from of deleted) {
       if (!used.includes(from.id)) continue;
       const into = mergedInto(from, await change.setup());
       if (into) await followMerge(change, { table, from, into });

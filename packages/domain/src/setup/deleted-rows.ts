@@ -1,5 +1,6 @@
 import { fieldsReferringTo, type StockRecord } from '../model/record';
 import type { NamedTable } from '../model/record-fields/description';
+import type { Row } from '../model/row';
 import { NAMED_TABLES, type Setup } from '../model/setup';
 import { type Named, repointed } from './merge';
 
@@ -48,4 +49,9 @@ export function afterMerges<Version extends { id: string }>(
     const into = from && mergedInto(from, setup);
     return into ? repointed(merged, { from, into }) : merged;
   }, version);
+}
+
+/** In one order on every device, so that all bring back the same one of a pair merged both ways. */
+export function deletedInOrder<Each extends Row>(rows: readonly Each[]): Each[] {
+  return rows.filter(({ deletedAt }) => deletedAt).sort((a, b) => (a.id < b.id ? -1 : 1));
 }
