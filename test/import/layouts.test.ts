@@ -25,6 +25,12 @@ describe('69 cows', () => {
       '31/08/2025,Cows,80,,(1),79',
     ],
     [
+      'On and Off',
+      'Date,Class,Details,On,Off',
+      '14/08/2025,Cows,Bought,80,',
+      '20/09/2025,Cows,Sold,,11',
+    ],
+    [
       'a tally at the side',
       'Date,Class,Bought,Sold,Tally',
       '14/08/2025,Cows,80,,80',
@@ -307,6 +313,32 @@ describe('a row for each animal', () => {
       '2026-03-20',
     ]);
   });
+});
+
+test.each(['Jan,Feb', 'Jan-25,Feb-25', 'January 2025 (kg),February 2025 (kg)'])(
+  'weighings headed %s are asked their days',
+  async (headers) => {
+    const farm = await farmWith([opening('Steers,1')]);
+    const [sheet, [first, second]] = [`Tag,Mob,${headers}\n1,Steers,300,320`, headers.split(',')];
+    await expect(farm.add(sheet)).rejects.toThrow(`On what day was “${first}”?`);
+    await farm.add(sheet, { [`day:${first}`]: '2025-01-20', [`day:${second}`]: '2025-02-09' });
+    expect((await farm.figures()).weightGain).toMatchObject([{ gainPerDay: 1 }]);
+  },
+);
+
+test('animals with breeds and dated weights are the herd of a farm with no stock, and else a weighing', async () => {
+  const sheet = lines('Tag,Class,Breed,Weight,Date weighed', '1,Cows,Angus,520,14/08/2025');
+  expect(await (await farmWith()).read(sheet)).toEqual(['2025-08-14 · Started with 1 Cow']);
+  expect(await (await farmWith([opening('Cows,1')])).read(sheet)).toEqual([
+    '2025-08-14 · Weighed 1 Cow · 520.0 kg average',
+  ]);
+});
+
+test('beside hay with no unit, a name that says nothing is asked its unit too', async () => {
+  const rows = ['Hay,40', 'Ear tags,500', 'Ewes,5'].map((row) => `20/10/2025,Bought,${row}`);
+  await expect(stockOf(lines('Date,Event,Class,Qty', ...rows))).rejects.toThrow(
+    /^What is “Hay” counted in\?\nWhat is “Ear tags” counted in\?$/,
+  );
 });
 
 test('a treatment log may give a clear date, “nil”, several tags, or all the livestock', async () => {

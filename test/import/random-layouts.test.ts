@@ -85,7 +85,7 @@ function keeperWith({ wording, dates, delimiter, turn, titled, capitals }) {
       const headers = Object.keys(rows[0]).map((_, at, all) => all[(at + turn) % all.length]);
       const top = [
         ...(titled ? [['Our book'], []] : []),
-        headers.map((each) => (capitals ? each.toUpperCase() : each)),
+        headers.map((each) => (capitals && !TYPES.includes(each) ? each.toUpperCase() : each)),
       ];
       return Papa.unparse([...top, ...rows.map((row) => headers.map((each) => row[each]))], {
         delimiter,
@@ -99,6 +99,10 @@ const EVENT_LAYOUTS = {
     Object.fromEntries(
       WORDS.map((words, at) => [pick(...words), at === kind ? head : pick('', 0, '-')]),
     ),
+  'a column for each stock type': ({ kind, head, type }, { pick }) => ({
+    [pick('Event', 'Details', 'Type')]: pick(...WORDS[kind]),
+    ...Object.fromEntries(TYPES.map((each) => [each, each === type ? head : pick('', 0, '-')])),
+  }),
   'In, Out and Balance': ({ kind, head, change, balance }, { pick }) => ({
     [pick('Details', 'Event', 'Particulars')]:
       `${pick(...WORDS[kind])}${pick(' this week', '', ', see diary')}`,
@@ -121,11 +125,13 @@ test.each(Object.entries(EVENT_LAYOUTS))(
       const sheet = keeper.sheet(
         events.map((event, at) => {
           const [above, day] = [events[at - 1], keeper.day(event.date)];
+          const cells = write(event, keeper);
+          const stock =
+            event.type === above?.type ? keeper.pick(event.type, '"', 'ditto') : event.type;
           return {
             Date: event.date === above?.date ? keeper.pick('', '"', day) : day,
-            [keeper.stock]:
-              event.type === above?.type ? keeper.pick(event.type, '"', 'ditto') : event.type,
-            ...write(event, keeper),
+            ...(!(event.type in cells) && { [keeper.stock]: stock }),
+            ...cells,
           };
         }),
       );

@@ -12,6 +12,7 @@ import {
 } from '@stockbook/domain/model/tables';
 import { deletedRowsTakenUp } from '@stockbook/domain/setup/deleted-rows';
 import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
+import { merged } from '@stockbook/domain/values/merged';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import type { OnProgress } from '@stockbook/domain/values/steps';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
@@ -69,7 +70,7 @@ export class FarmChange implements FarmCopy {
     id: string = before?.id ?? this.device.newId(),
   ): RowOf<Table> {
     const stamp = nextStamp(before, this.device.writerId, this.device.now());
-    const row = withoutUndefined({ ...before, ...patch, id, ...stamp });
+    const row = withoutUndefined(merged(merged(before, patch), { id, ...stamp })) as RowOf<Table>;
     refuseAny(schemaProblems(TABLES[table].schema, row));
     return row;
   }

@@ -1,7 +1,13 @@
 import type { Herd } from '@stockbook/domain/animals/herd';
 import { idOfEid } from '@stockbook/domain/animals/tags';
-import { type Animal, type AnimalFields, MOST_ANIMALS } from '@stockbook/domain/model/animal';
+import {
+  type Animal,
+  type AnimalFields,
+  MOST_ANIMALS,
+  TOO_MANY_ANIMALS,
+} from '@stockbook/domain/model/animal';
 import { idsOf } from '@stockbook/domain/model/row';
+import { merged } from '@stockbook/domain/values/merged';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
@@ -16,7 +22,7 @@ import { readRows } from '../store/rows';
 const FIRST_STAMP = { updatedAt: 0, updatedBy: '0' };
 
 export function unsaved(fields: AnimalFields & Pick<Animal, 'id'>): Animal {
-  return withoutUndefined({ ...fields, ...FIRST_STAMP });
+  return withoutUndefined(merged(fields, FIRST_STAMP));
 }
 
 /** Not yet saved. Its EID's own id is taken if that number was once entered for another animal. */
@@ -27,8 +33,7 @@ export function newAnimal(device: Device, herd: Herd, fields: AnimalFields): Ani
 }
 
 export function refuseTooMany(herd: Herd, adding: number): void {
-  if (adding > 0 && herd.all.length + adding > MOST_ANIMALS)
-    refuse('', 'A farm can have up to 50,000 tagged animals.');
+  if (adding > 0 && herd.all.length + adding > MOST_ANIMALS) refuse('', TOO_MANY_ANIMALS);
 }
 
 /** Saves what `newAnimal` gave, over any deleted entry for the same EID. */
@@ -44,7 +49,7 @@ export async function writeNewAnimals(
     const { id, eid } = animal;
     const [before, bare] = [deleted.get(id), { id, eid, ...FIRST_STAMP }];
     if (!before && saysTheSame(animal, bare)) return { after: bare };
-    const patch = { ...animal, deletedAt: undefined, mergedIntoId: undefined };
+    const patch = merged(animal, { deletedAt: undefined, mergedIntoId: undefined });
     return {
       before,
       after: change.version('animals', before ?? (eid ? bare : undefined), patch, id),

@@ -41,7 +41,10 @@ export async function noteLifted(
   fetched: readonly RecordChange[],
 ): Promise<void> {
   const displacing = fetched.filter(displacedBy);
-  const from = versionsOf(displacing).reduce((day, { date }) => earlierDay(day, date), LAST_DAY);
+  const from = (await versionsOf(displacing)).reduce(
+    (day, { date }) => earlierDay(day, date),
+    LAST_DAY,
+  );
   const [today, fetchedIds] = [
     change.device.today(),
     new Set(fetched.map(({ after }) => after.id)),
@@ -52,7 +55,7 @@ export async function noteLifted(
   if (atRisk.length === 0) return;
 
   const setup = await change.setup();
-  const history = await openBook(change, setup).history(versionsOf(fetched));
+  const history = await openBook(change, setup).history(await versionsOf(fetched));
   const losses = findLosses(await compareLedgers(history, fetched, setup), fetched);
   await raiseNotices(
     change,

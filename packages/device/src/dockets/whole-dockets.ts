@@ -11,6 +11,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { refuse, refuseAny } from '@stockbook/domain/values/refusal';
+import { inSteps } from '@stockbook/domain/values/steps';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import equal from 'fast-deep-equal';
 import type { Edit, FarmChange } from '../farm-change';
@@ -62,8 +63,10 @@ export async function withWholeDockets(
     edits.filter(({ after }) => docketIds.has(docketIdOf(after))),
     ({ after }) => docketIdOf(after),
   );
-  for (const docketId of docketIds) {
-    const held = withLines.has(docketId) ? await requireWhole(change, docketId) : [];
+  const heldLines = new Map<string, readonly StockRecord[]>();
+  for (const docketId of withLines) heldLines.set(docketId, await requireWhole(change, docketId));
+  await inSteps(docketIds, (docketId) => {
+    const held = heldLines.get(docketId) ?? [];
     const versions = (byDocket.get(docketId) ?? []).map(({ after }) => after);
     const ordered = versions.every(({ docketPart }) => docketPart)
       ? inLineOrder(versions)
@@ -75,7 +78,7 @@ export async function withWholeDockets(
     );
     for (const edit of bindEdits(docketId, [...new Set([...kept, ...own])]))
       byId.set(edit.after.id, edit);
-  }
+  });
   return [...byId.values()];
 }
 

@@ -77,14 +77,21 @@ export async function applyImport(
     const checked =
       plan.checked ??
       (await checkImport(change, plan, options.answer, stageOf(options.onProgress, 0, 0.2)));
+    const writing = stageOf(options.onProgress, plan.checked ? 0 : 0.2, 0.7);
+    const animalsShare = plan.animals.length / (plan.animals.length + records.length || 1);
     const newAnimalIds =
       plan.animals.length > 0
-        ? await writeAnimals(change, await herdOf(device, change), plan.animals)
+        ? await writeAnimals(
+            change,
+            await herdOf(device, change),
+            plan.animals,
+            stageOf(writing, 0, animalsShare),
+          )
         : [];
     const created = await writeSetup(change, plan);
-    const mended = (
-      await writeChecked(change, checked, stageOf(options.onProgress, plan.checked ? 0 : 0.2, 0.7))
-    ).slice(records.length);
+    const mended = (await writeChecked(change, checked, stageOf(writing, animalsShare, 1))).slice(
+      records.length,
+    );
     const made = {
       id,
       fileName,

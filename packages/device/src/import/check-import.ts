@@ -1,9 +1,11 @@
-import { checkChanges, type Checked } from '@stockbook/domain/corrections/check-changes';
+import { checkChanges } from '@stockbook/domain/corrections/check-changes';
 import { totalOf } from '@stockbook/domain/corrections/compare';
 import { type Answer, goAhead, type Question } from '@stockbook/domain/corrections/question';
+import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import type { Candidate } from '@stockbook/domain/import/already-held';
 import type { PlannedAnimal } from '@stockbook/domain/import/animal-book';
 import type { RowNote } from '@stockbook/domain/import/imported-row';
+import type { StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
 import type { StockType } from '@stockbook/domain/model/stock-type';
 import { Refusal } from '@stockbook/domain/values/refusal';
@@ -12,10 +14,12 @@ import { unsaved } from '../animals/new-animals';
 import type { FarmChange } from '../farm-change';
 import { readBalances } from '../ledger/holdings';
 import { openBook } from '../records/book';
+import type { CheckedSave } from '../records/write-records';
 
 /** A file's new records, each in its place in its day, with the names that they need. */
 export interface Additions {
   added: readonly Candidate[];
+  records: readonly StockRecord[];
   setup: Setup;
   /** Those that are new, or that the file says more about. */
   animals: readonly PlannedAnimal[];
@@ -28,26 +32,27 @@ export interface ImportForecast {
   /** What importing will ask. */
   questions: Question[];
   /** The check's result, where that depends on no answer. */
-  checked?: Checked;
+  checked?: CheckedSave;
 }
 
-export function checkImport(
+export async function checkImport(
   change: FarmChange,
   { added, setup, animals }: Additions,
   answer: Answer | undefined,
   onProgress: OnProgress,
-): Promise<Checked> {
+): Promise<CheckedSave> {
   const changes = added.map(({ record }) => ({ after: record, placed: true }));
   const stored = openBook(change, setup);
   const book: typeof stored = {
     ...stored,
     async animals(ids) {
-      const planned = animals.filter(({ id }) => ids.includes(id)).map(unsaved);
-      const others = ids.filter((id) => !planned.some((animal) => animal.id === id));
-      return planned.concat(await stored.animals(others));
+      const others = new Set(ids);
+      const planned = animals.filter(({ id }) => others.delete(id)).map(unsaved);
+      return planned.concat(await stored.animals([...others]));
     },
   };
-  return checkChanges(book, changes, { answer, rows: added, onProgress });
+  const checked = await checkChanges(book, changes, { answer, rows: added, onProgress });
+  return { ...checked, docketsAreBound: checked.changes === changes };
 }
 
 /** Runs the check with each warning confirmed, and any other question given its likely answer. */
@@ -56,7 +61,7 @@ export async function forecastImport(
   additions: Additions,
   onProgress: OnProgress,
 ): Promise<ImportForecast> {
-  const { added, setup } = additions;
+  const { added, records, setup } = additions;
   const questions: Question[] = [];
   const answer: Answer = (question) => {
     questions.push(question);
@@ -65,9 +70,7 @@ export async function forecastImport(
   try {
     const checked = await checkImport(change, additions, answer, onProgress);
     const held = await readBalances(change);
-    const touched = new Set(
-      added.flatMap(({ record }) => [record.stockTypeId, record.toStockTypeId]),
-    );
+    const touched = stockTypeIdsOf(records);
     const onHand = setup.stockTypes
       .filter(({ id }) => touched.has(id))
       .map((stockType) => {

@@ -2,8 +2,10 @@ import { Herd } from '@stockbook/domain/animals/herd';
 import { AnimalBook, type PlannedAnimal } from '@stockbook/domain/import/animal-book';
 import type { Answers } from '@stockbook/domain/import/file-question';
 import type { ImportedRow } from '@stockbook/domain/import/imported-row';
+import { idsOf } from '@stockbook/domain/model/row';
+import type { OnProgress } from '@stockbook/domain/values/steps';
 import { noteBirthDates, readListedIds } from '../animals/listings';
-import { unsaved, writeNewAnimals } from '../animals/new-animals';
+import { refuseTooMany, unsaved, writeNewAnimals } from '../animals/new-animals';
 import { readHerd } from '../animals/read-herd';
 import { type Device, farmSetup } from '../device';
 import type { FarmChange } from '../farm-change';
@@ -35,20 +37,30 @@ export async function readAnimalBook(
   return book;
 }
 
+const ANIMALS_PER_WRITE = 500;
+
 /** Gives the ids of the new ones. */
 export async function writeAnimals(
   change: FarmChange,
   herd: Herd,
   animals: readonly PlannedAnimal[],
+  onProgress: OnProgress,
 ): Promise<string[]> {
-  const edits = animals.flatMap((animal) => {
-    const before = herd.get(animal.id)?.animal;
-    return before ? { before, after: change.version('animals', before, animal) } : [];
-  });
-  await change.write('animals', edits);
-  await noteBirthDates(change, edits);
-  const added = animals.filter(({ id }) => !herd.get(id)).map(unsaved);
-  return (await writeNewAnimals(change, herd, added)).map(({ id }) => id);
+  refuseTooMany(herd, animals.filter(({ id }) => !herd.get(id)).length);
+  const newIds: string[] = [];
+  for (let start = 0; start < animals.length; start += ANIMALS_PER_WRITE) {
+    onProgress(start / animals.length);
+    const some = animals.slice(start, start + ANIMALS_PER_WRITE);
+    const edits = some.flatMap((animal) => {
+      const before = herd.get(animal.id)?.animal;
+      return before ? { before, after: change.version('animals', before, animal) } : [];
+    });
+    await change.write('animals', edits);
+    await noteBirthDates(change, edits);
+    const added = some.filter(({ id }) => !herd.get(id)).map(unsaved);
+    newIds.push(...idsOf(await writeNewAnimals(change, herd, added)));
+  }
+  return newIds;
 }
 
 /** Deletes those that an import made, unless they have been used or edited since. */

@@ -18,6 +18,8 @@ import {
   type RowNote,
 } from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
+import { findNameUses } from '@stockbook/domain/import/name-uses';
+import { namesInFile } from '@stockbook/domain/import/names-in-file';
 import { nameQuestions, type NewName } from '@stockbook/domain/import/new-names';
 import { settleRepeats } from '@stockbook/domain/import/repeat-questions';
 import { rowKey } from '@stockbook/domain/import/row-key';
@@ -28,10 +30,11 @@ import { forEachRecord } from '@stockbook/domain/ledger/source';
 import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
 import { nextStamp } from '@stockbook/domain/model/row';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
+import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import {
-  forEachInSteps,
+  collectInSteps,
   type OnProgress,
   pauseIfLong,
   stageOf,
@@ -41,9 +44,10 @@ import { type Device, farmSetup, readFarm } from '../device';
 import { FarmChange } from '../farm-change';
 import { ledgerSource } from '../ledger/source';
 import { type Additions, forecastImport, type ImportForecast } from './check-import';
-import { derivedId, derivedRecordId } from './derived-id';
+import { derivedId } from './derived-id';
 import { findEarlier } from './find-earlier';
 import { readAnimalBook } from './import-animals';
+import { recordIds } from './record-ids';
 
 /** What the file and the user have said, beyond the rows. */
 interface Told {
@@ -59,7 +63,6 @@ export interface ImportPlan extends Additions, ImportForecast {
   revision: number;
   rows: readonly ImportedRow[];
   told: Told;
-  records: StockRecord[];
   setupChanges: SetupChanges;
   farmChanges: FarmSettings;
   newNames: NewName[];
@@ -109,22 +112,7 @@ export async function planImport(
   const before = await farmSetup(device, farmId);
   const stamp = nextStamp(undefined, device.writerId, nowMs);
   const idFor = (key: string): string => derivedId(farmId, key);
-  const names = new NameBook(before, rows, { answers, facts, stamp, idFor });
-
-  const timesSeen = new Map<string, number>();
-  const idOf = (imported: ImportedRow): string => {
-    const { date } = imported.fields;
-    const first =
-      localIdOf(imported.id, farmId) ??
-      derivedRecordId(
-        farmId,
-        date,
-        rowKey(imported, facts, (name) => names.stockTypeIdOf(name)),
-      );
-    const times = timesSeen.get(first) ?? 0;
-    timesSeen.set(first, times + 1);
-    return times === 0 ? first : derivedRecordId(farmId, date, `${first} ${times}`);
-  };
+  const names = new NameBook(before, await namesInFile(rows), { answers, facts, stamp, idFor });
 
   const problems = [...unread];
   const isEmpty = !(await ledgerSource(device, farmId).span());
@@ -134,25 +122,27 @@ export async function planImport(
     : rows;
   const stockTypeIdOf = (name: string): string => names.stockTypeIdOf(name);
   const tags = await readAnimalBook(device, farmId, oldestFirst, { answers, stockTypeIdOf });
-  const candidates: Candidate[] = [];
-  const addCandidate = (imported: ImportedRow): void => {
-    const record = compacted({
+  const idOf = await recordIds(farmId, oldestFirst, (row) => rowKey(row, facts, stockTypeIdOf));
+  const candidateOf = (imported: ImportedRow): Candidate => {
+    const whole = {
       importId,
       ...names.resolve(imported),
       animals: imported.animals && tags.listOf(imported),
       id: idOf(imported),
       ...stamp,
-      dayOrder: 0,
+      dayOrder: nowMs,
       reconciledAt: imported.reconciled ? nowMs : undefined,
-    });
+    };
+    // It has its units from the start, since a field that is added later takes far more room.
+    const record = compacted(Object.assign(whole, inFarmUnits(whole, before.farm)));
     refuseAny(schemaProblems(recordSchema, record));
     refuseAny([...entryProblems(record, names.lookUps, today), ...shapeProblems(record)]);
     const { row, id: exportedId, leftShortfall } = imported;
-    candidates.push({ row, exportedId, record, leftShortfall });
+    return { row, exportedId, record, leftShortfall };
   };
-  await forEachInSteps(
+  const candidates = await collectInSteps(
     oldestFirst,
-    (row) => noteRefusal(problems, row.row, () => addCandidate(row)),
+    (row) => noteRefusal(problems, row.row, () => candidateOf(row)),
     stageOf(onProgress, 0, 0.6),
   );
 
@@ -163,22 +153,23 @@ export async function planImport(
   });
   const live = [...known.values()].filter(({ deletedAt }) => !deletedAt);
   const { added, questions } = settleRepeats(
-    await notYetHeld(candidates, live),
+    await notYetHeld(candidates, live, rows),
     answers,
     device.format,
   );
   relink(candidates, (id) => (known.has(id) ? id : (localIdOf(id, farmId) ?? id)));
   await bindDockets(rows, added, problems);
   const records = added.map(({ record }) => record);
-  const { setup, setupChanges } = names.neededBy(records, isEmpty && records.length > 0);
-  await pauseIfLong(records);
-  const animals = tags.changedBy(records);
-  const newNames = names.newNames(records, candidates);
+  const uses = await findNameUses(added, candidates);
+  const { setup, setupChanges } = names.neededBy(uses, isEmpty && records.length > 0);
+  const animals = await tags.changedBy(records);
+  const newNames = names.newNames(uses);
   const fileQuestions = [
     ...nameQuestions(newNames, rows, { setup: before, answers }),
     ...tags.questions.values(),
     ...questions,
   ];
+  await pauseIfLong(rows);
   await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);
   // A row that could not be used would make later ones seem to oversell.
   const forecast =
@@ -187,7 +178,7 @@ export async function planImport(
       : await readFarm(device, farmId, (farm) =>
           forecastImport(
             new FarmChange(device, farm),
-            { added, setup, animals },
+            { added, records, setup, animals },
             stageOf(onProgress, 0.7, 1),
           ),
         );

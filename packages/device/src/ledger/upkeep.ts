@@ -1,5 +1,6 @@
+import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
-import { comparePositions, destinationOf } from '@stockbook/domain/ledger/placement';
+import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
 import { watchTrail } from '@stockbook/domain/ledger/trail';
@@ -33,8 +34,8 @@ export class LedgerUpkeep extends Outdated {
     if (!this.from) return [];
     const { versions } = this;
     if (await this.endsLedger()) return this.append();
-    const typeIds = versions.flatMap((each) => [each.stockTypeId, destinationOf(each).stockTypeId]);
-    const reachesAny = typeIds.includes(ALL_LIVESTOCK) || versions.some(({ animals }) => animals);
+    const typeIds = stockTypeIdsOf(versions);
+    const reachesAny = typeIds.has(ALL_LIVESTOCK) || versions.some(({ animals }) => animals);
     const changedTypeIds = reachesAny ? undefined : typeIds;
     await rebuildLedger(this.farm, { from: this.from, changedTypeIds, onProgress });
     return 'all';

@@ -1,6 +1,6 @@
 import type { Book, History } from '@stockbook/domain/corrections/book';
 import { mayBeEnteredAgain, mayHaveCovered } from '@stockbook/domain/corrections/ones-treated';
-import { placesOf } from '@stockbook/domain/corrections/reach';
+import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import { comparePositions, type Position } from '@stockbook/domain/ledger/placement';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
@@ -122,7 +122,7 @@ export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book
     const latest = await readIfLatest(farm, first, versions);
     if (latest) return latest;
     const month = startOfMonth(first.date);
-    const typeIds = [...new Set(versions.flatMap(placesOf).map((each) => each.stockTypeId))].sort();
+    const typeIds = [...stockTypeIdsOf(versions)].sort();
     // The book may have a listed animal under any stock type.
     if (versions.some(({ animals }) => animals)) typeIds.push(ALL_LIVESTOCK);
     const key = [month, typeIds].join();

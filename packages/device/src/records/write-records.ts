@@ -85,13 +85,20 @@ async function productUseEdits(change: FarmChange, edits: readonly Line[]): Prom
 
 const RECORDS_PER_WRITE = 1000;
 
+export interface CheckedSave extends Checked {
+  /** Each of its dockets is new, and was bound from the lines as they now are. */
+  docketsAreBound?: boolean;
+}
+
 /** Gives what it wrote, in the check's order. */
 export async function writeChecked(
   change: FarmChange,
-  checked: Checked,
+  checked: CheckedSave,
   onProgress?: OnProgress,
 ): Promise<readonly RecordChange[]> {
-  const changes = await withWholeDockets(change, checked.changes);
+  const changes = checked.docketsAreBound
+    ? checked.changes
+    : await withWholeDockets(change, checked.changes);
   // A docket's fees are shared out afresh, and its other lines may be in a closed year.
   for (const line of changes.slice(checked.changes.length).filter(changesFigures))
     await refuseIfClosed(change, line.after.date);

@@ -1,9 +1,11 @@
 import { changesLedger, comparePositions, placeKey } from '../ledger/placement';
+import type { RecordChange } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
 import { describeStock } from '../records/describe';
 import { KINDS } from '../records/kinds';
 import { atPlace } from '../records/name-record';
 import { groupBy } from '../values/group-by';
+import { filterInSteps } from '../values/steps';
 import type { Check, Mend, Offer } from './check';
 import { totalOf } from './compare';
 import { countInstead, type EarlyRecords, openEarlier, openEarlierAsIs } from './opening-mends';
@@ -25,18 +27,21 @@ function openingFinder(openings: readonly StockRecord[]): (record: StockRecord) 
 }
 
 async function findEarlyRecords(check: Check): Promise<EarlyRecords | undefined> {
-  const entered = check
-    .entered()
-    .filter(({ before, after }) => !after.deletedAt && changesLedger(before, after))
-    .sort((a, b) => comparePositions(a.after, b.after));
-  const stored = entered[0] ? await check.book.openings(entered[0].after) : [];
+  const entered = await filterInSteps(
+    check.entered(),
+    ({ before, after }) => !after.deletedAt && changesLedger(before, after),
+  );
+  if (entered.length === 0) return undefined;
+  const inOrder = (a: RecordChange, b: RecordChange): number => comparePositions(a.after, b.after);
+  const earliest = entered.reduce((a, b) => (inOrder(a, b) <= 0 ? a : b));
+  const stored = await check.book.openings(earliest.after);
   const changedIds = new Set(stored.length > 0 ? check.changes.map(({ after }) => after.id) : []);
   const openings = stored.filter(({ id }) => !changedIds.has(id));
   if (openings.length === 0) return undefined;
 
   const openingsFor = openingFinder(openings);
   const passed = new Set<StockRecord>();
-  const records = entered.flatMap(({ before, after }) => {
+  const records = [...entered].sort(inOrder).flatMap(({ before, after }) => {
     const newlyAfter = openingsFor(after).filter(
       (opening) =>
         comparePositions(after, opening) < 0 &&

@@ -36,39 +36,41 @@ export interface CheckOptions extends Asking {
 export class Check {
   /** What was entered comes first, in its own order. */
   changes: readonly RecordChange[];
-  private readonly lines = new Map<string, number>();
+  private linesById: Map<string, number> | undefined;
   private readonly raised = new Set<string>();
   private watched: readonly StockRecord[] = [];
   private comparison: Promise<Comparison> | undefined;
 
   constructor(
     readonly book: Book,
-    entered: readonly RecordChange[],
+    private readonly asEntered: readonly RecordChange[],
     readonly options: CheckOptions,
   ) {
-    this.changes = entered;
-    entered.forEach(({ after }, line) => this.lines.set(after.id, line));
+    this.changes = asEntered;
   }
 
-  entered(): RecordChange[] {
-    return this.changes.slice(0, this.lines.size);
+  entered(): readonly RecordChange[] {
+    const { changes, asEntered } = this;
+    return changes.length > asEntered.length ? changes.slice(0, asEntered.length) : changes;
   }
 
   /** What was entered, if that is one record from a form. */
   only(): RecordChange | undefined {
-    return this.lines.size === 1 && !this.options.rows ? this.changes[0] : undefined;
+    return this.asEntered.length === 1 && !this.options.rows ? this.changes[0] : undefined;
   }
 
   lineOf({ id }: Pick<StockRecord, 'id'>): number | undefined {
-    return this.lines.get(id);
+    // A long file with nothing amiss never needs this.
+    this.linesById ??= new Map(this.asEntered.map(({ after }, line) => [after.id, line]));
+    return this.linesById.get(id);
   }
 
   rowOf(record: Pick<StockRecord, 'id'>): FileRow | undefined {
     return this.options.rows?.[this.lineOf(record) ?? -1];
   }
 
-  isEntered({ id }: StockRecord): boolean {
-    return this.lines.has(id);
+  isEntered(record: StockRecord): boolean {
+    return this.lineOf(record) !== undefined;
   }
 
   /** True the first time that a topic comes up for a record, so that it is asked about once. */
@@ -85,7 +87,7 @@ export class Check {
   compare(mend: Mend = []): Promise<Comparison> {
     const run = async (changes: readonly RecordChange[]): Promise<Comparison> =>
       compareLedgers(
-        await this.book.history(versionsOf(changes).concat(this.watched)),
+        await this.book.history((await versionsOf(changes)).concat(this.watched)),
         changes,
         this.book.setup,
         stageOf(this.options.onProgress, 0.4, 1),
@@ -153,7 +155,7 @@ export class Check {
 
   private whyBlocked(mend: Mend): string | undefined {
     if (mend.every(({ record }) => record && this.isEntered(record))) return undefined;
-    for (const change of this.mended(mend).slice(this.lines.size)) {
+    for (const change of this.mended(mend).slice(this.asEntered.length)) {
       const [problem] = this.problemsOf(change);
       if (problem)
         return `It would change the ${this.name(change.before ?? change.after)}. ${problem.message}`;

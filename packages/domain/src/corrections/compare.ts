@@ -5,14 +5,16 @@ import { changesLedger, comparePositions, placeKey } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
 import { Ledger } from '../ledger/ledger';
 import type { RecordChange } from '../ledger/record-change';
+import { NONE_WITHHELD } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { KINDS, takesStock } from '../records/kinds';
 import { sumOf } from '../values/decimal';
-import { forEachInSteps, type OnProgress, pauseIfLong } from '../values/steps';
+import { filterInSteps, forEachInSteps, type OnProgress, pauseIfLong } from '../values/steps';
 import type { History } from './book';
-import { type Outcome, outcomeOf } from './outcome';
+import { type Outcome, outcomeOf, uncoveredBy } from './outcome';
 import { placesOf } from './reach';
+import { isLikeLastWeight } from './unlikely-weight';
 
 /** A point at which the changes take a balance below zero, or further below. */
 export interface Shortage {
@@ -36,6 +38,8 @@ export interface Difference {
 export interface Comparison {
   /** By record id: the changed records but for plain additions, and every other that takes, counts, weighs or treats. */
   outcomes: Map<string, Difference>;
+  /** The changed records whose weight follows on from those animals' own last one. */
+  likeLastWeight: Set<StockRecord>;
   shortages: Shortage[];
   /** The stock concerned, after its last record. */
   before: Ledger;
@@ -53,22 +57,30 @@ interface Step {
 const BOTH: readonly Side[] = ['before', 'after'];
 const ONLY = { before: ['before'], after: ['after'] } as const;
 
-function forEachVersion(
+/** The changes by which the ledger loses a version, and those by which it gains one. */
+async function lostAndGained(
   changes: readonly RecordChange[],
-  visit: (record: StockRecord, side: Side, change: RecordChange) => unknown,
-): void {
-  for (const change of changes) {
+): Promise<{ lost: Step[]; gained: readonly RecordChange[] }> {
+  const lost: Step[] = [];
+  const gained = await filterInSteps(changes, (change) => {
     const { before, after } = change;
-    if (!changesLedger(before, after)) continue;
-    if (before && !before.deletedAt) visit(before, 'before', change);
-    if (!after.deletedAt) visit(after, 'after', change);
-  }
+    if (!changesLedger(before, after)) return false;
+    if (before && !before.deletedAt) lost.push({ record: before, sides: ONLY.before, change });
+    return !after.deletedAt;
+  });
+  return { lost, gained };
+}
+
+/** A gain waits its turn as the change itself, since an import has too many for a step each. */
+function asStep(turn: Step | RecordChange): Step {
+  return 'sides' in turn ? turn : { record: turn.after, sides: ONLY.after, change: turn };
 }
 
 /** The versions that the ledger gains or loses. */
-export function versionsOf(changes: readonly RecordChange[]): StockRecord[] {
-  const versions: StockRecord[] = [];
-  forEachVersion(changes, (record) => versions.push(record));
+export async function versionsOf(changes: readonly RecordChange[]): Promise<StockRecord[]> {
+  const { lost, gained } = await lostAndGained(changes);
+  const versions = gained.map(({ after }) => after);
+  for (const { record } of lost) versions.push(record);
   return versions;
 }
 
@@ -87,11 +99,31 @@ function lacking(outcome: Outcome | undefined): number {
   return groupMeant(record) ? Math.max(0, record.quantityMilli - meantMilli) : 0;
 }
 
-/** A new record that only adds, takes or moves stock. No rule asks what it met, and an import has very many. */
-function isPlainAddition(change: RecordChange | undefined, outcome: Outcome | undefined): boolean {
-  if (!change || change.before || !outcome || outcome.withheld || outcome.lastWeights) return false;
-  const { kind } = outcome.record;
+/** A new record that met nothing that a rule asks about. An import has very many. */
+function isPlainAddition(change: RecordChange, outcome: Outcome, isLikeLast: boolean): boolean {
+  const { record, withheld, lastWeights } = outcome;
+  const { kind, treatedOnes } = record;
+  if (change.before || treatedOnes || (lastWeights && !isLikeLast)) return false;
+  if (withheld && withheld.among !== NONE_WITHHELD) return false;
+  if (kind === 'weighing') return Boolean(change.placed) && uncoveredBy(outcome) === 0;
   return kind !== 'opening' && (KINDS[kind].effect === 'in' || takesStock(kind));
+}
+
+async function turnsInOrder(
+  history: History,
+  changes: readonly RecordChange[],
+): Promise<(Step | RecordChange)[]> {
+  const { lost, gained } = await lostAndGained(changes);
+  const turns = (lost as (Step | RecordChange)[]).concat(gained);
+  const changedIds = new Set<string>();
+  await forEachInSteps(history.records.length > 0 ? turns : [], (turn) =>
+    changedIds.add(asStep(turn).record.id),
+  );
+  for (const record of history.records) {
+    if (!changedIds.has(record.id)) turns.push({ record, sides: BOTH });
+  }
+  await pauseIfLong(turns);
+  return turns.sort((a, b) => comparePositions(asStep(a).record, asStep(b).record));
 }
 
 /** Runs the ledger with and without the changes, side by side. */
@@ -104,25 +136,16 @@ export async function compareLedgers(
   const start = encodeHoldings(history.holdings);
   const comparison: Comparison = {
     outcomes: new Map(),
+    likeLastWeight: new Set(),
     shortages: [],
     before: new Ledger(decodeHoldings(start)),
     after: new Ledger(decodeHoldings(start)),
   };
-  const steps: Step[] = [];
-  forEachVersion(changes, (record, side, change) =>
-    steps.push({ record, sides: ONLY[side], change }),
-  );
-  const changedIds = new Set(
-    history.records.length > 0 ? steps.map(({ record }) => record.id) : [],
-  );
-  for (const record of history.records) {
-    if (!changedIds.has(record.id)) steps.push({ record, sides: BOTH });
-  }
-  await pauseIfLong(steps);
-  steps.sort((a, b) => comparePositions(a.record, b.record));
+  const turns = await turnsInOrder(history, changes);
 
   const watch = new ShortageWatch(comparison);
-  const take = (step: Step, index: number): void => {
+  const take = (turn: Step | RecordChange, index: number): void => {
+    const step = asStep(turn);
     const { record, sides, change } = step;
     const noted = change ?? KINDS[record.kind].effect !== 'in';
     const difference = comparison.outcomes.get(record.id) ?? {
@@ -133,14 +156,18 @@ export async function compareLedgers(
       if (noted) difference[side] = outcomeOf(comparison[side], record, setup, !!change);
       comparison[side].apply(record);
     }
-    if (noted && !isPlainAddition(change, difference.after))
+    const met = record === change?.after && difference.after;
+    const isLikeLast = !!met && isLikeLastWeight(met, setup);
+    if (isLikeLast) comparison.likeLastWeight.add(record);
+    if (noted && !(met && isPlainAddition(change, met, isLikeLast)))
       comparison.outcomes.set(record.id, difference);
     watch.note(step);
     // Both versions of a record that kept its place apply before the balances are compared.
-    const next = steps[index + 1];
-    if (!next || comparePositions(record, next.record) !== 0) watch.look(record, difference);
+    const next = turns[index + 1];
+    if (!next || comparePositions(record, asStep(next).record) !== 0)
+      watch.look(record, difference);
   };
-  await forEachInSteps(steps, take, onProgress);
+  await forEachInSteps(turns, take, onProgress);
   return comparison;
 }
 

@@ -45,7 +45,7 @@ function findLifts(check: Check, { before, after, outcomes }: Comparison): Lift[
     .flatMap((held) => (held.withholding && liftAt(check, held, after.holding(held))) ?? []);
   outcomes.forEach((sale) => {
     const record = sale.after?.record;
-    if (!record || !goesForMeat(record) || check.isEntered(record)) return;
+    if (!record || !sale.before || !goesForMeat(record) || check.isEntered(record)) return;
     const [was, now] = [riskOf(sale.before, 'going'), riskOf(sale.after, 'among')];
     const lost = [!now.meat && was.meat, !now.esi && was.esi].find((stock) => !!stock);
     const describe = (treatment: string): string =>

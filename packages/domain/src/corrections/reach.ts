@@ -11,6 +11,14 @@ export function placesOf(record: StockRecord): Reach[] {
   return KINDS[record.kind].effect === 'move' ? [record, destinationOf(record)] : [record];
 }
 
+/** The stock types that these records take from or add to. */
+export function stockTypeIdsOf(records: readonly StockRecord[]): Set<string> {
+  const ids = new Set<string>();
+  for (const { stockTypeId, toStockTypeId = stockTypeId } of records)
+    ids.add(stockTypeId).add(toStockTypeId);
+  return ids;
+}
+
 export function meets(a: Reach, b: Reach): boolean {
   const types = [a.stockTypeId, b.stockTypeId];
   return (

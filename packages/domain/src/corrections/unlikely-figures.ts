@@ -1,8 +1,8 @@
 import { comparePositions } from '../ledger/placement';
 import type { RecordChange } from '../ledger/record-change';
 import type { StockRecord } from '../model/record';
-import { groupBy } from '../values/group-by';
-import { mapInSteps } from '../values/steps';
+import { MapOf } from '../values/map-of';
+import { forEachInSteps } from '../values/steps';
 import type { Check } from './check';
 import type { Doubt, Figure } from './figure';
 import type { Note } from './question';
@@ -13,19 +13,21 @@ import { WEIGHT } from './unlikely-weight';
 async function findDoubts(
   check: Check,
   figure: Figure,
-  [first, ...others]: StockRecord[],
+  records: readonly StockRecord[],
 ): Promise<Doubt[]> {
+  const [first] = records;
   if (!first) return [];
   const { book } = check;
-  const { outcomes } = await check.compare();
+  const { outcomes, likeLastWeight } = await check.compare();
   let last = await book.lastWith(figure.name, first);
   let previous = last;
   const doubts: Doubt[] = [];
-  await mapInSteps([first, ...others], (record) => {
+  await forEachInSteps(records, (record) => {
     const against = (other: StockRecord | undefined): Doubt | undefined =>
       figure.doubt(record, other, book, outcomes.get(record.id)?.after);
+    const isOrdinary = figure === WEIGHT && likeLastWeight.has(record);
     // Two in a row that agree are a new level, not two slips.
-    const doubt = against(previous) && against(last);
+    const doubt = !isOrdinary && against(previous) && against(last);
     if (doubt) doubts.push(doubt);
     if (!figure.isGuide(record)) return;
     previous = record;
@@ -35,16 +37,16 @@ async function findDoubts(
 }
 
 async function askAbout(check: Check, figure: Figure): Promise<void> {
-  const isNew = ({ before, after }: RecordChange): boolean =>
+  const isNew = ({ before, after }: RecordChange, line: number): boolean =>
     !after.deletedAt &&
-    !check.rowOf(after)?.exportedId &&
+    !check.options.rows?.[line]?.exportedId &&
     figure.fields.some((field) => after[field] !== undefined && after[field] !== before?.[field]);
-  const typed = check
-    .entered()
-    .filter(isNew)
-    .map(({ after }) => after);
+  const typed = new MapOf<string, StockRecord[]>(() => []);
+  await forEachInSteps(check.entered(), (change, line) => {
+    if (isNew(change, line)) typed.at(change.after.stockTypeId).push(change.after);
+  });
   let doubts: Doubt[] = [];
-  for (const records of groupBy(typed, ({ stockTypeId }) => stockTypeId).values()) {
+  for (const records of typed.made.values()) {
     doubts = doubts.concat(await findDoubts(check, figure, records.sort(comparePositions)));
   }
   doubts = doubts.filter(({ record }) => check.raise(figure.name, record));

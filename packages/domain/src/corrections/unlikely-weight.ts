@@ -1,5 +1,6 @@
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
 import { fromDayNumber } from '../values/day';
 import { MILLI, toNumber } from '../values/decimal';
 import type { Book, RecordPatch } from './book';
@@ -21,21 +22,31 @@ function averageOf(record: StockRecord | undefined): number {
 }
 
 /** Against these animals' own last weights. It takes just one of those to make it possible. */
-function whyImpossible(record: StockRecord, book: Book, outcome?: Outcome): string | undefined {
-  const { setup, format } = book;
+function isPossible(record: StockRecord, setup: Setup, outcome: Outcome): boolean {
   const weight = liveWeightOf(record);
-  const [first, ...others] = outcome?.lastWeights ?? [];
-  if (!weight || !first || !outcome) return undefined;
   const { changePerDay } = usualRange(setup.stockType(record.stockTypeId), setup.farm);
   const isDraft = record.kind !== 'weighing' && record.quantityMilli < outcome.meantMilli;
-  const isPossible = (last: Weight | undefined): boolean => {
+  const mayFollow = (last: Weight | undefined): boolean => {
     // Two weights on one day are of two drafts.
-    if (!last || last.dayNumber === weight.dayNumber) return true;
+    if (!weight || !last || last.dayNumber === weight.dayNumber) return true;
     const leeway = meanOf(last) * LEEWAY[isDraft ? 'draft' : 'whole'];
     const growth = changePerDay * (weight.dayNumber - last.dayNumber);
     return Math.abs(meanOf(weight) - meanOf(last)) <= leeway + growth;
   };
-  if (isPossible(first) || others.some(isPossible)) return undefined;
+  return outcome.lastWeights?.some(mayFollow) ?? true;
+}
+
+/** Such a weight is ordinary, whatever another mob of the type weighed since. */
+export function isLikeLastWeight(outcome: Outcome, setup: Setup, record = outcome.record): boolean {
+  const isNear = (own: Weight | undefined): boolean =>
+    !!own && !isFarFrom(averageOf(record), meanOf(own));
+  return !!outcome.lastWeights?.some(isNear) && isPossible(record, setup, outcome);
+}
+
+function whyImpossible(record: StockRecord, book: Book, outcome?: Outcome): string | undefined {
+  const { setup, format } = book;
+  const [weight, first] = [liveWeightOf(record), outcome?.lastWeights?.[0]];
+  if (!weight || !outcome || !first || isPossible(record, setup, outcome)) return undefined;
 
   const unit = setup.farm.weightUnit;
   const perDay = (meanOf(weight) - meanOf(first)) / (weight.dayNumber - first.dayNumber);
@@ -55,9 +66,7 @@ function whyDoubted(
   if (average === 0 || impossible) return impossible;
   const show = (weight: number): string => format.weight(weight, setup.farm.weightUnit);
   const stock = setup.stockTypeName(record.stockTypeId);
-  // Like their own last weight, it is ordinary, whatever another mob of the type weighed since.
-  if (outcome?.lastWeights?.some((own) => own && !isFarFrom(average, meanOf(own))))
-    return undefined;
+  if (outcome && isLikeLastWeight(outcome, setup, record)) return undefined;
   if (last && averageOf(last) > 0) {
     return isFarFrom(average, averageOf(last))
       ? `This is ${show(average)} each. Your last weight for ${stock} was ${show(averageOf(last))}, on ${format.day(last.date)}.`

@@ -13,6 +13,7 @@ import {
 import type { Taxed } from '../pricing/tax';
 import { sumOf } from '../values/decimal';
 import { shareOut } from '../values/share';
+import { merged } from '../values/merged';
 
 export interface DocketAmounts extends Money {
   /** In the lines' order. Each one's fees are its own, and then its shares of the docket's. */
@@ -40,13 +41,13 @@ export function withShares<Line extends PriceInput>(lines: readonly Line[]): Lin
   const [first] = lines;
   if (!first) return [];
   const byFee = (first.docketFees ?? []).map((fee) => sharesOf(fee, lines, first));
-  const share = (line: Line, at: number, roundingCents = 0): Line => ({
-    ...line,
-    docketShare: {
-      fees: byFee.flatMap((shares) => shares[at] ?? []),
-      ...(roundingCents !== 0 && { roundingCents }),
-    },
-  });
+  const share = (line: Line, at: number, roundingCents = 0): Line =>
+    merged(line, {
+      docketShare: {
+        fees: byFee.flatMap((shares) => shares[at] ?? []),
+        ...(roundingCents !== 0 && { roundingCents }),
+      },
+    });
   const shared = lines.map((line, at) => share(line, at));
   const workedCents = sumOf(shared, (line) => tradeAmounts(line).payableCents);
   shared[0] = share(first, 0, roundingOf(first.amountPaidCents, workedCents, lines.length));

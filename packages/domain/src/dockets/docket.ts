@@ -2,7 +2,8 @@ import type { StockRecord } from '../model/record';
 import { DOCKET_FIELDS } from '../model/record-fields/docket';
 import { type Day, FIRST_DAY, laterDay } from '../values/day';
 import { groupBy } from '../values/group-by';
-import { withoutUndefined } from '../values/without-undefined';
+import { merged } from '../values/merged';
+import { compacted } from '../values/without-undefined';
 import { withShares } from './amounts';
 
 const TERMS = [
@@ -66,24 +67,22 @@ export function bindLines(lines: Lines, updatedAt: number): StockRecord[] {
   if (lines.length === 1) {
     const fees = [...(first.fees ?? []), ...(first.docketFees ?? [])];
     return [
-      withoutUndefined({
-        ...first,
-        ...NO_DOCKET,
-        updatedAt,
-        fees: fees.length > 0 ? fees : undefined,
-      }),
+      compacted(
+        merged(first, { updatedAt, ...NO_DOCKET, fees: fees.length > 0 ? fees : undefined }),
+      ),
     ];
   }
   const terms = termsOf(first);
   const save = { updatedAt, updatedBy: first.updatedBy };
   const lineIds = lines.map(({ id }) => id);
   return withShares(
-    lines.map((line, at) => ({
-      ...line,
-      ...terms,
-      updatedAt,
-      docketId: first.id,
-      docketPart: { save, line: at + 1, lines: lines.length, ...(at === 0 && { lineIds }) },
-    })),
-  ).map(withoutUndefined);
+    lines.map((line, at) =>
+      merged(line, {
+        updatedAt,
+        ...terms,
+        docketId: first.id,
+        docketPart: { save, line: at + 1, lines: lines.length, ...(at === 0 && { lineIds }) },
+      }),
+    ),
+  ).map(compacted);
 }

@@ -12,7 +12,8 @@ import {
   typedTotalCents,
 } from '../pricing/price';
 import { MapOf } from '../values/map-of';
-import { mapInSteps } from '../values/steps';
+import { forEachInSteps } from '../values/steps';
+import type { ImportedRow } from './imported-row';
 
 /** The fields that hold another record's id. */
 export const LINKS = ['groupId', 'startedFromId', 'productUseId'] as const;
@@ -83,23 +84,33 @@ export interface Candidate {
 export async function notYetHeld(
   candidates: Candidate[],
   held: readonly StockRecord[],
+  rows: readonly ImportedRow[],
 ): Promise<{ added: Candidate[]; unmatched: StockRecord[] }> {
   if (held.length === 0) return { added: candidates, unmatched: [] };
-  const byId = new Map<string | undefined, StockRecord>(held.map((record) => [record.id, record]));
-  const namedIds = new Set(candidates.flatMap(({ exportedId, record }) => [exportedId, record.id]));
+  const byId = new Map<string | undefined, StockRecord>();
+  await forEachInSteps(held, (record) => byId.set(record.id, record));
+  const named = new Set<StockRecord | undefined>();
+  await forEachInSteps(candidates, ({ exportedId, record }) =>
+    named.add(byId.get(exportedId)).add(byId.get(record.id)),
+  );
 
   const spare = new MapOf<string, StockRecord[]>(() => []);
-  await mapInSteps(held, (record) => {
-    if (!namedIds.has(record.id)) spare.at(contentOf(record)).push(record);
+  await forEachInSteps(held, (record) => {
+    if (!named.has(record)) spare.at(contentOf(record)).push(record);
   });
+  const takeSpare = (record: StockRecord): StockRecord | undefined =>
+    takeSame(spare.made.get(contentOf(record)), record);
+  // Format 1 had no dockets, so each of its records has only what its own row gave.
+  const alone = new Map(rows.filter((row) => row.alone).map((each) => [each.row, each.alone]));
   const added: Candidate[] = [];
   const sinceCount = new MapOf<string, Candidate[]>(() => []);
-  await mapInSteps(candidates, (candidate) => {
-    const { exportedId, record } = candidate;
+  await forEachInSteps(candidates, (candidate) => {
+    const { row, exportedId, record } = candidate;
     const same =
       byId.get(exportedId) ??
       byId.get(record.id) ??
-      takeSame(spare.made.get(contentOf(record)), record);
+      takeSpare(record) ??
+      (alone.has(row) ? takeSpare({ ...record, ...alone.get(row) }) : undefined);
     candidate.held = same;
     if (!same) {
       added.push(candidate);

@@ -2,11 +2,13 @@ import type { Herd } from '../animals/herd';
 import { packReadings, readingsOf } from '../animals/readings';
 import { TagIndex } from '../animals/tag-index';
 import { animalName, idOfEid, readTag, showEid } from '../animals/tags';
-import type { Animal, AnimalFields } from '../model/animal';
+import { type Animal, type AnimalFields, MOST_ANIMALS, TOO_MANY_ANIMALS } from '../model/animal';
 import { KINDS } from '../records/kinds';
 import type { Day } from '../values/day';
+import { groupBy } from '../values/group-by';
+import { merged } from '../values/merged';
 import { refuse } from '../values/refusal';
-import { forEachInSteps } from '../values/steps';
+import { filterInSteps, inSteps } from '../values/steps';
 import { withoutUndefined } from '../values/without-undefined';
 import { type Answers, answerTo, type FileQuestion } from './file-question';
 import type { ImportedAnimal, ImportedRow } from './imported-row';
@@ -55,14 +57,17 @@ export class AnimalBook {
   }
 
   async read(rows: readonly ImportedRow[]): Promise<void> {
-    const tagged = rows
-      .flatMap((row, at) => (row.animals ? { row, at, date: row.fields.date } : []))
-      .sort((a, b) => (a.date === b.date ? a.at - b.at : Number(a.date > b.date) || -1));
-    const each = tagged.flatMap(({ row }) => row.animals?.map((read) => ({ read, row })) ?? []);
-    await forEachInSteps(each, ({ read, row }) => {
+    const tagged = await filterInSteps(rows, ({ animals }) => animals);
+    const byDay = groupBy(tagged, ({ fields }) => fields.date);
+    function* oldestFirst(): Generator<[ImportedAnimal, ImportedRow]> {
+      for (const day of [...byDay.keys()].sort())
+        for (const row of byDay.get(day) ?? [])
+          for (const read of row.animals ?? []) yield [read, row];
+    }
+    await inSteps(oldestFirst(), ([read, row]) => {
       if (read.eid ?? read.vid) this.note(read, row);
     });
-    await forEachInSteps(each, ({ read, row }) => {
+    await inSteps(oldestFirst(), ([read, row]) => {
       if (read.dam ?? read.sire) this.noteParents(read, row.fields.date);
     });
   }
@@ -86,23 +91,24 @@ export class AnimalBook {
   }
 
   /** The animals of these records, and their parents, that are new or that the file says more about. */
-  changedBy(records: readonly { animals?: string }[]): PlannedAnimal[] {
-    const wanted = new Set<string | undefined>();
-    for (const record of records) for (const { id } of readingsOf(record)) wanted.add(id);
+  async changedBy(records: readonly { animals?: string }[]): Promise<PlannedAnimal[]> {
+    const wanted = new Set<Entry | undefined>();
+    await inSteps(records, (record) => {
+      for (const { id } of readingsOf(record)) wanted.add(this.byId.get(id));
+    });
     const changed: PlannedAnimal[] = [];
-    for (const id of wanted) {
-      const { animal } = this.byId.get(id) ?? {};
-      if (!animal || animal === this.herd.get(id)?.animal) continue;
-      wanted.add(animal.damId).add(animal.sireId);
-      changed.push(animal);
-    }
+    await inSteps(wanted, (entry) => {
+      if (!entry || entry.animal === this.herd.get(entry.animal.id)?.animal) return;
+      wanted.add(this.byId.get(entry.animal.damId)).add(this.byId.get(entry.animal.sireId));
+      changed.push(entry.animal);
+    });
     return changed;
   }
 
   private note(read: ImportedAnimal, row: ImportedRow): void {
     const { kind, date } = row.fields;
     const entry = this.find(read, row);
-    this.fillIn(entry, { ...read.traits, eid: read.eid, vid: read.vid });
+    this.fillIn(entry, { eid: read.eid, vid: read.vid, ...read.traits });
     entry.inFile = true;
     entry.stockTypeId = this.context.stockTypeIdOf(row.names.toStockTypeId ?? row.stockType);
     if (KINDS[kind].effect === 'out') entry.goneOn = date;
@@ -114,7 +120,7 @@ export class AnimalBook {
   private fillIn(entry: Entry, fields: AnimalFields): void {
     const given = withoutUndefined(fields);
     if (Object.keys(given).every((field) => field in entry.animal)) return;
-    entry.animal = { ...given, ...entry.animal };
+    entry.animal = merged(given, entry.animal);
     this.byTag.add(entry);
   }
 
@@ -169,6 +175,7 @@ export class AnimalBook {
   }
 
   private make(id: string): Entry {
+    if (this.byId.size - this.herd.all.length >= MOST_ANIMALS) refuse('', TOO_MANY_ANIMALS);
     const entry = { animal: { id } };
     this.byId.set(id, entry);
     return entry;

@@ -1,9 +1,9 @@
 import { docketProblems, priceProblems } from '../dockets/check-docket';
 import { bindLines, type Lines } from '../dockets/docket';
 import { recordSchema } from '../model/record';
-import { groupBy } from '../values/group-by';
+import { merged } from '../values/merged';
 import { refuse, refuseAny, schemaProblems } from '../values/refusal';
-import { mapInSteps } from '../values/steps';
+import { filterInSteps, forEachInSteps, groupInSteps, inSteps } from '../values/steps';
 import type { Candidate } from './already-held';
 import { type ImportedRow, noteRefusal, type RowNote } from './imported-row';
 
@@ -13,13 +13,14 @@ export async function bindDockets(
   added: readonly Candidate[],
   problems: RowNote[],
 ): Promise<void> {
-  const docketed = rows.flatMap(({ row, docket }) => (docket ? { row, ...docket } : []));
+  const docketed = await filterInSteps(rows, ({ docket }) => docket);
   if (docketed.length === 0 || problems.length > 0) return;
-  const addedAt = new Map(added.map((candidate) => [candidate.row, candidate]));
+  const addedAt = new Map<number, Candidate>();
+  await forEachInSteps(added, (candidate) => addedAt.set(candidate.row, candidate));
 
-  const bind = (lines: typeof docketed): void => {
+  const bind = (lines: ImportedRow[]): void => {
     const candidates = lines
-      .sort((a, b) => a.line - b.line)
+      .sort((a, b) => (a.docket?.line ?? 0) - (b.docket?.line ?? 0))
       .flatMap(({ row }) => addedAt.get(row) ?? []);
     const [first, ...others] = candidates.map(({ record }) => record);
     if (!first) return;
@@ -29,9 +30,9 @@ export async function bindDockets(
         'Part of this docket is in the book already. Leave its rows out, and change it in Reconcile.',
       );
     }
-    const { fees = [], amountPaidCents } = lines[0] ?? {};
+    const { fees = [], amountPaidCents } = lines[0]?.docket ?? {};
     const docketFees = fees.length > 0 ? fees : undefined;
-    const records: Lines = [{ ...first, docketFees, amountPaidCents }, ...others];
+    const records: Lines = [merged(first, { docketFees, amountPaidCents }), ...others];
     const bound = bindLines(records, first.updatedAt);
     refuseAny(docketProblems(bound));
     // The others hold the same terms.
@@ -39,7 +40,8 @@ export async function bindDockets(
       refuseAny([...schemaProblems(recordSchema, line), ...priceProblems(line)]);
     candidates.forEach((candidate, at) => (candidate.record = bound[at] ?? candidate.record));
   };
-  await mapInSteps([...groupBy(docketed, ({ key }) => key).values()], (lines) =>
+  const dockets = await groupInSteps(docketed, ({ docket }) => docket?.key);
+  await inSteps(dockets.values(), (lines) =>
     noteRefusal(problems, lines[0]?.row ?? 0, () => bind(lines)),
   );
 }

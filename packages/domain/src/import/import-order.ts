@@ -5,7 +5,7 @@ import type { StockRecord } from '../model/record';
 import { KINDS, takesStock } from '../records/kinds';
 import type { Day } from '../values/day';
 import { groupBy } from '../values/group-by';
-import { mapInSteps } from '../values/steps';
+import { forEachInSteps, groupInSteps } from '../values/steps';
 import type { Candidate } from './already-held';
 
 /** A few rows out of place do not change which way a file runs. */
@@ -51,9 +51,9 @@ export async function placeInOrder(
   balances: Balances,
   nowMs: number,
 ): Promise<void> {
-  const addedOn = groupBy(added, ({ record }) => record.date);
-  const heldOn = groupBy(held, ({ date }) => date);
-  await mapInSteps([...new Set([...addedOn.keys(), ...heldOn.keys()])].sort(), (date) => {
+  const addedOn = await groupInSteps(added, ({ record }) => record.date);
+  const heldOn = await groupInSteps(held, ({ date }) => date);
+  await forEachInSteps([...new Set([...addedOn.keys(), ...heldOn.keys()])].sort(), (date) => {
     let lastOrder: number | undefined;
     const byCount = groupBy(addedOn.get(date) ?? [], ({ beforeCount }) => beforeCount);
     const placeBefore = (count?: StockRecord): void => {

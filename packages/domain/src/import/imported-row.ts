@@ -33,8 +33,8 @@ export interface ImportedRow {
   inHead?: boolean;
   location?: string;
   toLocation?: string;
-  /** For the other fields that refer to a row. */
-  names: Partial<Record<Reference, string>>;
+  /** For the other fields that refer to a row. Rows with the same names share one object. */
+  names: Readonly<Partial<Record<Reference, string>>>;
   reconciled?: boolean;
   /** The farm that it was exported from kept it, though it took more than there was. */
   leftShortfall?: boolean;
@@ -43,6 +43,8 @@ export interface ImportedRow {
   custom?: [label: string, value: string][];
   /** Rows with one `key` are one docket, in the order of their `line`. */
   docket?: { key: string; name?: string; line: number; fees: Fee[]; amountPaidCents?: number };
+  /** What the row itself gave, where the other rows of its docket have added to that. */
+  alone?: Pick<RecordInput, 'reference' | 'contactId'>;
   fields: Omit<RecordInput, Reference | OfDocket | 'customValues' | 'reconciledAt' | 'importId'>;
 }
 

@@ -1,19 +1,18 @@
 import type { Contact } from '../model/contact';
 import { IMPLICIT_PLACE, type Location } from '../model/location';
-import { fieldsWith, type RecordInput } from '../model/record';
+import type { RecordInput } from '../model/record';
 import type { Row, Stamp } from '../model/row';
 import { createSetup, NAMED_TABLES, nameIn, nameKey, type Setup } from '../model/setup';
 import { ALL_LIVESTOCK, meansHead, type StockType, unitOf } from '../model/stock-type';
 import { TABLES } from '../model/tables';
 import type { LookUps } from '../records/check-record';
 import { KINDS } from '../records/kinds';
-import { groupBy } from '../values/group-by';
 import { refuse, schemaProblems } from '../values/refusal';
-import type { Candidate } from './already-held';
 import type { Answers } from './file-question';
 import type { FileFacts, ImportedRow } from './imported-row';
 import { looseKey, unitKey } from './name-keys';
-import { REFERRING, spellingsIn } from './names-in-file';
+import type { NameUses } from './name-uses';
+import { type NamesInFile, REFERRING } from './names-in-file';
 import { IS_NEW, mayBeSupplies, nameAnswerKey, type NewName, unitAnswerKey } from './new-names';
 
 interface Named {
@@ -51,18 +50,16 @@ export class NameBook {
     contacts: new Map(),
   };
   private readonly byName: NamedMaps;
-  private readonly spellings: Record<keyof Named, Map<string, string>>;
-  private readonly units = new Map<string, string>();
-  private readonly rowsOf: Map<string, ImportedRow[]>;
+  private readonly units: Map<string, string>;
   /** Each name that the farm lacks, with the row that it was taken to mean. */
   private readonly unknown: (NewName & { id: string })[] = [];
 
   constructor(
     private readonly before: Setup,
-    rows: readonly ImportedRow[],
+    private readonly inFile: NamesInFile,
     private readonly naming: Naming,
   ) {
-    this.rowsOf = groupBy(rows, ({ stockType }) => stockType);
+    this.units = new Map(inFile.units);
     const index = <Each extends Named[keyof Named]>(all: readonly Each[]): Map<string, Each> => {
       const copies = all.map((row) => ({ ...row }));
       return new Map(
@@ -75,23 +72,11 @@ export class NameBook {
       locations: index(locations),
       contacts: index(contacts),
     };
-    this.spellings = spellingsIn(rows);
-    // One row that names the unit is enough, wherever in the file it is.
-    for (const { stockType, names, unit } of [...rows].reverse()) {
-      const toStockType = names.toStockTypeId ?? stockType;
-      if (unit) this.units.set(looseKey(stockType), unit).set(looseKey(toStockType), unit);
-    }
   }
 
-  /** The changes that these records need, and the farm's setup with them. Skipped rows need none. */
-  neededBy(
-    records: readonly RecordInput[],
-    unusedToo: boolean,
-  ): { setup: Setup; setupChanges: SetupChanges } {
-    const used = new Set<string | undefined>();
-    for (const field of fieldsWith({ holds: 'reference' })) {
-      for (const record of records) used.add(record[field]);
-    }
+  /** The changes that the added records need, and the farm's setup with them. */
+  neededBy(uses: NameUses, unusedToo: boolean): { setup: Setup; setupChanges: SetupChanges } {
+    const used = new Set(uses.byAdded);
     for (const { id, ownerId } of this.changed.stockTypes.values())
       if (used.has(id)) used.add(ownerId);
     const needed = <Table extends keyof Named>(table: Table): Named[Table][] =>
@@ -111,23 +96,16 @@ export class NameBook {
     };
   }
 
-  /** The new names, but for those only in rows that are skipped. Rows that the farm has show what a name has become. */
-  newNames(added: readonly RecordInput[], candidates: readonly Candidate[]): NewName[] {
-    return NAMED_TABLES.flatMap((table) => {
-      const unknown = this.unknown.filter((each) => each.table === table);
-      const used = new Set<string | undefined>();
-      const became = new Map<string | undefined, string | undefined>();
-      for (const field of unknown.length > 0 ? REFERRING[table] : []) {
-        for (const record of added) used.add(record[field]);
-        for (const { record, held } of candidates)
-          became.set(record[field], held?.[field] ?? became.get(record[field]));
-      }
-      return unknown.flatMap(({ id, ...name }) => {
-        const now = became.get(id);
-        const nowCalled = now && nameIn(this.before, table, now);
-        return used.has(id) || !became.has(id) ? { ...name, nowCalled } : [];
-      });
-    });
+  /** The new names, but for those only in rows that are skipped. */
+  newNames({ byAdded, became }: NameUses): NewName[] {
+    return NAMED_TABLES.flatMap((table) =>
+      this.unknown
+        .filter((each) => each.table === table && (byAdded.has(each.id) || !became.has(each.id)))
+        .map(({ id, ...name }) => {
+          const now = became.get(id);
+          return { ...name, nowCalled: now && nameIn(this.before, table, now) };
+        }),
+    );
   }
 
   stockTypeIdOf(name: string): string {
@@ -166,7 +144,7 @@ export class NameBook {
   }
 
   isInFile(table: keyof Named, name: string): boolean {
-    return this.spellings[table].has(looseKey(name));
+    return this.inFile.spellings[table].has(looseKey(name));
   }
 
   /** A new type is counted in head, unless a row gives it another unit. */
@@ -232,7 +210,7 @@ export class NameBook {
     const known = this.byName[table];
     let row = known.get(name) ?? known.get(looseKey(name));
     if (!row) {
-      const own = (this.spellings[table].get(looseKey(name)) ?? name).replace(/\s+/g, ' ');
+      const own = (this.inFile.spellings[table].get(looseKey(name)) ?? name).replace(/\s+/g, ' ');
       const meant = this.naming.answers[nameAnswerKey(table, name)] ?? name;
       row = meant === IS_NEW ? undefined : known.get(looseKey(meant));
       if (!row) {
@@ -249,8 +227,10 @@ export class NameBook {
 
   private unitDoubt(table: keyof Named, name: string): NewName['unit'] {
     if (table !== 'stockTypes' || this.units.has(looseKey(name))) return undefined;
-    const rows = this.rowsOf.get(name) ?? [];
-    return mayBeSupplies(rows, this.naming.facts.listsItems) ? 'doubted' : 'head';
+    const rows = this.inFile.rowsOf.get(name) ?? [];
+    return mayBeSupplies(rows, this.inFile.hasBareSupplies || this.naming.facts.listsItems)
+      ? 'doubted'
+      : 'head';
   }
 
   /** A row made for this name before may since have been renamed or deleted. */

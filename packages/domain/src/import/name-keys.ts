@@ -19,9 +19,7 @@ export function unitKey(unit: string): string {
 }
 
 /** The way that each name is most often written, by its `looseKey`. The first wins a tie. */
-export function usualSpellings(names: Iterable<string | undefined>): Map<string, string> {
-  const times = new Map<string, number>();
-  for (const name of names) if (name) times.set(name, (times.get(name) ?? 0) + 1);
+export function usualSpellings(times: ReadonlyMap<string, number>): Map<string, string> {
   const rarestFirst = [...times].reverse().sort(([, a], [, b]) => a - b);
   return new Map(rarestFirst.map(([name]) => [looseKey(name), name]));
 }

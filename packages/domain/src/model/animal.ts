@@ -3,6 +3,7 @@ import { day, id, NOTE_LENGTH, requiredText, text } from './fields';
 import { type Fields, rowSchema } from './row';
 
 export const MOST_ANIMALS = 50_000;
+export const TOO_MANY_ANIMALS = 'A farm can have up to 50,000 tagged animals.';
 export const MOST_VID_LENGTH = 30;
 export const MOST_FORMER_TAGS = 20;
 

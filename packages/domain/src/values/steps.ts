@@ -1,3 +1,5 @@
+import { addToGroup } from './group-by';
+
 /** How much of some long work is done, from 0 to 1. It may throw, which stops the work. */
 export type OnProgress = (share: number) => void;
 
@@ -54,12 +56,42 @@ export async function mapInSteps<Item, Result>(
   return results;
 }
 
+/** `mapInSteps`, without the results that are undefined. */
+export async function collectInSteps<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item) => Result | undefined,
+  onProgress?: OnProgress,
+): Promise<Result[]> {
+  // A long list that grows leaves twice its size behind in outgrown copies.
+  const results = new Array<Result>(items.length);
+  let count = 0;
+  const collect = (item: Item): void => {
+    const result = map(item);
+    if (result !== undefined) results[count++] = result;
+  };
+  await forEachInSteps(items, collect, onProgress);
+  results.length = count;
+  return results;
+}
+
+/** Gives the list itself if all of it is kept. */
 export async function filterInSteps<Item>(
   items: readonly Item[],
   keep: (item: Item) => unknown,
   onProgress?: OnProgress,
-): Promise<Item[]> {
-  const kept: Item[] = [];
-  await forEachInSteps(items, (item) => keep(item) && kept.push(item), onProgress);
-  return kept;
+): Promise<readonly Item[]> {
+  let kept: Item[] | undefined;
+  const sort = (item: Item, index: number): unknown =>
+    keep(item) ? kept?.push(item) : (kept ??= items.slice(0, index));
+  await forEachInSteps(items, sort, onProgress);
+  return kept ?? items;
+}
+
+export async function groupInSteps<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Promise<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  await forEachInSteps(items, (item) => addToGroup(groups, keyOf(item), item));
+  return groups;
 }

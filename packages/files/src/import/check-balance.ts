@@ -4,9 +4,8 @@ import { looseKey, nameStem } from '@stockbook/domain/import/name-keys';
 import { balanceEffects } from '@stockbook/domain/ledger/balances';
 import { placeKey } from '@stockbook/domain/ledger/placement';
 import { MILLI } from '@stockbook/domain/values/decimal';
-import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
-import { mapInSteps } from '@stockbook/domain/values/steps';
+import { forEachInSteps, groupInSteps } from '@stockbook/domain/values/steps';
 import { toScaled } from '../sheet/numbers';
 import { columnOf, type Grid, textIn } from './grid';
 import type { Reading } from './reading';
@@ -58,8 +57,8 @@ async function mismatches(
     toLocation = location,
   }: ImportedRow): void => {
     const effects = balanceEffects({
-      ...fields,
       stockTypeId: typeOf(stockType),
+      ...fields,
       toStockTypeId: typeOf(names.toStockTypeId ?? stockType),
       locationId: placeOf(location),
       toLocationId: placeOf(toLocation),
@@ -71,8 +70,11 @@ async function mismatches(
 
   const [opening, closing] = [columnOf(grid, 'openingTally'), columnOf(grid, 'balance')];
   const newestFirst = runsNewestFirst(records.map(({ fields }) => fields.date));
-  const recordsAt = groupBy(newestFirst ? [...records].reverse() : records, ({ row }) => row);
-  await mapInSteps(newestFirst ? [...grid.rows].reverse() : grid.rows, (row) => {
+  const recordsAt = await groupInSteps(
+    newestFirst ? [...records].reverse() : records,
+    ({ row }) => row,
+  );
+  await forEachInSteps(newestFirst ? [...grid.rows].reverse() : grid.rows, (row) => {
     const ofRow = recordsAt.get(row.row) ?? [];
     if (!ofRow.some(({ fields }) => fields.kind === 'opening')) compare(row, opening);
     ofRow.forEach(apply);

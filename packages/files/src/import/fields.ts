@@ -87,6 +87,7 @@ const LAYOUT_COLUMNS = {
   deathTally: ['Number that died', ''],
   usedTally: ['Number used or killed', ''],
   countTally: ['Number counted', ''],
+  stockNumber: ['Number of the stock that it names', ''],
   in: ['Number in', 'in|stock in|ins|additions|added|incoming'],
   out: ['Number out', 'out|stock out|outs|removals|disposals|outgoing'],
   change: ['Number in or out', 'change|in per out|+ per'],
@@ -170,6 +171,7 @@ export const SHARED_FIELDS: readonly Field[] = [
   'reference',
   'notes',
   ...TALLY_FIELDS,
+  'stockNumber',
   'in',
   'out',
   'datedWeight',
@@ -193,7 +195,7 @@ export const NUMBER_FIELDS: readonly Field[] = [
   'amountPaid',
   'netPrice',
   ...TALLY_FIELDS,
-  ...(['in', 'out', 'change', 'balance', 'datedWeight'] as const),
+  ...(['stockNumber', 'in', 'out', 'change', 'balance', 'datedWeight'] as const),
   ...PLAIN_COLUMNS.flatMap(({ holds, column }) => (holds === 'figure' ? column : [])),
 ];
 

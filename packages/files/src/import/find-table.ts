@@ -1,4 +1,5 @@
 import { readTag } from '@stockbook/domain/animals/tags';
+import { soundsLike } from '@stockbook/domain/import/stock-words';
 import { filterInSteps } from '@stockbook/domain/values/steps';
 import {
   type Cell,
@@ -13,6 +14,7 @@ import { isDate } from './columns/dated-header';
 import { meaningOf, recognise } from './columns/recognise';
 import { readFieldCodes } from './field-codes';
 import type { Table, TableRow } from './table';
+import { eidDigits } from './tag-cells';
 import { unitsIn } from './units';
 
 const MOST_TITLE_ROWS = 50;
@@ -30,11 +32,22 @@ function isUnitsRow(cells: readonly Cell[]): boolean {
   return filled(cells).length > 0 && filled(cells).every(isUnit);
 }
 
-/** "Weight" or "Price" merged over "Total" and "Per head" belongs to each. Others are undefined. */
+/** How many stock types a line names, if it is a line of headings with several. */
+function countStockHeadings(cells: readonly Cell[]): number {
+  if (cells.some((cell) => /^[^a-z]*\d[^a-z]*$/i.test(String(cell)))) return 0;
+  const { length } = cells.filter((cell) => soundsLike(String(cell)) && !recognise(String(cell)));
+  return length > 1 ? length : 0;
+}
+
+/** "Weight" merged over "Total" and "Per head", or "Ewes" over "Sold" and "Died", belongs to each. */
 function underGroups(upper: readonly Cell[], lower: readonly Cell[]): (string | undefined)[] {
   let group = '';
+  const tallies = lower.filter((cell) => recognise(String(cell))?.field.endsWith('Tally'));
+  const ofStock = countStockHeadings(upper) > 0 && new Set(tallies).size < tallies.length;
   return lower.map((cell, at) => {
     group = String(upper[at] ?? '') || group;
+    if (cell && ofStock && soundsLike(group) && !/^(date|notes?|comments?)$/i.test(String(cell)))
+      return `${group} ${cell}`;
     const isGroup = /^(weight|price)$/.test(meaningOf(unitsIn(wordsOf(group))));
     return cell && isGroup && recognise(`${group} ${cell}`) ? `${group} ${cell}` : undefined;
   });
@@ -46,10 +59,16 @@ function isBlank(cell: Cell): boolean {
   return /^[$€£]?\s*0([.,]0+)?$/.test(text) || NOTHING.test(text) || FORMULA_ERROR.test(text);
 }
 
-function rowsBelow({ rows }: Sheet, start: number, header: readonly Cell[]): Promise<TableRow[]> {
+function rowsBelow(
+  { rows }: Sheet,
+  start: number,
+  header: readonly Cell[],
+): Promise<Table['rows']> {
   const isHeader = (row: TableRow): boolean => header.every((cell, at) => cell === row.cell(at));
   const isFilled = (cell: Cell): boolean => cell !== '' && !isBlank(cell);
-  return filterInSteps(rows, (row) => row.row > start && someCell(row, isFilled) && !isHeader(row));
+  const first = rows.findIndex(({ row }) => row > start);
+  const below = first < 0 ? [] : rows.slice(first);
+  return filterInSteps(below, (row) => someCell(row, isFilled) && !isHeader(row));
 }
 
 /** The rows where the header may be and the one below them, empty ones too. */
@@ -79,7 +98,7 @@ async function findCodedTable(sheet: Sheet, top: readonly Cell[][]): Promise<Tab
 /** Many readers write their tags with no header at all. */
 function headersOfBareTags(cells: readonly Cell[]): string[] | undefined {
   const headers = cells.map((cell) => {
-    if ('eid' in readTag(String(cell))) return 'EID';
+    if ('eid' in readTag(eidDigits(String(cell)))) return 'EID';
     return /[^\d:]/.test(String(cell)) && isDate(cell) ? 'Date' : '';
   });
   return headers.includes('EID') ? headers : undefined;
@@ -92,7 +111,9 @@ export async function findTable(sheet: Sheet): Promise<Table> {
   // A title such as "Date:, 3 May" has a known word too, but is narrower than the header.
   const scores = top
     .slice(0, MOST_TITLE_ROWS)
-    .map((cells) => countRecognised(cells) * 2 + filled(cells).length);
+    .map(
+      (cells) => countRecognised(cells) * 2 + countStockHeadings(cells) * 2 + filled(cells).length,
+    );
   const headerAt = scores.indexOf(Math.max(...scores));
   const header = top[headerAt] ?? [];
   const bare = headersOfBareTags(header);

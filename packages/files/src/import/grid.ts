@@ -27,12 +27,24 @@ export function textIn(row: TableRow, column: Column | undefined): string {
   return text === '' || NOTHING.test(text) ? '' : text;
 }
 
+/** Each different text in a field's column. */
+export async function entriesIn(grid: Grid, field: Field): Promise<string[]> {
+  const [column, entries] = [columnOf(grid, field), new Set<string>()];
+  await forEachInSteps(column ? grid.rows : [], (row) => entries.add(textIn(row, column)));
+  return [...entries].filter(Boolean);
+}
+
 /** Gives columns other meanings. Undefined leaves one out. */
 export function remap(grid: Grid, fieldOf: (column: Column) => Field | undefined): Grid {
   return {
     ...grid,
     columns: grid.columns.map((column) => ({ ...column, field: fieldOf(column) })),
   };
+}
+
+function areSame(a: Values, b: Values): boolean {
+  const fields = [...Object.keys(a), ...Object.keys(b)] as Field[];
+  return fields.every((field) => a[field] === b[field]);
 }
 
 /**
@@ -50,9 +62,13 @@ export async function rewrite(
     sources.push({ index: -1, header, key: '', sample: undefined, units: { rest: '' }, field });
   }
   const rows: TableRow[] = [];
+  let shared: Values = {};
   await forEachInSteps(grid.rows, (source) => {
-    for (const values of [valuesOf(source)].flat())
-      rows.push(new ChangedRow(source, sources, values));
+    for (const values of [valuesOf(source)].flat()) {
+      // Most steps give row after row the same values, which are then held once.
+      if (!areSame(values, shared)) shared = values;
+      rows.push(new ChangedRow(source, sources, shared));
+    }
     if (rows.length <= SHEET_LIMITS.rows) return;
     const most = SHEET_LIMITS.rows.toLocaleString('en');
     refuse('', `This file holds more than ${most} entries. Split it, and import each part.`);

@@ -3,9 +3,22 @@ import type { ImportedRow } from '@stockbook/domain/import/imported-row';
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { totalWeightMicro } from '@stockbook/domain/pricing/price';
 import { ONE_MILLI } from '@stockbook/domain/values/decimal';
+import { merged } from '@stockbook/domain/values/merged';
 import { cutToMilli } from './read-weight';
 
 const NAMES = ['stockType', 'location', 'toLocation'] as const;
+
+const OWN_NAMES = {
+  row: undefined,
+  stockType: undefined,
+  location: undefined,
+  toLocation: undefined,
+};
+const OWN_FIGURES = {
+  quantityMilli: undefined,
+  totalWeightMilli: undefined,
+  averageWeightMilli: undefined,
+};
 
 function isSameName(a = '', b = ''): boolean {
   return a === b || looseKey(a) === looseKey(b);
@@ -21,16 +34,7 @@ function allButTheAnimal({ fields, animals, ...rest }: ImportedRow): string | un
   )
     return undefined;
   const weighed = totalWeightMicro(fields) !== undefined;
-  const own = {
-    row: undefined,
-    stockType: undefined,
-    location: undefined,
-    toLocation: undefined,
-    quantityMilli: undefined,
-    totalWeightMilli: undefined,
-    averageWeightMilli: undefined,
-  };
-  return JSON.stringify([weighed, { ...rest, ...fields, ...own }]);
+  return JSON.stringify([weighed, merged(rest, OWN_NAMES), merged(fields, OWN_FIGURES)]);
 }
 
 /** Adds a row's animal to the record above it, if they are alike in all else. */

@@ -31,10 +31,12 @@ export function kindOf(words: string): RecordKind | undefined {
   return KIND_BY_WORDS.get(words);
 }
 
+const WHOLE_WORDS = [...KIND_BY_WORDS].map(([words, kind]) => [` ${words} `, kind] as const);
+
 /** The kinds that a remark such as "Bought at the sale" speaks of. */
 export function kindsIn(text: string): RecordKind[] {
   const remark = ` ${wordsOf(text)} `;
-  const named = [...KIND_BY_WORDS].filter(([words]) => remark.includes(` ${words} `));
+  const named = WHOLE_WORDS.filter(([words]) => remark.includes(words));
   return [...new Set(named.map(([, kind]) => kind))];
 }
 

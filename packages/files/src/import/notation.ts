@@ -3,14 +3,18 @@ import type { Day } from '@stockbook/domain/values/day';
 import type { Format } from '@stockbook/domain/values/format';
 import { forEachInSteps } from '@stockbook/domain/values/steps';
 import { type DateOrder, dateReadings } from '../sheet/dates';
-import { type DecimalMark, type NumberReadings, numberReadings } from '../sheet/numbers';
+import {
+  DECIMAL_MARKS,
+  type DecimalMark,
+  type NumberReadings,
+  numberReadings,
+} from '../sheet/numbers';
 import { TwoWays } from '../sheet/two-ways';
 import { DATE_FIELDS, NUMBER_FIELDS } from './fields';
 import { answerKey } from './questions';
 import type { Column, Table, TableRow } from './table';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-const DECIMAL_MARKS = ['point', 'comma'] as const;
 
 function holdsNumbers({ field, custom }: Column): boolean {
   return custom?.type === 'number' || NUMBER_FIELDS.some((each) => each === field);

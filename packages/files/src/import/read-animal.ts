@@ -66,19 +66,21 @@ export function readAnimal(
   };
   const [born, key] = [reader.name(row, 'birthDate'), reader.text(row, 'animalKey')];
   const traits = withoutUndefined({
-    ...formerTagsIn(reader.texts(row, 'oldTags')),
     vidColour: read('tagColour', colourIn),
+    ...formerTagsIn(reader.texts(row, 'oldTags')),
     sex: read('sex', sexIn),
     breed: reader.name(row, 'breed'),
     bornOn: born && reader.dayIn(born, 'birthDate'),
     notes: reader.text(row, 'animalNotes'),
   });
   const [vid, dam, sire] = [read('vid', vidIn), read('dam', unmarked), read('sire', unmarked)];
-  const texts = withoutUndefined({ ...traits, vid, damName: dam, sireName: sire });
+  const texts = withoutUndefined({ vid, damName: dam, sireName: sire, ...traits });
   refuseAny(schemaProblems(anyOfAnAnimal, texts));
   const weight = reader.figure(row, 'ownWeight');
   return {
-    ...{ row: row.row, vid, traits, dam, sire },
+    row: row.row,
+    ...{ vid, dam, sire },
+    traits: Object.keys(traits).length > 0 ? traits : undefined,
     eid: read('eid', eidIn),
     key: id.allows(key) ? key : undefined,
     weightMilli: weight?.value ? cutToMilli(toWeightMicro(weight, weightUnit)) : undefined,

@@ -8,8 +8,9 @@ import { type Fee, RECORD_FIELDS } from '@stockbook/domain/model/record';
 import { nameKey } from '@stockbook/domain/model/setup';
 import { CENTS, E4 } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
+import { merged } from '@stockbook/domain/values/merged';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { forEachInSteps } from '@stockbook/domain/values/steps';
+import { groupInSteps, inSteps } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { readNamedFees } from '../records-sheet/named-fees';
 import { toScaled } from '../sheet/numbers';
@@ -105,14 +106,19 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
   const contactId = rows.find(({ names }) => names.contactId)?.names.contactId;
   const reconciled = rows.some((row) => row.reconciled);
   for (const row of rows) {
-    row.fields = compacted({
-      ...row.fields,
-      ...Object.fromEntries(terms),
-      reference,
-      docketName: name,
-    });
-    Object.assign(row, { reconciled, docket: { ...row.docket, key, fees, amountPaidCents } });
-    if (contactId) row.names.contactId = contactId;
+    const gainsContact = contactId !== row.names.contactId;
+    if (gainsContact || reference !== (row.fields.reference ?? name)) {
+      row.alone = {
+        reference: row.fields.reference,
+        ...(!row.names.contactId && { contactId: undefined }),
+      };
+    }
+    row.fields = compacted(
+      merged(row.fields, { reference, docketName: name, ...Object.fromEntries(terms) }),
+    );
+    Object.assign(row.docket ?? {}, { key, fees, amountPaidCents });
+    if (reconciled) row.reconciled = true;
+    if (gainsContact) row.names = merged(row.names, { contactId });
   }
 }
 
@@ -122,8 +128,8 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
  */
 export async function gatherDockets({ rows, problems }: ReadRows<ImportedRow>): Promise<void> {
   const lines = rows.filter(({ docket }) => docket);
-  const named = groupBy(lines, (row) => `${row.fields.kind} ${row.docket?.key ?? ''}`);
-  await forEachInSteps([...named], ([key, alike]) => {
+  const named = await groupInSteps(lines, (row) => `${row.fields.kind} ${row.docket?.key ?? ''}`);
+  await inSteps(named, ([key, alike]) => {
     let contact = alike.find(({ names }) => names.contactId)?.names.contactId ?? '';
     const byContact = groupBy(alike, ({ names }) =>
       nameKey((contact = names.contactId ?? contact)),

@@ -130,7 +130,7 @@ export async function readImport(
     leftOut: [],
   };
   const source = await keepRecordRows(columns, reading, stageOf(onProgress, 0.1, 0.2));
-  const layout = chooseLayout(source, answers);
+  const layout = chooseLayout(source, context);
   const found = { layout, source, remarks: reading.remarks, questions };
   for (const column of columns.filter(({ unclear }) => unclear)) {
     const text = `What does the column “${column.header}” hold?`;

@@ -78,10 +78,8 @@ function quoteByWeight(rate: Figure, weight: SheetWeight, { weightUnit }: Farm):
   ];
   const quote = quoteAt(rate, amounts, inFarmUnit && weight.fields ? typed : undefined);
   // The weight may itself have been rounded to 1 decimal.
-  return {
-    ...quote,
-    roundingCents: quote.roundingCents + (quote.totalCents * 0.05) / weight.value,
-  };
+  quote.roundingCents += (quote.totalCents * 0.05) / weight.value;
+  return quote;
 }
 
 /** The cell's own words, as in "$4.15/kg" or "$150 each", count before its column's. */

@@ -4,6 +4,7 @@ import type { FieldWith, RecordKind } from '@stockbook/domain/model/record';
 import { meansHead } from '@stockbook/domain/model/stock-type';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { E4, MILLI } from '@stockbook/domain/values/decimal';
+import { merged } from '@stockbook/domain/values/merged';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
@@ -86,7 +87,7 @@ export function readRecord(
   const quantityMilli = toScaled(quantity, MILLI);
   const weighed = readWeights(reader, row, quantity, farm.weightUnit);
   const [weight] = weighed;
-  const bothWeights = { ...weight?.fields, ...weighed[1]?.fields };
+  const bothWeights = merged(weight?.fields, weighed[1]?.fields ?? {});
   const weights = weight ? weighed : ownWeight(quantity, unit);
   const valueE4 = kind === 'valuation' ? readValueE4(reader, row, farm) : undefined;
   const leaveOut = (message: string): void => {
@@ -108,6 +109,10 @@ export function readRecord(
   if (ageMonths && !takesAge) drop('The age');
   if (weight && weightless) drop('The weight');
   const plain = readPlainColumns(reader, row, kind, drop);
+  // Only trades make dockets. On any other record the number is one more reference.
+  const docketNumber = !isTrade(kind) && reader.name(row, 'docket');
+  if (docketNumber)
+    plain.fields.reference = [docketNumber, plain.fields.reference].filter(Boolean).join(', ');
   const weightFields = weightless ? undefined : bothWeights;
   const priced = isTrade(kind) ? { fees, ...price } : undefined;
   const { location, toLocation } = readPlaces(reader, row, kind);
@@ -118,13 +123,13 @@ export function readRecord(
     id: reader.text(row, 'id')?.toLowerCase(),
     stockType: reader.name(row, 'stockType') ?? refuse('stockType', 'The stock type is missing.'),
     unit,
-    inHead: !unit && meansHead(reader.text(row, 'unit') ?? ''),
+    inHead: (!unit && meansHead(reader.text(row, 'unit') ?? '')) || undefined,
     location,
     toLocation: isFedOut ? undefined : toLocation,
     names: isFedOut ? { fedInId: toLocation, ...plain.names } : plain.names,
     setup: readSetup(reader, row, kind),
-    reconciled: isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? ''),
-    leftShortfall: YES.test(reader.text(row, 'shortfall') ?? ''),
+    reconciled: (isTrade(kind) && YES.test(reader.text(row, 'reconciled') ?? '')) || undefined,
+    leftShortfall: YES.test(reader.text(row, 'shortfall') ?? '') || undefined,
     animals: animal && [animal],
     custom: readCustomValues(reader, row),
     docket: priced && readDocket(reader, row, farm),

@@ -4,8 +4,9 @@ import {
   type ReadRows,
 } from '@stockbook/domain/import/imported-row';
 import { id } from '@stockbook/domain/model/fields';
+import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { collectInSteps, filterInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { dateReadings } from '../sheet/dates';
 import { type Cell, cellsOf, someCell } from '../sheet/sheet';
@@ -110,26 +111,27 @@ export async function readRows(
 ): Promise<ReadRows<ImportedRow>> {
   const reader = new CellReader(grid.columns, notation);
   const meanings = kindMeanings(answers);
-  const rows: ImportedRow[] = [];
-  const readOne = (row: TableRow): void => {
+  let above: ImportedRow | undefined;
+  const sharedNames = new MapOf((names: string) => JSON.parse(names) as ImportedRow['names']);
+  const readOne = (row: TableRow): ImportedRow | undefined => {
     const entry = reader.text(row, 'kind') ?? '';
     const kind = meanings.at(entry);
     if (kind === 'unknown') refuse('kind', 'The kind of record is missing.');
     if (kind === LEAVE_OUT) {
       leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
-      return;
+      return undefined;
     }
-    const above = rows.at(-1);
     // In an export, a record's figures are on the first of its rows.
     if (above?.animals && id.allows(above.id) && above.id === reader.text(row, 'id')) {
       const animal = readAnimal(reader, row, farm, leftOut);
       if (animal) above.animals.push(animal);
-      return;
+      return undefined;
     }
     const record = compacted(readRecord(reader, row, { kind, farm }, leftOut));
-    if (!joinAnimal(above, record)) rows.push(record);
+    record.names = sharedNames.at(JSON.stringify(record.names));
+    return joinAnimal(above, record) ? undefined : (above = record);
   };
-  await forEachInSteps(
+  const rows = await collectInSteps(
     grid.rows,
     (row) => noteRefusal(problems, row.row, () => readOne(row)),
     onProgress,

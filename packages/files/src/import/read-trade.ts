@@ -1,6 +1,7 @@
 import type { Fee } from '@stockbook/domain/model/record';
 import { type PriceInput, typedFeesCents, typedTotalCents } from '@stockbook/domain/pricing/price';
 import { CENTS, E4 } from '@stockbook/domain/values/decimal';
+import { merged } from '@stockbook/domain/values/merged';
 import type { CellReader } from './cell-reader';
 import { readFees } from './read-fees';
 import { moneyIn, readMoney } from './read-money';
@@ -21,8 +22,8 @@ export function readTrade(
   const feesAt = (price: PriceFields): Fee[] | undefined =>
     readFees(reader, row, (fees) => typedFeesCents({ fees, ...trade, ...price }), farm);
   const netAt = (price: PriceFields, fees = feesAt(price)): number =>
-    (typedTotalCents({ ...trade, ...price }) ?? 0) +
-    sign * typedFeesCents({ ...trade, ...price, fees });
+    (typedTotalCents(merged(trade, price)) ?? 0) +
+    sign * typedFeesCents({ fees, ...trade, ...price });
 
   /** Fees rise in a straight line with the price, but for their rounding. */
   const grossFor = (netCents: number): PriceFields => {
@@ -42,7 +43,7 @@ export function readTrade(
   if (!net?.value) return { price, fees: feesAt(price) };
 
   const netCents = moneyIn(net, CENTS);
-  if (!typedTotalCents({ ...trade, ...price })) price = grossFor(netCents);
+  if (!typedTotalCents(merged(trade, price))) price = grossFor(netCents);
   const fees = feesAt(price) ?? [];
   const unexplainedCents = sign * (netCents - netAt(price));
   if (unexplainedCents > 0) {

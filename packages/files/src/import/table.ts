@@ -13,7 +13,7 @@ export interface Table {
   /** The cells above the header. */
   titles: Cell[];
   headers: string[];
-  rows: TableRow[];
+  rows: readonly TableRow[];
   /** How many of the headers are known ones. */
   recognised: number;
   /** What a scale's line of field codes says. */

@@ -1,6 +1,7 @@
 import { type Cell, wordsOf } from './sheet';
 
-export type DecimalMark = 'point' | 'comma';
+export const DECIMAL_MARKS = ['point', 'comma'] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
 /** A cell's value under each decimal mark that it fits: "1,250" is 1250, or 1.25. */
 export interface NumberReadings extends Partial<Record<DecimalMark, number>> {

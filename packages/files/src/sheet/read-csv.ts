@@ -11,13 +11,21 @@ const NOT_UTF8 =
   'This file is not saved as UTF-8, so names in it could come out garbled. In your spreadsheet ' +
   'choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”, and import that.';
 
+const WORTH_OF_A_HEADER = 5;
+
+/** Rows count for more with a header among them, since commas in long numbers part every row but that. */
+function weightOf(rows: readonly string[][]): number {
+  const withDigits = rows.filter((row) => /\d/.test(row.join(''))).length;
+  return Math.max(rows.length, withDigits < rows.length ? withDigits * WORTH_OF_A_HEADER : 0);
+}
+
 /** The one that most rows agree on. Papa's own guess is thrown by a title above the header. */
 function findSeparator(text: string): string {
   const start = text.slice(0, 20_000);
   const score = (delimiter: string): number => {
     const { data } = Papa.parse<string[]>(start, { delimiter, newline: '\n', preview: 100 });
     const byWidth = [...groupBy(data, (row) => row.length)];
-    return Math.max(0, ...byWidth.map(([width, rows]) => (width - 1) * rows.length));
+    return Math.max(0, ...byWidth.map(([width, rows]) => (width - 1) * weightOf(rows)));
   };
   return [',', ';', '\t', '|'].reduce((best, each) => (score(each) > score(best) ? each : best));
 }
@@ -37,24 +45,26 @@ function tidied(text: string, separator: string, isLast: boolean): string {
   return text.replace(lineEnd, '\n').replace(spacedQuote, '$1$2');
 }
 
-/** Hands on every line but the last, which it gives. */
-function readLines(
-  text: string,
+/**
+ * Hands on every line of a text but the last, which it gives. One parser does the whole file, since
+ * each new one would keep its text from the quick garbage collections.
+ */
+function lineReader(
   delimiter: string,
   onLine: (line: Line) => void,
-): Line | undefined {
-  let last: Line | undefined;
+): (text: string) => Line | undefined {
+  const parser = new Papa.Parser({ delimiter, newline: '\n', step });
+  const waiting: Line[] = [];
   let start = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data: cells, errors, meta }) {
-      if (last) onLine(last);
-      last = { cells, start, badlyQuoted: errors.length > 0 };
-      start = meta.cursor;
-    },
-  });
-  return last;
+  function step({ data: [cells = []], errors, meta }: Papa.ParseStepResult<string[][]>): void {
+    waiting.splice(0, 1, { cells, start, badlyQuoted: errors.length > 0 }).forEach(onLine);
+    start = meta.cursor;
+  }
+  return (text) => {
+    start = 0;
+    parser.parse(text, 0, false);
+    return waiting.pop();
+  };
 }
 
 function checkQuotes({ badlyQuoted }: Line, row: number): void {
@@ -66,6 +76,7 @@ export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promi
   const [pieces, readText, packed] = [piecesOf(bytes), utf8Reader(NOT_UTF8), new PackedCells()];
   const sheet: Sheet = { name: '', rows: [] };
   let [row, unfinished] = [0, ''];
+  let readLines: ReturnType<typeof lineReader> | undefined;
 
   const addLine = (line: Line): void => {
     checkQuotes(line, ++row);
@@ -79,9 +90,10 @@ export async function readCsv(bytes: Uint8Array, onProgress?: OnProgress): Promi
     const more = readText(piece, isLast);
     if (more.includes('\0')) refuse('', NOT_UTF8);
     sheet.separator ??= findSeparator(more);
-    // Papa would drop the mark that a second file starts with, and count from after it.
+    // Where two files were joined, the second may start with a byte order mark.
     const text = tidied((unfinished + more).replace(/^\uFEFF+/, ''), sheet.separator, isLast);
-    const last = readLines(text, sheet.separator, addLine);
+    readLines ??= lineReader(sheet.separator, addLine);
+    const last = readLines(text);
     if (!last) return;
     unfinished = text.slice(last.start);
     if (unfinished.length > SHEET_LIMITS.rowCharacters) checkQuotes(last, row + 1);

@@ -3,7 +3,7 @@ import type { Cell } from './sheet';
 type Readings<Way extends string, Value> = Partial<Record<Way, Value>>;
 
 /** Enough for every date of a long history. A large file's figures are nearly all different. */
-const MOST_REMEMBERED = 20_000;
+const MOST_REMEMBERED = 8000;
 
 /**
  * Reads cells that may be written in either of two conventions, such as day or month first.

@@ -2,6 +2,7 @@ import type { Farm } from '@stockbook/domain/model/farm';
 import { SERVER_OWNED_FIELDS } from '@stockbook/domain/model/record';
 import { type Row, seenWith, type Stamp } from '@stockbook/domain/model/row';
 import { closedThrough } from '@stockbook/domain/year-end/closed-through';
+import { merged } from '@stockbook/domain/values/merged';
 import equal from 'fast-deep-equal';
 
 type Claim = Stamp & { reconciledAt?: number } & Pick<Farm, 'closedYears'>;
@@ -74,12 +75,12 @@ export const NOT_THE_USERS = Object.fromEntries(
 export function saysTheSame(a: Version, b: Version): boolean {
   // Each of two imports of one row gave it a place in its day.
   const importedTwice = a.importId && b.importId && a.importId !== b.importId;
-  const said = (version: Version): object => ({
-    ...version,
-    ...NOT_THE_USERS,
-    ...(importedTwice && { importId: undefined, dayOrder: undefined }),
-    deletedAt: version.deletedAt !== undefined,
-    reconciledAt: version.reconciledAt !== undefined,
-  });
+  const said = (version: Version): object =>
+    merged(version, {
+      deletedAt: version.deletedAt !== undefined,
+      reconciledAt: version.reconciledAt !== undefined,
+      ...NOT_THE_USERS,
+      ...(importedTwice && { importId: undefined, dayOrder: undefined }),
+    });
   return equal(said(a), said(b));
 }

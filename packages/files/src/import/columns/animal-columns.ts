@@ -5,7 +5,7 @@ import { ANIMAL_TRAITS, type Field, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid } from '../grid';
 import { kindOf } from '../kind-words';
 import type { Column } from '../table';
-import { dateInHeader, isDate } from './dated-header';
+import { dateInHeader, isDate, namesMonth } from './dated-header';
 import { meaningOf, recognise } from './recognise';
 
 const MOTHERS = /^(cow|ewe|doe|sow|hind|mare)\b/;
@@ -80,7 +80,8 @@ function mapWeights(grid: Grid, open: readonly Column[]): void {
     if (weight && column.field === 'averageWeight') column.field = undefined;
     if (column === weight || (own.includes(column) && !live.includes(column)))
       column.field = 'averageWeight';
-    if (!column.field && dateInHeader(column.header)) column.field = 'datedWeight';
+    if (!column.field && (dateInHeader(column.header) ?? namesMonth(column.header)))
+      column.field = 'datedWeight';
     if (!column.field && /^(sale )?price$/.test(meaningOf(column.units))) column.unclear = true;
   }
   // A scale's "Action" is which way it drafted.

@@ -1,15 +1,21 @@
 import { looseKey } from '@stockbook/domain/import/name-keys';
 import { soundsLike } from '@stockbook/domain/import/stock-words';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { hasMinus } from '../../sheet/numbers';
+import { sumOf } from '@stockbook/domain/values/decimal';
+import { hasMinus, numberReadings } from '../../sheet/numbers';
 import { wordsOf } from '../../sheet/sheet';
 import { type Field, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid, textIn } from '../grid';
-import { kindOf } from '../kind-words';
+import { kindOf, kindsIn } from '../kind-words';
 import type { Column } from '../table';
+import { readStockHeader } from './stock-header';
 
 const ROWS_LOOKED_AT = 200;
 const MOST_WORDS_IN_A_NAME = 3;
+const IN_AND_OUT_PAIRS = [
+  [/^(moved |stock )?on$/, /^(moved |stock )?off$/],
+  [/^(received|receipts)$/, /^issue[ds]$/],
+] as const;
 
 function mostly({ rows }: Grid, column: Column, fits: (text: string) => unknown): boolean {
   const texts = rows.slice(0, ROWS_LOOKED_AT).map((row) => textIn(row, column));
@@ -19,6 +25,32 @@ function mostly({ rows }: Grid, column: Column, fits: (text: string) => unknown)
 export function isOfTreatments(grid: Pick<Grid, 'columns'>): boolean {
   const named = grid.columns.some(({ units }) => /^treatments?\b/.test(units.rest));
   return named || Boolean(columnOf(grid, 'meatDays', 'clearOn', 'dose', 'esiDays', 'milkDays'));
+}
+
+/** With no column of stock types, numbers under "Ewes" and "Lambs" are of those. A total across them is left out. */
+function mapStockColumns(grid: Grid, open: readonly Column[], farmTypes: Set<string>): void {
+  if (columnOf(grid, 'stockType', 'eid', 'vid', 'in', 'out', ...TALLY_FIELDS)) return;
+  const ofStock = open.filter(
+    ({ field, header, units, sample }) =>
+      !(field ?? units.money ?? units.weight) &&
+      numberReadings(sample ?? '').point !== undefined &&
+      (farmTypes.has(looseKey(header)) || (soundsLike(header) && readStockHeader(header))),
+  );
+  if (ofStock.length < (columnOf(grid, 'quantity', 'product') ? 2 : 1)) return;
+  for (const column of ofStock) column.field = 'stockNumber';
+  for (const column of open) {
+    const isSum =
+      column.units.rest === 'total' && !column.units.money && addsUp(grid, ofStock, column);
+    if (isSum || column.field === 'quantity' || column.field === 'balance')
+      column.field = undefined;
+  }
+}
+
+function addsUp({ rows }: Grid, parts: readonly Column[], total: Column): boolean {
+  const row = rows.find((each) => textIn(each, total));
+  const numberIn = (column: Column): number =>
+    numberReadings(row?.cell(column.index) ?? '').point ?? 0;
+  return sumOf(parts, numberIn) === numberIn(total);
 }
 
 /** Settles the columns whose meaning depends on which others there are, or on their cells. */
@@ -51,6 +83,14 @@ export function mapByContent(grid: Grid, open: readonly Column[], setup: Setup):
     give('cause', headed(/^reason$/));
   }
 
+  mapStockColumns(grid, open, farmTypes);
+  // Each of these alone is more likely money or a date.
+  for (const [into, outOf] of columnOf(grid, 'quantity', 'eid', 'vid') ? [] : IN_AND_OUT_PAIRS) {
+    if (!open.some(headed(into)) || !open.some(headed(outOf))) continue;
+    give('in', headed(into));
+    give('out', headed(outOf));
+  }
+
   const mobIsStock = columnOf(grid, 'mob') && !columnOf(grid, 'stockType');
   give('stockType', ({ field }) => field === 'mob');
   if (mobIsStock) give('toStockType', ({ field }) => field === 'toMob');
@@ -58,13 +98,19 @@ export function mapByContent(grid: Grid, open: readonly Column[], setup: Setup):
   give('stockType', (column) => isSpare(column) && mostly(grid, column, isStock));
   if (columnOf(grid, 'eid', 'vid')) give('stockType', headed(/^(group|herd|flock|mob name)$/));
   if (!columnOf(grid, 'in', 'out', ...TALLY_FIELDS)) {
+    const isRemark = ({ field = 'notes' }: Column): boolean => field === 'notes';
     // "Left" is more likely the way that a scale drafted.
     give(
       'kind',
       (column) =>
-        (column.field ?? 'notes') === 'notes' &&
+        isRemark(column) &&
         mostly(grid, column, (text) => (kindOf(wordsOf(text)) ?? 'left') !== 'left'),
     );
+    if (columnOf(grid, 'stockNumber'))
+      give(
+        'kind',
+        (column) => isRemark(column) && mostly(grid, column, (text) => kindsIn(text)[0]),
+      );
     const isSigned = (column: Column): boolean =>
       grid.rows.slice(0, ROWS_LOOKED_AT).some((row) => hasMinus(textIn(row, column)));
     if (!columnOf(grid, 'kind'))

@@ -15,9 +15,21 @@ export function withYear(date: string, year: number | string): string {
   return `${date}${/[/.-]/.exec(date)?.[0] ?? ' '}${year}`;
 }
 
+function withoutWeightWords(header: string): string {
+  return header.replace(WEIGHT_WORDS, ' ').replace(/^[\s-]+|[\s-]+$/g, '');
+}
+
+/** "Mar wt", "March 2025" and a spreadsheet's "Mar-25" give no day. */
+export function namesMonth(header: string): boolean {
+  const [, month = ''] =
+    /^([a-z]+)(\W+\d{4}|(-| ?['’])\d\d)?$/i.exec(withoutWeightWords(header)) ?? [];
+  return isDate(`1 ${month} ${SOME_YEAR}`);
+}
+
 /** The date in "wt. 4/14" or "3 May 2026 (kg)". "4/14 gain" has other words, and so has none. */
 export function dateInHeader(header: string): { date: string; hasYear: boolean } | undefined {
-  const date = header.replace(WEIGHT_WORDS, ' ').replace(/^[\s-]+|[\s-]+$/g, '');
+  if (namesMonth(header)) return undefined;
+  const date = withoutWeightWords(header);
   if (isDate(date)) return { date, hasYear: true };
   return isDate(withYear(date, SOME_YEAR)) ? { date, hasYear: false } : undefined;
 }

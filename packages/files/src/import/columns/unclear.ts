@@ -29,7 +29,8 @@ export function markUnclear(grid: Grid, answers: Answers): void {
     if (hasRowPerAnimal(grid)) return Boolean(money) || MONEY_WORDS.test(rest);
     if (weight ?? basis ?? /\b(weight|average|age)\b/.test(rest)) return true;
     if (rest.includes('running') || (priced && WORKED_FROM_THE_PRICE.test(rest))) return false;
-    const mayCount = columnOf(grid, 'in', 'out', ...TALLY_FIELDS) && !NO_COUNT.test(rest);
+    const mayCount =
+      columnOf(grid, 'stockNumber', 'in', 'out', ...TALLY_FIELDS) && !NO_COUNT.test(rest);
     if (mayCount && /^-?\d+(\.0+)?$/.test(String(sample))) return true;
     return Boolean(money) || MONEY_WORDS.test(rest) || (!priced && PRICE_WORDS.test(rest));
   };

@@ -4,7 +4,7 @@ import { looseKey } from '@stockbook/domain/import/name-keys';
 import type { RecordKind } from '@stockbook/domain/model/record';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { mapInSteps } from '@stockbook/domain/values/steps';
+import { forEachInSteps, mapInSteps } from '@stockbook/domain/values/steps';
 import type { Cell } from '../../sheet/sheet';
 import { withoutMinus } from '../../sheet/numbers';
 import { CellReader } from '../cell-reader';
@@ -17,7 +17,13 @@ import type { TableRow } from '../table';
 export interface Count {
   kind: RecordKind | undefined;
   cell: Cell;
+  /** Where its column says which. */
+  stockType?: string;
+  /** What the file calls its kind, where the user may need to be asked about that. */
+  words?: string;
 }
+
+export type CountsIn = (row: TableRow, reader: CellReader) => Count[];
 
 const OF_ONE_RECORD: Field[] = [...PRICE_FIELDS, 'netPrice', ...FEE_FIELDS, ...WEIGHT_FIELDS];
 const WITHOUT_FIGURES: Values = Object.fromEntries(
@@ -40,9 +46,10 @@ function toValues(grid: Grid, row: TableRow, counts: readonly Count[]): Values[]
     );
   }
   return counts.map((count) => ({
-    ...(count !== owner && WITHOUT_FIGURES),
-    kind: count.kind,
+    kind: count.words ?? count.kind,
     quantity: withoutMinus(count.cell),
+    stockType: count.stockType,
+    ...(count !== owner && columnOf(grid, ...OF_ONE_RECORD, 'contact') && WITHOUT_FIGURES),
   }));
 }
 
@@ -53,7 +60,8 @@ function toValues(grid: Grid, row: TableRow, counts: readonly Count[]): Values[]
 export async function recordEachCount(
   grid: Grid,
   reading: Reading,
-  countsIn: (row: TableRow, reader: CellReader) => Count[],
+  countsIn: CountsIn,
+  stockTypesIn?: (row: TableRow) => string[],
 ): Promise<Grid> {
   const reader = new CellReader(grid.columns, reading.notation);
   const [date, ...stock] = (['date', 'stockType', 'location', 'mob'] as const).map((field) =>
@@ -67,19 +75,22 @@ export async function recordEachCount(
     newestFirst ? [...items].reverse() : items;
   const newestFirst = runsNewestFirst(days);
   const earliest = new Map<string, TableRow>();
-  await mapInSteps(inTimeOrder(grid.rows), (row) => {
-    const key = stock.map((column) => looseKey(textIn(row, column))).join('\n');
-    if (!earliest.has(key)) earliest.set(key, row);
+  const keyOf = (row: TableRow, stockType = ''): string =>
+    [stockType, ...stock.map((column) => textIn(row, column))].map(looseKey).join('\n');
+  await forEachInSteps(inTimeOrder(grid.rows), (row) => {
+    for (const key of (stockTypesIn?.(row) ?? ['']).map((stockType) => keyOf(row, stockType)))
+      if (!earliest.has(key)) earliest.set(key, row);
   });
-  const opens = new Set(earliest.values());
 
   const valuesOf = (row: TableRow): Values[] => {
-    const counts = countsIn(row, reader).filter(({ kind }) => kind !== 'opening' || opens.has(row));
+    const counts = countsIn(row, reader).filter(
+      ({ kind, stockType }) => kind !== 'opening' || earliest.get(keyOf(row, stockType)) === row,
+    );
     return toValues(grid, row, inTimeOrder(counts));
   };
   return rewrite(
     grid,
-    ['kind', 'quantity'],
+    stockTypesIn ? ['kind', 'quantity', 'stockType'] : ['kind', 'quantity'],
     (row) => noteRefusal(reading.problems, row.row, () => valuesOf(row)) ?? [],
   );
 }

@@ -48,14 +48,16 @@ export const HERD_LIST: Layout = {
   sentence: 'This is a herd list. The animals that are still here become opening stock.',
   needs: ['vid', 'eid'],
   undated: true,
-  fits(grid) {
+  fits(grid, { balances }) {
     if (!hasRowPerAnimal(grid) || columnOf(grid, 'kind')) return false;
     const date = columnOf(grid, 'date');
     if (columnOf(grid, 'gone') ?? ACQUIRED.test(date?.units.rest ?? '')) return true;
     if (columnOf(grid, 'status')) return !date || !columnOf(grid, 'averageWeight');
     const described = columnOf(grid, 'breed', 'birthDate', 'dam', 'sire', 'oldTags');
     const classed = columnOf(grid, 'stockType', 'sex') && !columnOf(grid, 'averageWeight');
-    return !date && !kindSuggested(grid) && Boolean(described ?? classed);
+    // A scale's file may describe its animals too, but a farm with no stock has none to weigh.
+    const isMovingIn = balances.length === 0 && described && columnOf(grid, 'averageWeight');
+    return !kindSuggested(grid) && Boolean(date ? isMovingIn : (described ?? classed));
   },
   toRecordsSheet(grid, reading) {
     const [date, status] = [datingColumn(grid, reading), columnOf(grid, 'status')];

@@ -1,6 +1,5 @@
 import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import { KINDS } from '@stockbook/domain/records/kinds';
-import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { wordsOf } from '../../sheet/sheet';
 import { type CellReader, type Figure, refuseBelowZero } from '../cell-reader';
@@ -30,7 +29,6 @@ export function movementReader(
   reading: Reading,
 ): (row: TableRow, reader: CellReader) => Count[] {
   const remarksIn = remarkReader(grid);
-  const spoken = new MapOf(kindsIn);
   const asked = new Set<string>();
 
   const askKind = (way: Way, header: string, remark = ''): string | undefined => {
@@ -56,9 +54,9 @@ export function movementReader(
     const [kind, rival] =
       remarks
         .map((remark) =>
-          spoken
-            .at(remark)
-            .filter((each) => KINDS[each].effect === way && KINDS[each].whose !== 'others'),
+          kindsIn(remark).filter(
+            (each) => KINDS[each].effect === way && KINDS[each].whose !== 'others',
+          ),
         )
         .find((kinds) => kinds.length > 0) ?? [];
     const cell = row.cell(column.index);

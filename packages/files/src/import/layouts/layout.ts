@@ -1,6 +1,6 @@
 import type { Field } from '../fields';
 import type { Grid } from '../grid';
-import type { Step } from '../reading';
+import type { ImportContext, Step } from '../reading';
 
 /** One way that people lay out a sheet. */
 export interface Layout {
@@ -10,7 +10,7 @@ export interface Layout {
   /** It cannot be read without one of these columns. */
   needs: readonly [Field, ...Field[]];
   /** Whether a file that has what it needs looks like one. */
-  fits: (grid: Grid) => boolean;
+  fits: (grid: Grid, context: ImportContext) => boolean;
   /** A blank date is not the date above it. */
   undated?: true;
   /** A row with no location means the implicit place. */

@@ -1,10 +1,12 @@
-import type { Answers, FileQuestion } from '@stockbook/domain/import/file-question';
+import type { FileQuestion } from '@stockbook/domain/import/file-question';
 import { columnOf, type Grid } from '../grid';
 import { answerKey } from '../questions';
+import type { ImportContext } from '../reading';
 import { ANIMAL_LIST, SCALE_FILE } from './animal-list';
 import { HERD_LIST } from './herd-list';
 import { IN_AND_OUT } from './in-and-out';
 import type { Layout } from './layout';
+import { STOCK_COLUMNS } from './stock-columns';
 import { TALLY } from './tally';
 import { TREATMENT_LOG } from './treatment-log';
 import { WEIGHING_COLUMNS } from './weighing-columns';
@@ -20,6 +22,7 @@ const RECORDS_SHEET: Layout = {
 
 /** A file is taken to be the first that fits. */
 const LAYOUTS = Object.entries({
+  stockTypes: STOCK_COLUMNS,
   tally: TALLY,
   inAndOut: IN_AND_OUT,
   treatments: TREATMENT_LOG,
@@ -30,10 +33,13 @@ const LAYOUTS = Object.entries({
   records: RECORDS_SHEET,
 });
 
-export function chooseLayout(grid: Grid, answers: Answers): Layout & { question: FileQuestion } {
+export function chooseLayout(
+  grid: Grid,
+  context: ImportContext,
+): Layout & { question: FileQuestion } {
   const [assumed = 'records'] =
-    LAYOUTS.find(([, { needs, fits }]) => columnOf(grid, ...needs) && fits(grid)) ?? [];
-  const chosen = answers[answerKey.layout] ?? assumed;
+    LAYOUTS.find(([, { needs, fits }]) => columnOf(grid, ...needs) && fits(grid, context)) ?? [];
+  const chosen = context.answers[answerKey.layout] ?? assumed;
   const answer = LAYOUTS.map(([value, { label }]) => ({ value, label }));
   return {
     ...(LAYOUTS.find(([name]) => name === chosen)?.[1] ?? RECORDS_SHEET),

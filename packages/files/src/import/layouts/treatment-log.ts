@@ -39,7 +39,7 @@ export const TREATMENT_LOG: Layout = {
         ? ['']
         : text('vid').split(/\s*(?:[,;&]| and )\s*/);
       if (tags.length > 1) values.quantity = '';
-      return tags.map((vid) => ({ ...values, vid }));
+      return tags.map((vid) => ({ vid, ...values }));
     });
   },
 };

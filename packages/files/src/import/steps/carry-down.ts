@@ -1,4 +1,4 @@
-import { forEachInSteps } from '@stockbook/domain/values/steps';
+import { filterInSteps, mapInSteps } from '@stockbook/domain/values/steps';
 import { type Cell, someCell } from '../../sheet/sheet';
 import { ChangedRow } from '../changed-row';
 import { columnOf, type Grid } from '../grid';
@@ -14,9 +14,8 @@ export async function carryDown(grid: Grid, reading: Reading, dates: boolean): P
   const nameOf = (index: number): string => `column ${index}`;
   const named = reading.table.headers.map((_, index) => ({ field: nameOf(index), index }));
   const above: Cell[] = [];
-  const rows: TableRow[] = [];
   let [dated, dittoed] = [0, 0];
-  await forEachInSteps(grid.rows, (source) => {
+  const filled = await mapInSteps(grid.rows, (source): TableRow => {
     let carried: Record<string, Cell> | undefined;
     for (const { index } of read) {
       const cell = source.cell(index);
@@ -27,10 +26,12 @@ export async function carryDown(grid: Grid, reading: Reading, dates: boolean): P
         else dittoed++;
       } else if (cell !== '') above[index] = cell;
     }
-    // A date on a line of its own heads the rows below it.
-    if (!someCell(source, (cell, at) => cell !== '' && at !== dateAt)) return;
-    rows.push(carried ? new ChangedRow(source, named, carried) : source);
+    return carried ? new ChangedRow(source, named, carried) : source;
   });
+  // A date on a line of its own heads the rows below it.
+  const rows = await filterInSteps(filled, (row) =>
+    someCell(row, (cell, at) => cell !== '' && at !== dateAt),
+  );
 
   const { remarks, format } = reading;
   if (dated > 0) remarks.push(`Dates were carried down into ${format.counted(dated, 'row')}.`);

@@ -11,6 +11,7 @@ import { columnOf, type Grid, rewrite, textIn, type Values } from '../grid';
 import { cutToMilli, toWeightMicro } from '../read-weight';
 import type { Reading, Step } from '../reading';
 import type { TableRow } from '../table';
+import { eidDigits, vidDigits } from '../tag-cells';
 import { kindsOf } from './whole-file';
 
 const HEAVIEST_ANIMAL_MICRO = { kg: 2000e6, lb: 4400e6 };
@@ -21,7 +22,6 @@ const FEWEST_FOR_A_MIDDLE = 3;
 
 /** Excel turns a long tag into 9.82E+14 and then 982000000000000, the same for every animal. */
 const SPOILT_TAG = /^(\d([.,]\d+)?E\+\d+|\d{6}0{9})$/i;
-const WHOLE_IN_SHORT_FORM = /^(\d)[.,](\d{14})E\+14$/i;
 const NO_TAG =
   /^(0+|\?+|NT|NONE|NO ?(TAG|ID|EID|VID|READ)|LOST( ?TAG)?|MISSING|UNTAGGED|UNK(NOWN)?)$/i;
 
@@ -92,36 +92,32 @@ function oncePerAnimal(
   return [...latest.values()];
 }
 
-/** A spreadsheet that took an EID for a number may yet have kept every digit. */
-function asDigits(eid: string): string {
-  return eid
-    .normalize('NFKC')
-    .replace(WHOLE_IN_SHORT_FORM, '$1$2')
-    .replace(/,(?=\d{3}\b)|[.,]00?$/g, '');
-}
-
 /** A dash for a visual tag marks one head with no tag. */
 function withRealTags(grid: Grid, { leftOut }: Reading, blankIsAll: boolean): Promise<Grid> {
   const columns = TAGS.flatMap((field) => columnOf(grid, field) ?? []);
   const [eid, vid] = [columnOf(grid, 'eid'), columnOf(grid, 'vid')];
   return rewrite(grid, ['vid'], (row) => {
     const values: Values = {};
+    let isTagged = false;
     for (const column of columns) {
       const written = textIn(row, column);
-      const tag = column === eid ? asDigits(written) : written;
+      const tag = column === eid ? eidDigits(written) : vidDigits(written);
       const spoilt = SPOILT_TAG.test(tag);
       const message = `A spreadsheet has spoilt the tag “${tag}”, so the animal goes without it.`;
       if (spoilt) leftOut.push({ row: row.row, message });
-      if (column.field) values[column.field] = spoilt || NO_TAG.test(tag) ? '' : tag;
+      const real = spoilt || NO_TAG.test(tag) ? '' : tag;
+      if (column.field && real !== row.cell(column.index)) values[column.field] = real;
+      if (real && (column === eid || column === vid)) isTagged = true;
     }
     const meansAll = blankIsAll && !textIn(row, eid) && !textIn(row, vid);
-    return values.eid || values.vid || meansAll ? values : { ...values, vid: '-' };
+    if (!isTagged && !meansAll) values.vid = '-';
+    return values;
   });
 }
 
 /** Puts the animals of each record together, without repeats and without readings that cannot be right. */
 export const sortOutAnimals: Step = async (whole, reading) => {
-  const kinds = kindsOf(whole, reading);
+  const kinds = await kindsOf(whole, reading);
   const weighed = kinds.size === 1 && kinds.has('weighing');
   const together = kinds.size === 1 && OF_A_WHOLE_MOB.some((kind) => kinds.has(kind));
   const kept = whole.columns.filter(

@@ -1,4 +1,5 @@
 import { KINDS } from '@stockbook/domain/records/kinds';
+import { filterInSteps } from '@stockbook/domain/values/steps';
 import { hasMinus, withoutMinus } from '../../sheet/numbers';
 import { columnOf, rewrite, textIn } from '../grid';
 import { kindMeanings, kindOf } from '../kind-words';
@@ -9,7 +10,7 @@ import type { TableRow } from '../table';
 const SIGNED = ['quantity', 'totalPrice', 'netPrice', 'totalWeight'] as const;
 
 /** Many people put a minus before stock that goes out. Before stock that comes in, it stays a problem. */
-export const dropMinus: Step = (grid, reading) => {
+export const dropMinus: Step = async (grid, reading) => {
   const [quantity, kindColumn] = [columnOf(grid, 'quantity'), columnOf(grid, 'kind')];
   const meanings = kindMeanings(reading.answers);
   const goingOut = (row: TableRow): string | undefined => {
@@ -17,7 +18,7 @@ export const dropMinus: Step = (grid, reading) => {
     return kind && KINDS[kind].effect === 'out' ? kind : undefined;
   };
   const signed = new Set(
-    grid.rows.filter((row) => hasMinus(textIn(row, quantity)) && goingOut(row)),
+    await filterInSteps(grid.rows, (row) => hasMinus(textIn(row, quantity)) && goingOut(row)),
   );
   const [first] = signed;
   if (!first) return grid;

@@ -5,7 +5,7 @@ import type { RecordKind } from '@stockbook/domain/model/record';
 import { dateReadings } from '../../sheet/dates';
 import { wordsOf } from '../../sheet/sheet';
 import { type Field, WEIGHT_FIELDS } from '../fields';
-import { columnOf, type Grid, rewrite, textIn, type Values } from '../grid';
+import { columnOf, entriesIn, type Grid, rewrite, type Values } from '../grid';
 import { KIND_CHOICES, type KindMeaning, kindMeanings, kindOf } from '../kind-words';
 import { answerKey, LEAVE_OUT } from '../questions';
 import { ask, type Reading, type Step } from '../reading';
@@ -16,25 +16,20 @@ export function askKind(reading: Reading, text: string, offered?: RecordKind): s
   return ask(reading, { key: answerKey.wholeFile('kind'), text, answer: KIND_CHOICES, offered });
 }
 
-function entriesOf(grid: Grid): string[] {
-  const column = columnOf(grid, 'kind');
-  return [...new Set(grid.rows.map((row) => textIn(row, column)))].filter(Boolean);
-}
-
-export function kindsOf(grid: Grid, { answers }: Reading): Set<KindMeaning> {
+export async function kindsOf(grid: Grid, { answers }: Reading): Promise<Set<KindMeaning>> {
   const meanings = kindMeanings(answers);
-  return new Set(entriesOf(grid).map((entry) => meanings.at(entry)));
+  return new Set((await entriesIn(grid, 'kind')).map((entry) => meanings.at(entry)));
 }
 
 /** Asks the kind of a file that gives none, and of each word that is not ours. */
-export const settleKinds: Step = (grid, reading) => {
+export const settleKinds: Step = async (grid, reading) => {
   if (!columnOf(grid, 'kind')) {
     const kind = askKind(reading, 'No column was recognised as Kind. What are these records?');
     return rewrite(grid, ['kind'], () => ({ kind }));
   }
   const answer = [...KIND_CHOICES, { value: LEAVE_OUT, label: 'Leave these rows out' }];
   let open = 0;
-  for (const entry of entriesOf(grid)) {
+  for (const entry of await entriesIn(grid, 'kind')) {
     if (kindOf(wordsOf(entry))) continue;
     const key = answerKey.kindWord(wordsOf(entry));
     if (!reading.answers[key] && ++open > MOST_WORDS_ASKED) break;
@@ -65,8 +60,8 @@ function dateInTitles({ table }: Reading): string | undefined {
 }
 
 /** Asks for what every record of the file needs, and no column gives. */
-export const fillWholeFile: Step = (grid, reading) => {
-  const kinds = kindsOf(grid, reading);
+export const fillWholeFile: Step = async (grid, reading) => {
+  const kinds = await kindsOf(grid, reading);
   const only = kinds.size === 1 ? [...kinds][0] : undefined;
   const values: Values = {};
   const fields: Field[] = [];
@@ -95,9 +90,8 @@ export const fillWholeFile: Step = (grid, reading) => {
     want('toStockType', { text: 'What did they become?', answer: 'stockType' });
   if (only === 'treatment') {
     want('product', { text: 'Which product was used?', answer: 'text' });
-    const product = columnOf(grid, 'product');
     // Several products would each have their own.
-    if (new Set(grid.rows.map((row) => textIn(row, product))).size === 1) {
+    if ((await entriesIn(grid, 'product')).length <= 1) {
       want('meatDays', { text: 'How many days is meat withheld?', answer: 'text' });
     }
   }
