@@ -8,7 +8,7 @@ import { liveCopy } from './store/farm-copy';
 const CHORES = [fillOldCheckpoints, summariseNextMonth, learnNextMonth];
 
 /** Long enough for a screen to have asked for all that it needs. */
-const QUIET_MS = 300;
+const QUIET_MS = 150;
 
 /** Does the open farms' chores in short turns, and stands back whenever anything else uses the store. */
 export async function workWhileIdle(

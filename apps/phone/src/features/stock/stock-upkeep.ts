@@ -21,7 +21,7 @@ export function StockUpkeep(): null {
       working?.abort();
       working = new AbortController();
       // On a full disk, reports, searches and old dates are only slower.
-      workWhileIdle(device.store, working.signal).catch(() => undefined);
+      workWhileIdle(device, working.signal).catch(() => undefined);
     };
     restart();
     const unsubscribe = device.workingSet.subscribe(restart);
