@@ -51,13 +51,13 @@ function Line({ chart, values, across, down }: SeriesProps): ReactElement {
     .map(({ x, y }, at) => (at === 0 ? `M${x} ${y}` : stepped ? `H${x}V${y}` : `L${x} ${y}`))
     .join('');
   return (
-    <>
-      <svg viewBox="0 0 100 100" preserveAspectRatio="none">
-        {stepped && <path className="area" d={`${path}V${down(0)}H0Z`} />}
-        <path className="line" d={path} />
-      </svg>
-      {!stepped && points.map(({ x, y }) => <circle key={x} cx={`${x}%`} cy={`${y}%`} r={3.5} />)}
-    </>
+    <svg viewBox="0 0 100 100" preserveAspectRatio="none">
+      {stepped && <path className="area" d={`${path}V${down(0)}H0Z`} />}
+      <path className="line" d={path} />
+      {!stepped && (
+        <path className="line dots" d={points.map(({ x, y }) => `M${x} ${y}h0`).join('')} />
+      )}
+    </svg>
   );
 }
 

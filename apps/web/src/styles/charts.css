@@ -47,6 +47,11 @@
     stroke-linejoin: round;
     vector-effect: non-scaling-stroke;
   }
+  /* One path of strokes with no length, since a year's weighings would be thousands of circles. */
+  .dots {
+    stroke-width: 7;
+    stroke-linecap: round;
+  }
 }
 /* Of up to 12 dates, as many are kept as there is room for. */
 @container (400px <= width < 760px) {
