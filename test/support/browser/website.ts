@@ -15,6 +15,7 @@ export async function builtWebsite() {
   const folder = await mkdtemp(join(tmpdir(), 'stockbook-website-'));
   await buildWebsite({ outDir: folder });
   return {
+    folder,
     serve: (settings: WebsiteSettings = {}, parts = {}) =>
       startTestServer({ website: { folder, appFolder: APP_BUILD, settings }, ...parts }),
     remove: () => rm(folder, { recursive: true }),
