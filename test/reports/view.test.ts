@@ -21,6 +21,7 @@ import { readStock } from '@stockbook/server/view/read-stock';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { generateCalves } from '../../bench/farm/calves';
 import { generateFarm } from '../../bench/farm/generate';
+import { generateTaggedFarm } from '../../bench/farm/tagged';
 import { rowsOnDevice, syncAll } from '../support/backed-up-farm';
 import { deviceOnSetDay } from '../support/set-day';
 import { testFarm } from '../support/test-farm';
@@ -221,9 +222,12 @@ describe('checkpoints', () => {
     return { ...farm, sale, stock, saved };
   }
 
-  test('are built after a large backup, before anyone asks', async () => {
+  test.each([
+    ['many records', generateCalves, 1100],
+    ['a few long lists of animals', generateTaggedFarm, 600],
+  ])('are built after a backup of %s, before anyone asks', async (_, generate, size) => {
     const { device } = await testFarm();
-    const farmId = await generateCalves(device, 1100);
+    const farmId = await generate(device, size);
     await backUp({ device, farmId });
     const saved = server.db.selectFrom('ledger_checkpoints').where('farm_id', '=', farmId);
     await expect

@@ -25,6 +25,8 @@ import { savedCheckpoints } from './tables';
 /** Checkpoints are built and saved this many at a time, so that memory stays flat. */
 const MONTHS_AT_ONCE = 6;
 const MOST_REPLAYED = 2000;
+/** This much of a list of animals takes as long to replay as a record does. */
+const LISTED_BYTES_PER_RECORD = 300;
 
 interface Built {
   /** The farm's change number in the snapshot that they were built from. */
@@ -44,11 +46,14 @@ export async function dropCheckpoints(db: Database, farmId: string, changed: Day
 /** Whether the next page would have to replay enough records to be felt. */
 export async function lacksCheckpoints(db: Database, farmId: string): Promise<boolean> {
   const { rows } = await sql`
-    SELECT 1 FROM transactions
-    WHERE farm_id = ${farmId} AND deleted_at IS NULL AND date >= (
-      SELECT coalesce(max(month), '-infinity') FROM ledger_checkpoints
-      WHERE farm_id = ${farmId} AND ledger_version = ${LEDGER_VERSION})
-    OFFSET ${MOST_REPLAYED} LIMIT 1`.execute(db);
+    SELECT 1 FROM (
+      SELECT coalesce(octet_length(animals), 0) AS listed FROM transactions
+      WHERE farm_id = ${farmId} AND deleted_at IS NULL AND date >= (
+        SELECT coalesce(max(month), '-infinity') FROM ledger_checkpoints
+        WHERE farm_id = ${farmId} AND ledger_version = ${LEDGER_VERSION})
+      LIMIT ${MOST_REPLAYED + 1}
+    ) AS waiting
+    HAVING sum(1 + listed / ${LISTED_BYTES_PER_RECORD}) > ${MOST_REPLAYED}`.execute(db);
   return rows.length > 0;
 }
 

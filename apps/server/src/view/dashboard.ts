@@ -22,7 +22,7 @@ async function readNetCents(
   const { rows } = await sql<{ kind: string; cents: number }>`
     SELECT kind, sum(net_cents)::bigint AS cents FROM transactions
     WHERE farm_id = ${farmId} AND deleted_at IS NULL AND date BETWEEN ${from} AND ${to}
-      AND net_cents IS NOT NULL
+      AND kind IN ('sale', 'purchase')
     GROUP BY kind`.execute(db);
   const netOf = (kind: string): number => rows.find((row) => row.kind === kind)?.cents ?? 0;
   return { sale: netOf('sale'), purchase: netOf('purchase') };

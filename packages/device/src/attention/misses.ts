@@ -70,8 +70,10 @@ export function advise(device: Device, farmId: string, amiss: Amiss): Promise<Ad
   const range = { from: addDays(record.date, -NEARBY_DAYS), to: addDays(record.date, NEARBY_DAYS) };
   return readFarm(device, farmId, async (farm) => {
     const change = new FarmChange(device, farm);
-    const book = openBook(change, await change.setup(), laterDay(range.to, liftedBy.date));
-    if (amiss.finding?.topic === 'withheldSale') return adviseOnSale(book, record);
+    const setup = await change.setup();
+    if (amiss.finding?.topic === 'withheldSale')
+      return adviseOnSale(openBook(change, setup, record.date), record);
+    const book = openBook(change, setup, laterDay(range.to, liftedBy.date));
     const typeIds = record.stockTypeId === ALL_LIVESTOCK ? undefined : [record.stockTypeId];
     const nearby = await readRecords(farm, range, typeIds);
     return adviseOnMiss(

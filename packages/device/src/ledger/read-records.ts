@@ -54,13 +54,16 @@ export function readLastOrder({ sql, copy }: FarmCopy, day: Day): Promise<number
   return selectValue<number>(sql, query, [copy, day]);
 }
 
-/** The pairs of stock types that animals have moved between since `from`. */
-export function readReclassPairs({ sql, copy }: FarmCopy, from: Day): Promise<[string, string][]> {
+/** The pairs of stock types that animals have moved between in the range. */
+export function readReclassPairs(
+  { sql, copy }: FarmCopy,
+  { from, to }: DayRange,
+): Promise<[string, string][]> {
   return selectBodies(
     sql,
     `SELECT DISTINCT json_array(stock_type_id, to_stock_type_id) AS body
-     FROM ${RECLASSES} AND date >= ?2`,
-    [copy, from],
+     FROM ${RECLASSES} AND date BETWEEN ?2 AND ?3`,
+    [copy, from, to],
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type Day,
   daysBetween,
   FIRST_DAY,
+  LAST_DAY,
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
@@ -40,11 +41,12 @@ export async function withRelatedTypes(
   farm: FarmCopy,
   from: Day,
   ids: Iterable<string>,
+  to: Day = LAST_DAY,
 ): Promise<string[]> {
   const month = await checkpointMonth(farm, from);
   const links = [
     await readTypesJoinedByTags(farm, month),
-    ...(await readReclassPairs(farm, month)),
+    ...(await readReclassPairs(farm, { from: month, to })),
   ];
   const related = new Set(ids);
   for (const id of related) {

@@ -106,7 +106,7 @@ async function readSince(
 ): Promise<History> {
   const related = typeIds.includes(ALL_LIVESTOCK)
     ? undefined
-    : await withRelatedTypes(farm, month, typeIds);
+    : await withRelatedTypes(farm, month, typeIds, to);
   const { day, holdings } = await readCheckpoint(farm, month, related);
   return { holdings, records: await readInOrder(farm, { from: day, to }, related) };
 }

@@ -28,11 +28,12 @@ export interface Grazing {
 
 /** From the stays of every kind of livestock at one location. Undefined if none was ever there. */
 export function grazingOn(staysOfTypes: readonly Readonly<Stays>[], day: Day): Grazing | undefined {
-  const spells = staysOfTypes
-    .flatMap((stays) =>
-      stays.flatMap((came, at) => (at % 2 ? [] : { came, went: stays[at + 1] ?? Infinity })),
-    )
-    .sort((a, b) => (a.went === b.went ? 0 : b.went - a.went));
+  const spells: { came: number; went: number }[] = [];
+  for (const stays of staysOfTypes) {
+    for (let at = 0; at < stays.length; at += 2)
+      spells.push({ came: stays[at] ?? FORGOTTEN, went: stays[at + 1] ?? Infinity });
+  }
+  spells.sort((a, b) => (a.went === b.went ? 0 : b.went - a.went));
   const [latest] = spells;
   if (!latest) return undefined;
   const daysSince = (dayNumber: number): number => Math.max(0, toDayNumber(day) - dayNumber);
