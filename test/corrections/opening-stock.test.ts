@@ -3,6 +3,7 @@ import { planImport } from '@stockbook/device/import/plan-import';
 import { goAhead } from '@stockbook/domain/corrections/question';
 import { describe, expect, test } from 'vitest';
 import { choosing } from '../support/choosing';
+import { rowListOf } from '../support/row-list';
 import { asked, correctedFarm, inShort, TODAY } from './support';
 
 async function openedToday(head, fields = {}) {
@@ -12,7 +13,7 @@ async function openedToday(head, fields = {}) {
     ...{ row: at + 2, stockType: 'Ewes', location, names: {} },
     fields: { date, kind, quantityMilli: quantity * 1000 },
   });
-  const plan = (rows) => planImport(farm.device, farm.farmId, rows.map(asRow));
+  const plan = (rows) => planImport(farm.device, farm.farmId, rowListOf(rows.map(asRow)));
   const bringIn = async (rows, answer?) =>
     applyImport(farm.device, await plan(rows), 'last-year.csv', { answer });
   return { ...farm, plan, bringIn };

@@ -1,10 +1,12 @@
 import { readFarm } from '@stockbook/device/device';
+import { planImport } from '@stockbook/device/import/plan-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
 import { cellsOf } from '@stockbook/files/sheet/sheet';
 import fc from 'fast-check';
 import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { importFile } from '../../dev/replay/import-file';
+import { rowListOf } from '../support/row-list';
 import { importingFarm } from './support';
 
 const rowsIn = async (bytes) =>
@@ -130,6 +132,18 @@ describe('a CSV', () => {
   ])('is refused with “%s”, however far in', async (message, bytes) => {
     await expect(readSheets(bytes)).rejects.toThrow(message);
   });
+});
+
+test('a file with more animals than a farm can have is refused before its preview', async () => {
+  const { device, farmId } = await importingFarm();
+  const animals = Array.from({ length: 50_001 }, (_, at) => ({
+    row: at + 2,
+    key: `${at}`,
+    vid: `${at}`,
+  }));
+  const fields = { kind: 'opening', date: '2025-08-14', quantityMilli: animals.length * 1000 };
+  const rows = rowListOf([{ row: 2, stockType: 'Ewes', names: {}, animals, fields }]);
+  await expect(planImport(device, farmId, rows)).rejects.toThrow('up to 50,000 tagged animals');
 });
 
 test('an import that is cancelled at any point leaves nothing, and can then be made', async () => {

@@ -2,6 +2,7 @@ import { applyImport } from '@stockbook/device/import/apply-import';
 import { planImport } from '@stockbook/device/import/plan-import';
 import { goAhead, Unanswered } from '@stockbook/domain/corrections/question';
 import { expect, test } from 'vitest';
+import { rowListOf } from '../support/row-list';
 import { testFarm } from '../support/test-farm';
 
 async function farmOfEwes() {
@@ -15,7 +16,7 @@ async function farmOfEwes() {
   });
   return {
     device,
-    plan: (...rows) => planImport(device, farmId, rows.map(asRow)),
+    plan: (...rows) => planImport(device, farmId, rowListOf(rows.map(asRow))),
     drenchNorth: (date) => record(date, 'treatment', 0, { product: 'Drench', meatDays: 14 }),
     head: () => device.workingSet.farms()[0].head,
   };

@@ -2,7 +2,7 @@ import { type Candidate, LINKS, localIdOf } from '@stockbook/domain/import/alrea
 import type { FileFacts } from '@stockbook/domain/import/imported-row';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import { mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { forEachInSteps, mapInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { type Device, readFarm } from '../device';
 import { readRows } from '../store/rows';
 import { derivedRecordId } from './derived-id';
@@ -29,7 +29,8 @@ export async function findEarlier(
     onProgress,
   }: { held: readonly StockRecord[]; facts: FileFacts; onProgress: OnProgress },
 ): Promise<Map<string, StockRecord>> {
-  const known = new Map(held.map((record) => [record.id, record]));
+  const known = new Map<string, StockRecord>();
+  await forEachInSteps(held, (record) => known.set(record.id, record));
   const deletedFrom = new Map<Candidate, string | undefined>();
   const standing = new Set<string | undefined>();
 

@@ -10,7 +10,7 @@ import {
   type FileQuestion,
   openQuestions,
 } from '@stockbook/domain/import/file-question';
-import { placeInOrder, runsNewestFirst } from '@stockbook/domain/import/import-order';
+import { placeInOrder } from '@stockbook/domain/import/import-order';
 import {
   type FileFacts,
   type ImportedRow,
@@ -19,10 +19,10 @@ import {
 } from '@stockbook/domain/import/imported-row';
 import { NameBook, type SetupChanges } from '@stockbook/domain/import/name-book';
 import { findNameUses } from '@stockbook/domain/import/name-uses';
-import { namesInFile } from '@stockbook/domain/import/names-in-file';
 import { nameQuestions, type NewName } from '@stockbook/domain/import/new-names';
 import { settleRepeats } from '@stockbook/domain/import/repeat-questions';
 import { rowKey } from '@stockbook/domain/import/row-key';
+import type { RowList } from '@stockbook/domain/import/row-list';
 import { type FarmSettings, takeSetup } from '@stockbook/domain/import/take-setup';
 import { Balances } from '@stockbook/domain/ledger/balances';
 import type { Holding } from '@stockbook/domain/ledger/holding';
@@ -33,12 +33,7 @@ import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-re
 import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
 import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
-import {
-  collectInSteps,
-  type OnProgress,
-  pauseIfLong,
-  stageOf,
-} from '@stockbook/domain/values/steps';
+import { type OnProgress, stageOf } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { type Device, farmSetup, readFarm } from '../device';
 import { FarmChange } from '../farm-change';
@@ -61,7 +56,7 @@ export interface ImportPlan extends Additions, ImportForecast {
   farmId: string;
   /** The farm's revision when it was planned. */
   revision: number;
-  rows: readonly ImportedRow[];
+  rows: RowList;
   told: Told;
   setupChanges: SetupChanges;
   farmChanges: FarmSettings;
@@ -78,15 +73,9 @@ interface HeldStock {
   entries: StockRecord[];
 }
 
-async function readHeldStock(
-  device: Device,
-  farmId: string,
-  rows: readonly ImportedRow[],
-): Promise<HeldStock> {
+async function readHeldStock(device: Device, farmId: string, rows: RowList): Promise<HeldStock> {
   const source = ledgerSource(device, farmId);
-  const start = await source.checkpoint(
-    rows.reduce((day, { fields }) => earlierDay(day, fields.date), LAST_DAY),
-  );
+  const start = await source.checkpoint([...rows.countOn.keys()].reduce(earlierDay, LAST_DAY));
   const held: HeldStock = { opening: start.holdings, entries: [] };
   await forEachRecord(source, { from: start.day, to: LAST_DAY }, (entry) =>
     held.entries.push(entry),
@@ -103,7 +92,7 @@ interface PlanOptions extends Partial<Told> {
 export async function planImport(
   device: Device,
   farmId: string,
-  rows: readonly ImportedRow[],
+  rows: RowList,
   { unread = [], answers = {}, facts = {}, onProgress }: PlanOptions = {},
 ): Promise<ImportPlan> {
   const revision = device.workingSet.revision(farmId);
@@ -112,17 +101,15 @@ export async function planImport(
   const before = await farmSetup(device, farmId);
   const stamp = nextStamp(undefined, device.writerId, nowMs);
   const idFor = (key: string): string => derivedId(farmId, key);
-  const names = new NameBook(before, await namesInFile(rows), { answers, facts, stamp, idFor });
+  const names = new NameBook(before, rows.names, { answers, facts, stamp, idFor });
 
   const problems = [...unread];
   const isEmpty = !(await ledgerSource(device, farmId).span());
-  const farmChanges = takeSetup(rows, { names, setup: before, isEmpty }, problems);
-  const oldestFirst = runsNewestFirst(rows.map(({ fields }) => fields.date))
-    ? [...rows].reverse()
-    : rows;
+  const farmChanges = takeSetup(rows.kept, { names, setup: before, isEmpty }, problems);
+  const kept = rows.oldestFirst(rows.kept);
   const stockTypeIdOf = (name: string): string => names.stockTypeIdOf(name);
-  const tags = await readAnimalBook(device, farmId, oldestFirst, { answers, stockTypeIdOf });
-  const idOf = await recordIds(farmId, oldestFirst, (row) => rowKey(row, facts, stockTypeIdOf));
+  const tags = await readAnimalBook(device, farmId, kept, { answers, stockTypeIdOf });
+  const idOf = recordIds(farmId, rows, (row) => rowKey(row, facts, stockTypeIdOf));
   const candidateOf = (imported: ImportedRow): Candidate => {
     const whole = {
       importId,
@@ -140,8 +127,7 @@ export async function planImport(
     const { row, id: exportedId, leftShortfall } = imported;
     return { row, exportedId, record, leftShortfall };
   };
-  const candidates = await collectInSteps(
-    oldestFirst,
+  const candidates = await rows.collect(
     (row) => noteRefusal(problems, row.row, () => candidateOf(row)),
     stageOf(onProgress, 0, 0.6),
   );
@@ -153,23 +139,25 @@ export async function planImport(
   });
   const live = [...known.values()].filter(({ deletedAt }) => !deletedAt);
   const { added, questions } = settleRepeats(
-    await notYetHeld(candidates, live, rows),
+    await notYetHeld(candidates, live, kept),
     answers,
     device.format,
   );
-  relink(candidates, (id) => (known.has(id) ? id : (localIdOf(id, farmId) ?? id)));
-  await bindDockets(rows, added, problems);
+  await relink(candidates, (id) => (known.has(id) ? id : (localIdOf(id, farmId) ?? id)));
+  await bindDockets(rows.kept, added, problems);
   const records = added.map(({ record }) => record);
   const uses = await findNameUses(added, candidates);
   const { setup, setupChanges } = names.neededBy(uses, isEmpty && records.length > 0);
   const animals = await tags.changedBy(records);
   const newNames = names.newNames(uses);
   const fileQuestions = [
-    ...nameQuestions(newNames, rows, { setup: before, answers }),
+    ...nameQuestions(newNames, [...rows.names.examples.values()].flat(), {
+      setup: before,
+      answers,
+    }),
     ...tags.questions.values(),
     ...questions,
   ];
-  await pauseIfLong(rows);
   await placeInOrder(added, held.entries, new Balances(held.opening), nowMs);
   // A row that could not be used would make later ones seem to oversell.
   const forecast =

@@ -83,7 +83,8 @@ async function productUseEdits(change: FarmChange, edits: readonly Line[]): Prom
   return following;
 }
 
-const RECORDS_PER_WRITE = 1000;
+/** A longer text would outlast the quick garbage collections. */
+const RECORDS_PER_WRITE = 200;
 
 export interface CheckedSave extends Checked {
   /** Each of its dockets is new, and was bound from the lines as they now are. */

@@ -12,7 +12,7 @@ import {
   typedTotalCents,
 } from '../pricing/price';
 import { MapOf } from '../values/map-of';
-import { forEachInSteps } from '../values/steps';
+import { filterInSteps, forEachInSteps } from '../values/steps';
 import type { ImportedRow } from './imported-row';
 
 /** The fields that hold another record's id. */
@@ -123,13 +123,18 @@ export async function notYetHeld(
 }
 
 /** Points each link of an exported record at the id that its target has in this farm. */
-export function relink(
+export async function relink(
   candidates: readonly Candidate[],
   outsideFile: (id: string) => string,
-): void {
-  const linking = candidates.filter(({ record }) => LINKS.some((link) => record[link]));
+): Promise<void> {
+  const linking = await filterInSteps(candidates, ({ record }) =>
+    LINKS.some((link) => record[link]),
+  );
   if (linking.length === 0) return;
-  const ids = new Map(candidates.map((each) => [each.exportedId, (each.held ?? each.record).id]));
+  const targets = new Set(linking.flatMap(({ record }) => LINKS.map((link) => record[link])));
+  const ids = new Map<string | undefined, string>();
+  for (const { exportedId, held, record } of candidates)
+    if (targets.has(exportedId)) ids.set(exportedId, (held ?? record).id);
   for (const { record } of linking) {
     for (const link of LINKS) {
       const id = record[link];

@@ -33,8 +33,8 @@ export interface ImportedRow {
   inHead?: boolean;
   location?: string;
   toLocation?: string;
-  /** For the other fields that refer to a row. Rows with the same names share one object. */
-  names: Readonly<Partial<Record<Reference, string>>>;
+  /** For the other fields that refer to a row. */
+  names: Partial<Record<Reference, string>>;
   reconciled?: boolean;
   /** The farm that it was exported from kept it, though it took more than there was. */
   leftShortfall?: boolean;
@@ -64,14 +64,6 @@ export interface RowNote {
   message: string;
   /** The column or field at fault, where one is. */
   field?: string;
-}
-
-export interface ReadRows<Read> {
-  rows: Read[];
-  /** Any of these stops the import. */
-  problems: RowNote[];
-  /** Rows and figures that the import goes ahead without. */
-  leftOut: RowNote[];
 }
 
 /** Notes a row's refusal in place of throwing it, so that the user sees every problem at once. */

@@ -7,6 +7,7 @@ import { ALL_LIVESTOCK, meansHead, type StockType, unitOf } from '../model/stock
 import { TABLES } from '../model/tables';
 import type { LookUps } from '../records/check-record';
 import { KINDS } from '../records/kinds';
+import { MapOf } from '../values/map-of';
 import { refuse, schemaProblems } from '../values/refusal';
 import type { Answers } from './file-question';
 import type { FileFacts, ImportedRow } from './imported-row';
@@ -50,7 +51,9 @@ export class NameBook {
     contacts: new Map(),
   };
   private readonly byName: NamedMaps;
+  private readonly spellings = new MapOf((table: keyof Named) => this.inFile.spellingsOf(table));
   private readonly units: Map<string, string>;
+  private readonly listsSupplies: boolean;
   /** Each name that the farm lacks, with the row that it was taken to mean. */
   private readonly unknown: (NewName & { id: string })[] = [];
 
@@ -60,6 +63,7 @@ export class NameBook {
     private readonly naming: Naming,
   ) {
     this.units = new Map(inFile.units);
+    this.listsSupplies = Boolean(naming.facts.listsItems) || inFile.hasBareSupplies();
     const index = <Each extends Named[keyof Named]>(all: readonly Each[]): Map<string, Each> => {
       const copies = all.map((row) => ({ ...row }));
       return new Map(
@@ -144,7 +148,7 @@ export class NameBook {
   }
 
   isInFile(table: keyof Named, name: string): boolean {
-    return this.inFile.spellings[table].has(looseKey(name));
+    return this.spellings.at(table).has(looseKey(name));
   }
 
   /** A new type is counted in head, unless a row gives it another unit. */
@@ -210,7 +214,7 @@ export class NameBook {
     const known = this.byName[table];
     let row = known.get(name) ?? known.get(looseKey(name));
     if (!row) {
-      const own = (this.inFile.spellings[table].get(looseKey(name)) ?? name).replace(/\s+/g, ' ');
+      const own = (this.spellings.at(table).get(looseKey(name)) ?? name).replace(/\s+/g, ' ');
       const meant = this.naming.answers[nameAnswerKey(table, name)] ?? name;
       row = meant === IS_NEW ? undefined : known.get(looseKey(meant));
       if (!row) {
@@ -227,10 +231,8 @@ export class NameBook {
 
   private unitDoubt(table: keyof Named, name: string): NewName['unit'] {
     if (table !== 'stockTypes' || this.units.has(looseKey(name))) return undefined;
-    const rows = this.inFile.rowsOf.get(name) ?? [];
-    return mayBeSupplies(rows, this.inFile.hasBareSupplies || this.naming.facts.listsItems)
-      ? 'doubted'
-      : 'head';
+    const rows = this.inFile.examples.get(name) ?? [];
+    return mayBeSupplies(rows, this.listsSupplies) ? 'doubted' : 'head';
   }
 
   /** A row made for this name before may since have been renamed or deleted. */

@@ -3,7 +3,7 @@ import type { Day } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { FORMULA_ERROR, NOTHING } from '../sheet/sheet';
+import { FORMULA_ERROR, isTextLike, NOTHING } from '../sheet/sheet';
 import { FEE_FIELDS, type Field, labelOf } from './fields';
 import type { Notation } from './notation';
 import type { Column, TableRow } from './table';
@@ -64,7 +64,7 @@ export class CellReader {
 
   figureIn(row: TableRow, column: Column): Figure | undefined {
     const cell = row.cell(column.index);
-    if (cell === '' || NOTHING.test(String(cell))) return undefined;
+    if (cell === '' || isTextLike(cell, NOTHING)) return undefined;
     const value = this.notation.numbers.value(cell);
     if (value === undefined || !(Math.abs(value) < 1e15)) {
       const fault = String(cell).startsWith('=')
@@ -81,7 +81,7 @@ export class CellReader {
       written,
       rest: own.rest,
       weight: own.weight ?? weight,
-      money: own.money ?? (/[$€£]/.test(String(cell)) ? 'whole' : money),
+      money: own.money ?? (isTextLike(cell, /[$€£]/) ? 'whole' : money),
       currency: own.currency ?? currency,
       basis: own.basis ?? basis,
     };

@@ -1,11 +1,11 @@
-import { runsNewestFirst } from '@stockbook/domain/import/import-order';
 import type { ImportedRow, RowNote } from '@stockbook/domain/import/imported-row';
 import { looseKey, nameStem } from '@stockbook/domain/import/name-keys';
+import type { RowList } from '@stockbook/domain/import/row-list';
 import { balanceEffects } from '@stockbook/domain/ledger/balances';
 import { placeKey } from '@stockbook/domain/ledger/placement';
 import { MILLI } from '@stockbook/domain/values/decimal';
 import { MapOf } from '@stockbook/domain/values/map-of';
-import { forEachInSteps, groupInSteps } from '@stockbook/domain/values/steps';
+import { forEachInSteps, groupInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { toScaled } from '../sheet/numbers';
 import { columnOf, type Grid, textIn } from './grid';
 import type { Reading } from './reading';
@@ -18,9 +18,21 @@ const SCOPES = [
   { byStock: false, byPlace: false },
 ];
 
+/** All of a record that a balance depends on. */
+type Movement = Pick<ImportedRow, 'row' | 'stockType' | 'location' | 'toLocation'> &
+  Pick<ImportedRow['fields'], 'kind' | 'date' | 'quantityMilli'> & { toStockType: string };
+
+function movementOf(imported: ImportedRow): Movement {
+  const { row, stockType, names, location, toLocation = location } = imported;
+  const { kind, date, quantityMilli } = imported.fields;
+  const toStockType = names.toStockTypeId ?? stockType;
+  return { row, kind, date, quantityMilli, stockType, toStockType, location, toLocation };
+}
+
+/** The grid's rows come oldest first. */
 async function mismatches(
   grid: Grid,
-  records: readonly ImportedRow[],
+  movementsAt: ReadonlyMap<number, Movement[]>,
   { byStock, byPlace }: (typeof SCOPES)[number],
   { notation, format, setup, balances }: Reading,
 ): Promise<RowNote[]> {
@@ -49,17 +61,11 @@ async function mismatches(
     running.set(key, statedMilli);
     stated.add(key);
   };
-  const apply = ({
-    fields,
-    stockType,
-    names,
-    location,
-    toLocation = location,
-  }: ImportedRow): void => {
+  const apply = ({ stockType, toStockType, location, toLocation, ...fields }: Movement): void => {
     const effects = balanceEffects({
       stockTypeId: typeOf(stockType),
       ...fields,
-      toStockTypeId: typeOf(names.toStockTypeId ?? stockType),
+      toStockTypeId: typeOf(toStockType),
       locationId: placeOf(location),
       toLocationId: placeOf(toLocation),
     });
@@ -69,14 +75,9 @@ async function mismatches(
   };
 
   const [opening, closing] = [columnOf(grid, 'openingTally'), columnOf(grid, 'balance')];
-  const newestFirst = runsNewestFirst(records.map(({ fields }) => fields.date));
-  const recordsAt = await groupInSteps(
-    newestFirst ? [...records].reverse() : records,
-    ({ row }) => row,
-  );
-  await forEachInSteps(newestFirst ? [...grid.rows].reverse() : grid.rows, (row) => {
-    const ofRow = recordsAt.get(row.row) ?? [];
-    if (!ofRow.some(({ fields }) => fields.kind === 'opening')) compare(row, opening);
+  await forEachInSteps(grid.rows, (row) => {
+    const ofRow = movementsAt.get(row.row) ?? [];
+    if (!ofRow.some(({ kind }) => kind === 'opening')) compare(row, opening);
     ofRow.forEach(apply);
     compare(row, closing);
   });
@@ -86,14 +87,20 @@ async function mismatches(
 /** The rows where a file's own running balance differs from what its records come to. */
 export async function checkBalance(
   grid: Grid,
-  records: readonly ImportedRow[],
+  rows: RowList,
   reading: Reading,
+  onProgress: OnProgress,
 ): Promise<RowNote[]> {
   if (!columnOf(grid, 'balance', 'openingTally')) return [];
+  const movementsAt = await groupInSteps(
+    await rows.collect(movementOf, onProgress),
+    ({ row }) => row,
+  );
+  const inTimeOrder = { ...grid, rows: rows.oldestFirst(grid.rows) };
   let fewest: RowNote[] | undefined;
   for (const scope of SCOPES) {
     if (fewest?.length === 0) break;
-    const notes = await mismatches(grid, records, scope, reading);
+    const notes = await mismatches(inTimeOrder, movementsAt, scope, reading);
     if (!fewest || notes.length < fewest.length) fewest = notes;
   }
   const header = columnOf(grid, 'balance')?.header;

@@ -4,6 +4,7 @@ import { looseKey } from '@stockbook/domain/import/name-keys';
 import { totalWeightMicro } from '@stockbook/domain/pricing/price';
 import { ONE_MILLI } from '@stockbook/domain/values/decimal';
 import { merged } from '@stockbook/domain/values/merged';
+import { compacted } from '@stockbook/domain/values/without-undefined';
 import { cutToMilli } from './read-weight';
 
 const NAMES = ['stockType', 'location', 'toLocation'] as const;
@@ -54,6 +55,6 @@ export function joinAnimal(above: ImportedRow | undefined, row: ImportedRow): bo
     weightMicro && cutToMilli(weightMicro + (totalWeightMicro(fields) ?? 0));
   fields.averageWeightMilli = undefined;
   fields.quantityMilli += ONE_MILLI;
-  above.animals.push(animal);
+  above.animals.push(compacted(animal));
   return true;
 }

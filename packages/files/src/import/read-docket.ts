@@ -1,8 +1,4 @@
-import {
-  type ImportedRow,
-  noteRefusal,
-  type ReadRows,
-} from '@stockbook/domain/import/imported-row';
+import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
 import type { Farm } from '@stockbook/domain/model/farm';
 import { type Fee, RECORD_FIELDS } from '@stockbook/domain/model/record';
 import { nameKey } from '@stockbook/domain/model/setup';
@@ -118,7 +114,7 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
     );
     Object.assign(row.docket ?? {}, { key, fees, amountPaidCents });
     if (reconciled) row.reconciled = true;
-    if (gainsContact) row.names = merged(row.names, { contactId });
+    if (gainsContact) row.names.contactId = contactId;
   }
 }
 
@@ -126,7 +122,10 @@ function shareTerms(rows: readonly ImportedRow[], key: string): void {
  * Gives all the rows of each docket what any one of them says of it. Two firms may use one number,
  * so rows that differ in kind or contact are different dockets.
  */
-export async function gatherDockets({ rows, problems }: ReadRows<ImportedRow>): Promise<void> {
+export async function gatherDockets(
+  rows: readonly ImportedRow[],
+  problems: RowNote[],
+): Promise<void> {
   const lines = rows.filter(({ docket }) => docket);
   const named = await groupInSteps(lines, (row) => `${row.fields.kind} ${row.docket?.key ?? ''}`);
   await inSteps(named, ([key, alike]) => {

@@ -1,10 +1,6 @@
 import { type FileQuestion, openQuestions } from '@stockbook/domain/import/file-question';
-import type {
-  FileFacts,
-  ImportedRow,
-  RowNote,
-  ReadRows,
-} from '@stockbook/domain/import/imported-row';
+import type { FileFacts, RowNote } from '@stockbook/domain/import/imported-row';
+import type { RowList } from '@stockbook/domain/import/row-list';
 import { refuse } from '@stockbook/domain/values/refusal';
 import {
   forEachInSteps,
@@ -49,7 +45,12 @@ export interface ImportReading {
   /** A column that the file must have, and the user must point out. */
   missing?: string;
   /** Present once nothing is missing and every question is answered. */
-  read?: ReadRows<ImportedRow> & {
+  read?: {
+    rows: RowList;
+    /** Any of these stops the import. */
+    problems: RowNote[];
+    /** Rows and figures that the import goes ahead without. */
+    leftOut: RowNote[];
     facts: FileFacts;
     /** Where the file disagrees with itself. The user may go ahead. */
     doubts: RowNote[];
@@ -148,9 +149,13 @@ export async function readImport(
   questions.push(...notation.questions(format, answers));
   if (openQuestions(questions, answers).length > 0) return found;
 
-  const read = await readRows(grid, reading, stageOf(onProgress, 0.3, 1));
-  const doubts = read.problems.length > 0 ? [] : await checkBalance(tidied, read.rows, reading);
-  await gatherDockets(read);
-  read.leftOut.sort((a, b) => a.row - b.row);
-  return { ...found, read: { ...read, facts, doubts, grids: [tidied, grid] } };
+  const { problems, leftOut } = reading;
+  const rows = await readRows(grid, reading, stageOf(onProgress, 0.3, 0.9));
+  const doubts =
+    problems.length > 0
+      ? []
+      : await checkBalance(tidied, rows, reading, stageOf(onProgress, 0.9, 1));
+  await gatherDockets(rows.kept, problems);
+  leftOut.sort((a, b) => a.row - b.row);
+  return { ...found, read: { rows, problems, leftOut, facts, doubts, grids: [tidied, grid] } };
 }

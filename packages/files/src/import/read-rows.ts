@@ -1,19 +1,15 @@
-import {
-  type ImportedRow,
-  noteRefusal,
-  type ReadRows,
-} from '@stockbook/domain/import/imported-row';
+import { type ImportedRow, noteRefusal, type RowNote } from '@stockbook/domain/import/imported-row';
+import { RowList } from '@stockbook/domain/import/row-list';
 import { id } from '@stockbook/domain/model/fields';
-import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { collectInSteps, filterInSteps, type OnProgress } from '@stockbook/domain/values/steps';
+import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { dateReadings } from '../sheet/dates';
 import { type Cell, cellsOf, someCell } from '../sheet/sheet';
 import { CellReader } from './cell-reader';
 import { hasRowPerAnimal } from './columns/animal-columns';
 import { columnOf, type Grid } from './grid';
-import { kindMeanings } from './kind-words';
+import { kindMeanings, kindOf } from './kind-words';
 import { LEAVE_OUT } from './questions';
 import { joinAnimal } from './join-animals';
 import { readAnimal } from './read-animal';
@@ -108,33 +104,33 @@ export async function readRows(
   grid: Grid,
   { notation, answers, setup: { farm }, problems, leftOut }: Reading,
   onProgress?: OnProgress,
-): Promise<ReadRows<ImportedRow>> {
+): Promise<RowList> {
   const reader = new CellReader(grid.columns, notation);
   const meanings = kindMeanings(answers);
-  let above: ImportedRow | undefined;
-  const sharedNames = new MapOf((names: string) => JSON.parse(names) as ImportedRow['names']);
-  const readOne = (row: TableRow): ImportedRow | undefined => {
-    const entry = reader.text(row, 'kind') ?? '';
-    const kind = meanings.at(entry);
-    if (kind === 'unknown') refuse('kind', 'The kind of record is missing.');
-    if (kind === LEAVE_OUT) {
-      leftOut.push({ row: row.row, message: `You chose to leave “${entry}” out.` });
-      return undefined;
-    }
-    // In an export, a record's figures are on the first of its rows.
-    if (above?.animals && id.allows(above.id) && above.id === reader.text(row, 'id')) {
-      const animal = readAnimal(reader, row, farm, leftOut);
-      if (animal) above.animals.push(animal);
-      return undefined;
-    }
-    const record = compacted(readRecord(reader, row, { kind, farm }, leftOut));
-    record.names = sharedNames.at(JSON.stringify(record.names));
-    return joinAnimal(above, record) ? undefined : (above = record);
+  const entryIn = (row: TableRow): string => reader.text(row, 'kind') ?? '';
+  const recordIn = (row: TableRow, notes: RowNote[]): ImportedRow => {
+    const kind =
+      kindOf(meanings.at(entryIn(row))) ?? refuse('kind', 'The kind of record is missing.');
+    return readRecord(reader, row, { kind, farm }, notes);
   };
-  const rows = await collectInSteps(
+  const rows = new RowList((index) => recordIn(grid.rows[index] as TableRow, []));
+  let above: ImportedRow | undefined;
+  const readOne = (row: TableRow, index: number): void => {
+    if (meanings.at(entryIn(row)) === LEAVE_OUT) {
+      leftOut.push({ row: row.row, message: `You chose to leave “${entryIn(row)}” out.` });
+    } else if (above?.animals && id.allows(above.id) && above.id === reader.text(row, 'id')) {
+      // In an export, a record's figures are on the first of its rows.
+      const animal = readAnimal(reader, row, farm, leftOut);
+      if (animal) above.animals.push(compacted(animal));
+    } else {
+      const record = recordIn(row, leftOut);
+      if (!joinAnimal(above, record)) above = rows.add(record, index);
+    }
+  };
+  await forEachInSteps(
     grid.rows,
-    (row) => noteRefusal(problems, row.row, () => readOne(row)),
+    (row, index) => noteRefusal(problems, row.row, () => readOne(row, index)),
     onProgress,
   );
-  return { rows, problems, leftOut };
+  return rows;
 }

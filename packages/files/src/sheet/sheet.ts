@@ -31,6 +31,11 @@ export function someCell(row: SheetRow, fits: (cell: Cell, index: number) => boo
   return false;
 }
 
+/** False for a workbook's number, whose text would cost more to make than the test. */
+export function isTextLike(cell: Cell, pattern: RegExp): boolean {
+  return typeof cell === 'string' && pattern.test(cell);
+}
+
 /** What people put in a cell that has nothing to hold. */
 export const NOTHING = /^([$€£]?\s*[-–—]*|n\/?a)$/i;
 

@@ -25,7 +25,8 @@ export class TwoWays<Way extends string, Value, Extra = unknown> {
     let readings = this.readings.get(cell);
     if (readings) return readings;
     readings = this.readingsOf(cell);
-    if (this.readings.size < MOST_REMEMBERED) this.readings.set(cell, readings);
+    // A copy, or V8 learns that readings live long, and keeps every later one until a full collection.
+    if (this.readings.size < MOST_REMEMBERED) this.readings.set(cell, { ...readings });
     const [one, other] = [readings[this.ways[0]], readings[this.ways[1]]];
     if (one === other) return readings;
     if (other === undefined) this.proven.add(this.ways[0]);

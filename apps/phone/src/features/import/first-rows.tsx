@@ -47,8 +47,8 @@ function Became({
 }
 
 function whyNoRecord(row: number, { rows, leftOut }: FirstRowsProps['read']): string {
-  if (rows.some((each) => each.row === row)) return 'Not added again';
-  if (rows.some(({ animals }) => animals?.some((each) => each.row === row)))
+  if (rows.has(row)) return 'Not added again';
+  if (rows.kept.some(({ animals }) => animals?.some((each) => each.row === row)))
     return 'Part of the same record';
   return leftOut.some((each) => each.row === row) ? 'Left out' : 'Nothing to record';
 }

@@ -1,5 +1,5 @@
 import { filterInSteps, mapInSteps } from '@stockbook/domain/values/steps';
-import { type Cell, someCell } from '../../sheet/sheet';
+import { type Cell, isTextLike, someCell } from '../../sheet/sheet';
 import { ChangedRow } from '../changed-row';
 import { columnOf, type Grid } from '../grid';
 import type { Reading } from '../reading';
@@ -19,7 +19,7 @@ export async function carryDown(grid: Grid, reading: Reading, dates: boolean): P
     let carried: Record<string, Cell> | undefined;
     for (const { index } of read) {
       const cell = source.cell(index);
-      const repeats = cell === '' ? dates && index === dateAt : DITTO.test(String(cell));
+      const repeats = cell === '' ? dates && index === dateAt : isTextLike(cell, DITTO);
       if (repeats && above[index] !== undefined) {
         (carried ??= {})[nameOf(index)] = above[index];
         if (index === dateAt) dated++;
