@@ -9,7 +9,6 @@ const TO_TRANSFORM = [
   'tinybase',
   'uuid',
   '@noble',
-  'burnt',
   'polylabel',
   'tinyqueue',
   'rbush',

@@ -123,7 +123,7 @@ test('a toast covers no control, on a phone or at a desk', async ({ app, page })
     await app.button('Edit').click();
     await app.field('Head').fill(head);
     const covered = page.waitForFunction(() => {
-      const toast = document.querySelector('[data-sonner-toast][data-front=true]');
+      const toast = document.querySelector('[data-testid=toast]');
       if (!toast?.textContent.includes('Saved') || location.href.endsWith('edit')) return undefined;
       const { left, right, top, bottom } = toast.getBoundingClientRect();
       const under = [];

@@ -40,10 +40,6 @@
           background-image: linear-gradient(#80907824, #80907824);
         }
       }
-      /* Toasts take room of their own, so only the newest is laid out. */
-      [data-sonner-toast][data-front='false'] {
-        display: none !important;
-      }
     </style>
   </head>
   <body>

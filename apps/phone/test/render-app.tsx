@@ -3,9 +3,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { accountIdOf, openSession } from '@stockbook/device/account/session';
 import type { Device } from '@stockbook/device/device';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { toast } from 'burnt';
 import { renderRouter } from 'expo-router/testing-library';
-import { Alert, Platform } from 'react-native';
+import { AccessibilityInfo, Alert, Platform } from 'react-native';
 import { type Connection, type Services, ServicesContext } from '@/services/services';
 import { createSignal } from '@/services/signal';
 import { memorySecrets } from '../../../dev/node-device/memory-secrets';
@@ -119,7 +118,7 @@ export async function answer(label: string) {
 }
 
 export function toasts() {
-  return jest.mocked(toast).mock.calls.map(([{ title }]) => title);
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
 }
 
 /** Gives the number of taps. Typing in a field takes one, unless the form opens in that field. */

@@ -5,7 +5,7 @@ export function keepToasts(page: Page) {
   return page.addInitScript(() => {
     window.toastsShown = new Set();
     new MutationObserver(() => {
-      for (const toast of document.querySelectorAll('[data-sonner-toast] [data-title]'))
+      for (const toast of document.querySelectorAll('[data-testid=toast] > :last-child'))
         window.toastsShown.add(toast.textContent);
     }).observe(document, { childList: true, subtree: true });
   });

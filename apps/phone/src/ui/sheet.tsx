@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClearOfKeyboard } from '@/platform/keyboard';
-import { ToastRoom } from '@/platform/toast-host';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { COLUMN, EDGE, SCRIM, themedStyles, useIsWide } from './theme';
+import { ToastRoom } from './toast';
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -47,7 +47,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
             { paddingBottom: insets.bottom + 12 },
           ]}
         >
-          <ToastRoom over />
+          <ToastRoom layer="modal" />
           <View style={styles.header}>
             <Text variant="heading" role="heading" style={styles.title}>
               {title}

@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import { ToastRoom } from '@/platform/toast-host';
 import { createSignal, useWatched } from '@/services/signal';
 import { Button } from './button';
 import { Text } from './text';
 import { EDGE, themedStyles } from './theme';
+import { ToastRoom } from './toast';
 
 interface Offer {
   message: string;
@@ -38,7 +38,7 @@ export function UndoBar(): ReactElement | null {
   if (!focused) return null;
   return (
     <>
-      <ToastRoom />
+      <ToastRoom layer="screen" />
       {offer && (
         <View role="status" aria-live="polite" style={styles.bar}>
           <Text style={styles.message}>{offer.message}</Text>

@@ -3,13 +3,13 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shareFile } from '@/platform/share-file';
-import { ToastRoom } from '@/platform/toast-host';
 import { useFormat } from '@/services/device';
 import { Button, ButtonRow } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { ErrorState, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { EDGE, themedStyles } from '@/ui/theme';
+import { ToastRoom } from '@/ui/toast';
 import { EditTextSheet } from './text-sheet';
 import { useDeleteAttachment } from './use-attachment-actions';
 import { type MediaAttachment, useMediaUri, useNamedFile } from './use-media';
@@ -98,7 +98,7 @@ export function PhotoViewer({ photos, shown, onShow }: PhotoViewerProps): ReactE
           )}
         </View>
         <Picture key={shown.id} photo={shown} onTurn={turn} />
-        <ToastRoom over />
+        <ToastRoom layer="modal" />
         <Footer photo={shown} onDeleted={close} />
       </GestureHandlerRootView>
     </Modal>

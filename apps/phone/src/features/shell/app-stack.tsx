@@ -2,9 +2,9 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { DialogHost } from '@/platform/dialog';
-import { ToastHost } from '@/platform/toast-host';
 import { AccountData } from '@/services/account-data';
 import { useColours, useScheme } from '@/ui/theme';
+import { ToastRoom } from '@/ui/toast';
 import { withdrawUndo } from '@/ui/undo-bar';
 import { useSession } from '../account/session-context';
 import { QuestionSheet } from '../corrections/question-sheet';
@@ -41,7 +41,7 @@ export function AppStack(): ReactElement {
       <FileDrop />
       <DialogHost />
       <QuestionSheet key={accountId} />
-      <ToastHost />
+      <ToastRoom layer="app" />
     </AccountData>
   );
 }
