@@ -20,7 +20,7 @@ async function lambFarm(settings = { taxRateE4: 150_000 }) {
 
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
-test('an account sale of two lines is entered and reconciled in 25 taps or fewer', async ({
+test('an account sale of two lines is entered and reconciled in 16 taps or fewer', async ({
   app,
   page,
 }) => {
@@ -51,8 +51,7 @@ test('an account sale of two lines is entered and reconciled in 25 taps or fewer
   await app.pick('Sold to', 'Hill Stock');
   await tapAndType('Reference', 'AS 5521');
   for (const [fee, value] of Object.entries({ Commission: '5.5', Freight: '960', Levy: '0.75' })) {
-    await app.button('Add a fee').click();
-    await page.getByRole('dialog').getByRole('button', { name: fee }).click();
+    await app.button(fee).click();
     await type(fee, value);
   }
   await tapAndType('Amount paid', '53307.23');
@@ -60,7 +59,7 @@ test('an account sale of two lines is entered and reconciled in 25 taps or fewer
   await expect(app.text('It agrees to the cent.')).toBeVisible();
   await app.button('Mark reconciled').click();
   await expect(app.text('Nothing to reconcile')).toBeVisible();
-  expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(25);
+  expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(16);
 });
 
 test('at 1280 wide a docket is entered beside its photo, with no mouse', async ({ app, page }) => {
@@ -90,8 +89,7 @@ test('at 1280 wide a docket is entered beside its photo, with no mouse', async (
   await expect(app.field('Grade, line 2')).toBeFocused();
   await expect(app.field('Head, line 2')).toHaveValue('38');
   await enter('Price, line 2', '0');
-  await choose(app.button('Add a fee'));
-  await choose(page.getByRole('dialog').getByRole('button', { name: 'Levy' }));
+  await choose(app.button('Levy'));
   await enter('Levy', '0.75');
   await enter('Amount paid', '70321.80');
   await expect(app.text('$0.02 is kept as rounding.')).toBeVisible();

@@ -93,8 +93,7 @@ test('acceptance 6: a reconciled purchase is locked until it is unreconciled', a
   await app.button('Bought 20 Ewes').click();
   await app.button('Reconcile').click();
   await app.field('Price per head').fill('112');
-  await app.button('Add a fee').click();
-  await app.answer('Freight');
+  await app.button('Freight').click();
   await app.field('Freight').fill('160');
   await app.button('Mark reconciled').click();
   await expect(app.text('Reconciled and locked')).toBeVisible();

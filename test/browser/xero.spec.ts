@@ -138,8 +138,7 @@ test('a kill sheet goes from the truck leaving to paid in Xero', async ({ app, p
     await app.button('Unreconcile').click();
     await app.answer('Unreconcile');
     await app.button('Reconcile').click();
-    await app.button('Add a fee').click();
-    await app.answer('Levy');
+    await app.button('Levy').click();
     await app.field('Levy').fill('0.75');
     await app.button('Mark reconciled').click();
     await expect(app.text('Xero has $70,709.91, and this comes to $70,354.56.')).toBeVisible();

@@ -85,7 +85,7 @@ function DocketScreen({ stored }: { stored: Lines }): ReactElement {
     <>
       <ContactField form={terms} />
       <ReferenceField form={terms} />
-      <FeeFields form={terms} />
+      <FeeFields laidOut form={terms} />
       <TaxField form={terms} />
     </>
   );

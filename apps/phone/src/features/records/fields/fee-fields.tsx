@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { TARGET } from '@/ui/theme';
 import type { FeeValues } from '../form/record-values';
 import type { FormProps } from '../form/use-record-form';
-import { FeeChoices } from './fee-choices';
+import { FeeChips, FeeSheet } from './fee-choices';
 import { FoldButton } from './fold';
 
 interface FeeLineProps extends FormProps {
@@ -85,12 +85,15 @@ interface FeeFieldsProps extends FormProps {
   /** Whether the docket has tax, where this form is only one of its lines. */
   taxed?: boolean;
   label?: string;
+  /** Lays the common fees out, in place of a button. */
+  laidOut?: boolean;
 }
 
 export function FeeFields({
   form,
   taxed = form.values.taxRate !== '',
   label: addLabel = 'Add a fee',
+  laidOut,
 }: FeeFieldsProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.fields.control, name: 'fees' });
   const [choosing, setChoosing] = useState(false);
@@ -116,10 +119,13 @@ export function FeeFields({
           onRemove={() => remove(index)}
         />
       ))}
-      {fields.length < MOST_FEES && (
-        <FoldButton label={addLabel} onPress={() => setChoosing(true)} />
-      )}
-      {choosing && <FeeChoices form={form} onChoose={add} onClose={() => setChoosing(false)} />}
+      {fields.length < MOST_FEES &&
+        (laidOut ? (
+          <FeeChips form={form} onChoose={add} onMore={() => setChoosing(true)} />
+        ) : (
+          <FoldButton label={addLabel} onPress={() => setChoosing(true)} />
+        ))}
+      {choosing && <FeeSheet form={form} onChoose={add} onClose={() => setChoosing(false)} />}
     </>
   );
 }
