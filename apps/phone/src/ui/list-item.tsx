@@ -32,6 +32,8 @@ export interface ListItemProps extends PropsWithChildren {
   selected?: boolean;
   /** Several can be selected at once. */
   multiple?: boolean;
+  /** For a row that opens in place. */
+  expanded?: boolean;
   onPress?: PressHandler;
   /** In place of onPress: the screen that it opens, which at a desk shows beside its list. */
   href?: string;
@@ -39,8 +41,6 @@ export interface ListItemProps extends PropsWithChildren {
 
 /** A title that takes more room than this many letters has its figure under it, not beside it. */
 const LONG_TITLE = 30;
-/** A second line longer than this runs under the figure, where it would wrap beside it. */
-const LONG_DETAIL = 24;
 
 function Words({
   title,
@@ -57,7 +57,8 @@ function Words({
   const styles = useStyles();
   const long = title.length * PixelRatio.getFontScale() > LONG_TITLE;
   const second = detail ? <Text variant="detail">{detail}</Text> : null;
-  const under = Boolean(figure) && !figureDetail && !across && Number(detail?.length) > LONG_DETAIL;
+  // A lone figure stays level with the title, and the second line runs under both.
+  const under = Boolean(figure && detail) && !figureDetail && !across;
   return (
     <View style={styles.words}>
       <View style={styles.line}>
@@ -113,7 +114,7 @@ export function ListItem(props: ListItemProps): ReactElement {
     selected === undefined ? (
       !trailing && (
         <View style={styles.chevron}>
-          <Icon name="chevron-right" colour="outline" />
+          <Icon name={props.expanded ? 'chevron-down' : 'chevron-right'} colour="outline" />
         </View>
       )
     ) : (
@@ -128,6 +129,7 @@ export function ListItem(props: ListItemProps): ReactElement {
         <Pressable
           role={selected === undefined ? 'button' : choice}
           aria-checked={selected}
+          aria-expanded={props.expanded}
           aria-current={open || undefined}
           onPress={press}
           style={({ pressed }) => [

@@ -29,6 +29,7 @@ function grazesForOthers({ setup }: FarmNow): boolean {
 /** What only some farms use, each with how to tell that this one does. */
 const FEATURES = {
   mobs: ({ balances }) => balances.some(({ mobs }) => mobs),
+  paddocks: ({ setup }) => setup.locations.length > 0,
   supplies: ({ setup }) => !setup.stockTypes.every(isLivestock),
   treatments: ({ rarerKinds }) => rarerKinds.includes('treatment'),
   breeding: ({ rarerKinds }) =>

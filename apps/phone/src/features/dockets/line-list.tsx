@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import { FoldButton } from '@/features/records/fields/fold';
 import { Block } from '@/ui/block';
-import { Icon } from '@/ui/icon';
 import { Section } from '@/ui/section';
 import { themedStyles } from '@/ui/theme';
 import { LineRow } from './docket-row';
@@ -36,7 +35,7 @@ export function LineList({ docket, problems }: LinesProps): ReactElement {
               <Fragment key={line.id}>
                 <LineRow
                   line={line.input}
-                  trailing={open && <Icon name="chevron-down" colour="outline" />}
+                  expanded={open}
                   onPress={() => setOpenId(open ? undefined : line.id)}
                 />
                 {open && (

@@ -29,8 +29,8 @@ export function StockRow({ line, day }: { line: StockLine; day: Day }): ReactEle
   const unit = unitOf(setup.stockType(stockTypeId));
   const wide = useIsWide();
   const mobs = figures && describeMobs(figures, format);
-  // The words already give the age of stock that is all in one band.
-  const showsBands = total && (!figures?.ageMonths || Number(ageBands?.filter(Boolean).length) > 1);
+  // A bar of one band says no more than the words do.
+  const showsBands = total && Number(ageBands?.filter(Boolean).length) > 1;
   return (
     <View>
       {opens && (

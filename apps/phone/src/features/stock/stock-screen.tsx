@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
+import { useFeatures } from '@/services/features';
 import { useToday } from '@/services/today';
 import { Block, Columns } from '@/ui/block';
 import { Button } from '@/ui/button';
@@ -44,6 +45,7 @@ export function StockScreen(): ReactElement {
   const { setup, format } = useFarm();
   const today = useToday();
   const wide = useIsWide();
+  const uses = useFeatures();
   const [chosenDay, setChosenDay] = useState<Day>();
   const [grouping, setGrouping] = useState<string>();
   const day = chosenDay ?? today;
@@ -77,13 +79,15 @@ export function StockScreen(): ReactElement {
           <Block style={styles.tools}>
             <Columns least={75 * offered.length}>
               <DateField label="As at" value={day} max={today} onChange={setChosenDay} />
-              <Segmented
-                label="Group by"
-                hideLabel={!wide && offered.length > 2}
-                options={offered}
-                value={chosen.value}
-                onChange={setGrouping}
-              />
+              {(uses('paddocks') || uses('mobs')) && (
+                <Segmented
+                  label="Group by"
+                  hideLabel={!wide && offered.length > 2}
+                  options={offered}
+                  value={chosen.value}
+                  onChange={setGrouping}
+                />
+              )}
             </Columns>
           </Block>
         }
