@@ -51,6 +51,10 @@ export function countListed({ animals }: Listing): number {
   return animals ? animals.split(' ').length : 0;
 }
 
+export function isAllTagged(record: Listing & { quantityMilli: number }): boolean {
+  return Boolean(record.animals) && countListed(record) * ONE_MILLI >= record.quantityMilli;
+}
+
 /** The record with only that animal left in its list. */
 export function listingOnly<Record extends Listing>(record: Record, id: string): Record {
   const { animals = '' } = record;

@@ -1,3 +1,4 @@
+import { isAllTagged, readingsOf } from '../animals/readings';
 import { comparePositions, keepsItsPlace, placeKey } from '../ledger/placement';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import { describePlaces, describeQuantity, recordTitle } from '../records/describe';
@@ -37,6 +38,15 @@ interface Slot {
   observed: Outcome[];
 }
 
+/** Both name all their animals, and any that they share were there to be weighed or treated. */
+function isSettledByTags(moving: StockRecord, observing: StockRecord, cameLater: boolean): boolean {
+  if (!isAllTagged(moving) || !isAllTagged(observing)) return false;
+  const leaves = placeKey(moving) === placeKey(observing);
+  if (leaves === cameLater) return true;
+  const moved = new Set(readingsOf(moving).map(({ id }) => id));
+  return !readingsOf(observing).some(({ id }) => moved.has(id));
+}
+
 /** `moving` is a record that changes the stock that `observed` counts, weighs or treats. */
 function isInDoubt(check: Check, moving: StockRecord, observed: Outcome): boolean {
   const { record } = observed;
@@ -46,6 +56,7 @@ function isInDoubt(check: Check, moving: StockRecord, observed: Outcome): boolea
   if (uncoveredBy(observed) > 0) return true;
   const cameLater = comparePositions(moving, record) > 0;
   if (KINDS[moving.kind].effect === 'in') return cameLater && record.kind === 'treatment';
+  if (isSettledByTags(moving, record, cameLater)) return false;
   // The withholding stop asks this along with the rest.
   const stopped = cameLater && check.isEntered(moving) && withholds(record);
   return moving.kind !== 'death' && !(stopped && goesForMeat(moving));

@@ -6,6 +6,7 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import { describePlace, recordTitle } from '@stockbook/domain/records/describe';
 import { NONE } from '@stockbook/domain/records/filter';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { askAboutUnlikelyWeights } from '@stockbook/domain/yard/unlikely-weight';
 import { type ReactElement, useState } from 'react';
 import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
@@ -68,6 +69,7 @@ function FinishForm({ run, review, recent }: Ending): ReactElement {
         const { draft, problem } = readLot(lot, locationId, format);
         return problem || !draft ? refuse('', 'Not saved. Check what is marked in red.') : draft;
       });
+      askAboutUnlikelyWeights(run, setup, format, asking);
       const fields = { ...jobOf(input), quantityMilli: input.quantityMilli };
       const saved = await finishRun(device, farmId, { fields, mend, drafts }, asking);
       toast(`Saved: ${recordTitle(saved, setup, format)}`);

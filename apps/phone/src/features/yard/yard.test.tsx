@@ -36,6 +36,16 @@ test('a shared visual tag waits with its weight while the race goes on', async (
   expect(await onDisk()).toEqual(['Yellow 1: 351', 'Yellow 3: 353', 'Red 12: 362']);
 });
 
+test('a slipped weight is asked about before the run is saved', async () => {
+  const { type, onDisk } = await weighing();
+  await type(`${eidOf(1)}\n351\n${eidOf(2)}\n35\n`);
+  await screen.findByText('35.0 kg');
+  await press('Finish');
+  await press('Save');
+  expect(await screen.findByText('Yellow 2 is down as 35.0 kg.')).toBeVisible();
+  expect(await onDisk()).toHaveLength(2);
+});
+
 test('a reading that the disk refuses is shown, and its weight goes to no other animal', async () => {
   const { device, type, onDisk } = await weighing();
   await type(`${eidOf(1)}\n351\n`);
