@@ -31,7 +31,8 @@ test('an animal is found, and followed to its sale and that movement’s file', 
   await link(page, 'Animals').click();
   const tags = page.getByRole('table', { name: 'Animals' }).getByRole('rowheader');
   await page.getByRole('button', { name: 'Weight', exact: true }).click();
-  await expect(tags.first()).toHaveText('Yellow 30');
+  await expect(tags.first()).toHaveText('Yellow 28');
+  await expect(tags).toHaveCount(28);
   await page.getByLabel('Withholding').selectOption('Withheld');
   await expect(tags).toHaveText(['Yellow 3']);
   await expectAccessible(page);

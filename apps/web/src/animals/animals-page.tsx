@@ -21,6 +21,10 @@ const WITHHELD = {
   options: [{ value: 'true', label: 'Withheld' }],
 };
 
+/** In the address, where leaving the status out means those on hand. */
+const ANY_STATUS = 'any';
+const anyOf = (filter: string): string => (filter === 'status' ? ANY_STATUS : '');
+
 function Pages({ offset, total }: { offset: number; total: number }): ReactElement {
   const [address] = useAddress();
   const end = Math.min(total, offset + ANIMALS_PER_PAGE);
@@ -53,11 +57,13 @@ export function AnimalsPage(): ReactElement {
   const change = (changed: Params): void => changeAddress({ ...changed, offset: undefined });
   const stock = useRead(viewStock, { params, query: { day: today() } });
   const mobs = mobsOf(stock.data?.stockTypes.flatMap(({ locations }) => locations) ?? []);
+  const { search } = address;
+  // A tag is looked for among those that have gone too.
+  const asked: Params = { status: search ? ANY_STATUS : 'onHand', ...address };
   const choices = [...animalChoices(setup, mobs), WITHHELD].map((choice) => ({
     ...choice,
-    chosen: choice.options.find(({ value }) => value === address[choice.name]),
+    chosen: choice.options.find(({ value }) => value === asked[choice.name]),
   }));
-  const { search } = address;
   const sort = ANIMAL_SORTS.find((name) => name === address.sort) ?? 'tag';
   const order = address.order === 'desc' ? 'desc' : 'asc';
   const offset = Math.max(0, parseInt(address.offset ?? '', 10) || 0);
@@ -95,8 +101,8 @@ export function AnimalsPage(): ReactElement {
             <Select
               key={name}
               label={label}
-              options={[{ value: '', label: 'Any' }, ...options]}
-              value={chosen?.value}
+              options={[{ value: anyOf(name), label: 'Any' }, ...options]}
+              value={chosen?.value ?? anyOf(name)}
               onChange={(value) => change({ [name]: value })}
             />
           ))}
@@ -109,7 +115,7 @@ export function AnimalsPage(): ReactElement {
               title="No animals match"
               advice="Tags that are read in the app show here after its next backup."
             >
-              <Link className="button" to=".">
+              <Link className="button" to={`.${searchOf({ status: ANY_STATUS })}`}>
                 Show all animals
               </Link>
             </Empty>
