@@ -78,6 +78,15 @@ test('Age up refuses a circle, and names a later sale that it would leave short'
   expect(await head(hoggets)).toBe(30);
 });
 
+test('lambs that were not counted do not take over the hoggets’ count as they age up', async () => {
+  await saveTally(device, farmId, {
+    date,
+    counts: [count(ewes, north, 100), count(hoggets, north, 30)],
+  });
+  await ageUp(device, farmId, { date, becomes });
+  expect(await yearProgress(device, farmId, YEAR)).toMatchObject({ places: 3, counted: 1 });
+});
+
 test('a tally, Age up and values on the last day ask nothing, and each shows as done', async () => {
   const progress = () => yearProgress(device, farmId, YEAR);
   expect(await progress()).toMatchObject({

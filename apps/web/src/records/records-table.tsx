@@ -1,7 +1,12 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { unitOf } from '@stockbook/domain/model/stock-type';
 import { priceFigures, tradeAmounts } from '@stockbook/domain/pricing/price';
-import { describePlaces, describeRecord, kindLabel } from '@stockbook/domain/records/describe';
+import {
+  describePlaces,
+  describeRecord,
+  describeSubject,
+  kindLabel,
+} from '@stockbook/domain/records/describe';
 import { tradeStanding } from '@stockbook/domain/records/facts';
 import { isTrade, KINDS } from '@stockbook/domain/records/kinds';
 import { sumOf, sumOfQuantities } from '@stockbook/domain/values/decimal';
@@ -56,7 +61,9 @@ function RecordRow({ record }: { record: StockRecord }): ReactElement {
         {kindLabel(kind, stockType)}
       </td>
       <td>
-        {setup.stockTypeName(stockTypeId)}
+        {kind === 'valuation'
+          ? describeSubject(record, setup, format)
+          : setup.stockTypeName(stockTypeId)}
         {toStockTypeId && ` to ${setup.stockTypeName(toStockTypeId)}`}
       </td>
       <td className="figure">{isOfAll ? 'All' : format.quantity(record.quantityMilli)}</td>

@@ -1,5 +1,6 @@
 import {
   type FarmYear,
+  presetOf,
   presetRange,
   RANGE_PRESET_NAMES,
   RANGE_PRESETS,
@@ -17,7 +18,8 @@ const PRESETS = RANGE_PRESET_NAMES.map((value) => ({ value, label: RANGE_PRESETS
 /** The address holds two dates, or a preset by name, so that a bookmark of it stays current. */
 export function useRange(farm: FarmYear): { range: DayRange; preset?: RangePreset } {
   const [{ dates, from = '', to = '' }] = useAddress();
-  if (isDay(from) && isDay(to)) return { range: { from, to } };
+  if (isDay(from) && isDay(to))
+    return { range: { from, to }, preset: presetOf({ from, to }, today(), farm) };
   const preset = RANGE_PRESET_NAMES.find((name) => name === dates) ?? 'thisYear';
   return { range: presetRange(preset, today(), farm), preset };
 }

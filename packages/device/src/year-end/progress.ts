@@ -5,7 +5,7 @@ import { valuesAsAt } from '@stockbook/domain/value/values';
 import { addDays, addMonths, type Day, type DayRange } from '@stockbook/domain/values/day';
 import { AGE_UP_NOTE } from '@stockbook/domain/year-end/age-up';
 import { type Device, farmSetup, readFarm } from '../device';
-import { readRecords } from '../ledger/read-records';
+import { readInOrder } from '../ledger/read-records';
 import { ledgerSource } from '../ledger/source';
 import { balancesForForm } from '../records/balances-before';
 import { selectValue } from '../store/sqlite';
@@ -65,11 +65,12 @@ export async function yearProgress(
   const stocked = (await balancesForForm(device, farmId, year.to)).filter(({ stockTypeId }) =>
     isLivestock(setup.stockType(stockTypeId)),
   );
-  const lately = await readFarm(device, farmId, (farm) => readRecords(farm, near));
-  const counted = new Set(lately.filter(({ kind }) => kind === 'count').map(placeKey));
-  // Stock that is counted and then aged up has still been counted.
+  const lately = await readFarm(device, farmId, (farm) => readInOrder(farm, near));
+  const counted = new Set<string>();
   for (const record of lately) {
-    if (record.notes === AGE_UP_NOTE && counted.has(placeKey(record)))
+    if (record.kind === 'count') counted.add(placeKey(record));
+    // A count goes with its stock when that is aged up.
+    if (record.notes === AGE_UP_NOTE && counted.delete(placeKey(record)))
       counted.add(placeKey(destinationOf(record)));
   }
   const cents = addAmounts(account.species);

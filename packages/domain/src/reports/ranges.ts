@@ -48,6 +48,13 @@ export function presetRange(preset: RangePreset, today: Day, farm: FarmYear): Da
   }
 }
 
+export function presetOf(range: DayRange, today: Day, farm: FarmYear): RangePreset | undefined {
+  return RANGE_PRESET_NAMES.find((preset) => {
+    const { from, to } = presetRange(preset, today, farm);
+    return from === range.from && to === range.to;
+  });
+}
+
 export function rangeProblem({ from, to }: Partial<DayRange>): string | undefined {
   return from && to && from > to ? 'The last day cannot be before the first.' : undefined;
 }

@@ -23,7 +23,7 @@ const OTHER = 'other';
 /** One choice for every report and farm, since a year end is gone through report by report. */
 const choice = createSignal<RangePreset | DayRange>('thisYear');
 
-export function openReport(name: ReportName, range: DayRange): void {
+export function openReport(name: ReportName, range: RangePreset | DayRange): void {
   choice.set(range);
   router.navigate(`/reports/${name}`);
 }

@@ -130,7 +130,10 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
       title={title}
       subtitle={showRange(format, range)}
       scroll={false}
-      footer={enabled && <ExportButtons of={{ report: name, ...range }} />}
+      footer={
+        enabled &&
+        report?.sections.length !== 0 && <ExportButtons of={{ report: name, ...range }} />
+      }
     >
       <FlashList
         data={lines}

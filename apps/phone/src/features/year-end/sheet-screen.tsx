@@ -77,9 +77,10 @@ function SheetForm({ kind, start, notice }: SheetFormProps): ReactElement {
       kind.write({ ...values, device, setup, saving: { ...asking, id: start.recordId } }),
     );
     if (!saved) return;
-    await keepUnfinished(device, farmId, name, undefined);
+    // It leaves at once, or its lines would be drawn again with what it has just saved.
     toast(kind.saved);
     goBack();
+    await keepUnfinished(device, farmId, name, undefined);
   };
   const save = useSubmit(form, write, (field) => (field === 'date' ? field : `entries.${field}`));
 

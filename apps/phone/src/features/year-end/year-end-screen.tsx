@@ -1,6 +1,7 @@
 import { ledgerSource } from '@stockbook/device/ledger/source';
 import { type YearProgress, yearProgress } from '@stockbook/device/year-end/progress';
 import { PACK, type ReportName } from '@stockbook/domain/reports/catalogue';
+import { presetOf } from '@stockbook/domain/reports/ranges';
 import { showRange } from '@stockbook/domain/reports/view/show-value';
 import { type Day, type DayRange, earlierDay, isDay } from '@stockbook/domain/values/day';
 import { closedThrough } from '@stockbook/domain/year-end/closed-through';
@@ -33,21 +34,22 @@ const TITLE = 'Year end';
 
 function Figures({ progress, year }: { progress: YearProgress; year: DayRange }): ReactElement {
   const format = useFormat();
-  const { currency } = useFarm().setup.farm;
+  const { farm } = useFarm().setup;
+  const dates = presetOf(year, useToday(), farm) ?? year;
   const row = (title: string, cents: number | undefined, report: ReportName): ReactElement => (
     <ListItem
       title={title}
       {...(cents === undefined
         ? { value: 'Needs values' }
-        : { figure: format.money(cents, currency) })}
-      onPress={() => openReport(report, year)}
+        : { figure: format.money(cents, farm.currency) })}
+      onPress={() => openReport(report, dates)}
     />
   );
   return (
     <Section title="Check the figures">
       {row('Livestock value', progress.closingCents, 'value')}
       {row('Gross profit', progress.grossProfitCents, 'trading-account')}
-      <ListItem title="Stock reconciliation" onPress={() => openReport('reconciliation', year)} />
+      <ListItem title="Stock reconciliation" onPress={() => openReport('reconciliation', dates)} />
       {progress.unreconciled > 0 && (
         <ListItem
           colour="amber"

@@ -44,7 +44,7 @@ export function unpaidView(dockets: UnpaidDocket[], setup: Setup): ReportBody {
     })),
     sections: [{ key: 'unpaid', label: 'Unpaid', tables: kinds.map(tableOf) }],
     notes: [
-      'Every docket that was still to be paid on the last of these dates, however old, at the amount that reaches the bank.',
+      'Every docket that was still to be paid on the last of these dates, however old, after fees and tax. One that is part paid counts in full.',
     ],
   };
 }
