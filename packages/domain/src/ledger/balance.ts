@@ -13,6 +13,8 @@ export interface Balance extends Place {
   withheldParts: Withheld[];
   /** In name order. Absent when none is named. */
   mobs?: { mob: string; quantityMilli: number }[];
+  /** Some that are here, or were when last heard of, have tags. */
+  tagged?: true;
   /** For `grazingOn`. */
   stays: Stays;
 }
@@ -30,6 +32,7 @@ export function balanceOf(holding: Holding): Balance {
     quantityMilli,
     withheldParts: withheldParts(holding),
     ...(mobs.length > 0 && { mobs }),
+    ...(Boolean(holding.tagged?.length) && { tagged: true }),
     stays,
   };
 }

@@ -30,7 +30,9 @@ export interface DefaultSources {
 function likeliestFirst(kind: RecordKind, { setup, recent, balances }: DefaultSources): Place[] {
   const ofSupplies = kind === 'used';
   const run = (ofSupplies ? recent : recent.slice(0, 1)).filter((record) => record.kind === kind);
-  const places = [...recent.map(destinationOf), ...balances];
+  // The order in which opening stock was listed says nothing of what is worked with next.
+  const worked = recent.filter((record) => record.kind !== 'opening');
+  const places = [...worked.map(destinationOf), ...balances];
   const usual = places.filter(
     ({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)) !== ofSupplies,
   );

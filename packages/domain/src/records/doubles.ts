@@ -1,9 +1,9 @@
 import { destinationOf, placeKey } from '../ledger/placement';
-import { RECORD_FIELD_NAMES, type StockRecord } from '../model/record';
+import { RECORD_FIELD_NAMES, type RecordInput, type StockRecord } from '../model/record';
 import { nameKey } from '../model/setup';
 
 /** Equal for records that may be of one event. Two products given at one yarding are two events. */
-export function likenessOf(record: StockRecord): string {
+export function likenessOf(record: RecordInput): string {
   const { kind, date, quantityMilli, product = '' } = record;
   const places = [record, destinationOf(record)].map(placeKey);
   return [kind, date, ...places, quantityMilli, nameKey(product)].join();

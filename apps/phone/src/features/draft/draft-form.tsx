@@ -77,9 +77,7 @@ export function DraftForm({ start, notice, usualPlaces }: DraftFormProps): React
       saveDraft(device, farmId, draft, { ...asking, id: start.recordId }),
     );
     if (!saved) return;
-    toast(
-      `Saved: ${setup.stockTypeName(source.stockTypeId)} drafted ${format.counted(draft.ways.length, 'way')}`,
-    );
+    toast(`Saved: ${setup.stockTypeName(source.stockTypeId)} drafted`);
     (start.openedFor ? goBack : goHome)();
   };
   const save = useSubmit(form, write, draftFieldFor);

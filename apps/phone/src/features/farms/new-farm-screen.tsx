@@ -76,9 +76,9 @@ export function NewFarmScreen(): ReactElement {
   });
   const { control } = form;
   const { field } = useController({ control, name: 'enterprises' });
-  const [currency, yearStartMonth, scheme] = useWatch({
+  const [currency, yearStartMonth] = useWatch({
     control,
-    name: ['currency', 'yearStartMonth', 'scheme'],
+    name: ['currency', 'yearStartMonth'],
   });
   useLeaveGuard(control);
 
@@ -115,7 +115,7 @@ export function NewFarmScreen(): ReactElement {
       <Enterprises label="What do you run?" value={field.value} onChange={field.onChange} />
       <Fold
         icon="pencil-outline"
-        label={`Year from ${months[Number(yearStartMonth) - 1]?.label ?? ''}, stock in ${scheme}`}
+        label={`Financial year from ${months[Number(yearStartMonth) - 1]?.label ?? ''}`}
         needed={false}
       >
         <FormPicker

@@ -12,9 +12,11 @@ interface JobButtonProps {
   isUnfinished: boolean;
   /** An everyday kind, which is larger and green. */
   tile?: boolean;
+  /** Says what the job is for. */
+  explained?: boolean;
 }
 
-function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
+function JobButton({ job, isUnfinished, tile, explained }: JobButtonProps): ReactElement {
   const styles = useStyles();
   const wide = useIsWide();
   const minWidth = (tile ? 88 : 132) * useWindowDimensions().fontScale;
@@ -32,28 +34,33 @@ function JobButton({ job, isUnfinished, tile }: JobButtonProps): ReactElement {
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={icon} size={tile ? 36 : 24} />
-      <View style={tile ? styles.under : styles.beside}>
+      <View style={tile ? styles.stacked : styles.along}>
+        <Icon name={icon} size={tile ? 36 : 24} />
         <Text variant="label" colour={tile ? 'green' : 'ink'} style={styles.label}>
           {label}
         </Text>
-        {isUnfinished && <Badge label="Unfinished" status="attention" />}
       </View>
+      {explained && <Text variant="detail">{hint}</Text>}
+      {isUnfinished && (
+        <View>
+          <Badge label="Unfinished" status="attention" />
+        </View>
+      )}
     </Pressable>
   );
 }
 
-interface JobGridProps extends Pick<JobButtonProps, 'tile'> {
+interface JobGridProps extends Pick<JobButtonProps, 'tile' | 'explained'> {
   jobs: readonly Job[];
   isUnfinished: (job: Job) => boolean;
 }
 
-export function JobGrid({ jobs, isUnfinished, tile }: JobGridProps): ReactElement {
+export function JobGrid({ jobs, isUnfinished, ...look }: JobGridProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
       {jobs.map((job) => (
-        <JobButton key={job.label} job={job} isUnfinished={isUnfinished(job)} tile={tile} />
+        <JobButton key={job.label} job={job} isUnfinished={isUnfinished(job)} {...look} />
       ))}
       {jobs.length % 2 === 1 && <View style={[styles.button, styles.gap]} />}
     </View>
@@ -75,11 +82,10 @@ const useStyles = themedStyles((colours) => ({
     flexGrow: 1,
     flexBasis: '40%',
     minHeight: MAIN_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
+    justifyContent: 'center',
+    gap: 2,
     paddingHorizontal: 12,
-    paddingVertical: 4,
+    paddingVertical: 6,
     ...boxed(colours, colours.rule),
   },
   // Keeps a last, lone button to its column.
@@ -87,7 +93,7 @@ const useStyles = themedStyles((colours) => ({
   sixth: { flexBasis: '14%', paddingVertical: 24 },
   quarter: { flexBasis: '22%', maxWidth: '24.5%' },
   pressed: { opacity: 0.7 },
-  under: { alignItems: 'center', gap: 4 },
-  beside: { flexShrink: 1, gap: 4 },
-  label: { lineHeight: 22 },
+  stacked: { alignItems: 'center', gap: 8 },
+  along: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flexShrink: 1, lineHeight: 22 },
 }));

@@ -31,6 +31,7 @@ export const DRAFT_JOB: Job = {
   icon: 'call-split',
   href: '/records/draft',
   form: 'draft',
+  feature: 'paddocks',
 };
 
 export interface JobGroup {
@@ -43,6 +44,7 @@ const MOVE_ALL_JOB: Job = {
   hint: 'Every mob in it, in one go',
   icon: 'gate-arrow-right',
   href: '/records/move-all',
+  feature: 'paddocks',
 };
 
 const YEAR_END_JOBS: Job[] = [

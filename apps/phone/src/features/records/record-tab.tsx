@@ -18,7 +18,7 @@ const EVERYDAY = EVERYDAY_KINDS.map((kind) => kindJob(kind));
 const FORMS = [...EVERYDAY, ...JOB_GROUPS.flatMap(({ jobs }) => jobs)].flatMap(
   ({ form }) => form ?? [],
 );
-/** As many as can be taken in at a glance, with no headings. */
+/** As many as can be taken in at a glance, with no headings and with room to say what each is for. */
 const MOST_UNGROUPED = 8;
 
 /** What this farm has not used, each with a line to say what it is for. */
@@ -68,14 +68,15 @@ export function RecordTab(): ReactElement {
   const isUsed = (job: Job): boolean => !job.feature || uses(job.feature) || isUnfinished(job);
   const [used, unused] = [jobsWhere(isUsed), jobsWhere((job) => !isUsed(job))];
   const all = used.flatMap(({ jobs }) => jobs);
-  const groups = all.length > MOST_UNGROUPED ? used : [{ title: '', jobs: all }];
+  const few = all.length <= MOST_UNGROUPED;
+  const groups = few ? [{ title: '', jobs: all }] : used;
   return (
     <Screen title="What happened?" subtitle={useFarm().setup.farm.name}>
       <JobGrid tile jobs={EVERYDAY} isUnfinished={isUnfinished} />
       {groups.map(({ title, jobs }, index) => (
         <View key={title}>
           {index > 0 && <GroupTitle title={title} />}
-          <JobGrid jobs={jobs} isUnfinished={isUnfinished} />
+          <JobGrid explained={few} jobs={jobs} isUnfinished={isUnfinished} />
         </View>
       ))}
       {unused.length > 0 && <SomethingElse groups={unused} />}

@@ -1,8 +1,9 @@
 import { changeFarm } from '@stockbook/device/farm-change';
 import { listRecords } from '@stockbook/device/records/list-records';
 import { editFarm } from '@stockbook/device/setup/farms';
-import { addNamed, deleteNamed } from '@stockbook/device/setup/named-rows';
+import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-rows';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { taggedSteers } from '../../../../../test/support/tagged-steers';
 import { testFarm } from '../../../../../test/support/test-farm';
 import { chooseWhen, fill, press, renderApp, tapThrough, toasts } from '../../../test/render-app';
 
@@ -43,6 +44,31 @@ test('from Home, a birth or death takes 4 taps at most, a transfer 6 and a sale 
     { kind: 'death', cause: 'Weather' },
     { kind: 'opening' },
   ]);
+});
+
+test('a form says when that day already has such a record', async () => {
+  const farm = await farmWithEwes();
+  await farm.record(farm.device.today(), 'death', 3);
+  await renderApp({ device: farm.device, path: '/records/new?kind=death' });
+  await fill('Head', '3');
+  expect(await screen.findByText('Already recorded that day: 3 Ewes died')).toBeVisible();
+  await fill('Head', '2');
+  expect(screen.queryByText(/^Already recorded/)).toBeNull();
+});
+
+test('tags are asked for only on the species that wears them', async () => {
+  const farm = await taggedSteers();
+  await editNamed(farm.device, farm.farmId, 'stockTypes', farm.steers, { species: 'beef' });
+  await farm.record('2025-03-01', 'opening', 100);
+  await renderApp({
+    device: farm.device,
+    path: `/records/new?kind=death&stockTypeId=${farm.steers}`,
+  });
+  expect(await screen.findByText('Tagged animals')).toBeVisible();
+  await tapThrough(/^Stock type/, /^Ewes/);
+  expect(screen.queryByText('Tagged animals')).toBeNull();
+  await press(/^Add tags/);
+  expect(screen.getByText('Tagged animals')).toBeVisible();
 });
 
 test('a full disk says so and keeps the form, and a double tap then saves once', async () => {

@@ -10,7 +10,7 @@ test('the currency proposes the rest, and a deer farm starts with its species', 
   await press(/^Currency/);
   await press(/^USD/);
   expect(screen.getByRole('radio', { name: 'Pounds' })).toBeChecked();
-  expect(screen.getByText('Year from January, stock in AU')).toBeVisible();
+  expect(screen.getByText('Financial year from January')).toBeVisible();
   await press('Deer');
   await press('Sheep');
   await press('Create farm');

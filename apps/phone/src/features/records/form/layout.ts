@@ -1,9 +1,8 @@
 import { isMovement } from '@stockbook/domain/animals/movements';
-import { countListed } from '@stockbook/domain/animals/readings';
+import { isAllTagged } from '@stockbook/domain/animals/readings';
 import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
 import { BirthsAlarmOffer, InYoungField, WeanedToFields } from '../../breeding/breeding-fields';
 import { MatingSeason, SeasonField } from '../../breeding/season-field';
-import { ONE_MILLI } from '@stockbook/domain/values/decimal';
 import { AnimalsField } from '../../animals/animals-field';
 import { OpeningOffer } from '../../dockets/opening-offer';
 import { AlarmOffer } from '../../health/alarm-offer';
@@ -29,8 +28,7 @@ import type { FormPart } from './form-part';
 import type { RecordForm } from './use-record-form';
 
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
-const someUntagged = ({ input }: RecordForm): boolean =>
-  !input.animals || countListed(input) * ONE_MILLI < input.quantityMilli;
+const someUntagged = ({ input }: RecordForm): boolean => !isAllTagged(input);
 const MOVEMENTS = RECORD_KINDS.filter((kind) => isMovement({ kind }));
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
 const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
@@ -59,6 +57,8 @@ export const FORM_PARTS: readonly FormPart[] = [
     fields: ['animals'],
     when: (form) => ofLivestock(form) && form.kind !== 'valuation',
     feature: 'tags',
+    folded: 'tags',
+    inView: ({ wearsTags, input }) => wearsTags || Boolean(input.animals),
   },
   { ownFormOnly: true, Input: OpeningOffer, kinds: ['sale'], when: ({ edited }) => !edited },
   {
@@ -144,7 +144,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     fields: ['inYoung'],
     when: ofLivestock,
     feature: 'breeding',
-    folded: 'in lamb or calf',
+    folded: 'pregnancy',
   },
   {
     Input: SeasonField,

@@ -9,6 +9,7 @@ import { toast } from '@/ui/toast';
 import { writeMating, writeWeaning } from '../../breeding/write-breeding';
 import { writeSale } from '../../dockets/write-sale';
 import { writeTreatment } from '../../health/write-treatment';
+import { AlreadyRecorded } from './already-recorded';
 import { RecordFields } from './record-fields';
 import type { OwnWrite, RecordValues } from './record-values';
 import { SaveBar } from './save-bar';
@@ -69,13 +70,16 @@ export function NewRecordForm({
       title={kindLabel(kind, form.stockType)}
       subtitle={setup.farm.name}
       footer={
-        <SaveBar
-          form={form}
-          onSave={async () => (nothingMore() ? leave() : save())}
-          onSaveAndAdd={async () =>
-            nothingMore() ? form.fields.setFocus('quantity') : saveAndAdd()
-          }
-        />
+        <>
+          {!followsSave && <AlreadyRecorded form={form} ownId={start.recordId} />}
+          <SaveBar
+            form={form}
+            onSave={async () => (nothingMore() ? leave() : save())}
+            onSaveAndAdd={async () =>
+              nothingMore() ? form.fields.setFocus('quantity') : saveAndAdd()
+            }
+          />
+        </>
       }
     >
       {notice}

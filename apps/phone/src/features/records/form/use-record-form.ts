@@ -2,10 +2,11 @@ import { balancesForForm } from '@stockbook/device/records/balances-before';
 import type { Balance } from '@stockbook/domain/ledger/balance';
 import type { RecordInput, RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { StockType } from '@stockbook/domain/model/stock-type';
+import { speciesKey } from '@stockbook/domain/species/species';
 import type { Day } from '@stockbook/domain/values/day';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useFormat } from '@/services/device';
-import { useFarm } from '@/services/farm';
+import { useFarm, useHeld } from '@/services/farm';
 import { useFarmQuery } from '@/services/farm-query';
 import { useFeatures, type Uses } from '@/services/features';
 import { type FormSubject, readValues } from './read-values';
@@ -24,6 +25,8 @@ export interface RecordForm extends FormSubject, StockMeant {
   stockType: StockType | undefined;
   /** Hay, diesel and the like. Until a stock type is chosen, the form is laid out for livestock. */
   inUnits: boolean;
+  /** Some of its species have tags. Many farms tag their cattle and not their sheep. */
+  wearsTags: boolean;
   /** The location was decided before the form opened, so it does not follow the stock type. */
   placeSettled: boolean;
   /** Its animals were chosen by tag on another screen, which also saves it. */
@@ -61,6 +64,10 @@ export function useRecordForm(
     stockType && values.locationId ? balances : undefined,
   );
   const inUnits = stockType ? stockType.category === 'other' : kind === 'produced';
+  const wearsTags = useHeld('balances').some(
+    ({ tagged, stockTypeId }) =>
+      tagged && speciesKey(subject.setup.stockType(stockTypeId)) === speciesKey(stockType),
+  );
   const set = (changes: Partial<RecordValues>): void => {
     for (const name of Object.keys(changes) as (keyof RecordValues)[]) {
       const value = changes[name];
@@ -78,6 +85,7 @@ export function useRecordForm(
     input,
     stockType,
     inUnits,
+    wearsTags,
     placeSettled,
     balances,
     ...meant,
