@@ -1,6 +1,6 @@
-import { isMovement } from '@stockbook/domain/animals/movements';
+import { MOVEMENT_KINDS } from '@stockbook/domain/animals/movements';
 import { isAllTagged } from '@stockbook/domain/animals/readings';
-import { isTrade, KINDS, RECORD_KINDS } from '@stockbook/domain/records/kinds';
+import { isTrade, KINDS, RECORD_KINDS, TRADES } from '@stockbook/domain/records/kinds';
 import { BirthsAlarmOffer, InYoungField, WeanedToFields } from '../../breeding/breeding-fields';
 import { MatingSeason, SeasonField } from '../../breeding/season-field';
 import { AnimalsField } from '../../animals/animals-field';
@@ -29,7 +29,6 @@ import type { RecordForm } from './use-record-form';
 
 const ofLivestock = ({ inUnits }: RecordForm): boolean => !inUnits;
 const someUntagged = ({ input }: RecordForm): boolean => !isAllTagged(input);
-const MOVEMENTS = RECORD_KINDS.filter((kind) => isMovement({ kind }));
 const UNPRICED = RECORD_KINDS.filter((kind) => !isTrade(kind));
 const ARRIVALS = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'in');
 const AT_A_PLACE = RECORD_KINDS.filter((kind) => kind !== 'valuation');
@@ -138,7 +137,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     beside: true,
   },
   { Input: CauseField, kinds: ['death'] },
-  { Input: DocketFields, kinds: RECORD_KINDS.filter(isTrade) },
+  { Input: DocketFields, kinds: TRADES },
   {
     Input: InYoungField,
     fields: ['inYoung'],
@@ -161,7 +160,7 @@ export const FORM_PARTS: readonly FormPart[] = [
     label: 'Declaration number',
     placeholder: 'NVD or ASD',
     autoCapitalize: 'characters',
-    kinds: MOVEMENTS,
+    kinds: MOVEMENT_KINDS,
     when: ofLivestock,
     feature: 'movements',
   },
