@@ -32,6 +32,8 @@ export interface ScreenProps extends PropsWithChildren {
   scroll?: boolean;
   /** Sets the whole body in from the edges, as a form is. */
   padded?: boolean;
+  /** False for a body that places the `UndoBar` itself. */
+  undoBar?: boolean;
 }
 
 function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
@@ -60,7 +62,7 @@ function Header({ title, subtitle, back, actions }: ScreenProps): ReactElement {
 }
 
 export function Screen(props: ScreenProps): ReactElement {
-  const { footer, scroll = true, padded = false, children } = props;
+  const { footer, scroll = true, padded = false, undoBar = true, children } = props;
   const styles = useStyles();
   const inTab = use(InTabContext);
   const insets = useSafeAreaInsets();
@@ -81,7 +83,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <View style={[styles.fill, padded && styles.padded]}>{children}</View>
       )}
       <AboveKeyboard inset={bottom}>
-        <UndoBar />
+        {undoBar && <UndoBar />}
         <View
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottom)}
           style={footer ? [styles.footer, { paddingBottom: bottom + 12 }] : { height: bottom }}

@@ -16,7 +16,7 @@ import { Badge } from '../ui/states';
 import { Header, type Order, SortHeader, Table } from '../ui/table';
 import { AnimalLink } from './animal-link';
 
-function AnimalRow({ now }: { now: AnimalNow }): ReactElement {
+function AnimalRow({ now, twoTags }: { now: AnimalNow; twoTags: boolean }): ReactElement {
   const setup = useSetup();
   const { animal, mob, weighedOn } = now;
   const [withheld] = withheldWords(now, today(), format);
@@ -25,7 +25,7 @@ function AnimalRow({ now }: { now: AnimalNow }): ReactElement {
       <th scope="row" className="whole">
         <AnimalLink className="row-link" animal={animal} />
       </th>
-      <td className="whole muted from-medium">{secondTag(animal)}</td>
+      {twoTags && <td className="whole muted from-medium">{secondTag(animal)}</td>}
       <td>
         {[describeWhere(now, setup, format), mob].filter(Boolean).join(' · ')}{' '}
         {withheld && <Badge status="attention">{withheld}</Badge>}
@@ -47,6 +47,7 @@ interface AnimalsTableProps {
 }
 
 export function AnimalsTable({ animals, sort, order, onSort }: AnimalsTableProps): ReactElement {
+  const twoTags = animals.some(({ animal }) => secondTag(animal));
   const header = (by: AnimalSort, label: string, className?: string): ReactElement => (
     <SortHeader
       className={className}
@@ -62,7 +63,7 @@ export function AnimalsTable({ animals, sort, order, onSort }: AnimalsTableProps
       <thead>
         <tr>
           {header('tag', 'Tag')}
-          <Header className="from-medium">Electronic tag</Header>
+          {twoTags && <Header className="from-medium">Electronic tag</Header>}
           {header('location', 'Where')}
           <Header className="from-large">Sex</Header>
           {header('age', 'Age', 'figure from-large')}
@@ -73,7 +74,7 @@ export function AnimalsTable({ animals, sort, order, onSort }: AnimalsTableProps
       </thead>
       <tbody>
         {animals.map((now) => (
-          <AnimalRow key={now.animal.id} now={now} />
+          <AnimalRow key={now.animal.id} now={now} twoTags={twoTags} />
         ))}
       </tbody>
     </Table>

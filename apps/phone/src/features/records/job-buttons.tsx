@@ -30,6 +30,7 @@ function JobButton({ job, isUnfinished, tile, explained }: JobButtonProps): Reac
       style={({ pressed }) => [
         tile ? styles.tile : styles.button,
         wide && (tile ? styles.sixth : styles.quarter),
+        explained && styles.fromTop,
         { minWidth },
         pressed && styles.pressed,
       ]}
@@ -88,6 +89,7 @@ const useStyles = themedStyles((colours) => ({
     paddingVertical: 6,
     ...boxed(colours, colours.rule),
   },
+  fromTop: { justifyContent: 'flex-start' },
   // Keeps a last, lone button to its column.
   gap: { opacity: 0, minHeight: 0 },
   sixth: { flexBasis: '14%', paddingVertical: 24 },

@@ -17,7 +17,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { Toggle } from '@/ui/toggle';
-import { offerUndo, withdrawUndo } from '@/ui/undo-bar';
+import { offerUndo, UndoBar, withdrawUndo } from '@/ui/undo-bar';
 import { FindAnimalSheet } from '../animals/find-animal-sheet';
 import { EntryBoxes } from './entry-boxes';
 import { NumberPad } from './number-pad';
@@ -130,6 +130,8 @@ export function RaceView({ race, place, options }: RaceViewProps): ReactElement 
           )}
         </ScrollView>
       )}
+      {/* Above the pad, whose keys must not move under the thumb. */}
+      <UndoBar />
       <View style={styles.hand}>
         <View style={styles.tally}>
           <Button

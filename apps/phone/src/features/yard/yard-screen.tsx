@@ -59,6 +59,7 @@ function Running({ run, onChange }: { run: YardRun; onChange: () => void }): Rea
   return (
     <Screen
       scroll={false}
+      undoBar={false}
       title={RUN_JOBS[run.kind].doing}
       subtitle={[run.mob, describePlace(run, setup)].filter(Boolean).join(' · ')}
       actions={<Button variant="secondary" label="Finish" onPress={finish} />}

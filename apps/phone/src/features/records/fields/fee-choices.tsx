@@ -85,7 +85,7 @@ export function FeeChips({
   return (
     <Field label="Add a fee">
       <ChipRow>
-        {last && <Chip icon="history" label={last.title} onPress={() => onChoose(last.fees)} />}
+        {last && <Chip icon="history" label="As last time" onPress={() => onChoose(last.fees)} />}
         {lacking.map((fee) => (
           <Chip key={fee.label} label={fee.label} onPress={() => onChoose([fee])} />
         ))}
