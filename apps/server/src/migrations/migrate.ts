@@ -21,7 +21,7 @@ const script = (text: string): Migration => ({
 });
 
 /** Applied in the order of their names, in one transaction. A released one is never edited. */
-const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS: Record<string, Migration> = {
   '010-auth': script(auth),
   '020-billing': script(billing),
   '030-farms': script(farms),
