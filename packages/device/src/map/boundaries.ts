@@ -1,6 +1,7 @@
 import type { FencedLocation } from '@stockbook/domain/model/location';
 import { nameKey } from '@stockbook/domain/model/setup';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { mapInSteps } from '@stockbook/domain/values/steps';
 import type { Device } from '../device';
 import { changeFarm } from '../farm-change';
 import { preferLayer } from './preferences';
@@ -14,7 +15,7 @@ export function saveBoundaries(
   return changeFarm(device, farmId, async (change) => {
     const setup = await change.setup();
     const names = new Set(setup.locations.map(({ name }) => nameKey(name)));
-    const changes = fenced.map(({ id, name, boundary, areaSquareMetres }) => {
+    const changes = await mapInSteps(fenced, ({ id, name, boundary, areaSquareMetres }) => {
       const before = setup.location(id);
       if (id && (!before || before.deletedAt))
         refuse('', `${name} has been deleted. Choose the file again.`);

@@ -1,5 +1,6 @@
 import type { Boundary } from '@stockbook/domain/model/location';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { inSteps } from '@stockbook/domain/values/steps';
 import { MOST_NESTING, MOST_PADDOCKS, MOST_POINTS_READ, TOO_DEEP } from './limits';
 
 export interface Outline {
@@ -63,6 +64,17 @@ function pointOf(position: unknown): Ring[number] {
   );
 }
 
+/** The features and bare shapes, from inside any collections. */
+function* shapesAmong(members: Iterable<unknown>, depth = 0): Generator {
+  if (depth > MOST_NESTING) refuse('', TOO_DEEP);
+  for (const member of members) {
+    const { features, geometries } = membersOf(member);
+    const inner = Array.isArray(member) ? member : (features ?? geometries);
+    if (inner) yield* shapesAmong(listOf(inner), depth + 1);
+    else yield member;
+  }
+}
+
 /** Gathers the polygons of GeoJSON that nothing has checked yet. */
 export class OutlineCollector {
   readonly outlines: Outline[] = [];
@@ -70,19 +82,15 @@ export class OutlineCollector {
   strays = 0;
   private points = 0;
 
-  add(geoJson: unknown, depth = 0): void {
-    if (depth > MOST_NESTING) refuse('', TOO_DEEP);
-    const { type, features, geometries, geometry, properties } = membersOf(geoJson);
-    const members = Array.isArray(geoJson) ? geoJson : (features ?? geometries);
-    if (members) {
-      for (const member of listOf(members)) this.add(member, depth + 1);
-      return;
-    }
+  addAll(members: Iterable<unknown>): Promise<void> {
+    return inSteps(shapesAmong(members), (shape) => this.add(shape));
+  }
+
+  private add(shape: unknown): void {
+    const { type, geometry, properties } = membersOf(shape);
     // togeojson gives a KML's picture overlays and links as polygons too, with this mark.
     const isPicture = '@geometry-type' in membersOf(properties);
-    const boundary = isPicture
-      ? []
-      : this.polygonsOf(type === 'Feature' ? geometry : geoJson, depth);
+    const boundary = isPicture ? [] : this.polygonsOf(type === 'Feature' ? geometry : shape, 0);
     if (boundary.length === 0) this.strays += 1;
     else if (this.outlines.push({ name: nameIn(properties), boundary }) > MOST_PADDOCKS) {
       refuse(

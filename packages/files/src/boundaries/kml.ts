@@ -1,5 +1,6 @@
 import { refuse } from '@stockbook/domain/values/refusal';
-import { kml } from '@tmcw/togeojson';
+import { inSteps } from '@stockbook/domain/values/steps';
+import { kmlGen } from '@tmcw/togeojson';
 import { type Document, DOMParser, type Node, ParseError } from '@xmldom/xmldom';
 import { MOST_KML_TAGS, MOST_NESTING, TOO_DEEP } from './limits';
 
@@ -38,14 +39,14 @@ export function checkTagCount(texts: readonly string[]): void {
   }
 }
 
-/** Gives GeoJSON. Links to other files are never followed. */
-export function kmlToGeoJson(text: string): unknown {
+/** Gives GeoJSON, a feature at a time. Links to other files are never followed. */
+export async function kmlFeatures(text: string): Promise<Iterable<unknown>> {
   const document = parse(text);
   checkNesting(document);
   // Copied, since the live list would search the whole document again after each change.
-  for (const list of Array.from(document.getElementsByTagName('coordinates'))) {
+  await inSteps(Array.from(document.getElementsByTagName('coordinates')), (list) => {
     // A space ends a point, so "175.1, -40.2" would otherwise be dropped without a word.
     list.textContent = (list.textContent ?? '').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
-  }
-  return kml(document);
+  });
+  return kmlGen(document);
 }

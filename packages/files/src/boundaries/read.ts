@@ -1,10 +1,11 @@
 import { MOST_BOUNDARY_POINTS } from '@stockbook/domain/model/location';
 import { refuse } from '@stockbook/domain/values/refusal';
+import { collectInSteps, mapInSteps } from '@stockbook/domain/values/steps';
 import type { Unzipped } from 'fflate';
 import { MEGABYTE, readUtf8, startsWith } from '../bytes';
 import { isZip, unzipWithin } from '../zip';
 import { type Outline, OutlineCollector } from './geojson';
-import { checkTagCount, kmlToGeoJson } from './kml';
+import { checkTagCount, kmlFeatures } from './kml';
 import {
   MOST_FILE_MEGABYTES,
   MOST_POINTS_KEPT,
@@ -59,13 +60,13 @@ function contentsOf(bytes: Uint8Array): { documents: Uint8Array[]; layers: Layer
   return documents.length + layers.length > 0 ? { documents, layers } : refuse('', NOT_BOUNDARIES);
 }
 
-function geoJsonOf(text: string): unknown {
+async function featuresOf(text: string): Promise<Iterable<unknown>> {
   if (text === '') refuse('', 'This file is empty.');
   if (text.startsWith('<') && /<(kml|Document|Folder|Placemark)\b/.test(text))
-    return kmlToGeoJson(text);
+    return kmlFeatures(text);
   if (!/^[[{]/.test(text)) refuse('', NOT_BOUNDARIES);
   try {
-    return JSON.parse(text);
+    return [JSON.parse(text) as unknown];
   } catch {
     return refuse(
       '',
@@ -74,9 +75,9 @@ function geoJsonOf(text: string): unknown {
   }
 }
 
-function fitted(paddocks: readonly FoundPaddock[]): FoundPaddock[] {
+function fitted(paddocks: readonly FoundPaddock[]): Promise<FoundPaddock[]> {
   const share = Math.min(MOST_BOUNDARY_POINTS, MOST_POINTS_KEPT / paddocks.length);
-  return paddocks.map((paddock) => {
+  return mapInSteps(paddocks, (paddock) => {
     const boundary =
       thinnedTo(paddock.boundary, share) ?? thinnedTo(paddock.boundary, MOST_BOUNDARY_POINTS);
     if (boundary) return { ...paddock, boundary };
@@ -95,16 +96,17 @@ export async function readBoundaryFile(bytes: Uint8Array): Promise<BoundaryFile>
   const texts = documents.map((file) => readUtf8(file, NOT_UTF8).trim());
   checkTagCount(texts);
   const found = new OutlineCollector();
-  for (const text of texts) found.add(geoJsonOf(text));
+  for (const text of texts) await found.addAll(await featuresOf(text));
   if (layers.length > 0) {
     const { shapefileToGeoJson } = await import('./shapefile');
-    for (const layer of layers) found.add(shapefileToGeoJson(layer));
+    for (const layer of layers) await found.addAll([shapefileToGeoJson(layer)]);
     if (found.outlines.some(({ name }) => name?.includes('\ufffd'))) refuse('', NOT_UTF8);
   }
 
-  const paddocks = found.outlines
-    .map((outline) => ({ ...outline, areaSquareMetres: boundaryArea(outline.boundary) }))
-    .filter((paddock) => paddock.areaSquareMetres > 0);
+  const paddocks = await collectInSteps(found.outlines, (outline) => {
+    const areaSquareMetres = boundaryArea(outline.boundary);
+    return areaSquareMetres > 0 ? { areaSquareMetres, ...outline } : undefined;
+  });
   if (paddocks.length === 0) {
     refuse(
       '',
@@ -114,7 +116,7 @@ export async function readBoundaryFile(bytes: Uint8Array): Promise<BoundaryFile>
     );
   }
   return {
-    paddocks: fitted(paddocks),
+    paddocks: await fitted(paddocks),
     strays: found.strays + found.outlines.length - paddocks.length,
   };
 }
