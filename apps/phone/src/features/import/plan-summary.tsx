@@ -1,44 +1,45 @@
 import type { ImportPlan } from '@stockbook/device/import/plan-import';
-import { RECORD_KINDS, type StockRecord } from '@stockbook/domain/model/record';
+import type { KindTotal } from '@stockbook/domain/import/kind-totals';
+import { RECORD_KINDS } from '@stockbook/domain/model/record';
 import { unitOf } from '@stockbook/domain/model/stock-type';
-import { tradeAmounts } from '@stockbook/domain/pricing/price';
 import { KINDS } from '@stockbook/domain/records/kinds';
-import { sumOf } from '@stockbook/domain/values/decimal';
 import type { Format } from '@stockbook/domain/values/format';
-import { groupBy } from '@stockbook/domain/values/group-by';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormat } from '@/services/device';
 import { useFarm } from '@/services/farm';
 import { ListItem } from '@/ui/list-item';
 import { Section } from '@/ui/section';
 import { FirstFew } from './first-few';
+import type { ImportPreview } from './use-import-preview';
 
 /** The dates and the money show at a glance whether the file was read as it was meant. */
-function describe(records: readonly StockRecord[], currency: string, format: Format): string {
-  const days = [...new Set(records.map(({ date }) => date))].sort();
-  const ends = days.filter((_, at) => at === 0 || at === days.length - 1);
-  const grossCents = sumOf(records, (record) => tradeAmounts(record).grossCents);
-  const span = ends.map((day) => format.day(day)).join(' to ');
+function describe({ from, to, grossCents }: KindTotal, currency: string, format: Format): string {
+  const span = [...new Set([from, to])].map((day) => format.day(day)).join(' to ');
   return grossCents > 0 ? `${span}\n${format.money(grossCents, currency)}` : span;
 }
 
-export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPlan }): ReactNode {
+export function PlanSummary({
+  plan,
+  totals,
+}: {
+  plan: ImportPlan;
+  totals: ImportPreview['totals'];
+}): ReactNode {
   const { setup, format } = useFarm();
-  if (plan.records.length === 0) return null;
-  const byKind = groupBy(plan.records, ({ kind }) => kind);
+  if (!totals?.size) return null;
 
   return (
     <Section title="New records">
       {RECORD_KINDS.map((kind) => {
-        const records = byKind.get(kind);
+        const total = totals.get(kind);
         return (
-          records && (
+          total && (
             <ListItem
               key={kind}
               icon={KINDS[kind].icon}
               title={KINDS[kind].label}
-              detail={describe(records, setup.farm.currency, format)}
-              figure={format.count(records.length)}
+              detail={describe(total, setup.farm.currency, format)}
+              figure={format.count(total.count)}
             />
           )
         );
@@ -53,7 +54,7 @@ export const PlanSummary = memo(function PlanSummary({ plan }: { plan: ImportPla
       )}
     </Section>
   );
-});
+}
 
 export function StockAfter({ plan }: { plan: ImportPlan }): ReactNode {
   const format = useFormat();

@@ -50,7 +50,7 @@ export function PreviewBody({
           ))}
           <StockAfter plan={plan} />
           <FirstRows source={source} read={read} plan={plan} />
-          <PlanSummary plan={plan} />
+          <PlanSummary plan={plan} totals={preview.totals} />
         </>
       )}
       {plan && <NewNames plan={plan} {...answering} />}

@@ -1,6 +1,8 @@
 import { readFarmNow } from '@stockbook/device/import/farm-now';
 import { type ImportPlan, planImport } from '@stockbook/device/import/plan-import';
 import { type Answers, openQuestions } from '@stockbook/domain/import/file-question';
+import { type KindTotal, totalsByKind } from '@stockbook/domain/import/kind-totals';
+import type { RecordKind } from '@stockbook/domain/model/record';
 import { type OnProgress, stageOf } from '@stockbook/domain/values/steps';
 import { type ImportReading, readImport } from '@stockbook/files/import/read-import';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
@@ -12,6 +14,7 @@ import { toHundredths } from './long-work';
 export interface ImportPreview extends ImportReading {
   /** Present once no question is open. */
   plan?: ImportPlan;
+  totals?: Map<RecordKind, KindTotal>;
 }
 
 interface Previewing {
@@ -52,12 +55,13 @@ export function useImportPreview(file: ChosenFile): Previewing {
         unread,
         answers,
         facts,
-        onProgress: stageOf(onProgress, 0.5, 1),
+        onProgress: stageOf(onProgress, 0.5, 0.97),
       });
       const questions = [...reading.questions, ...plan.fileQuestions];
       return {
         ...reading,
         questions,
+        totals: await totalsByKind(plan.records, stageOf(onProgress, 0.97, 1)),
         plan: openQuestions(questions, answers).length > 0 ? undefined : plan,
       };
     },
