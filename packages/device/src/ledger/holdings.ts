@@ -54,7 +54,8 @@ export async function readHoldingsFor(
   farm: FarmCopy,
   records: readonly StockRecord[],
 ): Promise<{ places: Place[]; holdings: Holding[] }> {
-  const ids = records.flatMap(readingsOf).map(({ id }) => id);
+  const listing = records.filter(({ animals }) => animals).slice(0, MOST_SOUGHT + 1);
+  const ids = listing.flatMap(readingsOf).map(({ id }) => id);
   const sought = ids.length > MOST_SOUGHT ? [ANY_LOT] : ids;
   const holdings = ids.length > 0 ? await readHoldings(farm, sought) : [];
   const places = new Map<string, Place>(holdings.map((held) => [placeKey(held), held]));

@@ -3,6 +3,7 @@ import type { StockRecord } from '../../model/record';
 import { KINDS } from '../../records/kinds';
 import { toDayNumber } from '../../values/day';
 import { multiplyDivide, ONE_MILLI, sumOf } from '../../values/decimal';
+import { merged } from '../../values/merged';
 import { type Cohort, groupMeant, newCohort } from '../cohort';
 import { count, meantAt, move, remove, weigh } from '../effects';
 import { carriedBy, type Holding, NO_WEIGHINGS, receive, treat, withhold } from '../holding';
@@ -22,7 +23,7 @@ import {
 } from './marks';
 import { listed, type Passage, reachOf } from './passage';
 import { lastWeightOf, partsOfLots, type Pick, pick } from './pick';
-import { type Batch, milliOf, type Roll } from './roll';
+import { type Batch, lotsNotGone, milliOf, type Roll } from './roll';
 
 function couldHave({ treated, maybe }: Marks): Withheld {
   return either(treated, maybe);
@@ -108,7 +109,7 @@ export class Listing {
   /** Those that are missing are the ones that were not read. */
   private count(): void {
     const { record, holding, passage } = this;
-    const unseen = holding.tagged?.filter((lot) => reachOf(lot, passage) === 'lost') ?? [];
+    const unseen = lotsNotGone(holding).filter((lot) => reachOf(lot, passage) === 'lost');
     const missingMilli = meantAt(holding, record) - record.quantityMilli;
     const chosen = partsOfLots(holding, unseen, missingMilli, groupMeant(record));
     count(record, holding, this.observer, { chosen });
@@ -157,16 +158,14 @@ export class Listing {
     const alike = new Map<string, { lot: Lot; picks: Pick[] }>();
     for (const each of picks) {
       const { from, chosen, members } = each;
-      const shared = {
-        ...listed(from, this.passage),
-        ...(this.marks.get(from) as Marks),
+      const shared = merged(merged(listed(from, this.passage), this.marks.get(from) as Marks), {
         cohort: chosen ? cohortKey(chosen.taken) : from?.cohort,
         weight: chosen ? (rest ?? chosen.taken.weight) : from?.weight,
-      };
+      });
       const key = JSON.stringify(
         members[0]?.reading.weightMilli ? { ...shared, weight: 0 } : shared,
       );
-      const same = alike.get(key) ?? { lot: { ...shared, members: new Members() }, picks: [] };
+      const same = alike.get(key) ?? { lot: merged(shared, { members: new Members() }), picks: [] };
       alike.set(key, same);
       same.picks.push(each);
       const { byId } = same.lot.members;

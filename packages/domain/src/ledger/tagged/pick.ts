@@ -6,7 +6,7 @@ import type { Holding } from '../holding';
 import { sameWeight, type Weight } from '../weight';
 import { cohortKey, type Lot } from './lot';
 import { isFollowed } from './passage';
-import type { Batch } from './roll';
+import { type Batch, lotsNotGone } from './roll';
 
 /** A batch, or some of it, with the part of a cohort that it is counted in. It has none in a shortfall. */
 export interface Pick extends Batch {
@@ -98,7 +98,7 @@ export function pick(holding: Holding, batches: readonly Batch[], group?: GroupK
   let rest = share(batches, ({ from }) => shares.partsOf(from));
   takeOwnWeights(holding, picks);
   if (rest.length > 0) {
-    const claimed = shares.takeLots(holding.tagged?.filter(isFollowed) ?? []);
+    const claimed = shares.takeLots(lotsNotGone(holding).filter(isFollowed));
     const [meant, all] = [holding.cohorts.list(group), holding.cohorts.list()];
     rest = share(rest, ({ from }) => (from?.group ? holding.cohorts.list(from.group) : []));
     rest = share(rest, () => meant);

@@ -88,6 +88,17 @@ export class Roll {
   }
 }
 
+/** A holding's list of lots is only added to or replaced, and a lot that has gone stays gone. */
+const sifted = new WeakMap<readonly Lot[], { count: number; lots: readonly Lot[] }>();
+
+/** Each animal that ever left keeps its lot, so this looks at none of those twice. */
+export function lotsNotGone({ tagged = [] }: Holding): readonly Lot[] {
+  const last = sifted.get(tagged) ?? { count: 0, lots: [] };
+  const lots = last.lots.concat(tagged.slice(last.count)).filter(({ gone }) => !gone);
+  sifted.set(tagged, { count: tagged.length, lots });
+  return lots;
+}
+
 export function keepLots(holding: Holding, keeps: (lot: Lot) => boolean): void {
   const kept = holding.tagged?.filter(keeps);
   holding.tagged = kept?.length ? kept : undefined;
