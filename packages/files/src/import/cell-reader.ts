@@ -22,7 +22,7 @@ export class CellReader {
   readonly customColumns: readonly Column[];
   private readonly byField: Map<Field | undefined, Column[]>;
   /** One copy of each, however many rows have it. */
-  private readonly names = new MapOf((name: string) => name);
+  readonly names = new MapOf((name: string) => name);
 
   constructor(
     readonly columns: readonly Column[],

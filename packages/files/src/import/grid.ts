@@ -62,12 +62,14 @@ export async function rewrite(
     sources.push({ index: -1, header, key: '', sample: undefined, units: { rest: '' }, field });
   }
   const rows: TableRow[] = [];
+  const keepsColumns = sources.every(({ index }, at) => index === at);
   let shared: Values = {};
   await forEachInSteps(grid.rows, (source) => {
     for (const values of [valuesOf(source)].flat()) {
       // Most steps give row after row the same values, which are then held once.
       if (!areSame(values, shared)) shared = values;
-      rows.push(new ChangedRow(source, sources, shared));
+      const isAsItWas = keepsColumns && areSame(values, {});
+      rows.push(isAsItWas ? source : new ChangedRow(source, sources, shared));
     }
     if (rows.length <= SHEET_LIMITS.rows) return;
     const most = SHEET_LIMITS.rows.toLocaleString('en');

@@ -81,7 +81,7 @@ export function readAnimal(
     row: row.row,
     ...{ vid, dam, sire },
     traits: Object.keys(traits).length > 0 ? traits : undefined,
-    eid: read('eid', eidIn),
+    eid: read('eid', (text) => reader.names.at(eidIn(text))),
     key: id.allows(key) ? key : undefined,
     weightMilli: weight?.value ? cutToMilli(toWeightMicro(weight, weightUnit)) : undefined,
   };
