@@ -71,6 +71,8 @@ test.each([
   ['Date,Ewes,Lambs born', '10,15', 'What kind of record is “Ewes”?'],
   ['Date,Event,Ewes,Romneys', 'Bought,10,15', 'What does the column “Romneys” hold?'],
   ['Date,Event,Ewes,Rams,$/hd', 'Bought,10,2,150', '$/hd could be of more than one number'],
+  ['Date,Event,Ewes,Rams', 'Bought,about 9,2\n,Sold,1,', 'Ewes “about 9” is not a number.'],
+  ['Date,Event,Ewes,Romneys', 'Bought,9,?\n,Bought,,5', 'What does the column “Romneys” hold?'],
   ['Date,Event,Ewes,Rams', 'Bought,-10,2', 'Ewes cannot be below zero.'],
 ])('%s over %s is not guessed at', async (header, cells, message) => {
   await expect(stockOf(lines(header, `14/08/2025,${cells}`))).rejects.toThrow(message);

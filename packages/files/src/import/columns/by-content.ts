@@ -7,7 +7,7 @@ import { wordsOf } from '../../sheet/sheet';
 import { type Field, TALLY_FIELDS } from '../fields';
 import { columnOf, type Grid, textIn } from '../grid';
 import { kindOf, kindsIn } from '../kind-words';
-import type { Column } from '../table';
+import type { Column, TableRow } from '../table';
 import { readStockHeader } from './stock-header';
 
 const ROWS_LOOKED_AT = 200;
@@ -30,27 +30,32 @@ export function isOfTreatments(grid: Pick<Grid, 'columns'>): boolean {
 /** With no column of stock types, numbers under "Ewes" and "Lambs" are of those. A total across them is left out. */
 function mapStockColumns(grid: Grid, open: readonly Column[], farmTypes: Set<string>): void {
   if (columnOf(grid, 'stockType', 'eid', 'vid', 'in', 'out', ...TALLY_FIELDS)) return;
+  const top = grid.rows.slice(0, ROWS_LOOKED_AT);
   const ofStock = open.filter(
-    ({ field, header, units, sample }) =>
+    ({ field, header, units, index }) =>
       !(field ?? units.money ?? units.weight) &&
-      numberReadings(sample ?? '').point !== undefined &&
+      top.some((row) => numberIn(row, index) !== undefined) &&
       (farmTypes.has(looseKey(header)) || (soundsLike(header) && readStockHeader(header))),
   );
   if (ofStock.length < (columnOf(grid, 'quantity', 'product') ? 2 : 1)) return;
   for (const column of ofStock) column.field = 'stockNumber';
   for (const column of open) {
     const isSum =
-      column.units.rest === 'total' && !column.units.money && addsUp(grid, ofStock, column);
+      column.units.rest === 'total' &&
+      !column.units.money &&
+      top.some((row) => addsUp(row, ofStock, column));
     if (isSum || column.field === 'quantity' || column.field === 'balance')
       column.field = undefined;
   }
 }
 
-function addsUp({ rows }: Grid, parts: readonly Column[], total: Column): boolean {
-  const row = rows.find((each) => textIn(each, total));
-  const numberIn = (column: Column): number =>
-    numberReadings(row?.cell(column.index) ?? '').point ?? 0;
-  return sumOf(parts, numberIn) === numberIn(total);
+function numberIn(row: TableRow, index: number): number | undefined {
+  return numberReadings(row.cell(index)).point;
+}
+
+function addsUp(row: TableRow, parts: readonly Column[], total: Column): boolean {
+  const sum = sumOf(parts, ({ index }) => numberIn(row, index) ?? 0);
+  return sum !== 0 && sum === numberIn(row, total.index);
 }
 
 /** Settles the columns whose meaning depends on which others there are, or on their cells. */

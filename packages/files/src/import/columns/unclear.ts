@@ -8,6 +8,7 @@ import { recognise } from './recognise';
 const MONEY_WORDS = /\b(price|amount|fees?|commission|freight|cartage|levy|levies)\b/;
 const PRICE_WORDS = /\b(total|rate|net|nett|gross|paid|received|proceeds|income|revenue)\b/;
 const WORKED_FROM_THE_PRICE = /\b(net|nett|gst|vat|tax|balance)\b/;
+const A_COUNT = /^-?\d+(\.0+)?$/;
 const NO_COUNT = /^(no|#|row|line|index|year|week|month|day)$/;
 
 /** Marks headers such as "Price", "Weight" or a second "Total", which the user must explain. */
@@ -16,7 +17,7 @@ export function markUnclear(grid: Grid, answers: Answers): void {
   const priced = columns.some(({ header }) =>
     PRICE_FIELDS.some((field) => field === recognise(header)?.field),
   );
-  const isUnclear = ({ index, key, header, field, custom, units, sample }: Column): boolean => {
+  const isUnclear = ({ index, key, header, field, custom, units }: Column): boolean => {
     if (custom) return false;
     const known = recognise(header);
     if (known && known.field !== 'netPrice') {
@@ -31,7 +32,7 @@ export function markUnclear(grid: Grid, answers: Answers): void {
     if (rest.includes('running') || (priced && WORKED_FROM_THE_PRICE.test(rest))) return false;
     const mayCount =
       columnOf(grid, 'stockNumber', 'in', 'out', ...TALLY_FIELDS) && !NO_COUNT.test(rest);
-    if (mayCount && /^-?\d+(\.0+)?$/.test(String(sample))) return true;
+    if (mayCount && rows.some((row) => A_COUNT.test(String(row.cell(index))))) return true;
     return Boolean(money) || MONEY_WORDS.test(rest) || (!priced && PRICE_WORDS.test(rest));
   };
   for (const column of columns) {
