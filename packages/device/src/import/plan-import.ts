@@ -25,13 +25,10 @@ import { rowKey } from '@stockbook/domain/import/row-key';
 import type { RowList } from '@stockbook/domain/import/row-list';
 import { type FarmSettings, takeSetup } from '@stockbook/domain/import/take-setup';
 import { Balances } from '@stockbook/domain/ledger/balances';
-import type { Holding } from '@stockbook/domain/ledger/holding';
-import { forEachRecord } from '@stockbook/domain/ledger/source';
-import { recordSchema, type StockRecord } from '@stockbook/domain/model/record';
+import { recordSchema } from '@stockbook/domain/model/record';
 import { nextStamp } from '@stockbook/domain/model/row';
 import { entryProblems, shapeProblems } from '@stockbook/domain/records/check-record';
 import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
-import { earlierDay, LAST_DAY } from '@stockbook/domain/values/day';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
 import { type OnProgress, stageOf } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
@@ -41,6 +38,7 @@ import { ledgerSource } from '../ledger/source';
 import { type Additions, forecastImport, type ImportForecast } from './check-import';
 import { derivedId } from './derived-id';
 import { findEarlier } from './find-earlier';
+import { readHeldStock } from './held-stock';
 import { readAnimalBook } from './import-animals';
 import { recordIds } from './record-ids';
 
@@ -65,22 +63,6 @@ export interface ImportPlan extends Additions, ImportForecast {
   fileQuestions: FileQuestion[];
   /** How many rows the farm has already. */
   skipped: number;
-}
-
-/** What the farm holds from a checkpoint before the file's first date on. */
-interface HeldStock {
-  opening: Holding[];
-  entries: StockRecord[];
-}
-
-async function readHeldStock(device: Device, farmId: string, rows: RowList): Promise<HeldStock> {
-  const source = ledgerSource(device, farmId);
-  const start = await source.checkpoint([...rows.countOn.keys()].reduce(earlierDay, LAST_DAY));
-  const held: HeldStock = { opening: start.holdings, entries: [] };
-  await forEachRecord(source, { from: start.day, to: LAST_DAY }, (entry) =>
-    held.entries.push(entry),
-  );
-  return held;
 }
 
 interface PlanOptions extends Partial<Told> {
