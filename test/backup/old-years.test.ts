@@ -66,7 +66,7 @@ async function derived({ store }, tables) {
 async function expectSameAsReplayed(phone, farmId) {
   const current = ['holdings', 'findings', 'passages'];
   const atOnce = await derived(phone, current);
-  while (await fillOldCheckpoints(phone.store));
+  while (await changeFarm(phone, farmId, fillOldCheckpoints));
   const filled = await derived(phone, ['checkpoints']);
   await changeFarm(phone, farmId, (change) => rebuildLedger(change));
   expect(atOnce).toEqual(await derived(phone, current));
@@ -96,7 +96,7 @@ test('an old record entered before the old checkpoints are filled in counts in e
   await openWebsite();
   const phone = await openNodeDevice();
   expect(await restore(phone)).toBeDefined();
-  await fillOldCheckpoints(phone.store);
+  await changeFarm(phone, farmId, fillOldCheckpoints);
   for (const years of [5, 12, 1]) await loseOne(phone, years);
   await expectSameAsReplayed(phone, farmId);
 });
