@@ -13,6 +13,7 @@ export function LocationsScreen(): ReactElement {
     <NamedList
       title="Locations"
       noun="location"
+      parentType="location"
       path="/setup/locations"
       items={[...locations].sort((a, b) => Number(a.offFarm ?? false) - Number(b.offFarm ?? false))}
       groupOf={({ offFarm }) => (offFarm ? 'Off the farm' : 'In use')}

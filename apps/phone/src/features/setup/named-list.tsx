@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+import type { Parent } from '@stockbook/device/attachments/save-attachment';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReadAttachmentsAhead } from '@/features/attachments/use-attachments';
+import { ReadTreatmentsAhead } from '@/features/health/treatments-section';
 import { Block } from '@/ui/block';
 import { Button } from '@/ui/button';
 import { ListItem, type ListItemProps } from '@/ui/list-item';
@@ -22,6 +24,7 @@ interface Named {
 interface NamedListProps<Item extends Named> {
   title: string;
   noun: string;
+  parentType: Parent['parentType'];
   /** An item's screen is under this path by its id, and the one that adds another is "new". */
   path: string;
   /** The items that are not archived, under their headings. */
@@ -35,6 +38,7 @@ interface NamedListProps<Item extends Named> {
 export function NamedList<Item extends Named>({
   title,
   noun,
+  parentType,
   path,
   groupOf,
   items,
@@ -79,6 +83,7 @@ export function NamedList<Item extends Named>({
             ) : (
               <ListItem title={item.name} {...describe(item)} href={`${path}/${item.id}`}>
                 <ReadAttachmentsAhead parentId={item.id} />
+                <ReadTreatmentsAhead parentType={parentType} parentId={item.id} />
               </ListItem>
             )
           }

@@ -28,6 +28,7 @@ export function StockTypesScreen(): ReactElement {
     <NamedList
       title="Stock types"
       noun="stock type"
+      parentType="stockType"
       path="/setup/stock-types"
       items={items}
       groupOf={({ heading }) => heading}
