@@ -12,16 +12,27 @@ function memberSql({ field, name, type }: Column, table: string): string {
   return `'"${field}":' || ${type === 'bigint' ? column : `to_json(${column})::text`}`;
 }
 
+function objectSql(members: readonly string[]): RawBuilder<string> {
+  return sql.raw<string>(`('{' || concat_ws(',', ${members.join()}) || '}')`);
+}
+
 const ROW_JSON = perTable((table) => {
   const { name, columns } = LAYOUTS[table];
   const members = columns.map((column) => memberSql(column, name));
   const unknownMembers = `left(right(${name}.extra::text, -1), -1)`;
-  return sql.raw<string>(`('{' || concat_ws(',', ${members.join()}, ${unknownMembers}) || '}')`);
+  return objectSql([...members, unknownMembers]);
 });
 
 /** A row as the JSON text that a device holds. The query must not give the table an alias. */
 export function rowJson(table: TableName): RawBuilder<string> {
   return ROW_JSON[table];
+}
+
+/** As `rowJson`, with only these fields, which is quicker. */
+export function fieldsJson(table: TableName, fields: readonly string[]): RawBuilder<string> {
+  const { name, columns } = LAYOUTS[table];
+  const wanted = columns.filter(({ field }) => fields.includes(field));
+  return objectSql(wanted.map((column) => memberSql(column, name)));
 }
 
 /**
@@ -33,9 +44,10 @@ export async function readRows<Table extends TableName>(
   farmId: string,
   table: Table,
   rest: RawBuilder<unknown> = sql``,
+  json = rowJson(table),
 ): Promise<RowOf<Table>[]> {
   const { rows } = await sql<{ body: string }>`
-    SELECT ${rowJson(table)} AS body FROM ${sql.table(LAYOUTS[table].name)}
+    SELECT ${json} AS body FROM ${sql.table(LAYOUTS[table].name)}
     WHERE farm_id = ${farmId} ${rest}
   `.execute(db);
   return rows.map(({ body }) => JSON.parse(body) as RowOf<Table>);

@@ -115,13 +115,11 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
     trail.observer,
     summaryObserver(() => summary),
   );
-  await buildCheckpoints(
-    start,
-    next,
-    readingAhead(source.records, addDays(next.to, -1)),
-    keep,
-    observer,
+  const records = readingAhead(
+    (month) => source.records(month, 'ledgerFields'),
+    addDays(next.to, -1),
   );
+  await buildCheckpoints(start, next, records, keep, observer);
   return { changeNumber: farm.last_change, checkpoints };
 }
 

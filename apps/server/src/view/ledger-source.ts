@@ -2,6 +2,7 @@ import { loadCheckpoint } from '@stockbook/domain/ledger/checkpoint';
 import { comparePositions } from '@stockbook/domain/ledger/placement';
 import type { LedgerSource, Wanted } from '@stockbook/domain/ledger/source';
 import type { Summary } from '@stockbook/domain/ledger/summary';
+import { fieldsWith } from '@stockbook/domain/model/record';
 import { idsOf } from '@stockbook/domain/model/row';
 import { RECORDS } from '@stockbook/domain/model/tables';
 import {
@@ -13,8 +14,10 @@ import {
 } from '@stockbook/domain/values/day';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../db/database';
-import { readRows, readRowsById } from '../farms/read-rows';
+import { fieldsJson, readRows, readRowsById } from '../farms/read-rows';
 import { savedCheckpoints } from './tables';
+
+const LEDGER_FIELDS = fieldsJson(RECORDS, ['id', ...fieldsWith({ ledger: true })]);
 
 async function readSpan(db: Database, farmId: string): Promise<DayRange | undefined> {
   // Asked for min or max, PostgreSQL scans a farm that it has no statistics on yet.
@@ -29,7 +32,7 @@ async function readSpan(db: Database, farmId: string): Promise<DayRange | undefi
 
 function isWanted(wanted: Wanted | undefined): RawBuilder<unknown> {
   if (wanted === 'listings') return sql`animals IS NOT NULL`;
-  return wanted ? sql`kind = ANY(${wanted}::text[])` : sql`TRUE`;
+  return Array.isArray(wanted) ? sql`kind = ANY(${wanted}::text[])` : sql`TRUE`;
 }
 
 /** `snapshot` must not change between reads, as `inSnapshot` ensures. */
@@ -88,7 +91,8 @@ export function ledgerSource(snapshot: Database, farmId: string): LedgerSource {
     async records(range, wanted) {
       const inRange = sql`AND deleted_at IS NULL AND date BETWEEN ${range.from} AND ${range.to}
         AND ${isWanted(wanted)} ORDER BY date`;
-      return (await readRows(snapshot, farmId, RECORDS, inRange)).sort(comparePositions);
+      const json = wanted === 'ledgerFields' ? LEDGER_FIELDS : undefined;
+      return (await readRows(snapshot, farmId, RECORDS, inRange, json)).sort(comparePositions);
     },
   };
 }

@@ -17,6 +17,9 @@ import type { Database } from '../db/database';
 import { readRows, readRowsById, readSetup } from '../farms/read-rows';
 import { readKnownPassages, readLedger } from './checkpoints';
 
+/** Told `deleted_at IS NULL`, PostgreSQL would read all of a farm that it has no statistics on yet. */
+const LISTINGS = sql`animals IS NOT NULL AND num_nulls(deleted_at) = 1`;
+
 export function readAnimalsPage(
   db: Database,
   farmId: string,
@@ -43,7 +46,7 @@ async function readPassages(
 export function readLife(db: Database, farmId: string, id: string, day: Day): Promise<AnimalLife> {
   return readLedger(db, farmId, day, async (source, snapshot) => {
     let passages: Passage[] | undefined;
-    const listing = sql`AND animals IS NOT NULL AND deleted_at IS NULL AND date <= ${day}
+    const listing = sql`AND ${LISTINGS} AND date <= ${day}
       AND strpos(animals, ${id}) > 0`;
     const life = await lifeOf(id, await herdAsAt(source, day), {
       listings: () => readRows(snapshot, farmId, RECORDS, listing),
@@ -82,7 +85,7 @@ export async function readListed(
 
 export async function readToReport(db: Database, farmId: string): Promise<StockRecord[]> {
   const [farm] = await readRows(db, farmId, 'farms');
-  const waiting = sql`AND animals IS NOT NULL AND deleted_at IS NULL AND reported_on IS NULL
+  const waiting = sql`AND ${LISTINGS} AND reported_on IS NULL
     AND kind = ANY(${MOVEMENT_KINDS}::text[]) ORDER BY date, day_order`;
   return farm?.propertyNumber ? readRows(db, farmId, RECORDS, waiting) : [];
 }

@@ -5,7 +5,7 @@ import { type Device, farmSetup, readFarm } from '../device';
 import { readOwedOn } from '../dockets/owed';
 import { readTable } from '../store/rows';
 import { readCheckpoint } from './checkpoints';
-import { readInOrder, readSpan } from './read-records';
+import { readSpan } from './read-records';
 import { readSummaries } from './summaries';
 import { readWanted } from './wanted-records';
 import { readBreeding, readValuesOn } from './year-records';
@@ -16,10 +16,7 @@ export function ledgerSource(device: Device, farmId: string): LedgerSource {
     span: () => readFarm(device, farmId, readSpan),
     checkpoint: (day, extent) =>
       readFarm(device, farmId, (farm) => readCheckpoint(farm, day, undefined, extent)),
-    records: (range, wanted) =>
-      readFarm(device, farmId, (farm) =>
-        wanted ? readWanted(farm, range, wanted) : readInOrder(farm, range),
-      ),
+    records: (range, wanted) => readFarm(device, farmId, (farm) => readWanted(farm, range, wanted)),
     summaries: (range) => readFarm(device, farmId, (farm) => readSummaries(farm, range)),
     animals: () => readFarm(device, farmId, (farm) => readTable(farm, 'animals')),
     owedOn: (day) => readFarm(device, farmId, (farm) => readOwedOn(farm, day)),

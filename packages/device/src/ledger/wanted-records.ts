@@ -4,14 +4,16 @@ import type { StockRecord } from '@stockbook/domain/model/record';
 import type { DayRange } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies } from '../store/sqlite';
-import { LISTINGS } from './read-records';
+import { LISTINGS, readInOrder } from './read-records';
 
 /** In the order that they apply. */
 export async function readWanted(
-  { sql, copy }: FarmCopy,
+  farm: FarmCopy,
   { from, to }: DayRange,
-  wanted: Wanted,
+  wanted?: Wanted,
 ): Promise<StockRecord[]> {
+  if (!wanted || wanted === 'ledgerFields') return readInOrder(farm, { from, to });
+  const { sql, copy } = farm;
   const among =
     wanted === 'listings'
       ? LISTINGS

@@ -1,13 +1,13 @@
 import { destinationOf, placeKey } from '@stockbook/domain/ledger/placement';
+import { ledgerAsAt } from '@stockbook/domain/ledger/source';
 import { isLivestock } from '@stockbook/domain/model/stock-type';
 import { addAmounts, tradingAccount, unvaluedAt } from '@stockbook/domain/reports/trading-account';
 import { valuesAsAt } from '@stockbook/domain/value/values';
 import { addDays, addMonths, type Day, type DayRange } from '@stockbook/domain/values/day';
 import { AGE_UP_NOTE } from '@stockbook/domain/year-end/age-up';
 import { type Device, farmSetup, readFarm } from '../device';
-import { readInOrder } from '../ledger/read-records';
 import { ledgerSource } from '../ledger/source';
-import { balancesForForm } from '../records/balances-before';
+import { readWanted } from '../ledger/wanted-records';
 import { selectValue } from '../store/sqlite';
 
 /** A muster or a valuation this near the year's last day is taken to be for it. */
@@ -62,10 +62,12 @@ export async function yearProgress(
   const near = { from: addDays(year.to, -NEAR_DAYS), to: year.to };
   const account = await tradingAccount(source, year, setup);
   const values = await valuesAsAt(source, year.to);
-  const stocked = (await balancesForForm(device, farmId, year.to)).filter(({ stockTypeId }) =>
-    isLivestock(setup.stockType(stockTypeId)),
+  const stocked = (await ledgerAsAt(source, year.to))
+    .holdings()
+    .filter(({ stockTypeId }) => isLivestock(setup.stockType(stockTypeId)));
+  const lately = await readFarm(device, farmId, (farm) =>
+    readWanted(farm, near, ['count', 'reclass']),
   );
-  const lately = await readFarm(device, farmId, (farm) => readInOrder(farm, near));
   const counted = new Set<string>();
   for (const record of lately) {
     if (record.kind === 'count') counted.add(placeKey(record));

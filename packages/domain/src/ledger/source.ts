@@ -14,8 +14,8 @@ import type { Holding } from './holding';
 import { Ledger, type LedgerObserver } from './ledger';
 import type { Summary } from './summary';
 
-/** Some kinds of record, or those that list animals. */
-export type Wanted = readonly RecordKind[] | 'listings';
+/** Some kinds of record, those that list animals, or all with at least the fields that the ledger reads. */
+export type Wanted = readonly RecordKind[] | 'listings' | 'ledgerFields';
 
 /** A farm's stored records and checkpoints: SQLite on a device, PostgreSQL on the server. */
 export interface LedgerSource {
@@ -81,9 +81,8 @@ export async function ledgerAsAt(
 ): Promise<Ledger> {
   const checkpoint = await source.checkpoint(addDays(day, 1), extent);
   const ledger = new Ledger(checkpoint.holdings);
-  await forEachRecord(source, { from: checkpoint.day, to: day }, (record) => {
-    ledger.apply(record);
-  });
+  const since = { from: checkpoint.day, to: day };
+  await forEachRecord(source, since, (record) => ledger.apply(record), 'ledgerFields');
   return ledger;
 }
 

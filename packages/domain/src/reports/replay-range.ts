@@ -4,22 +4,14 @@ import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { addDays, type DayRange } from '../values/day';
 
-export interface RangeObserver extends LedgerObserver {
-  /** The ledger as the range begins. */
-  opened?(ledger: Ledger): void;
-}
-
-/** Shows the observer everything that happens in the range, and gives the ledger as it ends. */
+/** Gives the ledger as the range ends. The observer may use only the fields that the ledger reads. */
 export async function replayRange(
   source: LedgerSource,
   range: DayRange,
-  observer: RangeObserver,
+  observer: LedgerObserver,
 ): Promise<Ledger> {
   const ledger = await ledgerAsAt(source, addDays(range.from, -1));
-  observer.opened?.(ledger);
-  await forEachRecord(source, range, (record) => {
-    ledger.apply(record, observer);
-  });
+  await forEachRecord(source, range, (record) => ledger.apply(record, observer), 'ledgerFields');
   return ledger;
 }
 
