@@ -41,6 +41,8 @@ export interface ListItemProps extends PropsWithChildren {
 
 /** A title that takes more room than this many letters has its figure under it, not beside it. */
 const LONG_TITLE = 30;
+/** A second line longer than this runs under the figure, where it would wrap beside it. */
+const LONG_DETAIL = 24;
 
 function Words({
   title,
@@ -57,8 +59,7 @@ function Words({
   const styles = useStyles();
   const long = title.length * PixelRatio.getFontScale() > LONG_TITLE;
   const second = detail ? <Text variant="detail">{detail}</Text> : null;
-  // A lone figure stays level with the title, and the second line runs under both.
-  const under = Boolean(figure && detail) && !figureDetail && !across;
+  const under = Boolean(figure) && !figureDetail && !across && Number(detail?.length) > LONG_DETAIL;
   return (
     <View style={styles.words}>
       <View style={styles.line}>
@@ -70,7 +71,12 @@ function Words({
         </View>
         {across && <View style={styles.between}>{children}</View>}
         {(figure ?? value ?? figureDetail) !== undefined && (
-          <View style={[styles.figures, across && styles.last]}>
+          <View
+            style={[
+              styles.figures,
+              across ? styles.last : Boolean(figure) && styles.levelWithTitle,
+            ]}
+          >
             {figure ? (
               <Text variant={minor ? 'label' : 'figure'} colour={colour} align="right">
                 {figure}
@@ -183,6 +189,7 @@ const useStyles = themedStyles((colours) => ({
   first: { flexGrow: 0, flexBasis: '32%' },
   between: { flex: 1, gap: 8 },
   last: { width: 128 },
+  levelWithTitle: { alignSelf: 'flex-start' },
   figures: { maxWidth: '100%', marginLeft: 'auto' },
   chevron: { width: 24, marginHorizontal: -8 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },

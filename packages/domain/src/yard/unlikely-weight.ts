@@ -41,7 +41,7 @@ export function askAboutUnlikelyWeights(
     .filter((reading) => isUnlikelyWeight(reading, setup.stockType(stockTypeId), setup.farm))
     .map(({ now: { animal }, weightMilli }) => ({
       recordId: id,
-      text: `${animalName(animal)} is down as ${showWeight(weightMilli, setup, format) ?? ''}.`,
+      text: `Tag ${animalName(animal)} is down as ${showWeight(weightMilli, setup, format) ?? ''}.`,
     }));
   const question = {
     title: notes.length > 1 ? 'Are these weights right?' : 'Is this weight right?',

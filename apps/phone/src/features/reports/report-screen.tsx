@@ -131,8 +131,12 @@ export function ReportScreen({ name }: { name: ReportName }): ReactElement {
       subtitle={showRange(format, range)}
       scroll={false}
       footer={
-        enabled &&
-        report?.sections.length !== 0 && <ExportButtons of={{ report: name, ...range }} />
+        enabled && (
+          <ExportButtons
+            of={{ report: name, ...range }}
+            variant={report?.sections.length === 0 ? 'secondary' : undefined}
+          />
+        )
       }
     >
       <FlashList

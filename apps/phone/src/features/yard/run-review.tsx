@@ -3,6 +3,7 @@ import { showGain, showWeight } from '@stockbook/domain/animals/words';
 import type { reviewRun, RunReading, YardRun } from '@stockbook/domain/animals/yard-run';
 import { withheldOn } from '@stockbook/domain/ledger/withheld-stock';
 import { describePlace } from '@stockbook/domain/records/describe';
+import { takesStock } from '@stockbook/domain/records/kinds';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { isUnlikelyWeight } from '@stockbook/domain/yard/unlikely-weight';
 import { memo, type ReactElement, useState } from 'react';
@@ -60,7 +61,9 @@ export const RunReview = memo(function RunReview({
       animals: those(({ now }) => withheldOn([now.withheld], date)),
       amiss: true,
     },
-    { title: 'Expected and not seen', animals: review.unseen, amiss: true },
+    takesStock(run.kind)
+      ? { title: 'Staying behind', animals: review.unseen }
+      : { title: 'Expected and not seen', animals: review.unseen, amiss: true },
     { title: 'The book had as gone', animals: those(({ now }) => now.goneOn), amiss: true },
     ...review.elsewhere.map((place) => ({
       title: `The book had as ${describePlace(place, setup)}`,

@@ -42,7 +42,7 @@ test('a slipped weight is asked about before the run is saved', async () => {
   await screen.findByText('35.0 kg');
   await press('Finish');
   await press('Save');
-  expect(await screen.findByText('Yellow 2 is down as 35.0 kg.')).toBeVisible();
+  expect(await screen.findByText('Tag Yellow 2 is down as 35.0 kg.')).toBeVisible();
   expect(await onDisk()).toHaveLength(2);
 });
 
