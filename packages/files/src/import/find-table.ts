@@ -1,6 +1,6 @@
 import { readTag } from '@stockbook/domain/animals/tags';
 import { soundsLike } from '@stockbook/domain/import/stock-words';
-import { filterInSteps } from '@stockbook/domain/values/steps';
+import { filterInSteps, mapInSteps } from '@stockbook/domain/values/steps';
 import {
   type Cell,
   cellsOf,
@@ -109,11 +109,10 @@ export async function findTable(sheet: Sheet): Promise<Table> {
   const coded = await findCodedTable(sheet, top);
   if (coded) return coded;
   // A title such as "Date:, 3 May" has a known word too, but is narrower than the header.
-  const scores = top
-    .slice(0, MOST_TITLE_ROWS)
-    .map(
-      (cells) => countRecognised(cells) * 2 + countStockHeadings(cells) * 2 + filled(cells).length,
-    );
+  const scores = await mapInSteps(
+    top.slice(0, MOST_TITLE_ROWS),
+    (cells) => (countRecognised(cells) + countStockHeadings(cells)) * 2 + filled(cells).length,
+  );
   const headerAt = scores.indexOf(Math.max(...scores));
   const header = top[headerAt] ?? [];
   const bare = headersOfBareTags(header);
