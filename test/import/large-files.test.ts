@@ -177,3 +177,14 @@ test('an import that is cancelled at any point leaves nothing, and can then be m
   expect(cancelAt).toBeGreaterThan(3);
   expect((await figures()).onHand).toMatchObject([{ quantity: 30 }]);
 });
+
+test('lines of dockets count twice towards the limit of rows', async () => {
+  const { device, farmId } = await importingFarm();
+  const text =
+    'Date,Kind,Stock type,Head,Total,Docket\n' +
+    '2026-01-05,Bought,Ewes,1,90,D1\n'.repeat(3) +
+    '2026-01-05,Born,Ewes,1\n'.repeat(249_995);
+  await expect(importFile(device, farmId, strToU8(text))).rejects.toThrow(
+    'over the limit of 250,000 rows, where each line of a docket counts as two',
+  );
+});

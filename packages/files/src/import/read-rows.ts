@@ -5,6 +5,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { dateReadings } from '../sheet/dates';
+import { checkLimit } from '../sheet/limits';
 import { type Cell, cellsOf, someCell } from '../sheet/sheet';
 import { CellReader } from './cell-reader';
 import { hasRowPerAnimal } from './columns/animal-columns';
@@ -115,6 +116,7 @@ export async function readRows(
   };
   const rows = new RowList((index) => recordIn(grid.rows[index] as TableRow, []));
   let above: ImportedRow | undefined;
+  let docketLines = 0;
   const readOne = (row: TableRow, index: number): void => {
     if (meanings.at(entryIn(row)) === LEAVE_OUT) {
       leftOut.push({ row: row.row, message: `You chose to leave “${entryIn(row)}” out.` });
@@ -124,12 +126,16 @@ export async function readRows(
       if (animal) above.animals.push(compacted(animal));
     } else {
       const record = recordIn(row, leftOut);
+      if (record.docket) docketLines++;
       if (!joinAnimal(above, record)) above = rows.add(record, index);
     }
   };
   await forEachInSteps(
     grid.rows,
-    (row, index) => noteRefusal(problems, row.row, () => readOne(row, index)),
+    (row, index) => {
+      noteRefusal(problems, row.row, () => readOne(row, index));
+      checkLimit('rowsAndLines', grid.rows.length + docketLines);
+    },
     onProgress,
   );
   return rows;

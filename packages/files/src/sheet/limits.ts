@@ -4,6 +4,8 @@ import { refuse } from '@stockbook/domain/values/refusal';
 export const SHEET_LIMITS = {
   /** Below the first. */
   rows: 250_000,
+  /** A docket's line takes over twice the memory of another row. */
+  rowsAndLines: 250_000,
   columns: 1000,
   megabytes: 60,
   unpackedMegabytes: 300,
@@ -16,6 +18,7 @@ export const SHEET_LIMITS = {
 
 const COUNTED = {
   rows: 'rows',
+  rowsAndLines: 'rows, where each line of a docket counts as two',
   columns: 'columns',
   megabytes: 'MB',
   rowCharacters: 'characters in a row',
