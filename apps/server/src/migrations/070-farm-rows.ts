@@ -61,6 +61,12 @@ export default `
   ALTER TABLE ledger_checkpoints
     ADD passages text NOT NULL DEFAULT '[]', ADD findings text NOT NULL DEFAULT '[]';
   ALTER TABLE ledger_checkpoints RENAME changes TO summary;
+  -- The usual compression is a quarter of the work of building checkpoints. Not every build has lz4.
+  DO $$ BEGIN
+    EXECUTE 'ALTER TABLE ledger_checkpoints ALTER stocked SET COMPRESSION lz4,
+      ALTER emptied SET COMPRESSION lz4, ALTER summary SET COMPRESSION lz4';
+  EXCEPTION WHEN feature_not_supported OR syntax_error THEN NULL;
+  END $$;
   CREATE INDEX listings ON transactions (farm_id, date) WHERE animals IS NOT NULL;
   ${farmTable(
     'animals',

@@ -6,8 +6,9 @@ import type { Page, PageRequest } from '@stockbook/protocol/sync/routes';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { LAYOUTS } from '../farms/columns';
+import { latestCursor } from '../farms/latest-cursor';
 import { rowJson } from '../farms/read-rows';
-import { latestCursor, requireCursors } from './cursors';
+import { requireCursors } from './cursors';
 
 const MOST_CHANGES_IN_PAGE = 10_000;
 

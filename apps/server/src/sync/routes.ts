@@ -1,12 +1,13 @@
 import type { Cursor } from '@stockbook/protocol/sync/cursor';
 import * as routes from '@stockbook/protocol/sync/routes';
 import type { Database } from '../db/database';
+import { latestCursor } from '../farms/latest-cursor';
 import { readRowsById } from '../farms/read-rows';
 import { readStoredMedia } from '../farms/stored-media';
 import type { FeatureParts } from '../feature';
 import { readOldYears } from '../view/old-years';
 import { inSnapshot } from '../view/snapshot';
-import { latestCursor, requireCursors } from './cursors';
+import { requireCursors } from './cursors';
 import { deleteFarm, forgetDeletion } from './delete-farm';
 import { enrolDevice, passFor, requireFetchRight } from './devices';
 import { planPages, readChanges } from './read-changes';

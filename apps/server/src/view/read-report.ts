@@ -9,6 +9,7 @@ import { readSetup } from '../farms/read-rows';
 import { readLedger } from './checkpoints';
 import { readListings } from './farm-listings';
 import { ledgerSource } from './ledger-source';
+import { recentOrBuilt } from './recent-reports';
 import { inSnapshot } from './snapshot';
 
 export async function readReport(
@@ -31,7 +32,10 @@ export function readReports(
   return readLedger(db, farmId, range.to, async (source, snapshot) => {
     const setup = await readSetup(snapshot, farmId);
     const views: ReportView[] = [];
-    for (const name of names) views.push(await buildReport(name, source, range, setup));
+    for (const name of names) {
+      const build = (): Promise<ReportView> => buildReport(name, source, range, setup);
+      views.push(await recentOrBuilt(snapshot, farmId, [name, range.from, range.to], build));
+    }
     return views;
   });
 }
