@@ -9,7 +9,8 @@ import { ApiError } from '@stockbook/protocol/api-error';
 import { SYNC_LIMITS } from '@stockbook/protocol/sync/limits';
 import { unpackRows } from '@stockbook/protocol/sync/packed-rows';
 import type { Batch, RefusedRow } from '@stockbook/protocol/sync/routes';
-import { LAYOUTS } from '../farms/columns';
+import type { Type } from 'arktype';
+import { perTable } from '../farms/columns';
 import { describeProblems, nestsDeeperThan } from '../http/check-input';
 
 interface CheckedRows {
@@ -30,10 +31,26 @@ function isStorable(value: unknown): boolean {
   return Object.entries(value).every(([key, each]) => isStorable(key) && isStorable(each));
 }
 
+const FIELDS = perTable((table) => {
+  const { props } = TABLES[table].schema;
+  return {
+    schemas: new Map(props.map(({ key, value }): [string, Type] => [key, value as Type])),
+    required: props.flatMap(({ key, kind }): string[] => (kind === 'required' ? [key] : [])),
+  };
+});
+
+/** The same answer as the table's schema, which would look for each of a record's hundred fields. */
+function fitsSchema(table: TableName, sent: unknown): sent is Row {
+  const { schemas, required } = FIELDS[table];
+  const row = Object(sent) as Record<string, unknown>;
+  for (const field in row) if (schemas.get(field)?.allows(row[field]) === false) return false;
+  return required.every((field) => field in row);
+}
+
 /** A schema bounds only the fields that it knows, and lets others through at any depth. */
 function hasOpenParts(table: TableName, row: Record<string, unknown>): boolean {
-  const { fields } = LAYOUTS[table];
-  for (const field in row) if (typeof row[field] === 'object' || !fields.has(field)) return true;
+  const { schemas } = FIELDS[table];
+  for (const field in row) if (typeof row[field] === 'object' || !schemas.has(field)) return true;
   return false;
 }
 
@@ -55,8 +72,7 @@ function limitProblem(table: TableName, row: Row): string | undefined {
 
 /** Why the server will not store this row, if it will not. */
 export function rowProblem(farmId: string, table: TableName, row: unknown): string | undefined {
-  if (!TABLES[table].schema.allows(row))
-    return describeProblems(schemaProblems(TABLES[table].schema, row));
+  if (!fitsSchema(table, row)) return describeProblems(schemaProblems(TABLES[table].schema, row));
   if (table === 'farms' && (row.id !== farmId || row.deletedAt !== undefined)) {
     return 'A backup cannot delete a farm, or change another.';
   }
