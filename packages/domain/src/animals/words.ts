@@ -114,9 +114,10 @@ export function describeEvent(
     format.day(record.date),
     how === 'maybe' && recordTitle(record, setup, format),
     toStockTypeId && `Now ${setup.stockTypeName(toStockTypeId)}`,
-    product ? describeClearDays(record, format) : describePlaces(record, setup),
+    !product && describePlaces(record, setup),
     setup.contact(contactId)?.name,
     how === 'followed' && 'With its mob',
+    product && describeClearDays(record, format),
   ];
   return {
     title: how === 'maybe' ? `${title}, perhaps` : title,

@@ -14,7 +14,7 @@ const GUT_FILL = 0.1;
 
 /** It is more likely a slip than a fact, and worth a look while the animal is still on the scales. */
 export function isUnlikelyWeight(
-  { now, weightMilli, gainMilli = 0 }: RunReading,
+  { now, weightMilli, gainMilli }: RunReading,
   stockType: StockType | undefined,
   farm: Farm,
 ): boolean {
@@ -24,10 +24,13 @@ export function isUnlikelyWeight(
     changePerDay,
   } = usualRange(stockType, farm);
   const weight = toNumber(weightMilli, MILLI);
+  if (weight < least || weight > most) return true;
+  // With no gain, the book's weight is not an earlier one, and may be the slip that this corrects.
+  if (gainMilli === undefined) return false;
   const ratio = weightMilli / (now.weightMilli ?? weightMilli);
   const tooQuick =
     Math.abs(ratio - 1) > GUT_FILL && Math.abs(toNumber(gainMilli, MILLI)) > changePerDay;
-  return weight < least || weight > most || tooQuick || ratio < 1 / 2;
+  return tooQuick || ratio < 1 / 2;
 }
 
 /** One slip among many hardly moves the average, which is all that a record's own check sees. */
