@@ -127,10 +127,14 @@ export function groupFigures(day: Day): (holding: Holding, group: GroupKey) => S
   };
 }
 
-function unnamedFigures({ cohorts, withholding }: Holding, day: Day): StockFigures | undefined {
+function unnamedFigures(
+  { cohorts, withholding }: Holding,
+  day: Day,
+  bandOf: (cohort: Cohort) => number,
+): StockFigures | undefined {
   const unnamed = cohorts.list().filter(({ mob }) => mob === undefined);
   if (unnamed.length === 0) return undefined;
-  const [tally, bandOf] = [new Tally(), ageBandFinder(day)];
+  const tally = new Tally();
   for (const cohort of unnamed) tally.addCohort(cohort, bandOf(cohort));
   const groups = [...new Set(unnamed.map(({ group }) => group))];
   const each =
@@ -167,7 +171,9 @@ export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup
         .named()
         .map(({ mob, group }) => ({ mob, ...figuresOf(holding, group) }));
       const here = { locationId: holding.locationId, ...figures(tally, [holding]) };
-      return mobs.length > 0 ? { ...here, mobs, unnamed: unnamedFigures(holding, day) } : here;
+      return mobs.length > 0
+        ? { ...here, mobs, unnamed: unnamedFigures(holding, day, bandOf) }
+        : here;
     });
     locations.sort((a, b) =>
       compareNames(setup.locationName(a.locationId), setup.locationName(b.locationId)),
