@@ -15,6 +15,7 @@ import { addNamed, deleteNamed, editNamed } from '@stockbook/device/setup/named-
 import { goAhead } from '@stockbook/domain/corrections/question';
 import { isTrade } from '@stockbook/domain/records/kinds';
 import { addDays } from '@stockbook/domain/values/day';
+import { reconcileRecord } from '../support/reconcile-record';
 
 const KINDS = ['purchase', 'purchase', 'sale', 'birth', 'death', 'transfer', 'reclass', 'count'];
 const CONFIRMED = { answer: goAhead };
@@ -101,7 +102,7 @@ export const USER_CHANGES = [
   ['edit on a newer app', 1, editRecord(({ words }) => ({ earTags: [{ eid: words }] }))],
   ['delete', 1, onRow(records.deleteRecord, 'transactions', (row) => !row.deletedAt)],
   ['undo delete', 1, onRow(records.undoDeleteRecord, 'transactions', (row) => row.deletedAt)],
-  ['reconcile', 2, onRow(records.reconcileRecord, 'transactions', (row) => isTrade(row.kind))],
+  ['reconcile', 2, onRow(reconcileRecord, 'transactions', (row) => isTrade(row.kind))],
   ['unreconcile', 1, onRow(records.unreconcileRecord, 'transactions', (row) => row.reconciledAt)],
   ['change setup', 3, changeSetup],
   ['attach', 3, attach],
