@@ -2,8 +2,9 @@ import { describeWhen } from '@stockbook/domain/alarms/agenda';
 import { sumOf } from '@stockbook/domain/values/decimal';
 import { type Format, plural } from '@stockbook/domain/values/format';
 import { countRefused } from '../attention/refused-rows';
+import type { Device } from '../device';
 import { describeWaiting, type MediaInUse, readWaitingMedia } from '../media/waiting-media';
-import type { FarmCopy } from '../store/farm-copy';
+import { type FarmCopy, liveCopies } from '../store/farm-copy';
 import { cappedCount, readFarmSummary } from '../store/farm-summary';
 import type { BackupProgress } from './back-up-farm';
 import { hasWaitingRows } from './outbox';
@@ -128,4 +129,11 @@ export function describeLacking(farms: readonly BackupFacts[], format: Format): 
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** From the store itself, since what screens know of backups may not have loaded yet. */
+export function readLacking({ store, format }: Device): Promise<string> {
+  return store.read(async (sql) =>
+    describeLacking(await Promise.all((await liveCopies(sql)).map(readBackupFacts)), format),
+  );
 }

@@ -1,22 +1,21 @@
 import { signOutEverywhere, signOutHere } from '@stockbook/device/account/session';
-import { describeLacking } from '@stockbook/device/backup/status';
-import { useFormat } from '@/services/device';
+import { readLacking } from '@stockbook/device/backup/status';
+import { useDevice, useFarms } from '@/services/device';
 import { confirm } from '@/ui/confirm';
 import { useBackupStatus } from '../backup/backup-status';
-import { useBackupState } from '../backup/backups-context';
 import { useAccount, useSession } from './session-context';
 
 export function useSignOut(): (where: 'here' | 'everywhere') => Promise<void> {
   const { session } = useSession();
   const { id, email } = useAccount();
-  const { farms } = useBackupState();
+  const device = useDevice();
   const statusOf = useBackupStatus();
-  const lacking = describeLacking(Object.values(farms), useFormat());
-  const reassurance = Object.keys(farms).every((farmId) => statusOf(farmId).state === 'backedUp')
+  const reassurance = useFarms().every(({ farm }) => statusOf(farm.id).state === 'backedUp')
     ? 'Everything on this device is backed up, and will be here when you sign in again.'
     : 'The backup could not be checked just now. Everything will be here when you sign in again.';
 
   return async (where) => {
+    const lacking = await readLacking(device);
     const sure = await confirm({
       title: where === 'here' ? 'Sign out?' : 'Sign out on every phone and browser?',
       message: lacking

@@ -1,8 +1,6 @@
 import { signOutHere } from '@stockbook/device/account/session';
 import { signOutOfWebsite } from '@stockbook/device/account/website-session';
-import { describeLacking, readBackupFacts } from '@stockbook/device/backup/status';
-import type { Device } from '@stockbook/device/device';
-import { liveCopies } from '@stockbook/device/store/farm-copy';
+import { readLacking } from '@stockbook/device/backup/status';
 import type { ReactElement } from 'react';
 import { eraseAccountStorage } from '@/platform/browser/account-storage';
 import { useDevice, useFarms } from '@/services/device';
@@ -14,12 +12,6 @@ import { ListItem } from '@/ui/list-item';
 import { useAccount, useSession } from '../account/session-context';
 import { useSubscriptionGate } from '../account/subscription-gate';
 import { useBackupStatus } from '../backup/backup-status';
-
-function readLacking({ store, format }: Device): Promise<string> {
-  return store.read(async (sql) =>
-    describeLacking(await Promise.all((await liveCopies(sql)).map(readBackupFacts)), format),
-  );
-}
 
 export function RemoveAccount(): ReactElement {
   const [services, device, statusOf] = [useServices(), useDevice(), useBackupStatus()];
