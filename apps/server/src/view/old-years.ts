@@ -3,6 +3,7 @@ import { sumOf } from '@stockbook/domain/values/decimal';
 import type { OldYearsReply, OldYearsRequest } from '@stockbook/protocol/sync/routes';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
+import { savedCheckpoints } from './tables';
 
 /** Any more of the farm's own size, and a poor link would take longer over it than a replay takes. */
 const MOST_SHARE = 0.05;
@@ -24,11 +25,7 @@ export async function readOldYears(
     .executeTakeFirstOrThrow();
   if (farm.last !== fetchedTo || ledgerVersion !== LEDGER_VERSION) return {};
 
-  const saved = snapshot
-    .selectFrom('ledger_checkpoints')
-    .where('farm_id', '=', farmId)
-    .where('ledger_version', '=', LEDGER_VERSION)
-    .orderBy('month');
+  const saved = savedCheckpoints(snapshot, farmId).orderBy('month');
   const sizes = await saved
     .select(['month', TRAIL_SIZE.as('trail'), CHECKPOINT_SIZE.as('checkpoint')])
     .where('month', '<=', day)
