@@ -1,5 +1,5 @@
 import { readFarm } from '@stockbook/device/device';
-import { withRelatedTypes } from '@stockbook/device/ledger/rebuild';
+import { withRelatedTypes } from '@stockbook/device/ledger/related-types';
 import { expect, test } from 'vitest';
 import { taggedFarm } from './support';
 

@@ -14,7 +14,6 @@ import { deletedRowsTakenUp } from '@stockbook/domain/setup/deleted-rows';
 import { inFarmUnits } from '@stockbook/domain/setup/farm-units';
 import { merged } from '@stockbook/domain/values/merged';
 import { refuseAny, schemaProblems } from '@stockbook/domain/values/refusal';
-import type { OnProgress } from '@stockbook/domain/values/steps';
 import { withoutUndefined } from '@stockbook/domain/values/without-undefined';
 import { saysTheSame } from '@stockbook/protocol/sync/conflict';
 import { type Device, readFarmUpdate } from './device';
@@ -42,9 +41,7 @@ export class FarmChange implements FarmCopy {
   readonly sql: Sqlite;
   readonly farmId: string;
   readonly copy: number;
-  /** Told how far the derived stock has got, which after a large change takes a while. */
-  onSettling: OnProgress | undefined;
-  private readonly ledger = new LedgerUpkeep(this);
+  readonly ledger = new LedgerUpkeep(this);
   private readonly written = new Set<TableName>();
 
   constructor(
@@ -169,7 +166,7 @@ export class FarmChange implements FarmCopy {
 
   /** Brings the derived stock up to date, and reads what screens are to be shown. */
   async finish(): Promise<FarmUpdate> {
-    const balances = await this.ledger.settle(this.onSettling);
+    const balances = await this.ledger.settle();
     const today = this.device.today();
     if (!this.device.workingSet.isOpen(this.farmId)) return readFarmUpdate(this, today, []);
     const lists: HeldList[] = SMALL_TABLES.filter((table) => this.written.has(table));

@@ -104,7 +104,7 @@ export async function applyImport(
     const listed = [made, ...((await pastImports(farmId).read(change.sql)) ?? [])];
     if (records.length > 0)
       await pastImports(farmId).write(change.sql, listed.slice(0, IMPORTS_LISTED));
-    change.onSettling = stageOf(options.onProgress, 0.7, 1);
+    change.ledger.onProgress = stageOf(options.onProgress, 0.7, 1);
     return made;
   });
   return (

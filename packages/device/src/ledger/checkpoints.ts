@@ -1,10 +1,13 @@
 import {
   type Checkpoint,
   encodeCheckpoint,
+  type EncodedCheckpoint,
   type Extent,
   loadCheckpoint,
 } from '@stockbook/domain/ledger/checkpoint';
+import { replaceHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import type { Holding } from '@stockbook/domain/ledger/holding';
+import { PlaceSet } from '@stockbook/domain/ledger/place-set';
 import {
   type Day,
   type DayRange,
@@ -54,29 +57,66 @@ export async function readCheckpoint(
   day: Day,
   stockTypeIds?: readonly string[],
   extent?: Extent,
+  places?: PlaceSet,
 ): Promise<Checkpoint> {
   const month = await checkpointMonth(farm, day);
-  return loadCheckpoint(month, extent, (part, from) =>
+  const read = (part: keyof EncodedCheckpoint, from: Day): Promise<{ text: string }[]> =>
     farm.sql.all(
       `SELECT ${part} AS text FROM checkpoints
        WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month BETWEEN ?3 AND ?4 ORDER BY month`,
       [farm.copy, stockTypeFilter(stockTypeIds), from, month],
-    ),
+    );
+  return loadCheckpoint(month, extent, read, places);
+}
+
+type Rows = (EncodedCheckpoint & { stockTypeId: string })[];
+
+function rowsOf(holdings: readonly Holding[], month: Day): Rows {
+  return [...groupBy(holdings, ({ stockTypeId }) => stockTypeId)].map(([stockTypeId, held]) => ({
+    stockTypeId,
+    ...encodeCheckpoint(held, month),
+  }));
+}
+
+async function writeRows({ sql, copy }: FarmCopy, month: Day, rows: Rows): Promise<void> {
+  if (rows.length === 0) return;
+  await sql.run(
+    `REPLACE INTO checkpoints VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}`,
+    rows.flatMap(({ stockTypeId, emptied, stocked }) => [
+      copy,
+      month,
+      stockTypeId,
+      emptied,
+      stocked,
+    ]),
   );
 }
 
-export async function writeCheckpoint(
-  { sql, copy }: FarmCopy,
+export function writeCheckpoint(
+  farm: FarmCopy,
   month: Day,
   holdings: readonly Holding[],
 ): Promise<void> {
-  const byStockType = [...groupBy(holdings, (holding) => holding.stockTypeId)];
-  if (byStockType.length === 0) return;
-  await sql.run(
-    `REPLACE INTO checkpoints VALUES ${byStockType.map(() => '(?, ?, ?, ?, ?)').join()}`,
-    byStockType.flatMap(([stockTypeId, held]) => {
-      const { emptied, stocked } = encodeCheckpoint(held, month);
-      return [copy, month, stockTypeId, emptied, stocked];
-    }),
+  return writeRows(farm, month, rowsOf(holdings, month));
+}
+
+/** Puts these holdings in a stored checkpoint, over any at their places. */
+export async function patchCheckpoint(
+  farm: FarmCopy,
+  month: Day,
+  holdings: readonly Holding[],
+): Promise<void> {
+  const places = new PlaceSet(holdings);
+  const stored = await farm.sql.all<Rows[number]>(
+    `SELECT stock_type_id AS stockTypeId, emptied, stocked FROM checkpoints
+     WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month = ?3`,
+    [farm.copy, stockTypeFilter(places.stockTypeIds()), month],
   );
+  const rows = rowsOf(holdings, month);
+  for (const row of rows) {
+    const was = stored.find(({ stockTypeId }) => stockTypeId === row.stockTypeId);
+    for (const part of ['emptied', 'stocked'] as const)
+      row[part] = replaceHoldings(was?.[part] ?? '[]', places, row[part]);
+  }
+  await writeRows(farm, month, rows);
 }

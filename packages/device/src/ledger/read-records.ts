@@ -4,6 +4,7 @@ import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import type { Day, DayRange } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies, selectValue } from '../store/sqlite';
+import { OF_STOCK_TYPES, stockTypeFilter } from './checkpoints';
 
 const RECORDS = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
 const RECLASSES = `records INDEXED BY reclasses
@@ -48,7 +49,7 @@ export async function readSpan({ sql, copy }: FarmCopy): Promise<DayRange | unde
   return span?.from ? span : undefined;
 }
 
-/** The day order of the last record of `day`, or of the last before `below`. */
+/** The day order of the last record of `day`. */
 export function readLastOrder({ sql, copy }: FarmCopy, day: Day): Promise<number | undefined> {
   const query = `SELECT max(day_order) AS value FROM ${RECORDS} AND date = ?2`;
   return selectValue<number>(sql, query, [copy, day]);
@@ -72,6 +73,16 @@ export function readListingTypes({ sql, copy }: FarmCopy, from: Day): Promise<st
   const query = `SELECT DISTINCT json_quote(stock_type_id) AS body
     FROM ${LISTINGS} AND deleted_at IS NULL AND date >= ?2`;
   return selectBodies(sql, query, [copy, from]);
+}
+
+export function readLastListingDay(
+  { sql, copy }: FarmCopy,
+  from: Day,
+  stockTypeIds?: readonly string[],
+): Promise<Day | undefined> {
+  const query = `SELECT max(date) AS value
+    FROM ${LISTINGS} AND deleted_at IS NULL AND ${OF_STOCK_TYPES} AND date >= ?3`;
+  return selectValue<Day>(sql, query, [copy, stockTypeFilter(stockTypeIds), from]);
 }
 
 /** How many records stand at or after a place in the order. It stops at `most`. */

@@ -29,6 +29,14 @@ export async function readSummaries(
   return new Map(kept.map(({ month, body }) => [month, JSON.parse(body) as Summary]));
 }
 
+export function forgetSummaries({ sql, copy }: FarmCopy, { from, to }: DayRange): Promise<void> {
+  return sql.run('DELETE FROM summaries WHERE copy = ? AND month BETWEEN ? AND ?', [
+    copy,
+    from,
+    to,
+  ]);
+}
+
 /** Keeps the summary of the latest month that has ended and lacks one. False when none can be. */
 export async function summariseNextMonth(farm: FarmCopy): Promise<boolean> {
   const { sql, copy } = farm;

@@ -1,5 +1,5 @@
-import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import { type Balance, balanceOf } from '@stockbook/domain/ledger/balance';
+import type { Aftermath } from '@stockbook/domain/ledger/differences';
 import { comparePositions } from '@stockbook/domain/ledger/placement';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { Outdated } from '@stockbook/domain/ledger/outdated';
@@ -10,9 +10,9 @@ import { startOfMonth } from '@stockbook/domain/values/day';
 import type { OnProgress } from '@stockbook/domain/values/steps';
 import type { FarmCopy } from '../store/farm-copy';
 import { readLedgerMonth } from './checkpoints';
+import { correctLedger } from './correct';
 import { countRecordsFrom } from './read-records';
 import { readHoldingsFor, writeHoldings } from './holdings';
-import { rebuildLedger } from './rebuild';
 import { writeTrail } from './trail';
 
 export interface RowChange<Changed extends Row> {
@@ -25,19 +25,20 @@ const MOST_APPENDED = 50;
 
 /** Collects what one transaction does to the records, then does the least that it calls for. */
 export class LedgerUpkeep extends Outdated {
+  /** Told how far the derived stock has got, which after a large change takes a while. */
+  onProgress: OnProgress | undefined;
+  /** As the check of these changes found it. */
+  aftermath: Aftermath | undefined;
+
   constructor(private readonly farm: FarmCopy) {
     super();
   }
 
   /** Gives the balances that changed, or 'all' when it does not know which. */
-  async settle(onProgress?: OnProgress): Promise<Balance[] | 'all'> {
+  async settle(): Promise<Balance[] | 'all'> {
     if (!this.from) return [];
-    const { versions } = this;
     if (await this.endsLedger()) return this.append();
-    const typeIds = stockTypeIdsOf(versions);
-    const reachesAny = typeIds.has(ALL_LIVESTOCK) || versions.some(({ animals }) => animals);
-    const changedTypeIds = reachesAny ? undefined : typeIds;
-    await rebuildLedger(this.farm, { from: this.from, changedTypeIds, onProgress });
+    await correctLedger(this.farm, this.from, this);
     return 'all';
   }
 

@@ -1,27 +1,15 @@
-import type { Book, History } from '@stockbook/domain/corrections/book';
+import type { Book } from '@stockbook/domain/corrections/book';
 import { mayBeEnteredAgain, mayHaveCovered } from '@stockbook/domain/corrections/ones-treated';
-import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import { comparePositions, type Position } from '@stockbook/domain/ledger/placement';
 import type { RecordKind, StockRecord } from '@stockbook/domain/model/record';
 import type { Setup } from '@stockbook/domain/model/setup';
-import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import {
-  addDays,
-  addMonths,
-  type Day,
-  type DayRange,
-  LAST_DAY,
-  startOfMonth,
-} from '@stockbook/domain/values/day';
+import { addDays, addMonths, type Day, LAST_DAY } from '@stockbook/domain/values/day';
 import type { FarmChange } from '../farm-change';
-import { readCheckpoint } from '../ledger/checkpoints';
-import { countRecordsFrom, readInOrder } from '../ledger/read-records';
-import { readHoldingsFor } from '../ledger/holdings';
-import { withRelatedTypes } from '../ledger/rebuild';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRow, readRows } from '../store/rows';
 import { selectBodies, selectValue } from '../store/sqlite';
+import { historyReader } from './book-history';
 
 const BY_DATE = 'records INDEXED BY records_by_date WHERE copy = ?1 AND deleted_at IS NULL';
 const OPENINGS = `records INDEXED BY openings
@@ -87,56 +75,15 @@ async function readTreatmentsMissingStock(
   return uncovered.concat(later.filter((each) => mayHaveCovered(each, original)));
 }
 
-/** The everyday save comes after every other record, and needs only its own holdings. */
-async function readIfLatest(
-  farm: FarmCopy,
-  first: StockRecord,
-  versions: readonly StockRecord[],
-): Promise<History | undefined> {
-  const reachesFar = versions.some((each) => each.everywhere ?? each.stockTypeId === ALL_LIVESTOCK);
-  if (reachesFar || (await countRecordsFrom(farm, first)) > 0) return undefined;
-  const { holdings } = await readHoldingsFor(farm, versions);
-  return { holdings, records: [] };
-}
-
-async function readSince(
-  farm: FarmCopy,
-  { from: month, to }: DayRange,
-  typeIds: readonly string[],
-): Promise<History> {
-  const related = typeIds.includes(ALL_LIVESTOCK)
-    ? undefined
-    : await withRelatedTypes(farm, month, typeIds, to);
-  const { day, holdings } = await readCheckpoint(farm, month, related);
-  return { holdings, records: await readInOrder(farm, { from: day, to }, related) };
-}
-
 /** For one check, which looks no further than `until`. No record may be written while it is in use. */
 export function openBook(farm: FarmChange, setup: Setup, until = LAST_DAY): Book {
   const { device, sql, copy } = farm;
-  // Each mend that is tried needs the same history again.
-  let kept: { key: string; history: History } | undefined;
-  const history = async (versions: readonly StockRecord[]): Promise<History> => {
-    if (versions.length === 0) return { holdings: [], records: [] };
-    const first = versions.reduce((a, b) => (comparePositions(a, b) <= 0 ? a : b));
-    const latest = await readIfLatest(farm, first, versions);
-    if (latest) return latest;
-    const month = startOfMonth(first.date);
-    const typeIds = [...stockTypeIdsOf(versions)].sort();
-    // The book may have a listed animal under any stock type.
-    if (versions.some(({ animals }) => animals)) typeIds.push(ALL_LIVESTOCK);
-    const key = [month, typeIds].join();
-    if (kept?.key !== key)
-      kept = { key, history: await readSince(farm, { from: month, to: until }, typeIds) };
-    return kept.history;
-  };
-
   return {
     setup,
     format: device.format,
     today: device.today(),
     nowMs: device.now(),
-    history,
+    history: historyReader(farm, until),
     record: (id) => readRow(farm, RECORDS, id),
     animals: (ids) => readRows(farm, 'animals', ids),
     recordsOn: (day, kinds) => readRecordsOn(farm, day, kinds),

@@ -107,6 +107,7 @@ export async function writeChecked(
     onProgress?.(start / changes.length);
     await change.write(RECORDS, changes.slice(start, start + RECORDS_PER_WRITE));
   }
+  change.ledger.aftermath = checked.aftermath;
   const notices = checked.accepted.map((each) => ({
     after: change.version('notices', undefined, { ...each, settled: true }),
   }));

@@ -1,5 +1,5 @@
+import type { QuietMonths, Stretch } from '../ledger/quiet-months';
 import type { Position } from '../ledger/placement';
-import type { Holding } from '../ledger/holding';
 import type { Animal } from '../model/animal';
 import type { RecordKind, StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
@@ -8,10 +8,12 @@ import type { Format } from '../values/format';
 
 export type RecordPatch = Partial<Omit<StockRecord, 'id'>>;
 
-/** Holdings at some point, and the stored records of that stock since, in order. */
-export interface History {
-  holdings: readonly Holding[];
-  records: readonly StockRecord[];
+/** It takes in every changed record, and runs to the last record unless `later` goes on from it. */
+export interface History extends Stretch {
+  later?: QuietMonths & {
+    /** To the last record, from one of the months or else from their end. */
+    rest(from?: Day): Promise<Stretch>;
+  };
 }
 
 /** The stored farm, as the check reads it. No list has deleted records in it. */

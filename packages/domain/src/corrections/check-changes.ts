@@ -1,3 +1,4 @@
+import type { Aftermath } from '../ledger/differences';
 import type { RecordChange } from '../ledger/record-change';
 import { type Problem, refuseAny } from '../values/refusal';
 import { forEachInSteps, pauseIfLong, stageOf } from '../values/steps';
@@ -38,6 +39,8 @@ export interface Checked {
   accepted: Acceptance[];
   /** What that adds to today's stock of a type. */
   gainOf: (stockTypeId: string) => number;
+  /** For the store, which then need not work it out again. */
+  aftermath?: Aftermath;
 }
 
 /** The one check of every write of records. It throws a Refusal, which may be an `Unanswered` question. */
@@ -62,11 +65,12 @@ export async function checkChanges(
       await pauseIfLong(checked);
     }
   }
-  const { before, after } = await check.compare();
+  const { before, after, aftermath } = await check.compare();
   const [was, now] = [before.holdings(), after.holdings()];
   return {
     changes: check.changes,
     accepted: await acceptedBy(check),
     gainOf: (id) => totalOf(now, id) - totalOf(was, id),
+    aftermath,
   };
 }

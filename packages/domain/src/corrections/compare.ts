@@ -1,9 +1,15 @@
 import { balanceEffects } from '../ledger/balances';
 import { groupMeant } from '../ledger/cohort';
-import { decodeHoldings, encodeHoldings } from '../ledger/encode-holdings';
+import {
+  type Aftermath,
+  differencesOf,
+  followDifferences,
+  ledgersOf,
+  type Sides,
+} from '../ledger/differences';
 import { changesLedger, comparePositions, placeKey } from '../ledger/placement';
 import type { Holding } from '../ledger/holding';
-import { Ledger } from '../ledger/ledger';
+import type { Ledger, LedgerObserver } from '../ledger/ledger';
 import type { RecordChange } from '../ledger/record-change';
 import { NONE_WITHHELD } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
@@ -29,24 +35,24 @@ export interface Shortage {
   cause: RecordChange;
 }
 
-/** What one record meets, with and without the changes. A side that lacks the record is absent. */
-export interface Difference {
-  before?: Outcome;
-  after?: Outcome;
-}
+/** What one record meets. A side that lacks the record is absent. */
+type Outcomes = Partial<Sides<Outcome>>;
 
-export interface Comparison {
-  /** By record id: the changed records but for plain additions, and every other that takes, counts, weighs or treats. */
-  outcomes: Map<string, Difference>;
+/** Each ledger is of the stock concerned, after its last record. */
+export interface Comparison extends Sides<Ledger> {
+  /**
+   * By record id: the changed records but for plain additions, and every other that takes, counts,
+   * weighs or treats, if it is in their months or they can alter what it meets.
+   */
+  outcomes: Map<string, Outcomes>;
   /** The changed records whose weight follows on from those animals' own last one. */
   likeLastWeight: Set<StockRecord>;
   shortages: Shortage[];
-  /** The stock concerned, after its last record. */
-  before: Ledger;
-  after: Ledger;
+  /** Of the history's later months, if it has any and there is no shortage. */
+  aftermath?: Aftermath;
 }
 
-type Side = keyof Difference;
+type Side = keyof Outcomes;
 
 interface Step {
   record: StockRecord;
@@ -133,19 +139,14 @@ export async function compareLedgers(
   setup: Setup,
   onProgress?: OnProgress,
 ): Promise<Comparison> {
-  const start = encodeHoldings(history.holdings);
   const comparison: Comparison = {
     outcomes: new Map(),
     likeLastWeight: new Set(),
     shortages: [],
-    before: new Ledger(decodeHoldings(start)),
-    after: new Ledger(decodeHoldings(start)),
+    ...ledgersOf(history.holdings),
   };
-  const turns = await turnsInOrder(history, changes);
-
   const watch = new ShortageWatch(comparison);
-  const take = (turn: Step | RecordChange, index: number): void => {
-    const step = asStep(turn);
+  const take = (step: Step, next?: Step | RecordChange, ofAfter?: LedgerObserver): void => {
     const { record, sides, change } = step;
     const noted = change ?? KINDS[record.kind].effect !== 'in';
     const difference = comparison.outcomes.get(record.id) ?? {
@@ -154,7 +155,7 @@ export async function compareLedgers(
     };
     for (const side of sides) {
       if (noted) difference[side] = outcomeOf(comparison[side], record, setup, !!change);
-      comparison[side].apply(record);
+      comparison[side].apply(record, side === 'after' ? ofAfter : undefined);
     }
     const met = record === change?.after && difference.after;
     const isLikeLast = !!met && isLikeLastWeight(met, setup);
@@ -163,12 +164,31 @@ export async function compareLedgers(
       comparison.outcomes.set(record.id, difference);
     watch.note(step);
     // Both versions of a record that kept its place apply before the balances are compared.
-    const next = turns[index + 1];
     if (!next || comparePositions(record, asStep(next).record) !== 0)
       watch.look(record, difference);
   };
-  await forEachInSteps(turns, take, onProgress);
-  return comparison;
+  const turns = await turnsInOrder(history, changes);
+  await forEachInSteps(turns, (turn, index) => take(asStep(turn), turns[index + 1]), onProgress);
+
+  const { later } = history;
+  if (!later) return comparison;
+  // The mend for a shortage may lower moves that the changes themselves never reach.
+  const isShort = (): boolean => comparison.shortages.length > 0;
+  const aftermath = await followDifferences(
+    later,
+    differencesOf(comparison),
+    (ledgers, record, ofAfter) => {
+      Object.assign(comparison, ledgers);
+      take({ record, sides: BOTH }, undefined, ofAfter);
+    },
+    isShort,
+  );
+  const rest = await later.rest(
+    isShort() ? later.months[aftermath.months.length]?.from : undefined,
+  );
+  Object.assign(comparison, ledgersOf(rest.holdings, aftermath.left));
+  await forEachInSteps(rest.records, (record) => take({ record, sides: BOTH }));
+  return isShort() ? comparison : { ...comparison, aftermath };
 }
 
 class ShortageWatch {
@@ -187,7 +207,7 @@ class ShortageWatch {
     if (this.lastChange && KINDS[record.kind].effect !== 'none') this.applied.push(record);
   }
 
-  look(at: StockRecord, difference: Difference): void {
+  look(at: StockRecord, difference: Outcomes): void {
     const { before, after } = this.comparison;
     const reported = this.comparison.shortages.length;
     for (const record of this.applied.splice(0)) {

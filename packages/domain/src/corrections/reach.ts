@@ -1,10 +1,7 @@
-import { destinationOf, type Place } from '../ledger/placement';
+import { destinationOf, type Reach } from '../ledger/placement';
 import type { StockRecord } from '../model/record';
 import { ALL_LIVESTOCK } from '../model/stock-type';
 import { KINDS } from '../records/kinds';
-
-/** A place, or all those that a treatment reaches. */
-export type Reach = Place & { everywhere?: boolean };
 
 /** A move has two. */
 export function placesOf(record: StockRecord): Reach[] {

@@ -1,9 +1,9 @@
 import { orderBetween } from '../ledger/day-order';
-import { comparePositions, placeKey } from '../ledger/placement';
+import { comparePositions, placeKey, type Reach } from '../ledger/placement';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import type { Day } from '../values/day';
 import type { Check, Mend } from './check';
-import { placesOf, type Reach, touches } from './reach';
+import { placesOf, touches } from './reach';
 
 /** The topic of a record's order at one of its ends. */
 export function orderAt(end: Reach): string {

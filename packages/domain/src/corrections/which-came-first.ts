@@ -1,5 +1,5 @@
 import { isAllTagged, readingsOf } from '../animals/readings';
-import { comparePositions, keepsItsPlace, placeKey } from '../ledger/placement';
+import { comparePositions, keepsItsPlace, placeKey, type Reach } from '../ledger/placement';
 import { RECORD_KINDS, type RecordKind, type StockRecord } from '../model/record';
 import { describePlaces, describeQuantity, recordTitle } from '../records/describe';
 import { KINDS, takesStock } from '../records/kinds';
@@ -9,7 +9,7 @@ import { groupBy } from '../values/group-by';
 import type { Check, Mend, Offer } from './check';
 import { describeCount } from './counts';
 import { coveredBy, goesForMeat, type Outcome, uncoveredBy, withholds } from './outcome';
-import { meets, placesOf, type Reach, touches } from './reach';
+import { meets, placesOf, touches } from './reach';
 import { orderAt, othersOn, placeBefore } from './reorder';
 
 /** The kinds whose result depends on what is there at the time. */

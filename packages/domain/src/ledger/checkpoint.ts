@@ -1,6 +1,7 @@
 import { addMonths, type Day, toDayNumber } from '../values/day';
 import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
+import type { PlaceSet } from './place-set';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
 export const LEDGER_VERSION = 6;
@@ -48,9 +49,10 @@ export async function loadCheckpoint(
   month: Day,
   extent: Extent | undefined,
   read: (part: keyof EncodedCheckpoint, from: Day) => Promise<{ text: string }[]>,
+  places?: PlaceSet,
 ): Promise<Checkpoint> {
   const emptied = extent === 'everHeld' ? await read('emptied', januaryOf(month)) : [];
   // Of two holdings of one place, a `Ledger` takes the later.
   const parts = [...emptied, ...(await read('stocked', month))];
-  return { day: month, holdings: parts.flatMap(({ text }) => decodeHoldings(text)) };
+  return { day: month, holdings: parts.flatMap(({ text }) => decodeHoldings(text, places)) };
 }

@@ -1,6 +1,8 @@
 import { type Cohort, type GroupKey, isMob, mobKey } from './cohort';
 import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
+import type { PlaceSet } from './place-set';
+import type { Place } from './placement';
 import type { Stays } from './stays';
 import { decodeLot, type EncodedLot, encodeLot } from './tagged/lot';
 import type { Weight } from './weight';
@@ -32,22 +34,28 @@ function entriesOf<Value>(map?: Map<GroupKey, Value>): [GroupKey, Value][] {
 }
 
 function encode(holding: Holding): EncodedHolding {
-  const indexes = new Map<Weight | undefined, number>([[undefined, NONE]]);
+  // By value, so that equal holdings are equal text.
+  const indexes = new Map<string, number>();
   const weights: number[] = [];
+  const indexOf = ({ totalMilli, head, dayNumber }: Weight): number => {
+    const key = `${totalMilli} ${head} ${dayNumber}`;
+    if (!indexes.has(key)) indexes.set(key, weights.push(totalMilli, head, dayNumber) / 3 - 1);
+    return indexes.get(key) ?? NONE;
+  };
+  let last: Weight | undefined;
+  let index = NONE;
   const cohorts: (number | string)[] = [];
   for (const cohort of holding.cohorts.list()) {
     const { weight, mob } = cohort;
-    if (weight && !indexes.has(weight)) {
-      indexes.set(weight, indexes.size - 1);
-      weights.push(weight.totalMilli, weight.head, weight.dayNumber);
-    }
+    if (weight !== last) index = weight ? indexOf(weight) : NONE;
+    last = weight;
     cohorts.push(
       cohort.madeOn,
       cohort.ageKnown ? cohort.madeOn - cohort.bornOn : NONE,
       cohort.madeOrder,
       cohort.quantityMilli,
       cohort.arrivedMilli - cohort.quantityMilli,
-      indexes.get(weight) ?? NONE,
+      index,
       mob === undefined ? cohort.group : mobKey('') + mob,
     );
   }
@@ -113,10 +121,14 @@ function decodeWithholding(cohorts: Cohorts, encoded: EncodedWithholding): Withh
   });
 }
 
+function placeOf(encoded: EncodedHolding): Place {
+  return { stockTypeId: encoded[0], locationId: encoded[1] || undefined };
+}
+
 function decode(encoded: EncodedHolding): Holding {
   const [
-    stockTypeId,
-    locationId,
+    ,
+    ,
     quantityMilli,
     stays,
     weights,
@@ -127,7 +139,7 @@ function decode(encoded: EncodedHolding): Holding {
     withholding,
     ...tagged
   ] = encoded;
-  const place = { stockTypeId, locationId: locationId || undefined };
+  const place = placeOf(encoded);
   const cohorts = new Cohorts();
   cohorts.add(
     {
@@ -138,7 +150,7 @@ function decode(encoded: EncodedHolding): Holding {
     false,
   );
   return {
-    stockTypeId,
+    stockTypeId: place.stockTypeId,
     locationId: place.locationId,
     quantityMilli,
     cohorts,
@@ -153,6 +165,16 @@ export function encodeHoldings(holdings: readonly Holding[]): string {
   return JSON.stringify(holdings.map(encode));
 }
 
-export function decodeHoldings(text: string): Holding[] {
-  return (JSON.parse(text) as EncodedHolding[]).map(decode);
+function parse(text: string, wanted?: (place: Place) => boolean): EncodedHolding[] {
+  const all = JSON.parse(text) as EncodedHolding[];
+  return wanted ? all.filter((encoded) => wanted(placeOf(encoded))) : all;
+}
+
+export function decodeHoldings(text: string, places?: PlaceSet): Holding[] {
+  return parse(text, places && ((place) => places.meets(place))).map(decode);
+}
+
+/** Encoded holdings, with `others` instead of those at these places. */
+export function replaceHoldings(text: string, places: PlaceSet, others: string): string {
+  return JSON.stringify(parse(text, (place) => !places.meets(place)).concat(parse(others)));
 }

@@ -8,6 +8,9 @@ export interface Place {
   locationId?: string;
 }
 
+/** A place, or all those that a treatment reaches. */
+export type Reach = Place & { everywhere?: boolean };
+
 /** Where a record stands in the order that records apply in. */
 export interface Position {
   date: Day;

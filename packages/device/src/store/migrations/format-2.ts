@@ -27,6 +27,7 @@ export const FORMAT_2 = `
     quantity_milli INTEGER NOT NULL,
     PRIMARY KEY (copy, topic, date, record_id)
   ) WITHOUT ROWID;
+  CREATE INDEX findings_by_date ON findings (copy, date);
   -- Records made here since a backup last caught up. What is fetched was made without them.
   CREATE TABLE unshared_records (
     copy INTEGER NOT NULL,
