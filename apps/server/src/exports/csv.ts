@@ -53,6 +53,8 @@ export function* reportsCsv(reports: readonly ReportView[]): Generator<string> {
   }
 }
 
+const ROWS_AT_ONCE = 500;
+
 export async function* recordsCsv(
   setup: Setup,
   animals: readonly Animal[],
@@ -61,10 +63,11 @@ export async function* recordsCsv(
 ): AsyncGenerator<string> {
   const { headers, rowsOf } = recordsSheet(setup, animals, { fromFirstRecord, used });
   yield CSV_START + csvLines([headers]);
+  const rows: SheetValue[][] = [];
   for await (const records of batches) {
     // One record may be thousands of rows.
-    if (records.some((record) => record.animals))
-      for (const record of records) yield csvLines(rowsOf(record));
-    else yield csvLines(records.flatMap(rowsOf));
+    for (const record of records)
+      if (rows.push(...rowsOf(record)) >= ROWS_AT_ONCE) yield csvLines(rows.splice(0));
   }
+  yield csvLines(rows);
 }

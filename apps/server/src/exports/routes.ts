@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { isNarrowed } from '@stockbook/domain/records/filter';
 import { PACK, REPORTS } from '@stockbook/domain/reports/catalogue';
 import { requireForwards } from '@stockbook/domain/reports/ranges';
@@ -29,7 +30,10 @@ async function writeExport({
   if (report === 'records') {
     return inSnapshot(db, async (snapshot) => {
       const setup = await readSetup(snapshot, farmId);
-      const batches = walkRecords(snapshot, setup, query, { order: 'asc' });
+      // As a stream, the database finds each batch while the one before is being written.
+      const batches = Readable.from(walkRecords(snapshot, setup, query, { order: 'asc' }), {
+        highWaterMark: 2,
+      });
       if (format !== 'csv') return write(recordsPdf(setup, batches, query, createFormat(locale)));
       const animals = await readRows(snapshot, farmId, 'animals');
       const used = await readUsedFields(snapshot, farmId);

@@ -1,6 +1,6 @@
 import { encodeCheckpoint, LEDGER_VERSION } from '@stockbook/domain/ledger/checkpoint';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { bothObservers } from '@stockbook/domain/ledger/observer';
+import { bothObservers, type LedgerObserver } from '@stockbook/domain/ledger/observer';
 import { buildCheckpoints, type LedgerSource, readingAhead } from '@stockbook/domain/ledger/source';
 import { emptySummary, summaryObserver } from '@stockbook/domain/ledger/summary';
 import type { Passage } from '@stockbook/domain/ledger/tagged/passage';
@@ -111,15 +111,12 @@ async function buildNext(snapshot: Database, farmId: string, day: Day): Promise<
     checkpoints.push({ farm_id: farmId, month, ledger_version: LEDGER_VERSION, ...parts });
     summary = emptySummary();
   };
-  const observer = bothObservers(
-    trail.observer,
-    summaryObserver(() => summary),
-  );
+  const observerOf = (): LedgerObserver => bothObservers(trail.observer, summaryObserver(summary));
   const records = readingAhead(
     (month) => source.records(month, 'ledgerFields'),
     addDays(next.to, -1),
   );
-  await buildCheckpoints(start, next, records, keep, observer);
+  await buildCheckpoints(start, next, records, keep, observerOf);
   return { changeNumber: farm.last_change, checkpoints };
 }
 

@@ -1,6 +1,9 @@
 import type { Checkpoint } from '@stockbook/domain/ledger/checkpoint';
+import type { Holding } from '@stockbook/domain/ledger/holding';
 import type { Ledger } from '@stockbook/domain/ledger/ledger';
+import { bothObservers, type LedgerObserver } from '@stockbook/domain/ledger/observer';
 import { buildCheckpoints, type LedgerSource } from '@stockbook/domain/ledger/source';
+import { emptySummary, type Summary, summaryObserver } from '@stockbook/domain/ledger/summary';
 import { watchTrail } from '@stockbook/domain/ledger/trail';
 import {
   addDays,
@@ -11,6 +14,7 @@ import {
   laterDay,
   startOfMonth,
 } from '@stockbook/domain/values/day';
+import { MapOf } from '@stockbook/domain/values/map-of';
 import type { FarmCopy } from '../store/farm-copy';
 import {
   checkpointGap,
@@ -23,7 +27,7 @@ import {
 } from './checkpoints';
 import { readInOrder, readSpan } from './read-records';
 import { writeHoldings } from './holdings';
-import { forgetSummaries } from './summaries';
+import { firstMonthKept, forgetSummaries, writeSummary } from './summaries';
 import { forgetTrail, writeTrail } from './trail';
 
 interface Rebuild {
@@ -62,16 +66,18 @@ export async function rebuildLedger(
   const gap = await checkpointGap(farm).read(sql);
   const { observer, take } = watchTrail();
   const records: LedgerSource['records'] = (range) => readInOrder(farm, range, typeIds);
-  const ledger = await buildCheckpoints(
-    start,
-    { from: span.from, to: lastMonth },
-    records,
-    (month, held) => {
-      onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
-      return isInGap(gap, month) || writeCheckpoint(farm, month, held);
-    },
-    observer,
-  );
+  const keep = async (month: Day, held: Holding[]): Promise<void> => {
+    onProgress?.(daysBetween(span.from, month) / daysBetween(span.from, lastMonth));
+    if (!isInGap(gap, month)) await writeCheckpoint(farm, month, held);
+  };
+  // A replay of every type gives each month's summary for little more.
+  const summaries = new MapOf<Day, Summary>(emptySummary);
+  const keptFrom = typeIds ? LAST_DAY : firstMonthKept(laterDay(ledgerMonth, lastMonth));
+  const observerOf = (month: Day): LedgerObserver =>
+    month < keptFrom ? observer : bothObservers(observer, summaryObserver(summaries.at(month)));
+  const months = { from: span.from, to: lastMonth };
+  const ledger = await buildCheckpoints(start, months, records, keep, observerOf);
+  for (const [month, summary] of summaries.made) await writeSummary(farm, month, summary);
   if (!until) {
     for (const record of await records({ from: lastMonth, to: span.to }))
       ledger.apply(record, observer);

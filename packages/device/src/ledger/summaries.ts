@@ -29,6 +29,14 @@ export async function readSummaries(
   return new Map(kept.map(({ month, body }) => [month, JSON.parse(body) as Summary]));
 }
 
+export function firstMonthKept(openMonth: Day): Day {
+  return addMonths(openMonth, -MONTHS_KEPT);
+}
+
+export function writeSummary({ sql, copy }: FarmCopy, month: Day, summary: Summary): Promise<void> {
+  return sql.run('INSERT INTO summaries VALUES (?, ?, ?)', [copy, month, JSON.stringify(summary)]);
+}
+
 export function forgetSummaries({ sql, copy }: FarmCopy, { from, to }: DayRange): Promise<void> {
   return sql.run('DELETE FROM summaries WHERE copy = ? AND month BETWEEN ? AND ?', [
     copy,
@@ -45,7 +53,7 @@ export async function summariseNextMonth(farm: FarmCopy): Promise<boolean> {
   const query = 'SELECT json_quote(month) AS body FROM summaries WHERE copy = ?';
   const kept = await selectBodies<Day>(sql, query, [copy]);
   const month = monthsOf({
-    from: laterDay(firstMonth, addMonths(openMonth, -MONTHS_KEPT)),
+    from: laterDay(firstMonth, firstMonthKept(openMonth)),
     to: addDays(openMonth, -1),
   })
     .filter(({ from }) => !kept.includes(from))
@@ -54,12 +62,8 @@ export async function summariseNextMonth(farm: FarmCopy): Promise<boolean> {
 
   const ledger = new Ledger((await readCheckpoint(farm, month.from)).holdings);
   const summary = emptySummary();
-  const observer = summaryObserver(() => summary);
+  const observer = summaryObserver(summary);
   for (const record of await readInOrder(farm, month)) ledger.apply(record, observer);
-  await sql.run('INSERT INTO summaries VALUES (?, ?, ?)', [
-    copy,
-    month.from,
-    JSON.stringify(summary),
-  ]);
+  await writeSummary(farm, month.from, summary);
   return true;
 }

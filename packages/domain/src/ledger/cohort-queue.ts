@@ -1,11 +1,14 @@
 import { multiplyDivide, ONE_MILLI } from '../values/decimal';
-import { type Cohort, compareDrawOrder, isSamePart } from './cohort';
+import { type Cohort, compareDrawOrder, copyOf, isSamePart } from './cohort';
 
 type Take = (cohort: Cohort, quantityMilli: number) => void;
+
+const hasAny = (cohort: Cohort): boolean => cohort.quantityMilli > 0;
 
 /**
  * Cohorts in the order that they are drawn. One that is emptied stays until the whole list is next
  * read, so that taking one animal from thousands shifts none of the others.
+ * Those before `first` are no longer its own.
  */
 export class CohortQueue {
   quantityMilli = 0;
@@ -13,13 +16,47 @@ export class CohortQueue {
   private first = 0;
 
   list(): readonly Cohort[] {
+    this.cohorts = this.cohorts.slice(this.first).filter(hasAny);
     this.first = 0;
-    return (this.cohorts = this.cohorts.filter((cohort) => cohort.quantityMilli > 0));
+    return this.cohorts;
   }
 
   oldest(): Cohort | undefined {
     while (this.cohorts[this.first]?.quantityMilli === 0) this.first++;
     return this.cohorts[this.first];
+  }
+
+  /** Gives up its oldest. Only one that is split is copied. */
+  shift(quantityMilli: number): Cohort[] {
+    const { cohorts } = this;
+    const taken: Cohort[] = [];
+    let wanted = quantityMilli < this.quantityMilli ? quantityMilli : this.quantityMilli;
+    let at = this.first;
+    this.quantityMilli -= wanted;
+    for (; wanted > 0; at++) {
+      const cohort = cohorts[at] as Cohort;
+      const milli = cohort.quantityMilli;
+      if (milli > wanted) {
+        cohort.quantityMilli -= wanted;
+        taken.push(copyOf(cohort, wanted));
+        break;
+      }
+      if (milli > 0) taken.push(cohort);
+      wanted -= milli;
+    }
+    this.first = at;
+    if (this.quantityMilli === 0) this.clear();
+    return taken;
+  }
+
+  /** For a part that a queue with the same cohorts has given up. */
+  follow(part: Cohort): void {
+    if (this.oldest() === part) this.first++;
+  }
+
+  private clear(): void {
+    this.cohorts = [];
+    this.first = 0;
   }
 
   takeOldest(quantityMilli: number, take: Take): void {
@@ -30,7 +67,7 @@ export class CohortQueue {
       if (milli > 0) take(cohort, milli);
       wanted -= milli;
     }
-    if (this.quantityMilli === 0) this.cohorts.length = this.first = 0;
+    if (this.quantityMilli === 0) this.clear();
   }
 
   /** In whole head. Rounding the running total spreads the odd ones evenly over the ages. */
@@ -49,24 +86,23 @@ export class CohortQueue {
 
   /** Of two parts of one cohort, the one here longest stays first. False if it joined one just like it. */
   add(part: Cohort, mayJoin = false): boolean {
-    const { cohorts } = this;
-    this.quantityMilli += part.quantityMilli;
-    let at = this.first;
+    const { cohorts, first } = this;
+    const { bornOn, madeOrder, quantityMilli } = part;
+    this.quantityMilli += quantityMilli;
+    let at = first;
     let end = cohorts.length;
     // The search starts at the youngest, since most arrivals go last.
     for (let probe = end - 1; at < end; probe = (at + end) >> 1) {
-      if (compareDrawOrder(cohorts[probe] ?? part, part) <= 0) at = probe + 1;
+      const other = cohorts[probe] as Cohort;
+      if ((other.bornOn - bornOn || compareDrawOrder(other, part)) <= 0) at = probe + 1;
       else end = probe;
     }
-    while (
-      at > this.first &&
-      cohorts[at - 1]?.quantityMilli === 0 &&
-      cohorts[at - 1]?.madeOrder === part.madeOrder
-    )
-      at--;
-    const before = at > 0 ? cohorts[at - 1] : undefined;
-    if (mayJoin && before?.quantityMilli && isSamePart(before, part)) {
-      before.quantityMilli += part.quantityMilli;
+    for (; at > first; at--) {
+      const before = cohorts[at - 1] as Cohort;
+      if (before.madeOrder !== madeOrder) break;
+      if (before.quantityMilli === 0) continue;
+      if (!mayJoin || !isSamePart(before, part)) break;
+      before.quantityMilli += quantityMilli;
       before.arrivedMilli = Math.max(before.arrivedMilli, part.arrivedMilli);
       return false;
     }

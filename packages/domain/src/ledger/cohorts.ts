@@ -32,6 +32,14 @@ export interface Chosen {
 
 type Queues = Map<GroupKey, CohortQueue>;
 
+/** A mob at a place: how many the book has, and the most that there could truly be. */
+interface MobHere {
+  mob: GroupKey;
+  queue: CohortQueue;
+  listedMilli: number;
+  mostMilli: number;
+}
+
 const NOBODY = new CohortQueue();
 const MOST_COMPARED = 100;
 
@@ -59,7 +67,7 @@ export class Cohorts implements Doubt {
   }
 
   sizeOf(group?: GroupKey): number {
-    return this.queue(group).quantityMilli;
+    return (group === undefined ? this.whole : this.queue(group)).quantityMilli;
   }
 
   /** The most that could truly be here. */
@@ -122,20 +130,12 @@ export class Cohorts implements Doubt {
     const stayingMilli = whole.quantityMilli - leavingMilli;
     const certain = queue !== whole && quantityMilli <= queue.quantityMilli && stayingMilli > 0;
     const guessing = !certain && stayingMilli > 0 && !this.isOneGroup();
-    const mostOfMobs = (this.byMob ?? this.unsure) && this.mostOfMobs();
+    const mobs = (this.byMob ?? this.unsure) && this.mobsHere();
 
-    const cohorts = chosen ? chosen.map((each) => this.lift(each)) : [];
-    const openMilli = quantityMilli - (leavingMilli + stayingMilli - whole.quantityMilli);
-    const take = (cohort: Cohort, milli: number): void => {
-      cohorts.push(copyOf(cohort, milli));
-      this.lessen(cohort, milli);
-    };
-    if (evenMix) queue.takeEvenly(openMilli, take);
-    else queue.takeOldest(openMilli, take);
-    if (whole.quantityMilli > stayingMilli) {
-      whole.takeOldest(whole.quantityMilli - stayingMilli, take);
-      cohorts.sort(compareDrawOrder);
-    }
+    const cohorts =
+      queue === whole && !evenMix && !chosen
+        ? this.takeOldest(quantityMilli)
+        : this.takeFrom(queue, quantityMilli, evenMix, chosen);
 
     const guessedMilli = this.guessedMilli + (guessing ? Math.min(leavingMilli, stayingMilli) : 0);
     this.guessedMilli = Math.min(guessedMilli, stayingMilli);
@@ -144,7 +144,7 @@ export class Cohorts implements Doubt {
       guessedMilli: certain ? 0 : Math.min(guessedMilli, leavingMilli),
       unsure: undefined,
     };
-    if (mostOfMobs) this.doubtMobs(mostOfMobs, taken, certain ? 0 : leavingMilli);
+    if (mobs) this.doubtMobs(mobs, taken, certain ? 0 : leavingMilli);
     return taken;
   }
 
@@ -158,19 +158,56 @@ export class Cohorts implements Doubt {
     let last: Cohort | undefined;
     for (const cohort of this.list(group)) {
       cohort.weight = weight;
-      if (last && isSamePart(last, cohort)) {
+      if (last?.madeOrder === cohort.madeOrder && isSamePart(last, cohort)) {
         last.quantityMilli += cohort.quantityMilli;
         cohort.quantityMilli = 0;
       } else last = cohort;
     }
   }
 
+  private takeOldest(quantityMilli: number): Cohort[] {
+    const cohorts = this.whole.shift(quantityMilli);
+    if (!this.byMob && !this.byArrival) return cohorts;
+    for (const part of cohorts) {
+      if (part.mob === undefined && !this.byArrival) continue;
+      this.queue(part.group).follow(part);
+      this.lessenGroup(part, part.quantityMilli);
+    }
+    return cohorts;
+  }
+
+  private takeFrom(
+    queue: CohortQueue,
+    quantityMilli: number,
+    evenMix?: boolean,
+    chosen: readonly Chosen[] = [],
+  ): Cohort[] {
+    const { whole } = this;
+    const hereMilli = whole.quantityMilli;
+    const openMilli = (): number => quantityMilli - (hereMilli - whole.quantityMilli);
+    const cohorts = chosen.map((each) => this.lift(each));
+    const take = (cohort: Cohort, milli: number): void => {
+      cohorts.push(copyOf(cohort, milli));
+      this.lessen(cohort, milli);
+    };
+    if (evenMix) queue.takeEvenly(openMilli(), take);
+    else queue.takeOldest(openMilli(), take);
+    return openMilli() > 0 && whole.quantityMilli > 0
+      ? cohorts.concat(this.takeOldest(openMilli())).sort(compareDrawOrder)
+      : cohorts;
+  }
+
   private lessen(cohort: Cohort, milli: number): void {
     cohort.quantityMilli -= milli;
     this.whole.quantityMilli -= milli;
+    this.lessenGroup(cohort, milli);
+  }
+
+  private lessenGroup(cohort: Cohort, milli: number): void {
     const queues = cohort.mob === undefined ? this.byArrival : this.byMob;
     if (queues && (this.queue(cohort.group).quantityMilli -= milli) === 0)
       queues.delete(cohort.group);
+    if (this.byMob?.size === 0) this.byMob = undefined;
   }
 
   private isOneGroup(): boolean {
@@ -180,28 +217,36 @@ export class Cohorts implements Doubt {
     );
   }
 
-  private mostOfMobs(): Map<GroupKey, number> {
-    const most = new Map<GroupKey, number>();
-    const note = (_: unknown, mob: GroupKey): unknown => most.set(mob, this.mostOf(mob));
-    this.byMob?.forEach(note);
-    this.unsure?.forEach(note);
-    return most;
+  private mobsHere(): MobHere[] {
+    const hereMilli = this.whole.quantityMilli;
+    const mobs: MobHere[] = [];
+    const { byMob, unsure } = this;
+    byMob?.forEach((queue, mob) => {
+      const listedMilli = queue.quantityMilli;
+      const mostMilli = Math.min(hereMilli, listedMilli + (unsure?.get(mob) ?? 0));
+      mobs.push({ mob, queue, listedMilli, mostMilli });
+    });
+    unsure?.forEach((milli, mob) => {
+      if (!byMob?.has(mob))
+        mobs.push({ mob, queue: NOBODY, listedMilli: 0, mostMilli: Math.min(hereMilli, milli) });
+    });
+    return mobs;
   }
 
   /** As many of a mob as there could have been could have stayed, or be among the `openMilli` that left unnamed. */
-  private doubtMobs(mostBefore: Map<GroupKey, number>, taken: Taken, openMilli: number): void {
-    const gone = new Map<GroupKey, number>();
-    for (const { mob, group, quantityMilli } of taken.cohorts)
-      if (mob !== undefined) gone.set(group, (gone.get(group) ?? 0) + quantityMilli);
+  private doubtMobs(before: readonly MobHere[], taken: Taken, openMilli: number): void {
     this.unsure = undefined;
-    mostBefore.forEach((mostMilli, mob) => {
-      const goneMilli = gone.get(mob) ?? 0;
-      const here =
-        Math.min(mostMilli - (openMilli ? 0 : goneMilli), this.sizeOf()) - this.sizeOf(mob);
+    for (const { mob, queue, listedMilli, mostMilli } of before) {
+      const goneMilli = listedMilli - queue.quantityMilli;
+      const mayStayMilli = Math.min(
+        mostMilli - (openMilli ? 0 : goneMilli),
+        this.whole.quantityMilli,
+      );
+      const here = mayStayMilli - queue.quantityMilli;
       const there = Math.min(mostMilli, openMilli) - goneMilli;
       if (here > 0) (this.unsure ??= new Map()).set(mob, here);
       if (there > 0) (taken.unsure ??= new Map()).set(mob, there);
-    });
+    }
   }
 
   private queue(group: GroupKey | undefined): CohortQueue {

@@ -38,9 +38,12 @@ export class Ledger {
   }
 
   holding({ stockTypeId, locationId }: Place): Holding {
-    const locations = this.locationsOf(stockTypeId);
-    let holding = locations.get(locationId);
-    if (!holding) locations.set(locationId, (holding = emptyHolding(stockTypeId, locationId)));
+    let holding = this.byStockType.get(stockTypeId)?.get(locationId);
+    if (!holding)
+      this.locationsOf(stockTypeId).set(
+        locationId,
+        (holding = emptyHolding(stockTypeId, locationId)),
+      );
     return holding;
   }
 
@@ -121,7 +124,6 @@ export class Ledger {
 
   private applyAt(holding: Holding, record: StockRecord, observer?: LedgerObserver): void {
     const { quantityMilli } = record;
-    const weight = liveWeightOf(record);
     if (holding.tagged) this.follow(holding, record, observer);
     switch (KINDS[record.kind].effect) {
       case 'in':
@@ -129,7 +131,7 @@ export class Ledger {
         if (quantityMilli === 0) break;
         receive(
           holding,
-          { cohorts: [newCohort(record, quantityMilli, weight)], guessedMilli: 0 },
+          { cohorts: [newCohort(record, quantityMilli, liveWeightOf(record))], guessedMilli: 0 },
           quantityMilli,
         );
         break;
@@ -142,8 +144,10 @@ export class Ledger {
       case 'set':
         count(record, holding, observer);
         break;
-      case 'none':
+      case 'none': {
+        const weight = liveWeightOf(record);
         if (weight) weigh(record, holding, weight, observer);
+      }
     }
     noteStay(holding.stays, holding.quantityMilli > 0, record.date);
   }

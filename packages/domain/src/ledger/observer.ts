@@ -38,10 +38,12 @@ export function bothObservers(first: LedgerObserver, second: LedgerObserver): Le
   const both = { ...first } as Listeners;
   for (const [event, listener] of Object.entries(second as Listeners)) {
     const earlier = both[event];
-    both[event] = (...told) => {
-      earlier?.(...told);
-      listener(...told);
-    };
+    both[event] = earlier
+      ? (...told) => {
+          earlier(...told);
+          listener(...told);
+        }
+      : listener;
   }
   return both;
 }

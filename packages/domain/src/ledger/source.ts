@@ -8,6 +8,7 @@ import {
   endOfMonth,
   laterDay,
   monthsOf,
+  startOfMonth,
 } from '../values/day';
 import type { Checkpoint, Extent } from './checkpoint';
 import type { Holding } from './holding';
@@ -92,13 +93,14 @@ export async function buildCheckpoints(
   span: DayRange,
   records: LedgerSource['records'],
   keep: (month: Day, everHeld: Holding[]) => unknown,
-  observer?: LedgerObserver,
+  observerOf?: (month: Day) => LedgerObserver,
 ): Promise<Ledger> {
   const ledger = new Ledger(start.holdings);
   for (const month of monthsOf({
     from: laterDay(start.day, span.from),
     to: addDays(span.to, -1),
   })) {
+    const observer = observerOf?.(startOfMonth(month.from));
     for (const record of await records(month)) ledger.apply(record, observer);
     await keep(addDays(month.to, 1), ledger.everHeld());
   }

@@ -57,9 +57,9 @@ export function emptySummary(): Summary {
 }
 
 /** Adds what it is shown to `summary`. */
-export function summaryObserver(summary: () => Summary): LedgerObserver {
+export function summaryObserver(summary: Summary): LedgerObserver {
   const changesOf = (stockTypeId: string): ChangesOfType =>
-    (summary().changes[stockTypeId] ??= { milliByDay: {}, milliByLine: {} });
+    (summary.changes[stockTypeId] ??= { milliByDay: {}, milliByLine: {} });
   const addToDay = ({ stockTypeId, date }: StockRecord, milli: number): void => {
     const { milliByDay } = changesOf(stockTypeId);
     milliByDay[date] = (milliByDay[date] ?? 0) + milli;
@@ -74,7 +74,7 @@ export function summaryObserver(summary: () => Summary): LedgerObserver {
       addToLine(count.stockTypeId, milli > 0 ? 'found' : 'missing', Math.abs(milli));
     },
     treated({ id }, { stockTypeId, locationId }, meantMilli) {
-      (summary().treated[id] ??= []).push({
+      (summary.treated[id] ??= []).push({
         stockTypeId,
         locationId,
         head: meantMilli / ONE_MILLI,
@@ -82,7 +82,7 @@ export function summaryObserver(summary: () => Summary): LedgerObserver {
     },
     drawn(record, holding, _drawn, gone) {
       const mark = markOf(record, holding, gone);
-      if (mark) summary().marks[record.id] = mark;
+      if (mark) summary.marks[record.id] = mark;
     },
     applied(record) {
       const { kind, stockTypeId, toStockTypeId, quantityMilli } = record;

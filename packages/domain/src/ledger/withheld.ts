@@ -40,27 +40,36 @@ function combineSteps(a: Steps, b: Steps, operation: Operation): Steps {
   }
 }
 
-/** Gives `withheld` itself where nothing changed, which lets later work on it be skipped. */
-function mapSteps(withheld: Withheld, change: (steps: Steps, key: string) => Steps): Withheld {
+/**
+ * Gives `a` itself where nothing changed, which lets later work on it be skipped. With one product,
+ * its steps and its period's are one list, and so are worked out once.
+ */
+function combine<Given>(
+  a: Withheld,
+  b: Withheld,
+  join: (ofA: Steps, ofB: Steps, given: Given) => Steps,
+  given?: Given,
+): Withheld {
   let changed: Record<string, Steps> | undefined;
-  let differs = false;
-  for (const key in withheld) {
-    const steps = change(withheld[key] ?? [], key);
-    differs ||= steps !== withheld[key];
-    if (steps.length > 0) (changed ??= {})[key] = steps;
+  let lastA, lastB;
+  let joined = NO_STEPS;
+  let hasAny = false;
+  for (const key in a) {
+    const ofA = a[key] as Steps;
+    const ofB = b === a ? ofA : (b[key] ?? NO_STEPS);
+    if (ofA !== lastA || ofB !== lastB) joined = join((lastA = ofA), (lastB = ofB), given as Given);
+    hasAny ||= joined.length > 0;
+    if (joined !== ofA) (changed ??= { ...a })[key] = joined;
   }
-  if (!changed) return NONE_WITHHELD;
-  return differs ? changed : withheld;
+  return hasAny ? (changed ? withoutCleared(changed) : a) : NONE_WITHHELD;
 }
 
-/** With one product, its steps and its period's are one list, and so are worked out once. */
-function combine(a: Withheld, b: Withheld, join: (a: Steps, b: Steps) => Steps): Withheld {
-  let last: { ofA: Steps; ofB: Steps; joined: Steps } | undefined;
-  return mapSteps(a, (ofA, key) => {
-    const ofB = b[key] ?? NO_STEPS;
-    if (last?.ofA !== ofA || last.ofB !== ofB) last = { ofA, ofB, joined: join(ofA, ofB) };
-    return last.joined;
-  });
+function withoutCleared(withheld: Withheld): Withheld {
+  for (const key in withheld) {
+    if (withheld[key]?.length === 0)
+      return Object.fromEntries(Object.entries(withheld).filter(([, steps]) => steps.length > 0));
+  }
+  return withheld;
 }
 
 function addSteps(a: Steps, b: Steps): Steps {
@@ -96,30 +105,34 @@ export function lesser(a: Withheld, b: Withheld): Withheld {
   return a === b || a === NONE_WITHHELD ? a : combine(a, b, lesserSteps);
 }
 
+function capSteps(steps: Steps, _: Steps, quantityMilli: number): Steps {
+  if ((steps[0]?.[1] ?? 0) <= quantityMilli) return steps;
+  let at = steps.length - 1;
+  while ((steps[at] as Step)[1] < quantityMilli) at--;
+  const kept = steps.slice(at);
+  const capped = steps[at] as Step;
+  kept[0] = [capped[0], quantityMilli, capped[2]];
+  return kept;
+}
+
 export function atMost(withheld: Withheld, quantityMilli: number): Withheld {
   if (quantityMilli <= 0 || withheld === NONE_WITHHELD) return NONE_WITHHELD;
-  return combine(withheld, withheld, (steps) => {
-    if ((steps[0]?.[1] ?? 0) <= quantityMilli) return steps;
-    let at = steps.length - 1;
-    while ((steps[at] as Step)[1] < quantityMilli) at--;
-    const kept = steps.slice(at);
-    const capped = steps[at] as Step;
-    kept[0] = [capped[0], quantityMilli, capped[2]];
-    return kept;
-  });
+  return combine(withheld, withheld, capSteps, quantityMilli);
 }
 
 /** For animals that turn up beside `sizeMilli` others: whatever all of those could have had. */
 export function sharedByAll(withheld: Withheld, sizeMilli: number, foundMilli: number): Withheld {
-  return mapSteps(withheld, (steps) =>
+  return combine(withheld, withheld, (steps) =>
     combineSteps(steps, [], (milli) => (milli >= sizeMilli ? foundMilli : 0)),
   );
 }
 
+function stepsAfter(steps: Steps, _: Steps, day: Day): Steps {
+  return (steps[0]?.[0] ?? day) > day ? steps : steps.filter(([clearOn]) => clearOn > day);
+}
+
 export function stillOn(withheld: Withheld, day: Day): Withheld {
-  return combine(withheld, withheld, (steps) =>
-    (steps[0]?.[0] ?? day) > day ? steps : steps.filter(([clearOn]) => clearOn > day),
-  );
+  return combine(withheld, withheld, stepsAfter, day);
 }
 
 export function withheldBy(treatment: StockRecord, quantityMilli: number, byTag = false): Withheld {

@@ -3,6 +3,8 @@ import type { Holding } from '../ledger/holding';
 import type { LedgerObserver, Reweighed } from '../ledger/observer';
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
+import type { Setup } from '../model/setup';
+import { isLivestock } from '../model/stock-type';
 import { KINDS, takesStock } from '../records/kinds';
 import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
@@ -13,11 +15,17 @@ import { GainSums, type WeightOf, WeightSeries } from './weight-series';
 class TypeWeights extends WeightSeries {
   readonly mobs = new Map<GroupKey, { mob: string; series: WeightSeries }>();
 
-  ofMob(mob: string): WeightSeries {
-    const named = this.mobs.get(mobKey(mob)) ?? { mob, series: new WeightSeries() };
-    this.mobs.set(mobKey(mob), named);
+  ofMob(mob: string, group = mobKey(mob)): WeightSeries {
+    let named = this.mobs.get(group);
+    if (!named) this.mobs.set(group, (named = { mob, series: new WeightSeries() }));
     return named.series;
   }
+}
+
+/** A gain needs neither other stock nor withholding, which are much of a replay's work. */
+export function bearsOnGain(record: StockRecord, setup: Setup): boolean {
+  if (record.kind === 'treatment') return record.animals !== undefined;
+  return isLivestock(setup.stockType(record.stockTypeId));
 }
 
 /** The gains of drafts from all of a place or from one group, and how many weights came before the first. */
@@ -106,16 +114,15 @@ export class GainPerHead implements LedgerObserver {
     if (!weight) return;
     const ofType = this.byStockType.at(record.stockTypeId);
     ofType.add(weight, of);
-    for (const [mob, parts] of groupBy(
-      cohorts.filter((each) => each.mob),
-      (each) => each.mob ?? '',
-    )) {
+    const named = cohorts.filter((each) => each.mob);
+    if (named.length === 0) return;
+    for (const [mob, parts] of groupBy(named, (each) => each.mob ?? '')) {
       const head = Math.min(
         weight.head,
         Math.ceil(sumOf(parts, (part) => part.quantityMilli) / ONE_MILLI),
       );
       ofType
-        .ofMob(mob)
+        .ofMob(mob, parts[0]?.group)
         .add(
           { ...weight, head, totalMilli: multiplyDivide(weight.totalMilli, head, weight.head) },
           of,
@@ -132,13 +139,20 @@ export class GainPerHead implements LedgerObserver {
   ): Map<WeightSeries, number> {
     const ofType = this.byStockType.at(record.stockTypeId);
     const heads = new Map<WeightSeries, number>();
-    for (const { quantityMilli, weight: previous, mob } of cohorts) {
-      if (!previous || previous.dayNumber < this.firstDayNumber) continue;
-      for (const series of mob ? [ofType, ofType.ofMob(mob)] : [ofType]) {
-        sumsFor(series).addGain(quantityMilli, previous, weight);
-        heads.set(series, (heads.get(series) ?? 0) + quantityMilli);
-      }
-    }
+    const add = (series: WeightSeries, milli: number, previous: Weight): void => {
+      sumsFor(series).addGain(milli, previous, weight);
+      heads.set(series, (heads.get(series) ?? 0) + milli);
+    };
+    // Neighbours were usually last weighed together, and so are compared as one.
+    let runMilli = 0;
+    cohorts.forEach(({ quantityMilli, weight: previous, mob, group }, at) => {
+      if (!previous || previous.dayNumber < this.firstDayNumber) return;
+      if (mob) add(ofType.ofMob(mob, group), quantityMilli, previous);
+      runMilli += quantityMilli;
+      if (cohorts[at + 1]?.weight === previous) return;
+      add(ofType, runMilli, previous);
+      runMilli = 0;
+    });
     return heads;
   }
 

@@ -8,7 +8,7 @@ import { addDays, type DayRange, earlierDay, laterDay, toDayNumber } from '../va
 import { ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
-import { GainPerHead } from './gain-per-head';
+import { bearsOnGain, GainPerHead } from './gain-per-head';
 import { GrazingTally, joinSpells, type PlaceGrazed } from './grazing-tally';
 import { inStockOrder } from './replay-range';
 
@@ -140,12 +140,14 @@ export async function grazingReport(
   for (const holding of ledger.everHeld()) tally.note(holding, start);
   await forEachRecord(source, range, (record) => {
     const { kind, stockTypeId, quantityMilli, fedInId } = record;
-    const theirs = isOwnStock(setup.stockType(stockTypeId)) ? undefined : heads.at(stockTypeId);
-    ledger.apply(record, theirs && gains);
-    const [{ effect }, movement] = [KINDS[kind], MOVEMENTS[kind]];
-    if (theirs && movement) theirs[movement] += quantityMilli / ONE_MILLI;
     if (fedInId)
       fed.at(fedInId).set(stockTypeId, (fed.at(fedInId).get(stockTypeId) ?? 0) + quantityMilli);
+    if (!bearsOnGain(record, setup)) return;
+    const theirs = isOwnStock(setup.stockType(stockTypeId)) ? undefined : heads.at(stockTypeId);
+    ledger.apply(record, theirs && gains);
+    const { effect } = KINDS[kind];
+    const movement = MOVEMENTS[kind];
+    if (theirs && movement) theirs[movement] += quantityMilli / ONE_MILLI;
     if (effect === 'none') return;
     const dayNumber = toDayNumber(record.date);
     tally.note(ledger.holding(record), dayNumber);

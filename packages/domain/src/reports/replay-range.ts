@@ -1,5 +1,6 @@
 import type { Ledger, LedgerObserver } from '../ledger/ledger';
 import { forEachRecord, ledgerAsAt, type LedgerSource } from '../ledger/source';
+import type { StockRecord } from '../model/record';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { addDays, type DayRange } from '../values/day';
@@ -9,9 +10,13 @@ export async function replayRange(
   source: LedgerSource,
   range: DayRange,
   observer: LedgerObserver,
+  matters: (record: StockRecord) => boolean = () => true,
 ): Promise<Ledger> {
   const ledger = await ledgerAsAt(source, addDays(range.from, -1));
-  await forEachRecord(source, range, (record) => ledger.apply(record, observer), 'ledgerFields');
+  const apply = (record: StockRecord): void => {
+    if (matters(record)) ledger.apply(record, observer);
+  };
+  await forEachRecord(source, range, apply, 'ledgerFields');
   return ledger;
 }
 

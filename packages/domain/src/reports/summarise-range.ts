@@ -34,7 +34,7 @@ export async function summariseRange(
       ? undefined
       : (ledger ?? (await ledgerAsAt(source, addDays(month.from, -1))));
     if (!ledger && !visitor) continue;
-    const observer = summaryObserver(() => summary);
+    const observer = summaryObserver(summary);
     for (const record of await source.records(month, ledger ? undefined : visitor?.kinds)) {
       ledger?.apply(record, observer);
       visitor?.visit(record, summary);

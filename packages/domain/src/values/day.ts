@@ -18,9 +18,16 @@ export function localDay(timeMs: number): Day {
   return dayjs(timeMs).format('YYYY-MM-DD');
 }
 
+/** Records come in date order, so the same day is asked for many times running. */
+let lastAsked = { day: FIRST_DAY, dayNumber: 0 };
+
 /** Days since 1970-01-01: the form that loops over records use, since dayjs is too slow there. */
 export function toDayNumber(day: Day): number {
-  return Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8)) / DAY_MS;
+  if (day !== lastAsked.day) {
+    const dayNumber = Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8)) / DAY_MS;
+    lastAsked = { day, dayNumber };
+  }
+  return lastAsked.dayNumber;
 }
 
 export function fromDayNumber(dayNumber: number): Day {

@@ -103,6 +103,7 @@ function plainColumn(field: RecordField, names: Names): Column {
     // A payment that only Xero has told of must outlast the link to it.
     const held =
       field === 'unpaid' || field === 'paidOn' ? paymentOf(record)[field] : record[field];
+    if (held === undefined) return undefined;
     if (described.holds === 'figure') return figure(held as number, DECIMALS[described.unit]);
     if (typeof held !== 'string') return held ? 'yes' : undefined;
     if (described.holds === 'reference') return names[described.table](held);
