@@ -7,7 +7,7 @@ class CopyText {
 }
 
 export function quoteForCopy(text: string): string {
-  return `"${text.replaceAll('"', '""')}"`;
+  return `"${text.includes('"') ? text.replaceAll('"', '""') : text}"`;
 }
 
 /** Adds rows in half the time of an INSERT. `text` is CSV, in which a blank is NULL. */

@@ -54,6 +54,14 @@ export async function beginAdding(db: Database, farmId: string): Promise<number>
   return writeId;
 }
 
+/** Keeps writes out until the transaction ends. False, without waiting, if one is under way. */
+export async function holdOffWrites(db: Database, farmId: string): Promise<boolean> {
+  const { held } = await db
+    .selectNoFrom(sql<boolean>`pg_try_advisory_xact_lock(${lockOf(farmId)})`.as('held'))
+    .executeTakeFirstOrThrow();
+  return held;
+}
+
 /** Whatever `work` puts becomes the farm's next change. It joins `db` if that is a transaction. */
 export async function writeFarm<Result>(
   db: Database,

@@ -48,5 +48,7 @@ export function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (typeof value !== 'object' || value === null) return false;
   if (levels === 0) return true;
   const children: unknown[] = Array.isArray(value) ? value : Object.values(value);
-  return children.some((child) => nestsDeeperThan(levels - 1, child));
+  for (const child of children)
+    if (typeof child === 'object' && nestsDeeperThan(levels - 1, child)) return true;
+  return false;
 }

@@ -47,6 +47,8 @@ export async function createApp(parts: AppSettings): Promise<FastifyInstance> {
     maxAge: 7200,
   });
   await app.register(cookie);
-  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  // Each chunk waits its turn in the event loop, and a batch of rows fits in one of this size.
+  const zlibOptions = { level: 1, chunkSize: 64 * 1024 };
+  await app.register(compress, { encodings: ['gzip'], zlibOptions });
   return app;
 }

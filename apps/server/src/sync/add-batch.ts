@@ -44,9 +44,9 @@ export async function addBatch(
         const changes = sent.map((after) => ({ after }));
         written.set(table, changes);
       }
-      const cursor = await takeChangeNumber(target, size);
       await announceLedgerChange(target, written, farmHooks);
-      return cursor;
+      // Last, since from here to the commit the farm's other batches wait.
+      return takeChangeNumber(target, size);
     });
   } catch (error) {
     const lostRace = error instanceof pg.DatabaseError && LOST_RACE.includes(error.code ?? '');

@@ -32,26 +32,33 @@ function isStorable(value: unknown): boolean {
 }
 
 const FIELDS = perTable((table) => {
-  const { props } = TABLES[table].schema;
+  const props = TABLES[table].schema.props.map(({ key, kind, value }) => ({
+    key: key as string,
+    schema: value as Type,
+    required: Number(kind === 'required'),
+  }));
   return {
-    schemas: new Map(props.map(({ key, value }): [string, Type] => [key, value as Type])),
-    required: props.flatMap(({ key, kind }): string[] => (kind === 'required' ? [key] : [])),
+    byName: new Map(props.map((each) => [each.key, each])),
+    required: sumOf(props, ({ required }) => required),
   };
 });
 
-/** The same answer as the table's schema, which would look for each of a record's hundred fields. */
-function fitsSchema(table: TableName, sent: unknown): sent is Row {
-  const { schemas, required } = FIELDS[table];
+/**
+ * The same answer as the table's schema, which would look for each of a record's hundred fields.
+ * A schema bounds only the plain fields that it knows, so a row with any other is `open`.
+ */
+function fitOf(table: TableName, sent: unknown): 'bounded' | 'open' | undefined {
+  const { byName, required } = FIELDS[table];
   const row = Object(sent) as Record<string, unknown>;
-  for (const field in row) if (schemas.get(field)?.allows(row[field]) === false) return false;
-  return required.every((field) => field in row);
-}
-
-/** A schema bounds only the fields that it knows, and lets others through at any depth. */
-function hasOpenParts(table: TableName, row: Record<string, unknown>): boolean {
-  const { schemas } = FIELDS[table];
-  for (const field in row) if (typeof row[field] === 'object' || !schemas.has(field)) return true;
-  return false;
+  let missing = required;
+  let fit: 'bounded' | 'open' = 'bounded';
+  for (const name in row) {
+    const field = byName.get(name);
+    if (field?.schema.allows(row[name]) === false) return undefined;
+    if (!field || typeof row[name] === 'object') fit = 'open';
+    missing -= field?.required ?? 0;
+  }
+  return missing === 0 ? fit : undefined;
 }
 
 function limitProblem(table: TableName, row: Row): string | undefined {
@@ -71,14 +78,15 @@ function limitProblem(table: TableName, row: Row): string | undefined {
 }
 
 /** Why the server will not store this row, if it will not. */
-export function rowProblem(farmId: string, table: TableName, row: unknown): string | undefined {
-  if (!fitsSchema(table, row)) return describeProblems(schemaProblems(TABLES[table].schema, row));
+export function rowProblem(farmId: string, table: TableName, sent: unknown): string | undefined {
+  const [fit, row] = [fitOf(table, sent), sent as Row];
+  if (!fit) return describeProblems(schemaProblems(TABLES[table].schema, row));
   if (table === 'farms' && (row.id !== farmId || row.deletedAt !== undefined)) {
     return 'A backup cannot delete a farm, or change another.';
   }
   const problems = table === RECORDS ? shapeProblems(row as StockRecord) : [];
   if (problems.length > 0) return describeProblems(problems);
-  return hasOpenParts(table, row) ? limitProblem(table, row) : undefined;
+  return fit === 'open' ? limitProblem(table, row) : undefined;
 }
 
 export function checkRows(farmId: string, rowsByTable: Batch['rows']): CheckedRows {

@@ -6,7 +6,6 @@ import type { Merged } from './merge-rows';
 
 export type Written = Map<TableName, Merged['changes']>;
 
-/** Call it with the farm's row locked, so that listeners see all that came before. */
 export async function announceLedgerChange(
   { db, farmId }: Target,
   written: Written,

@@ -20,6 +20,7 @@ const OF_WRITES = sql`
 interface Range {
   after: number;
   until: number;
+  except?: readonly number[];
 }
 
 interface TableRows {
@@ -31,7 +32,7 @@ interface TableRows {
 export async function planPages(
   db: Database,
   farmId: string,
-  { after, until }: Range,
+  { after, until, except = [] }: Range,
   mostSize: number = SYNC_LIMITS.pageSize,
 ): Promise<{ last: number; size: number }[]> {
   const changes = await db
@@ -43,7 +44,8 @@ export async function planPages(
     .orderBy('change_number')
     .execute();
   const pages: typeof changes = [];
-  for (const { last, size } of changes) {
+  for (const { last, size: stored } of changes) {
+    const size = except.includes(last) ? 0 : stored;
     const page = pages.at(-1);
     if (page && page.size + size <= mostSize) Object.assign(page, { last, size: page.size + size });
     else pages.push({ last, size });
@@ -54,7 +56,7 @@ export async function planPages(
 async function readTables(
   db: Database,
   farmId: string,
-  { after, until }: Range,
+  { after, until, except = [] }: Range,
 ): Promise<TableRows[]> {
   const perTable = TABLE_NAMES.map(
     (table) => sql`
@@ -67,6 +69,7 @@ async function readTables(
     WITH writes AS (
       SELECT write_id FROM farm_changes
       WHERE farm_id = ${farmId} AND change_number > ${after} AND change_number <= ${until}
+        AND change_number <> ALL(${except}::bigint[])
     ) ${sql.join(perTable, sql` UNION ALL `)}`;
   const found = await query.execute(db);
   return found.rows.map(({ table, json }) => ({ table, rows: JSON.parse(json) as Row[] }));
@@ -103,7 +106,7 @@ function partOf(
 export async function readChanges(
   db: Database,
   farmId: string,
-  { cursors, after, afterId = '', until = Infinity, size = Infinity }: PageRequest,
+  { cursors, after, afterId = '', until = Infinity, except, size = Infinity }: PageRequest,
 ): Promise<Page> {
   const mostSize = Math.min(size, SYNC_LIMITS.pageSize);
   const { cursor, whole, tables } = await db
@@ -113,9 +116,11 @@ export async function readChanges(
       await requireCursors(snapshot, farmId, cursors);
       const cursor = await latestCursor(snapshot, farmId);
       const last = Math.min(until, cursor.changeNumber, after + MOST_CHANGES_IN_PAGE);
-      const range = { after, until: afterId ? Math.min(last, after + 1) : last };
+      const range = { after, until: afterId ? Math.min(last, after + 1) : last, except };
       const [whole] = await planPages(snapshot, farmId, range, mostSize);
-      const tables = whole ? await readTables(snapshot, farmId, { after, until: whole.last }) : [];
+      const tables = whole
+        ? await readTables(snapshot, farmId, { ...range, until: whole.last })
+        : [];
       return { cursor, whole: whole ?? { last: after, size: 0 }, tables };
     });
 

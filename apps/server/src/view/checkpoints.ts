@@ -17,6 +17,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
+import { holdOffWrites } from '../farms/farm-write';
 import { farmNotFound } from '../farms/read-rows';
 import { ledgerSource } from './ledger-source';
 import { inSnapshot } from './snapshot';
@@ -135,13 +136,12 @@ async function save(db: Database, farmId: string, built: Built): Promise<boolean
         .values(built.checkpoints)
         .onConflict((conflict) => conflict.doNothing())
         .execute();
+      if (!(await holdOffWrites(transaction, farmId))) throw new FarmChanged();
       await transaction
         .selectFrom('farms')
         .select('id')
         .where('id', '=', farmId)
         .where('last_change', '=', built.changeNumber)
-        .forShare()
-        .skipLocked()
         .executeTakeFirstOrThrow(() => new FarmChanged());
     });
     return true;

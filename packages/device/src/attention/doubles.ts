@@ -4,7 +4,7 @@ import { RECORDS } from '@stockbook/domain/model/tables';
 import { compareWorthKeeping, likenessOf } from '@stockbook/domain/records/doubles';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import type { FarmChange } from '../farm-change';
-import { forgetUnshared, readUnshared } from '../records/unshared';
+import { forgetUnshared, readUnsharedLike } from '../records/unshared';
 import type { FarmCopy } from '../store/farm-copy';
 import { readRows } from '../store/rows';
 import { raiseNotices, readNotices } from './notices';
@@ -20,10 +20,7 @@ export async function noteDoubles(
   change: FarmChange,
   fetched: readonly StockRecord[],
 ): Promise<void> {
-  const unshared = await readUnshared(
-    change,
-    fetched.map(({ date }) => date),
-  );
+  const unshared = await readUnsharedLike(change, fetched);
   if (unshared.length === 0) return;
   const alike = groupBy(unshared, likenessOf);
   const pairs = fetched.flatMap((record) => {

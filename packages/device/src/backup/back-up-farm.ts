@@ -47,6 +47,8 @@ export class FarmBackup {
   private readonly start: Pick<BackupRun, 'id' | 'startedAt' | 'automatic'>;
   private hadSomethingToSend = false;
   private reachedPhotos = false;
+  /** What sending has shown the link to take, which saves fetching from feeling its way again. */
+  private bytesAtOnce: number | undefined;
 
   constructor(
     readonly target: SyncTarget,
@@ -142,7 +144,7 @@ export class FarmBackup {
     };
     report();
     try {
-      await sendOutbox(this.target, async (farm, stored) => {
+      this.bytesAtOnce = await sendOutbox(this.target, async (farm, stored) => {
         this.sent.push(...stored);
         if (this.hadSomethingToSend) await saveRun(farm, this.soFar());
         report();
@@ -164,10 +166,11 @@ export class FarmBackup {
 
   private receive(): Promise<void> {
     this.options.onProgress?.({ step: 'receiving', done: 0 });
-    return receiveChanges(this.target, (counts) => {
+    const onReceived = (counts: TableCount[]): void => {
       this.received.push(...counts);
       this.options.onProgress?.({ step: 'receiving', done: totalOf(rowCounts(this.received)) });
-    });
+    };
+    return receiveChanges(this.target, onReceived, this.bytesAtOnce);
   }
 }
 

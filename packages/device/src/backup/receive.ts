@@ -7,7 +7,7 @@ import { unpackRows } from '@stockbook/protocol/sync/packed-rows';
 import {
   fetchChanges,
   type Page,
-  type Position,
+  type PageRequest,
   type Sender,
 } from '@stockbook/protocol/sync/routes';
 import equal from 'fast-deep-equal';
@@ -21,15 +21,15 @@ import type { TableCount } from './outbox';
 import { readSyncState, senderOf, type SyncState, updateSyncState } from './sync-state';
 import { type Allowance, CHARACTERS_PER_BYTE, Transfer } from './transfer';
 
-export function pageTransfer({ now }: Device, mostAtOnce: number): Transfer {
+export function pageTransfer({ now }: Device, mostAtOnce: number, firstBytes?: number): Transfer {
   const sizes = { mostSize: SYNC_LIMITS.pageSize, fullSize: SYNC_LIMITS.pageSize / 4 };
-  return new Transfer(now, { ...sizes, unitsPerByte: CHARACTERS_PER_BYTE, mostAtOnce });
+  return new Transfer(now, { ...sizes, unitsPerByte: CHARACTERS_PER_BYTE, mostAtOnce }, firstBytes);
 }
 
 export function fetchPage(
   { client, farmId }: SyncTarget,
   sender: Sender,
-  range: Position & { until?: number },
+  range: Omit<PageRequest, keyof Sender | 'size'>,
   { size, timeoutMs }: Allowance,
 ): Promise<Page> {
   const body = { ...senderOf(sender), ...range, size };
@@ -98,17 +98,19 @@ function notePage(farm: FarmCopy, sender: Sender, page: Page): Promise<SyncState
 export async function receiveChanges(
   target: SyncTarget,
   onReceived: (counts: TableCount[]) => void,
+  firstBytes?: number,
 ): Promise<void> {
   const { device, farmId } = target;
   let more = true;
-  await pageTransfer(device, 1).run(async (allowance) => {
+  await pageTransfer(device, 1, firstBytes).run(async (allowance) => {
     if (!more) return undefined;
     const asked = await readFarm(device, farmId, readSyncState);
-    const [nextOwn] = asked.ownChanges;
+    const nextOwn = asked.ownChanges[SYNC_LIMITS.exceptedChanges];
     const range = {
       after: asked.fetchedTo,
       afterId: asked.fetchedToId,
       until: nextOwn && nextOwn - 1,
+      except: asked.ownChanges.slice(0, SYNC_LIMITS.exceptedChanges),
     };
     const page = await fetchPage(target, asked, range, allowance);
     const [counts, state] =

@@ -56,7 +56,7 @@ function storedCounts({ tables }: OutboxBatch, { refused }: BatchReply): TableCo
 }
 
 /** Sends the outbox until it is empty. An entry clears only once the server has stored its row. */
-export function sendOutbox(target: SyncTarget, onStored: OnStored): Promise<void> {
+export function sendOutbox(target: SyncTarget, onStored: OnStored): ReturnType<Transfer['run']> {
   const { device, client, farmId } = target;
   let taken = 0;
 

@@ -31,22 +31,25 @@ type Step = (allowance: Allowance) => Promise<number | undefined>;
 
 /** Moves data in requests that fit the link, and gives up only when none gets through. */
 export class Transfer {
-  private bytesInFlight = FIRST_BYTES;
   private timeoutMs = FIRST_TIMEOUT_MS;
   private readonly done = { requests: 0, bytes: 0 };
 
   constructor(
     private readonly now: () => number,
     private readonly requests: Requests,
+    private bytesInFlight = FIRST_BYTES,
   ) {}
 
-  /** Repeats `step` to the end. `rewind` readies it to make again the requests that were cut. */
-  async run(step: Step, rewind?: () => void): Promise<void> {
+  /**
+   * Repeats `step` to the end, and gives the bytes that the link was found to take at once.
+   * `rewind` readies it to make again the requests that were cut.
+   */
+  async run(step: Step, rewind?: () => void): Promise<number> {
     for (let tries = 0; ; rewind?.()) {
       const before = this.done.requests;
       try {
         await this.runUntilFailure(step);
-        return;
+        return this.bytesInFlight;
       } catch (error) {
         tries = this.done.requests > before ? 0 : tries + 1;
         if (!isLostSignal(error) || tries === MOST_TRIES) throw error;

@@ -29,7 +29,7 @@ export async function uploadMedia(
   const transfer = new Transfer(device.now, PIECES);
   let done = 0;
 
-  function send(mediaId: string, kind: MediaKind, bytes: Uint8Array): Promise<void> {
+  function send(mediaId: string, kind: MediaKind, bytes: Uint8Array): Promise<unknown> {
     let offset = 0;
     return transfer.run(async ({ size, timeoutMs }) => {
       if (offset >= bytes.length) return undefined;

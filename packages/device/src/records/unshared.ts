@@ -23,13 +23,20 @@ export async function hasUnshared({ sql, copy }: FarmCopy): Promise<boolean> {
   );
 }
 
-export async function readUnshared(farm: FarmCopy, days: readonly Day[]): Promise<StockRecord[]> {
-  if (days.length === 0 || !(await hasUnshared(farm))) return [];
+/** Those with the date of one of `others`, and the quantity of one. */
+export async function readUnsharedLike(
+  farm: FarmCopy,
+  others: readonly StockRecord[],
+): Promise<StockRecord[]> {
+  if (others.length === 0 || !(await hasUnshared(farm))) return [];
+  const valuesOf = (field: keyof StockRecord): string =>
+    JSON.stringify([...new Set(others.map((record) => record[field]))]);
   return selectBodies(
     farm.sql,
     `SELECT body FROM records INDEXED BY records_by_date CROSS JOIN unshared_records USING (copy, id)
-     WHERE copy = ? AND deleted_at IS NULL AND date IN (SELECT value FROM json_each(?))`,
-    [farm.copy, JSON.stringify([...new Set(days)])],
+     WHERE copy = ? AND deleted_at IS NULL AND date IN (SELECT value FROM json_each(?))
+       AND body ->> '$.quantityMilli' IN (SELECT value FROM json_each(?))`,
+    [farm.copy, valuesOf('date'), valuesOf('quantityMilli')],
   );
 }
 

@@ -41,7 +41,10 @@ export class Store {
   private constructor(private readonly sql: Sqlite) {}
 
   static async open(sql: Sqlite): Promise<Store> {
-    await sql.exec('PRAGMA page_size = 16384; PRAGMA journal_mode = WAL');
+    // The cache of 16 MB holds a large farm's last few years. The usual 2 MB holds a few months.
+    await sql.exec(
+      'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000',
+    );
     const store = new Store(sql);
     await migrate(sql, (work) => store.write(work));
     return store;

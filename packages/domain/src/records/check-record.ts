@@ -8,6 +8,7 @@ import { ALL_LIVESTOCK, isLivestock, type StockType, unitOf } from '../model/sto
 import { carcassWeightMicro, totalWeightMicro } from '../pricing/price';
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
+import { MapOf } from '../values/map-of';
 import type { Problem } from '../values/refusal';
 import { suitsOwner } from './defaults';
 import { isTrade, KINDS, type RecordKind } from './kinds';
@@ -55,13 +56,19 @@ function checkListed(record: RecordInput, report: Report): void {
     report('animals', 'A record with tags needs one stock type and one location.');
 }
 
+/** The fields that each kind lacks, with their labels. */
+const FOREIGN_FIELDS = new MapOf((kind: RecordKind) => {
+  const described = Object.entries<FieldDescriptions[string]>(RECORD_FIELDS);
+  const foreign = described.filter(([, { kinds }]) => kinds && !kinds.includes(kind));
+  return new Map(foreign.map(([field, { label }]) => [field, label]));
+});
+
 function checkFieldsSuitKind(record: RecordInput, report: Report): void {
-  const described: Partial<FieldDescriptions> = RECORD_FIELDS;
+  const foreign = FOREIGN_FIELDS.at(record.kind);
   for (const field in record) {
-    const { kinds, label } = described[field] ?? {};
-    if (kinds && !kinds.includes(record.kind) && Reflect.get(record, field) !== undefined) {
-      report(field, `“${KINDS[record.kind].label}” has no “${label ?? field}”.`);
-    }
+    const label = foreign.get(field);
+    if (label !== undefined && Reflect.get(record, field) !== undefined)
+      report(field, `“${KINDS[record.kind].label}” has no “${label}”.`);
   }
 }
 

@@ -82,5 +82,5 @@ export function monthsOf({ from, to }: DayRange): DayRange[] {
 export function isDay(text: string): boolean {
   if (!/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text)) return false;
   if (text < FIRST_DAY || text > LAST_DAY) return false;
-  return text.slice(8) <= '28' || fromDayNumber(toDayNumber(text)) === text;
+  return text.slice(8) <= '28' || new Date(toDayNumber(text) * DAY_MS).getUTCDate() > 28;
 }

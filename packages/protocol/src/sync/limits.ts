@@ -8,6 +8,7 @@ export const SYNC_LIMITS = {
   /** Levels of arrays and objects in a row. */
   rowNesting: 8,
   cursors: 16,
+  exceptedChanges: 100,
   /** Characters of JSON in a page, unless the device asks for less. */
   pageSize: 1_000_000,
 } as const;

@@ -89,6 +89,8 @@ export const fetchChanges = route({
   summary: 'A page of the rows written after a change number',
   body: senderSchema.merge(positionSchema).merge({
     'until?': changeNumber,
+    /** Changes to pass over, since the device sent them itself. */
+    'except?': changeNumber.array().atMostLength(SYNC_LIMITS.exceptedChanges),
     /** About how many characters of rows' JSON to give. A page has at least one row. */
     'size?': 'number > 0',
   }),
