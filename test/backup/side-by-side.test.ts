@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { backUpFarm } from '@stockbook/device/backup/back-up-farm';
 import { unpackRows } from '@stockbook/protocol/sync/packed-rows';
 import { deleteBackup, fetchChanges, sendBatch } from '@stockbook/protocol/sync/routes';
+import { viewStock } from '@stockbook/protocol/view';
 import { sql } from 'kysely';
 import { beforeAll, expect, test } from 'vitest';
 import { rowsOnDevice, rowsOnServer } from '../support/backed-up-farm';
@@ -62,6 +64,38 @@ test('a batch that is overtaken is still fetched, and each change holds only its
   const { rows } = await farm.client.call(fetchChanges, { params: farm.params, body });
   expect(new Set(unpackRows(rows.transactions))).toEqual(new Set([slow, later]));
   await farm.backUp();
+  expect(await rowsOnDevice(farm.device, farm.farmId)).toEqual(await farm.stored());
+});
+
+test('no checkpoint is kept from while a batch that outdates it is arriving', async () => {
+  const { client, params, birth, send, race } = await racingFarm();
+  const head = async () =>
+    (await client.call(viewStock, { params, query: { day: '2026-09-30' } })).head;
+  await send([birth()]);
+  // It is held once it has dropped the checkpoints, and before it is numbered.
+  await sql`
+    CREATE TRIGGER hold AFTER DELETE ON ledger_checkpoints EXECUTE FUNCTION hold()`.execute(
+    server.db,
+  );
+  await race([[birth({ date: '2026-04-01' })]], async () => expect(await head()).toBe(21));
+  await sql`DROP TRIGGER hold ON ledger_checkpoints`.execute(server.db);
+  expect(await head()).toBe(22);
+});
+
+test('a phone fetches the changes on both sides of its own in one page, without its own', async () => {
+  const farm = await racingFarm();
+  const [before, after] = [farm.birth(), farm.birth()];
+  await farm.send([before]);
+  await farm.record('2026-09-02', 'death', 1);
+  const pages = [];
+  const call = async (route, input) => {
+    const reply = await farm.client.call(route, input);
+    if (route === sendBatch) await farm.send([after]);
+    if (route === fetchChanges) pages.push(new Set(unpackRows(reply.rows.transactions)));
+    return reply;
+  };
+  await backUpFarm(farm.device, { ...farm.client, call }, farm.farmId);
+  expect(pages).toEqual([new Set([before, after])]);
   expect(await rowsOnDevice(farm.device, farm.farmId)).toEqual(await farm.stored());
 });
 

@@ -73,3 +73,30 @@ test('a whole paddock’s treatment is judged by all its stock, whichever type i
   expect(await readFarm(device, farmId, (farm) => readFindings(farm, 'uncovered', 9))).toEqual([]);
   expect((await asked(remove(ewes))).title).toBe('The treatment would cover nothing');
 });
+
+test('more stock is never refused because the book guessed which ones a later move took', async () => {
+  const { device, farmId, add, move, edit, head, south } = await correctedFarm();
+  const born = await add('2024-09-01', 'birth', 6);
+  await add('2024-10-01', 'birth', 20, { mob: 'Tops' });
+  await move('2025-01-10', 20);
+  await add('2025-07-16', 'sale', 14, { locationId: south, mob: 'Tops' });
+  await add('2026-01-05', 'death', 1);
+
+  expect(await asked(edit(born, { quantityMilli: 7000 }))).toEqual({
+    title: 'The book may have the wrong ones',
+    text: 'The book would have only 13 of Tops at South for the sale of 14 Ewes on 16 Jul 2025. A record before it does not say which ones it took.',
+    choices: ['Save anyway: The rest are taken from the others there.'],
+  });
+  await edit(born, { quantityMilli: 7000 }, 'keep');
+  expect(head()).toEqual({ North: 6, South: 6 });
+  expect(await readFarm(device, farmId, (farm) => readFindings(farm, 'shortfall', 9))).toEqual([]);
+});
+
+test('a mob that could not have had enough still stops the change', async () => {
+  const { add, edit } = await correctedFarm();
+  await add('2024-09-01', 'birth', 6);
+  const tops = await add('2024-10-01', 'birth', 20, { mob: 'Tops' });
+  await add('2025-01-10', 'death', 2);
+  await add('2025-07-16', 'sale', 20, { mob: 'Tops' });
+  await expect(edit(tops, { quantityMilli: 19_000 }, 'keep')).rejects.toThrow('needs at least 20');
+});

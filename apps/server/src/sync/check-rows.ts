@@ -33,12 +33,12 @@ function isStorable(value: unknown): boolean {
 
 const FIELDS = perTable((table) => {
   const props = TABLES[table].schema.props.map(({ key, kind, value }) => ({
-    key: key as string,
+    key,
     schema: value as Type,
     required: Number(kind === 'required'),
   }));
   return {
-    byName: new Map(props.map((each) => [each.key, each])),
+    byName: new Map<string, (typeof props)[number]>(props.map((each) => [each.key, each])),
     required: sumOf(props, ({ required }) => required),
   };
 });

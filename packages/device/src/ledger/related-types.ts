@@ -1,3 +1,4 @@
+import { stockTypeIdsOf } from '@stockbook/domain/corrections/reach';
 import { ANY_LOT } from '@stockbook/domain/ledger/tagged/lot';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { ALL_LIVESTOCK } from '@stockbook/domain/model/stock-type';
@@ -6,12 +7,11 @@ import type { FarmCopy } from '../store/farm-copy';
 import { checkpointMonth } from './checkpoints';
 import { readListingTypes, readReclassPairs } from './read-records';
 
-/** The stock types that these records take from or add to. The book may have a listed animal under any. */
+/** The book may have a listed animal under any stock type. */
 export function typesChangedBy(versions: readonly StockRecord[]): string[] {
-  const ids = new Set<string>();
-  for (const { stockTypeId, toStockTypeId = stockTypeId, animals } of versions)
-    ids.add(stockTypeId).add(animals ? ALL_LIVESTOCK : toStockTypeId);
-  return [...ids].sort();
+  return versions.some(({ animals }) => animals)
+    ? [ALL_LIVESTOCK]
+    : [...stockTypeIdsOf(versions)].sort();
 }
 
 /** A tag can turn up under any type, so a record that lists one may take it from any that has tags. */

@@ -1,6 +1,5 @@
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { RECORDS } from '@stockbook/domain/model/tables';
-import type { Day } from '@stockbook/domain/values/day';
 import type { FarmCopy } from '../store/farm-copy';
 import { selectBodies } from '../store/sqlite';
 

@@ -1,7 +1,8 @@
 import type { Notice } from '../model/notice';
 import type { Check } from './check';
+import { shortByGuess } from './guessed-groups';
 import { findLosses } from './losses';
-import { goesForMeat, uncoveredBy, unansweredMilli } from './outcome';
+import { goesForMeat, lacking, uncoveredBy, unansweredMilli } from './outcome';
 
 export type Acceptance = Pick<Notice, 'topic' | 'rowId' | 'otherId' | 'acceptedMilli'>;
 
@@ -14,6 +15,8 @@ export async function acceptedBy(check: Check): Promise<Acceptance[]> {
     if (acceptedMilli > 0) accepted.push({ topic: 'uncovered', rowId, acceptedMilli });
     for (const { id } of liftedBy) accepted.push({ topic: 'lifted', rowId, otherId: id });
   }
+  for (const short of await shortByGuess(check))
+    accepted.push({ topic: 'shortfall', rowId: short.record.id, acceptedMilli: lacking(short) });
   comparison.outcomes.forEach((sides, rowId) => {
     if (!sides.after || !goesForMeat(sides.after.record)) return;
     const [was = 0, acceptedMilli = 0] = [sides.before, sides.after].map(

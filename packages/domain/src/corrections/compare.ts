@@ -1,5 +1,4 @@
 import { balanceEffects } from '../ledger/balances';
-import { groupMeant } from '../ledger/cohort';
 import {
   type Aftermath,
   differencesOf,
@@ -18,7 +17,7 @@ import { KINDS, takesStock } from '../records/kinds';
 import { sumOf } from '../values/decimal';
 import { filterInSteps, forEachInSteps, type OnProgress, pauseIfLong } from '../values/steps';
 import type { History } from './book';
-import { type Outcome, outcomeOf, uncoveredBy } from './outcome';
+import { lacking, type Outcome, outcomeOf, uncoveredBy } from './outcome';
 import { placesOf } from './reach';
 import { isLikeLastWeight } from './unlikely-weight';
 
@@ -96,13 +95,6 @@ export function totalOf(
   id: string,
 ): number {
   return sumOf(held, (each) => (each.stockTypeId === id ? each.quantityMilli : 0));
-}
-
-/** How many more a record takes than there are of the mob or group that it names. */
-function lacking(outcome: Outcome | undefined): number {
-  if (!outcome || !takesStock(outcome.record.kind)) return 0;
-  const { record, meantMilli } = outcome;
-  return groupMeant(record) ? Math.max(0, record.quantityMilli - meantMilli) : 0;
 }
 
 /** A new record that met nothing that a rule asks about. An import has very many. */

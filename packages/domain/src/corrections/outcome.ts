@@ -7,7 +7,7 @@ import { type Withheld, withheldMilli } from '../ledger/withheld';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
-import { KINDS } from '../records/kinds';
+import { KINDS, takesStock } from '../records/kinds';
 import { type Day, laterDay } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 
@@ -16,6 +16,8 @@ export interface Outcome {
   record: StockRecord;
   /** How many there are of the animals that it means. */
   meantMilli: number;
+  /** Where it takes more than that of a group: whether there could truly be enough, had the book guessed otherwise. */
+  couldBeEnough?: boolean;
   withheld?: WithheldFrom;
   /** The last weight of each part of those animals, for a changed record that weighs them. */
   lastWeights?: (Weight | undefined)[];
@@ -35,6 +37,10 @@ export function outcomeOf(
   );
   const outcome: Outcome = { record, meantMilli, withheld: undefined, lastWeights: undefined };
   if (!isLivestock(setup.stockType(record.stockTypeId))) return outcome;
+  if (meantMilli < record.quantityMilli && takesStock(record.kind)) {
+    const mostMilli = ledger.holding(record).cohorts.mostOf(groupMeant(record));
+    outcome.couldBeEnough = record.quantityMilli <= mostMilli;
+  }
   if (goesForMeat(record) || record.treatedOnes) outcome.withheld = ledger.withheldFrom(record);
   if (isChanged && KINDS[record.kind].effect !== 'in' && liveWeightOf(record)) {
     const lots = ledger.holding(record).cohorts.list(groupMeant(record));
@@ -42,6 +48,13 @@ export function outcomeOf(
       outcome.lastWeights = [...new Set(lots.map(({ weight }) => weight))];
   }
   return outcome;
+}
+
+/** How many more a record takes than there are of the mob or group that it names. */
+export function lacking(outcome: Outcome | undefined): number {
+  if (!outcome || !takesStock(outcome.record.kind)) return 0;
+  const { record, meantMilli } = outcome;
+  return groupMeant(record) ? Math.max(0, record.quantityMilli - meantMilli) : 0;
 }
 
 /** A sale or a home kill, where the stock is livestock. */

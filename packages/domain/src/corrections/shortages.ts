@@ -8,6 +8,7 @@ import { atPlace } from '../records/name-record';
 import { type Problem, Refusal } from '../values/refusal';
 import type { Check, Mend } from './check';
 import type { Comparison, Shortage } from './compare';
+import { askAboutGuesses, shortByGuess } from './guessed-groups';
 import { withQuantity } from './patches';
 
 /** Each change's worst shortage at each place, less what earlier changes had already left short. */
@@ -85,6 +86,11 @@ export async function refuseShortages(check: Check): Promise<void> {
   const mend = lowerWholeMoves(check, comparison);
   const [first, ...later] = mend;
   if (!first?.record || !(await check.fits(mend))) {
+    const guessed = await shortByGuess(check);
+    if (guessed.length === comparison.shortages.length) {
+      askAboutGuesses(check, guessed);
+      return;
+    }
     const problem = (shortage: Shortage): Problem => ({
       field: 'quantityMilli',
       message: describe(check, shortage),

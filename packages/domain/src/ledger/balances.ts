@@ -34,6 +34,11 @@ export class Balances {
     return this.byPlace.get(place) ?? 0;
   }
 
+  /** As a `Ledger` has it, for a record that names no group. */
+  meantBy(place: Place): number {
+    return this.at(placeKey(place));
+  }
+
   /** Gives the places that it touched. */
   apply(record: RecordInput): string[] {
     if (record.kind === 'count' && groupMeant(record)) return [];

@@ -59,7 +59,7 @@ function checkListed(record: RecordInput, report: Report): void {
 /** The fields that each kind lacks, with their labels. */
 const FOREIGN_FIELDS = new MapOf((kind: RecordKind) => {
   const described = Object.entries<FieldDescriptions[string]>(RECORD_FIELDS);
-  const foreign = described.filter(([, { kinds }]) => kinds && !kinds.includes(kind));
+  const foreign = described.filter(([, { kinds }]) => !kinds.includes(kind));
   return new Map(foreign.map(([field, { label }]) => [field, label]));
 });
 

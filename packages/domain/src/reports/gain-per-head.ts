@@ -5,7 +5,7 @@ import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
-import { KINDS, takesStock } from '../records/kinds';
+import { KINDS, onlyWithholds, takesStock } from '../records/kinds';
 import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
@@ -22,10 +22,8 @@ class TypeWeights extends WeightSeries {
   }
 }
 
-/** A gain needs neither other stock nor withholding, which are much of a replay's work. */
 export function bearsOnGain(record: StockRecord, setup: Setup): boolean {
-  if (record.kind === 'treatment') return record.animals !== undefined;
-  return isLivestock(setup.stockType(record.stockTypeId));
+  return !onlyWithholds(record) && isLivestock(setup.stockType(record.stockTypeId));
 }
 
 /** The gains of drafts from all of a place or from one group, and how many weights came before the first. */

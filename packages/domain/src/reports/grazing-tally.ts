@@ -32,7 +32,7 @@ export class GrazingTally {
     const { head, since, spells } = place;
     if (head > 0 && dayNumber > since) {
       place.headDays += head * (dayNumber - since);
-      extend(spells, [since, dayNumber]);
+      extend(spells, since, dayNumber);
     }
     place.head = quantityMilli / ONE_MILLI;
     place.since = dayNumber;
@@ -45,7 +45,7 @@ export class GrazingTally {
   }
 }
 
-function extend(spells: Spell[], [start, end]: Spell): void {
+function extend(spells: Spell[], start: number, end: number): void {
   const last = spells[spells.length - 1];
   if (last && last[1] >= start) last[1] = Math.max(last[1], end);
   else spells.push([start, end]);
@@ -54,6 +54,6 @@ function extend(spells: Spell[], [start, end]: Spell): void {
 /** The times when any of them was grazing. */
 export function joinSpells(spells: readonly Spell[]): Spell[] {
   const joined: Spell[] = [];
-  for (const spell of [...spells].sort((a, b) => a[0] - b[0])) extend(joined, spell);
+  for (const spell of [...spells].sort((a, b) => a[0] - b[0])) extend(joined, spell[0], spell[1]);
   return joined;
 }

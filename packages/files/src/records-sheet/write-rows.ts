@@ -50,15 +50,17 @@ export function recordsSheet(
   const repeated = columns.map(({ header }) => ON_EVERY_ROW.includes(header));
   const byId = new Map<string | undefined, Animal>(animals.map((animal) => [animal.id, animal]));
   const ofAnimal = animals.length > 0 ? animalColumns(setup, byId) : [];
+  const noAnimal = ofAnimal.map(() => undefined);
   return {
     headers: [...columns.map(({ header }) => header), ...ofAnimal.map(([header]) => header)],
     rowsOf(record) {
       const first = columns.map(({ value }) => value(record));
+      if (!record.animals) return [first.concat(noAnimal)];
       const listed = readingsOf(record).flatMap((reading) => {
         const animal = byId.get(reading.id);
         return animal ? [ofAnimal.map(([, value]) => value(animal, reading))] : [];
       });
-      if (listed.length === 0) return [first.concat(ofAnimal.map(() => undefined))];
+      if (listed.length === 0) listed.push(noAnimal);
       const later = first.map((value, at) => (repeated[at] ? value : undefined));
       return listed.map((cells, at) => (at === 0 ? first : later).concat(cells));
     },

@@ -1,6 +1,7 @@
 import { docketIdOf } from '@stockbook/domain/dockets/docket';
 import { paymentOf } from '@stockbook/domain/dockets/payment';
 import { looseKey } from '@stockbook/domain/import/name-keys';
+import { Balances } from '@stockbook/domain/ledger/balances';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import { IMPLICIT_PLACE } from '@stockbook/domain/model/location';
 import {
@@ -19,7 +20,7 @@ import {
   typedFeesCents,
   typedTotalCents,
 } from '@stockbook/domain/pricing/price';
-import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
+import { KINDS, onlyWithholds, takesStock } from '@stockbook/domain/records/kinds';
 import { CENTS, E4, MILLI, sumOf, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
@@ -88,11 +89,13 @@ function namesApart(
 }
 
 /** Phones that were apart can take more than there was. Import refuses such a row unless it says so. */
-function shortfallMarks(): SheetColumn['value'] {
-  const ledger = new Ledger();
+function shortfallMarks(used?: ReadonlySet<string>): SheetColumn['value'] {
+  // Only a record that names a group needs cohorts, which take several times the work.
+  const namesGroups = ['mob', 'groupId'].some((field) => used?.has(field) ?? true);
+  const book = namesGroups ? new Ledger() : new Balances();
   return (record) => {
-    const isShort = takesStock(record.kind) && ledger.meantBy(record) < record.quantityMilli;
-    ledger.apply(record);
+    const isShort = takesStock(record.kind) && book.meantBy(record) < record.quantityMilli;
+    if (!onlyWithholds(record)) book.apply(record);
     return isShort ? 'yes' : undefined;
   };
 }
@@ -222,7 +225,7 @@ export function recordsSheetColumns(
     return columns.map(([header, value]) => ({ header, value, field }));
   });
   const others: Column[] = [
-    ['Left a shortfall', fromFirstRecord ? shortfallMarks() : () => undefined],
+    ['Left a shortfall', fromFirstRecord ? shortfallMarks(used) : () => undefined],
     ['Id', (record) => record.id],
     ...setupColumns(setup, names),
   ];

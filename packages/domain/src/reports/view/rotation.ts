@@ -15,8 +15,9 @@ type Spells = Rotation['paddocks'][number]['spells'];
 function spellsOf(steps: Uint8Array, stepDays: number, days: number): Spells {
   const spells: Spells = [];
   steps.forEach((bits, at) => {
-    const [last, end] = [spells[spells.length - 1], Math.min(days, (at + 1) * stepDays)];
     if (bits === 0) return;
+    const last = spells[spells.length - 1];
+    const end = Math.min(days, (at + 1) * stepDays);
     if (last && bits === steps[at - 1]) last.end = end;
     else {
       const by = [...TONES.keys()].filter((entry) => bits & (1 << entry));
