@@ -55,7 +55,7 @@ export function isOwnLivestock(stockType: StockType | undefined): boolean {
 
 /** The unit that marks livestock in a records sheet, so no other stock may have it. */
 export function meansHead(unit: string): boolean {
-  return /^(heads?|hds?)\.?$/i.test(unit.normalize('NFKC').trim());
+  return unit === 'head' || /^(heads?|hds?)\.?$/i.test(unit.normalize('NFKC').trim());
 }
 
 export function unitOf(stockType: Pick<StockType, 'category' | 'unit'> | undefined): string {

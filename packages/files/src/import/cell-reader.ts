@@ -3,8 +3,8 @@ import type { Day } from '@stockbook/domain/values/day';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
 import { refuse } from '@stockbook/domain/values/refusal';
-import { FORMULA_ERROR, isTextLike, NOTHING } from '../sheet/sheet';
-import { FEE_FIELDS, type Field, labelOf } from './fields';
+import { FORMULA_ERROR, isTextLike, NOTHING, wordsOf } from '../sheet/sheet';
+import { FEE_FIELDS, type Field, labelOf, PLAIN_COLUMNS } from './fields';
 import type { Notation } from './notation';
 import type { Column, TableRow } from './table';
 import { type Units, unitsIn } from './units';
@@ -17,12 +17,18 @@ export interface Figure extends Units {
   written: string;
 }
 
+const NO_COLUMNS: readonly Column[] = [];
+
 /** Reads a row's cells by field. A refusal names the field at fault. */
 export class CellReader {
   readonly customColumns: readonly Column[];
+  /** Those that the file has. */
+  readonly plainColumns: typeof PLAIN_COLUMNS;
   private readonly byField: Map<Field | undefined, Column[]>;
   /** One copy of each, however many rows have it. */
   readonly names = new MapOf((name: string) => name);
+  /** What a name such as “kg” or “Live” says. */
+  readonly unitsOf = new MapOf((name: string) => unitsIn(wordsOf(name)));
 
   constructor(
     readonly columns: readonly Column[],
@@ -30,6 +36,7 @@ export class CellReader {
   ) {
     this.customColumns = columns.filter(({ custom }) => custom);
     this.byField = groupBy(columns, ({ field }) => field);
+    this.plainColumns = PLAIN_COLUMNS.filter(({ column }) => this.byField.has(column));
   }
 
   texts(row: TableRow, field: Field): string[] {
@@ -38,15 +45,23 @@ export class CellReader {
   }
 
   text(row: TableRow, field: Field): string | undefined {
-    return this.texts(row, field)[0];
+    const columns = this.byField.get(field) ?? NO_COLUMNS;
+    // With no list made, since every row is asked for dozens of fields that it does not have.
+    for (let at = 0; at < columns.length; at++) {
+      const cell = row.cell((columns[at] as Column).index);
+      if (cell !== '') return String(cell);
+    }
+    return undefined;
   }
 
   /** A dash is no name, except in an export, where it is one that the user chose. */
   name(row: TableRow, field: Field): string | undefined {
+    const first = this.text(row, field);
+    const known = first && this.names.made.get(first);
+    if (!first || known) return known;
     const texts = this.texts(row, field);
     const name = texts.find((text) => !NOTHING.test(text));
-    if (texts.length === 0 || (name && !FORMULA_ERROR.test(name)))
-      return name && this.names.at(name);
+    if (name && !FORMULA_ERROR.test(name)) return this.names.at(name);
     if (id.allows(this.text(row, 'id'))) return texts[0];
     return name && refuse(field, `${labelOf(field)} shows the spreadsheet error ${name}.`);
   }
@@ -65,14 +80,15 @@ export class CellReader {
   figureIn(row: TableRow, column: Column): Figure | undefined {
     const cell = row.cell(column.index);
     if (cell === '' || isTextLike(cell, NOTHING)) return undefined;
-    const value = this.notation.numbers.value(cell);
+    const readings = this.notation.numbers.see(cell);
+    const value = this.notation.numbers.choose(readings);
     if (value === undefined || !(Math.abs(value) < 1e15)) {
       const fault = String(cell).startsWith('=')
         ? 'is a formula with no result. Open the file in a spreadsheet and save it again'
         : 'is not a number';
       refuse(column.field ?? '', `${column.header} “${cell}” ${fault}.`);
     }
-    const written = this.notation.numbers.see(cell).unit;
+    const written = readings.unit;
     const own = unitsIn(written);
     const { weight, money, currency, basis } = column.units;
     return {
@@ -97,6 +113,7 @@ export class CellReader {
   }
 
   figures(row: TableRow, field: Field): Figure[] {
+    if (!this.text(row, field)) return [];
     const figures = this.signedFigures(row, field);
     if (!FEE_FIELDS.includes(field)) figures.forEach(refuseBelowZero);
     return figures;

@@ -15,11 +15,10 @@ export const YES = /^(yes|y|true|1|x|✓)$/i;
 function readCell(
   reader: CellReader,
   row: TableRow,
-  plain: (typeof PLAIN_COLUMNS)[number],
+  plain: (typeof reader.plainColumns)[number],
 ): string | number | true | undefined {
   const { column, label } = plain;
-  const texts = reader.texts(row, column);
-  const [text] = texts;
+  const text = reader.text(row, column);
   if (!text) return undefined;
   switch (plain.holds) {
     case 'reference':
@@ -40,7 +39,7 @@ function readCell(
       return chosen?.[0] ?? refuse('', `${label} “${text}” must be one of: ${allowed}.`);
     }
     default:
-      return texts.join(column === 'notes' ? '\n' : ', ');
+      return reader.texts(row, column).join(column === 'notes' ? '\n' : ', ');
   }
 }
 

@@ -7,7 +7,6 @@ import { E4, MILLI } from '@stockbook/domain/values/decimal';
 import { merged } from '@stockbook/domain/values/merged';
 import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
-import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
 import { readAnimal } from './read-animal';
 import { readDocket, readTaxRateE4 } from './read-docket';
@@ -15,10 +14,9 @@ import { moneyIn, readMoney } from './read-money';
 import { readPlainColumns, YES } from './read-plain';
 import { readQuantity } from './read-quantity';
 import { readSetup } from './read-setup';
-import { readTrade } from './read-trade';
+import { hasMoney, readTrade } from './read-trade';
 import { readBasis, readWeights, type SheetWeight } from './read-weight';
 import type { TableRow } from './table';
-import { unitsIn } from './units';
 
 /** The fields with columns of their own, but for those that `ImportedRow` gives in another form. */
 type ReadAsValue = FieldWith<{ sheet: 'own' }> & keyof ImportedRow['fields'];
@@ -40,8 +38,8 @@ function readPlaces(
 }
 
 /** Wool in kg or grain in tonnes is priced by weight with no weight beside it. */
-function ownWeight(value: number, unit: string | undefined): SheetWeight[] {
-  const weight = unit && unitsIn(wordsOf(unit)).weight;
+function ownWeight(reader: CellReader, value: number, unit: string | undefined): SheetWeight[] {
+  const weight = unit && reader.unitsOf.at(unit).weight;
   return weight ? [{ value, unit: weight, times: 1, basis: 'live' }] : [];
 }
 
@@ -88,14 +86,14 @@ export function readRecord(
   const weighed = readWeights(reader, row, quantity, farm.weightUnit);
   const [weight] = weighed;
   const bothWeights = merged(weight?.fields, weighed[1]?.fields ?? {});
-  const weights = weight ? weighed : ownWeight(quantity, unit);
+  const weights = weight ? weighed : ownWeight(reader, quantity, unit);
   const valueE4 = kind === 'valuation' ? readValueE4(reader, row, farm) : undefined;
   const leaveOut = (message: string): void => {
     leftOut.push({ row: row.row, message });
   };
   const trade = { kind, quantityMilli, ...bothWeights };
   const { price = {}, fees } =
-    kind === 'valuation'
+    kind === 'valuation' || !hasMoney(reader, row)
       ? {}
       : readTrade(reader, row, { trade, quantity, weights, farm }, leaveOut);
   const basis = price.weightBasis ?? readBasis(reader, row, 'pricedOn') ?? weighed.at(-1)?.basis;

@@ -3,12 +3,19 @@ import { type PriceInput, typedFeesCents, typedTotalCents } from '@stockbook/dom
 import { CENTS, E4 } from '@stockbook/domain/values/decimal';
 import { merged } from '@stockbook/domain/values/merged';
 import type { CellReader } from './cell-reader';
+import { PRICE_FIELDS } from './fields';
 import { readFees } from './read-fees';
 import { moneyIn, readMoney } from './read-money';
 import { asTotal, type PriceFields, type Priced, readPrice } from './read-price';
 import type { TableRow } from './table';
 
 const A_LARGE_TOTAL = 1e10;
+
+const MONEY_FIELDS = [...PRICE_FIELDS, 'netPrice', 'fees', 'namedFees'] as const;
+
+export function hasMoney(reader: CellReader, row: TableRow): boolean {
+  return MONEY_FIELDS.some((field) => reader.text(row, field));
+}
 
 /** A row's price and fees. Its total may be from before the fees or after them. */
 export function readTrade(

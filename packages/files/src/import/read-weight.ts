@@ -6,7 +6,7 @@ import { wordsOf } from '../sheet/sheet';
 import { type CellReader, type Figure, onlyWith } from './cell-reader';
 import { labelOf, WEIGHT_FIELDS } from './fields';
 import type { TableRow } from './table';
-import { type SheetWeightUnit, unitsIn, WEIGHT_SIZES, type WeightBasis } from './units';
+import { type SheetWeightUnit, WEIGHT_SIZES, type WeightBasis } from './units';
 
 /** A weight in the file's own unit, from which a price is worked out before any converting. */
 export interface SheetWeight {
@@ -50,9 +50,8 @@ export function readBasis(
 ): WeightBasis | undefined {
   const written = reader.name(row, field);
   if (!written) return undefined;
-  const words = wordsOf(written);
-  const { basis, rest } = unitsIn(words);
-  if (basis === 'carcass' || ['cwt', 'dead'].includes(words)) return 'carcass';
+  const { basis, rest } = reader.unitsOf.at(written);
+  if (basis ? basis === 'carcass' : ['cwt', 'dead'].includes(wordsOf(written))) return 'carcass';
   return /^(weight)?$/.test(rest)
     ? 'live'
     : refuse('', `${labelOf(field)} “${written}” must be live or carcass.`);

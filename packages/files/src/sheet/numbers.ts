@@ -17,10 +17,14 @@ const SHAPES: Record<DecimalMark, RegExp> = {
   comma: /^(\d*|[1-9]\d{0,2}(?:[.' ’]\d{3})+)(?:,(\d+))?$/,
 };
 
+/** With three digits after it, the point could be one that parts thousands. */
+const PLAIN_DECIMAL = /^\d{1,15}\.\d\d?$/;
+
 export function numberReadings(cell: Cell): NumberReadings {
   if (typeof cell === 'number' || /^\d+$/.test(cell)) {
     return { point: Number(cell), comma: Number(cell), unit: '' };
   }
+  if (PLAIN_DECIMAL.test(cell)) return { point: Number(cell), comma: undefined, unit: '' };
   const text =
     cell.length < 60
       ? cell
@@ -56,9 +60,11 @@ export function withoutMinus(cell: Cell): Cell {
   return hasMinus(cell) ? cell.replace(/^\((.*)\)$|[-−–] */, '$1') : cell;
 }
 
+const POWERS_OF_TEN = Array.from({ length: 12 }, (_, power) => 10 ** power);
+
 /** Rounds half up by the decimal digits, where multiplying would take 1.005 to 100.49999. */
 export function toScaled(value: number, decimals: number): number {
-  const scaled = value * 10 ** decimals;
+  const scaled = value * (POWERS_OF_TEN[decimals] ?? 10 ** decimals);
   if (Number.isInteger(scaled) && Math.abs(scaled) < 1e15) return scaled;
   const [digits = '', exponent = ''] = value.toExponential().split('e');
   return Math.round(Number(`${digits}e${Number(exponent) + decimals}`));

@@ -41,7 +41,10 @@ export class TwoWays<Way extends string, Value, Extra = unknown> {
   }
 
   value(cell: Cell): Value | undefined {
-    const readings: Readings<Way, Value> = this.see(cell);
+    return this.choose(this.see(cell));
+  }
+
+  choose(readings: Readings<Way, Value>): Value | undefined {
     return readings[this.way() ?? this.ways[0]] ?? readings[this.ways[0]] ?? readings[this.ways[1]];
   }
 
