@@ -100,3 +100,17 @@ test('a mob that could not have had enough still stops the change', async () => 
   await add('2025-07-16', 'sale', 20, { mob: 'Tops' });
   await expect(edit(tops, { quantityMilli: 19_000 }, 'keep')).rejects.toThrow('needs at least 20');
 });
+
+test('a change to a mob’s own record is not put down to the book’s guesses', async () => {
+  const { add, move, edit, north, south } = await correctedFarm();
+  await add('2024-09-01', 'birth', 30);
+  const tops = await add('2024-10-01', 'birth', 20, { mob: 'Tops' });
+  await move('2025-01-10', 25);
+  await move('2025-02-10', 25, { locationId: south, toLocationId: north });
+  await add('2025-07-16', 'sale', 20, { mob: 'Tops' });
+  await expect(edit(tops, { quantityMilli: 10_000 }, 'keep')).rejects.toThrow('needs at least 20');
+  await expect(edit(tops, { mob: 'Tail' }, 'keep')).rejects.toThrow('needs at least 20');
+  await expect(add('2025-03-01', 'count', 10, { mob: 'Tops' }, 'keep')).rejects.toThrow(
+    'needs at least 20',
+  );
+});

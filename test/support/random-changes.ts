@@ -51,6 +51,7 @@ function inputOf(
   const listed = Array.from({ length: choice > 2 ? Math.min(head, target % 9) : 0 }, (_, at) => ({
     id: idOfEid(String(1e14 + ((target + at) % 20))),
     weightMilli: weight && at % 3 ? 30_000 + at * 1000 : undefined,
+    bornOn: arrives && choice === 5 ? addDays(START, -1 - at) : undefined,
   }));
   return {
     animals: packReadings(listed),

@@ -13,6 +13,20 @@ describe('weights', () => {
     expect((await farm.at(farm.north)).averageWeight.weight).toBe(360);
   });
 
+  test('gain starts from the weight that Stock shows, where a treatment has set some apart', async () => {
+    const farm = await taggedFarm();
+    const { north, south } = farm;
+    await farm.tag('2025-06-01', 'purchase', 'A B C D');
+    await farm.tag('2025-06-02', 'transfer', 'C D');
+    await farm.treat('2025-06-03', 0, { locationId: south, meatDays: 10 });
+    await farm.move('2025-06-04', 2, { locationId: south, toLocationId: north });
+    await farm.tag('2025-06-05', 'weighing', 'A=40 B=40 C=60 D=60', {}, 'keep');
+    await farm.add('2025-06-20', 'sale', 2);
+    expect((await farm.at(north)).averageWeight.weight).toBe(60);
+    await farm.add('2025-06-25', 'weighing', 2, { averageWeightMilli: 62_000 });
+    expect(await farm.gain()).toBe(0.1);
+  });
+
   test('a draft that is sold by tag is not held back', async () => {
     const farm = await taggedFarm();
     await farm.tag('2025-11-01', 'purchase', 'A=30 B=32 C=40');

@@ -43,7 +43,9 @@ test('old dates read and correct rightly before their checkpoints are filled in,
   await record('2026-01-05', 'death', 1);
   const checkpoints = () =>
     readFarm(device, farmId, ({ sql }) =>
-      sql.all('SELECT * FROM checkpoints ORDER BY month, stock_type_id'),
+      // A checkpoint's holdings are in no set order.
+      sql.all(`SELECT month, stock_type_id, emptied, value
+        FROM checkpoints LEFT JOIN json_each(stocked) ORDER BY month, stock_type_id, value`),
     );
   const { length } = await checkpoints();
 

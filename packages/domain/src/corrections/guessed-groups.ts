@@ -1,18 +1,31 @@
+import { type GroupKey, groupMeant, mobKey } from '../ledger/cohort';
+import type { StockRecord } from '../model/record';
 import { takesStock } from '../records/kinds';
 import { atPlace } from '../records/name-record';
 import type { Check } from './check';
 import type { Outcome } from './outcome';
 
+/** Whether it adds to, takes from or counts that group by name. */
+function names(record: StockRecord | undefined, group: GroupKey | undefined): boolean {
+  if (!record) return false;
+  return [groupMeant(record) ?? record.id, record.toMob && mobKey(record.toMob)].includes(group);
+}
+
 /**
- * The stored records that lack some of their group only by the book's guess at which animals an
- * earlier one took. A change that takes stock can say which itself, so it has no such excuse.
+ * The stored records that may lack some of their group only by the book's guess at which animals an
+ * earlier one took. A change to that group has no such excuse, nor one that takes stock and can say which.
  */
 export async function shortByGuess(check: Check): Promise<Outcome[]> {
   const { shortages, outcomes } = await check.compare();
   return shortages.flatMap(({ at, cause: { after } }) => {
     const outcome = outcomes.get(at.id)?.after;
     const isTaking = takesStock(after.kind) && !after.deletedAt;
-    return outcome?.couldBeEnough && !isTaking && !check.isEntered(at) ? outcome : [];
+    if (!outcome?.couldBeEnough || isTaking || check.isEntered(at)) return [];
+    const group = groupMeant(at);
+    const isOwn = check.changes.some(
+      (each) => names(each.before, group) || names(each.after, group),
+    );
+    return isOwn ? [] : outcome;
   });
 }
 

@@ -16,7 +16,7 @@ export interface Outcome {
   record: StockRecord;
   /** How many there are of the animals that it means. */
   meantMilli: number;
-  /** Where it takes more than that of a group: whether there could truly be enough, had the book guessed otherwise. */
+  /** Where it takes more than that of a group: whether the book's guesses leave room for there to be enough. */
   couldBeEnough?: boolean;
   withheld?: WithheldFrom;
   /** The last weight of each part of those animals, for a changed record that weighs them. */

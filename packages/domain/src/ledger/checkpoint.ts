@@ -4,7 +4,7 @@ import type { Holding } from './holding';
 import type { PlaceSet } from './place-set';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
-export const LEDGER_VERSION = 6;
+export const LEDGER_VERSION = 7;
 
 /**
  * Holdings as a month began. After years of rotation, most are places that stock has left. Only

@@ -99,7 +99,7 @@ export class CohortQueue {
     }
     for (; at > first; at--) {
       const before = cohorts[at - 1] as Cohort;
-      if (before.madeOrder !== madeOrder) break;
+      if (before.madeOrder !== madeOrder || compareDrawOrder(before, part) !== 0) break;
       if (before.quantityMilli === 0) continue;
       if (!mayJoin || !isSamePart(before, part)) break;
       before.quantityMilli += quantityMilli;

@@ -247,10 +247,5 @@ export function takesStock(kind: RecordKind): boolean {
   return effect === 'out' || effect === 'move';
 }
 
-/** A replay that does not need withholding, which is much of its work, can leave such a record out. */
-export function onlyWithholds({ kind, animals }: { kind: RecordKind; animals?: string }): boolean {
-  return kind === 'treatment' && !animals;
-}
-
 export const TRADES = RECORD_KINDS.filter(isTrade);
 export const MOVES = RECORD_KINDS.filter((kind) => KINDS[kind].effect === 'move');

@@ -1,11 +1,13 @@
 import { type Cohort, type GroupKey, groupMeant, mobKey } from '../ledger/cohort';
 import type { Holding } from '../ledger/holding';
 import type { LedgerObserver, Reweighed } from '../ledger/observer';
+import { forEachRecord, type LedgerSource } from '../ledger/source';
 import { liveWeightOf, type Weight } from '../ledger/weight';
 import type { StockRecord } from '../model/record';
 import type { Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
-import { KINDS, onlyWithholds, takesStock } from '../records/kinds';
+import { KINDS, takesStock } from '../records/kinds';
+import type { DayRange } from '../values/day';
 import { multiplyDivide, ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
@@ -22,8 +24,19 @@ class TypeWeights extends WeightSeries {
   }
 }
 
-export function bearsOnGain(record: StockRecord, setup: Setup): boolean {
-  return !onlyWithholds(record) && isLivestock(setup.stockType(record.stockTypeId));
+/**
+ * Which of the range's records a gain depends on. Withholding is much of a replay's work, and
+ * matters only to tagged animals, which share a mean weight with those treated alike.
+ */
+export async function bearingOnGain(
+  source: LedgerSource,
+  range: DayRange,
+  setup: Setup,
+): Promise<(record: StockRecord) => boolean> {
+  let lastListedOn = '';
+  await forEachRecord(source, range, ({ date }) => void (lastListedOn = date), 'listings');
+  return ({ kind, date, stockTypeId }) =>
+    kind === 'treatment' ? date <= lastListedOn : isLivestock(setup.stockType(stockTypeId));
 }
 
 /** The gains of drafts from all of a place or from one group, and how many weights came before the first. */

@@ -8,7 +8,7 @@ import { addDays, type DayRange, earlierDay, laterDay, toDayNumber } from '../va
 import { ONE_MILLI, sumOf } from '../values/decimal';
 import { groupBy } from '../values/group-by';
 import { MapOf } from '../values/map-of';
-import { bearsOnGain, GainPerHead } from './gain-per-head';
+import { bearingOnGain, GainPerHead } from './gain-per-head';
 import { GrazingTally, joinSpells, type PlaceGrazed } from './grazing-tally';
 import { inStockOrder } from './replay-range';
 
@@ -136,13 +136,14 @@ export async function grazingReport(
     }
   };
 
+  const bearsOnGain = await bearingOnGain(source, range, setup);
   noteHead('opening');
   for (const holding of ledger.everHeld()) tally.note(holding, start);
   await forEachRecord(source, range, (record) => {
     const { kind, stockTypeId, quantityMilli, fedInId } = record;
     if (fedInId)
       fed.at(fedInId).set(stockTypeId, (fed.at(fedInId).get(stockTypeId) ?? 0) + quantityMilli);
-    if (!bearsOnGain(record, setup)) return;
+    if (!bearsOnGain(record)) return;
     const theirs = isOwnStock(setup.stockType(stockTypeId)) ? undefined : heads.at(stockTypeId);
     ledger.apply(record, theirs && gains);
     const { effect } = KINDS[kind];

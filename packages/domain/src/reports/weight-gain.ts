@@ -2,7 +2,7 @@ import type { LedgerSource } from '../ledger/source';
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { type DayRange, toDayNumber } from '../values/day';
-import { bearsOnGain, GainPerHead } from './gain-per-head';
+import { bearingOnGain, GainPerHead } from './gain-per-head';
 import { inStockOrder, replayRange } from './replay-range';
 import type { WeightGain } from './weight-series';
 
@@ -19,7 +19,12 @@ export async function weightGainReport(
   setup: Setup,
 ): Promise<WeightGainOfType[]> {
   const gains = new GainPerHead(toDayNumber(range.from));
-  const closing = await replayRange(source, range, gains, (record) => bearsOnGain(record, setup));
+  const closing = await replayRange(
+    source,
+    range,
+    gains,
+    await bearingOnGain(source, range, setup),
+  );
   for (const { stockTypeId } of closing.holdings()) gains.byStockType.at(stockTypeId);
 
   const rows = [...gains.byStockType.made]

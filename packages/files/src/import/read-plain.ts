@@ -6,7 +6,6 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { toScaled } from '../sheet/numbers';
 import { wordsOf } from '../sheet/sheet';
 import { type CellReader, onlyWith } from './cell-reader';
-import { PLAIN_COLUMNS } from './fields';
 import { hasTag } from './read-animal';
 import type { TableRow } from './table';
 
@@ -15,7 +14,7 @@ export const YES = /^(yes|y|true|1|x|✓)$/i;
 function readCell(
   reader: CellReader,
   row: TableRow,
-  plain: (typeof reader.plainColumns)[number],
+  plain: CellReader['plainColumns'][number],
 ): string | number | true | undefined {
   const { column, label } = plain;
   const text = reader.text(row, column);
@@ -60,7 +59,7 @@ export function readPlainColumns(
   drop: (label: string) => void,
 ): { fields: Partial<ImportedRow['fields']>; names: ImportedRow['names'] } {
   const read = { fields: sireOfMating(reader, row, kind), names: {} };
-  for (const plain of PLAIN_COLUMNS) {
+  for (const plain of reader.plainColumns) {
     const value = readCell(reader, row, plain);
     if (value === undefined) continue;
     const into = plain.holds === 'reference' ? read.names : read.fields;

@@ -20,7 +20,7 @@ import {
   typedFeesCents,
   typedTotalCents,
 } from '@stockbook/domain/pricing/price';
-import { KINDS, onlyWithholds, takesStock } from '@stockbook/domain/records/kinds';
+import { KINDS, takesStock } from '@stockbook/domain/records/kinds';
 import { CENTS, E4, MILLI, sumOf, toNumber } from '@stockbook/domain/values/decimal';
 import { groupBy } from '@stockbook/domain/values/group-by';
 import { MapOf } from '@stockbook/domain/values/map-of';
@@ -93,9 +93,11 @@ function shortfallMarks(used?: ReadonlySet<string>): SheetColumn['value'] {
   // Only a record that names a group needs cohorts, which take several times the work.
   const namesGroups = ['mob', 'groupId'].some((field) => used?.has(field) ?? true);
   const book = namesGroups ? new Ledger() : new Balances();
+  // Withholding is much of the work, and only among tagged animals can it alter which are taken.
+  const hasTags = used?.has('animals') ?? true;
   return (record) => {
     const isShort = takesStock(record.kind) && book.meantBy(record) < record.quantityMilli;
-    if (!onlyWithholds(record)) book.apply(record);
+    if (hasTags || record.kind !== 'treatment') book.apply(record);
     return isShort ? 'yes' : undefined;
   };
 }
