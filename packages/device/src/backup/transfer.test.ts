@@ -17,6 +17,7 @@ async function send(parts, bytesPerSecond) {
       parts.splice(0, count);
       return bytes;
     })
+    .then(() => undefined)
     .catch(({ code }) => code);
   return { failure, minutes: Math.round(nowMs / 60_000) };
 }
