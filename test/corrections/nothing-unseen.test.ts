@@ -85,7 +85,7 @@ test.each([1, 2, 3, 4, 5, 6])(
       const worse = [...amissIn(await farm.records())]
         .filter(([key, milli]) => milli > (before.get(key) ?? 0))
         .map(([key]) => key);
-      if (!titles.includes('The book may have the wrong ones'))
+      if (!titles.includes('A later record is short'))
         expect(worse.filter((key) => key.startsWith('shortfall'))).toEqual([]);
       const ownId = change === add ? ids.at(-1) : id;
       if (titles.length === 0) expect(worse.filter((key) => !key.endsWith(ownId))).toEqual([]);

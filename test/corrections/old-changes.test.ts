@@ -83,7 +83,7 @@ test('more stock is never refused because the book guessed which ones a later mo
   await add('2026-01-05', 'death', 1);
 
   expect(await asked(edit(born, { quantityMilli: 7000 }))).toEqual({
-    title: 'The book may have the wrong ones',
+    title: 'A later record is short',
     text: 'The book would have only 13 of Tops at South for the sale of 14 Ewes on 16 Jul 2025. A record before it does not say which ones it took.',
     choices: ['Save anyway: The rest are taken from the others there.'],
   });

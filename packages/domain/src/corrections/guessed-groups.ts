@@ -38,7 +38,7 @@ export function askAboutGuesses(check: Check, short: readonly Outcome[]): void {
       text: `The book would have ${meantMilli > 0 ? `only ${format.quantity(meantMilli)}` : 'none'} of ${record.mob ?? 'that group'}${atPlace(record, setup)} for the ${check.name(record)}. A record before it does not say which ones it took.`,
     }));
   if (notes.length === 0) return;
-  check.ask({ title: 'The book may have the wrong ones', notes }, [
+  check.ask({ title: 'A later record is short', notes }, [
     check.anyway('The rest are taken from the others there.'),
   ]);
 }
