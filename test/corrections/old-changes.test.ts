@@ -74,7 +74,7 @@ test('a whole paddock’s treatment is judged by all its stock, whichever type i
   expect((await asked(remove(ewes))).title).toBe('The treatment would cover nothing');
 });
 
-test('more stock is never refused because the book guessed which ones a later move took', async () => {
+test('more stock is not refused because the book guessed which ones a later move took', async () => {
   const { device, farmId, add, move, edit, head, south } = await correctedFarm();
   const born = await add('2024-09-01', 'birth', 6);
   await add('2024-10-01', 'birth', 20, { mob: 'Tops' });
@@ -90,6 +90,17 @@ test('more stock is never refused because the book guessed which ones a later mo
   await edit(born, { quantityMilli: 7000 }, 'keep');
   expect(head()).toEqual({ North: 6, South: 6 });
   expect(await readFarm(device, farmId, (farm) => readFindings(farm, 'shortfall', 9))).toEqual([]);
+});
+
+test('nor is more of the very mob that the book then has too few of', async () => {
+  const { add, move, edit, south } = await correctedFarm();
+  const first = await add('2024-08-01', 'birth', 6, { mob: 'Tops' });
+  await add('2024-09-01', 'birth', 10);
+  await add('2024-10-01', 'birth', 20, { mob: 'Tops' });
+  await move('2025-01-10', 20);
+  await add('2025-02-01', 'sale', 10, { locationId: south });
+  await add('2025-07-16', 'sale', 4, { locationId: south, mob: 'Tops' });
+  expect((await asked(edit(first, { quantityMilli: 7000 }))).title).toBe('A later record is short');
 });
 
 test('a mob that could not have had enough still stops the change', async () => {
