@@ -30,8 +30,11 @@ async function readHeading(farm: FarmCopy): Promise<Heading> {
   return { ...sender, farm: await requireRow(farm, 'farms', farm.farmId) };
 }
 
-/** The quickest level, since phones have no JIT. The slowest would save only a byte a record. */
-const gzip = (json: string): Uint8Array => gzipSync(strToU8(json), { level: 1, mtime: 0 });
+/**
+ * The quickest level, since phones have no JIT: the slowest would save only a byte a record.
+ * A batch shrinks as well with a small table, and the default makes a large one each time.
+ */
+const gzip = (json: string): Uint8Array => gzipSync(strToU8(json), { level: 1, mem: 4, mtime: 0 });
 
 function packBatch({ tables }: OutboxBatch): Batch['rows'] {
   return Object.fromEntries(
