@@ -1,4 +1,4 @@
-/** Not released yet, so a change to the tables is added here. */
+/** Never edited once it is released. */
 export const FORMAT_2 = `
   -- Search reads each month's words again when it next needs them.
   DELETE FROM month_contents;
