@@ -1,13 +1,14 @@
 import {
   type Checkpoint,
-  encodeCheckpoint,
+  type CheckpointOfType,
+  encodeByType,
   type EncodedCheckpoint,
   type Extent,
   loadCheckpoint,
 } from '@stockbook/domain/ledger/checkpoint';
 import { replaceHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import type { Holding } from '@stockbook/domain/ledger/holding';
-import { PlaceSet } from '@stockbook/domain/ledger/place-set';
+import type { PlaceSet, PlaceTest } from '@stockbook/domain/ledger/place-set';
 import {
   type Day,
   type DayRange,
@@ -15,7 +16,6 @@ import {
   FIRST_DAY,
   startOfMonth,
 } from '@stockbook/domain/values/day';
-import { groupBy } from '@stockbook/domain/values/group-by';
 import type { FarmCopy } from '../store/farm-copy';
 import { farmSetting, type Setting } from '../store/settings';
 import { selectValue, type SqlValue } from '../store/sqlite';
@@ -57,7 +57,7 @@ export async function readCheckpoint(
   day: Day,
   stockTypeIds?: readonly string[],
   extent?: Extent,
-  places?: PlaceSet,
+  wanted?: PlaceTest,
 ): Promise<Checkpoint> {
   const month = await checkpointMonth(farm, day);
   const read = (part: keyof EncodedCheckpoint, from: Day): Promise<{ text: string }[]> =>
@@ -66,19 +66,14 @@ export async function readCheckpoint(
        WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month BETWEEN ?3 AND ?4 ORDER BY month`,
       [farm.copy, stockTypeFilter(stockTypeIds), from, month],
     );
-  return loadCheckpoint(month, extent, read, places);
+  return loadCheckpoint(month, extent, read, wanted);
 }
 
-type Rows = (EncodedCheckpoint & { stockTypeId: string })[];
-
-function rowsOf(holdings: readonly Holding[], month: Day): Rows {
-  return [...groupBy(holdings, ({ stockTypeId }) => stockTypeId)].map(([stockTypeId, held]) => ({
-    stockTypeId,
-    ...encodeCheckpoint(held, month),
-  }));
-}
-
-async function writeRows({ sql, copy }: FarmCopy, month: Day, rows: Rows): Promise<void> {
+async function writeRows(
+  { sql, copy }: FarmCopy,
+  month: Day,
+  rows: CheckpointOfType[],
+): Promise<void> {
   if (rows.length === 0) return;
   await sql.run(
     `REPLACE INTO checkpoints VALUES ${rows.map(() => '(?, ?, ?, ?, ?)').join()}`,
@@ -97,22 +92,22 @@ export function writeCheckpoint(
   month: Day,
   holdings: readonly Holding[],
 ): Promise<void> {
-  return writeRows(farm, month, rowsOf(holdings, month));
+  return writeRows(farm, month, encodeByType(holdings, month));
 }
 
-/** Puts these holdings in a stored checkpoint, over any at their places. */
+/** Puts `patch` in a stored checkpoint, instead of what it has at these places. */
 export async function patchCheckpoint(
   farm: FarmCopy,
   month: Day,
-  holdings: readonly Holding[],
+  places: PlaceSet,
+  patch: readonly CheckpointOfType[],
 ): Promise<void> {
-  const places = new PlaceSet(holdings);
-  const stored = await farm.sql.all<Rows[number]>(
+  const stored = await farm.sql.all<CheckpointOfType>(
     `SELECT stock_type_id AS stockTypeId, emptied, stocked FROM checkpoints
      WHERE copy = ?1 AND ${OF_STOCK_TYPES} AND month = ?3`,
     [farm.copy, stockTypeFilter(places.stockTypeIds()), month],
   );
-  const rows = rowsOf(holdings, month);
+  const rows = patch.map((row) => ({ ...row }));
   for (const row of rows) {
     const was = stored.find(({ stockTypeId }) => stockTypeId === row.stockTypeId);
     for (const part of ['emptied', 'stocked'] as const)

@@ -3,8 +3,8 @@ import {
   type AlteredMonth,
   differencesOf,
   followDifferences,
+  textOf,
 } from '@stockbook/domain/ledger/differences';
-import { decodeHoldings } from '@stockbook/domain/ledger/encode-holdings';
 import { Ledger } from '@stockbook/domain/ledger/ledger';
 import type { StockRecord } from '@stockbook/domain/model/record';
 import { addDays, type Day } from '@stockbook/domain/values/day';
@@ -25,9 +25,9 @@ interface Correction {
 
 async function writeMonth(
   farm: FarmCopy,
-  { month, text, recordIds, trail }: AlteredMonth,
+  { month, places, patch, recordIds, trail }: AlteredMonth,
 ): Promise<void> {
-  await patchCheckpoint(farm, addDays(month.to, 1), decodeHoldings(text));
+  await patchCheckpoint(farm, addDays(month.to, 1), places, patch);
   if (recordIds.length === 0) return;
   await forgetSummaries(farm, month);
   await forgetTrail(farm, month, undefined, recordIds);
@@ -47,7 +47,7 @@ export async function correctLedger(
   if (!stored) return;
 
   const first = differencesOf({ before: new Ledger(stored.holdings), after });
-  const isKnown = known?.text === first.text && known.months[0]?.month.from === quiet.from;
+  const isKnown = known?.text === textOf(first) && known.months[0]?.month.from === quiet.from;
   const { months, left } = isKnown ? known : await followDifferences(quiet, first);
   for (const month of months) await writeMonth(farm, month);
   if (left.after.length > 0) await rebuildLedger(farm, { from: quiet.until, relatedTypeIds });

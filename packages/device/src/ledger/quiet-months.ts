@@ -41,9 +41,7 @@ export async function readQuietMonths(
     until,
     months: monthsOf({ from, to: addDays(until, -1) }),
     records: (month, typeIds) => readInOrder(farm, month, unlessAll(typeIds)),
-    async holdings(month, places) {
-      const typeIds = unlessAll(places.stockTypeIds());
-      return (await readCheckpoint(farm, month, typeIds, 'everHeld', places)).holdings;
-    },
+    holdings: async (month, typeIds, wanted) =>
+      (await readCheckpoint(farm, month, unlessAll(typeIds), 'everHeld', wanted)).holdings,
   };
 }

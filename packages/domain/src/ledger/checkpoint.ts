@@ -1,7 +1,8 @@
 import { addMonths, type Day, toDayNumber } from '../values/day';
+import { groupBy } from '../values/group-by';
 import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
-import type { PlaceSet } from './place-set';
+import type { PlaceTest } from './place-set';
 
 /** Raise this with any change to the encoding or to what the ledger derives: stores then rebuild. */
 export const LEDGER_VERSION = 7;
@@ -44,15 +45,24 @@ export function encodeCheckpoint(everHeld: readonly Holding[], month: Day): Enco
   };
 }
 
+export type CheckpointOfType = EncodedCheckpoint & { stockTypeId: string };
+
+export function encodeByType(everHeld: readonly Holding[], month: Day): CheckpointOfType[] {
+  return [...groupBy(everHeld, ({ stockTypeId }) => stockTypeId)].map(([stockTypeId, held]) => ({
+    stockTypeId,
+    ...encodeCheckpoint(held, month),
+  }));
+}
+
 /** `read` gives one part of each stored checkpoint from a month up to `month`, oldest first. */
 export async function loadCheckpoint(
   month: Day,
   extent: Extent | undefined,
   read: (part: keyof EncodedCheckpoint, from: Day) => Promise<{ text: string }[]>,
-  places?: PlaceSet,
+  wanted?: PlaceTest,
 ): Promise<Checkpoint> {
   const emptied = extent === 'everHeld' ? await read('emptied', januaryOf(month)) : [];
   // Of two holdings of one place, a `Ledger` takes the later.
   const parts = [...emptied, ...(await read('stocked', month))];
-  return { day: month, holdings: parts.flatMap(({ text }) => decodeHoldings(text, places)) };
+  return { day: month, holdings: parts.flatMap(({ text }) => decodeHoldings(text, wanted)) };
 }

@@ -1,10 +1,12 @@
 import type { StockRecord } from '../model/record';
 import { idsOf } from '../model/row';
-import type { DayRange } from '../values/day';
+import { addDays, type DayRange } from '../values/day';
 import { forEachInSteps } from '../values/steps';
+import { type CheckpointOfType, encodeByType } from './checkpoint';
 import { decodeHoldings, encodeHoldings } from './encode-holdings';
 import type { Holding } from './holding';
 import { Ledger, type LedgerObserver } from './ledger';
+import { PlaceSet } from './place-set';
 import { type QuietMonths, readReached } from './quiet-months';
 import { type Trail, watchTrail } from './trail';
 
@@ -20,22 +22,20 @@ export interface Sides<Value> {
 }
 
 /** The holdings that a change alters. */
-export interface Differences extends Sides<readonly Holding[]> {
-  /** `after`, encoded in a set order. */
-  text: string;
-}
+export type Differences = Sides<readonly Holding[]>;
 
 /** What a change does to one quiet month. */
 export interface AlteredMonth {
   month: DayRange;
-  /** The altered holdings as it ends, encoded. */
-  text: string;
+  /** The altered holdings, as the next month's checkpoint is to have them. */
+  patch: CheckpointOfType[];
+  places: PlaceSet;
   /** The records that were replayed, and their trail. */
   recordIds: string[];
   trail: Trail;
 }
 
-/** All that follows from the differences of `text`. */
+/** All that follows from the differences whose `textOf` is `text`. */
 export interface Aftermath {
   text: string;
   months: AlteredMonth[];
@@ -52,16 +52,20 @@ export function ledgersOf(holdings: readonly Holding[], differences?: Difference
 
 export function differencesOf({ before, after }: Sides<Ledger>): Differences {
   const held = new Set(after.everHeld().concat(before.everHeld().map((at) => after.holding(at))));
-  const texts: string[] = [];
-  const altered = [...held].filter((holding) => {
-    const text = encodeHoldings([holding]);
-    return text !== encodeHoldings([before.holding(holding)]) && texts.push(text.slice(1, -1));
+  const altered = [...held].filter((now) => {
+    const was = before.holding(now);
+    return (
+      now.quantityMilli !== was.quantityMilli || encodeHoldings([now]) !== encodeHoldings([was])
+    );
   });
-  return {
-    before: altered.map((place) => before.holding(place)),
-    after: altered,
-    text: `[${texts.sort().join()}]`,
-  };
+  return { before: altered.map((place) => before.holding(place)), after: altered };
+}
+
+export function textOf({ after }: Differences): string {
+  return after
+    .map((holding) => encodeHoldings([holding]))
+    .sort()
+    .join();
 }
 
 type Apply = (ledgers: Sides<Ledger>, record: StockRecord, ofAfter: LedgerObserver) => void;
@@ -80,6 +84,8 @@ export async function followDifferences(
 ): Promise<Aftermath> {
   const { observer, take } = watchTrail();
   const months: AlteredMonth[] = [];
+  // Before any record is applied to them.
+  const text = textOf(first);
   let left = first;
   for (const month of quiet.months) {
     if (left.after.length === 0 || stops?.()) break;
@@ -89,7 +95,9 @@ export async function followDifferences(
       await forEachInSteps(records, (record) => apply(ledgers, record, observer));
       left = differencesOf(ledgers);
     }
-    months.push({ month, text: left.text, recordIds: idsOf(records), trail: take() });
+    const patch = encodeByType(left.after, addDays(month.to, 1));
+    const places = new PlaceSet(left.after);
+    months.push({ month, patch, places, recordIds: idsOf(records), trail: take() });
   }
-  return { text: first.text, months, left };
+  return { text, months, left };
 }

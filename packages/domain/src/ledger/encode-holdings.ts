@@ -1,7 +1,7 @@
 import { type Cohort, type GroupKey, isMob, mobKey } from './cohort';
 import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
-import type { PlaceSet } from './place-set';
+import type { PlaceSet, PlaceTest } from './place-set';
 import type { Place } from './placement';
 import type { Stays } from './stays';
 import { decodeLot, type EncodedLot, encodeLot } from './tagged/lot';
@@ -165,13 +165,13 @@ export function encodeHoldings(holdings: readonly Holding[]): string {
   return JSON.stringify(holdings.map(encode));
 }
 
-function parse(text: string, wanted?: (place: Place) => boolean): EncodedHolding[] {
+function parse(text: string, wanted?: PlaceTest): EncodedHolding[] {
   const all = JSON.parse(text) as EncodedHolding[];
   return wanted ? all.filter((encoded) => wanted(placeOf(encoded))) : all;
 }
 
-export function decodeHoldings(text: string, places?: PlaceSet): Holding[] {
-  return parse(text, places && ((place) => places.meets(place))).map(decode);
+export function decodeHoldings(text: string, wanted?: PlaceTest): Holding[] {
+  return parse(text, wanted).map(decode);
 }
 
 /** Encoded holdings, with `others` instead of those at these places. */

@@ -1,5 +1,7 @@
 import { ALL_LIVESTOCK } from '../model/stock-type';
-import type { Reach } from './placement';
+import type { Place, Reach } from './placement';
+
+export type PlaceTest = (place: Place) => boolean;
 
 const EVERYWHERE = 'everywhere';
 

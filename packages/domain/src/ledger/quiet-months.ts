@@ -2,7 +2,7 @@ import type { StockRecord } from '../model/record';
 import { KINDS } from '../records/kinds';
 import type { Day, DayRange } from '../values/day';
 import type { Holding } from './holding';
-import { PlaceSet } from './place-set';
+import { PlaceSet, type PlaceTest } from './place-set';
 import { destinationOf, type Place } from './placement';
 
 /** Holdings at some point, and the stored records of that stock since, in order. */
@@ -16,7 +16,7 @@ export interface QuietMonths {
   months: readonly DayRange[];
   /** `ALL_LIVESTOCK` among the types asks for every one. */
   records(month: DayRange, stockTypeIds: readonly string[]): Promise<StockRecord[]>;
-  holdings(month: Day, places: PlaceSet): Promise<Holding[]>;
+  holdings(month: Day, stockTypeIds: readonly string[], wanted: PlaceTest): Promise<Holding[]>;
 }
 
 const isMove = ({ kind }: StockRecord): boolean => KINDS[kind].effect === 'move';
@@ -36,7 +36,7 @@ function bearingOn(places: PlaceSet, records: readonly StockRecord[]): StockReco
   return bearing.reverse();
 }
 
-/** The part of a quiet month that these places reach. */
+/** The part of a quiet month that these places reach, without their own holdings. */
 export async function readReached(
   quiet: QuietMonths,
   month: DayRange,
@@ -47,5 +47,8 @@ export async function readReached(
   const records = bearingOn(places, await quiet.records(month, typeIds));
   const unread = places.stockTypeIds().filter((id) => !typeIds.includes(id));
   if (unread.length > 0) return readReached(quiet, month, differing, typeIds.concat(unread));
-  return { holdings: records.length > 0 ? await quiet.holdings(month.from, places) : [], records };
+  if (records.length === 0) return { holdings: [], records };
+  const own = new PlaceSet(differing);
+  const wanted: PlaceTest = (place) => places.meets(place) && !own.meets(place);
+  return { holdings: await quiet.holdings(month.from, places.stockTypeIds(), wanted), records };
 }
