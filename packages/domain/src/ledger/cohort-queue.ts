@@ -12,8 +12,13 @@ const hasAny = (cohort: Cohort): boolean => cohort.quantityMilli > 0;
  */
 export class CohortQueue {
   quantityMilli = 0;
-  private cohorts: Cohort[] = [];
   private first = 0;
+
+  /** Takes the list as its own. */
+  constructor(private cohorts: Cohort[] = []) {
+    for (let at = 0; at < cohorts.length; at++)
+      this.quantityMilli += (cohorts[at] as Cohort).quantityMilli;
+  }
 
   list(): readonly Cohort[] {
     this.cohorts = this.cohorts.slice(this.first).filter(hasAny);

@@ -9,7 +9,8 @@ export type GroupKey = string;
 
 export type Which = Pick<StockRecord, 'mob' | 'groupId'>;
 
-const MOB = '#';
+/** Starts a mob's key, and no record's id. */
+export const MOB = '#';
 
 /** A mob with no name: whatever could be left of the unnamed groups that the book no longer lists. */
 export const UNLISTED: GroupKey = MOB;
@@ -19,7 +20,7 @@ export function mobKey(mob: string): GroupKey {
 }
 
 export function isMob(group: GroupKey): boolean {
-  return group.startsWith(MOB);
+  return group[0] === MOB;
 }
 
 /** Undefined for a record that could mean any of the animals at its place. */

@@ -53,10 +53,16 @@ function enter(queues: Queues, cohort: Cohort): void {
 export class Cohorts implements Doubt {
   guessedMilli = 0;
   unsure: Doubt['unsure'];
-  private readonly whole = new CohortQueue();
+  private readonly whole: CohortQueue;
   private byMob: Queues | undefined;
   /** Made only when needed, since most places never have an unnamed group singled out. */
   private byArrival: Queues | undefined;
+
+  constructor(inDrawOrder: Cohort[] = []) {
+    this.whole = new CohortQueue(inDrawOrder);
+    for (const cohort of inDrawOrder)
+      if (cohort.mob !== undefined) enter((this.byMob ??= new Map() as Queues), cohort);
+  }
 
   list(group?: GroupKey): readonly Cohort[] {
     return this.queue(group).list();
@@ -103,10 +109,10 @@ export class Cohorts implements Doubt {
     if ((this.byArrival?.size ?? 0) <= MOST_COMPARED) this.byArrival = undefined;
   }
 
-  add({ cohorts, guessedMilli, unsure }: Taken, mayJoin = true): void {
+  add({ cohorts, guessedMilli, unsure }: Taken): void {
     for (const part of cohorts) {
       const queues = part.mob === undefined ? this.byArrival : (this.byMob ??= new Map() as Queues);
-      if (this.whole.add(part, mayJoin)) {
+      if (this.whole.add(part, true)) {
         if (queues) enter(queues, part);
       } else if (queues) this.queue(part.group).quantityMilli += part.quantityMilli;
     }

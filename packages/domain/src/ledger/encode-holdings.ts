@@ -1,4 +1,4 @@
-import { type Cohort, type GroupKey, isMob, mobKey } from './cohort';
+import { type Cohort, type GroupKey, MOB, mobKey } from './cohort';
 import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
 import type { PlaceSet, PlaceTest } from './place-set';
@@ -56,7 +56,7 @@ function encode(holding: Holding): EncodedHolding {
       cohort.quantityMilli,
       cohort.arrivedMilli - cohort.quantityMilli,
       index,
-      mob === undefined ? cohort.group : mobKey('') + mob,
+      mob === undefined ? cohort.group : MOB + mob,
     );
   }
   const state = holding.withholding?.state;
@@ -91,7 +91,7 @@ function decodeCohorts(figures: readonly number[], flat: readonly (number | stri
     const quantityMilli = flat[at + 3] as number;
     const weight = flat[at + 5] as number;
     const group = flat[at + 6] as string;
-    const mob = isMob(group) ? group.slice(1) : undefined;
+    const mob = group[0] === MOB ? group.slice(1) : undefined;
     cohorts.push({
       bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
       ageKnown: ageDays !== NONE,
@@ -140,15 +140,9 @@ function decode(encoded: EncodedHolding): Holding {
     ...tagged
   ] = encoded;
   const place = placeOf(encoded);
-  const cohorts = new Cohorts();
-  cohorts.add(
-    {
-      cohorts: decodeCohorts(weights, flat),
-      guessedMilli,
-      unsure: unsure.length ? new Map(unsure) : undefined,
-    },
-    false,
-  );
+  const cohorts = new Cohorts(decodeCohorts(weights, flat));
+  cohorts.guessedMilli = guessedMilli;
+  if (unsure.length > 0) cohorts.unsure = new Map(unsure);
   return {
     stockTypeId: place.stockTypeId,
     locationId: place.locationId,

@@ -1,30 +1,17 @@
 import { compareNames, type Setup } from '../model/setup';
 import { isLivestock, isOwnLivestock } from '../model/stock-type';
-import { type Day, fromDayNumber, toDayNumber } from '../values/day';
-import { ONE_MILLI, sumOf } from '../values/decimal';
-import { FractionSum } from '../values/fraction-sum';
+import type { Day } from '../values/day';
+import { ONE_MILLI, sumOfQuantities } from '../values/decimal';
 import { groupBy } from '../values/group-by';
-import { AGE_BANDS, ageBandFinder, ageInMonths } from './age';
 import type { Cohort, GroupKey } from './cohort';
+import { type AgesAndWeight, CohortTally, type DayViewed, viewDay } from './cohort-tally';
 import type { Holding } from './holding';
 import { atMost, lesser, plus, type Withheld } from './withheld';
 import { type WithheldStock, withheldOn, withheldParts } from './withheld-stock';
 
-export interface AverageWeight {
-  /** In the farm's unit, to 1 decimal, over the head whose weight is known. */
-  weight: number;
-  head: number;
-  oldestOn: Day;
-  latestOn: Day;
-}
-
 /** Everything but the quantity is for livestock alone. */
-export interface StockFigures {
+export interface StockFigures extends AgesAndWeight {
   quantityMilli: number;
-  /** Head in each of AGE_BANDS. */
-  ageBands?: number[];
-  ageMonths?: { youngest: number; oldest: number };
-  averageWeight?: AverageWeight;
   withheld?: WithheldStock;
   /** Inside the export slaughter interval. */
   notForExport?: WithheldStock;
@@ -52,133 +39,84 @@ export interface StockOnHand {
   stockTypes: StockOfType[];
 }
 
-/** Adds up cohorts for one location, and then locations for one stock type. */
-class Tally {
-  readonly bandsMilli = AGE_BANDS.map(() => 0);
-  readonly weights = new FractionSum();
-  weighedMilli = 0;
-  firstBorn = Infinity;
-  lastBorn = -Infinity;
-  firstWeighed = Infinity;
-  lastWeighed = -Infinity;
-
-  addCohort({ quantityMilli, ageKnown, bornOn, weight }: Cohort, band: number): void {
-    this.bandsMilli[band] = (this.bandsMilli[band] ?? 0) + quantityMilli;
-    if (ageKnown && bornOn < this.firstBorn) this.firstBorn = bornOn;
-    if (ageKnown && bornOn > this.lastBorn) this.lastBorn = bornOn;
-    if (!weight) return;
-    this.weights.add(quantityMilli, weight.totalMilli, weight.head);
-    this.weighedMilli += quantityMilli;
-    if (weight.dayNumber < this.firstWeighed) this.firstWeighed = weight.dayNumber;
-    if (weight.dayNumber > this.lastWeighed) this.lastWeighed = weight.dayNumber;
-  }
-
-  addTally(other: Tally): void {
-    other.bandsMilli.forEach((milli, band) => {
-      this.bandsMilli[band] = (this.bandsMilli[band] ?? 0) + milli;
-    });
-    this.weights.addSum(other.weights);
-    this.weighedMilli += other.weighedMilli;
-    this.firstBorn = Math.min(this.firstBorn, other.firstBorn);
-    this.lastBorn = Math.max(this.lastBorn, other.lastBorn);
-    this.firstWeighed = Math.min(this.firstWeighed, other.firstWeighed);
-    this.lastWeighed = Math.max(this.lastWeighed, other.lastWeighed);
-  }
-
-  figures(viewedOn: number): Pick<StockFigures, 'ageBands' | 'ageMonths' | 'averageWeight'> {
-    return {
-      ageBands: this.bandsMilli.map((milli) => milli / ONE_MILLI),
-      ageMonths: Number.isFinite(this.firstBorn)
-        ? {
-            youngest: ageInMonths(this.lastBorn, viewedOn),
-            oldest: ageInMonths(this.firstBorn, viewedOn),
-          }
-        : undefined,
-      averageWeight: this.weighedMilli
-        ? {
-            weight: this.weights.dividedBy((this.weighedMilli * ONE_MILLI) / 10) / 10,
-            head: this.weighedMilli / ONE_MILLI,
-            oldestOn: fromDayNumber(this.firstWeighed),
-            latestOn: fromDayNumber(this.lastWeighed),
-          }
-        : undefined,
-    };
-  }
-}
-
-function withheldFigures(parts: readonly Withheld[], day: Day): Partial<StockFigures> {
-  if (parts.length === 0) return {};
-  return {
-    withheld: withheldOn(parts, day),
-    notForExport: withheldOn(parts, day, 'esi'),
-    milkWithheld: withheldOn(parts, day, 'milk'),
-  };
-}
-
-/** Gives the figures of any one mob or unnamed group on `day`. */
-export function groupFigures(day: Day): (holding: Holding, group: GroupKey) => StockFigures {
-  const bandOf = ageBandFinder(day);
-  return ({ cohorts, withholding }, group) => {
-    const tally = new Tally();
-    for (const cohort of cohorts.list(group)) tally.addCohort(cohort, bandOf(cohort));
-    const quantityMilli = cohorts.sizeOf(group);
-    const withheld = withholding ? [atMost(withholding.among(group), quantityMilli)] : [];
-    return { quantityMilli, ...tally.figures(toDayNumber(day)), ...withheldFigures(withheld, day) };
-  };
-}
-
-function unnamedFigures(
-  { cohorts, withholding }: Holding,
+function figuresOf(
+  quantityMilli: number,
+  tally: CohortTally,
+  parts: readonly Withheld[],
   day: Day,
-  bandOf: (cohort: Cohort) => number,
-): StockFigures | undefined {
-  const unnamed = cohorts.list().filter(({ mob }) => mob === undefined);
-  if (unnamed.length === 0) return undefined;
-  const tally = new Tally();
-  for (const cohort of unnamed) tally.addCohort(cohort, bandOf(cohort));
-  const groups = [...new Set(unnamed.map(({ group }) => group))];
-  const each =
-    withholding && groups.map((group) => atMost(withholding.among(group), cohorts.sizeOf(group)));
-  return {
-    quantityMilli: sumOf(unnamed, (cohort) => cohort.quantityMilli),
-    ...tally.figures(toDayNumber(day)),
-    ...withheldFigures(each ? [lesser(each.reduce(plus), withholding.all)] : [], day),
-  };
+): StockFigures {
+  const { ageBands, ageMonths, averageWeight } = tally.figures();
+  const figures: StockFigures = { quantityMilli, ageBands, ageMonths, averageWeight };
+  if (parts.length === 0) return figures;
+  figures.withheld = withheldOn(parts, day);
+  figures.notForExport = withheldOn(parts, day, 'esi');
+  figures.milkWithheld = withheldOn(parts, day, 'milk');
+  return figures;
+}
+
+/** What could be withheld among some of a holding's groups, as `withheldParts` gives it. */
+function withheldAmong({ cohorts, withholding }: Holding, some: readonly Cohort[]): Withheld[] {
+  if (!withholding) return [];
+  const groups = [...new Set(some.map(({ group }) => group))];
+  const each = groups.map((group) => atMost(withholding.among(group), cohorts.sizeOf(group)));
+  return [lesser(each.reduce(plus), withholding.all)];
+}
+
+/** The figures of some whole groups, which are added to `total`. */
+function figuresAmong(
+  holding: Holding,
+  some: readonly Cohort[],
+  viewed: DayViewed,
+  total?: CohortTally,
+): StockFigures {
+  const tally = new CohortTally(viewed, some);
+  total?.add(tally);
+  return figuresOf(sumOfQuantities(some), tally, withheldAmong(holding, some), viewed.day);
+}
+
+/** Gives the figures of any one mob or unnamed group that is on hand on `day`. */
+export function groupFigures(day: Day): (holding: Holding, group: GroupKey) => StockFigures {
+  const viewed = viewDay(day);
+  return (holding, group) => figuresAmong(holding, holding.cohorts.list(group), viewed);
+}
+
+function livestockAt(holding: Holding, viewed: DayViewed, total: CohortTally): StockAtLocation {
+  const { locationId, quantityMilli, cohorts } = holding;
+  const named = cohorts.named();
+  const tally = new CohortTally(viewed, named.length > 0 ? [] : cohorts.list());
+  const mobs = named.map(({ mob, group }) => ({
+    mob,
+    ...figuresAmong(holding, cohorts.list(group), viewed, tally),
+  }));
+  const rest = named.length > 0 ? cohorts.list().filter(({ mob }) => mob === undefined) : [];
+  const unnamed = rest.length > 0 ? figuresAmong(holding, rest, viewed, tally) : undefined;
+  total.add(tally);
+  const figures = figuresOf(quantityMilli, tally, withheldParts(holding), viewed.day);
+  return named.length > 0 ? { locationId, ...figures, mobs, unnamed } : { locationId, ...figures };
 }
 
 /** Summarises the holdings of a ledger that stands at the end of `day`. */
 export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup): StockOnHand {
-  const bandOf = ageBandFinder(day);
-  const viewedOn = toDayNumber(day);
-  const figuresOf = groupFigures(day);
+  const viewed = viewDay(day);
   const alive = ({ stockTypeId }: { stockTypeId: string }): boolean =>
     isLivestock(setup.stockType(stockTypeId));
 
   const stockOfType = (stockTypeId: string, held: Holding[]): StockOfType => {
-    const figures = (tally: Tally, within: Holding[]): StockFigures => ({
-      quantityMilli: sumOf(within, (holding) => holding.quantityMilli),
-      ...(alive({ stockTypeId }) && {
-        ...tally.figures(viewedOn),
-        ...withheldFigures(within.flatMap(withheldParts), day),
-      }),
-    });
-    const total = new Tally();
-    const locations = held.map((holding) => {
-      const tally = new Tally();
-      for (const cohort of holding.cohorts.list()) tally.addCohort(cohort, bandOf(cohort));
-      total.addTally(tally);
-      const mobs = holding.cohorts
-        .named()
-        .map(({ mob, group }) => ({ mob, ...figuresOf(holding, group) }));
-      const here = { locationId: holding.locationId, ...figures(tally, [holding]) };
-      return mobs.length > 0
-        ? { ...here, mobs, unnamed: unnamedFigures(holding, day, bandOf) }
-        : here;
-    });
-    locations.sort((a, b) =>
+    held.sort((a, b) =>
       compareNames(setup.locationName(a.locationId), setup.locationName(b.locationId)),
     );
-    return { stockTypeId, ...figures(total, held), locations };
+    const totalMilli = sumOfQuantities(held);
+    if (!alive({ stockTypeId })) {
+      const locations = held.map(({ locationId, quantityMilli }) => ({
+        locationId,
+        quantityMilli,
+      }));
+      return { stockTypeId, quantityMilli: totalMilli, locations };
+    }
+    const total = new CohortTally(viewed);
+    const locations = held.map((holding) => livestockAt(holding, viewed, total));
+    const figures = figuresOf(totalMilli, total, held.flatMap(withheldParts), day);
+    return { stockTypeId, ...figures, locations };
   };
 
   const stockTypes = [...groupBy(holdings, (holding) => holding.stockTypeId)]
@@ -189,6 +127,6 @@ export function stockOnHand(holdings: readonly Holding[], day: Day, setup: Setup
         compareNames(setup.stockTypeName(a.stockTypeId), setup.stockTypeName(b.stockTypeId)),
     );
   const own = stockTypes.filter(({ stockTypeId }) => isOwnLivestock(setup.stockType(stockTypeId)));
-  const head = sumOf(own, (stock) => stock.quantityMilli) / ONE_MILLI;
+  const head = sumOfQuantities(own) / ONE_MILLI;
   return { day, head, stockTypes };
 }

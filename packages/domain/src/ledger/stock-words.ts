@@ -1,7 +1,8 @@
 import type { Day } from '../values/day';
 import { ONE_MILLI } from '../values/decimal';
 import { describeAgo, type Format, plural } from '../values/format';
-import type { AverageWeight, StockFigures } from './stock-on-hand';
+import type { AverageWeight } from './cohort-tally';
+import type { StockFigures } from './stock-on-hand';
 import type { WithheldStock } from './withheld-stock';
 
 export const BELOW_ZERO = 'More went out than came in';

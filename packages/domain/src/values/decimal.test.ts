@@ -43,3 +43,15 @@ test('fractions that come to exactly a half round up, however large', () => {
   sum.add(-1e11, 1e11, 7);
   expect(sum.dividedBy(1)).toBe(1);
 });
+
+test('a sum of fractions is rounded as its exact value is', () => {
+  const whole = fc.oneof(fc.integer({ min: -9, max: 9 }), fc.integer());
+  const over = fc.oneof(fc.integer({ min: 1, max: 6 }), fc.integer({ min: 1, max: 100_000 }));
+  const property = fc.property(fc.array(fc.tuple(whole, whole, over)), over, (terms, divisor) => {
+    const sum = new FractionSum();
+    for (const term of terms) sum.add(...term);
+    const { numerator, denominator } = sum.toFraction();
+    expect(sum.dividedBy(divisor)).toBe(divideBig(numerator, denominator * BigInt(divisor)));
+  });
+  fc.assert(property, { seed: 1, numRuns: 5000 });
+});

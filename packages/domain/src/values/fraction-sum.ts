@@ -1,5 +1,8 @@
 import { divideBig } from './decimal';
 
+/** As a share of the terms' size. Adding a million doubles loses less. */
+const ROUNDING_ERROR = 1e-9;
+
 /** An exact sum of fractions, so that a mean of means is rounded once, at the end. */
 export class FractionSum {
   private readonly numerators = new Map<number, number>();
@@ -17,7 +20,7 @@ export class FractionSum {
   }
 
   addSum(other: FractionSum): void {
-    for (const [denominator, numerator] of other.numerators) this.add(1, numerator, denominator);
+    other.numerators.forEach((numerator, denominator) => this.add(1, numerator, denominator));
     this.overflow.push(...other.overflow);
   }
 
@@ -33,6 +36,15 @@ export class FractionSum {
 
   /** The sum ÷ divisor, rounded half away from zero to a whole number. */
   dividedBy(divisor: number): number {
+    let near = 0;
+    let size = 0;
+    this.numerators.forEach((term, over) => {
+      near += term / over / divisor;
+      size += Math.abs(term / over / divisor);
+    });
+    // BigInt is slow on a phone, so it settles only what is too near a half for a double to.
+    const isClear = Math.abs(Math.abs(near % 1) - 0.5) > size * ROUNDING_ERROR;
+    if (isClear && this.overflow.length === 0) return Math.round(near) || 0;
     const { numerator, denominator } = this.toFraction();
     return divideBig(numerator, denominator * BigInt(divisor));
   }
