@@ -37,7 +37,7 @@ export async function reconciliationReport(
     add(stockTypeId, 'opening', quantityMilli);
     types.at(stockTypeId).broughtForwardMilli += quantityMilli;
   }
-  const { summaries, closing } = await summariseRange(source, range, visitor);
+  const { summaries, closing } = await summariseRange(source, range, { visitor, opening });
   for (const { changes } of summaries) {
     for (const [stockTypeId, { milliByLine }] of Object.entries(changes)) {
       for (const line of RECONCILIATION_LINES) add(stockTypeId, line, milliByLine[line] ?? 0);

@@ -18,15 +18,18 @@ interface Summarised {
   closing: () => Promise<Ledger>;
 }
 
-/** A summary of each month of the range. It replays only those that the source has not kept. */
+/**
+ * A summary of each month of the range. It replays only those that the source has not kept, and
+ * may go on from `opening`, the ledger as the range begins.
+ */
 export async function summariseRange(
   source: LedgerSource,
   range: DayRange,
-  visitor?: RecordVisitor,
+  { visitor, opening }: { visitor?: RecordVisitor; opening?: Ledger } = {},
 ): Promise<Summarised> {
   const kept = await source.summaries(range);
   const summaries: Summary[] = [];
-  let ledger: Ledger | undefined;
+  let ledger = opening;
   for (const month of await recordedMonths(source, range)) {
     const summary = kept.get(month.from) ?? emptySummary();
     summaries.push(summary);

@@ -6,7 +6,7 @@ import { compareNames, type Setup } from '../model/setup';
 import { isLivestock } from '../model/stock-type';
 import { type Day, type DayRange, laterDay } from '../values/day';
 import { ONE_MILLI, sumOf } from '../values/decimal';
-import { summariseRange } from './summarise-range';
+import { type RecordVisitor, summariseRange } from './summarise-range';
 
 export interface RegisterEntry extends StockRecord {
   /** The livestock that it meant, at its place in the day's order. It may have been of only some of them. */
@@ -29,7 +29,7 @@ export async function treatmentRegister(
 ): Promise<Register> {
   const register: Register = { treatments: [], sales: [] };
   const isAlive = ({ stockTypeId }: Place): boolean => isLivestock(setup.stockType(stockTypeId));
-  await summariseRange(source, range, {
+  const visitor: RecordVisitor = {
     kinds: ['treatment', 'sale', 'used'],
     visit(record, summary) {
       const mark = summary.marks[record.id];
@@ -38,7 +38,8 @@ export async function treatmentRegister(
       const treated = summary.treated[record.id]?.filter(isAlive) ?? [];
       register.treatments.push({ ...record, treated });
     },
-  });
+  };
+  await summariseRange(source, range, { visitor });
   return register;
 }
 
