@@ -1,5 +1,7 @@
 import { readFarm } from '@stockbook/device/device';
+import { readFarmNow } from '@stockbook/device/import/farm-now';
 import { planImport } from '@stockbook/device/import/plan-import';
+import { readImport } from '@stockbook/files/import/read-import';
 import { readSheets } from '@stockbook/files/sheet/read-sheets';
 import { cellsOf } from '@stockbook/files/sheet/sheet';
 import fc from 'fast-check';
@@ -187,4 +189,20 @@ test('lines of dockets count twice towards the limit of rows', async () => {
   await expect(importFile(device, farmId, strToU8(text))).rejects.toThrow(
     'over the limit of 250,000 rows, where each line of a docket counts as two',
   );
+});
+
+test('rows that are too many to hold are read again as they were', async () => {
+  const { device, farmId } = await importingFarm();
+  const context = { ...(await readFarmNow(device, farmId)), answers: {} };
+  const firstRows = async (births) => {
+    const text =
+      'Date,Kind,Stock type,Head,Total weight,Total price,Notes\n' +
+      '2026-01-05,Bought,Ewes,10,612.5,900,Quiet\n2026-01-05,Sold,Ewes,2,,210.50,\n' +
+      '2026-01-05,Born,Ewes,1,,,\n'.repeat(births);
+    const { read } = await readImport(await readSheets(strToU8(text)), context);
+    return read.rows.collect((each) => (each.row <= 4 ? each : undefined));
+  };
+  const held = await firstRows(1);
+  expect(held.map(({ fields }) => fields.totalCents)).toEqual([90_000, 21_050, undefined]);
+  expect(await firstRows(125_000)).toEqual(held);
 });

@@ -13,8 +13,8 @@ function bearsOnOthers({ animals, docket, setup, fields }: ImportedRow): boolean
 }
 
 /**
- * A file's rows. A phone has no room for them beside their records, so it keeps what is so of them
- * all, and reads a row that stands alone from its sheet again.
+ * A file's rows. A phone has no room for those of a long file beside their records, so it keeps
+ * what is so of them all, and reads a row that stands alone from its sheet again.
  */
 export class RowList {
   readonly names = new NamesInFile();
@@ -24,13 +24,16 @@ export class RowList {
   private readonly entries: Entry[] = [];
   private readonly datesInTurn: Day[] = [];
 
-  constructor(private readonly readAgain: (index: number) => ImportedRow) {}
+  constructor(
+    private readonly readAgain: (index: number) => ImportedRow,
+    private readonly hasRoomForAll = false,
+  ) {}
 
   /** Gives the row as it is kept. */
   add(read: ImportedRow, index: number): ImportedRow {
     const row = bearsOnOthers(read) ? compacted(read) : read;
     if (row !== read) this.kept.push(row);
-    this.entries.push(row === read ? index : row);
+    this.entries.push(row !== read || this.hasRoomForAll ? row : index);
     this.names.note(row);
     const { date } = row.fields;
     this.countOn.set(date, (this.countOn.get(date) ?? 0) + 1);

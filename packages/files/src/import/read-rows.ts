@@ -5,7 +5,7 @@ import { refuse } from '@stockbook/domain/values/refusal';
 import { filterInSteps, forEachInSteps, type OnProgress } from '@stockbook/domain/values/steps';
 import { compacted } from '@stockbook/domain/values/without-undefined';
 import { dateReadings } from '../sheet/dates';
-import { checkLimit } from '../sheet/limits';
+import { checkLimit, SHEET_LIMITS } from '../sheet/limits';
 import { type Cell, cellsOf, someCell } from '../sheet/sheet';
 import { CellReader } from './cell-reader';
 import { hasRowPerAnimal } from './columns/animal-columns';
@@ -28,6 +28,8 @@ const A_TAG = /^[a-z]{0,7}[ -]?\d[\w /.-]{0,18}$/i;
 const SHIFTED =
   'It has more cells than the header. A comma in a name or number needs quotes around it.';
 const NAMING_FIELDS: readonly unknown[] = ['date', 'kind', 'stockType', 'eid', 'vid'];
+/** These with their records take less memory than a sheet at the limit does without. */
+const MOST_HELD = SHEET_LIMITS.rows / 2;
 
 function isDate(cell: Cell): boolean {
   if (/^\d/.test(String(cell))) return !TOTALS.test(String(cell));
@@ -114,7 +116,10 @@ export async function readRows(
       kindOf(meanings.at(entryIn(row))) ?? refuse('kind', 'The kind of record is missing.');
     return readRecord(reader, row, { kind, farm }, notes);
   };
-  const rows = new RowList((index) => recordIn(grid.rows[index] as TableRow, []));
+  const rows = new RowList(
+    (index) => recordIn(grid.rows[index] as TableRow, []),
+    grid.rows.length <= MOST_HELD,
+  );
   let above: ImportedRow | undefined;
   let docketLines = 0;
   const readOne = (row: TableRow, index: number): void => {
