@@ -13,7 +13,7 @@ export type Which = Pick<StockRecord, 'mob' | 'groupId'>;
 export const MOB = '#';
 
 /** A mob with no name: whatever could be left of the unnamed groups that the book no longer lists. */
-export const UNLISTED: GroupKey = MOB;
+export const UNLISTED: GroupKey = mobKey('');
 
 export function mobKey(mob: string): GroupKey {
   return MOB + nameKey(mob);
