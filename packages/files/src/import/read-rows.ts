@@ -28,7 +28,7 @@ const A_TAG = /^[a-z]{0,7}[ -]?\d[\w /.-]{0,18}$/i;
 const SHIFTED =
   'It has more cells than the header. A comma in a name or number needs quotes around it.';
 const NAMING_FIELDS: readonly unknown[] = ['date', 'kind', 'stockType', 'eid', 'vid'];
-/** These with their records take less memory than a sheet at the limit does without. */
+/** Holding this many takes about the memory that a sheet at the limit takes without. */
 const MOST_HELD = SHEET_LIMITS.rows / 2;
 
 function isDate(cell: Cell): boolean {
