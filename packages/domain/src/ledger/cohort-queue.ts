@@ -16,6 +16,7 @@ export class CohortQueue {
 
   /** Takes the list as its own. */
   constructor(private cohorts: Cohort[] = []) {
+    // Not `sumOfQuantities`, whose call for each cohort slows reading a checkpoint without a JIT.
     for (let at = 0; at < cohorts.length; at++)
       this.quantityMilli += (cohorts[at] as Cohort).quantityMilli;
   }

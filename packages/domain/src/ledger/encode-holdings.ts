@@ -1,4 +1,4 @@
-import { type Cohort, type GroupKey, MOB, mobKey } from './cohort';
+import { type Cohort, type GroupKey, isMob, MOB, mobKey } from './cohort';
 import { Cohorts } from './cohorts';
 import type { Holding } from './holding';
 import type { PlaceSet, PlaceTest } from './place-set';
@@ -91,7 +91,7 @@ function decodeCohorts(figures: readonly number[], flat: readonly (number | stri
     const quantityMilli = flat[at + 3] as number;
     const weight = flat[at + 5] as number;
     const group = flat[at + 6] as string;
-    const mob = group[0] === MOB ? group.slice(1) : undefined;
+    const mob = isMob(group) ? group.slice(1) : undefined;
     cohorts.push({
       bornOn: ageDays === NONE ? madeOn : madeOn - ageDays,
       ageKnown: ageDays !== NONE,

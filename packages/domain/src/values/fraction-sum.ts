@@ -39,8 +39,9 @@ export class FractionSum {
     let near = 0;
     let size = 0;
     this.numerators.forEach((term, over) => {
-      near += term / over / divisor;
-      size += Math.abs(term / over / divisor);
+      const share = term / over / divisor;
+      near += share;
+      size += Math.abs(share);
     });
     // BigInt is slow on a phone, so it settles only what is too near a half for a double to.
     const isClear = Math.abs(Math.abs(near % 1) - 0.5) > size * ROUNDING_ERROR;
